@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { typedDeviceSchema } from './device';
+import { idField, instantField, typedText } from './fields';
+
+export const bookingSchema = z.object({
+  id: idField,
+  shopId: idField,
+  device: typedDeviceSchema,
+  issue: typedText({
+    min: LIMITS.issueMinChars,
+    max: LIMITS.issueChars,
+    tooShort: `Describe the problem in at least ${LIMITS.issueMinChars} characters.`,
+    multiline: true,
+  }),
+  preferredSlot: instantField.nullish(),
+});
+export type Booking = z.infer<typeof bookingSchema>;

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { idField, instantField, roleField, typedText } from './fields';
+
+/**
+ * A `question` comes with a move to info_needed. Staff settle one for a customer who answered by
+ * phone or at the counter with `recorded_answer`, and for one who never did with `unreachable`.
+ */
+const messageKindField = z.enum(['text', 'question', 'recorded_answer', 'unreachable']);
+export type MessageKind = z.infer<typeof messageKindField>;
+
+export const messageSchema = z.object({
+  id: idField,
+  repairId: idField,
+  position: z.int().describe('Its place in the thread, from 1 with no gaps'),
+  kind: messageKindField,
+  senderId: idField,
+  senderName: z.string(),
+  senderRole: roleField,
+  body: z.string(),
+  photoPath: z.string().nullable(),
+  at: instantField,
+  readAt: instantField.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const newMessageSchema = z.object({
+  id: idField,
+  body: typedText({
+    min: 1,
+    max: LIMITS.messageChars,
+    tooShort: 'Write a message.',
+    multiline: true,
+  }),
+  kind: messageKindField.exclude(['question']).optional(),
+});
+export type NewMessage = z.infer<typeof newMessageSchema>;

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { amountField, instantField, optionalText, statusField } from './fields';
+
+export const PICKUP_CODE_DIGITS = 4;
+
+export const moveSchema = z.object({
+  to: statusField,
+  note: optionalText({ max: LIMITS.messageChars, multiline: true }).describe(
+    'For info_needed, the question. For a cancellation by staff, the reason',
+  ),
+  confirmedSlot: instantField.nullish(),
+  declineReason: optionalText({ max: LIMITS.noteChars, multiline: true }),
+  estimateMinor: amountField.nullish(),
+  pickupCode: optionalText({ max: 2 * PICKUP_CODE_DIGITS }).describe('Checked at collection'),
+});
+export type Move = z.infer<typeof moveSchema>;

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { deviceSchema } from './device';
+import { idField, instantField, roleField, statusField } from './fields';
+import { shopSchema } from './shop';
+
+export const statusEventSchema = z.object({
+  id: idField,
+  repairId: idField,
+  from: statusField.nullable().describe('Null for the booking itself'),
+  to: statusField,
+  note: z.string().nullable().describe('The note, question or reason given with the move'),
+  confirmedSlot: instantField.nullable().describe('The slot that this move set'),
+  estimateMinor: z.int().nullable().describe('The estimate that this move set'),
+  byUserId: idField,
+  byName: z.string(),
+  byRole: roleField,
+  at: instantField,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const repairSchema = z.object({
+  id: idField,
+  reference: z.string().describe('Short and easy to read aloud, like ML-7K42-Q9'),
+  status: statusField,
+  customerId: idField,
+  shopId: idField,
+  deviceId: idField,
+  customer: z.object({ name: z.string(), phone: z.string().nullable() }),
+  shop: shopSchema.pick({
+    name: true,
+    addressText: true,
+    phone: true,
+    lat: true,
+    lng: true,
+    timezone: true,
+  }),
+  device: deviceSchema,
+  issue: z.string(),
+  photoPaths: z.array(z.string()),
+  preferredSlot: instantField.nullable().describe('Null means any time'),
+  confirmedSlot: instantField.nullable(),
+  estimateMinor: z.int().nullable(),
+  currency: z.string(),
+  declineReason: z.string().nullable(),
+  awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
+  pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
+  events: z.array(statusEventSchema).describe('Oldest first'),
+  messageCount: z.int(),
+  unread: z.int().describe('Moves and messages from the other side that yours has not seen'),
+  version: z.int().describe('Rises with every change, so the later of two copies can be told'),
+  createdAt: instantField,
+  updatedAt: instantField,
+  closedAt: instantField.nullable(),
+});
+export type Repair = z.infer<typeof repairSchema>;

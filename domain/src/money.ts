@@ -1,0 +1,70 @@
+import { LIMITS } from './limits';
+import type { Parsed } from './parsed';
+
+export type DecimalMark = '.' | ',';
+
+// ISO 4217 rather than Intl, whose digits differ between engines and would rescale stored amounts.
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+export function currencyDecimals(currency: string): number {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+export const toMajorUnits = (minor: number, currency: string): number =>
+  minor / 10 ** currencyDecimals(currency);
+
+/** An amount as a field shows it for editing; `parseMoney` reads it back unchanged. */
+export const editableMoney = (minor: number, currency: string, mark: DecimalMark = '.'): string =>
+  toMajorUnits(minor, currency).toFixed(currencyDecimals(currency)).replace('.', mark);
+
+const SIGNS_AND_SPACING = /[\s'’$¢-¥\u20a0-\u20bf]/g;
+const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
+// Groups of two allow for lakhs, as in 1,00,000.
+const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+
+const refuse = (problem: string): Parsed<number> => ({ ok: false, problem });
+
+/**
+ * Reads a typed amount as minor units, with either decimal mark. The typist's own mark only
+ * settles text like "1.543", which could be a fraction or thousands.
+ */
+export function parseMoney(
+  text: string,
+  currency: string,
+  mark: DecimalMark = '.',
+): Parsed<number> {
+  const typed = text.normalize('NFKC').toUpperCase().replace(currency, '');
+  const amount = typed.replace(SIGNS_AND_SPACING, '');
+  if (/^[-−]/.test(amount)) return refuse('An amount can’t be negative.');
+
+  const decimals = currencyDecimals(currency);
+  const ungrouped = /\d/.test(amount) ? UNGROUPED.exec(amount) : null;
+  let grouped = GROUPED.exec(amount);
+  if (ungrouped && grouped) {
+    const meansFraction = decimals > 0 && grouped[2] === mark;
+    if (meansFraction !== (decimals === 3)) {
+      return refuse(
+        `“${amount}” could mean thousands or a fraction. Leave out any thousands mark.`,
+      );
+    }
+    if (meansFraction) grouped = null;
+  }
+
+  const [whole, fraction = ''] = grouped
+    ? [grouped[1], grouped[3]]
+    : [ungrouped?.[1], ungrouped?.[2]];
+  if (whole === undefined) {
+    return refuse(`Enter an amount in digits, like ${editableMoney(4990, currency, mark)}.`);
+  }
+  if (/[1-9]/.test(fraction.slice(decimals))) {
+    return refuse(`${currency} amounts have ${decimals === 0 ? 'no' : decimals} decimal places.`);
+  }
+  const minor = Number(
+    whole.replace(/\D/g, '') + fraction.slice(0, decimals).padEnd(decimals, '0'),
+  );
+  return minor > LIMITS.amountMinor
+    ? refuse('That amount is too large.')
+    : { ok: true, value: minor };
+}

@@ -1,0 +1,49 @@
+import { LIMITS } from '../limits';
+import { spanMinutes, weekdayOf, type Schedule, type Span } from './hours';
+import { addDaysToDate, dateInZone, DAY_MS, instantInZone } from './shop-time';
+
+export interface OpenRange {
+  opens: Date;
+  closes: Date;
+}
+
+/** The spans that open on a date. An overnight span belongs to the day on which it opens. */
+export const spansOn = ({ hours, closures }: Schedule, date: string): Span[] =>
+  closures.some(({ from, to }) => from <= date && date <= to) ? [] : hours[weekdayOf(date)];
+
+/** Every span that touches the window, whole and in order. */
+export function openRanges(schedule: Schedule, from: Date, until: Date): OpenRange[] {
+  const { timezone } = schedule;
+  const lastDate = dateInZone(until, timezone);
+  const ranges: OpenRange[] = [];
+  let date = addDaysToDate(dateInZone(from, timezone), -1);
+  for (; date <= lastDate; date = addDaysToDate(date, 1)) {
+    for (const [open, close] of spansOn(schedule, date).map(spanMinutes)) {
+      const opens = instantInZone(date, open, timezone);
+      const closes = instantInZone(date, close, timezone);
+      if (opens < closes && closes > from && opens <= until) ranges.push({ opens, closes });
+    }
+  }
+  return ranges.sort((a, b) => a.opens.getTime() - b.opens.getTime());
+}
+
+export const bookingHorizon = (now: Date): Date =>
+  new Date(now.getTime() + LIMITS.bookingDays * DAY_MS);
+
+export interface OpenState {
+  open: boolean;
+  /** When it next closes or opens; null if that is beyond the booking horizon. */
+  changesAt: Date | null;
+}
+
+export function openState(schedule: Schedule, now: Date): OpenState {
+  const horizon = bookingHorizon(now);
+  const [first, ...later] = openRanges(schedule, now, horizon);
+  if (!first || first.opens > now) return { open: false, changesAt: first?.opens ?? null };
+
+  const closes = later.reduce(
+    (end, range) => (range.opens <= end && range.closes > end ? range.closes : end),
+    first.closes,
+  );
+  return { open: true, changesAt: closes > horizon ? null : closes };
+}
