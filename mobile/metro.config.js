@@ -1,0 +1,27 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// In a browser, expo-sqlite is WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// These values are written into the code, but Metro's cache does not notice when they change.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+if (process.env.APP_VARIANT !== 'development') {
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    /[\\/]mobile[\\/]dev[\\/][^\\/]+\.tsx?$/,
+  ].flat();
+}
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  configPath: './tailwind.config.ts',
+  inlineRem: 16,
+});
