@@ -1,0 +1,13 @@
+import { mkdtemp } from 'node:fs/promises';
+import { join } from 'node:path';
+
+/**
+ * A new folder that only its owner can enter, which is all that guards a database with no password.
+ * It is under /tmp, not the checkout or TMPDIR, because a socket's path is at most 103 bytes.
+ */
+export const createSocketFolder = (): Promise<string> => mkdtemp('/tmp/mendlane-');
+
+export const socketFile = (folder: string): string => join(folder, '.s.PGSQL.5432');
+
+export const socketUrl = (folder: string, database = 'postgres'): string =>
+  `postgres://postgres@${encodeURIComponent(folder)}/${database}`;

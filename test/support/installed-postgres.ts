@@ -1,0 +1,80 @@
+import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { chown, rm } from 'node:fs/promises';
+import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
+import { createSocketFolder, socketUrl } from '../../dev/socket-folder';
+
+const DEBIAN_ROOT = '/usr/lib/postgresql';
+
+/** The folder that holds initdb and postgres. Debian keeps them off the PATH. */
+export function findPostgresPrograms(): string | undefined {
+  const versions = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT) : [];
+  return [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...versions.sort((a, b) => Number(b) - Number(a)).map((each) => join(DEBIAN_ROOT, each, 'bin')),
+  ].find((folder) => ['initdb', 'postgres'].every((name) => existsSync(join(folder, name))));
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+function untilReady(server: ChildProcess) {
+  return new Promise<void>((resolve, reject) => {
+    let log = '';
+    server.stderr?.on('data', (chunk: Buffer) => {
+      log = `${log}${chunk.toString()}`.slice(-4000);
+      if (log.includes('ready to accept connections')) resolve();
+    });
+    server.once('error', reject);
+    server.once('exit', () => {
+      reject(new Error(`PostgreSQL did not start:\n${log}`));
+    });
+  });
+}
+
+/** A new cluster in a temporary folder, reached only through a Unix socket. It is not yet running. */
+export async function createCluster(programs: string) {
+  const folder = await createSocketFolder();
+  const data = join(folder, 'data');
+  const user = unprivilegedUser();
+  if (user) await chown(folder, user.uid, user.gid);
+  const options = { ...user, cwd: folder, env: { PATH: process.env.PATH, LC_ALL: 'C' } };
+  await promisify(execFile)(
+    join(programs, 'initdb'),
+    ['-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+    options,
+  );
+
+  let server: ChildProcess | undefined;
+  const quit = () => server?.kill('SIGQUIT');
+  process.once('exit', quit);
+
+  async function start() {
+    const settings = ['listen_addresses=', 'fsync=off', 'max_connections=300'];
+    server = spawn(
+      join(programs, 'postgres'),
+      ['-D', data, '-k', folder, ...settings.flatMap((setting) => ['-c', setting])],
+      { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
+    );
+    await untilReady(server);
+  }
+
+  async function stop() {
+    if (server?.kill('SIGINT')) await once(server, 'exit');
+    server = undefined;
+  }
+
+  async function destroy() {
+    await stop();
+    process.off('exit', quit);
+    await rm(folder, { recursive: true, force: true });
+  }
+
+  return { url: socketUrl(folder), start, stop, destroy };
+}

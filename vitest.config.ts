@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+// Generous, because these tests start databases and a loaded machine must not fail them.
+const patience = { testTimeout: 120_000, hookTimeout: 180_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/**/*.test.ts'], ...patience } },
+      { test: { name: 'server', include: ['server/**/*.test.ts'], ...patience } },
+      { test: { name: 'dev', include: ['dev/**/*.test.ts'], ...patience } },
+    ],
+  },
+});
