@@ -1,0 +1,37 @@
+export const accounts = /* sql */ `
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    auth_id text not null unique,
+    role text check (role in ('customer', 'staff')),
+    name text not null default '',
+    phone text,
+    email text not null unique,
+    push_token text,
+    notify_enabled boolean not null default true,
+    created_at timestamptz not null
+  );
+
+  create table sessions (
+    token_hash bytea primary key,
+    user_id uuid not null references users,
+    created_at timestamptz not null,
+    last_used_at timestamptz not null
+  );
+  create index on sessions (user_id);
+
+  create table sign_in_codes (
+    email text primary key,
+    request_id uuid not null unique,
+    requested_at timestamptz not null,
+    code_hash bytea,
+    failures integer not null default 0,
+    last_failed_at timestamptz
+  );
+
+  create table deletion_requests (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null unique references users,
+    requested_at timestamptz not null,
+    state text not null default 'pending' check (state in ('pending', 'done'))
+  );
+`;

@@ -1,0 +1,3 @@
+import type { AccountTables } from './accounts';
+
+export type Tables = AccountTables;

@@ -1,0 +1,34 @@
+import type { RefusalCode } from '@mendlane/domain';
+import type { FastifyError } from 'fastify';
+import { isDatabaseOutage } from '../db/outage';
+import { Refusal } from './refusal';
+import type { Reply, Request } from './types';
+
+const CODES_BY_STATUS: Partial<Record<number, RefusalCode>> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_type',
+};
+
+function toRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validationContext === 'params') return new Refusal('not_found');
+  if (error.validation) {
+    const fields: Record<string, string> = {};
+    for (const { instancePath, message = '' } of error.validation) {
+      fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message;
+    }
+    return new Refusal('invalid', { fields });
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(CODES_BY_STATUS[error.statusCode] ?? 'bad_request');
+  }
+  return new Refusal(isDatabaseOutage(error) ? 'unavailable' : 'server_error');
+}
+
+export function answerError(error: FastifyError | Refusal, request: Request, reply: Reply): void {
+  const { status, body, retryAfterSeconds } = toRefusal(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(status).send(body);
+}
