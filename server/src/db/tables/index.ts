@@ -1,3 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { PlaceTables } from './places';
+import type { ShopTables } from './shops';
 
-export type Tables = AccountTables;
+export type Tables = AccountTables & PlaceTables & ShopTables;

@@ -1,0 +1,45 @@
+export const places = /* sql */ `
+  create table regions (
+    country text not null,
+    code text not null,
+    name text not null,
+    abbreviation text not null,
+    primary key (country, code)
+  );
+
+  create table towns (
+    id integer primary key,
+    country text not null,
+    region_code text not null,
+    name text not null,
+    lat float8 not null,
+    lng float8 not null,
+    population integer not null,
+    timezone text not null,
+    district boolean not null
+  );
+  create index on towns (country);
+
+  -- Country and population are repeated here so that names are ranked before any join.
+  create table town_names (
+    key text collate "C" not null,
+    town_id integer not null,
+    alias boolean not null,
+    country text not null,
+    population integer not null
+  );
+  create index on town_names (key);
+
+  create table postcodes (
+    key text collate "C" not null,
+    country text not null,
+    code text not null,
+    name text not null,
+    region text not null,
+    lat float8 not null,
+    lng float8 not null,
+    primary key (key, country)
+  );
+
+  alter table shops add column town_id integer references towns;
+`;

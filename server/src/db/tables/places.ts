@@ -1,0 +1,39 @@
+export interface PlaceTables {
+  regions: {
+    country: string;
+    code: string;
+    name: string;
+    /** Empty where addresses use none. */
+    abbreviation: string;
+  };
+  towns: {
+    /** Its GeoNames id, which stays the same in newer data. */
+    id: number;
+    country: string;
+    regionCode: string;
+    name: string;
+    lat: number;
+    lng: number;
+    population: number;
+    timezone: string;
+    /** Part of a larger town. */
+    district: boolean;
+  };
+  townNames: {
+    key: string;
+    townId: number;
+    /** Not the name that the town is shown by. */
+    alias: boolean;
+    country: string;
+    population: number;
+  };
+  postcodes: {
+    key: string;
+    country: string;
+    code: string;
+    name: string;
+    region: string;
+    lat: number;
+    lng: number;
+  };
+}

@@ -1,0 +1,32 @@
+import countryToCurrency from 'country-to-currency';
+import { keyOf } from './fold';
+
+const CURRENCY_BY_COUNTRY = new Map<string, string>(Object.entries(countryToCurrency));
+const CURRENCIES = new Set([
+  ...CURRENCY_BY_COUNTRY.values(),
+  ...Intl.supportedValuesOf('currency'),
+]);
+const SHORT_NAMES: Record<string, string[]> = { US: ['usa'], GB: ['uk'], AE: ['uae'] };
+const englishNames = new Intl.DisplayNames('en', { type: 'region' });
+
+/** Undefined for a code that is no country's. */
+export const currencyOf = (country: string): string | undefined => CURRENCY_BY_COUNTRY.get(country);
+
+export const isCurrency = (code: string): boolean => CURRENCIES.has(code);
+
+export const countryName = (country: string): string => englishNames.of(country) ?? country;
+
+const knownKeys = new Map<string, string[]>();
+
+/** The ways that a country is written after a town: its code, in English and in its own language. */
+export function countryKeys(country: string): string[] {
+  let keys = knownKeys.get(country);
+  if (!keys) {
+    const { language } = new Intl.Locale('und', { region: country }).maximize();
+    const ownName = new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(country);
+    const names = [country, countryName(country), ownName ?? country];
+    keys = [...names.map(keyOf), ...(SHORT_NAMES[country] ?? [])];
+    knownKeys.set(country, keys);
+  }
+  return keys;
+}

@@ -1,0 +1,13 @@
+// Tables often hold only a code's area: ZIP+4 and Dutch codes, then British, Canadian, Irish ones.
+const AREAS = [
+  /^(\d{5})\d{4}$/,
+  /^(\d{4})[a-z]{2}$/,
+  /^([a-z]{1,2}\d[a-z\d]?)\d[a-z][a-z\d]$/,
+  /^([a-z]\d\d)[a-z][a-z\d]{3}$/,
+];
+
+/** The keys that a postcode beginning at the first of these words could be stored under. */
+export function postcodeKeys([first = '', second]: string[]): string[] {
+  const areas = AREAS.flatMap((shape) => shape.exec(first)?.[1] ?? []);
+  return second ? [first + second, first, ...areas] : [first, ...areas];
+}

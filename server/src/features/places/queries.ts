@@ -1,0 +1,92 @@
+import type { Point } from '@mendlane/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/database';
+import { prepare, type Placeholders } from '../../db/prepare';
+import type { PlaceTables } from '../../db/tables/places';
+
+export type Postcode = PlaceTables['postcodes'];
+
+export interface Town extends Point {
+  id: number;
+  name: string;
+  region: string;
+  abbreviation: string;
+  country: string;
+  /** Of the name that it was found by. */
+  key: string;
+  /** How likely it is to be meant, on the scale of population. */
+  weight: number;
+}
+
+interface Preference {
+  country: string | null;
+}
+
+// A town at home outranks one abroad that is up to fifty times its size. An alias counts a quarter.
+const weightFor = (country: RawBuilder<string | null>) => sql`
+  (population + 100)::float8
+    * case when country = ${country} then 50 else 1 end
+    / case when alias then 4 else 1 end`;
+
+const townsOf = (names: RawBuilder<unknown>) => sql<Town>`
+  select towns.id, towns.name, towns.country, lat, lng, key, weight,
+    coalesce(regions.name, '') as region, coalesce(abbreviation, '') as abbreviation
+  from (${names}) as names
+  join towns on towns.id = names.town_id
+  left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
+  order by weight desc, towns.id`;
+
+export const townsNamed = prepare(
+  (_, { keys, country }: Placeholders<Preference & { keys: string[] }>) =>
+    townsOf(sql`
+      select town_id, key, ${weightFor(country)} as weight
+      from town_names where key = any(${keys})`),
+);
+
+// Large cities have so many aliases that a short prefix would match one of each.
+export const townsStarting = prepare(
+  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>
+    townsOf(sql`
+      select town_id, key, ${weightFor(country)} / case when alias then 100 else 10 end as weight
+      from town_names
+      where key > ${prefix} and key < ${prefix} || '~' and (not alias or length(${prefix}) > 3)
+      order by weight desc limit 24`),
+);
+
+export const postcodesKeyed = prepare((db, { keys }: Placeholders<{ keys: string[] }>) =>
+  db
+    .selectFrom('postcodes')
+    .selectAll()
+    .where('key', '=', sql<string>`any(${keys})`)
+    .orderBy(sql`length(key)`, 'desc')
+    .orderBy('country'),
+);
+
+export const postcodesStarting = prepare(
+  (db, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>
+    db
+      .selectFrom('postcodes')
+      .selectAll()
+      .where(sql<boolean>`key > ${prefix} and key < ${prefix} || '~'`)
+      .orderBy(sql`country = ${country}`, 'desc')
+      .orderBy('key')
+      .limit(8),
+);
+
+export const regionsOf = (db: Db, country: string) =>
+  db
+    .selectFrom('regions')
+    .select(['name', 'abbreviation'])
+    .where('country', '=', country)
+    .execute();
+
+/** Nearest first, in one country or anywhere. Only a shop's save asks, so no index is kept for it. */
+export const townsAround = (db: Db, { lat, lng }: Point, country?: string) => {
+  const towns = db
+    .selectFrom('towns')
+    .select(['id', 'lat', 'lng', 'population', 'timezone'])
+    .where('district', '=', false)
+    .orderBy(sql`unit_vector(lat, lng) <-> unit_vector(${lat}, ${lng})`)
+    .limit(200);
+  return (country ? towns.where('country', '=', country) : towns).execute();
+};

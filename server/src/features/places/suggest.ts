@@ -1,0 +1,95 @@
+import type { Place, PlaceQuery } from '@mendlane/domain';
+import type { Db } from '../../db/database';
+import { countryKeys } from './countries';
+import { foldWords, hasDigit, keyOf, keyOfWords, MOST_NAME_WORDS } from './fold';
+import { toChoices } from './labels';
+import { postcodeKeys } from './postcode-keys';
+import {
+  postcodesKeyed,
+  postcodesStarting,
+  townsNamed,
+  townsStarting,
+  type Postcode,
+  type Town,
+} from './queries';
+import { oneEditAway } from './typos';
+
+const SHORTEST_QUERY = 2;
+const ENOUGH_WITHOUT_TYPOS = 3;
+const TYPO_DISCOUNT = 1000;
+
+async function findPostcodes(db: Db, words: string[], country: string | null): Promise<Postcode[]> {
+  const typed = words.slice(words.findIndex(hasDigit));
+  const whole = await postcodesKeyed(db, { keys: postcodeKeys(typed) });
+  const atHome = (postcode: Postcode) => postcode.country === country;
+  if (whole.some(atHome))
+    return whole
+      .filter(atHome)
+      .slice(0, 1)
+      .concat(whole.filter((one) => !atHome(one)));
+
+  const begun = await postcodesStarting(db, { prefix: words.join(''), country });
+  return whole.length > 0 ? [...begun.filter(atHome), ...whole] : begun;
+}
+
+/** What may follow a town's name: its region, its country, or both. */
+function qualifiersOf({ region, abbreviation, country }: Town): string[] {
+  const countries = ['', ...countryKeys(country)];
+  return [keyOf(region), keyOf(abbreviation), ''].flatMap((first) =>
+    countries.map((last) => first + last),
+  );
+}
+
+/** Reads "Portland, ME" with or without its comma, by trying each word as the name's last. */
+async function findQualified(
+  db: Db,
+  words: string[],
+  country: string | null,
+  spellings: (key: string) => string[],
+): Promise<Town[]> {
+  for (let length = Math.min(words.length - 1, MOST_NAME_WORDS); length > 0; length--) {
+    const keys = spellings(keyOfWords(words.slice(0, length)));
+    const typed = keyOfWords(words.slice(length));
+    const towns = (await townsNamed(db, { keys, country })).filter((town) =>
+      qualifiersOf(town).some((qualifier) => qualifier.startsWith(typed)),
+    );
+    if (towns.length > 0)
+      return [...towns.filter((town) => qualifiersOf(town).includes(typed)), ...towns];
+  }
+  return [];
+}
+
+async function findTowns(db: Db, text: string, country: string | null): Promise<Town[]> {
+  const words = foldWords(text).filter((word) => !hasDigit(word));
+  const key = keyOfWords(words);
+  if (key.length < SHORTEST_QUERY) return [];
+
+  const named = await townsNamed(db, { keys: [key], country });
+  const begun = await townsStarting(db, { prefix: key, country });
+  const qualified = await findQualified(db, words, country, (name) => [name]);
+  const towns = [...named, ...begun];
+  if (qualified.length === 0 && towns.length < ENOUGH_WITHOUT_TYPOS) {
+    const mistyped = await townsNamed(db, { keys: oneEditAway(key), country });
+    towns.push(...mistyped.map((town) => ({ ...town, weight: town.weight / TYPO_DISCOUNT })));
+  }
+  towns.sort((a, b) => b.weight - a.weight);
+
+  const [beforeComma = '', ...afterComma] = text.split(',');
+  const found = afterComma.length > 0 ? [...qualified, ...towns] : [...towns, ...qualified];
+  if (found.length > 0) return found;
+
+  const mistyped = await findQualified(db, words, country, oneEditAway);
+  // The table has no counties and no regions' local names, so an unknown one is passed over.
+  return mistyped.length === 0 && afterComma.length > 0
+    ? findTowns(db, beforeComma, country)
+    : mistyped;
+}
+
+/** The towns or postcodes that typed text could mean, best first. */
+export async function suggestPlaces(db: Db, query: PlaceQuery): Promise<Place[]> {
+  const country = query.country ?? null;
+  const words = foldWords(query.q);
+  if (words.join('').length < SHORTEST_QUERY) return [];
+  const postcodes = words.some(hasDigit) ? await findPostcodes(db, words, country) : [];
+  return toChoices(postcodes.length > 0 ? postcodes : await findTowns(db, query.q, country));
+}
