@@ -1,0 +1,42 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { connection } from '@/api/connection';
+import { isInForeground, watchForeground } from '@/platform/foreground';
+import { watchNetwork } from '@/platform/network';
+import type { Services } from './services';
+
+/** Restores the session, and keeps it current while the app is in front. Returns how to stop. */
+export function startServices({ database, session }: Services): () => void {
+  const accountData = () => session.store.getState().data;
+
+  function catchUp() {
+    void accountData()?.refresh();
+    void session.refreshUser();
+  }
+
+  database.warmUp();
+  void session.restore().then(session.refreshUser);
+
+  const stops = [
+    connection.subscribe((state) => {
+      onlineManager.setOnline(state === 'online');
+      // Some call got through, so a feed that is backing off need wait no longer.
+      if (state === 'online') accountData()?.skipBackoff();
+    }),
+    watchForeground((inForeground) => {
+      focusManager.setFocused(inForeground);
+      if (inForeground) catchUp();
+      else accountData()?.pause();
+    }),
+    watchNetwork((connected) => {
+      if (!connected) connection.setState('offline');
+      else if (connection.getState() === 'offline') connection.setState('online');
+      // A call held on the network that was left would hang until it timed out.
+      if (isInForeground()) catchUp();
+    }),
+  ];
+
+  return () => {
+    stops.forEach((stop) => stop());
+    accountData()?.pause();
+  };
+}

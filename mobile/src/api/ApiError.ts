@@ -1,0 +1,38 @@
+import type { Place, RefusalCode, Repair } from '@mendlane/domain';
+
+type Kind = 'refused' | 'offline' | 'insecure' | 'timeout';
+
+interface Details {
+  kind: Kind;
+  message: string;
+  code?: RefusalCode;
+  fields?: Record<string, string>;
+  repair?: Repair;
+  places?: Place[];
+  retryAfterSeconds?: number;
+}
+
+/** Every failed call. Only `refused` means that the server answered. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly kind: Kind;
+  readonly code?: RefusalCode;
+  /** A sentence for each faulty field, by its dotted path. */
+  readonly fields: Record<string, string>;
+  readonly repair?: Repair;
+  readonly places?: Place[];
+  readonly retryAfterSeconds?: number;
+
+  constructor(details: Details) {
+    super(details.message);
+    this.kind = details.kind;
+    this.code = details.code;
+    this.fields = details.fields ?? {};
+    this.repair = details.repair;
+    this.places = details.places;
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+}
+
+export const isRefusal = (error: unknown, code: RefusalCode): boolean =>
+  error instanceof ApiError && error.code === code;

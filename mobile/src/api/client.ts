@@ -1,0 +1,82 @@
+import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import retryFailures, { exponentialDelay } from 'axios-retry';
+import type * as z from 'zod';
+import { apiOrigin } from '@/platform/apiOrigin';
+import { hasNetwork } from '@/platform/network';
+import type { ApiError } from './ApiError';
+import { connection } from './connection';
+import { explainSilence, readRefusal, refusal } from './failures';
+
+export const TIMEOUT_MS = 15_000;
+const RETRIES = 2;
+
+interface Caller {
+  token: string;
+  onRefusal: (error: ApiError) => void;
+}
+
+interface Call extends Pick<AxiosRequestConfig<unknown>, 'data' | 'signal' | 'timeout'> {
+  url: string;
+  method?: 'GET' | 'POST' | 'PATCH';
+  params?: object;
+  /** Whether arriving twice is harmless, as it is for a read or a write that carries its id. */
+  repeatable?: boolean;
+}
+
+const http = create({
+  baseURL: apiOrigin,
+  // No `url` can then lead the token away from our origin.
+  allowAbsoluteUrls: false,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+  validateStatus: () => true,
+});
+
+retryFailures(http, {
+  retryCondition: async ({ code }) => code === AxiosError.ERR_NETWORK && (await hasNetwork()),
+  retryDelay: exponentialDelay,
+  shouldResetTimeout: true,
+});
+
+let currentCaller: Caller | null = null;
+
+export function callAs(caller: Caller | null): void {
+  currentCaller = caller;
+}
+
+async function send(
+  { method = 'GET', repeatable = method === 'GET', ...call }: Call,
+  token?: string,
+) {
+  try {
+    const response = await http.request<unknown>({
+      ...call,
+      method,
+      // Set here and not by an interceptor, which would give a retry the next account's token.
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      'axios-retry': { retries: repeatable ? RETRIES : 0 },
+    });
+    connection.setState('online');
+    return response;
+  } catch (error) {
+    if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
+    const failure = await explainSilence(error);
+    connection.setState(failure.kind === 'insecure' ? 'insecure' : 'offline');
+    throw failure;
+  }
+}
+
+export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Promise<Answer> {
+  const caller = currentCaller;
+  const response = await send(call, caller?.token);
+  if (caller !== currentCaller) throw refusal('signed_out');
+
+  if (response.status >= 400) {
+    const error = readRefusal(response);
+    caller?.onRefusal(error);
+    throw error;
+  }
+  const answer = schema.safeParse(response.data);
+  if (!answer.success) throw Object.assign(refusal('server_error'), { cause: answer.error });
+  return answer.data;
+}

@@ -1,0 +1,31 @@
+import {
+  feedSchema,
+  LIMITS,
+  repairSchema,
+  type Booking,
+  type Move,
+  type ReadMark,
+} from '@mendlane/domain';
+import * as z from 'zod';
+import { request, TIMEOUT_MS } from './client';
+
+export const repairUrl = (id: string) => `/repairs/${encodeURIComponent(id)}`;
+
+export const fetchFeed = (from: { since?: string; wait: number }, signal: AbortSignal) =>
+  request(feedSchema, {
+    url: '/repairs',
+    params: { ...from, threads: true, limit: LIMITS.pageSize },
+    timeout: from.wait * 1000 + TIMEOUT_MS,
+    signal,
+  });
+
+export const fetchRepair = (id: string) => request(repairSchema, { url: repairUrl(id) });
+
+export const bookRepair = (data: Booking) =>
+  request(repairSchema, { method: 'POST', url: '/repairs', data, repeatable: true });
+
+export const moveRepair = (id: string, data: Move) =>
+  request(repairSchema, { method: 'POST', url: `${repairUrl(id)}/status`, data });
+
+export const markRead = (id: string, data: ReadMark) =>
+  request(z.unknown(), { method: 'POST', url: `${repairUrl(id)}/read`, data, repeatable: true });

@@ -1,0 +1,21 @@
+import { useServices } from '@context/ServicesContext';
+import { useMutation } from '@tanstack/react-query';
+import { changeUser, requestCode, revokeToken, verifyCode } from '@/api/account';
+
+export const useRequestCode = () => useMutation({ mutationFn: requestCode });
+
+export function useVerifyCode() {
+  const { session } = useServices();
+  return useMutation({ mutationFn: verifyCode, onSuccess: session.begin });
+}
+
+export function useChangeUser() {
+  const { session } = useServices();
+  return useMutation({ mutationFn: changeUser, onSuccess: session.setUser });
+}
+
+/** Works offline too: the device forgets the token, which then lapses unused. */
+export function useSignOut() {
+  const { session } = useServices();
+  return useMutation({ mutationFn: () => revokeToken().then(session.end, session.end) });
+}

@@ -1,0 +1,89 @@
+import { useAccountData } from '@context/SessionContext';
+import { isClosed, type Move, type Repair } from '@mendlane/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { bookRepair, fetchRepair, markRead, moveRepair } from '@/api/repairs';
+import type { Loadable } from './loadable';
+import { useConnectionState } from './useConnection';
+import { DEVICES_KEY } from './useDevices';
+
+const newestFirst = (repairs: Repair[]): Repair[] =>
+  repairs
+    .map((repair) => ({ repair, at: Date.parse(repair.closedAt ?? repair.updatedAt) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ repair }) => repair);
+
+function useRepairList({ closed }: { closed: boolean }): Loadable<Repair[]> {
+  const { replica, syncStatus, refresh } = useAccountData();
+  const error = useStore(syncStatus, (status) => status.error);
+  const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
+  const listed = useStore(
+    replica.store,
+    useShallow(({ repairs }) =>
+      [...repairs.values()].filter(({ status }) => isClosed(status) === closed),
+    ),
+  );
+  const data = useMemo(() => (known ? newestFirst(listed) : undefined), [known, listed]);
+  return { data, error, refresh };
+}
+
+/** Active repairs, the last updated first. */
+export const useRepairs = () => useRepairList({ closed: false });
+
+/** Closed repairs, the last closed first. */
+export const useHistory = () => useRepairList({ closed: true });
+
+export function useRepair(id: string): Loadable<Repair> {
+  const { replica, syncStatus, refresh } = useAccountData();
+  const repair = useStore(replica.store, ({ repairs }) => repairs.get(id.toLowerCase()));
+  const restored = useStore(replica.store, (state) => state.restored);
+  const syncError = useStore(syncStatus, (status) => status.error);
+
+  const { error, refetch } = useQuery({
+    queryKey: ['repair', id],
+    queryFn: async () => {
+      replica.accept({ repairs: [await fetchRepair(id)] });
+      return null;
+    },
+    enabled: restored && !repair,
+    staleTime: 0,
+  });
+
+  return repair
+    ? { data: repair, error: syncError, refresh }
+    : { data: undefined, error, refresh: () => refetch() };
+}
+
+export function useBookRepair() {
+  const { replica } = useAccountData();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: bookRepair,
+    onSuccess: (repair) => {
+      replica.accept({ repairs: [repair] });
+      void queryClient.invalidateQueries({ queryKey: DEVICES_KEY });
+    },
+  });
+}
+
+export function useMoveRepair(id: string) {
+  const { replica } = useAccountData();
+  return useMutation({
+    mutationFn: (move: Move) => moveRepair(id, move),
+    onSuccess: (repair) => replica.accept({ repairs: [repair] }),
+  });
+}
+
+/** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
+export function useMarkRead({ id, unread, events, messageCount }: Repair): void {
+  const focused = useIsFocused();
+  const online = useConnectionState() === 'online';
+  const due = focused && online && unread > 0;
+
+  useEffect(() => {
+    if (due) markRead(id, { events: events.length, messages: messageCount }).catch(() => undefined);
+  }, [due, id, events.length, messageCount]);
+}

@@ -1,0 +1,135 @@
+import { useServices } from '@context/ServicesContext';
+import { useAccountData, useUser } from '@context/SessionContext';
+import type { Shop, ShopChange } from '@mendlane/domain';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { isRefusal } from '@/api/ApiError';
+import { refusal } from '@/api/failures';
+import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
+import type { ShopSearch } from '@/offline/savedShops';
+import type { Loadable } from './loadable';
+
+const APPROVAL_CHECK_MS = 5000;
+
+const shopKey = (id: string | null) => ['shop', id];
+
+interface ShopList extends Loadable<Shop[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+/** Shops that have been seen open at once, and read offline. */
+function useRememberShops() {
+  const queryClient = useQueryClient();
+  const account = useAccountData();
+  return (shops: Shop[]) => {
+    for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
+    void account.shops.save(shops);
+  };
+}
+
+export function useShops({ origin, kind }: ShopSearch): ShopList {
+  const { shops } = useAccountData();
+  const remember = useRememberShops();
+  const filters = { lat: origin?.lat, lng: origin?.lng, kind };
+
+  const { data, error, refetch, hasNextPage, fetchNextPage, errorUpdateCount } = useInfiniteQuery({
+    queryKey: ['shops', filters],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await fetchShops({ ...filters, cursor }, signal);
+      remember(page.items);
+      return page;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+  const { data: saved } = useQuery({
+    queryKey: ['savedShops', filters],
+    queryFn: () => shops.search({ origin, kind }),
+    enabled: !data && errorUpdateCount > 0,
+    gcTime: 0,
+  });
+
+  return {
+    // That none are saved does not show that there are none.
+    data: data ?? (saved?.length ? saved : undefined),
+    error,
+    refresh: () => refetch(),
+    hasMore: hasNextPage,
+    loadMore: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}
+
+/** Only its own staff can see an unapproved shop, and they are waiting for that to change. */
+export function useShop(id: string | null): Loadable<Shop> {
+  const { shops } = useAccountData();
+
+  async function load(shopId: string) {
+    try {
+      const shop = await fetchShop(shopId);
+      void shops.save([shop]);
+      return shop;
+    } catch (error) {
+      if (isRefusal(error, 'not_found')) void shops.remove(shopId);
+      throw error;
+    }
+  }
+
+  const { data, error, refetch } = useQuery({
+    queryKey: shopKey(id),
+    queryFn: id ? () => load(id) : skipToken,
+    refetchInterval: ({ state }) => state.data?.approved === false && APPROVAL_CHECK_MS,
+  });
+  const { data: saved } = useQuery({
+    queryKey: ['savedShop', id],
+    queryFn: id && !data ? () => shops.find(id) : skipToken,
+    gcTime: 0,
+  });
+
+  return {
+    data: isRefusal(error, 'not_found') ? undefined : (data ?? saved ?? undefined),
+    error,
+    refresh: () => refetch(),
+  };
+}
+
+export const useOwnShop = (): Loadable<Shop> => useShop(useUser().shopId);
+
+export function useCreateShop() {
+  const { session } = useServices();
+  const user = useUser();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: createShop,
+    onSuccess: (shop) => {
+      queryClient.setQueryData(shopKey(shop.id), shop);
+      return session.setUser({ ...user, shopId: shop.id, shopRole: 'owner' });
+    },
+    onError: (error) => {
+      // An earlier try was stored, but its answer was lost.
+      if (isRefusal(error, 'already_has_shop')) void session.refreshUser();
+    },
+  });
+}
+
+export function useChangeShop() {
+  const { shopId } = useUser();
+  const queryClient = useQueryClient();
+  const remember = useRememberShops();
+  return useMutation({
+    mutationFn: (change: ShopChange) =>
+      shopId ? changeShop(shopId, change) : Promise.reject(refusal('not_allowed')),
+    onSuccess: async (shop) => {
+      await queryClient.cancelQueries({ queryKey: shopKey(shop.id) });
+      remember([shop]);
+    },
+  });
+}

@@ -1,0 +1,55 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Database, Work } from './database';
+
+export type Cache = ReturnType<typeof openCache>;
+
+const empty = (sqlite: SQLiteDatabase) =>
+  sqlite.execAsync('delete from feed; delete from repairs; delete from shops');
+
+/** If this fails the rows stay, but `openCache` shows them to no other account. */
+export const wipeCache = (database: Database): Promise<void> =>
+  database.run(empty).catch(() => undefined);
+
+/**
+ * One account's copy of what the server holds. The app can do without it, as it must in a private
+ * window or on a full disk, so the first failure closes it. That also keeps a later feed position
+ * from being saved after rows that were lost.
+ */
+export function openCache(database: Database, scope: string) {
+  let open = true;
+
+  const close = () => {
+    open = false;
+  };
+
+  const attempt = <Result>(work: Work<Result>) =>
+    database
+      .run(async (sqlite) => (open ? work(sqlite) : undefined))
+      .catch((error: unknown) => {
+        if (open) console.warn('Carrying on without the offline cache.', error);
+        close();
+        return undefined;
+      });
+
+  const write = (work: Work<unknown>): Promise<void> =>
+    attempt((sqlite) =>
+      sqlite.withTransactionAsync(async () => {
+        await work(sqlite);
+      }),
+    );
+
+  const rows = async <Row>(sql: string, ...values: string[]): Promise<Row[]> =>
+    (await attempt((sqlite) => sqlite.getAllAsync<Row>(sql, values))) ?? [];
+
+  /** The JSON in the `body` column of each row. */
+  const bodies = async <Body>(sql: string, ...values: string[]): Promise<Body[]> =>
+    (await rows<{ body: string }>(sql, ...values)).map(({ body }) => JSON.parse(body) as Body);
+
+  void write(async (sqlite) => {
+    if (await sqlite.getFirstAsync('select 1 from feed where scope = ?', [scope])) return;
+    await empty(sqlite);
+    await sqlite.runAsync('insert into feed (scope) values (?)', [scope]);
+  });
+
+  return { rows, bodies, write, close };
+}

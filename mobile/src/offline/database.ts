@@ -1,0 +1,30 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { migrate } from './migrations';
+
+export type Work<Result> = (sqlite: SQLiteDatabase) => Promise<Result>;
+
+export type Database = ReturnType<typeof createDatabase>;
+
+/**
+ * Opens on first use and runs one piece of work at a time, in order, because an expo-sqlite
+ * transaction takes in any other statement that runs while it is open.
+ */
+export function createDatabase(open: () => Promise<SQLiteDatabase>) {
+  let opened: Promise<SQLiteDatabase> | undefined;
+  let idle: Promise<unknown> = Promise.resolve();
+
+  async function prepare() {
+    const sqlite = await open();
+    await sqlite.execAsync('pragma foreign_keys = on; pragma secure_delete = on');
+    await migrate(sqlite);
+    return sqlite;
+  }
+
+  function run<Result>(work: Work<Result>): Promise<Result> {
+    const result = idle.then(() => (opened ??= prepare())).then(work);
+    idle = result.catch(() => undefined);
+    return result;
+  }
+
+  return { run, warmUp: () => void run(() => Promise.resolve()) };
+}

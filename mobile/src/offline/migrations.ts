@@ -1,0 +1,26 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+/** Append only: a database's `user_version` counts the steps that it has had. */
+const MIGRATIONS = [
+  `create table feed (scope text primary key, since text, synced_at integer);
+   create table repairs (id text primary key, version integer not null, body text not null);
+   create table messages (
+     repair_id text not null references repairs on delete cascade,
+     position integer not null,
+     body text not null,
+     primary key (repair_id, position)
+   );
+   create table shops (id text primary key, seen_at integer not null, body text not null);`,
+];
+
+export async function migrate(sqlite: SQLiteDatabase): Promise<void> {
+  const row = await sqlite.getFirstAsync<{ user_version: number }>('pragma user_version');
+  const done = row?.user_version ?? 0;
+  if (done > MIGRATIONS.length) throw new Error('The database is from a later release.');
+  if (done === MIGRATIONS.length) return;
+
+  await sqlite.withTransactionAsync(async () => {
+    for (const step of MIGRATIONS.slice(done)) await sqlite.execAsync(step);
+    await sqlite.execAsync(`pragma user_version = ${MIGRATIONS.length}`);
+  });
+}

@@ -1,0 +1,95 @@
+import type { Feed, Message, Repair } from '@mendlane/domain';
+import { createStore } from 'zustand/vanilla';
+import {
+  newerMessages,
+  newerRepairs,
+  withMessages,
+  withRepairs,
+  type Repairs,
+  type Threads,
+} from './merge';
+import type { FeedPosition, SavedRepairs } from './savedRepairs';
+
+export type Replica = ReturnType<typeof createReplica>;
+
+interface Contents extends FeedPosition {
+  repairs: Repairs;
+  threads: Threads;
+}
+
+interface Parts {
+  saved: SavedRepairs;
+  fetchThread: (repairId: string) => Promise<Message[]>;
+}
+
+const NOTHING: Contents = {
+  repairs: new Map(),
+  threads: new Map(),
+  since: undefined,
+  syncedAt: null,
+};
+
+/**
+ * An account's repairs and threads in memory, where screens read them. Repairs are read from disk
+ * once, and a thread when it is wanted. Changes show at once and are saved behind.
+ */
+export function createReplica({ saved, fetchThread }: Parts) {
+  const store = createStore(() => ({ ...NOTHING, restored: false }));
+
+  async function restore() {
+    const [copies, position] = await Promise.all([saved.all(), saved.position()]);
+    store.setState(({ repairs }) => ({
+      ...position,
+      repairs: withRepairs(repairs, newerRepairs(repairs, copies)),
+      restored: true,
+    }));
+  }
+
+  /** Takes copies from any answer, in any order. */
+  function accept(copies: { repairs?: Repair[]; messages?: Message[] }): void {
+    const held = store.getState();
+    const repairs = newerRepairs(held.repairs, copies.repairs ?? []);
+    const messages = newerMessages(held.threads, copies.messages ?? []);
+    if (repairs.length + messages.length === 0) return;
+
+    store.setState({
+      repairs: withRepairs(held.repairs, repairs),
+      threads: withMessages(held.threads, messages),
+    });
+    void saved.save(repairs, messages);
+  }
+
+  async function completeThread({ id, messageCount }: Pick<Repair, 'id' | 'messageCount'>) {
+    // Positions have no gaps, so the last one is in its place only if all before it are held.
+    const isWhole = () =>
+      messageCount === 0 ||
+      store.getState().threads.get(id)?.[messageCount - 1]?.position === messageCount;
+    if (isWhole()) return;
+
+    const copies = await saved.thread(id);
+    store.setState(({ threads }) => ({
+      threads: withMessages(threads, newerMessages(threads, copies)),
+    }));
+    if (!isWhole()) accept({ messages: await fetchThread(id) });
+  }
+
+  /** The position moves last, so a page that is cut short is read again. */
+  async function applyPage(page: Feed, signal: AbortSignal): Promise<void> {
+    if (page.reset) {
+      store.setState(NOTHING);
+      void saved.clear();
+    }
+    accept({ repairs: page.items, messages: page.messages });
+    for (const repair of page.items) {
+      await completeThread(repair);
+      if (signal.aborted) return;
+    }
+
+    const syncedAt = page.next ? store.getState().syncedAt : new Date();
+    const position = { since: page.since, syncedAt };
+    store.setState(position);
+    void saved.savePosition(position);
+  }
+
+  return { store, restoring: restore(), accept, completeThread, applyPage };
+}

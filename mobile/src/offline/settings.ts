@@ -1,0 +1,39 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { readStored } from './readStored';
+
+const KEY = 'mendlane.settings';
+const valuesSchema = z.record(z.string(), z.unknown());
+
+interface SettingsState {
+  loaded: boolean;
+  values: Record<string, unknown>;
+}
+
+/** Small choices that outlast a restart, but not a sign-out. */
+export function createSettings(storage: AsyncStorageStatic) {
+  const store = createStore<SettingsState>(() => ({ loaded: false, values: {} }));
+
+  const loading = storage
+    .getItem(KEY)
+    .catch(() => null)
+    .then((text) => {
+      const saved = readStored(text, valuesSchema);
+      store.setState(({ values }) => ({ loaded: true, values: { ...saved, ...values } }));
+    });
+
+  async function set(key: string, value: unknown): Promise<void> {
+    store.setState(({ values }) => ({ values: { ...values, [key]: value } }));
+    await loading;
+    await storage.setItem(KEY, JSON.stringify(store.getState().values));
+  }
+
+  async function wipe(): Promise<void> {
+    await loading;
+    store.setState({ values: {} });
+    await storage.removeItem(KEY);
+  }
+
+  return { store, set, wipe };
+}

@@ -1,0 +1,77 @@
+import { LIMITS, type Feed } from '@mendlane/domain';
+import { createStore } from 'zustand/vanilla';
+import { backoffMs, sleep } from './backoff';
+import type { Replica } from './replica';
+
+// A server that is shutting down answers held calls at once, and must not be asked in a spin.
+const SHORTEST_HOLD_MS = 1000;
+
+export type FetchFeed = (
+  from: { since?: string; wait: number },
+  signal: AbortSignal,
+) => Promise<Feed>;
+
+/** Keeps a replica current by following the change feed, one call at a time. */
+export function createSync(replica: Replica, fetchFeed: FetchFeed) {
+  const store = createStore<{ error: Error | null }>(() => ({ error: null }));
+  let run: AbortController | undefined;
+  let backingOff = false;
+
+  /** Tells whether the feed's end was reached. */
+  async function readPage(hold: boolean, signal: AbortSignal): Promise<boolean> {
+    const { since } = replica.store.getState();
+    const askedAt = performance.now();
+    const page = await fetchFeed({ since, wait: hold ? LIMITS.feedWaitSeconds : 0 }, signal);
+    if (signal.aborted) return false;
+
+    await replica.applyPage(page, signal);
+    store.setState({ error: null });
+    if (hold && page.items.length === 0) {
+      await sleep(askedAt + SHORTEST_HOLD_MS - performance.now(), signal);
+    }
+    return page.next === null;
+  }
+
+  async function backOff(error: unknown, failures: number, signal: AbortSignal) {
+    if (signal.aborted) return;
+    if (error instanceof Error) store.setState({ error });
+    backingOff = true;
+    await sleep(backoffMs(failures), signal);
+    backingOff = false;
+  }
+
+  async function follow(signal: AbortSignal, onSettled: () => void) {
+    await replica.restoring;
+    let caughtUp = false;
+    let failures = 0;
+    while (!signal.aborted) {
+      try {
+        caughtUp = await readPage(caughtUp, signal);
+        failures = 0;
+        if (caughtUp) onSettled();
+      } catch (error) {
+        caughtUp = false;
+        failures += 1;
+        onSettled();
+        await backOff(error, failures, signal);
+      }
+    }
+    onSettled();
+  }
+
+  const pause = () => run?.abort();
+
+  /** Asks now and goes on following. Resolves once caught up, failed or paused. */
+  function resume(): Promise<void> {
+    pause();
+    run = new AbortController();
+    const { signal } = run;
+    return new Promise((resolve) => void follow(signal, resolve));
+  }
+
+  function skipBackoff(): void {
+    if (backingOff && !run?.signal.aborted) void resume();
+  }
+
+  return { store, resume, pause, skipBackoff };
+}

@@ -1,0 +1,52 @@
+import { MINUTE_MS, roundPosition, type Point } from '@mendlane/domain';
+import * as Location from 'expo-location';
+
+const PATIENCE_MS = 8000;
+const GOOD_ENOUGH = { maxAge: 5 * MINUTE_MS, requiredAccuracy: 500 };
+
+type Access = 'granted' | 'unasked' | 'denied' | 'blocked';
+
+interface Fix {
+  state: 'found' | 'off' | 'timedOut';
+  position: Point | null;
+}
+
+const NO_FIX: Fix = { state: 'timedOut', position: null };
+
+function toAccess({ granted, status, canAskAgain }: Location.LocationPermissionResponse): Access {
+  if (granted) return 'granted';
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+  return canAskAgain ? 'denied' : 'blocked';
+}
+
+/** Never prompts. Some browsers cannot tell without asking. */
+export const readLocationAccess = (): Promise<Access> =>
+  Location.getForegroundPermissionsAsync().then(toAccess, () => 'unasked');
+
+export const askForLocation = (): Promise<Access> =>
+  Location.requestForegroundPermissionsAsync().then(toAccess, () => 'denied');
+
+async function readFix(): Promise<Fix> {
+  if (!(await Location.hasServicesEnabledAsync())) return { state: 'off', position: null };
+  const { coords } =
+    (await Location.getLastKnownPositionAsync(GOOD_ENOUGH)) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }));
+  return {
+    state: 'found',
+    position: roundPosition({ lat: coords.latitude, lng: coords.longitude }),
+  };
+}
+
+/** The exact position never leaves this module. Indoors a fix may never come, hence the limit. */
+export function locate(): Promise<Fix> {
+  return new Promise((resolve) => {
+    const giveUp = () => resolve(NO_FIX);
+    const timer = setTimeout(giveUp, PATIENCE_MS);
+    void readFix()
+      .then(resolve, giveUp)
+      .finally(() => clearTimeout(timer));
+  });
+}

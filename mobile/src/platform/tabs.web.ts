@@ -1,0 +1,33 @@
+import type { Tab } from './tabs';
+
+const NAME = 'mendlane.database';
+const DISPLACED = 'mendlane.displaced';
+// A tab that the browser has suspended never answers.
+const HANDOVER_MS = 3000;
+
+const displaced = sessionStorage.getItem(DISPLACED) !== null;
+sessionStorage.removeItem(DISPLACED);
+
+/** SQLite's worker holds its files until the page unloads, so stepping aside takes a reload. */
+function stepAside() {
+  sessionStorage.setItem(DISPLACED, 'true');
+  window.location.reload();
+}
+
+function claim(): Promise<void> {
+  const claimedAt = Date.now();
+  const channel = new BroadcastChannel(NAME);
+  channel.onmessage = ({ data: rivalAt }: MessageEvent<number>) => {
+    if (rivalAt >= claimedAt) stepAside();
+  };
+  channel.postMessage(claimedAt);
+
+  return new Promise((resolve, reject) => {
+    const holdUntilUnload = () => new Promise<never>(() => resolve());
+    navigator.locks
+      .request(NAME, { signal: AbortSignal.timeout(HANDOVER_MS) }, holdUntilUnload)
+      .catch(reject);
+  });
+}
+
+export const tab: Tab = { displaced, claim, reclaim: () => window.location.reload() };
