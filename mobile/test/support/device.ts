@@ -1,0 +1,50 @@
+import type { Point } from '@mendlane/domain';
+import { act } from '@testing-library/react-native';
+import { EventEmitter } from 'node:events';
+import { AppState } from 'react-native';
+
+type Permission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+const events = new EventEmitter();
+
+const factoryFresh = () => ({
+  online: true,
+  keychain: new Map<string, string>(),
+  databases: new Map<string, unknown>(),
+  location: {
+    permission: 'undetermined' as Permission,
+    /** What the person chooses at the prompt. */
+    answer: 'granted' as Permission,
+    prompts: 0,
+    switchedOn: true,
+    /** Null for a fix that never comes. */
+    position: { lat: 40.741895, lng: -73.989308 } as Point | null,
+  },
+});
+
+/** The phone under the app. Its storage outlives an unmount, so a second render is a restart. */
+export const device = {
+  ...factoryFresh(),
+
+  listen(event: string, listener: Parameters<EventEmitter['on']>[1]) {
+    events.on(event, listener);
+    return { remove: () => void events.off(event, listener) };
+  },
+
+  async setOnline(online: boolean) {
+    device.online = online;
+    await act(async () => void events.emit('network', { isConnected: online }));
+  },
+
+  async setAppState(state: 'active' | 'background') {
+    AppState.currentState = state;
+    await act(async () => void events.emit('change', state));
+  },
+
+  reset() {
+    Object.assign(device, factoryFresh());
+    events.removeAllListeners().setMaxListeners(0);
+    AppState.currentState = 'active';
+    jest.spyOn(AppState, 'addEventListener').mockImplementation(device.listen);
+  },
+};

@@ -1,0 +1,112 @@
+import {
+  REFUSALS,
+  type ErrorBody,
+  type Message,
+  type RefusalCode,
+  type Repair,
+} from '@mendlane/domain';
+import {
+  AxiosError,
+  CanceledError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig as Config,
+} from 'axios';
+import { device } from './device';
+import { createFeed } from './feed';
+
+interface Call {
+  /** Like `POST /repairs/:id/status`. */
+  route: string;
+  id: string;
+  body: Config['data'];
+  query: Config['params'];
+  token: string | undefined;
+}
+
+type Handler = (call: Call) => unknown;
+
+const ID = /[\da-f-]{36}/;
+
+export class Reply {
+  constructor(
+    readonly status: number,
+    readonly data: unknown,
+    readonly headers: Record<string, string> = {},
+  ) {}
+}
+
+type Extras = Omit<ErrorBody, 'error'> & { fields?: Record<string, string>; retryAfter?: number };
+
+export function refuse(code: RefusalCode, { fields, retryAfter, ...rest }: Extras = {}): Reply {
+  const [status, message] = REFUSALS[code];
+  const headers = retryAfter ? { 'retry-after': String(retryAfter) } : undefined;
+  return new Reply(status, { error: { code, message, fields }, ...rest }, headers);
+}
+
+export const aPage = <Item>(items: Item[], next: string | null = null) => ({ items, next });
+
+/** Answers that never arrive. */
+export const DROPPED = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+export const TIMED_OUT = new AxiosError('Timeout', AxiosError.ETIMEDOUT);
+
+const handlers = new Map<string, Handler>();
+let log: Call[] = [];
+let feed = createFeed();
+
+async function answer({ method = '', url = '', data, params, headers }: Config) {
+  const call = {
+    route: `${method.toUpperCase()} ${url.replace(ID, ':id')}`,
+    id: ID.exec(url)?.[0] ?? '',
+    body: data && JSON.parse(data),
+    query: params,
+    token: headers.get('Authorization')?.toString().replace('Bearer ', ''),
+  };
+  log.push(call);
+  const handler = handlers.get(call.route);
+  return handler ? handler(call) : refuse('not_found');
+}
+
+const cancellation = ({ signal }: Config) =>
+  new Promise((_, reject) =>
+    signal?.addEventListener?.('abort', () => reject(new CanceledError())),
+  );
+
+/** The API as a test scripts it, behind the app's real client. Unscripted routes answer 404. */
+export const server = {
+  /** A reply is a body, `refuse(…)`, `DROPPED`, or a function of the call that gives one. */
+  on(route: string, reply: Handler | object) {
+    handlers.set(route, typeof reply === 'function' ? (reply as Handler) : () => reply);
+  },
+
+  calls: (route: string) => log.filter((call) => call.route === route),
+
+  /** Puts repairs, with their new messages, on the change feed. */
+  publish: (repairs: Repair[], messages?: Message[]) => feed.publish(repairs, messages),
+
+  async adapter(config: Config): Promise<AxiosResponse> {
+    const result = device.online
+      ? await Promise.race([answer(config), cancellation(config)])
+      : DROPPED;
+    if (result instanceof AxiosError) throw new AxiosError(result.message, result.code, config);
+    const { status, data, headers } = result instanceof Reply ? result : new Reply(200, result);
+    return { status, statusText: '', data: JSON.stringify(data), headers, config };
+  },
+
+  reset() {
+    handlers.clear();
+    log = [];
+    feed = createFeed();
+    server.on('POST /auth/code', {});
+    server.on('POST /auth/sign-out', {});
+    server.on('POST /repairs/:id/read', {});
+    server.on('GET /devices', aPage([]));
+    server.on('GET /shops', aPage([]));
+    server.on('GET /repairs', ({ query }) => feed.read(query));
+    server.on('GET /repairs/:id', ({ id }) => feed.find(id) ?? refuse('not_found'));
+    server.on('GET /repairs/:id/messages', ({ id, query }) => {
+      const thread = feed.thread(id);
+      const end = Number(query.cursor ?? 0) + query.limit;
+      return aPage(thread.slice(end - query.limit, end), end < thread.length ? String(end) : null);
+    });
+  },
+};

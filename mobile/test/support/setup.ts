@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { connection } from '@/api/connection';
+import { device } from './device';
+import { server } from './server';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://mendlane.test';
+axios.defaults.adapter = server.adapter;
+
+jest.mock('../../global.css', () => ({}));
+jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
+jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));
+jest.mock('expo-network', () => jest.requireActual('./standIns/network'));
+jest.mock('expo-location', () => jest.requireActual('./standIns/location'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+// Nothing is laid out here, and FlashList draws no row until it has been measured.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setScheduler(queueMicrotask);
+// Queries keep a five-minute timer, which must not keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  device.reset();
+  server.reset();
+  connection.setState('online');
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,40 @@
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
+import { device } from '../device';
+
+const engine = initSqlJs();
+
+/** Real SQLite, in memory, behind the part of expo-sqlite's async API that the app uses. */
+async function createDatabase() {
+  const sqlite = new (await engine).Database();
+
+  async function getAllAsync(sql: string, values: unknown[] = []) {
+    const statement = sqlite.prepare(sql, values);
+    const rows = [];
+    while (statement.step()) rows.push(statement.getAsObject());
+    statement.free();
+    return rows;
+  }
+
+  return {
+    getAllAsync,
+    getFirstAsync: async (sql: string, values?: unknown[]) =>
+      (await getAllAsync(sql, values))[0] ?? null,
+    runAsync: async (sql: string, values: unknown[]) => void sqlite.run(sql, values),
+    execAsync: async (sql: string) => void sqlite.exec(sql),
+    async withTransactionAsync(task: () => Promise<void>) {
+      try {
+        sqlite.exec('begin');
+        await task();
+        sqlite.exec('commit');
+      } catch (error) {
+        sqlite.exec('rollback');
+        throw error;
+      }
+    },
+  };
+}
+
+export async function openDatabaseAsync(name: string) {
+  if (!device.databases.has(name)) device.databases.set(name, createDatabase());
+  return device.databases.get(name);
+}
