@@ -5,6 +5,8 @@ const KINDS = 'smartphone tablet laptop desktop smartwatch console macbook other
 const kindIndexes = KINDS.map(
   (kind) => /* sql */ `
     create index shops_nearest_${kind} on shops using gist (pos)
+      where approved and '${kind}' = any(device_kinds);
+    create index shops_by_name_${kind} on shops (lower(name), id)
       where approved and '${kind}' = any(device_kinds);`,
 );
 

@@ -38,6 +38,7 @@ export const places = /* sql */ `
     region text not null,
     lat float8 not null,
     lng float8 not null,
+    rough boolean not null default false,
     primary key (key, country)
   );
 

@@ -35,5 +35,7 @@ export interface PlaceTables {
     region: string;
     lat: number;
     lng: number;
+    /** Its position is only its district's. */
+    rough: boolean;
   };
 }

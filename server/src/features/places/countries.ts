@@ -7,6 +7,10 @@ const CURRENCIES = new Set([
   ...Intl.supportedValuesOf('currency'),
 ]);
 const SHORT_NAMES: Record<string, string[]> = { US: ['usa'], GB: ['uk'], AE: ['uae'] };
+const TERRITORIES: Record<string, string[]> = {
+  US: ['PR', 'VI', 'GU', 'AS', 'MP'],
+  FR: ['GP', 'MQ', 'GF', 'RE', 'YT'],
+};
 const englishNames = new Intl.DisplayNames('en', { type: 'region' });
 
 /** Undefined for a code that is no country's. */
@@ -15,6 +19,10 @@ export const currencyOf = (country: string): string | undefined => CURRENCY_BY_C
 export const isCurrency = (code: string): boolean => CURRENCIES.has(code);
 
 export const countryName = (country: string): string => englishNames.of(country) ?? country;
+
+/** Some territories have a code of their own, yet addresses there name the larger country. */
+export const belongsTo = (place: { country: string }, country: string): boolean =>
+  place.country === country || (TERRITORIES[country]?.includes(place.country) ?? false);
 
 const knownKeys = new Map<string, string[]>();
 

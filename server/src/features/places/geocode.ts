@@ -1,13 +1,12 @@
 import { haversineKm, type Place, type Point } from '@mendlane/domain';
 import type { Db } from '../../db/database';
-import { namesStreet, readAddress, type Address } from './address';
+import { namesStreet, readAddress, standsAlone, type Address } from './address';
 import { hasDigit, keyOf } from './fold';
 import { toChoices } from './labels';
 import { findMentions, narrowDown, type Mention } from './mentions';
-import { postcodeKeys } from './postcode-keys';
+import { couldServe, postcodeKeys } from './postcodes';
 import { postcodesKeyed, type Postcode } from './queries';
 
-const POSTCODE_REACH_KM = 50;
 const SAME_TOWN_KM = 15;
 const SIZEABLE_SHARE = 1 / 10;
 
@@ -47,37 +46,45 @@ function byTown(mentions: Mention[]): Geocoded {
   const [narrower] = candidates.flatMap((candidate) => narrowDown(candidate, mentions) ?? []);
   if (narrower) return at(narrower.town);
 
-  const hasRival = candidates.some(
+  if (best.region !== 'same' && best.alsoRegion) return ask;
+  const rivals = [
+    ...candidates,
+    ...mentions.filter(
+      (other) => standsAlone(other) && other.end <= best.start && other.region === best.region,
+    ),
+  ];
+  const hasRival = rivals.some(
     ({ town }) =>
       town.weight >= best.town.weight * SIZEABLE_SHARE &&
       haversineKm(town, best.town) > SAME_TOWN_KM,
   );
-  return hasRival ? ask : at(best.town);
+  return hasRival ? { choices: toChoices(rivals.map(({ town }) => town)) } : at(best.town);
 }
 
 /** Places an address by its postcode, else by its town, and asks when the text leaves doubt. */
 export async function geocode(db: Db, text: string, country: string): Promise<Geocoded> {
   const address = readAddress(text);
-  const { mentions, endsAt } = await findMentions(db, address, country);
+  const { mentions, lastRegion, endsAt } = await findMentions(db, address, country);
   const postcodes = await findPostcodes(db, address, country);
-  const towns = namesakes(mentions)
-    .filter(({ placed }) => placed)
-    .map(({ town }) => town);
+  const named = namesakes(mentions).filter(({ placed, region }) => placed && region !== 'other');
+  const towns = named.map(({ town }) => town);
+  const townNear = (postcode: Postcode) => towns.find((town) => couldServe(postcode, town));
+  const isOwnNameGiven = ({ name }: Postcode) =>
+    address.phrases.some((phrase) => phrase.key === keyOf(name) && !namesStreet(phrase));
+  const leadsTown = (start: number) =>
+    named.some(
+      (mention) => standsAlone(mention) && mention.start - mention.before.length === start,
+    );
 
-  // A house number can read as a postcode, so one counts only beside its town or at the end.
-  const isBorneOut = (postcode: Postcode) =>
-    towns.some((town) => haversineKm(town, postcode) <= POSTCODE_REACH_KM) ||
-    address.phrases.some((phrase) => phrase.key === keyOf(postcode.name) && !namesStreet(phrase));
-  const leadsStreet = (start: number) =>
-    start === 0 && !endsAt(1) && !mentions.some((mention) => mention.placed && mention.start <= 2);
-  const confirmed = postcodes.find(
-    (postcode) => !leadsStreet(postcode.start) && isBorneOut(postcode),
+  // A house number can read as a postcode, so one needs its town's support or a postcode's place.
+  const possible = postcodes.filter(
+    ({ start }) => start > 0 || leadsTown(start) || address.words.every(hasDigit),
   );
-  if (confirmed) return at(confirmed);
+  const confirmed = possible.find((postcode) => townNear(postcode) ?? isOwnNameGiven(postcode));
+  if (confirmed) return at(confirmed.rough ? (townNear(confirmed) ?? confirmed) : confirmed);
 
-  const last = postcodes.find(
-    ({ start }) => endsAt(start) && (start > 0 || address.words.length <= 2),
-  );
-  if (!last) return byTown(mentions);
-  return towns.length > 0 ? { choices: toChoices([last, ...towns]) } : at(last);
+  const stated = possible.find(({ start }) => endsAt(start) || leadsTown(start));
+  if (!stated) return byTown(mentions);
+  const contradicted = towns.length > 0 || (lastRegion ?? stated.region) !== stated.region;
+  return contradicted ? { choices: toChoices([stated, ...towns]) } : at(stated);
 }

@@ -92,6 +92,7 @@ export async function loadPlaces(db: Db, dataDir: string): Promise<void> {
         region: 'text',
         lat: 'float8',
         lng: 'float8',
+        rough: 'bool',
       },
       postcodes.map((row) => [keyOf(row[1] ?? ''), ...row]),
     );

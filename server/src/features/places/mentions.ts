@@ -1,7 +1,7 @@
 import { haversineKm } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { isCode, namesStreet, standsAlone, type Address, type Phrase } from './address';
-import { countryKeys } from './countries';
+import { belongsTo, countryKeys } from './countries';
 import { keyOf } from './fold';
 import { regionsOf, townsNamed, type Town } from './queries';
 
@@ -15,11 +15,15 @@ export interface Mention extends Phrase {
   region: 'same' | 'other' | 'unnamed';
   /** It stands where a town's name does, not inside a street's or a building's. */
   placed: boolean;
+  /** The words may mean a region that this town is not in, as "Washington" may. */
+  alsoRegion: boolean;
 }
 
 export interface Reading {
   /** Likeliest first. */
   mentions: Mention[];
+  /** The region that the address closes with. */
+  lastRegion: string | undefined;
   /** Whether only codes, a region and the country come from this word on. */
   endsAt: (position: number) => boolean;
 }
@@ -52,23 +56,28 @@ export async function findMentions(
   const names = phrases.filter(
     (phrase) => phrase.key.length >= SHORTEST_NAME && !namesStreet(phrase) && !isPartOfArea(phrase),
   );
-  const towns = await townsNamed(db, { keys: names.map(({ key }) => key), country });
+  const towns = await townsNamed(db, { keys: names.map(({ key }) => key), country: null });
 
   const mentions = names.flatMap((phrase) => {
     const following = regions.filter(({ start }) => start >= phrase.end).map(({ name }) => name);
     const unmatched = following.length > 0 ? 'other' : 'unnamed';
+    const namesake = regions.find(({ start, end }) => start === phrase.start && end === phrase.end);
     const placed = standsAlone(phrase) || endsAt(phrase.end);
     return towns
-      .filter((town) => town.key === phrase.key && town.country === country)
+      .filter((town) => town.key === phrase.key && belongsTo(town, country))
       .map((town): Mention => ({
         ...phrase,
         town,
         placed,
+        alsoRegion: namesake !== undefined && !town.region.includes(namesake.name),
         region: following.includes(town.region) ? 'same' : unmatched,
       }));
   });
   mentions.sort((a, b) => standing(b) - standing(a) || b.end - a.end || a.start - b.start);
-  return { mentions, endsAt };
+  const closing = regions.findLast(
+    (region) => endsAt(region.end) && standsAlone(region) && !isPartOfArea(region),
+  );
+  return { mentions, lastRegion: closing?.name, endsAt };
 }
 
 /** In "Imola, Bologna" the last name is only the surroundings of the town that is meant. */

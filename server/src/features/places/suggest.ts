@@ -1,9 +1,10 @@
 import type { Place, PlaceQuery } from '@mendlane/domain';
 import type { Db } from '../../db/database';
+import { isCode } from './address';
 import { countryKeys } from './countries';
 import { foldWords, hasDigit, keyOf, keyOfWords, MOST_NAME_WORDS } from './fold';
 import { toChoices } from './labels';
-import { postcodeKeys } from './postcode-keys';
+import { couldServe, postcodeKeys } from './postcodes';
 import {
   postcodesKeyed,
   postcodesStarting,
@@ -20,13 +21,12 @@ const TYPO_DISCOUNT = 1000;
 
 async function findPostcodes(db: Db, words: string[], country: string | null): Promise<Postcode[]> {
   const typed = words.slice(words.findIndex(hasDigit));
-  const whole = await postcodesKeyed(db, { keys: postcodeKeys(typed) });
+  const longestFirst = await postcodesKeyed(db, { keys: postcodeKeys(typed) });
+  const whole = longestFirst.filter(
+    (one) => one === longestFirst.find((first) => first.country === one.country),
+  );
   const atHome = (postcode: Postcode) => postcode.country === country;
-  if (whole.some(atHome))
-    return whole
-      .filter(atHome)
-      .slice(0, 1)
-      .concat(whole.filter((one) => !atHome(one)));
+  if (whole.some(atHome)) return [...whole.filter(atHome), ...whole];
 
   const begun = await postcodesStarting(db, { prefix: words.join(''), country });
   return whole.length > 0 ? [...begun.filter(atHome), ...whole] : begun;
@@ -91,5 +91,12 @@ export async function suggestPlaces(db: Db, query: PlaceQuery): Promise<Place[]>
   const words = foldWords(query.q);
   if (words.join('').length < SHORTEST_QUERY) return [];
   const postcodes = words.some(hasDigit) ? await findPostcodes(db, words, country) : [];
-  return toChoices(postcodes.length > 0 ? postcodes : await findTowns(db, query.q, country));
+  if (postcodes.length > 0 && words.every(isCode)) return toChoices(postcodes);
+
+  // In "10115 Berlin" the town rules out New York's 10115.
+  const towns = await findTowns(db, query.q, country);
+  const agreeing = postcodes.filter(
+    (postcode) => towns.length === 0 || towns.some((town) => couldServe(postcode, town)),
+  );
+  return toChoices(agreeing.length > 0 ? agreeing : towns);
 }

@@ -1,3 +1,10 @@
+import { haversineKm, type Point } from '@mendlane/domain';
+
+const REACH_KM = 50;
+
+export const couldServe = (postcode: Point, town: Point): boolean =>
+  haversineKm(postcode, town) <= REACH_KM;
+
 // Tables often hold only a code's area: ZIP+4 and Dutch codes, then British, Canadian, Irish ones.
 const AREAS = [
   /^(\d{5})\d{4}$/,
