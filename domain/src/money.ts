@@ -19,7 +19,9 @@ export const toMajorUnits = (minor: number, currency: string): number =>
 export const editableMoney = (minor: number, currency: string, mark: DecimalMark = '.'): string =>
   toMajorUnits(minor, currency).toFixed(currencyDecimals(currency)).replace('.', mark);
 
-const SIGNS_AND_SPACING = /[\s'’$¢-¥\u20a0-\u20bf]/g;
+// Signs and gaps are dropped only where they mean nothing, or "49€90" would be read as 4,990.
+const OUTER_SIGNS = /^[$¢-¥\u20a0-\u20bf]|[$¢-¥\u20a0-\u20bf]$/g;
+const THOUSANDS_GAPS = /[\s'’](?=\d{3}(?!\d))/g;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of two allow for lakhs, as in 1,00,000.
 const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
@@ -36,7 +38,7 @@ export function parseMoney(
   mark: DecimalMark = '.',
 ): Parsed<number> {
   const typed = text.normalize('NFKC').toUpperCase().replace(currency, '');
-  const amount = typed.replace(SIGNS_AND_SPACING, '');
+  const amount = typed.trim().replace(OUTER_SIGNS, '').trim().replace(THOUSANDS_GAPS, '');
   if (/^[-−]/.test(amount)) return refuse('An amount can’t be negative.');
 
   const decimals = currencyDecimals(currency);

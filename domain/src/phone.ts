@@ -4,8 +4,11 @@ import type { Parsed } from './parsed';
 /** Reads a number as people type it into E.164. `country` places one without a country code. */
 export function parsePhone(text: string, country?: string | null): Parsed<string> {
   const home = country && isSupportedCountry(country) ? country : undefined;
-  const international = text.replace(/^\s*00/, '+');
-  const number = parsePhoneNumberFromString(international, home);
+  const typed = text.normalize('NFKC').trim();
+  // People write 00 for + everywhere, but some countries' own prefix, like 0011, starts that way.
+  const international = typed.replace(/^00/, '+');
+  const asDialled = parsePhoneNumberFromString(typed, home);
+  const number = asDialled?.isValid() ? asDialled : parsePhoneNumberFromString(international, home);
   if (number?.ext) return { ok: false, problem: 'Enter a number without an extension.' };
   if (number?.isPossible()) return { ok: true, value: number.number };
   return {
