@@ -13,8 +13,8 @@ interface Fix {
 
 const NO_FIX: Fix = { state: 'timedOut', position: null };
 
-function toAccess({ granted, status, canAskAgain }: Location.LocationPermissionResponse): Access {
-  if (granted) return 'granted';
+function toAccess({ status, canAskAgain }: Location.LocationPermissionResponse): Access {
+  if (status === Location.PermissionStatus.GRANTED) return 'granted';
   if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
   return canAskAgain ? 'denied' : 'blocked';
 }

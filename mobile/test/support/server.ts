@@ -5,7 +5,7 @@ import {
   type RefusalCode,
   type Repair,
 } from '@mendlane/domain';
-import {
+import axios, {
   AxiosError,
   CanceledError,
   type AxiosResponse,
@@ -17,6 +17,7 @@ import { createFeed } from './feed';
 interface Call {
   /** Like `POST /repairs/:id/status`. */
   route: string;
+  origin: string;
   id: string;
   body: Config['data'];
   query: Config['params'];
@@ -53,9 +54,11 @@ const handlers = new Map<string, Handler>();
 let log: Call[] = [];
 let feed = createFeed();
 
-async function answer({ method = '', url = '', data, params, headers }: Config) {
+async function answer(config: Config) {
+  const { method = '', url = '', data, params, headers } = config;
   const call = {
     route: `${method.toUpperCase()} ${url.replace(ID, ':id')}`,
+    origin: new URL(axios.getUri(config)).origin,
     id: ID.exec(url)?.[0] ?? '',
     body: data && JSON.parse(data),
     query: params,
@@ -76,6 +79,13 @@ export const server = {
   /** A reply is a body, `refuse(…)`, `DROPPED`, or a function of the call that gives one. */
   on(route: string, reply: Handler | object) {
     handlers.set(route, typeof reply === 'function' ? (reply as Handler) : () => reply);
+  },
+
+  /** Leaves a route's calls waiting, and returns the function that answers them. */
+  hold(route: string) {
+    let release: (reply: object) => void;
+    server.on(route, new Promise((resolve) => (release = resolve)));
+    return (reply: object) => release(reply);
   },
 
   calls: (route: string) => log.filter((call) => call.route === route),

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { requestCode } from '@/api/account';
+import { callAs, request } from '@/api/client';
+import { sendMessage } from '@/api/messages';
+import { fetchRepair, moveRepair } from '@/api/repairs';
+import { aMessage, aRepair } from '../support/fixtures';
+import { DROPPED, refuse, Reply, server, TIMED_OUT } from '../support/server';
+
+const { id } = aRepair();
+const message = aMessage({ repairId: id });
+const SEND = 'POST /repairs/:id/messages';
+
+beforeEach(() => callAs({ token: 'a', onRefusal: jest.fn() }));
+
+test('a write that carries its id is repeated after a dropped connection; a move is not', async () => {
+  server.on(SEND, () => (server.calls(SEND).length === 1 ? DROPPED : message));
+  await expect(sendMessage(id, { id: message.id, body: 'Hello' })).resolves.toEqual(message);
+  expect(server.calls(SEND).map(({ body }) => body.id)).toEqual([message.id, message.id]);
+
+  server.on('POST /repairs/:id/status', DROPPED);
+  await expect(moveRepair(id, { to: 'ready' })).rejects.toMatchObject({ kind: 'insecure' });
+  expect(server.calls('POST /repairs/:id/status')).toHaveLength(1);
+});
+
+test('a retry never goes out as the next account', async () => {
+  server.on(SEND, () => {
+    callAs({ token: 'b', onRefusal: jest.fn() });
+    return DROPPED;
+  });
+  await expect(sendMessage(id, { id: message.id, body: 'Hello' })).rejects.toThrow();
+  expect(server.calls(SEND).map(({ token }) => token)).toEqual(['a', 'a', 'a']);
+});
+
+test('a full address cannot lead the token to another origin', async () => {
+  const url = 'https://elsewhere.test/photo';
+  await expect(request(z.unknown(), { url })).rejects.toMatchObject({ code: 'not_found' });
+  expect(server.calls(`GET ${url}`)).toMatchObject([{ origin: 'https://mendlane.test' }]);
+});
+
+test.each([
+  [refuse('invalid', { fields: { email: 'No.' } }), { code: 'invalid', fields: { email: 'No.' } }],
+  [refuse('rate_limited', { retryAfter: 27 }), { kind: 'refused', retryAfterSeconds: 27 }],
+  [new Reply(502, '<h1>Bad gateway</h1>'), { code: 'unavailable', fields: {} }],
+  [TIMED_OUT, { kind: 'timeout' }],
+])('failure %# says what went wrong', async (reply, error) => {
+  server.on('POST /auth/code', reply);
+  await expect(requestCode({ email: 'a@example.com' })).rejects.toMatchObject(error);
+});
+
+test('an answer of the wrong shape is an error, not data', async () => {
+  server.on('GET /repairs/:id', { id });
+  await expect(fetchRepair(id)).rejects.toMatchObject({ code: 'server_error' });
+});
+
+test.each(['http://mendlane.test', ''])('the API address "%s" is refused', (address) => {
+  const before = process.env.EXPO_PUBLIC_API_URL;
+  process.env.EXPO_PUBLIC_API_URL = address;
+  const load = () => jest.isolateModules(() => jest.requireActual('@/platform/apiOrigin'));
+  expect(load).toThrow('https://');
+  process.env.EXPO_PUBLIC_API_URL = before;
+});

@@ -1,0 +1,142 @@
+import { useSession } from '@context/SessionContext';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, waitFor } from '@testing-library/react-native';
+import * as z from 'zod';
+import { useChangeUser, useSignOut, useVerifyCode } from '@/hooks/useAccount';
+import { useConnection } from '@/hooks/useConnection';
+import { useMoveRepair, useRepairs } from '@/hooks/useRepairs';
+import { useShops } from '@/hooks/useShops';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { openSqlite } from '@/platform/sqlite';
+import { device } from '../support/device';
+import { aMessage, aRepair, aShop, aUser } from '../support/fixtures';
+import { signedInAs } from '../support/given';
+import { renderData, settle } from '../support/renderData';
+import { DROPPED, refuse, server } from '../support/server';
+
+const text = z.string();
+const useAccount = () => ({
+  ...useSession(),
+  ...useConnection(),
+  verify: useVerifyCode(),
+  change: useChangeUser(),
+  signOut: useSignOut(),
+  town: useStoredSetting('town', text, ''),
+});
+
+async function savedRows() {
+  const sqlite = await openSqlite();
+  return sqlite.getAllAsync(
+    'select id from repairs union all select repair_id from messages union all select id from shops',
+  );
+}
+
+test('a session, its profile and its settings outlast a restart without a network', async () => {
+  server.on('POST /auth/verify', signedInAs(aUser({ role: null, name: '' })));
+  server.on('PATCH /me', aUser());
+  const first = await renderData(useAccount, { signedOut: true });
+  await act(() =>
+    first.result.current.verify.mutateAsync({ email: 'a@example.com', code: '012345' }),
+  );
+  expect(server.calls('GET /repairs')).toEqual([]);
+  await act(() => first.result.current.change.mutateAsync({ role: 'customer' }));
+  await act(async () => first.result.current.town[1]('Tromsø'));
+  await waitFor(() => expect(first.result.current.syncedAt).not.toBeNull());
+  first.unmount();
+
+  device.online = false;
+  const { result } = await renderData(useAccount);
+  expect(result.current.user).toEqual(aUser());
+  expect(result.current.town).toEqual(['Tromsø', expect.any(Function), true]);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['mendlane.settings']);
+});
+
+test.each(['a 401', 'signing out offline'])('%s leaves nothing on the device', async (cause) => {
+  const repair = aRepair({ messageCount: 1 });
+  const { result } = await renderData(
+    () => ({ ...useAccount(), repairs: useRepairs(), shops: useShops({ origin: null }) }),
+    {
+      user: aUser(),
+      shops: [aShop()],
+      repairs: [repair],
+      messages: [aMessage({ repairId: repair.id })],
+    },
+  );
+  await act(async () => result.current.town[1]('Tromsø'));
+  await waitFor(async () => expect(await savedRows()).toHaveLength(3));
+
+  if (cause === 'a 401') {
+    server.on('GET /repairs', refuse('signed_out'));
+    await act(() => result.current.repairs.refresh());
+  } else {
+    await device.setOnline(false);
+    await act(() => result.current.signOut.mutateAsync());
+  }
+  await waitFor(async () => expect(await savedRows()).toEqual([]));
+  expect(device.keychain.size).toBe(0);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('an answer that arrives after sign-out is not kept', async () => {
+  const repair = aRepair();
+  const answer = server.hold('POST /repairs/:id/status');
+  const { result } = await renderData(() => ({ ...useAccount(), move: useMoveRepair(repair.id) }), {
+    user: aUser(),
+  });
+  await act(async () => result.current.move.mutate({ to: 'cancelled' }));
+  await act(() => result.current.signOut.mutateAsync());
+  answer(repair);
+  await settle();
+  expect(server.calls('POST /repairs/:id/status')).toHaveLength(1);
+  expect(await savedRows()).toEqual([]);
+});
+
+test('A signs out with a sync in flight, and B sees and sends nothing of A’s', async () => {
+  const [ofA, ofB] = [aRepair(), aRepair()];
+  const b = signedInAs(aUser({ id: crypto.randomUUID() }));
+  const answerA = server.hold('GET /repairs');
+  const answerMeOfA = server.hold('PATCH /me');
+  const { result } = await renderData(useAccount, { user: aUser(), signedOut: true });
+  await waitFor(() => expect(server.calls('GET /repairs')).toHaveLength(1));
+  await act(async () => result.current.change.mutate({ name: 'A' }));
+  await act(() => result.current.signOut.mutateAsync());
+
+  server.on('POST /auth/verify', b);
+  const answerB = server.hold('GET /repairs');
+  await act(() => result.current.verify.mutateAsync({ email: 'b@example.com', code: '012345' }));
+  await waitFor(() => expect(server.calls('GET /repairs')).toHaveLength(2));
+  server.hold('GET /repairs');
+  answerB({ items: [ofB], next: null, since: 'b', reset: true });
+  answerA({ items: [ofA], next: null, since: 'a', reset: false });
+  answerMeOfA(refuse('signed_out'));
+  await settle();
+
+  expect(result.current.user).toEqual(b.user);
+  expect(await savedRows()).toEqual([{ id: ofB.id }]);
+  const sentAsB = server.calls('GET /repairs').filter(({ token }) => token === b.token);
+  expect(sentAsB.map(({ query }) => query.since)).toEqual([undefined, 'b']);
+});
+
+test('a connection that fails on a live network is insecure, and keeps the session', async () => {
+  server.on('GET /repairs', DROPPED);
+  const { result } = await renderData(useAccount, { user: aUser(), signedOut: true });
+  await waitFor(() => expect(result.current.state).toBe('insecure'));
+  expect(result.current.user).toEqual(aUser());
+});
+
+test('a slow refresh of the profile does not undo a change saved meanwhile', async () => {
+  const { result } = await renderData(useAccount, { user: aUser() });
+  const answer = server.hold('GET /me');
+  await device.setAppState('active');
+  server.on('PATCH /me', aUser({ name: 'Ada O.' }));
+  await act(() => result.current.change.mutateAsync({ name: 'Ada O.' }));
+  answer(aUser());
+  await settle();
+  expect(result.current.user?.name).toBe('Ada O.');
+});
+
+test('a damaged saved session means signing in again', async () => {
+  device.keychain.set('mendlane.session', '{"token":');
+  const { result } = await renderData(useSession, { signedOut: true });
+  expect(result.current).toMatchObject({ ready: true, user: null });
+});
