@@ -1,0 +1,45 @@
+import { styleText } from 'node:util';
+import { renderUnicodeCompact } from 'uqr';
+import type { CaughtMail } from './mail-catcher';
+import { TEST_LOGINS } from './sample/people';
+
+const bold = (text: string) => (process.stdout.isTTY ? styleText('bold', text) : text);
+
+interface Welcome {
+  appUrl: string;
+  caFile: string;
+  lan: boolean;
+}
+
+export function printWelcome({ appUrl, caFile, lan }: Welcome): void {
+  const phone = lan
+    ? `Scan this on the same network:\n\n${renderUnicodeCompact(appUrl)}`
+    : 'npm start -- --lan';
+  console.log(`
+Mendlane is running at ${bold(appUrl)}
+
+  Certificate  Your browser will warn that it does not know the issuer. Choose Advanced and
+               go on, or trust ${caFile} (docs/development.md says how).
+
+  Sign in      ${bold(TEST_LOGINS.customer)}  a customer, with repairs and a year of history
+               ${bold(TEST_LOGINS.owner)}     the owner of Copper Trace Repair, New York
+               Any other address makes a new account. No mail leaves this computer:
+               each sign-in code appears below.
+
+  Both roles   Sign in as one in a normal window, and as the other in a private window.
+  A new shop   npm run approve, in another terminal, lets customers see it.
+  On a phone   ${phone}
+
+Press Ctrl+C to stop. Your data is kept.
+`);
+}
+
+export function printMail({ to, subject, code }: CaughtMail): void {
+  console.log(code ? `Sign-in code for ${to}: ${bold(code)}` : `Mail for ${to}: ${subject}`);
+}
+
+const ROUTINE_LOG_LINE = /^\{"level":([123]0|"(trace|debug|info)")/;
+
+export function printServerTrouble(logLine: string): void {
+  if (!ROUTINE_LOG_LINE.test(logLine)) console.error(logLine);
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import type { Booking, ReadMark, Repair, Role, Shop } from '@mendlane/domain';
+import type { Person } from '../accounts';
+import type { SampleDevice, Step, Story } from './stories/story';
+import { planStory } from './timetable';
+
+/** Something that a person does, and when. */
+export interface Scene {
+  at: Date;
+  play: () => Promise<void>;
+}
+
+type Cast = Record<Role, () => Promise<Person>>;
+
+const deviceIds = new Map<SampleDevice, string>();
+
+function withId(device: SampleDevice) {
+  const id = deviceIds.get(device) ?? randomUUID();
+  deviceIds.set(device, id);
+  return { ...device, id };
+}
+
+export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Scene[] {
+  const { bookedAt, dropOff, steps } = planStory(story, shop, now);
+  const id = randomUUID();
+  const path = `/repairs/${id}`;
+
+  async function book(customer: Person) {
+    await customer.post('/repairs', {
+      id,
+      shopId: shop.id,
+      device: withId(story.device),
+      issue: story.issue,
+      preferredSlot: story.anyTime ? null : dropOff.toISOString(),
+    } satisfies Booking);
+  }
+
+  async function take(person: Person, { by, after, ...body }: Step) {
+    if (!('to' in body)) {
+      await person.post(`${path}/messages`, { ...body, id: randomUUID() });
+    } else if (body.to === 'collected') {
+      const { pickupCode } = await (await cast.customer()).get<Repair>(path);
+      await person.post(`${path}/status`, { ...body, pickupCode });
+    } else {
+      const confirmedSlot = body.to === 'accepted' ? dropOff : undefined;
+      await person.post(`${path}/status`, { ...body, confirmedSlot });
+    }
+  }
+
+  async function catchUp() {
+    for (const side of Object.values(cast)) {
+      const person = await side();
+      const { unread, events, messageCount } = await person.get<Repair>(path);
+      const mark: ReadMark = { events: events.length, messages: messageCount };
+      if (unread > 0) await person.post(`${path}/read`, mark);
+    }
+  }
+
+  const scenes: Scene[] = [
+    { at: bookedAt, play: async () => book(await cast.customer()) },
+    ...steps.map(({ step, at }) => ({
+      at,
+      play: async () => take(await cast[step.by ?? 'staff'](), step),
+    })),
+  ];
+  const lastSeen = scenes.at(story.unread ? -2 : -1);
+  return lastSeen ? [...scenes, { at: lastSeen.at, play: catchUp }] : scenes;
+}

@@ -1,0 +1,56 @@
+import { DAY_MS, SIGN_IN, type Shop } from '@mendlane/domain';
+import { addHours, subDays } from 'date-fns';
+import { signUp, type Person, type Profile, type Service } from '../accounts';
+import { approveShop } from '../approval';
+import { CUSTOMERS, ownerProfile } from './people';
+import { storyScenes } from './play-story';
+import { SHOPS, UNAPPROVED_SHOP } from './shops';
+import { STORIES } from './stories';
+
+interface Stage extends Service {
+  databaseUrl: string;
+  /** The server's clock, which playing sets. */
+  clock: { now: Date };
+}
+
+const FOUNDED_DAYS_AGO = 400;
+
+/** Makes the sample data through the API, so all of it has passed the rules that real data must. */
+export async function playSample(stage: Stage): Promise<void> {
+  const { clock } = stage;
+  const today = clock.now;
+  const sessions = new Map<string, { person: Person; lapsesAt: number }>();
+
+  async function signedIn(profile: Profile) {
+    const session = sessions.get(profile.email);
+    if (session && clock.now.getTime() < session.lapsesAt) return session.person;
+    const person = await signUp(stage, profile);
+    const lapsesAt = clock.now.getTime() + (SIGN_IN.idleSessionDays - 1) * DAY_MS;
+    sessions.set(profile.email, { person, lapsesAt });
+    return person;
+  }
+
+  const opened = new Map<string, { shop: Shop; owner: Profile }>();
+  clock.now = subDays(today, FOUNDED_DAYS_AGO);
+  for (const { details, owner: name } of SHOPS) {
+    clock.now = addHours(clock.now, 2);
+    const owner = ownerProfile(name, details.name);
+    const shop = await (await signedIn(owner)).post<Shop>('/shops', details);
+    if (shop.name !== UNAPPROVED_SHOP) await approveShop(stage.databaseUrl, shop.id);
+    opened.set(shop.name, { shop, owner });
+  }
+
+  const scenes = STORIES.flatMap((story) => {
+    const business = opened.get(story.shop);
+    if (!business) throw new Error(`No sample shop is called ${story.shop}.`);
+    const cast = {
+      customer: () => signedIn(CUSTOMERS[story.customer]),
+      staff: () => signedIn(business.owner),
+    };
+    return storyScenes(story, business.shop, cast, today);
+  });
+  for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
+    clock.now = at;
+    await play();
+  }
+}

@@ -1,0 +1,61 @@
+import type { City } from './city';
+
+export const BENGALURU: City = {
+  country: 'IN',
+  timezone: 'Asia/Kolkata',
+  shops: [
+    {
+      name: 'Reflow Labs',
+      owner: 'Ananya Rao',
+      address: '612 80 Feet Road, Koramangala, Bengaluru 560034',
+      at: [12.9352, 77.6285],
+      hours: 'mon-sat 10:00-20:00',
+      kinds: ['smartphone', 'tablet', 'laptop', 'macbook'],
+      turnaround: [2, 'Chip-level repair with a 90-day warranty.'],
+    },
+    {
+      name: 'Hundred Feet Fix',
+      owner: 'Karthik Menon',
+      address: '744 100 Feet Road, Indiranagar, Bengaluru 560038',
+      at: [12.9719, 77.6412],
+      hours: 'mon-sun 10:30-21:00',
+      kinds: ['smartphone', 'tablet', 'smartwatch'],
+      turnaround: [0, 'Displays in two hours.'],
+    },
+    {
+      name: 'SP Road Board Doctors',
+      owner: 'Imran Shariff',
+      address: '88 Sadar Patrappa Road, Bengaluru 560002',
+      at: [12.9647, 77.5822],
+      hours: 'mon-sat 10:30-14:00 15:00-20:30',
+      kinds: ['laptop', 'desktop', 'console', 'macbook', 'other'],
+      turnaround: [3],
+    },
+    {
+      name: 'Jayanagar Gadget Ghar',
+      owner: 'Lakshmi Prasad',
+      address: '27 11th Main Road, Jayanagar, Bengaluru 560011',
+      at: [12.9293, 77.5857],
+      hours: 'tue-sun 09:30-13:30 16:00-20:30',
+      kinds: ['smartphone', 'tablet', 'laptop'],
+      turnaround: [1, 'Closed in the afternoon.'],
+    },
+    {
+      name: 'Night Shift Laptop Care',
+      owner: 'Rohan D’Souza',
+      address: '19 ITPL Main Road, Whitefield, Bengaluru 560066',
+      at: [12.9866, 77.7366],
+      hours: 'mon-fri 13:00-01:00',
+      kinds: ['laptop', 'desktop', 'macbook'],
+      turnaround: [1, 'Leave it after your shift and collect it before the next.'],
+    },
+    {
+      name: 'Sampige Service Point',
+      owner: 'Meera Hegde',
+      address: '203 Sampige Road, Malleshwaram, Bengaluru 560003',
+      at: [13.0007, 77.5711],
+      hours: 'mon-sat 10:00-19:00',
+      kinds: ['smartphone', 'tablet', 'other'],
+    },
+  ],
+};

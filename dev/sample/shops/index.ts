@@ -1,0 +1,34 @@
+import type { NewShop } from '@mendlane/domain';
+import { BENGALURU } from './bengaluru';
+import { BERLIN } from './berlin';
+import { readHours } from './hours';
+import { LONDON } from './london';
+import { NEW_YORK } from './new-york';
+import { SAN_FRANCISCO } from './san-francisco';
+import { SAO_PAULO } from './sao-paulo';
+import { SYDNEY } from './sydney';
+import { TOKYO } from './tokyo';
+
+const CITIES = [NEW_YORK, SAN_FRANCISCO, SAO_PAULO, LONDON, BERLIN, BENGALURU, TOKYO, SYDNEY];
+
+/** The shop that the staff test login owns. */
+export const HOME_SHOP = 'Copper Trace Repair';
+export const UNAPPROVED_SHOP = 'Gramercy Gadget Care';
+
+export const SHOPS: { owner: string; details: NewShop }[] = CITIES.flatMap(({ shops, ...city }) =>
+  shops.map(({ name, owner, address, at: [lat, lng], phone, hours, kinds, turnaround }) => ({
+    owner,
+    details: {
+      ...city,
+      name,
+      addressText: address,
+      lat,
+      lng,
+      phone,
+      hours: readHours(hours),
+      deviceKinds: kinds,
+      turnaroundDays: turnaround?.[0],
+      turnaroundNote: turnaround?.[1],
+    },
+  })),
+);

@@ -1,0 +1,61 @@
+import type { City } from './city';
+
+export const SAO_PAULO: City = {
+  country: 'BR',
+  timezone: 'America/Sao_Paulo',
+  shops: [
+    {
+      name: 'Oficina Faísca',
+      owner: 'João Figueiredo',
+      address: 'Rua Augusta 1520, Consolação, São Paulo',
+      at: [-23.5563, -46.6578],
+      hours: 'mon-fri 09:00-19:00; sat 09:00-14:00',
+      kinds: ['smartphone', 'tablet', 'laptop', 'macbook'],
+      turnaround: [2, 'Estimates are free.'],
+    },
+    {
+      name: 'Ifigênia Placas',
+      owner: 'Márcia Tanaka',
+      address: 'Rua Santa Ifigênia 364, Centro, São Paulo',
+      at: [-23.5388, -46.6389],
+      hours: 'mon-sat 08:30-18:00',
+      kinds: ['laptop', 'desktop', 'console', 'other'],
+      turnaround: [4, 'Graphics cards and consoles are our speciality.'],
+    },
+    {
+      name: 'Conserta Pinheiros',
+      owner: 'Caio Albuquerque',
+      address: 'Rua dos Pinheiros 730, Pinheiros, São Paulo',
+      at: [-23.566, -46.6852],
+      hours: 'mon-fri 09:00-12:00 13:30-18:30',
+      kinds: ['smartphone', 'tablet', 'smartwatch'],
+      turnaround: [1],
+    },
+    {
+      name: 'Maçã & Parafuso',
+      owner: 'Beatriz Nogueira',
+      address: 'Rua Harmonia 418, Vila Madalena, São Paulo',
+      at: [-23.5543, -46.6889],
+      hours: 'tue-sat 10:00-19:00',
+      kinds: ['smartphone', 'tablet', 'smartwatch', 'macbook'],
+      turnaround: [3, 'Imported parts can add a week.'],
+    },
+    {
+      name: 'Plantão do Celular',
+      owner: 'Wesley Santos',
+      address: 'Rua Galvão Bueno 212, Liberdade, São Paulo',
+      at: [-23.557, -46.6349],
+      hours: 'mon-sun 08:00-24:00',
+      kinds: ['smartphone'],
+      turnaround: [0, 'Open until midnight every day.'],
+    },
+    {
+      name: 'Bancada Moema',
+      owner: 'Luíza Campos',
+      address: 'Avenida Ibirapuera 2450, Moema, São Paulo',
+      at: [-23.6057, -46.6636],
+      hours: 'mon-fri 09:00-18:00',
+      kinds: ['laptop', 'desktop', 'macbook'],
+    },
+  ],
+};

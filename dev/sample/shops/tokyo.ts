@@ -1,0 +1,62 @@
+import type { City } from './city';
+
+export const TOKYO: City = {
+  country: 'JP',
+  timezone: 'Asia/Tokyo',
+  shops: [
+    {
+      name: 'Handa Kōbō はんだ工房',
+      owner: 'Haruto Satō',
+      address: '3-12 Sotokanda, Chiyoda, Tokyo',
+      at: [35.7011, 139.7706],
+      hours: 'mon-sun 11:00-20:00',
+      kinds: ['laptop', 'desktop', 'console', 'macbook', 'other'],
+      turnaround: [3, 'Board repair for current and vintage machines.'],
+    },
+    {
+      name: 'Dōgenzaka Screen Studio',
+      owner: 'Yui Nakamura',
+      address: '2-25 Dōgenzaka, Shibuya, Tokyo',
+      at: [35.6597, 139.6974],
+      hours: 'mon-sun 10:00-21:00',
+      kinds: ['smartphone', 'tablet', 'smartwatch'],
+      turnaround: [0, 'Most screens take 40 minutes. English spoken.'],
+    },
+    {
+      name: 'Last Train Repair',
+      owner: 'Ren Kobayashi',
+      address: '3-21 Shinjuku, Shinjuku, Tokyo',
+      at: [35.6925, 139.7022],
+      hours: 'mon-sun 18:00-05:00',
+      kinds: ['smartphone', 'tablet'],
+      turnaround: [0, 'Open until the first train.'],
+    },
+    {
+      name: 'Kintsugi Computer',
+      owner: 'Aiko Mori',
+      address: '2-14 Kitazawa, Setagaya, Tokyo',
+      at: [35.6607, 139.6676],
+      hours: 'wed-sun 11:00-14:00 15:00-19:00',
+      kinds: ['tablet', 'laptop', 'macbook'],
+      turnaround: [4],
+    },
+    {
+      name: 'Nakano Game Hospital',
+      owner: 'Sōta Inoue',
+      address: '5-52 Nakano, Nakano, Tokyo',
+      at: [35.7092, 139.6657],
+      hours: 'thu-sun 12:00-20:00',
+      kinds: ['console', 'other'],
+      turnaround: [7, 'Handhelds from any decade.'],
+    },
+    {
+      name: 'Ginza Wrist Works',
+      owner: 'Emi Takahashi',
+      address: '5-9 Ginza, Chūō, Tokyo',
+      at: [35.6703, 139.7649],
+      hours: 'mon-sat 10:30-19:00',
+      kinds: ['smartphone', 'smartwatch'],
+      turnaround: [2],
+    },
+  ],
+};

@@ -1,0 +1,162 @@
+import { HOME_SHOP } from '../shops';
+import { DEVICES } from './devices';
+import type { Story } from './story';
+
+/** The customer test login's past year. */
+export const HISTORY: Story[] = [
+  {
+    customer: 'maya',
+    shop: 'Bedford Bench',
+    device: DEVICES.headphones,
+    issue: 'A loud whistle in the left ear whenever noise cancelling is on.',
+    daysAgo: 12,
+    steps: [
+      { to: 'accepted' },
+      { to: 'checked_in', after: 9 },
+      { to: 'diagnosing', after: 4 },
+      {
+        to: 'repairing',
+        estimateMinor: 6500,
+        note: 'Moisture has damaged the left inner microphone.',
+      },
+      { to: 'ready', after: 10, note: 'Microphone replaced and both ear pads cleaned.' },
+      { to: 'collected', after: 5 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: HOME_SHOP,
+    device: DEVICES.laptop,
+    issue: 'The fan rattles and it gets too hot to keep on my lap.',
+    daysAgo: 41,
+    steps: [
+      { to: 'accepted' },
+      { to: 'checked_in', after: 8 },
+      { to: 'diagnosing', after: 2 },
+      {
+        to: 'info_needed',
+        note: 'The fan’s bearing is worn. Would you like an original fan in two days, or a compatible one today?',
+      },
+      { by: 'customer', body: 'The original, please. I can wait.' },
+      { to: 'repairing', estimateMinor: 12900, note: 'Original fan ordered.' },
+      {
+        to: 'ready',
+        after: 19,
+        note: 'New fan and thermal paste. It runs 18 °C cooler under load.',
+      },
+      { by: 'customer', body: 'Brilliant, thank you. I’ll come by as soon as I can.' },
+      { to: 'collected', after: 3 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Hinge & Hertz',
+    device: DEVICES.tablet,
+    issue: 'The Pencil won’t pair or charge when I attach it.',
+    daysAgo: 66,
+    steps: [
+      { to: 'accepted', after: 2 },
+      { by: 'customer', to: 'cancelled', after: 3, note: 'A software update fixed it.' },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Night Owl Phone Clinic',
+    device: DEVICES.phone,
+    issue: 'The cable keeps falling out and it charges only wirelessly.',
+    anyTime: true,
+    daysAgo: 103,
+    steps: [
+      { to: 'accepted', after: 0.5 },
+      { to: 'checked_in' },
+      { to: 'diagnosing', after: 0.5 },
+      {
+        to: 'ready',
+        after: 0.5,
+        estimateMinor: 0,
+        note: 'Only pocket lint. We cleaned the port, no charge.',
+      },
+      { to: 'collected', after: 0.5 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Tompkins Console Garage',
+    device: DEVICES.console,
+    issue: 'The left stick drifts upwards in every game, even after calibration.',
+    daysAgo: 148,
+    steps: [
+      { to: 'accepted' },
+      { to: 'checked_in', after: 7 },
+      { to: 'diagnosing', after: 3 },
+      { to: 'repairing', estimateMinor: 4500 },
+      { to: 'ready', after: 6, note: 'Both sticks replaced with Hall-effect ones.' },
+      { to: 'collected', after: 8 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: HOME_SHOP,
+    device: DEVICES.sparePhone,
+    issue: 'It fell in a lake and won’t turn on. I mostly want the photos back.',
+    daysAgo: 187,
+    steps: [
+      { to: 'accepted', after: 0.5, note: 'Don’t try to charge it, and skip the rice.' },
+      { to: 'checked_in', after: 2 },
+      { to: 'diagnosing' },
+      {
+        to: 'repairing',
+        after: 5,
+        estimateMinor: 21000,
+        note: 'One power rail is shorted. The storage looks unharmed.',
+      },
+      { body: 'Good news: it starts, and your photos are all there.', after: 12 },
+      { by: 'customer', body: 'You have made my week.', after: 0.5 },
+      { to: 'ready', after: 3, note: 'Board cleaned, two capacitors and the battery replaced.' },
+      { to: 'collected', after: 4 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Second Spark Electronics',
+    device: DEVICES.sparePhone,
+    issue: 'It fell in a lake and won’t turn on.',
+    daysAgo: 194,
+    steps: [
+      {
+        to: 'declined',
+        declineReason: 'We aren’t equipped for liquid damage. Copper Trace on 9th Street is.',
+      },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Chelsea Logic Lab',
+    device: DEVICES.macbook,
+    issue: 'I closed the lid on an earbud. There are purple lines down the display.',
+    daysAgo: 262,
+    steps: [
+      { to: 'accepted' },
+      { to: 'checked_in', after: 11 },
+      { to: 'diagnosing', after: 2 },
+      { to: 'repairing', estimateMinor: 42900, note: 'The panel is cracked under the glass.' },
+      { to: 'ready', after: 20, note: 'Display assembly replaced and calibrated.' },
+      { to: 'collected', after: 6 },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: HOME_SHOP,
+    device: DEVICES.laptop,
+    issue: 'The battery lasts under an hour and the trackpad has started to bulge.',
+    daysAgo: 355,
+    steps: [
+      { to: 'accepted', note: 'That sounds like a swollen battery. Please stop charging it.' },
+      { to: 'checked_in', after: 3 },
+      { to: 'diagnosing' },
+      { to: 'repairing', estimateMinor: 15900 },
+      { to: 'ready', after: 8, note: 'New 57 Wh battery. The trackpad sits flat again.' },
+      { to: 'collected', after: 5 },
+    ],
+  },
+];

@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+import { ensureChromium } from '../chromium';
+import { expoExport } from '../release/expo-export';
+
+interface StepContext {
+  run: (program: string, args: string[], env?: NodeJS.ProcessEnv) => Promise<void>;
+  /** What followed the step's name on the command line. */
+  extra: string[];
+  /** A folder that is deleted afterwards. */
+  scratch: string;
+  /** Where a test runner writes its JSON report. A step that writes none counts as one test. */
+  report: string;
+}
+
+type Step = (context: StepContext) => Promise<void>;
+
+const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile'];
+
+const vitest =
+  (...projects: string[]): Step =>
+  ({ run, extra, report }) =>
+    run('vitest', [
+      'run',
+      ...projects.map((project) => `--project=${project}`),
+      ...['--reporter=default', '--reporter=json', `--outputFile.json=${report}`],
+      ...extra,
+    ]);
+
+export const STEPS = {
+  format: ({ run, extra }) => run('prettier', ['--check', '.', ...extra]),
+  lint: ({ run, extra }) => run('eslint', ['--max-warnings=0', ...extra]),
+  async types({ run }) {
+    for (const project of TYPED_PROJECTS) await run('tsc', ['--noEmit', '--project', project]);
+  },
+  imports: ({ run, extra }) =>
+    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', ...extra]),
+  unused: ({ run, extra }) => run('knip', extra),
+  unit: vitest('domain'),
+  api: vitest('server'),
+  components: ({ run, extra, report }) =>
+    run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
+  build: ({ run }) => run('npm', ['run', '--silent', 'build']),
+  phones: ({ scratch }) =>
+    expoExport({
+      platforms: ['ios', 'android'],
+      outDir: join(scratch, 'export'),
+      apiUrl: 'https://api.mendlane.example',
+    }),
+  async local(context): Promise<void> {
+    await STEPS.build(context);
+    await vitest('dev')(context);
+  },
+  async browser(context): Promise<void> {
+    await ensureChromium();
+    await STEPS.build(context);
+    await context.run('playwright', ['test', '--reporter=list,json', ...context.extra], {
+      PLAYWRIGHT_JSON_OUTPUT_FILE: context.report,
+    });
+  },
+} satisfies Record<string, Step>;
+
+export type StepName = keyof typeof STEPS;
+
+/**
+ * Stages run in turn, and a stage's lanes side by side. The exports share a lane, and the browser
+ * has the machine to itself.
+ */
+export const STAGES: StepName[][][] = [
+  [
+    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api'],
+    ['build', 'phones', 'components', 'local'],
+  ],
+  [['browser']],
+];

@@ -1,0 +1,36 @@
+import { inRoot } from '../paths';
+import { runProgram } from '../run-program';
+import { takeTurn } from './take-turn';
+
+interface Export {
+  platforms: ('web' | 'ios' | 'android')[];
+  outDir: string;
+  /** With none, the app calls the origin that served it. */
+  apiUrl?: string;
+}
+
+/** Exports the release variant. Exports share Metro's and NativeWind's caches, so they take turns. */
+export const expoExport = ({ platforms, outDir, apiUrl }: Export): Promise<void> =>
+  takeTurn('expo-export', () =>
+    runProgram(
+      'expo',
+      [
+        'export',
+        ...platforms.flatMap((platform) => ['--platform', platform]),
+        ...['--output-dir', outDir],
+        // Hermes ships no compiler for Linux on Arm.
+        ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
+      ],
+      {
+        cwd: inRoot('mobile'),
+        env: {
+          NODE_ENV: 'production',
+          APP_VARIANT: undefined,
+          EXPO_PUBLIC_API_URL: apiUrl,
+          EXPO_NO_DOTENV: '1',
+          EXPO_NO_TELEMETRY: '1',
+          EXPO_OFFLINE: '1',
+        },
+      },
+    ),
+  );

@@ -1,0 +1,62 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { glob } from 'tinyglobby';
+import manifest from '../../package.json' with { type: 'json' };
+import { inRoot, ROOT } from '../paths';
+import { expoExport } from './expo-export';
+import { precompress } from './precompress';
+
+export interface Part {
+  /** Its folder in dist/. */
+  name: string;
+  label: string;
+  /** Globs for every file that it is made from. */
+  inputs: string[];
+  write: (outDir: string) => Promise<void>;
+}
+
+export const PARTS: Part[] = [
+  {
+    name: 'server',
+    label: 'Building the server',
+    inputs: ['server/src/**', 'domain/src/**', 'package*.json'],
+    async write(outDir) {
+      await build({
+        absWorkingDir: ROOT,
+        entryPoints: ['server/src/cli.ts'],
+        outdir: outDir,
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: Object.keys(manifest.dependencies),
+      });
+    },
+  },
+  {
+    name: 'data',
+    label: 'Copying the place table',
+    inputs: ['server/data/**'],
+    async write(outDir) {
+      const cwd = inRoot('server/data');
+      for (const file of await glob(['**', '!**/*.ts'], { cwd })) {
+        await cp(join(cwd, file), join(outDir, file));
+      }
+    },
+  },
+  {
+    name: 'web',
+    label: 'Building the web app (a minute or so)',
+    inputs: [
+      'mobile/**',
+      '!mobile/{android,dev,dist,ios,node_modules,test}/**',
+      'domain/src/**',
+      'package*.json',
+    ],
+    async write(outDir) {
+      await expoExport({ platforms: ['web'], outDir });
+      await precompress(outDir);
+    },
+  },
+];

@@ -1,0 +1,16 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import lockfile from 'proper-lockfile';
+import { inRoot } from '../paths';
+
+export const BUILD_CACHE = inRoot('node_modules/.cache/mendlane');
+
+/** Waits until no other process in this checkout is doing the work of that name. */
+export async function takeTurn(name: string, work: () => Promise<void>): Promise<void> {
+  await mkdir(BUILD_CACHE, { recursive: true });
+  const release = await lockfile.lock(join(BUILD_CACHE, name), {
+    realpath: false,
+    retries: { retries: 3600, factor: 1, minTimeout: 500 },
+  });
+  await work().finally(release);
+}

@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { QueryResultRow } from 'pg';
+import type { Service } from '../../dev/accounts';
+import { startMailCatcher, type MailCatcher } from '../../dev/mail-catcher';
+import { probePort } from '../../dev/ports';
+import { startServerProcess } from '../../dev/server-process';
+import { runSql } from '../../dev/sql';
+import { ensureTlsFiles, type TlsFiles } from '../../dev/tls-files';
+import { startTestPostgres, type TestPostgres } from './postgres';
+
+export interface Stack extends Service {
+  tls: TlsFiles;
+  mail: MailCatcher;
+  database: TestPostgres;
+  serverLog: string[];
+  sql: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
+  stopServer: (signal?: NodeJS.Signals) => Promise<void>;
+  startServer: () => Promise<void>;
+  restartServer: () => Promise<void>;
+  /** Forgets every person, shop, repair and mail. */
+  reset: () => Promise<void>;
+  destroy: () => Promise<void>;
+}
+
+const EMPTY_TABLES = 'truncate users, shops, sign_in_codes cascade';
+
+/** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
+export async function startStack(): Promise<Stack> {
+  const folder = await mkdtemp(join(tmpdir(), 'mendlane-stack-'));
+  const tls = await ensureTlsFiles(folder);
+  const mail = await startMailCatcher({ credentials: tls.server });
+  const database = await startTestPostgres();
+  const port = await probePort(0);
+  const setup = {
+    host: '127.0.0.1',
+    port,
+    publicUrl: `https://localhost:${port}`,
+    databaseUrl: database.url,
+    poolSize: database.poolSize,
+    smtpUrl: mail.url,
+    authSecret: randomBytes(32).toString('hex'),
+    tls,
+  };
+  const serverLog: string[] = [];
+  const launch = () => startServerProcess(setup, (line) => serverLog.push(line));
+  let server = await launch();
+
+  const stack: Stack = {
+    origin: setup.publicUrl,
+    ca: tls.ca,
+    nextCode: mail.nextCode,
+    tls,
+    mail,
+    database,
+    serverLog,
+    sql: (text, values) => runSql(database.url, text, values),
+    stopServer: (signal) => server.stop(signal),
+    async startServer() {
+      server = await launch();
+    },
+    restartServer: () => stack.stopServer().then(stack.startServer),
+    async reset() {
+      await stack.sql(EMPTY_TABLES);
+      mail.clear();
+      serverLog.length = 0;
+    },
+    async destroy() {
+      await server.stop();
+      await Promise.all([mail.stop(), database.destroy(), rm(folder, { recursive: true })]);
+    },
+  };
+  return stack;
+}
