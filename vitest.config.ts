@@ -7,7 +7,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], ...patience } },
-      { test: { name: 'server', include: ['server/**/*.test.ts'], ...patience } },
+      'server/vitest.config.ts',
       { test: { name: 'dev', include: ['dev/**/*.test.ts'], ...patience } },
     ],
   },

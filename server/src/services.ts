@@ -1,5 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Changes } from './db/changes';
 import type { Db } from './db/database';
+import type { JobQueue } from './jobs/queue';
+import type { Mailer, SmsSender } from './mail/delivery';
 import type { Settings } from './settings';
 
 export type Clock = () => Date;
@@ -10,4 +13,8 @@ export interface Services {
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;
+  changes: Changes;
+  jobs: JobQueue;
+  mailer: Mailer;
+  sms?: SmsSender;
 }

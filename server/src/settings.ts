@@ -15,6 +15,8 @@ const url = (protocol: RegExp, example: string) =>
     z.url({ protocol, hostname: /./, error: `must be a URL like ${example}.` }),
   );
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z.object({
   // Not `url`: Postgres allows a user with no host, which is how a Unix socket is named.
   DATABASE_URL: required('a URL like postgres://user:password@host/mendlane').regex(
@@ -35,7 +37,13 @@ const settingsSchema = z.object({
   ),
   HOST: z.string().default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535).default(8443),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxySchema.safeParse(entry.trim()).success),
+      'must list the proxies’ addresses or ranges, like 10.0.0.0/8.',
+    )
+    .optional(),
   SUPPORT_EMAIL: emailField.optional(),
 });
 

@@ -44,6 +44,7 @@ export const repairSchema = z.object({
   declineReason: z.string().nullable(),
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
+  pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
   events: z.array(statusEventSchema).describe('Oldest first'),
   messageCount: z.int(),
   unread: z.int().describe('Moves and messages from the other side that yours has not seen'),

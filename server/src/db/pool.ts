@@ -31,8 +31,6 @@ export function createPool(settings: DatabaseSettings, onLost: (error: Error) =>
     max: settings.DATABASE_POOL_SIZE,
     // A connection that stays keeps its prepared statements.
     idleTimeoutMillis: 0,
-    // An embedded database has one session, whose statements outlive a connection.
-    onConnect: (client) => client.query('deallocate all; set jit = off'),
   });
   // Each client reports its own loss, in use or idle. Unheard, either event would end the process.
   pool.on('connect', (client) => client.on('error', onLost));

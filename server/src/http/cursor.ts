@@ -1,3 +1,4 @@
+import type { Page } from '@mendlane/domain';
 import type * as z from 'zod';
 import { invalidField } from './refusal';
 
@@ -17,4 +18,14 @@ export function decodeCursor<Place>(schema: z.ZodType<Place>, cursor: string): P
   const place = readCursor(schema, cursor);
   if (place === undefined) throw invalidField('cursor', 'Use the “next” of an earlier page.');
   return place;
+}
+
+/** Takes rows that were read with `limit + 1`: the spare one shows that another page follows. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  placeOf: (last: Row) => unknown,
+): Page<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), next: last ? encodeCursor(placeOf(last)) : null };
 }

@@ -1,4 +1,6 @@
 import { REFUSALS, type ErrorBody, type RefusalCode } from '@mendlane/domain';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 interface Details extends Omit<ErrorBody, 'error'> {
   /** In place of the code's usual sentence. */
@@ -28,3 +30,17 @@ export const invalidField = (field: string, problem: string): Refusal =>
 /** A refusal whose sentence also belongs beside one field of the form. */
 export const refuseField = (code: RefusalCode, field: string): Refusal =>
   new Refusal(code, { fields: { [field]: REFUSALS[code][1] } });
+
+export function refuseUntil(until: Date, now: Date, cause: string): Refusal {
+  const wait = formatDistanceStrict(until, now, { roundingMethod: 'ceil' });
+  return new Refusal('rate_limited', {
+    message: `${cause} Try again in ${wait}.`,
+    retryAfterSeconds: differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
+  });
+}
+
+/** The one row that a request names, or a 404. */
+export function found<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Refusal('not_found');
+  return row;
+}

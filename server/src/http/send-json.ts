@@ -12,3 +12,9 @@ export function sendJson<Sent>(reply: Sender<Sent>, json: string): Sent {
 /** A page whose items are JSON text already. */
 export const pageJson = (items: string[], next: string | null): string =>
   `{"items":[${items.join(',')}],"next":${JSON.stringify(next)}}`;
+
+/** The result of a create whose id the client made: the thing, and whether it is new. */
+export interface Creation {
+  created: boolean;
+  json: string;
+}

@@ -24,9 +24,10 @@ export const accounts = /* sql */ `
     request_id uuid not null unique,
     requested_at timestamptz not null,
     code_hash bytea,
-    failures integer not null default 0,
-    last_failed_at timestamptz
+    tries integer not null,
+    failed_at timestamptz[] not null default '{}'
   );
+  create index on sign_in_codes (requested_at);
 
   create table deletion_requests (
     id uuid primary key default gen_random_uuid(),

@@ -1,10 +1,12 @@
 import { accounts } from './0001-accounts';
 import { shops } from './0002-shops';
+import { repairs } from './0003-repairs';
 import { places } from './0004-places';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
   '0001-accounts': accounts,
   '0002-shops': shops,
+  '0003-repairs': repairs,
   '0004-places': places,
 };

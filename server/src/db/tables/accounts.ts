@@ -25,10 +25,12 @@ export interface AccountTables {
     email: string;
     requestId: string;
     requestedAt: Date;
-    /** Null once the code is used or out of tries. */
+    /** Null until the code is made, which happens as its e-mail is sent. */
     codeHash: Buffer | null;
-    failures: Generated<number>;
-    lastFailedAt: Date | null;
+    /** Wrong guesses at this code. */
+    tries: number;
+    /** Recent wrong guesses at any of the address's codes, oldest first. */
+    failedAt: Generated<Date[]>;
   };
   deletionRequests: {
     id: Generated<string>;

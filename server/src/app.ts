@@ -1,0 +1,81 @@
+import compress from '@fastify/compress';
+import { LIMITS } from '@mendlane/domain';
+import { fastify } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { identify } from './features/auth/sessions';
+import type { Certificate } from './http/certificate';
+import { drainOnClose } from './http/drain';
+import { answerError } from './http/errors';
+import { addSecurityHeaders } from './http/headers';
+import { acceptJsonOnly } from './http/json-body';
+import { serveOpenApi } from './http/openapi';
+import { Refusal } from './http/refusal';
+import { requireSessions } from './http/session';
+import type { App } from './http/types';
+import { serveWebApp } from './http/web-app';
+import { ROUTES } from './routes';
+import type { Services } from './services';
+import { STRONG_TLS } from './tls';
+
+// Anything smaller fits in a connection's first flight of packets, so packing it saves no time.
+const COMPRESS_FROM_BYTES = 14_000;
+
+interface AppOptions {
+  certificate: Certificate;
+  webDir?: string;
+}
+
+/** The whole service, not yet listening. */
+export async function buildApp(
+  services: Services,
+  { certificate, webDir }: AppOptions,
+): Promise<App> {
+  const { settings, log, changes } = services;
+  const app = fastify({
+    http2: true,
+    https: { ...certificate, ...STRONG_TLS, allowHTTP1: true },
+    loggerInstance: log,
+    disableRequestLogging: true,
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info({ req: request, res: reply, ms: Math.round(reply.elapsedTime) }, 'answered');
+    done();
+  });
+
+  drainOnClose(app);
+  app.addHook('preClose', (done) => {
+    changes.release();
+    done();
+  });
+
+  acceptJsonOnly(app);
+  await addSecurityHeaders(app);
+  requireSessions(app, (token) => identify(services, token));
+  if (webDir) await serveWebApp(app, webDir);
+
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await serveOpenApi(app, settings.PUBLIC_URL);
+  for (const addRoutes of ROUTES) addRoutes(app, services);
+  await app.ready();
+  return app;
+}

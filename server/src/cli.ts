@@ -1,0 +1,39 @@
+#!/usr/bin/env node
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { program } from 'commander';
+import { description, version } from '../../package.json';
+import { readSettings } from './settings';
+import { startServer } from './start-server';
+
+const SETTINGS_HELP = `
+Settings come from the environment:
+  required  DATABASE_URL SMTP_URL MAIL_FROM TLS_CERT_FILE TLS_KEY_FILE PUBLIC_URL AUTH_SECRET
+  optional  HOST PORT TRUST_PROXY SUPPORT_EMAIL DATABASE_POOL_SIZE`;
+
+const besideProgram = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+function explain(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${explain(error.cause)}` : error.message;
+}
+
+async function serve() {
+  const server = await startServer(readSettings(process.env), {
+    dataDir: besideProgram('../data'),
+    webDir: besideProgram('../web'),
+  });
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  server.app.log.info('finishing requests, then stopping');
+  await server.close();
+}
+
+program.name('mendlane').description(description).version(version);
+program
+  .command('serve')
+  .description('bring the database up to date, then serve the API and the web app over HTTPS')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(serve);
+
+await program.parseAsync().catch((error: unknown) => program.error(explain(error)));

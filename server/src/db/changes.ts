@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type pg from 'pg';
+import { listen } from './listen';
+import type { DatabaseSettings } from './pool';
+import { Watch } from './watch';
+
+const CHANNEL = 'mendlane_changes';
+
+/** Wakes held calls, in this process and the others. It is only a hint: the woken read again. */
+export class Changes {
+  private readonly processId = randomUUID();
+  private readonly watches = new Map<string, Set<Watch>>();
+  private stopListening: (() => Promise<void>) | undefined;
+  private released = false;
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly onLost: (error: unknown) => void,
+  ) {}
+
+  async start({ DATABASE_URL, DATABASE_POOL_SIZE }: DatabaseSettings): Promise<void> {
+    // A pool of one means a database with no connection to spare.
+    if (DATABASE_POOL_SIZE === 1) return;
+    this.stopListening = await listen(DATABASE_URL, CHANNEL, {
+      onLost: this.onLost,
+      onListening: () => {
+        this.wake(this.watches.keys());
+      },
+      onMessage: (payload) => {
+        const [sender, ...keys] = payload.split(' ');
+        if (sender !== this.processId) this.wake(keys);
+      },
+    });
+  }
+
+  watch(key: string, milliseconds: number): Watch {
+    const watches = this.watches.get(key) ?? new Set();
+    const watch = new Watch(this.released ? 0 : milliseconds, () => {
+      watches.delete(watch);
+      if (watches.size === 0) this.watches.delete(key);
+    });
+    this.watches.set(key, watches.add(watch));
+    return watch;
+  }
+
+  /** Call after the commit: a NOTIFY inside a transaction makes all commits queue for the disk. */
+  announce(keys: string[]): void {
+    this.wake(keys);
+    if (!this.stopListening || keys.length === 0) return;
+    const payload = [this.processId, ...keys].join(' ');
+    this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+  }
+
+  /** Ends every watch, now and from now on, so that held calls do not hold up a shutdown. */
+  release(): void {
+    this.released = true;
+    for (const watches of this.watches.values()) for (const watch of watches) watch.end();
+  }
+
+  async stop(): Promise<void> {
+    await this.stopListening?.();
+  }
+
+  private wake(keys: Iterable<string>): void {
+    for (const key of keys) for (const watch of this.watches.get(key) ?? []) watch.wake();
+  }
+}

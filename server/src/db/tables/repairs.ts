@@ -1,0 +1,53 @@
+import type { Device, Message, Repair, Role, Status, StatusEvent } from '@mendlane/domain';
+import type { Generated } from 'kysely';
+
+export interface RepairTables {
+  devices: Device & { ownerId: string; savedAt: Date };
+  /** `customer`, `shop` and `device` are copies, so that later edits change no record. */
+  repairs: Pick<Repair, 'customer' | 'shop' | 'device'> & {
+    id: string;
+    reference: string;
+    customerId: string;
+    shopId: string;
+    deviceId: string;
+    issue: string;
+    photoPaths: Generated<string[]>;
+    preferredSlot: Date | null;
+    confirmedSlot: Date | null;
+    status: Status;
+    estimateMinor: number | null;
+    currency: string;
+    declineReason: string | null;
+    awaitingReply: Generated<boolean>;
+    pickupCode: string | null;
+    pickupCodeChecked: boolean | null;
+    eventCount: number;
+    messageCount: Generated<number>;
+    createdAt: Date;
+    updatedAt: Date;
+    closedAt: Date | null;
+  };
+  statusEvents: Omit<StatusEvent, 'id' | 'confirmedSlot' | 'at'> & {
+    id: Generated<string>;
+    position: number;
+    confirmedSlot: Date | null;
+    at: Date;
+  };
+  messages: Omit<Message, 'at' | 'readAt'> & { at: Date };
+  /** Two rows a repair: what its customer and its shop each have of it. */
+  repairSides: {
+    repairId: string;
+    /** The customer's id or the shop's. */
+    ownerId: string;
+    role: Role;
+    active: Generated<boolean>;
+    /** Where the repair's latest change stands in the owner's feed. */
+    position: Generated<string>;
+    version: Generated<number>;
+    seenEvents: Generated<number>;
+    seenMessages: Generated<number>;
+  };
+  /** Every position that each feed has stood at. */
+  feedPositions: { ownerId: string; position: string };
+  messageReads: { messageId: string; readAt: Date };
+}

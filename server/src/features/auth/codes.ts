@@ -1,0 +1,10 @@
+import { createHmac } from 'node:crypto';
+import { SIGN_IN } from '@mendlane/domain';
+import { subMinutes } from 'date-fns/subMinutes';
+
+/** Keyed, because a million codes are quickly tried against a plain hash. */
+export const hashCode = (secret: string, requestId: string, code: string): Buffer =>
+  createHmac('sha256', secret).update(`${requestId} ${code}`).digest();
+
+/** Only a code asked for after this is still good. */
+export const codeCutoff = (now: Date): Date => subMinutes(now, SIGN_IN.codeMinutes);

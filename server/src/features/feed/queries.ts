@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { latestMessages } from '../messages/queries';
+import { visibleRepairs } from '../repairs/access';
+import { repairJson } from '../repairs/projection';
+
+/** Where a feed stands, and whether it ever stood at `position`. */
+export const findHead = prepare(
+  (_, { ownerId, position }: Placeholders<{ ownerId: string; position: string }>) =>
+    sql<{ head: string; known: boolean }>`
+      select
+        coalesce((select max(position) from feed_positions where owner_id = ${ownerId}), 0) as head,
+        ${position}::bigint = 0 or exists (
+          select from feed_positions where owner_id = ${ownerId} and position = ${position}
+        ) as known`,
+);
+
+interface Range {
+  ownerId: string;
+  activeAfter: string;
+  allAfter: string;
+  head: string;
+  limit: number;
+  threads: boolean;
+}
+
+export const findChanges = prepare((db, range: Placeholders<Range>) => {
+  const { ownerId, activeAfter, allAfter, head, limit, threads } = range;
+  // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
+  const changed = sql<string>`array(
+    select repair_id from (
+      (select repair_id, position from repair_sides
+       where owner_id = ${ownerId} and active and position > ${activeAfter} and position <= ${allAfter}
+       order by position limit ${limit})
+      union all
+      (select repair_id, position from repair_sides
+       where owner_id = ${ownerId} and position > ${allAfter} and position <= ${head}
+       order by position limit ${limit})
+    ) as changed order by position limit ${limit})`;
+
+  return visibleRepairs(db, ownerId)
+    .where('side.repairId', '=', sql<string>`any(${changed})`)
+    .select(['side.position', repairJson.as('json')])
+    .select(sql<string | null>`case when ${threads} then ${latestMessages} end`.as('thread'))
+    .orderBy('side.position');
+});

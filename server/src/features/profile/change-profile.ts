@@ -1,0 +1,44 @@
+import { parsePhone, type User, type UserChange } from '@mendlane/domain';
+import { lockRows } from '../../db/lock';
+import { invalidField, refuseField } from '../../http/refusal';
+import type { Services } from '../../services';
+import { hasRepairs } from '../repairs/queries';
+import { shareContact } from '../repairs/share-contact';
+import { readUser } from '../users/queries';
+
+function readPhone({ phone, country }: UserChange) {
+  if (!phone) return phone;
+  const parsed = parsePhone(phone, country);
+  if (!parsed.ok) throw invalidField('phone', parsed.problem);
+  return parsed.value;
+}
+
+export async function changeProfile(
+  { db, changes }: Services,
+  id: string,
+  change: UserChange,
+): Promise<User> {
+  const wanted = { ...change, phone: readPhone(change) };
+
+  const { user, changedFeeds } = await db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [id] });
+    const was = await readUser(trx, id);
+    const {
+      role = was.role,
+      name = was.name,
+      phone = was.phone,
+      notifyEnabled = was.notifyEnabled,
+    } = wanted;
+    if (role !== was.role && (was.shopId || (await hasRepairs(trx, was)))) {
+      throw refuseField('role_fixed', 'role');
+    }
+
+    const profile = { role, name, phone, notifyEnabled };
+    await trx.updateTable('users').set(profile).where('id', '=', id).execute();
+    const user = { ...was, ...profile };
+    const newContact = name !== was.name || phone !== was.phone;
+    return { user, changedFeeds: newContact ? await shareContact(trx, user) : [] };
+  });
+  changes.announce(changedFeeds);
+  return user;
+}

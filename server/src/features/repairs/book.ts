@@ -1,0 +1,69 @@
+import { LIMITS, type Booking, type User } from '@mendlane/domain';
+import type { Trx } from '../../db/database';
+import { lockRows } from '../../db/lock';
+import { Refusal, refuseField } from '../../http/refusal';
+import type { Creation } from '../../http/send-json';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { saveDevice } from '../devices/queries';
+import { readUser } from '../users/queries';
+import { repairKey } from './access';
+import { insertRepair } from './insert-repair';
+import { publishRepair } from './publish';
+import { activeRepairsOf, findRepairJson, readRepairJson } from './queries';
+import { findShopTerms, offeredSlot } from './shop-terms';
+
+async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
+  const { id, shopId, issue } = booking;
+  const [shop] = await findShopTerms(trx, { shopId });
+  if (!shop?.approved) throw new Refusal('shop_unavailable');
+  if (!shop.deviceKinds.includes(booking.device.kind)) {
+    throw refuseField('kind_not_repaired', 'device.kind');
+  }
+  const preferredSlot = booking.preferredSlot
+    ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
+    : null;
+  const active = await activeRepairsOf(trx, { customerId: customer.id });
+  if (active.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
+
+  const device = await saveDevice(trx, customer.id, booking.device, now);
+  const { name, addressText, phone, lat, lng, timezone, currency } = shop;
+  const repair = {
+    id,
+    customerId: customer.id,
+    customer: { name: customer.name, phone: customer.phone },
+    shopId,
+    shop: { name, addressText, phone, lat, lng, timezone },
+    deviceId: device.id,
+    device,
+    issue,
+    preferredSlot,
+    currency,
+  };
+  await insertRepair(trx, repair, now);
+  await publishRepair(trx, { id });
+}
+
+export async function book(
+  { db, clock, changes }: Services,
+  caller: Caller,
+  booking: Booking,
+): Promise<Creation> {
+  const creation = await db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [caller.id], shops: [booking.shopId] });
+    const customer = await readUser(trx, caller.id);
+    if (customer.role !== 'customer') {
+      throw new Refusal('not_allowed', { message: 'Only a customer account can book a repair.' });
+    }
+
+    // Before any other check: a repeat gets its booking, even if a new one would now be refused.
+    const key = repairKey(customer, booking.id);
+    const [earlier] = await findRepairJson(trx, key);
+    if (earlier) return { created: false, json: earlier.json };
+
+    await submit(trx, customer, booking, clock());
+    return { created: true, json: await readRepairJson(trx, key) };
+  });
+  if (creation.created) changes.announce([caller.id, booking.shopId]);
+  return creation;
+}

@@ -1,0 +1,53 @@
+import type { Role } from '@mendlane/domain';
+import type { Trx } from '../../db/database';
+import { lockRows } from '../../db/lock';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { found } from '../../http/refusal';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { readUser } from '../users/queries';
+import { repairKey, visibleRepair, type RepairKey } from './access';
+import { publishRepair } from './publish';
+
+const findState = prepare((db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key)
+    .select(['id', 'customerId', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
+    .select(['ownerId', 'role', 'seenEvents', 'seenMessages']),
+);
+
+export interface LockedRepair {
+  trx: Trx;
+  /** As it stood when the locks were taken, seen from the actor's side. */
+  repair: Awaited<ReturnType<typeof findState>>[number];
+  actor: { id: string; name: string; role: Role };
+  now: Date;
+  /** Call once the repair has changed, so that both sides hear of it. */
+  publish: () => Promise<void>;
+}
+
+/** The transaction of every write to an existing repair: check access, lock, then act. */
+export async function withLockedRepair<Result>(
+  { db, clock, changes }: Services,
+  caller: Caller,
+  id: string,
+  act: (locked: LockedRepair) => Promise<Result>,
+): Promise<Result> {
+  const { customerId, shopId } = found(await findState(db, repairKey(caller, id)));
+  const changedFeeds: string[] = [];
+
+  const result = await db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [customerId], shops: [shopId], repairs: [id] });
+    // Read again, since the repair or the caller's place at the shop may have changed meanwhile.
+    const user = await readUser(trx, caller.id);
+    const repair = found(await findState(trx, repairKey(user, id)));
+    const actor = { id: user.id, name: user.name, role: repair.role };
+
+    async function publish() {
+      await publishRepair(trx, { id });
+      changedFeeds.push(customerId, shopId);
+    }
+    return act({ trx, repair, actor, now: clock(), publish });
+  });
+  changes.announce(changedFeeds);
+  return result;
+}

@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import { prepare, type Placeholders } from '../../db/prepare';
+
+/**
+ * Puts a changed repair at the head of its customer's feed and its shop's. The caller holds the
+ * lock on both, so positions rise in commit order. They rise by a random step, so that a database
+ * restored from a backup does not reissue the positions that it lost, and knows their cursors.
+ */
+export const publishRepair = prepare(
+  (_, { id }: Placeholders<{ id: string }>) => sql`
+    with moved as (
+      update repair_sides as side
+      set active = repairs.closed_at is null,
+          version = side.version + 1,
+          position = 1 + floor(random() * 1e6)::bigint + coalesce(
+            (select max(position) from feed_positions where owner_id = side.owner_id), 0)
+      from repairs
+      where repairs.id = side.repair_id and side.repair_id = ${id}
+      returning side.owner_id, side.position
+    )
+    insert into feed_positions (owner_id, position) select owner_id, position from moved`,
+);

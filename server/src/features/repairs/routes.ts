@@ -1,0 +1,52 @@
+import { bookingSchema, moveSchema, readMarkSchema, repairSchema } from '@mendlane/domain';
+import { answers, idParams } from '../../http/schemas';
+import { sendJson } from '../../http/send-json';
+import type { App } from '../../http/types';
+import type { Services } from '../../services';
+import { repairKey } from './access';
+import { book } from './book';
+import { markRead } from './mark-read';
+import { moveRepair } from './move';
+import { readRepairJson } from './queries';
+
+const tags = ['Repairs'];
+const oneRepair = { tags, params: idParams, response: answers({ 200: repairSchema }) };
+
+export function repairRoutes(app: App, services: Services): void {
+  app.post(
+    '/repairs',
+    {
+      schema: {
+        summary: 'Book a repair, saving its device',
+        tags,
+        body: bookingSchema,
+        response: answers({ 200: repairSchema, 201: repairSchema }),
+      },
+    },
+    async ({ caller, body }, reply) => {
+      const { created, json } = await book(services, caller, body);
+      return sendJson(reply.code(created ? 201 : 200), json);
+    },
+  );
+
+  app.get(
+    '/repairs/:id',
+    { schema: { ...oneRepair, summary: 'Read a repair with its timeline' } },
+    async ({ caller, params }, reply) =>
+      sendJson(reply, await readRepairJson(services.db, repairKey(caller, params.id))),
+  );
+
+  app.post(
+    '/repairs/:id/status',
+    { schema: { ...oneRepair, summary: 'Move a repair to its next status', body: moveSchema } },
+    async ({ caller, params, body }, reply) =>
+      sendJson(reply, await moveRepair(services, caller, params.id, body)),
+  );
+
+  app.post(
+    '/repairs/:id/read',
+    { schema: { ...oneRepair, summary: 'Mark moves and messages as seen', body: readMarkSchema } },
+    async ({ caller, params, body }, reply) =>
+      sendJson(reply, await markRead(services, caller, params.id, body)),
+  );
+}

@@ -1,0 +1,18 @@
+import { isOfferedSlot, type Schedule } from '@mendlane/domain';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { refuseField } from '../../http/refusal';
+
+/** What a booking is checked against, and what it copies. */
+export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: string }>) =>
+  db
+    .selectFrom('shops')
+    .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'currency'])
+    .select(['name', 'addressText', 'phone', 'lat', 'lng'])
+    .where('id', '=', shopId),
+);
+
+export function offeredSlot(shop: Schedule, field: string, time: string, now: Date): Date {
+  const slot = new Date(time);
+  if (!isOfferedSlot(shop, slot, now)) throw refuseField('slot_unavailable', field);
+  return slot;
+}

@@ -1,0 +1,68 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { CompiledQuery } from 'kysely';
+import type pg from 'pg';
+import PgBoss from 'pg-boss';
+import type { Trx } from '../db/database';
+import { startWorker, type Worker } from './worker';
+
+/** Jobs carry ids, never personal data. */
+type Ids = Record<string, string>;
+
+export interface JobKind<Data extends Ids, Context> {
+  queue: PgBoss.Queue;
+  /** Throws to be retried, so it must be safe to run twice. */
+  run: (context: Context, data: Data) => Promise<void>;
+}
+
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private readonly workers = new Map<string, Worker>();
+
+  constructor(
+    pool: pg.Pool,
+    private readonly log: FastifyBaseLogger,
+  ) {
+    this.boss = new PgBoss({
+      db: { executeSql: (text, values: unknown[]) => pool.query(text, values) },
+      schedule: false,
+    });
+    this.boss.on('error', (error) => {
+      log.warn({ err: error }, 'job queue upkeep failed');
+    });
+  }
+
+  async start(): Promise<void> {
+    await this.boss.start();
+  }
+
+  async work<Data extends Ids, Context>(
+    { queue, run }: JobKind<Data, Context>,
+    context: Context,
+  ): Promise<void> {
+    await this.boss.createQueue(queue.name, queue);
+    const worker = startWorker<Data>(this.boss, queue.name, (data) => run(context, data), this.log);
+    this.workers.set(queue.name, worker);
+  }
+
+  /** The job exists only if the transaction commits. */
+  async add<Data extends Ids>(
+    trx: Trx,
+    { queue }: JobKind<Data, never>,
+    data: Data,
+  ): Promise<void> {
+    const executeSql = (text: string, values: unknown[]) =>
+      trx.executeQuery(CompiledQuery.raw(text, values));
+    await this.boss.send(queue.name, data, { db: { executeSql } });
+  }
+
+  /** Call after the commit, to run a job now and not at the next poll. */
+  wake({ queue }: { queue: PgBoss.Queue }): void {
+    this.workers.get(queue.name)?.wake();
+  }
+
+  /** Lets running jobs finish. */
+  async stop(): Promise<void> {
+    await Promise.all([...this.workers.values()].map((worker) => worker.stop()));
+    await this.boss.stop();
+  }
+}

@@ -1,0 +1,16 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** `send` settles once the next server has taken the mail, and rejects if it has not. */
+export interface Mailer {
+  send: (mail: Mail) => Promise<void>;
+}
+
+/** The same promise for a text message to an E.164 number. No vendor is wired in. */
+export interface SmsSender {
+  send: (sms: { to: string; text: string }) => Promise<void>;
+}

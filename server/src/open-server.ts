@@ -1,0 +1,65 @@
+import { buildApp } from './app';
+import { Changes } from './db/changes';
+import { createDatabase, type Db } from './db/database';
+import { migrate } from './db/migrate';
+import { createPool } from './db/pool';
+import { sendCodeJob } from './features/auth/send-code';
+import { loadPlaces } from './features/places/load';
+import { readCertificate } from './http/certificate';
+import type { App } from './http/types';
+import { JobQueue } from './jobs/queue';
+import { createLog, type LogOptions } from './log';
+import type { Mailer } from './mail/delivery';
+import { createSmtpMailer } from './mail/smtp';
+import type { Clock, Services } from './services';
+import type { Settings } from './settings';
+
+export interface ServerOptions extends LogOptions {
+  /** The folder of bundled data, such as the place table. */
+  dataDir: string;
+  /** The exported web app, to be served at /app/. */
+  webDir?: string;
+  clock?: Clock;
+  mailer?: Mailer;
+}
+
+export interface OpenServer {
+  app: App;
+  db: Db;
+  /** Finishes requests and jobs under way, then lets go of the database. */
+  close: () => Promise<void>;
+}
+
+/** Migrates, starts the job workers and builds the app, with no listener. */
+export async function openServer(settings: Settings, options: ServerOptions): Promise<OpenServer> {
+  const { clock = () => new Date(), mailer = createSmtpMailer(settings), webDir } = options;
+  const certificate = await readCertificate(settings);
+  const log = createLog(options);
+  const onLost = (error: unknown) => {
+    log.warn({ err: error }, 'database connection lost');
+  };
+  const pool = createPool(settings, onLost);
+  const db = createDatabase(pool);
+  const changes = new Changes(pool, onLost);
+  const jobs = new JobQueue(pool, log);
+  const services: Services = { settings, clock, log, db, changes, jobs, mailer };
+
+  async function disconnect() {
+    await jobs.stop();
+    await changes.stop();
+    await pool.end();
+  }
+
+  try {
+    await migrate(db);
+    await loadPlaces(db, options.dataDir);
+    await changes.start(settings);
+    await jobs.start();
+    await jobs.work(sendCodeJob, services);
+    const app = await buildApp(services, { certificate, webDir });
+    return { app, db, close: () => app.close().then(disconnect) };
+  } catch (error) {
+    await disconnect();
+    throw error;
+  }
+}

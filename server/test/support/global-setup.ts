@@ -1,0 +1,40 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { TestProject } from 'vitest/node';
+import { createAuthority, issueCertificate, type Credentials } from '../../../dev/certificates';
+import { createTemplate, type Template } from './database';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    template: Template;
+    credentials: Credentials;
+    tlsFiles: { TLS_CERT_FILE: string; TLS_KEY_FILE: string };
+  }
+}
+
+export default async function setup(project: TestProject) {
+  const folder = await mkdtemp(join(tmpdir(), 'mendlane-api-'));
+  const save = async (name: string, text: string) => {
+    await writeFile(join(folder, name), text);
+    return join(folder, name);
+  };
+
+  const authority = await createAuthority();
+  const credentials = await issueCertificate(authority);
+  // The workers start after this, and trust the authority as an operator's server would.
+  process.env.NODE_EXTRA_CA_CERTS = await save('ca.pem', authority.cert);
+  project.provide('credentials', credentials);
+  project.provide('tlsFiles', {
+    TLS_CERT_FILE: await save('cert.pem', credentials.cert),
+    TLS_KEY_FILE: await save('key.pem', credentials.key),
+  });
+
+  const { template, destroy } = await createTemplate(folder);
+  project.provide('template', template);
+
+  return async () => {
+    await destroy?.();
+    await rm(folder, { recursive: true, force: true });
+  };
+}

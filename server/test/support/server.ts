@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import type { Role, User } from '@mendlane/domain';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
+import type { ServerOptions } from '../../src/open-server';
+import { readSettings } from '../../src/settings';
+import { startServer } from '../../src/start-server';
+import { createClient, type Client } from './client';
+import { cloneTemplate, DATA_DIR } from './database';
+
+/** A Monday, 07:00 in New York. */
+const START = new Date('2027-03-01T12:00:00Z');
+
+export type Person = Client & { user: User; token: string };
+
+function createClock() {
+  let now = START;
+  return {
+    now: () => now,
+    set: (time: Date | string) => (now = new Date(time)),
+    advance: (milliseconds: number) => (now = new Date(now.getTime() + milliseconds)),
+  };
+}
+
+/** Gives a test file the real server, with a database, a mail server and a clock of its own. */
+export function useServer(options: Partial<ServerOptions> = {}) {
+  const clock = createClock();
+  const logs: string[] = [];
+  let database: Awaited<ReturnType<typeof cloneTemplate>>;
+  let mail: MailCatcher;
+  let running: Awaited<ReturnType<typeof startServer>>;
+
+  const environment = () => ({
+    ...inject('tlsFiles'),
+    DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: String(database.poolSize),
+    SMTP_URL: mail.url,
+    MAIL_FROM: 'Mendlane <hello@mendlane.example>',
+    PUBLIC_URL: 'https://mendlane.example',
+    AUTH_SECRET: 'a secret of thirty-two characters or more',
+    HOST: '127.0.0.1',
+    PORT: '0',
+  });
+
+  const start = (settings: Record<string, string> = {}) =>
+    startServer(readSettings({ ...environment(), ...settings }), {
+      dataDir: DATA_DIR,
+      clock: clock.now,
+      logStream: { write: (line) => logs.push(line) },
+      ...options,
+    });
+
+  beforeAll(async () => {
+    database = await cloneTemplate(inject('template'));
+    mail = await startMailCatcher({ credentials: inject('credentials') });
+    running = await start();
+  });
+  beforeEach(({ onTestFailed }) => {
+    logs.length = 0;
+    onTestFailed(() => {
+      for (const line of logs) if (line.includes('"err"')) console.error(line);
+    });
+  });
+  afterAll(async () => {
+    await running.close();
+    await mail.stop();
+    await database.drop();
+  });
+
+  const withToken = (token?: string) => createClient(() => running.app, token);
+  const anonymous = withToken();
+
+  async function signIn(email = `${randomUUID()}@example.com`): Promise<Person> {
+    await anonymous.post('/auth/code', { email });
+    const { body } = await anonymous.post('/auth/verify', {
+      email,
+      code: await mail.nextCode(email),
+    });
+    return { ...withToken(body.token), ...body };
+  }
+
+  async function signUp(
+    role: Role,
+    name = role === 'staff' ? 'Sam Okafor' : 'Ada Byron',
+  ): Promise<Person> {
+    const person = await signIn();
+    return { ...person, user: (await person.patch('/me', { role, name })).body };
+  }
+
+  return {
+    clock,
+    logs,
+    anonymous,
+    withToken,
+    signIn,
+    signUp,
+    environment,
+    /** Another server on the same database, which the test must close. */
+    startAnother: start,
+    get app() {
+      return running.app;
+    },
+    get db() {
+      return running.db;
+    },
+    get port() {
+      return running.port;
+    },
+    get mail() {
+      return mail;
+    },
+  };
+}
+
+export type TestServer = ReturnType<typeof useServer>;
