@@ -55,9 +55,16 @@ export function readAddress(text: string): Address {
 }
 
 /** As in "London Road" or "Rue de Lyon". */
-export const namesStreet = ({ before, after }: Phrase): boolean =>
+export const namesStreet = ({ key, before, after }: Phrase): boolean =>
+  (BEFORE_STREET_NAME.has(key) && after.length > 0) ||
   AFTER_STREET_NAME.has(after[0] ?? '') ||
   BEFORE_STREET_NAME.has(before.findLast((word) => !PARTICLES.has(word)) ?? '');
+
+/** As in "10 Broadway", which is likelier a street than the town of that name. */
+export const followsHouseNumber = ({ start, before }: Phrase): boolean =>
+  start === before.length &&
+  /^\d{1,4}[a-z]?$/.test(before[0] ?? '') &&
+  before.slice(1).every((word) => word.length === 1);
 
 /** Numbers and short codes, which stand beside a town's name without changing it. */
 export const isCode = (word: string): boolean =>

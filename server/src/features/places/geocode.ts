@@ -1,6 +1,6 @@
 import { haversineKm, type Place, type Point } from '@mendlane/domain';
 import type { Db } from '../../db/database';
-import { namesStreet, readAddress, standsAlone, type Address } from './address';
+import { followsHouseNumber, namesStreet, readAddress, standsAlone, type Address } from './address';
 import { hasDigit, keyOf } from './fold';
 import { toChoices } from './labels';
 import { findMentions, narrowDown, type Mention } from './mentions';
@@ -46,7 +46,7 @@ function byTown(mentions: Mention[]): Geocoded {
   const [narrower] = candidates.flatMap((candidate) => narrowDown(candidate, mentions) ?? []);
   if (narrower) return at(narrower.town);
 
-  if (best.region !== 'same' && best.alsoRegion) return ask;
+  if (best.region !== 'same' && (best.alsoRegion || followsHouseNumber(best))) return ask;
   const rivals = [
     ...candidates,
     ...mentions.filter(
