@@ -11,7 +11,7 @@ const SAME_TOWN_KM = 15;
 const SIZEABLE_SHARE = 1 / 10;
 
 /** A position, or else the places to choose from, of which there may be none. */
-export type Geocoded = { position: Point } | { choices: Place[] };
+type Geocoded = { position: Point } | { choices: Place[] };
 
 const at = ({ lat, lng }: Point): Geocoded => ({ position: { lat, lng } });
 

@@ -19,7 +19,7 @@ export interface Mention extends Phrase {
   alsoRegion: boolean;
 }
 
-export interface Reading {
+interface Reading {
   /** Likeliest first. */
   mentions: Mention[];
   /** The region that the address closes with. */
