@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTransition, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LoadState } from '@/components/ui/LoadState';
+import { Section } from '@/components/ui/Section';
+import type { Loadable } from '@/hooks/loadable';
+import type { Group } from '@/lib/groups';
+import { Column } from './Column';
+
+interface Props<Item> {
+  source: Loadable<unknown>;
+  groups: Group<Item>[];
+  renderCard: (item: Item) => ReactElement;
+  header?: ReactNode;
+  empty: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
+}
+
+/** A virtualised list of cards under headings, with its loading, error and empty states. */
+export function CardList<Item extends { id: string }>(props: Props<Item>) {
+  const { source, groups, renderCard, header, empty, footer, onEndReached } = props;
+  const { bottom } = useSafeAreaInsets();
+  const [refreshing, startRefresh] = useTransition();
+  const rows = groups.flatMap(({ title, items }) =>
+    title && items.length > 0 ? [title, ...items] : items,
+  );
+
+  return (
+    <View className="flex-1 bg-page">
+      <FlashList<string | Item>
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item: row }) => (
+          <Column className="pb-2.5">
+            {typeof row === 'string' ? <Section title={row} /> : renderCard(row)}
+          </Column>
+        )}
+        // A card that arrives at the top should be seen, not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshing={refreshing}
+        onRefresh={() => startRefresh(async () => void (await source.refresh()))}
+        onEndReached={onEndReached}
+        ListHeaderComponent={
+          <Column className={header ? 'gap-2.5 pb-2.5 pt-3.5' : 'pt-3'}>{header}</Column>
+        }
+        ListEmptyComponent={
+          <Column>{source.data === undefined ? <LoadState source={source} /> : empty}</Column>
+        }
+        ListFooterComponent={<Column style={{ paddingBottom: bottom + 16 }}>{footer}</Column>}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { LoadState } from '@/components/ui/LoadState';
+import type { Loadable } from '@/hooks/loadable';
+import { Screen } from './Screen';
+
+/** A screen whose subject is still on its way, or failed to come. */
+export function LoadingScreen({ title, source }: { title: string; source: Loadable<unknown> }) {
+  return (
+    <Screen title={title}>
+      <LoadState hero cards={2} source={source} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { IconName } from '@/theme/icons';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** Left out for a chip that acts rather than toggles. */
+  selected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, selected, icon }: Props) {
+  const color = selected ? 'card' : 'ink';
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      haptic="select"
+      onPress={onPress}
+      className="min-h-[44px] max-w-full justify-center"
+    >
+      <View
+        className={`min-h-9 min-w-[44px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${
+          selected ? 'border-ink bg-ink' : 'border-outline bg-card'
+        }`}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+/** Scrolls sideways to the screen's edges, past the gutter. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}

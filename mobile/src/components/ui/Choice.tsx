@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Tappable } from './Tappable';
+
+interface Props {
+  selected: boolean;
+  onPress: () => void;
+  children: ReactNode;
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+  className?: string;
+}
+
+/** An outlined surface that turns blue when chosen. */
+export function Choice({ selected, role = 'radio', className = '', ...rest }: Props) {
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      haptic="select"
+      className={`rounded-control border ${selected ? 'border-brand bg-blue-fill' : 'border-outline bg-card'} ${
+        rest.disabled ? 'opacity-40' : ''
+      } ${className}`}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { FailureNotice } from './FailureNotice';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface Props extends Omit<SheetProps, 'actions'> {
+  confirmLabel: string;
+  keepLabel?: string;
+  onConfirm: () => unknown;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: Error | null;
+}
+
+export function ConfirmSheet(props: Props) {
+  const { confirmLabel, keepLabel, onConfirm, destructive, busy, error, ...sheet } = props;
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...sheet}
+      actions={
+        <>
+          <FailureNotice error={error} />
+          <ButtonRow>
+            <Button
+              look="secondary"
+              label={keepLabel ?? t('common.notNow')}
+              onPress={sheet.onClose}
+            />
+            <Button
+              look={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              busy={busy}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </>
+      }
+    />
+  );
+}

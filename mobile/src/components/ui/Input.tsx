@@ -1,0 +1,45 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import type { IconName } from '@/theme/icons';
+import { usePalette } from '@/theme/usePalette';
+import { Icon } from './Icon';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  invalid?: boolean;
+  trailing?: ReactNode;
+}
+
+export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: InputProps) {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const calmBorder = focused ? 'border-brand' : 'border-outline';
+  return (
+    <View
+      className={`flex-row items-center gap-2.5 rounded-control border bg-card pl-3.5 ${invalid ? 'border-rose-dot' : calmBorder}`}
+    >
+      {icon && <Icon name={icon} color={focused ? 'link' : 'muted'} />}
+      <TextInput
+        aria-invalid={invalid}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={palette.muted}
+        textAlignVertical={rest.multiline ? 'top' : 'center'}
+        // 16 px, or Safari zooms in on focus; no line height, which sets iOS's text off centre.
+        className={`min-w-0 flex-1 py-3 pr-3.5 font-regular text-[1rem] text-ink web:outline-none ${
+          rest.multiline ? 'min-h-24' : 'min-h-[46px]'
+        }`}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...rest}
+      />
+      {trailing}
+    </View>
+  );
+}

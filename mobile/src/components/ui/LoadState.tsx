@@ -1,0 +1,33 @@
+import { useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Loadable } from '@/hooks/loadable';
+import { describeFailure } from '@/lib/problems';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface Props {
+  source: Loadable<unknown>;
+  cards?: number;
+  hero?: boolean;
+}
+
+/** Stands where data will be: a skeleton, or why it did not come and a way to try again. */
+export function LoadState({ source, cards, hero }: Props) {
+  const { t } = useTranslation();
+  const [retrying, startRetry] = useTransition();
+  if (!source.error) return <Skeleton cards={cards} hero={hero} />;
+
+  const { icon, title, text } = describeFailure(source.error);
+  return (
+    <EmptyState tone="rose" icon={icon} title={title ?? t('failure.loadTitle')} text={text}>
+      <Button
+        look="secondary"
+        label={t('common.tryAgain')}
+        icon="refresh"
+        busy={retrying}
+        onPress={() => startRetry(async () => void (await source.refresh()))}
+      />
+    </EmptyState>
+  );
+}

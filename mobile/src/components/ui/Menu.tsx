@@ -1,0 +1,47 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** Rows in one card, with a hairline between them. */
+export function Menu({ children }: { children: ReactNode }) {
+  return (
+    <Card flush>
+      {Children.map(children, (row) =>
+        row ? <View className="-mt-px border-t border-hairline">{row}</View> : null,
+      )}
+    </Card>
+  );
+}
+
+interface RowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+  /** Without it the row only informs. */
+  onPress?: () => void;
+}
+
+export function MenuRow({ icon, tone, title, subtitle, onPress }: RowProps) {
+  const content = (
+    <View className="flex-row items-center gap-3 px-3.5 py-3">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text variant="rowTitle">{title}</Text>
+        {subtitle ? (
+          <Text variant="meta" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
+    </View>
+  );
+  return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
+}

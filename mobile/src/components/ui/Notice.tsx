@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title?: string;
+  text?: string;
+  /** Set for news that a screen reader should announce. */
+  role?: 'alert' | 'status';
+  children?: ReactNode;
+}
+
+export function Notice({ icon, tone = 'blue', title, text, role, children }: Props) {
+  const color = `${tone}-text` as const;
+  return (
+    <View
+      role={role}
+      className={`gap-3 rounded-card border p-3.5 bg-${tone}-fill border-${tone}-line`}
+    >
+      <View className="flex-row gap-2.5">
+        <Icon name={icon} size={20} color={color} />
+        <View className="flex-1 gap-0.5">
+          {title ? (
+            <Text variant="rowTitle" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          {text ? (
+            <Text variant="label" weight="regular" color={color}>
+              {text}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
+
+interface Props extends InputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...input }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon="search-outline"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        input.value !== '' && (
+          <IconButton
+            look="plain"
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            onPress={() => input.onChangeText('')}
+          />
+        )
+      }
+      {...input}
+    />
+  );
+}

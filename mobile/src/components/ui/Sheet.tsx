@@ -1,0 +1,109 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWideScreen } from '@/hooks/useWideScreen';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const RISE = 80;
+const SETTLE = { duration: 180 };
+const CLOSING_DRAG = 90;
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children?: ReactNode;
+  actions?: ReactNode;
+  /** False when the content scrolls by itself. */
+  scrolls?: boolean;
+  /** A stray tap or drag does not close a sheet that holds typed text; its Close button does. */
+  holdsInput?: boolean;
+}
+
+/** Open while it is mounted. */
+export function Sheet(props: SheetProps) {
+  const { title, subtitle, onClose, children, actions, scrolls = true, holdsInput = false } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const wide = useWideScreen();
+  const offset = useSharedValue(RISE);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSING_DRAG && !holdsInput) onClose();
+      else offset.set(withTiming(0, SETTLE));
+    });
+  const tapOutside = Gesture.Tap().runOnJS(true).enabled(!holdsInput).onEnd(onClose);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <GestureDetector gesture={tapOutside}>
+          <View collapsable={false} className="bg-scrim" style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + 24 }]}
+        >
+          <Animated.View style={[styles.panel, slide]}>
+            <View
+              className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet' : 'rounded-t-sheet'}`}
+              style={{ paddingBottom: insets.bottom + 16 }}
+            >
+              <GestureDetector gesture={drag}>
+                <View collapsable={false} className="gap-1 px-4 pb-3 pt-2.5">
+                  <View className="mb-3 h-1 w-10 self-center rounded-full bg-outline" />
+                  <Text variant="heading" headingLevel={2} className="pr-[48px]">
+                    {title}
+                  </Text>
+                  {subtitle ? (
+                    <Text color="muted" className="pr-[40px]">
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </View>
+              </GestureDetector>
+              <View className="absolute right-[14px] top-[22px]">
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+              {scrolls ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  className="shrink grow-0"
+                  contentContainerClassName="gap-4 px-4 py-2"
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {actions ? <View className="gap-2.5 px-4 pt-3">{actions}</View> : null}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center' },
+  panel: { width: '100%', maxWidth: 520, flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import { Platform, Pressable, type PressableProps } from 'react-native';
+import { haptics } from '@/platform/haptics';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress: () => void;
+  haptic?: 'select' | 'commit';
+}
+
+/** The base of every control: a role, press feedback and an optional haptic. */
+export function Tappable({ onPress, haptic, role = 'button', className = '', ...rest }: Props) {
+  const press = () => {
+    if (haptic) haptics[haptic]();
+    onPress();
+  };
+  // react-native-web answers the space bar on buttons alone, not on radios, checkboxes or tabs.
+  const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    press();
+  };
+  return (
+    <Pressable
+      role={role}
+      className={`active:opacity-70 ${className}`}
+      onPress={press}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { formatPhone } from '@mendlane/domain';
+import { t } from 'i18next';
+import { dial, openDirections } from '@/platform/links';
+import { toastFailure } from './toast';
+
+export function call(phone: string): void {
+  dial(phone).catch(() => toastFailure(t('failure.noDialler', { phone: formatPhone(phone) })));
+}
+
+export function showDirections({ addressText }: { addressText: string }): void {
+  openDirections(addressText).catch(() => toastFailure(t('failure.noMaps')));
+}

@@ -1,0 +1,50 @@
+import { MINUTE_MS, toMinutes } from '@mendlane/domain';
+import { region } from '@/platform/region';
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const DAY_MONTH = { day: 'numeric', month: 'short' } as const;
+
+const STYLES = {
+  hour: { hour: 'numeric' },
+  time: TIME,
+  day: { day: 'numeric' },
+  weekday: { weekday: 'short' },
+  dayMonth: DAY_MONTH,
+  weekdayDate: { weekday: 'short', ...DAY_MONTH },
+  longDate: { weekday: 'long', day: 'numeric', month: 'long' },
+  date: { ...DAY_MONTH, year: 'numeric' },
+  dateTime: { ...DAY_MONTH, year: 'numeric', ...TIME },
+  appointment: { weekday: 'short', ...DAY_MONTH, ...TIME },
+  month: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Style = keyof typeof STYLES;
+
+// Making a formatter costs milliseconds on a phone; using one does not.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(style: Style, timeZone: string): Intl.DateTimeFormat {
+  const key = `${style} ${timeZone}`;
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(region.locale, { ...STYLES[style], timeZone });
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+export const formatInstant = (
+  instant: Date | string,
+  style: Style,
+  zone = region.timezone,
+): string => formatterFor(style, zone).format(new Date(instant));
+
+/** For a YYYY-MM-DD date, which belongs to no zone. */
+export const formatDate = (date: string, style: Style): string => formatInstant(date, style, 'UTC');
+
+const usesTwelveHours = formatterFor('time', 'UTC').resolvedOptions().hour12 === true;
+
+/** For an HH:mm time: "9 AM", "9:30 AM" or "09:00". */
+export function formatClock(time: string): string {
+  const minutes = time === '23:59' ? 0 : toMinutes(time);
+  const style = usesTwelveHours && minutes % 60 === 0 ? 'hour' : 'time';
+  return formatInstant(new Date(minutes * MINUTE_MS), style, 'UTC');
+}

@@ -1,0 +1,37 @@
+import { toMinutes, WEEKDAYS, type Hours, type Span, type Weekday } from '@mendlane/domain';
+
+const STEP_MINUTES = 15;
+const DAY_MINUTES = 24 * 60;
+
+export const USUAL_SPAN: Span = ['09:00', '18:00'];
+
+const weekOf = (spansOf: (day: Weekday, index: number) => Span[]): Hours =>
+  Object.fromEntries(WEEKDAYS.map((day, index) => [day, spansOf(day, index)])) as Hours;
+
+const firstDays = (count: number): Hours =>
+  weekOf((_, index) => (index < count ? [USUAL_SPAN] : []));
+
+export const HOURS_PRESETS = {
+  weekdays: firstDays(5),
+  sixDays: firstDays(6),
+  everyDay: firstDays(7),
+};
+
+const toTime = (minutes: number): string =>
+  [Math.floor((minutes % DAY_MINUTES) / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+
+export const TIMES_OF_DAY = Array.from({ length: DAY_MINUTES / STEP_MINUTES }, (_, step) =>
+  toTime(step * STEP_MINUTES),
+);
+
+/** A second opening that starts an hour after the last one closes. */
+export const spanAfter = ([, close]: Span): Span => [
+  toTime(toMinutes(close) + 60),
+  toTime(toMinutes(close) + 180),
+];
+
+/** Days that are closed stay closed. */
+export const copyToOpenDays = (hours: Partial<Hours>, spans: Span[]): Hours =>
+  weekOf((day) => (hours[day]?.length ? spans : []));

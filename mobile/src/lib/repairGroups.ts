@@ -1,0 +1,59 @@
+import { dateInZone, type Repair, type Status } from '@mendlane/domain';
+import { t } from 'i18next';
+import { formatInstant } from './dates';
+import { groupByTitle, type Group } from './groups';
+
+const earliestFirst = (timeOf: (repair: Repair) => string) => (a: Repair, b: Repair) =>
+  Date.parse(timeOf(a)) - Date.parse(timeOf(b));
+
+const CUSTOMER_GROUPS = ['needsYou', 'atTheShop', 'upcoming'] as const;
+
+function customerGroupOf({ status, awaitingReply }: Repair): (typeof CUSTOMER_GROUPS)[number] {
+  if (status === 'ready' || awaitingReply) return 'needsYou';
+  return status === 'submitted' || status === 'accepted' ? 'upcoming' : 'atTheShop';
+}
+
+export const groupForCustomer = (repairs: Repair[]): Group<Repair>[] =>
+  CUSTOMER_GROUPS.map((group) => ({
+    title: t(`repairs.groups.${group}`),
+    items: repairs
+      .filter((repair) => customerGroupOf(repair) === group)
+      .sort(earliestFirst((repair) => repair.updatedAt))
+      .reverse(),
+  }));
+
+export const groupByClosingMonth = (records: Repair[]): Group<Repair>[] =>
+  groupByTitle(records, (record) => formatInstant(record.closedAt ?? record.updatedAt, 'month'));
+
+const BENCH_STATUSES: Status[] = [
+  'accepted',
+  'checked_in',
+  'diagnosing',
+  'info_needed',
+  'repairing',
+  'ready',
+];
+
+export const groupForBench = (repairs: Repair[]): Group<Repair>[] =>
+  BENCH_STATUSES.map((status) => {
+    const items = repairs
+      .filter((repair) => repair.status === status)
+      .sort(earliestFirst((repair) => repair.confirmedSlot ?? repair.createdAt));
+    return {
+      title: t('bench.group', { status: t(`status.${status}`), total: items.length }),
+      items,
+    };
+  });
+
+export const longestWaitingFirst = (repairs: Repair[]): Repair[] =>
+  repairs
+    .filter(({ status }) => status === 'submitted')
+    .sort(earliestFirst((repair) => repair.createdAt));
+
+export const arrivesToday = ({ status, confirmedSlot, shop }: Repair, now: Date): boolean =>
+  status === 'accepted' &&
+  confirmedSlot !== null &&
+  dateInZone(new Date(confirmedSlot), shop.timezone) === dateInZone(now, shop.timezone);
+
+export const countUnread = (repairs: Repair[]): number =>
+  repairs.filter(({ unread }) => unread > 0).length;

@@ -1,0 +1,25 @@
+import type { NewShop, shopFieldsSchema } from '@mendlane/domain';
+import type { Control } from 'react-hook-form';
+import type * as z from 'zod';
+
+export type TypedShop = z.input<typeof shopFieldsSchema>;
+
+export interface ShopSectionProps {
+  control: Control<TypedShop, unknown, NewShop>;
+}
+
+/** In setup's order. The address is last, since only the server can find fault with it. */
+export const SHOP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
+export type ShopSection = (typeof SHOP_SECTIONS)[number];
+
+export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
+  basics: ['name', 'turnaroundDays', 'turnaroundNote'],
+  kinds: ['deviceKinds'],
+  hours: ['hours'],
+  address: ['country', 'addressText', 'phone'],
+};
+
+export const valuesOfSection = <Values extends TypedShop>(section: ShopSection, values: Values) =>
+  Object.fromEntries(
+    SECTION_FIELDS[section].map((name) => [name, values[name]]),
+  ) as Partial<Values>;

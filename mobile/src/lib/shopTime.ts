@@ -1,0 +1,26 @@
+import { isOfferedSlot, zoneOffset, type Schedule } from '@mendlane/domain';
+import { t } from 'i18next';
+import { region } from '@/platform/region';
+import { formatClock, formatInstant } from './dates';
+
+/** By offset, since two names can keep the same time. */
+export const differsFromOwnTime = (instant: Date, zone: string): boolean =>
+  zoneOffset(instant.getTime(), zone) !== zoneOffset(instant.getTime(), region.timezone);
+
+export function formatShopClock(instant: Date, zone: string): string {
+  const wall = new Date(instant.getTime() + zoneOffset(instant.getTime(), zone));
+  return formatClock(wall.toISOString().slice(11, 16));
+}
+
+export function formatSlot(slot: string | null, zone: string): string {
+  if (slot === null) return t('slots.anyTime');
+  const time = formatInstant(slot, 'appointment', zone);
+  return differsFromOwnTime(new Date(slot), zone) ? t('slots.inShopTime', { time }) : time;
+}
+
+/** The slot, unless it has passed or the shop's hours no longer hold it. */
+export const stillOffered = (
+  slot: string | null | undefined,
+  shop: Schedule,
+  now: Date,
+): string | null => (slot && isOfferedSlot(shop, new Date(slot), now) ? slot : null);

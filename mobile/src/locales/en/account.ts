@@ -1,0 +1,65 @@
+export const welcome = {
+  find: {
+    title: 'A good repair shop, right around the corner',
+    text: 'See who fixes your device, when they are open and how long they take.',
+    first: 'Close by',
+    second: 'Open now',
+  },
+  follow: {
+    title: 'Follow every step, without phoning',
+    text: 'Book in a minute, then see each update and message the shop until pickup.',
+    first: 'On the bench',
+    second: 'Ready for pickup',
+  },
+  keep: {
+    title: 'Every repair, on the record for good',
+    text: 'What was done, by whom and for how much, there whenever you need it.',
+    first: 'Read-only',
+    second: 'Kept for you',
+  },
+  slide: 'Slide {{step}} of {{total}}. Show the next',
+  start: 'Get started',
+  returning: 'I already have an account',
+};
+
+export const signIn = {
+  title: 'Sign in',
+  emailQuestion: 'What’s your e-mail?',
+  emailHelp: 'We’ll send you a one-time code. New here? The same code opens your account.',
+  email: 'E-mail address',
+  emailExample: 'name@example.com',
+  noPassword: 'No password to remember, and we only write to you about your repairs.',
+  sendCode: 'Send code',
+  codeQuestion: 'Check your e-mail',
+  codeHelp: 'Enter the code we sent to {{email}}. It works for {{minutes}} minutes.',
+  code: 'One-time code',
+  verify: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{time}}',
+  resent: 'A new code is on its way',
+};
+
+export const role = {
+  title: 'Your account',
+  question: 'What brings you here?',
+  help: 'You can change this until you book a repair or set up a shop.',
+  customer: { title: 'I’m a customer', text: 'Find a shop, book a repair and follow it.' },
+  staff: { title: 'I’m a business', text: 'List my repair shop and run its queue.' },
+  nameHint: 'So the people on your repairs know who they’re talking to.',
+};
+
+export const profile = {
+  title: 'Profile',
+  customer: 'Customer',
+  staff: 'Business',
+  details: 'Your details',
+  name: 'Name',
+  phone: 'Phone number',
+  phoneHint: 'Only a shop that you book with can see it.',
+  account: 'Account',
+  switchTo: { customer: 'Switch to a customer account', staff: 'Switch to a business account' },
+  switchHint: 'Possible until you have a repair or a shop',
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  signOutHelp: 'Saved repairs are removed from this device. They’ll be back when you sign in.',
+};

@@ -1,0 +1,19 @@
+import * as account from './account';
+import * as booking from './booking';
+import * as common from './common';
+import * as history from './history';
+import * as repairs from './repairs';
+import * as shops from './shops';
+import * as shopSettings from './shopSettings';
+import * as staff from './staff';
+
+export const en = {
+  ...account,
+  ...booking,
+  ...common,
+  ...history,
+  ...repairs,
+  ...shops,
+  ...shopSettings,
+  ...staff,
+};

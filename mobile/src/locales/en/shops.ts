@@ -1,0 +1,62 @@
+export const kinds = {
+  one: {
+    smartphone: 'Phone',
+    tablet: 'Tablet',
+    laptop: 'Laptop',
+    desktop: 'Desktop',
+    smartwatch: 'Watch',
+    console: 'Console',
+    macbook: 'MacBook',
+    other: 'Other',
+  },
+  many: {
+    smartphone: 'Phones',
+    tablet: 'Tablets',
+    laptop: 'Laptops',
+    desktop: 'Desktops',
+    smartwatch: 'Watches',
+    console: 'Consoles',
+    macbook: 'MacBooks',
+    other: 'Other',
+  },
+};
+
+export const shops = {
+  tab: 'Shops',
+  locate: {
+    title: 'See the nearest shops first',
+    text: 'Your position is rounded on this device, used to sort shops and never stored.',
+    action: 'Use my location',
+    unavailable: 'We couldn’t get your location, so shops are listed by name.',
+  },
+  nearest: 'Nearest first',
+  byName: 'All shops',
+  empty: 'No shops have joined yet. Please check back soon.',
+  emptyForKind: 'No shop repairs that kind of device yet.',
+  showAll: 'Show all shops',
+};
+
+export const shop = {
+  title: 'Shop',
+  alwaysOpen: 'Open 24 hours',
+  closed: 'Closed',
+  openUntil: 'Open until {{when}}',
+  opens: 'Opens {{when}}',
+  closesIn: 'Closes in {{count}} min',
+  nextSlot: 'Next slot {{when}}',
+  noSlots: 'No slots for now',
+  turnaround_zero: 'Same day',
+  turnaround_one: '{{count}} day',
+  turnaround_other: '{{count}} days',
+  aboutTurnaround_zero: 'same day',
+  aboutTurnaround_one: 'about {{count}} day',
+  aboutTurnaround_other: 'about {{count}} days',
+  fromYou: 'from you',
+  typicalRepair: 'typical repair',
+  directions: 'Directions',
+  call: 'Call',
+  repairs: 'Repairs',
+  hours: 'Opening hours',
+  todayIs: '{{weekday}} · today',
+  book: 'Book repair',
+};

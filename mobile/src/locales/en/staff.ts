@@ -1,0 +1,56 @@
+export const queue = {
+  tab: 'Queue',
+  newRequests_one: 'new request',
+  newRequests_other: 'new requests',
+  arrivingToday: 'arriving today',
+  toCollect: 'to collect',
+  waiting: 'Waiting for an answer',
+  empty: 'You’re all caught up',
+  emptyHelp: 'New requests appear here the moment they are sent.',
+};
+
+export const bench = {
+  tab: 'In progress',
+  group: '{{status}} · {{total}}',
+  empty: 'Nothing on the bench',
+  emptyHelp: 'Requests that you accept are listed here until they are collected.',
+  openQueue: 'Open the queue',
+  awaitingReply: 'Waiting for a reply',
+  replied: 'Reply received',
+  callCustomer: 'Call the customer',
+  awaiting: {
+    title: 'Waiting for the customer',
+    text: 'The repair can move on once they reply, or you record their answer.',
+    record: 'Record an answer',
+    help: 'It appears in the thread as recorded by you.',
+    recorded_answer: 'They answered',
+    unreachable: 'Could not be reached',
+    what: 'What happened',
+  },
+};
+
+export const moves = {
+  to: {
+    submitted: 'Submit',
+    accepted: 'Accept',
+    declined: 'Decline',
+    checked_in: 'Check in',
+    cancelled: 'Cancel booking',
+    diagnosing: 'Diagnose',
+    info_needed: 'Ask for info',
+    repairing: 'Start repair',
+    ready: 'Mark ready',
+    collected: 'Mark collected',
+  },
+  done: 'Now: {{status}}',
+  closes: 'This closes the repair. Its record can’t be changed afterwards.',
+  needsConnection: 'Status changes need a connection.',
+  confirmedSlot: 'Confirmed drop-off',
+  asked: 'The customer asked for: {{slot}}',
+  note: 'Note for the customer',
+  question: 'Your question',
+  reason: 'Reason',
+  estimate: 'Price estimate ({{currency}})',
+  pickupCode: 'Pickup code',
+  pickupHint: 'The customer has it in their app.',
+};

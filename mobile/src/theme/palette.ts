@@ -1,0 +1,87 @@
+const light = {
+  page: '#f9fafb',
+  card: '#ffffff',
+  well: '#f3f4f6',
+  hairline: '#eceef2',
+  outline: '#dde1e7',
+  scrim: '#11182780',
+  ink: '#111827',
+  muted: '#5b6472',
+  faint: '#9ca3af',
+  brand: '#2563eb',
+  link: '#1d4ed8',
+  danger: '#d61a45',
+  white: '#ffffff',
+  frost: '#eef4ff',
+  'grey-fill': '#f3f4f6',
+  'grey-line': '#e5e7eb',
+  'grey-dot': '#6b7280',
+  'grey-text': '#374151',
+  'blue-fill': '#eff6ff',
+  'blue-line': '#dbeafe',
+  'blue-dot': '#3b82f6',
+  'blue-text': '#1d4ed8',
+  'violet-fill': '#f5f3ff',
+  'violet-line': '#ddd6fe',
+  'violet-dot': '#8b5cf6',
+  'violet-text': '#6d28d9',
+  'amber-fill': '#fffbeb',
+  'amber-line': '#fde68a',
+  'amber-dot': '#f59e0b',
+  'amber-text': '#b45309',
+  'emerald-fill': '#ecfdf5',
+  'emerald-line': '#a7f3d0',
+  'emerald-dot': '#10b981',
+  'emerald-text': '#047857',
+  'rose-fill': '#fff1f2',
+  'rose-line': '#fecdd3',
+  'rose-dot': '#f43f5e',
+  'rose-text': '#be123c',
+};
+
+export type ColorName = keyof typeof light;
+export type Palette = Record<ColorName, string>;
+export type Tone = 'grey' | 'blue' | 'violet' | 'amber' | 'emerald' | 'rose';
+
+const dark: Palette = {
+  ...light,
+  page: '#0b1019',
+  card: '#151c28',
+  well: '#212a39',
+  hairline: '#232d3d',
+  outline: '#344054',
+  scrim: '#000000a6',
+  ink: '#f3f5f8',
+  muted: '#a3adbd',
+  faint: '#5f6b7e',
+  link: '#8db4ff',
+  'grey-fill': '#232c3b',
+  'grey-line': '#344054',
+  'grey-dot': '#94a0b2',
+  'grey-text': '#d3d9e2',
+  'blue-fill': '#15264a',
+  'blue-line': '#1f3a72',
+  'blue-text': '#9dbfff',
+  'violet-fill': '#261d4a',
+  'violet-line': '#3f2f7a',
+  'violet-text': '#c4b5fd',
+  'amber-fill': '#30240e',
+  'amber-line': '#5e4512',
+  'amber-text': '#fcd34d',
+  'emerald-fill': '#0c2d25',
+  'emerald-line': '#14543f',
+  'emerald-text': '#6ee7b7',
+  'rose-fill': '#381622',
+  'rose-line': '#692136',
+  'rose-text': '#fda4af',
+};
+
+export const PALETTES = { light, dark };
+
+export const HERO_GRADIENT = ['#2f6ae0', '#1f56c4', '#143b8f'] as const;
+
+export const SHADOWS = {
+  card: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.04)' },
+  raised: { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.12)' },
+  glow: { boxShadow: '0 6px 14px rgba(37, 99, 235, 0.22)' },
+};

@@ -1,0 +1,33 @@
+import sharp from 'sharp';
+import { MARK_COLORS, PLASTER } from '../mobile/src/theme/mark';
+import { PALETTES } from '../mobile/src/theme/palette';
+
+const element = (name: string, attributes: Record<string, string | number>): string =>
+  `<${name} ${Object.entries(attributes)
+    .map(([key, value]) => `${key}="${value}"`)
+    .join(' ')}/>`;
+
+const plaster = (scale: number): string => `
+  <g transform="rotate(-45) scale(${scale})">
+    ${element('rect', { ...PLASTER.strip, fill: MARK_COLORS.strip })}
+    ${element('rect', { ...PLASTER.pad, fill: MARK_COLORS.pad })}
+    ${PLASTER.dots.map((dot) => element('circle', { ...dot, fill: MARK_COLORS.dots })).join('')}
+  </g>`;
+
+const tile = (rx: number): string =>
+  element('rect', { x: -50, y: -50, width: 100, height: 100, rx, fill: PALETTES.light.brand });
+
+const ICONS = [
+  // iOS rounds the corners itself; Android crops an adaptive icon to its middle two thirds.
+  { file: 'icon.png', size: 1024, shapes: tile(0) + plaster(0.95) },
+  { file: 'adaptive-icon.png', size: 1024, shapes: plaster(0.62) },
+  { file: 'splash-icon.png', size: 512, shapes: plaster(1.2) },
+  { file: 'favicon.png', size: 96, shapes: tile(28) + plaster(1) },
+];
+
+for (const { file, size, shapes } of ICONS) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-50 -50 100 100">${shapes}</svg>`;
+  await sharp(Buffer.from(svg))
+    .png()
+    .toFile(`${import.meta.dirname}/../mobile/assets/${file}`);
+}
