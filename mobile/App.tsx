@@ -1,0 +1,47 @@
+import './global.css';
+import '@/lib/i18n';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DataProvider } from '@context/DataProvider';
+import { useSession } from '@context/SessionContext';
+import { Toasts } from '@/components/layout/Toasts';
+import { useTabTakeover } from '@/hooks/useTabTakeover';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { OtherTabScreen } from '@/screens/account/OtherTabScreen';
+import { FONTS } from '@/theme/fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+function LoadedApp() {
+  const [fontsLoaded, fontFailure] = useFonts(FONTS);
+  const { displaced, reclaim } = useTabTakeover();
+  const loaded = useSession().ready && (fontsLoaded || fontFailure !== null);
+
+  useEffect(() => {
+    if (loaded) SplashScreen.hide();
+  }, [loaded]);
+
+  if (displaced) return <OtherTabScreen onReclaim={reclaim} />;
+  return loaded ? <AppNavigation /> : null;
+}
+
+export default function App() {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <DataProvider>
+            <LoadedApp />
+          </DataProvider>
+          <Toasts />
+          <StatusBar style="auto" />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Repair } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ProgressSegments } from '@/components/ui/ProgressSegments';
+import { Text } from '@/components/ui/Text';
+import { formatAge } from '@/lib/relativeTime';
+import { STAGES, STATUS_LOOKS } from '@/lib/repairStages';
+import { formatSlot } from '@/lib/shopTime';
+import { RepairHeadline } from './RepairHeadline';
+
+function whatIsNext(repair: Repair, t: TFunction): string | null {
+  if (repair.awaitingReply) return t('repairs.answer');
+  if (repair.status === 'submitted') return t('repairs.awaitingShop');
+  if (repair.status === 'accepted') return formatSlot(repair.confirmedSlot, repair.shop.timezone);
+  if (repair.status === 'ready') return t('repairs.pickupCode', { code: repair.pickupCode });
+  return null;
+}
+
+export function RepairCard({
+  repair,
+  now,
+  onPress,
+}: {
+  repair: Repair;
+  now: Date;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const { tone, stage } = STATUS_LOOKS[repair.status];
+  return (
+    <Card onPress={onPress} highlighted={repair.awaitingReply} className="gap-3">
+      <RepairHeadline repair={repair} subtitle={repair.shop.name} tone={tone} />
+      {stage > 1 ? (
+        <ProgressSegments filled={stage} total={STAGES.length} color={`${tone}-dot`} />
+      ) : (
+        <View className="h-px bg-hairline" />
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="meta">
+          {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
+        </Text>
+        <Text variant="label" weight="bold" color={repair.awaitingReply ? 'link' : 'ink'}>
+          {whatIsNext(repair, t)}
+        </Text>
+      </View>
+    </Card>
+  );
+}

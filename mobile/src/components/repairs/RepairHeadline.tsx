@@ -1,0 +1,42 @@
+import type { Repair } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { deviceName } from '@/lib/deviceName';
+import { KIND_ICONS } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+import { StatusPill } from './StatusPill';
+
+interface Props {
+  repair: Repair;
+  subtitle: string;
+  tone?: Tone;
+}
+
+/** The first row of every repair card. */
+export function RepairHeadline({ repair: { device, status, unread }, subtitle, tone }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <View>
+        <IconTile icon={KIND_ICONS[device.kind]} tone={tone} />
+        <View className="absolute -right-1 -top-1">
+          <CountBadge count={unread} label={t('common.unread', { count: unread })} />
+        </View>
+      </View>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="grow basis-24">
+          <Text variant="rowTitle" numberOfLines={2}>
+            {deviceName(device)}
+          </Text>
+          <Text variant="meta" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </View>
+        <StatusPill status={status} />
+      </View>
+    </View>
+  );
+}

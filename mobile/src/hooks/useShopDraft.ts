@@ -1,0 +1,29 @@
+import { shopSchema } from '@mendlane/domain';
+import { HOURS_PRESETS } from '@/lib/hoursEditing';
+import type { TypedShop } from '@/lib/shopForm';
+import { region } from '@/platform/region';
+import { useStoredSetting } from './useStoredSetting';
+
+const draftSchema = shopSchema.partial();
+
+const BLANK: TypedShop = {
+  name: '',
+  addressText: '',
+  country: region.country ?? '',
+  deviceKinds: [],
+  hours: HOURS_PRESETS.weekdays,
+};
+
+/** A shop being set up, kept across its steps and across a restart. */
+export function useShopDraft() {
+  const [stored, setStored, loaded] = useStoredSetting<Partial<TypedShop>>(
+    'shop-draft',
+    draftSchema,
+    BLANK,
+  );
+  return {
+    draft: { ...BLANK, ...stored },
+    loaded,
+    update: (change: Partial<TypedShop>) => setStored({ ...stored, ...change }),
+  };
+}

@@ -1,0 +1,55 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useRepairs } from '@/hooks/useRepairs';
+import { countUnread } from '@/lib/repairGroups';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
+import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
+import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { RepairScreen } from '@/screens/repairs/RepairScreen';
+import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
+import { ShopDetailScreen } from '@/screens/shops/ShopDetailScreen';
+import { ShopsScreen } from '@/screens/shops/ShopsScreen';
+import { HomeBar } from './HomeBar';
+import type { CustomerRoutes, CustomerTabRoutes } from './routes';
+import { TabPage } from './TabPage';
+
+const Stack = createNativeStackNavigator<CustomerRoutes>();
+const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes>();
+
+function CustomerHome() {
+  const { t } = useTranslation();
+  const unread = { Repairs: countUnread(useRepairs().data ?? []) };
+  return (
+    <Tabs.Navigator
+      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenOptions={{ lazy: true }}
+    >
+      {/* The pager would otherwise take sideways drags from the chips. */}
+      <Tabs.Screen
+        name="Shops"
+        component={ShopsScreen}
+        options={{ title: t('shops.tab'), swipeEnabled: false }}
+      />
+      <Tabs.Screen name="Repairs" component={RepairsScreen} options={{ title: t('repairs.tab') }} />
+      <Tabs.Screen name="History" component={HistoryScreen} options={{ title: t('history.tab') }} />
+    </Tabs.Navigator>
+  );
+}
+
+export function CustomerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="CustomerHome" component={CustomerHome} />
+      <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
+      <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
+      <Stack.Screen name="BookIssue" component={BookIssueScreen} />
+      <Stack.Screen name="BookReview" component={BookReviewScreen} />
+      <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+    </Stack.Navigator>
+  );
+}

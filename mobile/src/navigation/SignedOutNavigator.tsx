@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CodeScreen } from '@/screens/account/CodeScreen';
+import { EmailScreen } from '@/screens/account/EmailScreen';
+import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import type { SignedOutRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+export function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="Email" component={EmailScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,50 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { useRepairs } from '@/hooks/useRepairs';
+import { countUnread } from '@/lib/repairGroups';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { InProgressScreen } from '@/screens/bench/InProgressScreen';
+import { QueueScreen } from '@/screens/bench/QueueScreen';
+import { OwnShopScreen } from '@/screens/own-shop/OwnShopScreen';
+import { ShopEditScreen } from '@/screens/own-shop/ShopEditScreen';
+import { RepairScreen } from '@/screens/repairs/RepairScreen';
+import { HomeBar } from './HomeBar';
+import type { StaffRoutes, StaffTabRoutes } from './routes';
+import { TabPage } from './TabPage';
+
+const Stack = createNativeStackNavigator<StaffRoutes>();
+const Tabs = createMaterialTopTabNavigator<StaffTabRoutes>();
+
+function StaffHome() {
+  const { t } = useTranslation();
+  const repairs = useRepairs().data ?? [];
+  const inProgress = repairs.filter(({ status }) => status !== 'submitted');
+  const unread = { Queue: repairs.length - inProgress.length, InProgress: countUnread(inProgress) };
+  return (
+    <Tabs.Navigator
+      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenOptions={{ lazy: true }}
+    >
+      <Tabs.Screen name="Queue" component={QueueScreen} options={{ title: t('queue.tab') }} />
+      <Tabs.Screen
+        name="InProgress"
+        component={InProgressScreen}
+        options={{ title: t('bench.tab') }}
+      />
+      <Tabs.Screen name="OwnShop" component={OwnShopScreen} options={{ title: t('ownShop.tab') }} />
+    </Tabs.Navigator>
+  );
+}
+
+export function StaffNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="StaffHome" component={StaffHome} />
+      <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+    </Stack.Navigator>
+  );
+}

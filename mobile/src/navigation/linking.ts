@@ -1,0 +1,52 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { SHOP_SECTIONS } from '@/lib/shopForm';
+import { apiOrigin } from '@/platform/apiOrigin';
+import type { Audience } from './audience';
+import type { Routes } from './routes';
+
+type Config = NonNullable<LinkingOptions<Routes>['config']>;
+
+const PREFIXES = ['mendlane://', apiOrigin];
+const SECTION = `:section(${SHOP_SECTIONS.join('|')})`;
+const SIGNED_IN = { Repair: 'repairs/:repairId', Profile: 'profile' };
+
+const CONFIGS: Record<Audience, Config> = {
+  signedOut: {
+    initialRouteName: 'Welcome',
+    screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code' },
+  },
+  newcomer: { initialRouteName: 'Role', screens: { Role: 'start' } },
+  newBusiness: { screens: { ShopSetup: `set-up/${SECTION}`, Profile: SIGNED_IN.Profile } },
+  customer: {
+    initialRouteName: 'CustomerHome',
+    screens: {
+      CustomerHome: { screens: { Shops: 'shops', Repairs: 'repairs', History: 'history' } },
+      ShopDetail: 'shops/:shopId',
+      BookDevice: 'shops/:shopId/book',
+      BookIssue: 'shops/:shopId/book/issue',
+      BookReview: 'shops/:shopId/book/review',
+      ...SIGNED_IN,
+    },
+  },
+  staff: {
+    initialRouteName: 'StaffHome',
+    screens: {
+      StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
+      ShopEdit: `shop/${SECTION}`,
+      ...SIGNED_IN,
+    },
+  },
+};
+
+export const linkingFor = (audience: Audience): LinkingOptions<Routes> => ({
+  prefixes: PREFIXES,
+  config: { path: 'app', ...CONFIGS[audience] },
+});
+
+/** Where a link leads for this audience, if anywhere. */
+export function stateForLink(url: string | null, audience: Audience) {
+  const prefix = PREFIXES.find((candidate) => url?.startsWith(candidate));
+  return url && prefix
+    ? getStateFromPath(url.slice(prefix.length), linkingFor(audience).config)
+    : undefined;
+}

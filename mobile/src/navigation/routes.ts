@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ShopSection } from '@/lib/shopForm';
+
+/* eslint-disable @typescript-eslint/consistent-type-definitions -- navigators need type aliases */
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  Email: undefined;
+  Code: undefined;
+};
+
+export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History: undefined };
+
+export type CustomerRoutes = {
+  CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
+  ShopDetail: { shopId: string };
+  BookDevice: { shopId: string };
+  BookIssue: { shopId: string };
+  BookReview: { shopId: string };
+  Repair: { repairId: string };
+  Profile: undefined;
+};
+
+export type StaffTabRoutes = { Queue: undefined; InProgress: undefined; OwnShop: undefined };
+
+export type StaffRoutes = {
+  StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
+  Repair: { repairId: string };
+  ShopEdit: { section: ShopSection };
+  Profile: undefined;
+};
+
+export type SetupRoutes = {
+  Role: undefined;
+  ShopSetup: { section: ShopSection };
+  Profile: undefined;
+};
+
+export type Routes = SignedOutRoutes & SetupRoutes & CustomerRoutes & StaffRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how the library types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

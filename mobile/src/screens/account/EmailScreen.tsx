@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@mendlane/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormField } from '@/components/ui/Field';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { Question } from '@/components/ui/Question';
+import { useSignInCode } from '@/hooks/useSignInCode';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
+  const { t } = useTranslation();
+  const code = useSignInCode();
+  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
+  const submit = form.handleSubmit(({ email }) =>
+    code.send(email, () => navigation.navigate('Code')),
+  );
+
+  return (
+    <Screen
+      title={t('signIn.title')}
+      footer={
+        <>
+          <FailureNotice error={code.error} />
+          <Button
+            label={t('signIn.sendCode')}
+            icon="arrow-forward"
+            busy={code.sending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <IconTile icon="mail-outline" />
+      <Question title={t('signIn.emailQuestion')} text={t('signIn.emailHelp')} />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        placeholder={t('signIn.emailExample')}
+        icon="at"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => void submit()}
+      />
+      <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPhone, userChangeSchema, type User, type UserChange } from '@mendlane/domain';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@context/SessionContext';
+import { IdentityCard } from '@/components/account/IdentityCard';
+import { NameField } from '@/components/account/NameField';
+import { Screen } from '@/components/layout/Screen';
+import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormField } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
+import { useChangeUser } from '@/hooks/useAccount';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { toastSuccess } from '@/lib/toast';
+import { region } from '@/platform/region';
+import { AccountActions } from './AccountActions';
+
+const FIELDS = ['name', 'phone'] as const;
+
+const editable = ({ name, phone }: User): UserChange => ({
+  name,
+  phone: phone ? formatPhone(phone) : '',
+});
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const change = useChangeUser();
+  const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: editable(user) });
+  const { isDirty } = useFormState({ control: form.control });
+
+  const save = form.handleSubmit((details) =>
+    change.mutate(
+      { ...details, country: region.country ?? undefined },
+      {
+        onError: (error) => placeProblems(error, FIELDS, form.setError),
+        onSuccess: (saved) => {
+          form.reset(editable(saved));
+          toastSuccess(t('common.saved'));
+        },
+      },
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      footer={
+        isDirty && (
+          <>
+            <FailureNotice error={unplacedFailure(change.error, FIELDS)} />
+            <Button
+              label={t('common.save')}
+              icon="checkmark"
+              busy={change.isPending}
+              onPress={save}
+            />
+          </>
+        )
+      }
+    >
+      <IdentityCard user={user} />
+      <Section title={t('profile.details')}>
+        <Card className="gap-3.5">
+          <NameField control={form.control} onSubmit={save} />
+          <FormField
+            control={form.control}
+            name="phone"
+            label={t('profile.phone')}
+            aside={t('common.optional')}
+            hint={user.role === 'customer' ? t('profile.phoneHint') : undefined}
+            icon="call-outline"
+            inputMode="tel"
+            autoComplete="tel"
+            onSubmitEditing={() => void save()}
+          />
+        </Card>
+      </Section>
+      <AccountActions />
+      <UnsavedGuard unsaved={isDirty} />
+    </Screen>
+  );
+}

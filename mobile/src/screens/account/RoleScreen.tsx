@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ROLES, userChangeSchema, type Role } from '@mendlane/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NameField } from '@/components/account/NameField';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { Question } from '@/components/ui/Question';
+import { useChangeUser, useSignOut } from '@/hooks/useAccount';
+import { ROLE_ICONS } from '@/theme/icons';
+
+export function RoleScreen() {
+  const { t } = useTranslation();
+  const change = useChangeUser();
+  const signOut = useSignOut();
+  const [chosen, setChosen] = useState<Role>('customer');
+  const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: { name: '' } });
+  const submit = form.handleSubmit(({ name }) => change.mutate({ name, role: chosen }));
+
+  return (
+    <Screen
+      title={t('role.title')}
+      titleAction={
+        <IconButton
+          icon="log-out-outline"
+          label={t('profile.signOut')}
+          onPress={() => signOut.mutate()}
+        />
+      }
+      footer={
+        <>
+          <FailureNotice error={change.error} />
+          <Button
+            label={t('common.continue')}
+            icon="arrow-forward"
+            busy={change.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Question title={t('role.question')} text={t('role.help')} />
+      <View role="radiogroup" aria-label={t('role.question')} className="gap-2.5">
+        {ROLES.map((role) => (
+          <ChoiceCard
+            key={role}
+            icon={ROLE_ICONS[role]}
+            tone={role === 'customer' ? 'emerald' : 'violet'}
+            title={t(`role.${role}.title`)}
+            text={t(`role.${role}.text`)}
+            selected={role === chosen}
+            onPress={() => setChosen(role)}
+          />
+        ))}
+      </View>
+      <NameField control={form.control} hint={t('role.nameHint')} onSubmit={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { typedDeviceSchema, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BookingStep } from '@/components/booking/BookingStep';
+import { DeviceFields } from '@/components/booking/DeviceFields';
+import { SavedDevices } from '@/components/booking/SavedDevices';
+import { Button } from '@/components/ui/Button';
+import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useDevices } from '@/hooks/useDevices';
+import { useFormChanges } from '@/hooks/useFormChanges';
+import type { ScreenProps } from '@/navigation/routes';
+import { newId } from '@/platform/ids';
+import { BookingGate } from './BookingGate';
+
+const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
+
+function DeviceStep({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, update } = useBookingDraft();
+  const saved = useDevices().data ?? [];
+  const draftFits = !draft.device?.kind || shop.deviceKinds.includes(draft.device.kind);
+  const form = useForm({
+    resolver: zodResolver(typedDeviceSchema),
+    defaultValues: { ...blankDevice(), ...(draftFits && draft.device) },
+  });
+  useFormChanges(form.subscribe, (device) => update({ device }));
+  const deviceId = useWatch({ control: form.control, name: 'id' });
+  const chosen = saved.find(({ id }) => id === deviceId);
+
+  const next = form.handleSubmit((device) => {
+    update({ device: chosen ?? device });
+    navigation.navigate('BookIssue', { shopId: shop.id });
+  });
+
+  return (
+    <BookingStep
+      name="device"
+      footer={<Button label={t('common.next')} icon="arrow-forward" onPress={next} />}
+    >
+      {saved.length > 0 && (
+        <SavedDevices
+          devices={saved}
+          repairable={shop.deviceKinds}
+          chosen={chosen}
+          onChoose={(device) => form.reset(device ?? blankDevice())}
+        />
+      )}
+      {!chosen && <DeviceFields form={form} shop={shop} />}
+    </BookingStep>
+  );
+}
+
+export function BookDeviceScreen({ route }: ScreenProps<'BookDevice'>) {
+  return <BookingGate shopId={route.params.shopId} step={DeviceStep} />;
+}

@@ -1,0 +1,63 @@
+import { bookingSchema, countCharacters, LIMITS, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BookingStep } from '@/components/booking/BookingStep';
+import { SlotPicker } from '@/components/booking/SlotPicker';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useNow } from '@/hooks/useNow';
+import { stillOffered } from '@/lib/shopTime';
+import type { ScreenProps } from '@/navigation/routes';
+import { BookingGate } from './BookingGate';
+
+function IssueStep({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { draft, update } = useBookingDraft();
+  const issue = draft.issue ?? '';
+  const problem = bookingSchema.shape.issue.safeParse(issue).error?.issues[0]?.message;
+  const preferredSlot = stillOffered(draft.preferredSlot, shop, now);
+
+  const next = () => {
+    update({ preferredSlot });
+    navigation.navigate('BookReview', { shopId: shop.id });
+  };
+
+  return (
+    <BookingStep
+      name="issue"
+      footer={
+        <Button
+          label={t('common.next')}
+          icon="arrow-forward"
+          disabled={problem !== undefined}
+          onPress={next}
+        />
+      }
+    >
+      <Field
+        multiline
+        label={t('booking.issue.label')}
+        aside={t('common.counter', { used: countCharacters(issue), limit: LIMITS.issueChars })}
+        placeholder={t('booking.issue.example')}
+        problem={issue === '' ? undefined : problem}
+        value={issue}
+        onChangeText={(text) => update({ issue: text })}
+      />
+      <SlotPicker
+        allowsAnyTime
+        label={t('booking.issue.slot')}
+        schedule={shop}
+        now={now}
+        value={preferredSlot}
+        onChange={(slot) => update({ preferredSlot: slot })}
+      />
+    </BookingStep>
+  );
+}
+
+export function BookIssueScreen({ route }: ScreenProps<'BookIssue'>) {
+  return <BookingGate shopId={route.params.shopId} step={IssueStep} />;
+}

@@ -1,0 +1,96 @@
+import { bookingSchema, type Repair, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookingStep } from '@/components/booking/BookingStep';
+import { ReviewRow } from '@/components/booking/ReviewRow';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Menu } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useBookRepair } from '@/hooks/useRepairs';
+import { deviceName } from '@/lib/deviceName';
+import { formatSlot } from '@/lib/shopTime';
+import { toastSuccess } from '@/lib/toast';
+import type { ScreenProps } from '@/navigation/routes';
+import { KIND_ICONS } from '@/theme/icons';
+import { BookingGate } from './BookingGate';
+
+function ReviewStep({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
+  const { draft, clear } = useBookingDraft();
+  const book = useBookRepair();
+  const shopId = shop.id;
+  const booking = bookingSchema.safeParse({ ...draft, shopId }).data;
+
+  // A link can lead here before the earlier steps are filled in.
+  const incomplete = !booking && book.isIdle;
+  useEffect(() => {
+    if (incomplete) navigation.popTo('BookDevice', { shopId });
+  }, [incomplete, navigation, shopId]);
+  if (!booking) return null;
+
+  const onSuccess = ({ id }: Repair) => {
+    toastSuccess(t('booking.review.sent'));
+    navigation.reset({
+      routes: [
+        { name: 'CustomerHome', params: { screen: 'Repairs' } },
+        { name: 'Repair', params: { repairId: id } },
+      ],
+    });
+    clear();
+  };
+  const editIssue = () => navigation.popTo('BookIssue', { shopId });
+
+  return (
+    <BookingStep
+      name="review"
+      footer={
+        <>
+          <FailureNotice error={book.error} />
+          <Button
+            label={t('booking.review.submit')}
+            icon="checkmark"
+            busy={book.isPending}
+            onPress={() => book.mutate(booking, { onSuccess })}
+          />
+        </>
+      }
+    >
+      <Menu>
+        <ReviewRow
+          icon="storefront-outline"
+          label={t('booking.review.shop')}
+          value={shop.name}
+          detail={shop.addressText}
+        />
+        <ReviewRow
+          icon={KIND_ICONS[booking.device.kind]}
+          label={t('booking.review.device')}
+          value={deviceName(booking.device)}
+          detail={booking.device.serial}
+          onEdit={() => navigation.popTo('BookDevice', { shopId })}
+        />
+        <ReviewRow
+          icon="chatbox-ellipses-outline"
+          label={t('booking.review.issue')}
+          value={booking.issue}
+          onEdit={editIssue}
+        />
+        <ReviewRow
+          icon="calendar-outline"
+          label={t('booking.issue.slot')}
+          value={formatSlot(booking.preferredSlot ?? null, shop.timezone)}
+          onEdit={editIssue}
+        />
+      </Menu>
+      <Notice icon="information-circle-outline" text={t('booking.review.next')} />
+    </BookingStep>
+  );
+}
+
+export function BookReviewScreen({ route }: ScreenProps<'BookReview'>) {
+  return <BookingGate shopId={route.params.shopId} step={ReviewStep} />;
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPhone, shopFieldsSchema, type Point, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
+import { PlaceChoices } from '@/components/own-shop/PlaceChoices';
+import { SectionFields } from '@/components/own-shop/SectionFields';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Text } from '@/components/ui/Text';
+import { useChangeShop, useOwnShop } from '@/hooks/useShops';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shopForm';
+import { toastSuccess } from '@/lib/toast';
+import type { ScreenProps } from '@/navigation/routes';
+
+function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useChangeShop();
+  const form = useForm({
+    resolver: zodResolver(shopFieldsSchema),
+    defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const fields = SECTION_FIELDS[section];
+
+  // After the render that lifts the guard below, which would otherwise stop this.
+  useEffect(() => {
+    if (change.isSuccess) navigation.goBack();
+  }, [change.isSuccess, navigation]);
+
+  const save = (point?: Point) =>
+    form.handleSubmit((values) =>
+      change.mutate(
+        { ...valuesOfSection(section, values), ...point },
+        {
+          onSuccess: () => toastSuccess(t('common.saved')),
+          onError: (error) => placeProblems(error, fields, form.setError),
+        },
+      ),
+    )();
+
+  return (
+    <Screen
+      title={t(`shopForm.${section}.title`)}
+      footer={
+        <>
+          <FailureNotice error={unplacedFailure(change.error, fields)} />
+          <Button
+            label={t('common.save')}
+            icon="checkmark"
+            busy={change.isPending}
+            onPress={() => save()}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
+      <SectionFields section={section} control={form.control} />
+      <PlaceChoices error={change.error} onChoose={save} />
+      <UnsavedGuard unsaved={isDirty && !change.isSuccess} />
+    </Screen>
+  );
+}
+
+export function ShopEditScreen({ route }: ScreenProps<'ShopEdit'>) {
+  const { section } = route.params;
+  const { t } = useTranslation();
+  const shop = useOwnShop();
+  return shop.data ? (
+    <SectionEditor shop={shop.data} section={section} />
+  ) : (
+    <LoadingScreen title={t(`shopForm.${section}.title`)} source={shop} />
+  );
+}

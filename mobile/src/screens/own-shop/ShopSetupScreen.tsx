@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { shopFieldsSchema, type Point } from '@mendlane/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { PlaceChoices } from '@/components/own-shop/PlaceChoices';
+import { SectionFields } from '@/components/own-shop/SectionFields';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { Question } from '@/components/ui/Question';
+import { useFormChanges } from '@/hooks/useFormChanges';
+import { useShopDraft } from '@/hooks/useShopDraft';
+import { useCreateShop } from '@/hooks/useShops';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { SECTION_FIELDS, SHOP_SECTIONS, valuesOfSection } from '@/lib/shopForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
+  const { section } = route.params;
+  const { t } = useTranslation();
+  const { draft, update } = useShopDraft();
+  const create = useCreateShop();
+  const form = useForm({
+    resolver: zodResolver(shopFieldsSchema),
+    defaultValues: draft,
+    mode: 'onChange',
+  });
+  useFormChanges(form.subscribe, (values) => update(valuesOfSection(section, values)));
+
+  const fields = SECTION_FIELDS[section];
+  const step = SHOP_SECTIONS.indexOf(section) + 1;
+  const following = SHOP_SECTIONS[step];
+
+  const finish = (point?: Point) =>
+    form.handleSubmit(
+      (shop) =>
+        create.mutate(
+          { ...shop, ...point },
+          { onError: (error) => placeProblems(error, fields, form.setError) },
+        ),
+      // A link can skip a step, which then still needs its answer.
+      (errors) => {
+        const faulty = SHOP_SECTIONS.find((other) =>
+          SECTION_FIELDS[other].some((name) => errors[name]),
+        );
+        if (faulty && faulty !== section) navigation.replace('ShopSetup', { section: faulty });
+      },
+    )();
+
+  const advance = async () => {
+    if (!following) await finish();
+    else if (await form.trigger(fields)) navigation.push('ShopSetup', { section: following });
+  };
+
+  return (
+    <Screen
+      title={t('shopForm.setupTitle')}
+      titleAction={
+        <IconButton
+          icon="person-outline"
+          label={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      }
+      footer={
+        <>
+          <FailureNotice error={unplacedFailure(create.error, fields)} />
+          <Button
+            label={t(following ? 'common.next' : 'shopForm.create')}
+            icon={following ? 'arrow-forward' : 'checkmark'}
+            busy={create.isPending}
+            onPress={advance}
+          />
+        </>
+      }
+    >
+      <Question
+        title={t(`shopForm.${section}.question`)}
+        text={t(`shopForm.${section}.help`)}
+        progress={{ step, total: SHOP_SECTIONS.length }}
+      />
+      <SectionFields section={section} control={form.control} />
+      <PlaceChoices error={create.error} onChoose={finish} />
+    </Screen>
+  );
+}
+
+export function ShopSetupScreen(props: ScreenProps<'ShopSetup'>) {
+  return useShopDraft().loaded ? <SetupStep {...props} /> : null;
+}

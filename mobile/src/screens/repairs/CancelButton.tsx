@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useMoveRepair } from '@/hooks/useRepairs';
+
+export function CancelButton({ repairId }: { repairId: string }) {
+  const { t } = useTranslation();
+  const move = useMoveRepair(repairId);
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        look="caution"
+        leadingIcon="close-circle-outline"
+        label={t('repair.cancel.action')}
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
+        <ConfirmSheet
+          destructive
+          title={t('repair.cancel.question')}
+          subtitle={t('repair.cancel.help')}
+          keepLabel={t('repair.cancel.keep')}
+          confirmLabel={t('repair.cancel.confirm')}
+          busy={move.isPending}
+          error={move.error}
+          onConfirm={() => move.mutate({ to: 'cancelled' })}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
