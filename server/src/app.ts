@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { LIMITS } from '@mendlane/domain';
-import { fastify } from 'fastify';
+import { fastify, LogController } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -39,7 +39,7 @@ export async function buildApp(
     http2: true,
     https: { ...certificate, ...STRONG_TLS, allowHTTP1: true },
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: LIMITS.jsonBodyBytes,
     frameworkErrors: answerError,
