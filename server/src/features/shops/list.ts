@@ -1,7 +1,7 @@
 import { idField, type ShopQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
-import { decodeCursor, encodeCursor } from '../../http/cursor';
+import { decodeCursor, toPage } from '../../http/cursor';
 import { pageJson } from '../../http/send-json';
 import { nearestShops, shopsByName, type Listed } from './list-queries';
 
@@ -25,10 +25,7 @@ function readRows(
 /** A page of approved shops as JSON text: nearest first, or by name without a position. */
 export async function listShops(db: Db, query: ShopQuery): Promise<string> {
   const rows = await readRows(db, query, query.limit + 1);
-  const page = rows.slice(0, query.limit);
-  const last = rows.length > page.length ? page.at(-1) : undefined;
-  return pageJson(
-    page.map(({ json }) => json),
-    last ? encodeCursor([last.rank, last.id]) : null,
-  );
+  const { items, next } = toPage(rows, query.limit, ({ rank, id }) => [rank, id]);
+  const shops = items.map(({ json }) => json);
+  return pageJson(shops, next);
 }

@@ -3,7 +3,7 @@ import type { Insertable, Updateable } from 'kysely';
 import type { Db, Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
-import { Refusal } from '../../http/refusal';
+import { found } from '../../http/refusal';
 
 export const SHOP_COLUMNS = shopSchema.keyof().options;
 
@@ -22,9 +22,7 @@ export async function readVisibleShop(
   id: string,
   viewer: { shopId: string | null },
 ): Promise<Shop> {
-  const [shop] = await visibleShops(db, { id, ownId: viewer.shopId });
-  if (!shop) throw new Refusal('not_found');
-  return shop;
+  return found(await visibleShops(db, { id, ownId: viewer.shopId }));
 }
 
 export const readMembership = (trx: Trx, userId: string) =>
