@@ -3,6 +3,7 @@ import { Changes } from './db/changes';
 import { createDatabase, type Db } from './db/database';
 import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
+import { withSetupLock } from './db/setup-lock';
 import { sendCodeJob } from './features/auth/send-code';
 import { loadPlaces } from './features/places/load';
 import { readCertificate } from './http/certificate';
@@ -51,11 +52,13 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   }
 
   try {
-    await migrate(db);
-    await loadPlaces(db, options.dataDir);
+    await withSetupLock(settings.DATABASE_URL, async () => {
+      await migrate(db);
+      await loadPlaces(db, options.dataDir);
+      await jobs.start();
+      await jobs.work(sendCodeJob, services);
+    });
     await changes.start(settings);
-    await jobs.start();
-    await jobs.work(sendCodeJob, services);
     const app = await buildApp(services, { certificate, webDir });
     return { app, db, close: () => app.close().then(disconnect) };
   } catch (error) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Repair } from '@mendlane/domain';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startTestPostgres } from '../../test/support/postgres';
 import { lockRows } from '../src/db/lock';
 import { isEmbedded } from './support/database';
 import { move, openShop, reread, say } from './support/repairs';
@@ -13,6 +14,17 @@ const statuses = (answers: { status: number }[]) => answers.map(({ status }) => 
 
 describe.skipIf(isEmbedded)('at the same moment', () => {
   const server = useServer();
+
+  test('two servers set up one empty database', async () => {
+    const { url, destroy } = await startTestPostgres();
+    onTestFinished(destroy);
+    for (const { app, close } of await atOnce(2, () =>
+      server.startAnother({ DATABASE_URL: url }),
+    )) {
+      onTestFinished(close);
+      expect((await app.inject('/health')).statusCode).toBe(200);
+    }
+  });
 
   test('of Accept and Decline one wins, with one event', async () => {
     const { staff, hire, repairIn } = await openShop(server);

@@ -8,7 +8,6 @@ const toMigration = (statements: string): Migration => ({
   },
 });
 
-/** Kysely holds an advisory lock meanwhile, so processes that start together take turns. */
 export async function migrate(db: Db): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [name, toMigration(statements)]),
