@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { latestMessages } from '../messages/queries';
 import { visibleRepairs } from '../repairs/access';
@@ -26,21 +26,18 @@ interface Range {
 
 export const findChanges = prepare((db, range: Placeholders<Range>) => {
   const { ownerId, activeAfter, allAfter, head, limit, threads } = range;
-  // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
-  const changed = sql<string>`array(
-    select repair_id from (
-      (select repair_id, position from repair_sides
-       where owner_id = ${ownerId} and active and position > ${activeAfter} and position <= ${allAfter}
-       order by position limit ${limit})
-      union all
-      (select repair_id, position from repair_sides
-       where owner_id = ${ownerId} and position > ${allAfter} and position <= ${head}
-       order by position limit ${limit})
-    ) as changed order by position limit ${limit})`;
+  const changedBetween = (after: Expression<string>, through: Expression<string>) =>
+    visibleRepairs(db, ownerId)
+      .where('side.position', '>', after)
+      .where('side.position', '<=', through)
+      .select(['side.position', repairJson.as('json')])
+      .select(sql<string | null>`case when ${threads} then ${latestMessages} end`.as('thread'))
+      .orderBy('side.position')
+      .limit(limit);
 
-  return visibleRepairs(db, ownerId)
-    .where('side.repairId', '=', sql<string>`any(${changed})`)
-    .select(['side.position', repairJson.as('json')])
-    .select(sql<string | null>`case when ${threads} then ${latestMessages} end`.as('thread'))
-    .orderBy('side.position');
+  // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
+  return sql<{ position: string; json: string; thread: string | null }>`
+    ${changedBetween(activeAfter, allAfter).where((eb) => eb.ref('side.active'))}
+    union all ${changedBetween(allAfter, head)}
+    order by position limit ${limit}`;
 });
