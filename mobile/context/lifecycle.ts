@@ -31,7 +31,7 @@ export function startServices({ database, session }: Services): () => void {
       if (!connected) connection.setState('offline');
       else if (connection.getState() === 'offline') connection.setState('online');
       // A call held on the network that was left would hang until it timed out.
-      if (isInForeground()) catchUp();
+      if (connected && isInForeground()) catchUp();
     }),
   ];
 

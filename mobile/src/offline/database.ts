@@ -1,6 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { migrate } from './migrations';
 
+// A browser pays for each page that it reads, whatever the size, and a repair fills a default one.
+const SETTINGS = 'pragma page_size = 32768; pragma foreign_keys = on; pragma secure_delete = on';
+
 export type Work<Result> = (sqlite: SQLiteDatabase) => Promise<Result>;
 
 export type Database = ReturnType<typeof createDatabase>;
@@ -15,7 +18,7 @@ export function createDatabase(open: () => Promise<SQLiteDatabase>) {
 
   async function prepare() {
     const sqlite = await open();
-    await sqlite.execAsync('pragma foreign_keys = on; pragma secure_delete = on');
+    await sqlite.execAsync(SETTINGS);
     await migrate(sqlite);
     return sqlite;
   }

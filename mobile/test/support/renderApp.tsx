@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { useLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { given, type World } from './given';
@@ -7,7 +8,9 @@ import { settle } from './renderData';
 /** Starts the whole app; with `path`, on the one screen that this link opens. */
 export async function renderApp({ path, ...world }: World & { path?: string } = {}) {
   given(world);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `mendlane://${path}` : null);
+  const link = path ? `mendlane://app/${path}` : null;
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
+  jest.mocked(useLinkingURL).mockReturnValue(link);
   const view = render(<App />);
   await settle();
   return view;

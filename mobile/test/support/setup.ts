@@ -14,6 +14,10 @@ jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));
 jest.mock('expo-network', () => jest.requireActual('./standIns/network'));
 jest.mock('expo-location', () => jest.requireActual('./standIns/location'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  useLinkingURL: jest.fn(),
+}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
