@@ -37,6 +37,7 @@ test.each(['/app/', '/app/repairs/42?from=mail.example'])(
     expect(body).toBe(PAGE);
     expect(headers['cache-control']).toBe('public, max-age=0');
     expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval'");
+    expect(headers['content-security-policy']).toContain("worker-src 'self' blob:");
   },
 );
 

@@ -11,6 +11,8 @@ export async function addSecurityHeaders(app: App): Promise<void> {
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // On an isolated page, Expo starts workers from a blob.
+        workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
