@@ -3,7 +3,11 @@ import { renderUnicodeCompact } from 'uqr';
 import type { CaughtMail } from './mail-catcher';
 import { TEST_LOGINS } from './sample/people';
 
-const bold = (text: string) => (process.stdout.isTTY ? styleText('bold', text) : text);
+const bold = (text: string) => styleText('bold', text);
+
+// The colours are fixed, because a light terminal would show the code as a negative.
+const qrCode = (url: string) =>
+  renderUnicodeCompact(url).replace(/.+/g, (row) => styleText(['whiteBright', 'bgBlack'], row));
 
 interface Welcome {
   appUrl: string;
@@ -12,9 +16,7 @@ interface Welcome {
 }
 
 export function printWelcome({ appUrl, caFile, lan }: Welcome): void {
-  const phone = lan
-    ? `Scan this on the same network:\n\n${renderUnicodeCompact(appUrl)}`
-    : 'npm start -- --lan';
+  const phone = lan ? `Scan this on the same network:\n\n${qrCode(appUrl)}` : 'npm start -- --lan';
   console.log(`
 Mendlane is running at ${bold(appUrl)}
 

@@ -1,5 +1,6 @@
 // Runs a TypeScript entry from a fresh clone: `node scripts/bootstrap.js ENTRY [arguments]`.
 // Plain JavaScript with no dependencies, because nothing may be installed yet.
+// package.json starts it with `exec`, or a signal sent to npm would stop only the shell between.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
