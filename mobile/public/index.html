@@ -21,6 +21,12 @@
         display: flex;
         flex: 1;
       }
+      body,
+      button,
+      input,
+      textarea {
+        text-rendering: geometricPrecision;
+      }
     </style>
   </head>
   <body>

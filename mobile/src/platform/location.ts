@@ -1,5 +1,6 @@
 import { MINUTE_MS, roundPosition, type Point } from '@mendlane/domain';
 import * as Location from 'expo-location';
+import { within } from './within';
 
 const PATIENCE_MS = 8000;
 const GOOD_ENOUGH = { maxAge: 5 * MINUTE_MS, requiredAccuracy: 500 };
@@ -41,12 +42,4 @@ async function readFix(): Promise<Fix> {
 }
 
 /** The exact position never leaves this module. Indoors a fix may never come, hence the limit. */
-export function locate(): Promise<Fix> {
-  return new Promise((resolve) => {
-    const giveUp = () => resolve(NO_FIX);
-    const timer = setTimeout(giveUp, PATIENCE_MS);
-    void readFix()
-      .then(resolve, giveUp)
-      .finally(() => clearTimeout(timer));
-  });
-}
+export const locate = (): Promise<Fix> => within(PATIENCE_MS, readFix()).catch(() => NO_FIX);
