@@ -9,6 +9,8 @@ interface Timetable {
 
 const LONGEST_STORY_MS = 28 * DAY_MS;
 
+const slotsIn = (hours: number) => (hours * HOUR_MS) / SLOT_MS;
+
 /** Lays a story out backwards from its end, within the shop's opening hours. */
 export function planStory(story: Story, schedule: Schedule, now: Date): Timetable {
   const end = now.getTime() - story.daysAgo * DAY_MS;
@@ -16,7 +18,7 @@ export function planStory(story: Story, schedule: Schedule, now: Date): Timetabl
 
   function slotAfter(stepsDone: number) {
     const hoursLeft = story.steps.slice(stepsDone).reduce((sum, { after = 1 }) => sum + after, 0);
-    const slot = past.at(-1 - (hoursLeft * HOUR_MS) / SLOT_MS);
+    const slot = past.at(-1 - slotsIn(hoursLeft));
     if (!slot) throw new Error(`This story is too long for its shop’s hours: ${story.issue}`);
     return slot;
   }
@@ -29,12 +31,11 @@ export function planStory(story: Story, schedule: Schedule, now: Date): Timetabl
     );
 
   const checkIn = story.steps.findIndex((step) => 'to' in step && step.to === 'checked_in');
-  // A device that never came in was due a day or so after the story ends, or is still due.
-  const dueFrom = (story.daysAgo < 7 ? now.getTime() : end) + DAY_MS;
+  // A device that has not come in is still due or, in an old story, was due after its end.
+  const dueFrom = story.daysAgo < 7 ? now : new Date(end);
+  const { dueIn = 8 + (story.issue.length % 12) } = story;
   const dropOff =
-    checkIn >= 0
-      ? slotAfter(checkIn + 1)
-      : listSlots(schedule, new Date(dueFrom)).at(story.issue.length % 12);
+    checkIn >= 0 ? slotAfter(checkIn + 1) : listSlots(schedule, dueFrom).at(slotsIn(dueIn));
   if (!dropOff) throw new Error(`${story.shop} offers too few slots.`);
 
   return {

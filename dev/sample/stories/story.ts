@@ -19,6 +19,8 @@ export interface Story {
   issue: string;
   /** Booked with no preferred slot. */
   anyTime?: true;
+  /** For a device still to come in: opening hours until it is due. By default, a day's or two. */
+  dueIn?: number;
   steps: Step[];
   /** When the last step happened. */
   daysAgo: number;

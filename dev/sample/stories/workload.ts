@@ -43,6 +43,7 @@ const stories: Omit<Story, 'shop'>[] = [
     device: { kind: 'tablet', brand: 'Samsung', model: 'Galaxy Tab S9' },
     issue:
       'My toddler stood on it. It still works, but the glass is cracked from corner to corner.',
+    dueIn: 1,
     daysAgo: 0.3,
     steps: [{ to: 'accepted', estimateMinor: 21900, note: 'We’ll have the display in by then.' }],
   },
