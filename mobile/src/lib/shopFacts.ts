@@ -33,10 +33,10 @@ export function describeNextSlot(shop: Schedule, now: Date): string {
   });
 }
 
+function formatSpan([open, close]: Span): string {
+  const [from, until] = [formatClock(open), formatClock(close)];
+  return from === until ? t('shop.alwaysOpen') : `${from} – ${until}`;
+}
+
 export const formatSpans = (spans: Span[]): string =>
-  spans.length === 0
-    ? t('shop.closed')
-    : spans
-        .map(([open, close]) => [formatClock(open), formatClock(close)])
-        .map(([open, close]) => (open === close ? t('shop.alwaysOpen') : `${open} – ${close}`))
-        .join('\n');
+  spans.length === 0 ? t('shop.closed') : spans.map(formatSpan).join('\n');

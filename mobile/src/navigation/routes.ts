@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ShopSection } from '@/lib/shopForm';
 
-/* eslint-disable @typescript-eslint/consistent-type-definitions -- navigators need type aliases */
 export type SignedOutRoutes = {
   Welcome: undefined;
   Email: undefined;

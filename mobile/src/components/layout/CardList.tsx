@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTransition, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadState } from '@/components/ui/LoadState';
 import { Section } from '@/components/ui/Section';
 import type { Loadable } from '@/hooks/loadable';
+import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
 
@@ -22,7 +23,7 @@ interface Props<Item> {
 export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const { source, groups, renderCard, header, empty, footer, onEndReached } = props;
   const { bottom } = useSafeAreaInsets();
-  const [refreshing, startRefresh] = useTransition();
+  const [refreshing, refresh] = useRefresh(source);
   const rows = groups.flatMap(({ title, items }) =>
     title && items.length > 0 ? [title, ...items] : items,
   );
@@ -42,7 +43,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshing={refreshing}
-        onRefresh={() => startRefresh(async () => void (await source.refresh()))}
+        onRefresh={refresh}
         onEndReached={onEndReached}
         ListHeaderComponent={
           <Column className={header ? 'gap-2.5 pb-2.5 pt-3.5' : 'pt-3'}>{header}</Column>

@@ -1,6 +1,6 @@
-import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Loadable } from '@/hooks/loadable';
+import { useRefresh } from '@/hooks/useRefresh';
 import { describeFailure } from '@/lib/problems';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -15,7 +15,7 @@ interface Props {
 /** Stands where data will be: a skeleton, or why it did not come and a way to try again. */
 export function LoadState({ source, cards, hero }: Props) {
   const { t } = useTranslation();
-  const [retrying, startRetry] = useTransition();
+  const [retrying, retry] = useRefresh(source);
   if (!source.error) return <Skeleton cards={cards} hero={hero} />;
 
   const { icon, title, text } = describeFailure(source.error);
@@ -26,7 +26,7 @@ export function LoadState({ source, cards, hero }: Props) {
         label={t('common.tryAgain')}
         icon="refresh"
         busy={retrying}
-        onPress={() => startRetry(async () => void (await source.refresh()))}
+        onPress={retry}
       />
     </EmptyState>
   );

@@ -1,0 +1,97 @@
+import { expect, test } from './support/fixtures';
+import {
+  bookLaptop,
+  button,
+  control,
+  enterLaptop,
+  field,
+  makeMove,
+  openTab,
+  shown,
+} from './support/steps';
+
+test('1. Booking a repair', async ({ given, open }) => {
+  await given.shop({ deviceKinds: ['laptop'] });
+  const page = await open(await given.customer());
+  await button(page, /Copper Trace Repair.*Next slot/).click();
+  await bookLaptop(page);
+  await button(page, 'Back').click();
+
+  await expect(page.getByRole('tab', { name: 'Repairs', selected: true })).toBeVisible();
+  await expect(button(page, /Updated/)).toHaveText([/Dell XPS 13.*Submitted/]);
+});
+
+test('2. Unapproved shops hidden', async ({ given, open }) => {
+  await given.shop({ name: 'Approved Repairs' });
+  await given.shop({ name: 'Unapproved Repairs', approved: false });
+  const page = await open(await given.customer());
+
+  await expect(shown(page, 'Approved Repairs')).toBeVisible();
+  await expect(page.getByText('Unapproved Repairs')).toHaveCount(0);
+});
+
+test('3. Short description rejected', async ({ given, open }) => {
+  const shop = await given.shop();
+  const page = await open(await given.customer(), { path: `shops/${shop.id}` });
+  await enterLaptop(page);
+  await field(page, 'Describe the problem').fill('Broke');
+
+  await expect(shown(page, 'Describe the problem in at least 10 characters.')).toBeVisible();
+  await expect(button(page, 'Next')).toBeDisabled();
+});
+
+test('5. Asking for information', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'diagnosing' });
+  const page = await open(customer, { path: `repairs/${id}` });
+  const staff = await open(shop.owner, { path: `repairs/${id}` });
+  await makeMove(staff, 'Ask for info', { 'Your question': 'Has it been near water?' });
+
+  const banner = page.getByRole('status').filter({ hasText: 'The shop needs your answer' });
+  await expect(banner).toContainText('Has it been near water?');
+  await expect(control(page, 'list', 'Messages')).toContainText('Has it been near water?');
+});
+
+test('6. Invalid status move', async ({ given }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'checked_in' });
+  const answer = await shop.owner.send('POST', `/repairs/${id}/status`, { to: 'collected' });
+
+  expect(answer).toMatchObject({ status: 409, body: { repair: { status: 'checked_in' } } });
+  expect(await customer.get(`/repairs/${id}`)).toMatchObject({ status: 'checked_in' });
+});
+
+test('7. Cancel limit', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const accepted = await given.repair({ customer, shop, status: 'accepted' });
+  const repairing = await given.repair({ customer, shop, status: 'repairing' });
+  const page = await open(customer, { path: `repairs/${accepted.id}` });
+  await expect(button(page, 'Cancel')).toBeVisible();
+
+  await page.goto(`repairs/${repairing.id}`);
+  await expect(control(page, 'list', 'Timeline')).toContainText('Repairing');
+  await expect(button(page, /Cancel/)).toHaveCount(0);
+});
+
+test('8. Moving to history', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'ready' });
+  const page = await open(customer, { path: 'repairs' });
+  await expect(button(page, /ThinkPad X1.*Ready/)).toBeVisible();
+  await makeMove(await open(shop.owner, { path: `repairs/${id}` }), 'Mark collected');
+
+  await expect(shown(page, 'No active repairs. Find a shop to book one.')).toBeVisible();
+  await openTab(page, 'History');
+  await expect(button(page, /ThinkPad X1.*Collected/)).toBeVisible();
+});
+
+test('12. Active repair limit', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  for (let booked = 0; booked < 10; booked++) await given.repair({ customer, shop });
+  const page = await open(customer, { path: `shops/${shop.id}` });
+  await button(page, 'Book repair').click();
+
+  await expect(shown(page, /limit of 10 active repairs/)).toBeVisible();
+  await expect(button(page, 'Next')).toHaveCount(0);
+  await expect(given.repair({ customer, shop })).rejects.toThrow(/limit of 10 active repairs/);
+});

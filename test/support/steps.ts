@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import { expect } from './fixtures';
+import type { Stack } from './stack';
+
+// Other tabs stay in the page, just off screen, and screens beneath the top one stay hidden.
+const ON_SCREEN = ':visible:not([inert] *)';
+
+type Name = string | RegExp;
+
+export const control = (page: Page, role: Parameters<Page['getByRole']>[0], name: Name) =>
+  page.getByRole(role, { name, exact: true }).and(page.locator(ON_SCREEN));
+
+export const button = (page: Page, name: Name) => control(page, 'button', name);
+
+export const field = (page: Page, name: Name) => control(page, 'textbox', name);
+
+export const shown = (page: Page, text: Name) =>
+  page.getByText(text, { exact: true }).and(page.locator(ON_SCREEN));
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export async function confirmSheet(page: Page, label: string) {
+  await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Makes a staff move, filling its sheet's fields by their labels. */
+export async function makeMove(page: Page, label: string, fields: Record<string, string> = {}) {
+  await button(page, label).click();
+  for (const [name, value] of Object.entries(fields)) await field(page, name).fill(value);
+  await confirmSheet(page, label);
+}
+
+export async function signIn(page: Page, stack: Stack, email: string) {
+  await button(page, 'Get started').click();
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'One-time code').fill(await stack.nextCode(email.trim().toLowerCase()));
+}
+
+export async function chooseRole(page: Page, role: 'customer' | 'business', name: string) {
+  await control(page, 'radio', new RegExp(`I’m a ${role}`)).click();
+  await field(page, 'Name').fill(name);
+  await button(page, 'Continue').click();
+}
+
+/** From Shop detail to the second booking step. */
+export async function enterLaptop(page: Page) {
+  await button(page, 'Book repair').click();
+  await control(page, 'radio', 'Laptop').click();
+  await field(page, 'Brand').fill('Dell');
+  await field(page, 'Model').fill('XPS 13');
+  await button(page, 'Next').click();
+}
+
+export async function bookLaptop(page: Page, issue = 'It will not charge from either port.') {
+  await enterLaptop(page);
+  await field(page, 'Describe the problem').fill(issue);
+  await button(page, 'Next').click();
+  await button(page, 'Submit').click();
+  await expect(control(page, 'list', 'Timeline')).toContainText('Submitted');
+}
