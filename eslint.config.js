@@ -50,6 +50,11 @@ export default defineConfig(
     rules: {
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-deprecated': [
+        'error',
+        // In react-native-svg, a Rect's x and y share their names with two deprecated transform props.
+        { allow: ['x', 'y'] },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
