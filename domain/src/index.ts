@@ -1,6 +1,7 @@
 export * from './api/auth';
 export * from './api/booking';
 export * from './api/device';
+export * from './api/discovery';
 export * from './api/errors';
 export * from './api/feed';
 export * from './api/fields';

@@ -10,10 +10,8 @@ import {
   lngField,
   optionalText,
   phoneField,
-  queryNumber,
   requiredLine,
 } from './fields';
-import { pageQuerySchema } from './paging';
 import {
   closureSchema,
   hoursSchema,
@@ -70,7 +68,7 @@ export const shopFieldsSchema = z.object({
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
 });
 
-const wholePosition = z.refine<{ lat?: number; lng?: number }>(
+export const wholePosition = z.refine<{ lat?: number; lng?: number }>(
   ({ lat, lng }) => (lat === undefined) === (lng === undefined),
   { path: ['lat'], error: 'Give lat and lng together.' },
 );
@@ -80,12 +78,3 @@ export type NewShop = z.infer<typeof newShopSchema>;
 
 export const shopChangeSchema = shopFieldsSchema.partial().check(wholePosition);
 export type ShopChange = z.infer<typeof shopChangeSchema>;
-
-export const shopQuerySchema = pageQuerySchema
-  .extend({
-    lat: queryNumber(latField).optional(),
-    lng: queryNumber(lngField).optional(),
-    kind: deviceKindField.optional(),
-  })
-  .check(wholePosition);
-export type ShopQuery = z.infer<typeof shopQuerySchema>;
