@@ -1,5 +1,5 @@
 import {
-  pageOf,
+  shopPageSchema,
   shopSchema,
   type NewShop,
   type ShopChange,
@@ -7,7 +7,6 @@ import {
 } from '@mendlane/domain';
 import { request } from './client';
 
-const shopPageSchema = pageOf(shopSchema);
 const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
 
 export const fetchShops = (params: Partial<ShopQuery>, signal: AbortSignal) =>

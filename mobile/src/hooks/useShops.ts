@@ -1,70 +1,23 @@
 import { useServices } from '@context/ServicesContext';
 import { useAccountData, useUser } from '@context/SessionContext';
 import type { Shop, ShopChange } from '@mendlane/domain';
-import {
-  skipToken,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
-import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
-import type { ShopSearch } from '@/offline/savedShops';
+import { changeShop, createShop, fetchShop } from '@/api/shops';
 import type { Loadable } from './loadable';
 
 const APPROVAL_CHECK_MS = 5000;
 
 const shopKey = (id: string | null) => ['shop', id];
 
-interface ShopList extends Loadable<Shop[]> {
-  hasMore: boolean;
-  loadMore: () => void;
-}
-
 /** Shops that have been seen open at once, and read offline. */
-function useRememberShops() {
+export function useRememberShops() {
   const queryClient = useQueryClient();
   const account = useAccountData();
   return (shops: Shop[]) => {
     for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
     void account.shops.save(shops);
-  };
-}
-
-export function useShops({ origin, kind }: ShopSearch): ShopList {
-  const { shops } = useAccountData();
-  const remember = useRememberShops();
-  const filters = { lat: origin?.lat, lng: origin?.lng, kind };
-
-  const { data, error, refetch, hasNextPage, fetchNextPage, errorUpdateCount } = useInfiniteQuery({
-    queryKey: ['shops', filters],
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const page = await fetchShops({ ...filters, cursor }, signal);
-      remember(page.items);
-      return page;
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
-  const { data: saved } = useQuery({
-    queryKey: ['savedShops', filters],
-    queryFn: () => shops.search({ origin, kind }),
-    enabled: !data && errorUpdateCount > 0,
-    gcTime: 0,
-  });
-
-  return {
-    // That none are saved does not show that there are none.
-    data: data ?? (saved?.length ? saved : undefined),
-    error,
-    refresh: () => refetch(),
-    hasMore: hasNextPage,
-    loadMore: () => {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-    },
   };
 }
 

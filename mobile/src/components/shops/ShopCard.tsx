@@ -14,13 +14,14 @@ interface Props {
   shop: Shop;
   origin: Point | null;
   now: Date;
+  highlighted?: boolean;
   onPress: () => void;
 }
 
-export function ShopCard({ shop, origin, now, onPress }: Props) {
+export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
   const { t } = useTranslation();
   return (
-    <Card onPress={onPress} className="gap-2.5">
+    <Card onPress={onPress} highlighted={highlighted} className="gap-2.5">
       <View className="flex-row items-center gap-2.5">
         <Monogram name={shop.name} />
         <View className="flex-1">

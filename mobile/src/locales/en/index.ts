@@ -4,6 +4,7 @@ import * as common from './common';
 import * as history from './history';
 import * as repairs from './repairs';
 import * as shops from './shops';
+import * as shopSearch from './shopSearch';
 import * as shopSettings from './shopSettings';
 import * as staff from './staff';
 
@@ -14,6 +15,7 @@ export const en = {
   ...history,
   ...repairs,
   ...shops,
+  ...shopSearch,
   ...shopSettings,
   ...staff,
 };

@@ -21,21 +21,6 @@ export const kinds = {
   },
 };
 
-export const shops = {
-  tab: 'Shops',
-  locate: {
-    title: 'See the nearest shops first',
-    text: 'Your position is rounded on this device, used to sort shops and never stored.',
-    action: 'Use my location',
-    unavailable: 'We couldn’t get your location, so shops are listed by name.',
-  },
-  nearest: 'Nearest first',
-  byName: 'All shops',
-  empty: 'No shops have joined yet. Please check back soon.',
-  emptyForKind: 'No shop repairs that kind of device yet.',
-  showAll: 'Show all shops',
-};
-
 export const shop = {
   title: 'Shop',
   alwaysOpen: 'Open 24 hours',

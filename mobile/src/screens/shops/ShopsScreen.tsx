@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useNow } from '@/hooks/useNow';
 import { usePosition } from '@/hooks/usePosition';
-import { useShops } from '@/hooks/useShops';
+import { useShopResults } from '@/hooks/useShopResults';
 import { KIND_ICONS } from '@/theme/icons';
 
 export function ShopsScreen() {
@@ -20,7 +20,7 @@ export function ShopsScreen() {
   const now = useNow();
   const { state, position, request } = usePosition();
   const [kind, setKind] = useState<DeviceKind>();
-  const shops = useShops({ origin: position, kind });
+  const shops = useShopResults();
 
   return (
     <CardList

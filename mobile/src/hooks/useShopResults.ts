@@ -1,0 +1,74 @@
+import { useAccountData } from '@context/SessionContext';
+import type { Shop, ShopPage } from '@mendlane/domain';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { fetchShops } from '@/api/shops';
+import type { Loadable } from './loadable';
+import { useShopFilters } from './useShopFilters';
+import { useRememberShops } from './useShops';
+
+export interface ShopResults extends Loadable<Shop[]> {
+  /** How many match around the origin. Unknown without one, and for saved shops. */
+  nearby: number | undefined;
+  /** When the oldest was seen, if these are shops from before the server went out of reach. */
+  savedAt: Date | null;
+  hasMore: boolean;
+  /** Why the next page did not come. */
+  moreError: Error | null;
+  loadMore: () => void;
+}
+
+function joinPages({ pages }: { pages: ShopPage[] }) {
+  // A shop that moves or changes its hours between two pages can be on both.
+  const byId = new Map(pages.flatMap(({ items }) => items).map((shop) => [shop.id, shop]));
+  return { shops: [...byId.values()], nearby: pages[0]?.nearby };
+}
+
+export function useShopResults(): ShopResults {
+  const account = useAccountData();
+  const remember = useRememberShops();
+  const { filters, sort, settled } = useShopFilters();
+  const search = { ...filters, sort };
+
+  const {
+    data,
+    error,
+    dataUpdatedAt,
+    errorUpdateCount,
+    refetch,
+    fetchNextPage,
+    hasNextPage,
+    isFetchNextPageError,
+    isFetchingNextPage,
+  } = useInfiniteQuery({
+    queryKey: ['shops', search],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await fetchShops({ ...search, cursor }, signal);
+      remember(page.items);
+      return page;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: joinPages,
+    enabled: settled,
+  });
+  const { data: saved } = useQuery({
+    queryKey: ['savedShops', search],
+    queryFn: () => account.shops.search(search, new Date()),
+    enabled: !data && errorUpdateCount > 0,
+    gcTime: 0,
+  });
+  const staleSince = error && !isFetchNextPageError ? new Date(dataUpdatedAt) : null;
+
+  return {
+    data: (data ?? saved)?.shops,
+    nearby: data?.nearby,
+    savedAt: data ? staleSince : (saved?.seenAt ?? null),
+    error,
+    refresh: () => refetch(),
+    hasMore: hasNextPage,
+    moreError: isFetchNextPageError && !isFetchingNextPage ? error : null,
+    loadMore: () => {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  deviceKindField,
+  LIMITS,
+  SHOP_SORTS,
+  type Point,
+  type ShopFilters,
+} from '@mendlane/domain';
+import { t } from 'i18next';
+import * as z from 'zod';
+import { formatRadius } from './distance';
+
+export const shopChoicesSchema = z.object({
+  kind: deviceKindField.optional(),
+  openNow: z.literal(true).optional(),
+  openWeekends: z.literal(true).optional(),
+  withinKm: z.number().positive().max(LIMITS.searchKm).optional(),
+  sort: z.enum(SHOP_SORTS).optional(),
+});
+export type ShopChoices = z.infer<typeof shopChoicesSchema>;
+
+/** In the order that people would rather give them up. */
+const FILTER_NAMES = ['openNow', 'openWeekends', 'withinKm', 'kind'] as const;
+export type FilterName = (typeof FILTER_NAMES)[number];
+
+/** A distance means nothing without an origin, so it waits for one. */
+export function toFilters(choices: ShopChoices, origin: Point | null): ShopFilters {
+  const { kind, openNow, openWeekends, withinKm } = choices;
+  const anywhere = { kind, openNow, openWeekends };
+  return origin ? { ...anywhere, lat: origin.lat, lng: origin.lng, withinKm } : anywhere;
+}
+
+export const activeFilters = (filters: ShopFilters): FilterName[] =>
+  FILTER_NAMES.filter((name) => filters[name] !== undefined);
+
+export function describeFilter(name: FilterName, { kind, withinKm }: ShopFilters): string {
+  if (name === 'kind') return t(kind ? `kinds.one.${kind}` : 'shops.filters.anyKind');
+  if (name !== 'withinKm') return t(`shops.filters.${name}`);
+  return withinKm
+    ? t('shops.filters.within', { distance: formatRadius(withinKm) })
+    : t('shops.filters.anyDistance');
+}
