@@ -1,6 +1,8 @@
+import { addHours } from 'date-fns/addHours';
+import { compareAsc } from 'date-fns/compareAsc';
 import { LIMITS } from '../limits';
 import { spanMinutes, weekdayOf, type Schedule, type Span } from './hours';
-import { addDaysToDate, dateInZone, DAY_MS, instantInZone } from './shop-time';
+import { addDaysToDate, dateInZone, instantInZone } from './shop-time';
 
 export interface OpenRange {
   opens: Date;
@@ -24,11 +26,11 @@ export function openRanges(schedule: Schedule, from: Date, until: Date): OpenRan
       if (opens < closes && closes > from && opens <= until) ranges.push({ opens, closes });
     }
   }
-  return ranges.sort((a, b) => a.opens.getTime() - b.opens.getTime());
+  return ranges.sort((a, b) => compareAsc(a.opens, b.opens));
 }
 
-export const bookingHorizon = (now: Date): Date =>
-  new Date(now.getTime() + LIMITS.bookingDays * DAY_MS);
+/** In hours, since calendar days would follow the clock changes of whichever machine asks. */
+export const bookingHorizon = (now: Date): Date => addHours(now, 24 * LIMITS.bookingDays);
 
 export interface OpenState {
   open: boolean;

@@ -1,3 +1,4 @@
+import { isEqual } from 'date-fns/isEqual';
 import { LIMITS } from '../limits';
 import type { Schedule } from './hours';
 import { bookingHorizon, openRanges } from './open-ranges';
@@ -18,7 +19,7 @@ export function listSlots(schedule: Schedule, now: Date, until = bookingHorizon(
 
 /** Judged by the function that offers slots, so the two cannot disagree. */
 export const isOfferedSlot = (schedule: Schedule, slot: Date, now: Date): boolean =>
-  listSlots(schedule, now).some((offered) => offered.getTime() === slot.getTime());
+  listSlots(schedule, now).some((offered) => isEqual(offered, slot));
 
 export interface SlotDay {
   date: string;
