@@ -9,6 +9,13 @@ if (apiUrl && URL.parse(apiUrl)?.protocol !== 'https:') {
   throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address, but it is "${apiUrl}".`);
 }
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const isPlayStoreBuild =
+  process.env.EAS_BUILD_PLATFORM === 'android' && process.env.EAS_BUILD_PROFILE === 'production';
+if (isPlayStoreBuild && !androidGoogleMapsApiKey) {
+  throw new Error('Set GOOGLE_MAPS_ANDROID_KEY. Without it the Android app has no map.');
+}
+
 const config: ExpoConfig = {
   name: 'Mendlane',
   slug: 'mendlane',
@@ -48,6 +55,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-sqlite',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
@@ -64,6 +72,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND },
     ],
   ],
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 

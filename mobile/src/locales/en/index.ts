@@ -2,6 +2,7 @@ import * as account from './account';
 import * as booking from './booking';
 import * as common from './common';
 import * as history from './history';
+import * as mapView from './mapView';
 import * as repairs from './repairs';
 import * as shops from './shops';
 import * as shopSearch from './shopSearch';
@@ -13,6 +14,7 @@ export const en = {
   ...booking,
   ...common,
   ...history,
+  ...mapView,
   ...repairs,
   ...shops,
   ...shopSearch,

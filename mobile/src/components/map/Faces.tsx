@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Mark } from '@/lib/mapMarks';
+import { SHADOWS } from '@/theme/palette';
+
+/** What lies over what. */
+export const LAYERS = { label: 0, origin: 1, pin: 2, selected: 3 };
+
+function ClusterFace({ count }: { count: number }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="absolute inset-0 rounded-full bg-brand opacity-20" />
+      <View
+        style={SHADOWS.pin}
+        className="h-[34px] min-w-[34px] items-center justify-center rounded-full border-2 border-white bg-brand px-1"
+      >
+        <Text variant="meta" weight="bold" color="white" allowFontScaling={false}>
+          {count < 1000 ? count : t('mapView.thousands', { value: Math.floor(count / 1000) })}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export function PinFace({ mark: { pin, selected } }: { mark: Mark }) {
+  const look = selected
+    ? 'h-[36px] w-[36px] border-card bg-ink'
+    : 'h-[30px] w-[30px] border-white bg-brand';
+  return (
+    <View collapsable={false} className="h-[44px] w-[44px] items-center justify-center">
+      {pin.count > 1 ? (
+        <ClusterFace count={pin.count} />
+      ) : (
+        <View
+          style={SHADOWS.pin}
+          className={`items-center justify-center rounded-full border-2 ${look}`}
+        >
+          <Icon name="build" size={selected ? 18 : 15} color={selected ? 'card' : 'white'} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function OriginFace() {
+  return (
+    <View collapsable={false} className="h-[28px] w-[28px] items-center justify-center">
+      <View className="absolute inset-0 rounded-full bg-blue-dot opacity-25" />
+      <View className="h-[14px] w-[14px] rounded-full border-2 border-white bg-brand" />
+    </View>
+  );
+}
+
+export function RingFace({ label }: { label: string }) {
+  return (
+    <View collapsable={false} className="rounded-full bg-map-land px-1.5">
+      <Text variant="caption" weight="bold" color="link" allowFontScaling={false} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+import { useRef } from 'react';
+import { nearestCopy, type Size } from '@/lib/mapCamera';
+import { marksFor, type Mark } from '@/lib/mapMarks';
+import { ringsAround } from '@/lib/mapRings';
+import { LAYERS, OriginFace, PinFace } from '../Faces';
+import { allInsets, type ShopMapProps } from '../props';
+import { BaseTiles } from './BaseTiles';
+import { BrowserMarker } from './BrowserMarker';
+import { BrowserRing } from './BrowserRing';
+import { LeafletContext, useLeafletView } from './LeafletContext';
+import { MapFooter } from './MapFooter';
+import { PlaceLabels } from './PlaceLabels';
+import { useLeaflet } from './useLeaflet';
+
+function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPressPin'] }) {
+  const { map, camera } = useLeafletView();
+  return (
+    <BrowserMarker at={mark.pin} layer={mark.selected ? LAYERS.selected : LAYERS.pin}>
+      {onPress ? (
+        <button
+          type="button"
+          className="map-pin"
+          aria-label={mark.label}
+          aria-current={mark.selected}
+          onClick={() => {
+            onPress(mark.pin);
+          }}
+          // Reaching a pin by Tab brings it into view.
+          onKeyUp={({ key }) => {
+            if (key === 'Tab') map.panInside(nearestCopy(mark.pin, camera), { padding: [24, 24] });
+          }}
+        >
+          <PinFace mark={mark} />
+        </button>
+      ) : (
+        <div role="img" aria-label={mark.label}>
+          <PinFace mark={mark} />
+        </div>
+      )}
+    </BrowserMarker>
+  );
+}
+
+function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
+  const { camera } = useLeafletView();
+  const marks = marksFor(pins, selectedShop, camera.centre);
+  const rings = origin ? ringsAround(origin, camera) : [];
+  const marked = [...marks.map(({ pin }) => pin), ...rings.map(({ labelAt }) => labelAt)];
+  return (
+    <>
+      <BaseTiles />
+      <PlaceLabels avoid={origin ? [origin, ...marked] : marked} insets={allInsets(insets)} />
+      {origin && (
+        <>
+          {rings.map((ring) => (
+            <BrowserRing key={ring.label} origin={origin} ring={ring} />
+          ))}
+          <BrowserMarker at={origin} layer={LAYERS.origin}>
+            <OriginFace />
+          </BrowserMarker>
+        </>
+      )}
+      {marks.map((mark) => (
+        <BrowserPin key={mark.key} mark={mark} onPress={onPressPin} />
+      ))}
+      <MapFooter insets={allInsets(insets)} />
+    </>
+  );
+}
+
+export function BrowserMap({ size, ...props }: ShopMapProps & { size: Size }) {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const view = useLeaflet(elementRef, props, size);
+  return (
+    <>
+      <div
+        ref={elementRef}
+        className="shop-map"
+        style={{ pointerEvents: props.interactive === false ? 'none' : 'auto' }}
+      />
+      {view && (
+        <LeafletContext value={view}>
+          <Layers {...props} />
+        </LeafletContext>
+      )}
+    </>
+  );
+}
