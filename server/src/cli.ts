@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { description, version } from '../../package.json';
-import { readSettings } from './settings';
+import { runImport } from './features/places/import-command';
+import { readDatabaseSettings, readSettings } from './settings';
 import { startServer } from './start-server';
 
 const SETTINGS_HELP = `
@@ -12,6 +13,7 @@ Settings come from the environment:
   optional  HOST PORT TRUST_PROXY SUPPORT_EMAIL DATABASE_POOL_SIZE`;
 
 const besideProgram = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const DATA_DIR = besideProgram('../data');
 
 function explain(error: unknown): string {
   if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
@@ -21,12 +23,18 @@ function explain(error: unknown): string {
 
 async function serve() {
   const server = await startServer(readSettings(process.env), {
-    dataDir: besideProgram('../data'),
+    dataDir: DATA_DIR,
     webDir: besideProgram('../web'),
   });
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   server.app.log.info('finishing requests, then stopping');
   await server.close();
+}
+
+async function importPlaces(file: string) {
+  await runImport(file, readDatabaseSettings(process.env), DATA_DIR).catch((cause: unknown) => {
+    throw new Error(`Nothing was imported from ${file}`, { cause });
+  });
 }
 
 program.name('mendlane').description(description).version(version);
@@ -35,5 +43,13 @@ program
   .description('bring the database up to date, then serve the API and the web app over HTTPS')
   .addHelpText('after', SETTINGS_HELP)
   .action(serve);
+program
+  .command('places')
+  .description('manage the towns and postcodes that search and geocoding use')
+  .command('import')
+  .description('add or update postcodes, all or nothing; running servers use them at once')
+  .argument('<file>', 'an unpacked file from https://download.geonames.org/export/zip/')
+  .addHelpText('after', '\nIt needs only DATABASE_URL from the environment.')
+  .action(importPlaces);
 
 await program.parseAsync().catch((error: unknown) => program.error(explain(error)));

@@ -49,10 +49,18 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+type Environment = Record<string, string | undefined>;
+
+export const readSettings = (environment: Environment): Settings =>
+  read(settingsSchema, environment);
+
+export const readDatabaseSettings = (environment: Environment) =>
+  read(settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true }), environment);
+
 /** Throws one error that names every fault. A blank variable counts as unset. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+function read<Values>(schema: z.ZodType<Values>, environment: Environment): Values {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
-  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new Error(['The settings need another look:', ...faults].join('\n'));

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { loadPlaces } from '../src/features/places/load';
 import { refusal } from './support/client';
+import { DATA_DIR } from './support/database';
 import { useServer, type Person } from './support/server';
 
 const server = useServer();
@@ -118,6 +119,8 @@ test('any text is answered, up to the limit', async () => {
   expect(await search('a'.repeat(101))).toMatchObject(refusal(422, 'invalid', 'q'));
 });
 
-test('a later start reads no place files', async () => {
-  await expect(loadPlaces(server.db, '/no/such/folder')).resolves.toBeUndefined();
+test('a later start with the same bundled files loads nothing', async () => {
+  await loadPlaces(server.db, DATA_DIR);
+  // A load would have dropped this row, which is neither bundled nor imported.
+  expect(await labels('W10')).toEqual(['W10 London, England, United Kingdom']);
 });

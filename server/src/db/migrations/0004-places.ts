@@ -39,8 +39,12 @@ export const places = /* sql */ `
     lat float8 not null,
     lng float8 not null,
     rough boolean not null default false,
+    imported boolean not null default false,
     primary key (key, country)
   );
+  create index on postcodes (country, key);
+
+  create table place_bundle (digest text primary key);
 
   alter table shops add column town_id integer references towns;
 `;

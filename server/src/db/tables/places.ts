@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 export interface PlaceTables {
   regions: {
     country: string;
@@ -37,5 +39,9 @@ export interface PlaceTables {
     lng: number;
     /** Its position is only its district's. */
     rough: boolean;
+    /** From an operator's file, so newer bundled data leaves it alone. */
+    imported: Generated<boolean>;
   };
+  /** One row, which identifies the bundled files that were last loaded. */
+  placeBundle: { digest: string };
 }

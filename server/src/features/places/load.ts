@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -5,31 +6,36 @@ import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
 import type { PlaceTables } from '../../db/tables/places';
 import { keyOf } from './fold';
+import { insertRows, type ColumnTypes } from './insert-rows';
+import { lockPlaces, type Postcode } from './queries';
 
-const BATCH_ROWS = 20_000;
+const rowsOf = (file: Buffer): string[][] =>
+  gunzipSync(file)
+    .toString()
+    .split('\n')
+    .map((line) => line.split('\t'));
 
-async function readRows(dataDir: string, name: string): Promise<string[][]> {
-  const text = gunzipSync(await readFile(join(dataDir, `${name}.tsv.gz`))).toString();
-  return text.split('\n').map((line) => line.split('\t'));
+async function replaceRegions(trx: Trx, rows: string[][]) {
+  await trx.deleteFrom('regions').execute();
+  await insertRows<PlaceTables['regions']>(
+    trx,
+    'regions',
+    { country: 'text', code: 'text', name: 'text', abbreviation: 'text' },
+    rows,
+  );
 }
 
-/** Sends each column as an array, because the embedded database cannot COPY over its socket. */
-async function insertRows<Table extends keyof PlaceTables>(
-  trx: Trx,
-  table: Table,
-  types: Record<keyof PlaceTables[Table], 'text' | 'int' | 'float8' | 'bool'>,
-  rows: (string | undefined)[][],
-): Promise<void> {
-  const columns = sql.join(Object.keys(types).map((column) => sql.ref(column)));
-  for (let from = 0; from < rows.length; from += BATCH_ROWS) {
-    const batch = rows.slice(from, from + BATCH_ROWS);
-    const arrays = Object.values<string>(types).map(
-      (type, at) => sql`unnest(${batch.map((row) => row[at])}::${sql.raw(type)}[])`,
-    );
-    await sql`insert into ${sql.table(table)} (${columns}) select ${sql.join(arrays)}`.execute(trx);
-  }
-  await sql`analyze ${sql.table(table)}`.execute(trx);
-}
+const TOWN_COLUMNS: ColumnTypes<PlaceTables['towns']> = {
+  id: 'int',
+  country: 'text',
+  regionCode: 'text',
+  lat: 'float8',
+  lng: 'float8',
+  population: 'int',
+  timezone: 'text',
+  district: 'bool',
+  name: 'text',
+};
 
 /** In key order, so that names with one prefix share disk pages. */
 const nameRows = (towns: string[][]) =>
@@ -39,62 +45,59 @@ const nameRows = (towns: string[][]) =>
     )
     .sort(([a = ''], [b = '']) => (a < b ? -1 : Number(a > b)));
 
-const isLoaded = async (db: Db): Promise<boolean> =>
-  Boolean(await db.selectFrom('towns').select('id').limit(1).executeTakeFirst());
+/** Shops refer to towns, so one that newer data drops loses only its names. */
+async function replaceTowns(trx: Trx, rows: string[][]) {
+  const updates = Object.keys(TOWN_COLUMNS).map(
+    (column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`,
+  );
+  const update = sql`on conflict (id) do update set ${sql.join(updates)}`;
+  await insertRows(trx, 'towns', TOWN_COLUMNS, rows, update);
+  await trx.deleteFrom('townNames').execute();
+  await insertRows<PlaceTables['townNames']>(
+    trx,
+    'townNames',
+    { key: 'text', townId: 'int', alias: 'bool', country: 'text', population: 'int' },
+    nameRows(rows),
+  );
+}
 
-/** Fills the place tables from the bundled files, once for a database and all or nothing. */
+async function replacePostcodes(trx: Trx, rows: string[][]) {
+  await trx.deleteFrom('postcodes').where('imported', '=', false).execute();
+  await insertRows<Postcode>(
+    trx,
+    'postcodes',
+    {
+      key: 'text',
+      country: 'text',
+      code: 'text',
+      name: 'text',
+      region: 'text',
+      lat: 'float8',
+      lng: 'float8',
+      rough: 'bool',
+    },
+    rows.map((row) => [keyOf(row[1] ?? ''), ...row]),
+    sql`on conflict do nothing`,
+  );
+}
+
+/** Brings the place tables in line with the bundled files, all or nothing. Imported rows stay. */
 export async function loadPlaces(db: Db, dataDir: string): Promise<void> {
+  const read = (name: string) => readFile(join(dataDir, `${name}.tsv.gz`));
+  const files = await Promise.all([read('regions'), read('towns'), read('postcodes')]);
+  const [regions, towns, postcodes] = files;
+  const digest = createHash('sha256').update(Buffer.concat(files)).digest('hex');
+
   await db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('load places'))`.execute(trx);
-    if (await isLoaded(trx)) return;
+    await lockPlaces(trx);
+    const loaded = await trx.selectFrom('placeBundle').select('digest').executeTakeFirst();
+    if (loaded?.digest === digest) return;
 
-    const regions = await readRows(dataDir, 'regions');
-    await insertRows(
-      trx,
-      'regions',
-      { country: 'text', code: 'text', name: 'text', abbreviation: 'text' },
-      regions,
-    );
-
-    const towns = await readRows(dataDir, 'towns');
-    await insertRows(
-      trx,
-      'towns',
-      {
-        id: 'int',
-        country: 'text',
-        regionCode: 'text',
-        lat: 'float8',
-        lng: 'float8',
-        population: 'int',
-        timezone: 'text',
-        district: 'bool',
-        name: 'text',
-      },
-      towns,
-    );
-    await insertRows(
-      trx,
-      'townNames',
-      { key: 'text', townId: 'int', alias: 'bool', country: 'text', population: 'int' },
-      nameRows(towns),
-    );
-
-    const postcodes = await readRows(dataDir, 'postcodes');
-    await insertRows(
-      trx,
-      'postcodes',
-      {
-        key: 'text',
-        country: 'text',
-        code: 'text',
-        name: 'text',
-        region: 'text',
-        lat: 'float8',
-        lng: 'float8',
-        rough: 'bool',
-      },
-      postcodes.map((row) => [keyOf(row[1] ?? ''), ...row]),
-    );
+    await replaceRegions(trx, rowsOf(regions));
+    await replaceTowns(trx, rowsOf(towns));
+    await replacePostcodes(trx, rowsOf(postcodes));
+    await trx.deleteFrom('placeBundle').execute();
+    await trx.insertInto('placeBundle').values({ digest }).execute();
+    await sql`analyze regions, towns, town_names, postcodes`.execute(trx);
   });
 }

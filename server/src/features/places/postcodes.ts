@@ -1,9 +1,16 @@
 import { haversineKm, type Point } from '@mendlane/domain';
+import { foldWords, hasDigit } from './fold';
 
 const REACH_KM = 50;
 
 export const couldServe = (postcode: Point, town: Point): boolean =>
   haversineKm(postcode, town) <= REACH_KM;
+
+/** Starts at the first word with a digit, as look-ups do, so "L-1009" is found with or without its L. */
+export function storedKey(code: string): string {
+  const words = foldWords(code);
+  return words.slice(Math.max(0, words.findIndex(hasDigit))).join('');
+}
 
 // Tables often hold only a code's area: ZIP+4 and Dutch codes, then British, Canadian, Irish ones.
 const AREAS = [

@@ -1,10 +1,10 @@
 import type { Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../db/database';
+import type { Db, Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { PlaceTables } from '../../db/tables/places';
 
-export type Postcode = PlaceTables['postcodes'];
+export type Postcode = Omit<PlaceTables['postcodes'], 'imported'>;
 
 export interface Town extends Point {
   id: number;
@@ -62,16 +62,22 @@ export const postcodesKeyed = prepare((db, { keys }: Placeholders<{ keys: string
     .orderBy('country'),
 );
 
+/** The country's own first. Each half reads only its few rows from an index. */
 export const postcodesStarting = prepare(
-  (db, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>
-    db
-      .selectFrom('postcodes')
-      .selectAll()
-      .where(sql<boolean>`key > ${prefix} and key < ${prefix} || '~'`)
-      .orderBy(sql`country = ${country}`, 'desc')
-      .orderBy('key')
-      .limit(8),
+  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) => {
+    const first = (wanted: RawBuilder<unknown>) => sql`(
+      select * from postcodes where key > ${prefix} and key < ${prefix} || '~' and ${wanted}
+      order by key limit 8)`;
+    return sql<Postcode>`
+      select * from (${first(sql`country = ${country}`)} union ${first(sql`true`)}) as begun
+      order by country = ${country} desc, key limit 8`;
+  },
 );
+
+/** Makes loads and imports take turns. Readers never wait. */
+export async function lockPlaces(trx: Trx): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('load places'))`.execute(trx);
+}
 
 export const regionsOf = (db: Db, country: string) =>
   db

@@ -1,0 +1,89 @@
+import { pipeline, type Readable } from 'node:stream';
+import { latField, lngField } from '@mendlane/domain';
+import { parse, type Info } from 'csv-parse';
+import * as z from 'zod';
+import { currencyOf } from './countries';
+
+const COLUMNS = 12;
+const LONGEST_ROW = 4096;
+const NOT_TEXT = /[\uFFFD\p{Cc}]/u;
+
+const degrees = (name: string, field: z.ZodType<number, number>) =>
+  z
+    .string()
+    .regex(/^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i, `${name} is a number, like 51.523.`)
+    .transform((text) => Number(text.replace(',', '.')))
+    .pipe(field);
+
+const localitySchema = z.object({
+  country: z
+    .string()
+    .toUpperCase()
+    .refine(currencyOf, 'A row starts with a country’s code, like GB. The file has no header.'),
+  // French files name a sorting office after some codes.
+  code: z
+    .string()
+    .toUpperCase()
+    .overwrite((code) => code.replace(/\s+/g, ' ').replace(/ CEDEX.*/, ''))
+    .regex(
+      /^[A-Z\d].{0,19}$/,
+      'A postcode starts with a letter or digit and has 1 to 20 characters.',
+    ),
+  name: z.string().normalize(),
+  region: z.string().normalize(),
+  position: z
+    .object({ lat: degrees('Latitude', latField), lng: degrees('Longitude', lngField) })
+    .optional(),
+});
+
+/** One of the places that a postcode serves. GeoNames has no position for a few. */
+export type Locality = z.infer<typeof localitySchema> & { line: number };
+
+export const badLine = (line: number, problem: string): Error =>
+  new Error(`line ${line}: ${problem}`);
+
+function readLocality(cells: string[], line: number): Locality {
+  if (cells.some((cell) => NOT_TEXT.test(cell))) {
+    throw badLine(line, 'This is not UTF-8 text. Unpack the file, or save it as UTF-8.');
+  }
+  // The last column is often empty, and editors trim the tab before it.
+  if (cells.length < COLUMNS - 1 || cells.slice(COLUMNS).some(Boolean)) {
+    throw badLine(line, `A row has ${COLUMNS} columns with tabs between. Found ${cells.length}.`);
+  }
+  const [country, code, name, region, , , , , , lat, lng] = cells;
+  const position = lat || lng ? { lat, lng } : undefined;
+  const { data, error } = localitySchema.safeParse({ country, code, name, region, position });
+  if (data) return { ...data, line };
+
+  const given: Record<PropertyKey, string | undefined> = { country, code, lat, lng };
+  const problems = error.issues.map(
+    ({ message, path }) => `${message} Found “${given[path.at(-1) ?? ''] ?? ''}”.`,
+  );
+  throw badLine(line, problems.join(' '));
+}
+
+/** Streams a GeoNames postal file: UTF-8, tab-separated, with no header and no quoting. */
+export async function* readPostalFile(file: Readable): AsyncGenerator<Locality> {
+  const parser = parse({
+    bom: true,
+    delimiter: '\t',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    quote: false,
+    info: true,
+    max_record_size: LONGEST_ROW,
+    relax_column_count: true,
+    skip_records_with_empty_values: true,
+  });
+  // A failure of either stream comes out of the loop below.
+  const rows: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
+    file,
+    parser,
+    () => undefined,
+  );
+  for await (const { record, info } of rows) {
+    yield readLocality(
+      record.map((cell) => cell.trim()),
+      info.lines,
+    );
+  }
+}
