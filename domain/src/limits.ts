@@ -6,6 +6,8 @@ export const LIMITS = {
   spansPerDay: 4,
   closures: 60,
   turnaroundDays: 60,
+  measuredRepairsMin: 5,
+  measuredRepairs: 50,
   nearbyKm: 50,
   nearbyCount: 100,
   searchKm: 200,

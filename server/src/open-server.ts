@@ -6,6 +6,7 @@ import { createPool } from './db/pool';
 import { withSetupLock } from './db/setup-lock';
 import { sendCodeJob } from './features/auth/send-code';
 import { loadPlaces } from './features/places/load';
+import { keepTimetables } from './features/shops/renew';
 import { readCertificate } from './http/certificate';
 import type { App } from './http/types';
 import { JobQueue } from './jobs/queue';
@@ -43,9 +44,21 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const db = createDatabase(pool);
   const changes = new Changes(pool, onLost);
   const jobs = new JobQueue(pool, log);
-  const services: Services = { settings, clock, log, db, changes, jobs, mailer };
+  const services: Services = {
+    settings,
+    dataDir: options.dataDir,
+    clock,
+    log,
+    db,
+    changes,
+    jobs,
+    mailer,
+  };
+
+  let stopTimetables: (() => Promise<void>) | undefined;
 
   async function disconnect() {
+    await stopTimetables?.();
     await jobs.stop();
     await changes.stop();
     await pool.end();
@@ -59,6 +72,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
       await jobs.work(sendCodeJob, services);
     });
     await changes.start(settings);
+    stopTimetables = await keepTimetables(services);
     const app = await buildApp(services, { certificate, webDir });
     return { app, db, close: () => app.close().then(disconnect) };
   } catch (error) {

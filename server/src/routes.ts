@@ -1,6 +1,9 @@
 import { authRoutes } from './features/auth/routes';
+import { baseMapRoutes } from './features/base-map/routes';
 import { deviceRoutes } from './features/devices/routes';
+import { discoveryRoutes } from './features/discovery/routes';
 import { feedRoutes } from './features/feed/routes';
+import { geocodingRoutes } from './features/geocoding/routes';
 import { healthRoutes } from './features/health/routes';
 import { messageRoutes } from './features/messages/routes';
 import { placeRoutes } from './features/places/routes';
@@ -14,7 +17,10 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   authRoutes,
   profileRoutes,
   placeRoutes,
+  baseMapRoutes,
+  geocodingRoutes,
   shopRoutes,
+  discoveryRoutes,
   deviceRoutes,
   repairRoutes,
   feedRoutes,

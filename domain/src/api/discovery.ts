@@ -27,7 +27,11 @@ export type ShopFilters = z.infer<typeof shopFiltersSchema>;
 
 export const shopQuerySchema = pageQuerySchema
   .extend({ ...shopFiltersSchema.shape, sort: z.enum(SHOP_SORTS).optional() })
-  .check(wholePosition);
+  .check(wholePosition)
+  .refine(({ lat, sort = 'nearest' }) => lat !== undefined || sort === 'nearest', {
+    path: ['sort'],
+    error: 'Choose a place first: this order compares the shops around it.',
+  });
 export type ShopQuery = z.infer<typeof shopQuerySchema>;
 
 export const shopPageSchema = pageOf(shopSchema).extend({
@@ -52,7 +56,11 @@ export const pinQuerySchema = shopFiltersSchema
     north: queryNumber(latField),
     zoom: queryNumber(z.number().min(0).max(22)).describe('The world is 256 × 2^zoom points wide'),
   })
-  .check(wholePosition);
+  .check(wholePosition)
+  .refine(({ south, north }) => south <= north, {
+    path: ['south'],
+    error: 'South can’t be above north.',
+  });
 export type PinQuery = z.infer<typeof pinQuerySchema>;
 
 /** One shop, or a cluster of them. */

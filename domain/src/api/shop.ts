@@ -35,6 +35,13 @@ export const shopSchema = z.object({
   deviceKinds: z.array(deviceKindField),
   turnaroundDays: z.int().nullable().describe('The shop’s own figure; 0 is the same day'),
   turnaroundNote: z.string().nullable(),
+  collectedCount: z.int(),
+  measuredTurnaroundHours: z
+    .number()
+    .nullable()
+    .describe(
+      `The median from check-in to ready; null under ${LIMITS.measuredRepairsMin} collected repairs`,
+    ),
   approved: z.boolean(),
 });
 export type Shop = z.infer<typeof shopSchema>;

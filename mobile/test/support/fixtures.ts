@@ -56,6 +56,8 @@ export const aShop = (changes: Partial<Shop> = {}): Shop => ({
   deviceKinds: [...DEVICE_KINDS],
   turnaroundDays: 2,
   turnaroundNote: null,
+  collectedCount: 0,
+  measuredTurnaroundHours: null,
   approved: true,
   ...changes,
 });

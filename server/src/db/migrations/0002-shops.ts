@@ -34,11 +34,37 @@ export const shops = /* sql */ `
     device_kinds text[] not null,
     turnaround_days integer,
     turnaround_note text,
-    approved boolean not null default false
-  );
+    collected_count integer not null default 0,
+    measured_turnaround_hours float8,
+    approved boolean not null default false,
+
+    -- Worked out from the columns above, for searches to look up.
+    name_words tsvector not null default '',
+    typical_days integer,
+    open_weekends boolean not null default false,
+    open_minutes integer[] not null default '{}',
+    slot_minutes integer[] not null default '{}',
+    derived_at timestamptz not null default 'epoch'
+  -- The spare room lets those be renewed each day without touching an index.
+  ) with (fillfactor = 85);
+  create index shops_by_word on shops using gin (name_words) with (fastupdate = off) where approved;
   create index shops_by_name on shops (lower(name), id) where approved;
   create index shops_nearest on shops using gist (pos) where approved;
   ${kindIndexes.join('')}
+
+  -- Kept by a trigger, because the admin approves shops in plain SQL.
+  create table shop_changes (shop_id uuid primary key, changed_by xid8 not null);
+  create index on shop_changes (changed_by);
+
+  create function note_shop_change() returns trigger
+    language plpgsql security definer set search_path from current as $$
+    begin
+      insert into shop_changes values (coalesce(new.id, old.id), pg_current_xact_id())
+        on conflict (shop_id) do update set changed_by = excluded.changed_by;
+      return null;
+    end $$;
+  create trigger note_change after insert or update or delete on shops
+    for each row execute function note_shop_change();
 
   create table shop_staff (
     shop_id uuid not null references shops,

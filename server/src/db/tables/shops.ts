@@ -18,7 +18,17 @@ export interface ShopTables {
     deviceKinds: DeviceKind[];
     turnaroundDays: number | null;
     turnaroundNote: string | null;
+    collectedCount: Generated<number>;
+    measuredTurnaroundHours: number | null;
     approved: Generated<boolean>;
+    nameWords: Generated<string>;
+    typicalDays: number | null;
+    openWeekends: Generated<boolean>;
+    /** Coming openings and closings by turns, in minutes since 1970. */
+    openMinutes: Generated<number[]>;
+    /** Likewise the first and last slot of each unbroken run of slots. */
+    slotMinutes: Generated<number[]>;
+    derivedAt: Generated<Date>;
   };
   shopStaff: {
     shopId: string;

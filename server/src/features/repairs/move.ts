@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { canMove, isClosed, type Move } from '@mendlane/domain';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import { countCollected } from '../shops/turnaround';
 import { addMessage } from './add-message';
 import { withLockedRepair, type LockedRepair } from './locked-repair';
 import { moveEffects } from './move-effects';
@@ -42,6 +43,7 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
     .set({ ...effects, status: to, eventCount: position, updatedAt: now, closedAt })
     .where('id', '=', repair.id)
     .execute();
+  if (to === 'collected') await countCollected(trx, repair.shopId, now);
   await locked.publish();
 }
 

@@ -2,10 +2,12 @@ import type { Shop, ShopChange } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { Refusal } from '../../http/refusal';
+import type { Services } from '../../services';
 import { surroundingsOf } from '../places/surroundings';
 import { checkedCurrency, checkedPhone } from './fields';
 import { locateShop } from './locate';
 import { readMembership, readVisibleShop, updateShop } from './queries';
+import { saveSearchColumns } from './search-columns';
 
 /** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
 async function relocate(db: Db, shop: Shop, change: ShopChange) {
@@ -21,7 +23,12 @@ async function relocate(db: Db, shop: Shop, change: ShopChange) {
     : location;
 }
 
-export const changeShop = (db: Db, userId: string, id: string, change: ShopChange): Promise<Shop> =>
+export const changeShop = (
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  userId: string,
+  id: string,
+  change: ShopChange,
+): Promise<Shop> =>
   db.transaction().execute(async (trx) => {
     await lockRows(trx, { shops: [id] });
     const member = await readMembership(trx, userId);
@@ -36,7 +43,7 @@ export const changeShop = (db: Db, userId: string, id: string, change: ShopChang
     const currency = checkedCurrency(country, change.currency ?? keptCurrency);
     const phone = checkedPhone(change.phone, country);
     const location = await relocate(trx, shop, change);
-    return updateShop(trx, id, {
+    const saved = await updateShop(trx, id, {
       ...change,
       ...location,
       currency,
@@ -45,4 +52,6 @@ export const changeShop = (db: Db, userId: string, id: string, change: ShopChang
       hours: change.hours && JSON.stringify(change.hours),
       closures: change.closures && JSON.stringify(change.closures),
     });
+    await saveSearchColumns(trx, [saved], clock());
+    return saved;
   });

@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { checkedCurrency, checkedPhone } from './fields';
 import { locateShop } from './locate';
 import { addOwner, insertShop, readMembership } from './queries';
+import { saveSearchColumns } from './search-columns';
 
 async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
   await lockRows(trx, { users: [userId] });
@@ -35,6 +36,7 @@ export const createShop = (
       hours: JSON.stringify(typed.hours),
       closures: JSON.stringify(typed.closures ?? []),
     });
+    await saveSearchColumns(trx, [shop], clock());
     await addOwner(trx, { shopId: shop.id, userId, joinedAt: clock() });
     return shop;
   });

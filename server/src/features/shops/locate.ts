@@ -3,6 +3,7 @@ import type { Db } from '../../db/database';
 import { Refusal, refuseField } from '../../http/refusal';
 import { geocode } from '../places/geocode';
 import { surroundingsOf } from '../places/surroundings';
+import { cityAround } from './city';
 
 type Whereabouts = Pick<NewShop, 'addressText' | 'country' | 'lat' | 'lng'>;
 
@@ -21,5 +22,6 @@ async function positionOf(db: Db, { addressText, country, lat, lng }: Whereabout
 /** A shop's position, as given or else from its address, with the town and time zone there. */
 export async function locateShop(db: Db, shop: Whereabouts) {
   const position = await positionOf(db, shop);
-  return { ...position, ...(await surroundingsOf(db, position, shop.country)) };
+  const { timezone, townId } = await surroundingsOf(db, position, shop.country);
+  return { ...position, timezone, townId: await cityAround(db, position, townId) };
 }

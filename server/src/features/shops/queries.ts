@@ -7,6 +7,8 @@ import { found } from '../../http/refusal';
 
 export const SHOP_COLUMNS = shopSchema.keyof().options;
 
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
 const visibleShops = prepare(
   (db, { id, ownId }: Placeholders<{ id: string; ownId: string | null }>) =>
     db

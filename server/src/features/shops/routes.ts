@@ -1,36 +1,15 @@
-import {
-  newShopSchema,
-  pageOf,
-  shopChangeSchema,
-  shopQuerySchema,
-  shopSchema,
-} from '@mendlane/domain';
+import { newShopSchema, shopChangeSchema, shopSchema } from '@mendlane/domain';
 import { answers, idParams } from '../../http/schemas';
-import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { changeShop } from './change';
 import { createShop } from './create';
-import { listShops } from './list';
 import { readVisibleShop } from './queries';
 
 const tags = ['shops'];
 
 export function shopRoutes(app: App, services: Services): void {
   const { db } = services;
-
-  app.get(
-    '/shops',
-    {
-      schema: {
-        summary: 'List approved shops, nearest first, or by name without a position',
-        tags,
-        querystring: shopQuerySchema,
-        response: answers({ 200: pageOf(shopSchema) }),
-      },
-    },
-    async ({ query }, reply) => sendJson(reply, await listShops(db, query)),
-  );
 
   app.get(
     '/shops/:id',
@@ -70,6 +49,6 @@ export function shopRoutes(app: App, services: Services): void {
         response: answers({ 200: shopSchema }),
       },
     },
-    ({ params, body, caller }) => changeShop(db, caller.id, params.id, body),
+    ({ params, body, caller }) => changeShop(services, caller.id, params.id, body),
   );
 }

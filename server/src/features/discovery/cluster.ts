@@ -1,0 +1,83 @@
+import type { Bounds } from '@mendlane/domain';
+import type { Entry } from './directory';
+import { across, type Spot } from './mercator';
+import { isInView, type View } from './view';
+
+// Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.
+const MARGIN_CELLS = 6;
+
+export interface Cluster extends Spot, Bounds {
+  count: number;
+  /** One of its shops. */
+  shopId: string;
+  /** Whether any of its shops is. */
+  inView: boolean;
+}
+
+/** A cluster for each grid cell that has shops, at their mean position. */
+function clusterByCell(entries: readonly Entry[], view: View, matches: (entry: Entry) => boolean) {
+  const { columns } = view;
+  const margin = MARGIN_CELLS / columns;
+  const cells = new Map<number, Cluster>();
+  for (const entry of entries) {
+    if (!isInView(view, entry, margin) || !matches(entry)) continue;
+    const { x, y, lat, lng } = entry;
+    const key = Math.floor(y * columns) * (columns + 1) + Math.floor(x * columns);
+    let cell = cells.get(key);
+    if (!cell) {
+      cell = {
+        x,
+        y,
+        west: lng,
+        south: lat,
+        east: lng,
+        north: lat,
+        count: 0,
+        shopId: entry.id,
+        inView: false,
+      };
+      cells.set(key, cell);
+    }
+    cell.count += 1;
+    cell.x += (x - cell.x) / cell.count;
+    cell.y += (y - cell.y) / cell.count;
+    if (lng < cell.west) cell.west = lng;
+    if (lng > cell.east) cell.east = lng;
+    if (lat < cell.south) cell.south = lat;
+    if (lat > cell.north) cell.north = lat;
+    cell.inView ||= isInView(view, entry);
+  }
+  return [...cells.values()];
+}
+
+/** The larger cluster stays where it is, so that it comes no closer to any other. */
+function absorb(cluster: Cluster, other: Cluster): void {
+  // Longitudes are compared as offsets from the cluster, which also holds across 180°.
+  const offset = (lng: number) => (lng - cluster.x * 360 + 720) % 360;
+  if (offset(other.west) < offset(cluster.west)) cluster.west = other.west;
+  if (offset(other.east) > offset(cluster.east)) cluster.east = other.east;
+  cluster.south = Math.min(cluster.south, other.south);
+  cluster.north = Math.max(cluster.north, other.north);
+  cluster.count += other.count;
+  cluster.inView ||= other.inView;
+}
+
+/** Clusters that hold each matching shop in view once, and whose pins do not touch. */
+export function clusterShops(
+  entries: readonly Entry[],
+  view: View,
+  matches: (entry: Entry) => boolean,
+): Cluster[] {
+  const cells = clusterByCell(entries, view, matches).sort(
+    (a, b) => b.count - a.count || (a.shopId < b.shopId ? -1 : 1),
+  );
+  const clusters: Cluster[] = [];
+  for (const cell of cells) {
+    const touched = clusters.find(
+      ({ x, y }) => across(x, cell.x) ** 2 + (y - cell.y) ** 2 < view.gap ** 2,
+    );
+    if (touched) absorb(touched, cell);
+    else clusters.push(cell);
+  }
+  return clusters.filter(({ inView }) => inView);
+}

@@ -1,0 +1,51 @@
+import { DEVICE_KINDS, type Point } from '@mendlane/domain';
+import { sql } from 'kysely';
+import { prepare, type Placeholders } from '../../db/prepare';
+
+export interface DirectoryRow extends Point {
+  id: string;
+  /** Null once the shop is deleted. */
+  approved: boolean | null;
+  townId: number | null;
+  /** A bit for each of DEVICE_KINDS. */
+  kindBits: number;
+  openWeekends: boolean;
+  openMinutes: number[];
+}
+
+const kindBits = sql.join(
+  DEVICE_KINDS.map(
+    (kind, at) => sql`(${sql.lit(kind)} = any(device_kinds))::integer * ${sql.lit(1 << at)}`,
+  ),
+  sql` + `,
+);
+
+const columns = sql`approved, lat, lng, town_id, ${kindBits} as kind_bits, open_weekends,
+  to_json(open_minutes) as open_minutes`;
+
+export interface Moment {
+  /** Which transactions had committed. */
+  snapshot: string;
+  /** Differs after a restore, a failover or a truncate, when snapshots cannot be compared. */
+  era: string;
+}
+
+export const readMoment = prepare(
+  () => sql<Moment>`
+    select pg_current_snapshot()::text as snapshot,
+      concat(pg_postmaster_start_time(), pg_relation_filepath('shops')) as era`,
+);
+
+export const approvedShopsAfter = prepare(
+  (_, { id }: Placeholders<{ id: string }>) => sql<DirectoryRow>`
+    select id, ${columns} from shops where approved and id > ${id} order by id limit 5000`,
+);
+
+export const shopsChangedSince = prepare(
+  (_, { snapshot }: Placeholders<Pick<Moment, 'snapshot'>>) => sql<DirectoryRow>`
+    select shop_id as id, ${columns}
+    from shop_changes left join shops on shops.id = shop_id
+    where changed_by >= pg_snapshot_xmin(${snapshot}::pg_snapshot)
+      and changed_by < pg_snapshot_xmax(pg_current_snapshot())
+      and not pg_visible_in_snapshot(changed_by, ${snapshot}::pg_snapshot)`,
+);

@@ -1,0 +1,67 @@
+import {
+  EARTH_RADIUS_KM,
+  idField,
+  LIMITS,
+  MINUTE_MS,
+  reachKm,
+  type ShopQuery,
+} from '@mendlane/domain';
+import * as z from 'zod';
+import type { Db } from '../../db/database';
+import { decodeCursor, toPage } from '../../http/cursor';
+import { invalidField } from '../../http/refusal';
+import { LOWEST_ID } from '../shops/queries';
+import { minuteOf, TIMETABLE_LIFE_MS } from '../shops/timetable';
+import { objectJson } from './json-text';
+import { countShops, SHOPS_BY, shopsByName } from './list-queries';
+
+// A cursor begins with the minute of its first page, so that the order holds as time passes.
+const cursorAt = <Place extends z.ZodType>(place: Place) => z.tuple([z.int32().positive(), place]);
+const anyCursor = cursorAt(z.unknown());
+const rankCursor = cursorAt(z.tuple([z.int32(), z.number(), idField]));
+const nameCursor = cursorAt(z.tuple([z.string().refine((name) => !name.includes('\0')), idField]));
+
+function minuteOfList({ cursor, openNow, sort }: ShopQuery, now: Date): number {
+  if (!cursor || !(openNow || sort === 'soonest')) return minuteOf(now);
+  const [minute] = decodeCursor(anyCursor, cursor);
+  if (Math.abs(now.getTime() - minute * MINUTE_MS) > TIMETABLE_LIFE_MS) {
+    throw invalidField('cursor', 'This list is over a day old. Start again from its first page.');
+  }
+  return minute;
+}
+
+function searchWithin(km: number | undefined, query: ShopQuery, minute: number) {
+  const { lat = 0, lng = 0 } = query;
+  const chord = 2 * Math.sin((km ?? 0) / EARTH_RADIUS_KM / 2);
+  return { shape: { ...query, bounded: km !== undefined }, search: { lat, lng, chord, minute } };
+}
+
+async function readRows(db: Db, query: ShopQuery, minute: number) {
+  const { cursor, sort = 'nearest' } = query;
+  const { shape, search } = searchWithin(reachKm(query), query, minute);
+  const count = query.limit + 1;
+  if (query.lat === undefined) {
+    const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
+    return shopsByName(db, shape, { ...search, name, id, count });
+  }
+  const [rank, distance, id] = cursor ? decodeCursor(rankCursor, cursor)[1] : [-1, -1, LOWEST_ID];
+  return SHOPS_BY[sort](db, shape, { ...search, rank, distance, id, count });
+}
+
+async function countNearby(db: Db, query: ShopQuery, minute: number) {
+  if (query.cursor || query.lat === undefined) return undefined;
+  const { shape, search } = searchWithin(query.withinKm ?? LIMITS.nearbyKm, query, minute);
+  const [nearby] = await countShops(db, shape, search);
+  return nearby?.count;
+}
+
+/** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
+export async function listShops(db: Db, query: ShopQuery, now: Date): Promise<string> {
+  const minute = minuteOfList(query, now);
+  const [rows, nearby] = await Promise.all([
+    readRows(db, query, minute),
+    countNearby(db, query, minute),
+  ]);
+  const { items, next } = toPage(rows, query.limit, ({ place }) => [minute, place]);
+  return objectJson('items', items, { next, nearby });
+}

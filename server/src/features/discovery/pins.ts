@@ -1,0 +1,60 @@
+import {
+  DEVICE_KINDS,
+  haversineKm,
+  type Pin,
+  type PinQuery,
+  type ShopFilters,
+} from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { SHOP_COLUMNS } from '../shops/queries';
+import { minuteOf } from '../shops/timetable';
+import { clusterShops, type Cluster } from './cluster';
+import type { Directory, Entry } from './directory';
+import { toPoint } from './mercator';
+import { originOf } from './origin';
+import { viewOf } from './view';
+
+const approvedShops = prepare((db, { ids }: Placeholders<{ ids: string[] }>) =>
+  db
+    .selectFrom('shops')
+    .select(SHOP_COLUMNS)
+    .where('id', '=', sql<string>`any(${ids})`)
+    .where('approved', '=', true),
+);
+
+function matcherOf(filters: ShopFilters, minute: number) {
+  const { kind, openNow, openWeekends, withinKm } = filters;
+  const kindBit = kind && 1 << DEVICE_KINDS.indexOf(kind);
+  const origin = originOf(filters);
+  const isToCome = (edge: number) => edge > minute;
+  return (entry: Entry) =>
+    (!kindBit || (entry.kindBits & kindBit) !== 0) &&
+    (!openWeekends || entry.openWeekends) &&
+    (!openNow || entry.openMinutes.findIndex(isToCome) % 2 === 1) &&
+    (!origin || !withinKm || haversineKm(origin, entry) <= withinKm);
+}
+
+function toPin(cluster: Cluster): Pin {
+  const { west, south, east, north, count } = cluster;
+  const position = west === east && south === north ? { lat: south, lng: west } : toPoint(cluster);
+  return { ...position, count, bounds: { west, south, east, north } };
+}
+
+export async function findPins(
+  db: Db,
+  directory: Directory,
+  query: PinQuery,
+  now: Date,
+): Promise<Pin[]> {
+  const matches = matcherOf(query, minuteOf(now));
+  const clusters = clusterShops(await directory.read(), viewOf(query), matches);
+  const ids = clusters.filter(({ count }) => count === 1).map(({ shopId }) => shopId);
+  const shops = ids.length > 0 ? await approvedShops(db, { ids }) : [];
+  return clusters.flatMap((cluster) => {
+    if (cluster.count > 1) return toPin(cluster);
+    const shop = shops.find(({ id }) => id === cluster.shopId);
+    return shop ? { ...toPin(cluster), shop } : [];
+  });
+}

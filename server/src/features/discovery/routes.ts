@@ -1,0 +1,78 @@
+import {
+  pageOf,
+  pinQuerySchema,
+  pinSchema,
+  servedTownQuerySchema,
+  servedTownSchema,
+  shopPageSchema,
+  shopQuerySchema,
+  suggestionQuerySchema,
+  suggestionsSchema,
+} from '@mendlane/domain';
+import { answers } from '../../http/schemas';
+import { sendJson } from '../../http/send-json';
+import type { App } from '../../http/types';
+import type { Services } from '../../services';
+import { Directory } from './directory';
+import { listShops } from './list';
+import { findPins } from './pins';
+import { suggest } from './suggest';
+import { findServedTowns } from './towns';
+
+const tags = ['discovery'];
+
+export function discoveryRoutes(app: App, { db, clock }: Services): void {
+  const directory = new Directory(db);
+
+  app.get(
+    '/shops',
+    {
+      schema: {
+        summary: 'List approved shops, nearest first by default, or by name without a position',
+        tags,
+        querystring: shopQuerySchema,
+        response: answers({ 200: shopPageSchema }),
+      },
+    },
+    async ({ query }, reply) => sendJson(reply, await listShops(db, query, clock())),
+  );
+
+  app.get(
+    '/shops/map',
+    {
+      schema: {
+        summary: 'List the pins of a map view: single shops, and clusters with their counts',
+        tags,
+        querystring: pinQuerySchema,
+        response: answers({ 200: pageOf(pinSchema) }),
+      },
+    },
+    async ({ query }) => ({ items: await findPins(db, directory, query, clock()), next: null }),
+  );
+
+  app.get(
+    '/suggestions',
+    {
+      schema: {
+        summary: 'Suggest shops, towns and postcodes for typed text',
+        tags,
+        querystring: suggestionQuerySchema,
+        response: answers({ 200: suggestionsSchema }),
+      },
+    },
+    async ({ query }, reply) => sendJson(reply, await suggest(db, query)),
+  );
+
+  app.get(
+    '/towns',
+    {
+      schema: {
+        summary: 'List a few towns that have shops: the nearest, or else the best served',
+        tags,
+        querystring: servedTownQuerySchema,
+        response: answers({ 200: pageOf(servedTownSchema) }),
+      },
+    },
+    async ({ query }) => ({ items: await findServedTowns(db, directory, query), next: null }),
+  );
+}
