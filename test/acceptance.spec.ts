@@ -85,6 +85,16 @@ test('8. Moving to history', async ({ given, open }) => {
   await expect(button(page, /ThinkPad X1.*Collected/)).toBeVisible();
 });
 
+test('10. Location denied', async ({ given, open }) => {
+  await given.shop();
+  // Chromium denies every permission that a context's list leaves out.
+  const page = await open(await given.customer(), { permissions: [] });
+
+  await expect(shown(page, 'Location isn’t shared')).toBeVisible();
+  await expect(control(page, 'searchbox', 'Shop, city or postcode')).toBeEditable();
+  await expect(button(page, /Copper Trace Repair.*Next slot/)).not.toContainText(/\d\.\d mi/);
+});
+
 test('12. Active repair limit', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   for (let booked = 0; booked < 10; booked++) await given.repair({ customer, shop });

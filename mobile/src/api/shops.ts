@@ -1,16 +1,36 @@
 import {
+  countryField,
+  pageOf,
+  servedTownSchema,
   shopPageSchema,
   shopSchema,
+  suggestionsSchema,
   type NewShop,
+  type ServedTownQuery,
   type ShopChange,
   type ShopQuery,
+  type SuggestionQuery,
 } from '@mendlane/domain';
+import { region } from '@/platform/region';
 import { request } from './client';
 
+const townsSchema = pageOf(servedTownSchema);
 const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
+
+/** A region need not be a country: Latin America is 419. */
+const withCountry = (params: object) => ({
+  ...params,
+  country: countryField.safeParse(region.country).data,
+});
 
 export const fetchShops = (params: Partial<ShopQuery>, signal: AbortSignal) =>
   request(shopPageSchema, { url: '/shops', params, signal });
+
+export const fetchSuggestions = (params: SuggestionQuery, signal: AbortSignal) =>
+  request(suggestionsSchema, { url: '/suggestions', params: withCountry(params), signal });
+
+export const fetchServedTowns = (params: ServedTownQuery, signal: AbortSignal) =>
+  request(townsSchema, { url: '/towns', params: withCountry(params), signal });
 
 export const fetchShop = (id: string) => request(shopSchema, { url: shopUrl(id) });
 

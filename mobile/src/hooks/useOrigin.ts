@@ -1,6 +1,7 @@
 import { placeSchema, roundPosition, type Place, type Point } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { splitLabel } from '@/lib/placeName';
 import { usePosition } from './usePosition';
 import { useSessionValue } from './useSessionValue';
 import { useStoredSetting } from './useStoredSetting';
@@ -26,8 +27,8 @@ export function useOrigin() {
   function findOrigin(): Origin | null {
     if (area) return { ...area, kind: 'area', name: t('shops.origin.area') };
     if (chosen) {
-      const { lat, lng, label } = chosen;
-      return { lat, lng, kind: 'place', name: label.replace(/,.*/, '') };
+      const { lat, lng } = chosen;
+      return { lat, lng, kind: 'place', name: splitLabel(chosen).name };
     }
     return position && { ...position, kind: 'position', name: t('shops.origin.you') };
   }

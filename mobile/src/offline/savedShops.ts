@@ -1,12 +1,12 @@
-import { haversineKm, type DeviceKind, type Point, type Shop } from '@mendlane/domain';
+import type { Shop } from '@mendlane/domain';
 import type { Cache } from './cache';
+import { searchSaved, type ShopSearch } from './searchSaved';
 
 const MOST_SHOPS_KEPT = 1000;
 
-export interface ShopSearch {
-  origin: Point | null;
-  kind?: DeviceKind;
-}
+const APPROVED = `
+  select id, seen_at, body from shops where body ->> 'approved'
+  order by body ->> 'name' collate nocase`;
 
 const SAVE = `
   replace into shops (id, seen_at, body) select value ->> 'id', ?, value from json_each(?)`;
@@ -16,15 +16,18 @@ const TRIM = `
 
 export function savedShops(cache: Cache) {
   return {
-    async search({ origin, kind }: ShopSearch): Promise<Shop[]> {
-      const shops = await cache.bodies<Shop>(
-        `select body from shops order by body ->> 'name' collate nocase`,
+    /** Null when nothing is saved. `seenAt` is that of the oldest match. */
+    async search(search: ShopSearch, now: Date): Promise<{ shops: Shop[]; seenAt: Date } | null> {
+      const rows = await cache.rows<{ id: string; seen_at: number; body: string }>(APPROVED);
+      if (rows.length === 0) return null;
+      const shops = searchSaved(
+        rows.map(({ body }) => JSON.parse(body) as Shop),
+        search,
+        now,
       );
-      return shops
-        .filter((shop) => shop.approved && (!kind || shop.deviceKinds.includes(kind)))
-        .map((shop) => ({ shop, km: origin ? haversineKm(origin, shop) : 0 }))
-        .sort((a, b) => a.km - b.km)
-        .map(({ shop }) => shop);
+      const ids = new Set(shops.map(({ id }) => id));
+      const times = rows.filter(({ id }) => ids.has(id)).map((row) => row.seen_at);
+      return { shops, seenAt: new Date(Math.min(now.getTime(), ...times)) };
     },
 
     async find(id: string): Promise<Shop | null> {

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { useChangeUser, useSignOut, useVerifyCode } from '@/hooks/useAccount';
 import { useConnection } from '@/hooks/useConnection';
 import { useMoveRepair, useRepairs } from '@/hooks/useRepairs';
-import { useShops } from '@/hooks/useShops';
+import { useShopResults } from '@/hooks/useShopResults';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { openSqlite } from '@/platform/sqlite';
 import { device } from '../support/device';
@@ -54,7 +54,7 @@ test('a session, its profile and its settings outlast a restart without a networ
 test.each(['a 401', 'signing out offline'])('%s leaves nothing on the device', async (cause) => {
   const repair = aRepair({ messageCount: 1 });
   const { result } = await renderData(
-    () => ({ ...useAccount(), repairs: useRepairs(), shops: useShops({ origin: null }) }),
+    () => ({ ...useAccount(), repairs: useRepairs(), shops: useShopResults() }),
     {
       user: aUser(),
       shops: [aShop()],

@@ -1,7 +1,9 @@
 import { useUser } from '@context/SessionContext';
 import { act, waitFor } from '@testing-library/react-native';
 import { useRepairs } from '@/hooks/useRepairs';
-import { useChangeShop, useCreateShop, useOwnShop, useShop, useShops } from '@/hooks/useShops';
+import { useShopFilters } from '@/hooks/useShopFilters';
+import { useShopResults } from '@/hooks/useShopResults';
+import { useChangeShop, useCreateShop, useOwnShop, useShop } from '@/hooks/useShops';
 import { device } from '../support/device';
 import { anOwner, aShop, aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';
@@ -12,8 +14,12 @@ const far = aShop({ name: 'Far', lat: -16.8, lng: 179.5 });
 const near = aShop({ name: 'Near', lat: -16.8, lng: -179.95 });
 const phonesOnly = aShop({ name: 'Phones', ...origin, deviceKinds: ['smartphone'] });
 
+beforeEach(() => {
+  Object.assign(device.location, { permission: 'granted', position: origin });
+});
+
 async function browse() {
-  const view = await renderData(() => useShops({ origin: null }), {
+  const view = await renderData(() => useShopResults(), {
     user: aUser(),
     shops: [far, near, phonesOnly],
   });
@@ -26,21 +32,28 @@ async function browse() {
 
 test('shops load a page at a time', async () => {
   server.on('GET /shops', ({ query }) => (query.cursor ? aPage([far]) : aPage([near], 'more')));
-  const { result } = await renderData(() => useShops({ origin }), { user: aUser() });
+  const { result } = await renderData(() => useShopResults(), { user: aUser() });
   await waitFor(() => expect(result.current).toMatchObject({ data: [near], hasMore: true }));
   await act(async () => result.current.loadMore());
   await waitFor(() => expect(result.current).toMatchObject({ data: [near, far], hasMore: false }));
-  expect(server.calls('GET /shops')[1]?.query).toEqual({ ...origin, cursor: 'more' });
+  expect(server.calls('GET /shops')[1]?.query).toEqual({
+    ...origin,
+    sort: 'nearest',
+    cursor: 'more',
+  });
 });
 
 test('offline, shops seen before are filtered and listed nearest first', async () => {
   await browse();
   device.online = false;
   const { result } = await renderData(() => ({
-    list: useShops({ origin, kind: 'laptop' }),
+    list: useShopResults(),
+    filters: useShopFilters(),
     one: useShop(far.id),
   }));
+  await act(async () => result.current.filters.change({ kind: 'laptop' }));
   await waitFor(() => expect(result.current.list.data).toEqual([near, far]));
+  expect(result.current.list.savedAt).toEqual(expect.any(Date));
   expect(result.current.one.data).toEqual(far);
 
   server.on('GET /shops', aPage([near]));
@@ -57,7 +70,7 @@ test('a shop that the server no longer shows is forgotten', async () => {
   view.unmount();
 
   device.online = false;
-  const { result } = await renderData(() => useShops({ origin }));
+  const { result } = await renderData(() => useShopResults());
   await waitFor(() => expect(result.current.data).toEqual([phonesOnly, far]));
 });
 

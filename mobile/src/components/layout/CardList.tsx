@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadState } from '@/components/ui/LoadState';
@@ -14,23 +14,37 @@ interface Props<Item> {
   groups: Group<Item>[];
   renderCard: (item: Item) => ReactElement;
   header?: ReactNode;
-  empty: ReactNode;
+  empty?: ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** What is being listed. When it changes, the list goes back to its top. */
+  subject?: string;
+  /** A card to bring into view. */
+  revealedId?: string;
 }
 
 /** A virtualised list of cards under headings, with its loading, error and empty states. */
 export function CardList<Item extends { id: string }>(props: Props<Item>) {
-  const { source, groups, renderCard, header, empty, footer, onEndReached } = props;
+  const { source, groups, renderCard, header, empty, footer, onEndReached, subject, revealedId } =
+    props;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, refresh] = useRefresh(source);
   const rows = groups.flatMap(({ title, items }) =>
     title && items.length > 0 ? [title, ...items] : items,
   );
 
+  const list = useRef<FlashListRef<string | Item>>(null);
+  const index = rows.findIndex((row) => typeof row !== 'string' && row.id === revealedId);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  useEffect(() => {
+    // At the foot of the view, so that as much as possible of what is above it stays.
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+  }, [index, revealedId]);
+
   return (
     <View className="flex-1 bg-page">
       <FlashList<string | Item>
+        ref={list}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}

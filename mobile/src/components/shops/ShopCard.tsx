@@ -1,4 +1,4 @@
-import type { Point, Shop } from '@mendlane/domain';
+import { typicalTurnaroundDays, type Point, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +20,7 @@ interface Props {
 
 export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
   const { t } = useTranslation();
+  const days = typicalTurnaroundDays(shop);
   return (
     <Card onPress={onPress} highlighted={highlighted} className="gap-2.5">
       <View className="flex-row items-center gap-2.5">
@@ -48,10 +49,8 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
                 <Icon key={kind} name={KIND_ICONS[kind]} size={15} color="muted" />
               ))}
             </View>
-            {shop.turnaroundDays !== null && (
-              <Text variant="meta">
-                {t('shop.aboutTurnaround', { count: shop.turnaroundDays })}
-              </Text>
+            {days !== null && (
+              <Text variant="meta">{t('shop.aboutTurnaround', { count: days })}</Text>
             )}
           </View>
         </View>

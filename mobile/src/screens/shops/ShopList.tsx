@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { CardList } from '@/components/layout/CardList';
+import { ShopCard } from '@/components/shops/ShopCard';
+import { useNow } from '@/hooks/useNow';
+import { useOrigin } from '@/hooks/useOrigin';
+import { useSelectedShop } from '@/hooks/useSelectedShop';
+import { useShopFilters } from '@/hooks/useShopFilters';
+import { useShopResults } from '@/hooks/useShopResults';
+import { groupShops } from '@/lib/shopGroups';
+import { LocationPrompt } from './LocationPrompt';
+import { MapPanel } from './MapPanel';
+import { NextPage } from './NextPage';
+import { NothingNearby } from './NothingNearby';
+import { ResultsBar } from './ResultsBar';
+import { SavedShopsNote } from './SavedShopsNote';
+
+export function ShopList({ withMap }: { withMap: boolean }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { origin, settled } = useOrigin();
+  const { filters, sort } = useShopFilters();
+  const { selected } = useSelectedShop();
+  const results = useShopResults();
+  const { data: shops, nearby, savedAt } = results;
+
+  return (
+    <CardList
+      source={results}
+      groups={shops ? groupShops(shops, { origin, withinKm: filters.withinKm, selected }) : []}
+      subject={hashKey([filters, sort])}
+      revealedId={selected?.id}
+      onEndReached={results.moreError ? undefined : results.loadMore}
+      footer={<NextPage results={results} />}
+      renderCard={(shop) => (
+        <ShopCard
+          shop={shop}
+          origin={origin}
+          now={now}
+          highlighted={shop.id === selected?.id}
+          onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
+        />
+      )}
+      header={
+        settled && (
+          <View className="-mt-3 gap-2.5">
+            {origin ? withMap && <MapPanel className="h-[200px]" /> : <LocationPrompt />}
+            <ResultsBar nearby={nearby} />
+            {savedAt ? (
+              <SavedShopsNote results={results} savedAt={savedAt} />
+            ) : (
+              (nearby === 0 || shops?.length === 0) && <NothingNearby />
+            )}
+          </View>
+        )
+      }
+    />
+  );
+}

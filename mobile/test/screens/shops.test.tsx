@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { device } from '../support/device';
+import { aShop, aUser } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+import { settle } from '../support/renderData';
+import { aPage, refuse, server } from '../support/server';
+import { press, type } from '../support/steps';
+
+const SEARCH = 'Shop, city or postcode';
+const berlin = { label: 'Berlin, Germany', lat: 52.52, lng: 13.41, country: 'DE' };
+const bern = { label: 'Bern, Switzerland', lat: 46.95, lng: 7.45, country: 'CH' };
+const suggest = (found: object) => ({ shops: [], places: [], postcodesMissing: false, ...found });
+const openShops = () => renderApp({ user: aUser(), shops: [aShop()] });
+const submit = () => act(async () => fireEvent(screen.getByLabelText(SEARCH), 'submitEditing'));
+
+test('location is explained before it is asked for, and is never stored', async () => {
+  await openShops();
+  await screen.findByText('See the nearest shops first');
+  expect(device.location.prompts).toBe(0);
+  await press('Use my location');
+  await screen.findByText('0.1 mi');
+
+  await act(async () => fireEvent.press(screen.getByText('Laptop')));
+  await settle();
+  const stored = await AsyncStorage.getItem('mendlane.settings');
+  expect(stored).toContain('laptop');
+  expect(stored).not.toContain('40.7');
+});
+
+test('blocked location links to settings and offers served towns', async () => {
+  device.location.permission = 'blocked';
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  server.on('GET /towns', aPage([{ ...berlin, name: 'Berlin', shopCount: 3 }]));
+  await openShops();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('Berlin');
+  await press(/near Berlin/);
+  expect(await screen.findByText('Recent places')).toBeOnTheScreen();
+});
+
+test('with location switched off, shops are listed without distances', async () => {
+  Object.assign(device.location, { permission: 'granted', switchedOn: false });
+  await openShops();
+  await screen.findByText('Location is switched off');
+  await screen.findByText('Flatiron Fix');
+  expect(screen.queryByText(/\d mi$/)).toBeNull();
+});
+
+test('a late answer to earlier text is neither shown nor taken', async () => {
+  await openShops();
+  const answerLate = server.hold('GET /suggestions');
+  await type(SEARCH, 'berl');
+  await submit();
+  server.on('GET /suggestions', suggest({ places: [bern] }));
+  await type(SEARCH, 'bern');
+  await act(async () => answerLate(suggest({ places: [berlin] })));
+  await screen.findByText('Switzerland');
+  expect(screen.queryByText(/Berlin/)).toBeNull();
+
+  await submit();
+  expect(await screen.findByRole('button', { name: /near Bern/ })).toBeOnTheScreen();
+});
+
+test('a postcode of a country with none loaded asks for the town', async () => {
+  server.on('GET /suggestions', suggest({ postcodesMissing: true }));
+  await openShops();
+  await type(SEARCH, 'W10 5QB');
+  expect(await screen.findByText('Type the name of your town instead.')).toBeOnTheScreen();
+});
+
+test('a page that fails is tried again, and repeats no shop', async () => {
+  const [first, second] = [aShop({ name: 'First' }), aShop({ name: 'Second' })];
+  server.on('GET /shops', ({ query }) =>
+    query.cursor ? refuse('server_error') : aPage([first], 'more'),
+  );
+  await renderApp({ user: aUser() });
+  const card = await screen.findByText('First');
+  await act(async () => fireEvent(card, 'endReached'));
+  await screen.findByText('More shops didn’t load');
+
+  server.on('GET /shops', aPage([first, second]));
+  await press('Try again');
+  await waitFor(() => expect(screen.getAllByText(/^(First|Second)$/)).toHaveLength(2));
+});
