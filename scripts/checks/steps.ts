@@ -33,7 +33,7 @@ export const STEPS = {
     for (const project of TYPED_PROJECTS) await run('tsc', ['--noEmit', '--project', project]);
   },
   imports: ({ run, extra }) =>
-    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', ...extra]),
+    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
   unused: ({ run, extra }) => run('knip', extra),
   unit: vitest('domain'),
   api: vitest('server'),
