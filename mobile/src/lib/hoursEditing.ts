@@ -1,4 +1,11 @@
-import { toMinutes, WEEKDAYS, type Hours, type Span, type Weekday } from '@mendlane/domain';
+import {
+  toMinutes,
+  WEEKDAYS,
+  type Closure,
+  type Hours,
+  type Span,
+  type Weekday,
+} from '@mendlane/domain';
 
 const STEP_MINUTES = 15;
 const DAY_MINUTES = 24 * 60;
@@ -35,3 +42,13 @@ export const spanAfter = ([, close]: Span): Span => [
 /** Days that are closed stay closed. */
 export const copyToOpenDays = (hours: Partial<Hours>, spans: Span[]): Hours =>
   weekOf((day) => (hours[day]?.length ? spans : []));
+
+/** Those that have not ended, soonest first. */
+export const comingClosures = (closures: Closure[], today: string): Closure[] =>
+  closures.filter(({ to }) => to >= today).sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+
+/** It replaces one for the very same days. */
+export const withClosure = (closures: Closure[], added: Closure): Closure[] => [
+  ...closures.filter(({ from, to }) => from !== added.from || to !== added.to),
+  added,
+];

@@ -1,7 +1,14 @@
-import { listSlots, MINUTE_MS, openState, type Schedule, type Span } from '@mendlane/domain';
+import {
+  listSlots,
+  MINUTE_MS,
+  openState,
+  type Closure,
+  type Schedule,
+  type Span,
+} from '@mendlane/domain';
 import { t } from 'i18next';
 import type { Tone } from '@/theme/palette';
-import { formatClock, formatInstant } from './dates';
+import { formatClock, formatDate, formatInstant } from './dates';
 import { daysAhead, formatDay } from './relativeTime';
 import { formatShopClock } from './shopTime';
 
@@ -40,3 +47,8 @@ function formatSpan([open, close]: Span): string {
 
 export const formatSpans = (spans: Span[]): string =>
   spans.length === 0 ? t('shop.closed') : spans.map(formatSpan).join('\n');
+
+export function formatClosure({ from, to }: Closure, today: string): string {
+  const style = to.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : 'date';
+  return [...new Set([from, to])].map((date) => formatDate(date, style)).join(' – ');
+}

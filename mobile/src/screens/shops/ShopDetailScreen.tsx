@@ -1,23 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
+import { ComingClosures } from '@/components/shops/ComingClosures';
 import { ContactButtons } from '@/components/shops/ContactButtons';
 import { RepairedKinds } from '@/components/shops/RepairedKinds';
 import { ShopHero } from '@/components/shops/ShopHero';
+import { SpotMap } from '@/components/shops/SpotMap';
+import { Turnaround } from '@/components/shops/Turnaround';
 import { WeekHours } from '@/components/shops/WeekHours';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLine } from '@/components/ui/IconLine';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
-import { usePosition } from '@/hooks/usePosition';
+import { useOrigin } from '@/hooks/useOrigin';
 import { useShop } from '@/hooks/useShops';
+import { shareShop } from '@/lib/shareShop';
 import { describeOpening } from '@/lib/shopFacts';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'>) {
   const { t } = useTranslation();
   const now = useNow();
-  const { position } = usePosition();
+  const { origin } = useOrigin();
   const source = useShop(route.params.shopId);
   const shop = source.data;
   if (!shop) return <LoadingScreen title={t('shop.title')} source={source} />;
@@ -25,6 +30,13 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
   return (
     <Screen
       title={t('shop.title')}
+      titleAction={
+        <IconButton
+          icon="share-outline"
+          label={t('shop.share.action')}
+          onPress={() => shareShop(shop)}
+        />
+      }
       footer={
         <Button
           label={t('shop.book')}
@@ -33,7 +45,7 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
         />
       }
     >
-      <ShopHero shop={shop} origin={position} badge={describeOpening(shop, now).label} />
+      <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
       <Section title={t('shop.repairs')}>
         <RepairedKinds kinds={shop.deviceKinds} />
@@ -41,7 +53,12 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
       <Section title={t('shop.hours')}>
         <WeekHours shop={shop} now={now} />
       </Section>
-      {shop.turnaroundNote !== null && <Notice icon="time-outline" text={shop.turnaroundNote} />}
+      <ComingClosures shop={shop} now={now} />
+      <Turnaround shop={shop} />
+      <Section title={t('shop.location')}>
+        <SpotMap spot={shop} label={t('shop.mapOf', { name: shop.name })} />
+        <IconLine icon="location-outline" text={shop.addressText} />
+      </Section>
     </Screen>
   );
 }

@@ -1,0 +1,28 @@
+import { typicalTurnaroundDays, type Shop } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+
+export function Turnaround({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const count = typicalTurnaroundDays(shop);
+  if (count === null && shop.turnaroundNote === null) return null;
+
+  const measured = shop.measuredTurnaroundHours !== null;
+  return (
+    <Section title={t('shop.turnaroundTitle')}>
+      {count !== null && (
+        <Menu>
+          <MenuRow
+            icon={measured ? 'checkmark-done' : 'hourglass-outline'}
+            tone={measured ? 'emerald' : 'blue'}
+            title={t('shop.usually', { count })}
+            subtitle={t(measured ? 'shop.measuredHelp' : 'shop.statedHelp')}
+          />
+        </Menu>
+      )}
+      {shop.turnaroundNote !== null && <Notice icon="time-outline" text={shop.turnaroundNote} />}
+    </Section>
+  );
+}

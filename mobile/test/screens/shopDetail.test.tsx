@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { Linking, Platform, Share } from 'react-native';
+import { aShop, aUser } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+import { press } from '../support/steps';
+
+const shop = aShop({ name: 'Flux & Fuse', phone: '+12125550142', addressText: '1 A St, Troy' });
+const openShop = () => renderApp({ user: aUser(), shops: [shop], path: `shops/${shop.id}` });
+
+test('Share hands the sheet an https link in the field that the system reads', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openShop();
+  await press('Share');
+
+  const [title, url] = ['Flux & Fuse on Mendlane', `https://mendlane.test/app/shops/${shop.id}`];
+  expect(share).toHaveBeenLastCalledWith(
+    Platform.OS === 'ios' ? { message: title, url } : { title, message: `${title}\n${url}` },
+  );
+
+  share.mockRejectedValue(new Error('No sheet'));
+  await press('Share');
+  expect(await screen.findByText('The link couldn’t be shared.')).toBeOnTheScreen();
+});
+
+test('Call and Directions open the system’s apps', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openShop();
+  await press('Call');
+  expect(openURL).toHaveBeenLastCalledWith('tel:+12125550142');
+  await press('Directions');
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('=1%20A%20St%2C%20Troy'));
+});
