@@ -9,7 +9,8 @@ export interface ShopSectionProps {
 }
 
 /** In setup's order. The address is last, since only the server can find fault with it. */
-export const SHOP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
+export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
+export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures'] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 
 export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
@@ -17,6 +18,7 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   kinds: ['deviceKinds'],
   hours: ['hours'],
   address: ['country', 'addressText', 'phone'],
+  closures: ['closures'],
 };
 
 export const valuesOfSection = <Values extends TypedShop>(section: ShopSection, values: Values) =>

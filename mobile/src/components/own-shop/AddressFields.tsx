@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Select } from '@/components/ui/Select';
+import type { PlacementEditor } from '@/hooks/usePlacement';
 import type { ShopSectionProps } from '@/lib/shopForm';
+import { PlacementFields } from './PlacementFields';
 
-export function AddressFields({ control }: ShopSectionProps) {
+export function AddressFields({
+  control,
+  placement,
+}: ShopSectionProps & { placement: PlacementEditor }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'country' });
   const alphabet = new Intl.Collator('en');
@@ -35,6 +40,7 @@ export function AddressFields({ control }: ShopSectionProps) {
         autoComplete="street-address"
         autoCapitalize="words"
       />
+      <PlacementFields placement={placement} />
       <FormField
         control={control}
         name="phone"

@@ -1,27 +1,36 @@
-import type { Point } from '@mendlane/domain';
-import { Menu, MenuRow } from '@/components/ui/Menu';
-import { refusalOf } from '@/lib/problems';
+import type { Place, Point } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Choice } from '@/components/ui/Choice';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
-/** The places that a refused address could mean. */
-export function PlaceChoices({
-  error,
-  onChoose,
-}: {
-  error: Error | null;
-  onChoose: (point: Point) => unknown;
-}) {
-  const places = refusalOf(error)?.places;
-  if (!places?.length) return null;
+interface Props {
+  places: Place[];
+  onChoose: (point: Point) => void;
+}
+
+/** The places that an ambiguous address could mean. */
+export function PlaceChoices({ places, onChoose }: Props) {
+  const { t } = useTranslation();
   return (
-    <Menu>
-      {places.map(({ label, lat, lng }) => (
-        <MenuRow
-          key={`${lat} ${lng}`}
-          icon="location-outline"
-          title={label}
-          onPress={() => onChoose({ lat, lng })}
-        />
-      ))}
-    </Menu>
+    <FieldFrame label={t('shopForm.address.which')}>
+      <View role="radiogroup" aria-label={t('shopForm.address.which')} className="gap-2">
+        {places.map(({ label, lat, lng }) => (
+          <Choice
+            key={label}
+            selected={false}
+            onPress={() => onChoose({ lat, lng })}
+            className="min-h-12 flex-row items-center gap-2.5 px-3.5 py-2"
+          >
+            <Icon name="location-outline" color="link" />
+            <Text variant="label" className="flex-1">
+              {label}
+            </Text>
+          </Choice>
+        ))}
+      </View>
+    </FieldFrame>
   );
 }

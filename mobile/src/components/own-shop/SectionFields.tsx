@@ -1,6 +1,8 @@
+import type { PlacementEditor } from '@/hooks/usePlacement';
 import type { ShopSection, ShopSectionProps } from '@/lib/shopForm';
 import { AddressFields } from './AddressFields';
 import { BasicsFields } from './BasicsFields';
+import { ClosuresFields } from './ClosuresFields';
 import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
 
@@ -9,9 +11,15 @@ const FIELDS = {
   kinds: KindsFields,
   hours: HoursFields,
   address: AddressFields,
+  closures: ClosuresFields,
 };
 
-export function SectionFields({ section, control }: ShopSectionProps & { section: ShopSection }) {
+interface Props extends ShopSectionProps {
+  section: ShopSection;
+  placement: PlacementEditor;
+}
+
+export function SectionFields({ section, ...form }: Props) {
   const Fields = FIELDS[section];
-  return <Fields control={control} />;
+  return <Fields {...form} />;
 }

@@ -1,4 +1,4 @@
-import { WEEKDAYS, type Shop } from '@mendlane/domain';
+import { dateInZone, WEEKDAYS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -10,7 +10,9 @@ import { ShopHero } from '@/components/shops/ShopHero';
 import { LoadState } from '@/components/ui/LoadState';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
+import { useNow } from '@/hooks/useNow';
 import { useOwnShop } from '@/hooks/useShops';
+import { comingClosures } from '@/lib/hoursEditing';
 import type { ShopSection } from '@/lib/shopForm';
 
 function ShopSettings({ shop }: { shop: Shop }) {
@@ -22,6 +24,7 @@ function ShopSettings({ shop }: { shop: Shop }) {
     onPress: isOwner ? () => navigation.navigate('ShopEdit', { section }) : undefined,
   });
   const openDays = WEEKDAYS.filter((day) => shop.hours[day].length > 0).length;
+  const closures = comingClosures(shop.closures, dateInZone(useNow(), shop.timezone));
 
   return (
     <>
@@ -41,6 +44,12 @@ function ShopSettings({ shop }: { shop: Shop }) {
             icon="time-outline"
             tone="amber"
             subtitle={t('ownShop.openDays', { count: openDays })}
+          />
+          <MenuRow
+            {...rowFor('closures')}
+            icon="calendar-outline"
+            tone="rose"
+            subtitle={t('shopForm.closures.planned', { count: closures.length })}
           />
           <MenuRow
             {...rowFor('kinds')}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhone, shopFieldsSchema, type Point, type Shop } from '@mendlane/domain';
+import { formatPhone, shopFieldsSchema, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
-import { PlaceChoices } from '@/components/own-shop/PlaceChoices';
 import { SectionFields } from '@/components/own-shop/SectionFields';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
+import { usePlacement } from '@/hooks/usePlacement';
 import { useChangeShop, useOwnShop } from '@/hooks/useShops';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shopForm';
@@ -27,6 +27,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
   });
   const { isDirty } = useFormState({ control: form.control });
+  const placement = usePlacement(form, section === 'address', shop);
   const fields = SECTION_FIELDS[section];
 
   // After the render that lifts the guard below, which would otherwise stop this.
@@ -34,36 +35,36 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     if (change.isSuccess) navigation.goBack();
   }, [change.isSuccess, navigation]);
 
-  const save = (point?: Point) =>
-    form.handleSubmit((values) =>
+  const save = form.handleSubmit((values) =>
+    placement.settle(values, (placed) =>
       change.mutate(
-        { ...valuesOfSection(section, values), ...point },
+        { ...valuesOfSection(section, values), ...placed },
         {
           onSuccess: () => toastSuccess(t('common.saved')),
           onError: (error) => placeProblems(error, fields, form.setError),
         },
       ),
-    )();
+    ),
+  );
 
   return (
     <Screen
       title={t(`shopForm.${section}.title`)}
       footer={
         <>
-          <FailureNotice error={unplacedFailure(change.error, fields)} />
+          <FailureNotice error={placement.settleError ?? unplacedFailure(change.error, fields)} />
           <Button
             label={t('common.save')}
             icon="checkmark"
-            busy={change.isPending}
-            onPress={() => save()}
+            busy={placement.settling || change.isPending}
+            onPress={save}
           />
         </>
       }
     >
       <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
-      <SectionFields section={section} control={form.control} />
-      <PlaceChoices error={change.error} onChoose={save} />
-      <UnsavedGuard unsaved={isDirty && !change.isSuccess} />
+      <SectionFields section={section} control={form.control} placement={placement} />
+      <UnsavedGuard unsaved={(isDirty || placement.changed) && !change.isSuccess} />
     </Screen>
   );
 }

@@ -1,19 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { shopFieldsSchema, type Point } from '@mendlane/domain';
+import { shopFieldsSchema } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
-import { PlaceChoices } from '@/components/own-shop/PlaceChoices';
 import { SectionFields } from '@/components/own-shop/SectionFields';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useFormChanges } from '@/hooks/useFormChanges';
+import { usePlacement } from '@/hooks/usePlacement';
 import { useShopDraft } from '@/hooks/useShopDraft';
 import { useCreateShop } from '@/hooks/useShops';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
-import { SECTION_FIELDS, SHOP_SECTIONS, valuesOfSection } from '@/lib/shopForm';
+import { SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shopForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
@@ -27,21 +27,24 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
     mode: 'onChange',
   });
   useFormChanges(form.subscribe, (values) => update(valuesOfSection(section, values)));
+  const placement = usePlacement(form, section === 'address');
 
   const fields = SECTION_FIELDS[section];
-  const step = SHOP_SECTIONS.indexOf(section) + 1;
-  const following = SHOP_SECTIONS[step];
+  const step = SETUP_SECTIONS.findIndex((other) => other === section) + 1;
+  const following = SETUP_SECTIONS[step];
 
-  const finish = (point?: Point) =>
+  const finish = () =>
     form.handleSubmit(
       (shop) =>
-        create.mutate(
-          { ...shop, ...point },
-          { onError: (error) => placeProblems(error, fields, form.setError) },
+        placement.settle(shop, (placed) =>
+          create.mutate(
+            { ...shop, ...placed },
+            { onError: (error) => placeProblems(error, fields, form.setError) },
+          ),
         ),
       // A link can skip a step, which then still needs its answer.
       (errors) => {
-        const faulty = SHOP_SECTIONS.find((other) =>
+        const faulty = SETUP_SECTIONS.find((other) =>
           SECTION_FIELDS[other].some((name) => errors[name]),
         );
         if (faulty && faulty !== section) navigation.replace('ShopSetup', { section: faulty });
@@ -65,11 +68,11 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
       }
       footer={
         <>
-          <FailureNotice error={unplacedFailure(create.error, fields)} />
+          <FailureNotice error={placement.settleError ?? unplacedFailure(create.error, fields)} />
           <Button
             label={t(following ? 'common.next' : 'shopForm.create')}
             icon={following ? 'arrow-forward' : 'checkmark'}
-            busy={create.isPending}
+            busy={placement.settling || create.isPending}
             onPress={advance}
           />
         </>
@@ -78,10 +81,9 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
       <Question
         title={t(`shopForm.${section}.question`)}
         text={t(`shopForm.${section}.help`)}
-        progress={{ step, total: SHOP_SECTIONS.length }}
+        progress={{ step, total: SETUP_SECTIONS.length }}
       />
-      <SectionFields section={section} control={form.control} />
-      <PlaceChoices error={create.error} onChoose={finish} />
+      <SectionFields section={section} control={form.control} placement={placement} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { device } from '../device';
 
 export { PermissionStatus } from 'expo';
-export const Accuracy = { Balanced: 3 };
+export const Accuracy = { Balanced: 3, High: 4 };
 
 export async function getForegroundPermissionsAsync() {
   const { permission } = device.location;
