@@ -10,6 +10,7 @@ import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
+import { MapScreen } from '@/screens/shops/MapScreen';
 import { ShopDetailScreen } from '@/screens/shops/ShopDetailScreen';
 import { ShopsScreen } from '@/screens/shops/ShopsScreen';
 import { HomeBar } from './HomeBar';
@@ -44,6 +45,12 @@ export function CustomerNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
+      {/* iOS would otherwise take a drag of the map for a swipe back. */}
+      <Stack.Screen
+        name="ShopsMap"
+        component={MapScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
       <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
       <Stack.Screen name="BookIssue" component={BookIssueScreen} />

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { SHOP_SECTIONS } from '@/lib/shopForm';
+import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shopForm';
 import { apiOrigin } from '@/platform/apiOrigin';
 import type { Audience } from './audience';
 import type { Routes } from './routes';
@@ -7,7 +7,7 @@ import type { Routes } from './routes';
 type Config = NonNullable<LinkingOptions<Routes>['config']>;
 
 const PREFIXES = ['mendlane://', apiOrigin];
-const SECTION = `:section(${SHOP_SECTIONS.join('|')})`;
+const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const SIGNED_IN = { Repair: 'repairs/:repairId', Profile: 'profile' };
 
 const CONFIGS: Record<Audience, Config> = {
@@ -16,11 +16,14 @@ const CONFIGS: Record<Audience, Config> = {
     screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code' },
   },
   newcomer: { initialRouteName: 'Role', screens: { Role: 'start' } },
-  newBusiness: { screens: { ShopSetup: `set-up/${SECTION}`, Profile: SIGNED_IN.Profile } },
+  newBusiness: {
+    screens: { ShopSetup: `set-up/${sectionOf(SETUP_SECTIONS)}`, Profile: SIGNED_IN.Profile },
+  },
   customer: {
     initialRouteName: 'CustomerHome',
     screens: {
       CustomerHome: { screens: { Shops: 'shops', Repairs: 'repairs', History: 'history' } },
+      ShopsMap: 'map',
       ShopDetail: 'shops/:shopId',
       BookDevice: 'shops/:shopId/book',
       BookIssue: 'shops/:shopId/book/issue',
@@ -32,7 +35,7 @@ const CONFIGS: Record<Audience, Config> = {
     initialRouteName: 'StaffHome',
     screens: {
       StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
-      ShopEdit: `shop/${SECTION}`,
+      ShopEdit: `shop/${sectionOf(SHOP_SECTIONS)}`,
       ...SIGNED_IN,
     },
   },

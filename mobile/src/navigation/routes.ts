@@ -12,6 +12,7 @@ export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History:
 
 export type CustomerRoutes = {
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
+  ShopsMap: undefined;
   ShopDetail: { shopId: string };
   BookDevice: { shopId: string };
   BookIssue: { shopId: string };
