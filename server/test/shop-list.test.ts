@@ -1,104 +1,162 @@
-import { haversineKm, typedHoursSchema, type DeviceKind, type Shop } from '@mendlane/domain';
+import {
+  DAY_MS,
+  haversineKm,
+  listSlots,
+  MINUTE_MS,
+  reachKm,
+  SHOP_SORTS,
+  typedHoursSchema,
+  typicalTurnaroundDays,
+  type Shop,
+} from '@mendlane/domain';
 import fc from 'fast-check';
-import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { refusal } from './support/client';
-import { useServer, type Person } from './support/server';
+import {
+  anyFilters,
+  anyPoint,
+  passes,
+  pointInFiji,
+  sampleShops,
+  useDiscovery,
+} from './support/discovery';
 
-const server = useServer();
-let ada: Person;
-beforeAll(async () => {
-  ada = await server.signUp('customer');
+const { server, stock, ask, allPages } = useDiscovery();
+beforeEach(() => {
+  server.clock.set('2027-03-01T12:00:00Z');
 });
 
-const USUAL = {
-  name: 'Shop',
-  addressText: '1 High St',
-  country: 'FJ',
-  lat: 0,
-  lng: 0,
-  timezone: 'Pacific/Fiji',
-  currency: 'FJD',
-  hours: JSON.stringify(typedHoursSchema.parse({ mon: [['09:00', '17:00']] })),
-  deviceKinds: ['laptop'] as DeviceKind[],
-  approved: true,
-};
-
-async function stock(shops: Partial<typeof USUAL>[]) {
-  await server.db.deleteFrom('shops').execute();
-  await server.db
-    .insertInto('shops')
-    .values(shops.map((shop) => ({ ...USUAL, ...shop })))
-    .execute();
-  await sql`analyze shops`.execute(server.db);
-}
-
-async function allPages(query: string, cursor = ''): Promise<Shop[]> {
-  const { items, next } = (await ada.get(`/shops?${query}${cursor}`)).body;
-  return next ? [...items, ...(await allPages(query, `&cursor=${next}`))] : items;
-}
+const ids = (shops: Shop[]) => shops.map(({ id }) => id).sort();
+const names = (shops: Shop[]) => shops.map(({ name }) => name);
 
 test('the nearest shop may lie across the date line', async () => {
   await stock([
     { lat: -16.8, lng: 179.5 },
     { lat: -16.8, lng: -179.95 },
   ]);
-  expect(await allPages('lat=-16.8&lng=179.95')).toMatchObject([{ lng: -179.95 }, { lng: 179.5 }]);
+  const origin = { lat: -16.8, lng: 179.95 };
+  const listed = await allPages(origin);
+  expect(listed.map((shop) => haversineKm(origin, shop).toFixed(1))).toEqual(['10.6', '47.9']);
 });
 
 test('pages follow haversine with no gap or repeat, at the poles, across 180° and through ties', async () => {
-  const degrees = (limit: number) =>
-    fc.oneof(
-      fc.constantFrom(-limit, 0, limit - 0.001, limit),
-      fc.integer({ min: -limit * 1000, max: limit * 1000 }).map((value) => value / 1000),
-    );
-  const point = fc.record({ lat: degrees(90), lng: degrees(180) });
-  const shops = fc.sample(point, { seed: 1, numRuns: 600 });
-  await stock(
-    shops.map((shop, at) => ({ ...shop, deviceKinds: at % 3 ? ['laptop'] : ['laptop', 'tablet'] })),
-  );
+  const shops = await stock(sampleShops(anyPoint, 600));
+  const limits = fc.integer({ min: 15, max: 100 });
+  const kinds = fc.constantFrom({}, { kind: 'tablet' as const });
 
   await fc.assert(
-    fc.asyncProperty(
-      point,
-      fc.integer({ min: 15, max: 100 }),
-      fc.boolean(),
-      async (origin, limit, tablets) => {
-        const listed = await allPages(
-          `lat=${origin.lat}&lng=${origin.lng}&limit=${limit}${tablets ? '&kind=tablet' : ''}`,
-        );
-        expect(listed).toHaveLength(tablets ? 200 : 600);
-        expect(new Set(listed.map(({ id }) => id)).size).toBe(listed.length);
-        const distances = listed.map((shop) => haversineKm(origin, shop));
-        expect(distances).toEqual(
-          distances.toSorted((a, b) => a - b).map((km) => expect.closeTo(km, 3)),
-        );
-      },
-    ),
+    fc.asyncProperty(anyPoint, limits, kinds, async (origin, limit, filters) => {
+      const listed = await allPages({ ...origin, ...filters, limit });
+      expect(ids(listed)).toEqual(
+        ids(shops.filter((shop) => passes(shop, filters, server.clock.now()))),
+      );
+      const distances = listed.map((shop) => haversineKm(origin, shop));
+      expect(distances).toEqual(
+        distances.toSorted((a, b) => a - b).map((km) => expect.closeTo(km, 3)),
+      );
+    }),
     { seed: 2, numRuns: 20 },
+  );
+});
+
+test.each(SHOP_SORTS)(
+  'filtered pages by %s equal the domain’s answer, over a clock change',
+  async (sort) => {
+    const savedAt = server.clock.set('2027-03-13T12:00:30Z').getTime();
+    const shops = await stock(sampleShops(pointInFiji, 200));
+
+    await fc.assert(
+      fc.asyncProperty(
+        pointInFiji,
+        anyFilters,
+        fc.nat(4 * 48),
+        async (origin, filters, quarters) => {
+          const now = server.clock.set(new Date(savedAt + quarters * 15 * MINUTE_MS));
+          const query = { ...origin, ...filters, sort, limit: 17 };
+          const within = (withinKm?: number) =>
+            shops.filter((shop) => passes(shop, { ...query, withinKm }, now));
+          const rankOf = {
+            nearest: () => 0,
+            soonest: (shop: Shop) => listSlots(shop, now)[0]?.getTime(),
+            quickest: typicalTurnaroundDays,
+          }[sort];
+
+          const listed = await allPages(query);
+          expect(ids(listed)).toEqual(ids(within(reachKm(query))));
+          const places = listed.map((shop) => ({
+            rank: rankOf(shop) ?? Number.MAX_VALUE,
+            km: haversineKm(origin, shop),
+          }));
+          expect(places).toEqual(
+            places
+              .toSorted((a, b) => a.rank - b.rank || a.km - b.km)
+              .map(({ rank, km }) => ({ rank, km: expect.closeTo(km, 3) })),
+          );
+          const { nearby } = (await ask('/shops', query)).body;
+          expect(nearby).toBe(Math.min(100, within(filters.withinKm ?? 50).length));
+        },
+      ),
+      { seed: 3, numRuns: 40 },
+    );
+  },
+);
+
+test('later pages keep the first page’s time, for a day', async () => {
+  const opening = (open: string) => ({
+    name: open,
+    hours: typedHoursSchema.parse({ mon: [[open, '15:00']] }),
+  });
+  await stock(['14:00', '13:00', '13:30'].map(opening));
+  const query = { lat: 0, lng: 0, sort: 'soonest', limit: 1 };
+  const { items, next: cursor } = (await ask('/shops', query)).body;
+
+  server.clock.set('2027-03-01T16:00:00Z');
+  expect(names([...items, ...(await allPages({ ...query, cursor }))])).toEqual([
+    '13:00',
+    '13:30',
+    '14:00',
+  ]);
+  server.clock.advance(DAY_MS);
+  expect(await ask('/shops', { ...query, cursor })).toMatchObject(
+    refusal(422, 'invalid', 'cursor'),
   );
 });
 
 test('without a position, shops come by name in any case', async () => {
   const longest = `D${'🔧'.repeat(79)}`;
-  await stock(['cog', longest, 'Bolt', 'anvil', 'Bolt'].map((name) => ({ name })));
-  expect((await allPages('limit=1')).map(({ name }) => name)).toEqual([
+  await stock(['cog', longest, 'Bolt', 'anvil', 'Bolt', 'Edge'].map((name) => ({ name })));
+  expect(names(await allPages({ limit: 1 }))).toEqual([
     'anvil',
     'Bolt',
     'Bolt',
     'cog',
     longest,
+    'Edge',
   ]);
-  expect(await allPages('kind=console')).toEqual([]);
+});
+
+test('without a position, every filter but distance applies', async () => {
+  const shops = await stock(sampleShops(anyPoint, 100));
+  await fc.assert(
+    fc.asyncProperty(anyFilters, async (filters) => {
+      const anywhere = { ...filters, withinKm: undefined };
+      const expected = shops.filter((shop) => passes(shop, anywhere, server.clock.now()));
+      expect(ids(await allPages(filters))).toEqual(ids(expected));
+    }),
+    { seed: 4, numRuns: 20 },
+  );
 });
 
 test.each([
-  ['lat=1', 'lat'],
-  ['lat=91&lng=0', 'lat'],
-  ['lat=&lng=', 'lng'],
-  ['kind=toaster', 'kind'],
-  ['limit=101', 'limit'],
-  ['cursor=nonsense', 'cursor'],
-])('%s is refused', async (query, field) => {
-  expect(await ada.get(`/shops?${query}`)).toMatchObject(refusal(422, 'invalid', field));
+  [{ lat: 1 }, 'lat'],
+  [{ lat: 91, lng: 0 }, 'lat'],
+  [{ lat: '', lng: '' }, 'lng'],
+  [{ kind: 'toaster' }, 'kind'],
+  [{ limit: 101 }, 'limit'],
+  [{ cursor: 'nonsense' }, 'cursor'],
+  [{ sort: 'soonest' }, 'sort'],
+  [{ sort: 'quickest' }, 'sort'],
+  [{ lat: 0, lng: 0, withinKm: 201 }, 'withinKm'],
+])('%j is refused', async (query, field) => {
+  expect(await ask('/shops', query)).toMatchObject(refusal(422, 'invalid', field));
 });

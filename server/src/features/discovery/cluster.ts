@@ -1,12 +1,11 @@
-import type { Bounds } from '@mendlane/domain';
+import type { Bounds, WorldPoint } from '@mendlane/domain';
 import type { Entry } from './directory';
-import { across, type Spot } from './mercator';
-import { isInView, type View } from './view';
+import { across, isInView, type View } from './view';
 
 // Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.
 const MARGIN_CELLS = 6;
 
-export interface Cluster extends Spot, Bounds {
+export interface Cluster extends WorldPoint, Bounds {
   count: number;
   /** One of its shops. */
   shopId: string;

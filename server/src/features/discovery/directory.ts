@@ -1,3 +1,4 @@
+import { toWorld, type WorldPoint } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { LOWEST_ID } from '../shops/queries';
 import {
@@ -7,9 +8,8 @@ import {
   type DirectoryRow,
   type Moment,
 } from './directory-queries';
-import { toSpot, type Spot } from './mercator';
 
-export type Entry = Omit<DirectoryRow, 'approved'> & Spot;
+export type Entry = Omit<DirectoryRow, 'approved'> & WorldPoint;
 
 function toEntry({
   id,
@@ -19,8 +19,8 @@ function toEntry({
   kindBits,
   openWeekends,
   openMinutes,
-}: Omit<Entry, keyof Spot>): Entry {
-  const { x, y } = toSpot({ lat, lng });
+}: Omit<Entry, keyof WorldPoint>): Entry {
+  const { x, y } = toWorld({ lat, lng });
   return { id, lat, lng, x, y, townId, kindBits, openWeekends, openMinutes };
 }
 

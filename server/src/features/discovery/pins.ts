@@ -1,5 +1,6 @@
 import {
   DEVICE_KINDS,
+  fromWorld,
   haversineKm,
   type Pin,
   type PinQuery,
@@ -12,7 +13,6 @@ import { SHOP_COLUMNS } from '../shops/queries';
 import { minuteOf } from '../shops/timetable';
 import { clusterShops, type Cluster } from './cluster';
 import type { Directory, Entry } from './directory';
-import { toPoint } from './mercator';
 import { originOf } from './origin';
 import { viewOf } from './view';
 
@@ -38,7 +38,8 @@ function matcherOf(filters: ShopFilters, minute: number) {
 
 function toPin(cluster: Cluster): Pin {
   const { west, south, east, north, count } = cluster;
-  const position = west === east && south === north ? { lat: south, lng: west } : toPoint(cluster);
+  const position =
+    west === east && south === north ? { lat: south, lng: west } : fromWorld(cluster);
   return { ...position, count, bounds: { west, south, east, north } };
 }
 

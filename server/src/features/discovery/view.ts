@@ -1,12 +1,11 @@
-import type { PinQuery } from '@mendlane/domain';
-import { across, toSpot, type Spot } from './mercator';
+import { toWorld, type PinQuery, type WorldPoint } from '@mendlane/domain';
 
 const WORLD_POINTS = 256;
 const PIN_POINTS = 44;
 const MOST_CELLS = 110;
 
-/** A map's middle and size, in the units of a Spot. */
-export interface View extends Spot {
+/** A map's middle and size, in the units of a WorldPoint. */
+export interface View extends WorldPoint {
   width: number;
   height: number;
   /** The room that a pin needs. */
@@ -16,9 +15,9 @@ export interface View extends Spot {
 }
 
 export function viewOf({ west, south, east, north, zoom }: PinQuery): View {
-  const corner = toSpot({ lat: north, lng: west });
+  const corner = toWorld({ lat: north, lng: west });
   const width = (east - west) / 360 + (west > east ? 1 : 0);
-  const height = toSpot({ lat: south, lng: west }).y - corner.y;
+  const height = toWorld({ lat: south, lng: west }).y - corner.y;
   // In steps, since the zoom that a phone reports wavers as its map pans.
   const gap = PIN_POINTS / (WORLD_POINTS * 2 ** (Math.floor(zoom * 4 + 0.1) / 4));
 
@@ -35,8 +34,14 @@ export function viewOf({ west, south, east, north, zoom }: PinQuery): View {
   };
 }
 
+/** The shorter way round the world. */
+export function across(fromX: number, toX: number): number {
+  const direct = Math.abs(toX - fromX);
+  return Math.min(direct, 1 - direct);
+}
+
 // Far less than a metre: rounding must not drop a shop that lies on the view's very edge.
 const ROUNDING = 1e-12;
 
-export const isInView = (view: View, { x, y }: Spot, margin = ROUNDING): boolean =>
+export const isInView = (view: View, { x, y }: WorldPoint, margin = ROUNDING): boolean =>
   across(view.x, x) <= view.width / 2 + margin && Math.abs(view.y - y) <= view.height / 2 + margin;

@@ -6,13 +6,20 @@ import { timetableOf } from './timetable';
 
 type Searched = Schedule & Pick<Shop, 'name' | 'turnaroundDays' | 'measuredTurnaroundHours'>;
 
+/** "Fix-It" is also found by "fixit", and "QuickFix" by "fix". */
+const wordsOf = (name: string): string[] =>
+  name
+    .split(/\s+/)
+    .flatMap((word) => [
+      ...foldWords(word),
+      foldWords(word).join(''),
+      ...word.split(/(?<=\p{Ll})(?=\p{Lu})/u).flatMap(foldWords),
+    ]);
+
 /** The domain's answers about a shop, as the columns in which searches look them up. */
 export function searchColumns(shop: Searched, now: Date) {
-  const words = foldWords(shop.name);
-  // "Fix-It" is also found by "fixit", and "QuickFix" by "fix".
-  const parts = foldWords(shop.name.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '));
   return {
-    nameWords: [...words, words.join(''), ...parts].join(' '),
+    nameWords: wordsOf(shop.name).join(' '),
     typicalDays: typicalTurnaroundDays(shop),
     openWeekends: opensAtWeekends(shop.hours),
     ...timetableOf(shop, now),
