@@ -47,6 +47,19 @@ test.each(['W10 5QB', 'w105qb', 'W10'])('%s is found and placed once imported', 
   expect(await geocode(server.db, `1 Golborne Rd, London ${typed}`, 'GB')).toEqual({ position });
 });
 
+test('a unit’s number or a half-typed code is not taken for another area', async () => {
+  await run(row('GB', 'E1', 'Stepney', 51.52, -0.06) + row('GB', 'E11', 'Wanstead', 51.57, 0.02));
+  expect(await search('E1 1')).toContainEqual(expect.objectContaining({ lat: 51.52 }));
+  expect(await geocode(server.db, 'Unit E11, Ariel Way, London', 'GB')).toEqual(
+    await geocode(server.db, 'London', 'GB'),
+  );
+});
+
+test('quotation marks inside a name are kept', async () => {
+  await run(row('GB', 'W1', '"Old" Town', 51.5, -0.1) + row('GB', 'W2', 'The "Bay"', 51.5, -0.2));
+  expect(await stored()).toMatchObject([{ name: '"Old" Town' }, { name: 'The "Bay"' }]);
+});
+
 test('a whole code wins over its area, and a later file keeps the earlier one’s rows', async () => {
   await run(W10);
   await run(row('GB', 'W10 5QB', 'London', 51.521, -0.208));
@@ -76,6 +89,8 @@ test('a shared code stands for its largest town, else for its middle locality', 
 });
 
 test.each([
+  ['quoted cells', (W10 + MUNICH).replace(/[^\t\n]+/g, '"$&"')],
+  ['no-break spaces', W10.replace(' ', '\u00A0') + MUNICH],
   ['the same file', W10 + MUNICH],
   ['Windows line ends and a BOM', `\uFEFF${(W10 + MUNICH).replaceAll('\n', '\r\n')}`],
   ['empty rows and trimmed ends', `\n${W10}\t\t\n \n${MUNICH.trimEnd()}`],

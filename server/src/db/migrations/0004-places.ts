@@ -29,6 +29,8 @@ export const places = /* sql */ `
     population integer not null
   );
   create index on town_names (key);
+  create index on town_names (left(key, 2), population) where not alias;
+  create index on town_names (left(key, 2), country, population) where not alias;
 
   create table postcodes (
     key text collate "C" not null,

@@ -9,6 +9,7 @@ const AFTER_STREET_NAME = wordSet(
 const BEFORE_STREET_NAME = wordSet(
   'rue via viale corso piazza calle carrer avenida av paseo rua ul ulica jalan jl',
 );
+const BEFORE_UNIT_NUMBER = wordSet('unit flat suite ste apt room shop kiosk stall block level');
 const PARTICLES = wordSet('de du des del di da do la');
 
 /** A run of words in an address, which may be a name. Positions count words. */
@@ -65,6 +66,10 @@ export const followsHouseNumber = ({ start, before }: Phrase): boolean =>
   start === before.length &&
   /^\d{1,4}[a-z]?$/.test(before[0] ?? '') &&
   before.slice(1).every((word) => word.length === 1);
+
+/** As in "Unit E4", which is not London's postcode of that name. */
+export const numbersUnit = ({ words }: Address, position: number): boolean =>
+  BEFORE_UNIT_NUMBER.has(words[position - 1] ?? '');
 
 /** Numbers and short codes, which stand beside a town's name without changing it. */
 export const isCode = (word: string): boolean =>

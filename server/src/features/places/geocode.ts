@@ -1,6 +1,13 @@
 import { haversineKm, type Place, type Point } from '@mendlane/domain';
 import type { Db } from '../../db/database';
-import { followsHouseNumber, namesStreet, readAddress, standsAlone, type Address } from './address';
+import {
+  followsHouseNumber,
+  namesStreet,
+  numbersUnit,
+  readAddress,
+  standsAlone,
+  type Address,
+} from './address';
 import { hasDigit, keyOf } from './fold';
 import { toChoices } from './labels';
 import { findMentions, narrowDown, type Mention } from './mentions';
@@ -16,9 +23,10 @@ type Geocoded = { position: Point } | { choices: Place[] };
 const at = ({ lat, lng }: Point): Geocoded => ({ position: { lat, lng } });
 
 /** Everything that reads as one of the country's postcodes, last first. */
-async function findPostcodes(db: Db, { words }: Address, country: string) {
+async function findPostcodes(db: Db, address: Address, country: string) {
+  const { words } = address;
   const keysAt = words.map((word, start) =>
-    hasDigit(word) ? postcodeKeys(words.slice(start)) : [],
+    hasDigit(word) && !numbersUnit(address, start) ? postcodeKeys(words.slice(start)) : [],
   );
   const known = await postcodesKeyed(db, { keys: keysAt.flat() });
   return keysAt

@@ -6,7 +6,6 @@ import { currencyOf } from './countries';
 
 const COLUMNS = 12;
 const LONGEST_ROW = 4096;
-const NOT_TEXT = /[\uFFFD\p{Cc}]/u;
 
 const degrees = (name: string, field: z.ZodType<number, number>) =>
   z
@@ -29,8 +28,8 @@ const localitySchema = z.object({
       /^[A-Z\d].{0,19}$/,
       'A postcode starts with a letter or digit and has 1 to 20 characters.',
     ),
-  name: z.string().normalize(),
-  region: z.string().normalize(),
+  name: z.string(),
+  region: z.string(),
   position: z
     .object({ lat: degrees('Latitude', latField), lng: degrees('Longitude', lngField) })
     .optional(),
@@ -43,8 +42,12 @@ export const badLine = (line: number, problem: string): Error =>
   new Error(`line ${line}: ${problem}`);
 
 function readLocality(cells: string[], line: number): Locality {
-  if (cells.some((cell) => NOT_TEXT.test(cell))) {
+  if (cells.some((cell) => cell.includes('\uFFFD'))) {
     throw badLine(line, 'This is not UTF-8 text. Unpack the file, or save it as UTF-8.');
+  }
+  const broken = cells.findIndex((cell) => /\p{Cc}/u.test(cell));
+  if (broken >= 0) {
+    throw badLine(line, `Column ${broken + 1} holds a tab, line break or control character.`);
   }
   // The last column is often empty, and editors trim the tab before it.
   if (cells.length < COLUMNS - 1 || cells.slice(COLUMNS).some(Boolean)) {
@@ -62,16 +65,17 @@ function readLocality(cells: string[], line: number): Locality {
   throw badLine(line, problems.join(' '));
 }
 
-/** Streams a GeoNames postal file: UTF-8, tab-separated, with no header and no quoting. */
+/** Streams a GeoNames postal file: UTF-8, tab-separated, with no header. */
 export async function* readPostalFile(file: Readable): AsyncGenerator<Locality> {
   const parser = parse({
     bom: true,
     delimiter: '\t',
     record_delimiter: ['\r\n', '\n', '\r'],
-    quote: false,
     info: true,
     max_record_size: LONGEST_ROW,
     relax_column_count: true,
+    // GeoNames quotes no cell, and has quotation marks inside some names.
+    relax_quotes: true,
     skip_records_with_empty_values: true,
   });
   // A failure of either stream comes out of the loop below.
@@ -82,7 +86,7 @@ export async function* readPostalFile(file: Readable): AsyncGenerator<Locality> 
   );
   for await (const { record, info } of rows) {
     yield readLocality(
-      record.map((cell) => cell.trim()),
+      record.map((cell) => cell.normalize('NFKC').trim()),
       info.lines,
     );
   }

@@ -23,5 +23,7 @@ const AREAS = [
 /** The keys that a postcode beginning at the first of these words could be stored under. */
 export function postcodeKeys([first = '', second]: string[]): string[] {
   const areas = AREAS.flatMap((shape) => shape.exec(first)?.[1] ?? []);
-  return second ? [first + second, first, ...areas] : [first, ...areas];
+  // "N1 1" is a British code half typed, and not the area N11.
+  const joins = second && !/^[a-z]{1,2}\d \d$/.test(`${first} ${second}`);
+  return joins ? [first + second, first, ...areas] : [first, ...areas];
 }

@@ -28,6 +28,11 @@ const weightFor = (country: RawBuilder<string | null>) => sql`
     * case when country = ${country} then 50 else 1 end
     / case when alias then 4 else 1 end`;
 
+const partWeightFor = (country: RawBuilder<string | null>) =>
+  sql`${weightFor(country)} / case when alias then 100 else 10 end`;
+
+const MOST_BEGUN = sql.lit(24);
+
 const townsOf = (names: RawBuilder<unknown>) => sql<Town>`
   select towns.id, towns.name, towns.country, lat, lng, key, weight,
     coalesce(regions.name, '') as region, coalesce(abbreviation, '') as abbreviation
@@ -36,22 +41,39 @@ const townsOf = (names: RawBuilder<unknown>) => sql<Town>`
   left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
   order by weight desc, towns.id`;
 
+// The subquery hides the keys from the planner, which would weigh each of a typo's hundreds.
 export const townsNamed = prepare(
   (_, { keys, country }: Placeholders<Preference & { keys: string[] }>) =>
     townsOf(sql`
       select town_id, key, ${weightFor(country)} as weight
-      from town_names where key = any(${keys})`),
+      from town_names where key = any((select ${keys}::text[])::text[])`),
 );
 
 // Large cities have so many aliases that a short prefix would match one of each.
-export const townsStarting = prepare(
+const startingWithMore = prepare(
   (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>
     townsOf(sql`
-      select town_id, key, ${weightFor(country)} / case when alias then 100 else 10 end as weight
+      select town_id, key, ${partWeightFor(country)} as weight
       from town_names
       where key > ${prefix} and key < ${prefix} || '~' and (not alias or length(${prefix}) > 3)
-      order by weight desc limit 24`),
+      order by weight desc limit ${MOST_BEGUN}`),
 );
+
+// Two letters start thousands of names, so the largest at home and anywhere come from indexes.
+const startingWithTwo = prepare(
+  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) => {
+    const largest = (wanted: RawBuilder<unknown>) => sql`(
+      select town_id, key, ${partWeightFor(country)} as weight from town_names
+      where left(key, 2) = ${prefix} and length(key) > 2 and not alias and ${wanted}
+      order by population desc limit ${MOST_BEGUN})`;
+    return townsOf(sql`
+      ${largest(sql`country = ${country}`)} union ${largest(sql`true`)}
+      order by weight desc limit ${MOST_BEGUN}`);
+  },
+);
+
+export const townsStarting = (db: Db, params: Preference & { prefix: string }): Promise<Town[]> =>
+  (params.prefix.length === 2 ? startingWithTwo : startingWithMore)(db, params);
 
 export const postcodesKeyed = prepare((db, { keys }: Placeholders<{ keys: string[] }>) =>
   db

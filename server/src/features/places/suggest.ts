@@ -45,10 +45,13 @@ async function findQualified(
   db: Db,
   words: string[],
   country: string | null,
-  spellings: (key: string) => string[],
+  spelling: 'exact' | 'mistyped',
 ): Promise<Town[]> {
-  for (let length = Math.min(words.length - 1, MOST_NAME_WORDS); length > 0; length--) {
-    const keys = spellings(keyOfWords(words.slice(0, length)));
+  const lengths = words.slice(1, MOST_NAME_WORDS + 1).map((_, at) => at + 1);
+  // The longest name is the likeliest, but has the most misspellings to look up.
+  for (const length of spelling === 'exact' ? lengths.toReversed() : lengths) {
+    const name = keyOfWords(words.slice(0, length));
+    const keys = spelling === 'exact' ? [name] : oneEditAway(name);
     const typed = keyOfWords(words.slice(length));
     const towns = (await townsNamed(db, { keys, country })).filter((town) =>
       qualifiersOf(town).some((qualifier) => qualifier.startsWith(typed)),
@@ -64,25 +67,26 @@ async function findTowns(db: Db, text: string, country: string | null): Promise<
   const key = keyOfWords(words);
   if (key.length < SHORTEST_QUERY) return [];
 
-  const named = await townsNamed(db, { keys: [key], country });
-  const begun = await townsStarting(db, { prefix: key, country });
-  const qualified = await findQualified(db, words, country, (name) => [name]);
+  const [beforeComma = '', ...afterComma] = text.split(',');
+  const hasComma = afterComma.length > 0;
+  const [named, begun, qualified] = await Promise.all([
+    townsNamed(db, { keys: [key], country }),
+    townsStarting(db, { prefix: key, country }),
+    findQualified(db, words, country, 'exact'),
+  ]);
   const towns = [...named, ...begun];
-  if (qualified.length === 0 && towns.length < ENOUGH_WITHOUT_TYPOS) {
+  if (!hasComma && qualified.length === 0 && towns.length < ENOUGH_WITHOUT_TYPOS) {
     const mistyped = await townsNamed(db, { keys: oneEditAway(key), country });
     towns.push(...mistyped.map((town) => ({ ...town, weight: town.weight / TYPO_DISCOUNT })));
   }
   towns.sort((a, b) => b.weight - a.weight);
 
-  const [beforeComma = '', ...afterComma] = text.split(',');
-  const found = afterComma.length > 0 ? [...qualified, ...towns] : [...towns, ...qualified];
+  const found = hasComma ? [...qualified, ...towns] : [...towns, ...qualified];
   if (found.length > 0) return found;
 
-  const mistyped = await findQualified(db, words, country, oneEditAway);
+  const mistyped = await findQualified(db, words, country, 'mistyped');
   // The table has no counties and no regions' local names, so an unknown one is passed over.
-  return mistyped.length === 0 && afterComma.length > 0
-    ? findTowns(db, beforeComma, country)
-    : mistyped;
+  return mistyped.length === 0 && hasComma ? findTowns(db, beforeComma, country) : mistyped;
 }
 
 /** The towns or postcodes that typed text could mean, best first. */
