@@ -41,6 +41,16 @@ test('a town with no shops offers the nearest served one', async ({ given, open 
   await expect(button(page, /1 shop near New York/)).toBeVisible();
 });
 
+test('a pin brings its card to the top', async ({ given, open }) => {
+  await given.shop();
+  await given.shop(UPTOWN);
+  const page = await open(await given.customer(), { geolocation });
+  await button(page, 'Uptown Fix').click();
+
+  await expect(cards(page)).toHaveText([/Uptown Fix/, /Copper Trace/]);
+  await expect(cards(page).first()).toBeInViewport();
+});
+
 test('sort and filters last, and an empty result names the filter', async ({ given, open }) => {
   await given.shop({ turnaroundDays: 5, deviceKinds: ['smartphone'] });
   await given.shop({ ...UPTOWN, turnaroundDays: 1, deviceKinds: ['laptop'] });
@@ -73,5 +83,5 @@ test('offline, shops already seen can still be filtered', async ({
   await control(page, 'checkbox', 'Tablet').click();
 
   await expect(cards(page)).toHaveText([/Uptown Fix/]);
-  await expect(shown(page, /Showing shops saved/)).toBeVisible();
+  await expect(shown(page, /Shops saved/)).toBeVisible();
 });

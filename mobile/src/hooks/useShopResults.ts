@@ -1,10 +1,14 @@
 import { useAccountData } from '@context/SessionContext';
 import type { Shop, ShopPage } from '@mendlane/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 import { fetchShops } from '@/api/shops';
 import type { Loadable } from './loadable';
+import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
 import { useRememberShops } from './useShops';
+
+const FIX_GRACE_MS = 1500;
 
 export interface ShopResults extends Loadable<Shop[]> {
   /** How many match around the origin. Unknown without one, and for saved shops. */
@@ -23,10 +27,19 @@ function joinPages({ pages }: { pages: ShopPage[] }) {
   return { shops: [...byId.values()], nearby: pages[0]?.nearby };
 }
 
+/** Most fixes come at once, and a list by name should not flash up just before one. */
+function useExpectingFix(): boolean {
+  const { origin, locationState } = useOrigin();
+  const locating = !origin && locationState === 'locating';
+  const [slow] = useDebounce(locating, FIX_GRACE_MS);
+  return locating && !slow;
+}
+
 export function useShopResults(): ShopResults {
   const account = useAccountData();
   const remember = useRememberShops();
   const { filters, sort, settled } = useShopFilters();
+  const expectingFix = useExpectingFix();
   const search = { ...filters, sort };
 
   const {
@@ -49,7 +62,7 @@ export function useShopResults(): ShopResults {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: joinPages,
-    enabled: settled,
+    enabled: settled && !expectingFix,
   });
   const { data: saved } = useQuery({
     queryKey: ['savedShops', search],

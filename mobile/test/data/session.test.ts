@@ -1,3 +1,4 @@
+import '@/lib/i18n';
 import { useSession } from '@context/SessionContext';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';

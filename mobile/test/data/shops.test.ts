@@ -1,3 +1,4 @@
+import '@/lib/i18n';
 import { useUser } from '@context/SessionContext';
 import { act, waitFor } from '@testing-library/react-native';
 import { useRepairs } from '@/hooks/useRepairs';

@@ -21,7 +21,7 @@ export const shops = {
   },
   location: {
     use: 'Use my location',
-    useHint: 'Rounded on this device and never stored',
+    useHint: 'Rounded, and never stored',
     settings: 'Open settings',
     browserSettings: 'Allow it in your browser’s site settings, or search for a city or postcode.',
     unasked: {
@@ -84,7 +84,7 @@ export const shops = {
   further: 'Further away',
   fromMap: 'Chosen on the map',
   others: 'Other shops',
-  saved: 'Showing shops saved {{age}}',
+  saved: 'Shops saved {{age}}',
   moreFailed: 'More shops didn’t load',
   none: {
     anywhere: 'No shops have joined yet. Please check back soon.',

@@ -1,4 +1,5 @@
-import { DEVICE_KINDS } from '@mendlane/domain';
+import { DEVICE_KINDS, type DeviceKind } from '@mendlane/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useShopFilters } from '@/hooks/useShopFilters';
@@ -19,11 +20,10 @@ export function HoursChip({ name }: { name: keyof typeof HOURS_ICONS }) {
   );
 }
 
-export function KindChips({ chosenFirst }: { chosenFirst?: boolean }) {
+export function KindChips({ first }: { first?: DeviceKind }) {
   const { t } = useTranslation();
   const { filters, change } = useShopFilters();
-  const kinds =
-    chosenFirst && filters.kind ? [...new Set([filters.kind, ...DEVICE_KINDS])] : DEVICE_KINDS;
+  const kinds = first ? [...new Set([first, ...DEVICE_KINDS])] : DEVICE_KINDS;
   return kinds.map((kind) => (
     <Chip
       key={kind}
@@ -38,9 +38,10 @@ export function KindChips({ chosenFirst }: { chosenFirst?: boolean }) {
 /** Filters that are on come early, so that a remembered one is not hidden past the edge. */
 export function FilterChips() {
   const { filters, change } = useShopFilters();
+  // Read once, so that chips do not change places under a finger.
+  const [remembered] = useState(filters.kind);
   return (
-    // The key sends the row back to its start, where the chosen kind now is.
-    <ChipRow key={filters.kind}>
+    <ChipRow>
       <HoursChip name="openNow" />
       {filters.openWeekends && <HoursChip name="openWeekends" />}
       {filters.withinKm !== undefined && (
@@ -51,7 +52,7 @@ export function FilterChips() {
           onPress={() => change({ withinKm: undefined })}
         />
       )}
-      <KindChips chosenFirst />
+      <KindChips first={remembered} />
     </ChipRow>
   );
 }

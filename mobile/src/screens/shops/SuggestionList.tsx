@@ -11,6 +11,9 @@ import { meansShop } from '@/lib/bestMatch';
 import { formatDistance } from '@/lib/distance';
 import { PlaceRows } from './PlaceRows';
 
+/** Any more would push the shops under the keyboard. */
+const PLACES_ABOVE_SHOPS = 3;
+
 interface Props {
   text: string;
   source: Loadable<Suggestions>;
@@ -69,7 +72,7 @@ export function SuggestionList({ text, source, onPlace, onShop }: Props) {
       <PlaceRows
         title={t('shops.search.places')}
         icon="location-outline"
-        places={places}
+        places={shopRows && !shopsFirst ? places.slice(0, PLACES_ABOVE_SHOPS) : places}
         onChoose={onPlace}
       />
       {!shopsFirst && shopRows}
