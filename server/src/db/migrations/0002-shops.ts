@@ -18,6 +18,13 @@ export const shops = /* sql */ `
     language sql immutable parallel safe
     return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
+  -- Indexed whole, since a prefix search would read every shop with a word as common as "repair".
+  create function word_starts(words tsvector) returns text[]
+    language sql immutable parallel safe cost 1000
+    return array(
+      select left(word, generate_series(1, length(word))) from unnest(tsvector_to_array(words)) as word
+    );
+
   create table shops (
     id uuid primary key default gen_random_uuid(),
     name text not null,
@@ -47,7 +54,8 @@ export const shops = /* sql */ `
     derived_at timestamptz not null default 'epoch'
   -- The spare room lets those be renewed each day without touching an index.
   ) with (fillfactor = 85);
-  create index shops_by_word on shops using gin (name_words) with (fastupdate = off) where approved;
+  create index shops_by_word on shops using gin (word_starts(name_words))
+    with (fastupdate = off) where approved;
   create index shops_by_name on shops (lower(name), id) where approved;
   create index shops_nearest on shops using gist (pos) where approved;
   ${kindIndexes.join('')}

@@ -1,5 +1,5 @@
 import type { Bounds, WorldPoint } from '@mendlane/domain';
-import type { Entry } from './directory';
+import type { Entry } from './entry';
 import { across, isInView, type View } from './view';
 
 // Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.

@@ -1,4 +1,3 @@
-import { toWorld, type WorldPoint } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { LOWEST_ID } from '../shops/queries';
 import {
@@ -8,21 +7,7 @@ import {
   type DirectoryRow,
   type Moment,
 } from './directory-queries';
-
-export type Entry = Omit<DirectoryRow, 'approved'> & WorldPoint;
-
-function toEntry({
-  id,
-  lat,
-  lng,
-  townId,
-  kindBits,
-  openWeekends,
-  openMinutes,
-}: Omit<Entry, keyof WorldPoint>): Entry {
-  const { x, y } = toWorld({ lat, lng });
-  return { id, lat, lng, x, y, townId, kindBits, openWeekends, openMinutes };
-}
+import { toEntry, type Entry } from './entry';
 
 /**
  * The approved shops, held in memory because a wide map counts all of them, which Postgres is
@@ -37,7 +22,7 @@ export class Directory {
 
   constructor(private readonly db: Db) {}
 
-  /** The same array for as long as no shop changes. */
+  /** The same array until a shop comes, goes or moves. */
   read(): Promise<readonly Entry[]> {
     // A catch-up that is under way may predate the caller's change, so callers share the next.
     if (!this.waiting) {
@@ -59,12 +44,19 @@ export class Directory {
   }
 
   private async applyChanges(since: Moment): Promise<void> {
-    const changed = await shopsChangedSince(this.db, since);
-    for (const row of changed) {
-      if (row.approved) this.byId.set(row.id, toEntry(row));
-      else this.byId.delete(row.id);
+    let rearranged = false;
+    for (const row of await shopsChangedSince(this.db, since)) {
+      const known = this.byId.get(row.id);
+      if (!row.approved) {
+        rearranged = this.byId.delete(row.id) || rearranged;
+      } else if (known?.lat === row.lat && known.lng === row.lng && known.townId === row.townId) {
+        Object.assign(known, toEntry(row));
+      } else {
+        this.byId.set(row.id, toEntry(row));
+        rearranged = true;
+      }
     }
-    if (changed.length > 0) this.entries = [...this.byId.values()];
+    if (rearranged) this.entries = [...this.byId.values()];
   }
 
   private async load(): Promise<void> {

@@ -71,15 +71,16 @@ export const shopsByName = prepareByShape<AfterName, Listed>(
 );
 
 // The index orders by distance alone, so the inner query takes whole ties for the outer to cut.
+// A limit that it could see would make Postgres plan each call anew, which takes longer than the call.
 const nearest = prepareByShape<AfterRank, Listed>(
   (matches, after) => sql`
     select json_build_array(0, distance, id) as place, ${shopJson} as json
     from (
       select *, ${chordFrom(after)} as distance from shops
       where ${matches} and (${chordFrom(after)}, id) > (${after.distance}, ${after.id})
-      order by distance fetch first (${after.count}) rows with ties
+      order by distance fetch first ${sql.lit(LIMITS.pageSize + 1)} rows with ties
     ) as shops
-    order by distance, id limit ${after.count}`,
+    order by distance, id limit (select ${after.count}::integer)`,
 );
 
 const UNKNOWN_RANK = sql.lit(2 ** 31 - 1);

@@ -12,7 +12,8 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import { SHOP_COLUMNS } from '../shops/queries';
 import { minuteOf } from '../shops/timetable';
 import { clusterShops, type Cluster } from './cluster';
-import type { Directory, Entry } from './directory';
+import type { Directory } from './directory';
+import { isOpenAt, type Entry } from './entry';
 import { originOf } from './origin';
 import { viewOf } from './view';
 
@@ -28,11 +29,10 @@ function matcherOf(filters: ShopFilters, minute: number) {
   const { kind, openNow, openWeekends, withinKm } = filters;
   const kindBit = kind && 1 << DEVICE_KINDS.indexOf(kind);
   const origin = originOf(filters);
-  const isToCome = (edge: number) => edge > minute;
   return (entry: Entry) =>
     (!kindBit || (entry.kindBits & kindBit) !== 0) &&
     (!openWeekends || entry.openWeekends) &&
-    (!openNow || entry.openMinutes.findIndex(isToCome) % 2 === 1) &&
+    (!openNow || isOpenAt(entry, minute)) &&
     (!origin || !withinKm || haversineKm(origin, entry) <= withinKm);
 }
 

@@ -10,40 +10,54 @@ import { originOf } from './origin';
 import { chordFrom, shopJson } from './shop-sql';
 
 const MOST_SHOPS = sql.lit(4);
-const FEW_ENOUGH_TO_SORT = sql.lit(600);
+const FIRST_LOOK = sql.lit(300);
 
-// A rare name's shops are sorted. A common one turns up sooner by walking all shops in order.
-const firstNamed = (words: RawBuilder<string>, order: RawBuilder<unknown>) => {
-  const named = sql`
-    select id, ${order} as rank from shops
-    where approved and name_words @@ (select ${words}::tsquery)`;
-  return sql<{ json: string }>`
-    with named as materialized (${named}),
-      few as (select * from named limit ${FEW_ENOUGH_TO_SORT})
+interface Typed {
+  starts: string[];
+  /** The same, as a text search query. */
+  pattern: string;
+}
+
+// A common name turns up among the first shops in order. A rarer one has few enough to sort them all.
+const firstNamed = (
+  { starts, pattern }: Placeholders<Typed>,
+  order: RawBuilder<unknown>,
+  compared = sql`all`,
+) =>
+  sql<{ json: string }>`
+    with early as (
+      select id, rank
+      from (
+        select id, name_words, ${order} as rank from shops
+        where approved order by rank limit ${FIRST_LOOK}
+      ) as shops
+      where name_words @@ (select ${pattern}::tsquery) order by rank limit ${MOST_SHOPS}
+    ), named as materialized (
+      select id, ${order} as rank from shops
+      where approved and word_starts(name_words) @> (select ${starts}::text[])
+        and (select count(*) from early) < ${MOST_SHOPS}
+    )
     select ${shopJson} as json
     from (
-      (select * from few where (select count(*) from few) < ${FEW_ENOUGH_TO_SORT}
-        order by rank, id limit ${MOST_SHOPS})
-      union all
-      (${named} and (select count(*) from few) = ${FEW_ENOUGH_TO_SORT}
-        order by rank limit ${MOST_SHOPS})
+      table early union
+      (select * from (table named limit ${compared}) as named order by rank, id limit ${MOST_SHOPS})
     ) as found
     join shops using (id)
-    order by rank, id`;
-};
+    order by rank, id limit ${MOST_SHOPS}`;
 
-const namedNear = prepare((_, params: Placeholders<Point & { words: string }>) =>
-  firstNamed(params.words, chordFrom(params)),
+const namedNear = prepare((_, params: Placeholders<Point & Typed>) =>
+  firstNamed(params, chordFrom(params)),
 );
-const namedAnywhere = prepare((_, { words }: Placeholders<{ words: string }>) =>
-  firstNamed(words, sql`lower(name)`),
+// Without a position one match is as good as another, so not all are read.
+const namedAnywhere = prepare((_, typed: Placeholders<Typed>) =>
+  firstNamed(typed, sql`lower(name)`, FIRST_LOOK),
 );
 
-async function suggestShops(db: Db, typed: string[], origin: Point | undefined) {
-  if (typed.length === 0) return [];
+async function suggestShops(db: Db, starts: string[], origin: Point | undefined) {
+  if (starts.length === 0) return [];
   // Folded words hold only letters and digits, so none can be read as an operator.
-  const words = typed.map((word) => `${word}:*`).join(' & ');
-  return origin ? namedNear(db, { ...origin, words }) : namedAnywhere(db, { words });
+  const typed = { starts, pattern: starts.map((word) => `${word}:*`).join(' & ') };
+  return origin ? namedNear(db, { ...origin, ...typed }) : namedAnywhere(db, typed);
 }
 
 const anyPostcode = prepare((db, { country }: Placeholders<{ country: string }>) =>

@@ -10,12 +10,16 @@ import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { toChoices } from '../places/labels';
 import type { Town } from '../places/queries';
-import type { Directory, Entry } from './directory';
+import type { Directory } from './directory';
+import type { Entry } from './entry';
 import { originOf } from './origin';
 
 const MOST_TOWNS = 8;
 
-type Served = Town & { shopCount: number };
+interface Served extends Point {
+  town: Town;
+  shopCount: number;
+}
 
 const townsById = prepare(
   (_, { ids }: Placeholders<{ ids: number[] }>) => sql<Town>`
@@ -29,8 +33,7 @@ const townsById = prepare(
 /** A town's centre, unless a search from there would reach none of its shops. */
 function vantageOf(town: Point, shops: Point[]): Point {
   const inReach = shops.some((shop) => haversineKm(town, shop) < LIMITS.nearbyKm);
-  const { lat, lng } = inReach ? town : (shops[0] ?? town);
-  return { lat, lng };
+  return inReach ? town : (shops[0] ?? town);
 }
 
 /** Every town with a shop, the best served first. */
@@ -46,9 +49,10 @@ async function tally(db: Db, entries: readonly Entry[]): Promise<Served[]> {
   return towns
     .map((town) => {
       const shops = shopsByTown.get(town.id) ?? [];
-      return { ...town, ...vantageOf(town, shops), shopCount: shops.length };
+      const { lat, lng } = vantageOf(town, shops);
+      return { town, lat, lng, shopCount: shops.length };
     })
-    .sort((a, b) => b.shopCount - a.shopCount || b.weight - a.weight || a.id - b.id);
+    .sort((a, b) => b.shopCount - a.shopCount || b.town.weight - a.town.weight);
 }
 
 const tallies = new WeakMap<readonly Entry[], Served[]>();
@@ -74,9 +78,9 @@ export async function findServedTowns(
   tallies.set(entries, served);
 
   const origin = originOf(query);
-  const rankOf = (town: Served) =>
-    origin ? haversineKm(origin, town) : Number(town.country !== query.country);
-  return firstBy(served, rankOf).flatMap((town) =>
-    toChoices([town]).map((place) => ({ ...place, name: town.name, shopCount: town.shopCount })),
+  const rankOf = (one: Served) =>
+    origin ? haversineKm(origin, one) : Number(one.town.country !== query.country);
+  return firstBy(served, rankOf).flatMap(({ town, ...figures }) =>
+    toChoices([town]).map((place) => ({ ...place, ...figures, name: town.name })),
   );
 }
