@@ -25,7 +25,7 @@ export type MapPlace = z.infer<typeof mapPlaceSchema>;
 const paths = z.array(z.array(z.number()));
 
 export const mapTileSchema = z.object({
-  water: paths.describe(`Rings to fill even-odd, as x, y, x, y… in a square of ${TILE_EXTENT}`),
+  water: paths.describe(`Rings to fill by winding, as x, y, x, y… in a square of ${TILE_EXTENT}`),
   borders: paths.describe('Lines between countries, in the same form'),
   places: z.array(mapPlaceSchema).describe('The largest, largest first'),
 });

@@ -19,6 +19,9 @@ export interface Size {
   height: number;
 }
 
+/** An area to fit, or with `zoom`, to centre on. */
+export type Frame = Bounds & { zoom?: number };
+
 /** What a map of some size looks at. */
 export interface Camera extends Size {
   centre: Point;
@@ -27,7 +30,8 @@ export interface Camera extends Size {
 
 const worldWidth = (zoom: number) => 256 * 2 ** zoom;
 
-export function cameraFor({ west, south, east, north }: Bounds, { width, height }: Size): Camera {
+export function cameraFor(frame: Frame, { width, height }: Size): Camera {
+  const { west, south, east, north } = frame;
   const from = toWorld({ lat: north, lng: west });
   const to = toWorld({ lat: south, lng: east < west ? east + 360 : east });
   const zoomToFit = (room: number, span: number) =>
@@ -36,7 +40,7 @@ export function cameraFor({ west, south, east, north }: Bounds, { width, height 
   const zoom =
     fit === Infinity ? LONE_POINT_ZOOM : Math.max(FURTHEST_ZOOM, Math.min(CLOSEST_ZOOM, fit));
   const { lat, lng } = fromWorld({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
-  return { centre: { lat, lng: wrapLongitude(lng) }, zoom, width, height };
+  return { centre: { lat, lng: wrapLongitude(lng) }, zoom: frame.zoom ?? zoom, width, height };
 }
 
 /** The view's north-west and south-east corners, which may lie off the world's square. */

@@ -1,5 +1,5 @@
 import type { Bounds, Pin, Point, Shop } from '@mendlane/domain';
-import type { Size } from '@/lib/mapCamera';
+import type { Frame, Size } from '@/lib/mapCamera';
 
 export type MapInsets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 
@@ -13,7 +13,7 @@ export interface MapViewChange {
 
 export interface ShopMapProps {
   /** What to show. A new object moves the map there. */
-  frame: Bounds;
+  frame: Frame;
   pins: Pin[];
   /** Drawn as a blue dot inside distance rings. */
   origin?: Point | null;

@@ -56,7 +56,7 @@ export function BaseTiles() {
     grid.onSlot = (slot) => {
       setSlots((others) => [...others, slot]);
     };
-    grid.on('tileunload', ({ tile }) => {
+    grid.on('tileunload', ({ tile }: { tile: HTMLElement }) => {
       setSlots((all) => all.filter(({ canvas }) => canvas !== tile));
     });
     grid.addTo(map);

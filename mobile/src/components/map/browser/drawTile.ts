@@ -4,8 +4,9 @@ import type { Palette } from '@/theme/palette';
 
 /** Neighbours overlap by a point, or seams would show between whole zooms. */
 export const CANVAS_POINTS = TILE_POINTS + 1;
-/** How far from a corner its rounding may start, in tile units. Less than a tile's overhang. */
-const ROUNDING = 24;
+/** How far from a corner its rounding may start, in tile units. Under a third of the overhang. */
+const ROUNDING = 80;
+const GRID_POINTS = 64;
 
 /** One square of a tile that is divided into `parts` by `parts`. */
 interface Crop {
@@ -44,12 +45,20 @@ export function drawTile(
   if (!context) return;
   const scale = (TILE_POINTS * parts) / TILE_EXTENT;
   context.scale(density, density);
+
+  // There are no streets, so inland a faint grid is what shows the map moving.
+  context.fillStyle = palette['map-grid'];
+  for (let at = GRID_POINTS / 2; at < TILE_POINTS; at += GRID_POINTS) {
+    context.fillRect(at, 0, 1, CANVAS_POINTS);
+    context.fillRect(0, at, CANVAS_POINTS, 1);
+  }
+
   context.translate(-column * TILE_POINTS, -row * TILE_POINTS);
   context.scale(scale, scale);
 
   context.fillStyle = palette['map-water'];
   for (const ring of tile.water) traceRounded(context, ring);
-  context.fill('evenodd');
+  context.fill();
 
   context.strokeStyle = palette['map-border'];
   context.lineWidth = 0.8 / scale;
