@@ -35,6 +35,8 @@ export function correctionsOf(shop: Shop): Corrections {
 export const isSameSpot = (a: Point | null, b: Point | null): boolean =>
   a !== null && a.lat === b?.lat && a.lng === b.lng;
 
+const likeliest = ({ found, choices }: Geocoding): Point | null => found ?? choices[0] ?? null;
+
 /**
  * A correction lasts while what it corrected is unchanged: mending a typo in the street keeps the
  * pin, and moving to another postcode drops it.
@@ -48,7 +50,7 @@ export async function placeShop(
   const pinHolds =
     pin?.address.country === address.country &&
     (pin.address.addressText === address.addressText ||
-      isSameSpot(pinned.found, (await lookUp({ ...pin.address, ...pin.value })).found));
+      isSameSpot(likeliest(pinned), likeliest(await lookUp({ ...pin.address, ...pin.value }))));
   const here = pinHolds ? pinned : await lookUp(address);
   const zoneHolds = timezone && (await lookUp(timezone.at)).timezone === here.timezone;
   return {

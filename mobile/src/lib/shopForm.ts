@@ -10,6 +10,8 @@ export interface ShopSectionProps {
 
 /** In setup's order. The address is last, since only the server can find fault with it. */
 export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
+export type SetupSection = (typeof SETUP_SECTIONS)[number];
+
 export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures'] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ShopSection } from '@/lib/shopForm';
+import type { SetupSection, ShopSection } from '@/lib/shopForm';
 
 export type SignedOutRoutes = {
   Welcome: undefined;
@@ -32,7 +32,7 @@ export type StaffRoutes = {
 
 export type SetupRoutes = {
   Role: undefined;
-  ShopSetup: { section: ShopSection };
+  ShopSetup: { section: SetupSection };
   Profile: undefined;
 };
 

@@ -26,7 +26,10 @@ export function PinPreview({ placement, spot, onReset }: Props) {
         <IconLine
           icon="location"
           color="link"
-          text={t('shopForm.pin.exact', { lat: pin.lat.toFixed(5), lng: pin.lng.toFixed(5) })}
+          text={t('shopForm.pin.exact', {
+            latitude: pin.lat.toFixed(5),
+            longitude: pin.lng.toFixed(5),
+          })}
         />
       ) : (
         <IconLine icon="information-circle-outline" text={t('shopForm.pin.approximate')} />

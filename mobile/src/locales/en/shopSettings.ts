@@ -50,7 +50,7 @@ export const shopForm = {
     title: 'On the map',
     map: 'Where customers will see your shop',
     approximate: 'At the centre of your postcode or town. Move it to your door for true distances.',
-    exact: 'Pinned at {{lat}}, {{lng}}',
+    exact: 'Pinned at {{latitude}}, {{longitude}}',
     far: 'The pin is {{distance}} from this address',
     farHelp: 'Customers find you by the pin, so check that both are right.',
     reset: 'Put it back at the address',

@@ -30,7 +30,7 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
   const placement = usePlacement(form, section === 'address');
 
   const fields = SECTION_FIELDS[section];
-  const step = SETUP_SECTIONS.findIndex((other) => other === section) + 1;
+  const step = SETUP_SECTIONS.indexOf(section) + 1;
   const following = SETUP_SECTIONS[step];
 
   const finish = () =>
