@@ -34,7 +34,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
   const address = geocodeQuerySchema.safeParse({ addressText: paused, country }).data;
 
   const lookUp = (query: GeocodeQuery) =>
-    queryClient.fetchQuery({
+    queryClient.query({
       queryKey: ['geocoding', query],
       queryFn: () => fetchGeocoding(query),
       staleTime: Infinity,

@@ -1,5 +1,6 @@
 import { haversineKm, LIMITS, type Bounds, type Pin, type Point } from '@mendlane/domain';
 import { boundsAround } from './mapBounds';
+import type { Frame } from './mapCamera';
 
 const SHOPS_IN_FIRST_VIEW = 6;
 
@@ -19,7 +20,10 @@ export function firstView(origin: Point | null, shops: Point[]): Bounds {
 export const holds = ({ west, south, east, north }: Bounds, { lat, lng }: Point): boolean =>
   south <= lat && lat <= north && eastwards(west, lng) <= eastwards(west, east);
 
-export const centredOn = (point: Point, zoom: number) => ({ ...boundsAround([point]), zoom });
+export const centredOn = (point: Point, zoom: number): Frame => ({
+  ...boundsAround([point]),
+  zoom,
+});
 
 export const diagonalKm = ({ west, south, east, north }: Bounds): number =>
   haversineKm({ lat: south, lng: west }, { lat: north, lng: east });

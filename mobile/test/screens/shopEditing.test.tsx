@@ -7,12 +7,6 @@ import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
 import { press } from '../support/steps';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function edit(section: string) {
   const shop = aShop();
   server.on('PATCH /shops/:id', shop);

@@ -17,7 +17,10 @@ export function CoordinatesSheet({ onPin, onClose }: Props) {
 
   const submit = () => {
     const point = parseCoordinates(text);
-    if (!point.ok) return setProblem(point.problem);
+    if (!point.ok) {
+      setProblem(point.problem);
+      return;
+    }
     onPin(point.value);
     onClose();
   };

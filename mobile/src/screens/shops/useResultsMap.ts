@@ -1,4 +1,4 @@
-import type { Bounds, Pin } from '@mendlane/domain';
+import type { Pin } from '@mendlane/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { MapViewChange } from '@/components/map/props';
@@ -7,6 +7,7 @@ import { usePins } from '@/hooks/usePins';
 import { useSelectedShop } from '@/hooks/useSelectedShop';
 import { useShopFilters } from '@/hooks/useShopFilters';
 import { useShopResults } from '@/hooks/useShopResults';
+import type { Frame } from '@/lib/mapCamera';
 import { centredOn, diagonalKm, firstView, holds } from '@/lib/mapFraming';
 
 const ONE_SPOT_KM = 0.03;
@@ -17,7 +18,7 @@ export function useResultsMap({ fullScreen = false } = {}) {
   const { data: shops, error } = useShopResults();
   const { selected, select } = useSelectedShop();
   const { filters } = useShopFilters();
-  const [frame, setFrame] = useState<Bounds>();
+  const [frame, setFrame] = useState<Frame>();
   const [view, setView] = useState<MapViewChange>();
   const [moved, setMoved] = useState(false);
   const [crowded, setCrowded] = useState<Pin | null>(null);
