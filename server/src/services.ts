@@ -10,6 +10,8 @@ export type Clock = () => Date;
 /** What features are given. An action asks for only the part that it uses. */
 export interface Services {
   settings: Settings;
+  /** The folder of bundled data. */
+  dataDir: string;
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;

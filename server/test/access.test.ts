@@ -17,7 +17,12 @@ test('every route needs a session, but for those that say otherwise', async () =
       if (security) open.push(`${method} ${path}`);
     }
   }
-  expect(open.sort()).toEqual(['get /health', 'post /auth/code', 'post /auth/verify']);
+  expect(open.sort()).toEqual([
+    'get /health',
+    'get /map/{z}/{x}/{y}',
+    'post /auth/code',
+    'post /auth/verify',
+  ]);
 });
 
 test('a repair does not exist for anyone but its customer and its shop', async () => {
