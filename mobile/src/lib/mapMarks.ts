@@ -1,6 +1,7 @@
 import { haversineKm, type Pin, type Point, type Shop } from '@mendlane/domain';
 import { t } from 'i18next';
 import { boundsAround } from './mapBounds';
+import { holds } from './mapFraming';
 
 const MOST_MARKS = 150;
 
@@ -30,8 +31,13 @@ export function marksFor(pins: Pin[], shop: Shop | null | undefined, centre: Poi
           .sort((a, b) => haversineKm(centre, a) - haversineKm(centre, b))
           .slice(0, MOST_MARKS)
       : pins;
-  const marks = central.map((pin) => toMark(pin, Boolean(shop && pin.shop?.id === shop.id)));
-  if (!shop || marks.some(({ selected }) => selected)) return marks;
+  // A pin of its own would hide the count of the shop's cluster, and take the taps meant for it.
+  const chosen =
+    shop &&
+    (central.find((pin) => pin.shop?.id === shop.id) ??
+      central.find((pin) => pin.count > 1 && holds(pin.bounds, shop)));
+  const marks = central.map((pin) => toMark(pin, pin === chosen));
+  if (!shop || chosen) return marks;
   const { lat, lng } = shop;
   return [...marks, toMark({ lat, lng, count: 1, bounds: boundsAround([shop]), shop }, true)];
 }

@@ -33,6 +33,11 @@ test('names its pins and reports the one pressed', async () => {
   expect(screen.getAllByRole('button', { name: shop.name })).toHaveLength(1);
 });
 
+test('leaves the cluster of the selected shop uncovered', async () => {
+  await show({ pins: [pinAt(here, 3)], selectedShop: shop });
+  expect(screen.getByTestId('marker')).toHaveTextContent('3');
+});
+
 test('caps 1,000 pins, keeps the selected shop and stops redrawing', async () => {
   const pins = Array.from({ length: 1000 }, (_, at) => pinAt({ lat: 40.7, lng: -74 + at / 1e5 }));
   await show({ pins, selectedShop: shop });

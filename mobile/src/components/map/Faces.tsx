@@ -8,39 +8,29 @@ import { SHADOWS } from '@/theme/palette';
 /** What lies over what. */
 export const LAYERS = { label: 0, origin: 1, pin: 2, selected: 3 };
 
-function ClusterFace({ count }: { count: number }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <View className="absolute inset-0 rounded-full bg-brand opacity-20" />
-      <View
-        style={SHADOWS.pin}
-        className="h-[34px] min-w-[34px] items-center justify-center rounded-full border-2 border-white bg-brand px-1"
-      >
-        <Text variant="meta" weight="bold" color="white" allowFontScaling={false}>
-          {count < 1000 ? count : t('mapView.thousands', { value: Math.floor(count / 1000) })}
-        </Text>
-      </View>
-    </>
-  );
-}
-
 export function PinFace({ mark: { pin, selected } }: { mark: Mark }) {
-  const look = selected
-    ? 'h-[36px] w-[36px] border-card bg-ink'
-    : 'h-[30px] w-[30px] border-white bg-brand';
+  const { t } = useTranslation();
+  const isCluster = pin.count > 1;
+  const size = selected || isCluster ? 'h-[35px] min-w-[35px]' : 'h-[30px] w-[30px]';
+  const surface = selected ? 'border-card bg-ink' : 'border-white bg-brand';
+  const color = selected ? 'card' : 'white';
   return (
     <View collapsable={false} className="h-[44px] w-[44px] items-center justify-center">
-      {pin.count > 1 ? (
-        <ClusterFace count={pin.count} />
-      ) : (
-        <View
-          style={SHADOWS.pin}
-          className={`items-center justify-center rounded-full border-2 ${look}`}
-        >
-          <Icon name="build" size={selected ? 18 : 15} color={selected ? 'card' : 'white'} />
-        </View>
-      )}
+      {isCluster && <View className="absolute inset-0 rounded-full bg-brand opacity-20" />}
+      <View
+        style={SHADOWS.pin}
+        className={`items-center justify-center rounded-full border-2 px-1 ${size} ${surface}`}
+      >
+        {isCluster ? (
+          <Text variant="meta" weight="bold" color={color} allowFontScaling={false}>
+            {pin.count < 1000
+              ? pin.count
+              : t('mapView.thousands', { value: Math.floor(pin.count / 1000) })}
+          </Text>
+        ) : (
+          <Icon name="build" size={selected ? 18 : 15} color={color} />
+        )}
+      </View>
     </View>
   );
 }

@@ -17,7 +17,7 @@ export interface ShopMapProps {
   pins: Pin[];
   /** Drawn as a blue dot inside distance rings. */
   origin?: Point | null;
-  /** Drawn on top, also when it is in a cluster or not among the pins. */
+  /** Its pin or cluster is drawn dark and on top. If it has neither, it gets a pin. */
   selectedShop?: Shop | null;
   interactive?: boolean;
   /** The edges that the screen covers with controls of its own. */

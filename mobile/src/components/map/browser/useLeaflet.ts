@@ -1,11 +1,20 @@
 import { map as createMap, point, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { boundsOf, cameraFor, CLOSEST_ZOOM, FURTHEST_ZOOM, type Size } from '@/lib/mapCamera';
+import {
+  boundsOf,
+  cameraFor,
+  CLOSEST_ZOOM,
+  FURTHEST_ZOOM,
+  kmPerPoint,
+  type Size,
+} from '@/lib/mapCamera';
 import { allInsets, uncovered, type ShopMapProps } from '../props';
 import type { LeafletView } from './LeafletContext';
 
 const ZOOM_STEP = 0.25;
+/** With no streets drawn, it takes this much of a town to recognise it. */
+const SURROUNDINGS_KM = 3.5;
 const GESTURES = ['pointerdown', 'wheel', 'keydown'];
 
 /** Keeps a Leaflet map in the element, moves it to each new frame and reports where it rests. */
@@ -16,15 +25,20 @@ export function useLeaflet(
 ): LeafletView | undefined {
   const [view, setView] = useState<LeafletView>();
   const mapRef = useRef<LeafletMap>(null);
-  const touched = useRef(false);
+  // What the user last touched since the map was framed.
+  const touched = useRef<'pin' | 'map'>(null);
   const animate = !useReducedMotion();
   const covered = allInsets(insets);
   const offCentre = point(covered.left - covered.right, covered.top - covered.bottom).divideBy(2);
 
   const showFrame = useEffectEvent((map: LeafletMap) => {
     const camera = cameraFor(frame, uncovered(size, covered));
-    const zoom = Math.floor(camera.zoom / ZOOM_STEP) * ZOOM_STEP;
-    touched.current = false;
+    const shownKm =
+      Math.min(camera.width, camera.height) * kmPerPoint(camera.centre.lat, camera.zoom);
+    const mayGoClose = frame.zoom !== undefined || touched.current === 'pin';
+    const stepBack = mayGoClose ? 0 : Math.max(0, Math.log2(SURROUNDINGS_KM / shownKm));
+    const zoom = Math.floor((camera.zoom - stepBack) / ZOOM_STEP) * ZOOM_STEP;
+    touched.current = null;
     map.setView(
       map.unproject(map.project(camera.centre, zoom).subtract(offCentre), zoom),
       zoom,
@@ -40,7 +54,7 @@ export function useLeaflet(
       bounds: boundsOf(camera),
       zoom: camera.zoom,
       centre: { lat, lng },
-      byUser: touched.current,
+      byUser: touched.current !== null,
     });
   });
 
@@ -60,9 +74,12 @@ export function useLeaflet(
     map.on('moveend', () => {
       report(map);
     });
+    const noteTouch = ({ target }: Event) => {
+      touched.current = target instanceof Element && target.closest('.map-pin') ? 'pin' : 'map';
+    };
     const listening = new AbortController();
     for (const gesture of GESTURES) {
-      element.addEventListener(gesture, () => (touched.current = true), {
+      element.addEventListener(gesture, noteTouch, {
         capture: true,
         passive: true,
         signal: listening.signal,
