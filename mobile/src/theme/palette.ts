@@ -18,7 +18,7 @@ const light = {
   'map-water': '#bfdcf3',
   'map-border': '#b9b4a8',
   'map-ring': '#3b82f680',
-  'map-reach': '#3b82f60a',
+  'map-reach': '#3b82f607',
   'grey-fill': '#f3f4f6',
   'grey-line': '#e5e7eb',
   'grey-dot': '#6b7280',

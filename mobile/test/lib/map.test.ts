@@ -1,6 +1,6 @@
 import { boundsAround } from '@/lib/mapBounds';
 import { boundsOf, cameraFor, toScreen } from '@/lib/mapCamera';
-import { layOutLabels } from '@/lib/mapLabels';
+import { clearOf, layOutLabels } from '@/lib/mapLabels';
 import { tilesInView } from '@/lib/mapTiles';
 
 const size = { width: 360, height: 240 };
@@ -40,18 +40,20 @@ test('a view across 180° takes tiles from both ends of the world', () => {
 
 describe('place labels', () => {
   const camera = { ...size, centre: newYork, zoom: 12 };
-  const edges = { left: 0, bottom: 0 };
   const city = { ...newYork, name: 'New York', population: 8_000_000 };
 
   test('give way to a larger place, and are never cut by the edge', () => {
     const beside = { lat: 40.701, lng: -74.001, name: 'Seaport', population: 900 };
     const onEdge = { lat: 40.7, lng: -73.94, name: 'Bushwick', population: 900 };
-    expect(layOutLabels([beside, city, onEdge], [], camera, edges)).toMatchObject([
-      { place: city, shift: 0 },
+    expect(layOutLabels([beside, city, onEdge], camera, clearOf([], camera))).toMatchObject([
+      { place: city, shift: { x: 0, y: 0 } },
+      { place: onEdge, shift: { x: -28, y: 0 } },
     ]);
   });
 
   test('step aside for a pin', () => {
-    expect(layOutLabels([city], [newYork], camera, edges)).toMatchObject([{ shift: 28 }]);
+    expect(layOutLabels([city], camera, clearOf([newYork], camera))).toMatchObject([
+      { shift: { x: 0, y: 28 } },
+    ]);
   });
 });

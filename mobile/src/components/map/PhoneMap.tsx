@@ -42,7 +42,7 @@ export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
         showsPointsOfInterests={false}
         {...steering}
       >
-        {origin && <PhoneOrigin origin={origin} camera={camera} />}
+        {origin && <PhoneOrigin origin={origin} pins={pins} camera={camera} />}
         {marksFor(pins, selectedShop, camera.centre).map((mark) => (
           <PhoneMarker
             key={mark.selected ? `selected ${mark.key}` : mark.key}

@@ -2,16 +2,25 @@ import type { Point } from '@mendlane/domain';
 import { Fragment } from 'react';
 import { Circle } from 'react-native-maps';
 import type { Camera } from '@/lib/mapCamera';
+import { clearOf } from '@/lib/mapLabels';
 import { ringsAround } from '@/lib/mapRings';
 import { usePalette } from '@/theme/usePalette';
 import { LAYERS, OriginFace, RingFace } from './Faces';
 import { PhoneMarker } from './PhoneMarker';
 
-export function PhoneOrigin({ origin, camera }: { origin: Point; camera: Camera }) {
+export function PhoneOrigin({
+  origin,
+  pins,
+  camera,
+}: {
+  origin: Point;
+  pins: Point[];
+  camera: Camera;
+}) {
   const palette = usePalette();
   return (
     <>
-      {ringsAround(origin, camera).map(({ metres, label, labelAt }) => (
+      {ringsAround(origin, camera, clearOf(pins, camera)).map(({ metres, label, labelAt }) => (
         <Fragment key={label}>
           <Circle
             center={{ latitude: origin.lat, longitude: origin.lng }}
@@ -19,9 +28,11 @@ export function PhoneOrigin({ origin, camera }: { origin: Point; camera: Camera 
             strokeColor={palette['map-ring']}
             fillColor={palette['map-reach']}
           />
-          <PhoneMarker at={labelAt} layer={LAYERS.label}>
-            <RingFace label={label} />
-          </PhoneMarker>
+          {labelAt && (
+            <PhoneMarker at={labelAt} layer={LAYERS.label}>
+              <RingFace label={label} />
+            </PhoneMarker>
+          )}
         </Fragment>
       ))}
       <PhoneMarker at={origin} layer={LAYERS.origin}>

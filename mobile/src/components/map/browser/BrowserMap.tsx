@@ -2,6 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 import { useRef } from 'react';
 import { nearestCopy, type Size } from '@/lib/mapCamera';
+import { clearOf } from '@/lib/mapLabels';
 import { marksFor, type Mark } from '@/lib/mapMarks';
 import { ringsAround } from '@/lib/mapRings';
 import { LAYERS, OriginFace, PinFace } from '../Faces';
@@ -46,16 +47,17 @@ function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPr
 function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
   const { camera } = useLeafletView();
   const marks = marksFor(pins, selectedShop, camera.centre);
-  const rings = origin ? ringsAround(origin, camera) : [];
-  const marked = [...marks.map(({ pin }) => pin), ...rings.map(({ labelAt }) => labelAt)];
+  const marked = marks.map(({ pin }) => pin);
+  const isClear = clearOf(origin ? [origin, ...marked] : marked, camera, allInsets(insets));
+  const rings = origin ? ringsAround(origin, camera, isClear) : [];
   return (
     <>
       <BaseTiles />
-      <PlaceLabels avoid={origin ? [origin, ...marked] : marked} insets={allInsets(insets)} />
+      <PlaceLabels isClear={isClear} />
       {origin && (
         <>
           {rings.map((ring) => (
-            <BrowserRing key={ring.label} origin={origin} ring={ring} />
+            <BrowserRing key={ring.label} origin={nearestCopy(origin, camera)} ring={ring} />
           ))}
           <BrowserMarker at={origin} layer={LAYERS.origin}>
             <OriginFace />

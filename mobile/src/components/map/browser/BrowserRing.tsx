@@ -29,6 +29,7 @@ export function BrowserRing({ origin: { lat, lng }, ring }: { origin: Point; rin
     };
   }, [map, lat, lng, ring.metres, palette]);
 
+  if (!ring.labelAt) return null;
   return (
     <BrowserMarker at={ring.labelAt} layer={LAYERS.label}>
       <div aria-hidden>

@@ -1,21 +1,19 @@
-import type { Point } from '@mendlane/domain';
 import { useMapPlaces } from '@/hooks/useMapTiles';
-import { layOutLabels } from '@/lib/mapLabels';
+import { layOutLabels, type IsClear } from '@/lib/mapLabels';
 import { tilesInView } from '@/lib/mapTiles';
 import { LAYERS } from '../Faces';
-import type { MapInsets } from '../props';
 import { BrowserMarker } from './BrowserMarker';
 import { useLeafletView } from './LeafletContext';
 
-export function PlaceLabels({ avoid, insets }: { avoid: Point[]; insets: MapInsets }) {
+export function PlaceLabels({ isClear }: { isClear: IsClear }) {
   const { camera } = useLeafletView();
   const places = useMapPlaces(tilesInView(camera));
-  return layOutLabels(places, avoid, camera, insets).map(({ place, isCity, shift }) => (
+  return layOutLabels(places, camera, isClear).map(({ place, isCity, shift }) => (
     <BrowserMarker key={place.name} at={place} layer={LAYERS.label}>
       <div
         aria-hidden
         className={isCity ? 'map-place map-city' : 'map-place'}
-        style={{ translate: `0 ${shift}px` }}
+        style={{ translate: `${shift.x}px ${shift.y}px` }}
       >
         {place.name}
       </div>
