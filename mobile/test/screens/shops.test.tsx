@@ -15,6 +15,8 @@ const suggest = (found: object) => ({ shops: [], places: [], postcodesMissing: f
 const openShops = () => renderApp({ user: aUser(), shops: [aShop()] });
 const submit = () => act(async () => fireEvent(screen.getByLabelText(SEARCH), 'submitEditing'));
 
+afterEach(() => jest.useRealTimers());
+
 test('location is explained before it is asked for, and is never stored', async () => {
   await openShops();
   await screen.findByText('See the nearest shops first');
@@ -85,4 +87,16 @@ test('a page that fails is tried again, and repeats no shop', async () => {
   server.on('GET /shops', aPage([first, second]));
   await press('Try again');
   await waitFor(() => expect(screen.getAllByText(/^(First|Second)$/)).toHaveLength(2));
+});
+
+test('when the position never comes, the list does, and then the reason', async () => {
+  Object.assign(device.location, { permission: 'granted', position: null });
+  jest.useFakeTimers();
+  await openShops();
+  await screen.findByText('Finding where you are');
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await screen.findByText('Flatiron Fix');
+
+  await act(() => jest.advanceTimersByTimeAsync(8000));
+  expect(await screen.findByText('We couldn’t find where you are')).toBeOnTheScreen();
 });
