@@ -1,9 +1,12 @@
 import {
   DEVICE_KINDS,
+  EARTH_RADIUS_KM,
   fromWorld,
   haversineKm,
+  toRadians,
   type Pin,
   type PinQuery,
+  type Point,
   type ShopFilters,
 } from '@mendlane/domain';
 import { sql } from 'kysely';
@@ -25,6 +28,10 @@ const approvedShops = prepare((db, { ids }: Placeholders<{ ids: string[] }>) =>
     .where('approved', '=', true),
 );
 
+// Latitude alone rules out most of the world, at a fraction of the cost.
+const isWithin = (km: number, from: Point, to: Point): boolean =>
+  toRadians(Math.abs(to.lat - from.lat)) * EARTH_RADIUS_KM <= km && haversineKm(from, to) <= km;
+
 function matcherOf(filters: ShopFilters, minute: number) {
   const { kind, openNow, openWeekends, withinKm } = filters;
   const kindBit = kind && 1 << DEVICE_KINDS.indexOf(kind);
@@ -33,7 +40,7 @@ function matcherOf(filters: ShopFilters, minute: number) {
     (!kindBit || (entry.kindBits & kindBit) !== 0) &&
     (!openWeekends || entry.openWeekends) &&
     (!openNow || isOpenAt(entry, minute)) &&
-    (!origin || !withinKm || haversineKm(origin, entry) <= withinKm);
+    (!origin || !withinKm || isWithin(withinKm, origin, entry));
 }
 
 function toPin(cluster: Cluster): Pin {
