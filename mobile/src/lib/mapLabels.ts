@@ -3,7 +3,7 @@ import { toScreen, type Camera } from './mapCamera';
 
 const LETTER_WIDTH = 6.8;
 const LINE_HEIGHT = 14;
-const MARK_SIZE = 34;
+const MARK_SIZE = 38;
 const BREATHING_ROOM = 18;
 const CITY_POPULATION = 500_000;
 /** From here in, a place covers enough of the screen for its name to stray further. */

@@ -46,7 +46,7 @@ export function OriginFace() {
 
 export function RingFace({ label }: { label: string }) {
   return (
-    <View collapsable={false} className="rounded-full bg-map-land px-1.5">
+    <View collapsable={false} className="rounded-full bg-map-land px-0.5">
       <Text variant="caption" weight="bold" color="link" allowFontScaling={false} numberOfLines={1}>
         {label}
       </Text>

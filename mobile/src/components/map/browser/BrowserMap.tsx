@@ -47,13 +47,14 @@ function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPr
 function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
   const { camera } = useLeafletView();
   const marks = marksFor(pins, selectedShop, camera.centre);
-  const marked = marks.map(({ pin }) => pin);
-  const isClear = clearOf(origin ? [origin, ...marked] : marked, camera, allInsets(insets));
-  const rings = origin ? ringsAround(origin, camera, isClear) : [];
+  const covered = allInsets(insets);
+  const marked = [...marks.map(({ pin }) => pin), ...(origin ? [origin] : [])];
+  const rings = origin ? ringsAround(origin, camera, clearOf(marked, camera, covered)) : [];
+  const ringLabels = rings.flatMap(({ labelAt }) => labelAt ?? []);
   return (
     <>
       <BaseTiles />
-      <PlaceLabels isClear={isClear} />
+      <PlaceLabels isClear={clearOf([...marked, ...ringLabels], camera, covered)} />
       {origin && (
         <>
           {rings.map((ring) => (
@@ -67,7 +68,7 @@ function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps
       {marks.map((mark) => (
         <BrowserPin key={mark.key} mark={mark} onPress={onPressPin} />
       ))}
-      <MapFooter insets={allInsets(insets)} />
+      <MapFooter insets={covered} />
     </>
   );
 }
