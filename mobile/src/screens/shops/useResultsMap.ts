@@ -41,7 +41,7 @@ export function useResultsMap({ fullScreen = false } = {}) {
   }
 
   function onPressPin(pin: Pin) {
-    const isZoomedTo = !view?.byUser && hashKey([frame]) === hashKey([pin.bounds]);
+    const isZoomedTo = moved && !view?.byUser && hashKey([frame]) === hashKey([pin.bounds]);
     if (pin.shop) {
       setShown({ ...shown, shopId: pin.shop.id });
       select(pin.shop);
