@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { typedDeviceSchema } from './device';
 import { idField, instantField, typedText } from './fields';
+import { recordLinkSchema } from './record';
 
 export const bookingSchema = z.object({
   id: idField,
@@ -13,6 +14,7 @@ export const bookingSchema = z.object({
     tooShort: `Describe the problem in at least ${LIMITS.issueMinChars} characters.`,
     multiline: true,
   }),
+  follows: recordLinkSchema.nullish(),
   preferredSlot: instantField.nullish(),
 });
 export type Booking = z.infer<typeof bookingSchema>;

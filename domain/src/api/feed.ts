@@ -29,5 +29,6 @@ export type Feed = z.infer<typeof feedSchema>;
 export const readMarkSchema = z.object({
   events: z.int32().min(0),
   messages: z.int32().min(0),
+  addenda: z.int32().min(0).optional(),
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { amountField, instantField, optionalText, statusField } from './fields';
+import { outcomeField, typedIntakeSchema, typedLinesSchema, warrantyDaysField } from './work';
 
 export const PICKUP_CODE_DIGITS = 4;
 
@@ -12,6 +13,13 @@ export const moveSchema = z.object({
   confirmedSlot: instantField.nullish(),
   declineReason: optionalText({ max: LIMITS.noteChars, multiline: true }),
   estimateMinor: amountField.nullish(),
+  intake: typedIntakeSchema.optional().describe('With checked_in'),
+  outcome: outcomeField.nullish().describe('With ready, as are workDone, lines and warrantyDays'),
+  workDone: optionalText({ max: LIMITS.messageChars, multiline: true }),
+  lines: typedLinesSchema.optional(),
+  warrantyDays: warrantyDaysField
+    .optional()
+    .describe('Left out, a repaired device gets the shop’s default'),
   pickupCode: optionalText({ max: 2 * PICKUP_CODE_DIGITS }).describe('Checked at collection'),
 });
 export type Move = z.infer<typeof moveSchema>;

@@ -1,11 +1,17 @@
 import * as z from 'zod';
 import { deviceSchema } from './device';
-import { idField, instantField, roleField, statusField } from './fields';
+import { estimateDecisionField } from './estimate';
+import { dateField, idField, instantField, roleField, statusField } from './fields';
+import { addendumSchema, recordLinkSchema } from './record';
 import { shopSchema } from './shop';
+import { chargeLineSchema, intakeSchema, outcomeField } from './work';
 
 export const statusEventSchema = z.object({
   id: idField,
   repairId: idField,
+  kind: z
+    .enum(['move', 'estimate_approved', 'estimate_declined'])
+    .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
   to: statusField,
   note: z.string().nullable().describe('The note, question or reason given with the move'),
@@ -40,7 +46,18 @@ export const repairSchema = z.object({
   preferredSlot: instantField.nullable().describe('Null means any time'),
   confirmedSlot: instantField.nullable(),
   estimateMinor: z.int().nullable(),
+  estimateDecision: estimateDecisionField.nullable().describe('The answer to the current estimate'),
+  approvedMinor: z.int().nullable().describe('The last estimate that was approved'),
   currency: z.string(),
+  intake: intakeSchema.nullable(),
+  outcome: outcomeField.nullable(),
+  workDone: z.string().nullable(),
+  lines: z.array(chargeLineSchema),
+  totalMinor: z.int().nullable().describe('Null when the shop recorded no lines'),
+  warrantyDays: z.int().nullable(),
+  warrantyUntil: dateField.nullable().describe('Its last day in shop time, set at collection'),
+  follows: recordLinkSchema.extend({ reference: z.string() }).nullable(),
+  addenda: z.array(addendumSchema).describe('Oldest first'),
   declineReason: z.string().nullable(),
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),

@@ -19,6 +19,7 @@ import {
   typedClosureSchema,
   typedHoursSchema,
 } from './schedule';
+import { warrantyDaysField } from './work';
 
 export const shopSchema = z.object({
   id: idField,
@@ -42,6 +43,7 @@ export const shopSchema = z.object({
     .describe(
       `The median from check-in to ready; null under ${LIMITS.measuredRepairsMin} collected repairs`,
     ),
+  warrantyDays: z.int().describe('The default for a repaired device; 0 is none'),
   approved: z.boolean(),
 });
 export type Shop = z.infer<typeof shopSchema>;
@@ -72,6 +74,7 @@ export const shopFieldsSchema = z.object({
     .min(0, TURNAROUND_PROBLEM)
     .max(LIMITS.turnaroundDays, TURNAROUND_PROBLEM)
     .nullish(),
+  warrantyDays: warrantyDaysField.optional(),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
 });
 

@@ -58,6 +58,7 @@ export const aShop = (changes: Partial<Shop> = {}): Shop => ({
   turnaroundNote: null,
   collectedCount: 0,
   measuredTurnaroundHours: null,
+  warrantyDays: 90,
   approved: true,
   ...changes,
 });
@@ -82,7 +83,7 @@ function eventsUpTo(to: Status, repairId: string): StatusEvent[] {
   const details = { note: null, confirmedSlot: null, estimateMinor: null, at: AT };
   return [
     ...(from ? eventsUpTo(from, repairId) : []),
-    { id: randomUUID(), repairId, from, to, byUserId, byName, byRole, ...details },
+    { id: randomUUID(), repairId, kind: 'move', from, to, byUserId, byName, byRole, ...details },
   ];
 }
 
@@ -108,6 +109,17 @@ export function aRepair(changes: Partial<Repair> = {}): Repair {
     confirmedSlot: events.some(({ to }) => to === 'accepted') ? AT : null,
     estimateMinor: null,
     currency: 'USD',
+    estimateDecision: null,
+    approvedMinor: null,
+    intake: null,
+    outcome: null,
+    workDone: null,
+    lines: [],
+    totalMinor: null,
+    warrantyDays: null,
+    warrantyUntil: null,
+    follows: null,
+    addenda: [],
     declineReason: null,
     awaitingReply: status === 'info_needed',
     events,
