@@ -41,6 +41,7 @@ export const shops = /* sql */ `
     device_kinds text[] not null,
     turnaround_days integer,
     turnaround_note text,
+    warranty_days integer not null default 90 check (warranty_days >= 0),
     collected_count integer not null default 0,
     measured_turnaround_hours float8,
     approved boolean not null default false,

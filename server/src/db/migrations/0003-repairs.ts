@@ -34,7 +34,20 @@ export const repairs = /* sql */ `
     confirmed_slot timestamptz,
     status repair_status not null,
     estimate_minor integer check (estimate_minor >= 0),
+    estimate_decision text check (estimate_decision in ('approved', 'declined')),
+    approved_minor integer check (approved_minor >= 0),
     currency text not null,
+    intake json,
+    outcome text check (outcome in (
+      'repaired', 'not_repairable', 'estimate_declined', 'no_fault_found'
+    )),
+    work_done text,
+    lines json not null default '[]',
+    total_minor integer check (total_minor >= 0),
+    warranty_days integer check (warranty_days >= 0),
+    warranty_until date,
+    follows_id uuid references repairs,
+    follows_reason text check (follows_reason in ('again', 'warranty')),
     decline_reason text,
     awaiting_reply boolean not null default false,
     pickup_code text,
@@ -52,6 +65,9 @@ export const repairs = /* sql */ `
     id uuid primary key default gen_random_uuid(),
     repair_id uuid not null references repairs,
     position integer not null,
+    kind text not null default 'move' check (kind in (
+      'move', 'estimate_approved', 'estimate_declined'
+    )),
     "from" repair_status,
     "to" repair_status not null,
     note text,
@@ -78,6 +94,18 @@ export const repairs = /* sql */ `
     unique (repair_id, position)
   );
 
+  create table addenda (
+    id uuid primary key,
+    repair_id uuid not null references repairs,
+    position integer not null,
+    body text not null,
+    by_user_id uuid not null references users,
+    by_name text not null,
+    by_role repair_side not null,
+    at timestamptz not null,
+    unique (repair_id, position)
+  );
+
   -- The tables below are no part of the record, so they may change after a repair has closed.
 
   create table repair_sides (
@@ -89,10 +117,12 @@ export const repairs = /* sql */ `
     version integer not null default 0,
     seen_events integer not null default 0,
     seen_messages integer not null default 0,
+    seen_addenda integer not null default 0,
+    unread_addenda integer not null default 0,
     primary key (repair_id, owner_id)
   );
   create index on repair_sides (owner_id, position);
-  create index on repair_sides (owner_id, position) where active;
+  create index on repair_sides (owner_id, position) where active or unread_addenda > 0;
 
   create table feed_positions (
     owner_id uuid not null,

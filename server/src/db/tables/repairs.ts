@@ -1,5 +1,15 @@
-import type { Device, Message, Repair, Role, Status, StatusEvent } from '@mendlane/domain';
-import type { Generated } from 'kysely';
+import type {
+  Addendum,
+  ChargeLine,
+  Device,
+  Message,
+  RecordLink,
+  Repair,
+  Role,
+  Status,
+  StatusEvent,
+} from '@mendlane/domain';
+import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 
 export interface RepairTables {
   devices: Device & { ownerId: string; savedAt: Date };
@@ -16,7 +26,18 @@ export interface RepairTables {
     confirmedSlot: Date | null;
     status: Status;
     estimateMinor: number | null;
+    estimateDecision: Repair['estimateDecision'];
+    approvedMinor: number | null;
     currency: string;
+    intake: Repair['intake'];
+    outcome: Repair['outcome'];
+    workDone: string | null;
+    lines: JSONColumnType<ChargeLine[], string | undefined>;
+    totalMinor: number | null;
+    warrantyDays: number | null;
+    warrantyUntil: ColumnType<Date | null, string | null, string | null>;
+    followsId: string | null;
+    followsReason: RecordLink['reason'] | null;
     declineReason: string | null;
     awaitingReply: Generated<boolean>;
     pickupCode: string | null;
@@ -34,6 +55,12 @@ export interface RepairTables {
     at: Date;
   };
   messages: Omit<Message, 'at' | 'readAt'> & { at: Date };
+  addenda: Omit<Addendum, 'at'> & {
+    repairId: string;
+    position: number;
+    byUserId: string;
+    at: Date;
+  };
   /** Two rows a repair: what its customer and its shop each have of it. */
   repairSides: {
     repairId: string;
@@ -46,6 +73,9 @@ export interface RepairTables {
     version: Generated<number>;
     seenEvents: Generated<number>;
     seenMessages: Generated<number>;
+    seenAddenda: Generated<number>;
+    /** Stored, so that an index can find the closed repairs that still need attention. */
+    unreadAddenda: Generated<number>;
   };
   /** Every position that each feed has stood at. */
   feedPositions: { ownerId: string; position: string };

@@ -18,6 +18,7 @@ export interface ShopTables {
     deviceKinds: DeviceKind[];
     turnaroundDays: number | null;
     turnaroundNote: string | null;
+    warrantyDays: Generated<number>;
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
     approved: Generated<boolean>;

@@ -46,6 +46,7 @@ export async function insertRepair(trx: Trx, repair: NewRepair, now: Date): Prom
     .values({
       repairId,
       position: 1,
+      kind: 'move',
       to: 'submitted',
       byUserId: customerId,
       byName: repair.customer.name,

@@ -22,6 +22,7 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
     .values({
       repairId: repair.id,
       position,
+      kind: 'move',
       from: repair.status,
       to,
       note: [...new Set([effects.declineReason, note])].filter(Boolean).join('\n') || null,

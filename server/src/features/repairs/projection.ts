@@ -1,10 +1,11 @@
-import type { Repair, StatusEvent } from '@mendlane/domain';
+import type { Addendum, Repair, StatusEvent } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, jsonText } from '../../db/json';
 
 const event = jsonObject<StatusEvent>({
   id: 'event.id',
   repairId: 'event.repairId',
+  kind: 'event.kind',
   from: 'event.from',
   to: 'event.to',
   note: 'event.note',
@@ -23,9 +24,33 @@ const timeline = sql`
       -- A question is counted with its move, not again as a message.
       + (select count(*) from messages
          where repair_id = repairs.id and position > side.seen_messages
-           and sender_role <> side.role and kind <> 'question') as unread
+           and sender_role <> side.role and kind <> 'question')
+      + side.unread_addenda as unread
   from status_events as event
   where event.repair_id = repairs.id`;
+
+const addendum = jsonObject<Addendum>({
+  id: 'addenda.id',
+  body: 'addenda.body',
+  byName: 'addenda.byName',
+  byRole: 'addenda.byRole',
+  at: isoInstant('addenda.at'),
+});
+
+const addenda = sql`array_to_json(array(
+  select ${addendum} from addenda where addenda.repair_id = repairs.id order by addenda.position))`;
+
+const link = jsonObject<NonNullable<Repair['follows']>>({
+  repairId: 'earlier.id',
+  reason: 'repairs.followsReason',
+  reference: 'earlier.reference',
+});
+
+/** A shop is not told of a link to another shop's record. */
+const follows = sql`(
+  select ${link} from repairs as earlier
+  where earlier.id = repairs.follows_id
+    and side.owner_id in (earlier.customer_id, earlier.shop_id))`;
 
 const forBothSides = {
   id: 'repairs.id',
@@ -42,7 +67,18 @@ const forBothSides = {
   preferredSlot: isoInstant('repairs.preferredSlot'),
   confirmedSlot: isoInstant('repairs.confirmedSlot'),
   estimateMinor: 'repairs.estimateMinor',
+  estimateDecision: 'repairs.estimateDecision',
+  approvedMinor: 'repairs.approvedMinor',
   currency: 'repairs.currency',
+  intake: 'repairs.intake',
+  outcome: 'repairs.outcome',
+  workDone: 'repairs.workDone',
+  lines: 'repairs.lines',
+  totalMinor: 'repairs.totalMinor',
+  warrantyDays: 'repairs.warrantyDays',
+  warrantyUntil: 'repairs.warrantyUntil',
+  follows,
+  addenda,
   declineReason: 'repairs.declineReason',
   awaitingReply: 'repairs.awaitingReply',
   pickupCodeChecked: 'repairs.pickupCodeChecked',
