@@ -10,6 +10,7 @@ import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
 import { createSession } from '@/offline/session';
 import { createSettings } from '@/offline/settings';
+import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
 import { openSqlite } from '@/platform/sqlite';
 import { vault } from '@/platform/vault';
@@ -49,7 +50,7 @@ export function createServices() {
     },
     wipe: () => {
       queryClient.removeQueries();
-      return Promise.all([wipeCache(database), settings.wipe()]);
+      return Promise.all([wipeCache(database), settings.wipe(), wipeExports()]);
     },
   });
 

@@ -8,6 +8,7 @@ import { connection } from './connection';
 import { explainSilence, readRefusal, refusal } from './failures';
 
 export const TIMEOUT_MS = 15_000;
+const FILE_TIMEOUT_MS = 120_000;
 const RETRIES = 2;
 
 interface Caller {
@@ -15,7 +16,10 @@ interface Caller {
   onRefusal: (error: ApiError) => void;
 }
 
-interface Call extends Pick<AxiosRequestConfig<unknown>, 'data' | 'signal' | 'timeout'> {
+interface Call extends Pick<
+  AxiosRequestConfig<unknown>,
+  'data' | 'signal' | 'timeout' | 'responseType'
+> {
   url: string;
   method?: 'GET' | 'POST' | 'PATCH';
   params?: object;
@@ -66,7 +70,7 @@ async function send(
   }
 }
 
-export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Promise<Answer> {
+async function fetchBody(call: Call): Promise<unknown> {
   const caller = currentCaller;
   const response = await send(call, caller?.token);
   if (caller !== currentCaller) throw refusal('signed_out');
@@ -76,7 +80,16 @@ export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Pr
     caller?.onRefusal(error);
     throw error;
   }
-  const answer = schema.safeParse(response.data);
+  return response.data;
+}
+
+export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Promise<Answer> {
+  const answer = schema.safeParse(await fetchBody(call));
   if (!answer.success) throw Object.assign(refusal('server_error'), { cause: answer.error });
   return answer.data;
+}
+
+export async function requestFile(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const body = await fetchBody({ url, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
+  return new Uint8Array(body as ArrayBuffer);
 }

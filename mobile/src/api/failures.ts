@@ -12,13 +12,23 @@ const UNANSWERED = {
 export const refusal = (code: RefusalCode): ApiError =>
   new ApiError({ kind: 'refused', code, message: REFUSALS[code][1] });
 
-export function readRefusal({ data, headers }: AxiosResponse<unknown>): ApiError {
-  const body = errorBodySchema.safeParse(data);
+/** A call for a file gets bytes back even when it is refused. */
+function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
+  if (config.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(data as ArrayBuffer)));
+  } catch {
+    return null;
+  }
+}
+
+export function readRefusal(response: AxiosResponse<unknown>): ApiError {
+  const body = errorBodySchema.safeParse(jsonOf(response));
   // Any other body comes from something in between, such as a load balancer.
   if (!body.success) return refusal('unavailable');
 
   const { error, repair, places } = body.data;
-  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
   return new ApiError({ kind: 'refused', ...error, repair, places, retryAfterSeconds });
 }
 

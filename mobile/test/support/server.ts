@@ -69,6 +69,13 @@ async function answer(config: Config) {
   return handler ? handler(call) : refuse('not_found');
 }
 
+/** A file is scripted as its text. */
+function encode(data: unknown, { responseType }: Config) {
+  if (responseType !== 'arraybuffer') return JSON.stringify(data);
+  return Uint8Array.from(Buffer.from(typeof data === 'string' ? data : JSON.stringify(data)))
+    .buffer;
+}
+
 const cancellation = ({ signal }: Config) =>
   new Promise((_, reject) =>
     signal?.addEventListener?.('abort', () => reject(new CanceledError())),
@@ -99,7 +106,7 @@ export const server = {
       : DROPPED;
     if (result instanceof AxiosError) throw new AxiosError(result.message, result.code, config);
     const { status, data, headers } = result instanceof Reply ? result : new Reply(200, result);
-    return { status, statusText: '', data: JSON.stringify(data), headers, config };
+    return { status, statusText: '', data: encode(data, config), headers, config };
   },
 
   reset() {

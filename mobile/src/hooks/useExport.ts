@@ -1,0 +1,18 @@
+import { useMutation } from '@tanstack/react-query';
+import { requestFile } from '@/api/client';
+import { safeFileName } from '@/lib/fileName';
+import { offerFile } from '@/platform/exportedFiles';
+
+interface Export {
+  /** The file's path in the API, with any query. */
+  path: string;
+  /** Ends in .pdf or .csv. */
+  fileName: string;
+}
+
+/** Fetches a file, then opens the share sheet or, in a browser, downloads it. */
+export const useExport = () =>
+  useMutation({
+    mutationFn: async ({ path, fileName }: Export) =>
+      offerFile(safeFileName(fileName), await requestFile(path)),
+  });
