@@ -22,6 +22,7 @@ export * from './coordinates';
 export * from './device-kinds';
 export * from './discovery';
 export * from './distance';
+export * from './labels';
 export * from './limits';
 export * from './mercator';
 export * from './money';

@@ -1,15 +1,6 @@
-export const status = {
-  submitted: 'Submitted',
-  accepted: 'Accepted',
-  checked_in: 'Checked in',
-  diagnosing: 'Diagnosing',
-  info_needed: 'Info needed',
-  repairing: 'Repairing',
-  ready: 'Ready',
-  collected: 'Collected',
-  cancelled: 'Cancelled',
-  declined: 'Declined',
-};
+import { MESSAGE_KIND_LABELS, STATUS_LABELS } from '@mendlane/domain';
+
+export const status = STATUS_LABELS;
 
 export const repairs = {
   tab: 'Repairs',
@@ -58,9 +49,12 @@ export const thread = {
   },
   compose: { customer: 'Message the shop', staff: 'Message the customer' },
   send: 'Send',
-  kinds: {
-    question: 'Question',
-    recorded_answer: 'Answer recorded by staff',
-    unreachable: 'Could not be reached',
-  },
+  kinds: MESSAGE_KIND_LABELS,
+};
+
+export const outcomes = {
+  repaired: 'Repaired',
+  not_repairable: 'Could not be repaired',
+  estimate_declined: 'Estimate declined',
+  no_fault_found: 'No fault found',
 };

@@ -1,14 +1,7 @@
+import { DEVICE_KIND_LABELS } from '@mendlane/domain';
+
 export const kinds = {
-  one: {
-    smartphone: 'Phone',
-    tablet: 'Tablet',
-    laptop: 'Laptop',
-    desktop: 'Desktop',
-    smartwatch: 'Watch',
-    console: 'Console',
-    macbook: 'MacBook',
-    other: 'Other',
-  },
+  one: DEVICE_KIND_LABELS,
   many: {
     smartphone: 'Phones',
     tablet: 'Tablets',
