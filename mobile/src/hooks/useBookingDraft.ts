@@ -1,26 +1,30 @@
-import { deviceSchema } from '@mendlane/domain';
-import * as z from 'zod';
+import { useRoute } from '@react-navigation/native';
+import { draftSchema, type BookingDraft } from '@/lib/bookingDraft';
+import type { ScreenProps } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { useStoredSetting } from './useStoredSetting';
 
-const draftSchema = z.object({
-  id: z.string().optional(),
-  device: deviceSchema.partial().optional(),
-  issue: z.string().optional(),
-  preferredSlot: z.string().nullish(),
-});
-type BookingDraft = z.infer<typeof draftSchema>;
-
 const BLANK: BookingDraft = {};
 
-/** What has been filled in so far. It outlives the screens, and follows to another shop. */
-export function useBookingDraft() {
-  const [draft, setDraft, loaded] = useStoredSetting('booking-draft', draftSchema, BLANK);
+// Kept apart, so that a link reaches no other booking and replaces nothing typed there.
+const KEYS = { plain: 'booking-draft', linked: 'linked-booking-draft' };
+
+/** What has been filled in so far. It outlives the screens; a plain one follows to another shop. */
+export function useStoredDraft(kind: keyof typeof KEYS) {
+  const [draft, setDraft, loaded] = useStoredSetting(KEYS[kind], draftSchema, BLANK);
+  // An unchanged draft keeps its id, so sending it again cannot book twice.
+  const replace = (next: BookingDraft) => setDraft({ ...next, id: newId() });
   return {
     draft,
     loaded,
-    // An unchanged draft keeps its id, so sending it again cannot book twice.
-    update: (change: BookingDraft) => setDraft({ ...draft, ...change, id: newId() }),
+    replace,
+    update: (change: BookingDraft) => replace({ ...draft, ...change }),
     clear: () => setDraft(BLANK),
   };
+}
+
+/** The draft of the booking step on screen, with the params that lead to its other steps. */
+export function useBookingDraft() {
+  const { params } = useRoute<ScreenProps<'BookDevice'>['route']>();
+  return { ...useStoredDraft(params.from ? 'linked' : 'plain'), params };
 }

@@ -10,13 +10,17 @@ export type SignedOutRoutes = {
 
 export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History: undefined };
 
+type BookingParams = { shopId: string; from?: 'record' };
+
 export type CustomerRoutes = {
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopsMap: undefined;
   ShopDetail: { shopId: string };
-  BookDevice: { shopId: string };
-  BookIssue: { shopId: string };
-  BookReview: { shopId: string };
+  BookDevice: BookingParams;
+  BookIssue: BookingParams;
+  BookReview: BookingParams;
+  Devices: undefined;
+  Device: { deviceId: string };
   Repair: { repairId: string };
   Profile: undefined;
 };

@@ -5,11 +5,11 @@ import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { KindTiles } from './KindTiles';
 
-export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop: Shop }) {
+export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop?: Shop }) {
   const { t } = useTranslation();
   const { control, setFocus } = form;
   const kind = useController({ control, name: 'kind' });
-  const takesAll = shop.deviceKinds.length === DEVICE_KINDS.length;
+  const takesAll = !shop || shop.deviceKinds.length === DEVICE_KINDS.length;
   return (
     <>
       <FieldFrame
@@ -19,7 +19,7 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
       >
         <KindTiles
           selected={[kind.field.value]}
-          available={shop.deviceKinds}
+          available={shop?.deviceKinds}
           onPress={kind.field.onChange}
         />
       </FieldFrame>

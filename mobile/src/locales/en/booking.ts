@@ -10,7 +10,13 @@ export const slots = {
 export const booking = {
   title: 'Book a repair',
   limitAction: 'See my repairs',
+  gone: {
+    title: 'This shop can no longer take this booking',
+    text: 'Choose another shop, and what is filled in so far comes with you.',
+    action: 'Find another shop',
+  },
   device: {
+    removed: 'You removed this device. Booking with these details adds it to My devices again.',
     question: 'Which device is it?',
     saved: 'Your devices',
     showAll: 'Show all {{total}} devices',
@@ -39,4 +45,12 @@ export const booking = {
     submit: 'Submit',
     sent: 'Request sent',
   },
+};
+
+export const follows = {
+  again: 'Booked again from {{reference}}',
+  warranty: 'Warranty claim on {{reference}}',
+  drop: 'Remove the link to this record',
+  open: 'Open the earlier record',
+  elsewhere: 'That record is another shop’s',
 };

@@ -7,19 +7,22 @@ import { BookingStep } from '@/components/booking/BookingStep';
 import { DeviceFields } from '@/components/booking/DeviceFields';
 import { SavedDevices } from '@/components/booking/SavedDevices';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormChanges } from '@/hooks/useFormChanges';
+import { linkOf } from '@/lib/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { BookingGate } from './BookingGate';
+import { LinkNotice } from './LinkNotice';
 
 const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
 
 function DeviceStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft, update } = useBookingDraft();
+  const { draft, update, params } = useBookingDraft();
   const saved = useDevices().data ?? [];
   const draftFits = !draft.device?.kind || shop.deviceKinds.includes(draft.device.kind);
   const form = useForm({
@@ -32,7 +35,7 @@ function DeviceStep({ shop }: { shop: Shop }) {
 
   const next = form.handleSubmit((device) => {
     update({ device: chosen ?? device });
-    navigation.navigate('BookIssue', { shopId: shop.id });
+    navigation.navigate('BookIssue', params);
   });
 
   return (
@@ -40,6 +43,10 @@ function DeviceStep({ shop }: { shop: Shop }) {
       name="device"
       footer={<Button label={t('common.next')} icon="arrow-forward" onPress={next} />}
     >
+      <LinkNotice />
+      {linkOf(draft) && !chosen && (
+        <Notice tone="amber" icon="information-circle-outline" text={t('booking.device.removed')} />
+      )}
       {saved.length > 0 && (
         <SavedDevices
           devices={saved}

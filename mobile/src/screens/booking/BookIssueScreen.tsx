@@ -10,19 +10,20 @@ import { useNow } from '@/hooks/useNow';
 import { stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 import { BookingGate } from './BookingGate';
+import { LinkNotice } from './LinkNotice';
 
 function IssueStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { draft, update } = useBookingDraft();
+  const { draft, update, params } = useBookingDraft();
   const issue = draft.issue ?? '';
   const problem = bookingSchema.shape.issue.safeParse(issue).error?.issues[0]?.message;
   const preferredSlot = stillOffered(draft.preferredSlot, shop, now);
 
   const next = () => {
     update({ preferredSlot });
-    navigation.navigate('BookReview', { shopId: shop.id });
+    navigation.navigate('BookReview', params);
   };
 
   return (
@@ -37,6 +38,7 @@ function IssueStep({ shop }: { shop: Shop }) {
         />
       }
     >
+      <LinkNotice />
       <Field
         multiline
         label={t('booking.issue.label')}

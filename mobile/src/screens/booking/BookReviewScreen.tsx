@@ -9,27 +9,35 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useDevices } from '@/hooks/useDevices';
 import { useBookRepair } from '@/hooks/useRepairs';
+import { linkOf } from '@/lib/bookingDraft';
 import { deviceName } from '@/lib/deviceName';
 import { formatSlot } from '@/lib/shopTime';
 import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { KIND_ICONS } from '@/theme/icons';
 import { BookingGate } from './BookingGate';
+import { LinkNotice } from './LinkNotice';
 
 function ReviewStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
-  const { draft, clear } = useBookingDraft();
+  const { draft, clear, params } = useBookingDraft();
   const book = useBookRepair();
-  const shopId = shop.id;
-  const booking = bookingSchema.safeParse({ ...draft, shopId }).data;
+  const device = useDevices().data?.find(({ id }) => id === draft.device?.id) ?? draft.device;
+  const booking = bookingSchema.safeParse({
+    ...draft,
+    device,
+    shopId: shop.id,
+    follows: linkOf(draft),
+  }).data;
 
   // A link can lead here before the earlier steps are filled in.
   const incomplete = !booking && book.isIdle;
   useEffect(() => {
-    if (incomplete) navigation.popTo('BookDevice', { shopId });
-  }, [incomplete, navigation, shopId]);
+    if (incomplete) navigation.popTo('BookDevice', params);
+  }, [incomplete, navigation, params]);
   if (!booking) return null;
 
   const onSuccess = ({ id }: Repair) => {
@@ -42,7 +50,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
     });
     clear();
   };
-  const editIssue = () => navigation.popTo('BookIssue', { shopId });
+  const editIssue = () => navigation.popTo('BookIssue', params);
 
   return (
     <BookingStep
@@ -59,6 +67,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
         </>
       }
     >
+      <LinkNotice />
       <Menu>
         <ReviewRow
           icon="storefront-outline"
@@ -71,7 +80,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
           label={t('booking.review.device')}
           value={deviceName(booking.device)}
           detail={booking.device.serial}
-          onEdit={() => navigation.popTo('BookDevice', { shopId })}
+          onEdit={() => navigation.popTo('BookDevice', params)}
         />
         <ReviewRow
           icon="chatbox-ellipses-outline"

@@ -7,9 +7,12 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useDevices } from '@/hooks/useDevices';
 import { useRepairs } from '@/hooks/useRepairs';
 import { useShop } from '@/hooks/useShops';
-import { translateProblem } from '@/lib/problems';
+import { linkOf } from '@/lib/bookingDraft';
+import { refusalOf, translateProblem } from '@/lib/problems';
+import { ShopGone } from './ShopGone';
 
 const [, LIMIT_MESSAGE] = REFUSALS.repair_limit;
 
@@ -26,8 +29,17 @@ export function BookingGate({
   const shop = useShop(shopId);
   const { draft, loaded } = useBookingDraft();
   const others = useRepairs().data?.filter(({ id }) => id !== draft.id) ?? [];
+  const devices = useDevices();
+  const link = linkOf(draft);
 
+  if (loaded && refusalOf(shop.error)?.code === 'not_found') return <ShopGone />;
   if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
+  if (link) {
+    // The record has the device as it was then; only the saved list knows it as it is now.
+    if (!devices.data) return <LoadingScreen title={t('booking.title')} source={devices} />;
+    const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
+    if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
+  }
   if (others.length < LIMITS.activeRepairs) return <Step shop={shop.data} />;
   return (
     <Screen title={t('booking.title')}>

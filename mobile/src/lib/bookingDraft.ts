@@ -1,0 +1,29 @@
+import { deviceSchema, recordLinkSchema, type RecordLink, type Repair } from '@mendlane/domain';
+import * as z from 'zod';
+
+export const draftSchema = z.object({
+  id: z.string().optional(),
+  device: deviceSchema.partial().optional(),
+  issue: z.string().optional(),
+  preferredSlot: z.string().nullish(),
+  link: recordLinkSchema.extend({ reference: z.string(), deviceId: z.string() }).optional(),
+});
+export type BookingDraft = z.infer<typeof draftSchema>;
+
+/** Prefills a booking from a record, keeping what was already typed about that same record. */
+export function draftFromRecord(
+  { id, reference, deviceId, device, intake, issue }: Repair,
+  reason: RecordLink['reason'],
+  earlier: BookingDraft,
+): BookingDraft {
+  return {
+    issue,
+    ...(earlier.link?.repairId === id && earlier),
+    device: { ...device, serial: intake?.serial ?? device.serial },
+    link: { repairId: id, reason, reference, deviceId },
+  };
+}
+
+/** A link holds only while the booking is for the record's own device. */
+export const linkOf = ({ link, device }: BookingDraft) =>
+  link?.deviceId === device?.id ? link : undefined;
