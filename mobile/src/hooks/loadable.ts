@@ -5,3 +5,10 @@ export interface Loadable<Data> {
   /** Asks the server again. It never rejects: a failure shows in `error`. */
   refresh: () => Promise<unknown>;
 }
+
+export interface Paged<Item> extends Loadable<Item[]> {
+  hasMore: boolean;
+  /** Why the next page did not come. */
+  moreError: Error | null;
+  loadMore: () => void;
+}

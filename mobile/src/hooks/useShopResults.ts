@@ -3,22 +3,18 @@ import type { Shop, ShopPage } from '@mendlane/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { fetchShops } from '@/api/shops';
-import type { Loadable } from './loadable';
+import type { Paged } from './loadable';
 import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
 import { useRememberShops } from './useShops';
 
 const FIX_GRACE_MS = 1500;
 
-export interface ShopResults extends Loadable<Shop[]> {
+export interface ShopResults extends Paged<Shop> {
   /** How many match around the origin. Unknown without one, and for saved shops. */
   nearby: number | undefined;
   /** When the oldest was seen, if these are shops from before the server went out of reach. */
   savedAt: Date | null;
-  hasMore: boolean;
-  /** Why the next page did not come. */
-  moreError: Error | null;
-  loadMore: () => void;
 }
 
 function joinPages({ pages }: { pages: ShopPage[] }) {

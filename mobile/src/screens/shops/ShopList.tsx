@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
+import { NextPage } from '@/components/layout/NextPage';
 import { ShopCard } from '@/components/shops/ShopCard';
 import { useNow } from '@/hooks/useNow';
 import { useOrigin } from '@/hooks/useOrigin';
@@ -11,7 +12,6 @@ import { useShopResults } from '@/hooks/useShopResults';
 import { groupShops } from '@/lib/shopGroups';
 import { LocationPrompt } from './LocationPrompt';
 import { MapPanel } from './MapPanel';
-import { NextPage } from './NextPage';
 import { NothingNearby } from './NothingNearby';
 import { ResultsBar } from './ResultsBar';
 import { SavedShopsNote } from './SavedShopsNote';
@@ -32,7 +32,7 @@ export function ShopList({ withMap }: { withMap: boolean }) {
       subject={hashKey([filters, sort])}
       revealedId={selected?.id}
       onEndReached={results.moreError ? undefined : results.loadMore}
-      footer={<NextPage results={results} />}
+      footer={<NextPage of="shops" results={results} />}
       renderCard={(shop) => (
         <ShopCard
           shop={shop}
