@@ -78,12 +78,13 @@ export function useMoveRepair(id: string) {
 }
 
 /** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
-export function useMarkRead({ id, unread, events, messageCount }: Repair): void {
+export function useMarkRead({ id, unread, events, messageCount, addenda }: Repair): void {
   const focused = useIsFocused();
   const online = useConnectionState() === 'online';
   const due = focused && online && unread > 0;
 
   useEffect(() => {
-    if (due) markRead(id, { events: events.length, messages: messageCount }).catch(() => undefined);
-  }, [due, id, events.length, messageCount]);
+    const seen = { events: events.length, messages: messageCount, addenda: addenda.length };
+    if (due) markRead(id, seen).catch(() => undefined);
+  }, [due, id, events.length, messageCount, addenda.length]);
 }

@@ -1,7 +1,7 @@
 import { dateInZone, type Repair, type Status } from '@mendlane/domain';
 import { t } from 'i18next';
-import { formatInstant } from './dates';
 import { groupByTitle, type Group } from './groups';
+import { formatClosing } from './recordFacts';
 
 const earliestFirst = (timeOf: (repair: Repair) => string) => (a: Repair, b: Repair) =>
   Date.parse(timeOf(a)) - Date.parse(timeOf(b));
@@ -23,7 +23,7 @@ export const groupForCustomer = (repairs: Repair[]): Group<Repair>[] =>
   }));
 
 export const groupByClosingMonth = (records: Repair[]): Group<Repair>[] =>
-  groupByTitle(records, (record) => formatInstant(record.closedAt ?? record.updatedAt, 'month'));
+  groupByTitle(records, (record) => formatClosing(record, 'month'));
 
 const BENCH_STATUSES: Status[] = [
   'accepted',

@@ -1,7 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { useRepairs } from '@/hooks/useRepairs';
+import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { countUnread } from '@/lib/repairGroups';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
@@ -22,7 +22,10 @@ const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes>();
 
 function CustomerHome() {
   const { t } = useTranslation();
-  const unread = { Repairs: countUnread(useRepairs().data ?? []) };
+  const unread = {
+    Repairs: countUnread(useRepairs().data ?? []),
+    History: countUnread(useHistory().data ?? []),
+  };
   return (
     <Tabs.Navigator
       tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
@@ -36,7 +39,11 @@ function CustomerHome() {
         options={{ title: t('shops.tab'), swipeEnabled: false }}
       />
       <Tabs.Screen name="Repairs" component={RepairsScreen} options={{ title: t('repairs.tab') }} />
-      <Tabs.Screen name="History" component={HistoryScreen} options={{ title: t('history.tab') }} />
+      <Tabs.Screen
+        name="History"
+        component={HistoryScreen}
+        options={{ title: t('history.tab'), swipeEnabled: false }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,11 +1,13 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { useRepairs } from '@/hooks/useRepairs';
+import { useHistory, useRepairs } from '@/hooks/useRepairs';
+import { hasUnreadAddendum } from '@/lib/recordFacts';
 import { countUnread } from '@/lib/repairGroups';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
+import { RecordsScreen } from '@/screens/history/RecordsScreen';
 import { OwnShopScreen } from '@/screens/own-shop/OwnShopScreen';
 import { ShopEditScreen } from '@/screens/own-shop/ShopEditScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
@@ -20,7 +22,11 @@ function StaffHome() {
   const { t } = useTranslation();
   const repairs = useRepairs().data ?? [];
   const inProgress = repairs.filter(({ status }) => status !== 'submitted');
-  const unread = { Queue: repairs.length - inProgress.length, InProgress: countUnread(inProgress) };
+  const amended = (useHistory().data ?? []).filter(hasUnreadAddendum);
+  const unread = {
+    Queue: repairs.length - inProgress.length,
+    InProgress: countUnread(inProgress) + amended.length,
+  };
   return (
     <Tabs.Navigator
       tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
@@ -43,6 +49,7 @@ export function StaffNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="StaffHome" component={StaffHome} />
       <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
     </Stack.Navigator>

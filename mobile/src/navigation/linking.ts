@@ -35,6 +35,7 @@ const CONFIGS: Record<Audience, Config> = {
     initialRouteName: 'StaffHome',
     screens: {
       StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
+      Records: 'records',
       ShopEdit: `shop/${sectionOf(SHOP_SECTIONS)}`,
       ...SIGNED_IN,
     },

@@ -30,6 +30,7 @@ export type StaffTabRoutes = { Queue: undefined; InProgress: undefined; OwnShop:
 export type StaffRoutes = {
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   Repair: { repairId: string };
+  Records: undefined;
   ShopEdit: { section: ShopSection };
   Profile: undefined;
 };

@@ -1,4 +1,5 @@
 import { isClosed, type Message, type Repair, type Role } from '@mendlane/domain';
+import { hasUnreadAddendum } from '@/lib/recordFacts';
 import type { Cache } from './cache';
 
 export type SavedRepairs = ReturnType<typeof savedRepairs>;
@@ -24,8 +25,9 @@ const SAVE_MESSAGES = `
   where value ->> 'repairId' in (select id from repairs)`;
 
 export function savedRepairs(cache: Cache, role: Role | null) {
-  // A shop's records grow without end, so they stay on the server.
-  const keeps = ({ status }: Repair) => role === 'customer' || !isClosed(status);
+  // A shop's records grow without end, so they stay on the server once they are read.
+  const keeps = (repair: Repair) =>
+    role === 'customer' || !isClosed(repair.status) || hasUnreadAddendum(repair);
 
   return {
     all: () => cache.bodies<Repair>('select body from repairs'),

@@ -18,5 +18,7 @@ test('a message reaches the open repair, and only that repair is marked read', a
   const message = aMessage({ repairId: repair.id });
   server.publish([{ ...repair, version: 9, messageCount: 1, unread: 1 }], [message]);
   await screen.findByText(message.body);
-  await waitFor(() => expect(marks()).toEqual([{ id: repair.id, events: 2, messages: 1 }]));
+  await waitFor(() =>
+    expect(marks()).toEqual([{ id: repair.id, events: 2, messages: 1, addenda: 0 }]),
+  );
 });

@@ -2,16 +2,15 @@ import type { Message } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { formatMoment } from '@/lib/relativeTime';
 
 export function MessageBubble({
   message,
   own,
-  now,
+  when,
 }: {
   message: Message;
   own: boolean;
-  now: Date;
+  when: string;
 }) {
   const { t } = useTranslation();
   return (
@@ -31,7 +30,7 @@ export function MessageBubble({
         </Text>
       </View>
       <Text variant="caption" className="px-1">
-        {message.senderName} · {formatMoment(message.at, now)}
+        {message.senderName} · {when}
       </Text>
     </View>
   );

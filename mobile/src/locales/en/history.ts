@@ -1,3 +1,5 @@
+import { CHARGE_KIND_LABELS } from '@mendlane/domain';
+
 export const history = {
   tab: 'History',
   empty: 'No past repairs yet',
@@ -5,9 +7,11 @@ export const history = {
   search: 'Device, shop or reference',
   devices: 'My devices',
   exportAll: 'Export all',
+  fileName: 'Mendlane records',
   summary: {
     repairs_one: 'repair',
     repairs_other: 'repairs',
+    nothing: 'Nothing',
     spent: 'spent',
     inWarranty: 'in warranty',
   },
@@ -16,7 +20,6 @@ export const history = {
     titleWithCount: 'Filter records, {{count}} on',
     all: 'All',
     device: 'Device',
-    anyDevice: 'Any device',
     deviceWithSerial: '{{device}} · {{serial}}',
     year: 'Year',
     warranty: 'Warranty',
@@ -38,9 +41,8 @@ export const history = {
 
 export const shopRecords = {
   title: 'Records',
-  search: 'Customer, device or reference',
-  exportAll: 'Export all records as CSV',
-  unread: 'Closed, with news',
+  search: 'Name, device or reference',
+  unread: 'New addenda',
   empty: 'No records yet',
   moreFailed: 'More records didn’t load',
 };
@@ -49,10 +51,8 @@ export const record = {
   title: 'Service record',
   readOnly: 'Read-only',
   shop: 'Shop',
-  address: 'Address',
   owner: 'Owner',
-  phone: 'Phone',
-  serial: 'Serial {{serial}}',
+  referenceAndSerial: '{{reference}} · Serial {{serial}}',
   call: { customer: 'Call the shop', staff: 'Call the customer' },
   cancelledBy: {
     you: 'Cancelled by you',
@@ -70,7 +70,6 @@ export const record = {
     left_zero: 'Last day of the warranty',
     left_one: '{{count}} day of warranty left',
     left_other: '{{count}} days of warranty left',
-    help: 'If the fault comes back, tell the shop. It will see this record with your request.',
   },
   reported: 'Reported',
   received: 'Received',
@@ -81,19 +80,20 @@ export const record = {
   },
   done: 'Done',
   charges: {
+    title: 'Charged',
     approved: { customer: 'Estimate you approved', staff: 'Approved estimate' },
     declined: 'Estimate declined',
     unanswered: 'Estimate, not answered',
-    part: 'Part',
-    labour: 'Labour',
+    ...CHARGE_KIND_LABELS,
     total: 'Total',
     none: 'No charge recorded',
     over: '{{amount}} more than the approved estimate',
-    under: '{{amount}} less than the approved estimate',
   },
   shopTime: 'Dates and times are in shop time.',
   addenda: {
     title: 'Addenda',
+    count_one: '{{count}} addendum',
+    count_other: '{{count}} addenda',
     help: 'This record never changes. A correction or a later note is kept beside it.',
     add: 'Add an addendum',
     notice: {

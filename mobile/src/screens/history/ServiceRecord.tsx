@@ -1,21 +1,59 @@
 import type { Repair, Role } from '@mendlane/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordCharges } from '@/components/history/RecordCharges';
+import { RecordStory } from '@/components/history/RecordStory';
 import { RecordSummary } from '@/components/history/RecordSummary';
 import { Screen } from '@/components/layout/Screen';
-import { RepairDetails } from '@/components/repairs/RepairDetails';
+import { CallButton } from '@/components/repairs/CallButton';
 import { Timeline } from '@/components/repairs/Timeline';
+import { IconLine } from '@/components/ui/IconLine';
+import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/hooks/useNow';
+import { closingOf, earlyEnding, hasUnreadAddendum } from '@/lib/recordFacts';
+import { STATUS_LOOKS } from '@/lib/repairStages';
+import { differsFromOwnTime } from '@/lib/shopTime';
+import { FollowsRow } from '@/screens/repairs/FollowsRow';
 import { Thread } from '@/screens/repairs/Thread';
+import { Addenda } from './Addenda';
+import { RecordActions } from './RecordActions';
+import { WarrantyNotice } from './WarrantyNotice';
 
 export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) {
   const { t } = useTranslation();
   const now = useNow();
+  const ending = earlyEnding(repair, side);
+  const otherSide = side === 'customer' ? repair.shop : repair.customer;
+  // Opening a record marks it read, so a new addendum must not wait below the fold.
+  const [addendaFirst] = useState(hasUnreadAddendum(repair));
+  const addenda = <Addenda record={repair} side={side} />;
+
   return (
-    <Screen title={t('record.title')}>
-      <RecordSummary record={repair} />
-      <RepairDetails repair={repair} />
+    <Screen
+      title={t('record.title')}
+      titleAction={<CallButton phone={otherSide.phone} label={t(`record.call.${side}`)} />}
+      footer={<RecordActions record={repair} side={side} />}
+    >
+      <RecordSummary record={repair} now={now} />
+      {addendaFirst && addenda}
+      {ending && (
+        <Notice
+          icon="close-circle-outline"
+          tone={STATUS_LOOKS[repair.status].tone}
+          title={ending.title}
+          text={ending.reason ?? undefined}
+        />
+      )}
+      <FollowsRow repair={repair} />
+      <RecordStory record={repair} />
+      <RecordCharges record={repair} side={side} />
+      <WarrantyNotice record={repair} side={side} now={now} />
+      {!addendaFirst && addenda}
       <Timeline repair={repair} now={now} />
       {repair.messageCount > 0 && <Thread repair={repair} side={side} now={now} />}
+      {differsFromOwnTime(closingOf(repair), repair.shop.timezone) && (
+        <IconLine icon="time-outline" text={t('record.shopTime')} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,36 @@
+import { LIMITS } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { FilterToggle } from '@/components/ui/FilterToggle';
+import { SearchField } from '@/components/ui/SearchField';
+import { countSheetFilters, RecordFilterSheet, type FilterSheetProps } from './RecordFilterSheet';
+
+/** Stays above a list of records as it scrolls. */
+export function RecordSearch({ label, ...sheet }: FilterSheetProps & { label: string }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const { filters, onChange } = sheet;
+  const count = countSheetFilters(filters);
+  return (
+    <Column className="flex-row gap-2.5 pb-1 pt-3.5">
+      <View className="flex-1">
+        <SearchField
+          label={label}
+          maxLength={LIMITS.searchChars}
+          value={filters.q ?? ''}
+          onChangeText={(q) => onChange({ ...filters, q })}
+        />
+      </View>
+      <FilterToggle
+        label={
+          count > 0 ? t('history.filters.titleWithCount', { count }) : t('history.filters.title')
+        }
+        count={count}
+        onPress={() => setOpen(true)}
+      />
+      {open && <RecordFilterSheet {...sheet} onClose={() => setOpen(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,56 @@
+import { useAccountData } from '@context/SessionContext';
+import type { NewAddendum, Repair } from '@mendlane/domain';
+import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
+import { addAddendum, fetchRecords } from '@/api/records';
+import type { RecordFilters } from '@/lib/recordFilters';
+import type { Paged } from './loadable';
+
+const TYPING_PAUSE_MS = 150;
+
+/** A shop's records, searched and paged on the server. */
+export function useShopRecords(filters: RecordFilters): Paged<Repair> {
+  const { replica } = useAccountData();
+  const held = useStore(replica.store, ({ repairs }) => repairs);
+  const [q] = useDebounce(filters.q?.trim(), TYPING_PAUSE_MS);
+  const search = { ...filters, q: q === '' ? undefined : q };
+
+  const query = useInfiniteQuery({
+    queryKey: ['records', search],
+    queryFn: ({ pageParam: cursor, signal }) => fetchRecords({ ...search, cursor }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+
+  // The feed brings addenda and read marks that are newer than a page.
+  const records = query.data?.pages
+    .flatMap(({ items }) => items)
+    .map((listed) => {
+      const copy = held.get(listed.id);
+      return copy && copy.version > listed.version ? copy : listed;
+    });
+  const outdated = query.isPlaceholderData || q !== filters.q?.trim();
+
+  return {
+    // The last search's cards stay while the next one loads, but not its "nothing matches".
+    data: outdated && records?.length === 0 ? undefined : records,
+    error: query.error,
+    refresh: () => query.refetch(),
+    hasMore: query.hasNextPage,
+    moreError: query.isFetchNextPageError && !query.isFetchingNextPage ? query.error : null,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+  };
+}
+
+export function useAddAddendum(repairId: string) {
+  const { replica } = useAccountData();
+  return useMutation({
+    mutationFn: (addendum: NewAddendum) => addAddendum(repairId, addendum),
+    onSuccess: (repair) => replica.accept({ repairs: [repair] }),
+  });
+}

@@ -1,0 +1,44 @@
+import type { Repair, Role } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { formatInstant } from '@/lib/dates';
+import { AddendumSheet } from './AddendumSheet';
+
+export function Addenda({ record, side }: { record: Repair; side: Role }) {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  return (
+    <Section title={t('record.addenda.title')}>
+      <Text variant="meta">{t('record.addenda.help')}</Text>
+      {record.addenda.length > 0 && (
+        <View role="list" aria-label={t('record.addenda.title')} className="gap-2.5">
+          {record.addenda.map(({ id, body, byName, byRole, at }) => (
+            <View key={id} role="listitem">
+              <Card className="gap-1">
+                <Text variant="label" weight="bold">
+                  {t(`record.addenda.by.${byRole}`, { name: byName })}
+                </Text>
+                <Text selectable>{body}</Text>
+                <Text variant="caption">{formatInstant(at, 'dateTime', record.shop.timezone)}</Text>
+              </Card>
+            </View>
+          ))}
+        </View>
+      )}
+      <Button
+        look="secondary"
+        leadingIcon="add"
+        label={t('record.addenda.add')}
+        onPress={() => setAdding(true)}
+      />
+      {adding && (
+        <AddendumSheet repairId={record.id} side={side} onClose={() => setAdding(false)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Repair, Role } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { repairUrl } from '@/api/repairs';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { useBookAgain } from '@/hooks/useBookAgain';
+import { useExport } from '@/hooks/useExport';
+
+export function RecordActions({ record, side }: { record: Repair; side: Role }) {
+  const { t } = useTranslation();
+  const bookAgain = useBookAgain();
+  const pdf = useExport();
+  const file = {
+    path: `${repairUrl(record.id)}/record.pdf`,
+    fileName: `${t('record.title')} ${record.reference}.pdf`,
+  };
+  return (
+    <>
+      <FailureNotice error={pdf.error} />
+      <ButtonRow>
+        {side === 'customer' && (
+          <Button
+            look="secondary"
+            label={t('record.bookAgain')}
+            onPress={() => bookAgain(record, 'again')}
+          />
+        )}
+        <Button
+          label={t('record.savePdf')}
+          icon="download-outline"
+          busy={pdf.isPending}
+          onPress={() => pdf.mutate(file)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
