@@ -53,7 +53,9 @@ test('a new shop and a new customer take a repair from sign-up to its record', a
     await makeMove(staff, 'Check in');
     await makeMove(staff, 'Diagnose');
     await makeMove(staff, 'Start repair', { 'Note for the customer': 'Replacing the port.' });
-    await makeMove(staff, 'Mark ready');
+    await button(staff, 'Mark ready').click();
+    await control(staff, 'radio', 'Repaired').click();
+    await confirmSheet(staff, 'Mark ready');
   });
 
   await test.step('the customer collects with their code', async () => {

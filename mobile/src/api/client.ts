@@ -21,7 +21,7 @@ interface Call extends Pick<
   'data' | 'signal' | 'timeout' | 'responseType'
 > {
   url: string;
-  method?: 'GET' | 'POST' | 'PATCH';
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   params?: object;
   /** Whether arriving twice is harmless, as it is for a read or a write that carries its id. */
   repeatable?: boolean;

@@ -1,33 +1,87 @@
 import {
+  chargeLineSchema,
   moveSchema,
+  outcomeField,
   parseMoney,
   requiredDetail,
+  totalOf,
+  typedLinesSchema,
   type Move,
   type Repair,
   type Status,
 } from '@mendlane/domain';
+import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import { region } from '@/platform/region';
 
-const typedMoveSchema = moveSchema.extend({ estimate: z.string() });
+const lineRowSchema = chargeLineSchema.extend({ amountMinor: z.string() });
+type LineRow = z.infer<typeof lineRowSchema>;
+
+const typedMoveSchema = moveSchema.extend({
+  estimate: z.string(),
+  lines: z.array(lineRowSchema),
+  warrantyDays: z.number().or(z.nan()).optional(),
+});
 export type TypedMove = z.input<typeof typedMoveSchema>;
+
+export interface MoveFieldProps {
+  control: Control<TypedMove, unknown, Move>;
+  repair: Repair;
+}
 
 export const takesEstimate = (to: Status): boolean =>
   to === 'accepted' || to === 'diagnosing' || to === 'info_needed' || to === 'repairing';
 
+const readMoney = (text: string, currency: string) =>
+  parseMoney(text, currency, region.decimalMark);
+
+/** The sum of the amounts that can be read so far. */
+export const runningTotal = (rows: LineRow[], currency: string): number =>
+  totalOf(
+    rows
+      .map((row) => readMoney(row.amountMinor, currency))
+      .map((amount) => ({ amountMinor: amount.ok ? amount.value : 0 })),
+  );
+
+export const isBlankRow = ({ description, amountMinor }: LineRow): boolean =>
+  `${description}${amountMinor}`.trim() === '';
+
 /** A staff move as it is typed, read into the move that is sent. */
 export const moveFormSchema = (repair: Repair) =>
-  typedMoveSchema.transform(({ estimate, ...move }, context): Move => {
-    const refuse = (field: keyof TypedMove, message: string) =>
-      context.addIssue({ code: 'custom', path: [field], message });
+  typedMoveSchema.transform(({ estimate, lines, warrantyDays, ...move }, context): Move => {
+    const refuse = (path: PropertyKey[], message: string) =>
+      context.addIssue({ code: 'custom', path, message });
+
+    function checked<Value>(field: keyof Move, schema: z.ZodType<Value>, value: unknown) {
+      const { data, error } = schema.safeParse(value);
+      for (const { path, message } of error?.issues ?? []) refuse([field, ...path], message);
+      return data;
+    }
+
+    function amountAt(path: PropertyKey[], text: string): number {
+      const amount = readMoney(text, repair.currency);
+      if (!amount.ok) refuse(path, amount.problem);
+      return amount.ok ? amount.value : 0;
+    }
 
     const detail = requiredDetail(move.to, 'staff');
-    if (detail && !move[detail.field]) refuse(detail.field, detail.problem);
-    if (estimate.trim() === '') return move;
+    if (detail && !move[detail.field]) refuse([detail.field], detail.problem);
 
-    const amount = parseMoney(estimate, repair.currency, region.decimalMark);
-    if (!amount.ok) refuse('estimate', amount.problem);
-    return amount.ok && amount.value !== repair.estimateMinor
-      ? { ...move, estimateMinor: amount.value }
-      : move;
+    if (move.to === 'ready') {
+      const priced = lines.map((row, index) => ({
+        ...row,
+        amountMinor: amountAt(['lines', index, 'amountMinor'], row.amountMinor),
+      }));
+      const days = move.outcome === 'repaired' ? warrantyDays : undefined;
+      return {
+        ...move,
+        outcome: checked('outcome', outcomeField, move.outcome),
+        lines: checked('lines', typedLinesSchema, priced),
+        warrantyDays: checked('warrantyDays', moveSchema.shape.warrantyDays, days),
+      };
+    }
+
+    if (!takesEstimate(move.to) || estimate.trim() === '') return move;
+    const estimateMinor = amountAt(['estimate'], estimate);
+    return estimateMinor === repair.estimateMinor ? move : { ...move, estimateMinor };
   });

@@ -1,15 +1,20 @@
 import { dateInZone, type Repair, type Status } from '@mendlane/domain';
 import { t } from 'i18next';
+import { unansweredEstimate } from './estimates';
 import { groupByTitle, type Group } from './groups';
 import { formatClosing } from './recordFacts';
 
 const earliestFirst = (timeOf: (repair: Repair) => string) => (a: Repair, b: Repair) =>
   Date.parse(timeOf(a)) - Date.parse(timeOf(b));
 
+export const needsAnswer = (repair: Repair): boolean =>
+  repair.awaitingReply || unansweredEstimate(repair) !== null;
+
 const CUSTOMER_GROUPS = ['needsYou', 'atTheShop', 'upcoming'] as const;
 
-function customerGroupOf({ status, awaitingReply }: Repair): (typeof CUSTOMER_GROUPS)[number] {
-  if (status === 'ready' || awaitingReply) return 'needsYou';
+function customerGroupOf(repair: Repair): (typeof CUSTOMER_GROUPS)[number] {
+  const { status } = repair;
+  if (status === 'ready' || needsAnswer(repair)) return 'needsYou';
   return status === 'submitted' || status === 'accepted' ? 'upcoming' : 'atTheShop';
 }
 

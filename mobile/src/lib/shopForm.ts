@@ -12,7 +12,7 @@ export interface ShopSectionProps {
 export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
 export type SetupSection = (typeof SETUP_SECTIONS)[number];
 
-export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures'] as const;
+export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty'] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 
 export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
@@ -21,6 +21,7 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   hours: ['hours'],
   address: ['country', 'addressText', 'phone'],
   closures: ['closures'],
+  warranty: ['warrantyDays'],
 };
 
 export const valuesOfSection = <Values extends TypedShop>(section: ShopSection, values: Values) =>

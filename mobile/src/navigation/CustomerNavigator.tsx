@@ -1,12 +1,15 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { useKeepDevices } from '@/hooks/useDevices';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { countUnread } from '@/lib/repairGroups';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
 import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
+import { DeviceScreen } from '@/screens/devices/DeviceScreen';
+import { DevicesScreen } from '@/screens/devices/DevicesScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
@@ -49,6 +52,7 @@ function CustomerHome() {
 }
 
 export function CustomerNavigator() {
+  useKeepDevices();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
@@ -63,6 +67,8 @@ export function CustomerNavigator() {
       <Stack.Screen name="BookIssue" component={BookIssueScreen} />
       <Stack.Screen name="BookReview" component={BookReviewScreen} />
       <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Device" component={DeviceScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
     </Stack.Navigator>
   );

@@ -28,6 +28,8 @@ const CONFIGS: Record<Audience, Config> = {
       BookDevice: 'shops/:shopId/book',
       BookIssue: 'shops/:shopId/book/issue',
       BookReview: 'shops/:shopId/book/review',
+      Devices: 'devices',
+      Device: 'devices/:deviceId',
       ...SIGNED_IN,
     },
   },

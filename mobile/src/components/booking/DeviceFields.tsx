@@ -3,7 +3,10 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { newId } from '@/platform/ids';
 import { KindTiles } from './KindTiles';
+
+export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
 
 export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop?: Shop }) {
   const { t } = useTranslation();

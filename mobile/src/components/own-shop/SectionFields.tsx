@@ -5,6 +5,7 @@ import { BasicsFields } from './BasicsFields';
 import { ClosuresFields } from './ClosuresFields';
 import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
+import { WarrantyFields } from './WarrantyFields';
 
 const FIELDS = {
   basics: BasicsFields,
@@ -12,6 +13,7 @@ const FIELDS = {
   hours: HoursFields,
   address: AddressFields,
   closures: ClosuresFields,
+  warranty: WarrantyFields,
 };
 
 interface Props extends ShopSectionProps {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/estimates';
 
 /** What the customer has to do now, when there is something. */
 export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: () => void }) {
@@ -37,14 +38,16 @@ export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: (
       />
     );
   }
-  const question = repair.events.findLast(({ to }) => to === 'info_needed')?.note ?? undefined;
+  const question = openQuestion(repair);
+  // A question that came with a price is asked by the estimate's own card.
+  if (unansweredEstimate(repair) !== null && question === estimateEvent(repair)) return null;
   return (
     <Notice
       role="status"
       tone="amber"
       icon="alert-circle"
       title={t('repair.infoNeeded.title')}
-      text={question}
+      text={question?.note ?? undefined}
     >
       <Button label={t('repair.infoNeeded.reply')} icon="arrow-undo" onPress={onReply} />
     </Notice>

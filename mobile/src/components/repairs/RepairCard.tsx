@@ -5,12 +5,15 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { unansweredEstimate } from '@/lib/estimates';
 import { formatAge } from '@/lib/relativeTime';
+import { needsAnswer } from '@/lib/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairStages';
 import { formatSlot } from '@/lib/shopTime';
 import { RepairHeadline } from './RepairHeadline';
 
 function whatIsNext(repair: Repair, t: TFunction): string | null {
+  if (unansweredEstimate(repair) !== null) return t('estimate.review');
   if (repair.awaitingReply) return t('repairs.answer');
   if (repair.status === 'submitted') return t('repairs.awaitingShop');
   if (repair.status === 'accepted') return formatSlot(repair.confirmedSlot, repair.shop.timezone);
@@ -30,7 +33,7 @@ export function RepairCard({
   const { t } = useTranslation();
   const { tone, stage } = STATUS_LOOKS[repair.status];
   return (
-    <Card onPress={onPress} highlighted={repair.awaitingReply} className="gap-3">
+    <Card onPress={onPress} highlighted={needsAnswer(repair)} className="gap-3">
       <RepairHeadline repair={repair} subtitle={repair.shop.name} tone={tone} />
       {stage > 1 ? (
         <ProgressSegments filled={stage} total={STAGES.length} color={`${tone}-dot`} />
@@ -41,7 +44,7 @@ export function RepairCard({
         <Text variant="meta">
           {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
         </Text>
-        <Text variant="label" weight="bold" color={repair.awaitingReply ? 'link' : 'ink'}>
+        <Text variant="label" weight="bold" color={needsAnswer(repair) ? 'link' : 'ink'}>
           {whatIsNext(repair, t)}
         </Text>
       </View>

@@ -5,29 +5,34 @@ import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatMoney } from '@/lib/money';
 import { formatSlot } from '@/lib/shopTime';
 
 export function RepairDetails({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
-  const { device, confirmedSlot, preferredSlot, estimateMinor } = repair;
+  const { device, confirmedSlot, preferredSlot, intake } = repair;
+  const serial = intake?.serial ?? device.serial;
   return (
     <Section title={t('repair.details')}>
       <Card className="gap-2.5">
         <Text selectable>{repair.issue}</Text>
         <View className="h-px bg-hairline" />
         <DetailRow label={t('booking.review.device')} value={t(`kinds.one.${device.kind}`)} />
-        {device.serial !== null && <DetailRow label={t('repair.serial')} value={device.serial} />}
+        {serial !== null && (
+          <DetailRow
+            label={t(intake?.serial ? 'intake.checkedSerial' : 'repair.serial')}
+            value={serial}
+          />
+        )}
         <DetailRow
           label={t(confirmedSlot ? 'repair.confirmedSlot' : 'repair.preferredSlot')}
           value={formatSlot(confirmedSlot ?? preferredSlot, repair.shop.timezone)}
         />
-        {estimateMinor !== null && (
-          <DetailRow
-            label={t('repair.estimate')}
-            value={formatMoney(estimateMinor, repair.currency)}
-          />
-        )}
+        {intake?.condition ? (
+          <DetailRow label={t('intake.condition')} value={intake.condition} />
+        ) : null}
+        {intake?.accessories ? (
+          <DetailRow label={t('intake.accessories')} value={intake.accessories} />
+        ) : null}
       </Card>
     </Section>
   );

@@ -1,6 +1,7 @@
 import * as account from './account';
 import * as booking from './booking';
 import * as common from './common';
+import * as devices from './devices';
 import * as history from './history';
 import * as mapView from './mapView';
 import * as repairs from './repairs';
@@ -8,11 +9,13 @@ import * as shops from './shops';
 import * as shopSearch from './shopSearch';
 import * as shopSettings from './shopSettings';
 import * as staff from './staff';
+import * as work from './work';
 
 export const en = {
   ...account,
   ...booking,
   ...common,
+  ...devices,
   ...history,
   ...mapView,
   ...repairs,
@@ -20,4 +23,5 @@ export const en = {
   ...shopSearch,
   ...shopSettings,
   ...staff,
+  ...work,
 };

@@ -1,4 +1,9 @@
-import { MESSAGE_KIND_LABELS, STATUS_LABELS } from '@mendlane/domain';
+import {
+  EVENT_KIND_LABELS,
+  MESSAGE_KIND_LABELS,
+  OUTCOME_LABELS,
+  STATUS_LABELS,
+} from '@mendlane/domain';
 
 export const status = STATUS_LABELS;
 
@@ -28,7 +33,6 @@ export const repair = {
   serial: 'Serial number',
   preferredSlot: 'Preferred drop-off',
   confirmedSlot: 'Drop-off',
-  estimate: 'Estimate',
   timeline: 'Timeline',
   eventSlot: 'Drop-off {{slot}}',
   eventEstimate: 'Estimate {{amount}}',
@@ -52,9 +56,6 @@ export const thread = {
   kinds: MESSAGE_KIND_LABELS,
 };
 
-export const outcomes = {
-  repaired: 'Repaired',
-  not_repairable: 'Could not be repaired',
-  estimate_declined: 'Estimate declined',
-  no_fault_found: 'No fault found',
-};
+export const outcomes = OUTCOME_LABELS;
+
+export const eventKinds = EVENT_KIND_LABELS;

@@ -16,6 +16,10 @@ export const shopForm = {
     question: 'What do you repair?',
     help: 'Customers can book only the kinds you choose.',
   },
+  warranty: {
+    title: 'Warranty',
+    help: 'Filled in whenever you mark a device repaired. You can change it for each repair.',
+  },
   hours: {
     title: 'Opening hours',
     question: 'When are you open?',
@@ -95,6 +99,8 @@ export const ownShop = {
   pending: 'Pending approval',
   pendingHelp:
     'We check every new shop before customers can see it. There’s nothing you need to do meanwhile.',
+  records: 'Records',
+  recordsHelp: 'Search and export closed repairs',
   settings: 'Settings',
   openDays_one: 'Open {{count}} day a week',
   openDays_other: 'Open {{count}} days a week',

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhone, userChangeSchema, type User, type UserChange } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/Field';
+import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useChangeUser } from '@/hooks/useAccount';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
@@ -27,6 +29,7 @@ const editable = ({ name, phone }: User): UserChange => ({
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const change = useChangeUser();
   const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: editable(user) });
@@ -79,6 +82,16 @@ export function ProfileScreen() {
           />
         </Card>
       </Section>
+      {user.role === 'customer' && (
+        <Menu>
+          <MenuRow
+            icon="hardware-chip-outline"
+            title={t('devices.title')}
+            subtitle={t('devices.help')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+        </Menu>
+      )}
       <AccountActions />
       <UnsavedGuard unsaved={isDirty} />
     </Screen>

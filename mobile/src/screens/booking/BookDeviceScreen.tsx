@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BookingStep } from '@/components/booking/BookingStep';
-import { DeviceFields } from '@/components/booking/DeviceFields';
+import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
 import { SavedDevices } from '@/components/booking/SavedDevices';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -13,11 +13,8 @@ import { useDevices } from '@/hooks/useDevices';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { linkOf } from '@/lib/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
-import { newId } from '@/platform/ids';
 import { BookingGate } from './BookingGate';
 import { LinkNotice } from './LinkNotice';
-
-const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
 
 function DeviceStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();

@@ -30,6 +30,14 @@ function ShopSettings({ shop }: { shop: Shop }) {
     <>
       <ShopHero shop={shop} badge={t(shop.approved ? 'ownShop.live' : 'ownShop.hidden')} />
       {!shop.approved && <PendingApproval />}
+      <Menu>
+        <MenuRow
+          icon="file-tray-full-outline"
+          title={t('ownShop.records')}
+          subtitle={t('ownShop.recordsHelp')}
+          onPress={() => navigation.navigate('Records')}
+        />
+      </Menu>
       <Section title={t('ownShop.settings')}>
         <Menu>
           <MenuRow {...rowFor('basics')} icon="storefront-outline" subtitle={shop.name} />
@@ -56,6 +64,12 @@ function ShopSettings({ shop }: { shop: Shop }) {
             icon="hardware-chip-outline"
             tone="violet"
             subtitle={shop.deviceKinds.map((kind) => t(`kinds.many.${kind}`)).join(', ')}
+          />
+          <MenuRow
+            {...rowFor('warranty')}
+            icon="shield-checkmark-outline"
+            tone="emerald"
+            subtitle={t('work.warranty.days', { count: shop.warrantyDays })}
           />
         </Menu>
       </Section>

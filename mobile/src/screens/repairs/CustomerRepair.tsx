@@ -5,12 +5,16 @@ import type { TextInput } from 'react-native';
 import { Screen, type ScreenScroller } from '@/components/layout/Screen';
 import { CallButton } from '@/components/repairs/CallButton';
 import { CustomerBanner } from '@/components/repairs/CustomerBanner';
+import { EstimateStatus } from '@/components/repairs/EstimateStatus';
 import { RepairDetails } from '@/components/repairs/RepairDetails';
 import { RepairHero } from '@/components/repairs/RepairHero';
 import { Timeline } from '@/components/repairs/Timeline';
+import { WorkSummary } from '@/components/repairs/WorkSummary';
 import { useNow } from '@/hooks/useNow';
 import { CancelButton } from './CancelButton';
 import { Composer } from './Composer';
+import { EstimateCard } from './EstimateCard';
+import { FollowsRow } from './FollowsRow';
 import { Thread } from './Thread';
 
 export function CustomerRepair({ repair }: { repair: Repair }) {
@@ -34,6 +38,10 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
     >
       <RepairHero repair={repair} subtitle={repair.shop.name} />
       <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
+      <EstimateCard repair={repair} />
+      {repair.estimateDecision && repair.status !== 'ready' && <EstimateStatus repair={repair} />}
+      <WorkSummary repair={repair} />
+      <FollowsRow repair={repair} />
       <Timeline repair={repair} now={now} />
       <RepairDetails repair={repair} />
       {canMove(repair.status, 'cancelled', 'customer') && <CancelButton repairId={repair.id} />}

@@ -1,0 +1,21 @@
+import type { Repair } from '@mendlane/domain';
+
+/** The amount that the customer has yet to approve or decline. */
+export const unansweredEstimate = ({ estimateMinor, estimateDecision }: Repair): number | null =>
+  estimateDecision === null ? estimateMinor : null;
+
+/** The move with which the shop asked its unanswered question. */
+export const openQuestion = ({ awaitingReply, events }: Repair) =>
+  awaitingReply
+    ? events.findLast(({ kind, to }) => kind === 'move' && to === 'info_needed')
+    : undefined;
+
+/** The move that set the current estimate. */
+export const estimateEvent = ({ events }: Repair) =>
+  events.findLast(({ kind, estimateMinor }) => kind === 'move' && estimateMinor !== null);
+
+export const ESTIMATE_LOOKS = {
+  unanswered: { tone: 'grey', icon: 'hourglass-outline' },
+  approved: { tone: 'emerald', icon: 'checkmark-circle' },
+  declined: { tone: 'rose', icon: 'close-circle' },
+} as const;

@@ -1,0 +1,52 @@
+import { CHARGE_KIND_LABELS } from '@mendlane/domain';
+
+export const intake = {
+  checkSerial: 'The customer gave this. Check it against the device.',
+  readSerial: 'Read it off the device, for the service record.',
+  checkedSerial: 'Serial at check-in',
+  condition: 'Condition',
+  accessories: 'Accessories',
+  usual: {
+    condition: ['No marks', 'Scratches', 'Cracked screen', 'Dents', 'Liquid marks', 'No power'],
+    accessories: ['Charger', 'Cable', 'Case', 'SIM card', 'Memory card', 'Stylus', 'Controller'],
+  },
+};
+
+export const work = {
+  outcome: 'Outcome',
+  done: 'Work done',
+  kinds: CHARGE_KIND_LABELS,
+  add: { part: 'Add a part', labour: 'Add labour' },
+  description: 'Description',
+  lineDescription: 'Line {{line}} description',
+  lineAmount: 'Line {{line}} amount',
+  removeLine: 'Remove line {{line}}',
+  total: 'Total',
+  toPay: 'To pay at pickup',
+  approved: 'Approved estimate',
+  excess: '{{amount}} more than was approved',
+  warranty: {
+    label: 'Warranty days',
+    starts: 'From pickup',
+    days_zero: 'None',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    fromPickup: '{{days}}-day warranty from pickup',
+  },
+};
+
+export const estimate = {
+  title: 'The shop sent an estimate',
+  question: 'Shall they go ahead at this price?',
+  review: 'Review estimate',
+  approve: 'Approve',
+  decline: 'Decline',
+  declineQuestion: 'Decline {{amount}}?',
+  declineHelp: 'The shop will be told, and may send another estimate.',
+  sent: 'Answer sent',
+  state: {
+    unanswered: '{{amount}} estimate not answered yet',
+    approved: '{{amount}} estimate approved',
+    declined: '{{amount}} estimate declined',
+  },
+};

@@ -1,0 +1,75 @@
+import type { EstimateAnswer, Repair } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAnswerEstimate } from '@/hooks/useAnswerEstimate';
+import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/estimates';
+import { formatMoney } from '@/lib/money';
+import { toastSuccess } from '@/lib/toast';
+import { haptics } from '@/platform/haptics';
+
+export function EstimateCard({ repair }: { repair: Repair }) {
+  const { t } = useTranslation();
+  const answer = useAnswerEstimate(repair.id);
+  // An amount, so that the question lapses if the shop changes its estimate meanwhile.
+  const [declining, setDeclining] = useState<number>();
+  const amountMinor = unansweredEstimate(repair);
+  if (amountMinor === null) return null;
+
+  const amount = formatMoney(amountMinor, repair.currency);
+  const event = estimateEvent(repair);
+  const asked = event !== undefined && event === openQuestion(repair);
+  const send = (decision: EstimateAnswer['decision']) =>
+    answer
+      .mutateAsync({ decision, amountMinor })
+      .then(() => toastSuccess(t('estimate.sent')), haptics.failure)
+      .finally(() => setDeclining(undefined));
+
+  return (
+    <Notice
+      role="status"
+      tone="amber"
+      icon="alert-circle"
+      title={t(asked ? 'repair.infoNeeded.title' : 'estimate.title')}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="label" weight="regular" color="amber-text" className="grow basis-36">
+          {event?.note ?? t('estimate.question')}
+        </Text>
+        <Text variant="heading">{amount}</Text>
+      </View>
+      <FailureNotice error={answer.error} />
+      <ButtonRow>
+        <Button
+          look="secondary"
+          label={t('estimate.decline')}
+          disabled={answer.isPending}
+          onPress={() => setDeclining(amountMinor)}
+        />
+        <Button
+          label={t('estimate.approve')}
+          icon="checkmark"
+          busy={answer.isPending && answer.variables.decision === 'approved'}
+          onPress={() => send('approved')}
+        />
+      </ButtonRow>
+      {declining === amountMinor && (
+        <ConfirmSheet
+          destructive
+          title={t('estimate.declineQuestion', { amount })}
+          subtitle={t('estimate.declineHelp')}
+          confirmLabel={t('estimate.decline')}
+          busy={answer.isPending}
+          onConfirm={() => send('declined')}
+          onClose={() => setDeclining(undefined)}
+        />
+      )}
+    </Notice>
+  );
+}
