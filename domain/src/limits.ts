@@ -1,6 +1,7 @@
 /** Every stated limit. Text limits count characters after trimming. */
 export const LIMITS = {
   activeRepairs: 10,
+  savedDevices: 50,
   bookingDays: 14,
   slotMinutes: 30,
   spansPerDay: 4,

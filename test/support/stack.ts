@@ -16,6 +16,7 @@ export interface Stack extends Service {
   mail: MailCatcher;
   database: TestPostgres;
   serverLog: string[];
+  serverPid: () => number | undefined;
   sql: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
   stopServer: (signal?: NodeJS.Signals) => Promise<void>;
   startServer: () => Promise<void>;
@@ -25,7 +26,11 @@ export interface Stack extends Service {
   destroy: () => Promise<void>;
 }
 
-const EMPTY_TABLES = 'truncate users, shops, sign_in_codes cascade';
+// As a replica, the database runs no triggers, so closed records can go too.
+const EMPTY_TABLES = `do $$ begin
+  set local session_replication_role = replica;
+  truncate users, shops, sign_in_codes cascade;
+end $$`;
 
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
 export async function startStack(): Promise<Stack> {
@@ -56,6 +61,7 @@ export async function startStack(): Promise<Stack> {
     mail,
     database,
     serverLog,
+    serverPid: () => server.pid,
     sql: (text, values) => runSql(database.url, text, values),
     stopServer: (signal) => server.stop(signal),
     async startServer() {

@@ -13,6 +13,12 @@ export const REFUSALS = {
   reply_needed: [409, 'Wait for the customer’s answer, or record one, before moving on.'],
   no_open_question: [409, 'There’s no open question to record an answer for.'],
   repair_closed: [409, 'This repair is closed, so its record can’t be changed.'],
+  repair_open: [409, 'This repair is still open. Send a message instead.'],
+  estimate_changed: [409, 'That isn’t the current estimate. Check the amount, then answer again.'],
+  estimate_approved: [
+    409,
+    'This estimate is already approved. Send a message if plans have changed.',
+  ],
   too_large: [413, `A request body is at most ${LIMITS.jsonBodyBytes / 1024} KB.`],
   unsupported_type: [415, 'Send the body as application/json.'],
   invalid: [422, 'Some details need another look.'],
@@ -27,6 +33,15 @@ export const REFUSALS = {
   repair_limit: [
     422,
     `You’ve reached the limit of ${LIMITS.activeRepairs} active repairs. Collect or cancel one to book another.`,
+  ],
+  device_limit: [
+    422,
+    `You’ve reached the limit of ${LIMITS.savedDevices} saved devices. Remove one to add another.`,
+  ],
+  addendum_limit: [422, `Each side can add at most ${LIMITS.addendaPerSide} addenda to a record.`],
+  not_in_warranty: [
+    422,
+    'That repair has no warranty running at this shop. Book a new repair instead.',
   ],
   address_not_found: [422, 'We couldn’t place that address. Add its town or postcode.'],
   address_ambiguous: [422, 'That address could be in more than one place. Choose the right one.'],

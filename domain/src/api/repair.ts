@@ -16,7 +16,7 @@ export const statusEventSchema = z.object({
   to: statusField,
   note: z.string().nullable().describe('The note, question or reason given with the move'),
   confirmedSlot: instantField.nullable().describe('The slot that this move set'),
-  estimateMinor: z.int().nullable().describe('The estimate that this move set'),
+  estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
   byUserId: idField,
   byName: z.string(),
   byRole: roleField,
@@ -64,7 +64,9 @@ export const repairSchema = z.object({
   pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
   events: z.array(statusEventSchema).describe('Oldest first'),
   messageCount: z.int(),
-  unread: z.int().describe('Moves and messages from the other side that yours has not seen'),
+  unread: z
+    .int()
+    .describe('Events, messages and addenda from the other side that yours has not seen'),
   version: z.int().describe('Rises with every change, so the later of two copies can be told'),
   createdAt: instantField,
   updatedAt: instantField,

@@ -36,6 +36,8 @@ export function createClient(app: () => App, token?: string) {
     send,
     get: (url: string) => send({ method: 'GET', url }),
     post: (url: string, body?: object) => send({ method: 'POST', url, body }),
+    put: (url: string, body: object) => send({ method: 'PUT', url, body }),
+    delete: (url: string) => send({ method: 'DELETE', url }),
     patch: (url: string, body: object) => send({ method: 'PATCH', url, body }),
   };
 }

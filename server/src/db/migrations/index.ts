@@ -2,6 +2,8 @@ import { accounts } from './0001-accounts';
 import { shops } from './0002-shops';
 import { repairs } from './0003-repairs';
 import { places } from './0004-places';
+import { freeze } from './0005-freeze';
+import { recordIndex } from './0006-record-index';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +11,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0002-shops': shops,
   '0003-repairs': repairs,
   '0004-places': places,
+  '0005-freeze': freeze,
+  '0006-record-index': recordIndex,
 };

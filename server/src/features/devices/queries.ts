@@ -1,5 +1,6 @@
 import {
   idField,
+  LIMITS,
   type Device,
   type Page,
   type PageQuery,
@@ -13,23 +14,42 @@ import { refuseField } from '../../http/refusal';
 const COLUMNS = ['id', 'kind', 'brand', 'model', 'serial'] as const;
 const cursorSchema = z.tuple([z.int().min(0).pipe(z.coerce.date()), idField]);
 
-/** Adds the device, or updates the owner's device of that id. */
+interface Saving {
+  result: 'added' | 'changed' | 'no_room' | 'not_theirs';
+  device: Device;
+}
+
+/** Adds the device, or updates the owner's device of that id. The caller holds the owner's lock. */
 export async function saveDevice(
   trx: Trx,
   ownerId: string,
-  device: TypedDevice,
+  typed: TypedDevice,
   now: Date,
-): Promise<Device> {
+): Promise<Saving> {
+  const device = { ...typed, serial: typed.serial ?? null };
   const { id, ...details } = { ...device, savedAt: now };
-  return trx
+  const owned = await trx
+    .selectFrom('devices')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .execute();
+  const isNew = !owned.some((other) => other.id === id);
+  if (isNew && owned.length >= LIMITS.savedDevices) return { result: 'no_room', device };
+
+  const stored = await trx
     .insertInto('devices')
     .values({ id, ownerId, ...details })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(details).where('devices.ownerId', '=', ownerId),
     )
-    .returning(COLUMNS)
-    .executeTakeFirstOrThrow(() => refuseField('id_taken', 'device.id'));
+    .returning('id')
+    .executeTakeFirst();
+  if (!stored) return { result: 'not_theirs', device };
+  return { result: isNew ? 'added' : 'changed', device };
 }
+
+export const removeDevice = (db: Db, ownerId: string, id: string) =>
+  db.deleteFrom('devices').where('id', '=', id).where('ownerId', '=', ownerId).execute();
 
 export async function listDevices(
   db: Db,

@@ -24,6 +24,8 @@ interface Range {
   threads: boolean;
 }
 
+const needsAttention = sql<boolean>`(side.active or side.unread_addenda > 0)`;
+
 export const findChanges = prepare((db, range: Placeholders<Range>) => {
   const { ownerId, activeAfter, allAfter, head, limit, threads } = range;
   const changedBetween = (after: Expression<string>, through: Expression<string>) =>
@@ -37,7 +39,7 @@ export const findChanges = prepare((db, range: Placeholders<Range>) => {
 
   // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
   return sql<{ position: string; json: string; thread: string | null }>`
-    ${changedBetween(activeAfter, allAfter).where((eb) => eb.ref('side.active'))}
+    ${changedBetween(activeAfter, allAfter).where(needsAttention)}
     union all ${changedBetween(allAfter, head)}
     order by position limit ${limit}`;
 });

@@ -12,7 +12,8 @@ const positionField = z.string().regex(/^\d{1,18}$/);
 
 /**
  * The reader still needs the active repairs after one position, and all repairs after another.
- * The two differ only during a shop's first sync, which leaves out what had closed before it began.
+ * The two differ only during a shop's first sync, which leaves out what had closed before it began
+ * and has no unread addendum.
  */
 const placeSchema = z.tuple([idField, positionField, positionField]);
 type Place = z.infer<typeof placeSchema>;

@@ -8,13 +8,14 @@ import type { Services } from '../../services';
 import { saveDevice } from '../devices/queries';
 import { readUser } from '../users/queries';
 import { repairKey } from './access';
+import { checkLink } from './check-link';
 import { insertRepair } from './insert-repair';
 import { publishRepair } from './publish';
 import { activeRepairsOf, findRepairJson, readRepairJson } from './queries';
-import { findShopTerms, offeredSlot } from './shop-terms';
+import { findShopTerms, offeredSlot, shopCopy } from './shop-terms';
 
 async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
-  const { id, shopId, issue } = booking;
+  const { id, shopId, issue, follows } = booking;
   const [shop] = await findShopTerms(trx, { shopId });
   if (!shop?.approved) throw new Refusal('shop_unavailable');
   if (!shop.deviceKinds.includes(booking.device.kind)) {
@@ -23,22 +24,26 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   const preferredSlot = booking.preferredSlot
     ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
     : null;
-  const active = await activeRepairsOf(trx, { customerId: customer.id });
+  const active = await activeRepairsOf(trx, { ownerId: customer.id });
   if (active.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
+  await checkLink(trx, customer.id, booking, now);
 
-  const device = await saveDevice(trx, customer.id, booking.device, now);
-  const { name, addressText, phone, lat, lng, timezone, currency } = shop;
+  // With no room among the saved devices, the repair's own copy is enough.
+  const { result, device } = await saveDevice(trx, customer.id, booking.device, now);
+  if (result === 'not_theirs') throw refuseField('id_taken', 'device.id');
   const repair = {
     id,
     customerId: customer.id,
     customer: { name: customer.name, phone: customer.phone },
     shopId,
-    shop: { name, addressText, phone, lat, lng, timezone },
+    shop: shopCopy(shop),
     deviceId: device.id,
     device,
     issue,
     preferredSlot,
-    currency,
+    currency: shop.currency,
+    followsId: follows?.repairId,
+    followsReason: follows?.reason,
   };
   await insertRepair(trx, repair, now);
   await publishRepair(trx, { id });

@@ -1,4 +1,5 @@
 import type { Role } from '@mendlane/domain';
+import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { prepare, type Placeholders } from '../../db/prepare';
@@ -9,10 +10,14 @@ import { readUser } from '../users/queries';
 import { repairKey, visibleRepair, type RepairKey } from './access';
 import { publishRepair } from './publish';
 
+const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
+
 const findState = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
     .select(['id', 'customerId', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
-    .select(['ownerId', 'role', 'seenEvents', 'seenMessages']),
+    .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'warrantyDays'])
+    .select(addendumCount.as('addendumCount'))
+    .select(['ownerId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']),
 );
 
 export interface LockedRepair {

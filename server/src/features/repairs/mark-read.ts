@@ -11,11 +11,16 @@ const advance = (seen: number, claimed: number, total: number) =>
 async function moveMark({ trx, repair, now, publish }: LockedRepair, mark: ReadMark) {
   const seenEvents = advance(repair.seenEvents, mark.events, repair.eventCount);
   const seenMessages = advance(repair.seenMessages, mark.messages, repair.messageCount);
-  if (seenEvents === repair.seenEvents && seenMessages === repair.seenMessages) return;
+  const seenAddenda = advance(repair.seenAddenda, mark.addenda ?? 0, repair.addendumCount);
+  const moved =
+    seenEvents > repair.seenEvents ||
+    seenMessages > repair.seenMessages ||
+    seenAddenda > repair.seenAddenda;
+  if (!moved) return;
 
   await trx
     .updateTable('repairSides')
-    .set({ seenEvents, seenMessages })
+    .set({ seenEvents, seenMessages, seenAddenda })
     .where('repairId', '=', repair.id)
     .where('ownerId', '=', repair.ownerId)
     .execute();

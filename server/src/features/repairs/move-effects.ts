@@ -1,12 +1,17 @@
-import { PICKUP_CODE_DIGITS, requiredDetail, tidyCode, type Move } from '@mendlane/domain';
-import type { Updateable } from 'kysely';
-import type { Tables } from '../../db/tables';
+import {
+  misplacedDetail,
+  PICKUP_CODE_DIGITS,
+  requiredDetail,
+  tidyCode,
+  totalOf,
+  warrantyEnd,
+  type Move,
+} from '@mendlane/domain';
 import { found, invalidField, refuseField } from '../../http/refusal';
 import { randomDigits } from '../../random';
+import type { Effects } from './add-event';
 import type { LockedRepair } from './locked-repair';
 import { findShopTerms, offeredSlot } from './shop-terms';
-
-type Effects = Updateable<Tables['repairs']>;
 
 async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise<Effects> {
   const shop = found(await findShopTerms(trx, repair));
@@ -16,32 +21,67 @@ async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise
   };
 }
 
-async function handOver({ trx, repair }: LockedRepair, code: Move['pickupCode']): Promise<Effects> {
-  if (!code) return { pickupCodeChecked: false };
-  await trx
-    .selectFrom('repairs')
-    .select('id')
-    .where('id', '=', repair.id)
-    .where('pickupCode', '=', tidyCode(code))
-    .executeTakeFirstOrThrow(() => refuseField('wrong_pickup_code', 'pickupCode'));
-  return { pickupCodeChecked: true };
+function checkIn({ repair: { device } }: LockedRepair, intake: Move['intake'] = {}): Effects {
+  const { serial = null, condition = null, accessories = null } = intake;
+  if (!serial && !condition && !accessories) return {};
+  return {
+    intake: { serial, condition, accessories },
+    device: { ...device, serial: serial ?? device.serial },
+  };
+}
+
+async function finishWork({ trx, repair }: LockedRepair, move: Move): Promise<Effects> {
+  const { outcome, workDone, lines = [] } = move;
+  const shop = found(await findShopTerms(trx, repair));
+  return {
+    outcome,
+    workDone,
+    lines: JSON.stringify(lines),
+    totalMinor: lines.length > 0 ? totalOf(lines) : null,
+    warrantyDays: move.warrantyDays ?? (outcome === 'repaired' ? shop.warrantyDays : null),
+  };
+}
+
+async function handOver(locked: LockedRepair, code: Move['pickupCode']): Promise<Effects> {
+  const { trx, repair, now } = locked;
+  if (code) {
+    await trx
+      .selectFrom('repairs')
+      .select('id')
+      .where('id', '=', repair.id)
+      .where('pickupCode', '=', tidyCode(code))
+      .executeTakeFirstOrThrow(() => refuseField('wrong_pickup_code', 'pickupCode'));
+  }
+  return {
+    pickupCodeChecked: Boolean(code),
+    warrantyUntil: warrantyEnd(now, repair.warrantyDays, repair.shop.timezone),
+  };
 }
 
 async function particularEffects(locked: LockedRepair, move: Move): Promise<Effects> {
   if (move.to === 'accepted' && move.confirmedSlot) return accept(locked, move.confirmedSlot);
+  if (move.to === 'checked_in') return checkIn(locked, move.intake);
+  if (move.to === 'ready') return finishWork(locked, move);
   if (move.to === 'collected') return handOver(locked, move.pickupCode);
   return move.to === 'declined' ? { declineReason: move.declineReason } : {};
 }
 
-/** Checks a move's details, and gives what they set on the repair. */
-export async function moveEffects(locked: LockedRepair, move: Move): Promise<Effects> {
-  const { role } = locked.actor;
-  const required = requiredDetail(move.to, role);
-  if (required && !move[required.field]) throw invalidField(required.field, required.problem);
-
-  const estimateMinor = move.estimateMinor ?? undefined;
-  if (estimateMinor !== undefined && role !== 'staff') {
+/** An answer is tied to its amount, so it lasts only while the estimate stays the same. */
+function estimate({ repair, actor }: LockedRepair, estimateMinor: number | null = null): Effects {
+  if (estimateMinor === null) return {};
+  if (actor.role !== 'staff') {
     throw invalidField('estimateMinor', 'Only the shop can set an estimate.');
   }
-  return { ...(await particularEffects(locked, move)), estimateMinor };
+  const unchanged = estimateMinor === repair.estimateMinor;
+  return { estimateMinor, estimateDecision: unchanged ? repair.estimateDecision : null };
+}
+
+/** Checks a move's details, and gives what they set on the repair. */
+export async function moveEffects(locked: LockedRepair, move: Move): Promise<Effects> {
+  const required = requiredDetail(move.to, locked.actor.role);
+  if (required && !move[required.field]) throw invalidField(required.field, required.problem);
+  const misplaced = misplacedDetail(move);
+  if (misplaced) throw invalidField(misplaced.field, misplaced.problem);
+
+  return { ...estimate(locked, move.estimateMinor), ...(await particularEffects(locked, move)) };
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { canMove, isClosed, type Move } from '@mendlane/domain';
+import { canMove, type Move } from '@mendlane/domain';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { countCollected } from '../shops/turnaround';
+import { addEvent } from './add-event';
 import { addMessage } from './add-message';
 import { withLockedRepair, type LockedRepair } from './locked-repair';
 import { moveEffects } from './move-effects';
@@ -16,36 +17,13 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   if (repair.awaitingReply) throw await conflict(trx, repair, 'reply_needed');
   const effects = await moveEffects(locked, move);
 
-  const position = repair.eventCount + 1;
-  await trx
-    .insertInto('statusEvents')
-    .values({
-      repairId: repair.id,
-      position,
-      kind: 'move',
-      from: repair.status,
-      to,
-      note: [...new Set([effects.declineReason, note])].filter(Boolean).join('\n') || null,
-      confirmedSlot: effects.confirmedSlot,
-      estimateMinor: effects.estimateMinor,
-      byUserId: actor.id,
-      byName: actor.name,
-      byRole: actor.role,
-      at: now,
-    })
-    .execute();
   if (to === 'info_needed' && note) {
     await addMessage(locked, { id: randomUUID(), kind: 'question', body: note });
   }
-
-  const closedAt = isClosed(to) ? now : null;
-  await trx
-    .updateTable('repairs')
-    .set({ ...effects, status: to, eventCount: position, updatedAt: now, closedAt })
-    .where('id', '=', repair.id)
-    .execute();
+  const { declineReason, confirmedSlot, estimateMinor } = effects;
+  const words = [...new Set([declineReason, note])].filter(Boolean).join('\n') || null;
+  await addEvent(locked, { kind: 'move', to, note: words, confirmedSlot, estimateMinor }, effects);
   if (to === 'collected') await countCollected(trx, repair.shopId, now);
-  await locked.publish();
 }
 
 export const moveRepair = (

@@ -11,6 +11,9 @@ export const publishRepair = prepare(
     with moved as (
       update repair_sides as side
       set active = repairs.closed_at is null,
+          unread_addenda = (
+            select count(*) from addenda
+            where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
           version = side.version + 1,
           position = 1 + floor(random() * 1e6)::bigint + coalesce(
             (select max(position) from feed_positions where owner_id = side.owner_id), 0)

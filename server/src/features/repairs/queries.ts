@@ -22,8 +22,8 @@ export async function hasRepairs(db: Db, caller: Caller): Promise<boolean> {
   return any.length > 0;
 }
 
-export const activeRepairsOf = prepare((db, { customerId }: Placeholders<{ customerId: string }>) =>
-  visibleRepairs(db, customerId)
-    .select(['repairs.id', 'repairs.shopId'])
+export const activeRepairsOf = prepare((db, { ownerId }: Placeholders<{ ownerId: string }>) =>
+  visibleRepairs(db, ownerId)
+    .select(['repairs.id', 'repairs.customerId', 'repairs.shopId'])
     .where((eb) => eb.ref('side.active')),
 );

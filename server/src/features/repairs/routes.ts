@@ -1,9 +1,18 @@
-import { bookingSchema, moveSchema, readMarkSchema, repairSchema } from '@mendlane/domain';
+import {
+  bookingSchema,
+  estimateAnswerSchema,
+  moveSchema,
+  newAddendumSchema,
+  readMarkSchema,
+  repairSchema,
+} from '@mendlane/domain';
 import { answers, idParams } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { repairKey } from './access';
+import { addAddendum } from './add-addendum';
+import { answerEstimate } from './answer-estimate';
 import { book } from './book';
 import { markRead } from './mark-read';
 import { moveRepair } from './move';
@@ -44,8 +53,37 @@ export function repairRoutes(app: App, services: Services): void {
   );
 
   app.post(
+    '/repairs/:id/estimate/answer',
+    {
+      schema: {
+        ...oneRepair,
+        summary: 'Approve or decline the estimate, or record the customer’s answer',
+        body: estimateAnswerSchema,
+      },
+    },
+    async ({ caller, params, body }, reply) =>
+      sendJson(reply, await answerEstimate(services, caller, params.id, body)),
+  );
+
+  app.post(
+    '/repairs/:id/addenda',
+    {
+      schema: {
+        ...oneRepair,
+        summary: 'Add a dated note beside a closed repair’s record',
+        body: newAddendumSchema,
+        response: answers({ 200: repairSchema, 201: repairSchema }),
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      const { created, json } = await addAddendum(services, caller, params.id, body);
+      return sendJson(reply.code(created ? 201 : 200), json);
+    },
+  );
+
+  app.post(
     '/repairs/:id/read',
-    { schema: { ...oneRepair, summary: 'Mark moves and messages as seen', body: readMarkSchema } },
+    { schema: { ...oneRepair, summary: 'Mark what is new as seen', body: readMarkSchema } },
     async ({ caller, params, body }, reply) =>
       sendJson(reply, await markRead(services, caller, params.id, body)),
   );

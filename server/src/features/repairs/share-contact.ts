@@ -9,7 +9,7 @@ import { activeRepairsOf } from './queries';
  * repairs keep what they had. The caller holds the customer's lock, and gets the changed feeds.
  */
 export async function shareContact(trx: Trx, { id, name, phone }: User): Promise<string[]> {
-  const active = await activeRepairsOf(trx, { customerId: id });
+  const active = await activeRepairsOf(trx, { ownerId: id });
   if (active.length === 0) return [];
 
   const shops = active.map((repair) => repair.shopId);

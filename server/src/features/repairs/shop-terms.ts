@@ -1,15 +1,20 @@
-import { isOfferedSlot, type Schedule } from '@mendlane/domain';
+import { isOfferedSlot, type Repair, type Schedule } from '@mendlane/domain';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
 
-/** What a booking is checked against, and what it copies. */
+/** What a repair is checked against, and what it copies. */
 export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: string }>) =>
   db
     .selectFrom('shops')
     .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'currency'])
-    .select(['name', 'addressText', 'phone', 'lat', 'lng'])
+    .select(['name', 'addressText', 'phone', 'lat', 'lng', 'warrantyDays'])
     .where('id', '=', shopId),
 );
+
+export function shopCopy(shop: Repair['shop']): Repair['shop'] {
+  const { name, addressText, phone, lat, lng, timezone } = shop;
+  return { name, addressText, phone, lat, lng, timezone };
+}
 
 export function offeredSlot(shop: Schedule, field: string, time: string, now: Date): Date {
   const slot = new Date(time);

@@ -1,9 +1,9 @@
 import type { Shop, ShopChange } from '@mendlane/domain';
-import type { Db } from '../../db/database';
-import { lockRows } from '../../db/lock';
+import type { Db, Trx } from '../../db/database';
 import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { surroundingsOf } from '../places/surroundings';
+import { shareShop, withShopAndCustomers } from '../repairs/share-shop';
 import { checkedCurrency, checkedPhone } from './fields';
 import { locateShop } from './locate';
 import { readMembership, readVisibleShop, updateShop } from './queries';
@@ -23,35 +23,47 @@ async function relocate(db: Db, shop: Shop, change: ShopChange) {
     : location;
 }
 
-export const changeShop = (
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
+async function requireOwner(db: Db, userId: string, shopId: string): Promise<void> {
+  const member = await readMembership(db, userId);
+  if (member.shopId !== shopId) throw new Refusal('not_found');
+  if (member.shopRole !== 'owner') {
+    throw new Refusal('not_allowed', { message: 'Only the shop’s owner can change it.' });
+  }
+}
+
+async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Shop> {
+  const shop = await readVisibleShop(trx, id, { shopId: id });
+  const { country = shop.country } = change;
+  const keptCurrency = country === shop.country ? shop.currency : undefined;
+  const currency = checkedCurrency(country, change.currency ?? keptCurrency);
+  const phone = checkedPhone(change.phone, country);
+  const location = await relocate(trx, shop, change);
+  return updateShop(trx, id, {
+    ...change,
+    ...location,
+    currency,
+    phone,
+    timezone: change.timezone ?? location?.timezone,
+    hours: change.hours && JSON.stringify(change.hours),
+    closures: change.closures && JSON.stringify(change.closures),
+  });
+}
+
+export async function changeShop(
+  { db, clock, changes }: Services,
   userId: string,
   id: string,
   change: ShopChange,
-): Promise<Shop> =>
-  db.transaction().execute(async (trx) => {
-    await lockRows(trx, { shops: [id] });
-    const member = await readMembership(trx, userId);
-    if (member.shopId !== id) throw new Refusal('not_found');
-    if (member.shopRole !== 'owner') {
-      throw new Refusal('not_allowed', { message: 'Only the shop’s owner can change it.' });
-    }
-
-    const shop = await readVisibleShop(trx, id, member);
-    const { country = shop.country } = change;
-    const keptCurrency = country === shop.country ? shop.currency : undefined;
-    const currency = checkedCurrency(country, change.currency ?? keptCurrency);
-    const phone = checkedPhone(change.phone, country);
-    const location = await relocate(trx, shop, change);
-    const saved = await updateShop(trx, id, {
-      ...change,
-      ...location,
-      currency,
-      phone,
-      timezone: change.timezone ?? location?.timezone,
-      hours: change.hours && JSON.stringify(change.hours),
-      closures: change.closures && JSON.stringify(change.closures),
-    });
+): Promise<Shop> {
+  // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
+  await requireOwner(db, userId, id);
+  const { shop, changedFeeds } = await withShopAndCustomers(db, id, async (trx) => {
+    await requireOwner(trx, userId, id);
+    const saved = await saveChange(trx, id, change);
     await saveSearchColumns(trx, [saved], clock());
-    return saved;
+    return { shop: saved, changedFeeds: await shareShop(trx, saved) };
   });
+  // One at a time, since a busy shop's customers would not fit in one notification.
+  for (const feed of changedFeeds) changes.announce([feed]);
+  return shop;
+}

@@ -27,8 +27,8 @@ export async function readVisibleShop(
   return found(await visibleShops(db, { id, ownId: viewer.shopId }));
 }
 
-export const readMembership = (trx: Trx, userId: string) =>
-  trx
+export const readMembership = (db: Db, userId: string) =>
+  db
     .selectFrom('users')
     .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
     .select(['users.role', 'shopStaff.shopId', 'shopStaff.role as shopRole'])

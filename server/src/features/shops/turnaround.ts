@@ -14,6 +14,7 @@ const medianHours = (shopId: string) => sql<number | null>`(
   ) as recent
   join status_events as checked_in on checked_in.repair_id = recent.id and checked_in."to" = 'checked_in'
   join status_events as ready on ready.repair_id = recent.id and ready."to" = 'ready'
+  where checked_in.kind = 'move' and ready.kind = 'move'
   having count(*) >= ${LIMITS.measuredRepairsMin}
 )`;
 
