@@ -10,37 +10,36 @@ const SHORT_WORD = /^[a-z\d]{1,2}$/;
 const runTogether = (text: string): string => text.replace(PUNCTUATION, '');
 
 /** Each word once, after a space. "Wi-Fi" counts as "wifi", "wi" and "fi". */
-export function searchableWords(...texts: (string | null | undefined)[]): string {
-  const words = foldText(texts.join(' '))
-    .split(BETWEEN_WORDS)
-    .flatMap((word) => [runTogether(word), ...word.split(PUNCTUATION)]);
-  return ` ${[...new Set(words)].filter(Boolean).join(' ')}`;
+function searchableWords(...texts: (string | null)[]): string {
+  const words = new Set(['']);
+  for (const word of foldText(texts.join(' ')).split(BETWEEN_WORDS)) {
+    if (word.search(PUNCTUATION) < 0) words.add(word);
+    else for (const form of [runTogether(word), ...word.split(PUNCTUATION)]) words.add(form);
+  }
+  return [...words].join(' ');
 }
 
 export type SearchedRecord = Pick<
   Repair,
-  'reference' | 'device' | 'intake' | 'issue' | 'workDone' | 'lines'
+  'reference' | 'customer' | 'shop' | 'device' | 'intake' | 'issue' | 'workDone' | 'lines'
 >;
 
-/** What either side finds a record by. */
-export function recordWords({ device, intake, ...record }: SearchedRecord): string {
+/** What a side finds a record by, which leaves out its own name. Make it once a record. */
+export function recordSearchText(record: SearchedRecord, side: Role): string {
+  const { device, intake } = record;
   return searchableWords(
     record.reference,
+    (side === 'staff' ? record.customer : record.shop).name,
     device.kind === 'other' ? null : device.kind,
     device.brand,
-    device.model,
-    runTogether(device.model),
-    runTogether(device.serial ?? ''),
-    runTogether(intake?.serial ?? ''),
+    ...[device.model, device.serial, intake?.serial].map((code) =>
+      code ? `${code} ${runTogether(code)}` : null,
+    ),
     record.issue,
     record.workDone,
     ...record.lines.map((line) => line.description),
   );
 }
-
-/** Adds the other side's name only, since one's own is on every record. Make it once a record. */
-export const recordSearchText = (record: Repair, side: Role): string =>
-  recordWords(record) + searchableWords((side === 'staff' ? record.customer : record.shop).name);
 
 /**
  * The pieces that a record's text must all contain. A word matches anywhere, which finds the end

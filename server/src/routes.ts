@@ -6,8 +6,10 @@ import { feedRoutes } from './features/feed/routes';
 import { geocodingRoutes } from './features/geocoding/routes';
 import { healthRoutes } from './features/health/routes';
 import { messageRoutes } from './features/messages/routes';
+import { paperRoutes } from './features/papers/routes';
 import { placeRoutes } from './features/places/routes';
 import { profileRoutes } from './features/profile/routes';
+import { recordRoutes } from './features/records/routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shops/routes';
 import type { App } from './http/types';
@@ -25,5 +27,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   repairRoutes,
   feedRoutes,
   messageRoutes,
+  recordRoutes,
+  paperRoutes,
   healthRoutes,
 ];

@@ -52,7 +52,7 @@ const follows = sql`(
   where earlier.id = repairs.follows_id
     and side.owner_id in (earlier.customer_id, earlier.shop_id))`;
 
-const forBothSides = {
+const facts = {
   id: 'repairs.id',
   reference: 'repairs.reference',
   status: 'repairs.status',
@@ -82,14 +82,14 @@ const forBothSides = {
   declineReason: 'repairs.declineReason',
   awaitingReply: 'repairs.awaitingReply',
   pickupCodeChecked: 'repairs.pickupCodeChecked',
-  events: 'timeline.events',
   messageCount: 'repairs.messageCount',
-  unread: 'timeline.unread',
   version: 'side.version',
   createdAt: isoInstant('repairs.createdAt'),
   updatedAt: isoInstant('repairs.updatedAt'),
   closedAt: isoInstant('repairs.closedAt'),
 };
+
+const forBothSides = { ...facts, events: 'timeline.events', unread: 'timeline.unread' };
 
 /** A row of `visibleRepairs` as its side may see it. Every answer that holds a repair uses this. */
 export const repairJson = jsonText(sql`
@@ -99,3 +99,12 @@ export const repairJson = jsonText(sql`
     else ${jsonObject<Omit<Repair, 'pickupCode'>>(forBothSides)}
   end
   from (${timeline}) as timeline`);
+
+export type RepairFacts = Pick<Repair, keyof typeof facts> & { closingNote: string | null };
+
+/** The same without its timeline, which is most of the cost. */
+export const repairFacts = jsonObject<RepairFacts>({
+  ...facts,
+  closingNote: sql`(
+    select note from status_events where repair_id = repairs.id and position = repairs.event_count)`,
+});

@@ -1,0 +1,76 @@
+import {
+  CHARGE_KIND_LABELS,
+  DEVICE_KIND_LABELS,
+  editableMoney,
+  OUTCOME_LABELS,
+  STATUS_LABELS,
+  totalOf,
+  zoneOffset,
+  type ChargeLine,
+} from '@mendlane/domain';
+import type { RepairFacts } from '../repairs/projection';
+
+type Cell = string | number | null | undefined;
+
+/** Like 2027-03-01 09:30, which spreadsheets read as a date in every locale. */
+function shopTime({ shop }: RepairFacts, at: string): string {
+  const instant = Date.parse(at);
+  const wall = new Date(instant + zoneOffset(instant, shop.timezone));
+  return wall.toISOString().slice(0, 16).replace('T', ' ');
+}
+
+const amount = ({ currency }: RepairFacts, minor: number | null): string =>
+  minor === null ? '' : editableMoney(minor, currency);
+
+const subtotal = (kind: ChargeLine['kind']) => (record: RepairFacts) =>
+  record.totalMinor === null
+    ? null
+    : amount(record, totalOf(record.lines.filter((line) => line.kind === kind)));
+
+const LOOKS_NUMERIC = /^[\d(.][\d\s().,:/e%+-]*$/i;
+
+/** Or a spreadsheet would show an IMEI as 3.56938E+14, drop leading zeros and make 1-2 a date. */
+const keptAsText = (text: string | null): Cell =>
+  text && LOOKS_NUMERIC.test(text) ? `'${text}` : text;
+
+export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
+  Reference: ({ reference }) => reference,
+  Status: ({ status }) => STATUS_LABELS[status],
+  Booked: (record) => shopTime(record, record.createdAt),
+  Closed: (record) => record.closedAt && shopTime(record, record.closedAt),
+  'Time zone': ({ shop }) => shop.timezone,
+  Shop: ({ shop }) => shop.name,
+  'Shop address': ({ shop }) => shop.addressText,
+  'Shop phone': ({ shop }) => keptAsText(shop.phone),
+  Customer: ({ customer }) => customer.name,
+  'Customer phone': ({ customer }) => keptAsText(customer.phone),
+  Device: ({ device }) => DEVICE_KIND_LABELS[device.kind],
+  Brand: ({ device }) => device.brand,
+  Model: ({ device }) => keptAsText(device.model),
+  'Serial or IMEI': ({ intake, device }) => keptAsText(intake?.serial ?? device.serial),
+  Fault: ({ issue }) => issue,
+  Condition: ({ intake }) => intake?.condition,
+  Accessories: ({ intake }) => intake?.accessories,
+  Outcome: ({ outcome }) => outcome && OUTCOME_LABELS[outcome],
+  'Work done': ({ workDone }) => workDone,
+  Charges: (record) =>
+    record.lines
+      .map(
+        ({ kind, description, amountMinor }) =>
+          `${CHARGE_KIND_LABELS[kind]}: ${description} (${amount(record, amountMinor)})`,
+      )
+      .join('\n'),
+  'Approved estimate': (record) => amount(record, record.approvedMinor),
+  Parts: subtotal('part'),
+  Labour: subtotal('labour'),
+  Total: (record) => amount(record, record.totalMinor),
+  Currency: ({ currency }) => currency,
+  'Warranty days': ({ warrantyDays }) => warrantyDays,
+  'Warranty until': ({ warrantyUntil }) => warrantyUntil,
+  'Closing note': ({ closingNote }) => closingNote,
+  Follows: ({ follows }) => follows?.reference,
+  Addenda: (record) =>
+    record.addenda
+      .map(({ at, byName, body }) => `${shopTime(record, at)} ${byName}: ${body}`)
+      .join('\n'),
+};

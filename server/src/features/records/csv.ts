@@ -1,0 +1,36 @@
+import { Readable } from 'node:stream';
+import { stringify, type Options } from 'csv-stringify/sync';
+import type { Db } from '../../db/database';
+import { CSV_COLUMNS } from './csv-columns';
+import { findRecordFacts, NEWEST, type Place } from './queries';
+
+const BATCH_ROWS = 250;
+
+const FOR_SPREADSHEETS: Options = {
+  record_delimiter: 'windows',
+  escape_formulas: true,
+  // A lone line feed would end the row, and some spreadsheets also split at these separators.
+  quoted_match: /[\n;\t]/,
+};
+
+const CELLS = Object.values(CSV_COLUMNS);
+
+/**
+ * Every record, newest first. A batch is read only once the reader has taken the one before, and
+ * the first before the stream exists, so that an outage can still be answered with a refusal.
+ */
+export async function streamRecordsCsv(db: Db, ownerId: string): Promise<Readable> {
+  const readAfter = ({ closedAt, id }: Place) =>
+    findRecordFacts(db, { ownerId, closedAt, id, limit: BATCH_ROWS });
+  let batch = await readAfter(NEWEST);
+
+  async function* chunks() {
+    yield stringify([Object.keys(CSV_COLUMNS)], { ...FOR_SPREADSHEETS, bom: true });
+    for (let last = batch.at(-1); last; last = batch.at(-1)) {
+      const rows = batch.map(({ record }) => CELLS.map((cell) => cell(record)));
+      yield stringify(rows, FOR_SPREADSHEETS);
+      batch = await readAfter(last);
+    }
+  }
+  return Readable.from(chunks(), { objectMode: false });
+}

@@ -1,0 +1,76 @@
+import type { Repair } from '@mendlane/domain';
+import { sql, type Expression } from 'kysely';
+import type { Db } from '../../db/database';
+import { isoInstant } from '../../db/json';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { visibleRepairs } from '../repairs/access';
+import { repairFacts, repairJson } from '../repairs/projection';
+
+/** A record's closing time and id, which order it among the others. */
+export interface Place {
+  closedAt: string;
+  id: string;
+}
+
+export const NEWEST: Place = { closedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+
+interface Range extends Place {
+  ownerId: string;
+  limit: number;
+}
+
+interface Search extends Range {
+  patterns: string[];
+  status: Repair['status'] | null;
+  kind: Repair['device']['kind'] | null;
+  year: number | null;
+  inWarranty: boolean | null;
+  now: Date;
+}
+
+const olderEntries = (db: Db, { ownerId, closedAt, id, limit }: Placeholders<Range>) =>
+  db
+    .selectFrom('recordIndex')
+    .select(['closedAt', 'repairId'])
+    .where('ownerId', '=', ownerId)
+    .where(sql<boolean>`(closed_at, repair_id) < (${closedAt}, ${id})`)
+    .orderBy('closedAt', 'desc')
+    .orderBy('repairId', 'desc')
+    .limit(limit);
+
+function readEntries<Value>(
+  db: Db,
+  ownerId: Expression<string>,
+  entries: Expression<unknown>,
+  value: Expression<Value>,
+) {
+  const record = visibleRepairs(db, ownerId)
+    .where('side.repairId', '=', sql.ref<string>('entry.repairId'))
+    .select(sql`${value}`.as('record'));
+  return sql<Place & { record: Value }>`
+    select ${isoInstant('entry.closedAt')} as closed_at, entry.repair_id as id, ${record} as record
+    from (${entries}) as entry
+    order by entry.closed_at desc, entry.repair_id desc`;
+}
+
+const equalsIfGiven = (actual: Expression<unknown>, wanted: Expression<unknown>) =>
+  sql<boolean>`((${actual}) = ${wanted}) is not false`;
+
+export const findRecordsJson = prepare((db, search: Placeholders<Search>) => {
+  const matching = (column: 'words' | 'longWords') =>
+    olderEntries(db, search)
+      .where(sql<boolean>`${sql.ref(column)} like all (${search.patterns})`)
+      .where(column, '<>', sql.lit(''))
+      .where(equalsIfGiven(sql`status`, search.status))
+      .where(equalsIfGiven(sql`kind`, search.kind))
+      .where(equalsIfGiven(sql`year`, search.year))
+      .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
+  const entries = sql`
+    ${matching('words')} union all ${matching('longWords')}
+    order by closed_at desc, repair_id desc limit ${search.limit}`;
+  return readEntries(db, search.ownerId, entries, repairJson);
+});
+
+export const findRecordFacts = prepare((db, range: Placeholders<Range>) =>
+  readEntries(db, range.ownerId, olderEntries(db, range), repairFacts),
+);

@@ -1,0 +1,52 @@
+import { pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
+import * as z from 'zod';
+import { answers } from '../../http/schemas';
+import { sendJson } from '../../http/send-json';
+import type { App } from '../../http/types';
+import type { Services } from '../../services';
+import { ownerOf } from '../repairs/access';
+import { streamRecordsCsv } from './csv';
+import { searchRecordsJson } from './search';
+
+const tags = ['Records'];
+const csvFile = { description: 'A CSV file', content: { 'text/csv': { schema: z.unknown() } } };
+
+export function recordRoutes(app: App, services: Services): void {
+  app.get(
+    '/records',
+    {
+      schema: {
+        summary: 'Search closed repairs, newest closed first',
+        tags,
+        querystring: recordQuerySchema,
+        response: answers({ 200: pageOf(repairSchema) }),
+      },
+    },
+    async ({ caller, query }, reply) =>
+      sendJson(reply, await searchRecordsJson(services, ownerOf(caller), query)),
+  );
+
+  app.get(
+    '/records.csv',
+    {
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Export every closed repair as CSV',
+        tags,
+        response: { ...answers({}), 200: csvFile },
+      },
+    },
+    async ({ caller, log }, reply) => {
+      const csv = await streamRecordsCsv(services.db, ownerOf(caller));
+      // Fastify would close an HTTP/2 stream with NO_ERROR, and half a file would pass for whole.
+      csv.once('error', (error) => {
+        if (!reply.raw.destroyed) log.error({ err: error }, 'export failed');
+        reply.raw.destroy(error);
+      });
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="mendlane-records.csv"')
+        .send(csv);
+    },
+  );
+}

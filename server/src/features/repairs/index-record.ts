@@ -1,0 +1,62 @@
+import {
+  addDaysToDate,
+  dateInZone,
+  instantInZone,
+  recordSearchText,
+  repairSchema,
+  ROLES,
+  type Repair,
+  type SearchedRecord,
+} from '@mendlane/domain';
+import type { Trx } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import type { RepairKey } from './access';
+import { readRepairJson } from './queries';
+
+export type IndexedRecord = SearchedRecord &
+  Pick<Repair, 'id' | 'customerId' | 'shopId' | 'status' | 'closedAt' | 'warrantyUntil'>;
+
+/** None for a repair that is still open. */
+export function indexRows(record: IndexedRecord): Tables['recordIndex'][] {
+  if (record.closedAt === null) return [];
+  const { warrantyUntil, shop } = record;
+  const closedAt = new Date(record.closedAt);
+  const forBothSides = {
+    closedAt,
+    repairId: record.id,
+    warrantyEndsAt: warrantyUntil
+      ? instantInZone(addDaysToDate(warrantyUntil, 1), 0, shop.timezone)
+      : new Date(0),
+    year: Number(dateInZone(closedAt, shop.timezone).slice(0, 4)),
+    status: record.status,
+    kind: record.device.kind,
+  };
+  return ROLES.map((side) => ({
+    ownerId: side === 'staff' ? record.shopId : record.customerId,
+    ...forBothSides,
+    ...wordColumns(recordSearchText(record, side)),
+  }));
+}
+
+// Postgres refuses an index entry over 2,704 bytes.
+const INDEXED_BYTES = 2500;
+
+const wordColumns = (text: string) =>
+  Buffer.byteLength(text) <= INDEXED_BYTES
+    ? { words: text, longWords: null }
+    : { words: '', longWords: text };
+
+/** Lists a closed repair among both sides' records. Called again, it rewrites their words. */
+export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
+  const record = repairSchema.parse(JSON.parse(await readRepairJson(trx, key)));
+  await trx
+    .insertInto('recordIndex')
+    .values(indexRows(record))
+    .onConflict((conflict) =>
+      conflict.constraint('record_index_pkey').doUpdateSet((eb) => ({
+        words: eb.ref('excluded.words'),
+        longWords: eb.ref('excluded.longWords'),
+      })),
+    )
+    .execute();
+}
