@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { MARK_COLORS, PLASTER } from '../mobile/src/theme/mark';
+import { MARK_COLORS, PLASTER } from '@mendlane/domain';
 import { PALETTES } from '../mobile/src/theme/palette';
 
 const element = (name: string, attributes: Record<string, string | number>): string =>

@@ -1,5 +1,6 @@
 import {
   dateInZone,
+  deviceName,
   matchesSearch,
   recordSearchText,
   searchTerms,
@@ -8,7 +9,6 @@ import {
   type Repair,
 } from '@mendlane/domain';
 import { t } from 'i18next';
-import { deviceName } from './deviceName';
 import { closingOf } from './recordFacts';
 
 interface DeviceChoice {

@@ -1,10 +1,9 @@
-import type { Device, DeviceKind } from '@mendlane/domain';
+import { deviceName, type Device, type DeviceKind } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { deviceName } from '@/lib/deviceName';
 import { KIND_ICONS } from '@/theme/icons';
 
 const SHOWN_AT_FIRST = 3;

@@ -1,5 +1,5 @@
+import { PLASTER } from '@mendlane/domain';
 import { Circle, G, Rect } from 'react-native-svg';
-import { PLASTER } from '@/theme/mark';
 
 interface Props {
   transform: string;

@@ -1,8 +1,8 @@
+import { MARK_COLORS } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { MARK_COLORS } from '@/theme/mark';
 import { PALETTES } from '@/theme/palette';
 import { Plaster } from './Plaster';
 

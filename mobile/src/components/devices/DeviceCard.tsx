@@ -1,4 +1,4 @@
-import type { Device } from '@mendlane/domain';
+import { deviceName, type Device } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { deviceName } from '@/lib/deviceName';
 import { KIND_ICONS } from '@/theme/icons';
 
 interface Props {

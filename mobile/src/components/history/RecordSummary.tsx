@@ -1,4 +1,4 @@
-import { warrantyDaysLeft, type Repair } from '@mendlane/domain';
+import { deviceName, warrantyDaysLeft, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/repairs/StatusPill';
@@ -8,7 +8,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
-import { deviceName } from '@/lib/deviceName';
 import { formatClosing } from '@/lib/recordFacts';
 import { KIND_ICONS } from '@/theme/icons';
 

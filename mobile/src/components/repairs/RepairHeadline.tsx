@@ -1,10 +1,9 @@
-import type { Repair } from '@mendlane/domain';
+import { deviceName, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { deviceName } from '@/lib/deviceName';
 import { KIND_ICONS } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import { StatusPill } from './StatusPill';

@@ -1,9 +1,8 @@
-import type { Repair } from '@mendlane/domain';
+import { deviceName, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { deviceName } from '@/lib/deviceName';
 import { STATUS_LOOKS } from '@/lib/repairStages';
 import { Stepper } from './Stepper';
 

@@ -1,4 +1,4 @@
-import { bookingSchema, type Repair, type Shop } from '@mendlane/domain';
+import { bookingSchema, deviceName, type Repair, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useDevices } from '@/hooks/useDevices';
 import { useBookRepair } from '@/hooks/useRepairs';
 import { linkOf } from '@/lib/bookingDraft';
-import { deviceName } from '@/lib/deviceName';
 import { formatSlot } from '@/lib/shopTime';
 import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';

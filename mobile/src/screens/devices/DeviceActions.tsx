@@ -1,4 +1,4 @@
-import type { Device } from '@mendlane/domain';
+import { deviceName, type Device } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useRemoveDevice } from '@/hooks/useDevices';
-import { deviceName } from '@/lib/deviceName';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 import { DeviceSheet } from './DeviceSheet';

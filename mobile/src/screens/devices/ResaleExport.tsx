@@ -1,10 +1,9 @@
-import type { Device } from '@mendlane/domain';
+import { deviceName, type Device } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
 import { useExport } from '@/hooks/useExport';
-import { deviceName } from '@/lib/deviceName';
 import { haptics } from '@/platform/haptics';
 
 export function ResaleExport({ device }: { device: Device }) {

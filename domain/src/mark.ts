@@ -1,6 +1,4 @@
-import { PALETTES } from './palette';
-
-/** The mark's shapes, shared by the app and by the script that draws its icons. */
+/** The mark's shapes, shared by the app, its icons and the PDFs. */
 export const PLASTER = {
   strip: { x: -40, y: -15, width: 80, height: 30, rx: 15 },
   pad: { x: -14, y: -15, width: 28, height: 30 },
@@ -8,7 +6,7 @@ export const PLASTER = {
 };
 
 export const MARK_COLORS = {
-  strip: PALETTES.light.white,
+  strip: '#ffffff',
   pad: '#bfdbfe',
-  dots: PALETTES.light.brand,
+  dots: '#2563eb',
 };
