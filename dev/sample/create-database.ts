@@ -1,5 +1,5 @@
 import { rename, rm } from 'node:fs/promises';
-import { inRoot } from '../../scripts/paths';
+import { FONT_PACKAGES, inRoot } from '../../scripts/paths';
 import { withProgress } from '../../scripts/terminal';
 import { readSettings } from '../../server/src/settings';
 import { startServer } from '../../server/src/start-server';
@@ -26,6 +26,7 @@ async function fill(databaseUrl: string, secrets: Secrets) {
   const server = await withProgress('Loading towns and postcodes', () =>
     startServer(readSettings(environment), {
       dataDir: inRoot('server/data'),
+      fontsDir: FONT_PACKAGES,
       logLevel: 'warn',
       clock: () => clock.now,
       mailer: {

@@ -12,31 +12,37 @@ export interface Scene {
 
 type Cast = Record<Role, () => Promise<Person>>;
 
-const deviceIds = new Map<SampleDevice, string>();
+const ids = new Map<SampleDevice | Story, string>();
 
-function withId(device: SampleDevice) {
-  const id = deviceIds.get(device) ?? randomUUID();
-  deviceIds.set(device, id);
-  return { ...device, id };
+function idOf(subject: SampleDevice | Story) {
+  const id = ids.get(subject) ?? randomUUID();
+  ids.set(subject, id);
+  return id;
 }
 
 export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Scene[] {
   const { bookedAt, dropOff, steps } = planStory(story, shop, now);
-  const id = randomUUID();
+  const { device, follows } = story;
+  const id = idOf(story);
   const path = `/repairs/${id}`;
 
   async function book(customer: Person) {
     await customer.post('/repairs', {
       id,
       shopId: shop.id,
-      device: withId(story.device),
+      device: { ...device, id: idOf(device) },
+      follows: follows && { repairId: idOf(follows.story), reason: follows.reason },
       issue: story.issue,
       preferredSlot: story.anyTime ? null : dropOff.toISOString(),
     } satisfies Booking);
   }
 
   async function take(person: Person, { by, after, ...body }: Step) {
-    if (!('to' in body)) {
+    if ('addendum' in body) {
+      await person.post(`${path}/addenda`, { id: randomUUID(), body: body.addendum });
+    } else if ('decision' in body) {
+      await person.post(`${path}/estimate/answer`, body);
+    } else if ('body' in body) {
       await person.post(`${path}/messages`, { ...body, id: randomUUID() });
     } else if (body.to === 'collected') {
       const { pickupCode } = await (await cast.customer()).get<Repair>(path);
@@ -50,8 +56,12 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
   async function catchUp() {
     for (const side of Object.values(cast)) {
       const person = await side();
-      const { unread, events, messageCount } = await person.get<Repair>(path);
-      const mark: ReadMark = { events: events.length, messages: messageCount };
+      const { unread, events, messageCount, addenda } = await person.get<Repair>(path);
+      const mark: ReadMark = {
+        events: events.length,
+        messages: messageCount,
+        addenda: addenda.length,
+      };
       if (unread > 0) await person.post(`${path}/read`, mark);
     }
   }

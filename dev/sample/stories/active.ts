@@ -1,5 +1,7 @@
 import { HOME_SHOP } from '../shops';
+import { agreedAt, approves, labour, part } from './charges';
 import { DEVICES } from './devices';
+import { NEW_FAN } from './history';
 import type { Story } from './story';
 
 /** The customer test login's open repairs: one in each active status. */
@@ -14,7 +16,15 @@ export const ACTIVE: Story[] = [
     unread: true,
     steps: [
       { to: 'accepted', note: 'Please bring the charger and cable too.' },
-      { to: 'checked_in', after: 7, note: 'Received with charger. Small dent on the lid.' },
+      {
+        to: 'checked_in',
+        after: 7,
+        intake: {
+          serial: DEVICES.macbook.serial,
+          condition: 'Small dent on the lid.',
+          accessories: 'Charger and cable',
+        },
+      },
       {
         by: 'customer',
         body: 'I forgot to say: my thesis is on it, and my last backup is a month old.',
@@ -41,19 +51,20 @@ export const ACTIVE: Story[] = [
     unread: true,
     steps: [
       { to: 'accepted', after: 0.5 },
-      { to: 'checked_in', after: 6 },
-      { to: 'diagnosing' },
       {
-        to: 'repairing',
-        estimateMinor: 24900,
-        note: 'The frame is straight, so it only needs a display.',
+        to: 'checked_in',
+        after: 6,
+        intake: { serial: DEVICES.phone.serial, condition: 'Front glass shattered. Back intact.' },
       },
+      ...agreedAt(24900, 'The frame is straight, so it only needs a display.'),
       { by: 'customer', body: 'Will Face ID still work afterwards?', after: 0.5 },
       { body: 'Yes. We move your own sensor over to the new display.', after: 0.5 },
       {
         to: 'ready',
         after: 2,
-        note: 'New display fitted and sealed. Touch and Face ID both tested.',
+        outcome: 'repaired',
+        workDone: 'New display fitted and sealed. Touch and Face ID both tested.',
+        lines: [part('OLED display', 18900), labour('Fitting and sealing', 6000)],
       },
     ],
   },
@@ -66,11 +77,15 @@ export const ACTIVE: Story[] = [
     daysAgo: 1,
     steps: [
       { to: 'accepted' },
-      { to: 'checked_in', after: 8, note: 'Console and dock received. No game card inside.' },
-      { to: 'diagnosing', after: 3 },
-      { body: 'Two pins in the USB-C port are bent. A new port is $85. Shall we go ahead?' },
-      { by: 'customer', body: 'Yes please!', after: 0.5 },
-      { to: 'repairing', estimateMinor: 8500, note: 'Replacing the USB-C port.' },
+      {
+        to: 'checked_in',
+        after: 8,
+        intake: { condition: 'No game card inside.', accessories: 'Dock' },
+      },
+      { to: 'diagnosing', after: 3, estimateMinor: 8500 },
+      { body: 'Two pins in the USB-C port are bent, so it needs a new one. Shall we go ahead?' },
+      approves(8500),
+      { to: 'repairing', note: 'Replacing the USB-C port.' },
     ],
   },
   {
@@ -94,7 +109,7 @@ export const ACTIVE: Story[] = [
     daysAgo: 2,
     steps: [
       { to: 'accepted' },
-      { to: 'checked_in', after: 10, note: 'Received without its strap.' },
+      { to: 'checked_in', after: 10, intake: { condition: 'Received without its strap.' } },
     ],
   },
   {
@@ -115,7 +130,8 @@ export const ACTIVE: Story[] = [
     customer: 'maya',
     shop: HOME_SHOP,
     device: DEVICES.laptop,
-    issue: 'The left hinge creaks and the bezel lifts away when I open the lid.',
+    issue: 'The new fan has started to tick whenever it speeds up.',
+    follows: { story: NEW_FAN, reason: 'warranty' },
     daysAgo: 0.2,
     unread: true,
     steps: [],

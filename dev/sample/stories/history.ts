@@ -1,8 +1,57 @@
 import { HOME_SHOP } from '../shops';
+import { agreedAt, approves, labour, part } from './charges';
 import { DEVICES } from './devices';
 import type { Story } from './story';
 
-/** The customer test login's past year. */
+export const NEW_FAN: Story = {
+  customer: 'maya',
+  shop: HOME_SHOP,
+  device: DEVICES.laptop,
+  issue: 'The fan rattles and it gets too hot to keep on my lap.',
+  daysAgo: 41,
+  steps: [
+    { to: 'accepted' },
+    {
+      to: 'checked_in',
+      after: 8,
+      intake: {
+        serial: DEVICES.laptop.serial,
+        condition: 'Light scratches on the lid, and one rubber foot is missing.',
+        accessories: '65 W charger, gray sleeve',
+      },
+    },
+    { to: 'diagnosing', after: 2 },
+    {
+      to: 'info_needed',
+      estimateMinor: 12900,
+      note: 'The fan’s bearing is worn. An original fan takes two days to arrive. Shall we order it?',
+    },
+    approves(12900),
+    { by: 'customer', body: 'Yes, please. I can wait.', after: 0.5 },
+    { to: 'repairing', note: 'Original fan ordered.' },
+    {
+      to: 'ready',
+      after: 19,
+      outcome: 'repaired',
+      workDone:
+        'Replaced the fan, cleared the heat sink and renewed the thermal paste. It ran 18 °C cooler through an hour under full load.',
+      lines: [
+        part('Lenovo fan assembly', 5800),
+        part('Thermal paste', 600),
+        labour('Fitting and load test', 6500),
+      ],
+    },
+    { by: 'customer', body: 'Brilliant, thank you. I’ll come by as soon as I can.' },
+    { to: 'collected', after: 3 },
+    {
+      addendum:
+        'For your insurer, as you asked: the fan is an original Lenovo part, number 5H41B77205.',
+      after: 12,
+    },
+  ],
+};
+
+/** The customer test login's past four months. */
 export const HISTORY: Story[] = [
   {
     customer: 'maya',
@@ -12,42 +61,24 @@ export const HISTORY: Story[] = [
     daysAgo: 12,
     steps: [
       { to: 'accepted' },
-      { to: 'checked_in', after: 9 },
-      { to: 'diagnosing', after: 4 },
       {
-        to: 'repairing',
-        estimateMinor: 6500,
-        note: 'Moisture has damaged the left inner microphone.',
+        to: 'checked_in',
+        after: 9,
+        intake: { serial: '5031846', condition: 'Both ear pads are worn.', accessories: 'Case' },
       },
-      { to: 'ready', after: 10, note: 'Microphone replaced and both ear pads cleaned.' },
+      ...agreedAt(6500, 'Moisture has damaged the left inner microphone.'),
+      {
+        to: 'ready',
+        after: 10,
+        outcome: 'repaired',
+        workDone: 'Replaced the left inner microphone and cleaned both ear pads.',
+        lines: [part('Feedback microphone', 1400), labour('Soldering and listening test', 4500)],
+        warrantyDays: 30,
+      },
       { to: 'collected', after: 5 },
     ],
   },
-  {
-    customer: 'maya',
-    shop: HOME_SHOP,
-    device: DEVICES.laptop,
-    issue: 'The fan rattles and it gets too hot to keep on my lap.',
-    daysAgo: 41,
-    steps: [
-      { to: 'accepted' },
-      { to: 'checked_in', after: 8 },
-      { to: 'diagnosing', after: 2 },
-      {
-        to: 'info_needed',
-        note: 'The fan’s bearing is worn. Would you like an original fan in two days, or a compatible one today?',
-      },
-      { by: 'customer', body: 'The original, please. I can wait.' },
-      { to: 'repairing', estimateMinor: 12900, note: 'Original fan ordered.' },
-      {
-        to: 'ready',
-        after: 19,
-        note: 'New fan and thermal paste. It runs 18 °C cooler under load.',
-      },
-      { by: 'customer', body: 'Brilliant, thank you. I’ll come by as soon as I can.' },
-      { to: 'collected', after: 3 },
-    ],
-  },
+  NEW_FAN,
   {
     customer: 'maya',
     shop: 'Hinge & Hertz',
@@ -57,6 +88,37 @@ export const HISTORY: Story[] = [
     steps: [
       { to: 'accepted', after: 2 },
       { by: 'customer', to: 'cancelled', after: 3, note: 'A software update fixed it.' },
+    ],
+  },
+  {
+    customer: 'maya',
+    shop: 'Bowery Board Works',
+    device: DEVICES.desktop,
+    issue: 'None of the USB ports on the front work any more.',
+    daysAgo: 84,
+    steps: [
+      { to: 'accepted' },
+      {
+        to: 'checked_in',
+        after: 6,
+        intake: { serial: DEVICES.desktop.serial, condition: 'Dusty inside. No damage.' },
+      },
+      {
+        to: 'diagnosing',
+        after: 3,
+        estimateMinor: 38500,
+        note: 'The USB controller has failed, and it comes only with a new motherboard.',
+      },
+      { by: 'customer', decision: 'declined', amountMinor: 38500, after: 2 },
+      { by: 'customer', body: 'That’s more than it’s worth to me. I’ll use a hub.', after: 0.5 },
+      {
+        to: 'ready',
+        outcome: 'estimate_declined',
+        workDone:
+          'Traced the fault to the motherboard and put it back together. The rear ports all work.',
+        lines: [labour('Diagnosis', 3500)],
+      },
+      { to: 'collected', after: 7 },
     ],
   },
   {
@@ -73,90 +135,11 @@ export const HISTORY: Story[] = [
       {
         to: 'ready',
         after: 0.5,
-        estimateMinor: 0,
-        note: 'Only pocket lint. We cleaned the port, no charge.',
+        outcome: 'no_fault_found',
+        workDone: 'Only pocket lint. We cleaned the port, and it charges at full speed.',
+        lines: [labour('Port cleaning', 0)],
       },
       { to: 'collected', after: 0.5 },
-    ],
-  },
-  {
-    customer: 'maya',
-    shop: 'Tompkins Console Garage',
-    device: DEVICES.console,
-    issue: 'The left stick drifts upwards in every game, even after calibration.',
-    daysAgo: 148,
-    steps: [
-      { to: 'accepted' },
-      { to: 'checked_in', after: 7 },
-      { to: 'diagnosing', after: 3 },
-      { to: 'repairing', estimateMinor: 4500 },
-      { to: 'ready', after: 6, note: 'Both sticks replaced with Hall-effect ones.' },
-      { to: 'collected', after: 8 },
-    ],
-  },
-  {
-    customer: 'maya',
-    shop: HOME_SHOP,
-    device: DEVICES.sparePhone,
-    issue: 'It fell in a lake and won’t turn on. I mostly want the photos back.',
-    daysAgo: 187,
-    steps: [
-      { to: 'accepted', after: 0.5, note: 'Don’t try to charge it, and skip the rice.' },
-      { to: 'checked_in', after: 2 },
-      { to: 'diagnosing' },
-      {
-        to: 'repairing',
-        after: 5,
-        estimateMinor: 21000,
-        note: 'One power rail is shorted. The storage looks unharmed.',
-      },
-      { body: 'Good news: it starts, and your photos are all there.', after: 12 },
-      { by: 'customer', body: 'You have made my week.', after: 0.5 },
-      { to: 'ready', after: 3, note: 'Board cleaned, two capacitors and the battery replaced.' },
-      { to: 'collected', after: 4 },
-    ],
-  },
-  {
-    customer: 'maya',
-    shop: 'Second Spark Electronics',
-    device: DEVICES.sparePhone,
-    issue: 'It fell in a lake and won’t turn on.',
-    daysAgo: 194,
-    steps: [
-      {
-        to: 'declined',
-        declineReason: 'We aren’t equipped for liquid damage. Copper Trace on 9th Street is.',
-      },
-    ],
-  },
-  {
-    customer: 'maya',
-    shop: 'Chelsea Logic Lab',
-    device: DEVICES.macbook,
-    issue: 'I closed the lid on an earbud. There are purple lines down the display.',
-    daysAgo: 262,
-    steps: [
-      { to: 'accepted' },
-      { to: 'checked_in', after: 11 },
-      { to: 'diagnosing', after: 2 },
-      { to: 'repairing', estimateMinor: 42900, note: 'The panel is cracked under the glass.' },
-      { to: 'ready', after: 20, note: 'Display assembly replaced and calibrated.' },
-      { to: 'collected', after: 6 },
-    ],
-  },
-  {
-    customer: 'maya',
-    shop: HOME_SHOP,
-    device: DEVICES.laptop,
-    issue: 'The battery lasts under an hour and the trackpad has started to bulge.',
-    daysAgo: 355,
-    steps: [
-      { to: 'accepted', note: 'That sounds like a swollen battery. Please stop charging it.' },
-      { to: 'checked_in', after: 3 },
-      { to: 'diagnosing' },
-      { to: 'repairing', estimateMinor: 15900 },
-      { to: 'ready', after: 8, note: 'New 57 Wh battery. The trackpad sits flat again.' },
-      { to: 'collected', after: 5 },
     ],
   },
 ];

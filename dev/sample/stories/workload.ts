@@ -1,4 +1,5 @@
 import { HOME_SHOP } from '../shops';
+import { agreedAt, labour, part } from './charges';
 import type { Story } from './story';
 
 const stories: Omit<Story, 'shop'>[] = [
@@ -54,7 +55,11 @@ const stories: Omit<Story, 'shop'>[] = [
     daysAgo: 0.1,
     steps: [
       { to: 'accepted' },
-      { to: 'checked_in', after: 9, note: 'The battery is swollen, so it is in a fireproof bag.' },
+      {
+        to: 'checked_in',
+        after: 9,
+        intake: { condition: 'The battery is swollen, so it is in a fireproof bag.' },
+      },
     ],
   },
   {
@@ -99,10 +104,12 @@ const stories: Omit<Story, 'shop'>[] = [
       {
         to: 'info_needed',
         after: 2,
-        note: 'The board is dry, but it needs a new keyboard at $319. Shall we go ahead?',
+        estimateMinor: 31900,
+        note: 'The board is dry, but it needs a new keyboard. Shall we go ahead?',
       },
       { kind: 'recorded_answer', body: 'André rang to say go ahead.', after: 4 },
-      { to: 'repairing', after: 0.5, estimateMinor: 31900 },
+      { decision: 'approved', amountMinor: 31900, after: 0.5 },
+      { to: 'repairing', after: 0.5 },
     ],
   },
   {
@@ -113,23 +120,14 @@ const stories: Omit<Story, 'shop'>[] = [
     steps: [
       { to: 'accepted' },
       { to: 'checked_in', after: 5 },
-      { to: 'diagnosing' },
-      { to: 'repairing', estimateMinor: 6900 },
-      { to: 'ready', after: 2, note: 'Camera glass replaced. The lenses were unharmed.' },
-    ],
-  },
-  {
-    customer: 'jonah',
-    device: { kind: 'console', brand: 'Valve', model: 'Steam Deck' },
-    issue: 'The right bumper works only if I press very hard.',
-    daysAgo: 6,
-    steps: [
-      { to: 'accepted' },
-      { to: 'checked_in', after: 8 },
-      { to: 'diagnosing' },
-      { to: 'repairing', estimateMinor: 5500 },
-      { to: 'ready', after: 4, note: 'New switch soldered in.' },
-      { to: 'collected', after: 7 },
+      ...agreedAt(6900),
+      {
+        to: 'ready',
+        after: 2,
+        outcome: 'repaired',
+        workDone: 'Camera glass replaced. The lenses were unharmed.',
+        lines: [part('Camera glass', 2400), labour('Fitting', 4500)],
+      },
     ],
   },
   {
