@@ -9,6 +9,7 @@ import {
   type Repair,
 } from '@mendlane/domain';
 import { t } from 'i18next';
+import { groupByTitle } from './groups';
 import { closingOf } from './recordFacts';
 
 interface DeviceChoice {
@@ -58,11 +59,17 @@ export function filterRecords(records: Repair[], filters: RecordFilters, now: Da
 /** From records that are newest first. A device that was renamed goes by its latest name. */
 export function choicesIn(records: Repair[]): FilterChoices {
   const latest = new Map([...records].reverse().map(({ deviceId, device }) => [deviceId, device]));
-  const devices = [...latest].map(([value, { serial, ...named }]) => {
-    const device = deviceName(named);
-    const label = serial ? t('history.filters.deviceWithSerial', { device, serial }) : device;
-    return { value, label };
-  });
+  const devices = groupByTitle([...latest], ([, device]) => deviceName(device)).flatMap(
+    ({ items: namesakes }) =>
+      namesakes.map(([value, { serial, ...named }]) => {
+        const device = deviceName(named);
+        const needsSerial = serial !== null && namesakes.length > 1;
+        return {
+          value,
+          label: needsSerial ? t('history.filters.deviceWithSerial', { device, serial }) : device,
+        };
+      }),
+  );
   return {
     devices: devices.sort((a, b) => a.label.localeCompare(b.label)),
     years: [...new Set(records.map(yearOf))].sort((a, b) => b - a),

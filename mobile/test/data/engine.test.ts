@@ -107,3 +107,15 @@ test('a server that holds no call is asked once a second', async () => {
   close();
   expect(fetchFeed.mock.calls.map(([{ wait }]) => wait)).toEqual([0, 25, 25, 25, 25]);
 });
+
+test('staff keep a closed repair only while its addendum is unread', async () => {
+  const record = aRepair({ status: 'collected', unread: 1 });
+  const { id, createdAt: at } = record;
+  record.addenda = [{ id, at, body: 'Claim 4471.', byName: 'Ada Okafor', byRole: 'customer' }];
+  (await start(anOwner())).replica.accept({ repairs: [record] });
+
+  const restarted = await start(anOwner());
+  expect(restarted.held().repairs).toEqual([record]);
+  restarted.replica.accept({ repairs: [{ ...record, unread: 0, version: record.version + 1 }] });
+  expect((await start(anOwner())).held().repairs).toEqual([]);
+});

@@ -26,13 +26,13 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
       <RepairHeadline
         repair={record}
         tone={status === 'collected' ? 'blue' : 'grey'}
-        subtitle={`${formatClosing(record, 'dayMonth')} · ${otherSide.name}`}
+        subtitle={otherSide.name}
       />
       <Text variant="label" weight="regular" numberOfLines={1}>
-        {gistOf(record, side)}
+        <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {gistOf(record, side)}
       </Text>
       {(coveredUntil !== null || totalMinor !== null) && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-hairline pt-2.5">
+        <View className="flex-row items-center justify-between gap-x-3 border-t border-hairline pt-2.5">
           {coveredUntil ? (
             <IconLine
               icon="shield-checkmark-outline"

@@ -107,5 +107,6 @@ export const record = {
   },
   bookAgain: 'Book again',
   reportProblem: 'Report a problem',
+  openClaim: 'See your open claim',
   savePdf: 'Save PDF',
 };

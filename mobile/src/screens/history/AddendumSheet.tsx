@@ -8,6 +8,8 @@ import { useAddAddendum } from '@/hooks/useRecords';
 import { toastSuccess } from '@/lib/toast';
 import { newId } from '@/platform/ids';
 
+const textSchema = newAddendumSchema.pick({ body: true });
+
 interface Props {
   repairId: string;
   side: Role;
@@ -18,14 +20,18 @@ export function AddendumSheet({ repairId, side, onClose }: Props) {
   const { t } = useTranslation();
   const add = useAddAddendum(repairId);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newAddendumSchema),
-    defaultValues: { id: newId(), body: '' },
+    resolver: zodResolver(textSchema),
+    defaultValues: { body: '' },
   });
   const used = countCharacters(useWatch({ control, name: 'body' }));
   const onSuccess = () => {
     toastSuccess(t('record.addenda.added'));
     onClose();
   };
+  // The same words keep their id, so a try whose answer was lost is not added twice.
+  const send = handleSubmit(({ body }) =>
+    add.mutate(add.variables?.body === body ? add.variables : { id: newId(), body }, { onSuccess }),
+  );
 
   return (
     <ConfirmSheet
@@ -35,7 +41,7 @@ export function AddendumSheet({ repairId, side, onClose }: Props) {
       holdsInput={used > 0}
       busy={add.isPending}
       error={add.error}
-      onConfirm={handleSubmit((addendum) => add.mutate(addendum, { onSuccess }))}
+      onConfirm={send}
       onClose={onClose}
     >
       <FormField

@@ -1,12 +1,33 @@
 import { warrantyDaysLeft, type Repair, type Role } from '@mendlane/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useBookAgain } from '@/hooks/useBookAgain';
+import { useRepairs } from '@/hooks/useRepairs';
+
+function ClaimButton({ record }: { record: Repair }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bookAgain = useBookAgain();
+  const claim = useRepairs().data?.find(
+    ({ follows }) => follows?.repairId === record.id && follows.reason === 'warranty',
+  );
+  return (
+    <Button
+      look="secondary"
+      label={t(claim ? 'record.openClaim' : 'record.reportProblem')}
+      onPress={() =>
+        claim
+          ? navigation.dispatch(StackActions.push('Repair', { repairId: claim.id }))
+          : bookAgain(record, 'warranty')
+      }
+    />
+  );
+}
 
 export function WarrantyNotice({ record, side, now }: { record: Repair; side: Role; now: Date }) {
   const { t } = useTranslation();
-  const bookAgain = useBookAgain();
   const count = warrantyDaysLeft(record, now);
   if (count === null) return null;
   return (
@@ -15,13 +36,7 @@ export function WarrantyNotice({ record, side, now }: { record: Repair; side: Ro
       icon="shield-checkmark-outline"
       title={t('record.warranty.left', { count })}
     >
-      {side === 'customer' && (
-        <Button
-          look="secondary"
-          label={t('record.reportProblem')}
-          onPress={() => bookAgain(record, 'warranty')}
-        />
-      )}
+      {side === 'customer' && <ClaimButton record={record} />}
     </Notice>
   );
 }
