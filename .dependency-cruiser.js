@@ -48,8 +48,8 @@ export default {
     ),
     forbid(
       'plumbing-knows-no-feature',
-      'db/, http/, mail/ and jobs/ serve every feature alike.',
-      { path: '^server/src/(db|http|mail|jobs)/' },
+      'db/, http/, mail/, jobs/ and pdf/ serve every feature alike.',
+      { path: '^server/src/(db|http|mail|jobs|pdf)/' },
       { path: FEATURES },
     ),
     forbid(

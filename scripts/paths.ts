@@ -3,3 +3,6 @@ import { join } from 'node:path';
 export const ROOT = join(import.meta.dirname, '..');
 
 export const inRoot = (...parts: string[]): string => join(ROOT, ...parts);
+
+/** Where the fonts for PDFs lie until a build copies them. */
+export const FONT_PACKAGES = inRoot('node_modules/@expo-google-fonts');

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../../package.json' with { type: 'json' };
-import { inRoot, ROOT } from '../paths';
+import { FONT_FILES } from '../../server/src/pdf/font-files';
+import { FONT_PACKAGES, inRoot, ROOT } from '../paths';
 import { expoExport } from './expo-export';
 import { precompress } from './precompress';
 
@@ -42,6 +43,18 @@ export const PARTS: Part[] = [
       const cwd = inRoot('server/data');
       for (const file of await glob(['**', '!**/*.ts'], { cwd })) {
         await cp(join(cwd, file), join(outDir, file));
+      }
+    },
+  },
+  {
+    name: 'fonts',
+    label: 'Copying the fonts for PDFs',
+    inputs: ['server/src/pdf/font-files.ts', 'package-lock.json'],
+    async write(outDir) {
+      const fonts = Object.values(FONT_FILES);
+      const licences = fonts.map((font) => join(font, '../../LICENSE_FONT'));
+      for (const file of [...fonts, ...licences]) {
+        await cp(join(FONT_PACKAGES, file), join(outDir, file));
       }
     },
   },

@@ -24,6 +24,7 @@ function explain(error: unknown): string {
 async function serve() {
   const server = await startServer(readSettings(process.env), {
     dataDir: DATA_DIR,
+    fontsDir: besideProgram('../fonts'),
     webDir: besideProgram('../web'),
   });
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

@@ -19,6 +19,8 @@ import type { Settings } from './settings';
 export interface ServerOptions extends LogOptions {
   /** The folder of bundled data, such as the place table. */
   dataDir: string;
+  /** The folder of fonts for PDFs. */
+  fontsDir: string;
   /** The exported web app, to be served at /app/. */
   webDir?: string;
   clock?: Clock;
@@ -47,6 +49,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const services: Services = {
     settings,
     dataDir: options.dataDir,
+    fontsDir: options.fontsDir,
     clock,
     log,
     db,

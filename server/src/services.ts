@@ -12,6 +12,8 @@ export interface Services {
   settings: Settings;
   /** The folder of bundled data. */
   dataDir: string;
+  /** The folder of fonts for PDFs. */
+  fontsDir: string;
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;

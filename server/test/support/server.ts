@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@mendlane/domain';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
+import { FONT_PACKAGES } from '../../../scripts/paths';
 import type { ServerOptions } from '../../src/open-server';
 import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/start-server';
@@ -45,6 +46,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
   const start = (settings: Record<string, string> = {}) =>
     startServer(readSettings({ ...environment(), ...settings }), {
       dataDir: DATA_DIR,
+      fontsDir: FONT_PACKAGES,
       clock: clock.now,
       logStream: { write: (line) => logs.push(line) },
       ...options,

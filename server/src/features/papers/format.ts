@@ -1,0 +1,45 @@
+import {
+  currencyDecimals,
+  dateInZone,
+  toMajorUnits,
+  zoneOffset,
+  type Repair,
+} from '@mendlane/domain';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// Months are named and currencies coded, so that a reader in any country reads them the same way.
+
+export const formatDate = (date: string): string => format(parseISO(date), 'd MMM yyyy');
+
+export function formatMoment(instant: string, zone: string): string {
+  const utc = Date.parse(instant);
+  const wall = new Date(utc + zoneOffset(utc, zone)).toISOString();
+  return `${formatDate(wall.slice(0, 10))}, ${wall.slice(11, 16)}`;
+}
+
+export const closingDay = ({ closedAt, updatedAt, shop }: Repair): string =>
+  formatDate(dateInZone(new Date(closedAt ?? updatedAt), shop.timezone));
+
+export function moneyIn(currency: string): (minor: number) => string {
+  const digits = currencyDecimals(currency);
+  const amounts = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'code',
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+  return (minor) => amounts.format(toMajorUnits(minor, currency));
+}
+
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const warrantyTerms = ({ warrantyDays, warrantyUntil }: Repair): string | null =>
+  warrantyDays && warrantyUntil
+    ? `${counted(warrantyDays, 'day')} from collection, until ${formatDate(warrantyUntil)}`
+    : null;
+
+export const dotted = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

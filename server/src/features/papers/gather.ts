@@ -1,0 +1,27 @@
+import { isClosed, repairSchema } from '@mendlane/domain';
+import type { Db } from '../../db/database';
+import { found, Refusal } from '../../http/refusal';
+import type { Caller } from '../../http/session';
+import type { Paper } from '../../pdf/paper';
+import { repairKey } from '../repairs/access';
+import { readRepairJson } from '../repairs/queries';
+import { deviceHistoryPaper } from './device-history';
+import { collectedRepairs, nameOfUser, savedDevice, wholeThread } from './queries';
+import { recordPaper } from './record';
+
+const NO_RECORD_YET = 'This repair is still open. Its record can be exported once it has closed.';
+
+export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<Paper> {
+  const key = repairKey(caller, id);
+  const repair = repairSchema.parse(JSON.parse(await readRepairJson(db, key)));
+  if (!isClosed(repair.status))
+    throw new Refusal('repair_open', { repair, message: NO_RECORD_YET });
+  return recordPaper(repair, await wholeThread(db, key));
+}
+
+export async function gatherDeviceHistory(db: Db, caller: Caller, id: string): Promise<Paper> {
+  const repairs = await collectedRepairs(db, caller.id, id);
+  const device = repairs[0]?.device ?? found(await savedDevice(db, { id, ownerId: caller.id }));
+  const owner = found(await nameOfUser(db, { id: caller.id }));
+  return deviceHistoryPaper(device, owner.name, repairs);
+}
