@@ -9,7 +9,6 @@ import {
 import * as z from 'zod';
 import type { Db, Trx } from '../../db/database';
 import { decodeCursor, toPage } from '../../http/cursor';
-import { refuseField } from '../../http/refusal';
 
 const COLUMNS = ['id', 'kind', 'brand', 'model', 'serial'] as const;
 const cursorSchema = z.tuple([z.int().min(0).pipe(z.coerce.date()), idField]);
