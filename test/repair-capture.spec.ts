@@ -64,6 +64,9 @@ test('each new estimate needs a new answer', async ({ given, open }) => {
   await confirmSheet(customer, 'Decline');
   await expect(shown(staff, '$120.00 estimate declined')).toBeVisible();
 
+  await button(customer, 'Approve it after all').click();
+  await expect(shown(staff, '$120.00 estimate approved')).toBeVisible();
+
   await makeMove(staff, 'Diagnose', { 'Price estimate (USD)': '89' });
   await button(customer, 'Approve').click();
   await expect(control(customer, 'list', 'Timeline')).toContainText(

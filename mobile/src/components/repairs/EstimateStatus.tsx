@@ -1,12 +1,19 @@
 import type { Repair } from '@mendlane/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
 import { ESTIMATE_LOOKS } from '@/lib/estimates';
 import { formatMoney } from '@/lib/money';
 
+interface Props {
+  repair: Repair;
+  brief?: boolean;
+  children?: ReactNode;
+}
+
 /** Where the current estimate stands, if there is one. */
-export function EstimateStatus({ repair, brief }: { repair: Repair; brief?: boolean }) {
+export function EstimateStatus({ repair, brief, children }: Props) {
   const { t } = useTranslation();
   if (repair.estimateMinor === null) return null;
   const state = repair.estimateDecision ?? 'unanswered';
@@ -16,6 +23,8 @@ export function EstimateStatus({ repair, brief }: { repair: Repair; brief?: bool
   return brief ? (
     <IconLine icon={icon} color={`${tone}-text`} text={text} />
   ) : (
-    <Notice role="status" tone={tone} icon={icon} title={text} />
+    <Notice role="status" tone={tone} icon={icon} title={text}>
+      {children}
+    </Notice>
   );
 }

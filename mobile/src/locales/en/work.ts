@@ -40,6 +40,7 @@ export const estimate = {
   question: 'Shall they go ahead at this price?',
   review: 'Review estimate',
   approve: 'Approve',
+  approveAfterAll: 'Approve it after all',
   decline: 'Decline',
   declineQuestion: 'Decline {{amount}}?',
   declineHelp: 'The shop will be told, and may send another estimate.',

@@ -5,7 +5,6 @@ import type { TextInput } from 'react-native';
 import { Screen, type ScreenScroller } from '@/components/layout/Screen';
 import { CallButton } from '@/components/repairs/CallButton';
 import { CustomerBanner } from '@/components/repairs/CustomerBanner';
-import { EstimateStatus } from '@/components/repairs/EstimateStatus';
 import { RepairDetails } from '@/components/repairs/RepairDetails';
 import { RepairHero } from '@/components/repairs/RepairHero';
 import { Timeline } from '@/components/repairs/Timeline';
@@ -39,7 +38,6 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
       <RepairHero repair={repair} subtitle={repair.shop.name} />
       <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
       <EstimateCard repair={repair} />
-      {repair.estimateDecision && repair.status !== 'ready' && <EstimateStatus repair={repair} />}
       <WorkSummary repair={repair} />
       <FollowsRow repair={repair} />
       <Timeline repair={repair} now={now} />

@@ -2,6 +2,7 @@ import type { EstimateAnswer, Repair } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EstimateStatus } from '@/components/repairs/EstimateStatus';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -9,7 +10,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAnswerEstimate } from '@/hooks/useAnswerEstimate';
-import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/estimates';
+import { estimateEvent, openQuestion } from '@/lib/estimates';
 import { formatMoney } from '@/lib/money';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
@@ -19,8 +20,8 @@ export function EstimateCard({ repair }: { repair: Repair }) {
   const answer = useAnswerEstimate(repair.id);
   // An amount, so that the question lapses if the shop changes its estimate meanwhile.
   const [declining, setDeclining] = useState<number>();
-  const amountMinor = unansweredEstimate(repair);
-  if (amountMinor === null) return null;
+  const { estimateMinor: amountMinor, estimateDecision, status } = repair;
+  if (amountMinor === null || (estimateDecision && status === 'ready')) return null;
 
   const amount = formatMoney(amountMinor, repair.currency);
   const event = estimateEvent(repair);
@@ -31,6 +32,20 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       .then(() => toastSuccess(t('estimate.sent')), haptics.failure)
       .finally(() => setDeclining(undefined));
 
+  if (estimateDecision === 'approved') return <EstimateStatus repair={repair} />;
+  if (estimateDecision === 'declined') {
+    return (
+      <EstimateStatus repair={repair}>
+        <FailureNotice error={answer.error} />
+        <Button
+          look="secondary"
+          label={t('estimate.approveAfterAll')}
+          busy={answer.isPending}
+          onPress={() => send('approved')}
+        />
+      </EstimateStatus>
+    );
+  }
   return (
     <Notice
       role="status"
