@@ -8,12 +8,15 @@ import { createApiClient } from './api-client';
 import { serverEnvironment, type ServerSetup } from './server-environment';
 
 export interface ServerProcess {
+  /** Its heap and buffers after a garbage collection. */
+  liveBytes: () => Promise<number>;
   /** Settles when the process ends, for any reason. */
   exited: Promise<unknown>;
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
 const KEPT_LINES = 30;
+const PRELOADS = ['exit-with-parent.js', 'report-memory.js'];
 
 /** Runs `mendlane serve` from the release build, and returns once it answers. */
 export async function startServerProcess(
@@ -22,7 +25,10 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = fork(inRoot('dist/server/cli.js'), ['serve'], {
     env: serverEnvironment(setup),
-    execArgv: ['--import', new URL('exit-with-parent.js', import.meta.url).href],
+    execArgv: [
+      '--expose-gc',
+      ...PRELOADS.map((file) => `--import=${new URL(file, import.meta.url).href}`),
+    ],
     silent: true,
     // Out of Ctrl+C's reach, so that it is stopped once, and before its database.
     detached: true,
@@ -44,6 +50,10 @@ export async function startServerProcess(
   }
 
   return {
+    async liveBytes() {
+      child.send('memory');
+      return Number((await once(child, 'message'))[0]);
+    },
     exited,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

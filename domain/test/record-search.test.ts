@@ -44,6 +44,6 @@ test('each side finds a record by the other’s name, and not by its own', () =>
   expect(finds('grossmann', 'staff')).toBe(false);
 });
 
-test('no term holds a character that SQL would take for a wildcard', () => {
+test('punctuation is dropped, so nothing is a wildcard', () => {
   expect(searchTerms('100% a_b\\c ％ _')).toEqual(['100', 'abc']);
 });

@@ -1,5 +1,4 @@
 import { writeFile } from 'node:fs/promises';
-import type { User } from '@mendlane/domain';
 import {
   test as base,
   expect,
@@ -8,8 +7,7 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Person } from '../../dev/accounts';
-import { publicKeyHash } from '../../dev/certificates';
-import { findChromium } from '../../scripts/chromium';
+import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
 import { createGiven } from './given';
 import { startStack, type Stack } from './stack';
@@ -24,14 +22,6 @@ interface Fixtures {
   ) => Promise<Page>;
 }
 
-async function storedSession(origin: string, { token, get }: Person) {
-  const value = JSON.stringify({ token, user: await get<User>('/me') });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'mendlane.session', value }] }],
-  };
-}
-
 export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: Stack }>({
   stack: [
     async ({}, use) => {
@@ -44,9 +34,7 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
 
   launchOptions: [
     async ({ launchOptions, stack }, use) => {
-      // Chromium accepts this one key, and checks every other certificate as usual.
-      const trust = `--ignore-certificate-errors-spki-list=${publicKeyHash(stack.tls.server.cert)}`;
-      await use({ ...launchOptions, executablePath: findChromium(), args: [trust] });
+      await use({ ...launchOptions, ...launchOptionsFor(stack) });
     },
     { scope: 'worker' },
   ],

@@ -56,7 +56,12 @@ export async function createCluster(programs: string) {
   process.once('exit', quit);
 
   async function start() {
-    const settings = ['listen_addresses=', 'fsync=off', 'max_connections=300'];
+    const settings = [
+      'listen_addresses=',
+      'fsync=off',
+      'full_page_writes=off',
+      'max_connections=300',
+    ];
     server = spawn(
       join(programs, 'postgres'),
       ['-D', data, '-k', folder, ...settings.flatMap((setting) => ['-c', setting])],

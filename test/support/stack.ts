@@ -16,7 +16,7 @@ export interface Stack extends Service {
   mail: MailCatcher;
   database: TestPostgres;
   serverLog: string[];
-  serverPid: () => number | undefined;
+  serverLiveBytes: () => Promise<number>;
   sql: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
   stopServer: (signal?: NodeJS.Signals) => Promise<void>;
   startServer: () => Promise<void>;
@@ -61,7 +61,7 @@ export async function startStack(): Promise<Stack> {
     mail,
     database,
     serverLog,
-    serverPid: () => server.pid,
+    serverLiveBytes: () => server.liveBytes(),
     sql: (text, values) => runSql(database.url, text, values),
     stopServer: (signal) => server.stop(signal),
     async startServer() {

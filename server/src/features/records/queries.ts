@@ -20,7 +20,7 @@ interface Range extends Place {
 }
 
 interface Search extends Range {
-  patterns: string[];
+  terms: string[];
   status: Repair['status'] | null;
   kind: Repair['device']['kind'] | null;
   year: number | null;
@@ -56,10 +56,14 @@ function readEntries<Value>(
 const equalsIfGiven = (actual: Expression<unknown>, wanted: Expression<unknown>) =>
   sql<boolean>`((${actual}) = ${wanted}) is not false`;
 
+// Several times quicker than LIKE ALL.
+const containsAll = (text: Expression<string>, terms: Expression<string[]>) => sql<boolean>`
+  not exists (select from unnest(${terms}::text[]) as term where strpos(${text}, term) = 0)`;
+
 export const findRecordsJson = prepare((db, search: Placeholders<Search>) => {
   const matching = (column: 'words' | 'longWords') =>
     olderEntries(db, search)
-      .where(sql<boolean>`${sql.ref(column)} like all (${search.patterns})`)
+      .where(containsAll(sql.ref(column), search.terms))
       .where(column, '<>', sql.lit(''))
       .where(equalsIfGiven(sql`status`, search.status))
       .where(equalsIfGiven(sql`kind`, search.kind))

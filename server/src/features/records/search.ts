@@ -17,8 +17,8 @@ export async function searchRecordsJson(
     ownerId,
     ...(cursor ? decodeCursor(placeSchema, cursor) : NEWEST),
     limit: limit + 1,
-    // A term has no punctuation, so nothing in it is a wildcard.
-    patterns: searchTerms(q).map((term) => `%${term}%`),
+    // The longest is likeliest to rule a record out.
+    terms: searchTerms(q).sort((a, b) => b.length - a.length),
     status: filters.status ?? null,
     kind: filters.kind ?? null,
     year: filters.year ?? null,

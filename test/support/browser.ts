@@ -1,0 +1,19 @@
+import type { User } from '@mendlane/domain';
+import type { Person } from '../../dev/accounts';
+import { publicKeyHash } from '../../dev/certificates';
+import { findChromium } from '../../scripts/chromium';
+import type { Stack } from './stack';
+
+/** Chromium accepts the stack's one key, and checks every other certificate as usual. */
+export const launchOptionsFor = ({ tls }: Stack) => ({
+  executablePath: findChromium(),
+  args: [`--ignore-certificate-errors-spki-list=${publicKeyHash(tls.server.cert)}`],
+});
+
+export async function storedSession(origin: string, { token, get }: Pick<Person, 'token' | 'get'>) {
+  const value = JSON.stringify({ token, user: await get<User>('/me') });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: 'mendlane.session', value }] }],
+  };
+}
