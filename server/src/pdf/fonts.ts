@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@mendlane/domain';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 import { FONT_FILES, type FontName } from './font-files';
 
@@ -25,7 +26,7 @@ export function openFonts(folder: string) {
     ttl: IDLE_MS,
     ttlAutopurge: true,
     updateAgeOnGet: true,
-    memoMethod: (name) => openSync(join(folder, FONT_FILES[name])) as Font,
+    memoMethod: (name) => create(readFileSync(join(folder, FONT_FILES[name]))) as Font,
   });
 
   const draws = (name: FontName, letter: string) =>
