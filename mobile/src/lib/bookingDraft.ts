@@ -12,14 +12,14 @@ export type BookingDraft = z.infer<typeof draftSchema>;
 
 /** Prefills a booking from a record, keeping what was already typed about that same record. */
 export function draftFromRecord(
-  { id, reference, deviceId, device, intake, issue }: Repair,
+  { id, reference, deviceId, device, issue }: Repair,
   reason: RecordLink['reason'],
   earlier: BookingDraft,
 ): BookingDraft {
   return {
     issue,
     ...(earlier.link?.repairId === id && earlier),
-    device: { ...device, serial: intake?.serial ?? device.serial },
+    device,
     link: { repairId: id, reason, reference, deviceId },
   };
 }

@@ -34,7 +34,7 @@ function WarrantyRow({ record, now }: Props) {
 export function RecordSummary({ record, now }: Props) {
   const { t } = useTranslation();
   const { device, shop, status, outcome, reference, pickupCodeChecked } = record;
-  const serial = record.intake?.serial ?? device.serial;
+  const { serial } = device;
   const collected = status === 'collected';
   return (
     <Card className="gap-2.5">

@@ -10,7 +10,7 @@ import { formatSlot } from '@/lib/shopTime';
 export function RepairDetails({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
   const { device, confirmedSlot, preferredSlot, intake } = repair;
-  const serial = intake?.serial ?? device.serial;
+  const { serial } = device;
   return (
     <Section title={t('repair.details')}>
       <Card className="gap-2.5">

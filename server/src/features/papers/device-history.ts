@@ -23,16 +23,11 @@ const withGaps = (parts: (string | null)[], separator: string) =>
     .map((part) => part ?? WITHHELD)
     .join(separator);
 
-const asReceived = ({ device, intake }: Repair): Device => ({
-  ...device,
-  serial: intake?.serial ?? device.serial,
-});
-
 function repairSection(repair: Repair, subject: Device, discretion: Discretion): Section {
   const { outcome, workDone, lines } = repair;
   const identify = (device: Device) =>
     dotted(discretion.nameOf(device), serialEnding(device.serial));
-  const recordedAs = identify(asReceived(repair));
+  const recordedAs = identify(repair.device);
   const parts = lines
     .filter(({ kind }) => kind === 'part')
     .map(({ description }) => discretion.itemOf(description));
@@ -53,7 +48,7 @@ function repairSection(repair: Repair, subject: Device, discretion: Discretion):
 /** `repairs` come newest first. The device is named as the newest has it, or else as saved. */
 export function deviceHistoryPaper(saved: Device, ownerName: string, repairs: Repair[]): Paper {
   const [latest] = repairs;
-  const device = latest ? asReceived(latest) : saved;
+  const device = latest?.device ?? saved;
   const discretion = discretionFor(device, ownerName, repairs);
   const kind = DEVICE_KIND_LABELS[device.kind];
   const name = discretion.nameOf(device) || kind;

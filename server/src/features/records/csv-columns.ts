@@ -47,7 +47,7 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Device: ({ device }) => DEVICE_KIND_LABELS[device.kind],
   Brand: ({ device }) => device.brand,
   Model: ({ device }) => keptAsText(device.model),
-  'Serial or IMEI': ({ intake, device }) => keptAsText(intake?.serial ?? device.serial),
+  'Serial or IMEI': ({ device }) => keptAsText(device.serial),
   Fault: ({ issue }) => issue,
   Condition: ({ intake }) => intake?.condition,
   Accessories: ({ intake }) => intake?.accessories,
