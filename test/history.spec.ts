@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
@@ -92,17 +93,18 @@ test('a record never opened is found and read offline', async ({ given, open, br
   const page = await open(customer, { path: 'history' });
 
   // A browser fetches the app itself on a restart, so only the API is cut off. Nothing on screen
-  // tells when the cache has been written, so a restart that came too early is tried again.
+  // tells when the cache has been written, so each try gives it longer before the restart.
+  let tries = 0;
   await expect(async () => {
-    await page.unrouteAll();
-    await page.reload();
+    if (tries++ > 0) await page.unrouteAll().then(() => page.reload());
     await expect(cards(page)).toHaveCount(2);
+    await sleep(tries * 1000);
     await page.route(
       ({ pathname }) => !pathname.startsWith('/app/'),
       (route) => route.abort(),
     );
     await page.reload();
-    await expect(cards(page)).toHaveCount(2);
+    await expect(cards(page)).toHaveCount(2, { timeout: tries * 5000 });
   }).toPass();
   await page.context().setOffline(true);
 
