@@ -1,13 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 
-const APP_ID = 'app.mendlane';
 const BRAND = '#2563eb';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (apiUrl && URL.parse(apiUrl)?.protocol !== 'https:') {
-  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address, but it is "${apiUrl}".`);
+const development = process.env.APP_VARIANT === 'development';
+const appId = development ? 'app.mendlane.dev' : 'app.mendlane';
+
+function readAddress(text: string) {
+  const url = URL.parse(text);
+  if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
+    throw new Error('EXPO_PUBLIC_API_URL must be https://HOST or https://HOST:PORT, and no more.');
+  }
+  return url;
 }
+
+// The web app has none: it calls the origin that served it.
+const address = process.env.EXPO_PUBLIC_API_URL;
+const api = address ? readAddress(address) : undefined;
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const isPlayStoreBuild =
@@ -17,7 +26,7 @@ if (isPlayStoreBuild && !androidGoogleMapsApiKey) {
 }
 
 const config: ExpoConfig = {
-  name: 'Mendlane',
+  name: development ? 'Mendlane Dev' : 'Mendlane',
   slug: 'mendlane',
   scheme: 'mendlane',
   version,
@@ -25,19 +34,12 @@ const config: ExpoConfig = {
   primaryColor: BRAND,
   userInterfaceStyle: 'automatic',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      NSAppTransportSecurity: {
-        NSAllowsArbitraryLoads: false,
-        // Metro serves a dev build its code in the clear.
-        NSAllowsLocalNetworking: process.env.APP_VARIANT === 'development',
-      },
-    },
   },
   android: {
-    package: APP_ID,
+    package: appId,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
     blockedPermissions: [
@@ -52,11 +54,18 @@ const config: ExpoConfig = {
     description: 'Find an electronics repair shop, book, follow the repair and keep its record.',
   },
   plugins: [
+    // Earlier plugins edit the native files later, so ours have the last word.
+    [
+      './plugins/withSecureTransport',
+      { apiHost: api?.hostname, tlsPins: process.env.TLS_PINS, development },
+    ],
+    ...(development ? [] : ['./plugins/withoutMetroDiscovery']),
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     'expo-font',
     'expo-localization',
     'expo-sqlite',
     ['react-native-maps', { androidGoogleMapsApiKey }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-location',
@@ -72,7 +81,7 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND },
     ],
   ],
-  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
+  extra: { apiOrigin: api?.origin, hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 

@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const guardedResolver = require('./plugins/guardedResolver');
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,12 +14,7 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-if (process.env.APP_VARIANT !== 'development') {
-  config.resolver.blockList = [
-    config.resolver.blockList,
-    /[\\/]mobile[\\/]dev[\\/][^\\/]+\.tsx?$/,
-  ].flat();
-}
+config.resolver.resolveRequest = guardedResolver(process.env);
 
 module.exports = withNativeWind(config, {
   input: './global.css',

@@ -5,6 +5,7 @@ import { apiOrigin } from '@/platform/apiOrigin';
 import { hasNetwork } from '@/platform/network';
 import type { ApiError } from './ApiError';
 import { connection } from './connection';
+import { ownUrl, withCredentials } from './credentials';
 import { explainSilence, readRefusal, refusal } from './failures';
 
 export const TIMEOUT_MS = 15_000;
@@ -29,7 +30,7 @@ interface Call extends Pick<
 
 const http = create({
   baseURL: apiOrigin,
-  // No `url` can then lead the token away from our origin.
+  // Or a path that starts with two slashes would name a host.
   allowAbsoluteUrls: false,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
@@ -49,17 +50,21 @@ export function callAs(caller: Caller | null): void {
 }
 
 async function send(
-  { method = 'GET', repeatable = method === 'GET', ...call }: Call,
+  { url, method = 'GET', repeatable = method === 'GET', ...call }: Call,
   token?: string,
 ) {
+  const { uri, headers } = withCredentials(url, token);
   try {
     const response = await http.request<unknown>({
       ...call,
+      url: uri.slice(apiOrigin.length),
       method,
       // Set here and not by an interceptor, which would give a retry the next account's token.
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers,
       'axios-retry': { retries: repeatable ? RETRIES : 0 },
     });
+    // Each platform follows a redirect elsewhere without the token. What comes back is not ours.
+    ownUrl((response.request as XMLHttpRequest | undefined)?.responseURL ?? uri);
     connection.setState('online');
     return response;
   } catch (error) {

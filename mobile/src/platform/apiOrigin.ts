@@ -1,6 +1,8 @@
-const address = process.env.EXPO_PUBLIC_API_URL;
-if (!address?.startsWith('https://')) {
-  throw new Error('Set EXPO_PUBLIC_API_URL to the https:// address of your Mendlane server.');
+import Constants from 'expo-constants';
+
+const address: unknown = Constants.expoConfig?.extra?.apiOrigin;
+if (typeof address !== 'string' || !address.startsWith('https://')) {
+  throw new Error('This app was built without an https:// address in EXPO_PUBLIC_API_URL.');
 }
 
-export const apiOrigin = new URL(address).origin;
+export const apiOrigin = address;

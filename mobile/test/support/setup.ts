@@ -6,10 +6,14 @@ import { connection } from '@/api/connection';
 import { device } from './device';
 import { server } from './server';
 
-process.env.EXPO_PUBLIC_API_URL = 'https://mendlane.test';
 axios.defaults.adapter = server.adapter;
 
 jest.mock('../../global.css', () => ({}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { scheme: 'mendlane', extra: { apiOrigin: 'https://mendlane.test' } } },
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));
 jest.mock('expo-network', () => jest.requireActual('./standIns/network'));
