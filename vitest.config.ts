@@ -8,6 +8,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], ...patience } },
       'server/vitest.config.ts',
+      { test: { name: 'scripts', include: ['scripts/**/*.test.ts'], ...patience } },
       { test: { name: 'dev', include: ['dev/**/*.test.ts'], ...patience } },
     ],
   },

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { ensureChromium } from '../chromium';
+import { inRoot } from '../paths';
 import { expoExport } from '../release/expo-export';
+import { refuseDevTraces } from './dev-traces';
 
 interface StepContext {
   run: (program: string, args: string[], env?: NodeJS.ProcessEnv) => Promise<void>;
@@ -39,13 +41,20 @@ export const STEPS = {
   api: vitest('server'),
   components: ({ run, extra, report }) =>
     run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
-  build: ({ run }) => run('npm', ['run', '--silent', 'build']),
-  phones: ({ scratch }) =>
-    expoExport({
+  async build({ run }) {
+    await run('npm', ['run', '--silent', 'build']);
+    await refuseDevTraces(inRoot('dist'));
+  },
+  async phones({ scratch }) {
+    const outDir = join(scratch, 'export');
+    await expoExport({
       platforms: ['ios', 'android'],
-      outDir: join(scratch, 'export'),
+      outDir,
       apiUrl: 'https://api.mendlane.example',
-    }),
+    });
+    await refuseDevTraces(outDir);
+  },
+  release: vitest('scripts'),
   async local(context): Promise<void> {
     await STEPS.build(context);
     await vitest('dev')(context);
@@ -68,7 +77,7 @@ export type StepName = keyof typeof STEPS;
 export const STAGES: StepName[][][] = [
   [
     ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api'],
-    ['build', 'phones', 'components', 'local'],
+    ['build', 'phones', 'release', 'components', 'local'],
   ],
   [['browser']],
 ];

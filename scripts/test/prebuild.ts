@@ -1,0 +1,57 @@
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { glob } from 'tinyglobby';
+import { inRoot } from '../paths';
+import { runProgram } from '../run-program';
+
+const fromApp = createRequire(inRoot('mobile/package.json'));
+const { XML } = fromApp('expo/config-plugins');
+const plist = fromApp('@expo/plist').default;
+
+const COPIED = [
+  'package.json',
+  'mobile/package.json',
+  'mobile/app.config.ts',
+  'mobile/plugins',
+  'mobile/assets',
+];
+const RELEASE = {
+  APP_VARIANT: undefined,
+  TLS_PINS: undefined,
+  EXPO_PUBLIC_API_URL: 'https://api.mendlane.example:8443',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+};
+
+/** Generates the native projects in a temporary copy of the app, and reads their settings. */
+export async function prebuild(env: NodeJS.ProcessEnv = {}) {
+  const copy = await mkdtemp(join(tmpdir(), 'mendlane-prebuild-'));
+  const cwd = join(copy, 'mobile');
+  const read = async (pattern: string) =>
+    readFile((await glob(pattern, { cwd, absolute: true }))[0], 'utf8');
+  const readAndroid = async (file: string) =>
+    XML.parseXMLAsync(await read(`android/app/src/main/${file}`));
+  try {
+    for (const path of COPIED) await cp(inRoot(path), join(copy, path), { recursive: true });
+    for (const path of ['node_modules', 'mobile/node_modules'])
+      await symlink(inRoot(path), join(copy, path));
+    const template = inRoot('node_modules/expo/template.tgz');
+    await runProgram('expo', ['prebuild', '--no-install', '--template', template], {
+      cwd,
+      env: { ...RELEASE, ...env },
+    });
+    return {
+      manifest: (await readAndroid('AndroidManifest.xml')).manifest,
+      network: (await readAndroid('res/xml/network_security_config.xml'))[
+        'network-security-config'
+      ],
+      gradle: await read('android/app/build.gradle'),
+      info: plist.parse(await read('ios/*/Info.plist')),
+      xcode: await read('ios/*.xcodeproj/project.pbxproj'),
+    };
+  } finally {
+    await rm(copy, { recursive: true });
+  }
+}
