@@ -16,7 +16,7 @@ interface StepContext {
 
 type Step = (context: StepContext) => Promise<void>;
 
-const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile'];
+const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile', 'mobile/plugins'];
 
 const vitest =
   (...projects: string[]): Step =>
