@@ -1,4 +1,5 @@
 import { authRoutes } from './features/auth/routes';
+import { sessionRoutes } from './features/auth/session-routes';
 import { baseMapRoutes } from './features/base-map/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { discoveryRoutes } from './features/discovery/routes';
@@ -6,6 +7,7 @@ import { feedRoutes } from './features/feed/routes';
 import { geocodingRoutes } from './features/geocoding/routes';
 import { healthRoutes } from './features/health/routes';
 import { messageRoutes } from './features/messages/routes';
+import { ownShopRoutes } from './features/own-shop/routes';
 import { paperRoutes } from './features/papers/routes';
 import { placeRoutes } from './features/places/routes';
 import { profileRoutes } from './features/profile/routes';
@@ -17,11 +19,13 @@ import type { Services } from './services';
 
 export const ROUTES: ((app: App, services: Services) => void)[] = [
   authRoutes,
+  sessionRoutes,
   profileRoutes,
   placeRoutes,
   baseMapRoutes,
   geocodingRoutes,
   shopRoutes,
+  ownShopRoutes,
   discoveryRoutes,
   deviceRoutes,
   repairRoutes,

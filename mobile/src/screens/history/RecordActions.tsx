@@ -1,6 +1,5 @@
 import type { Repair, Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { repairUrl } from '@/api/repairs';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
@@ -12,7 +11,7 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
   const bookAgain = useBookAgain();
   const pdf = useExport();
   const file = {
-    path: `${repairUrl(record.id)}/record.pdf`,
+    path: `/repairs/${record.id}/record.pdf`,
     fileName: `${t('record.title')} ${record.reference}.pdf`,
   };
   return (

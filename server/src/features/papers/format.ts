@@ -33,7 +33,7 @@ export function moneyIn(currency: string): (minor: number) => string {
   return (minor) => amounts.format(toMajorUnits(minor, currency));
 }
 
-export const counted = (count: number, noun: string): string =>
+const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const warrantyTerms = ({ warrantyDays, warrantyUntil }: Repair): string | null =>

@@ -1,16 +1,12 @@
-import { newShopSchema, shopChangeSchema, shopSchema } from '@mendlane/domain';
+import { shopSchema } from '@mendlane/domain';
 import { answers, idParams } from '../../http/schemas';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
-import { changeShop } from './change';
-import { createShop } from './create';
 import { readVisibleShop } from './queries';
 
 const tags = ['shops'];
 
-export function shopRoutes(app: App, services: Services): void {
-  const { db } = services;
-
+export function shopRoutes(app: App, { db }: Services): void {
   app.get(
     '/shops/:id',
     {
@@ -22,33 +18,5 @@ export function shopRoutes(app: App, services: Services): void {
       },
     },
     ({ params, caller }) => readVisibleShop(db, params.id, caller),
-  );
-
-  app.post(
-    '/shops',
-    {
-      schema: {
-        summary: 'Set up a shop as its owner; it is hidden until approved',
-        tags,
-        body: newShopSchema,
-        response: answers({ 201: shopSchema }),
-      },
-    },
-    async ({ body, caller }, reply) =>
-      reply.code(201).send(await createShop(services, caller.id, body)),
-  );
-
-  app.patch(
-    '/shops/:id',
-    {
-      schema: {
-        summary: 'Change a shop, as its owner',
-        tags,
-        params: idParams,
-        body: shopChangeSchema,
-        response: answers({ 200: shopSchema }),
-      },
-    },
-    ({ params, body, caller }) => changeShop(services, caller.id, params.id, body),
   );
 }

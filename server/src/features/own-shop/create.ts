@@ -3,10 +3,10 @@ import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
-import { checkedCurrency, checkedPhone } from './fields';
-import { locateShop } from './locate';
-import { addOwner, insertShop, readMembership } from './queries';
-import { saveSearchColumns } from './search-columns';
+import { checkedCurrency, checkedPhone } from '../shops/fields';
+import { locateShop } from '../shops/locate';
+import { addOwner, insertShop, readMembership } from '../shops/queries';
+import { saveSearchColumns } from '../shops/search-columns';
 
 async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
   await lockRows(trx, { users: [userId] });

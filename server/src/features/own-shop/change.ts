@@ -4,10 +4,10 @@ import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { surroundingsOf } from '../places/surroundings';
 import { shareShop, withShopAndCustomers } from '../repairs/share-shop';
-import { checkedCurrency, checkedPhone } from './fields';
-import { locateShop } from './locate';
-import { readMembership, readVisibleShop, updateShop } from './queries';
-import { saveSearchColumns } from './search-columns';
+import { checkedCurrency, checkedPhone } from '../shops/fields';
+import { locateShop } from '../shops/locate';
+import { readMembership, readVisibleShop, updateShop } from '../shops/queries';
+import { saveSearchColumns } from '../shops/search-columns';
 
 /** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
 async function relocate(db: Db, shop: Shop, change: ShopChange) {

@@ -1,0 +1,38 @@
+import { newShopSchema, shopChangeSchema, shopSchema } from '@mendlane/domain';
+import { answers, idParams } from '../../http/schemas';
+import type { App } from '../../http/types';
+import type { Services } from '../../services';
+import { changeShop } from './change';
+import { createShop } from './create';
+
+const tags = ['shops'];
+
+export function ownShopRoutes(app: App, services: Services): void {
+  app.post(
+    '/shops',
+    {
+      schema: {
+        summary: 'Set up a shop as its owner; it is hidden until approved',
+        tags,
+        body: newShopSchema,
+        response: answers({ 201: shopSchema }),
+      },
+    },
+    async ({ body, caller }, reply) =>
+      reply.code(201).send(await createShop(services, caller.id, body)),
+  );
+
+  app.patch(
+    '/shops/:id',
+    {
+      schema: {
+        summary: 'Change a shop, as its owner',
+        tags,
+        params: idParams,
+        body: shopChangeSchema,
+        response: answers({ 200: shopSchema }),
+      },
+    },
+    ({ params, body, caller }) => changeShop(services, caller.id, params.id, body),
+  );
+}
