@@ -21,20 +21,18 @@ function searchableWords(...texts: (string | null)[]): string {
 
 export type SearchedRecord = Pick<
   Repair,
-  'reference' | 'customer' | 'shop' | 'device' | 'intake' | 'issue' | 'workDone' | 'lines'
+  'reference' | 'customer' | 'shop' | 'device' | 'issue' | 'workDone' | 'lines'
 >;
 
 /** What a side finds a record by, which leaves out its own name. Make it once a record. */
 export function recordSearchText(record: SearchedRecord, side: Role): string {
-  const { device, intake } = record;
+  const { device } = record;
   return searchableWords(
     record.reference,
     (side === 'staff' ? record.customer : record.shop).name,
     device.kind === 'other' ? null : device.kind,
     device.brand,
-    ...[device.model, device.serial, intake?.serial].map((code) =>
-      code ? `${code} ${runTogether(code)}` : null,
-    ),
+    ...[device.model, device.serial].map((code) => (code ? `${code} ${runTogether(code)}` : null)),
     record.issue,
     record.workDone,
     ...record.lines.map((line) => line.description),

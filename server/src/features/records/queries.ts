@@ -56,24 +56,31 @@ function readEntries<Value>(
 const equalsIfGiven = (actual: Expression<unknown>, wanted: Expression<unknown>) =>
   sql<boolean>`((${actual}) = ${wanted}) is not false`;
 
-// Several times quicker than LIKE ALL.
-const containsAll = (text: Expression<string>, terms: Expression<string[]>) => sql<boolean>`
-  not exists (select from unnest(${terms}::text[]) as term where strpos(${text}, term) = 0)`;
+const prepareSearch = (termCount: number) =>
+  prepare((db, search: Placeholders<Search>) => {
+    const hasTerm = (column: string, index: number) =>
+      sql<boolean>`strpos(${sql.ref(column)}, (${search.terms}::text[])[${sql.lit(index + 1)}]) > 0`;
+    const matching = (column: 'words' | 'longWords') =>
+      olderEntries(db, search)
+        .where((eb) =>
+          eb.and(Array.from({ length: termCount }, (_, index) => hasTerm(column, index))),
+        )
+        .where(column, '<>', sql.lit(''))
+        .where(equalsIfGiven(sql`status`, search.status))
+        .where(equalsIfGiven(sql`kind`, search.kind))
+        .where(equalsIfGiven(sql`year`, search.year))
+        .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
+    const entries = sql`
+      ${matching('words')} union all ${matching('longWords')}
+      order by closed_at desc, repair_id desc limit ${search.limit}`;
+    return readEntries(db, search.ownerId, entries, repairJson);
+  });
 
-export const findRecordsJson = prepare((db, search: Placeholders<Search>) => {
-  const matching = (column: 'words' | 'longWords') =>
-    olderEntries(db, search)
-      .where(containsAll(sql.ref(column), search.terms))
-      .where(column, '<>', sql.lit(''))
-      .where(equalsIfGiven(sql`status`, search.status))
-      .where(equalsIfGiven(sql`kind`, search.kind))
-      .where(equalsIfGiven(sql`year`, search.year))
-      .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
-  const entries = sql`
-    ${matching('words')} union all ${matching('longWords')}
-    order by closed_at desc, repair_id desc limit ${search.limit}`;
-  return readEntries(db, search.ownerId, entries, repairJson);
-});
+// A statement for each number of terms: looping over them for every row is several times slower.
+const searches: ReturnType<typeof prepareSearch>[] = [];
+
+export const findRecordsJson = (db: Db, search: Search) =>
+  (searches[search.terms.length] ??= prepareSearch(search.terms.length))(db, search);
 
 export const findRecordFacts = prepare((db, range: Placeholders<Range>) =>
   readEntries(db, range.ownerId, olderEntries(db, range), repairFacts),
