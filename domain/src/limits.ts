@@ -39,4 +39,5 @@ export const SIGN_IN = {
   codeTries: 5,
   resendSeconds: 30,
   idleSessionDays: 30,
+  sessions: 50,
 } as const;

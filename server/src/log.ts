@@ -6,16 +6,24 @@ export interface LogOptions {
   logStream?: DestinationStream;
 }
 
-const ADDRESS = /[\w.+'-]{1,64}@[\w.-]+/g;
+const PERSONAL: [pattern: RegExp, label: string][] = [
+  [/[^\s<>"(/]{1,64}@[^\s<>")/]+/g, '[address]'],
+  [/[\da-f-]{36}\.[\w-]{43}/g, '[token]'],
+  [/(?<![\w.])-?\d{1,3}\.\d+(?!\.?\d)/g, '[number]'],
+  [/\b\d{6}\b/g, '[code]'],
+];
 
-/** Drivers attach rows and recipients to their errors, and mail servers quote the address. */
+const scrub = (text: string) =>
+  PERSONAL.reduce((clean, [pattern, label]) => clean.replace(pattern, label), text);
+
+/** Drivers attach rows and recipients to their errors, and servers quote what they were sent. */
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    message: error.message.replace(ADDRESS, '[address]'),
-    stack: error.stack?.replace(ADDRESS, '[address]'),
+    message: scrub(error.message),
+    stack: error.stack && scrub(error.stack),
     cause: error.cause ? describeError(error.cause) : undefined,
   };
 }

@@ -16,10 +16,11 @@ subscribe('fastify.initialization', (message) => {
   });
 });
 
-export function createClient(app: () => App, token?: string) {
+export function createClient(app: () => App, token?: string, remoteAddress?: string) {
   async function send(options: InjectOptions) {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     const response = await app().inject({
+      remoteAddress,
       ...options,
       headers: { ...authorization, ...options.headers },
     });

@@ -14,6 +14,10 @@ const START = new Date('2027-03-01T12:00:00Z');
 
 export type Person = Client & { user: User; token: string };
 
+let networks = 0;
+/** For injected calls: an address from the documentation range, in a /64 not used before. */
+export const newNetwork = () => `2001:db8:ffff:${(++networks).toString(16)}::1`;
+
 function createClock() {
   let now = START;
   return {
@@ -71,13 +75,13 @@ export function useServer(options: Partial<ServerOptions> = {}) {
 
   const withToken = (token?: string) => createClient(() => running.app, token);
   const anonymous = withToken();
+  const visitor = () => createClient(() => running.app, undefined, newNetwork());
 
   async function signIn(email = `${randomUUID()}@example.com`): Promise<Person> {
-    await anonymous.post('/auth/code', { email });
-    const { body } = await anonymous.post('/auth/verify', {
-      email,
-      code: await mail.nextCode(email),
-    });
+    // Each person has a network of their own, as the clock may never leave one hour's limit.
+    const client = visitor();
+    await client.post('/auth/code', { email });
+    const { body } = await client.post('/auth/verify', { email, code: await mail.nextCode(email) });
     return { ...withToken(body.token), ...body };
   }
 
@@ -93,6 +97,8 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     clock,
     logs,
     anonymous,
+    /** Nobody, on a network of their own. */
+    visitor,
     withToken,
     signIn,
     signUp,

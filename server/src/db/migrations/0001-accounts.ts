@@ -13,6 +13,9 @@ export const accounts = /* sql */ `
 
   create table sessions (
     token_hash bytea primary key,
+    id uuid not null default gen_random_uuid(),
+    kind text not null default 'browser' check (kind in ('app', 'browser')),
+    device_name text,
     user_id uuid not null references users,
     created_at timestamptz not null,
     last_used_at timestamptz not null
@@ -20,14 +23,21 @@ export const accounts = /* sql */ `
   create index on sessions (user_id);
 
   create table sign_in_codes (
-    email text primary key,
+    asker_hash bytea primary key,
+    email text not null,
     request_id uuid not null unique,
     requested_at timestamptz not null,
     code_hash bytea,
-    tries integer not null,
-    failed_at timestamptz[] not null default '{}'
+    tries integer not null
   );
   create index on sign_in_codes (requested_at);
+
+  create table rate_counts (
+    key bytea primary key,
+    uses integer not null,
+    ends_at timestamptz not null
+  );
+  create index on rate_counts (ends_at);
 
   create table deletion_requests (
     id uuid primary key default gen_random_uuid(),

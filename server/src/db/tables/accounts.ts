@@ -1,4 +1,4 @@
-import type { Role } from '@mendlane/domain';
+import type { Role, Session } from '@mendlane/domain';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
@@ -16,12 +16,16 @@ export interface AccountTables {
   };
   sessions: {
     tokenHash: Buffer;
+    id: Generated<string>;
+    kind: Generated<Session['kind']>;
+    deviceName: string | null;
     userId: string;
     createdAt: Date;
     lastUsedAt: Date;
   };
-  /** One row for an address, so its count of failures outlives each code. */
   signInCodes: {
+    /** Of the address and whoever asked for its code. */
+    askerHash: Buffer;
     email: string;
     requestId: string;
     requestedAt: Date;
@@ -29,8 +33,11 @@ export interface AccountTables {
     codeHash: Buffer | null;
     /** Wrong guesses at this code. */
     tries: number;
-    /** Recent wrong guesses at any of the address's codes, oldest first. */
-    failedAt: Generated<Date[]>;
+  };
+  rateCounts: {
+    key: Buffer;
+    uses: number;
+    endsAt: Date;
   };
   deletionRequests: {
     id: Generated<string>;

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { SIGN_IN } from '@mendlane/domain';
+import { SIGN_IN, type CodeRequest } from '@mendlane/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 
 /** Keyed, because a million codes are quickly tried against a plain hash. */
@@ -8,3 +8,14 @@ export const hashCode = (secret: string, requestId: string, code: string): Buffe
 
 /** Only a code asked for after this is still good. */
 export const codeCutoff = (now: Date): Date => subMinutes(now, SIGN_IN.codeMinutes);
+
+export interface Asker extends CodeRequest {
+  /** The network that the call came from. */
+  client: string;
+}
+
+/** A code belongs to whoever asked for it, so nobody else can replace it or use up its tries. */
+export const hashAsker = (secret: string, { email, attemptId, client }: Asker): Buffer =>
+  createHmac('sha256', secret)
+    .update(`${email} ${attemptId ?? client}`)
+    .digest();

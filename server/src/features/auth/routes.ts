@@ -1,11 +1,11 @@
 import { codeCheckSchema, codeRequestSchema, signedInSchema } from '@mendlane/domain';
 import * as z from 'zod';
+import { clientNetwork } from '../../http/client-network';
 import { answers } from '../../http/schemas';
-import { bearerToken } from '../../http/session';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
+import { describeDevice } from './device';
 import { requestCode } from './request-code';
-import { endSession } from './sessions';
 import { verifyCode } from './verify-code';
 
 const tags = ['Sign-in'];
@@ -22,8 +22,8 @@ export function authRoutes(app: App, services: Services): void {
         response: answers({ 202: z.object({}) }),
       },
     },
-    async ({ body }, reply) => {
-      await requestCode(services, body.email);
+    async (request, reply) => {
+      await requestCode(services, { ...request.body, client: clientNetwork(request) });
       return reply.code(202).send({});
     },
   );
@@ -39,15 +39,10 @@ export function authRoutes(app: App, services: Services): void {
         response: answers({ 200: signedInSchema }),
       },
     },
-    ({ body }) => verifyCode(services, body),
-  );
-
-  app.post(
-    '/auth/sign-out',
-    { schema: { summary: 'End this session', tags, response: answers({ 204: z.null() }) } },
-    async (request, reply) => {
-      await endSession(services.db, bearerToken(request));
-      return reply.code(204).send(null);
+    (request) => {
+      const { deviceName, ...guess } = request.body;
+      const device = describeDevice(deviceName, request.headers['user-agent']);
+      return verifyCode(services, { ...guess, client: clientNetwork(request) }, device);
     },
   );
 }

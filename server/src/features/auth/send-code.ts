@@ -1,13 +1,10 @@
 import { SIGN_IN } from '@mendlane/domain';
-import { subHours } from 'date-fns/subHours';
+import { sweepRateCounts } from '../../db/rate-counter';
 import type { JobKind } from '../../jobs/queue';
 import { composeLetter } from '../../mail/letter';
 import { randomDigits } from '../../random';
 import type { Services } from '../../services';
 import { codeCutoff, hashCode } from './codes';
-
-// An address that never signed in is kept only until its code and its failures have lapsed.
-const FORGET_AFTER_HOURS = 1;
 
 const codeLetter = (to: string, code: string) =>
   composeLetter({
@@ -32,10 +29,8 @@ export const sendCodeJob: JobKind<{ requestId: string }, Services> = {
 
   async run({ db, clock, mailer, settings }, { requestId }) {
     const now = clock();
-    await db
-      .deleteFrom('signInCodes')
-      .where('requestedAt', '<', subHours(now, FORGET_AFTER_HOURS))
-      .execute();
+    await db.deleteFrom('signInCodes').where('requestedAt', '<=', codeCutoff(now)).execute();
+    await sweepRateCounts(db, now);
 
     const code = randomDigits(SIGN_IN.codeDigits);
     const stillWanted = await db

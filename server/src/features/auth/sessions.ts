@@ -1,17 +1,18 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SIGN_IN } from '@mendlane/domain';
-import type { Db, Trx } from '../../db/database';
+import type { Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import type { SessionDevice } from './device';
 
 const TOKEN_BYTES = 32;
 // Noting every use would turn each read into a write.
 const NOTE_USE_EVERY_MS = 5 * MINUTE_MS;
 
-const hashToken = (token: string) => createHash('sha256').update(token).digest();
-const idleCutoff = (now: Date) => new Date(now.getTime() - SIGN_IN.idleSessionDays * DAY_MS);
+export const hashToken = (token: string) => createHash('sha256').update(token).digest();
+export const idleCutoff = (now: Date) => new Date(now.getTime() - SIGN_IN.idleSessionDays * DAY_MS);
 
 const findSession = prepare((db, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
   db
@@ -22,16 +23,29 @@ const findSession = prepare((db, { tokenHash }: Placeholders<{ tokenHash: Buffer
     .where('tokenHash', '=', tokenHash),
 );
 
-export async function openSession(trx: Trx, userId: string, now: Date): Promise<string> {
+/** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */
+export async function openSession(
+  trx: Trx,
+  userId: string,
+  device: SessionDevice,
+  now: Date,
+): Promise<string> {
+  const kept = trx
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('lastUsedAt', '>', idleCutoff(now))
+    .orderBy('lastUsedAt', 'desc')
+    .limit(SIGN_IN.sessions - 1);
   await trx
     .deleteFrom('sessions')
     .where('userId', '=', userId)
-    .where('lastUsedAt', '<=', idleCutoff(now))
+    .where('id', 'not in', kept)
     .execute();
   const token = `${userId}.${randomBytes(TOKEN_BYTES).toString('base64url')}`;
   await trx
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, createdAt: now, lastUsedAt: now })
+    .values({ tokenHash: hashToken(token), userId, ...device, createdAt: now, lastUsedAt: now })
     .execute();
   return token;
 }
@@ -52,8 +66,4 @@ export async function identify({ db, clock }: Services, token: string): Promise<
       .execute();
   }
   return caller;
-}
-
-export async function endSession(db: Db, token: string): Promise<void> {
-  await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
 }
