@@ -44,6 +44,7 @@ interface LeafOptions {
   hosts?: string[];
   notBefore?: Date;
   notAfter?: Date;
+  keys?: CryptoKeyPair;
 }
 
 /** Phones read only the alternative names, and insist on the server-authentication usage. */
@@ -53,11 +54,12 @@ export async function issueCertificate(
     hosts = LOOPBACK_HOSTS,
     notAfter = addDays(new Date(), LEAF_DAYS),
     notBefore = subDays(notAfter, LEAF_DAYS + 1),
+    keys: givenKeys,
   }: LeafOptions = {},
 ): Promise<Credentials> {
   const issuer = new x509.X509Certificate(authority.cert);
   const issuerKey = x509.PemConverter.decodeFirst(authority.key);
-  const keys = await newKeys();
+  const keys = givenKeys ?? (await newKeys());
   const certificate = await x509.X509CertificateGenerator.create({
     subject: [{ CN: ['Mendlane local server'] }],
     issuer: issuer.subjectName,

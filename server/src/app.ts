@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { LIMITS } from '@mendlane/domain';
-import { fastify, LogController } from 'fastify';
+import { fastify, LogController, type FastifyError } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -10,16 +10,17 @@ import { identify } from './features/auth/sessions';
 import type { Certificate } from './http/certificate';
 import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';
-import { addSecurityHeaders } from './http/headers';
+import { addSecurityHeaders, baseHeaders } from './http/headers';
 import { acceptJsonOnly } from './http/json-body';
+import { createListener } from './http/listener';
 import { serveOpenApi } from './http/openapi';
 import { Refusal } from './http/refusal';
 import { requireSessions } from './http/session';
-import type { App } from './http/types';
+import type { App, Reply, Request } from './http/types';
+import { answerUnreadable } from './http/unrouted';
 import { serveWebApp } from './http/web-app';
 import { ROUTES } from './routes';
 import type { Services } from './services';
-import { STRONG_TLS } from './tls';
 
 // Anything smaller fits in a connection's first flight of packets, so packing it saves no time.
 const COMPRESS_FROM_BYTES = 14_000;
@@ -37,12 +38,17 @@ export async function buildApp(
   const { settings, log, changes } = services;
   const app = fastify({
     http2: true,
-    https: { ...certificate, ...STRONG_TLS, allowHTTP1: true },
+    https: {},
+    serverFactory: (handler) => createListener(certificate, handler),
+    clientErrorHandler: answerUnreadable,
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: LIMITS.jsonBodyBytes,
-    frameworkErrors: answerError,
+    // A URL that the router cannot read is answered before any hook runs.
+    frameworkErrors(error: FastifyError, request: Request, reply: Reply) {
+      answerError(error, request, reply.headers(baseHeaders(request.hostname)));
+    },
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 

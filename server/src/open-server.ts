@@ -8,6 +8,7 @@ import { sendCodeJob } from './features/auth/send-code';
 import { loadPlaces } from './features/places/load';
 import { keepTimetables } from './features/shops/renew';
 import { readCertificate } from './http/certificate';
+import { followRenewals } from './http/renewal';
 import type { App } from './http/types';
 import { JobQueue } from './jobs/queue';
 import { createLog, type LogOptions } from './log';
@@ -30,6 +31,7 @@ export interface ServerOptions extends LogOptions {
 export interface OpenServer {
   app: App;
   db: Db;
+  reloadCertificate: () => Promise<void>;
   /** Finishes requests and jobs under way, then lets go of the database. */
   close: () => Promise<void>;
 }
@@ -77,7 +79,13 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     await changes.start(settings);
     stopTimetables = await keepTimetables(services);
     const app = await buildApp(services, { certificate, webDir });
-    return { app, db, close: () => app.close().then(disconnect) };
+    const renewals = followRenewals(app.server, certificate, services);
+    return {
+      app,
+      db,
+      reloadCertificate: renewals.reload,
+      close: () => app.close().then(renewals.stop).then(disconnect),
+    };
   } catch (error) {
     await disconnect();
     throw error;

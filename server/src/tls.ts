@@ -1,11 +1,33 @@
 import { constants } from 'node:crypto';
 import type { ConnectionOptions, SecureContextOptions } from 'node:tls';
 
-/** For every hop: forward-secret AEAD suites only, and no renegotiation. */
-export const STRONG_TLS = {
+// Mozilla's intermediate profile, less its DHE suites.
+const SUITES = [
+  'TLS_AES_128_GCM_SHA256',
+  'TLS_AES_256_GCM_SHA384',
+  'TLS_CHACHA20_POLY1305_SHA256',
+  'ECDHE-ECDSA-AES128-GCM-SHA256',
+  'ECDHE-RSA-AES128-GCM-SHA256',
+  'ECDHE-ECDSA-AES256-GCM-SHA384',
+  'ECDHE-RSA-AES256-GCM-SHA384',
+  'ECDHE-ECDSA-CHACHA20-POLY1305',
+  'ECDHE-RSA-CHACHA20-POLY1305',
+];
+const NO_SHORT_KEYS_OR_SHA1 = '@SECLEVEL=2';
+
+/** For every hop. Whatever were left to a default, a Node flag or OpenSSL's config could change. */
+const STRONG_TLS = {
   minVersion: 'TLSv1.2',
-  ciphers: 'ECDHE+AESGCM:ECDHE+CHACHA20',
+  maxVersion: 'TLSv1.3',
+  ciphers: [...SUITES, NO_SHORT_KEYS_OR_SHA1].join(':'),
   secureOptions: constants.SSL_OP_NO_RENEGOTIATION,
+} as const satisfies SecureContextOptions;
+
+export const LISTENER_TLS = {
+  ...STRONG_TLS,
+  ecdhCurve: 'X25519:P-256:P-384',
+  // Every suite is strong, and only a phone knows which one its chip runs fastest.
+  honorCipherOrder: false,
 } as const satisfies SecureContextOptions;
 
 /** For outgoing hops. Spelt out, so that NODE_TLS_REJECT_UNAUTHORIZED cannot turn checking off. */
@@ -13,3 +35,10 @@ export const VERIFIED_TLS = {
   ...STRONG_TLS,
   rejectUnauthorized: true,
 } as const satisfies ConnectionOptions;
+
+/** No option overrides this flag of Node's. */
+export function refuseKeyLogging(): void {
+  if (process.execArgv.some((flag) => /^--tls[-_]keylog/.test(flag))) {
+    throw new Error('Remove --tls-keylog: its file would unlock every connection.');
+  }
+}

@@ -67,3 +67,31 @@ test('a missing file is a 404 that is not kept, and not the page', async () => {
     headers: { 'cache-control': 'no-store' },
   });
 });
+
+test('the page may load only its own files, and may not be framed', async () => {
+  const policy = String((await get('/app/')).headers['content-security-policy']).split(';');
+  expect(policy).toEqual(
+    expect.arrayContaining([
+      "default-src 'none'",
+      "base-uri 'none'",
+      "form-action 'none'",
+      "frame-ancestors 'none'",
+      "connect-src 'self'",
+    ]),
+  );
+});
+
+test.each([
+  [302, '/', {}],
+  [200, `/app/${SCRIPT}`, {}],
+  [304, `/app/${SCRIPT}`, { 'if-none-match': '*' }],
+  [206, `/app/${SCRIPT}`, { range: 'bytes=0-1' }],
+  [404, '/app/missing.js', {}],
+])('a %i for %s carries HSTS', async (statusCode, url, headers) => {
+  const answer = await server.app.inject({
+    url,
+    headers: { ...headers, host: 'mendlane.example' },
+  });
+  expect(answer.statusCode).toBe(statusCode);
+  expect(answer.headers['strict-transport-security']).toContain('max-age=63072000');
+});

@@ -2,12 +2,18 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { createAuthority, issueCertificate, type Credentials } from '../../../dev/certificates';
+import {
+  createAuthority,
+  issueCertificate,
+  LOOPBACK_HOSTS,
+  type Credentials,
+} from '../../../dev/certificates';
 import { createTemplate, type Template } from './database';
 
 declare module 'vitest' {
   interface ProvidedContext {
     template: Template;
+    authority: Credentials;
     credentials: Credentials;
     tlsFiles: { TLS_CERT_FILE: string; TLS_KEY_FILE: string };
   }
@@ -21,9 +27,12 @@ export default async function setup(project: TestProject) {
   };
 
   const authority = await createAuthority();
-  const credentials = await issueCertificate(authority);
+  const credentials = await issueCertificate(authority, {
+    hosts: [...LOOPBACK_HOSTS, 'mendlane.example'],
+  });
   // The workers start after this, and trust the authority as an operator's server would.
   process.env.NODE_EXTRA_CA_CERTS = await save('ca.pem', authority.cert);
+  project.provide('authority', authority);
   project.provide('credentials', credentials);
   project.provide('tlsFiles', {
     TLS_CERT_FILE: await save('cert.pem', credentials.cert),
