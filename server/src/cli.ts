@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { description, version } from '../../package.json';
+import { formatFinding, runChecks } from './check/run';
 import { runImport } from './features/places/import-command';
-import { readDatabaseSettings, readSettings } from './settings';
+import { explain } from './hops/faults';
+import { readImportSettings, readSettings } from './settings';
 import { startServer } from './start-server';
 
 const SETTINGS_HELP = `
@@ -14,12 +16,6 @@ Settings come from the environment:
 
 const besideProgram = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const DATA_DIR = besideProgram('../data');
-
-function explain(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? `${error.message}: ${explain(error.cause)}` : error.message;
-}
 
 async function serve() {
   const server = await startServer(readSettings(process.env), {
@@ -32,8 +28,15 @@ async function serve() {
   await server.close();
 }
 
+async function check() {
+  const findings = await runChecks(process.env);
+  process.stdout.write(findings.map(formatFinding).join(''));
+  const failed = findings.filter(({ ok }) => !ok);
+  if (failed.length > 0) throw new Error(`${failed.length} of ${findings.length} checks failed.`);
+}
+
 async function importPlaces(file: string) {
-  await runImport(file, readDatabaseSettings(process.env), DATA_DIR).catch((cause: unknown) => {
+  await runImport(file, readImportSettings(process.env), DATA_DIR).catch((cause: unknown) => {
     throw new Error(`Nothing was imported from ${file}`, { cause });
   });
 }
@@ -44,6 +47,11 @@ program
   .description('bring the database up to date, then serve the API and the web app over HTTPS')
   .addHelpText('after', SETTINGS_HELP)
   .action(serve);
+program
+  .command('check')
+  .description('try the settings, certificate, database and mail server; change and send nothing')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(check);
 program
   .command('places')
   .description('manage the towns and postcodes that search and geocoding use')

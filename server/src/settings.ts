@@ -1,7 +1,11 @@
 import { emailField } from '@mendlane/domain';
 import * as z from 'zod';
+import { parseDatabaseUrl, SSL_MODES } from './db/url';
+import { parseSmtpUrl } from './mail/url';
 
 const SECRET_CHARS = 32;
+const WEAK_NODE_FLAGS = /--tls[-_](min[-_]v1\.[01]|cipher[-_]list|keylog)/;
+const ASKS_FOR_LESS = 'asks for less than verified TLS. Unset it';
 
 const required = (what: string) => z.string(`is not set. Give ${what}.`);
 
@@ -15,16 +19,29 @@ const url = (protocol: RegExp, example: string) =>
     z.url({ protocol, hostname: /./, error: `must be a URL like ${example}.` }),
   );
 
+/** Judged by the parser that will connect with it, so that nothing in it is dropped unseen. */
+const serviceUrl = (scheme: RegExp, example: string, parse: (url: string) => unknown) =>
+  required(`a URL like ${example}`)
+    .trim()
+    .regex(scheme, { error: `must be a URL like ${example}.`, abort: true })
+    .superRefine((value, context) => {
+      try {
+        parse(value);
+      } catch (error) {
+        context.addIssue(error instanceof Error ? error.message : String(error));
+      }
+    });
+
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const settingsSchema = z.object({
-  // Not `url`: Postgres allows a user with no host, which is how a Unix socket is named.
-  DATABASE_URL: required('a URL like postgres://user:password@host/mendlane').regex(
-    /^postgres(ql)?:\/\//,
-    'must start with postgres://.',
+  DATABASE_URL: serviceUrl(
+    /^postgres(ql)?:\/\//i,
+    'postgres://user:password@host/mendlane',
+    parseDatabaseUrl,
   ),
   DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
-  SMTP_URL: url(/^smtps?$/, 'smtp://user:password@host:587'),
+  SMTP_URL: serviceUrl(/^smtps?:\/\//i, 'smtp://user:password@host:587', parseSmtpUrl),
   MAIL_FROM: required('the address that e-mail comes from').includes('@', {
     error: 'must hold an e-mail address.',
   }),
@@ -47,21 +64,65 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: emailField.optional(),
 });
 
+/** Node's and Postgres's own switches. Whoever sets one expects an effect, and is told at once. */
+const tlsSwitchesSchema = z.object({
+  NODE_TLS_REJECT_UNAUTHORIZED: z
+    .literal('1', `${ASKS_FOR_LESS}, and name a private authority in NODE_EXTRA_CA_CERTS.`)
+    .optional(),
+  NODE_OPTIONS: z
+    .string()
+    .refine(
+      (flags) => !WEAK_NODE_FLAGS.test(flags),
+      'would weaken TLS. Remove --tls-min-v1.0, --tls-min-v1.1, --tls-cipher-list and --tls-keylog.',
+    )
+    .optional(),
+  PGSSLMODE: z.enum(SSL_MODES, `${ASKS_FOR_LESS}, or make it verify-full.`).optional(),
+  PGREQUIRESSL: z.literal('1', `${ASKS_FOR_LESS}.`).optional(),
+  PGSSLMINPROTOCOLVERSION: z
+    .literal('TLSv1.2', 'cannot move the minimum from TLS 1.2. Unset it.')
+    .optional(),
+});
+
 export type Settings = z.infer<typeof settingsSchema>;
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
+
+export class SettingsError extends Error {
+  readonly faults: string[];
+
+  constructor(faults: string[]) {
+    super(['The settings need another look:', ...faults].join('\n  '));
+    this.faults = faults;
+  }
+}
+
+const databaseSchema = settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true });
+const listenerSchema = settingsSchema.pick({
+  TLS_CERT_FILE: true,
+  TLS_KEY_FILE: true,
+  PUBLIC_URL: true,
+  TRUST_PROXY: true,
+});
 
 export const readSettings = (environment: Environment): Settings =>
-  read(settingsSchema, environment);
+  read(settingsSchema.extend(tlsSwitchesSchema.shape), environment);
 
-export const readDatabaseSettings = (environment: Environment) =>
-  read(settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true }), environment);
+export const readImportSettings = (environment: Environment) =>
+  read(databaseSchema.extend(tlsSwitchesSchema.shape), environment);
+
+export const readDatabaseSettings = (environment: Environment) => read(databaseSchema, environment);
+
+export const readListenerSettings = (environment: Environment) => read(listenerSchema, environment);
+
+export const readMailSettings = (environment: Environment) =>
+  read(settingsSchema.pick({ SMTP_URL: true }), environment);
 
 /** Throws one error that names every fault. A blank variable counts as unset. */
 function read<Values>(schema: z.ZodType<Values>, environment: Environment): Values {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
   const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
-  const faults = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
-  throw new Error(['The settings need another look:', ...faults].join('\n'));
+  throw new SettingsError(
+    result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`),
+  );
 }

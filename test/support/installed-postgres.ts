@@ -1,9 +1,10 @@
 import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, rm } from 'node:fs/promises';
+import { chown, rm, writeFile } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
+import type { Credentials } from '../../dev/certificates';
 import { createSocketFolder, socketUrl } from '../../dev/socket-folder';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';
@@ -38,7 +39,7 @@ function untilReady(server: ChildProcess) {
   });
 }
 
-/** A new cluster in a temporary folder, reached only through a Unix socket. It is not yet running. */
+/** A new cluster in a temporary folder. It is not yet running. */
 export async function createCluster(programs: string) {
   const folder = await createSocketFolder();
   const data = join(folder, 'data');
@@ -55,12 +56,13 @@ export async function createCluster(programs: string) {
   const quit = () => server?.kill('SIGQUIT');
   process.once('exit', quit);
 
-  async function start() {
+  async function launch(overrides: string[]) {
     const settings = [
       'listen_addresses=',
       'fsync=off',
       'full_page_writes=off',
       'max_connections=300',
+      ...overrides,
     ];
     server = spawn(
       join(programs, 'postgres'),
@@ -68,6 +70,28 @@ export async function createCluster(programs: string) {
       { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
     );
     await untilReady(server);
+  }
+
+  async function save(name: string, text: string) {
+    await writeFile(join(data, name), text, { mode: 0o600 });
+    if (user) await chown(join(data, name), user.uid, user.gid);
+  }
+
+  /** Reached only through the Unix socket at `url`. */
+  const start = () => launch([]);
+
+  /** Reached on a loopback port, where all but `postgres` need a password. TLS is never forced. */
+  async function startOnPort(port: number, credentials?: Credentials) {
+    await save('pg_hba.conf', 'host all postgres all trust\nhost all all all scram-sha-256\n');
+    if (credentials) {
+      await save('server.crt', credentials.cert);
+      await save('server.key', credentials.key);
+    }
+    await launch([
+      'listen_addresses=127.0.0.1',
+      `port=${port}`,
+      `ssl=${credentials ? 'on' : 'off'}`,
+    ]);
   }
 
   async function stop() {
@@ -81,5 +105,5 @@ export async function createCluster(programs: string) {
     await rm(folder, { recursive: true, force: true });
   }
 
-  return { url: socketUrl(folder), start, stop, destroy };
+  return { url: socketUrl(folder), start, startOnPort, stop, destroy };
 }

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { connectionOptions } from './pool';
+import { connectionOptions } from './connection';
 
 const RECONNECT_MS = 1000;
 

@@ -1,32 +1,43 @@
-import { urlToHttpOptions } from 'node:url';
 import { createTransport } from 'nodemailer';
+import { hopFault } from '../hops/faults';
 import type { Settings } from '../settings';
 import { VERIFIED_TLS } from '../tls';
 import type { Mailer } from './delivery';
+import { parseSmtpUrl } from './url';
 
 const PATIENCE_MS = 15_000;
 
-/** The URL gives only the address and login: passed whole, its query could turn TLS off. */
+export const smtpOptions = (url: string) => ({
+  ...parseSmtpUrl(url),
+  requireTLS: true,
+  tls: VERIFIED_TLS,
+  connectionTimeout: PATIENCE_MS,
+  greetingTimeout: PATIENCE_MS,
+  socketTimeout: PATIENCE_MS,
+});
+
+export const smtpFault = ({ host, port }: { host: string; port: number }, cause: unknown): Error =>
+  hopFault(`The mail server at ${host}:${port} (SMTP_URL)`, cause, [
+    [
+      /(connection with|support required) STARTTLS/,
+      'offers no STARTTLS, so it was sent nothing. Turn that on, or use smtps:// and its TLS port.',
+    ],
+    [/wrong version number/, 'does not open with TLS on this port. Use smtp:// for STARTTLS.'],
+    // The server's own words are left out: they may quote the login.
+    [/^EAUTH/, 'refused the login. Check the user and password.'],
+  ]);
+
 export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const url = new URL(settings.SMTP_URL);
-  const secure = url.protocol === 'smtps:';
-  const transport = createTransport({
-    host: urlToHttpOptions(url).hostname ?? undefined,
-    port: Number(url.port) || (secure ? 465 : 587),
-    secure,
-    requireTLS: true,
-    tls: VERIFIED_TLS,
-    auth: url.username
-      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
-      : undefined,
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
-  });
+  const options = smtpOptions(settings.SMTP_URL);
+  const transport = createTransport(options);
   return {
     async send(mail) {
       const headers = { 'Auto-Submitted': 'auto-generated' };
-      await transport.sendMail({ ...mail, from: settings.MAIL_FROM, headers });
+      try {
+        await transport.sendMail({ ...mail, from: settings.MAIL_FROM, headers });
+      } catch (cause) {
+        throw smtpFault(options, cause);
+      }
     },
   };
 }

@@ -1,0 +1,35 @@
+import pg from 'pg';
+import { hopFault } from '../hops/faults';
+import { parseDatabaseUrl } from './url';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Every connection to Postgres is made with these. */
+export const connectionOptions = (url: string): pg.ClientConfig => ({
+  ...parseDatabaseUrl(url),
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  keepAlive: true,
+});
+
+/** Lends a connection outside the pool. If none can be made, the error gives the cause and fix. */
+export async function withConnection<Result>(
+  url: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client(connectionOptions(url));
+  // If the database goes away meanwhile, the work's own queries report it.
+  client.on('error', () => undefined);
+  await client.connect().catch((cause: unknown) => {
+    client.connection.stream.destroy();
+    throw hopFault(`The database at ${client.host}:${client.port} (DATABASE_URL)`, cause, [
+      [/does not support SSL/, 'offers no TLS. Set ssl = on in PostgreSQL, or use a Unix socket.'],
+      [/^28P01|password must be a/, 'refused the login. Check the user and password.'],
+      [/^3D000/, 'has no database of that name. Create it, or correct the name.'],
+    ]);
+  });
+  try {
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}
