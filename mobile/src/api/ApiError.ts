@@ -22,6 +22,8 @@ export class ApiError extends Error {
   readonly repair?: Repair;
   readonly places?: Place[];
   readonly retryAfterSeconds?: number;
+  /** When that wait ends, by this device's clock. */
+  readonly retryAt?: number;
 
   constructor(details: Details) {
     super(details.message);
@@ -31,6 +33,7 @@ export class ApiError extends Error {
     this.repair = details.repair;
     this.places = details.places;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    if (details.retryAfterSeconds) this.retryAt = Date.now() + details.retryAfterSeconds * 1000;
   }
 }
 

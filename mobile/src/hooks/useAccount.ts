@@ -14,8 +14,13 @@ export function useChangeUser() {
   return useMutation({ mutationFn: changeUser, onSuccess: session.setUser });
 }
 
-/** Works offline too: the device forgets the token, which then lapses unused. */
+/** The token leaves the device at once. If the server can't be told, it lapses there unused. */
 export function useSignOut() {
   const { session } = useServices();
-  return useMutation({ mutationFn: () => revokeToken().then(session.end, session.end) });
+  return useMutation({
+    mutationFn: () => {
+      revokeToken().catch(() => undefined);
+      return session.end();
+    },
+  });
 }

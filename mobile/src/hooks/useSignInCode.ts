@@ -1,9 +1,12 @@
 import { SIGN_IN } from '@mendlane/domain';
 import * as z from 'zod';
+import { newId } from '@/platform/ids';
 import { useRequestCode } from './useAccount';
 import { useStoredSetting } from './useStoredSetting';
 
-const sentSchema = z.object({ email: z.string(), resendAt: z.number() }).nullable();
+const sentSchema = z
+  .object({ email: z.string(), attemptId: z.string(), resendAt: z.number() })
+  .nullable();
 
 /** Where the last code went. Stored, so that it survives a reload yet stays out of the URL. */
 export function useSignInCode() {
@@ -16,15 +19,23 @@ export function useSignInCode() {
       onSent();
       return;
     }
+    const attemptId = sent?.email === email ? sent.attemptId : newId();
     request.mutate(
-      { email },
+      { email, attemptId },
       {
         onSuccess: () => {
-          setSent({ email, resendAt: Date.now() + SIGN_IN.resendSeconds * 1000 });
+          setSent({ email, attemptId, resendAt: Date.now() + SIGN_IN.resendSeconds * 1000 });
           onSent();
         },
       },
     );
   };
-  return { sent, loaded, send, sending: request.isPending, error: request.error };
+  return {
+    sent,
+    loaded,
+    send,
+    sending: request.isPending,
+    error: request.error,
+    askedFor: request.variables?.email,
+  };
 }

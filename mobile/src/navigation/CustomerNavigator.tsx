@@ -5,6 +5,7 @@ import { useKeepDevices } from '@/hooks/useDevices';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { countUnread } from '@/lib/repairGroups';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
 import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
@@ -70,6 +71,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/own-shop/ShopSetupScreen';
 import type { SetupRoutes } from './routes';
@@ -23,6 +24,7 @@ export function NewBusinessNavigator() {
         initialParams={{ section: 'basics' }}
       />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
     </Stack.Navigator>
   );
 }

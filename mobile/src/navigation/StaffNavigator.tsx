@@ -5,6 +5,7 @@ import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { hasUnreadAddendum } from '@/lib/recordFacts';
 import { countUnread } from '@/lib/repairGroups';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
 import { RecordsScreen } from '@/screens/history/RecordsScreen';
@@ -52,6 +53,7 @@ export function StaffNavigator() {
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
     </Stack.Navigator>
   );
 }

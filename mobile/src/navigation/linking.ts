@@ -8,7 +8,8 @@ type Config = NonNullable<LinkingOptions<Routes>['config']>;
 
 const PREFIXES = ['mendlane://', apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
-const SIGNED_IN = { Repair: 'repairs/:repairId', Profile: 'profile' };
+const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in' };
+const SIGNED_IN = { Repair: 'repairs/:repairId', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
@@ -17,7 +18,7 @@ const CONFIGS: Record<Audience, Config> = {
   },
   newcomer: { initialRouteName: 'Role', screens: { Role: 'start' } },
   newBusiness: {
-    screens: { ShopSetup: `set-up/${sectionOf(SETUP_SECTIONS)}`, Profile: SIGNED_IN.Profile },
+    screens: { ShopSetup: `set-up/${sectionOf(SETUP_SECTIONS)}`, ...ACCOUNT },
   },
   customer: {
     initialRouteName: 'CustomerHome',

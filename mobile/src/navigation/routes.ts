@@ -23,6 +23,7 @@ export type CustomerRoutes = {
   Device: { deviceId: string };
   Repair: { repairId: string };
   Profile: undefined;
+  Sessions: undefined;
 };
 
 export type StaffTabRoutes = { Queue: undefined; InProgress: undefined; OwnShop: undefined };
@@ -33,12 +34,14 @@ export type StaffRoutes = {
   Records: undefined;
   ShopEdit: { section: ShopSection };
   Profile: undefined;
+  Sessions: undefined;
 };
 
 export type SetupRoutes = {
   Role: undefined;
   ShopSetup: { section: SetupSection };
   Profile: undefined;
+  Sessions: undefined;
 };
 
 export type Routes = SignedOutRoutes & SetupRoutes & CustomerRoutes & StaffRoutes;

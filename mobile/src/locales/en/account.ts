@@ -37,6 +37,12 @@ export const signIn = {
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{time}}',
   resent: 'A new code is on its way',
+  retryIn: 'Try again in {{time}}',
+  paused: {
+    title: 'Please wait a little',
+    send: 'Codes were asked for too often. You can get another when the timer ends.',
+    verify: 'There were too many wrong codes, so signing in is paused until the timer ends.',
+  },
 };
 
 export const role = {
@@ -62,4 +68,32 @@ export const profile = {
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
   signOutHelp: 'Saved repairs are removed from this device. They’ll be back when you sign in.',
+};
+
+export const sessions = {
+  title: 'Signed-in devices',
+  help: 'See where you’re signed in',
+  thisDevice: 'This device',
+  otherDevices: 'Other devices',
+  unknown: 'Unknown device',
+  kind: { app: 'Mendlane app', browser: 'Web browser' },
+  inUse: 'In use now',
+  signedIn: 'Signed in {{day}}',
+  lastUsed: 'Last used {{age}}',
+  none: 'No other devices',
+  noneHelp: 'You’re signed in only here.',
+  advice:
+    'Leaving a phone or laptop at a shop? Sign it out here. A device unused for {{days}} days is signed out for you.',
+  one: {
+    action: 'Sign out {{name}}',
+    question: 'Sign out {{name}}?',
+    help: 'It loses access now. Its saved repairs are removed when it next connects.',
+    done: 'Device signed out',
+  },
+  others: {
+    action: 'Sign out all other devices',
+    question: 'Sign out all other devices?',
+    help: 'They lose access now, and you stay signed in here.',
+    done: 'Other devices signed out',
+  },
 };

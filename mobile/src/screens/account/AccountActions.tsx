@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
@@ -11,6 +12,7 @@ import { useHistory, useRepairs } from '@/hooks/useRepairs';
 
 export function AccountActions() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const change = useChangeUser();
   const signOut = useSignOut();
@@ -20,8 +22,15 @@ export function AccountActions() {
 
   return (
     <Section title={t('profile.account')}>
-      {hasNoRepairs && !user.shopId && (
-        <Menu>
+      <Menu>
+        <MenuRow
+          icon="shield-checkmark-outline"
+          tone="emerald"
+          title={t('sessions.title')}
+          subtitle={t('sessions.help')}
+          onPress={() => navigation.navigate('Sessions')}
+        />
+        {hasNoRepairs && !user.shopId && (
           <MenuRow
             icon="swap-horizontal"
             tone="violet"
@@ -29,8 +38,8 @@ export function AccountActions() {
             subtitle={t('profile.switchHint')}
             onPress={() => change.mutate({ role: otherRole })}
           />
-        </Menu>
-      )}
+        )}
+      </Menu>
       <FailureNotice error={change.error} />
       <Button
         look="caution"

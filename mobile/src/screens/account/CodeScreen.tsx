@@ -2,13 +2,14 @@ import { SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeCells } from '@/components/account/CodeCells';
+import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconTile } from '@/components/ui/IconTile';
 import { Question } from '@/components/ui/Question';
 import { useVerifyCode } from '@/hooks/useAccount';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useRetryWait } from '@/hooks/useRetryWait';
 import { useSignInCode } from '@/hooks/useSignInCode';
 import { refusalOf } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
@@ -19,7 +20,10 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const { t } = useTranslation();
   const { sent, loaded, ...resend } = useSignInCode();
   const verify = useVerifyCode();
-  const timeToResend = useCountdown(sent?.resendAt ?? 0);
+  const verifying = useRetryWait(verify.error);
+  const resending = useRetryWait(resend.error);
+  const usualPause = useCountdown(sent?.resendAt ?? 0);
+  const timeToResend = resending.timeLeft ?? usualPause;
   const [digits, setDigits] = useState('');
 
   useEffect(() => {
@@ -27,18 +31,20 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   }, [loaded, sent, navigation]);
   if (!sent) return null;
 
-  const { email } = sent;
+  const { email, attemptId } = sent;
   const onError = (error: Error) => {
     haptics.failure();
     if (refusalOf(error)?.code === 'wrong_code') setDigits('');
   };
-  const check = (code: string) => verify.mutate({ email, code }, { onError });
+  const check = (code: string) => verify.mutate({ email, attemptId, code }, { onError });
   const type = (typed: string) => {
     setDigits(typed);
-    if (typed.length === SIGN_IN.codeDigits && !verify.isPending) check(typed);
+    if (typed.length === SIGN_IN.codeDigits && !verify.isPending && !verifying.timeLeft)
+      check(typed);
   };
   const sendAgain = () => {
-    verify.reset();
+    if (!verifying.timeLeft) verify.reset();
+    setDigits('');
     resend.send(email, () => toastSuccess(t('signIn.resent')));
   };
 
@@ -47,10 +53,14 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
       title={t('signIn.title')}
       footer={
         <Button
-          label={t('signIn.verify')}
+          label={
+            verifying.timeLeft
+              ? t('signIn.retryIn', { time: verifying.timeLeft })
+              : t('signIn.verify')
+          }
           icon="arrow-forward"
           busy={verify.isPending}
-          disabled={digits.length < SIGN_IN.codeDigits}
+          disabled={digits.length < SIGN_IN.codeDigits || verifying.timeLeft !== null}
           onPress={() => check(digits)}
         />
       }
@@ -61,7 +71,8 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
         text={t('signIn.codeHelp', { email, minutes: SIGN_IN.codeMinutes })}
       />
       <CodeCells value={digits} onChange={type} invalid={verify.isError && digits === ''} />
-      <FailureNotice error={verify.error ?? resend.error} />
+      <SignInFailure error={verifying.error} step="verify" />
+      <SignInFailure error={resending.error} step="send" />
       <Button
         look="plain"
         label={timeToResend ? t('signIn.resendIn', { time: timeToResend }) : t('signIn.resend')}

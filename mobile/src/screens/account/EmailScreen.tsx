@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@mendlane/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
+import { useRetryWait } from '@/hooks/useRetryWait';
 import { useSignInCode } from '@/hooks/useSignInCode';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -16,18 +17,22 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation();
   const code = useSignInCode();
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
-  const submit = form.handleSubmit(({ email }) =>
-    code.send(email, () => navigation.navigate('Code')),
-  );
+  const typed = codeRequestSchema.safeParse(useWatch({ control: form.control })).data?.email;
+  // Another address may have no wait.
+  const { timeLeft, error } = useRetryWait(typed === code.askedFor ? code.error : null);
+  const submit = form.handleSubmit(({ email }) => {
+    if (!timeLeft) code.send(email, () => navigation.navigate('Code'));
+  });
 
   return (
     <Screen
       title={t('signIn.title')}
       footer={
         <>
-          <FailureNotice error={code.error} />
+          <SignInFailure error={error} step="send" />
           <Button
-            label={t('signIn.sendCode')}
+            label={timeLeft ? t('signIn.retryIn', { time: timeLeft }) : t('signIn.sendCode')}
+            disabled={timeLeft !== null}
             icon="arrow-forward"
             busy={code.sending}
             onPress={submit}

@@ -1,0 +1,56 @@
+import type { Session } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLine } from '@/components/ui/IconLine';
+import { IconTile } from '@/components/ui/IconTile';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatAge, formatDay } from '@/lib/relativeTime';
+
+const ICONS = { app: 'phone-portrait-outline', browser: 'globe-outline' } as const;
+
+interface Props {
+  session: Session;
+  now: Date;
+  onSignOut: () => void;
+}
+
+export function SessionCard({ session, now, onSignOut }: Props) {
+  const { t } = useTranslation();
+  const { kind, current, signedInAt, lastUsedAt } = session;
+  const name = session.deviceName ?? t('sessions.unknown');
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={ICONS[kind]} tone={current ? 'emerald' : 'blue'} />
+        <View className="flex-1">
+          <Text variant="rowTitle">{name}</Text>
+          <Text variant="meta">{t(`sessions.kind.${kind}`)}</Text>
+        </View>
+        {!current && (
+          <IconButton
+            icon="log-out-outline"
+            label={t('sessions.one.action', { name })}
+            onPress={onSignOut}
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-hairline pt-3">
+        <IconLine
+          icon="key-outline"
+          text={t('sessions.signedIn', { day: formatDay(new Date(signedInAt), now) })}
+        />
+        {current ? (
+          <Pill tone="emerald" label={t('sessions.inUse')} />
+        ) : (
+          <IconLine
+            icon="time-outline"
+            text={t('sessions.lastUsed', { age: formatAge(lastUsedAt, now) })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

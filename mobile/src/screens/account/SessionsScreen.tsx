@@ -1,0 +1,76 @@
+import { SIGN_IN, type Session } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SessionCard } from '@/components/account/SessionCard';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { LoadState } from '@/components/ui/LoadState';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useNow } from '@/hooks/useNow';
+import { useSessions } from '@/hooks/useSessions';
+import { EndSessionsSheet } from './EndSessionsSheet';
+
+export function SessionsScreen() {
+  const { t } = useTranslation();
+  const sessions = useSessions();
+  const now = useNow();
+  const [ending, setEnding] = useState<Session | 'others' | null>(null);
+  const others = sessions.data?.filter(({ current }) => !current) ?? [];
+
+  const renderSession = (session: Session) => (
+    <SessionCard
+      key={session.id}
+      session={session}
+      now={now}
+      onSignOut={() => setEnding(session)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('sessions.title')}
+      footer={
+        others.length > 0 && (
+          <Button
+            look="caution"
+            leadingIcon="log-out-outline"
+            label={t('sessions.others.action')}
+            onPress={() => setEnding('others')}
+          />
+        )
+      }
+    >
+      {sessions.data ? (
+        <>
+          <FailureNotice error={sessions.error} />
+          <Section title={t('sessions.thisDevice')}>
+            {sessions.data.filter(({ current }) => current).map(renderSession)}
+          </Section>
+          <Section title={t('sessions.otherDevices')}>
+            {others.map(renderSession)}
+            {others.length === 0 && (
+              <Menu>
+                <MenuRow
+                  icon="shield-checkmark-outline"
+                  tone="emerald"
+                  title={t('sessions.none')}
+                  subtitle={t('sessions.noneHelp')}
+                />
+              </Menu>
+            )}
+          </Section>
+          <Notice
+            icon="lock-closed-outline"
+            text={t('sessions.advice', { days: SIGN_IN.idleSessionDays })}
+          />
+        </>
+      ) : (
+        <LoadState source={sessions} />
+      )}
+      {ending && <EndSessionsSheet target={ending} onClose={() => setEnding(null)} />}
+    </Screen>
+  );
+}

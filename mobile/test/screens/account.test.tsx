@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { device } from '../support/device';
+import { aUser } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+import { aPage, refuse, server } from '../support/server';
+import { press, type } from '../support/steps';
+
+const aSession = (deviceName: string | null, current = false) => {
+  const now = new Date().toISOString();
+  return {
+    id: crypto.randomUUID(),
+    kind: 'app',
+    deviceName,
+    current,
+    signedInAt: now,
+    lastUsedAt: now,
+  };
+};
+const button = (name: string | RegExp) => screen.findByRole('button', { name });
+
+const wait = (seconds: number) => jest.setSystemTime(Date.now() + seconds * 1000);
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+async function askForCode() {
+  await renderApp({ signedOut: true });
+  await press('Get started');
+  await type('E-mail address', 'ada@example.com');
+  await press('Send code');
+}
+
+test('the e-mail screen counts a wait down, for that address only', async () => {
+  server.on('POST /auth/code', refuse('rate_limited', { retryAfter: 19 }));
+  await askForCode();
+  expect(await button(/Try again in 0:1\d/)).toBeDisabled();
+  await type('E-mail address', 'bo@example.com');
+  expect(await button('Send code')).toBeEnabled();
+  await type('E-mail address', 'Ada@example.com');
+  wait(10);
+  expect(await button(/Try again in 0:0\d/)).toBeDisabled();
+  wait(10);
+  expect(await button('Send code')).toBeEnabled();
+  expect(screen.queryByText('Please wait a little')).toBeNull();
+});
+
+test('the code screen counts a wait down, and keeps the digits', async () => {
+  server.on('POST /auth/verify', refuse('rate_limited', { retryAfter: 9 }));
+  await askForCode();
+  await type('One-time code', '012345');
+  expect(await button(/Try again in 0:0\d/)).toBeDisabled();
+  wait(10);
+  await press('Sign in');
+  const sent = { ...server.calls('POST /auth/code')[0]?.body, code: '012345' };
+  expect(sent.attemptId).toHaveLength(36);
+  expect(server.calls('POST /auth/verify')).toMatchObject([{ body: sent }, { body: sent }]);
+});
+
+test('Profile leads to the devices, where one or all of the others are signed out', async () => {
+  const [own, left, unknown] = [aSession('iPhone', true), aSession('Pixel 8'), aSession(null)];
+  server.on('GET /me/sessions', aPage([own, left, unknown]));
+  await renderApp({ user: aUser(), path: 'profile' });
+  await press(/Signed-in devices/);
+
+  await press('Sign out Pixel 8');
+  server.on('GET /me/sessions', aPage([own, unknown]));
+  server.on('DELETE /me/sessions/:id', {});
+  await press('Sign out');
+  await waitFor(() => expect(screen.queryByText('Pixel 8')).toBeNull());
+  expect(server.calls('DELETE /me/sessions/:id')).toMatchObject([{ id: left.id }]);
+
+  server.on('DELETE /me/sessions', refuse('unavailable'));
+  await press('Sign out all other devices');
+  await press('Sign out');
+  expect(await screen.findByText(/unavailable for a moment/)).toBeOnTheScreen();
+  server.on('DELETE /me/sessions', {});
+  server.on('GET /me/sessions', aPage([own]));
+  await press('Sign out');
+  expect(await screen.findByText('No other devices')).toBeOnTheScreen();
+});
+
+test('the token leaves the device without waiting for the server', async () => {
+  server.hold('POST /auth/sign-out');
+  await renderApp({ user: aUser(), path: 'profile' });
+  await press('Sign out');
+  await press('Sign out');
+  await waitFor(() => expect(device.keychain.size).toBe(0));
+  expect(server.calls('POST /auth/sign-out')).toMatchObject([{ token: expect.any(String) }]);
+});
