@@ -1,29 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { refusal } from './support/client';
 import { move, openShop, reread, say } from './support/repairs';
 import { useServer } from './support/server';
 
 const server = useServer();
-
-test('every route needs a session, but for those that say otherwise', async () => {
-  const open = [];
-  for (const [path, methods] of Object.entries(server.app.swagger().paths ?? {})) {
-    for (const [method, { security }] of Object.entries<{ security?: [] }>(methods)) {
-      const call = { method: method as 'get', url: path.replace(/\{\w+\}/g, randomUUID()) };
-      const { status } = await server.anonymous.send(call);
-      expect(status === 401, `${method} ${path}`).toBe(!security);
-      expect((await server.withToken('unknown').send(call)).status).toBe(status);
-      if (security) open.push(`${method} ${path}`);
-    }
-  }
-  expect(open.sort()).toEqual([
-    'get /health',
-    'get /map/{z}/{x}/{y}',
-    'post /auth/code',
-    'post /auth/verify',
-  ]);
-});
 
 test('a repair does not exist for anyone but its customer and its shop', async () => {
   const { staff, repairIn } = await openShop(server);

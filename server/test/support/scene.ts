@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { collectedRepair } from './pdf';
+import { move, openShop, say } from './repairs';
+import type { TestServer } from './server';
+
+export const POSITION = { lat: 40.71937, lng: -73.99852 };
+
+/** A shop and its customer with something of every kind, for the route cases to name. */
+export async function setScene(server: TestServer) {
+  const shop = await openShop(server);
+  const { staff, customer, shopId } = shop;
+  const words = `Between us ${randomUUID()}`;
+  await customer.patch('/me', { name: words });
+
+  const record = await collectedRepair(shop, { booking: { issue: words } });
+  const repair = await shop.repairIn('checked_in');
+  await move(staff, repair, 'diagnosing', { estimateMinor: 9000 });
+  await say(staff, repair, words);
+  const otherDevice = await server.signIn(customer.user.email);
+  const sessionId: string = (await otherDevice.get('/me/sessions')).body.items[0].id;
+
+  async function unusedCode() {
+    const asked = { email: `${randomUUID()}@example.com`, attemptId: randomUUID() };
+    await server.visitor().post('/auth/code', asked);
+    return { ...asked, code: await server.mail.nextCode(asked.email) };
+  }
+
+  const { name, addressText, country, hours, deviceKinds } = (await staff.get(`/shops/${shopId}`))
+    .body;
+  const people = [customer, staff].flatMap(({ user }) => [user.id, user.email]);
+  return {
+    ...shop,
+    record,
+    repair,
+    sessionId,
+    founder: await server.signUp('staff'),
+    newShop: { name, addressText, country, hours, deviceKinds },
+    codes: await Promise.all(Array.from({ length: 4 }, unusedCode)),
+    /** What nobody else may see. A row that holds one of these is theirs. */
+    secrets: [
+      ...people,
+      words,
+      sessionId,
+      record.id,
+      record.device.id,
+      repair.id,
+      repair.device.id,
+    ],
+  };
+}
+
+export type Scene = Awaited<ReturnType<typeof setScene>>;
