@@ -76,11 +76,19 @@ const prepareSearch = (termCount: number) =>
     return readEntries(db, search.ownerId, entries, repairJson);
   });
 
-// A statement for each number of terms: looping over them for every row is several times slower.
+// A statement for each number of terms: looping over them for every row is slower.
 const searches: ReturnType<typeof prepareSearch>[] = [];
 
 export const findRecordsJson = (db: Db, search: Search) =>
   (searches[search.terms.length] ??= prepareSearch(search.terms.length))(db, search);
+
+/** Judged by a range of the owner's records. */
+export const findRarestFirst = prepare(
+  (db, search: Placeholders<Range & { terms: string[] }>) => sql<{ term: string }>`
+    with sample as materialized ${olderEntries(db, search).select('words')}
+    select term from unnest(${search.terms}::text[]) as term
+    order by (select count(*) from sample where strpos(words, term) > 0)`,
+);
 
 export const findRecordFacts = prepare((db, range: Placeholders<Range>) =>
   readEntries(db, range.ownerId, olderEntries(db, range), repairFacts),

@@ -1,12 +1,22 @@
 import { idField, searchTerms, type RecordQuery } from '@mendlane/domain';
 import * as z from 'zod';
+import type { Db } from '../../db/database';
 import { decodeCursor, toPage } from '../../http/cursor';
 import { pageJson } from '../../http/send-json';
 import type { Services } from '../../services';
-import { findRecordsJson, NEWEST } from './queries';
+import { findRarestFirst, findRecordsJson, NEWEST } from './queries';
 
 // Postgres has no year 0.
 const placeSchema = z.object({ closedAt: z.iso.datetime().regex(/^[1-9]/), id: idField });
+
+const SAMPLED_RECORDS = 300;
+
+/** So that the first term rules out most records, and the others are seldom tried. */
+async function rarestFirst(db: Db, ownerId: string, terms: string[]): Promise<string[]> {
+  if (terms.length < 2) return terms;
+  const ranked = await findRarestFirst(db, { ownerId, ...NEWEST, limit: SAMPLED_RECORDS, terms });
+  return ranked.map(({ term }) => term);
+}
 
 export async function searchRecordsJson(
   { db, clock }: Services,
@@ -17,8 +27,7 @@ export async function searchRecordsJson(
     ownerId,
     ...(cursor ? decodeCursor(placeSchema, cursor) : NEWEST),
     limit: limit + 1,
-    // The longest is likeliest to rule a record out.
-    terms: searchTerms(q).sort((a, b) => b.length - a.length),
+    terms: await rarestFirst(db, ownerId, searchTerms(q)),
     status: filters.status ?? null,
     kind: filters.kind ?? null,
     year: filters.year ?? null,
