@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { typedDeviceSchema } from './device';
 import { idField, instantField, typedText } from './fields';
+import { photoPathsField } from './photo';
 import { recordLinkSchema } from './record';
 
 export const bookingSchema = z.object({
@@ -15,6 +16,7 @@ export const bookingSchema = z.object({
     multiline: true,
   }),
   follows: recordLinkSchema.nullish(),
+  photoPaths: photoPathsField.optional(),
   preferredSlot: instantField.nullish(),
 });
 export type Booking = z.infer<typeof bookingSchema>;

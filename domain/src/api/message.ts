@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { idField, instantField, roleField, typedText } from './fields';
+import { photoPathField } from './photo';
 
 /**
  * A `question` comes with a move to info_needed. Staff settle one for a customer who answered by
@@ -24,14 +25,15 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const newMessageSchema = z.object({
-  id: idField,
-  body: typedText({
-    min: 1,
-    max: LIMITS.messageChars,
-    tooShort: 'Write a message.',
-    multiline: true,
-  }),
-  kind: messageKindField.exclude(['question']).optional(),
-});
+export const newMessageSchema = z
+  .object({
+    id: idField,
+    body: typedText({ max: LIMITS.messageChars, multiline: true }).default(''),
+    photoPath: photoPathField.nullish(),
+    kind: messageKindField.exclude(['question']).optional(),
+  })
+  .refine(({ body, photoPath }) => body !== '' || photoPath, {
+    path: ['body'],
+    error: 'Write a message.',
+  });
 export type NewMessage = z.infer<typeof newMessageSchema>;

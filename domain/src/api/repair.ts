@@ -10,13 +10,14 @@ export const statusEventSchema = z.object({
   id: idField,
   repairId: idField,
   kind: z
-    .enum(['move', 'estimate_approved', 'estimate_declined'])
+    .enum(['move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined', 'ready_by'])
     .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
   to: statusField,
   note: z.string().nullable().describe('The note, question or reason given with the move'),
   confirmedSlot: instantField.nullable().describe('The slot that this move set'),
   estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
+  readyBy: dateField.nullable().describe('The date that a ready_by event set'),
   byUserId: idField,
   byName: z.string(),
   byRole: roleField,
@@ -58,6 +59,7 @@ export const repairSchema = z.object({
   warrantyUntil: dateField.nullable().describe('Its last day in shop time, set at collection'),
   follows: recordLinkSchema.extend({ reference: z.string() }).nullable(),
   addenda: z.array(addendumSchema).describe('Oldest first'),
+  readyBy: dateField.nullable().describe('When the shop expects to finish, in shop time'),
   declineReason: z.string().nullable(),
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
@@ -67,6 +69,9 @@ export const repairSchema = z.object({
   unread: z
     .int()
     .describe('Events, messages and addenda from the other side that yours has not seen'),
+  seen: z
+    .object({ events: z.int(), messages: z.int(), addenda: z.int() })
+    .describe('How many of each your side has marked read'),
   version: z.int().describe('Rises with every change, so the later of two copies can be told'),
   createdAt: instantField,
   updatedAt: instantField,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { amountField, optionalText, requiredLine } from './fields';
+import { photoPathsField } from './photo';
 
 export const OUTCOMES = [
   'repaired',
@@ -16,12 +17,14 @@ export const intakeSchema = z.object({
   serial: z.string().nullable().describe('As staff read it off the device'),
   condition: z.string().nullable(),
   accessories: z.string().nullable(),
+  photoPaths: z.array(z.string()),
 });
 
 export const typedIntakeSchema = z.object({
   serial: optionalText({ max: LIMITS.deviceFieldChars }),
   condition: optionalText({ max: LIMITS.noteChars, multiline: true }),
   accessories: optionalText({ max: LIMITS.noteChars }),
+  photoPaths: photoPathsField.optional(),
 });
 
 export const chargeLineSchema = z.object({

@@ -80,7 +80,7 @@ function eventsUpTo(to: Status, repairId: string): StatusEvent[] {
   const from = COMES_AFTER[to];
   const byRole = to === 'submitted' || to === 'cancelled' ? 'customer' : 'staff';
   const { id: byUserId, name: byName } = byRole === 'customer' ? CUSTOMER : STAFF;
-  const details = { note: null, confirmedSlot: null, estimateMinor: null, at: AT };
+  const details = { note: null, readyBy: null, confirmedSlot: null, estimateMinor: null, at: AT };
   return [
     ...(from ? eventsUpTo(from, repairId) : []),
     { id: randomUUID(), repairId, kind: 'move', from, to, byUserId, byName, byRole, ...details },
@@ -120,11 +120,13 @@ export function aRepair(changes: Partial<Repair> = {}): Repair {
     warrantyUntil: null,
     follows: null,
     addenda: [],
+    readyBy: null,
     declineReason: null,
     awaitingReply: status === 'info_needed',
     events,
     messageCount: 0,
     unread: 0,
+    seen: { events: events.length, messages: 0, addenda: 0 },
     version: events.length,
     createdAt: AT,
     updatedAt: AT,

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+
+export const photoPathOf = (id: string): string => `/photos/${id}`;
+
+export const photoPathField = z
+  .string()
+  .regex(
+    /^\/photos\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+    'Use a path that POST /photos gave.',
+  );
+
+export const photoPathsField = z
+  .array(photoPathField)
+  .max(LIMITS.photos, `Attach at most ${LIMITS.photos} photos.`)
+  .overwrite((paths) => [...new Set(paths)]);
+
+export const uploadedPhotoSchema = z.object({ path: photoPathField });
+
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
