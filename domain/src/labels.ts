@@ -27,6 +27,9 @@ export const OUTCOME_LABELS = {
 } satisfies Record<Outcome, string>;
 
 export const EVENT_KIND_LABELS = {
+  reschedule: 'Rescheduled',
+  estimate: 'Estimate sent',
+  ready_by: 'Ready-by date',
   estimate_approved: 'Estimate approved',
   estimate_declined: 'Estimate declined',
 } satisfies Record<Exclude<StatusEvent['kind'], 'move'>, string>;
