@@ -38,6 +38,7 @@ export * from './schedule/hours';
 export * from './schedule/open-ranges';
 export * from './schedule/shop-time';
 export * from './schedule/slots';
+export * from './schedule/unanswered';
 export * from './statuses';
 export * from './text';
 export * from './warranty';
