@@ -33,6 +33,7 @@ export * from './money';
 export * from './move-details';
 export * from './parsed';
 export * from './phone';
+export * from './plans';
 export * from './record-search';
 export * from './schedule/hours';
 export * from './schedule/open-ranges';

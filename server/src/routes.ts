@@ -12,6 +12,7 @@ import { paperRoutes } from './features/papers/routes';
 import { placeRoutes } from './features/places/routes';
 import { profileRoutes } from './features/profile/routes';
 import { recordRoutes } from './features/records/routes';
+import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shops/routes';
 import type { App } from './http/types';
@@ -29,6 +30,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   discoveryRoutes,
   deviceRoutes,
   repairRoutes,
+  planRoutes,
   feedRoutes,
   messageRoutes,
   recordRoutes,

@@ -21,6 +21,13 @@ export const REFUSALS = {
   ],
   too_large: [413, `A request body is at most ${LIMITS.jsonBodyBytes / 1024} KB.`],
   unsupported_type: [415, 'Send the body as application/json.'],
+  photo_too_large: [
+    413,
+    `A photo is at most ${LIMITS.photoBytes / 1024 ** 2} MB and ${LIMITS.photoPixels / 1e6} megapixels.`,
+  ],
+  photo_not_jpeg: [415, 'A photo must be a JPEG.'],
+  photo_damaged: [422, 'That photo is damaged or incomplete. Choose another.'],
+  photo_missing: [422, 'We don’t have that photo. Attach it again.'],
   invalid: [422, 'Some details need another look.'],
   wrong_code: [422, 'That code is wrong or has expired. Check it, or ask for a new one.'],
   wrong_pickup_code: [422, 'That isn’t this repair’s pickup code.'],

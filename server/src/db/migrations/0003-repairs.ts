@@ -48,6 +48,7 @@ export const repairs = /* sql */ `
     warranty_until date,
     follows_id uuid references repairs,
     follows_reason text check (follows_reason in ('again', 'warranty')),
+    ready_by date,
     decline_reason text,
     awaiting_reply boolean not null default false,
     pickup_code text,
@@ -66,13 +67,14 @@ export const repairs = /* sql */ `
     repair_id uuid not null references repairs,
     position integer not null,
     kind text not null default 'move' check (kind in (
-      'move', 'estimate_approved', 'estimate_declined'
+      'move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined', 'ready_by'
     )),
     "from" repair_status,
     "to" repair_status not null,
     note text,
     confirmed_slot timestamptz,
     estimate_minor integer,
+    ready_by date,
     by_user_id uuid not null references users,
     by_name text not null,
     by_role repair_side not null,

@@ -11,6 +11,8 @@ import type {
 } from '@mendlane/domain';
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 
+type DateColumn = ColumnType<Date | null, string | null, string | null>;
+
 export interface RepairTables {
   devices: Device & { ownerId: string; savedAt: Date };
   /** `customer`, `shop` and `device` are copies, so that later edits change no record. */
@@ -35,7 +37,8 @@ export interface RepairTables {
     lines: JSONColumnType<ChargeLine[], string | undefined>;
     totalMinor: number | null;
     warrantyDays: number | null;
-    warrantyUntil: ColumnType<Date | null, string | null, string | null>;
+    warrantyUntil: DateColumn;
+    readyBy: DateColumn;
     followsId: string | null;
     followsReason: RecordLink['reason'] | null;
     declineReason: string | null;
@@ -48,10 +51,11 @@ export interface RepairTables {
     updatedAt: Date;
     closedAt: Date | null;
   };
-  statusEvents: Omit<StatusEvent, 'id' | 'confirmedSlot' | 'at'> & {
+  statusEvents: Omit<StatusEvent, 'id' | 'confirmedSlot' | 'readyBy' | 'at'> & {
     id: Generated<string>;
     position: number;
     confirmedSlot: Date | null;
+    readyBy: DateColumn;
     at: Date;
   };
   messages: Omit<Message, 'at' | 'readAt'> & { at: Date };

@@ -22,10 +22,10 @@ async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise
 }
 
 function checkIn({ repair: { device } }: LockedRepair, intake: Move['intake'] = {}): Effects {
-  const { serial = null, condition = null, accessories = null } = intake;
-  if (!serial && !condition && !accessories) return {};
+  const { serial = null, condition = null, accessories = null, photoPaths = [] } = intake;
+  if (!serial && !condition && !accessories && photoPaths.length === 0) return {};
   return {
-    intake: { serial, condition, accessories },
+    intake: { serial, condition, accessories, photoPaths },
     device: { ...device, serial: serial ?? device.serial },
   };
 }

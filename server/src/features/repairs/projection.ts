@@ -11,6 +11,7 @@ const event = jsonObject<StatusEvent>({
   note: 'event.note',
   confirmedSlot: isoInstant('event.confirmedSlot'),
   estimateMinor: 'event.estimateMinor',
+  readyBy: 'event.readyBy',
   byUserId: 'event.byUserId',
   byName: 'event.byName',
   byRole: 'event.byRole',
@@ -79,6 +80,7 @@ const facts = {
   warrantyUntil: 'repairs.warrantyUntil',
   follows,
   addenda,
+  readyBy: 'repairs.readyBy',
   declineReason: 'repairs.declineReason',
   awaitingReply: 'repairs.awaitingReply',
   pickupCodeChecked: 'repairs.pickupCodeChecked',
@@ -89,7 +91,13 @@ const facts = {
   closedAt: isoInstant('repairs.closedAt'),
 };
 
-const forBothSides = { ...facts, events: 'timeline.events', unread: 'timeline.unread' };
+const seen = jsonObject<Repair['seen']>({
+  events: 'side.seenEvents',
+  messages: 'side.seenMessages',
+  addenda: 'side.seenAddenda',
+});
+
+const forBothSides = { ...facts, seen, events: 'timeline.events', unread: 'timeline.unread' };
 
 /** A row of `visibleRepairs` as its side may see it. Every answer that holds a repair uses this. */
 export const repairJson = jsonText(sql`

@@ -19,7 +19,7 @@ import { moveRepair } from './move';
 import { readRepairJson } from './queries';
 
 const tags = ['Repairs'];
-const oneRepair = { tags, params: idParams, response: answers({ 200: repairSchema }) };
+export const oneRepair = { tags, params: idParams, response: answers({ 200: repairSchema }) };
 
 export function repairRoutes(app: App, services: Services): void {
   app.post(

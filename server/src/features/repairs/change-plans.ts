@@ -1,0 +1,67 @@
+import {
+  canReschedule,
+  canSetEstimate,
+  canSetReadyBy,
+  isClosed,
+  LIMITS,
+  readyByRange,
+  type NewEstimate,
+  type ReadyBy,
+  type Reschedule,
+} from '@mendlane/domain';
+import { isEqual } from 'date-fns/isEqual';
+import { found, invalidField, Refusal } from '../../http/refusal';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { addEvent } from './add-event';
+import { withLockedRepair, type LockedRepair } from './locked-repair';
+import { conflict, readRepairJson } from './queries';
+import { findShopTerms, offeredSlot } from './shop-terms';
+
+// Each change leaves a repair alone if it already has the value, so a repeat is harmless.
+
+const onOpenRepair =
+  <Change>(apply: (locked: LockedRepair, change: Change) => Promise<void>) =>
+  (services: Services, caller: Caller, id: string, change: Change): Promise<string> =>
+    withLockedRepair(services, caller, id, async (locked) => {
+      const { trx, repair } = locked;
+      if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
+      await apply(locked, change);
+      return readRepairJson(trx, repair);
+    });
+
+export const reschedule = onOpenRepair<Reschedule>(
+  async (locked, { confirmedSlot: time, note }) => {
+    const { trx, repair, now } = locked;
+    if (!canReschedule(repair.status)) throw await conflict(trx, repair, 'move_not_allowed');
+    if (repair.confirmedSlot && isEqual(repair.confirmedSlot, time)) return;
+
+    const shop = found(await findShopTerms(trx, repair));
+    const confirmedSlot = offeredSlot(shop, 'confirmedSlot', time, now);
+    await addEvent(locked, { kind: 'reschedule', confirmedSlot, note }, { confirmedSlot });
+  },
+);
+
+export const setEstimate = onOpenRepair<NewEstimate>(async (locked, { estimateMinor, note }) => {
+  const { repair, actor } = locked;
+  if (!canSetEstimate(repair.status, actor.role)) throw new Refusal('not_allowed');
+  if (estimateMinor === repair.estimateMinor) return;
+
+  const effects = { estimateMinor, estimateDecision: null };
+  await addEvent(locked, { kind: 'estimate', estimateMinor, note }, effects);
+});
+
+export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }) => {
+  const { trx, repair, actor, now } = locked;
+  if (actor.role !== 'staff') throw new Refusal('not_allowed');
+  if (!canSetReadyBy(repair.status, actor.role)) {
+    throw await conflict(trx, repair, 'move_not_allowed');
+  }
+  if (readyBy === repair.readyBy) return;
+
+  const { first, last } = readyByRange(now, repair.shop.timezone);
+  if (readyBy && (readyBy < first || readyBy > last)) {
+    throw invalidField('readyBy', `Choose today or a day in the next ${LIMITS.readyByDays} days.`);
+  }
+  await addEvent(locked, { kind: 'ready_by', readyBy, note }, { readyBy });
+});
