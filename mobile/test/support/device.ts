@@ -11,6 +11,12 @@ const factoryFresh = () => ({
   online: true,
   keychain: new Map<string, string>(),
   databases: new Map<string, unknown>(),
+  notifications: {
+    permission: 'undetermined' as Permission,
+    answer: 'granted' as Permission,
+    prompts: 0,
+    badge: 0,
+  },
   location: {
     permission: 'undetermined' as Permission,
     /** What the person chooses at the prompt. */

@@ -18,6 +18,7 @@ jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));
 jest.mock('expo-network', () => jest.requireActual('./standIns/network'));
 jest.mock('expo-location', () => jest.requireActual('./standIns/location'));
+jest.mock('expo-notifications', () => jest.requireActual('./standIns/notifications'));
 jest.mock('react-native-maps', () => jest.requireActual('./standIns/maps'));
 jest.mock('@/components/map/canShowMap', () => ({ canShowMap: true }));
 jest.mock('expo-linking', () => ({

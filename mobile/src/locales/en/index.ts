@@ -9,6 +9,7 @@ import * as shops from './shops';
 import * as shopSearch from './shopSearch';
 import * as shopSettings from './shopSettings';
 import * as staff from './staff';
+import * as updates from './updates';
 import * as work from './work';
 
 export const en = {
@@ -23,5 +24,6 @@ export const en = {
   ...shopSearch,
   ...shopSettings,
   ...staff,
+  ...updates,
   ...work,
 };
