@@ -42,9 +42,9 @@ const config: ExpoConfig = {
     package: appId,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
+    // Not WRITE_EXTERNAL_STORAGE: before Android 10, the picker opens no camera without it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -67,6 +67,14 @@ const config: ExpoConfig = {
     'expo-sqlite',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Mendlane uses the camera to add photos of a device to its repair.',
+        photosPermission: 'Mendlane adds the photos you choose to a repair.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-location',
       {

@@ -8,12 +8,17 @@ import { fetchFeed } from '@/api/repairs';
 import { openAccountData } from '@/offline/accountData';
 import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
+import { createKeptPhotos } from '@/offline/keptPhotos';
+import { createSeenPhotos } from '@/offline/seenPhotos';
+import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
 import { createSession } from '@/offline/session';
 import { createSettings } from '@/offline/settings';
 import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
+import { openPhotoShelf } from '@/platform/photoShelf';
 import { openSqlite } from '@/platform/sqlite';
 import { vault } from '@/platform/vault';
+import { followOutbox, sendingWith } from './sending';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -38,19 +43,37 @@ export function createServices() {
   const queryClient = createQueryClient();
   const database = createDatabase(openSqlite);
   const settings = createSettings(AsyncStorage);
+  const seenPhotos = createSeenPhotos(openPhotoShelf('seen'));
+  const keptPhotos = createKeptPhotos({
+    shelf: openPhotoShelf('kept'),
+    seenPhotos,
+    onDiscard: (path) => void queryClient.invalidateQueries({ queryKey: ['photo', path] }),
+  });
 
   const session = createSession({
     vault,
     fetchUser,
     authorize: (token) => callAs(token ? { token, onRefusal } : null),
     openData: (user) => {
-      const data = openAccountData(user, { database, fetchFeed, fetchThread });
+      const data = openAccountData(user, {
+        database,
+        fetchFeed,
+        fetchThread,
+        sending: sendingWith(keptPhotos),
+      });
+      followOutbox(data, queryClient);
       if (isInForeground()) void data.refresh();
       return data;
     },
     wipe: () => {
       queryClient.removeQueries();
-      return Promise.all([wipeCache(database), settings.wipe(), wipeExports()]);
+      return Promise.all([
+        wipeCache(database),
+        settings.wipe(),
+        wipeExports(),
+        queuedPhotos(database).then(keptPhotos.discardAllBut),
+        seenPhotos.wipe(),
+      ]);
     },
   });
 
@@ -59,5 +82,16 @@ export function createServices() {
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
 
-  return { queryClient, database, settings, session };
+  /** Unlike a session that the server ends, this takes the account's unsent items with it. */
+  async function signOut(): Promise<void> {
+    const { user } = session.store.getState();
+    const clearing =
+      user &&
+      savedOutbox(database, user.id)
+        .clear()
+        .catch(() => undefined);
+    await Promise.all([clearing, session.end()]);
+  }
+
+  return { queryClient, database, keptPhotos, seenPhotos, settings, session, signOut };
 }

@@ -9,7 +9,7 @@ import { ownUrl, withCredentials } from './credentials';
 import { explainSilence, readRefusal, refusal } from './failures';
 
 export const TIMEOUT_MS = 15_000;
-const FILE_TIMEOUT_MS = 120_000;
+export const FILE_TIMEOUT_MS = 120_000;
 const RETRIES = 2;
 
 interface Caller {
@@ -19,7 +19,7 @@ interface Caller {
 
 interface Call extends Pick<
   AxiosRequestConfig<unknown>,
-  'data' | 'signal' | 'timeout' | 'responseType'
+  'data' | 'signal' | 'timeout' | 'responseType' | 'onUploadProgress'
 > {
   url: string;
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -94,7 +94,12 @@ export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Pr
   return answer.data;
 }
 
-export async function requestFile(url: string): Promise<Uint8Array<ArrayBuffer>> {
-  const body = await fetchBody({ url, responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS });
+export async function requestFile(url: string, params?: object): Promise<Uint8Array<ArrayBuffer>> {
+  const body = await fetchBody({
+    url,
+    params,
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+  });
   return new Uint8Array(body as ArrayBuffer);
 }

@@ -12,6 +12,8 @@ const light = {
   link: '#1d4ed8',
   danger: '#d61a45',
   white: '#ffffff',
+  night: '#05080d',
+  'night-well': '#252c38',
   frost: '#eef4ff',
   'map-land': '#f1f0ea',
   'map-grid': '#e9e7df',

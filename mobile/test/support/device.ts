@@ -5,6 +5,14 @@ import { AppState } from 'react-native';
 
 type Permission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
+/** Without a size it is no picture. `savedBytes` is its length once it is a JPEG. */
+interface Picture {
+  format: string;
+  width?: number;
+  height?: number;
+  savedBytes?: number;
+}
+
 const events = new EventEmitter();
 
 const factoryFresh = () => ({
@@ -16,6 +24,13 @@ const factoryFresh = () => ({
     answer: 'granted' as Permission,
     prompts: 0,
     badge: 0,
+  },
+  photos: {
+    camera: 'undetermined' as Permission,
+    library: 'undetermined' as Permission,
+    /** What the person chooses at the camera's prompt. */
+    answer: 'granted' as Permission,
+    chosen: [{ format: 'heic', width: 3024, height: 4032 }] as Picture[],
   },
   location: {
     permission: 'undetermined' as Permission,

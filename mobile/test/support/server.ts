@@ -54,13 +54,18 @@ const handlers = new Map<string, Handler>();
 let log: Call[] = [];
 let feed = createFeed();
 
+const photoFields = (form: FormData) => ({
+  id: form.getAll('id')[0],
+  photo: form.getAll('photo')[0],
+});
+
 async function answer(config: Config) {
   const { method = '', url = '', data, params, headers } = config;
   const call = {
     route: `${method.toUpperCase()} ${url.replace(ID, ':id')}`,
     origin: new URL(axios.getUri(config)).origin,
     id: ID.exec(url)?.[0] ?? '',
-    body: data && JSON.parse(data),
+    body: data instanceof FormData ? photoFields(data) : data && JSON.parse(data),
     query: params,
     token: headers.get('Authorization')?.toString().replace('Bearer ', ''),
   };
@@ -116,6 +121,8 @@ export const server = {
     server.on('POST /auth/code', {});
     server.on('POST /auth/sign-out', {});
     server.on('POST /repairs/:id/read', {});
+    server.on('POST /photos', ({ body }) => ({ path: `/photos/${body.id}` }));
+    server.on('GET /photos/:id', ({ query }) => `a ${query.size} photo`);
     server.on('GET /devices', aPage([]));
     server.on('GET /shops', aPage([]));
     server.on('GET /repairs', ({ query }) => feed.read(query));

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { Directory, Paths } from 'expo-file-system';
 import { connection } from '@/api/connection';
 import { device } from './device';
 import { server } from './server';
 
 axios.defaults.adapter = server.adapter;
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 jest.mock('../../global.css', () => ({}));
 jest.mock('expo-constants', () => ({
@@ -19,6 +21,8 @@ jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'
 jest.mock('expo-network', () => jest.requireActual('./standIns/network'));
 jest.mock('expo-location', () => jest.requireActual('./standIns/location'));
 jest.mock('expo-notifications', () => jest.requireActual('./standIns/notifications'));
+jest.mock('expo-image-picker', () => jest.requireActual('./standIns/imagePicker'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/imageManipulator'));
 jest.mock('react-native-maps', () => jest.requireActual('./standIns/maps'));
 jest.mock('@/components/map/canShowMap', () => ({ canShowMap: true }));
 jest.mock('expo-linking', () => ({
@@ -65,6 +69,10 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   device.reset();
   server.reset();
+  for (const root of [Paths.document, Paths.cache]) {
+    const photos = new Directory(root, 'photos');
+    if (photos.exists) photos.delete();
+  }
   connection.setState('online');
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

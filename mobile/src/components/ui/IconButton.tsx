@@ -6,6 +6,7 @@ import { Tappable } from './Tappable';
 const LOOKS = {
   soft: ['bg-well', 'ink'],
   primary: ['bg-brand', 'white'],
+  night: ['bg-night-well', 'white'],
   plain: ['bg-transparent', 'muted'],
 } satisfies Record<string, [surface: string, ColorName]>;
 

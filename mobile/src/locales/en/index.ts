@@ -2,13 +2,17 @@ import * as account from './account';
 import * as booking from './booking';
 import * as common from './common';
 import * as devices from './devices';
+import * as faults from './faults';
 import * as history from './history';
 import * as mapView from './mapView';
+import * as plans from './plans';
+import * as photos from './photos';
 import * as repairs from './repairs';
 import * as shops from './shops';
 import * as shopSearch from './shopSearch';
 import * as shopSettings from './shopSettings';
 import * as staff from './staff';
+import * as thread from './thread';
 import * as updates from './updates';
 import * as work from './work';
 
@@ -17,13 +21,17 @@ export const en = {
   ...booking,
   ...common,
   ...devices,
+  ...faults,
   ...history,
   ...mapView,
+  ...plans,
+  ...photos,
   ...repairs,
   ...shops,
   ...shopSearch,
   ...shopSettings,
   ...staff,
+  ...thread,
   ...updates,
   ...work,
 };

@@ -1,0 +1,71 @@
+import { photoPathOf } from '@mendlane/domain';
+import { createStore } from 'zustand/vanilla';
+import { fetchPhoto, photoIdOf, sendPhoto } from '@/api/photos';
+import { newId } from '@/platform/ids';
+import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
+import type { SeenPhotos } from './seenPhotos';
+
+export type KeptPhotos = ReturnType<typeof createKeptPhotos>;
+
+interface Parts {
+  shelf: PhotoShelf;
+  seenPhotos: SeenPhotos;
+  /** Whatever shows this photo must now look for it elsewhere. */
+  onDiscard: (path: string) => void;
+}
+
+const nameOf = (path: string) => `${photoIdOf(path)}.jpg`;
+const pathOf = (name: string) => photoPathOf(name.replace('.jpg', ''));
+
+/** Photos picked on this device, held until the server has the booking or message they go with. */
+export function createKeptPhotos({ shelf, seenPhotos, onDiscard }: Parts) {
+  /** From 0 to 1, for each path that is on its way. */
+  const progress = createStore<Partial<Record<string, number>>>(() => ({}));
+
+  async function keep(jpeg: Jpeg): Promise<string> {
+    const path = photoPathOf(newId());
+    await shelf.put(nameOf(path), jpeg);
+    return path;
+  }
+
+  /** Keeps a repair's photos anew, for another booking. Any that cannot be had are left out. */
+  async function copy(paths: readonly string[]): Promise<string[]> {
+    const copies = await Promise.allSettled(
+      paths.map((path) => fetchPhoto(path, 'full').then(keep)),
+    );
+    return copies.flatMap((made) => (made.status === 'fulfilled' ? [made.value] : []));
+  }
+
+  /** A path that is not kept here is already on the server. */
+  async function upload(path: string, signal?: AbortSignal): Promise<void> {
+    const kept = await shelf.read(nameOf(path));
+    if (!kept) return;
+
+    const onProgress = (share: number) => {
+      // Progress is throttled, so its last word can come after a failure.
+      if (progress.getState()[path] !== undefined) progress.setState({ [path]: share });
+    };
+    progress.setState({ [path]: 0 });
+    try {
+      await sendPhoto({ path, file: kept.formPart, signal, onProgress });
+    } finally {
+      progress.setState({ [path]: undefined });
+    }
+    // Only spares a download, so a full disk must not fail the upload.
+    await seenPhotos.save(path, 'full', kept.jpeg).catch(() => undefined);
+  }
+
+  async function discard(paths: readonly string[]): Promise<void> {
+    await shelf.remove(paths.map(nameOf));
+    paths.forEach((path) => onDiscard(path));
+  }
+
+  async function discardAllBut(paths: readonly string[]): Promise<void> {
+    const wanted = new Set(paths);
+    await discard((await shelf.names()).map(pathOf).filter((path) => !wanted.has(path)));
+  }
+
+  const uriOf = (path: string) => shelf.uriOf(nameOf(path));
+
+  return { progress, keep, copy, uriOf, upload, discard, discardAllBut };
+}

@@ -1,0 +1,41 @@
+import { fetchPhoto, photoIdOf, type PhotoSize } from '@/api/photos';
+import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
+
+export type SeenPhotos = ReturnType<typeof createSeenPhotos>;
+
+const MOST_FILES = 500;
+
+const nameOf = (path: string, size: PhotoSize) => `${photoIdOf(path)}-${size}.jpg`;
+
+/** Copies of the server's photos, which never change, for reading offline. */
+export function createSeenPhotos(shelf: PhotoShelf) {
+  let wipes = 0;
+  let trimmed = false;
+
+  async function save(path: string, size: PhotoSize, jpeg: Jpeg): Promise<void> {
+    const wipesBefore = wipes;
+    await shelf.put(nameOf(path, size), jpeg);
+    if (wipes !== wipesBefore) await shelf.remove([nameOf(path, size)]);
+    if (trimmed) return;
+    trimmed = true;
+    await shelf.remove((await shelf.names()).slice(0, -MOST_FILES));
+  }
+
+  async function load(path: string, size: PhotoSize): Promise<string> {
+    const find = (wanted: PhotoSize) => shelf.uriOf(nameOf(path, wanted));
+    const saved = (await find(size)) ?? (await find('full'));
+    if (saved) return saved;
+
+    await save(path, size, await fetchPhoto(path, size));
+    const fetched = await find(size);
+    if (!fetched) throw new Error('The photo was removed as it arrived.');
+    return fetched;
+  }
+
+  async function wipe(): Promise<void> {
+    wipes += 1;
+    await shelf.remove(await shelf.names());
+  }
+
+  return { save, load, wipe };
+}
