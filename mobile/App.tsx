@@ -12,7 +12,9 @@ import { useSession } from '@context/SessionContext';
 import { Toasts } from '@/components/layout/Toasts';
 import { useTabTakeover } from '@/hooks/useTabTakeover';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import type { PushGateway } from '@/platform/pushGateway';
 import { OtherTabScreen } from '@/screens/account/OtherTabScreen';
+import { LiveUpdates } from '@/screens/updates/LiveUpdates';
 import { FONTS } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -30,13 +32,14 @@ function LoadedApp() {
   return loaded ? <AppNavigation /> : null;
 }
 
-export default function App() {
+export default function App({ pushGateway }: { pushGateway?: PushGateway }) {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <DataProvider>
             <LoadedApp />
+            <LiveUpdates pushGateway={pushGateway} />
           </DataProvider>
           <Toasts />
           <StatusBar style="auto" />

@@ -46,6 +46,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: {
@@ -60,6 +62,7 @@ const config: ExpoConfig = {
       { apiHost: api?.hostname, tlsPins: process.env.TLS_PINS, development },
     ],
     ...(development ? [] : ['./plugins/withoutMetroDiscovery']),
+    './plugins/withoutRemotePush',
     ['expo-dev-client', { addGeneratedScheme: development }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     'expo-font',

@@ -14,7 +14,12 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-config.resolver.resolveRequest = guardedResolver(process.env);
+const resolve = guardedResolver(process.env);
+const entry = require.resolve('./index.ts');
+const root = process.env.APP_VARIANT === 'development' ? './dev/DevApp' : './App';
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  resolve(context, context.originModulePath === entry && name === './App' ? root : name, platform);
 
 module.exports = withNativeWind(config, {
   input: './global.css',

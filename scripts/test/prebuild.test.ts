@@ -22,12 +22,13 @@ const domains = (...hosts: string[]) =>
   hosts.map((_) => ({ $: { includeSubdomains: 'false' }, _ }));
 
 test('a release forbids cleartext, trusts system roots and has nothing of the dev client', async () => {
-  const { manifest, network, gradle, info, xcode } = await prebuild();
+  const { manifest, network, gradle, info, entitlements, xcode } = await prebuild();
   expect(manifest.application[0].$).toMatchObject(APPLICATION);
   expect(network).toEqual({ 'base-config': trusting('system') });
   expect(info.NSAppTransportSecurity).toEqual(STRICT);
   expect(JSON.stringify([manifest, info])).not.toMatch(DEV_CLIENT);
   expect(info.CFBundleDisplayName).toBe('Mendlane');
+  expect(entitlements).not.toHaveProperty('aps-environment');
   for (const project of [gradle, xcode]) expect(project).toMatch(/app\.mendlane['";]/);
 });
 

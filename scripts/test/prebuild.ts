@@ -49,6 +49,7 @@ export async function prebuild(env: NodeJS.ProcessEnv = {}) {
       ],
       gradle: await read('android/app/build.gradle'),
       info: plist.parse(await read('ios/*/Info.plist')),
+      entitlements: plist.parse(await read('ios/*/*.entitlements')),
       xcode: await read('ios/*.xcodeproj/project.pbxproj'),
     };
   } finally {

@@ -11,5 +11,10 @@ export function useNotificationPermission() {
     mutationFn: notifications.ask,
     onSuccess: (answer) => queryClient.setQueryData(KEY, answer),
   });
-  return { permission: data, ask: () => mutate(), asking: isPending };
+  return {
+    permission: data,
+    ask: () => mutate(),
+    asking: isPending,
+    openSettings: notifications.openSettings,
+  };
 }

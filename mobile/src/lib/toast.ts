@@ -1,5 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { haptics } from '@/platform/haptics';
+
+const NEWS_MS = 6000;
 
 export function toastSuccess(text: string): void {
   haptics.success();
@@ -9,4 +12,16 @@ export function toastSuccess(text: string): void {
 export function toastFailure(text: string): void {
   haptics.failure();
   Toast.show({ type: 'error', text1: text });
+}
+
+export const hideToast = (): void => Toast.hide();
+
+export function toastNews(title: string, subject: string, open: () => void): void {
+  haptics.commit();
+  AccessibilityInfo.announceForAccessibility(`${title}. ${subject}`);
+  const onPress = () => {
+    hideToast();
+    open();
+  };
+  Toast.show({ type: 'news', text1: title, text2: subject, visibilityTime: NEWS_MS, onPress });
 }

@@ -7,6 +7,7 @@ import { useSession } from '@context/SessionContext';
 import { usePalette } from '@/theme/usePalette';
 import { audienceOf, type Audience } from './audience';
 import { CustomerNavigator } from './CustomerNavigator';
+import { navigationRef, noteFrontScreen } from './frontScreen';
 import { linkingFor, stateForLink } from './linking';
 import { NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -31,17 +32,19 @@ export function AppNavigation() {
   const link = useLinkingURL();
   const [followedLink, setFollowedLink] = useState<string | null>(null);
   const linkedState = link === followedLink ? undefined : stateForLink(link, audience);
-  const noteFollowed = () => {
+  const noteScreen = () => {
+    noteFrontScreen();
     if (linkedState) setFollowedLink(link);
   };
 
   return (
     <NavigationContainer
       key={audience}
+      ref={navigationRef}
       linking={linkingFor(audience)}
       initialState={linkedState}
-      onReady={noteFollowed}
-      onStateChange={noteFollowed}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{
         ...base,

@@ -9,6 +9,8 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { Bell } from '@/components/updates/Bell';
+import { useUnreadCount } from '@/hooks/useUpdates';
 
 interface Props extends MaterialTopTabBarProps {
   /** Repairs with news, by the tab that lists them. */
@@ -19,16 +21,20 @@ interface Props extends MaterialTopTabBarProps {
 export function HomeBar({ state, descriptors, navigation, unread }: Props) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const unreadUpdates = useUnreadCount();
   return (
     <View role="banner">
       <View className="border-b border-hairline bg-card" style={{ paddingTop: top }}>
         <Column className="flex-row items-center justify-between pb-1 pt-3">
           <Wordmark />
-          <IconButton
-            icon="person-outline"
-            label={t('profile.title')}
-            onPress={() => navigation.navigate('Profile')}
-          />
+          <View className="flex-row gap-2">
+            <Bell unread={unreadUpdates} onPress={() => navigation.navigate('Updates')} />
+            <IconButton
+              icon="person-outline"
+              label={t('profile.title')}
+              onPress={() => navigation.navigate('Profile')}
+            />
+          </View>
         </Column>
         <Column role="tablist" className="flex-row">
           {state.routes.map(({ key, name }, index) => {

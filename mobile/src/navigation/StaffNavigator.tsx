@@ -12,6 +12,7 @@ import { RecordsScreen } from '@/screens/history/RecordsScreen';
 import { OwnShopScreen } from '@/screens/own-shop/OwnShopScreen';
 import { ShopEditScreen } from '@/screens/own-shop/ShopEditScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
+import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeBar } from './HomeBar';
 import type { StaffRoutes, StaffTabRoutes } from './routes';
 import { TabPage } from './TabPage';
@@ -52,6 +53,7 @@ export function StaffNavigator() {
       <Stack.Screen name="Repair" component={RepairScreen} />
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
+      <Stack.Screen name="Updates" component={UpdatesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
     </Stack.Navigator>

@@ -9,7 +9,7 @@ type Config = NonNullable<LinkingOptions<Routes>['config']>;
 const PREFIXES = ['mendlane://', apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in' };
-const SIGNED_IN = { Repair: 'repairs/:repairId', ...ACCOUNT };
+const SIGNED_IN = { Repair: 'repairs/:repairId', Updates: 'updates', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {

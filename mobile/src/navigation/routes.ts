@@ -20,6 +20,7 @@ export type CustomerRoutes = {
   BookIssue: BookingParams;
   BookReview: BookingParams;
   Devices: undefined;
+  Updates: undefined;
   Device: { deviceId: string };
   Repair: { repairId: string };
   Profile: undefined;
@@ -32,6 +33,7 @@ export type StaffRoutes = {
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   Repair: { repairId: string };
   Records: undefined;
+  Updates: undefined;
   ShopEdit: { section: ShopSection };
   Profile: undefined;
   Sessions: undefined;

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
 
 export type NotificationPermission = 'undecided' | 'granted' | 'denied' | 'unsupported';
 
@@ -17,9 +18,20 @@ function read(answer: Notifications.NotificationPermissionsStatus): Notification
   return answer.canAskAgain ? 'undecided' : 'denied';
 }
 
+async function ask(): Promise<NotificationPermission> {
+  // Android shows no prompt until the app has a channel.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync('updates', {
+      name: t('updates.title'),
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  return read(await Notifications.requestPermissionsAsync());
+}
+
 export const notifications: NotificationCenter = {
   permission: () => Notifications.getPermissionsAsync().then(read),
-  ask: () => Notifications.requestPermissionsAsync().then(read),
+  ask,
   setBadge: (count) => Notifications.setBadgeCountAsync(count),
   openSettings: () => Linking.openSettings(),
 };

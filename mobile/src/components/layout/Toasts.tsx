@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { frontScreen } from '@/navigation/frontScreen';
 import { SHADOWS } from '@/theme/palette';
+import { Column } from './Column';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
-  if (!isVisible) return null;
+type Props = ToastConfigParams<unknown>;
+
+function Outcome({ type, text1 }: Props) {
   const failed = type === 'error';
   return (
-    <View
-      role="alert"
-      className="mx-[68px] flex-row items-center gap-2 rounded-card bg-ink px-3.5 py-3"
-      style={SHADOWS.raised}
-    >
+    <View className="flex-row items-center gap-2 px-3.5 py-3">
       <Icon
         name={failed ? 'alert-circle' : 'checkmark-circle'}
         size={20}
@@ -26,7 +27,48 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   );
 }
 
-const CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+function News({ text1, text2, onPress }: Props) {
+  return (
+    <Tappable
+      role="link"
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-1 py-1.5 pl-3.5 pr-2"
+    >
+      <View className="flex-1">
+        <Text variant="label" weight="bold" color="card" numberOfLines={1}>
+          {text1}
+        </Text>
+        <Text variant="caption" color="card" numberOfLines={1}>
+          {text2}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="card" />
+    </Tappable>
+  );
+}
+
+/** Lies over the bar's title, clear of its buttons: two on the right at home, else one each side. */
+function ToastFrame(props: Props) {
+  const atHome = useStore(
+    frontScreen,
+    ({ name }) => name === 'CustomerHome' || name === 'StaffHome',
+  );
+  return (
+    <Column pointerEvents="box-none">
+      <View
+        role="alert"
+        className={`rounded-card bg-ink ${atHome ? '-ml-1 mr-[104px]' : 'mx-[52px]'}`}
+        style={SHADOWS.raised}
+      >
+        {props.type === 'news' ? <News {...props} /> : <Outcome {...props} />}
+      </View>
+    </Column>
+  );
+}
+
+const renderToast = (props: Props) => props.isVisible && <ToastFrame {...props} />;
+
+const CONFIG: ToastConfig = { success: renderToast, error: renderToast, news: renderToast };
 
 export function Toasts() {
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 10} />;

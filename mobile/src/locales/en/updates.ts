@@ -8,20 +8,22 @@ export const notifications = {
       'Allow notifications, and the app icon counts the requests and replies you have yet to read.',
   },
   allow: 'Allow',
+  allowAll: 'Allow notifications',
   later: 'Not now',
-  email: 'Email updates',
+  email: 'E-mail updates',
   emailHelp: {
-    customer: 'Status changes, reminders and unread messages',
-    staff: 'New requests, reminders and unread messages',
+    customer: 'Status changes and missed messages',
+    staff: 'New requests and missed messages',
   },
   badge: 'Badge on the app icon',
   permission: {
     undecided: 'Off until you allow notifications',
     granted: 'On. It counts your unread updates.',
-    denied: 'Blocked on this device. The bell still shows what is unread.',
-    unsupported: 'Not available in this browser. The bell still shows what is unread.',
+    denied: 'Blocked. The bell still shows what’s new.',
+    unsupported: 'Not available in this browser',
   },
-  blockedInBrowser: 'Blocked. Allow notifications in this site’s settings, beside the address bar.',
+  blockedInBrowser:
+    'To turn it on, allow notifications in this site’s settings, beside the address bar.',
   openSettings: 'Open settings',
 } as const;
 
@@ -30,10 +32,14 @@ export const updates = {
   bell_one: 'Updates, {{count}} unread',
   bell_other: 'Updates, {{count}} unread',
   unreadMark: 'Unread',
-  unread_one: '{{count}} unread update',
-  unread_other: '{{count}} unread updates',
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
   arrived_one: '{{count}} new update',
   arrived_other: '{{count}} new updates',
+  seeAll: 'See them all',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  older: 'Older updates are in each repair’s timeline.',
   markAllRead: 'Mark all read',
   empty: 'No updates yet',
   emptyHelp: {
@@ -55,5 +61,5 @@ export const updates = {
   },
   message: 'New message',
   photo: 'Sent a photo',
-  addendum: 'Note added to the record',
+  addendum: 'New addendum',
 } as const;

@@ -18,6 +18,7 @@ import { useChangeUser } from '@/hooks/useAccount';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
 import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
+import { NotificationSettings } from '@/screens/updates/NotificationSettings';
 import { AccountActions } from './AccountActions';
 
 const FIELDS = ['name', 'phone'] as const;
@@ -92,6 +93,7 @@ export function ProfileScreen() {
           />
         </Menu>
       )}
+      <NotificationSettings />
       <AccountActions />
       <UnsavedGuard unsaved={isDirty} />
     </Screen>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { useUser } from '@context/SessionContext';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -9,13 +8,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { useSide } from '@/hooks/useUpdates';
 
 const offeredSchema = z.boolean();
 
 /** Says what the permission is for before the system asks. Either answer ends the offer. */
 export function NotificationOffer() {
   const { t } = useTranslation();
-  const side = useUser().role ?? 'customer';
+  const side = useSide();
   const { permission, ask } = useNotificationPermission();
   const [offered, setOffered, loaded] = useStoredSetting(
     'notificationsOffered',

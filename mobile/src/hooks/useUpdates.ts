@@ -1,0 +1,62 @@
+import { useAccountData, useUser } from '@context/SessionContext';
+import type { Role } from '@mendlane/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { markRead } from '@/api/repairs';
+import { extentOf, listUpdates, recentOrUnread, type Update } from '@/lib/updates';
+import type { Loadable } from './loadable';
+
+const MARKS_AT_ONCE = 4;
+
+export const useSide = (): Role => useUser().role ?? 'customer';
+
+export function useUnreadCount(): number {
+  const repairs = useStore(useAccountData().replica.store, (state) => state.repairs);
+  return useMemo(
+    () => [...repairs.values()].reduce((sum, { unread }) => sum + unread, 0),
+    [repairs],
+  );
+}
+
+export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
+  const side = useSide();
+  const { replica, syncStatus, refresh } = useAccountData();
+  const error = useStore(syncStatus, (status) => status.error);
+  const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
+  const repairs = useStore(replica.store, (state) => state.repairs);
+  // After a restart threads come from disk one by one, and the list need not be redone for each.
+  const threads = useDeferredValue(useStore(replica.store, (state) => state.threads));
+  const listed = useMemo(() => recentOrUnread(repairs), [repairs]);
+
+  useQuery({
+    queryKey: ['updateThreads'],
+    queryFn: () => Promise.allSettled(listed.map((repair) => replica.completeThread(repair))),
+    enabled: known,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  const data = useMemo(
+    () => (known ? listUpdates(listed, threads, side) : undefined),
+    [known, listed, threads, side],
+  );
+  return { data, error, refresh, hasOlder: listed.length < repairs.size };
+}
+
+/** Marks what is held now, so that anything arriving meanwhile stays unread. */
+export function useMarkAllRead() {
+  const { replica, refresh } = useAccountData();
+  return useMutation({
+    mutationFn: async () => {
+      const waiting = [...replica.store.getState().repairs.values()].filter(
+        ({ unread }) => unread > 0,
+      );
+      while (waiting.length > 0) {
+        const batch = waiting.splice(0, MARKS_AT_ONCE);
+        await Promise.all(batch.map((repair) => markRead(repair.id, extentOf(repair))));
+      }
+      await refresh();
+    },
+  });
+}

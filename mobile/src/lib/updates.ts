@@ -1,0 +1,80 @@
+import type { Addendum, Message, Repair, Role, StatusEvent } from '@mendlane/domain';
+import type { Repairs, Threads } from '@/offline/merge';
+
+/** Read updates are listed for this many repairs; unread ones for all. */
+const RECENT_REPAIRS = 100;
+
+type Entry =
+  | { list: 'events'; item: StatusEvent }
+  | { list: 'messages'; item: Message }
+  | { list: 'addenda'; item: Addendum };
+
+/** Something that a repair's other side did. */
+export type Update = Entry & {
+  id: string;
+  repair: Repair;
+  position: number;
+  at: number;
+  unread: boolean;
+};
+
+interface Held {
+  repairs: Repairs;
+  threads: Threads;
+}
+
+/** How much there is to read, in the form of a read mark. */
+export const extentOf = ({ events, messageCount, addenda }: Repair): Repair['seen'] => ({
+  events: events.length,
+  messages: messageCount,
+  addenda: addenda.length,
+});
+
+function updatesOf(repair: Repair, threads: Threads, side: Role): Update[] {
+  const update = (entry: Entry, position: number): Update => ({
+    ...entry,
+    id: entry.item.id,
+    repair,
+    position,
+    at: Date.parse(entry.item.at),
+    unread: position > repair.seen[entry.list],
+  });
+  return [
+    ...repair.events.flatMap((item, index) =>
+      item.byRole === side ? [] : update({ list: 'events', item }, index + 1),
+    ),
+    // A question is listed with its move.
+    ...(threads.get(repair.id) ?? [])
+      .filter(({ senderRole, kind }) => senderRole !== side && kind !== 'question')
+      .map((item) => update({ list: 'messages', item }, item.position)),
+    ...repair.addenda.flatMap((item, index) =>
+      item.byRole === side ? [] : update({ list: 'addenda', item }, index + 1),
+    ),
+  ];
+}
+
+const newestFirst = (a: Update, b: Update) => b.at - a.at || b.position - a.position;
+
+export const listUpdates = (repairs: Repair[], threads: Threads, side: Role): Update[] =>
+  repairs.flatMap((repair) => updatesOf(repair, threads, side)).sort(newestFirst);
+
+export const recentOrUnread = (repairs: Repairs): Repair[] =>
+  [...repairs.values()]
+    .map((repair) => ({ repair, at: Date.parse(repair.addenda.at(-1)?.at ?? repair.updatedAt) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ repair }) => repair)
+    .filter(({ unread }, index) => index < RECENT_REPAIRS || unread > 0);
+
+/** The unread updates that one change of the replica brought, newest first. */
+export function arrivals(before: Held, after: Held, side: Role): Update[] {
+  const arrivedFor = (repair: Repair) => {
+    const earlier = before.repairs.get(repair.id);
+    if (earlier === repair) return [];
+    const unread = listUpdates([repair], after.threads, side).filter((update) => update.unread);
+    // An old record comes back for its latest update alone.
+    if (!earlier) return unread.slice(0, 1);
+    return unread.filter(({ list, position }) => position > extentOf(earlier)[list]);
+  };
+  if (before.repairs === after.repairs) return [];
+  return [...after.repairs.values()].flatMap(arrivedFor).sort(newestFirst);
+}
