@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connection } from '@/api/connection';
+import { keepAppShell } from '@/platform/appShell';
 import { isInForeground, watchForeground } from '@/platform/foreground';
 import { watchNetwork } from '@/platform/network';
 import type { Services } from './services';
@@ -14,6 +15,7 @@ export function startServices({ database, session }: Services): () => void {
   }
 
   database.warmUp();
+  keepAppShell();
   void session.restore().then(session.refreshUser);
 
   const stops = [

@@ -27,5 +27,8 @@ export async function fetchThread(repairId: string, signal: AbortSignal): Promis
   return thread;
 }
 
-export const sendMessage = (repairId: string, data: NewMessage) =>
-  request(messageSchema, { method: 'POST', url: threadUrl(repairId), data, repeatable: true });
+export const sendMessage = (
+  repairId: string,
+  data: NewMessage,
+  options: { repeatable: boolean; signal?: AbortSignal } = { repeatable: true },
+) => request(messageSchema, { method: 'POST', url: threadUrl(repairId), data, ...options });

@@ -21,8 +21,8 @@ export const fetchFeed = (from: { since?: string; wait: number }, signal: AbortS
 
 export const fetchRepair = (id: string) => request(repairSchema, { url: repairUrl(id) });
 
-export const bookRepair = (data: Booking) =>
-  request(repairSchema, { method: 'POST', url: '/repairs', data, repeatable: true });
+export const bookRepair = (data: Booking, signal: AbortSignal) =>
+  request(repairSchema, { method: 'POST', url: '/repairs', data, signal });
 
 export const moveRepair = (id: string, data: Move) =>
   request(repairSchema, { method: 'POST', url: `${repairUrl(id)}/status`, data });

@@ -16,11 +16,11 @@ export function useChangeUser() {
 
 /** The token leaves the device at once. If the server can't be told, it lapses there unused. */
 export function useSignOut() {
-  const { session } = useServices();
+  const { signOut } = useServices();
   return useMutation({
     mutationFn: () => {
       revokeToken().catch(() => undefined);
-      return session.end();
+      return signOut();
     },
   });
 }

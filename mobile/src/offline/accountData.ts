@@ -1,6 +1,8 @@
 import type { Message, User } from '@mendlane/domain';
 import { openCache } from './cache';
 import type { Database } from './database';
+import { createOutbox, type SendingParts } from './outbox/outbox';
+import { savedOutbox } from './outbox/savedOutbox';
 import { createReplica } from './replica';
 import { savedRepairs } from './savedRepairs';
 import { savedShops } from './savedShops';
@@ -12,13 +14,14 @@ interface Parts {
   database: Database;
   fetchFeed: FetchFeed;
   fetchThread: (repairId: string, signal: AbortSignal) => Promise<Message[]>;
+  sending: SendingParts;
 }
 
 /** Whose repairs a person sees. Nothing carries over from one scope to another. */
 export const scopeOf = ({ id, role, shopId }: User): string => [id, role, shopId].join('/');
 
 /** All that the device holds for one scope. Once closed, it neither saves nor asks for anything. */
-export function openAccountData(user: User, { database, fetchFeed, fetchThread }: Parts) {
+export function openAccountData(user: User, { database, fetchFeed, fetchThread, sending }: Parts) {
   const lifetime = new AbortController();
   const cache = openCache(database, scopeOf(user));
   const replica = createReplica({
@@ -26,15 +29,26 @@ export function openAccountData(user: User, { database, fetchFeed, fetchThread }
     fetchThread: (repairId) => fetchThread(repairId, lifetime.signal),
   });
   const sync = createSync(replica, fetchFeed);
+  const outbox = createOutbox({
+    ...sending,
+    saved: savedOutbox(database, user.id),
+    accept: replica.accept,
+    lifetime: lifetime.signal,
+  });
   const hasFeed = user.role === 'customer' || user.shopId !== null;
 
   return {
     replica,
+    outbox,
     shops: savedShops(cache),
     syncStatus: sync.store,
     pause: sync.pause,
-    skipBackoff: sync.skipBackoff,
+    skipBackoff: () => {
+      sync.skipBackoff();
+      outbox.skipBackoff();
+    },
     refresh: async () => {
+      outbox.skipBackoff();
       if (hasFeed && !lifetime.signal.aborted) await sync.resume();
     },
     close: () => {

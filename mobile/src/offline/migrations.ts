@@ -11,6 +11,16 @@ const MIGRATIONS = [
      primary key (repair_id, position)
    );
    create table shops (id text primary key, seen_at integer not null, body text not null);`,
+  `create table outbox_items (
+     position integer primary key,
+     id text not null unique,
+     user_id text not null,
+     kind text not null,
+     payload text not null,
+     attempts integer not null default 0,
+     created_at integer not null,
+     refusal text
+   );`,
 ];
 
 export async function migrate(sqlite: SQLiteDatabase): Promise<void> {

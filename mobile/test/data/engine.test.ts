@@ -1,3 +1,4 @@
+import { sendingWith } from '@context/sending';
 import type { Feed, Repair, User } from '@mendlane/domain';
 import { setImmediate as settle } from 'node:timers/promises';
 import { openAccountData } from '@/offline/accountData';
@@ -17,7 +18,10 @@ const aFeedPage = (items: Repair[], changes: Partial<Feed> = {}): Feed => ({
 async function start(user: User = aUser(), open = openSqlite) {
   await settle();
   const parts = { database: createDatabase(open), fetchFeed: jest.fn(), fetchThread: jest.fn() };
-  const data = openAccountData(user, parts);
+  const data = openAccountData(user, {
+    ...parts,
+    sending: sendingWith({ upload: jest.fn(), discard: jest.fn() }),
+  });
   await data.replica.restoring;
   const held = () => {
     const { repairs, since } = data.replica.store.getState();

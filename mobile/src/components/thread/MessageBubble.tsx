@@ -1,37 +1,46 @@
-import type { Message } from '@mendlane/domain';
+import type { NewMessage, MessageKind } from '@mendlane/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Photos } from '@/components/photos/Photos';
 import { Text } from '@/components/ui/Text';
 
-export function MessageBubble({
-  message,
-  own,
-  when,
-}: {
-  message: Message;
+const PHOTO_SIZE = 176;
+
+interface Props {
+  message: Pick<NewMessage, 'body' | 'photoPath'> & { kind?: MessageKind };
   own: boolean;
-  when: string;
-}) {
+  divider?: ReactNode;
+  /** Goes beneath the bubble. */
+  children?: ReactNode;
+}
+
+export function MessageBubble({ message, own, divider, children }: Props) {
   const { t } = useTranslation();
+  const { body, photoPath, kind = 'text' } = message;
   return (
-    <View role="listitem" className={`gap-1 ${own ? 'items-end pl-10' : 'items-start pr-10'}`}>
-      <View
-        className={`max-w-full gap-0.5 rounded-card border px-3.5 py-2.5 ${
-          own ? 'rounded-br-md border-brand bg-brand' : 'rounded-bl-md border-hairline bg-card'
-        }`}
-      >
-        {message.kind !== 'text' && (
-          <Text variant="caption" weight="bold" color={own ? 'frost' : 'amber-text'}>
-            {t(`thread.kinds.${message.kind}`)}
-          </Text>
-        )}
-        <Text selectable color={own ? 'white' : 'ink'}>
-          {message.body}
-        </Text>
+    <View role="listitem">
+      {divider}
+      <View className={`gap-1 ${own ? 'items-end pl-10' : 'items-start pr-10'}`}>
+        {photoPath ? <Photos paths={[photoPath]} size={PHOTO_SIZE} /> : null}
+        {body ? (
+          <View
+            className={`max-w-full gap-0.5 rounded-card border px-3.5 py-2.5 ${
+              own ? 'rounded-br-md border-brand bg-brand' : 'rounded-bl-md border-hairline bg-card'
+            }`}
+          >
+            {kind !== 'text' && (
+              <Text variant="caption" weight="bold" color={own ? 'frost' : 'amber-text'}>
+                {t(`thread.kinds.${kind}`)}
+              </Text>
+            )}
+            <Text selectable color={own ? 'white' : 'ink'}>
+              {body}
+            </Text>
+          </View>
+        ) : null}
+        {children}
       </View>
-      <Text variant="caption" className="px-1">
-        {message.senderName} · {when}
-      </Text>
     </View>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  EVENT_KIND_LABELS,
-  MESSAGE_KIND_LABELS,
-  OUTCOME_LABELS,
-  STATUS_LABELS,
-} from '@mendlane/domain';
+import { EVENT_KIND_LABELS, OUTCOME_LABELS, STATUS_LABELS } from '@mendlane/domain';
 
 export const status = STATUS_LABELS;
 
@@ -29,6 +24,31 @@ export const repair = {
     answeredText: 'The shop has it, and will carry on from here.',
   },
   ready: { title: 'Ready for pickup', text: 'Give the shop this code when you collect.' },
+  sent: { title: 'Request sent', text: '{{shop}} will confirm your drop-off time here.' },
+  beforeYouGo: {
+    title: 'Before you go',
+    backUp: { title: 'Back up your data', text: 'Some repairs wipe the device.' },
+    signOut: { title: 'Sign out of your accounts', text: 'Turn off any activation lock too.' },
+    passcode: {
+      title: 'Never send a passcode',
+      text: 'If the shop needs it, unlock the device in person.',
+    },
+  },
+  elsewhere: {
+    action: 'Try another shop',
+    title: 'No answer yet',
+    text: '{{shop}} still hasn’t answered your request. You can keep waiting, or take it elsewhere.',
+    question: 'Cancel this request first?',
+    help: 'So that two shops don’t expect your device, we’ll cancel at {{shop}}. Your device, description and photos come with you.',
+    keep: 'Keep waiting',
+    confirm: 'Cancel request',
+    ready: 'Pick a shop. Your details are filled in.',
+  },
+  collectAt: 'Where to collect it',
+  needsConnection: 'Changing this booking needs a connection.',
+  earlierEvents: 'Show {{total}} earlier updates',
+  fewerEvents: 'Show fewer',
+  readyByRemoved: 'No date for now',
   details: 'Details',
   serial: 'Serial number',
   preferredSlot: 'Preferred drop-off',
@@ -43,17 +63,6 @@ export const repair = {
     keep: 'Keep it',
     confirm: 'Cancel repair',
   },
-};
-
-export const thread = {
-  title: 'Messages',
-  empty: {
-    customer: 'No messages yet. Ask the shop anything about this repair.',
-    staff: 'No messages yet. What you write here goes to the customer.',
-  },
-  compose: { customer: 'Message the shop', staff: 'Message the customer' },
-  send: 'Send',
-  kinds: MESSAGE_KIND_LABELS,
 };
 
 export const outcomes = OUTCOME_LABELS;

@@ -3,19 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
-import { useChangeUser, useSignOut } from '@/hooks/useAccount';
+import { useChangeUser } from '@/hooks/useAccount';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
+import { SignOutSheet } from './SignOutSheet';
 
 export function AccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const change = useChangeUser();
-  const signOut = useSignOut();
   const [confirming, setConfirming] = useState(false);
   const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
   const otherRole = user.role === 'customer' ? 'staff' : 'customer';
@@ -47,17 +46,7 @@ export function AccountActions() {
         label={t('profile.signOut')}
         onPress={() => setConfirming(true)}
       />
-      {confirming && (
-        <ConfirmSheet
-          destructive
-          title={t('profile.signOutQuestion')}
-          subtitle={t('profile.signOutHelp')}
-          confirmLabel={t('profile.signOut')}
-          busy={signOut.isPending}
-          onConfirm={() => signOut.mutate()}
-          onClose={() => setConfirming(false)}
-        />
-      )}
+      {confirming && <SignOutSheet onClose={() => setConfirming(false)} />}
     </Section>
   );
 }

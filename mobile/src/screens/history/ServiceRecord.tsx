@@ -50,7 +50,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       <WarrantyNotice record={repair} side={side} now={now} />
       {!addendaFirst && addenda}
       <Timeline repair={repair} now={now} />
-      {repair.messageCount > 0 && <Thread repair={repair} side={side} now={now} />}
+      <Thread repair={repair} side={side} now={now} />
       {differsFromOwnTime(closingOf(repair), repair.shop.timezone) && (
         <IconLine icon="time-outline" text={t('record.shopTime')} />
       )}

@@ -1,49 +1,83 @@
-import { canMove, type Repair } from '@mendlane/domain';
+import type { Repair } from '@mendlane/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Screen, type ScreenScroller } from '@/components/layout/Screen';
+import { BeforeYouGo } from '@/components/repairs/BeforeYouGo';
 import { CallButton } from '@/components/repairs/CallButton';
+import { Confetti } from '@/components/repairs/Confetti';
 import { CustomerBanner } from '@/components/repairs/CustomerBanner';
 import { RepairDetails } from '@/components/repairs/RepairDetails';
 import { RepairHero } from '@/components/repairs/RepairHero';
 import { Timeline } from '@/components/repairs/Timeline';
+import { VisitCard } from '@/components/repairs/VisitCard';
 import { WorkSummary } from '@/components/repairs/WorkSummary';
+import { Notice } from '@/components/ui/Notice';
+import { useCelebration } from '@/hooks/useCelebration';
 import { useNow } from '@/hooks/useNow';
-import { CancelButton } from './CancelButton';
+import { isUpcoming } from '@/lib/repairGroups';
+import { NotificationOffer } from '@/screens/updates/NotificationOffer';
+import { BookingActions } from './BookingActions';
 import { Composer } from './Composer';
 import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
 import { Thread } from './Thread';
+import { UnansweredNotice } from './UnansweredNotice';
 
 export function CustomerRepair({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
   const now = useNow();
   const scroller = useRef<ScreenScroller>(null);
   const composer = useRef<TextInput>(null);
+  const celebrating = useCelebration(repair.id) && repair.status === 'submitted';
+  const visitIsNext = isUpcoming(repair) || repair.status === 'ready';
+  const visit = (
+    <VisitCard repair={repair}>
+      <BookingActions repair={repair} />
+    </VisitCard>
+  );
   return (
-    <Screen
-      title={repair.reference}
-      titleAction={<CallButton phone={repair.shop.phone} label={t('repair.callShop')} />}
-      scrollerRef={scroller}
-      footer={
-        <Composer
-          ref={composer}
-          repairId={repair.id}
+    <>
+      <Screen
+        title={repair.reference}
+        titleAction={<CallButton phone={repair.shop.phone} label={t('repair.callShop')} />}
+        scrollerRef={scroller}
+        footer={<Composer ref={composer} repairId={repair.id} side="customer" />}
+      >
+        <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
+        {celebrating ? (
+          <Notice
+            role="status"
+            tone="emerald"
+            icon="checkmark-circle"
+            title={t('repair.sent.title')}
+            text={t('repair.sent.text', { shop: repair.shop.name })}
+          />
+        ) : (
+          <UnansweredNotice repair={repair} now={now} />
+        )}
+        <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
+        <EstimateCard repair={repair} />
+        <WorkSummary repair={repair} />
+        {visitIsNext && visit}
+        {isUpcoming(repair) && (
+          <>
+            <NotificationOffer />
+            <BeforeYouGo />
+          </>
+        )}
+        <FollowsRow repair={repair} />
+        <Timeline repair={repair} now={now} />
+        <RepairDetails repair={repair} />
+        {!visitIsNext && visit}
+        <Thread
+          repair={repair}
           side="customer"
-          onSent={() => scroller.current?.scrollToEnd()}
+          now={now}
+          onNewMessage={() => scroller.current?.scrollToEnd()}
         />
-      }
-    >
-      <RepairHero repair={repair} subtitle={repair.shop.name} />
-      <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
-      <EstimateCard repair={repair} />
-      <WorkSummary repair={repair} />
-      <FollowsRow repair={repair} />
-      <Timeline repair={repair} now={now} />
-      <RepairDetails repair={repair} />
-      {canMove(repair.status, 'cancelled', 'customer') && <CancelButton repairId={repair.id} />}
-      <Thread repair={repair} side="customer" now={now} />
-    </Screen>
+      </Screen>
+      {celebrating && <Confetti />}
+    </>
   );
 }

@@ -1,35 +1,82 @@
 import { isClosed, type Repair, type Role } from '@mendlane/domain';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MessageBubble } from '@/components/thread/MessageBubble';
+import { SentMessages } from '@/components/thread/SentMessages';
+import { UnsentMessage } from '@/components/thread/UnsentMessage';
+import { Button } from '@/components/ui/Button';
 import { LoadState } from '@/components/ui/LoadState';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useMessageDraft } from '@/hooks/useMessageDraft';
+import { useOutboxActions, useQueuedMessages, type QueuedMessage } from '@/hooks/useOutbox';
 import { useThread } from '@/hooks/useThread';
-import { formatInstant } from '@/lib/dates';
-import { formatMoment } from '@/lib/relativeTime';
 
-export function Thread({ repair, side, now }: { repair: Repair; side: Role; now: Date }) {
+const PAGE_LENGTH = 30;
+
+interface Props {
+  repair: Repair;
+  side: Role;
+  now: Date;
+  /** Called when a message is written or arrives while the thread is open. */
+  onNewMessage?: () => void;
+}
+
+function Unsent({ repair, queued }: { repair: Repair; queued: QueuedMessage }) {
+  const { takeBack } = useMessageDraft(repair.id);
+  const { discard } = useOutboxActions();
+  return (
+    <UnsentMessage
+      queued={queued}
+      onEdit={isClosed(repair.status) ? undefined : () => takeBack(queued.id)}
+      onDiscard={() => discard(queued.id)}
+    />
+  );
+}
+
+export function Thread({ repair, side, now, onNewMessage }: Props) {
   const { t } = useTranslation();
   const thread = useThread(repair);
-  const formatTime = (at: string) =>
-    isClosed(repair.status)
-      ? formatInstant(at, 'dateTime', repair.shop.timezone)
-      : formatMoment(at, now);
+  const unsent = useQueuedMessages(repair.id);
+  const [countAtOpening] = useState(repair.messageCount);
+  const [hidden, setHidden] = useState(countAtOpening - PAGE_LENGTH);
+  const messages = thread.data?.filter(({ position }) => position > hidden) ?? [];
+
+  // A question is left out, since it is answered at the top of the screen.
+  const newCount =
+    unsent.length +
+    messages.filter(({ kind, position }) => kind === 'text' && position > countAtOpening).length;
+  const announced = useRef(newCount);
+  useEffect(() => {
+    if (newCount > announced.current) onNewMessage?.();
+    announced.current = newCount;
+  }, [newCount, onNewMessage]);
+
+  const closed = isClosed(repair.status);
+  if (closed && repair.messageCount + unsent.length === 0) return null;
   return (
     <Section title={t('thread.title')}>
       {!thread.data && <LoadState source={thread} cards={1} />}
-      {thread.data?.length === 0 ? (
+      {thread.data && hidden > 0 && (
+        <Button
+          look="plain"
+          leadingIcon="chevron-up"
+          label={t('thread.earlier')}
+          onPress={() => setHidden(hidden - PAGE_LENGTH)}
+        />
+      )}
+      {thread.data?.length === 0 && unsent.length === 0 ? (
         <Notice tone="grey" icon="chatbubbles-outline" text={t(`thread.empty.${side}`)} />
       ) : (
-        <View role="list" aria-label={t('thread.title')} className="gap-3">
-          {thread.data?.map((message) => (
-            <MessageBubble
-              key={message.id}
-              message={message}
-              own={message.senderRole === side}
-              when={formatTime(message.at)}
-            />
+        <View role="list" aria-label={t('thread.title')} className="gap-1">
+          <SentMessages
+            messages={messages}
+            side={side}
+            now={now}
+            recordZone={closed ? repair.shop.timezone : undefined}
+          />
+          {unsent.map((queued) => (
+            <Unsent key={queued.id} repair={repair} queued={queued} />
           ))}
         </View>
       )}

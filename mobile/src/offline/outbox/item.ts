@@ -1,0 +1,33 @@
+import type { Booking, ErrorBody, NewMessage, Shop } from '@mendlane/domain';
+
+export interface BookingPayload {
+  booking: Booking;
+  shop: Pick<Shop, 'name' | 'addressText' | 'timezone'>;
+}
+
+export type Parcel =
+  | { kind: 'booking'; payload: BookingPayload }
+  | { kind: 'message'; payload: { repairId: string; message: NewMessage } };
+
+export type OutboxItem = Parcel & {
+  /** That of its booking or message, by which the server knows a repeat. */
+  id: string;
+  attempts: number;
+  createdAt: number;
+  refusal: ErrorBody['error'] | null;
+};
+
+export const idOf = ({ kind, payload }: Parcel): string =>
+  kind === 'booking' ? payload.booking.id : payload.message.id;
+
+export const repairIdOf = ({ kind, payload }: Parcel): string =>
+  kind === 'booking' ? payload.booking.id : payload.repairId;
+
+export function photosOf({ kind, payload }: Parcel): string[] {
+  if (kind === 'booking') return payload.booking.photoPaths ?? [];
+  return payload.message.photoPath ? [payload.message.photoPath] : [];
+}
+
+/** After a try with no clear answer, the server may already hold the item. */
+export const canTakeBack = ({ attempts, refusal }: OutboxItem): boolean =>
+  attempts === 0 || refusal !== null;

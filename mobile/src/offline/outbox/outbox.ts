@@ -1,0 +1,93 @@
+import type { Message, Repair } from '@mendlane/domain';
+import { createCourier, type CourierParts } from './courier';
+import { createDispatcher, type Clock } from './dispatcher';
+import { canTakeBack, idOf, photosOf, type OutboxItem, type Parcel } from './item';
+import { createQueue } from './queue';
+import type { SavedOutbox } from './savedOutbox';
+
+export interface SendingParts extends CourierParts {
+  clock: Clock;
+  hasNetwork: () => Promise<boolean>;
+}
+
+interface Parts extends SendingParts {
+  saved: SavedOutbox;
+  /** Takes the server's copy before the item leaves, so that one of the two always shows. */
+  accept: (copies: { repairs?: Repair[]; messages?: Message[] }) => void;
+  lifetime: AbortSignal;
+}
+
+type Outcome = 'delivered' | { error: unknown };
+
+/** Holds bookings and messages, with their photos, until the server has them. */
+export function createOutbox(parts: Parts) {
+  const { saved, accept, photos, clock, lifetime } = parts;
+  const queue = createQueue(saved);
+  const carry = createCourier(parts);
+  const watchers = new Map<string, (outcome: Outcome) => void>();
+
+  const dispatcher = createDispatcher({
+    ...parts,
+    queue,
+    onFailure: (items, error) => items.forEach(({ id }) => watchers.get(id)?.({ error })),
+    async deliver(item) {
+      accept(await carry(item, lifetime));
+      watchers.get(item.id)?.('delivered');
+      // A row that stays behind is sent again after a restart, and the server knows a repeat.
+      queue
+        .remove(item.id)
+        .then(() => discardPhotos(item))
+        .catch(() => undefined);
+    },
+  });
+
+  function discardPhotos(item: OutboxItem) {
+    const needed = queue.all().flatMap(photosOf);
+    return photos.discard(photosOf(item).filter((path) => !needed.includes(path)));
+  }
+
+  /**
+   * Resolves once the parcel is safe: on disk or, if the disk won't take it, on the server.
+   * When it rejects, the outbox holds nothing, and the caller keeps what was typed.
+   */
+  async function add(parcel: Parcel): Promise<void> {
+    if (!queue.store.getState().restored) await queue.restoring;
+    const id = idOf(parcel);
+    if (queue.find(id)?.refusal === null) return;
+
+    const firstTry = new Promise<Outcome>((resolve) => watchers.set(id, resolve));
+    const item = { ...parcel, id, attempts: 0, createdAt: clock.now(), refusal: null };
+    const storing = queue.append(item);
+    dispatcher.start();
+    try {
+      await storing;
+    } catch {
+      dispatcher.skipBackoff();
+      const outcome = await firstTry;
+      if (outcome === 'delivered') return;
+      queue.forget(id);
+      throw outcome.error;
+    } finally {
+      watchers.delete(id);
+    }
+  }
+
+  /** Removes an item for editing, so its photos stay. Gives nothing if it is too late for that. */
+  async function takeBack(id: string): Promise<OutboxItem | undefined> {
+    const item = queue.find(id);
+    if (!item || !canTakeBack(item)) return undefined;
+    // Its words matter more than a row that the disk won't let go of.
+    await queue.remove(id).catch(() => undefined);
+    return item;
+  }
+
+  async function discard(id: string): Promise<OutboxItem | undefined> {
+    const item = await takeBack(id);
+    if (item) await discardPhotos(item);
+    return item;
+  }
+
+  void queue.restoring.then(dispatcher.start);
+
+  return { store: queue.store, add, takeBack, discard, skipBackoff: dispatcher.skipBackoff };
+}

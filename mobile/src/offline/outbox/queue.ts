@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import { repairIdOf, type OutboxItem } from './item';
+import type { SavedOutbox } from './savedOutbox';
+
+export type Queue = ReturnType<typeof createQueue>;
+
+/** The unsent items in memory, oldest first, with each change passed on to the disk. */
+export function createQueue(saved: SavedOutbox) {
+  const store = createStore<{ items: OutboxItem[]; restored: boolean }>(() => ({
+    items: [],
+    restored: false,
+  }));
+  const all = () => store.getState().items;
+  const without = (id: string) => all().filter((item) => item.id !== id);
+  const forget = (id: string) => store.setState({ items: without(id) });
+
+  return {
+    store,
+    all,
+    forget,
+
+    restoring: saved
+      .all()
+      .catch(() => [])
+      .then((items) => store.setState({ items, restored: true })),
+
+    find: (id: string) => all().find((item) => item.id === id),
+
+    waitingFor: (repairId: string) =>
+      all().filter((item) => !item.refusal && repairIdOf(item) === repairId),
+
+    append(item: OutboxItem): Promise<void> {
+      store.setState({ items: [...without(item.id), item] });
+      return saved.add(item);
+    },
+
+    /** If the disk misses this, the item is only tried again after a restart. */
+    update(item: OutboxItem): void {
+      store.setState({ items: all().map((held) => (held.id === item.id ? item : held)) });
+      saved.update(item).catch(() => undefined);
+    },
+
+    remove(id: string): Promise<void> {
+      forget(id);
+      return saved.remove(id);
+    },
+  };
+}
