@@ -14,6 +14,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
+    // Or every new browser would download the app twice. offline.spec.ts allows them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

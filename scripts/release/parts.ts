@@ -7,6 +7,7 @@ import { FONT_FILES } from '../../server/src/pdf/font-files';
 import { FONT_PACKAGES, inRoot, ROOT } from '../paths';
 import { expoExport } from './expo-export';
 import { precompress } from './precompress';
+import { writeServiceWorker } from './service-worker';
 
 export interface Part {
   /** Its folder in dist/. */
@@ -69,6 +70,7 @@ export const PARTS: Part[] = [
     ],
     async write(outDir) {
       await expoExport({ platforms: ['web'], outDir });
+      await writeServiceWorker(outDir);
       await precompress(outDir);
     },
   },
