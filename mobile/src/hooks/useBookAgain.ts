@@ -6,7 +6,7 @@ import { useStoredDraft } from './useBookingDraft';
 /** Opens a booking that is prefilled from a record and linked to it. */
 export function useBookAgain(): (record: Repair, reason: RecordLink['reason']) => void {
   const navigation = useNavigation();
-  const { draft, replace } = useStoredDraft('linked');
+  const { draft, replace } = useStoredDraft('record');
   return (record, reason) => {
     replace(draftFromRecord(record, reason, draft));
     navigation.navigate('BookDevice', { shopId: record.shopId, from: 'record' });

@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { draftSchema, type BookingDraft } from '@/lib/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
@@ -7,18 +8,27 @@ import { useStoredSetting } from './useStoredSetting';
 const BLANK: BookingDraft = {};
 
 // Kept apart, so that a link reaches no other booking and replaces nothing typed there.
-const KEYS = { plain: 'booking-draft', linked: 'linked-booking-draft' };
+const KEYS = {
+  plain: 'booking-draft',
+  record: 'linked-booking-draft',
+  unsent: 'unsent-booking-draft',
+};
 
 /** What has been filled in so far. It outlives the screens; a plain one follows to another shop. */
 export function useStoredDraft(kind: keyof typeof KEYS) {
   const [draft, setDraft, loaded] = useStoredSetting(KEYS[kind], draftSchema, BLANK);
+  // A photo takes a moment to prepare, and must not undo what was typed meanwhile.
+  const latest = useRef(draft);
+  useEffect(() => {
+    latest.current = draft;
+  });
   // An unchanged draft keeps its id, so sending it again cannot book twice.
   const replace = (next: BookingDraft) => setDraft({ ...next, id: newId() });
   return {
     draft,
     loaded,
     replace,
-    update: (change: BookingDraft) => replace({ ...draft, ...change }),
+    update: (change: BookingDraft) => replace({ ...latest.current, ...change }),
     clear: () => setDraft(BLANK),
   };
 }
@@ -26,5 +36,8 @@ export function useStoredDraft(kind: keyof typeof KEYS) {
 /** The draft of the booking step on screen, with the params that lead to its other steps. */
 export function useBookingDraft() {
   const { params } = useRoute<ScreenProps<'BookDevice'>['route']>();
-  return { ...useStoredDraft(params.from ? 'linked' : 'plain'), params };
+  return {
+    ...useStoredDraft(params.from === 'unsent' || params.from === 'record' ? params.from : 'plain'),
+    params,
+  };
 }

@@ -7,6 +7,8 @@ const neverChanges = () => () => undefined;
 
 export const useConnectionState = (): ConnectionState => useStore(connection);
 
+export const useIsOffline = (): boolean => useConnectionState() !== 'online';
+
 export function useConnection(): { state: ConnectionState; syncedAt: Date | null } {
   const store = use(SessionContext).data?.replica.store;
   const syncedAt = useSyncExternalStore(

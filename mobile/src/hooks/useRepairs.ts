@@ -1,14 +1,13 @@
 import { useAccountData } from '@context/SessionContext';
 import { isClosed, type Move, type Repair } from '@mendlane/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { bookRepair, fetchRepair, markRead, moveRepair } from '@/api/repairs';
+import { fetchRepair, markRead, moveRepair } from '@/api/repairs';
 import type { Loadable } from './loadable';
 import { useConnectionState } from './useConnection';
-import { DEVICES_KEY } from './useDevices';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
   repairs
@@ -37,9 +36,10 @@ export const useRepairs = () => useRepairList({ closed: false });
 export const useHistory = () => useRepairList({ closed: true });
 
 export function useRepair(id: string): Loadable<Repair> {
-  const { replica, syncStatus, refresh } = useAccountData();
+  const { replica, outbox, syncStatus, refresh } = useAccountData();
   const repair = useStore(replica.store, ({ repairs }) => repairs.get(id.toLowerCase()));
   const restored = useStore(replica.store, (state) => state.restored);
+  const queueKnown = useStore(outbox.store, (state) => state.restored);
   const syncError = useStore(syncStatus, (status) => status.error);
 
   const { error, refetch } = useQuery({
@@ -48,25 +48,13 @@ export function useRepair(id: string): Loadable<Repair> {
       replica.accept({ repairs: [await fetchRepair(id)] });
       return null;
     },
-    enabled: restored && !repair,
+    enabled: restored && queueKnown && !repair,
     staleTime: 0,
   });
 
   return repair
     ? { data: repair, error: syncError, refresh }
     : { data: undefined, error, refresh: () => refetch() };
-}
-
-export function useBookRepair() {
-  const { replica } = useAccountData();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: bookRepair,
-    onSuccess: (repair) => {
-      replica.accept({ repairs: [repair] });
-      void queryClient.invalidateQueries({ queryKey: DEVICES_KEY });
-    },
-  });
 }
 
 export function useMoveRepair(id: string) {

@@ -10,9 +10,11 @@ export const openQuestion = ({ awaitingReply, events }: Repair) =>
     ? events.findLast(({ kind, to }) => kind === 'move' && to === 'info_needed')
     : undefined;
 
-/** The move that set the current estimate. */
+/** The event that set the current estimate. */
 export const estimateEvent = ({ events }: Repair) =>
-  events.findLast(({ kind, estimateMinor }) => kind === 'move' && estimateMinor !== null);
+  events.findLast(
+    ({ kind, estimateMinor }) => (kind === 'move' || kind === 'estimate') && estimateMinor !== null,
+  );
 
 export const ESTIMATE_LOOKS = {
   unanswered: { tone: 'grey', icon: 'hourglass-outline' },

@@ -1,6 +1,8 @@
 import {
   chargeLineSchema,
+  editableMoney,
   moveSchema,
+  newEstimateSchema,
   outcomeField,
   parseMoney,
   requiredDetail,
@@ -10,6 +12,7 @@ import {
   type Repair,
   type Status,
 } from '@mendlane/domain';
+import { t } from 'i18next';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import { region } from '@/platform/region';
@@ -34,6 +37,21 @@ export const takesEstimate = (to: Status): boolean =>
 
 const readMoney = (text: string, currency: string) =>
   parseMoney(text, currency, region.decimalMark);
+
+export const typedEstimate = ({ estimateMinor, currency }: Repair): string =>
+  estimateMinor === null ? '' : editableMoney(estimateMinor, currency, region.decimalMark);
+
+/** An estimate sent by itself, outside any move. */
+export const estimateFormSchema = ({ estimateMinor, currency }: Repair) =>
+  z
+    .object({ estimate: z.string(), note: newEstimateSchema.shape.note })
+    .transform(({ estimate, note }, context) => {
+      const amount = readMoney(estimate, currency);
+      if (amount.ok && amount.value !== estimateMinor) return { estimateMinor: amount.value, note };
+      const message = amount.ok ? t('plans.estimate.same') : amount.problem;
+      context.addIssue({ code: 'custom', path: ['estimate'], message });
+      return z.NEVER;
+    });
 
 /** The sum of the amounts that can be read so far. */
 export const runningTotal = (rows: LineRow[], currency: string): number =>

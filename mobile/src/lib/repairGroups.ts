@@ -10,21 +10,31 @@ const earliestFirst = (timeOf: (repair: Repair) => string) => (a: Repair, b: Rep
 export const needsAnswer = (repair: Repair): boolean =>
   repair.awaitingReply || unansweredEstimate(repair) !== null;
 
+/** The device has not been handed over yet. */
+export const isUpcoming = ({ status }: Repair): boolean =>
+  status === 'submitted' || status === 'accepted';
+
 const CUSTOMER_GROUPS = ['needsYou', 'atTheShop', 'upcoming'] as const;
 
 function customerGroupOf(repair: Repair): (typeof CUSTOMER_GROUPS)[number] {
-  const { status } = repair;
-  if (status === 'ready' || needsAnswer(repair)) return 'needsYou';
-  return status === 'submitted' || status === 'accepted' ? 'upcoming' : 'atTheShop';
+  if (repair.status === 'ready' || needsAnswer(repair)) return 'needsYou';
+  return isUpcoming(repair) ? 'upcoming' : 'atTheShop';
 }
 
-export const groupForCustomer = (repairs: Repair[]): Group<Repair>[] =>
+/** A booking that is still on the device leads its group. */
+export const groupForCustomer = <Queued extends { state: 'pending' | 'refused' }>(
+  repairs: Repair[],
+  queued: Queued[],
+): Group<Repair | Queued>[] =>
   CUSTOMER_GROUPS.map((group) => ({
     title: t(`repairs.groups.${group}`),
-    items: repairs
-      .filter((repair) => customerGroupOf(repair) === group)
-      .sort(earliestFirst((repair) => repair.updatedAt))
-      .reverse(),
+    items: [
+      ...queued.filter(({ state }) => group === (state === 'refused' ? 'needsYou' : 'upcoming')),
+      ...repairs
+        .filter((repair) => customerGroupOf(repair) === group)
+        .sort(earliestFirst((repair) => repair.updatedAt))
+        .reverse(),
+    ],
   }));
 
 export const groupByClosingMonth = (records: Repair[]): Group<Repair>[] =>

@@ -1,16 +1,24 @@
 import { isClosed, type Repair, type StatusEvent } from '@mendlane/domain';
 import { t } from 'i18next';
-import { formatInstant } from './dates';
+import { formatDate, formatInstant } from './dates';
 import { ESTIMATE_LOOKS } from './estimates';
 import { formatMoney } from './money';
 import { formatMoment } from './relativeTime';
 import { STATUS_LOOKS } from './repairStages';
 import { formatSlot } from './shopTime';
 
-const ANSWER_LOOKS = {
-  estimate_approved: ESTIMATE_LOOKS.approved,
-  estimate_declined: ESTIMATE_LOOKS.declined,
-};
+const KIND_TONES = {
+  reschedule: 'blue',
+  estimate: 'amber',
+  ready_by: 'blue',
+  estimate_approved: ESTIMATE_LOOKS.approved.tone,
+  estimate_declined: ESTIMATE_LOOKS.declined.tone,
+} as const;
+
+const describeDate = (readyBy: string | null): string =>
+  readyBy
+    ? t('plans.readyBy.brief', { day: formatDate(readyBy, 'date') })
+    : t('repair.readyByRemoved');
 
 /** One entry of a timeline. A record is read years later, so it has whole dates in shop time. */
 export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
@@ -20,17 +28,16 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
     isClosed(repair.status) ? formatInstant(instant, 'dateTime', zone) : null;
   const when = recorded(at) ?? formatMoment(at, now);
   const amount = estimateMinor === null ? '' : formatMoney(estimateMinor, repair.currency);
-  if (kind !== 'move') {
-    return { title: t(`eventKinds.${kind}`), tone: ANSWER_LOOKS[kind].tone, when, details: amount };
-  }
-
   const slot = confirmedSlot && (recorded(confirmedSlot) ?? formatSlot(confirmedSlot, zone));
   const details = [
     slot && t('repair.eventSlot', { slot }),
-    amount && t('repair.eventEstimate', { amount }),
+    amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
+    kind === 'ready_by' && describeDate(event.readyBy),
     note,
   ]
     .filter(Boolean)
     .join('\n');
-  return { title: t(`status.${to}`), tone: STATUS_LOOKS[to].tone, when, details };
+  return kind !== 'move'
+    ? { title: t(`eventKinds.${kind}`), tone: KIND_TONES[kind], when, details }
+    : { title: t(`status.${to}`), tone: STATUS_LOOKS[to].tone, when, details };
 }

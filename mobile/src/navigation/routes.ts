@@ -10,7 +10,7 @@ export type SignedOutRoutes = {
 
 export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History: undefined };
 
-type BookingParams = { shopId: string; from?: 'record' };
+type BookingParams = { shopId: string; from?: 'record' | 'unsent' };
 
 export type CustomerRoutes = {
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;

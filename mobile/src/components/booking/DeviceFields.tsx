@@ -1,8 +1,11 @@
 import { DEVICE_KINDS, type Shop, type TypedDevice } from '@mendlane/domain';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { suggestBrands } from '@/lib/brands';
 import { newId } from '@/platform/ids';
 import { KindTiles } from './KindTiles';
 
@@ -10,8 +13,13 @@ export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '
 
 export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop?: Shop }) {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
+  const { control, setFocus, setValue } = form;
   const kind = useController({ control, name: 'kind' });
+  const brands = suggestBrands(kind.field.value, useWatch({ control, name: 'brand' }));
+  const chooseBrand = (brand: string) => {
+    setValue('brand', brand, { shouldDirty: true, shouldValidate: true });
+    setFocus('model');
+  };
   const takesAll = !shop || shop.deviceKinds.length === DEVICE_KINDS.length;
   return (
     <>
@@ -26,16 +34,25 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
           onPress={kind.field.onChange}
         />
       </FieldFrame>
-      <FormField
-        control={control}
-        name="brand"
-        label={t('booking.device.brand')}
-        icon="pricetag-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('model')}
-      />
+      <View className="gap-1">
+        <FormField
+          control={control}
+          name="brand"
+          label={t('booking.device.brand')}
+          icon="pricetag-outline"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('model')}
+        />
+        {brands.length > 0 && (
+          <ChipRow>
+            {brands.map((brand) => (
+              <Chip key={brand} label={brand} onPress={() => chooseBrand(brand)} />
+            ))}
+          </ChipRow>
+        )}
+      </View>
       <FormField
         control={control}
         name="model"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,9 +12,10 @@ interface Props {
   value: string;
   detail?: string | null;
   onEdit?: () => void;
+  children?: ReactNode;
 }
 
-export function ReviewRow({ icon, label, value, detail, onEdit }: Props) {
+export function ReviewRow({ icon, label, value, detail, onEdit, children }: Props) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-start gap-3 p-3.5">
@@ -22,6 +24,7 @@ export function ReviewRow({ icon, label, value, detail, onEdit }: Props) {
         <Text variant="meta">{label}</Text>
         <Text weight="semibold">{value}</Text>
         {detail ? <Text variant="meta">{detail}</Text> : null}
+        {children ? <View className="pt-2">{children}</View> : null}
       </View>
       {onEdit && (
         <Tappable

@@ -7,6 +7,7 @@ import { Grid } from '@/components/ui/Grid';
 import { Text } from '@/components/ui/Text';
 import { formatInstant } from '@/lib/dates';
 import { differsFromOwnTime } from '@/lib/shopTime';
+import { DayJump } from './DayJump';
 import { DayStrip } from './DayStrip';
 
 interface Props {
@@ -35,6 +36,7 @@ export function SlotPicker({ label, schedule, now, value, onChange, allowsAnyTim
       hint={day ? undefined : t('slots.none')}
     >
       <DayStrip days={days} date={day?.date} onChange={setDate} />
+      {day && <DayJump openDays={openDays} date={day.date} onChange={setDate} />}
       <Grid columns={3} role="radiogroup" aria-label={t('slots.times')}>
         {(allowsAnyTime ? [null, ...times] : times).map((slot) => (
           <Choice

@@ -6,30 +6,30 @@ import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { unansweredEstimate } from '@/lib/estimates';
+import { describeReadyBy } from '@/lib/readyBy';
 import { formatAge } from '@/lib/relativeTime';
 import { needsAnswer } from '@/lib/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairStages';
 import { formatSlot } from '@/lib/shopTime';
 import { RepairHeadline } from './RepairHeadline';
 
-function whatIsNext(repair: Repair, t: TFunction): string | null {
+function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (unansweredEstimate(repair) !== null) return t('estimate.review');
   if (repair.awaitingReply) return t('repairs.answer');
   if (repair.status === 'submitted') return t('repairs.awaitingShop');
   if (repair.status === 'accepted') return formatSlot(repair.confirmedSlot, repair.shop.timezone);
   if (repair.status === 'ready') return t('repairs.pickupCode', { code: repair.pickupCode });
-  return null;
+  return describeReadyBy(repair, now);
 }
 
-export function RepairCard({
-  repair,
-  now,
-  onPress,
-}: {
+interface Props {
   repair: Repair;
   now: Date;
+  unanswered?: boolean;
   onPress: () => void;
-}) {
+}
+
+export function RepairCard({ repair, now, unanswered = false, onPress }: Props) {
   const { t } = useTranslation();
   const { tone, stage } = STATUS_LOOKS[repair.status];
   return (
@@ -44,8 +44,12 @@ export function RepairCard({
         <Text variant="meta">
           {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
         </Text>
-        <Text variant="label" weight="bold" color={needsAnswer(repair) ? 'link' : 'ink'}>
-          {whatIsNext(repair, t)}
+        <Text
+          variant="label"
+          weight="bold"
+          color={unanswered || needsAnswer(repair) ? 'link' : 'ink'}
+        >
+          {unanswered ? t('repair.elsewhere.action') : whatIsNext(repair, now, t)}
         </Text>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Photos } from '@/components/photos/Photos';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';
@@ -15,6 +16,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
     <Section title={t('repair.details')}>
       <Card className="gap-2.5">
         <Text selectable>{repair.issue}</Text>
+        <Photos paths={repair.photoPaths} />
         <View className="h-px bg-hairline" />
         <DetailRow label={t('booking.review.device')} value={t(`kinds.one.${device.kind}`)} />
         {serial !== null && (
@@ -33,6 +35,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
         {intake?.accessories ? (
           <DetailRow label={t('intake.accessories')} value={intake.accessories} />
         ) : null}
+        <Photos paths={intake?.photoPaths ?? []} />
       </Card>
     </Section>
   );

@@ -1,4 +1,5 @@
-import { deviceName, type Repair } from '@mendlane/domain';
+import { deviceName, type Repair, type TypedDevice } from '@mendlane/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -9,13 +10,27 @@ import type { Tone } from '@/theme/palette';
 import { StatusPill } from './StatusPill';
 
 interface Props {
-  repair: Repair;
   subtitle: string;
   tone?: Tone;
 }
 
+interface DeviceProps extends Props {
+  device: TypedDevice;
+  unread?: number;
+  /** Its pill. */
+  children: ReactNode;
+}
+
 /** The first row of every repair card. */
-export function RepairHeadline({ repair: { device, status, unread }, subtitle, tone }: Props) {
+export function RepairHeadline({ repair, ...rest }: Props & { repair: Repair }) {
+  return (
+    <DeviceHeadline device={repair.device} unread={repair.unread} {...rest}>
+      <StatusPill status={repair.status} />
+    </DeviceHeadline>
+  );
+}
+
+export function DeviceHeadline({ device, unread = 0, subtitle, tone, children }: DeviceProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2.5">
@@ -34,7 +49,7 @@ export function RepairHeadline({ repair: { device, status, unread }, subtitle, t
             {subtitle}
           </Text>
         </View>
-        <StatusPill status={status} />
+        {children}
       </View>
     </View>
   );

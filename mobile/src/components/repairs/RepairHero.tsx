@@ -1,27 +1,52 @@
-import { deviceName, type Repair } from '@mendlane/domain';
+import { deviceName, type Repair, type TypedDevice } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
+import { describeReadyBy } from '@/lib/readyBy';
 import { STATUS_LOOKS } from '@/lib/repairStages';
 import { Stepper } from './Stepper';
 
-export function RepairHero({ repair, subtitle }: { repair: Repair; subtitle: string }) {
+interface Props {
+  repair: Repair;
+  subtitle: string;
+  now: Date;
+}
+
+export function RepairHero({ repair, subtitle, now }: Props) {
   const { t } = useTranslation();
+  return (
+    <DeviceHero
+      device={repair.device}
+      subtitle={[subtitle, describeReadyBy(repair, now)].filter(Boolean).join(' · ')}
+      status={t(`status.${repair.status}`)}
+      stage={STATUS_LOOKS[repair.status].stage}
+    />
+  );
+}
+
+interface DeviceProps {
+  device: TypedDevice;
+  subtitle: string;
+  status: string;
+  stage: number;
+}
+
+export function DeviceHero({ device, subtitle, status, stage }: DeviceProps) {
   return (
     <Hero>
       <View className="flex-row flex-wrap gap-2">
         <View className="grow basis-32">
           <Text variant="heading" color="white" headingLevel={2}>
-            {deviceName(repair.device)}
+            {deviceName(device)}
           </Text>
           <Text variant="meta" color="frost">
             {subtitle}
           </Text>
         </View>
-        <HeroPill label={t(`status.${repair.status}`)} />
+        <HeroPill label={status} />
       </View>
-      <Stepper stage={STATUS_LOOKS[repair.status].stage} />
+      <Stepper stage={stage} />
     </Hero>
   );
 }

@@ -4,6 +4,9 @@ export const slots = {
   inShopTime: '{{time}} shop time',
   days: 'Day',
   times: 'Time',
+  calendar: 'Pick a date',
+  jump: 'Jump to a day',
+  noneThatDay: 'There are no drop-off times on that day. Pick another.',
   none: 'The shop has no opening hours in the next two weeks.',
 };
 
@@ -35,6 +38,7 @@ export const booking = {
     label: 'Describe the problem',
     example: 'What happens, and when did it start?',
     slot: 'Preferred drop-off',
+    slotGone: '{{slot}} is no longer available. Pick another time, or go on with “Any time”.',
   },
   review: {
     question: 'Does this look right?',
@@ -43,7 +47,6 @@ export const booking = {
     issue: 'Issue',
     next: 'The shop will confirm a drop-off time. Booking is free, and you can cancel until you hand the device over.',
     submit: 'Submit',
-    sent: 'Request sent',
   },
 };
 
@@ -53,4 +56,18 @@ export const follows = {
   drop: 'Remove the link to this record',
   open: 'Open the earlier record',
   elsewhere: 'That record is another shop’s',
+};
+
+export const queued = {
+  title: 'Your request',
+  pending: 'Pending',
+  waiting: 'Sends when you’re back online',
+  sending: 'Sending to the shop…',
+  kept: 'It’s saved on this device, and goes out while Mendlane is open.',
+  refused: 'Not sent',
+  refusedHelp: 'The shop hasn’t seen this request. Edit it and submit again, or discard it.',
+  discard: 'Discard',
+  discardQuestion: 'Discard this request?',
+  discardHelp: 'Its description and photos are removed from this device.',
+  tooLate: 'That request is already on its way.',
 };

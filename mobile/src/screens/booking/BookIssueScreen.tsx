@@ -1,13 +1,17 @@
 import { bookingSchema, countCharacters, LIMITS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BookingStep } from '@/components/booking/BookingStep';
+import { FaultChips } from '@/components/booking/FaultChips';
 import { SlotPicker } from '@/components/booking/SlotPicker';
+import { PhotoTray } from '@/components/photos/PhotoTray';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useNow } from '@/hooks/useNow';
-import { stillOffered } from '@/lib/shopTime';
+import { formatSlot, stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 import { BookingGate } from './BookingGate';
 import { LinkNotice } from './LinkNotice';
@@ -39,15 +43,33 @@ function IssueStep({ shop }: { shop: Shop }) {
       }
     >
       <LinkNotice />
-      <Field
-        multiline
-        label={t('booking.issue.label')}
-        aside={t('common.counter', { used: countCharacters(issue), limit: LIMITS.issueChars })}
-        placeholder={t('booking.issue.example')}
-        problem={issue === '' ? undefined : problem}
-        value={issue}
-        onChangeText={(text) => update({ issue: text })}
-      />
+      <View className="gap-1">
+        <Field
+          multiline
+          label={t('booking.issue.label')}
+          aside={t('common.counter', { used: countCharacters(issue), limit: LIMITS.issueChars })}
+          placeholder={t('booking.issue.example')}
+          problem={issue === '' ? undefined : problem}
+          value={issue}
+          onChangeText={(text) => update({ issue: text })}
+        />
+        <FaultChips
+          kind={draft.device?.kind ?? 'other'}
+          issue={issue}
+          onChange={(text) => update({ issue: text })}
+        />
+      </View>
+      <PhotoTray paths={draft.photoPaths ?? []} onChange={(photoPaths) => update({ photoPaths })} />
+      {draft.preferredSlot && !preferredSlot ? (
+        <Notice
+          role="status"
+          tone="amber"
+          icon="time-outline"
+          text={t('booking.issue.slotGone', {
+            slot: formatSlot(draft.preferredSlot, shop.timezone),
+          })}
+        />
+      ) : null}
       <SlotPicker
         allowsAnyTime
         label={t('booking.issue.slot')}

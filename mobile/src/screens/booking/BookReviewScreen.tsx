@@ -1,19 +1,20 @@
-import { bookingSchema, deviceName, type Repair, type Shop } from '@mendlane/domain';
+import { bookingSchema, deviceName, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingStep } from '@/components/booking/BookingStep';
 import { ReviewRow } from '@/components/booking/ReviewRow';
+import { Photos } from '@/components/photos/Photos';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useFreshBooking } from '@/hooks/useCelebration';
 import { useDevices } from '@/hooks/useDevices';
-import { useBookRepair } from '@/hooks/useRepairs';
+import { useOutboxActions, useQueueBooking } from '@/hooks/useOutbox';
 import { linkOf } from '@/lib/bookingDraft';
 import { formatSlot } from '@/lib/shopTime';
-import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { KIND_ICONS } from '@/theme/icons';
 import { BookingGate } from './BookingGate';
@@ -23,7 +24,9 @@ function ReviewStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
   const { draft, clear, params } = useBookingDraft();
-  const book = useBookRepair();
+  const book = useQueueBooking();
+  const outbox = useOutboxActions();
+  const [, setFreshBooking] = useFreshBooking();
   const device = useDevices().data?.find(({ id }) => id === draft.device?.id) ?? draft.device;
   const booking = bookingSchema.safeParse({
     ...draft,
@@ -39,12 +42,13 @@ function ReviewStep({ shop }: { shop: Shop }) {
   }, [incomplete, navigation, params]);
   if (!booking) return null;
 
-  const onSuccess = ({ id }: Repair) => {
-    toastSuccess(t('booking.review.sent'));
+  const onSuccess = () => {
+    setFreshBooking(booking.id);
+    if (draft.replaces) void outbox.discard(draft.replaces);
     navigation.reset({
       routes: [
         { name: 'CustomerHome', params: { screen: 'Repairs' } },
-        { name: 'Repair', params: { repairId: id } },
+        { name: 'Repair', params: { repairId: booking.id } },
       ],
     });
     clear();
@@ -61,7 +65,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
             label={t('booking.review.submit')}
             icon="checkmark"
             busy={book.isPending}
-            onPress={() => book.mutate(booking, { onSuccess })}
+            onPress={() => book.mutate({ booking, shop }, { onSuccess })}
           />
         </>
       }
@@ -86,7 +90,9 @@ function ReviewStep({ shop }: { shop: Shop }) {
           label={t('booking.review.issue')}
           value={booking.issue}
           onEdit={editIssue}
-        />
+        >
+          {booking.photoPaths?.length ? <Photos paths={booking.photoPaths} size={48} /> : null}
+        </ReviewRow>
         <ReviewRow
           icon="calendar-outline"
           label={t('booking.issue.slot')}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useDevices } from '@/hooks/useDevices';
+import { useQueuedBookings } from '@/hooks/useOutbox';
 import { useRepairs } from '@/hooks/useRepairs';
 import { useShop } from '@/hooks/useShops';
 import { linkOf } from '@/lib/bookingDraft';
@@ -28,7 +29,8 @@ export function BookingGate({
   const navigation = useNavigation();
   const shop = useShop(shopId);
   const { draft, loaded } = useBookingDraft();
-  const others = useRepairs().data?.filter(({ id }) => id !== draft.id) ?? [];
+  const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
+  const others = [...(useRepairs().data ?? []), ...pending].filter(({ id }) => id !== draft.id);
   const devices = useDevices();
   const link = linkOf(draft);
 

@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useBookingDraft, useStoredDraft } from '@/hooks/useBookingDraft';
+import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useTryAnotherShop } from '@/hooks/useTryAnotherShop';
 
 export function ShopGone() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { device, issue } = useBookingDraft().draft;
-  const plain = useStoredDraft('plain');
-  const findAnother = () => {
-    plain.replace({ device, issue });
-    navigation.navigate('CustomerHome', { screen: 'Shops' }, { pop: true });
-  };
+  const { draft } = useBookingDraft();
+  const tryAnotherShop = useTryAnotherShop();
   return (
     <Screen title={t('booking.title')}>
       <EmptyState
@@ -22,7 +17,12 @@ export function ShopGone() {
         title={t('booking.gone.title')}
         text={t('booking.gone.text')}
       >
-        <Button label={t('booking.gone.action')} icon="arrow-forward" onPress={findAnother} />
+        <Button
+          label={t('booking.gone.action')}
+          icon="arrow-forward"
+          busy={tryAnotherShop.isPending}
+          onPress={() => tryAnotherShop.mutate(draft)}
+        />
       </EmptyState>
     </Screen>
   );

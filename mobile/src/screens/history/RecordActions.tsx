@@ -5,10 +5,13 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { useBookAgain } from '@/hooks/useBookAgain';
 import { useExport } from '@/hooks/useExport';
+import { useTryAnotherShop } from '@/hooks/useTryAnotherShop';
 
 export function RecordActions({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
   const bookAgain = useBookAgain();
+  const tryAnotherShop = useTryAnotherShop();
+  const turnedAway = side === 'customer' && record.status === 'declined';
   const pdf = useExport();
   const file = {
     path: `/repairs/${record.id}/record.pdf`,
@@ -17,6 +20,14 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
   return (
     <>
       <FailureNotice error={pdf.error} />
+      {turnedAway && (
+        <Button
+          label={t('repair.elsewhere.action')}
+          icon="arrow-forward"
+          busy={tryAnotherShop.isPending}
+          onPress={() => tryAnotherShop.mutate(record)}
+        />
+      )}
       <ButtonRow>
         {side === 'customer' && (
           <Button
@@ -26,6 +37,7 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
           />
         )}
         <Button
+          look={turnedAway ? 'secondary' : 'primary'}
           label={t('record.savePdf')}
           icon="download-outline"
           busy={pdf.isPending}

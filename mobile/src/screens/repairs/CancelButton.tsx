@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useMoveRepair } from '@/hooks/useRepairs';
 
-export function CancelButton({ repairId }: { repairId: string }) {
+export function CancelButton({ repairId, disabled }: { repairId: string; disabled: boolean }) {
   const { t } = useTranslation();
   const move = useMoveRepair(repairId);
   const [confirming, setConfirming] = useState(false);
@@ -14,6 +14,7 @@ export function CancelButton({ repairId }: { repairId: string }) {
         look="caution"
         leadingIcon="close-circle-outline"
         label={t('repair.cancel.action')}
+        disabled={disabled}
         onPress={() => setConfirming(true)}
       />
       {confirming && (

@@ -10,14 +10,17 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAnswerEstimate } from '@/hooks/useAnswerEstimate';
+import { useIsOffline } from '@/hooks/useConnection';
 import { estimateEvent, openQuestion } from '@/lib/estimates';
 import { formatMoney } from '@/lib/money';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
+import { NeedsConnection } from './NeedsConnection';
 
 export function EstimateCard({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
   const answer = useAnswerEstimate(repair.id);
+  const offline = useIsOffline();
   // An amount, so that the question lapses if the shop changes its estimate meanwhile.
   const [declining, setDeclining] = useState<number>();
   const { estimateMinor: amountMinor, estimateDecision, status } = repair;
@@ -40,9 +43,11 @@ export function EstimateCard({ repair }: { repair: Repair }) {
         <Button
           look="secondary"
           label={t('estimate.approveAfterAll')}
+          disabled={offline}
           busy={answer.isPending}
           onPress={() => send('approved')}
         />
+        <NeedsConnection text={t('estimate.needsConnection')} />
       </EstimateStatus>
     );
   }
@@ -64,16 +69,18 @@ export function EstimateCard({ repair }: { repair: Repair }) {
         <Button
           look="secondary"
           label={t('estimate.decline')}
-          disabled={answer.isPending}
+          disabled={offline || answer.isPending}
           onPress={() => setDeclining(amountMinor)}
         />
         <Button
           label={t('estimate.approve')}
           icon="checkmark"
+          disabled={offline}
           busy={answer.isPending && answer.variables.decision === 'approved'}
           onPress={() => send('approved')}
         />
       </ButtonRow>
+      <NeedsConnection text={t('estimate.needsConnection')} />
       {declining === amountMinor && (
         <ConfirmSheet
           destructive

@@ -1,25 +1,38 @@
+import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { RepairCard } from '@/components/repairs/RepairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useNow } from '@/hooks/useNow';
+import { useQueuedBookings, type QueuedBooking } from '@/hooks/useOutbox';
 import { useRepairs } from '@/hooks/useRepairs';
+import { useUnanswered } from '@/hooks/useUnanswered';
 import { groupForCustomer } from '@/lib/repairGroups';
 import { useOpenRepair } from '@/navigation/useOpenRepair';
 import { FindShopButton } from './FindShopButton';
+import { QueuedCard } from './QueuedCard';
+
+function SentCard(props: { repair: Repair; now: Date; onPress: () => void }) {
+  return <RepairCard {...props} unanswered={useUnanswered(props.repair, props.now)} />;
+}
 
 export function RepairsScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const open = useOpenRepair();
   const repairs = useRepairs();
+  const queued = useQueuedBookings();
   return (
-    <CardList
+    <CardList<Repair | QueuedBooking>
       source={repairs}
-      groups={groupForCustomer(repairs.data ?? [])}
-      renderCard={(repair) => (
-        <RepairCard repair={repair} now={now} onPress={() => open(repair.id)} />
-      )}
+      groups={groupForCustomer(repairs.data ?? [], queued)}
+      renderCard={(item) =>
+        'booking' in item ? (
+          <QueuedCard queued={item} onPress={() => open(item.id)} />
+        ) : (
+          <SentCard repair={item} now={now} onPress={() => open(item.id)} />
+        )
+      }
       empty={
         <EmptyState icon="construct-outline" title={t('repairs.empty')}>
           <FindShopButton />

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+
+const TIPS = [
+  ['backUp', 'cloud-upload-outline'],
+  ['signOut', 'log-out-outline'],
+  ['passcode', 'lock-closed-outline'],
+] as const;
+
+export function BeforeYouGo() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('repair.beforeYouGo.title')}>
+      <Menu>
+        {TIPS.map(([tip, icon]) => (
+          <MenuRow
+            key={tip}
+            icon={icon}
+            title={t(`repair.beforeYouGo.${tip}.title`)}
+            subtitle={t(`repair.beforeYouGo.${tip}.text`)}
+          />
+        ))}
+      </Menu>
+    </Section>
+  );
+}

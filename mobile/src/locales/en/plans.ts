@@ -1,0 +1,33 @@
+export const plans = {
+  needsConnection: 'Changing these needs a connection.',
+  note: { customer: 'Note for the shop', staff: 'Note for the customer' },
+  reschedule: {
+    action: 'Reschedule',
+    title: 'Choose a new drop-off',
+    current: 'Now {{slot}}',
+    slot: 'New drop-off',
+    choose: 'Choose a different time.',
+    done: 'Drop-off moved',
+  },
+  estimate: {
+    set: 'Send an estimate',
+    revise: 'Revise the estimate',
+    help: 'The customer approves or declines it.',
+    same: 'That is the current estimate. Enter a different amount.',
+    confirm: 'Send estimate',
+    done: 'The customer has your estimate',
+  },
+  readyBy: {
+    set: 'Set a ready-by date',
+    revise: 'Change the ready-by date',
+    help: 'Tell the customer when to expect it.',
+    label: 'Ready by',
+    brief: 'Ready by {{day}}',
+    wasDue: 'Was due {{day}}',
+    today: 'Today',
+    inDays_one: 'Tomorrow',
+    inDays_other: 'In {{count}} days',
+    remove: 'Remove the date',
+    done: 'The customer has been told',
+  },
+};

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { rescheduleSchema, type Repair, type Role } from '@mendlane/domain';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SlotPicker } from '@/components/booking/SlotPicker';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormField } from '@/components/ui/Field';
+import { FieldProblem } from '@/components/ui/FieldFrame';
+import { LoadState } from '@/components/ui/LoadState';
+import { useNow } from '@/hooks/useNow';
+import { usePlanChange } from '@/hooks/usePlanChange';
+import { useShop } from '@/hooks/useShops';
+import { formatSlot } from '@/lib/shopTime';
+
+interface Props {
+  repair: Repair;
+  side: Role;
+  onClose: () => void;
+}
+
+export function RescheduleSheet({ repair, side, onClose }: Props) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const shop = useShop(repair.shopId);
+  const change = usePlanChange(repair.id, 'reschedule', t('plans.reschedule.done'), onClose);
+  const current = new Date(repair.confirmedSlot ?? 0);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(
+      rescheduleSchema.refine(
+        ({ confirmedSlot }) => Date.parse(confirmedSlot) !== current.getTime(),
+        {
+          path: ['confirmedSlot'],
+          error: t('plans.reschedule.choose'),
+        },
+      ),
+    ),
+    defaultValues: { confirmedSlot: current.toISOString(), note: '' },
+  });
+  const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
+
+  return (
+    <ConfirmSheet
+      title={t('plans.reschedule.title')}
+      subtitle={t('plans.reschedule.current', {
+        slot: formatSlot(repair.confirmedSlot, repair.shop.timezone),
+      })}
+      confirmLabel={t('plans.reschedule.action')}
+      holdsInput={formState.isDirty}
+      busy={change.busy}
+      error={change.error}
+      onConfirm={handleSubmit(change.send)}
+      onClose={onClose}
+    >
+      <FieldProblem problem={fieldState.error?.message} />
+      {shop.data ? (
+        <SlotPicker
+          label={t('plans.reschedule.slot')}
+          schedule={shop.data}
+          now={now}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      ) : (
+        <LoadState source={shop} cards={1} />
+      )}
+      <FormField
+        control={control}
+        name="note"
+        label={t(`plans.note.${side}`)}
+        aside={t('common.optional')}
+      />
+    </ConfirmSheet>
+  );
+}
