@@ -17,7 +17,8 @@ export interface Inbox<Mail> {
   clear: () => void;
 }
 
-const CODE = new RegExp(`(?<![\\w-])\\d{${SIGN_IN.codeDigits}}(?![\\w-])`);
+// Only a sign-in mail opens with digits. Others may hold some further on, in a device's name.
+const CODE = new RegExp(`^\\d{${SIGN_IN.codeDigits}}\\b`);
 const PATIENCE_MS = 30_000;
 
 export const findCode = (subject: string): string | null => CODE.exec(subject)?.[0] ?? null;

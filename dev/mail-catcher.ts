@@ -18,6 +18,8 @@ export interface MailCatcher extends Inbox<CaughtMail> {
   /** The value for SMTP_URL. */
   url: string;
   port: number;
+  /** From now on, answers the matching mails with an error. */
+  refuse: (matches: (mail: CaughtMail) => boolean) => void;
   stop: () => Promise<void>;
 }
 
@@ -30,10 +32,12 @@ interface CatcherOptions {
 /** An SMTP server on the loopback address that takes mail only after STARTTLS, and sends none on. */
 export async function startMailCatcher(options: CatcherOptions): Promise<MailCatcher> {
   const inbox = createInbox<CaughtMail>();
+  let isRefused: ((mail: CaughtMail) => boolean) | undefined;
 
   function keep(to: string, parsed: ParsedMail) {
     const { subject = '', text = '' } = parsed;
     const mail = { to, subject, text, code: findCode(subject), parsed };
+    if (isRefused?.(mail)) throw new Error('Try again later');
     inbox.deliver(mail);
     options.onMail?.(mail);
   }
@@ -48,10 +52,12 @@ export async function startMailCatcher(options: CatcherOptions): Promise<MailCat
       done(session.secure ? null : new Error('Issue STARTTLS first'));
     },
     onData(stream, session, done) {
-      simpleParser(stream).then((parsed) => {
-        for (const { address } of session.envelope.rcptTo) keep(address, parsed);
-        done();
-      }, done);
+      simpleParser(stream)
+        .then((parsed) => {
+          for (const { address } of session.envelope.rcptTo) keep(address, parsed);
+          done();
+        })
+        .catch(done);
     },
   });
   // A client that hangs up or rejects the certificate reports that itself.
@@ -63,6 +69,9 @@ export async function startMailCatcher(options: CatcherOptions): Promise<MailCat
     ...inbox,
     url: `smtp://127.0.0.1:${port}`,
     port,
+    refuse(matches) {
+      isRefused = matches;
+    },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -6,6 +6,7 @@ import { startServer } from '../../server/src/start-server';
 import { startEmbeddedPostgres } from '../embedded-postgres';
 import { createInbox, findCode } from '../inbox';
 import { serverEnvironment, type ServerSetup } from '../server-environment';
+import { runSql } from '../sql';
 import { playSample } from './play';
 
 type Secrets = Pick<ServerSetup, 'tls' | 'authSecret'>;
@@ -46,6 +47,8 @@ async function fill(databaseUrl: string, secrets: Secrets) {
       clock,
     }),
   ).finally(() => server.close());
+  // Or the first start would open with the reminders that the sample's past has run up.
+  await runSql(databaseUrl, `delete from notices where due_at < now() + interval '1 hour'`);
 }
 
 /** The folder appears only when it is complete, so an interrupted run leaves no half of it. */

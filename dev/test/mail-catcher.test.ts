@@ -18,7 +18,7 @@ const send = (to: string, subject: string, options = {}) =>
 test('each address gets its own codes, once each and in order', async () => {
   const awaited = catcher.nextCode('ada@mendlane.test');
   await send('bob@mendlane.test', '111111 is your code');
-  await send('ada@mendlane.test', 'Your repair is ready');
+  await send('ada@mendlane.test', 'Ready for pickup: Acme 123456 Pro');
   await send('ada@mendlane.test', '022222 is your code');
   await send('ada@mendlane.test', '333333 is your code');
 

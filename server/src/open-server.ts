@@ -5,6 +5,7 @@ import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
 import { withSetupLock } from './db/setup-lock';
 import { sendCodeJob } from './features/auth/send-code';
+import { noticeSource } from './features/notices/send';
 import { loadPlaces } from './features/places/load';
 import { keepTimetables } from './features/shops/renew';
 import { readCertificate } from './http/certificate';
@@ -76,6 +77,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
       await jobs.start();
       await jobs.work(sendCodeJob, services);
     });
+    jobs.workFrom(noticeSource(services));
     await changes.start(settings);
     stopTimetables = await keepTimetables(services);
     const app = await buildApp(services, { certificate, webDir });

@@ -107,6 +107,7 @@ test('a database error that quotes a row is logged without its details', async (
 test('a mail server’s refusal is logged without the address or code that it quotes', async () => {
   const scene = await setScene(server);
   const codes: string[] = [];
+  await server.dueMailSent();
   await server.mail.stop();
   const refusing = new SMTPServer({
     ...inject('credentials'),

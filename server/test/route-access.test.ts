@@ -18,7 +18,7 @@ beforeAll(async () => {
 async function readRows() {
   const { rows: tables } = await sql<{ name: string }>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle')`.execute(
+    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'notices')`.execute(
     server.db,
   );
   const selects = tables.map(

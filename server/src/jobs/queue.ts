@@ -3,7 +3,7 @@ import { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Trx } from '../db/database';
-import { startWorker, type Worker } from './worker';
+import { startWorker, type JobSource, type Worker } from './worker';
 
 /** Jobs carry ids, never personal data. */
 type Ids = Record<string, string>;
@@ -39,9 +39,21 @@ export class JobQueue {
     { queue, run }: JobKind<Data, Context>,
     context: Context,
   ): Promise<void> {
-    await this.boss.createQueue(queue.name, queue);
-    const worker = startWorker<Data>(this.boss, queue.name, (data) => run(context, data), this.log);
-    this.workers.set(queue.name, worker);
+    const { name } = queue;
+    await this.boss.createQueue(name, queue);
+    this.workFrom<PgBoss.Job<Data>>({
+      name,
+      jobsAtOnce: 10,
+      take: async () => (await this.boss.fetch<Data>(name))[0],
+      run: ({ data }) => run(context, data),
+      complete: ({ id }) => this.boss.complete(name, id),
+      fail: ({ id }) => this.boss.fail(name, id),
+    });
+  }
+
+  /** For jobs that a feature stores itself. */
+  workFrom<Job extends { id: string }>(source: JobSource<Job>): void {
+    this.workers.set(source.name, startWorker(source, this.log));
   }
 
   /** The job exists only if the transaction commits. */

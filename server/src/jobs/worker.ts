@@ -1,8 +1,17 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type PgBoss from 'pg-boss';
 
-const JOBS_AT_ONCE = 10;
 const POLL_MS = 2000;
+
+/** Where jobs wait. `take` gives each to one caller, across all processes. */
+export interface JobSource<Job> {
+  name: string;
+  jobsAtOnce: number;
+  take: () => Promise<Job | undefined>;
+  /** Throws to be retried, so it must be safe to run twice. */
+  run: (job: Job) => Promise<void>;
+  complete: (job: Job) => Promise<unknown>;
+  fail: (job: Job) => Promise<unknown>;
+}
 
 export interface Worker {
   wake: () => void;
@@ -13,40 +22,51 @@ export interface Worker {
  * In place of pg-boss's `work`, which takes one batch a poll, fails a batch as a whole, and does
  * not await its own bookkeeping, so that a database restart would end the process.
  */
-export function startWorker<Data>(
-  boss: PgBoss,
-  queue: string,
-  run: (data: PgBoss.Job<Data>['data']) => Promise<void>,
+export function startWorker<Job extends { id: string }>(
+  source: JobSource<Job>,
   log: FastifyBaseLogger,
 ): Worker {
+  const queue = source.name;
   const lanes = new Set<Promise<void>>();
+  let wakings = 0;
   let stopped = false;
+
+  async function runOne(job: Job) {
+    try {
+      await source.run(job);
+    } catch (error) {
+      // The error is logged and not stored with the job, since it may quote an address.
+      log.warn({ err: error, queue, job: job.id }, 'job failed');
+      return source.fail(job);
+    }
+    return source.complete(job);
+  }
 
   async function runUntilEmpty() {
     while (!stopped) {
-      const [job] = await boss.fetch<Data>(queue);
-      if (!job) return;
-      wake();
-      try {
-        await run(job.data);
-      } catch (error) {
-        // The error is logged and not stored with the job, since it may quote an address.
-        log.warn({ err: error, queue, job: job.id }, 'job failed');
-        await boss.fail(queue, job.id);
-        continue;
-      }
-      await boss.complete(queue, job.id);
+      const wakingsBefore = wakings;
+      const job = await source.take();
+      if (job) {
+        addLane();
+        await runOne(job);
+      } else if (wakings === wakingsBefore) return;
     }
   }
 
-  function wake() {
-    if (lanes.size >= JOBS_AT_ONCE) return;
+  function addLane(): boolean {
+    if (lanes.size >= source.jobsAtOnce) return false;
     const lane = runUntilEmpty()
       .catch((error: unknown) => {
         log.warn({ err: error, queue }, 'job result not saved');
       })
       .finally(() => lanes.delete(lane));
     lanes.add(lane);
+    return true;
+  }
+
+  function wake() {
+    // With no lane to spare, those under way must look again before they end.
+    if (!addLane()) wakings += 1;
   }
 
   const poll = setInterval(wake, POLL_MS);

@@ -3,6 +3,9 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** The same on every try, so that a mailbox can tell a repeat. */
+  messageId?: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
 }
 
 /** `send` settles once the next server has taken the mail, and rejects if it has not. */

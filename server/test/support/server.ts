@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@mendlane/domain';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
 import { FONT_PACKAGES } from '../../../scripts/paths';
 import type { ServerOptions } from '../../src/open-server';
@@ -93,8 +93,16 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     return { ...person, user: (await person.patch('/me', { role, name })).body };
   }
 
+  async function dueMailSent() {
+    const due = () =>
+      running.db.selectFrom('notices').select('kind').where('dueAt', '<=', clock.now()).execute();
+    await expect.poll(due, { timeout: 30_000 }).toEqual([]);
+  }
+
   return {
     clock,
+    /** Waits until each e-mail that is due by the clock has been sent, dropped or put off. */
+    dueMailSent,
     logs,
     anonymous,
     /** Nobody, on a network of their own. */

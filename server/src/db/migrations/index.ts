@@ -4,6 +4,8 @@ import { repairs } from './0003-repairs';
 import { places } from './0004-places';
 import { freeze } from './0005-freeze';
 import { recordIndex } from './0006-record-index';
+import { photos } from './0007-photos';
+import { notices } from './0008-notices';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -13,4 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-places': places,
   '0005-freeze': freeze,
   '0006-record-index': recordIndex,
+  '0007-photos': photos,
+  '0008-notices': notices,
 };

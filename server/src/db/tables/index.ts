@@ -1,7 +1,13 @@
 import type { AccountTables } from './accounts';
+import type { NoticeTables } from './notices';
 import type { PlaceTables } from './places';
 import type { RecordTables } from './records';
 import type { RepairTables } from './repairs';
 import type { ShopTables } from './shops';
 
-export type Tables = AccountTables & PlaceTables & RecordTables & RepairTables & ShopTables;
+export type Tables = AccountTables &
+  NoticeTables &
+  PlaceTables &
+  RecordTables &
+  RepairTables &
+  ShopTables;

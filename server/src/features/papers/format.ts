@@ -1,14 +1,8 @@
-import {
-  currencyDecimals,
-  dateInZone,
-  toMajorUnits,
-  zoneOffset,
-  type Repair,
-} from '@mendlane/domain';
+import { dateInZone, zoneOffset, type Repair } from '@mendlane/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-// Months are named and currencies coded, so that a reader in any country reads them the same way.
+// Months are named, so that a reader in any country reads them the same way.
 
 export const formatDate = (date: string): string => format(parseISO(date), 'd MMM yyyy');
 
@@ -20,18 +14,6 @@ export function formatMoment(instant: string, zone: string): string {
 
 export const closingDay = ({ closedAt, updatedAt, shop }: Repair): string =>
   formatDate(dateInZone(new Date(closedAt ?? updatedAt), shop.timezone));
-
-export function moneyIn(currency: string): (minor: number) => string {
-  const digits = currencyDecimals(currency);
-  const amounts = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'code',
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  });
-  return (minor) => amounts.format(toMajorUnits(minor, currency));
-}
 
 const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -6,9 +6,10 @@ import {
   type Role,
   type StatusEvent,
 } from '@mendlane/domain';
+import { moneyIn } from '../../money';
 import type { Row, Section, Text } from '../../pdf/paper';
-import { dotted, formatMoment, moneyIn } from './format';
-import { labelledRow } from './layout';
+import { dotted, formatDate, formatMoment } from './format';
+import { labelledRow, photoRows, type Album } from './layout';
 import type { PrintedMessage } from './queries';
 
 const AUTHOR_WIDTH = 140;
@@ -27,11 +28,14 @@ const eventName = ({ kind, to }: StatusEvent) =>
 export function timelineSection(repair: Repair): Section {
   const money = moneyIn(repair.currency);
   const rows = repair.events.map((event): Row => {
-    const { kind, confirmedSlot, estimateMinor, byName, byRole } = event;
+    const { kind, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
+    const isAnswer = kind === 'estimate_approved' || kind === 'estimate_declined';
+    const promise = readyBy ? formatDate(readyBy) : 'Withdrawn';
     const details = dotted(
       confirmedSlot && `Drop-off ${formatMoment(confirmedSlot, repair.shop.timezone)}`,
       estimateMinor === null ? null : `Estimate ${money(estimateMinor)}`,
-      kind !== 'move' && byRole === 'staff' ? MESSAGE_KIND_LABELS.recorded_answer : null,
+      kind === 'ready_by' ? promise : null,
+      isAnswer && byRole === 'staff' ? MESSAGE_KIND_LABELS.recorded_answer : null,
     );
     const { cells } = datedRow(
       repair,
@@ -50,14 +54,20 @@ export function timelineSection(repair: Repair): Section {
   return { heading: 'Timeline', rows };
 }
 
-export const threadSection = (repair: Repair, messages: PrintedMessage[]): Section => ({
+export const threadSection = (
+  repair: Repair,
+  messages: PrintedMessage[],
+  album: Album,
+): Section => ({
   heading: 'Messages',
-  rows: messages.map(({ at, kind, senderName, senderRole, body }) => {
+  rows: messages.flatMap(({ at, kind, senderName, senderRole, body, photoPath }) => {
     const from = dotted(
       author(senderName, senderRole),
       kind === 'text' ? null : MESSAGE_KIND_LABELS[kind],
     );
-    return datedRow(repair, at.toISOString(), ['strong', from], ['body', body]);
+    const words = datedRow(repair, at.toISOString(), ['strong', from], ['body', body]);
+    const photo = photoRows(album, '', photoPath ? [photoPath] : []);
+    return [{ ...words, keepWithNext: photo.length > 0 }, ...photo];
   }),
 });
 

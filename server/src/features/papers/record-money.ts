@@ -1,6 +1,6 @@
 import { CHARGE_KIND_LABELS, type Repair } from '@mendlane/domain';
+import { moneyIn } from '../../money';
 import type { Row, Section, Text } from '../../pdf/paper';
-import { moneyIn } from './format';
 import { factRows, LABEL_WIDTH } from './layout';
 
 const AMOUNT_WIDTH = 124;

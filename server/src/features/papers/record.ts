@@ -6,10 +6,11 @@ import {
   STATUS_LABELS,
   type Repair,
 } from '@mendlane/domain';
+import { moneyIn } from '../../money';
 import type { Cell, Paper, Section, Text } from '../../pdf/paper';
 import { paperSizeIn } from '../../pdf/paper-size';
-import { closingDay, dotted, formatDate, formatMoment, moneyIn, warrantyTerms } from './format';
-import { factRows, panelSection, titleSection, type Fact } from './layout';
+import { closingDay, dotted, formatDate, formatMoment, warrantyTerms } from './format';
+import { factRows, panelSection, photoRows, titleSection, type Album, type Fact } from './layout';
 import type { PrintedMessage } from './queries';
 import { addendaSection, threadSection, timelineSection } from './record-log';
 import { agreedSection, chargesSection } from './record-money';
@@ -88,7 +89,7 @@ const smallPrint = (repair: Repair) =>
   `not a receipt for payment. Times are the shop’s (${repair.shop.timezone.replaceAll('_', ' ')}).`;
 
 /** Draws on nothing but the closed repair, not even today's date, so it always reads the same. */
-export function recordPaper(repair: Repair, messages: PrintedMessage[]): Paper {
+export function recordPaper(repair: Repair, messages: PrintedMessage[], album: Album): Paper {
   const { outcome, status, shop, addenda } = repair;
   const subtitle = dotted(
     outcome ? OUTCOME_LABELS[outcome] : STATUS_LABELS[status],
@@ -104,14 +105,26 @@ export function recordPaper(repair: Repair, messages: PrintedMessage[]): Paper {
       titleSection(deviceName(repair.device), subtitle),
       panelSection(keyFacts(repair)),
       partiesSection(repair),
-      { heading: 'Reported', rows: factRows(reportedFacts(repair)) },
-      { heading: 'Received', rows: factRows(receivedFacts(repair)) },
+      {
+        heading: 'Reported',
+        rows: [
+          ...factRows(reportedFacts(repair)),
+          ...photoRows(album, 'Photos', repair.photoPaths),
+        ],
+      },
+      {
+        heading: 'Received',
+        rows: [
+          ...factRows(receivedFacts(repair)),
+          ...photoRows(album, 'Photos', repair.intake?.photoPaths),
+        ],
+      },
       agreedSection(repair),
       { heading: 'Done', rows: factRows(doneFacts(repair)) },
       chargesSection(repair),
       { heading: STATUS_LABELS[status], rows: factRows(closingFacts(repair)) },
       timelineSection(repair),
-      threadSection(repair, messages),
+      threadSection(repair, messages, album),
       addendaSection(repair),
     ],
   };

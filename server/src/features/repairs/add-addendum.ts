@@ -3,6 +3,7 @@ import { Refusal, refuseField } from '../../http/refusal';
 import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import { noticeAddendum } from '../notices/queue';
 import { withLockedRepair, type LockedRepair } from './locked-repair';
 import { conflict, readRepairJson } from './queries';
 
@@ -35,6 +36,7 @@ async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
+  await noticeAddendum(locked, repair.addendumCount + 1);
   await locked.publish();
   return true;
 }

@@ -1,6 +1,7 @@
 import { isClosed } from '@mendlane/domain';
 import type { Insertable, Updateable } from 'kysely';
 import type { Tables } from '../../db/tables';
+import { noticeEvent } from '../notices/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 
@@ -40,5 +41,6 @@ export async function addEvent(
     .where('id', '=', repair.id)
     .execute();
   if (closedAt) await indexRecord(trx, repair);
+  await noticeEvent({ trx, repair, actor, now }, { ...event, position, to });
   await publish();
 }

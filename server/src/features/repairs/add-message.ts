@@ -1,11 +1,12 @@
 import type { Message } from '@mendlane/domain';
 import { refuseField } from '../../http/refusal';
+import { noticeMessage } from '../notices/queue';
 import type { LockedRepair } from './locked-repair';
 
 /** Appends to the thread, and keeps track of whether the shop's question has its reply. */
 export async function addMessage(
   { trx, repair, actor, now }: LockedRepair,
-  message: Pick<Message, 'id' | 'kind' | 'body'>,
+  message: Pick<Message, 'id' | 'kind' | 'body'> & { photoPath?: string },
 ): Promise<void> {
   const position = repair.messageCount + 1;
   await trx
@@ -30,4 +31,5 @@ export async function addMessage(
     .set({ messageCount: position, awaitingReply, updatedAt: now })
     .where('id', '=', repair.id)
     .execute();
+  await noticeMessage({ trx, repair, actor, now }, message.kind, position);
 }

@@ -6,6 +6,9 @@ import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { saveDevice } from '../devices/queries';
+import { noticeRequest } from '../notices/queue';
+import { NOTICES } from '../notices/send';
+import { claimPhotos } from '../photos/attach';
 import { readUser } from '../users/queries';
 import { repairKey } from './access';
 import { checkLink } from './check-link';
@@ -27,6 +30,13 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   const active = await activeRepairsOf(trx, { ownerId: customer.id });
   if (active.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
   await checkLink(trx, customer.id, booking, now);
+  const attachment = {
+    repairId: id,
+    userId: customer.id,
+    ownerId: customer.id,
+    field: 'photoPaths',
+  };
+  const photos = await claimPhotos(trx, attachment, booking.photoPaths);
 
   // With no room among the saved devices, the repair's own copy is enough.
   const { result, device } = await saveDevice(trx, customer.id, booking.device, now);
@@ -40,17 +50,20 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     deviceId: device.id,
     device,
     issue,
+    photoPaths: photos.paths,
     preferredSlot,
     currency: shop.currency,
     followsId: follows?.repairId,
     followsReason: follows?.reason,
   };
   await insertRepair(trx, repair, now);
+  await photos.attach();
+  await noticeRequest(trx, id, shop, now);
   await publishRepair(trx, { id });
 }
 
 export async function book(
-  { db, clock, changes }: Services,
+  { db, clock, changes, jobs }: Services,
   caller: Caller,
   booking: Booking,
 ): Promise<Creation> {
@@ -70,5 +83,6 @@ export async function book(
     return { created: true, json: await readRepairJson(trx, key) };
   });
   if (creation.created) changes.announce([caller.id, booking.shopId]);
+  jobs.wake(NOTICES);
   return creation;
 }

@@ -6,6 +6,7 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import { NOTICES } from '../notices/send';
 import { readUser } from '../users/queries';
 import { repairKey, visibleRepair, type RepairKey } from './access';
 import { publishRepair } from './publish';
@@ -34,7 +35,7 @@ export interface LockedRepair {
 
 /** The transaction of every write to an existing repair: check access, lock, then act. */
 export async function withLockedRepair<Result>(
-  { db, clock, changes }: Services,
+  { db, clock, changes, jobs }: Services,
   caller: Caller,
   id: string,
   act: (locked: LockedRepair) => Promise<Result>,
@@ -56,5 +57,6 @@ export async function withLockedRepair<Result>(
     return act({ trx, repair, actor, now: clock(), publish });
   });
   changes.announce(changedFeeds);
+  jobs.wake(NOTICES);
   return result;
 }
