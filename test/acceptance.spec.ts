@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   bookLaptop,
   button,
+  confirmSheet,
   control,
   enterLaptop,
   field,
@@ -38,6 +39,27 @@ test('3. Short description rejected', async ({ given, open }) => {
 
   await expect(shown(page, 'Describe the problem in at least 10 characters.')).toBeVisible();
   await expect(button(page, 'Next')).toBeDisabled();
+});
+
+test('4. Accepting a request', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  await given.repair({ customer, shop });
+  const page = await open(customer);
+  await openTab(page, 'Repairs');
+  await expect(shown(page, 'Submitted')).toBeVisible();
+
+  const staff = await open(shop.owner);
+  await button(staff, 'Accept').click();
+  await control(staff, 'radiogroup', 'Day').getByRole('radio').nth(2).click();
+  await control(staff, 'radio', '10:30 AM').click();
+  const toast = page.getByRole('alert').filter({ hasText: 'Booking accepted' });
+  await Promise.all([expect(toast).toBeVisible(), confirmSheet(staff, 'Accept')]);
+  await expect(button(page, 'Updates, 1 unread')).toBeVisible();
+
+  await button(page, /ThinkPad X1/)
+    .first()
+    .click();
+  await expect(control(page, 'list', 'Timeline')).toContainText(/Accepted.*10:30\sAM/);
 });
 
 test('5. Asking for information', async ({ given, open }) => {
@@ -83,6 +105,24 @@ test('8. Moving to history', async ({ given, open }) => {
   await expect(shown(page, 'No active repairs. Find a shop to book one.')).toBeVisible();
   await openTab(page, 'History');
   await expect(button(page, /ThinkPad X1.*Collected/)).toBeVisible();
+});
+
+test('9. Offline message', async ({ given, open, browserErrors }) => {
+  browserErrors.allow(/net::ERR_INTERNET_DISCONNECTED/);
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'repairing' });
+  const page = await open(customer, { path: `repairs/${id}` });
+  const staff = await open(shop.owner, { path: `repairs/${id}` });
+  await field(page, 'Message the shop').fill('Is Friday still likely?');
+
+  await page.context().setOffline(true);
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Pending')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(shown(staff, 'Is Friday still likely?')).toBeVisible({ timeout: 60_000 });
+  await expect(shown(page, 'Pending')).toHaveCount(0);
+  await expect(shown(page, 'Is Friday still likely?')).toHaveCount(1);
 });
 
 test('10. Location denied', async ({ given, open }) => {

@@ -9,7 +9,7 @@ import { subDays } from 'date-fns';
 import { createAuthority, issueCertificate, type Credentials } from '../dev/certificates';
 import { test as base, expect } from './support/fixtures';
 import type { Stack } from './support/stack';
-import { button, control, field } from './support/steps';
+import { button, control, field, shown } from './support/steps';
 
 const INSECURE = 'Can’t connect securely';
 const TYPED = 'The charger is in the bag.';
@@ -102,15 +102,15 @@ for (const [fault, reason, issue] of FAULTS) {
       (_, reply) => reply.end(),
       async () => {
         await button(page, 'Send').click();
-        await expect(page.getByRole('alert').filter({ hasText: INSECURE })).toBeVisible();
-        await expect(field(page, 'Message the shop')).toHaveValue(TYPED);
+        await expect(page.getByRole('status').filter({ hasText: INSECURE })).toBeVisible();
+        await expect(shown(page, 'Pending')).toBeVisible();
         await expect(button(page, /anyway|continue|proceed|trust|ignore/i)).toHaveCount(0);
       },
     );
     expect(received).toHaveLength(0);
     expect(failures).toContain(`net::ERR_CERT_${canTrustCa ? reason : 'AUTHORITY_INVALID'}`);
 
-    await button(page, 'Send').click();
+    await expect(shown(page, 'Sent')).toBeVisible({ timeout: 60_000 });
     await expect(control(page, 'list', 'Messages').getByText(TYPED)).toHaveCount(1);
     await expect(page.getByText(INSECURE)).toHaveCount(0);
   });
@@ -141,11 +141,11 @@ test('a redirect elsewhere carries no token, and its answer signs nobody out', a
     reply.writeHead(307, { location: elsewhere.origin + url }).end();
   await inPlaceOf(stack, stack.tls.server, redirect, async () => {
     await button(page, 'Send').click();
-    await expect(page.getByRole('alert')).toBeVisible();
+    await expect.poll(() => elsewhere.requests.map(({ method }) => method)).toContain('POST');
+    await expect(shown(page, 'Pending')).toBeVisible();
   }).finally(elsewhere.stop);
-  expect(elsewhere.requests.map(({ method }) => method)).toContain('POST');
   expect(elsewhere.requests.flatMap(({ headers }) => headers.authorization ?? [])).toEqual([]);
 
-  await button(page, 'Send').click();
+  await expect(shown(page, 'Sent')).toBeVisible({ timeout: 60_000 });
   await expect(control(page, 'list', 'Messages')).toContainText(TYPED);
 });

@@ -60,3 +60,12 @@ export async function bookLaptop(page: Page, issue = 'It will not charge from ei
   await button(page, 'Submit').click();
   await expect(control(page, 'list', 'Timeline')).toContainText('Submitted');
 }
+
+/** Attaches a first photo: a picture of the page itself. */
+export async function attachPhoto(page: Page) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  const buffer = await page.screenshot();
+  await (await chooser).setFiles({ name: 'hinge.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+}
