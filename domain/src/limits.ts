@@ -20,6 +20,7 @@ export const LIMITS = {
   photoPixels: 50_000_000,
   photoSide: 1600,
   thumbnailSide: 480,
+  uploadsAtOnce: 8,
   loosePhotos: 40,
   loosePhotoHours: 24,
   readyByDays: 365,

@@ -9,6 +9,7 @@ import { healthRoutes } from './features/health/routes';
 import { messageRoutes } from './features/messages/routes';
 import { ownShopRoutes } from './features/own-shop/routes';
 import { paperRoutes } from './features/papers/routes';
+import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { profileRoutes } from './features/profile/routes';
 import { recordRoutes } from './features/records/routes';
@@ -33,6 +34,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   planRoutes,
   feedRoutes,
   messageRoutes,
+  photoRoutes,
   recordRoutes,
   paperRoutes,
   healthRoutes,

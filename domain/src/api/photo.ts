@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 
 export const photoPathOf = (id: string): string => `/photos/${id}`;
+export const photoIdOf = (path: string): string => path.slice(photoPathOf('').length);
 
 export const photoPathField = z
   .string()

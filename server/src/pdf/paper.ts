@@ -5,6 +5,8 @@ export type Text = [style: keyof typeof STYLES, words: string | null | undefined
 
 export interface Cell {
   texts: Text[];
+  /** A JPEG, in place of the texts. */
+  photo?: Buffer;
   /** In points. Cells without one share what is left. */
   width?: number;
   align?: 'right';

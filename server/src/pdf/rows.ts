@@ -1,5 +1,5 @@
 import type { Row } from './paper';
-import { COLORS, MARGINS } from './theme';
+import { COLORS, MARGINS, PHOTO_SIDE } from './theme';
 import type { Line, Typesetter } from './typesetter';
 
 const GUTTER = 16;
@@ -14,13 +14,14 @@ const PADDING = {
 /** A row whose cells are placed and broken into lines. */
 export interface SetRow extends Omit<Row, 'cells'> {
   padding: number;
-  columns: { edge: number; align?: 'right'; lines: Line[] }[];
+  columns: { edge: number; align?: 'right'; lines: Line[]; photo?: Buffer }[];
 }
 
 const depthOf = (lines: Line[]) => lines.reduce((depth, { style }) => depth + style.leading, 0);
 
 export const heightOf = ({ columns, padding }: SetRow): number =>
-  Math.max(...columns.map(({ lines }) => depthOf(lines))) + 2 * padding;
+  Math.max(...columns.map(({ lines, photo }) => (photo ? PHOTO_SIDE : depthOf(lines)))) +
+  2 * padding;
 
 export function setRow(typesetter: Typesetter, { cells, ...row }: Row, pageWidth: number): SetRow {
   const padding = PADDING[row.look ?? 'plain'];
@@ -28,10 +29,10 @@ export function setRow(typesetter: Typesetter, { cells, ...row }: Row, pageWidth
   const taken = cells.reduce((sum, { width = 0 }) => sum + width + GUTTER, 2 * left - GUTTER);
   const share = (pageWidth - taken) / cells.filter(({ width }) => !width).length;
 
-  const columns = cells.map(({ texts, width = share, align }) => {
+  const columns = cells.map(({ texts, photo, width = share, align }) => {
     const edge = align ? left + width : left;
     left += width + GUTTER;
-    return { edge, align, lines: texts.flatMap((text) => typesetter.wrap(text, width)) };
+    return { edge, align, photo, lines: texts.flatMap((text) => typesetter.wrap(text, width)) };
   });
   return { ...row, padding: padding.y, columns };
 }
@@ -59,8 +60,9 @@ export function drawRow(
   }
   if (row.look === 'ruled') pdf.rect(MARGINS.side, top + height, width, 0.5).fill(COLORS.rule);
 
-  for (const { edge, align, lines } of row.columns) {
+  for (const { edge, align, lines, photo } of row.columns) {
     let y = top + row.padding;
+    if (photo) pdf.image(photo, edge, y, { fit: [PHOTO_SIDE, PHOTO_SIDE] });
     for (const line of lines) {
       typesetter.draw(line, edge, y, align);
       y += line.style.leading;

@@ -11,6 +11,9 @@ export const COLORS = {
 
 export const MARGINS = { side: 52, top: 42, bottom: 82 };
 
+/** Small enough that a row of photos is never split between pages. */
+export const PHOTO_SIDE = 80;
+
 export interface Style {
   font: FontName;
   size: number;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { photoForm } from './photos';
 import { newDevice } from './repairs';
 import { POSITION, type Scene } from './scene';
 
@@ -83,6 +84,14 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     'customer',
     open('/estimate/answer', { decision: 'approved', amountMinor: 9000 }),
   ),
+  'POST /repairs/:id/estimate': only('staff', open('/estimate', { estimateMinor: 9900 })),
+  'POST /repairs/:id/ready-by': only('staff', open('/ready-by', { readyBy: '2027-03-05' })),
+  'POST /repairs/:id/reschedule': only('customer', (s) => [
+    `/repairs/${s.expected.id}/reschedule`,
+    { confirmedSlot: '2027-03-03T15:00:00.000Z' },
+  ]),
+  'POST /photos': { by: 'customer', call: () => ['/photos', photoForm()], others: 201 },
+  'GET /photos/:id': only('staff', (s) => [s.photoPath]),
   'POST /repairs/:id/read': only('customer', open('/read', { events: 1, messages: 1 })),
   'GET /repairs/:id/messages': only('customer', open('/messages')),
   'POST /repairs/:id/messages': only('customer', (s) => open('/messages', note())(s)),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collectedRepair } from './pdf';
+import { uploaded } from './photos';
 import { move, openShop, say } from './repairs';
 import type { TestServer } from './server';
 
@@ -16,6 +17,9 @@ export async function setScene(server: TestServer) {
   const repair = await shop.repairIn('checked_in');
   await move(staff, repair, 'diagnosing', { estimateMinor: 9000 });
   await say(staff, repair, words);
+  const photoPath = await uploaded(customer);
+  await say(customer, repair, '', { photoPath });
+  const expected = await shop.repairIn('accepted');
   const otherDevice = await server.signIn(customer.user.email);
   const sessionId: string = (await otherDevice.get('/me/sessions')).body.items[0].id;
 
@@ -32,6 +36,8 @@ export async function setScene(server: TestServer) {
     ...shop,
     record,
     repair,
+    expected,
+    photoPath,
     sessionId,
     founder: await server.signUp('staff'),
     newShop: { name, addressText, country, hours, deviceKinds },
@@ -44,6 +50,7 @@ export async function setScene(server: TestServer) {
       record.id,
       record.device.id,
       repair.id,
+      expected.id,
       repair.device.id,
     ],
   };

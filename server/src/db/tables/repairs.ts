@@ -65,6 +65,15 @@ export interface RepairTables {
     byUserId: string;
     at: Date;
   };
+  photos: {
+    id: string;
+    /** Null until the photo is attached. */
+    repairId: string | null;
+    uploaderId: string;
+    image: Buffer;
+    thumbnail: Buffer;
+    uploadedAt: Date;
+  };
   /** Two rows a repair: what its customer and its shop each have of it. */
   repairSides: {
     repairId: string;

@@ -3,6 +3,7 @@ import { found, Refusal } from '../../http/refusal';
 import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import { attachPhotos } from '../photos/attach';
 import { addMessage } from '../repairs/add-message';
 import { withLockedRepair } from '../repairs/locked-repair';
 import { conflict } from '../repairs/queries';
@@ -12,7 +13,7 @@ export const sendMessage = (
   services: Services,
   caller: Caller,
   repairId: string,
-  { id, body, kind = 'text' }: NewMessage,
+  { id, body, photoPath: sentPath, kind = 'text' }: NewMessage,
 ): Promise<Creation> =>
   withLockedRepair(services, caller, repairId, async (locked) => {
     const { trx, repair, actor } = locked;
@@ -26,7 +27,8 @@ export const sendMessage = (
       if (actor.role !== 'staff') throw new Refusal('not_allowed');
       if (!repair.awaitingReply) throw await conflict(trx, repair, 'no_open_question');
     }
-    await addMessage(locked, { id, kind, body });
+    const [photoPath] = await attachPhotos(locked, 'photoPath', sentPath ? [sentPath] : []);
+    await addMessage(locked, { id, kind, body, photoPath });
     await locked.publish();
     return { created: true, json: found(await findSent()).json };
   });

@@ -1,4 +1,4 @@
-import { isClosed, repairSchema } from '@mendlane/domain';
+import { isClosed, photoPathOf, repairSchema } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
@@ -6,7 +6,7 @@ import type { Paper } from '../../pdf/paper';
 import { repairKey } from '../repairs/access';
 import { readRepairJson } from '../repairs/queries';
 import { deviceHistoryPaper } from './device-history';
-import { collectedRepairs, nameOfUser, savedDevice, wholeThread } from './queries';
+import { collectedRepairs, nameOfUser, savedDevice, thumbnails, wholeThread } from './queries';
 import { recordPaper } from './record';
 
 const NO_RECORD_YET = 'This repair is still open. Its record can be exported once it has closed.';
@@ -16,7 +16,9 @@ export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<
   const repair = repairSchema.parse(JSON.parse(await readRepairJson(db, key)));
   if (!isClosed(repair.status))
     throw new Refusal('repair_open', { repair, message: NO_RECORD_YET });
-  return recordPaper(repair, await wholeThread(db, key));
+  const photos = await thumbnails(db, key);
+  const album = new Map(photos.map((photo) => [photoPathOf(photo.id), photo.thumbnail]));
+  return recordPaper(repair, await wholeThread(db, key), album);
 }
 
 export async function gatherDeviceHistory(db: Db, caller: Caller, id: string): Promise<Paper> {

@@ -1,4 +1,5 @@
-import type { Row, Section, Text } from '../../pdf/paper';
+import type { Cell, Row, Section, Text } from '../../pdf/paper';
+import { PHOTO_SIDE } from '../../pdf/theme';
 
 export const LABEL_WIDTH = 104;
 
@@ -36,9 +37,21 @@ export const panelSection = (facts: Fact[]): Section => ({
   ],
 });
 
+const labelCell = (label: string): Cell => ({ texts: [['quiet', label]], width: LABEL_WIDTH });
+
 export const labelledRow = (label: string, ...texts: Text[]): Row => ({
-  cells: [{ texts: [['quiet', label]], width: LABEL_WIDTH }, { texts }],
+  cells: [labelCell(label), { texts }],
 });
+
+/** A repair's thumbnails, by path. */
+export type Album = Map<string, Buffer>;
+
+export function photoRows(album: Album, label: string, paths: string[] = []): Row[] {
+  const photos = paths.flatMap((path) => album.get(path) ?? []);
+  if (photos.length === 0) return [];
+  const cells = photos.map((photo) => ({ texts: [], photo, width: PHOTO_SIDE }));
+  return [{ cells: [labelCell(label), ...cells] }];
+}
 
 export const factRows = (facts: Fact[]): Row[] =>
   known(facts).map(([label, value]) => labelledRow(label, ['body', value]));

@@ -4,7 +4,10 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import { visibleRepair, visibleRepairs, type RepairKey } from '../repairs/access';
 import { repairJson } from '../repairs/projection';
 
-export type PrintedMessage = Pick<Message, 'kind' | 'senderName' | 'senderRole' | 'body'> & {
+export type PrintedMessage = Pick<
+  Message,
+  'kind' | 'senderName' | 'senderRole' | 'body' | 'photoPath'
+> & {
   at: Date;
 };
 
@@ -16,9 +19,16 @@ export const wholeThread = prepare((db, key: Placeholders<RepairKey>) =>
       'messages.senderName',
       'messages.senderRole',
       'messages.body',
+      'messages.photoPath',
       'messages.at',
     ])
     .orderBy('messages.position'),
+);
+
+export const thumbnails = prepare((db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key)
+    .innerJoin('photos', 'photos.repairId', 'repairs.id')
+    .select(['photos.id', 'photos.thumbnail']),
 );
 
 /** Newest first. A person's own id finds only the repairs that they booked, never their shop's. */

@@ -15,10 +15,22 @@ import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { addEvent } from './add-event';
 import { withLockedRepair, type LockedRepair } from './locked-repair';
+import { estimateEffects } from './move-effects';
 import { conflict, readRepairJson } from './queries';
 import { findShopTerms, offeredSlot } from './shop-terms';
 
-// Each change leaves a repair alone if it already has the value, so a repeat is harmless.
+/** A repeat has the value that stands and no new words. It changes nothing, so it is harmless. */
+async function saysNothingNew({ trx, repair }: LockedRepair, note: string | null | undefined) {
+  if (!note) return true;
+  const earlier = await trx
+    .selectFrom('statusEvents')
+    .select('id')
+    .where('repairId', '=', repair.id)
+    .where('note', '=', note)
+    .limit(1)
+    .execute();
+  return earlier.length > 0;
+}
 
 const onOpenRepair =
   <Change>(apply: (locked: LockedRepair, change: Change) => Promise<void>) =>
@@ -34,7 +46,12 @@ export const reschedule = onOpenRepair<Reschedule>(
   async (locked, { confirmedSlot: time, note }) => {
     const { trx, repair, now } = locked;
     if (!canReschedule(repair.status)) throw await conflict(trx, repair, 'move_not_allowed');
-    if (repair.confirmedSlot && isEqual(repair.confirmedSlot, time)) return;
+    if (
+      repair.confirmedSlot &&
+      isEqual(repair.confirmedSlot, time) &&
+      (await saysNothingNew(locked, note))
+    )
+      return;
 
     const shop = found(await findShopTerms(trx, repair));
     const confirmedSlot = offeredSlot(shop, 'confirmedSlot', time, now);
@@ -45,9 +62,9 @@ export const reschedule = onOpenRepair<Reschedule>(
 export const setEstimate = onOpenRepair<NewEstimate>(async (locked, { estimateMinor, note }) => {
   const { repair, actor } = locked;
   if (!canSetEstimate(repair.status, actor.role)) throw new Refusal('not_allowed');
-  if (estimateMinor === repair.estimateMinor) return;
+  if (estimateMinor === repair.estimateMinor && (await saysNothingNew(locked, note))) return;
 
-  const effects = { estimateMinor, estimateDecision: null };
+  const effects = estimateEffects(locked, estimateMinor);
   await addEvent(locked, { kind: 'estimate', estimateMinor, note }, effects);
 });
 
@@ -57,7 +74,7 @@ export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }
   if (!canSetReadyBy(repair.status, actor.role)) {
     throw await conflict(trx, repair, 'move_not_allowed');
   }
-  if (readyBy === repair.readyBy) return;
+  if (readyBy === repair.readyBy && (await saysNothingNew(locked, note))) return;
 
   const { first, last } = readyByRange(now, repair.shop.timezone);
   if (readyBy && (readyBy < first || readyBy > last)) {

@@ -9,6 +9,7 @@ import {
 } from '@mendlane/domain';
 import { found, invalidField, refuseField } from '../../http/refusal';
 import { randomDigits } from '../../random';
+import { attachPhotos } from '../photos/attach';
 import type { Effects } from './add-event';
 import type { LockedRepair } from './locked-repair';
 import { findShopTerms, offeredSlot } from './shop-terms';
@@ -21,8 +22,10 @@ async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise
   };
 }
 
-function checkIn({ repair: { device } }: LockedRepair, intake: Move['intake'] = {}): Effects {
-  const { serial = null, condition = null, accessories = null, photoPaths = [] } = intake;
+async function checkIn(locked: LockedRepair, intake: Move['intake'] = {}): Promise<Effects> {
+  const { device } = locked.repair;
+  const { serial = null, condition = null, accessories = null } = intake;
+  const photoPaths = await attachPhotos(locked, 'intake.photoPaths', intake.photoPaths);
   if (!serial && !condition && !accessories && photoPaths.length === 0) return {};
   return {
     intake: { serial, condition, accessories, photoPaths },
@@ -67,7 +70,10 @@ async function particularEffects(locked: LockedRepair, move: Move): Promise<Effe
 }
 
 /** An answer is tied to its amount, so it lasts only while the estimate stays the same. */
-function estimate({ repair, actor }: LockedRepair, estimateMinor: number | null = null): Effects {
+export function estimateEffects(
+  { repair, actor }: LockedRepair,
+  estimateMinor: number | null = null,
+): Effects {
   if (estimateMinor === null) return {};
   if (actor.role !== 'staff') {
     throw invalidField('estimateMinor', 'Only the shop can set an estimate.');
@@ -83,5 +89,8 @@ export async function moveEffects(locked: LockedRepair, move: Move): Promise<Eff
   const misplaced = misplacedDetail(move);
   if (misplaced) throw invalidField(misplaced.field, misplaced.problem);
 
-  return { ...estimate(locked, move.estimateMinor), ...(await particularEffects(locked, move)) };
+  return {
+    ...estimateEffects(locked, move.estimateMinor),
+    ...(await particularEffects(locked, move)),
+  };
 }

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { photoIdOf, photoPathOf } from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Trx } from '../../db/database';
+import { refuseField } from '../../http/refusal';
+import type { LockedRepair } from '../repairs/locked-repair';
+import { visiblePhotos } from './queries';
+
+interface Attachment {
+  repairId: string;
+  userId: string;
+  ownerId: string;
+  /** The request's field that names the photos. */
+  field: string;
+}
+
+interface Claim {
+  /** What the photos will be called on the repair. */
+  paths: string[];
+  /** Call once the repair's row exists. */
+  attach: () => Promise<void>;
+}
+
+async function claimPhoto(trx: Trx, attachment: Attachment, path: string) {
+  const { repairId, userId, field } = attachment;
+  const photo = await visiblePhotos(trx, attachment)
+    .select(['id', 'repairId'])
+    .where('id', '=', photoIdOf(path))
+    .where('uploaderId', '=', userId)
+    // The sweep passes over a locked photo.
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => refuseField('photo_missing', field));
+
+  if (photo.repairId === null || photo.repairId === repairId) {
+    return { path, write: trx.updateTable('photos').set({ repairId }).where('id', '=', photo.id) };
+  }
+  // A photo from another repair is copied under a new id, so that two shops share nothing.
+  const id = randomUUID();
+  const copy = sql`
+    select ${id}::uuid, ${repairId}::uuid, uploader_id, image, thumbnail, uploaded_at
+    from photos where id = ${photo.id}`;
+  const write = trx
+    .insertInto('photos')
+    .columns(['id', 'repairId', 'uploaderId', 'image', 'thumbnail', 'uploadedAt'])
+    .expression(copy);
+  return { path: photoPathOf(id), write };
+}
+
+/** Checks that the photos are the user's own, and holds them until the transaction ends. */
+export async function claimPhotos(
+  trx: Trx,
+  attachment: Attachment,
+  paths: string[] = [],
+): Promise<Claim> {
+  const claims: Awaited<ReturnType<typeof claimPhoto>>[] = [];
+  for (const path of paths) claims.push(await claimPhoto(trx, attachment, path));
+  return {
+    paths: claims.map(({ path }) => path),
+    async attach() {
+      for (const { write } of claims) await write.execute();
+    },
+  };
+}
+
+/** Attaches the actor's photos to an open repair, and gives their paths on it. */
+export async function attachPhotos(
+  { trx, repair, actor }: LockedRepair,
+  field: string,
+  paths?: string[],
+): Promise<string[]> {
+  const attachment = { repairId: repair.id, ownerId: repair.ownerId, userId: actor.id, field };
+  const claim = await claimPhotos(trx, attachment, paths);
+  await claim.attach();
+  return claim.paths;
+}

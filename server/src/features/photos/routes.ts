@@ -1,0 +1,63 @@
+import { photoPathOf, photoQuerySchema, uploadedPhotoSchema } from '@mendlane/domain';
+import * as z from 'zod';
+import { found } from '../../http/refusal';
+import { answers, idParams } from '../../http/schemas';
+import type { App } from '../../http/types';
+import type { Services } from '../../services';
+import { ownerOf } from '../repairs/access';
+import { findPhoto } from './queries';
+import { sweepLoosePhotos } from './sweep';
+import { uploadPhoto } from './upload';
+import { acceptUploads, readUpload, uploadForm } from './upload-form';
+import { withUploadTurn } from './upload-turns';
+
+const JPEG = 'image/jpeg';
+const tags = ['Photos'];
+
+export function photoRoutes(app: App, services: Services): void {
+  sweepLoosePhotos(app, services);
+
+  // In a scope of its own, since every other route takes JSON alone.
+  void app.register(async (scope: App) => {
+    await acceptUploads(scope);
+    scope.post(
+      '/photos',
+      {
+        schema: {
+          summary: 'Upload a photo, to attach to a booking, a message or an intake',
+          tags,
+          ...uploadForm,
+          response: answers({ 200: uploadedPhotoSchema, 201: uploadedPhotoSchema }),
+        },
+      },
+      (request, reply) =>
+        withUploadTurn(request.caller.id, async () => {
+          const upload = await readUpload(request);
+          const { created } = await uploadPhoto(services, request.caller.id, upload);
+          reply.code(created ? 201 : 200);
+          return { path: photoPathOf(upload.id) };
+        }),
+    );
+  });
+
+  app.get(
+    '/photos/:id',
+    {
+      schema: {
+        summary: 'Read a photo, or its thumbnail',
+        tags,
+        params: idParams,
+        querystring: photoQuerySchema,
+        response: {
+          ...answers({}),
+          200: { description: 'A JPEG', content: { [JPEG]: { schema: z.unknown() } } },
+        },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const key = { id: params.id, userId: caller.id, ownerId: ownerOf(caller) };
+      const { jpeg } = found(await findPhoto[query.size](services.db, key));
+      return reply.type(JPEG).send(jpeg);
+    },
+  );
+}

@@ -1,0 +1,64 @@
+import multipart from '@fastify/multipart';
+import { idField, LIMITS } from '@mendlane/domain';
+import * as z from 'zod';
+import { invalidField, Refusal, refuseField } from '../../http/refusal';
+import type { App, Request } from '../../http/types';
+
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+const HOW_TO_SEND = { message: 'Send multipart/form-data with one id and one photo.' };
+
+export interface Upload {
+  id: string;
+  photo: Buffer;
+}
+
+/** For the API's description only: the form is a stream, which `readUpload` checks. */
+export const uploadForm = {
+  consumes: ['multipart/form-data'],
+  body: z.unknown().meta({
+    type: 'object',
+    required: ['id', 'photo'],
+    properties: {
+      id: { type: 'string', format: 'uuid' },
+      photo: { type: 'string', contentMediaType: 'image/jpeg' },
+    },
+  }),
+};
+
+export async function acceptUploads(scope: App): Promise<void> {
+  await scope.register(multipart, {
+    limits: { files: 1, fields: 1, fieldSize: 100, fileSize: LIMITS.photoBytes },
+  });
+  // Any other type reaches `readUpload` unread, to be told what to send.
+  scope.addContentTypeParser('*', (_request, _body, done) => {
+    done(null);
+  });
+}
+
+async function readParts(request: Request) {
+  const parts = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) {
+      parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    throw tooLarge
+      ? refuseField('photo_too_large', 'photo')
+      : new Refusal('bad_request', HOW_TO_SEND);
+  }
+  return parts;
+}
+
+export async function readUpload(request: Request): Promise<Upload> {
+  if (!request.isMultipart()) throw new Refusal('unsupported_type', HOW_TO_SEND);
+  if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
+    throw refuseField('photo_too_large', 'photo');
+  }
+  const parts = await readParts(request);
+  const id = idField.safeParse(parts.get('id')).data;
+  if (!id) throw invalidField('id', 'Give the photo a UUID.');
+  const photo = parts.get('photo');
+  if (!Buffer.isBuffer(photo)) throw invalidField('photo', 'Attach the photo as a file.');
+  return { id, photo };
+}
