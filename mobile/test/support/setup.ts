@@ -1,3 +1,4 @@
+import './formData';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -8,7 +9,6 @@ import { device } from './device';
 import { server } from './server';
 
 axios.defaults.adapter = server.adapter;
-globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 jest.mock('../../global.css', () => ({}));
 jest.mock('expo-constants', () => ({
