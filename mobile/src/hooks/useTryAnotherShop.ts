@@ -1,27 +1,35 @@
 import { useServices } from '@context/ServicesContext';
+import type { Repair } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { BookingDraft } from '@/lib/bookingDraft';
-import { toastSuccess } from '@/lib/toast';
+import { toastFailure, toastSuccess } from '@/lib/toast';
 import { useStoredDraft } from './useBookingDraft';
 import { useShopFilters } from './useShopFilters';
 
-/** Opens the shops that repair this kind of device, with a booking ready filled in. */
-export function useTryAnotherShop() {
-  const { t } = useTranslation();
+/** Opens the shops that repair a draft's kind of device, with that draft ready for any of them. */
+export function useFindShopFor(): (draft: BookingDraft) => void {
   const navigation = useNavigation();
   const { replace } = useStoredDraft('plain');
   const filters = useShopFilters();
+  return ({ device, issue, photoPaths, replaces }) => {
+    replace({ device, issue, photoPaths, replaces });
+    if (device?.kind) filters.change({ kind: device.kind });
+    navigation.navigate('CustomerHome', { screen: 'Shops' }, { pop: true });
+  };
+}
+
+export function useTryAnotherShop() {
+  const { t } = useTranslation();
   const { keptPhotos } = useServices();
+  const findShopFor = useFindShopFor();
   return useMutation({
-    mutationFn: async ({ device, issue, photoPaths = [], replaces }: BookingDraft) => {
-      replace({ device, issue, photoPaths: await keptPhotos.copy(photoPaths), replaces });
-      if (device?.kind) {
-        filters.change({ kind: device.kind });
-        toastSuccess(t('repair.elsewhere.ready'));
-      }
-      navigation.navigate('CustomerHome', { screen: 'Shops' }, { pop: true });
+    mutationFn: (repair: Repair) => keptPhotos.copy(repair.photoPaths),
+    onSuccess: (copies, { device, issue, photoPaths }) => {
+      findShopFor({ device, issue, photoPaths: copies });
+      if (copies.length < photoPaths.length) toastFailure(t('repair.elsewhere.photosLeft'));
+      else toastSuccess(t('repair.elsewhere.ready'));
     },
   });
 }

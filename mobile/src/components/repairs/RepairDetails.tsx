@@ -35,7 +35,14 @@ export function RepairDetails({ repair }: { repair: Repair }) {
         {intake?.accessories ? (
           <DetailRow label={t('intake.accessories')} value={intake.accessories} />
         ) : null}
-        <Photos paths={intake?.photoPaths ?? []} />
+        {intake?.photoPaths?.length ? (
+          <>
+            <Text variant="label" weight="regular" color="muted">
+              {t('repair.intakePhotos')}
+            </Text>
+            <Photos paths={intake.photoPaths} />
+          </>
+        ) : null}
       </Card>
     </Section>
   );

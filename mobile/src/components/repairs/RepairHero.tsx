@@ -35,16 +35,16 @@ interface DeviceProps {
 export function DeviceHero({ device, subtitle, status, stage }: DeviceProps) {
   return (
     <Hero>
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-32">
-          <Text variant="heading" color="white" headingLevel={2}>
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="heading" color="white" headingLevel={2} className="grow basis-32">
             {deviceName(device)}
           </Text>
-          <Text variant="meta" color="frost">
-            {subtitle}
-          </Text>
+          <HeroPill label={status} />
         </View>
-        <HeroPill label={status} />
+        <Text variant="meta" color="frost">
+          {subtitle}
+        </Text>
       </View>
       <Stepper stage={stage} />
     </Hero>

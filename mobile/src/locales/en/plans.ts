@@ -4,7 +4,7 @@ export const plans = {
   reschedule: {
     action: 'Reschedule',
     title: 'Choose a new drop-off',
-    current: 'Now {{slot}}',
+    current: 'Currently {{slot}}',
     slot: 'New drop-off',
     choose: 'Choose a different time.',
     done: 'Drop-off moved',

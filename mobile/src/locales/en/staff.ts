@@ -22,6 +22,7 @@ export const bench = {
     title: 'Waiting for the customer',
     text: 'The repair can move on once they reply, or you record their answer.',
     record: 'Record an answer',
+    needsConnection: 'Recording an answer needs a connection.',
     help: 'It appears in the thread as recorded by you.',
     recorded_answer: 'They answered',
     unreachable: 'Could not be reached',

@@ -3,12 +3,12 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
-import { useTryAnotherShop } from '@/hooks/useTryAnotherShop';
+import { useFindShopFor } from '@/hooks/useTryAnotherShop';
 
 export function ShopGone() {
   const { t } = useTranslation();
   const { draft } = useBookingDraft();
-  const tryAnotherShop = useTryAnotherShop();
+  const findShopFor = useFindShopFor();
   return (
     <Screen title={t('booking.title')}>
       <EmptyState
@@ -20,8 +20,8 @@ export function ShopGone() {
         <Button
           label={t('booking.gone.action')}
           icon="arrow-forward"
-          busy={tryAnotherShop.isPending}
-          onPress={() => tryAnotherShop.mutate(draft)}
+
+          onPress={() => findShopFor(draft)}
         />
       </EmptyState>
     </Screen>

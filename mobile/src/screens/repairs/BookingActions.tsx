@@ -21,7 +21,7 @@ export function BookingActions({ repair }: { repair: Repair }) {
         {movable && (
           <Button
             look="secondary"
-            leadingIcon="time-outline"
+
             label={t('plans.reschedule.action')}
             disabled={offline}
             onPress={() => setRescheduling(true)}

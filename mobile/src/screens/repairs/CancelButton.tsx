@@ -12,7 +12,7 @@ export function CancelButton({ repairId, disabled }: { repairId: string; disable
     <>
       <Button
         look="caution"
-        leadingIcon="close-circle-outline"
+
         label={t('repair.cancel.action')}
         disabled={disabled}
         onPress={() => setConfirming(true)}

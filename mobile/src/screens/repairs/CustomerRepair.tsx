@@ -36,6 +36,12 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
       <BookingActions repair={repair} />
     </VisitCard>
   );
+  const preparations = isUpcoming(repair) && (
+    <>
+      <BeforeYouGo />
+      <NotificationOffer />
+    </>
+  );
   return (
     <>
       <Screen
@@ -59,13 +65,9 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
         <EstimateCard repair={repair} />
         <WorkSummary repair={repair} />
+        {celebrating && preparations}
         {visitIsNext && visit}
-        {isUpcoming(repair) && (
-          <>
-            <NotificationOffer />
-            <BeforeYouGo />
-          </>
-        )}
+        {!celebrating && preparations}
         <FollowsRow repair={repair} />
         <Timeline repair={repair} now={now} />
         <RepairDetails repair={repair} />
