@@ -17,13 +17,20 @@ export interface ApiClient {
   patch: <Answer>(path: string, body: object) => Promise<Answer>;
 }
 
+async function encode(body: object) {
+  const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
+  const type = encoded.headers.get('content-type') ?? '';
+  return { type, bytes: Buffer.from(await encoded.arrayBuffer()) };
+}
+
 export function createApiClient({ origin, ca }: Endpoint, token?: string): ApiClient {
   const send: ApiClient['send'] = async (method, path, body) => {
+    const payload = body && (await encode(body));
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(body && { 'content-type': 'application/json' }),
+      ...(payload && { 'content-type': payload.type }),
     };
-    const call = request(new URL(path, origin), { method, ca, headers }).end(JSON.stringify(body));
+    const call = request(new URL(path, origin), { method, ca, headers }).end(payload?.bytes);
     const [answer] = (await once(call, 'response')) as [IncomingMessage];
     const content = await text(answer);
     const isJson = content && answer.headers['content-type']?.includes('json');

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { Booking, ReadMark, Repair, Role, Shop } from '@mendlane/domain';
+import {
+  addDaysToDate,
+  dateInZone,
+  listSlots,
+  type Booking,
+  type ReadMark,
+  type Repair,
+  type Role,
+  type Shop,
+} from '@mendlane/domain';
+import { addHours } from 'date-fns';
 import type { Person } from '../accounts';
+import { uploadPhotos } from './photos/upload';
 import type { SampleDevice, Step, Story } from './stories/story';
 import { planStory } from './timetable';
 
@@ -33,23 +44,36 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
       device: { ...device, id: idOf(device) },
       follows: follows && { repairId: idOf(follows.story), reason: follows.reason },
       issue: story.issue,
+      photoPaths: await uploadPhotos(customer, story.photos),
       preferredSlot: story.anyTime ? null : dropOff.toISOString(),
     } satisfies Booking);
   }
 
-  async function take(person: Person, { by, after, ...body }: Step) {
+  async function take(person: Person, { by, after, photo, ...body }: Step) {
+    const photoPaths = await uploadPhotos(person, photo && [photo]);
     if ('addendum' in body) {
       await person.post(`${path}/addenda`, { id: randomUUID(), body: body.addendum });
+    } else if ('readyInDays' in body) {
+      const readyBy = addDaysToDate(dateInZone(now, shop.timezone), body.readyInDays);
+      await person.post(`${path}/ready-by`, { readyBy });
+    } else if ('postponeHours' in body) {
+      const [confirmedSlot] = listSlots(shop, addHours(dropOff, body.postponeHours));
+      await person.post(`${path}/reschedule`, { confirmedSlot, note: body.note });
     } else if ('decision' in body) {
       await person.post(`${path}/estimate/answer`, body);
     } else if ('body' in body) {
-      await person.post(`${path}/messages`, { ...body, id: randomUUID() });
+      await person.post(`${path}/messages`, {
+        ...body,
+        id: randomUUID(),
+        photoPath: photoPaths[0],
+      });
     } else if (body.to === 'collected') {
       const { pickupCode } = await (await cast.customer()).get<Repair>(path);
       await person.post(`${path}/status`, { ...body, pickupCode });
     } else {
       const confirmedSlot = body.to === 'accepted' ? dropOff : undefined;
-      await person.post(`${path}/status`, { ...body, confirmedSlot });
+      const intake = body.intake && { ...body.intake, photoPaths };
+      await person.post(`${path}/status`, { ...body, confirmedSlot, intake });
     }
   }
 

@@ -19,6 +19,7 @@ export const ACTIVE: Story[] = [
       {
         to: 'checked_in',
         after: 7,
+        photo: 'dentedLid',
         intake: {
           serial: DEVICES.macbook.serial,
           condition: 'Small dent on the lid.',
@@ -34,9 +35,10 @@ export const ACTIVE: Story[] = [
         after: 0.5,
       },
       { to: 'diagnosing', after: 2 },
+      { body: 'This is the board, just behind the ports.', photo: 'corrodedBoard', after: 2.5 },
       {
         to: 'info_needed',
-        after: 3,
+        after: 0.5,
         note: 'There’s some corrosion by the left ports. Has anything been spilled on it, and if so, what?',
       },
     ],
@@ -47,6 +49,7 @@ export const ACTIVE: Story[] = [
     device: DEVICES.phone,
     issue:
       'Dropped on the subway stairs. The glass is shattered and the bottom third doesn’t respond to touch.',
+    photos: ['phoneAtHome'],
     daysAgo: 0.05,
     unread: true,
     steps: [
@@ -54,6 +57,7 @@ export const ACTIVE: Story[] = [
       {
         to: 'checked_in',
         after: 6,
+        photo: 'phoneOnBench',
         intake: { serial: DEVICES.phone.serial, condition: 'Front glass shattered. Back intact.' },
       },
       ...agreedAt(24900, 'The frame is straight, so it only needs a display.'),
@@ -86,6 +90,7 @@ export const ACTIVE: Story[] = [
       { body: 'Two pins in the USB-C port are bent, so it needs a new one. Shall we go ahead?' },
       approves(8500),
       { to: 'repairing', note: 'Replacing the USB-C port.' },
+      { readyInDays: 2, after: 0.5 },
     ],
   },
   {
@@ -124,6 +129,7 @@ export const ACTIVE: Story[] = [
         estimateMinor: 11900,
         note: 'The battery is in stock. Back up before you come.',
       },
+      { by: 'customer', postponeHours: 2, note: 'A meeting has moved, so I’ll come later.' },
     ],
   },
   {

@@ -43,6 +43,7 @@ export const OLDER_HISTORY: Story[] = [
         intake: { condition: 'No power. Mist behind the camera glass.' },
       },
       ...agreedAt(21000, 'One power rail is shorted. The storage looks unharmed.'),
+      { body: 'This is what the water left. We’re cleaning it now.', photo: 'corrodedBoard' },
       { body: 'Good news: it starts, and your photos are all there.', after: 12 },
       { by: 'customer', body: 'You have made my week.', after: 0.5 },
       {

@@ -7,11 +7,23 @@ import type {
   TypedDevice,
 } from '@mendlane/domain';
 import type { CUSTOMERS } from '../people';
+import type { SamplePhoto } from '../photos/upload';
 
 export type SampleDevice = Omit<TypedDevice, 'id'>;
 
-/** A move, a message or an answer to an estimate, in the API's own words, or an addendum. */
-export type Step = (Move | Omit<NewMessage, 'id'> | EstimateAnswer | { addendum: string }) & {
+type Action =
+  | Move
+  | Omit<NewMessage, 'id'>
+  | EstimateAnswer
+  | { addendum: string }
+  /** Counted from today. */
+  | { readyInDays: number }
+  /** Moves the drop-off to the first slot that is at least this much later. */
+  | { postponeHours: number; note: string };
+
+export type Step = Action & {
+  /** Goes with a message or a check-in. */
+  photo?: SamplePhoto;
   /** Staff, unless it says otherwise. */
   by?: Role;
   /** Opening hours since the step before. One, unless it says otherwise. */
@@ -24,6 +36,7 @@ export interface Story {
   /** Stories that share this object are about the same device. */
   device: SampleDevice;
   issue: string;
+  photos?: SamplePhoto[];
   follows?: { story: Story; reason: RecordLink['reason'] };
   /** Booked with no preferred slot. */
   anyTime?: true;
