@@ -4,7 +4,10 @@ import type { Paper } from './paper';
 const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 // A property in Node 20, and a method in later versions.
-type ZonedLocale = Intl.Locale & { timeZones?: string[]; getTimeZones?: () => string[] };
+type ZonedLocale = Intl.Locale & {
+  timeZones?: string[];
+  getTimeZones?: () => string[] | undefined;
+};
 
 const LETTER_ZONES = new Set(
   LETTER_COUNTRIES.flatMap((region) => {

@@ -6,7 +6,7 @@ import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 
 type EventRow = Insertable<Tables['statusEvents']>;
-type NewEvent = Pick<EventRow, 'kind' | 'note' | 'confirmedSlot' | 'estimateMinor'> &
+type NewEvent = Pick<EventRow, 'kind' | 'note' | 'confirmedSlot' | 'estimateMinor' | 'readyBy'> &
   Partial<Pick<EventRow, 'to'>>;
 
 /** What an event sets on its repair. */
