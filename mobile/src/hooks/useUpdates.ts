@@ -1,10 +1,11 @@
 import { useAccountData, useUser } from '@context/SessionContext';
 import type { Role } from '@mendlane/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { markRead } from '@/api/repairs';
 import { extentOf, listUpdates, recentOrUnread, type Update } from '@/lib/updates';
+import { withMessages } from '@/offline/merge';
 import type { Loadable } from './loadable';
 
 const MARKS_AT_ONCE = 4;
@@ -25,17 +26,17 @@ export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
   const error = useStore(syncStatus, (status) => status.error);
   const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
   const repairs = useStore(replica.store, (state) => state.repairs);
-  // After a restart threads come from disk one by one, and the list need not be redone for each.
-  const threads = useDeferredValue(useStore(replica.store, (state) => state.threads));
+  const held = useStore(replica.store, (state) => state.threads);
   const listed = useMemo(() => recentOrUnread(repairs), [repairs]);
 
-  useQuery({
-    queryKey: ['updateThreads'],
-    queryFn: () => Promise.allSettled(listed.map((repair) => replica.completeThread(repair))),
-    enabled: known,
+  // After a restart most threads are on disk alone. One read brings them all.
+  const { data: saved } = useQuery({
+    queryKey: ['savedMessages'],
+    queryFn: replica.savedMessages,
     staleTime: 0,
     gcTime: 0,
   });
+  const threads = useMemo(() => withMessages(held, saved ?? []), [held, saved]);
 
   const data = useMemo(
     () => (known ? listUpdates(listed, threads, side) : undefined),

@@ -91,5 +91,12 @@ export function createReplica({ saved, fetchThread }: Parts) {
     void saved.savePosition(position);
   }
 
-  return { store, restoring: restore(), accept, completeThread, applyPage };
+  return {
+    store,
+    restoring: restore(),
+    accept,
+    completeThread,
+    applyPage,
+    savedMessages: saved.messages,
+  };
 }

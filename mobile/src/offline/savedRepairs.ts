@@ -35,6 +35,8 @@ export function savedRepairs(cache: Cache, role: Role | null) {
     thread: (repairId: string) =>
       cache.bodies<Message>('select body from messages where repair_id = ?', repairId),
 
+    messages: () => cache.bodies<Message>('select body from messages'),
+
     save: (repairs: Repair[], messages: Message[]) =>
       cache.write(async (sqlite) => {
         const batches = [

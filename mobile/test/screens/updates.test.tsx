@@ -73,7 +73,7 @@ test('a colleague’s move is no news, and several requests make one toast', asy
 
   await arrive([1, 2].map(() => aRepair({ seen: seenUpTo(0), unread: 1 })));
   fireEvent.press(await screen.findByRole('link', { name: /2 new updates/ }));
-  expect(await screen.findAllByText('New request')).toHaveLength(2);
+  expect(await screen.findAllByLabelText('Unread')).toHaveLength(2);
 });
 
 test('what the push gateway delivers triggers a sync', async () => {
