@@ -4,9 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { QueryResultRow } from 'pg';
 import type { Service } from '../../dev/accounts';
+import type { Endpoint } from '../../dev/api-client';
 import { startMailCatcher, type MailCatcher } from '../../dev/mail-catcher';
 import { probePort } from '../../dev/ports';
-import { startServerProcess } from '../../dev/server-process';
+import { startServerProcess, type ServerProcess } from '../../dev/server-process';
 import { runSql } from '../../dev/sql';
 import { ensureTlsFiles, type TlsFiles } from '../../dev/tls-files';
 import { startTestPostgres, type TestPostgres } from './postgres';
@@ -21,6 +22,8 @@ export interface Stack extends Service {
   stopServer: (signal?: NodeJS.Signals) => Promise<void>;
   startServer: () => Promise<void>;
   restartServer: () => Promise<void>;
+  /** Starts another server process on the same database. */
+  addServer: () => Promise<Endpoint & Pick<ServerProcess, 'stop'>>;
   /** Forgets every person, shop, repair and mail. */
   reset: () => Promise<void>;
   destroy: () => Promise<void>;
@@ -52,6 +55,7 @@ export async function startStack(): Promise<Stack> {
   const serverLog: string[] = [];
   const launch = () => startServerProcess(setup, (line) => serverLog.push(line));
   let server = await launch();
+  const added: ServerProcess[] = [];
 
   const stack: Stack = {
     origin: setup.publicUrl,
@@ -68,13 +72,19 @@ export async function startStack(): Promise<Stack> {
       server = await launch();
     },
     restartServer: () => stack.stopServer().then(stack.startServer),
+    async addServer() {
+      const own = { ...setup, port: await probePort(0) };
+      const another = await startServerProcess(own, (line) => serverLog.push(line));
+      added.push(another);
+      return { origin: `https://localhost:${own.port}`, ca: tls.ca, stop: another.stop };
+    },
     async reset() {
       await stack.sql(EMPTY_TABLES);
       mail.clear();
       serverLog.length = 0;
     },
     async destroy() {
-      await server.stop();
+      await Promise.all([server, ...added].map((running) => running.stop()));
       await Promise.all([mail.stop(), database.destroy(), rm(folder, { recursive: true })]);
     },
   };
