@@ -1,6 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { LIMITS } from '@mendlane/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheetIOS, Platform } from 'react-native';
@@ -19,6 +19,7 @@ interface Options {
 }
 
 const SOURCES: PhotoSource[] = ['camera', 'library'];
+const PREPARING = { mutationKey: ['preparePhotos'] };
 const STATED_LIMITS = { most: LIMITS.photos, megabytes: LIMITS.photoBytes / 2 ** 20 };
 
 /** One at a time, as a decoded photo is large. One that fails does not cost the others. */
@@ -38,6 +39,9 @@ async function keepEach(uris: string[], room: number, keptPhotos: KeptPhotos) {
   return { paths, problem };
 }
 
+/** A form that is sent meanwhile would go without the photos that were just picked. */
+export const usePreparingPhotos = (): boolean => useIsMutating(PREPARING) > 0;
+
 export function usePhotoPicker({ room, onPicked, onProblem }: Options) {
   const { t } = useTranslation();
   const { keptPhotos } = useServices();
@@ -47,6 +51,7 @@ export function usePhotoPicker({ room, onPicked, onProblem }: Options) {
   const access = useQuery({ queryKey: ['photoAccess'], queryFn: readPhotoAccess, staleTime: 0 });
 
   const keep = useMutation({
+    ...PREPARING,
     mutationFn: (uris: string[]) => keepEach(uris, room, keptPhotos),
     onSuccess: ({ paths, problem }) => {
       if (paths.length > 0) onPicked(paths);

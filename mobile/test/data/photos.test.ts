@@ -23,11 +23,13 @@ async function startApp() {
 const contentsOf = (uri: string | null) => new File(uri ?? '').text();
 
 describe('a kept photo', () => {
-  test('is sent under its own id, even once the cache folder has been emptied', async () => {
-    const { keptPhotos } = await startApp();
-    const path = await keptPhotos.keep(JPEG);
+  test('is sent under its own id, after an emptied cache folder and a restart', async () => {
+    const first = await startApp();
+    const path = await first.keptPhotos.keep(JPEG);
+    first.quit();
     for (const entry of Paths.cache.list()) entry.delete();
 
+    const { keptPhotos } = await startApp();
     await keptPhotos.upload(path);
     const [{ body }] = server.calls(UPLOAD);
     expect(photoPathOf(body.id)).toBe(path);
