@@ -47,10 +47,11 @@ export const estimateFormSchema = ({ estimateMinor, currency }: Repair) =>
     .object({ estimate: z.string(), note: newEstimateSchema.shape.note })
     .transform(({ estimate, note }, context) => {
       const amount = readMoney(estimate, currency);
-      if (amount.ok && amount.value !== estimateMinor) return { estimateMinor: amount.value, note };
-      const message = amount.ok ? t('plans.estimate.same') : amount.problem;
-      context.addIssue({ code: 'custom', path: ['estimate'], message });
-      return z.NEVER;
+      if (!amount.ok || amount.value === estimateMinor) {
+        const message = amount.ok ? t('plans.estimate.same') : amount.problem;
+        context.addIssue({ code: 'custom', path: ['estimate'], message });
+      }
+      return { estimateMinor: amount.ok ? amount.value : 0, note };
     });
 
 /** The sum of the amounts that can be read so far. */

@@ -53,7 +53,7 @@ test('the system’s calendar jumps to an open day, and explains a closed one', 
     act(async () =>
       (picker as jest.Mock).mock.lastCall[0].onValueChange({}, new Date(`${date}T12:00`)),
     );
-  await reachIssue({ closures: [{ from: closed, to: closed }] });
+  await reachIssue({ closures: [{ from: closed, to: closed, reason: null }] });
   await press('Pick a date');
   await press(/^Jump to a day/);
 

@@ -35,7 +35,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
         {intake?.accessories ? (
           <DetailRow label={t('intake.accessories')} value={intake.accessories} />
         ) : null}
-        {intake?.photoPaths?.length ? (
+        {intake?.photoPaths.length ? (
           <>
             <Text variant="label" weight="regular" color="muted">
               {t('repair.intakePhotos')}
