@@ -23,6 +23,7 @@ export function photoRoutes(app: App, services: Services): void {
     scope.post(
       '/photos',
       {
+        validatorCompiler: () => () => true,
         schema: {
           summary: 'Upload a photo, to attach to a booking, a message or an intake',
           tags,

@@ -15,14 +15,7 @@ export interface Upload {
 /** For the API's description only: the form is a stream, which `readUpload` checks. */
 export const uploadForm = {
   consumes: ['multipart/form-data'],
-  body: z.unknown().meta({
-    type: 'object',
-    required: ['id', 'photo'],
-    properties: {
-      id: { type: 'string', format: 'uuid' },
-      photo: { type: 'string', contentMediaType: 'image/jpeg' },
-    },
-  }),
+  body: z.object({ id: idField, photo: z.file().mime('image/jpeg') }),
 };
 
 export async function acceptUploads(scope: App): Promise<void> {
@@ -55,6 +48,8 @@ export async function readUpload(request: Request): Promise<Upload> {
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
     throw refuseField('photo_too_large', 'photo');
   }
+  // The parser would wait for ever on a client that has already hung up.
+  if (request.raw.destroyed) throw new Refusal('bad_request');
   const parts = await readParts(request);
   const id = idField.safeParse(parts.get('id')).data;
   if (!id) throw invalidField('id', 'Give the photo a UUID.');
