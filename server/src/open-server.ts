@@ -66,6 +66,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   async function disconnect() {
     await stopTimetables?.();
     await jobs.stop();
+    mailer.close?.();
     await changes.stop();
     await pool.end();
   }

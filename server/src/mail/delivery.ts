@@ -11,6 +11,8 @@ export interface Mail {
 /** `send` settles once the next server has taken the mail, and rejects if it has not. */
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
+  /** Lets go of any connections that are kept open between mails. */
+  close?: () => void;
 }
 
 /** The same promise for a text message to an E.164 number. No vendor is wired in. */

@@ -6,6 +6,8 @@ import type { Mailer } from './delivery';
 import { parseSmtpUrl } from './url';
 
 const PATIENCE_MS = 15_000;
+/** More than the repair mails use at once, so that a sign-in code never waits behind them. */
+const CONNECTIONS = 10;
 
 export const smtpOptions = (url: string) => ({
   ...parseSmtpUrl(url),
@@ -29,7 +31,12 @@ export const smtpFault = ({ host, port }: { host: string; port: number }, cause:
 
 export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const options = smtpOptions(settings.SMTP_URL);
-  const transport = createTransport(options);
+  const transport = createTransport({
+    ...options,
+    pool: true,
+    maxConnections: CONNECTIONS,
+    maxRequeues: 1,
+  });
   return {
     async send(mail) {
       const headers = { 'Auto-Submitted': 'auto-generated' };
@@ -38,6 +45,9 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
       } catch (cause) {
         throw smtpFault(options, cause);
       }
+    },
+    close() {
+      transport.close();
     },
   };
 }
