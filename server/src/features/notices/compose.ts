@@ -86,7 +86,7 @@ function toMail(publicUrl: string, { notice, repair }: Due, wording: Wording): M
       ([label, value]) => (value ? [{ label, value }] : []),
     ),
     button: { label: button, url: link.href },
-    footnote: `You get this because ${reason}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn notifications off under Profile.`,
+    footnote: `You get this because ${reason}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.`,
   });
   return { ...letter, attachments, messageId: `<${notice.id}@${link.hostname}>` };
 }
