@@ -17,6 +17,8 @@ async function startApp() {
   const { result, unmount } = await renderData(() => ({ ...useServices(), leave: useSignOut() }), {
     user: aUser(),
   });
+  // Or a restart would share the connection with writes that the first run still has queued.
+  await act(() => result.current.database.run(async () => undefined));
   return { ...result.current, quit: unmount };
 }
 
