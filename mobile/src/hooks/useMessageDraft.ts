@@ -18,9 +18,9 @@ export function useMessageDraft(repairId: string) {
   const draft = stored.id === handedOver ? NO_DRAFT : stored;
   const { data: message, error } = newMessageSchema.safeParse(draft);
 
-  function revise(change: (latest: MessageDraft) => MessageDraft) {
+  function revise(revision: (latest: MessageDraft) => MessageDraft) {
     if (session.store.getState().data?.outbox !== outbox) return;
-    store(change(draftSchema.catch(NO_DRAFT).parse(settings.store.getState().values[key])));
+    store(revision(draftSchema.catch(NO_DRAFT).parse(settings.store.getState().values[key])));
   }
 
   function send() {
@@ -29,12 +29,21 @@ export function useMessageDraft(repairId: string) {
     setHandedOver(draft.id);
     outbox.add({ kind: 'message', payload: { repairId, message } }).then(
       () => revise((latest) => (latest.id === draft.id ? NO_DRAFT : latest)),
-      (cause: Error) => {
+      (cause: unknown) => {
         revise((latest) => (latest.id === draft.id ? latest : withTakenBack(latest, message)));
         setHandedOver(undefined);
-        setFailure(cause);
+        setFailure(cause instanceof Error ? cause : new Error(String(cause)));
       },
     );
+  }
+
+  function change(changes: Partial<MessageDraft>) {
+    revise((latest) => {
+      const queued = outbox.store.getState().items.some(({ id }) => id === latest.id);
+      const current = queued || latest.id === handedOver ? NO_DRAFT : latest;
+      // Changed words get a new id, or the server would take them for a repeat.
+      return { ...current, ...changes, id: newId() };
+    });
   }
 
   async function takeBack(id: string) {
@@ -50,12 +59,6 @@ export function useMessageDraft(repairId: string) {
     canSend: message !== undefined,
     send,
     takeBack,
-    // Changed words get a new id, or the server would take them for a repeat.
-    change: (changes: Partial<MessageDraft>) =>
-      revise((latest) => ({
-        ...(latest.id === handedOver ? NO_DRAFT : latest),
-        ...changes,
-        id: newId(),
-      })),
+    change,
   };
 }

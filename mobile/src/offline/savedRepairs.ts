@@ -1,5 +1,4 @@
 import { isClosed, type Message, type Repair, type Role } from '@mendlane/domain';
-import { hasUnreadAddendum } from '@/lib/recordFacts';
 import type { Cache } from './cache';
 
 export type SavedRepairs = ReturnType<typeof savedRepairs>;
@@ -27,7 +26,7 @@ const SAVE_MESSAGES = `
 export function savedRepairs(cache: Cache, role: Role | null) {
   // A shop's records grow without end, so they stay on the server once they are read.
   const keeps = (repair: Repair) =>
-    role === 'customer' || !isClosed(repair.status) || hasUnreadAddendum(repair);
+    role === 'customer' || !isClosed(repair.status) || repair.unread > 0;
 
   return {
     all: () => cache.bodies<Repair>('select body from repairs'),
