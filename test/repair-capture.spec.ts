@@ -69,6 +69,7 @@ test('each new estimate needs a new answer', async ({ given, open }) => {
 
   await makeMove(staff, 'Diagnose', { 'Price estimate (USD)': '89' });
   await button(customer, 'Approve').click();
+  await button(customer, /earlier updates/).click();
   await expect(control(customer, 'list', 'Timeline')).toContainText(
     /Estimate approved.*\$89\.00.*Estimate declined.*\$120\.00/,
   );

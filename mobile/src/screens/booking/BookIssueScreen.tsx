@@ -11,6 +11,7 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useNow } from '@/hooks/useNow';
+import { usePreparingPhotos } from '@/hooks/usePhotoPicker';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 import { BookingGate } from './BookingGate';
@@ -21,6 +22,7 @@ function IssueStep({ shop }: { shop: Shop }) {
   const navigation = useNavigation();
   const now = useNow();
   const { draft, update, params } = useBookingDraft();
+  const preparingPhotos = usePreparingPhotos();
   const issue = draft.issue ?? '';
   const problem = bookingSchema.shape.issue.safeParse(issue).error?.issues[0]?.message;
   const preferredSlot = stillOffered(draft.preferredSlot, shop, now);
@@ -37,6 +39,7 @@ function IssueStep({ shop }: { shop: Shop }) {
         <Button
           label={t('common.next')}
           icon="arrow-forward"
+          busy={preparingPhotos}
           disabled={problem !== undefined}
           onPress={next}
         />

@@ -13,6 +13,7 @@ import { useBookingDraft } from '@/hooks/useBookingDraft';
 import { useFreshBooking } from '@/hooks/useCelebration';
 import { useDevices } from '@/hooks/useDevices';
 import { useOutboxActions, useQueueBooking } from '@/hooks/useOutbox';
+import { usePreparingPhotos } from '@/hooks/usePhotoPicker';
 import { linkOf } from '@/lib/bookingDraft';
 import { formatSlot } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
@@ -25,6 +26,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
   const { draft, clear, params } = useBookingDraft();
   const book = useQueueBooking();
+  const preparingPhotos = usePreparingPhotos();
   const outbox = useOutboxActions();
   const [, setFreshBooking] = useFreshBooking();
   const device = useDevices().data?.find(({ id }) => id === draft.device?.id) ?? draft.device;
@@ -64,7 +66,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
           <Button
             label={t('booking.review.submit')}
             icon="checkmark"
-            busy={book.isPending}
+            busy={book.isPending || preparingPhotos}
             onPress={() => book.mutate({ booking, shop }, { onSuccess })}
           />
         </>
