@@ -3,7 +3,7 @@ import { found, Refusal } from '../../http/refusal';
 import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
-import { attachPhotos } from '../photos/attach';
+import { attachPhotos } from '../repairs/attach-photos';
 import { addMessage } from '../repairs/add-message';
 import { withLockedRepair } from '../repairs/locked-repair';
 import { conflict } from '../repairs/queries';

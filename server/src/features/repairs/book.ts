@@ -8,7 +8,7 @@ import type { Services } from '../../services';
 import { saveDevice } from '../devices/queries';
 import { noticeRequest } from '../notices/queue';
 import { NOTICES } from '../notices/send';
-import { claimPhotos } from '../photos/attach';
+import { claimPhotos } from './attach-photos';
 import { readUser } from '../users/queries';
 import { repairKey } from './access';
 import { checkLink } from './check-link';

@@ -9,7 +9,7 @@ import {
 } from '@mendlane/domain';
 import { found, invalidField, refuseField } from '../../http/refusal';
 import { randomDigits } from '../../random';
-import { attachPhotos } from '../photos/attach';
+import { attachPhotos } from './attach-photos';
 import type { Effects } from './add-event';
 import type { LockedRepair } from './locked-repair';
 import { findShopTerms, offeredSlot } from './shop-terms';

@@ -3,8 +3,8 @@ import { photoIdOf, photoPathOf } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { refuseField } from '../../http/refusal';
-import type { LockedRepair } from '../repairs/locked-repair';
-import { visiblePhotos } from './queries';
+import type { LockedRepair } from './locked-repair';
+import { visiblePhotos } from './visible-photos';
 
 interface Attachment {
   repairId: string;
