@@ -18,6 +18,7 @@ export * from './api/record';
 export * from './api/repair';
 export * from './api/schedule';
 export * from './api/shop';
+export * from './api/staff-note';
 export * from './api/user';
 export * from './api/work';
 export * from './coordinates';

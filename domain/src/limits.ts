@@ -15,6 +15,7 @@ export const LIMITS = {
   lines: 30,
   warrantyDays: 3650,
   addendaPerSide: 20,
+  staffNotes: 50,
   photos: 4,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,

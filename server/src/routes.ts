@@ -16,6 +16,7 @@ import { recordRoutes } from './features/records/routes';
 import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shops/routes';
+import { staffNoteRoutes } from './features/staff-notes/routes';
 import type { App } from './http/types';
 import type { Services } from './services';
 
@@ -32,6 +33,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   deviceRoutes,
   repairRoutes,
   planRoutes,
+  staffNoteRoutes,
   feedRoutes,
   messageRoutes,
   photoRoutes,

@@ -14,6 +14,8 @@ const NEW_EVENT = `insert into status_events (repair_id, position, "to", by_user
   select id, 99, 'ready', customer_id, 'Ada', 'customer', now() from repairs where id = $1`;
 const NEW_MESSAGE = `insert into messages (id, repair_id, position, kind, sender_id, sender_name, sender_role, body, at)
   select gen_random_uuid(), id, 99, 'text', customer_id, 'Ada', 'customer', 'Hi', now() from repairs where id = $1`;
+const NEW_NOTE = `insert into staff_notes (id, repair_id, position, body, by_user_id, by_name, at)
+  select gen_random_uuid(), id, 99, 'Bin 4', customer_id, 'Sam', now() from repairs where id = $1`;
 
 const ERASURE = [
   `update repairs set customer = '{"name":"","phone":null}', message_count = 0 where id = $1`,
@@ -21,6 +23,8 @@ const ERASURE = [
   `update status_events set by_name = '', note = null where repair_id = $1`,
   `update messages set body = '' where repair_id = $1`,
   `update addenda set body = '' where repair_id = $1`,
+  `update staff_notes set body = '', by_name = '' where repair_id = $1`,
+  'delete from staff_notes where repair_id = $1',
   'delete from messages where repair_id = $1',
   'delete from addenda where repair_id = $1',
 ];
@@ -36,10 +40,12 @@ const NEVER = [
   'update status_events set estimate_minor = 1 where repair_id = $1',
   `update messages set at = 'epoch' where repair_id = $1`,
   `update addenda set at = 'epoch' where repair_id = $1`,
+  `update staff_notes set at = 'epoch' where repair_id = $1`,
   'delete from status_events where repair_id = $1',
   'delete from repairs where id = $1',
   NEW_EVENT,
   NEW_MESSAGE,
+  NEW_NOTE,
 ];
 
 const run = (db: Db, statement: string, { id }: { id: string }) =>
@@ -51,6 +57,7 @@ async function closeRepair() {
   const repair = await shop.repairIn('repairing');
   const lines = [{ kind: 'labour', description: 'Copying Ada’s files', amountMinor: 4500 }];
   await say(customer, repair, 'Thank you');
+  await staff.post(`/repairs/${repair.id}/notes`, { id: randomUUID(), body: 'Ada is in a hurry' });
   await move(staff, repair, 'ready', { outcome: 'repaired', lines });
   await move(staff, repair, 'collected');
   await customer.post(`/repairs/${repair.id}/addenda`, { id: randomUUID(), body: 'All good' });
@@ -108,7 +115,7 @@ describe('direct SQL against a record', () => {
     await expect(run(server.db, statement, closed.record)).rejects.toThrow(FROZEN);
   });
 
-  test.each(['repairs', 'status_events', 'messages', 'addenda', 'users'])(
+  test.each(['repairs', 'status_events', 'messages', 'addenda', 'staff_notes', 'users'])(
     'cannot truncate %s',
     async (table) => {
       await expect(sql`truncate ${sql.table(table)} cascade`.execute(server.db)).rejects.toThrow(

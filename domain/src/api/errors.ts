@@ -46,6 +46,7 @@ export const REFUSALS = {
     `You’ve reached the limit of ${LIMITS.savedDevices} saved devices. Remove one to add another.`,
   ],
   addendum_limit: [422, `Each side can add at most ${LIMITS.addendaPerSide} addenda to a record.`],
+  note_limit: [422, `A repair can have at most ${LIMITS.staffNotes} staff notes.`],
   not_in_warranty: [
     422,
     'That repair has no warranty running at this shop. Book a new repair instead.',

@@ -4,6 +4,7 @@ import { estimateDecisionField } from './estimate';
 import { dateField, idField, instantField, roleField, statusField } from './fields';
 import { addendumSchema, recordLinkSchema } from './record';
 import { shopSchema } from './shop';
+import { staffNoteSchema } from './staff-note';
 import { chargeLineSchema, intakeSchema, outcomeField } from './work';
 
 export const statusEventSchema = z.object({
@@ -64,6 +65,7 @@ export const repairSchema = z.object({
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
   pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
+  staffNotes: z.array(staffNoteSchema).optional().describe('For staff alone, oldest first'),
   events: z.array(statusEventSchema).describe('Oldest first'),
   messageCount: z.int(),
   unread: z

@@ -90,6 +90,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     `/repairs/${s.expected.id}/reschedule`,
     { confirmedSlot: '2027-03-03T15:00:00.000Z' },
   ]),
+  'POST /repairs/:id/notes': only('staff', (s) => open('/notes', note())(s)),
   'POST /photos': { by: 'customer', call: () => ['/photos', photoForm()], others: 201 },
   'GET /photos/:id': only('staff', (s) => [s.photoPath]),
   'POST /repairs/:id/read': only('customer', open('/read', { events: 1, messages: 1 })),

@@ -6,6 +6,7 @@ import { freeze } from './0005-freeze';
 import { recordIndex } from './0006-record-index';
 import { photos } from './0007-photos';
 import { notices } from './0008-notices';
+import { staffNotes } from './0009-staff-notes';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-record-index': recordIndex,
   '0007-photos': photos,
   '0008-notices': notices,
+  '0009-staff-notes': staffNotes,
 };

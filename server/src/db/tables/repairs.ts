@@ -6,6 +6,7 @@ import type {
   RecordLink,
   Repair,
   Role,
+  StaffNote,
   Status,
   StatusEvent,
 } from '@mendlane/domain';
@@ -60,6 +61,12 @@ export interface RepairTables {
   };
   messages: Omit<Message, 'at' | 'readAt'> & { at: Date };
   addenda: Omit<Addendum, 'at'> & {
+    repairId: string;
+    position: number;
+    byUserId: string;
+    at: Date;
+  };
+  staffNotes: Omit<StaffNote, 'at'> & {
     repairId: string;
     position: number;
     byUserId: string;

@@ -9,7 +9,7 @@ import type { Services } from '../../services';
 import { NOTICES } from '../notices/send';
 import { readUser } from '../users/queries';
 import { repairKey, visibleRepair, type RepairKey } from './access';
-import { publishRepair } from './publish';
+import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
 const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
@@ -31,6 +31,8 @@ export interface LockedRepair {
   now: Date;
   /** Call once the repair has changed, so that both sides hear of it. */
   publish: () => Promise<void>;
+  /** For a change that the other side must not hear of, even as a new version. */
+  publishToOwnSide: () => Promise<void>;
 }
 
 /** The transaction of every write to an existing repair: check access, lock, then act. */
@@ -54,7 +56,11 @@ export async function withLockedRepair<Result>(
       await publishRepair(trx, { id });
       changedFeeds.push(customerId, shopId);
     }
-    return act({ trx, repair, actor, now: clock(), publish });
+    async function publishToOwnSide() {
+      await publishSide(trx, repair);
+      changedFeeds.push(repair.ownerId);
+    }
+    return act({ trx, repair, actor, now: clock(), publish, publishToOwnSide });
   });
   changes.announce(changedFeeds);
   jobs.wake(NOTICES);

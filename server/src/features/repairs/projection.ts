@@ -1,4 +1,4 @@
-import type { Addendum, Repair, StatusEvent } from '@mendlane/domain';
+import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, jsonText } from '../../db/json';
 
@@ -40,6 +40,17 @@ const addendum = jsonObject<Addendum>({
 
 const addenda = sql`array_to_json(array(
   select ${addendum} from addenda where addenda.repair_id = repairs.id order by addenda.position))`;
+
+const staffNote = jsonObject<StaffNote>({
+  id: 'note.id',
+  body: 'note.body',
+  byName: 'note.byName',
+  at: isoInstant('note.at'),
+});
+
+const staffNotes = sql`array_to_json(array(
+  select ${staffNote} from staff_notes as note
+  where note.repair_id = repairs.id order by note.position))`;
 
 const link = jsonObject<NonNullable<Repair['follows']>>({
   repairId: 'earlier.id',
@@ -97,14 +108,18 @@ const seen = jsonObject<Repair['seen']>({
   addenda: 'side.seenAddenda',
 });
 
+type Without<Key extends keyof Repair> = Omit<Repair, Key>;
+
 const forBothSides = { ...facts, seen, events: 'timeline.events', unread: 'timeline.unread' };
 
 /** A row of `visibleRepairs` as its side may see it. Every answer that holds a repair uses this. */
 export const repairJson = jsonText(sql`
   select case
-    when side.role = 'customer' and repairs.pickup_code is not null
-    then ${jsonObject<Repair>({ ...forBothSides, pickupCode: 'repairs.pickupCode' })}
-    else ${jsonObject<Omit<Repair, 'pickupCode'>>(forBothSides)}
+    when side.role = 'staff'
+    then ${jsonObject<Without<'pickupCode'>>({ ...forBothSides, staffNotes })}
+    when repairs.pickup_code is not null
+    then ${jsonObject<Without<'staffNotes'>>({ ...forBothSides, pickupCode: 'repairs.pickupCode' })}
+    else ${jsonObject<Without<'pickupCode' | 'staffNotes'>>(forBothSides)}
   end
   from (${timeline}) as timeline`);
 

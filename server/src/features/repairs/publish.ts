@@ -1,25 +1,32 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
+import type { RepairKey } from './access';
 
 /**
- * Puts a changed repair at the head of its customer's feed and its shop's. The caller holds the
- * lock on both, so positions rise in commit order. They rise by a random step, so that a database
+ * Puts sides of a changed repair at the head of their owners' feeds. The caller holds those owners'
+ * locks, so positions rise in commit order. They rise by a random step, so that a database
  * restored from a backup does not reissue the positions that it lost, and knows their cursors.
  */
-export const publishRepair = prepare(
-  (_, { id }: Placeholders<{ id: string }>) => sql`
-    with moved as (
-      update repair_sides as side
-      set active = repairs.closed_at is null,
-          unread_addenda = (
-            select count(*) from addenda
-            where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
-          version = side.version + 1,
-          position = 1 + floor(random() * 1e6)::bigint + coalesce(
-            (select max(position) from feed_positions where owner_id = side.owner_id), 0)
-      from repairs
-      where repairs.id = side.repair_id and side.repair_id = ${id}
-      returning side.owner_id, side.position
-    )
-    insert into feed_positions (owner_id, position) select owner_id, position from moved`,
+const publish = (sides: Expression<boolean>) => sql`
+  with moved as (
+    update repair_sides as side
+    set active = repairs.closed_at is null,
+        unread_addenda = (
+          select count(*) from addenda
+          where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
+        version = side.version + 1,
+        position = 1 + floor(random() * 1e6)::bigint + coalesce(
+          (select max(position) from feed_positions where owner_id = side.owner_id), 0)
+    from repairs
+    where repairs.id = side.repair_id and ${sides}
+    returning side.owner_id, side.position
+  )
+  insert into feed_positions (owner_id, position) select owner_id, position from moved`;
+
+export const publishRepair = prepare((_, { id }: Placeholders<{ id: string }>) =>
+  publish(sql`side.repair_id = ${id}`),
+);
+
+export const publishSide = prepare((_, { id, ownerId }: Placeholders<RepairKey>) =>
+  publish(sql`side.repair_id = ${id} and side.owner_id = ${ownerId}`),
 );
