@@ -103,6 +103,7 @@ describe('a read mark', () => {
     const before = await reread(customer, await repairIn('declined'));
     const { body } = await customer.post(`/repairs/${before.id}/read`, { events: 2, messages: 0 });
     expect(before.unread).toBe(1);
-    expect(body).toEqual({ ...before, unread: 0, version: before.version + 1 });
+    const seen = { events: 2, messages: 0, addenda: 0 };
+    expect(body).toEqual({ ...before, seen, unread: 0, version: before.version + 1 });
   });
 });

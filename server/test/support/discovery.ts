@@ -30,6 +30,7 @@ const USUAL: Omit<Shop, 'id'> = {
   deviceKinds: ['laptop'],
   turnaroundDays: null,
   turnaroundNote: null,
+  warrantyDays: 90,
   collectedCount: 0,
   measuredTurnaroundHours: null,
   approved: true,
