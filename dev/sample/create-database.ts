@@ -49,6 +49,7 @@ async function fill(databaseUrl: string, secrets: Secrets) {
   ).finally(() => server.close());
   // Or the first start would open with the reminders that the sample's past has run up.
   await runSql(databaseUrl, `delete from notices where due_at < now() + interval '1 hour'`);
+  await runSql(databaseUrl, 'delete from shop_notices');
 }
 
 /** The folder appears only when it is complete, so an interrupted run leaves no half of it. */

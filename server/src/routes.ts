@@ -1,3 +1,4 @@
+import { aboutRoutes } from './features/about/routes';
 import { authRoutes } from './features/auth/routes';
 import { sessionRoutes } from './features/auth/session-routes';
 import { baseMapRoutes } from './features/base-map/routes';
@@ -17,6 +18,8 @@ import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shops/routes';
 import { staffNoteRoutes } from './features/staff-notes/routes';
+import { inviteRoutes, receivedInviteRoutes } from './features/team/invite-routes';
+import { teamRoutes } from './features/team/routes';
 import type { App } from './http/types';
 import type { Services } from './services';
 
@@ -29,6 +32,9 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   geocodingRoutes,
   shopRoutes,
   ownShopRoutes,
+  teamRoutes,
+  inviteRoutes,
+  receivedInviteRoutes,
   discoveryRoutes,
   deviceRoutes,
   repairRoutes,
@@ -40,4 +46,5 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   recordRoutes,
   paperRoutes,
   healthRoutes,
+  aboutRoutes,
 ];

@@ -45,6 +45,7 @@ export const shopSchema = z.object({
     ),
   warrantyDays: z.int().describe('The default for a repaired device; 0 is none'),
   approved: z.boolean(),
+  suspended: z.boolean().describe('It was approved, and no longer is'),
 });
 export type Shop = z.infer<typeof shopSchema>;
 

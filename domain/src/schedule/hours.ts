@@ -38,6 +38,8 @@ export interface Overlap {
   day: Weekday;
   span: Span;
   earlier: Span;
+  /** The day before `day` when `earlier` runs overnight. */
+  earlierDay: Weekday;
 }
 
 /** Spans that open before the one ahead of them has closed, across midnight and the week's end. */
@@ -52,6 +54,8 @@ export function findOverlaps(hours: Hours): Overlap[] {
   return week.flatMap(({ day, span, open }, index) => {
     const earlier = week.at(index - 1);
     const opensAt = index === 0 ? open + WEEK_MINUTES : open;
-    return earlier && opensAt < earlier.close ? [{ day, span, earlier: earlier.span }] : [];
+    return earlier && opensAt < earlier.close
+      ? [{ day, span, earlier: earlier.span, earlierDay: earlier.day }]
+      : [];
   });
 }

@@ -60,6 +60,7 @@ export const aShop = (changes: Partial<Shop> = {}): Shop => ({
   measuredTurnaroundHours: null,
   warrantyDays: 90,
   approved: true,
+  suspended: false,
   ...changes,
 });
 

@@ -14,7 +14,8 @@ export function useNotices() {
   async function mailsTo({ user }: Person, heading = '') {
     await server.dueMailSent();
     return server.mail.mails.filter(
-      ({ to, code, subject }) => to === user.email && !code && subject.startsWith(heading),
+      ({ to, subject }) =>
+        to === user.email && subject.includes(' · ML-') && subject.startsWith(heading),
     );
   }
 

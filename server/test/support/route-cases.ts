@@ -7,7 +7,7 @@ type Call = [url: string, body?: object];
 
 export interface RouteCase {
   /** Who may make the call, which must then succeed. With `anyone` it needs no session. */
-  by: 'anyone' | 'customer' | 'staff' | 'founder';
+  by: 'anyone' | 'customer' | 'staff' | 'founder' | 'joiner' | 'decliner';
   /** Left out, it is the route's own path. */
   call?: (scene: Scene) => Call;
   /** What another customer and another shop's staff get: one status, or one each. */
@@ -41,6 +41,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /app': { by: 'anyone', others: 302 },
   'GET /app/*': { by: 'anyone', call: () => ['/app/profile'], others: 200 },
   'GET /health': { by: 'anyone', others: 200 },
+  'GET /about': { by: 'anyone', others: 200 },
   'GET /openapi.json': { by: 'anyone', others: 200 },
   'GET /map/:z/:x/:y': { by: 'anyone', call: () => ['/map/2/1/1'], others: 200 },
 
@@ -67,6 +68,17 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /shops/:id': { by: 'customer', call: shop(), others: 200 },
   'POST /shops': { by: 'founder', call: (s) => ['/shops', s.newShop], others: [403, 422] },
   'PATCH /shops/:id': only('staff', shop({ name: 'Canal Fixers' })),
+
+  'GET /shops/:id/team': only('staff', (s) => [`/shops/${s.shopId}/team`]),
+  'POST /shops/:id/invites': only('staff', (s) => [
+    `/shops/${s.shopId}/invites`,
+    { email: `${randomUUID()}@example.com` },
+  ]),
+  'GET /me/invites': { by: 'joiner', others: 200 },
+  'POST /invites/:id/resend': only('staff', (s) => [`/invites/${s.invites.spare}/resend`]),
+  'DELETE /invites/:id': only('staff', (s) => [`/invites/${s.invites.spare}`]),
+  'POST /invites/:id/accept': only('joiner', (s) => [`/invites/${s.invites.joiner}/accept`]),
+  'POST /invites/:id/decline': only('decliner', (s) => [`/invites/${s.invites.decliner}/decline`]),
 
   'GET /devices': { by: 'customer', others: 200 },
   'PUT /devices/:id': {
@@ -103,6 +115,13 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'POST /repairs/:id/addenda': only('staff', (s) => closed('/addenda', note())(s)),
 
   // Cases run in order on one scene, so those that take something away come last.
+  'DELETE /shops/:id/staff/:userId': only('staff', (s) => [
+    `/shops/${s.shopId}/staff/${s.leaver.user.id}`,
+  ]),
+  'POST /shops/:id/owner': only('staff', (s) => [
+    `/shops/${s.shopId}/owner`,
+    { userId: s.heir.user.id },
+  ]),
   'DELETE /devices/:id': { by: 'customer', call: device(), others: 204 },
   'DELETE /me/sessions/:id': only('customer', (s) => [`/me/sessions/${s.sessionId}`]),
   'DELETE /me/sessions': { by: 'customer', others: 204 },

@@ -7,6 +7,8 @@ import { recordIndex } from './0006-record-index';
 import { photos } from './0007-photos';
 import { notices } from './0008-notices';
 import { staffNotes } from './0009-staff-notes';
+import { approval } from './0010-approval';
+import { invites } from './0011-invites';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +21,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0007-photos': photos,
   '0008-notices': notices,
   '0009-staff-notes': staffNotes,
+  '0010-approval': approval,
+  '0011-invites': invites,
 };

@@ -22,6 +22,8 @@ export interface ShopTables {
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
     approved: Generated<boolean>;
+    /** Kept by a trigger on `approved`. */
+    suspended: Generated<boolean>;
     nameWords: Generated<string>;
     typicalDays: number | null;
     openWeekends: Generated<boolean>;

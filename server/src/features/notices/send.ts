@@ -1,5 +1,4 @@
-import { MINUTE_MS } from '@mendlane/domain';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { retryAt } from '../../jobs/mail-retry';
 import type { JobSource } from '../../jobs/worker';
 import type { Services } from '../../services';
 import { composeNotice } from './compose';
@@ -7,11 +6,6 @@ import { deleteNotice, postponeNotice, takeNotice, type Notice } from './queries
 
 /** For `jobs.wake`, after a commit that may have queued some. */
 export const NOTICES = { queue: { name: 'notices' } };
-
-const FIRST_WAIT_MS = 5000;
-const LONGEST_WAIT_MS = 30 * MINUTE_MS;
-/** Enough for three days. */
-const TRIES = 155;
 
 /** These have a table of their own, since pg-boss times its jobs by the database's clock. */
 export function noticeSource(services: Services): JobSource<Notice> {
@@ -27,12 +21,12 @@ export function noticeSource(services: Services): JobSource<Notice> {
     },
     complete: (notice) => deleteNotice(db, notice),
     fail({ id, tries }) {
-      if (tries >= TRIES) {
+      const dueAt = retryAt(tries, clock());
+      if (!dueAt) {
         log.error({ job: id }, 'e-mail given up');
         return deleteNotice(db, { id });
       }
-      const wait = Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS);
-      return postponeNotice(db, { id, dueAt: addMilliseconds(clock(), wait) });
+      return postponeNotice(db, { id, dueAt });
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
+import { askForReview } from '../approval/queries';
 import { checkedCurrency, checkedPhone } from '../shops/fields';
 import { locateShop } from '../shops/locate';
 import { addOwner, insertShop, readMembership } from '../shops/queries';
@@ -38,5 +39,6 @@ export const createShop = (
     });
     await saveSearchColumns(trx, [shop], clock());
     await addOwner(trx, { shopId: shop.id, userId, joinedAt: clock() });
+    await askForReview(trx, shop.id);
     return shop;
   });
