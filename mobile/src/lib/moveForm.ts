@@ -41,6 +41,27 @@ const readMoney = (text: string, currency: string) =>
 export const typedEstimate = ({ estimateMinor, currency }: Repair): string =>
   estimateMinor === null ? '' : editableMoney(estimateMinor, currency, region.decimalMark);
 
+/** Why work would start at a price that the customer has not agreed to, if it would. */
+export function missingApproval(repair: Repair, opened: Repair, estimate: string) {
+  const typed = readMoney(estimate, repair.currency);
+  const known = [opened.estimateMinor, repair.estimateMinor];
+  if (typed.ok && !known.includes(typed.value)) return 'revised';
+  if (repair.estimateMinor === null || repair.estimateDecision === 'approved') return null;
+  return repair.estimateDecision ?? 'unanswered';
+}
+
+/** Everything that was written into a move's form since it opened. */
+export const typedWords = ({ intake, estimate, ...move }: TypedMove, opened: Repair) => [
+  intake?.serial === opened.device.serial ? null : intake?.serial,
+  intake?.condition,
+  intake?.accessories,
+  move.workDone,
+  ...move.lines.map(({ description, amountMinor }) => `${description} ${amountMinor}`),
+  move.declineReason,
+  move.note,
+  estimate === typedEstimate(opened) ? null : estimate,
+];
+
 /** An estimate sent by itself, outside any move. */
 export const estimateFormSchema = ({ estimateMinor, currency }: Repair) =>
   z

@@ -17,3 +17,10 @@ export function togglePhrase(text: string, phrase: string): string {
   const others = phrasesOf(text).filter((other) => !same(other, phrase));
   return (hasPhrase(text, phrase) ? others : [...others, phrase]).join(', ');
 }
+
+/** Adds a sentence to the end of a text, or takes it out. */
+export const toggleSentence = (text: string, sentence: string): string =>
+  (text.includes(sentence) ? text.split(sentence) : [text, sentence])
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .join(' ');

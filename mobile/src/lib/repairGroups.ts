@@ -1,4 +1,4 @@
-import { dateInZone, type Repair, type Status } from '@mendlane/domain';
+import type { Repair, Status } from '@mendlane/domain';
 import { t } from 'i18next';
 import { unansweredEstimate } from './estimates';
 import { groupByTitle, type Group } from './groups';
@@ -64,11 +64,6 @@ export const longestWaitingFirst = (repairs: Repair[]): Repair[] =>
   repairs
     .filter(({ status }) => status === 'submitted')
     .sort(earliestFirst((repair) => repair.createdAt));
-
-export const arrivesToday = ({ status, confirmedSlot, shop }: Repair, now: Date): boolean =>
-  status === 'accepted' &&
-  confirmedSlot !== null &&
-  dateInZone(new Date(confirmedSlot), shop.timezone) === dateInZone(now, shop.timezone);
 
 export const countUnread = (repairs: Repair[]): number =>
   repairs.filter(({ unread }) => unread > 0).length;

@@ -29,10 +29,12 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
   const when = recorded(at) ?? formatMoment(at, now);
   const amount = estimateMinor === null ? '' : formatMoney(estimateMinor, repair.currency);
   const slot = confirmedSlot && (recorded(confirmedSlot) ?? formatSlot(confirmedSlot, zone));
+  const answersEstimate = kind === 'estimate_approved' || kind === 'estimate_declined';
   const details = [
     slot && t('repair.eventSlot', { slot }),
     amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
     kind === 'ready_by' && describeDate(event.readyBy),
+    answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
     note,
   ]
     .filter(Boolean)

@@ -18,9 +18,19 @@ interface Props {
   value: string | null;
   onChange: (slot: string | null) => void;
   allowsAnyTime?: boolean;
+  /** For staff: how many devices are already due, by each slot's time in milliseconds. */
+  arrivals?: ReadonlyMap<number, number>;
 }
 
-export function SlotPicker({ label, schedule, now, value, onChange, allowsAnyTime }: Props) {
+export function SlotPicker({
+  label,
+  schedule,
+  now,
+  value,
+  onChange,
+  allowsAnyTime,
+  arrivals,
+}: Props) {
   const { t } = useTranslation();
   const { timezone } = schedule;
   const [date, setDate] = useState(value && dateInZone(new Date(value), timezone));
@@ -43,11 +53,16 @@ export function SlotPicker({ label, schedule, now, value, onChange, allowsAnyTim
             key={slot}
             selected={slot === value}
             onPress={() => onChange(slot)}
-            className="min-h-11 items-center justify-center"
+            className="min-h-11 grow items-center justify-center"
           >
             <Text variant="label" color={slot === value ? 'link' : 'ink'} className="text-center">
               {slot ? formatInstant(slot, 'time', timezone) : t('slots.anyTime')}
             </Text>
+            {slot !== null && arrivals?.has(Date.parse(slot)) && (
+              <Text variant="caption" weight="semibold" color="amber-text">
+                {t('moves.due', { total: arrivals.get(Date.parse(slot)) })}
+              </Text>
+            )}
           </Choice>
         ))}
       </Grid>

@@ -2,11 +2,44 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HERO_GRADIENT, SHADOWS } from '@/theme/palette';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface Figure {
   value: string;
   label: string;
+  /** Leads to what the figure counts. */
+  onPress?: () => void;
+}
+
+function HeroFigure({ value, label, onPress }: Figure) {
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1">
+        <Text variant="heading" color="white" className="shrink">
+          {value}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={14} color="frost" />}
+      </View>
+      <Text variant="meta" color="frost">
+        {label}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Tappable
+      aria-label={`${value} ${label}`}
+      onPress={onPress}
+      className="min-h-[44px] max-w-full grow"
+    >
+      {content}
+    </Tappable>
+  ) : (
+    <View accessible className="max-w-full grow">
+      {content}
+    </View>
+  );
 }
 
 export function Hero({ children, figures = [] }: { children?: ReactNode; figures?: Figure[] }) {
@@ -24,15 +57,8 @@ export function Hero({ children, figures = [] }: { children?: ReactNode; figures
         {children !== undefined && figures.length > 0 && <View className="h-px bg-hero-light" />}
         {figures.length > 0 && (
           <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-            {figures.map(({ value, label }) => (
-              <View key={label} accessible className="max-w-full grow">
-                <Text variant="heading" color="white">
-                  {value}
-                </Text>
-                <Text variant="meta" color="frost">
-                  {label}
-                </Text>
-              </View>
+            {figures.map((figure) => (
+              <HeroFigure key={figure.label} {...figure} />
             ))}
           </View>
         )}

@@ -45,6 +45,7 @@ export const estimate = {
   declineQuestion: 'Decline {{amount}}?',
   declineHelp: 'The shop will be told, and may send another estimate.',
   sent: 'Answer sent',
+  recorded: 'Recorded by the shop',
   needsConnection: 'Answering needs a connection.',
   state: {
     unanswered: '{{amount}} estimate not answered yet',

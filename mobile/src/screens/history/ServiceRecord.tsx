@@ -1,6 +1,7 @@
 import type { Repair, Role } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StaffNotes } from '@/components/bench/StaffNotes';
 import { RecordCharges } from '@/components/history/RecordCharges';
 import { RecordStory } from '@/components/history/RecordStory';
 import { RecordSummary } from '@/components/history/RecordSummary';
@@ -49,6 +50,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       <RecordCharges record={repair} side={side} />
       <WarrantyNotice record={repair} side={side} now={now} />
       {!addendaFirst && addenda}
+      {side === 'staff' && <StaffNotes repair={repair} />}
       <Timeline repair={repair} now={now} />
       <Thread repair={repair} side={side} now={now} />
       {differsFromOwnTime(closingOf(repair), repair.shop.timezone) && (

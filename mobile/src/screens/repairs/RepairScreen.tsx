@@ -13,8 +13,9 @@ import { QueuedRepair } from './QueuedRepair';
 function LoadedRepair({ repair }: { repair: Repair }) {
   const side = useUser().id === repair.customerId ? 'customer' : 'staff';
   useMarkRead(repair);
+  if (side === 'staff') return <StaffRepair repair={repair} />;
   if (isClosed(repair.status)) return <ServiceRecord repair={repair} side={side} />;
-  return side === 'staff' ? <StaffRepair repair={repair} /> : <CustomerRepair repair={repair} />;
+  return <CustomerRepair repair={repair} />;
 }
 
 function SentRepair({ repairId }: { repairId: string }) {

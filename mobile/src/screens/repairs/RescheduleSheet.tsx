@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { rescheduleSchema, type Repair, type Role } from '@mendlane/domain';
+import { canReschedule, rescheduleSchema, type Repair, type Role } from '@mendlane/domain';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RepairSheet } from '@/components/bench/RepairSheet';
 import { SlotPicker } from '@/components/booking/SlotPicker';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { LoadState } from '@/components/ui/LoadState';
 import { useNow } from '@/hooks/useNow';
 import { usePlanChange } from '@/hooks/usePlanChange';
+import { useRepairs } from '@/hooks/useRepairs';
 import { useShop } from '@/hooks/useShops';
+import { countArrivals } from '@/lib/bench';
 import { formatSlot } from '@/lib/shopTime';
 
 interface Props {
@@ -22,9 +24,10 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const shop = useShop(repair.shopId);
+  const others = (useRepairs().data ?? []).filter(({ id }) => id !== repair.id);
   const change = usePlanChange(repair.id, 'reschedule', t('plans.reschedule.done'), onClose);
   const current = new Date(repair.confirmedSlot ?? 0);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(
       rescheduleSchema.refine(
         ({ confirmedSlot }) => Date.parse(confirmedSlot) !== current.getTime(),
@@ -39,7 +42,10 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
   const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
 
   return (
-    <ConfirmSheet
+    <RepairSheet
+      repair={repair}
+      possible={canReschedule(repair.status)}
+      readTyped={() => [getValues('note')]}
       title={t('plans.reschedule.title')}
       subtitle={t('plans.reschedule.current', {
         slot: formatSlot(repair.confirmedSlot, repair.shop.timezone),
@@ -57,6 +63,7 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
           label={t('plans.reschedule.slot')}
           schedule={shop.data}
           now={now}
+          arrivals={side === 'staff' ? countArrivals(others) : undefined}
           value={field.value}
           onChange={field.onChange}
         />
@@ -69,6 +76,6 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
         label={t(`plans.note.${side}`)}
         aside={t('common.optional')}
       />
-    </ConfirmSheet>
+    </RepairSheet>
   );
 }
