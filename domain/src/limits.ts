@@ -43,6 +43,17 @@ export const LIMITS = {
   searchChars: 100,
 } as const;
 
+export const TEAM = {
+  /** Members and invites together. */
+  size: 50,
+  inviteDays: 7,
+  /** How long an expired invite is kept, to be sent again. */
+  expiredInviteDays: 30,
+  mailsPerDay: 50,
+  mailsPerDayUnapproved: 10,
+  mailsPerAddress: 3,
+} as const;
+
 export const SIGN_IN = {
   codeDigits: 6,
   codeMinutes: 10,

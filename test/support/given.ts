@@ -3,6 +3,7 @@ import {
   DAY_MS,
   DEVICE_KINDS,
   listSlots,
+  type Invite,
   type Move,
   type NewShop,
   type Repair,
@@ -10,6 +11,7 @@ import {
   type Shop,
   type Status,
   type TypedDevice,
+  type User,
 } from '@mendlane/domain';
 import { signUp, type Person, type Profile } from '../../dev/accounts';
 import { approveShop } from '../../dev/approval';
@@ -89,5 +91,11 @@ export function createGiven(stack: Stack) {
     return { ...created, approved, owner };
   }
 
-  return { customer: person('customer', 'Maya Chen'), staff, shop, repair };
+  async function technician({ id, owner }: OwnedShop, profile?: Partial<Profile>): Promise<Person> {
+    const invited = await staff({ name: 'Priya Nair', ...profile });
+    const invite = await owner.post<Invite>(`/shops/${id}/invites`, { email: invited.user.email });
+    return { ...invited, user: await invited.post<User>(`/invites/${invite.id}/accept`) };
+  }
+
+  return { customer: person('customer', 'Maya Chen'), staff, technician, shop, repair };
 }

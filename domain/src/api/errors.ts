@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { LIMITS, TEAM } from '../limits';
 import { placeSchema } from './place';
 import { repairSchema } from './repair';
 
@@ -8,6 +8,7 @@ export const REFUSALS = {
   bad_request: [400, 'The request could not be read.'],
   signed_out: [401, 'Sign in to continue.'],
   not_allowed: [403, 'Your account can’t do that.'],
+  left_shop: [403, 'You’re no longer on this shop’s team.'],
   not_found: [404, 'We couldn’t find that.'],
   move_not_allowed: [409, 'That step isn’t possible from the repair’s current status.'],
   reply_needed: [409, 'Wait for the customer’s answer, or record one, before moving on.'],
@@ -34,6 +35,13 @@ export const REFUSALS = {
   id_taken: [422, 'That id is already in use.'],
   role_fixed: [422, 'Your role can’t change once you have a repair or a shop.'],
   already_has_shop: [422, 'You already belong to a shop.'],
+  on_team: [422, 'That person is already on your team.'],
+  invite_expired: [422, 'This invite has expired. Ask the shop’s owner to send it again.'],
+  owner_needed: [422, 'A shop needs an owner. Hand it over to someone before you leave.'],
+  team_limit: [
+    422,
+    `A team has at most ${TEAM.size} people, counting invites. Revoke or remove one first.`,
+  ],
   shop_unavailable: [422, 'This shop isn’t taking bookings right now.'],
   kind_not_repaired: [422, 'This shop doesn’t repair that kind of device.'],
   slot_unavailable: [422, 'That time has passed or is outside the shop’s hours. Choose another.'],

@@ -6,6 +6,23 @@ import type { TestServer } from './server';
 
 export const POSITION = { lat: 40.71937, lng: -73.99852 };
 
+async function setTeam(server: TestServer, shop: Awaited<ReturnType<typeof openShop>>) {
+  const invite = async (email: string): Promise<string> =>
+    (await shop.staff.post(`/shops/${shop.shopId}/invites`, { email })).body.id;
+  const [joiner, decliner, leaver, heir] = await Promise.all([
+    server.signIn(),
+    server.signIn(),
+    shop.hire('Lee Varga'),
+    shop.hire('Hana Ito'),
+  ]);
+  const invites = {
+    joiner: await invite(joiner.user.email),
+    decliner: await invite(decliner.user.email),
+    spare: await invite(`${randomUUID()}@example.com`),
+  };
+  return { joiner, decliner, leaver, heir, invites };
+}
+
 /** A shop and its customer with something of every kind, for the route cases to name. */
 export async function setScene(server: TestServer) {
   const shop = await openShop(server);
@@ -34,6 +51,7 @@ export async function setScene(server: TestServer) {
   const people = [customer, staff].flatMap(({ user }) => [user.id, user.email]);
   return {
     ...shop,
+    ...(await setTeam(server, shop)),
     record,
     repair,
     expected,

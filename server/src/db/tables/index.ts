@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { InviteTables } from './invites';
 import type { NoticeTables } from './notices';
 import type { PlaceTables } from './places';
 import type { RecordTables } from './records';
@@ -6,6 +7,7 @@ import type { RepairTables } from './repairs';
 import type { ShopTables } from './shops';
 
 export type Tables = AccountTables &
+  InviteTables &
   NoticeTables &
   PlaceTables &
   RecordTables &

@@ -2,7 +2,7 @@ import { idField, type FeedQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
 import { encodeCursor, readCursor, toPage } from '../../http/cursor';
-import { found } from '../../http/refusal';
+import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import { ownerOf } from '../repairs/access';
 import { findChanges, findHead } from './queries';
@@ -23,6 +23,9 @@ const later = (a: string, b: string) => (BigInt(a) > BigInt(b) ? a : b);
 async function findStart(db: Db, caller: Caller, cursor: string | undefined) {
   const ownerId = ownerOf(caller);
   const given = cursor ? readCursor(placeSchema, cursor) : undefined;
+  const betweenShops = caller.role === 'staff' && !caller.shopId;
+  if (betweenShops && given && given[0] !== ownerId) throw new Refusal('left_shop');
+
   const { head, known } = found(await findHead(db, { ownerId, position: given?.[2] ?? START }));
   if (known && given?.[0] === ownerId) return { head, place: given, reset: false };
 

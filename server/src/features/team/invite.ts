@@ -1,0 +1,103 @@
+import { DAY_MS, TEAM, type Invite } from '@mendlane/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { secondsInDay } from 'date-fns/constants';
+import type { Trx } from '../../db/database';
+import { RateCounter, type Quota } from '../../db/rate-counter';
+import { found, Refusal, refuseField } from '../../http/refusal';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { readVisibleShop } from '../shops/queries';
+import { withLockedTeam } from './locked-team';
+import { INVITE_COLUMNS, invitesOf, membersOf, toInvite } from './queries';
+import { teamMailJob } from './send-mail';
+
+interface Offer {
+  shopId: string;
+  email: string;
+  sentBy: string;
+}
+
+/** Both count within one shop, so a refusal says nothing of what other shops have sent. */
+const mailQuotas = ({ shopId, email }: Offer, approved: boolean): Quota[] => [
+  {
+    of: ['invites', shopId],
+    allowed: approved ? TEAM.mailsPerDay : TEAM.mailsPerDayUnapproved,
+    seconds: secondsInDay,
+    cause: 'Your shop has sent as many invites as it can in a day.',
+  },
+  {
+    of: ['invites', shopId, email],
+    allowed: TEAM.mailsPerAddress,
+    seconds: secondsInDay,
+    cause: `This address has had ${TEAM.mailsPerAddress} invites from you in a day.`,
+  },
+];
+
+/** An invite that is sent again keeps its id, so the link in every one of its e-mails works. */
+async function send({ clock, jobs, settings }: Services, trx: Trx, offer: Offer): Promise<Invite> {
+  const now = clock();
+  const { approved } = await readVisibleShop(trx, offer.shopId, offer);
+  await new RateCounter(trx, settings.AUTH_SECRET, now).spend(mailQuotas(offer, approved));
+  const row = { ...offer, sentAt: now, expiresAt: addMilliseconds(now, TEAM.inviteDays * DAY_MS) };
+  const invite = await trx
+    .insertInto('invites')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet(row))
+    .returning(INVITE_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await jobs.add(trx, teamMailJob, { kind: 'invite', inviteId: invite.id });
+  return toInvite(invite);
+}
+
+/** Looks at no account outside the team, so neither its answer nor its timing tells who has one. */
+export async function createInvite(
+  services: Services,
+  caller: Caller,
+  shopId: string,
+  email: string,
+): Promise<{ invite: Invite; sent: boolean }> {
+  const result = await withLockedTeam(services.db, caller, { shopId }, async (trx) => {
+    const members = await membersOf(trx, shopId).execute();
+    if (members.some((member) => member.email === email)) throw refuseField('on_team', 'email');
+
+    const invites = await invitesOf(trx, shopId).execute();
+    const earlier = invites.find((invite) => invite.email === email);
+    if (earlier && earlier.expiresAt > services.clock()) {
+      return { invite: toInvite(earlier), sent: false };
+    }
+    if (!earlier && members.length + invites.length >= TEAM.size) throw new Refusal('team_limit');
+    return { invite: await send(services, trx, { shopId, email, sentBy: caller.id }), sent: true };
+  });
+  services.jobs.wake(teamMailJob);
+  return result;
+}
+
+async function withOwnInvite<Result>(
+  { db }: Services,
+  caller: Caller,
+  id: string,
+  act: (trx: Trx, offer: Offer) => Promise<Result>,
+): Promise<Result> {
+  const { shopId } = caller;
+  if (!shopId) throw new Refusal('not_found');
+  const read = async (from: typeof db) =>
+    found(await invitesOf(from, shopId).where('id', '=', id).execute());
+  // Another shop's invite is a 404 even for a technician.
+  await read(db);
+  return withLockedTeam(db, caller, { shopId }, async (trx) =>
+    act(trx, { shopId, email: (await read(trx)).email, sentBy: caller.id }),
+  );
+}
+
+export async function resendInvite(services: Services, caller: Caller, id: string) {
+  const invite = await withOwnInvite(services, caller, id, (trx, offer) =>
+    send(services, trx, offer),
+  );
+  services.jobs.wake(teamMailJob);
+  return invite;
+}
+
+export const revokeInvite = (services: Services, caller: Caller, id: string) =>
+  withOwnInvite(services, caller, id, (trx) =>
+    trx.deleteFrom('invites').where('id', '=', id).execute(),
+  );

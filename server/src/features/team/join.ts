@@ -1,0 +1,65 @@
+import { LIMITS, type ReceivedInvite, type User } from '@mendlane/domain';
+import type { Db } from '../../db/database';
+import { lockRows } from '../../db/lock';
+import { found, Refusal } from '../../http/refusal';
+import type { Services } from '../../services';
+import { hasRepairs } from '../repairs/queries';
+import { readUser } from '../users/queries';
+import { describedInvites, toInvite } from './queries';
+
+/** The one way from a person to invites, so that only the invited address can use one. */
+const invitesFor = (db: Db, { email }: User) =>
+  describedInvites(db).where('invites.email', '=', email);
+
+const readInvite = async (db: Db, user: User, id: string) =>
+  found(await invitesFor(db, user).where('invites.id', '=', id).execute());
+
+/** Tells of each invite what keeps this person from accepting it. */
+async function obstaclesFor(db: Db, user: User, now: Date) {
+  const staysCustomer = !user.shopId && (await hasRepairs(db, user));
+  return ({ expiresAt }: { expiresAt: Date }): ReceivedInvite['obstacle'] => {
+    if (expiresAt <= now) return 'invite_expired';
+    if (user.shopId) return 'already_has_shop';
+    return staysCustomer ? 'role_fixed' : null;
+  };
+}
+
+export async function listReceived(
+  { db, clock }: Services,
+  userId: string,
+): Promise<ReceivedInvite[]> {
+  const user = await readUser(db, userId);
+  const rows = await invitesFor(db, user)
+    .orderBy('invites.expiresAt', 'desc')
+    .orderBy('invites.id')
+    .limit(LIMITS.pageSize)
+    .execute();
+  const obstacleTo = await obstaclesFor(db, user, clock());
+  return rows.map((row) => ({ ...toInvite(row), obstacle: obstacleTo(row) }));
+}
+
+export const acceptInvite = ({ db, clock }: Services, userId: string, id: string): Promise<User> =>
+  db.transaction().execute(async (trx) => {
+    const { shopId } = await readInvite(trx, await readUser(trx, userId), id);
+    await lockRows(trx, { users: [userId], shops: [shopId] });
+    // Read again: it may have been revoked meanwhile, or the person have joined or booked elsewhere.
+    const user = await readUser(trx, userId);
+    const obstacleTo = await obstaclesFor(trx, user, clock());
+    const obstacle = obstacleTo(await readInvite(trx, user, id));
+    if (obstacle) throw new Refusal(obstacle);
+
+    await trx.deleteFrom('invites').where('id', '=', id).execute();
+    await trx.updateTable('users').set({ role: 'staff' }).where('id', '=', userId).execute();
+    await trx
+      .insertInto('shopStaff')
+      .values({ shopId, userId, role: 'tech', joinedAt: clock() })
+      .execute();
+    return readUser(trx, userId);
+  });
+
+export const declineInvite = ({ db }: Services, userId: string, id: string): Promise<void> =>
+  db.transaction().execute(async (trx) => {
+    const { shopId } = await readInvite(trx, await readUser(trx, userId), id);
+    await lockRows(trx, { shops: [shopId] });
+    found(await trx.deleteFrom('invites').where('id', '=', id).returning('id').execute());
+  });

@@ -1,0 +1,51 @@
+import { TEAM } from '@mendlane/domain';
+import { subDays } from 'date-fns/subDays';
+import type { JobKind } from '../../jobs/queue';
+import { composeLetter } from '../../mail/letter';
+import type { Services } from '../../services';
+import { readVisibleShop } from '../shops/queries';
+import { readUser } from '../users/queries';
+import { inviteLetter, MEMBER_LETTERS } from './letters';
+import { describedInvites } from './queries';
+
+type MemberMail = Record<'userId' | 'shopId', string> & { kind: keyof typeof MEMBER_LETTERS };
+type TeamMail = MemberMail | { kind: 'invite'; inviteId: string };
+
+async function toInvited({ db, clock, settings }: Services, id: string) {
+  const invite = await describedInvites(db)
+    .where('invites.id', '=', id)
+    .where('invites.expiresAt', '>', clock())
+    .executeTakeFirst();
+  return invite && inviteLetter(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
+}
+
+async function toMember({ db, settings }: Services, { kind, userId, shopId }: MemberMail) {
+  const user = await readUser(db, userId);
+  const role = user.shopId === shopId ? user.shopRole : 'removed';
+  if (role !== kind || !user.notifyEnabled) return undefined;
+  const { name: shopName } = await readVisibleShop(db, shopId, { shopId });
+  const url = new URL('/app/team', settings.PUBLIC_URL).href;
+  return MEMBER_LETTERS[kind]({ email: user.email, shopName }, url);
+}
+
+/** Each looks at how things stand now, and sends nothing that is no longer true. */
+export const teamMailJob: JobKind<TeamMail, Services> = {
+  queue: {
+    name: 'team-mail',
+    retryLimit: 15,
+    retryDelay: 2,
+    retryBackoff: true,
+    expireInSeconds: 90,
+  },
+
+  async run(services, mail) {
+    const { db, clock, mailer } = services;
+    const longAgo = subDays(clock(), TEAM.expiredInviteDays);
+    await db.deleteFrom('invites').where('expiresAt', '<=', longAgo).execute();
+
+    const letter = await (mail.kind === 'invite'
+      ? toInvited(services, mail.inviteId)
+      : toMember(services, mail));
+    if (letter) await mailer.send(composeLetter(letter));
+  },
+};
