@@ -25,6 +25,7 @@ Mendlane is running at ${bold(appUrl)}
 
   Sign in      ${bold(TEST_LOGINS.customer)}  a customer, with repairs and a year of history
                ${bold(TEST_LOGINS.owner)}     the owner of Copper Trace Repair, New York
+               ${bold(TEST_LOGINS.technician)}      a technician there
                Any other address makes a new account. No mail leaves this computer:
                each sign-in code appears below.
 

@@ -5,6 +5,8 @@ import { HOME_SHOP, UNAPPROVED_SHOP } from './shops';
 export const TEST_LOGINS = {
   customer: 'customer@mendlane.test',
   owner: 'owner@mendlane.test',
+  technician: 'tech@mendlane.test',
+  invited: 'invited@mendlane.test',
   pending: 'pending@mendlane.test',
 };
 

@@ -4,8 +4,9 @@ import { signUp, type Person, type Profile, type Service } from '../accounts';
 import { approveShop } from '../approval';
 import { CUSTOMERS, ownerProfile } from './people';
 import { storyScenes } from './play-story';
-import { SHOPS, UNAPPROVED_SHOP } from './shops';
+import { HOME_SHOP, SHOPS, UNAPPROVED_SHOP } from './shops';
 import { STORIES } from './stories';
+import { teamScenes } from './team';
 
 interface Stage extends Service {
   databaseUrl: string;
@@ -49,6 +50,8 @@ export async function playSample(stage: Stage): Promise<void> {
     };
     return storyScenes(story, business.shop, cast, today);
   });
+  const home = opened.get(HOME_SHOP);
+  if (home) scenes.push(...teamScenes(home, signedIn, today));
   for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
     clock.now = at;
     await play();

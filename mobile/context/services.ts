@@ -1,3 +1,4 @@
+import type { User } from '@mendlane/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { fetchUser } from '@/api/account';
@@ -12,7 +13,7 @@ import { createKeptPhotos } from '@/offline/keptPhotos';
 import { createSeenPhotos } from '@/offline/seenPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
 import { createSession } from '@/offline/session';
-import { createSettings } from '@/offline/settings';
+import { createSettings, LEFT_SHOP } from '@/offline/settings';
 import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
 import { openPhotoShelf } from '@/platform/photoShelf';
@@ -65,32 +66,38 @@ export function createServices() {
       if (isInForeground()) void data.refresh();
       return data;
     },
-    wipe: () => {
-      queryClient.removeQueries();
-      return Promise.all([
-        wipeCache(database),
-        settings.wipe(),
-        wipeExports(),
-        queuedPhotos(database).then(keptPhotos.discardAllBut),
-        seenPhotos.wipe(),
-      ]);
+    wipe,
+    forgetShop: (user) => {
+      void Promise.allSettled([clearOutbox(user), wipe({ [LEFT_SHOP]: true })]);
     },
   });
 
+  function wipe(settingsAfter?: Record<string, unknown>) {
+    queryClient.removeQueries();
+    return Promise.all([
+      wipeCache(database),
+      settings.wipe(settingsAfter),
+      wipeExports(),
+      queuedPhotos(database).then(keptPhotos.discardAllBut),
+      seenPhotos.wipe(),
+    ]);
+  }
+
+  const clearOutbox = ({ id }: User) =>
+    savedOutbox(database, id)
+      .clear()
+      .catch(() => undefined);
+
   function onRefusal({ code, repair }: ApiError): void {
     if (code === 'signed_out') void session.end();
+    if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
 
   /** Unlike a session that the server ends, this takes the account's unsent items with it. */
   async function signOut(): Promise<void> {
     const { user } = session.store.getState();
-    const clearing =
-      user &&
-      savedOutbox(database, user.id)
-        .clear()
-        .catch(() => undefined);
-    await Promise.all([clearing, session.end()]);
+    await Promise.all([user && clearOutbox(user), session.end()]);
   }
 
   return { queryClient, database, keptPhotos, seenPhotos, settings, session, signOut };

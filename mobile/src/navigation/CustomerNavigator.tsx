@@ -17,6 +17,7 @@ import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { MapScreen } from '@/screens/shops/MapScreen';
 import { ShopDetailScreen } from '@/screens/shops/ShopDetailScreen';
 import { ShopsScreen } from '@/screens/shops/ShopsScreen';
+import { InviteScreen } from '@/screens/team/InviteScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeBar } from './HomeBar';
 import type { CustomerRoutes, CustomerTabRoutes } from './routes';
@@ -71,6 +72,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="Repair" component={RepairScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />

@@ -1,16 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/own-shop/ShopSetupScreen';
+import { BeforeSetup } from '@/screens/team/BeforeSetup';
+import { InviteScreen } from '@/screens/team/InviteScreen';
 import type { SetupRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<SetupRoutes>();
 
+const teamNewsFirst = (screen: {
+  route: { params?: { inviteId?: string } };
+  children: ReactNode;
+}) => <BeforeSetup inviteId={screen.route.params?.inviteId}>{screen.children}</BeforeSetup>;
+
 export function NewcomerNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Role" component={RoleScreen} />
+      <Stack.Screen name="Role" component={RoleScreen} layout={teamNewsFirst} />
     </Stack.Navigator>
   );
 }
@@ -21,8 +29,10 @@ export function NewBusinessNavigator() {
       <Stack.Screen
         name="ShopSetup"
         component={ShopSetupScreen}
+        layout={teamNewsFirst}
         initialParams={{ section: 'basics' }}
       />
+      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
     </Stack.Navigator>

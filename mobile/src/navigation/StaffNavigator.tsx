@@ -11,7 +11,11 @@ import { QueueScreen } from '@/screens/bench/QueueScreen';
 import { RecordsScreen } from '@/screens/history/RecordsScreen';
 import { OwnShopScreen } from '@/screens/own-shop/OwnShopScreen';
 import { ShopEditScreen } from '@/screens/own-shop/ShopEditScreen';
+import { ShopPreviewScreen } from '@/screens/own-shop/ShopPreviewScreen';
+import { StrandedScreen } from '@/screens/own-shop/StrandedScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
+import { InviteScreen } from '@/screens/team/InviteScreen';
+import { TeamScreen } from '@/screens/team/TeamScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeBar } from './HomeBar';
 import type { StaffRoutes, StaffTabRoutes } from './routes';
@@ -53,6 +57,10 @@ export function StaffNavigator() {
       <Stack.Screen name="Repair" component={RepairScreen} />
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
+      <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
+      <Stack.Screen name="Stranded" component={StrandedScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />

@@ -9,16 +9,21 @@ type Config = NonNullable<LinkingOptions<Routes>['config']>;
 const PREFIXES = ['mendlane://', apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in' };
-const SIGNED_IN = { Repair: 'repairs/:repairId', Updates: 'updates', ...ACCOUNT };
+const INVITE = 'invites/:inviteId';
+const SIGNED_IN = { Repair: 'repairs/:repairId', Invite: INVITE, Updates: 'updates', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
     initialRouteName: 'Welcome',
     screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code' },
   },
-  newcomer: { initialRouteName: 'Role', screens: { Role: 'start' } },
+  newcomer: { initialRouteName: 'Role', screens: { Role: { path: 'start', alias: [INVITE] } } },
   newBusiness: {
-    screens: { ShopSetup: `set-up/${sectionOf(SETUP_SECTIONS)}`, ...ACCOUNT },
+    screens: {
+      ShopSetup: { path: `set-up/${sectionOf(SETUP_SECTIONS)}`, alias: [INVITE] },
+      Invite: `profile/${INVITE}`,
+      ...ACCOUNT,
+    },
   },
   customer: {
     initialRouteName: 'CustomerHome',
@@ -39,6 +44,9 @@ const CONFIGS: Record<Audience, Config> = {
     screens: {
       StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
       Records: 'records',
+      Team: 'team',
+      ShopPreview: 'shop/preview',
+      Stranded: 'shop/drop-offs',
       ShopEdit: `shop/${sectionOf(SHOP_SECTIONS)}`,
       ...SIGNED_IN,
     },

@@ -22,6 +22,7 @@ export type CustomerRoutes = {
   Devices: undefined;
   Updates: undefined;
   Device: { deviceId: string };
+  Invite: { inviteId: string };
   Repair: { repairId: string };
   Profile: undefined;
   Sessions: undefined;
@@ -33,15 +34,20 @@ export type StaffRoutes = {
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   Repair: { repairId: string };
   Records: undefined;
+  Team: undefined;
+  Invite: { inviteId: string };
   Updates: undefined;
   ShopEdit: { section: ShopSection };
+  ShopPreview: undefined;
+  Stranded: undefined;
   Profile: undefined;
   Sessions: undefined;
 };
 
 export type SetupRoutes = {
-  Role: undefined;
-  ShopSetup: { section: SetupSection };
+  Role: { inviteId?: string } | undefined;
+  ShopSetup: { section: SetupSection; inviteId?: string };
+  Invite: { inviteId: string };
   Profile: undefined;
   Sessions: undefined;
 };

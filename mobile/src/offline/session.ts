@@ -24,9 +24,11 @@ interface Parts {
   openData: (user: User) => AccountData;
   /** Removes everything else that the account left on the device. */
   wipe: () => Promise<unknown>;
+  /** Removes what the device holds of the shop that this person is no longer part of. */
+  forgetShop: (user: User) => void;
 }
 
-export function createSession({ vault, fetchUser, authorize, openData, wipe }: Parts) {
+export function createSession({ vault, fetchUser, authorize, openData, wipe, forgetShop }: Parts) {
   const store = createStore<SessionState>(() => ({ ready: false, user: null, data: null }));
   let token: string | null = null;
 
@@ -36,6 +38,7 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe }: P
       store.setState({ user });
     } else {
       data?.close();
+      if (shown?.shopId) forgetShop(shown);
       store.setState({ ready: true, user, data: openData(user) });
     }
   }
@@ -73,6 +76,11 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe }: P
     if (store.getState().user === before) await setUser(user);
   }
 
+  async function leaveShop(): Promise<void> {
+    const { user } = store.getState();
+    if (user) await setUser({ ...user, shopId: null, shopRole: null });
+  }
+
   async function end(): Promise<void> {
     token = null;
     authorize(null);
@@ -81,5 +89,5 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe }: P
     await Promise.all([vault.removeItem(KEY), wipe()]);
   }
 
-  return { store, restore, begin, setUser, refreshUser, end };
+  return { store, restore, begin, setUser, refreshUser, leaveShop, end };
 }

@@ -6,6 +6,9 @@ import { readStored } from './readStored';
 const KEY = 'mendlane.settings';
 const valuesSchema = z.record(z.string(), z.unknown());
 
+/** Set from when someone's place at a shop ends until they have read that it has. */
+export const LEFT_SHOP = 'leftShop';
+
 interface SettingsState {
   loaded: boolean;
   values: Record<string, unknown>;
@@ -29,10 +32,11 @@ export function createSettings(storage: AsyncStorageStatic) {
     await storage.setItem(KEY, JSON.stringify(store.getState().values));
   }
 
-  async function wipe(): Promise<void> {
+  /** Leaves nothing but the given values. */
+  async function wipe(values?: Record<string, unknown>): Promise<void> {
     await loading;
-    store.setState({ values: {} });
-    await storage.removeItem(KEY);
+    store.setState({ values: values ?? {} });
+    await (values ? storage.setItem(KEY, JSON.stringify(values)) : storage.removeItem(KEY));
   }
 
   return { store, set, wipe };

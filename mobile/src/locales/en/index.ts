@@ -12,6 +12,7 @@ import * as shops from './shops';
 import * as shopSearch from './shopSearch';
 import * as shopSettings from './shopSettings';
 import * as staff from './staff';
+import * as team from './team';
 import * as thread from './thread';
 import * as updates from './updates';
 import * as work from './work';
@@ -31,6 +32,7 @@ export const en = {
   ...shopSearch,
   ...shopSettings,
   ...staff,
+  ...team,
   ...thread,
   ...updates,
   ...work,

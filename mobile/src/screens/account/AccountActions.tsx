@@ -7,6 +7,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useChangeUser } from '@/hooks/useAccount';
+import { useReceivedInvites } from '@/hooks/useInvites';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -17,11 +18,22 @@ export function AccountActions() {
   const change = useChangeUser();
   const [confirming, setConfirming] = useState(false);
   const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
+  const invites = useReceivedInvites().data?.filter(({ obstacle }) => !obstacle);
   const otherRole = user.role === 'customer' ? 'staff' : 'customer';
 
   return (
     <Section title={t('profile.account')}>
       <Menu>
+        {invites?.map(({ id, shopName }) => (
+          <MenuRow
+            key={id}
+            icon="mail-unread-outline"
+            tone="amber"
+            title={t('join.row', { shop: shopName })}
+            subtitle={t('join.rowHelp')}
+            onPress={() => navigation.navigate('Invite', { inviteId: id })}
+          />
+        ))}
         <MenuRow
           icon="shield-checkmark-outline"
           tone="emerald"

@@ -1,0 +1,90 @@
+import type { Invite, Member } from '@mendlane/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Monogram } from '@/components/ui/Monogram';
+import { Pill } from '@/components/ui/Pill';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { formatDay } from '@/lib/relativeTime';
+
+interface RowProps {
+  picture: ReactNode;
+  name: string;
+  email?: string;
+  pill: ReactNode;
+  when: string;
+  /** Without it the row only informs. */
+  onPress?: () => void;
+}
+
+function PersonRow({ picture, name, email, pill, when, onPress }: RowProps) {
+  const { t } = useTranslation();
+  const content = (
+    <View className="flex-row items-center gap-3 px-3.5 py-3">
+      {picture}
+      <View className="flex-1">
+        <Text variant="rowTitle">{name}</Text>
+        {email ? <Text variant="meta">{email}</Text> : null}
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {pill}
+          <Text variant="caption">{when}</Text>
+        </View>
+      </View>
+      {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
+    </View>
+  );
+  if (!onPress) return content;
+  return (
+    <Tappable aria-label={t('team.manage', { name })} onPress={onPress}>
+      {content}
+    </Tappable>
+  );
+}
+
+type Shared = Pick<RowProps, 'onPress'> & { now: Date };
+
+export function MemberRow({
+  member,
+  own,
+  now,
+  onPress,
+}: Shared & { member: Member; own: boolean }) {
+  const { t } = useTranslation();
+  const { email, role, joinedAt } = member;
+  const name = member.name || email;
+  return (
+    <PersonRow
+      picture={<Monogram name={name} />}
+      name={own ? t('team.you', { name }) : name}
+      email={email}
+      pill={
+        role === 'owner' ? (
+          <Pill tone="blue" icon="key" label={t('team.role.owner')} />
+        ) : (
+          <Pill tone="emerald" icon="construct" label={t('team.role.tech')} />
+        )
+      }
+      when={t('team.joined', { day: formatDay(new Date(joinedAt), now) })}
+      onPress={onPress}
+    />
+  );
+}
+
+export function InviteRow({ invite, now, onPress }: Shared & { invite: Invite }) {
+  const { t } = useTranslation();
+  const expiresAt = new Date(invite.expiresAt);
+  const state = expiresAt > now ? 'open' : 'expired';
+  const tone = state === 'open' ? 'amber' : 'grey';
+  return (
+    <PersonRow
+      picture={<IconTile icon="mail-outline" tone={tone} />}
+      name={invite.email}
+      pill={<Pill tone={tone} label={t(`invite.${state}.label`)} />}
+      when={t(`invite.${state}.when`, { day: formatDay(expiresAt, now) })}
+      onPress={onPress}
+    />
+  );
+}
