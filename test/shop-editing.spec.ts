@@ -110,3 +110,53 @@ test('corrections outlast a small edit of the address, but not a move', async ({
     timezone: 'America/Los_Angeles',
   });
 });
+
+test('setup keeps the pin, time zone and currency through a step back and a reload', async ({
+  given,
+  open,
+}) => {
+  const owner = await given.staff();
+  const page = await open(owner, { geolocation: { latitude: 40.7301, longitude: -73.9899 } });
+  await field(page, 'Shop name').fill('Solder & Sons');
+  await button(page, 'Next').click();
+  await control(page, 'checkbox', 'Laptops').click();
+  await button(page, 'Next').click();
+  await button(page, 'Always open').click();
+  await button(page, 'Next').click();
+  await field(page, 'Address').fill('214 E 9th St, New York, NY 10003');
+  await button(page, 'Use my position').click();
+  await expect(shown(page, /^Pinned at/)).toBeVisible();
+  await choose(page, /^Time zone/, 'Chicago');
+  await choose(page, /^Currency/, 'EUR · Euro');
+
+  await button(page, 'Back').click();
+  await button(page, 'Next').click();
+  await expect(button(page, 'Time zone: Chicago')).toBeVisible();
+  await page.reload();
+  await button(page, 'Create shop').click();
+  await expect(shown(page, 'Pending approval')).toBeVisible();
+
+  const { shopId } = await owner.get<{ shopId: string }>('/me');
+  expect(await owner.get(`/shops/${shopId}`)).toMatchObject({
+    lat: 40.7301,
+    lng: -73.9899,
+    timezone: 'America/Chicago',
+    currency: 'EUR',
+  });
+});
+
+test('a new time zone warns of the drop-offs that it retimes, and keeps the pin', async ({
+  given,
+  open,
+}) => {
+  const shop = await given.shop();
+  await given.repair({ customer: await given.customer(), shop, status: 'accepted' });
+  const page = await open(shop.owner, { path: 'shop' });
+  await button(page, /Time zone and currency/).click();
+  await choose(page, /^Time zone:/, 'Chicago');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('1 confirmed drop-off will show');
+  await confirmSheet(page, 'Save anyway');
+  await expect(shown(page, 'Chicago · USD')).toBeVisible();
+  expect(await shop.owner.get(`/shops/${shop.id}`)).toMatchObject({ lat: shop.lat, lng: shop.lng });
+});

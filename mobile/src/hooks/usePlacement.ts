@@ -8,6 +8,7 @@ import {
 } from '@mendlane/domain';
 import {
   keepPreviousData,
+  queryOptions,
   skipToken,
   useMutation,
   useQuery,
@@ -24,21 +25,31 @@ const TYPING_PAUSE_MS = 400;
 
 type Form = Pick<UseFormReturn<TypedShop, unknown, NewShop>, 'control' | 'clearErrors'>;
 
+interface Start {
+  /** The shop being edited. */
+  saved?: Shop;
+  /** Corrections made earlier in its setup. */
+  drafted?: Corrections;
+}
+
+export const geocodingOf = (query: GeocodeQuery) =>
+  queryOptions({
+    queryKey: ['geocoding', query],
+    queryFn: () => fetchGeocoding(query),
+    staleTime: Infinity,
+  });
+
 /** Where the form's address puts the shop, with the owner's corrections. */
-export function usePlacement({ control, clearErrors }: Form, enabled: boolean, saved?: Shop) {
+export function usePlacement({ control, clearErrors }: Form, enabled: boolean, start: Start) {
+  const { saved, drafted = {} } = start;
   const queryClient = useQueryClient();
   const [addressText, country] = useWatch({ control, name: ['addressText', 'country'] });
-  const [changes, setChanges] = useState<Corrections>({});
+  const [changes, setChanges] = useState(drafted);
   const corrections = { ...(saved && correctionsOf(saved)), ...changes };
   const [paused] = useDebounce(addressText, TYPING_PAUSE_MS);
   const address = geocodeQuerySchema.safeParse({ addressText: paused, country }).data;
 
-  const lookUp = (query: GeocodeQuery) =>
-    queryClient.query({
-      queryKey: ['geocoding', query],
-      queryFn: () => fetchGeocoding(query),
-      staleTime: Infinity,
-    });
+  const lookUp = (query: GeocodeQuery) => queryClient.query(geocodingOf(query));
   const { data, error, refetch } = useQuery({
     queryKey: ['placement', address, corrections],
     queryFn: enabled && address ? () => placeShop(lookUp, address, corrections) : skipToken,
@@ -61,6 +72,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
     data,
     error,
     refresh: () => refetch(),
+    changes,
     changed: Object.keys(changes).length > 0,
     /** Gives the fields to save for the address as typed, which the map may not show yet. */
     settle: (typed: Address, save: (placed: ShopChange) => void) =>

@@ -1,5 +1,6 @@
 import { shopSchema } from '@mendlane/domain';
 import { HOURS_PRESETS } from '@/lib/hoursEditing';
+import { correctionsSchema, type Corrections } from '@/lib/placement';
 import type { TypedShop } from '@/lib/shopForm';
 import { region } from '@/platform/region';
 import { useStoredSetting } from './useStoredSetting';
@@ -21,9 +22,20 @@ export function useShopDraft() {
     draftSchema,
     BLANK,
   );
+  const [corrections, setCorrections] = useStoredSetting<Corrections>(
+    'shop-corrections',
+    correctionsSchema,
+    {},
+  );
   return {
     draft: { ...BLANK, ...stored },
+    corrections,
     loaded,
     update: (change: Partial<TypedShop>) => setStored({ ...stored, ...change }),
+    setCorrections,
+    clear: () => {
+      setStored({});
+      setCorrections({});
+    },
   };
 }

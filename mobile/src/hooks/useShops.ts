@@ -6,8 +6,11 @@ import { isRefusal } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
 import { changeShop, createShop, fetchShop } from '@/api/shops';
 import type { Loadable } from './loadable';
+import { useShopDraft } from './useShopDraft';
 
 const APPROVAL_CHECK_MS = 5000;
+/** A counter's screen stays open all day, while the owner or the admin may change the shop. */
+const OWN_SHOP_CHECK_MS = 60_000;
 
 const shopKey = (id: string | null) => ['shop', id];
 
@@ -22,7 +25,7 @@ export function useRememberShops() {
 }
 
 /** Only its own staff can see an unapproved shop, and they are waiting for that to change. */
-export function useShop(id: string | null): Loadable<Shop> {
+export function useShop(id: string | null, checkEveryMs?: number): Loadable<Shop> {
   const { shops } = useAccountData();
 
   async function load(shopId: string) {
@@ -39,7 +42,8 @@ export function useShop(id: string | null): Loadable<Shop> {
   const { data, error, refetch } = useQuery({
     queryKey: shopKey(id),
     queryFn: id ? () => load(id) : skipToken,
-    refetchInterval: ({ state }) => state.data?.approved === false && APPROVAL_CHECK_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.approved === false ? APPROVAL_CHECK_MS : checkEveryMs,
   });
   const { data: saved } = useQuery({
     queryKey: ['savedShop', id],
@@ -54,9 +58,10 @@ export function useShop(id: string | null): Loadable<Shop> {
   };
 }
 
-export const useOwnShop = (): Loadable<Shop> => useShop(useUser().shopId);
+export const useOwnShop = (): Loadable<Shop> => useShop(useUser().shopId, OWN_SHOP_CHECK_MS);
 
 export function useCreateShop() {
+  const draft = useShopDraft();
   const { session } = useServices();
   const user = useUser();
   const queryClient = useQueryClient();
@@ -64,6 +69,7 @@ export function useCreateShop() {
     mutationFn: createShop,
     onSuccess: (shop) => {
       queryClient.setQueryData(shopKey(shop.id), shop);
+      draft.clear();
       return session.setUser({ ...user, shopId: shop.id, shopRole: 'owner' });
     },
     onError: (error) => {

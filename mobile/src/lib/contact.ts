@@ -1,6 +1,6 @@
 import { formatPhone } from '@mendlane/domain';
 import { t } from 'i18next';
-import { dial, openDirections } from '@/platform/links';
+import { composeMail, dial, openDirections } from '@/platform/links';
 import { toastFailure } from './toast';
 
 export function call(phone: string): void {
@@ -9,4 +9,8 @@ export function call(phone: string): void {
 
 export function showDirections({ addressText }: { addressText: string }): void {
   openDirections(addressText).catch(() => toastFailure(t('failure.noMaps')));
+}
+
+export function writeTo(address: string, subject: string): void {
+  composeMail(address, subject).catch(() => toastFailure(t('failure.noMail', { address })));
 }

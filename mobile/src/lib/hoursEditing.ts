@@ -10,18 +10,28 @@ import {
 const STEP_MINUTES = 15;
 const DAY_MINUTES = 24 * 60;
 
+/** A long closure at a busy shop strands hundreds, of which the soonest matter first. */
+export const DROP_OFFS_LISTED = 30;
+
 export const USUAL_SPAN: Span = ['09:00', '18:00'];
 
 const weekOf = (spansOf: (day: Weekday, index: number) => Span[]): Hours =>
   Object.fromEntries(WEEKDAYS.map((day, index) => [day, spansOf(day, index)])) as Hours;
 
-const firstDays = (count: number): Hours =>
-  weekOf((_, index) => (index < count ? [USUAL_SPAN] : []));
+export const wholeWeek = (hours: Partial<Hours>): Hours => weekOf((day) => hours[day] ?? []);
+
+const firstDays = (count: number, spans = [USUAL_SPAN]): Hours =>
+  weekOf((_, index) => (index < count ? spans : []));
 
 export const HOURS_PRESETS = {
   weekdays: firstDays(5),
   sixDays: firstDays(6),
   everyDay: firstDays(7),
+  lunchBreak: firstDays(5, [
+    ['09:00', '13:00'],
+    ['14:00', '18:00'],
+  ]),
+  always: firstDays(7, [['00:00', '00:00']]),
 };
 
 const toTime = (minutes: number): string =>

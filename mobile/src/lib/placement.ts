@@ -1,22 +1,36 @@
 import {
   haversineKm,
+  shopSchema,
   type GeocodeQuery,
   type Geocoding,
   type Point,
   type Shop,
 } from '@mendlane/domain';
+import * as z from 'zod';
 
 /** An address can land this far from its door, when it is placed by a large city's centre. */
 const PLAUSIBLE_KM = 25;
 
 export type Address = Pick<GeocodeQuery, 'addressText' | 'country'>;
 
+const pointSchema = shopSchema.pick({ lat: true, lng: true });
+const addressSchema = shopSchema.pick({ addressText: true, country: true });
+
 /** What an owner has set by hand, each with what it was set for. */
-export interface Corrections {
-  pin?: { value: Point; address: Address };
-  timezone?: { value: string; at: GeocodeQuery };
-  currency?: { value: string; country: string };
-}
+export const correctionsSchema = z
+  .object({
+    pin: z.object({ value: pointSchema, address: addressSchema }),
+    timezone: z.object({
+      value: z.string(),
+      at: addressSchema.extend(pointSchema.partial().shape),
+    }),
+    currency: z.object({ value: z.string(), country: z.string() }),
+  })
+  .partial();
+export type Corrections = z.infer<typeof correctionsSchema>;
+
+export const zoneName = (zone: string): string =>
+  zone.replaceAll('_', ' ').split('/').slice(1).reverse().join(', ') || zone;
 
 export interface Placement extends Geocoding {
   /** The owner's own, which stands in for `found`. */

@@ -12,7 +12,7 @@ export interface ShopSectionProps {
 export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
 export type SetupSection = (typeof SETUP_SECTIONS)[number];
 
-export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty'] as const;
+export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty', 'region'] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 
 export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
@@ -22,6 +22,8 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   address: ['country', 'addressText', 'phone'],
   closures: ['closures'],
   warranty: ['warrantyDays'],
+  // The time zone and currency belong to the placement, as the pin does.
+  region: [],
 };
 
 export const valuesOfSection = <Values extends TypedShop>(section: ShopSection, values: Values) =>

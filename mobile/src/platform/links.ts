@@ -13,3 +13,6 @@ export function openDirections(address: string): Promise<unknown> {
     }),
   );
 }
+
+export const composeMail = (address: string, subject: string): Promise<unknown> =>
+  Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`);

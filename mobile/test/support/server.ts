@@ -118,6 +118,7 @@ export const server = {
     handlers.clear();
     log = [];
     feed = createFeed();
+    server.on('GET /about', { supportEmail: 'help@mendlane.example', version: '1.0.0' });
     server.on('POST /auth/code', {});
     server.on('POST /auth/sign-out', {});
     server.on('POST /repairs/:id/read', {});

@@ -21,6 +21,15 @@ export function AddressFields({
 
   return (
     <>
+      <FormField
+        control={control}
+        name="phone"
+        label={t('shopForm.address.phone')}
+        aside={t('common.optional')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <FieldFrame label={t('shopForm.address.country')} problem={fieldState.error?.message}>
         <Select
           searchable
@@ -41,15 +50,6 @@ export function AddressFields({
         autoCapitalize="words"
       />
       <PlacementFields placement={placement} />
-      <FormField
-        control={control}
-        name="phone"
-        label={t('shopForm.address.phone')}
-        aside={t('common.optional')}
-        icon="call-outline"
-        inputMode="tel"
-        autoComplete="tel"
-      />
     </>
   );
 }

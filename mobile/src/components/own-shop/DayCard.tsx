@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FieldProblem } from '@/components/ui/FieldFrame';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { spanAfter, USUAL_SPAN } from '@/lib/hoursEditing';
+import { formatSpans } from '@/lib/shopFacts';
 import { SpanRow } from './SpanRow';
 
 interface Props {
@@ -24,10 +26,11 @@ export function DayCard({ weekday, spans, problem, onChange, onCopy }: Props) {
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        <Text variant="rowTitle" className="flex-1">
-          {day}
-        </Text>
-        {!last && <Text variant="meta">{t('shop.closed')}</Text>}
+        <IconTile icon={last ? 'sunny-outline' : 'moon-outline'} tone={last ? 'blue' : 'grey'} />
+        <View className="flex-1">
+          <Text variant="rowTitle">{day}</Text>
+          <Text variant="meta">{formatSpans(spans)}</Text>
+        </View>
         <Toggle
           label={t('shopForm.hours.openOn', { day })}
           value={last !== undefined}

@@ -1,9 +1,10 @@
-import { typedHoursSchema, WEEKDAYS, type Weekday } from '@mendlane/domain';
+import { findOverlaps, typedHoursSchema, WEEKDAYS, type Weekday } from '@mendlane/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldProblem } from '@/components/ui/FieldFrame';
-import { copyToOpenDays, HOURS_PRESETS } from '@/lib/hoursEditing';
+import { copyToOpenDays, HOURS_PRESETS, wholeWeek } from '@/lib/hoursEditing';
+import { formatSpans } from '@/lib/shopFacts';
 import type { ShopSectionProps } from '@/lib/shopForm';
 import { DayCard } from './DayCard';
 
@@ -13,8 +14,23 @@ export function HoursFields({ control }: ShopSectionProps) {
   const { t } = useTranslation();
   const { value: hours, onChange } = useController({ control, name: 'hours' }).field;
   // Checked on every change, since an edit to one day can make an overlap on the next.
-  const issues = typedHoursSchema.safeParse(hours).error?.issues ?? [];
-  const problemOn = (day?: Weekday) => issues.find(({ path }) => path[0] === day)?.message;
+  const overlaps = findOverlaps(wholeWeek(hours));
+  const weekProblem = typedHoursSchema
+    .safeParse(hours)
+    .error?.issues.find(({ path }) => path.length === 0);
+
+  function overlapOn(weekday: Weekday) {
+    const overlap = overlaps.find(({ day }) => day === weekday);
+    if (!overlap) return undefined;
+    return t(
+      overlap.earlierDay === weekday ? 'shopForm.hours.overlap' : 'shopForm.hours.nightOverlap',
+      {
+        span: formatSpans([overlap.span]),
+        earlier: formatSpans([overlap.earlier]),
+        day: t(`time.weekdays.${overlap.earlierDay}`),
+      },
+    );
+  }
 
   return (
     <>
@@ -27,13 +43,13 @@ export function HoursFields({ control }: ShopSectionProps) {
           />
         ))}
       </ChipRow>
-      <FieldProblem problem={problemOn()} />
+      <FieldProblem problem={weekProblem?.message} />
       {WEEKDAYS.map((day) => (
         <DayCard
           key={day}
           weekday={day}
           spans={hours[day] ?? []}
-          problem={problemOn(day)}
+          problem={overlapOn(day)}
           onChange={(spans) => onChange({ ...hours, [day]: spans })}
           onCopy={() => onChange(copyToOpenDays(hours, hours[day] ?? []))}
         />

@@ -5,16 +5,16 @@ import type { PlacementEditor } from '@/hooks/usePlacement';
 import { PinButtons } from './PinButtons';
 import { PinPreview } from './PinPreview';
 import { PlaceChoices } from './PlaceChoices';
-import { ZoneAndCurrency } from './ZoneAndCurrency';
+import { RegionFields } from './RegionFields';
 
 /** What follows from the address, each part open to correction. */
 export function PlacementFields({ placement }: { placement: PlacementEditor }) {
   const { t } = useTranslation();
-  const { hasAddress, data, movePin, chooseTimezone, chooseCurrency } = placement;
+  const { hasAddress, data, movePin } = placement;
   if (!hasAddress) return null;
   if (!data) return <LoadState hero cards={0} source={placement} />;
 
-  const { pin, found, choices, timezone, timezones, currency, currencies } = data;
+  const { pin, found, choices } = data;
   const spot = pin ?? found;
   return (
     <>
@@ -24,16 +24,7 @@ export function PlacementFields({ placement }: { placement: PlacementEditor }) {
         <Notice role="status" icon="map-outline" text={t('shopForm.address.notFound')} />
       )}
       <PinButtons onPin={movePin} />
-      {timezone !== null && (
-        <ZoneAndCurrency
-          timezone={timezone}
-          timezones={timezones}
-          currency={currency}
-          currencies={currencies}
-          onTimezone={chooseTimezone}
-          onCurrency={chooseCurrency}
-        />
-      )}
+      <RegionFields placement={placement} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { BasicsFields } from './BasicsFields';
 import { ClosuresFields } from './ClosuresFields';
 import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
+import { RegionFields } from './RegionFields';
 import { WarrantyFields } from './WarrantyFields';
 
 const FIELDS = {
@@ -14,6 +15,7 @@ const FIELDS = {
   address: AddressFields,
   closures: ClosuresFields,
   warranty: WarrantyFields,
+  region: RegionFields,
 };
 
 interface Props extends ShopSectionProps {

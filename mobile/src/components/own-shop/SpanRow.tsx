@@ -8,11 +8,13 @@ import { formatClock } from '@/lib/dates';
 import { TIMES_OF_DAY } from '@/lib/hoursEditing';
 
 function TimeSelect(choice: { title: string; value: string; onChange: (time: string) => void }) {
-  const times = [...new Set([...TIMES_OF_DAY, choice.value])].sort();
+  const value = choice.value === '24:00' ? '00:00' : choice.value;
+  const times = [...new Set([...TIMES_OF_DAY, value])].sort();
   return (
     <View className="flex-1">
       <Select
         {...choice}
+        value={value}
         options={times.map((time) => ({ value: time, label: formatClock(time) }))}
       />
     </View>

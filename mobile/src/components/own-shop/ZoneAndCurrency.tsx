@@ -4,6 +4,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Select } from '@/components/ui/Select';
 import { useNow } from '@/hooks/useNow';
 import { formatInstant } from '@/lib/dates';
+import { zoneName } from '@/lib/placement';
 
 const CURRENCY_NAMES = new Map(
   Object.entries(currencyTable).map(([code, { name }]) => [code, name]),
@@ -36,7 +37,7 @@ export function ZoneAndCurrency(props: Props) {
           onChange={onTimezone}
           options={[...new Set([...timezones, timezone])].map((value) => ({
             value,
-            label: value.replaceAll('_', ' ').split('/').slice(1).reverse().join(', ') || value,
+            label: zoneName(value),
           }))}
         />
       </FieldFrame>

@@ -47,6 +47,7 @@ export const failure = {
   timeout: { title: 'That took too long', text: 'The connection is slow. Please try again.' },
   savedData: '{{cause}}. Showing what was saved {{age}}.',
   noDialler: 'This device can’t make calls. The number is {{phone}}.',
+  noMail: 'No e-mail app opened. Write to {{address}}.',
   noMaps: 'No maps app could be opened.',
 };
 

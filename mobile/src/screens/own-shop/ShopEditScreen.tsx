@@ -1,22 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhone, shopFieldsSchema, type Shop } from '@mendlane/domain';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '@context/SessionContext';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
+import { DisruptionSheet } from '@/components/own-shop/DisruptionSheet';
 import { SectionFields } from '@/components/own-shop/SectionFields';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
+import { useDisruptionCheck } from '@/hooks/useDisruptionCheck';
 import { usePlacement } from '@/hooks/usePlacement';
 import { useChangeShop, useOwnShop } from '@/hooks/useShops';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shopForm';
 import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
+import { OwnerOnlyScreen } from './OwnerOnlyScreen';
 
 function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) {
   const { t } = useTranslation();
@@ -27,24 +31,29 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
   });
   const { isDirty } = useFormState({ control: form.control });
-  const placement = usePlacement(form, section === 'address', shop);
+  const placement = usePlacement(form, section === 'address' || section === 'region', {
+    saved: shop,
+  });
+  const { check, question, strands } = useDisruptionCheck(shop);
   const fields = SECTION_FIELDS[section];
 
   // After the render that lifts the guard below, which would otherwise stop this.
   useEffect(() => {
-    if (change.isSuccess) navigation.goBack();
-  }, [change.isSuccess, navigation]);
+    if (!change.isSuccess) return;
+    if (strands) navigation.dispatch(StackActions.replace('Stranded'));
+    else navigation.goBack();
+  }, [change.isSuccess, strands, navigation]);
 
   const save = form.handleSubmit((values) =>
-    placement.settle(values, (placed) =>
-      change.mutate(
-        { ...valuesOfSection(section, values), ...placed },
-        {
+    placement.settle(values, (placed) => {
+      const edited = { ...valuesOfSection(section, values), ...placed };
+      check(edited, () =>
+        change.mutate(edited, {
           onSuccess: () => toastSuccess(t('common.saved')),
           onError: (error) => placeProblems(error, fields, form.setError),
-        },
-      ),
-    ),
+        }),
+      );
+    }),
   );
 
   return (
@@ -64,6 +73,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     >
       <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
       <SectionFields section={section} control={form.control} placement={placement} />
+      {question && <DisruptionSheet {...question} />}
       <UnsavedGuard unsaved={(isDirty || placement.changed) && !change.isSuccess} />
     </Screen>
   );
@@ -73,9 +83,11 @@ export function ShopEditScreen({ route }: ScreenProps<'ShopEdit'>) {
   const { section } = route.params;
   const { t } = useTranslation();
   const shop = useOwnShop();
+  const title = t(`shopForm.${section}.title`);
+  if (useUser().shopRole !== 'owner') return <OwnerOnlyScreen title={title} />;
   return shop.data ? (
     <SectionEditor shop={shop.data} section={section} />
   ) : (
-    <LoadingScreen title={t(`shopForm.${section}.title`)} source={shop} />
+    <LoadingScreen title={title} source={shop} />
   );
 }

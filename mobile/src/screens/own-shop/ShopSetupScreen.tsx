@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { shopFieldsSchema } from '@mendlane/domain';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -19,7 +20,7 @@ import type { ScreenProps } from '@/navigation/routes';
 function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
   const { section } = route.params;
   const { t } = useTranslation();
-  const { draft, update } = useShopDraft();
+  const { draft, corrections, update, setCorrections } = useShopDraft();
   const create = useCreateShop();
   const form = useForm({
     resolver: zodResolver(shopFieldsSchema),
@@ -27,7 +28,12 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
     mode: 'onChange',
   });
   useFormChanges(form.subscribe, (values) => update(valuesOfSection(section, values)));
-  const placement = usePlacement(form, section === 'address');
+  const places = section === 'address';
+  const placement = usePlacement(form, places, { drafted: corrections });
+  const keepCorrections = useEffectEvent(setCorrections);
+  useEffect(() => {
+    if (places) keepCorrections(placement.changes);
+  }, [places, placement.changes]);
 
   const fields = SECTION_FIELDS[section];
   const step = SETUP_SECTIONS.indexOf(section) + 1;

@@ -1,0 +1,4 @@
+import { aboutSchema } from '@mendlane/domain';
+import { request } from './client';
+
+export const fetchAbout = () => request(aboutSchema, { url: '/about' });

@@ -1,0 +1,45 @@
+import type { Repair } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { RepairHeadline } from '@/components/repairs/RepairHeadline';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/IconLine';
+import { Tappable } from '@/components/ui/Tappable';
+import { call } from '@/lib/contact';
+import { formatSlot } from '@/lib/shopTime';
+
+interface Props {
+  repair: Repair;
+  online: boolean;
+  onPress: () => void;
+  onReschedule: () => void;
+}
+
+export function StrandedCard({ repair, online, onPress, onReschedule }: Props) {
+  const { t } = useTranslation();
+  const { name, phone } = repair.customer;
+  return (
+    <Card className="gap-3">
+      <Tappable onPress={onPress} className="gap-2.5">
+        <RepairHeadline repair={repair} subtitle={`${name} · ${repair.reference}`} />
+        <IconLine
+          icon="calendar-outline"
+          color="amber-text"
+          text={formatSlot(repair.confirmedSlot, repair.shop.timezone)}
+        />
+      </Tappable>
+      <ButtonRow>
+        {phone !== null && (
+          <Button
+            look="secondary"
+            leadingIcon="call-outline"
+            label={t('shop.call')}
+            onPress={() => call(phone)}
+          />
+        )}
+        <Button label={t('ownShop.stranded.move')} disabled={!online} onPress={onReschedule} />
+      </ButtonRow>
+    </Card>
+  );
+}
