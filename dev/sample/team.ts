@@ -5,7 +5,7 @@ import { TEST_LOGINS } from './people';
 
 const HIRES = [
   { daysAgo: 320, email: TEST_LOGINS.technician, name: 'Priya Nair' },
-  { daysAgo: 75, email: 'marcus.bell@mendlane.test', name: 'Marcus Bell' },
+  { daysAgo: 75, email: 'idris.coleman@mendlane.test', name: 'Idris Coleman' },
   // With no name, the invite is left unanswered.
   { daysAgo: 1, email: TEST_LOGINS.invited },
 ];
