@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadState } from '@/components/ui/LoadState';
@@ -8,6 +7,7 @@ import type { Loadable } from '@/hooks/loadable';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> {
   source: Loadable<unknown>;
@@ -33,29 +33,18 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
     title && items.length > 0 ? [title, ...items] : items,
   );
 
-  const list = useRef<FlashListRef<string | Item>>(null);
-  const index = rows.findIndex((row) => typeof row !== 'string' && row.id === revealedId);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
-  useEffect(() => {
-    // At the foot of the view, so that as much as possible of what is above it stays.
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
-  }, [index, revealedId]);
-
   return (
     <View className="flex-1 bg-page">
-      <FlashList<string | Item>
-        ref={list}
+      <VirtualList<string | Item>
+        subject={subject}
+        revealedKey={revealedId}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
         renderItem={({ item: row }) => (
           <Column className="pb-2.5">
             {typeof row === 'string' ? <Section title={row} /> : renderCard(row)}
           </Column>
         )}
-        // A card that arrives at the top should be seen, not scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         refreshing={refreshing}
         onRefresh={refresh}
         onEndReached={onEndReached}

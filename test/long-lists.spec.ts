@@ -1,0 +1,36 @@
+import { LIMITS } from '@mendlane/domain';
+import { expect, test } from './support/fixtures';
+import { button } from './support/steps';
+
+const CUSTOMERS = 5;
+
+test('a long list is tabbed through in the order shown, and keeps its place', async ({
+  given,
+  open,
+}) => {
+  const shop = await given.shop();
+  const models: string[] = [];
+  for (let people = 0; people < CUSTOMERS; people++) {
+    const customer = await given.customer();
+    for (let booked = 0; booked < LIMITS.activeRepairs; booked++) {
+      const model = `Yoga ${100 + models.length}`;
+      await given.repair({ customer, shop, device: { model } });
+      models.unshift(model);
+    }
+  }
+  const page = await open(shop.owner, { path: 'updates', viewport: { width: 390, height: 600 } });
+  const card = (model?: string) => button(page, new RegExp(`${model}`));
+
+  await card(models[0]).focus();
+  for (const model of models.slice(1, 40)) {
+    await expect(card(model)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(card(model)).toBeFocused();
+  }
+
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Accept')).toBeVisible();
+  expect(await page.getByText(/Yoga \d+/).count()).toBeLessThan(models.length);
+  await page.goBack();
+  await expect(card(models[39])).toBeInViewport();
+});
