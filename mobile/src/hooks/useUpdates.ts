@@ -36,10 +36,10 @@ export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
     staleTime: 0,
     gcTime: 0,
   });
-  const threads = useMemo(() => withMessages(held, saved ?? []), [held, saved]);
+  const threads = useMemo(() => saved && withMessages(held, saved), [held, saved]);
 
   const data = useMemo(
-    () => (known ? listUpdates(listed, threads, side) : undefined),
+    () => (known && threads ? listUpdates(listed, threads, side) : undefined),
     [known, listed, threads, side],
   );
   return { data, error, refresh, hasOlder: listed.length < repairs.size };
@@ -47,8 +47,11 @@ export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
 
 /** Marks what is held now, so that anything arriving meanwhile stays unread. */
 export function useMarkAllRead() {
-  const { replica, refresh } = useAccountData();
+  const { replica, pause, refresh } = useAccountData();
   return useMutation({
+    // Or each mark would come back through the feed by itself, and redraw every list.
+    onMutate: pause,
+    onSettled: refresh,
     mutationFn: async () => {
       const waiting = [...replica.store.getState().repairs.values()].filter(
         ({ unread }) => unread > 0,
@@ -57,7 +60,6 @@ export function useMarkAllRead() {
         const batch = waiting.splice(0, MARKS_AT_ONCE);
         await Promise.all(batch.map((repair) => markRead(repair.id, extentOf(repair))));
       }
-      await refresh();
     },
   });
 }

@@ -1,9 +1,13 @@
-import { addDaysToDate, dateInZone } from '@mendlane/domain';
+import { addDaysToDate, dateInZone, DAY_MS, zoneOffset } from '@mendlane/domain';
 import { t } from 'i18next';
 import { region } from '@/platform/region';
 import { formatDate } from './dates';
 import { groupByTitle, type Group } from './groups';
 import type { Update } from './updates';
+
+const DAY_ZERO = '1970-01-01';
+
+const dayNumber = (at: number) => Math.floor((at + zoneOffset(at, region.timezone)) / DAY_MS);
 
 export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
   const today = dateInZone(now, region.timezone);
@@ -13,7 +17,8 @@ export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
     return formatDate(date, date.startsWith(today.slice(0, 4)) ? 'longDate' : 'date');
   };
   // Naming a day is slow, so it is done once a group.
-  return groupByTitle(updates, ({ at }) => dateInZone(new Date(at), region.timezone)).map(
-    ({ title, items }) => ({ title: title && nameOf(title), items }),
-  );
+  return groupByTitle(updates, ({ at }) => String(dayNumber(at))).map(({ title, items }) => ({
+    title: nameOf(addDaysToDate(DAY_ZERO, Number(title))),
+    items,
+  }));
 }

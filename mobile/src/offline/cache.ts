@@ -41,9 +41,12 @@ export function openCache(database: Database, scope: string) {
   const rows = async <Row>(sql: string, ...values: string[]): Promise<Row[]> =>
     (await attempt((sqlite) => sqlite.getAllAsync<Row>(sql, values))) ?? [];
 
-  /** The JSON in the `body` column of each row. */
-  const bodies = async <Body>(sql: string, ...values: string[]): Promise<Body[]> =>
-    (await rows<{ body: string }>(sql, ...values)).map(({ body }) => JSON.parse(body) as Body);
+  /** The JSON in the `body` column of each row, in no order. One joined row is quicker to hand over. */
+  async function bodies<Body>(sql: string, ...values: string[]): Promise<Body[]> {
+    const joined = `select group_concat(body) as list from (${sql})`;
+    const [row] = await rows<{ list: string | null }>(joined, ...values);
+    return JSON.parse(`[${row?.list ?? ''}]`) as Body[];
+  }
 
   void write(async (sqlite) => {
     if (await sqlite.getFirstAsync('select 1 from feed where scope = ?', [scope])) return;

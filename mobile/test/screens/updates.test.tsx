@@ -5,7 +5,7 @@ import { device } from '../support/device';
 import { aMessage, anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/renderData';
-import { server } from '../support/server';
+import { refuse, server } from '../support/server';
 import { press } from '../support/steps';
 
 const user = aUser();
@@ -50,6 +50,16 @@ test('Mark all read marks only the repairs with news, as far as they are held', 
   expect(server.calls('POST /repairs/:id/read')).toMatchObject([
     { id: unread.id, body: seenUpTo(2) },
   ]);
+});
+
+test('news still arrives after Mark all read has failed', async () => {
+  const unread = moved(aRepair(), 'accepted');
+  await renderApp({ user, path: 'updates', repairs: [unread] });
+  server.on('POST /repairs/:id/read', refuse('not_allowed'));
+  await press('Mark all read');
+  await screen.findByText('Your account can’t do that.');
+  await arrive([moved(aRepair(), 'accepted')]);
+  await screen.findByText('2 unread');
 });
 
 test('news shows as a toast that opens its repair, where there are no more toasts', async () => {

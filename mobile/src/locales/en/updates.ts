@@ -33,7 +33,7 @@ export const updates = {
   bell_other: 'Updates, {{count}} unread',
   unreadMark: 'Unread',
   unread_one: '{{count}} unread',
-  unread_other: '{{count}} unread',
+  unread_other: '{{count, number}} unread',
   arrived_one: '{{count}} new update',
   arrived_other: '{{count}} new updates',
   seeAll: 'See them all',
