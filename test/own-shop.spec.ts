@@ -1,6 +1,6 @@
 import { addDaysToDate, dateInZone, type Repair } from '@mendlane/domain';
 import { expect, test } from './support/fixtures';
-import { button, confirmSheet, control, field, shown } from './support/steps';
+import { button, confirmSheet, field, shown } from './support/steps';
 
 test('an approval made while no server runs clears the notice and sends one e-mail', async ({
   given,

@@ -9,12 +9,12 @@ interface Booked {
   confirmedSlot: string | null;
 }
 
-const startOf = ({ confirmedSlot }: Booked): number => Date.parse(confirmedSlot ?? '');
-
-const comingDropOffs = <Repair extends Booked>(repairs: Repair[], now: Date): Repair[] =>
+const comingDropOffs = <Repair extends Booked>(repairs: Repair[], now: Date) =>
   repairs
-    .filter((repair) => repair.status === 'accepted' && startOf(repair) > now.getTime())
-    .sort((a, b) => startOf(a) - startOf(b));
+    .filter(({ status }) => status === 'accepted')
+    .map((repair) => ({ repair, start: Date.parse(repair.confirmedSlot ?? '') }))
+    .filter(({ start }) => start > now.getTime())
+    .sort((a, b) => a.start - b.start);
 
 /**
  * Confirmed drop-offs at which the shop is shut, soonest first. One that is merely out of step
@@ -28,12 +28,12 @@ export function strandedDropOffs<Repair extends Booked>(
   const coming = comingDropOffs(repairs, now);
   const last = coming.at(-1);
   if (!last) return [];
-  const ranges = openRanges(schedule, now, new Date(startOf(last) + SLOT_MS));
+  const ranges = openRanges(schedule, now, new Date(last.start + SLOT_MS));
   const isOpen = (time: number) =>
     ranges.some(({ opens, closes }) => opens.getTime() <= time && time < closes.getTime());
-  return coming.filter(
-    (repair) => !isOpen(startOf(repair)) || !isOpen(startOf(repair) + SLOT_MS - 1),
-  );
+  return coming
+    .filter(({ start }) => !isOpen(start) || !isOpen(start + SLOT_MS - 1))
+    .map(({ repair }) => repair);
 }
 
 export interface Disruption<Repair> {
@@ -51,10 +51,11 @@ export function disruptionOf<Repair extends Booked>(
 ): Disruption<Repair> | null {
   const already = new Set(strandedDropOffs(before, repairs, now));
   const stranded = strandedDropOffs(after, repairs, now).filter((repair) => !already.has(repair));
-  const retimed = comingDropOffs(repairs, now)
-    .map(startOf)
-    .filter(
-      (time) => zoneOffset(time, before.timezone) !== zoneOffset(time, after.timezone),
-    ).length;
+  const retimed =
+    before.timezone === after.timezone
+      ? 0
+      : comingDropOffs(repairs, now).filter(
+          ({ start }) => zoneOffset(start, before.timezone) !== zoneOffset(start, after.timezone),
+        ).length;
   return stranded.length > 0 || retimed > 0 ? { stranded, retimed } : null;
 }

@@ -32,7 +32,7 @@ function dropOffAt(hour: number, name: string) {
 test('a pending shop is told what comes next, and can write to support', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await open('shop', { approved: false });
-  expect(await screen.findByText(/the owner gets an e-mail/)).toBeOnTheScreen();
+  expect(await screen.findByText(/we e-mail the owner/)).toBeOnTheScreen();
   await press('help@mendlane.example');
   expect(openURL).toHaveBeenCalledWith(
     'mailto:help@mendlane.example?subject=Approval%20of%20Flatiron%20Fix',
@@ -88,4 +88,15 @@ test('shorter hours name the drop-offs they strand, before and after saving', as
   await waitFor(() => expect(server.calls('PATCH /shops/:id')).toHaveLength(1));
   expect(await screen.findByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
   expect(screen.getByText(/^Lou Late/)).toBeOnTheScreen();
+});
+
+test('hours that run into the next day are named, and hold up saving', async () => {
+  await open('shop/hours', { hours: { ...aShop().hours, sun: [['22:00', '10:00']] } });
+  await press('Save');
+  expect(screen.getByText(/^9\sAM – 5\sPM overlaps Sunday’s 10\sPM – 10\sAM/)).toBeOnTheScreen();
+  expect(screen.getByText('Check the hours for Monday.')).toBeOnTheScreen();
+  expect(server.calls('PATCH /shops/:id')).toEqual([]);
+
+  await press('Weekdays');
+  expect(screen.queryByText(/overlaps|Check the hours/)).toBeNull();
 });

@@ -21,15 +21,6 @@ export function AddressFields({
 
   return (
     <>
-      <FormField
-        control={control}
-        name="phone"
-        label={t('shopForm.address.phone')}
-        aside={t('common.optional')}
-        icon="call-outline"
-        inputMode="tel"
-        autoComplete="tel"
-      />
       <FieldFrame label={t('shopForm.address.country')} problem={fieldState.error?.message}>
         <Select
           searchable
@@ -40,6 +31,15 @@ export function AddressFields({
           onChange={field.onChange}
         />
       </FieldFrame>
+      <FormField
+        control={control}
+        name="phone"
+        label={t('shopForm.address.phone')}
+        aside={t('common.optional')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
       <FormField
         control={control}
         name="addressText"

@@ -1,8 +1,8 @@
-import { findOverlaps, typedHoursSchema, WEEKDAYS, type Weekday } from '@mendlane/domain';
+import { findOverlaps, WEEKDAYS, type Weekday } from '@mendlane/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/ui/Chip';
-import { FieldProblem } from '@/components/ui/FieldFrame';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
 import { copyToOpenDays, HOURS_PRESETS, wholeWeek } from '@/lib/hoursEditing';
 import { formatSpans } from '@/lib/shopFacts';
 import type { ShopSectionProps } from '@/lib/shopForm';
@@ -15,9 +15,6 @@ export function HoursFields({ control }: ShopSectionProps) {
   const { value: hours, onChange } = useController({ control, name: 'hours' }).field;
   // Checked on every change, since an edit to one day can make an overlap on the next.
   const overlaps = findOverlaps(wholeWeek(hours));
-  const weekProblem = typedHoursSchema
-    .safeParse(hours)
-    .error?.issues.find(({ path }) => path.length === 0);
 
   function overlapOn(weekday: Weekday) {
     const overlap = overlaps.find(({ day }) => day === weekday);
@@ -34,7 +31,7 @@ export function HoursFields({ control }: ShopSectionProps) {
 
   return (
     <>
-      <ChipRow>
+      <View className="flex-row flex-wrap gap-x-2">
         {PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -42,8 +39,7 @@ export function HoursFields({ control }: ShopSectionProps) {
             onPress={() => onChange(HOURS_PRESETS[preset])}
           />
         ))}
-      </ChipRow>
-      <FieldProblem problem={weekProblem?.message} />
+      </View>
       {WEEKDAYS.map((day) => (
         <DayCard
           key={day}

@@ -14,11 +14,10 @@ interface Props {
 export function SetupStepRow({ step: { name, done, section }, onOpen }: Props) {
   const { t } = useTranslation();
   const label = t(`ownShop.setup.${name}.${done ? 'done' : 'open'}`);
-  const row = 'min-h-[44px] flex-row items-center gap-2.5';
 
   if (done || !section) {
     return (
-      <View className={row}>
+      <View className="min-h-9 flex-row items-center gap-2.5">
         <Icon
           name={done ? 'checkmark-circle' : 'time-outline'}
           size={22}
@@ -31,7 +30,11 @@ export function SetupStepRow({ step: { name, done, section }, onOpen }: Props) {
     );
   }
   return (
-    <Tappable aria-label={label} className={row} onPress={() => onOpen(section)}>
+    <Tappable
+      aria-label={label}
+      className="min-h-[44px] flex-row items-center gap-2.5"
+      onPress={() => onOpen(section)}
+    >
       <Icon name="ellipse-outline" size={22} color="link" />
       <Text variant="label" className="flex-1">
         {label}

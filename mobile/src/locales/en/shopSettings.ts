@@ -31,6 +31,7 @@ export const shopForm = {
       lunchBreak: 'With a lunch break',
       always: 'Always open',
     },
+    check: 'Check the hours for {{day}}.',
     overlap: '{{span}} overlaps {{earlier}}.',
     nightOverlap: '{{span}} overlaps {{day}}’s {{earlier}}.',
     openOn: 'Open on {{day}}',
@@ -44,7 +45,7 @@ export const shopForm = {
   address: {
     title: 'Address and phone',
     question: 'Where can people find you?',
-    help: 'It places you on the map, and sets your time zone and currency.',
+    help: 'Your address places you on the map, and sets your time zone and currency.',
     country: 'Country',
     address: 'Address',
     addressExample: 'Street, town and postcode',
@@ -122,7 +123,7 @@ export const ownShop = {
   hidden: 'Not visible to customers',
   pending: 'Pending approval',
   pendingHelp:
-    'We check every new shop’s details before customers can see it. Once it’s approved, this notice clears and the owner gets an e-mail. Questions? Write to us.',
+    'We check every new shop’s details before customers can see it. Once it’s approved, we e-mail the owner and this notice clears. Questions? Write to us.',
   suspended: 'Approval withdrawn',
   suspendedHelp:
     'Customers can’t find this shop or book new repairs. Open repairs carry on, and your records stay. Write to us to ask why, or to be listed again.',

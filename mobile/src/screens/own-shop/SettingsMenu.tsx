@@ -34,7 +34,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
           icon="storefront-outline"
         />
         <MenuRow
-          {...row('address', shop.addressText, phone && formatPhone(phone))}
+          {...row('address', phone && formatPhone(phone), shop.addressText)}
           icon="location-outline"
           tone="emerald"
         />

@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { DisruptionSheet } from '@/components/own-shop/DisruptionSheet';
 import { SectionFields } from '@/components/own-shop/SectionFields';
+import { WeekProblem } from '@/components/own-shop/WeekProblem';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
@@ -61,6 +62,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
       title={t(`shopForm.${section}.title`)}
       footer={
         <>
+          {section === 'hours' && <WeekProblem control={form.control} />}
           <FailureNotice error={placement.settleError ?? unplacedFailure(change.error, fields)} />
           <Button
             label={t('common.save')}

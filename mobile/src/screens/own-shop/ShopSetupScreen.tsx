@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { SectionFields } from '@/components/own-shop/SectionFields';
+import { WeekProblem } from '@/components/own-shop/WeekProblem';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,6 +75,7 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
       }
       footer={
         <>
+          {section === 'hours' && <WeekProblem control={form.control} />}
           <FailureNotice error={placement.settleError ?? unplacedFailure(create.error, fields)} />
           <Button
             label={t(following ? 'common.next' : 'shopForm.create')}
