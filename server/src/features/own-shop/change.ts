@@ -1,11 +1,11 @@
 import type { Shop, ShopChange } from '@mendlane/domain';
 import type { Db, Trx } from '../../db/database';
-import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { surroundingsOf } from '../places/surroundings';
 import { shareShop, withShopAndCustomers } from '../repairs/share-shop';
 import { checkedCurrency, checkedPhone } from '../shops/fields';
 import { locateShop } from '../shops/locate';
+import { requireOwner } from '../shops/membership';
 import { readMembership, readVisibleShop, updateShop } from '../shops/queries';
 import { saveSearchColumns } from '../shops/search-columns';
 
@@ -21,14 +21,6 @@ async function relocate(db: Db, shop: Shop, change: ShopChange) {
   return location.timezone === former.timezone
     ? { ...location, timezone: shop.timezone }
     : location;
-}
-
-async function requireOwner(db: Db, userId: string, shopId: string): Promise<void> {
-  const member = await readMembership(db, userId);
-  if (member.shopId !== shopId) throw new Refusal('not_found');
-  if (member.shopRole !== 'owner') {
-    throw new Refusal('not_allowed', { message: 'Only the shop’s owner can change it.' });
-  }
 }
 
 async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Shop> {
@@ -56,9 +48,9 @@ export async function changeShop(
   change: ShopChange,
 ): Promise<Shop> {
   // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
-  await requireOwner(db, userId, id);
+  requireOwner(await readMembership(db, userId), id);
   const { shop, changedFeeds } = await withShopAndCustomers(db, id, async (trx) => {
-    await requireOwner(trx, userId, id);
+    requireOwner(await readMembership(trx, userId), id);
     const saved = await saveChange(trx, id, change);
     await saveSearchColumns(trx, [saved], clock());
     return { shop: saved, changedFeeds: await shareShop(trx, saved) };

@@ -1,7 +1,7 @@
 import type { Db, Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
-import { Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
+import { requireMember, requireOwner } from '../shops/membership';
 import { readMembership } from '../shops/queries';
 
 interface TeamWrite {
@@ -12,13 +12,6 @@ interface TeamWrite {
   anyMember?: boolean;
 }
 
-function requirePlace(place: Omit<Caller, 'id'>, { shopId, anyMember }: TeamWrite): void {
-  if (place.shopId !== shopId) throw new Refusal('not_found');
-  if (!anyMember && place.shopRole !== 'owner') {
-    throw new Refusal('not_allowed', { message: 'Only the shop’s owner can change its team.' });
-  }
-}
-
 /**
  * The transaction of a member's change to their team. A write to a repair takes the same shop
  * lock, so none can commit after its author's removal.
@@ -26,15 +19,15 @@ function requirePlace(place: Omit<Caller, 'id'>, { shopId, anyMember }: TeamWrit
 export async function withLockedTeam<Result>(
   db: Db,
   caller: Caller,
-  write: TeamWrite,
+  { shopId, userId, anyMember }: TeamWrite,
   act: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
+  const requirePlace = anyMember ? requireMember : requireOwner;
   // Asked before the locks too, so that a stranger cannot hold up the shop.
-  requirePlace(caller, write);
-  const { shopId, userId } = write;
+  requirePlace(caller, shopId);
   return db.transaction().execute(async (trx) => {
     await lockRows(trx, { users: userId ? [userId] : undefined, shops: [shopId] });
-    requirePlace(await readMembership(trx, caller.id), write);
+    requirePlace(await readMembership(trx, caller.id), shopId);
     return act(trx);
   });
 }

@@ -1,9 +1,9 @@
 import { handOverSchema, idField, teamSchema } from '@mendlane/domain';
 import * as z from 'zod';
-import { Refusal } from '../../http/refusal';
 import { answers, idParams } from '../../http/schemas';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
+import { requireMember } from '../shops/membership';
 import { handOver, removeMember } from './members';
 import { readTeam } from './queries';
 
@@ -15,7 +15,7 @@ export function teamRoutes(app: App, services: Services): void {
     '/shops/:id/team',
     { schema: { summary: 'List your shop’s team', tags, params: idParams, response } },
     async ({ caller, params }) => {
-      if (caller.shopId !== params.id) throw new Refusal('not_found');
+      requireMember(caller, params.id);
       return readTeam(services.db, params.id, caller.id);
     },
   );

@@ -1,0 +1,17 @@
+import { Refusal } from '../../http/refusal';
+import type { Caller } from '../../http/session';
+
+type Membership = Pick<Caller, 'shopId' | 'shopRole'>;
+
+export function requireMember(person: Membership, shopId: string): void {
+  if (person.shopId !== shopId) throw new Refusal('not_found');
+}
+
+export function requireOwner(person: Membership, shopId: string): void {
+  requireMember(person, shopId);
+  if (person.shopRole !== 'owner') {
+    throw new Refusal('not_allowed', {
+      message: 'Only the owner can change the shop or its team.',
+    });
+  }
+}
