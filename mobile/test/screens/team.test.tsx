@@ -62,6 +62,25 @@ test('the link of an expired invite says so, and offers no Join', async () => {
   expect(screen.queryByRole('button', { name: /^Join/ })).toBeNull();
 });
 
+test('a link opened with the wrong address names that address, then leads on to setup', async () => {
+  server.on('GET /me/invites', aPage([]));
+  await renderApp({ user: aUser({ role: null, name: '' }), path: `invites/${invite.id}` });
+  expect(await screen.findByText(/signed in as ada@example.com/)).toBeOnTheScreen();
+  await press('Continue');
+  expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
+});
+
+test('a customer finds their invite in Profile, and joining opens the queue', async () => {
+  const joined = aUser({ role: 'staff', shopId: shop.id, shopRole: 'tech' });
+  server.on('GET /me/invites', aPage([invite]));
+  server.on('POST /invites/:id/accept', joined);
+  await renderApp({ user: aUser(), shops: [shop] });
+  await press('Profile');
+  await press(/Invite from/);
+  await press(`Join ${shop.name}`);
+  expect(await screen.findByRole('tab', { name: /Queue/ })).toBeOnTheScreen();
+});
+
 test.each(['the feed', 'the profile'])(
   'a removal that %s reveals wipes the shop’s data',
   async (by) => {

@@ -3,9 +3,8 @@ export const team = {
   size_one: 'Just you, so far',
   size_other: '{{count}} people',
   help: {
-    owner:
-      'Technicians answer requests and work on repairs. Only you can change the shop and its team.',
-    tech: 'You answer requests and work on repairs. The owner looks after the shop’s details and its team.',
+    owner: 'Technicians work on repairs. Only you can change the shop and its team.',
+    tech: 'You work on repairs. The owner looks after the shop’s details and its team.',
   },
   members: 'Members',
   invites: 'Invites',
@@ -77,8 +76,8 @@ export const join = {
   row: 'Invite from {{shop}}',
   rowHelp: 'To work there as a technician',
   asTechnician: 'As a technician',
-  queue: { title: 'Answer requests', text: 'Accept bookings and confirm drop-off times' },
-  bench: { title: 'Work on repairs', text: 'Move them on, give estimates, message customers' },
+  queue: { title: 'Answer requests', text: 'Accept bookings and confirm times' },
+  bench: { title: 'Work on repairs', text: 'Diagnose, quote and keep in touch' },
   nameHint: 'Your team and its customers see this.',
   becomesBusiness: 'Joining makes this a business account, which can’t book repairs.',
   obstacle: {

@@ -4,6 +4,7 @@ import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { useReceivedInvites } from '@/hooks/useInvites';
 import { useSessionValue } from '@/hooks/useSessionValue';
 import { useLeftShop } from '@/hooks/useTeam';
+import { InviteGone } from './InviteGone';
 import { JoinOffer } from './JoinOffer';
 import { LeftShop } from './LeftShop';
 
@@ -19,18 +20,24 @@ export function BeforeSetup({ inviteId, children }: Props) {
   const [left, setLeft] = useLeftShop();
   const invites = useReceivedInvites();
   const [passed, setPassed] = useSessionValue<string[]>('passedInvites');
-  if (left) return <LeftShop onContinue={() => invites.refresh().then(() => setLeft(false))} />;
-  if (!invites.asked) return <LoadingScreen title={t('common.appName')} source={invites} />;
+  const pass = (id: string) => setPassed([...(passed ?? []), id]);
 
-  const offered = invites.data?.filter(({ id }) => !passed?.includes(id)) ?? [];
+  async function moveOn() {
+    await invites.refresh();
+    // A phone still holds the link that they once joined by.
+    if (inviteId && !invites.data?.some(({ id }) => id === inviteId)) pass(inviteId);
+    setLeft(false);
+  }
+
+  if (left) return <LeftShop onContinue={moveOn} />;
+  if (!invites.asked) return <LoadingScreen title={t('common.appName')} source={invites} />;
+  if (!invites.data) return children;
+
+  const isNews = (id: string) => !passed?.includes(id);
+  const offered = invites.data.filter(({ id }) => isNews(id));
   const invite =
     offered.find(({ id }) => id === inviteId) ?? offered.find(({ obstacle }) => !obstacle);
-  if (!invite) return children;
-  return (
-    <JoinOffer
-      key={invite.id}
-      invite={invite}
-      onPass={() => setPassed([...(passed ?? []), invite.id])}
-    />
-  );
+  if (invite) return <JoinOffer key={invite.id} invite={invite} onPass={() => pass(invite.id)} />;
+  if (inviteId && isNews(inviteId)) return <InviteGone onContinue={() => pass(inviteId)} />;
+  return children;
 }
