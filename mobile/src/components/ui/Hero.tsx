@@ -56,7 +56,7 @@ export function Hero({ children, figures = [] }: { children?: ReactNode; figures
         {children}
         {children !== undefined && figures.length > 0 && <View className="h-px bg-hero-light" />}
         {figures.length > 0 && (
-          <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+          <View className="flex-row flex-wrap gap-x-3 gap-y-2">
             {figures.map((figure) => (
               <HeroFigure key={figure.label} {...figure} />
             ))}

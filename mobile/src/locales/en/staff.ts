@@ -22,6 +22,7 @@ export const bench = {
   noPhone: 'No phone number given',
   noPhoneHelp: 'Send the customer a message instead.',
   search: 'Reference, name, device or serial',
+  searchHint: 'Name, device, ref or serial',
   filters: {
     all: 'All · {{total}}',
     arriving: 'Arriving today · {{total}}',
@@ -63,6 +64,9 @@ export const bench = {
     record: 'Record their decision',
     help: 'For an answer by phone or at the counter. It shows as recorded by you.',
     label: 'Their decision',
+    returnNow: 'Revise the estimate, or mark the device ready to hand it back unrepaired.',
+    returnLater:
+      'Revise the estimate or, to hand the device back, choose Diagnose, then Mark ready.',
     choose: 'Choose what they decided.',
     approved: { title: 'They approved', text: 'Go ahead at {{amount}}.' },
     declined: { title: 'They declined', text: 'No repair at {{amount}}.' },
@@ -108,6 +112,8 @@ export const moves = {
   question: 'Your question',
   reason: 'Reason',
   estimate: 'Price estimate ({{currency}})',
+  toPay: '{{amount}} to pay',
+  giveBack: 'Give back: {{accessories}}',
   pickupCode: 'Pickup code',
   pickupHint:
     'It’s in the customer’s app. Leave this empty to hand over without it; the record will say so.',
