@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { formatClock } from '@/lib/dates';
 import { copyToOpenDays, HOURS_PRESETS, wholeWeek } from '@/lib/hoursEditing';
-import { formatSpans } from '@/lib/shopFacts';
 import type { ShopSectionProps } from '@/lib/shopForm';
 import { DayCard } from './DayCard';
 
@@ -22,8 +22,8 @@ export function HoursFields({ control }: ShopSectionProps) {
     return t(
       overlap.earlierDay === weekday ? 'shopForm.hours.overlap' : 'shopForm.hours.nightOverlap',
       {
-        span: formatSpans([overlap.span]),
-        earlier: formatSpans([overlap.earlier]),
+        span: overlap.span.map(formatClock).join(' – '),
+        earlier: overlap.earlier.map(formatClock).join(' – '),
         day: t(`time.weekdays.${overlap.earlierDay}`),
       },
     );
