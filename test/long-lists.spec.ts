@@ -33,4 +33,20 @@ test('a long list is tabbed through in the order shown, and keeps its place', as
   expect(await page.getByText(/Yoga \d+/).count()).toBeLessThan(models.length);
   await page.goBack();
   await expect(card(models[39])).toBeInViewport();
+
+  await card(models[39]).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await given.repair({ customer: await given.customer(), shop, device: { model: 'Legion' } });
+  await expect(card('Legion')).toBeAttached();
+  await expect(card(models[39])).toBeInViewport();
+});
+
+test('on a small phone, the shop chosen on the map scrolls into view', async ({ given, open }) => {
+  await given.shop();
+  await given.shop({ name: 'Uptown Fix', lat: 40.8, lng: -73.95 });
+  const page = await open(await given.customer(), {
+    geolocation: { latitude: 40.728, longitude: -73.986 },
+    viewport: { width: 320, height: 568 },
+  });
+  await button(page, 'Uptown Fix').click();
+  await expect(button(page, /Uptown Fix .*Open/)).toBeInViewport({ ratio: 0.95 });
 });

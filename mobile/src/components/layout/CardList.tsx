@@ -19,7 +19,7 @@ interface Props<Item> {
   onEndReached?: () => void;
   /** What is being listed. When it changes, the list goes back to its top. */
   subject?: string;
-  /** A card to bring into view. */
+  /** One of the first cards, to bring into view. */
   revealedId?: string;
 }
 

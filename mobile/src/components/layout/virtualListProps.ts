@@ -12,6 +12,6 @@ export interface VirtualListProps<Row> {
   ListFooterComponent: ReactElement;
   /** When it changes, the list goes back to its top. */
   subject?: string;
-  /** A row to bring to the foot of the view, so that what is above it stays. */
+  /** One of the first rows, to bring to the foot of the view, so that what is above it stays. */
   revealedKey?: string;
 }
