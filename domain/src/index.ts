@@ -2,6 +2,7 @@ export * from './api/about';
 export * from './api/auth';
 export * from './api/base-map';
 export * from './api/booking';
+export * from './api/deletion';
 export * from './api/device';
 export * from './api/discovery';
 export * from './api/errors';

@@ -54,6 +54,9 @@ export const TEAM = {
   mailsPerAddress: 3,
 } as const;
 
+/** Days from a deletion to its erasure: usually, and while a device is still at a shop. */
+export const ERASURE = { days: 7, latestDays: 28 } as const;
+
 export const SIGN_IN = {
   codeDigits: 6,
   codeMinutes: 10,

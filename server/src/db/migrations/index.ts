@@ -9,6 +9,7 @@ import { notices } from './0008-notices';
 import { staffNotes } from './0009-staff-notes';
 import { approval } from './0010-approval';
 import { invites } from './0011-invites';
+import { deletion } from './0012-deletion';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0009-staff-notes': staffNotes,
   '0010-approval': approval,
   '0011-invites': invites,
+  '0012-deletion': deletion,
 };
