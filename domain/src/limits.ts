@@ -24,6 +24,7 @@ export const LIMITS = {
   uploadsAtOnce: 8,
   loosePhotos: 40,
   loosePhotoHours: 24,
+  dataDownloadsPerHour: 5,
   readyByDays: 365,
   amountMinor: 2_000_000_000,
   jsonBodyBytes: 64 * 1024,

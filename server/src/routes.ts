@@ -1,9 +1,12 @@
 import { aboutRoutes } from './features/about/routes';
+import { appLinkRoutes } from './features/app-links/routes';
 import { authRoutes } from './features/auth/routes';
 import { sessionRoutes } from './features/auth/session-routes';
 import { baseMapRoutes } from './features/base-map/routes';
+import { deletionRoutes } from './features/deletion/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { discoveryRoutes } from './features/discovery/routes';
+import { exportRoutes } from './features/export/routes';
 import { feedRoutes } from './features/feed/routes';
 import { geocodingRoutes } from './features/geocoding/routes';
 import { healthRoutes } from './features/health/routes';
@@ -27,6 +30,8 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   authRoutes,
   sessionRoutes,
   profileRoutes,
+  deletionRoutes,
+  exportRoutes,
   placeRoutes,
   baseMapRoutes,
   geocodingRoutes,
@@ -47,4 +52,5 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   paperRoutes,
   healthRoutes,
   aboutRoutes,
+  appLinkRoutes,
 ];

@@ -53,6 +53,8 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'POST /auth/verify': { by: 'anyone', call: (s) => ['/auth/verify', s.codes.pop()], others: 200 },
   'GET /me': { by: 'customer', others: 200 },
   'PATCH /me': { by: 'customer', call: () => ['/me', { name: 'Noor Haddad' }], others: 200 },
+  'GET /me/data.zip': { by: 'customer', others: 200 },
+  'GET /me/deletion': { by: 'customer', others: 200 },
   'GET /me/sessions': { by: 'customer', others: 200 },
 
   'GET /places': lookUp('/places?q=Brooklyn'),

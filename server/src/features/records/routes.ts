@@ -1,6 +1,7 @@
 import { pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
 import * as z from 'zod';
 import { answers } from '../../http/schemas';
+import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
@@ -37,16 +38,9 @@ export function recordRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, log }, reply) => {
-      const csv = await streamRecordsCsv(services.db, ownerOf(caller));
-      // Fastify would close an HTTP/2 stream with NO_ERROR, and half a file would pass for whole.
-      csv.once('error', (error) => {
-        if (!reply.raw.destroyed) log.error({ err: error }, 'export failed');
-        reply.raw.destroy(error);
-      });
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="mendlane-records.csv"')
-        .send(csv);
+      const content = await streamRecordsCsv(services.db, ownerOf(caller));
+      const type = 'text/csv; charset=utf-8';
+      return sendDownload(reply, { type, fileName: 'mendlane-records.csv', content });
     },
   );
 }
