@@ -58,6 +58,11 @@ test.each(CASES)('%s shows others nothing, and lets them change nothing', async 
     expect(secretsIn(JSON.stringify(headers) + body), who).toEqual([]);
     expect(await guarded(), who).toEqual(before);
   }
+  if (route === 'POST /auth/sign-out') {
+    for (const side of ['customer', 'staff'] as const) {
+      elsewhere[side] = await server.signIn(elsewhere[side].user.email);
+    }
+  }
 });
 
 // This shows that the calls above were refused for who made them, and not for their input.

@@ -63,6 +63,9 @@ export const repairSchema = z.object({
   readyBy: dateField.nullable().describe('When the shop expects to finish, in shop time'),
   declineReason: z.string().nullable(),
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
+  otherSideGone: z
+    .boolean()
+    .describe('The customer has deleted their account, or for a customer, the shop has closed'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
   pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
   staffNotes: z.array(staffNoteSchema).optional().describe('For staff alone, oldest first'),

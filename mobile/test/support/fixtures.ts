@@ -124,6 +124,7 @@ export function aRepair(changes: Partial<Repair> = {}): Repair {
     readyBy: null,
     declineReason: null,
     awaitingReply: status === 'info_needed',
+    otherSideGone: false,
     events,
     messageCount: 0,
     unread: 0,

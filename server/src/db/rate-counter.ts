@@ -8,6 +8,8 @@ import type { Db, Trx } from './database';
 export interface Quota {
   /** What is counted and for whom, like `['uploads', userId]`. Only its keyed hash is stored. */
   of: string[];
+  /** The e-mail address in `of`, by which erasure finds the count. */
+  address?: string;
   allowed: number;
   seconds: number;
   /** The first sentence of the refusal. */
@@ -31,10 +33,11 @@ export class RateCounter {
   /** Counts one use. Past the quota, returns when its window ends. */
   async count(quota: Quota): Promise<Date | null> {
     const windowEnd = addSeconds(this.now, quota.seconds);
+    const addressHash = quota.address ? this.keyOf({ of: [quota.address] }) : null;
     const open = sql`rate_counts.ends_at > ${this.now}`;
     const { uses, endsAt } = await this.trx
       .insertInto('rateCounts')
-      .values({ key: this.keyOf(quota), uses: 1, endsAt: windowEnd })
+      .values({ key: this.keyOf(quota), uses: 1, endsAt: windowEnd, addressHash })
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet({
           uses: sql`case when ${open} then rate_counts.uses + 1 else 1 end`,
@@ -70,7 +73,12 @@ export class RateCounter {
     await this.trx.deleteFrom('rateCounts').where('key', 'in', keys).execute();
   }
 
-  private readonly keyOf = ({ of }: Quota): Buffer =>
+  async forget(address: string): Promise<void> {
+    const keys = idleKeys(this.trx).where('addressHash', '=', this.keyOf({ of: [address] }));
+    await this.trx.deleteFrom('rateCounts').where('key', 'in', keys).execute();
+  }
+
+  private readonly keyOf = ({ of }: Pick<Quota, 'of'>): Buffer =>
     createHmac('sha256', this.secret).update(JSON.stringify(of)).digest();
 }
 

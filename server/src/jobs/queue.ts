@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Trx } from '../db/database';
@@ -65,6 +65,15 @@ export class JobQueue {
     const executeSql = (text: string, values: unknown[]) =>
       trx.executeQuery(CompiledQuery.raw(text, values));
     await this.boss.send(queue.name, data, { db: { executeSql } });
+  }
+
+  /** Deletes the jobs that name any of these ids, whether waiting, finished or archived. */
+  async forget(trx: Trx, ids: string[]): Promise<void> {
+    for (const table of ['pgboss.job', 'pgboss.archive']) {
+      await sql`
+        delete from ${sql.table(table)}
+        where jsonb_path_query_array(data, '$.*') ?| ${ids}`.execute(trx);
+    }
   }
 
   /** Call after the commit, to run a job now and not at the next poll. */

@@ -128,4 +128,5 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'DELETE /me/sessions/:id': only('customer', (s) => [`/me/sessions/${s.sessionId}`]),
   'DELETE /me/sessions': { by: 'customer', others: 204 },
   'POST /auth/sign-out': { by: 'customer', others: 204 },
+  'POST /me/deletion': { by: 'decliner', others: 202 },
 };

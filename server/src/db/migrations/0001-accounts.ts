@@ -43,6 +43,7 @@ export const accounts = /* sql */ `
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null unique references users,
     requested_at timestamptz not null,
+    shop_ids uuid[] not null default '{}',
     state text not null default 'pending' check (state in ('pending', 'done'))
   );
 `;

@@ -19,6 +19,13 @@ export const freeze = /* sql */ `
         and current_setting('mendlane.erasure', true) = concat(pg_current_xact_id(), ' ', person)
     );
 
+  -- A person may be named in any repair of the shops that they dealt with.
+  create function erasure_reaches(shop uuid) returns boolean language sql
+    return exists (
+      select from deletion_requests
+      where state = 'pending' and shop = any(shop_ids) and being_erased(user_id)
+    );
+
   create function refuse_record_change() returns void language plpgsql as $$
     begin
       raise integrity_constraint_violation using message = 'A closed repair''s record cannot change';
@@ -27,7 +34,7 @@ export const freeze = /* sql */ `
   -- All that even erasure must leave as it is. A column that is added later is part of it.
   create function lasting_facts(repair jsonb) returns jsonb language sql immutable
     return jsonb_build_array(
-      repair - array[
+      (repair #- '{shop,phone}') - array[
         'customer', 'device', 'issue', 'photo_paths', 'intake', 'work_done', 'lines',
         'decline_reason', 'pickup_code', 'message_count'
       ],
@@ -37,7 +44,7 @@ export const freeze = /* sql */ `
   create function guard_record() returns trigger
     language plpgsql set search_path from current as $$
     begin
-      if tg_op = 'DELETE' or not being_erased(old.customer_id)
+      if tg_op = 'DELETE' or not (being_erased(old.customer_id) or erasure_reaches(old.shop_id))
         or lasting_facts(to_jsonb(new)) <> lasting_facts(to_jsonb(old))
       then perform refuse_record_change(); end if;
       return new;
@@ -57,13 +64,14 @@ export const freeze = /* sql */ `
     begin
       -- The lock waits for a closing that is under way, and holds off one that is not.
       for repair in
-        select customer_id, closed_at from repairs
+        select customer_id, shop_id, closed_at from repairs
         where id in (old.repair_id, new.repair_id) for share
       loop
         continue when repair.closed_at is null;
         continue when tg_op = 'DELETE' and deletable and being_erased(repair.customer_id);
         continue when tg_op = 'UPDATE' and to_jsonb(new) - erasable = to_jsonb(old) - erasable
-          and (being_erased(repair.customer_id) or being_erased(author));
+          and (being_erased(repair.customer_id) or being_erased(author)
+            or erasure_reaches(repair.shop_id));
         perform refuse_record_change();
       end loop;
       return coalesce(new, old);

@@ -38,11 +38,22 @@ export interface AccountTables {
     key: Buffer;
     uses: number;
     endsAt: Date;
+    addressHash: Buffer | null;
   };
   deletionRequests: {
     id: Generated<string>;
     userId: string;
     requestedAt: Date;
     state: Generated<'pending' | 'done'>;
+    /** Postgres's `erasure_due_at` chooses between these two. */
+    eraseFrom: Generated<Date>;
+    eraseBy: Generated<Date>;
+    /** The shops in whose records the person's name may be struck out. */
+    shopIds: Generated<string[]>;
+    /** The shop that closed because they left. */
+    closedShopId: string | null;
+    tries: Generated<number>;
+    triedAt: Date | null;
+    erasedAt: Date | null;
   };
 }

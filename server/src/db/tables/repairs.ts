@@ -96,6 +96,7 @@ export interface RepairTables {
     seenAddenda: Generated<number>;
     /** Stored, so that an index can find the closed repairs that still need attention. */
     unreadAddenda: Generated<number>;
+    otherSideGone: Generated<boolean>;
   };
   /** Every position that each feed has stood at. */
   feedPositions: { ownerId: string; position: string };

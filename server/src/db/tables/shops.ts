@@ -24,6 +24,8 @@ export interface ShopTables {
     approved: Generated<boolean>;
     /** Kept by a trigger on `approved`. */
     suspended: Generated<boolean>;
+    /** When its last member deleted their account. */
+    closedAt: Date | null;
     nameWords: Generated<string>;
     typicalDays: number | null;
     openWeekends: Generated<boolean>;

@@ -10,7 +10,7 @@ const PAUSE_SECONDS = 15 * secondsInMinute;
  * clients, so however long it keeps on, it leaves the other for the address's owner.
  */
 function addressQuotas(what: string, share: number, cause: string, { email, client }: Asker) {
-  const usual = { allowed: share, seconds: PAUSE_SECONDS, cause };
+  const usual = { address: email, allowed: share, seconds: PAUSE_SECONDS, cause };
   return {
     today: { ...usual, of: [what, 'today', email, client], seconds: secondsInDay },
     own: { ...usual, of: [what, 'own', email, client] },
@@ -35,6 +35,7 @@ export async function applicable(
 
 export const resendPause = ({ email, client }: Asker): Quota => ({
   of: ['resend', email, client],
+  address: email,
   allowed: 1,
   seconds: SIGN_IN.resendSeconds,
   cause: 'A code was sent a moment ago.',

@@ -1,9 +1,10 @@
-import { SIGN_IN } from '@mendlane/domain';
+import { ERASURE, SIGN_IN } from '@mendlane/domain';
 import { sweepRateCounts } from '../../db/rate-counter';
 import type { JobKind } from '../../jobs/queue';
 import { composeLetter } from '../../mail/letter';
 import { randomDigits } from '../../random';
 import type { Services } from '../../services';
+import { isLockedAddress } from '../users/queries';
 import { codeCutoff, hashCode } from './codes';
 
 const codeLetter = (to: string, code: string) =>
@@ -15,6 +16,15 @@ const codeLetter = (to: string, code: string) =>
     code,
     footnote:
       'If you didn’t ask for it, you can ignore this e-mail. Never share it: no repair shop needs it.',
+  });
+
+const lockedLetter = (to: string) =>
+  composeLetter({
+    to,
+    subject: 'This Mendlane account can’t be opened',
+    heading: 'This account is deleted',
+    body: `You can’t sign in to a deleted account. Its data is erased ${ERASURE.days} days after the deletion, or up to ${ERASURE.latestDays} while a shop still has a device. After that, this address can open a new, empty account.`,
+    footnote: 'If you didn’t try to sign in, you can ignore this e-mail.',
   });
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
@@ -40,6 +50,10 @@ export const sendCodeJob: JobKind<{ requestId: string }, Services> = {
       .where('requestedAt', '>', codeCutoff(now))
       .returning('email')
       .executeTakeFirst();
-    if (stillWanted) await mailer.send(codeLetter(stillWanted.email, code));
+    if (!stillWanted) return;
+    const { email } = stillWanted;
+    // A locked address's code is stored but never sent, so guesses at it count as at any other.
+    const locked = await isLockedAddress(db, email);
+    await mailer.send(locked ? lockedLetter(email) : codeLetter(email, code));
   },
 };

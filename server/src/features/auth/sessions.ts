@@ -5,6 +5,7 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import { Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
+import { isLocked } from '../users/queries';
 import type { SessionDevice } from './device';
 
 const TOKEN_BYTES = 32;
@@ -20,7 +21,8 @@ const findSession = prepare((db, { tokenHash }: Placeholders<{ tokenHash: Buffer
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
     .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash),
+    .where('tokenHash', '=', tokenHash)
+    .where((eb) => eb.not(isLocked)),
 );
 
 /** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */

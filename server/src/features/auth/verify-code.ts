@@ -4,7 +4,7 @@ import type { Trx } from '../../db/database';
 import { RateCounter } from '../../db/rate-counter';
 import { refuseField } from '../../http/refusal';
 import type { Services } from '../../services';
-import { ensureUser, readUser } from '../users/queries';
+import { ensureUser, isLockedAddress, readUser } from '../users/queries';
 import { codeCutoff, hashAsker, hashCode, type Asker } from './codes';
 import type { SessionDevice } from './device';
 import {
@@ -59,6 +59,7 @@ export async function verifyCode(
   const now = clock();
   const signedIn = await db.transaction().execute(async (trx) => {
     if (!(await spendCode(trx, guess, settings.AUTH_SECRET, now))) return null;
+    if (await isLockedAddress(trx, guess.email)) return null;
     const userId = await ensureUser(trx, guess.email, now);
     return {
       token: await openSession(trx, userId, device, now),

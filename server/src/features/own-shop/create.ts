@@ -6,12 +6,13 @@ import type { Services } from '../../services';
 import { askForReview } from '../approval/queries';
 import { checkedCurrency, checkedPhone } from '../shops/fields';
 import { locateShop } from '../shops/locate';
-import { addOwner, insertShop, readMembership } from '../shops/queries';
+import { addOwner, insertShop } from '../shops/queries';
 import { saveSearchColumns } from '../shops/search-columns';
+import { readUser } from '../users/queries';
 
 async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
   await lockRows(trx, { users: [userId] });
-  const { role, shopId } = await readMembership(trx, userId);
+  const { role, shopId } = await readUser(trx, userId);
   if (role !== 'staff') {
     throw new Refusal('not_allowed', { message: 'Only a business account can set up a shop.' });
   }

@@ -28,7 +28,9 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
     : null;
   const active = await activeRepairsOf(trx, { ownerId: customer.id });
-  if (active.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
+  // A repair at a shop that has closed can be neither collected nor cancelled.
+  const counted = active.filter(({ otherSideGone }) => !otherSideGone);
+  if (counted.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
   await checkLink(trx, customer.id, booking, now);
   const attachment = {
     repairId: id,

@@ -46,12 +46,17 @@ const wordColumns = (text: string) =>
     ? { words: text, longWords: null }
     : { words: '', longWords: text };
 
-/** Lists a closed repair among both sides' records. Called again, it rewrites their words. */
 export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
-  const record = repairSchema.parse(JSON.parse(await readRepairJson(trx, key)));
+  await indexRecords(trx, [repairSchema.parse(JSON.parse(await readRepairJson(trx, key)))]);
+}
+
+/** Lists closed repairs among both sides' records. Called again, it rewrites their words. */
+export async function indexRecords(trx: Trx, records: IndexedRecord[]): Promise<void> {
+  const rows = records.flatMap(indexRows);
+  if (rows.length === 0) return;
   await trx
     .insertInto('recordIndex')
-    .values(indexRows(record))
+    .values(rows)
     .onConflict((conflict) =>
       conflict.constraint('record_index_pkey').doUpdateSet((eb) => ({
         words: eb.ref('excluded.words'),

@@ -14,7 +14,7 @@ import { publishRepair, publishSide } from './publish';
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
 const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
 
-const findState = prepare((db, key: Placeholders<RepairKey>) =>
+export const findState = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
     .select(['id', 'customerId', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
     .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'warrantyDays'])

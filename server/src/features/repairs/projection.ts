@@ -94,6 +94,7 @@ const facts = {
   readyBy: 'repairs.readyBy',
   declineReason: 'repairs.declineReason',
   awaitingReply: 'repairs.awaitingReply',
+  otherSideGone: 'side.otherSideGone',
   pickupCodeChecked: 'repairs.pickupCodeChecked',
   messageCount: 'repairs.messageCount',
   version: 'side.version',

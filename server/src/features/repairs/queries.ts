@@ -24,6 +24,6 @@ export async function hasRepairs(db: Db, caller: Caller): Promise<boolean> {
 
 export const activeRepairsOf = prepare((db, { ownerId }: Placeholders<{ ownerId: string }>) =>
   visibleRepairs(db, ownerId)
-    .select(['repairs.id', 'repairs.customerId', 'repairs.shopId'])
+    .select(['repairs.id', 'repairs.customerId', 'repairs.shopId', 'side.otherSideGone'])
     .where((eb) => eb.ref('side.active')),
 );

@@ -27,6 +27,7 @@ const mailQuotas = ({ shopId, email }: Offer, approved: boolean): Quota[] => [
   },
   {
     of: ['invites', shopId, email],
+    address: email,
     allowed: TEAM.mailsPerAddress,
     seconds: secondsInDay,
     cause: `This address has had ${TEAM.mailsPerAddress} invites from you in a day.`,

@@ -4,7 +4,7 @@ import type { JobKind } from '../../jobs/queue';
 import { composeLetter } from '../../mail/letter';
 import type { Services } from '../../services';
 import { readVisibleShop } from '../shops/queries';
-import { readUser } from '../users/queries';
+import { findUser, isLockedAddress } from '../users/queries';
 import { inviteLetter, MEMBER_LETTERS } from './letters';
 import { describedInvites } from './queries';
 
@@ -16,11 +16,13 @@ async function toInvited({ db, clock, settings }: Services, id: string) {
     .where('invites.id', '=', id)
     .where('invites.expiresAt', '>', clock())
     .executeTakeFirst();
-  return invite && inviteLetter(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
+  if (!invite || (await isLockedAddress(db, invite.email))) return undefined;
+  return inviteLetter(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
 }
 
 async function toMember({ db, settings }: Services, { kind, userId, shopId }: MemberMail) {
-  const user = await readUser(db, userId);
+  const [user] = await findUser(db, { id: userId });
+  if (!user) return undefined;
   const role = user.shopId === shopId ? user.shopRole : 'removed';
   if (role !== kind || !user.notifyEnabled) return undefined;
   const { name: shopName } = await readVisibleShop(db, shopId, { shopId });

@@ -1,9 +1,19 @@
 import type { User } from '@mendlane/domain';
+import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { found } from '../../http/refusal';
+import { Refusal } from '../../http/refusal';
 
-const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
+/** Of a row of `users`. An account is locked from the moment that its deletion is asked for. */
+export const isLocked = sql<boolean>`exists (select from deletion_requests where user_id = users.id)`;
+
+export async function isLockedAddress(db: Db, email: string): Promise<boolean> {
+  const locked = db.selectFrom('users').select('id').where('email', '=', email).where(isLocked);
+  return (await locked.execute()).length > 0;
+}
+
+/** Finds no locked account. */
+export const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
   db
     .selectFrom('users')
     .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
@@ -17,11 +27,14 @@ const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
       'users.createdAt',
     ])
     .select(['shopId', 'shopStaff.role as shopRole'])
-    .where('users.id', '=', id),
+    .where('users.id', '=', id)
+    .where((eb) => eb.not(isLocked)),
 );
 
+/** Called under the person's lock, it stops a write that their deletion has overtaken. */
 export async function readUser(db: Db, id: string): Promise<User> {
-  const user = found(await findUser(db, { id }));
+  const [user] = await findUser(db, { id });
+  if (!user) throw new Refusal('signed_out');
   return { ...user, createdAt: user.createdAt.toISOString() };
 }
 

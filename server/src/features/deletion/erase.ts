@@ -1,0 +1,81 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { sql, type Selectable } from 'kysely';
+import { prepare, type Placeholders } from '../../db/prepare';
+import type { Tables } from '../../db/tables';
+import type { JobSource } from '../../jobs/worker';
+import type { Services } from '../../services';
+import { endStranded } from './end-repair';
+import { eraseAccount } from './erase-account';
+import { eraseFromRepairs } from './erase-repairs';
+import { restartFeeds } from './restart-feeds';
+import { rowsAround, withSettledLocks } from './settled-locks';
+import { findMentions, readIdentifiers, readReach, shopsDealtWith } from './traces';
+
+type Request = Selectable<Tables['deletionRequests']>;
+
+const RETRY_MINUTES = 15;
+
+/** Taking one puts off its next try, so neither a failure nor a crash holds up the others. */
+const takeDue = prepare(
+  (_, { now, triedBefore }: Placeholders<{ now: Date; triedBefore: Date }>) => sql<Request>`
+    update deletion_requests set tried_at = ${now}, tries = tries + 1
+    where id = (
+      select id from deletion_requests as request
+      where state = 'pending' and erase_from <= ${now} and erasure_due_at(request) <= ${now}
+        and (tried_at is null or tried_at <= ${triedBefore})
+      order by tries, erase_from limit 1 for update skip locked)
+    returning *`,
+);
+
+async function erase(services: Services, request: Request): Promise<void> {
+  const { db, clock, changes } = services;
+  const { id, userId, closedShopId } = request;
+  const shopIds = [...request.shopIds, ...(await shopsDealtWith(db, userId))];
+  // This reads all of those shops' repairs, so it is done before anything is locked.
+  const mentions = await findMentions(db, shopIds, await readIdentifiers(db, userId));
+
+  const feeds = await withSettledLocks(db, {
+    read: (trx) => readReach(trx, request, mentions),
+    rowsOf: (reach) => rowsAround(userId, closedShopId, reach),
+    async act(trx, reach) {
+      const pending = trx
+        .updateTable('deletionRequests')
+        .where('id', '=', id)
+        .where('state', '=', 'pending');
+      if (!(await pending.set({ shopIds }).returning('id').executeTakeFirst())) return [];
+      await sql`select declare_erasure(${userId})`.execute(trx);
+
+      const known = await readIdentifiers(trx, userId);
+      await eraseFromRepairs(trx, request, known, reach);
+      await sql`
+        update shops set phone = null
+        where id = ${closedShopId} and phone = any(${known.phones})`.execute(trx);
+      await eraseAccount(services, trx, { userId, email: known.email });
+      await endStranded(trx, request, clock());
+
+      const { users, shops, repairs } = rowsAround(userId, null, reach);
+      await restartFeeds(trx, [...users, ...shops], repairs);
+      await pending.set({ state: 'done', erasedAt: clock(), shopIds: [] }).execute();
+      return [...users, ...shops];
+    },
+  });
+  for (const feed of feeds) changes.announce([feed]);
+}
+
+export function erasureSource(services: Services): JobSource<Request> {
+  const { db, clock, log } = services;
+  return {
+    name: 'erasure',
+    jobsAtOnce: 2,
+    async take() {
+      const now = clock();
+      return (await takeDue(db, { now, triedBefore: subMinutes(now, RETRY_MINUTES) }))[0];
+    },
+    run: (request) => erase(services, request),
+    complete: () => Promise.resolve(),
+    fail({ id, tries }) {
+      log.error({ job: id, tries }, 'erasure failed');
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Trx } from '../../db/database';
+import type { Services } from '../../services';
+import { teamMailJob } from '../team/send-mail';
+import type { Stakes } from './stakes';
+
+async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
+  await trx
+    .updateTable('shops')
+    .set({ approved: false, closedAt: now })
+    .where('id', '=', id)
+    .execute();
+  await trx.deleteFrom('shopNotices').where('shopId', '=', id).execute();
+  await trx.deleteFrom('invites').where('shopId', '=', id).execute();
+}
+
+/** A shop always has an owner or is closed. */
+export async function leaveShop(
+  { jobs, clock }: Services,
+  trx: Trx,
+  { user, shop }: Stakes,
+): Promise<void> {
+  if (!shop) return;
+  await trx.deleteFrom('shopStaff').where('userId', '=', user.id).execute();
+  if (shop.outcome === 'closes') await closeShop(trx, shop.id, clock());
+  if (shop.outcome === 'passes') {
+    const userId = shop.heir.id;
+    await trx
+      .updateTable('shopStaff')
+      .set({ role: 'owner' })
+      .where('userId', '=', userId)
+      .execute();
+    await jobs.add(trx, teamMailJob, { kind: 'owner', shopId: shop.id, userId });
+  }
+}

@@ -1,0 +1,96 @@
+import { foldText } from '@mendlane/domain';
+import { isEverydayWord } from './everyday-names';
+import {
+  emailSpellings,
+  fullNameSpellings,
+  nameParts,
+  phoneSpellings,
+  serialSpellings,
+} from './spellings';
+
+export const STRUCK = '[removed]';
+
+/** All that a person has been known by. */
+export interface Identifiers {
+  email: string;
+  names: string[];
+  phones: string[];
+  serials: string[];
+}
+
+type Span = [start: number, end: number];
+
+/** Finds patterns in the folded text, and gives their places in the text as it was typed. */
+function finderIn(text: string) {
+  let folded = '';
+  const origins: Span[] = [];
+  let start = 0;
+  for (const letter of text) {
+    const plain = letter <= '~' ? letter.toLowerCase() : foldText(`|${letter}|`).slice(1, -1);
+    const span: Span = [start, (start += letter.length)];
+    folded += plain;
+    while (origins.length < folded.length) origins.push(span);
+  }
+  return (pattern: RegExp): Span[] =>
+    [...folded.matchAll(pattern)].map(({ index, 0: match }) => [
+      origins[index]?.[0] ?? 0,
+      origins[index + match.length - 1]?.[1] ?? 0,
+    ]);
+}
+
+const ADDRESSED = /\b(?:mrs?|ms|miss|dr|dear|hi|hello|thanks|ask|tell|told|call|rang),?\.? $/i;
+const ACTS = /^(?:['’]s\b| (?:called|rang|phoned|said|says|asked|wants|agreed|approved|paid)\b)/i;
+const OPENS_SENTENCE = /(?:^|[.!?:\n])[\s"“(]*$/;
+const AS_SUBJECT = /^(?:,|\s*$| (?:will|dropped|brought|collected|picked)\b)/;
+
+/** Tells "ask Will" and "Will called" from "it will" and "Will not charge". */
+function readsAsName(text: string, [start, end]: Span, deviceName: string): boolean {
+  const [before, word, after] = [text.slice(0, start), text.slice(start, end), text.slice(end)];
+  if (/^['’]t\b/.test(after) || /\b(?:the|an?|my|your|its|no) $/i.test(before)) return false;
+  if (ADDRESSED.test(before) || ACTS.test(after)) return true;
+  const namesDevice = foldText(deviceName).split(' ').includes(foldText(word));
+  if (namesDevice || !/^\p{Lu}\p{Ll}/u.test(word)) return false;
+  return !OPENS_SENTENCE.test(before) || (text !== word && AS_SUBJECT.test(after));
+}
+
+function strikeSpans(text: string, spans: Span[]): string {
+  let kept = '';
+  let from = 0;
+  for (const [start, end] of spans.sort(([a], [b]) => a - b)) {
+    if (start >= from) kept += text.slice(from, start) + STRUCK;
+    from = Math.max(from, end);
+  }
+  return kept + text.slice(from);
+}
+
+const compile = (patterns: string[]) => [...new Set(patterns)].map((one) => new RegExp(one, 'gu'));
+
+interface Setting {
+  /** In a repair that the person had no part in, a lone name or a serial is someone else's. */
+  tookPart: boolean;
+  deviceName: string;
+}
+type Strike = (text: string, setting: Setting) => string;
+
+export function strikerFor({ email, names, phones, serials }: Identifiers): Strike {
+  const parts = names.flatMap(nameParts);
+  const partsThat = (everyday: boolean) =>
+    parts.filter(({ word }) => isEverydayWord(word) === everyday).map(({ spelling }) => spelling);
+  const anywhere = compile([
+    ...emailSpellings(email),
+    ...phones.flatMap(phoneSpellings),
+    ...names.flatMap(fullNameSpellings),
+  ]);
+  const inOwn = compile([...serials.flatMap(serialSpellings), ...partsThat(false)]);
+  const doubtful = compile(partsThat(true));
+
+  return (text, { tookPart, deviceName }) => {
+    const find = finderIn(text);
+    const spans = anywhere.flatMap(find);
+    if (tookPart) {
+      spans.push(...inOwn.flatMap(find));
+      spans.push(...doubtful.flatMap(find).filter((span) => readsAsName(text, span, deviceName)));
+    }
+    return strikeSpans(text, spans);
+  };
+}

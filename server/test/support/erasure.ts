@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { DAY_MS, foldText } from '@mendlane/domain';
+import { sql } from 'kysely';
+import { beforeEach, expect } from 'vitest';
+import { findPostgresPrograms } from '../../../test/support/installed-postgres';
+import { isEmbedded } from './database';
+import { useNotices } from './notices';
+import type { Person, TestServer } from './server';
+
+async function dumpOf(server: TestServer): Promise<string> {
+  if (!isEmbedded) {
+    const program = join(findPostgresPrograms() ?? '', 'pg_dump');
+    const url = server.environment().DATABASE_URL;
+    return (await promisify(execFile)(program, [url], { maxBuffer: 2 ** 28 })).stdout;
+  }
+  const { rows: tables } = await sql<{ name: string }>`
+    select schemaname || '.' || tablename as name from pg_tables
+    where schemaname not in ('pg_catalog', 'information_schema')`.execute(server.db);
+  const texts = tables.map(
+    ({ name }) => sql`select string_agg(t::text, E'\n') as text from ${sql.raw(name)} t`,
+  );
+  const all = sql<{ text: string }>`${sql.join(texts, sql` union all `)}`;
+  return (await all.execute(server.db)).rows.map(({ text }) => text).join('\n');
+}
+
+export function useErasure() {
+  const notices = useNotices();
+  const { server } = notices;
+  // Each test starts on the same morning, so one's unfinished erasure would come due in the next.
+  beforeEach(async () => {
+    await sql`update deletion_requests set erase_from = 'infinity'`.execute(server.db);
+  });
+
+  const requestOf = ({ user }: Person) =>
+    server.db
+      .selectFrom('deletionRequests')
+      .select(['state', 'tries'])
+      .where('userId', '=', user.id)
+      .executeTakeFirst();
+
+  async function leave(person: Person) {
+    const answer = await person.post('/me/deletion');
+    expect(answer).toMatchObject({ status: 202 });
+    return answer.body;
+  }
+
+  async function erasedAfter(days: number, person: Person) {
+    server.clock.advance(days * DAY_MS);
+    await expect
+      .poll(() => requestOf(person), { timeout: 30_000 })
+      .toMatchObject({ state: 'done' });
+  }
+
+  /** Which of these a dump of the whole database holds, whatever their case and accents. */
+  async function foundInDump(needles: string[]) {
+    const dump = foldText(await dumpOf(server));
+    return needles.filter((needle) => dump.includes(foldText(needle)));
+  }
+
+  return { ...notices, requestOf, leave, erasedAfter, foundInDump };
+}
