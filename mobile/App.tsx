@@ -1,5 +1,6 @@
 import './global.css';
 import '@/lib/i18n';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,11 +10,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '@context/DataProvider';
 import { useSession } from '@context/SessionContext';
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { Toasts } from '@/components/layout/Toasts';
 import { useTabTakeover } from '@/hooks/useTabTakeover';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { PushGateway } from '@/platform/pushGateway';
 import { OtherTabScreen } from '@/screens/account/OtherTabScreen';
+import { CrashScreen } from '@/screens/crash/CrashScreen';
 import { LiveUpdates } from '@/screens/updates/LiveUpdates';
 import { FONTS } from '@/theme/fonts';
 
@@ -32,19 +35,25 @@ function LoadedApp() {
   return loaded ? <AppNavigation /> : null;
 }
 
+// Screens have a boundary of their own. A render error that escaped both would end the app with a
+// native crash that quotes its message.
+const lastResort = () => <CrashScreen onRestart={() => reloadAppAsync()} />;
+
 export default function App({ pushGateway }: { pushGateway?: PushGateway }) {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <DataProvider>
-            <LoadedApp />
-            <LiveUpdates pushGateway={pushGateway} />
-          </DataProvider>
-          <Toasts />
-          <StatusBar style="auto" />
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ErrorBoundary fallback={lastResort} onCrash={SplashScreen.hide}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <DataProvider>
+              <LoadedApp />
+              <LiveUpdates pushGateway={pushGateway} />
+            </DataProvider>
+            <Toasts />
+            <StatusBar style="auto" />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
   );
 }

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@context/startCrashReports';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

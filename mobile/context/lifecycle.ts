@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connection } from '@/api/connection';
 import { keepAppShell } from '@/platform/appShell';
+import { crashReports } from '@/platform/crashReports';
 import { isInForeground, watchForeground } from '@/platform/foreground';
 import { watchNetwork } from '@/platform/network';
 import type { Services } from './services';
@@ -19,6 +20,7 @@ export function startServices({ database, session }: Services): () => void {
   void session.restore().then(session.refreshUser);
 
   const stops = [
+    session.store.subscribe(({ user }) => crashReports.identify(user?.id ?? null)),
     connection.subscribe((state) => {
       onlineManager.setOnline(state === 'online');
       // Some call got through, so a feed that is backing off need wait no longer.

@@ -4,17 +4,23 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useSession } from '@context/SessionContext';
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { useFarewell, useSigningInToDelete } from '@/hooks/useDeletion';
+import { resetAddressBar } from '@/platform/addressBar';
+import { CrashScreen } from '@/screens/crash/CrashScreen';
+import { FreshStart } from '@/screens/crash/FreshStart';
 import { usePalette } from '@/theme/usePalette';
 import { audienceOf, type Audience } from './audience';
 import { CustomerNavigator } from './CustomerNavigator';
 import { navigationRef, noteFrontScreen } from './frontScreen';
-import { linkingFor, stateForLink } from './linking';
+import { DELETION_LINK, isPublicLink, linkingFor, stateForLink } from './linking';
 import { NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
-import { SignedOutNavigator } from './SignedOutNavigator';
+import { DepartedNavigator, SignedOutNavigator } from './SignedOutNavigator';
 import { StaffNavigator } from './StaffNavigator';
 
 const NAVIGATORS: Record<Audience, ComponentType> = {
   signedOut: SignedOutNavigator,
+  departed: DepartedNavigator,
   newcomer: NewcomerNavigator,
   newBusiness: NewBusinessNavigator,
   customer: CustomerNavigator,
@@ -23,7 +29,8 @@ const NAVIGATORS: Record<Audience, ComponentType> = {
 
 export function AppNavigation() {
   const { t } = useTranslation();
-  const audience = audienceOf(useSession().user);
+  const { user } = useSession();
+  const audience = audienceOf(user, useFarewell().farewell !== null);
   const Navigator = NAVIGATORS[audience];
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -31,32 +38,50 @@ export function AppNavigation() {
   // A link waits through sign-in until an audience can follow it, and is followed once.
   const link = useLinkingURL();
   const [followedLink, setFollowedLink] = useState<string | null>(null);
-  const linkedState = link === followedLink ? undefined : stateForLink(link, audience);
+  const [signingInToDelete, setSigningInToDelete] = useSigningInToDelete();
+  const resumed = user && signingInToDelete ? DELETION_LINK : null;
+  const linkedState = stateForLink(resumed ?? (link === followedLink ? null : link), audience);
   const noteScreen = () => {
     noteFrontScreen();
     if (linkedState) setFollowedLink(link);
+    if (resumed) setSigningInToDelete(false);
   };
 
+  // The way back from a crash must not follow the link that led to it.
+  const [crashes, setCrashes] = useState(0);
+  const noteCrash = () => {
+    setCrashes((count) => count + 1);
+    setFollowedLink(link);
+    resetAddressBar();
+  };
+  const crashScreen = (retry: () => void) => (
+    <CrashScreen onRestart={retry}>{crashes > 1 && user && <FreshStart />}</CrashScreen>
+  );
+
+  // A phone would open a public page again at each sign-in and sign-out.
+  const skipsLaunchLink = crashes > 0 || isPublicLink(link);
+
   return (
-    <NavigationContainer
-      key={audience}
-      ref={navigationRef}
-      linking={linkingFor(audience)}
-      initialState={linkedState}
-      onReady={noteScreen}
-      onStateChange={noteScreen}
-      documentTitle={{ formatter: () => t('common.appName') }}
-      theme={{
-        ...base,
-        colors: {
-          ...base.colors,
-          primary: palette.brand,
-          background: palette.page,
-          card: palette.card,
-        },
-      }}
-    >
-      <Navigator />
-    </NavigationContainer>
+    <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={{ ...linkingFor(audience), ...(skipsLaunchLink && { getInitialURL: () => null }) }}
+        initialState={linkedState}
+        onReady={noteScreen}
+        onStateChange={noteScreen}
+        documentTitle={{ formatter: () => t('common.appName') }}
+        theme={{
+          ...base,
+          colors: {
+            ...base.colors,
+            primary: palette.brand,
+            background: palette.page,
+            card: palette.card,
+          },
+        }}
+      >
+        <Navigator />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

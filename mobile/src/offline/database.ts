@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { reportFailure } from '@/api/reportFailure';
 import { migrate } from './migrations';
 
 // A browser pays for each page that it reads, whatever the size, and a repair fills a default one.
@@ -25,7 +26,7 @@ export function createDatabase(open: () => Promise<SQLiteDatabase>) {
 
   function run<Result>(work: Work<Result>): Promise<Result> {
     const result = idle.then(() => (opened ??= prepare())).then(work);
-    idle = result.catch(() => undefined);
+    idle = result.catch((error: unknown) => reportFailure('storage', error));
     return result;
   }
 

@@ -1,5 +1,6 @@
 import { LIMITS, type Feed } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
+import { reportFailure } from '@/api/reportFailure';
 import { backoffMs, sleep } from './backoff';
 import type { Replica } from './replica';
 
@@ -34,6 +35,7 @@ export function createSync(replica: Replica, fetchFeed: FetchFeed) {
 
   async function backOff(error: unknown, failures: number, signal: AbortSignal) {
     if (signal.aborted) return;
+    reportFailure('sync', error);
     if (error instanceof Error) store.setState({ error });
     backingOff = true;
     await sleep(backoffMs(failures), signal);

@@ -1,12 +1,16 @@
+import * as about from './about';
 import * as account from './account';
 import * as booking from './booking';
 import * as common from './common';
+import * as crash from './crash';
+import * as deletion from './deletion';
 import * as devices from './devices';
 import * as faults from './faults';
 import * as history from './history';
 import * as mapView from './mapView';
 import * as plans from './plans';
 import * as photos from './photos';
+import * as privacy from './privacy';
 import * as repairs from './repairs';
 import * as shops from './shops';
 import * as shopSearch from './shopSearch';
@@ -18,15 +22,19 @@ import * as updates from './updates';
 import * as work from './work';
 
 export const en = {
+  ...about,
   ...account,
   ...booking,
   ...common,
+  ...crash,
+  ...deletion,
   ...devices,
   ...faults,
   ...history,
   ...mapView,
   ...plans,
   ...photos,
+  ...privacy,
   ...repairs,
   ...shops,
   ...shopSearch,

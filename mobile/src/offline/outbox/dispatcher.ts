@@ -1,5 +1,6 @@
 import { REFUSALS } from '@mendlane/domain';
 import { ApiError } from '@/api/ApiError';
+import { reportFailure } from '@/api/reportFailure';
 import { backoffMs } from '../backoff';
 import { repairIdOf, type OutboxItem } from './item';
 import type { Queue } from './queue';
@@ -48,6 +49,7 @@ export function createDispatcher({
     try {
       await deliver(item);
     } catch (error) {
+      if (!lifetime.aborted) reportFailure('outbox', error);
       const refusal = finalRefusal(error);
       if (refusal) queue.update({ ...item, refusal });
       onFailure(refusal ? [item] : queue.waitingFor(repairIdOf(item)), error);

@@ -1,0 +1,2 @@
+/** A phone opens on the first screen anyway. */
+export const resetAddressBar = (): void => undefined;

@@ -1,0 +1,2 @@
+// Crashlytics has no SDK for browsers.
+export { NO_REPORTS as crashReports } from './crashTypes';

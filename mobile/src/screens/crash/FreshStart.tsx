@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useFreshStart } from '@/hooks/useFreshStart';
+
+/** The way out when the first screen fails too, as it would over damaged saved data. */
+export function FreshStart() {
+  const { t } = useTranslation();
+  const startFresh = useFreshStart();
+  return (
+    <>
+      <Text variant="meta" className="mt-5 text-center">
+        {t('crash.again')}
+      </Text>
+      <Button look="secondary" label={t('crash.reset')} onPress={startFresh} />
+    </>
+  );
+}
