@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import privacyManifests from './plugins/privacyManifest.json';
 
 const BRAND = '#2563eb';
+const DARK_PAGE = '#0b1019';
 
 const development = process.env.APP_VARIANT === 'development';
 const appId = development ? 'app.mendlane.dev' : 'app.mendlane';
@@ -18,37 +20,84 @@ function readAddress(text: string) {
 const address = process.env.EXPO_PUBLIC_API_URL;
 const api = address ? readAddress(address) : undefined;
 
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
-const isPlayStoreBuild =
-  process.env.EAS_BUILD_PLATFORM === 'android' && process.env.EAS_BUILD_PROFILE === 'production';
-if (isPlayStoreBuild && !androidGoogleMapsApiKey) {
-  throw new Error('Set GOOGLE_MAPS_ANDROID_KEY. Without it the Android app has no map.');
+// Apple and Google verify a claim to links only on a named host's default port.
+const linkHost =
+  !development && api?.port === '' && /\.[a-z][\w-]*$/.test(api.host) ? api.host : undefined;
+
+const firebaseDir = process.env.FIREBASE_DIR;
+if (firebaseDir && development) {
+  throw new Error('Unset FIREBASE_DIR. The development variant sends no crash reports.');
 }
+const CRASHLYTICS_PLUGINS: ExpoConfig['plugins'] = [
+  // Swift packages would need every pod to be linked dynamically.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+const FIREBASE_PODS = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const storeBuild = process.env.BUILD_NUMBER;
+if (storeBuild && !/^[1-9]\d{0,8}$/.test(storeBuild)) {
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+}
+if (storeBuild && !(firebaseDir && androidGoogleMapsApiKey)) {
+  throw new Error(
+    'A store build needs FIREBASE_DIR for crash reports and GOOGLE_MAPS_ANDROID_KEY for the map.',
+  );
+}
+const buildNumber = Number(storeBuild) || 1;
 
 const config: ExpoConfig = {
   name: development ? 'Mendlane Dev' : 'Mendlane',
   slug: 'mendlane',
-  scheme: 'mendlane',
+  scheme: development ? 'mendlane-dev' : 'mendlane',
   version,
   icon: './assets/icon.png',
   primaryColor: BRAND,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    privacyManifests,
+    ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
+    ...(firebaseDir && { googleServicesFile: `${firebaseDir}/GoogleService-Info.plist` }),
   },
   android: {
     package: appId,
+    versionCode: buildNumber,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND,
+    },
     // Not WRITE_EXTERNAL_STORAGE: before Android 10, the picker opens no camera without it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'com.google.android.gms.permission.AD_ID',
     ],
+    ...(linkHost && {
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: { scheme: 'https', host: linkHost, pathPrefix: '/app/' },
+        },
+      ],
+    }),
+    ...(firebaseDir && { googleServicesFile: `${firebaseDir}/google-services.json` }),
   },
   web: {
     output: 'single',
@@ -64,7 +113,12 @@ const config: ExpoConfig = {
     ...(development ? [] : ['./plugins/withoutMetroDiscovery']),
     './plugins/withoutRemotePush',
     ['expo-dev-client', { addGeneratedScheme: development }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: false }, ...(firebaseDir && { ios: FIREBASE_PODS }) },
+    ],
+    ...(firebaseDir ? CRASHLYTICS_PLUGINS : []),
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
     'expo-font',
     'expo-localization',
     'expo-sqlite',
@@ -81,7 +135,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Mendlane uses your location to list the nearest shops.',
+        locationWhenInUsePermission:
+          'Mendlane uses your location to list the nearest repair shops, or to put your own shop on the map.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -89,7 +144,12 @@ const config: ExpoConfig = {
     ],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND },
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BRAND,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_PAGE },
+      },
     ],
   ],
   extra: { apiOrigin: api?.origin, hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },

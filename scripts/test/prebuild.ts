@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { glob } from 'tinyglobby';
 import { inRoot } from '../paths';
 import { runProgram } from '../run-program';
@@ -20,6 +21,9 @@ const COPIED = [
 const RELEASE = {
   APP_VARIANT: undefined,
   TLS_PINS: undefined,
+  BUILD_NUMBER: undefined,
+  FIREBASE_DIR: undefined,
+  GOOGLE_MAPS_ANDROID_KEY: undefined,
   EXPO_PUBLIC_API_URL: 'https://api.mendlane.example:8443',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -29,8 +33,8 @@ const RELEASE = {
 export async function prebuild(env: NodeJS.ProcessEnv = {}) {
   const copy = await mkdtemp(join(tmpdir(), 'mendlane-prebuild-'));
   const cwd = join(copy, 'mobile');
-  const read = async (pattern: string) =>
-    readFile((await glob(pattern, { cwd, absolute: true }))[0], 'utf8');
+  const find = async (pattern: string) => (await glob(pattern, { cwd, absolute: true }))[0];
+  const read = async (pattern: string) => readFile(await find(pattern), 'utf8');
   const readAndroid = async (file: string) =>
     XML.parseXMLAsync(await read(`android/app/src/main/${file}`));
   try {
@@ -50,6 +54,14 @@ export async function prebuild(env: NodeJS.ProcessEnv = {}) {
       gradle: await read('android/app/build.gradle'),
       info: plist.parse(await read('ios/*/Info.plist')),
       entitlements: plist.parse(await read('ios/*/*.entitlements')),
+      podfile: await read('ios/Podfile'),
+      pods: JSON.parse(await read('ios/Podfile.properties.json')),
+      appDelegate: await read('ios/*/AppDelegate.swift'),
+      privacy: plist.parse(await read('ios/*/PrivacyInfo.xcprivacy')),
+      nightColors: await read('android/app/src/main/res/values-night/colors.xml'),
+      splashColors: JSON.parse(await read('ios/**/SplashScreenBackground.colorset/Contents.json')),
+      appleIcon: await sharp(await find('ios/**/AppIcon.appiconset/*.png')).metadata(),
+      files: await glob('{android,ios}/**', { cwd }),
       xcode: await read('ios/*.xcodeproj/project.pbxproj'),
     };
   } finally {

@@ -5,6 +5,7 @@ import { parseSmtpUrl } from './mail/url';
 
 const SECRET_CHARS = 32;
 const WEAK_NODE_FLAGS = /--tls[-_](min[-_]v1\.[01]|cipher[-_]list|keylog)/;
+const SHA256_FINGERPRINT = /^[\dA-F]{2}(:[\dA-F]{2}){31}$/;
 const ASKS_FOR_LESS = 'asks for less than verified TLS. Unset it';
 
 const required = (what: string) => z.string(`is not set. Give ${what}.`);
@@ -34,7 +35,7 @@ const serviceUrl = (scheme: RegExp, example: string, parse: (url: string) => unk
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   DATABASE_URL: serviceUrl(
     /^postgres(ql)?:\/\//i,
     'postgres://user:password@host/mendlane',
@@ -62,6 +63,20 @@ const settingsSchema = z.object({
     )
     .optional(),
   SUPPORT_EMAIL: emailField.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be the ten letters and digits of an Apple team.')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? [list])
+    .refine(
+      (prints) => prints.every((print) => SHA256_FINGERPRINT.test(print)),
+      'must list SHA-256 fingerprints, each 32 pairs like 14:6D:E9, separated by commas.',
+    )
+    .optional(),
 });
 
 /** Node's and Postgres's own switches. Whoever sets one expects an effect, and is told at once. */

@@ -1,4 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shopForm';
 import { apiOrigin } from '@/platform/apiOrigin';
 import type { Audience } from './audience';
@@ -6,18 +7,23 @@ import type { Routes } from './routes';
 
 type Config = NonNullable<LinkingOptions<Routes>['config']>;
 
-const PREFIXES = ['mendlane://', apiOrigin];
+const PREFIXES = [`${String(Constants.expoConfig?.scheme)}://`, apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
-const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in' };
+const PUBLIC = { Privacy: 'privacy', DeleteData: 'delete-my-data', Credits: 'credits' };
+const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in', ...PUBLIC };
 const INVITE = 'invites/:inviteId';
 const SIGNED_IN = { Repair: 'repairs/:repairId', Invite: INVITE, Updates: 'updates', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code' },
+    screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code', ...PUBLIC },
   },
-  newcomer: { initialRouteName: 'Role', screens: { Role: { path: 'start', alias: [INVITE] } } },
+  departed: { screens: { Farewell: 'goodbye' } },
+  newcomer: {
+    initialRouteName: 'Role',
+    screens: { Role: { path: 'start', alias: [INVITE] }, ...PUBLIC },
+  },
   newBusiness: {
     screens: {
       ShopSetup: { path: `set-up/${sectionOf(SETUP_SECTIONS)}`, alias: [INVITE] },
@@ -57,6 +63,11 @@ export const linkingFor = (audience: Audience): LinkingOptions<Routes> => ({
   prefixes: PREFIXES,
   config: { path: 'app', ...CONFIGS[audience] },
 });
+
+export const DELETION_LINK = `${apiOrigin}/app/${PUBLIC.DeleteData}`;
+
+export const isPublicLink = (url: string | null): boolean =>
+  stateForLink(url, 'signedOut')?.routes.some(({ name }) => name in PUBLIC) ?? false;
 
 /** Where a link leads for this audience, if anywhere. */
 export function stateForLink(url: string | null, audience: Audience) {
