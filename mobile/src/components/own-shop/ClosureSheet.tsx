@@ -17,7 +17,7 @@ interface Props {
 
 export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       typedClosureSchema.refine(({ to }) => to >= today, {
         path: ['to'],
@@ -37,7 +37,7 @@ export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
 
   return (
     <Sheet
-      holdsInput
+      holdsInput={formState.isDirty}
       title={t(closure ? 'shopForm.closures.change' : 'shopForm.closures.add')}
       onClose={onClose}
       actions={

@@ -19,15 +19,11 @@ export function ConfirmSheet(props: Props) {
   return (
     <Sheet
       {...sheet}
-      actions={
+      actions={(dismiss) => (
         <>
           <FailureNotice error={error} />
           <ButtonRow>
-            <Button
-              look="secondary"
-              label={keepLabel ?? t('common.notNow')}
-              onPress={sheet.onClose}
-            />
+            <Button look="secondary" label={keepLabel ?? t('common.notNow')} onPress={dismiss} />
             <Button
               look={destructive ? 'danger' : 'primary'}
               label={confirmLabel}
@@ -36,7 +32,7 @@ export function ConfirmSheet(props: Props) {
             />
           </ButtonRow>
         </>
-      }
+      )}
     />
   );
 }

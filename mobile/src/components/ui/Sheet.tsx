@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWideScreen } from '@/hooks/useWideScreen';
+import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,10 +19,11 @@ export interface SheetProps {
   subtitle?: string;
   onClose: () => void;
   children?: ReactNode;
-  actions?: ReactNode;
+  /** As a function, it is given what the Close button does. */
+  actions?: ReactNode | ((dismiss: () => void) => ReactNode);
   /** False when the content scrolls by itself. */
   scrolls?: boolean;
-  /** A stray tap or drag does not close a sheet that holds typed text; its Close button does. */
+  /** A sheet that holds typed text ignores a tap outside, and asks before any other way out. */
   holdsInput?: boolean;
 }
 
@@ -35,12 +37,19 @@ export function Sheet(props: SheetProps) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
 
+  const [asking, setAsking] = useState(false);
+  if (asking && !holdsInput) setAsking(false);
+  const stay = () => setAsking(false);
+  const dismiss = () => (holdsInput ? setAsking(true) : onClose());
+  const ownActions = typeof actions === 'function' ? actions(dismiss) : actions;
+  const foot = asking ? <DiscardQuestion onKeep={stay} onDiscard={onClose} /> : ownActions;
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > CLOSING_DRAG && !holdsInput) onClose();
-      else offset.set(withTiming(0, SETTLE));
+      if (translationY > CLOSING_DRAG) dismiss();
+      if (translationY <= CLOSING_DRAG || holdsInput) offset.set(withTiming(0, SETTLE));
     });
   const tapOutside = Gesture.Tap().runOnJS(true).enabled(!holdsInput).onEnd(onClose);
 
@@ -51,7 +60,7 @@ export function Sheet(props: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={asking ? stay : dismiss}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <GestureDetector gesture={tapOutside}>
@@ -80,7 +89,7 @@ export function Sheet(props: SheetProps) {
                 </View>
               </GestureDetector>
               <View className="absolute right-[14px] top-[22px]">
-                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
               </View>
               {scrolls ? (
                 <ScrollView
@@ -93,7 +102,7 @@ export function Sheet(props: SheetProps) {
               ) : (
                 children
               )}
-              {actions ? <View className="gap-2.5 px-4 pt-3">{actions}</View> : null}
+              {foot ? <View className="gap-2.5 px-4 pt-3">{foot}</View> : null}
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
