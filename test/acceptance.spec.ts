@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   bookLaptop,
   button,
+  confirmDeletion,
   confirmSheet,
   control,
   enterLaptop,
@@ -133,6 +134,29 @@ test('10. Location denied', async ({ given, open }) => {
   await expect(shown(page, 'Location isn’t shared')).toBeVisible();
   await expect(control(page, 'searchbox', 'Shop, city or postcode')).toBeEditable();
   await expect(button(page, /Copper Trace Repair.*Next slot/)).not.toContainText(/\d\.\d mi/);
+});
+
+test('11. Data deletion', async ({ given, open, stack, browserErrors }) => {
+  browserErrors.allow(/status of (401|422)/);
+  const customer = await given.customer();
+  const { id, email } = customer.user;
+  const page = await open(customer);
+  await button(page, 'Profile').click();
+  await button(page, /Delete my data/).click();
+  await confirmDeletion(page);
+  expect((await customer.send('GET', '/me')).status).toBe(401);
+
+  await button(page, 'Done').click();
+  await button(page, 'Get started').click();
+  await field(page, 'E-mail address').fill(email);
+  await button(page, 'Send code').click();
+  const notice = await stack.mail.next(email, ({ subject }) => subject.includes('can’t be opened'));
+  expect(notice.code).toBeNull();
+  await field(page, 'One-time code').fill('123456');
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await stack.sql('select user_id, state from deletion_requests')).toEqual([
+    { user_id: id, state: 'pending' },
+  ]);
 });
 
 test('12. Active repair limit', async ({ given, open }) => {

@@ -4,11 +4,13 @@ import { QueryClient } from '@tanstack/react-query';
 import { fetchUser } from '@/api/account';
 import type { ApiError } from '@/api/ApiError';
 import { callAs } from '@/api/client';
+import { requestDeletion } from '@/api/deletion';
 import { fetchThread } from '@/api/messages';
 import { fetchFeed } from '@/api/repairs';
 import { openAccountData } from '@/offline/accountData';
 import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
+import { createDeparture } from '@/offline/departure';
 import { createKeptPhotos } from '@/offline/keptPhotos';
 import { createSeenPhotos } from '@/offline/seenPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
@@ -19,6 +21,7 @@ import { isInForeground } from '@/platform/foreground';
 import { openPhotoShelf } from '@/platform/photoShelf';
 import { openSqlite } from '@/platform/sqlite';
 import { vault } from '@/platform/vault';
+import { followFeedRestarts } from './feedRestarts';
 import { followOutbox, sendingWith } from './sending';
 
 export type Services = ReturnType<typeof createServices>;
@@ -63,6 +66,7 @@ export function createServices() {
         sending: sendingWith(keptPhotos),
       });
       followOutbox(data, queryClient);
+      followFeedRestarts(data, { queryClient, seenPhotos });
       if (isInForeground()) void data.refresh();
       return data;
     },
@@ -71,6 +75,8 @@ export function createServices() {
       void Promise.allSettled([clearOutbox(user), wipe({ [LEFT_SHOP]: true })]);
     },
   });
+
+  const departure = createDeparture({ requestDeletion, signOut, endSession: session.end });
 
   function wipe(settingsAfter?: Record<string, unknown>) {
     queryClient.removeQueries();
@@ -89,7 +95,7 @@ export function createServices() {
       .catch(() => undefined);
 
   function onRefusal({ code, repair }: ApiError): void {
-    if (code === 'signed_out') void session.end();
+    if (code === 'signed_out') departure.onSessionRefused();
     if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
@@ -100,5 +106,5 @@ export function createServices() {
     await Promise.all([user && clearOutbox(user), session.end()]);
   }
 
-  return { queryClient, database, keptPhotos, seenPhotos, settings, session, signOut };
+  return { queryClient, database, keptPhotos, seenPhotos, settings, session, signOut, departure };
 }

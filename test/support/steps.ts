@@ -33,6 +33,10 @@ export async function makeMove(page: Page, label: string, fields: Record<string,
 
 export async function signIn(page: Page, stack: Stack, email: string) {
   await button(page, 'Get started').click();
+  await enterEmailAndCode(page, stack, email);
+}
+
+export async function enterEmailAndCode(page: Page, stack: Stack, email: string) {
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Send code').click();
   await field(page, 'One-time code').fill(await stack.nextCode(email.trim().toLowerCase()));
@@ -42,6 +46,14 @@ export async function chooseRole(page: Page, role: 'customer' | 'business', name
   await control(page, 'radio', new RegExp(`I’m a ${role}`)).click();
   await field(page, 'Name').fill(name);
   await button(page, 'Continue').click();
+}
+
+/** From "Delete my data" to the farewell. */
+export async function confirmDeletion(page: Page) {
+  await button(page, 'Continue').click();
+  await field(page, 'Type DELETE to confirm').fill('delete ');
+  await confirmSheet(page, 'Delete my data');
+  await expect(shown(page, 'Your account is closed')).toBeVisible();
 }
 
 /** From Shop detail to the second booking step. */

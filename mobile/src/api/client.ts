@@ -94,12 +94,16 @@ export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Pr
   return answer.data;
 }
 
-export async function requestFile(url: string, params?: object): Promise<Uint8Array<ArrayBuffer>> {
+export async function requestFile(
+  url: string,
+  params?: object,
+  timeout = FILE_TIMEOUT_MS,
+): Promise<Uint8Array<ArrayBuffer>> {
   const body = await fetchBody({
     url,
     params,
     responseType: 'arraybuffer',
-    timeout: FILE_TIMEOUT_MS,
+    timeout,
   });
   return new Uint8Array(body as ArrayBuffer);
 }

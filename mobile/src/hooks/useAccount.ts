@@ -16,10 +16,11 @@ export function useChangeUser() {
 
 /** The token leaves the device at once. If the server can't be told, it lapses there unused. */
 export function useSignOut() {
-  const { signOut } = useServices();
+  const { signOut, departure } = useServices();
   return useMutation({
     mutationFn: () => {
       revokeToken().catch(() => undefined);
+      departure.forget();
       return signOut();
     },
   });

@@ -58,8 +58,9 @@ export function AppNavigation() {
     <CrashScreen onRestart={retry}>{crashes > 1 && user && <FreshStart />}</CrashScreen>
   );
 
-  // A phone would open a public page again at each sign-in and sign-out.
-  const skipsLaunchLink = crashes > 0 || isPublicLink(link);
+  // A phone rereads its launch link at each sign-in and sign-out, which would reopen a public
+  // page, or replace the one that is being resumed.
+  const skipsLaunchLink = crashes > 0 || isPublicLink(resumed ?? link);
 
   return (
     <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>

@@ -20,6 +20,7 @@ import { ShopsScreen } from '@/screens/shops/ShopsScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeBar } from './HomeBar';
+import { publicScreens } from './publicScreens';
 import type { CustomerRoutes, CustomerTabRoutes } from './routes';
 import { TabPage } from './TabPage';
 
@@ -76,6 +77,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="Updates" component={UpdatesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
+      {publicScreens}
     </Stack.Navigator>
   );
 }

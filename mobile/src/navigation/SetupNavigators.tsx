@@ -6,6 +6,7 @@ import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/own-shop/ShopSetupScreen';
 import { BeforeSetup } from '@/screens/team/BeforeSetup';
 import { InviteScreen } from '@/screens/team/InviteScreen';
+import { publicScreens } from './publicScreens';
 import type { SetupRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<SetupRoutes>();
@@ -19,6 +20,7 @@ export function NewcomerNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Role" component={RoleScreen} layout={teamNewsFirst} />
+      {publicScreens}
     </Stack.Navigator>
   );
 }
@@ -35,6 +37,7 @@ export function NewBusinessNavigator() {
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
+      {publicScreens}
     </Stack.Navigator>
   );
 }

@@ -1,10 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EmailScreen } from '@/screens/account/EmailScreen';
+import { FarewellScreen } from '@/screens/account/FarewellScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { publicScreens } from './publicScreens';
 import type { SignedOutRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+export function DepartedNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Farewell" component={FarewellScreen} />
+    </Stack.Navigator>
+  );
+}
 
 export function SignedOutNavigator() {
   return (
@@ -12,6 +22,7 @@ export function SignedOutNavigator() {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
+      {publicScreens}
     </Stack.Navigator>
   );
 }

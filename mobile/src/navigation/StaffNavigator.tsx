@@ -18,6 +18,7 @@ import { InviteScreen } from '@/screens/team/InviteScreen';
 import { TeamScreen } from '@/screens/team/TeamScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeBar } from './HomeBar';
+import { publicScreens } from './publicScreens';
 import type { StaffRoutes, StaffTabRoutes } from './routes';
 import { TabPage } from './TabPage';
 
@@ -64,6 +65,7 @@ export function StaffNavigator() {
       <Stack.Screen name="Updates" component={UpdatesScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Sessions" component={SessionsScreen} />
+      {publicScreens}
     </Stack.Navigator>
   );
 }

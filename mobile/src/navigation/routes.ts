@@ -2,7 +2,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SetupSection, ShopSection } from '@/lib/shopForm';
 
+export type PublicRoutes = { Privacy: undefined; DeleteData: undefined; Credits: undefined };
+
 export type SignedOutRoutes = {
+  Farewell: undefined;
   Welcome: undefined;
   Email: undefined;
   Code: undefined;
@@ -52,7 +55,7 @@ export type SetupRoutes = {
   Sessions: undefined;
 };
 
-export type Routes = SignedOutRoutes & SetupRoutes & CustomerRoutes & StaffRoutes;
+export type Routes = PublicRoutes & SignedOutRoutes & SetupRoutes & CustomerRoutes & StaffRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -14,5 +14,7 @@ export function openDirections(address: string): Promise<unknown> {
   );
 }
 
+export const openSite = (url: string): Promise<unknown> => Linking.openURL(url);
+
 export const composeMail = (address: string, subject: string): Promise<unknown> =>
   Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`);

@@ -15,6 +15,8 @@ export const SLIDES = [
   { name: 'keep', Drawing: KeptRecord, icons: ['lock-closed', 'shield-checkmark-outline'] },
 ] as const;
 
+const REST_OF_SCREEN = 460;
+
 interface CalloutProps {
   icon: IconName;
   tone: Tone;
@@ -44,7 +46,7 @@ export function WelcomeSlide({ slide, width }: { slide: (typeof SLIDES)[number];
   const { name, Drawing, icons } = slide;
   const { t } = useTranslation();
   const palette = usePalette();
-  const height = Math.min(330, useWindowDimensions().height * 0.39);
+  const height = Math.min(330, Math.max(180, useWindowDimensions().height - REST_OF_SCREEN));
   return (
     <View className="gap-3 px-6" style={{ width }}>
       <View aria-hidden className="mb-2 overflow-hidden rounded-sheet" style={{ height }}>

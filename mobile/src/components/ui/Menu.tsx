@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import { Card } from './Card';
@@ -24,11 +24,12 @@ interface RowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  busy?: boolean;
   /** Without it the row only informs. */
   onPress?: () => void;
 }
 
-export function MenuRow({ icon, tone, title, subtitle, onPress }: RowProps) {
+export function MenuRow({ icon, tone, title, subtitle, busy, onPress }: RowProps) {
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       <IconTile icon={icon} tone={tone} />
@@ -40,8 +41,15 @@ export function MenuRow({ icon, tone, title, subtitle, onPress }: RowProps) {
           </Text>
         ) : null}
       </View>
-      {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
+      {busy && <ActivityIndicator aria-hidden />}
+      {onPress && !busy && <Icon name="chevron-forward" size={16} color="muted" />}
     </View>
   );
-  return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
+  return onPress ? (
+    <Tappable aria-busy={busy} disabled={busy} onPress={onPress}>
+      {content}
+    </Tappable>
+  ) : (
+    content
+  );
 }

@@ -48,6 +48,7 @@ export const failure = {
   savedData: '{{cause}}. Showing what was saved {{age}}.',
   noDialler: 'This device can’t make calls. The number is {{phone}}.',
   noMail: 'No e-mail app opened. Write to {{address}}.',
+  noBrowser: 'No browser could open {{url}}.',
   noMaps: 'No maps app could be opened.',
 };
 

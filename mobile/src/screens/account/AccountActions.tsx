@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
-import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useChangeUser } from '@/hooks/useAccount';
 import { useReceivedInvites } from '@/hooks/useInvites';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
-import { SignOutSheet } from './SignOutSheet';
 
 export function AccountActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const change = useChangeUser();
-  const [confirming, setConfirming] = useState(false);
   const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
   const invites = useReceivedInvites().data?.filter(({ obstacle }) => !obstacle);
   const otherRole = user.role === 'customer' ? 'staff' : 'customer';
@@ -52,13 +48,6 @@ export function AccountActions() {
         )}
       </Menu>
       <FailureNotice error={change.error} />
-      <Button
-        look="caution"
-        leadingIcon="log-out-outline"
-        label={t('profile.signOut')}
-        onPress={() => setConfirming(true)}
-      />
-      {confirming && <SignOutSheet onClose={() => setConfirming(false)} />}
     </Section>
   );
 }

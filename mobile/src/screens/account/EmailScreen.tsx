@@ -12,6 +12,7 @@ import { Question } from '@/components/ui/Question';
 import { useRetryWait } from '@/hooks/useRetryWait';
 import { useSignInCode } from '@/hooks/useSignInCode';
 import type { ScreenProps } from '@/navigation/routes';
+import { PrivacyLink } from './PrivacyLink';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
         onSubmitEditing={() => void submit()}
       />
       <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
+      <PrivacyLink />
     </Screen>
   );
 }

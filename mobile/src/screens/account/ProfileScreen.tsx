@@ -20,6 +20,8 @@ import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
 import { NotificationSettings } from '@/screens/updates/NotificationSettings';
 import { AccountActions } from './AccountActions';
+import { DataAndAbout } from './DataAndAbout';
+import { SignOutButton } from './SignOutButton';
 
 const FIELDS = ['name', 'phone'] as const;
 
@@ -95,6 +97,8 @@ export function ProfileScreen() {
       )}
       <NotificationSettings />
       <AccountActions />
+      <DataAndAbout />
+      <SignOutButton />
       <UnsavedGuard unsaved={isDirty} />
     </Screen>
   );

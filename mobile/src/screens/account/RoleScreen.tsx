@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useChangeUser, useSignOut } from '@/hooks/useAccount';
 import { ROLE_ICONS } from '@/theme/icons';
+import { PrivacyLink } from './PrivacyLink';
 
 export function RoleScreen() {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function RoleScreen() {
         ))}
       </View>
       <NameField control={form.control} hint={t('role.nameHint')} onSubmit={submit} />
+      <PrivacyLink />
     </Screen>
   );
 }

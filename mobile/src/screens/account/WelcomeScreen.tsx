@@ -6,7 +6,9 @@ import { SLIDES, WelcomeSlide } from '@/components/account/WelcomeSlide';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { Button } from '@/components/ui/Button';
 import { Tappable } from '@/components/ui/Tappable';
+import { useSigningInToDelete } from '@/hooks/useDeletion';
 import type { ScreenProps } from '@/navigation/routes';
+import { PrivacyLink } from './PrivacyLink';
 
 const WIDEST = 440;
 
@@ -15,7 +17,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const width = Math.min(WIDEST, useWindowDimensions().width);
   const pager = useRef<ScrollView>(null);
   const [current, setCurrent] = useState(0);
-  const signIn = () => navigation.navigate('Email');
+  const [, setSigningInToDelete] = useSigningInToDelete();
+  const signIn = () => {
+    setSigningInToDelete(false);
+    navigation.navigate('Email');
+  };
 
   return (
     <SafeAreaView role="main" className="flex-1 items-center justify-center bg-card">
@@ -52,9 +58,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             ))}
           </Tappable>
         </ScrollView>
-        <View className="gap-1.5 px-6 pb-4 pt-2">
+        <View className="px-6 pb-1 pt-2">
           <Button label={t('welcome.start')} icon="arrow-forward" onPress={signIn} />
-          <Button look="plain" label={t('welcome.returning')} onPress={signIn} />
+          <Button look="plain" className="mt-1.5" label={t('welcome.returning')} onPress={signIn} />
+          <PrivacyLink />
         </View>
       </View>
     </SafeAreaView>

@@ -1,0 +1,33 @@
+import { deviceName, type Deletion } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '@/components/ui/Pill';
+import { KIND_ICONS } from '@/theme/icons';
+import { Point, Points } from './Points';
+
+interface Props {
+  deletion: Deletion;
+  which: 'atShop' | 'cancelled';
+}
+
+export function AffectedRepairs({ deletion, which }: Props) {
+  const { t } = useTranslation();
+  if (deletion[which].length === 0) return null;
+  return (
+    <Points title={t(`deletion.${which}`)}>
+      {deletion[which].map(({ id, device, shop, reference, pickupCode }) => (
+        <Point
+          key={id}
+          icon={KIND_ICONS[device.kind]}
+          tone={which === 'atShop' ? 'violet' : 'grey'}
+          title={deviceName(device)}
+          text={shop.name}
+        >
+          <Pill tone="grey" icon="receipt-outline" label={reference} />
+          {which === 'atShop' && pickupCode && (
+            <Pill tone="violet" icon="key-outline" label={t('deletion.code', { pickupCode })} />
+          )}
+        </Point>
+      ))}
+    </Points>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Deletion } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { AffectedRepairs } from './AffectedRepairs';
+import { Point, Points } from './Points';
+
+function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
+  const { t } = useTranslation();
+  const { outcome, name, heirName, requests, devices } = shop;
+  return (
+    <Points title={t('deletion.shop.title')}>
+      <Point
+        icon="storefront-outline"
+        tone={outcome === 'closes' ? 'rose' : 'violet'}
+        title={t(`deletion.shop.${outcome}.title`, { name, heirName })}
+        text={t(`deletion.shop.${outcome}.text`)}
+      />
+      {requests > 0 && (
+        <Point
+          icon="calendar-outline"
+          tone="amber"
+          title={t('deletion.shop.requests', { count: requests })}
+          text={t('deletion.shop.requestsHelp')}
+        />
+      )}
+      {devices > 0 && (
+        <Point
+          icon="hardware-chip-outline"
+          tone="amber"
+          title={t('deletion.shop.devices', { count: devices })}
+          text={t('deletion.shop.devicesHelp', { count: devices })}
+        />
+      )}
+    </Points>
+  );
+}
+
+/** What a deletion would do to this person's own repairs and shop. */
+export function Consequences({ deletion }: { deletion: Deletion }) {
+  const { t } = useTranslation();
+  const count = deletion.atShop.length;
+  return (
+    <>
+      <AffectedRepairs deletion={deletion} which="atShop" />
+      {count > 0 && (
+        <Notice tone="amber" icon="mail-outline" text={t('deletion.atShopHelp', { count })} />
+      )}
+      <AffectedRepairs deletion={deletion} which="cancelled" />
+      {deletion.shop && <ShopOutcome shop={deletion.shop} />}
+    </>
+  );
+}

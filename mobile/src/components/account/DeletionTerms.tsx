@@ -1,0 +1,26 @@
+import { ERASURE } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Point, Points } from './Points';
+
+const TERMS = [
+  ['locked', 'lock-closed-outline', 'rose'],
+  ['erased', 'trash-outline', 'rose'],
+  ['kept', 'document-text-outline', 'grey'],
+] as const;
+
+export function DeletionTerms({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return (
+    <Points title={title}>
+      {TERMS.map(([term, icon, tone]) => (
+        <Point
+          key={term}
+          icon={icon}
+          tone={tone}
+          title={t(`deletion.terms.${term}.title`, { ...ERASURE })}
+          text={t(`deletion.terms.${term}.text`, { ...ERASURE })}
+        />
+      ))}
+    </Points>
+  );
+}

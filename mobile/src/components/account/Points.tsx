@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconTile } from '@/components/ui/IconTile';
+import { Menu } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+
+interface PointProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+/** Like a menu's row, for text that must be read in full. */
+export function Point({ icon, tone, title, text, children }: PointProps) {
+  return (
+    <View className="flex-row gap-3 p-3.5">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="label" weight="regular" color="muted">
+          {text}
+        </Text>
+        {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+export function Points({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Section title={title}>
+      <Menu>{children}</Menu>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+export const deletion = {
+  title: 'Delete my data',
+  help: 'Close your account for good',
+  heading: 'Delete your Mendlane account and data',
+  signInHelp:
+    'First sign in with the account’s e-mail address, so we know it’s you. Nothing is deleted until you confirm.',
+  signIn: 'Sign in to continue',
+  final: 'This can’t be undone',
+  finalHelp: 'The account for {{email}} closes for good.',
+  whatHappens: 'What happens',
+  terms: {
+    locked: {
+      title: 'Your account locks at once',
+      text: 'You’re signed out everywhere and can’t sign in again. Bookings not yet dropped off are cancelled, and anything unsent is discarded.',
+    },
+    erased: {
+      title: 'Your data is erased after {{days}} days',
+      text: 'Your name, e-mail, phone number and saved devices go, with the serial numbers, photos and messages of repairs you booked. If a shop still has your device this waits, but never past day {{latestDays}}.',
+    },
+    kept: {
+      title: 'Shops keep a record without your name',
+      text: 'It shows the device’s kind, brand and model, the fault, the timeline, the work and the price. If you worked at a shop, what you wrote for it stays too.',
+    },
+  },
+  atShop: 'Still at a shop',
+  atShopHelp_one:
+    'You can still collect it, but you’ll get no more updates. We’ll e-mail you the pickup code.',
+  atShopHelp_other:
+    'You can still collect them, but you’ll get no more updates. We’ll e-mail you the pickup codes.',
+  cancelled: 'Will be cancelled',
+  code: 'Pickup code {{pickupCode}}',
+  shop: {
+    title: 'Your shop',
+    stays: { title: 'You leave {{name}}', text: 'The shop and its repairs carry on without you.' },
+    passes: {
+      title: '{{name}} passes to {{heirName}}',
+      text: 'They’ve been on the team longest. To choose someone else, make them the owner in Team first.',
+    },
+    closes: {
+      title: '{{name}} closes',
+      text: 'Nobody else is on the team, so customers can no longer find or book it.',
+    },
+    requests_one: '{{count}} booking is called off',
+    requests_other: '{{count}} bookings are called off',
+    requestsHelp: 'We’ll tell each customer.',
+    devices_one: 'You still have {{count}} customer’s device',
+    devices_other: 'You still have {{count}} customers’ devices',
+    devicesHelp_one: 'Please hand it back first. Afterwards nobody can update its repair.',
+    devicesHelp_other: 'Please hand them back first. Afterwards nobody can update their repairs.',
+  },
+  downloadFirst: 'Keep a copy before you go',
+  keep: 'Keep account',
+  question: 'Delete your data?',
+  word: 'DELETE',
+  typeWord: 'Type {{word}} to confirm',
+  wrongWord: 'Type the word {{word}} to go ahead.',
+};
+
+export const farewell = {
+  title: 'Your account is closed',
+  text: 'You’re signed out everywhere, and this device is cleared. Thank you for using Mendlane.',
+  next: 'What’s next',
+  mail: 'A confirmation is on its way',
+  mailHelp: 'Keep that e-mail as your record of this request.',
+  erasedOn: 'Your data is erased on {{date}}',
+  erasedBy: 'Your data is erased by {{date}}',
+  erasedHelp: 'After that, the same address can open a new, empty account.',
+  done: 'Done',
+  unconfirmed: 'We couldn’t confirm the deletion',
+  unconfirmedHelp:
+    'You’re signed out, and this device is cleared. If the deletion went through, an e-mail is on its way. If none comes, sign in and try again.',
+};

@@ -1,0 +1,50 @@
+export const privacy = {
+  title: 'Privacy',
+  help: 'What we collect, and who sees it',
+  link: 'Privacy and your data',
+  heading: 'Only what a repair needs',
+  summary: 'No adverts and no tracking. Everything travels encrypted.',
+  collected: 'What we collect',
+  account: {
+    title: 'Your account',
+    text: 'Your name, e-mail address and, if you give it, phone number. Also the name of each device you’re signed in on, and when it was last used.',
+  },
+  repairs: {
+    title: 'Your repairs',
+    text: 'Your devices and their serial numbers, the faults you describe, your photos and messages, and each step and price. A copy stays on this device until you sign out.',
+  },
+  business: {
+    title: 'Your shop, if you work at one',
+    text: 'Its details, which every customer can see, its team, and what you write on its repairs. Its customers see your name on your updates and messages.',
+  },
+  location: {
+    title: 'Your location, if you allow it',
+    text: 'It’s rounded to about 100 metres on your device, then sent to find shops nearby. We never store or log it.',
+  },
+  seenBy: 'Who else sees what',
+  shops: {
+    title: 'Shops you book with',
+    text: 'Their team sees your name, your phone number and that repair, and can keep its own notes on it. They don’t see your e-mail address, your location or repairs at other shops.',
+  },
+  maps: {
+    title: 'The map provider',
+    text: 'On a phone, Apple or Google draws the map and sees the area on screen, which may be where you are. In a browser the map is our own. Directions pass a shop’s address to your maps app.',
+  },
+  crashes: {
+    title: 'Crash reports',
+    text: 'When the phone app fails, Google’s Firebase Crashlytics gets the error, the phone’s model and system, and an installation id. Of you it gets your user id only: never your name or anything you typed.',
+  },
+  mail: {
+    title: 'Our mail provider',
+    text: 'It carries sign-in codes and repair updates to your address. You can turn updates off in Profile.',
+  },
+  deleting: 'If you delete your data',
+  choices: 'Your choices',
+};
+
+export const myData = {
+  title: 'Your data',
+  download: 'Download my data',
+  downloadHelp: 'All we keep about you, in one ZIP file',
+  preparing: 'Gathering your data…',
+};

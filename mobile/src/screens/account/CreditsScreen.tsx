@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Wordmark } from '@/components/brand/Wordmark';
+import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { visit } from '@/lib/contact';
+import { appVersion } from '@/platform/appVersion';
+
+const GROUPS = [
+  {
+    name: 'places',
+    tone: 'emerald',
+    sources: [
+      ['geoNames', 'location-outline', 'https://www.geonames.org'],
+      ['openStreetMap', 'map-outline', 'https://www.openstreetmap.org/copyright'],
+      ['naturalEarth', 'earth-outline', 'https://www.naturalearthdata.com'],
+      ['aggData', 'mail-outline', 'https://www.aggdata.com'],
+      ['proctor', 'mail-outline', 'https://github.com/matthewproctor/australianpostcodes'],
+    ],
+  },
+  {
+    name: 'look',
+    tone: 'violet',
+    sources: [
+      ['jakarta', 'text-outline', 'https://github.com/tokotype/PlusJakartaSans'],
+      ['noto', 'language-outline', 'https://notofonts.github.io'],
+      ['ionicons', 'shapes-outline', 'https://ionic.io/ionicons'],
+    ],
+  },
+] as const;
+
+export function CreditsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('credits.title')}>
+      <Card flush className="items-center gap-2 p-5">
+        <Wordmark />
+        <Text variant="meta">{t('about.version', { version: appVersion })}</Text>
+      </Card>
+      {GROUPS.map(({ name, tone, sources }) => (
+        <Section key={name} title={t(`credits.${name}`)}>
+          <Menu>
+            {sources.map(([source, icon, url]) => (
+              <MenuRow
+                key={source}
+                icon={icon}
+                tone={tone}
+                title={t(`credits.${source}.name`)}
+                subtitle={t(`credits.${source}.use`)}
+                onPress={() => visit(url)}
+              />
+            ))}
+          </Menu>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

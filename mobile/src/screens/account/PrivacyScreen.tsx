@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSession } from '@context/SessionContext';
+import { DeletionTerms } from '@/components/account/DeletionTerms';
+import { Point, Points } from '@/components/account/Points';
+import { Screen } from '@/components/layout/Screen';
+import { Hero } from '@/components/ui/Hero';
+import { Menu } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { DeleteRow, DownloadRow, SupportRow } from './AccountRows';
+
+const GROUPS = [
+  {
+    name: 'collected',
+    tone: 'blue',
+    points: [
+      ['account', 'person-outline'],
+      ['repairs', 'construct-outline'],
+      ['business', 'briefcase-outline'],
+      ['location', 'location-outline'],
+    ],
+  },
+  {
+    name: 'seenBy',
+    tone: 'violet',
+    points: [
+      ['shops', 'storefront-outline'],
+      ['maps', 'map-outline'],
+      ['crashes', 'bug-outline'],
+      ['mail', 'mail-outline'],
+    ],
+  },
+] as const;
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  return (
+    <Screen title={t('privacy.title')}>
+      <Hero>
+        <View className="gap-1">
+          <Text variant="heading" color="white" headingLevel={2}>
+            {t('privacy.heading')}
+          </Text>
+          <Text color="frost">{t('privacy.summary')}</Text>
+        </View>
+      </Hero>
+      {GROUPS.map(({ name, tone, points }) => (
+        <Points key={name} title={t(`privacy.${name}`)}>
+          {points.map(([point, icon]) => (
+            <Point
+              key={point}
+              icon={icon}
+              tone={tone}
+              title={t(`privacy.${point}.title`)}
+              text={t(`privacy.${point}.text`)}
+            />
+          ))}
+        </Points>
+      ))}
+      <DeletionTerms title={t('privacy.deleting')} />
+      <Section title={t('privacy.choices')}>
+        <Menu>
+          {user && <DownloadRow subtitle={t('myData.downloadHelp')} />}
+          <DeleteRow />
+          <SupportRow />
+        </Menu>
+      </Section>
+    </Screen>
+  );
+}
