@@ -9,17 +9,25 @@ export interface Service extends Endpoint {
   nextCode: (email: string) => Promise<string>;
 }
 
-export async function signIn(service: Service, email: string): Promise<Person> {
+export async function signIn(
+  service: Service,
+  email: string,
+  deviceName?: string,
+): Promise<Person> {
   const visitor = createApiClient(service);
   await visitor.post('/auth/code', { email });
   const code = await service.nextCode(email);
-  const session = await visitor.post<SignedIn>('/auth/verify', { email, code });
+  const session = await visitor.post<SignedIn>('/auth/verify', { email, code, deviceName });
   return { ...session, ...createApiClient(service, session.token) };
 }
 
 export type Profile = UserChange & { email: string };
 
-export async function signUp(service: Service, { email, ...profile }: Profile): Promise<Person> {
-  const person = await signIn(service, email);
+export async function signUp(
+  service: Service,
+  { email, ...profile }: Profile,
+  deviceName?: string,
+): Promise<Person> {
+  const person = await signIn(service, email, deviceName);
   return { ...person, user: await person.patch<User>('/me', profile) };
 }

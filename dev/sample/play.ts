@@ -25,7 +25,7 @@ export async function playSample(stage: Stage): Promise<void> {
   async function signedIn(profile: Profile) {
     const session = sessions.get(profile.email);
     if (session && clock.now.getTime() < session.lapsesAt) return session.person;
-    const person = await signUp(stage, profile);
+    const person = await signUp(stage, profile, profile.role === 'staff' ? 'Pixel 8' : 'iPhone 15');
     const lapsesAt = clock.now.getTime() + (SIGN_IN.idleSessionDays - 1) * DAY_MS;
     sessions.set(profile.email, { person, lapsesAt });
     return person;
