@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { typedDeviceSchema, type Device } from '@mendlane/domain';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSaveDevice } from '@/hooks/useDevices';
+import { useHasEdits } from '@/hooks/useHasEdits';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 
@@ -16,7 +17,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
     resolver: zodResolver(typedDeviceSchema),
     defaultValues: device ?? blankDevice(),
   });
-  const { dirtyFields } = useFormState({ control: form.control });
+  const edited = useHasEdits(form.control);
   const finish = () => {
     toastSuccess(t('common.saved'));
     onClose();
@@ -26,7 +27,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
       title={t(device ? 'devices.edit' : 'devices.add')}
       subtitle={device && t('devices.editHelp')}
       confirmLabel={t('common.save')}
-      holdsInput={Object.keys(dirtyFields).length > 0}
+      holdsInput={edited}
       busy={save.isPending}
       error={save.error}
       onConfirm={form.handleSubmit((typed) =>
