@@ -6,16 +6,28 @@ import { description, version } from '../../package.json';
 import { formatFinding, runChecks } from './check/run';
 import { runImport } from './features/places/import-command';
 import { explain } from './hops/faults';
-import { readImportSettings, readSettings } from './settings';
+import { readImportSettings, readSettings, settingsSchema } from './settings';
 import { startServer } from './start-server';
-
-const SETTINGS_HELP = `
-Settings come from the environment:
-  required  DATABASE_URL SMTP_URL MAIL_FROM TLS_CERT_FILE TLS_KEY_FILE PUBLIC_URL AUTH_SECRET
-  optional  HOST PORT TRUST_PROXY SUPPORT_EMAIL DATABASE_POOL_SIZE`;
 
 const besideProgram = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const DATA_DIR = besideProgram('../data');
+
+const settingNames = ({ optional }: { optional: boolean }) =>
+  Object.entries(settingsSchema.shape)
+    .filter(([, setting]) => setting.safeParse(undefined).success === optional)
+    .map(([name]) => name)
+    .join(' ');
+
+function settingsHelp() {
+  const help = program.createHelp();
+  const row = (term: string, names: string) => help.formatItem(term, term.length, names, help);
+  return `
+Settings come from the environment:
+${row('required', settingNames({ optional: false }))}
+${row('optional', settingNames({ optional: true }))}
+
+They are explained in ${besideProgram('../../docs/operating.md')}`;
+}
 
 async function serve() {
   const server = await startServer(readSettings(process.env), {
@@ -41,16 +53,20 @@ async function importPlaces(file: string) {
   });
 }
 
-program.name('mendlane').description(description).version(version);
+program
+  .name('mendlane')
+  .description(description)
+  .version(version)
+  .addHelpText('after', settingsHelp);
 program
   .command('serve')
   .description('bring the database up to date, then serve the API and the web app over HTTPS')
-  .addHelpText('after', SETTINGS_HELP)
+  .addHelpText('after', settingsHelp)
   .action(serve);
 program
   .command('check')
   .description('try the settings, certificate, database and mail server; change and send nothing')
-  .addHelpText('after', SETTINGS_HELP)
+  .addHelpText('after', settingsHelp)
   .action(check);
 program
   .command('places')

@@ -10,6 +10,7 @@ import { staffNotes } from './0009-staff-notes';
 import { approval } from './0010-approval';
 import { invites } from './0011-invites';
 import { deletion } from './0012-deletion';
+import { consoleViews } from './0013-console-views';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0010-approval': approval,
   '0011-invites': invites,
   '0012-deletion': deletion,
+  '0013-console-views': consoleViews,
 };
