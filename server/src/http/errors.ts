@@ -3,6 +3,7 @@ import type { FastifyError } from 'fastify';
 import { isDatabaseOutage } from '../db/outage';
 import { Refusal } from './refusal';
 import type { Reply, Request } from './types';
+import { discardUnreadBody } from './unread-body';
 
 const CODES_BY_STATUS: Partial<Record<number, RefusalCode>> = {
   404: 'not_found',
@@ -10,12 +11,15 @@ const CODES_BY_STATUS: Partial<Record<number, RefusalCode>> = {
   415: 'unsupported_type',
 };
 
+/** More than any form has. A small body with a long, faulty list must not earn a large answer. */
+const FAULTS_NAMED = 200;
+
 function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return new Refusal('not_found');
   if (error.validation) {
     const fields: Record<string, string> = {};
-    for (const { instancePath, message = '' } of error.validation) {
+    for (const { instancePath, message = '' } of error.validation.slice(0, FAULTS_NAMED)) {
       fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message;
     }
     return new Refusal('invalid', { fields });
@@ -30,5 +34,6 @@ export function answerError(error: FastifyError | Refusal, request: Request, rep
   const { status, body, retryAfterSeconds } = toRefusal(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  discardUnreadBody(request, reply);
   reply.code(status).send(body);
 }

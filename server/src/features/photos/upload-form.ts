@@ -3,8 +3,10 @@ import { idField, LIMITS } from '@mendlane/domain';
 import * as z from 'zod';
 import { invalidField, Refusal, refuseField } from '../../http/refusal';
 import type { App, Request } from '../../http/types';
+import { afterReading } from '../../http/unread-body';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
+const FORM_BYTES = LIMITS.photoBytes + FORM_OVERHEAD_BYTES;
 const HOW_TO_SEND = { message: 'Send multipart/form-data with one id and one photo.' };
 
 export interface Upload {
@@ -43,14 +45,22 @@ async function readParts(request: Request) {
   return parts;
 }
 
+/** The parser reports a part that is too large only at its end, which may never come. */
+const overflow = ({ raw }: Request) =>
+  new Promise<never>((_resolve, reject) => {
+    afterReading(raw, FORM_BYTES, () => {
+      reject(refuseField('photo_too_large', 'photo'));
+    });
+  });
+
 export async function readUpload(request: Request): Promise<Upload> {
   if (!request.isMultipart()) throw new Refusal('unsupported_type', HOW_TO_SEND);
-  if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
+  if (Number(request.headers['content-length']) > FORM_BYTES) {
     throw refuseField('photo_too_large', 'photo');
   }
   // The parser would wait for ever on a client that has already hung up.
   if (request.raw.destroyed) throw new Refusal('bad_request');
-  const parts = await readParts(request);
+  const parts = await Promise.race([readParts(request), overflow(request)]);
   const id = idField.safeParse(parts.get('id')).data;
   if (!id) throw invalidField('id', 'Give the photo a UUID.');
   const photo = parts.get('photo');
