@@ -3,12 +3,15 @@ import { hopFault } from '../hops/faults';
 import { parseDatabaseUrl } from './url';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Left to the system, a listener would take two hours to notice a host that has vanished. */
+const PROBE_AFTER_MS = 30_000;
 
 /** Every connection to Postgres is made with these. */
 export const connectionOptions = (url: string): pg.ClientConfig => ({
   ...parseDatabaseUrl(url),
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   keepAlive: true,
+  keepAliveInitialDelayMillis: PROBE_AFTER_MS,
 });
 
 /** Lends a connection outside the pool. If none can be made, the error gives the cause and fix. */

@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import { isDatabaseOutage } from '../db/outage';
 
 const POLL_MS = 2000;
 
@@ -31,15 +33,27 @@ export function startWorker<Job extends { id: string }>(
   let wakings = 0;
   let stopped = false;
 
+  /** Waits out an outage. With its result unsaved, a mail that has gone would be sent again. */
+  async function saveResult(save: () => Promise<unknown>) {
+    for (;;) {
+      try {
+        return await save();
+      } catch (error) {
+        if (stopped || !(error instanceof Error && isDatabaseOutage(error))) throw error;
+        await sleep(POLL_MS);
+      }
+    }
+  }
+
   async function runOne(job: Job) {
     try {
       await source.run(job);
     } catch (error) {
       // The error is logged and not stored with the job, since it may quote an address.
       log.warn({ err: error, queue, job: job.id }, 'job failed');
-      return source.fail(job);
+      return saveResult(() => source.fail(job));
     }
-    return source.complete(job);
+    return saveResult(() => source.complete(job));
   }
 
   async function runUntilEmpty() {
