@@ -8,7 +8,17 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], ...patience } },
       'server/vitest.config.ts',
-      { test: { name: 'scripts', include: ['scripts/**/*.test.ts'], ...patience } },
+      { test: { name: 'scripts', include: ['scripts/test/*.test.ts'], ...patience } },
+      {
+        test: {
+          name: 'package',
+          include: ['scripts/test/package/*.test.ts'],
+          ...patience,
+          // An install from git builds the whole release.
+          hookTimeout: 1_200_000,
+        },
+      },
+      { test: { name: 'faults', include: ['test/faults/*.test.ts'], ...patience } },
       { test: { name: 'dev', include: ['dev/**/*.test.ts'], ...patience } },
     ],
   },

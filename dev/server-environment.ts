@@ -9,6 +9,7 @@ export interface ServerSetup {
   smtpUrl: string;
   authSecret: string;
   tls: TlsFiles;
+  heapMegabytes?: number;
 }
 
 /** The server has no development mode. It gets the settings of any deployment, with local values. */
@@ -24,4 +25,5 @@ export const serverEnvironment = (setup: ServerSetup): Record<string, string> =>
   TLS_CERT_FILE: setup.tls.certFile,
   TLS_KEY_FILE: setup.tls.keyFile,
   NODE_EXTRA_CA_CERTS: setup.tls.caFile,
+  ...(setup.heapMegabytes && { NODE_OPTIONS: `--max-old-space-size=${setup.heapMegabytes}` }),
 });

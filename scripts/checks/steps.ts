@@ -55,9 +55,14 @@ export const STEPS = {
     await refuseDevTraces(outDir);
   },
   release: vitest('scripts'),
+  package: vitest('package'),
   async local(context): Promise<void> {
     await STEPS.build(context);
     await vitest('dev')(context);
+  },
+  async faults(context): Promise<void> {
+    await context.run('npm', ['run', '--silent', 'build', '--', 'server', 'data', 'fonts']);
+    await vitest('faults')(context);
   },
   async browser(context): Promise<void> {
     await ensureChromium();
@@ -76,8 +81,8 @@ export type StepName = keyof typeof STEPS;
  */
 export const STAGES: StepName[][][] = [
   [
-    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api'],
-    ['build', 'phones', 'release', 'components', 'local'],
+    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api', 'faults'],
+    ['build', 'phones', 'release', 'components', 'local', 'package'],
   ],
   [['browser']],
 ];

@@ -94,8 +94,8 @@ export async function createCluster(programs: string) {
     ]);
   }
 
-  async function stop() {
-    if (server?.kill('SIGINT')) await once(server, 'exit');
+  async function stop(mode: 'fast' | 'immediate' = 'fast') {
+    if (server?.kill(mode === 'fast' ? 'SIGINT' : 'SIGQUIT')) await once(server, 'exit');
     server = undefined;
   }
 

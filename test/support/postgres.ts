@@ -12,8 +12,8 @@ export interface TestPostgres {
   url: string;
   /** The value for DATABASE_POOL_SIZE. */
   poolSize: number;
-  /** Drops every connection and keeps the data. */
-  stop: () => Promise<void>;
+  /** Drops every connection and keeps the data. To PostgreSQL, `immediate` is a crash. */
+  stop: (mode?: 'fast' | 'immediate') => Promise<void>;
   start: () => Promise<void>;
   /** Stops it and deletes the data. */
   destroy: () => Promise<void>;

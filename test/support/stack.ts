@@ -7,6 +7,7 @@ import type { Service } from '../../dev/accounts';
 import type { Endpoint } from '../../dev/api-client';
 import { startMailCatcher, type MailCatcher } from '../../dev/mail-catcher';
 import { probePort } from '../../dev/ports';
+import type { ServerSetup } from '../../dev/server-environment';
 import { startServerProcess, type ServerProcess } from '../../dev/server-process';
 import { runSql } from '../../dev/sql';
 import { ensureTlsFiles, type TlsFiles } from '../../dev/tls-files';
@@ -22,8 +23,8 @@ export interface Stack extends Service {
   stopServer: (signal?: NodeJS.Signals) => Promise<void>;
   startServer: () => Promise<void>;
   restartServer: () => Promise<void>;
-  /** Starts another server process on the same database. */
-  addServer: () => Promise<Endpoint & Pick<ServerProcess, 'stop'>>;
+  /** Starts another server process on the same database unless `changes` names another. */
+  addServer: (changes?: Partial<ServerSetup>) => Promise<Endpoint & Pick<ServerProcess, 'stop'>>;
   /** Forgets every person, shop, repair and mail. */
   reset: () => Promise<void>;
   destroy: () => Promise<void>;
@@ -36,7 +37,7 @@ const EMPTY_TABLES = `do $$ begin
 end $$`;
 
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
-export async function startStack(): Promise<Stack> {
+export async function startStack(limits?: Pick<ServerSetup, 'heapMegabytes'>): Promise<Stack> {
   const folder = await mkdtemp(join(tmpdir(), 'mendlane-stack-'));
   const tls = await ensureTlsFiles(folder);
   const mail = await startMailCatcher({ credentials: tls.server });
@@ -51,6 +52,7 @@ export async function startStack(): Promise<Stack> {
     smtpUrl: mail.url,
     authSecret: randomBytes(32).toString('hex'),
     tls,
+    ...limits,
   };
   const serverLog: string[] = [];
   const launch = () => startServerProcess(setup, (line) => serverLog.push(line));
@@ -72,8 +74,8 @@ export async function startStack(): Promise<Stack> {
       server = await launch();
     },
     restartServer: () => stack.stopServer().then(stack.startServer),
-    async addServer() {
-      const own = { ...setup, port: await probePort(0) };
+    async addServer(changes) {
+      const own = { ...setup, port: await probePort(0), ...changes };
       const another = await startServerProcess(own, (line) => serverLog.push(line));
       added.push(another);
       return { origin: `https://localhost:${own.port}`, ca: tls.ca, stop: another.stop };
