@@ -178,7 +178,7 @@ describe('erasure', () => {
     }
   });
 
-  test('of a member of staff reaches only what they wrote', async () => {
+  test('of a member of staff reaches only what they wrote, outside the shops that it names', async () => {
     const { staff, customer, record } = await closeRepair();
     await request(staff.user);
     const strike = `update status_events set by_name = '' where repair_id = $1`;

@@ -1,19 +1,16 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { DAY_MS, foldText } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { beforeEach, expect } from 'vitest';
-import { findPostgresPrograms } from '../../../test/support/installed-postgres';
 import { isEmbedded } from './database';
 import { useNotices } from './notices';
 import type { Person, TestServer } from './server';
 
 async function dumpOf(server: TestServer): Promise<string> {
   if (!isEmbedded) {
-    const program = join(findPostgresPrograms() ?? '', 'pg_dump');
     const url = server.environment().DATABASE_URL;
-    return (await promisify(execFile)(program, [url], { maxBuffer: 2 ** 28 })).stdout;
+    return (await promisify(execFile)('pg_dump', [url], { maxBuffer: 2 ** 28 })).stdout;
   }
   const { rows: tables } = await sql<{ name: string }>`
     select schemaname || '.' || tablename as name from pg_tables

@@ -1,4 +1,5 @@
 import { foldText, formatPhone } from '@mendlane/domain';
+import { isEverydayWord } from './everyday-names';
 
 // Each gives patterns over folded text, for the ways in which people type one identifier.
 
@@ -6,12 +7,15 @@ const WORDS = /[\p{L}\p{M}\p{N}]+/gu;
 const GAP = String.raw`[\s\p{Pd}.,_/()']{0,3}`;
 // Scripts without capitals run their words together, so their letters bound nothing.
 const WORD_LETTER = String.raw`[\p{Ll}\p{N}]`;
+const INITIAL = /^\p{Ll}$/u;
 const SHORTEST_NUMBER = 6;
 
 const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 const spaced = (text: string) => Array.from(text).join(GAP);
 const wordsOf = (text: string): string[] => foldText(text).match(WORDS) ?? [];
 const whole = (pattern: string) => `(?<!${WORD_LETTER})${pattern}(?!${WORD_LETTER})`;
+
+export const runTogether = (text: string): string => wordsOf(text).join('');
 
 export const emailSpellings = (email: string): string[] => [
   whole(foldText(email).split('@').map(escaped).join(' ?(?:@|\\(at\\)| at ) ?')),
@@ -47,11 +51,16 @@ export function serialSpellings(serial: string): string[] {
 export function fullNames(name: string): string[][] {
   const words = wordsOf(name);
   const [first, last] = [words[0], words.at(-1)];
-  return words.length > 1 && first && last ? [words, [first, last], [last, first]] : [];
+  if (words.length < 2 || !first || !last) return [];
+  const reversed = [last, first];
+  return [words, [first, last], ...(reversed.every(isEverydayWord) ? [] : [reversed])];
 }
 
+/** With an initial it needs its gaps, or Sam E would take "same" with him. */
 export const fullNameSpellings = (name: string): string[] =>
-  fullNames(name).map((words) => whole(words.join(GAP)));
+  fullNames(name).map((words) =>
+    whole(words.join(words.some((word) => INITIAL.test(word)) ? '[ .,]{1,2}' : GAP)),
+  );
 
 /** Each part of a name but an initial, with its pattern. O'Neil is one part. */
 export const nameParts = (name: string) =>

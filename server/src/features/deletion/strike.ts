@@ -5,6 +5,7 @@ import {
   fullNameSpellings,
   nameParts,
   phoneSpellings,
+  runTogether,
   serialSpellings,
 } from './spellings';
 
@@ -81,14 +82,22 @@ export function strikerFor({ email, names, phones, serials }: Identifiers): Stri
     ...phones.flatMap(phoneSpellings),
     ...names.flatMap(fullNameSpellings),
   ]);
-  const inOwn = compile([...serials.flatMap(serialSpellings), ...partsThat(false)]);
+  const plainNames = compile(partsThat(false));
   const doubtful = compile(partsThat(true));
+  const codes = serials.map((serial) => ({ serial, code: runTogether(serial) }));
+
+  // A person may have had a thousand devices, and a pattern for each is too slow.
+  function serialsIn(text: string): RegExp[] {
+    const letters = runTogether(text);
+    const present = codes.filter(({ code }) => letters.includes(code));
+    return compile(present.flatMap(({ serial }) => serialSpellings(serial)));
+  }
 
   return (text, { tookPart, deviceName }) => {
     const find = finderIn(text);
     const spans = anywhere.flatMap(find);
     if (tookPart) {
-      spans.push(...inOwn.flatMap(find));
+      spans.push(...[...plainNames, ...serialsIn(text)].flatMap(find));
       spans.push(...doubtful.flatMap(find).filter((span) => readsAsName(text, span, deviceName)));
     }
     return strikeSpans(text, spans);
