@@ -17,7 +17,7 @@ export const isUpcoming = ({ status }: Repair): boolean =>
 const CUSTOMER_GROUPS = ['needsYou', 'atTheShop', 'upcoming'] as const;
 
 function customerGroupOf(repair: Repair): (typeof CUSTOMER_GROUPS)[number] {
-  if (repair.status === 'ready' || needsAnswer(repair)) return 'needsYou';
+  if (repair.status === 'ready' || repair.otherSideGone || needsAnswer(repair)) return 'needsYou';
   return isUpcoming(repair) ? 'upcoming' : 'atTheShop';
 }
 

@@ -9,6 +9,17 @@ import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/estimates
 /** What the customer has to do now, when there is something. */
 export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: () => void }) {
   const { t } = useTranslation();
+  if (repair.otherSideGone) {
+    return (
+      <Notice
+        role="status"
+        tone="amber"
+        icon="storefront-outline"
+        title={t('repair.shopClosed.title')}
+        text={t('repair.shopClosed.text', { code: repair.pickupCode })}
+      />
+    );
+  }
   if (repair.status === 'ready') {
     return (
       <Notice

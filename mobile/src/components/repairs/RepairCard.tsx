@@ -14,6 +14,7 @@ import { formatSlot } from '@/lib/shopTime';
 import { RepairHeadline } from './RepairHeadline';
 
 function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
+  if (repair.otherSideGone) return t('repair.shopClosed.title');
   if (unansweredEstimate(repair) !== null) return t('estimate.review');
   if (repair.awaitingReply) return t('repairs.answer');
   if (repair.status === 'submitted') return t('repairs.awaitingShop');

@@ -17,6 +17,10 @@ export const repair = {
   title: 'Repair',
   stages: { booked: 'Booked', checkedIn: 'Checked in', repair: 'Repair', ready: 'Ready' },
   callShop: 'Call the shop',
+  shopClosed: {
+    title: 'This shop has closed',
+    text: 'Nobody there uses Mendlane now. Call or visit them to get your device back. Your pickup code is {{code}}.',
+  },
   infoNeeded: {
     title: 'The shop needs your answer',
     reply: 'Reply',

@@ -71,6 +71,14 @@ export const bench = {
     approved: { title: 'They approved', text: 'Go ahead at {{amount}}.' },
     declined: { title: 'They declined', text: 'No repair at {{amount}}.' },
   },
+  gone: {
+    title: 'This customer deleted their account',
+    text: 'They get no messages or updates from Mendlane now. Their pickup code was e-mailed to them.',
+    awaiting:
+      'No reply will come in the app. Record their answer, or that you couldn’t reach them.',
+    obstacle: 'Record an answer to move on',
+    brief: 'Account deleted',
+  },
   awaiting: {
     title: 'Waiting for the customer',
     text: 'The repair can move on once they reply, or you record their answer.',

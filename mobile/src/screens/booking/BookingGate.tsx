@@ -30,7 +30,8 @@ export function BookingGate({
   const shop = useShop(shopId);
   const { draft, loaded } = useBookingDraft();
   const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
-  const others = [...(useRepairs().data ?? []), ...pending].filter(({ id }) => id !== draft.id);
+  const counted = useRepairs().data?.filter(({ otherSideGone }) => !otherSideGone) ?? [];
+  const others = [...counted, ...pending].filter(({ id }) => id !== draft.id);
   const devices = useDevices();
   const link = linkOf(draft);
 

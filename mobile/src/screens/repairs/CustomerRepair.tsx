@@ -30,7 +30,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
   const scroller = useRef<ScreenScroller>(null);
   const composer = useRef<TextInput>(null);
   const celebrating = useCelebration(repair.id) && repair.status === 'submitted';
-  const visitIsNext = isUpcoming(repair) || repair.status === 'ready';
+  const visitIsNext = isUpcoming(repair) || repair.status === 'ready' || repair.otherSideGone;
   const visit = (
     <VisitCard repair={repair}>
       <BookingActions repair={repair} />
@@ -48,7 +48,11 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         title={repair.reference}
         titleAction={<CallButton phone={repair.shop.phone} label={t('repair.callShop')} />}
         scrollerRef={scroller}
-        footer={<Composer ref={composer} repairId={repair.id} side="customer" />}
+        footer={
+          repair.otherSideGone ? undefined : (
+            <Composer ref={composer} repairId={repair.id} side="customer" />
+          )
+        }
       >
         <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
         {celebrating ? (
@@ -63,7 +67,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
           <UnansweredNotice repair={repair} now={now} />
         )}
         <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
-        <EstimateCard repair={repair} />
+        {!repair.otherSideGone && <EstimateCard repair={repair} />}
         <WorkSummary repair={repair} />
         {celebrating && preparations}
         {visitIsNext && visit}
