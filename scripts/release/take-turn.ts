@@ -10,6 +10,9 @@ export async function takeTurn(name: string, work: () => Promise<void>): Promise
   await mkdir(BUILD_CACHE, { recursive: true });
   const release = await lockfile.lock(join(BUILD_CACHE, name), {
     realpath: false,
+    // On a busy machine, a build can block its own heartbeat for longer than the default allows.
+    stale: 60_000,
+    update: 2000,
     retries: { retries: 3600, factor: 1, minTimeout: 500 },
   });
   await work().finally(release);
