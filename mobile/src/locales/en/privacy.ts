@@ -15,7 +15,7 @@ export const privacy = {
   },
   business: {
     title: 'Your shop, if you work at one',
-    text: 'Its details, which every customer can see, its team, and what you write on its repairs. Its customers see your name on your updates and messages.',
+    text: 'Its details, which every customer can see, its team, and what you write on its repairs. Your team sees your name and e-mail address. Customers see your name on what you write.',
   },
   location: {
     title: 'Your location, if you allow it',
