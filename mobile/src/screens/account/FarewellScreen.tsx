@@ -10,7 +10,7 @@ import { formatInstant } from '@/lib/dates';
 
 function Deleted({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();
-  const waits = deletion.atShop.length > 0;
+  const waits = deletion.atShop.length + (deletion.shop?.devices ?? 0) > 0;
   const date = formatInstant(waits ? deletion.eraseBy : deletion.eraseFrom, 'longDate');
   return (
     <>

@@ -62,12 +62,15 @@ export async function findWorkDays(db: Db, userId: string): Promise<unknown[]> {
       count(*) filter (where kind = 'addendum')::int as addenda,
       count(*) filter (where kind = 'note')::int as notes
     from (
-      select 'update' as kind, repair_id, at from status_events where by_user_id = ${userId}
-      union all select 'message', repair_id, at from messages where sender_id = ${userId}
-      union all select 'addendum', repair_id, at from addenda where by_user_id = ${userId}
+      select 'update' as kind, repair_id, at from status_events
+        where by_user_id = ${userId} and by_role = 'staff'
+      union all select 'message', repair_id, at from messages
+        where sender_id = ${userId} and sender_role = 'staff'
+      union all select 'addendum', repair_id, at from addenda
+        where by_user_id = ${userId} and by_role = 'staff'
       union all select 'note', repair_id, at from staff_notes where by_user_id = ${userId}
     ) as entry
-    join repairs on repairs.id = entry.repair_id and repairs.customer_id <> ${userId}
+    join repairs on repairs.id = entry.repair_id
     join shops on shops.id = repairs.shop_id
     group by 1, shops.id
     order by 1, 2`.execute(db);
