@@ -12,7 +12,7 @@ import { playSample } from './play';
 type Secrets = Pick<ServerSetup, 'tls' | 'authSecret'>;
 
 /** Runs the server in this process, where its clock can be set and its mail read at once. */
-async function fill(databaseUrl: string, secrets: Secrets) {
+export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
   const clock = { now: new Date() };
   const inbox = createInbox();
   const environment = serverEnvironment({
@@ -59,6 +59,6 @@ export async function createSampleDatabase(folder: string, secrets: Secrets): Pr
   const database = await withProgress('Creating the database', () =>
     startEmbeddedPostgres({ dataDir }),
   );
-  await fill(database.url, secrets).finally(database.stop);
+  await fillWithSample(database.url, secrets).finally(database.stop);
   await rename(dataDir, folder);
 }

@@ -5,7 +5,7 @@ import type { Stack } from './stack';
 // Other tabs stay in the page, just off screen, and screens beneath the top one stay hidden.
 const ON_SCREEN = ':visible:not([inert] *)';
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
 
 export const control = (page: Page, role: Parameters<Page['getByRole']>[0], name: Name) =>
   page.getByRole(role, { name, exact: true }).and(page.locator(ON_SCREEN));

@@ -1,0 +1,59 @@
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { finishLoading, settle } from '../settle';
+import type { World } from '../world';
+import { PICTURES, type State } from './folder';
+import { lengthenNames } from './long-names';
+
+const PHONE = { width: 390, height: 844 };
+const NARROW = { width: 320, height: 568 };
+const WIDE = { width: 1280, height: 800 };
+const TALLEST = 2400;
+
+export async function shoot(page: Page, name: string, state: State): Promise<void> {
+  await settle(page);
+  await page.screenshot({ path: join(PICTURES, `${name}.${state}.png`) });
+}
+
+/** How far the sheet, or else the screen, can scroll. */
+async function hiddenHeight(page: Page): Promise<number> {
+  await settle(page);
+  return page.evaluate(() => {
+    const front = document.querySelector('[role=dialog]') ?? document.body;
+    const scrollers = Array.from(front.querySelectorAll('div:not([inert] *)')).filter(
+      (box) => getComputedStyle(box).overflowY === 'auto',
+    );
+    return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
+  });
+}
+
+/** Screens scroll inside the window, so it is the window that has to grow. */
+async function shootUnrolled(page: Page, name: string, state: State, size = PHONE) {
+  await page.setViewportSize(size);
+  const height = Math.min(TALLEST, size.height + (await hiddenHeight(page)));
+  await page.setViewportSize({ ...size, height });
+  await shoot(page, name, state);
+}
+
+/** Pictures what the page shows in every size and colour scheme, and leaves it as it was. */
+export async function shootEveryLook(page: Page, world: World, name: string): Promise<void> {
+  await finishLoading(page);
+  await shoot(page, name, 'full');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await shoot(page, name, 'dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  if ((await hiddenHeight(page)) > 0) await shootUnrolled(page, name, 'scrolled');
+  await shootUnrolled(page, name, 'narrow', NARROW);
+
+  const restoreNames = await lengthenNames(page, world);
+  await shootUnrolled(page, name, 'long-names');
+  await restoreNames();
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await shootUnrolled(page, name, 'large-text');
+  await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+
+  await page.setViewportSize(WIDE);
+  await shoot(page, name, 'wide');
+  await page.setViewportSize(PHONE);
+}

@@ -1,0 +1,23 @@
+import type { Scene } from './scene';
+import { ACCOUNT } from './scenes/account';
+import { BENCH } from './scenes/bench';
+import { BOOKING } from './scenes/booking';
+import { DISCOVERY } from './scenes/discovery';
+import { ENTRY } from './scenes/entry';
+import { HISTORY } from './scenes/history';
+import { OWN_SHOP } from './scenes/own-shop';
+import { REPAIRS } from './scenes/repairs';
+import { TEAM } from './scenes/team';
+
+/** Every screen of the app, each with its sheets. */
+export const SCENES: Scene[] = [
+  ...ENTRY,
+  ...DISCOVERY,
+  ...BOOKING,
+  ...REPAIRS,
+  ...HISTORY,
+  ...BENCH,
+  ...OWN_SHOP,
+  ...TEAM,
+  ...ACCOUNT,
+];

@@ -1,0 +1,83 @@
+import { confirmDeletion } from '../../support/steps';
+import { homeShop } from '../addresses';
+import type { Scene } from '../scene';
+import { expectText } from '../visit';
+
+const who = 'customer';
+
+export const ACCOUNT: Scene[] = [
+  {
+    name: 'profile',
+    who,
+    path: 'profile',
+    from: ['repairs', 'Profile'],
+    shows: 'Contact support',
+    sheets: [{ name: 'sign-out', opener: 'Sign out' }],
+  },
+  { name: 'profile-staff', who: 'owner', path: 'profile', shows: 'Contact support' },
+  {
+    name: 'signed-in-devices',
+    who,
+    path: 'profile/signed-in',
+    from: ['profile', /^Signed-in devices/],
+    shows: 'In use now',
+    fetches: true,
+    empty: { who: 'newCustomer', shows: 'No other devices' },
+    sheets: [{ name: 'end', opener: 'Sign out all other devices', confirm: 'Sign out' }],
+  },
+  {
+    name: 'privacy',
+    path: 'privacy',
+    from: ['welcome', 'Privacy and your data'],
+    shows: 'Contact support',
+  },
+  { name: 'credits', who, path: 'credits', from: ['profile', /^Credits/], shows: 'GeoNames' },
+  { name: 'delete-signed-out', path: 'delete-my-data', shows: 'Contact support' },
+  {
+    name: 'delete',
+    who,
+    path: 'delete-my-data',
+    from: ['profile', /^Delete my data/],
+    shows: 'Still at a shop',
+    fetches: true,
+    empty: { who: 'newCustomer', shows: 'What happens' },
+    sheets: [{ name: 'confirm', opener: 'Continue', confirm: 'Delete my data' }],
+  },
+  { name: 'delete-owner', who: 'troubledOwner', path: 'delete-my-data', shows: 'Your shop' },
+  {
+    name: 'farewell',
+    who: 'leaver',
+    path: 'delete-my-data',
+    steps: confirmDeletion,
+    shows: 'Your account is closed',
+    fleeting: true,
+    provokes: /status of 401/,
+  },
+  {
+    name: 'other-tab',
+    who,
+    path: 'repairs',
+    async steps(page) {
+      await expectText(page, 'Needs you');
+      await (await page.context().newPage()).goto(page.url());
+      await page.bringToFront();
+    },
+    shows: 'Mendlane is open in another tab',
+    fleeting: true,
+  },
+  {
+    name: 'crash',
+    who,
+    path: homeShop(),
+    async steps(page) {
+      // The shop's page formats its count of repairs.
+      await page.addInitScript(
+        `Number.prototype.toLocaleString = () => { throw new Error('No figures today'); }`,
+      );
+      await page.reload();
+    },
+    shows: 'Something broke on our side',
+    fleeting: true,
+    provokes: /No figures today/,
+  },
+];

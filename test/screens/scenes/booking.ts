@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import { button, control, field } from '../../support/steps';
+import { homeShop } from '../addresses';
+import type { Scene } from '../scene';
+import { spoilWrites } from '../spoil-writes';
+
+const booking = { who: 'customer', path: homeShop('/book') } as const;
+
+async function describeIssue(page: Page) {
+  await control(page, 'radio', /Apple|Lenovo/)
+    .first()
+    .click();
+  await button(page, 'Next').click();
+  await field(page, 'Describe the problem').fill('The screen flickers, then goes black.');
+}
+
+async function review(page: Page) {
+  await describeIssue(page);
+  await button(page, 'Next').click();
+}
+
+async function submit(page: Page) {
+  await review(page);
+  await button(page, 'Submit').click();
+}
+
+export const BOOKING: Scene[] = [
+  {
+    name: 'book-device',
+    ...booking,
+    from: [homeShop(), 'Book repair'],
+    shows: 'Your devices',
+    fetches: true,
+    empty: { who: 'newCustomer', shows: 'Kind of device' },
+  },
+  { name: 'book-issue', ...booking, steps: describeIssue, shows: 'What’s wrong with it?' },
+  { name: 'book-review', ...booking, steps: review, shows: 'Does this look right?' },
+  {
+    name: 'book-pending',
+    ...booking,
+    async steps(page) {
+      await review(page);
+      await page.context().setOffline(true);
+      await button(page, 'Submit').click();
+    },
+    shows: 'Sends when you’re back online',
+    fleeting: true,
+    provokes: /ERR_INTERNET_DISCONNECTED/,
+  },
+  {
+    name: 'book-refused',
+    ...booking,
+    async steps(page) {
+      await spoilWrites(page, '**/repairs', { preferredSlot: '2020-01-06T15:00:00.000Z' });
+      await submit(page);
+    },
+    shows: /^The shop hasn’t seen this request/,
+    provokes: /status of 422/,
+    sheets: [{ name: 'discard', opener: 'Discard' }],
+  },
+];

@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+import { control } from '../../support/steps';
+import { homeShop } from '../addresses';
+import type { Scene } from '../scene';
+import { EAST_VILLAGE, THE_LOOP } from '../world';
+
+const BOSTON = { latitude: 42.3601, longitude: -71.0589 };
+const nearby = { who: 'customer', near: EAST_VILLAGE } as const;
+
+const search = (text: string) => (page: Page) =>
+  control(page, 'searchbox', 'Shop, city or postcode').fill(text);
+
+export const DISCOVERY: Scene[] = [
+  {
+    name: 'shops',
+    ...nearby,
+    path: 'shops',
+    from: ['repairs', 'Shops'],
+    shows: /\d+ shops near you/,
+    fetches: true,
+    empty: { near: BOSTON, shows: /^No shops near .* yet/ },
+    sheets: [
+      { name: 'filters', opener: 'Filters' },
+      { name: 'origin', opener: /Change place$/ },
+      { name: 'sort', opener: /^Sort by/ },
+    ],
+  },
+  { name: 'shops-no-location', who: 'customer', path: 'shops', shows: /^Next slot/ },
+  {
+    name: 'shops-search',
+    ...nearby,
+    path: 'shops',
+    steps: search('be'),
+    shows: 'Places',
+    fleeting: true,
+  },
+  {
+    name: 'map',
+    ...nearby,
+    path: 'map',
+    from: ['shops', 'Expand the map'],
+    shows: /^Next slot/,
+    fetches: true,
+  },
+  {
+    name: 'map-one-spot',
+    who: 'customer',
+    near: THE_LOOP,
+    path: 'map',
+    shows: /^Next slot/,
+    sheets: [{ name: 'chooser', opener: '2 shops' }],
+  },
+  {
+    name: 'shop',
+    ...nearby,
+    path: homeShop(),
+    from: ['shops', /^Copper Trace Repair.*Next slot/],
+    shows: 'Book repair',
+    fetches: true,
+  },
+];

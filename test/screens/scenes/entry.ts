@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { button, control, field } from '../../support/steps';
+import type { Scene } from '../scene';
+
+const SETUP_ANSWERS = [
+  (page: Page) => field(page, 'Shop name').fill('Flux & Fuse'),
+  (page: Page) => control(page, 'checkbox', 'Laptops').click(),
+  (page: Page) => button(page, 'With a lunch break').click(),
+  (page: Page) => field(page, 'Address').fill('12 Main St, Springfield'),
+];
+
+const setUp = (questions: number) => ({
+  who: 'newBusiness' as const,
+  path: 'set-up/basics',
+  async steps(page: Page) {
+    for (const [index, answer] of SETUP_ANSWERS.slice(0, questions).entries()) {
+      if (index > 0) await button(page, 'Next').click();
+      await answer(page);
+    }
+  },
+});
+
+export const ENTRY: Scene[] = [
+  { name: 'welcome', path: 'welcome', shows: 'Get started' },
+  { name: 'sign-in', path: 'sign-in', from: ['welcome', 'Get started'], shows: 'Send code' },
+  {
+    name: 'sign-in-code',
+    path: 'sign-in',
+    async steps(page) {
+      await field(page, 'E-mail address').fill('newcomer@mendlane.test');
+      await button(page, 'Send code').click();
+    },
+    shows: 'Check your e-mail',
+  },
+  { name: 'role', who: 'newcomer', path: 'start', shows: 'What brings you here?' },
+  { name: 'set-up-name', ...setUp(1), shows: 'What’s your shop called?' },
+  { name: 'set-up-kinds', ...setUp(2), shows: 'What do you repair?' },
+  { name: 'set-up-hours', ...setUp(3), shows: 'When are you open?' },
+  { name: 'set-up-address', ...setUp(4), shows: 'Which place do you mean?' },
+];

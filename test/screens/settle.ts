@@ -1,0 +1,25 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Waits for fonts, pictures and fades, and for the layout that follows them. */
+export const settle = (page: Page) =>
+  page.evaluate(async () => {
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled([
+      document.fonts.ready,
+      ...Array.from(document.images)
+        .filter((image) => image.loading !== 'lazy')
+        .map((image) => image.decode()),
+      ...ending.map(({ finished }) => finished),
+    ]);
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  });
+
+export const skeletons = (page: Page) => page.locator('[role=progressbar]:visible:not([inert] *)');
+
+export async function finishLoading(page: Page): Promise<void> {
+  // The foot of a paged list keeps a skeleton, out of view, until it is scrolled to.
+  await expect(skeletons(page).first()).not.toBeInViewport();
+  await settle(page);
+}

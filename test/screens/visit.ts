@@ -1,0 +1,53 @@
+import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { storedSession } from '../support/browser';
+import { button, control, shown, type Name } from '../support/steps';
+import type { Address, Scene, Sheet, Visit } from './scene';
+import { personFor, type World } from './world';
+
+export const urlOf = async (world: World, path: Address) =>
+  `${world.stack.origin}/app/${typeof path === 'string' ? path : await path(world)}`;
+
+/** What `browser.newContext` needs for a visit: the session and the position. */
+export async function contextFor(
+  world: World,
+  { who, near }: Visit,
+): Promise<BrowserContextOptions> {
+  await world.forgetSignIns();
+  return {
+    storageState: who && (await storedSession(world.stack.origin, await personFor(world, who))),
+    ...(near && { geolocation: near, permissions: ['geolocation'] }),
+  };
+}
+
+export const expectText = (page: Page, text: Name) =>
+  expect(shown(page, text).first()).toBeVisible();
+
+/** The button or tab that a scene's `from` names. */
+export const wayIn = (page: Page, name: Name) =>
+  button(page, name)
+    .or(control(page, 'tab', name))
+    .first();
+
+export async function enterScene(page: Page, world: World, scene: Scene): Promise<void> {
+  await page.goto(await urlOf(world, scene.path));
+  await scene.steps?.(page, world);
+  await expectText(page, scene.shows);
+}
+
+export const openerOf = (page: Page, { opener }: Sheet) => button(page, opener).first();
+
+export async function openSheet(page: Page, world: World, sheet: Sheet): Promise<void> {
+  await sheet.before?.(page, world);
+  await expect(openerOf(page, sheet)).toBeEnabled();
+  await openerOf(page, sheet).press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  if (!sheet.onward) return;
+  await button(page, sheet.onward).press('Enter');
+  await expect(button(page, sheet.onward)).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

@@ -1,0 +1,86 @@
+import { randomBytes } from 'node:crypto';
+import { dateInZone, type Status } from '@mendlane/domain';
+import { signIn, type Person } from '../../dev/accounts';
+import { fillWithSample } from '../../dev/sample/create-database';
+import { TEST_LOGINS } from '../../dev/sample/people';
+import { createGiven } from '../support/given';
+import type { Stack } from '../support/stack';
+
+export const EAST_VILLAGE = { latitude: 40.7282, longitude: -73.9857 };
+export const THE_LOOP = { latitude: 41.8796, longitude: -87.6305 };
+
+// Two shops share it, away from every sample city.
+const ARCADE = { addressText: '5 S Wabash Ave, Chicago, IL 60603', lat: 41.8817, lng: -87.6259 };
+
+type Given = ReturnType<typeof createGiven>;
+
+/** The awkward cases that the sample leaves out. */
+async function addTroubles(stack: Stack, given: Given) {
+  const customer = await given.customer({ name: 'Sam Whitlock' });
+  const shop = await given.shop({ ...ARCADE, name: 'Solder & Sons' });
+  const job = (status: Status, model: string) =>
+    given.repair({ customer, shop, status, device: { model } });
+
+  const quoted = await job('diagnosing', 'Legion 5');
+  await shop.owner.post(`/repairs/${quoted.id}/estimate`, {
+    estimateMinor: 8900,
+    note: 'The display cable is worn. Shall we replace it?',
+  });
+  const unanswered = await job('submitted', 'IdeaPad 3');
+  await stack.sql(`update repairs set created_at = now() - interval '3 days' where id = $1`, [
+    unanswered.id,
+  ]);
+  const { confirmedSlot } = await job('accepted', 'Yoga 7');
+  const day = dateInZone(new Date(String(confirmedSlot)), shop.timezone);
+  const closures = [{ from: day, to: day, reason: 'Stocktaking' }];
+  await shop.owner.patch(`/shops/${shop.id}`, { closures });
+  return { customer, shop: { ...shop, closures } };
+}
+
+/** Fills an empty stack with the sample data, and signs in everyone whom a scene may need. */
+export async function createWorld(stack: Stack) {
+  // Its jobs would otherwise act on the sample's past while that is being played.
+  await stack.stopServer();
+  const secrets = { tls: stack.tls, authSecret: randomBytes(32).toString('hex') };
+  await fillWithSample(stack.database.url, secrets);
+  await stack.startServer();
+
+  const given = createGiven(stack);
+  const forgetSignIns = () => stack.sql('truncate sign_in_codes, rate_counts');
+  await forgetSignIns();
+  const troubled = await addTroubles(stack, given);
+  const login = (email: string) => signIn(stack, email, 'Galaxy S24');
+  const cast = {
+    customer: await login(TEST_LOGINS.customer),
+    owner: await login(TEST_LOGINS.owner),
+    technician: await login(TEST_LOGINS.technician),
+    invited: await login(TEST_LOGINS.invited),
+    pendingOwner: await login(TEST_LOGINS.pending),
+    newcomer: await login('newcomer@mendlane.test'),
+    newCustomer: await given.customer({ name: 'Noor Haddad' }),
+    newBusiness: await given.staff(),
+    newOwner: (await given.shop({ ...ARCADE, name: 'Second Boot' })).owner,
+    troubledCustomer: troubled.customer,
+    troubledOwner: troubled.shop.owner,
+  };
+
+  async function idOf(query: string, ...values: string[]): Promise<string> {
+    const [row] = await stack.sql<{ id: string }>(query, values);
+    if (!row) throw new Error(`The sample has nothing for: ${query} (${values.join(', ')})`);
+    return row.id;
+  }
+
+  return { stack, given, cast, troubled, idOf, forgetSignIns };
+}
+
+export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** A `leaver` is made anew for each visit, since the visit deletes them. */
+export type Who = keyof World['cast'] | 'leaver';
+
+export async function personFor({ cast, given, troubled }: World, who: Who): Promise<Person> {
+  if (who !== 'leaver') return cast[who];
+  const customer = await given.customer();
+  await given.repair({ customer, shop: troubled.shop, status: 'repairing' });
+  return customer;
+}
