@@ -27,6 +27,17 @@
       textarea {
         text-rendering: geometricPrecision;
       }
+      input,
+      ::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      @media (max-width: 359px) {
+        ::placeholder {
+          font-size: 0.875rem;
+        }
+      }
     </style>
   </head>
   <body>

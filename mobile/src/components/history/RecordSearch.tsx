@@ -8,7 +8,10 @@ import { SearchField } from '@/components/ui/SearchField';
 import { countSheetFilters, RecordFilterSheet, type FilterSheetProps } from './RecordFilterSheet';
 
 /** Stays above a list of records as it scrolls. */
-export function RecordSearch({ label, ...sheet }: FilterSheetProps & { label: string }) {
+export function RecordSearch({
+  of,
+  ...sheet
+}: FilterSheetProps & { of: 'history' | 'shopRecords' }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { filters, onChange } = sheet;
@@ -17,7 +20,8 @@ export function RecordSearch({ label, ...sheet }: FilterSheetProps & { label: st
     <Column className="flex-row gap-2.5 pb-1 pt-3.5">
       <View className="flex-1">
         <SearchField
-          label={label}
+          label={t(`${of}.search`)}
+          placeholder={t(`${of}.searchHint`)}
           maxLength={LIMITS.searchChars}
           value={filters.q ?? ''}
           onChangeText={(q) => onChange({ ...filters, q })}

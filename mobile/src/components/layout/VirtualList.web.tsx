@@ -12,6 +12,7 @@ function reveal(foot: HTMLElement | null) {
  */
 export function VirtualList<Row>({ subject, revealedKey, ...rest }: VirtualListProps<Row>) {
   const list = useRef<FlatList<Row>>(null);
+  const revealed = rest.data.findIndex((row) => rest.keyExtractor(row) === revealedKey);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
   return (
@@ -24,7 +25,7 @@ export function VirtualList<Row>({ subject, revealedKey, ...rest }: VirtualListP
           {rest.keyExtractor(item) === revealedKey && <div ref={reveal} />}
         </>
       )}
-      initialNumToRender={8}
+      initialNumToRender={Math.max(8, revealed + 1)}
       windowSize={5}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"

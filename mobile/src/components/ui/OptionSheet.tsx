@@ -1,8 +1,8 @@
 import { foldText } from '@mendlane/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const ROW_HEIGHT = 48;
 const VISIBLE_ROWS = 7.5;
-const ROWS_ABOVE_CHOICE = 3;
+const ROWS_BELOW_CHOICE = 3;
 
 export interface Option<Value> {
   value: Value;
@@ -26,12 +26,17 @@ export interface OptionProps<Value> {
   searchable?: boolean;
 }
 
+const keyOf = ({ value }: Option<unknown>) => String(value);
+
 export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => void }) {
   const { title, options, value, onChange, searchable, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const isChosen = (option: Option<Value>) => option.value === value;
   const shown = options.filter(({ label }) => foldText(label).includes(foldText(search)));
-  const firstRow = shown.findIndex((option) => option.value === value) - ROWS_ABOVE_CHOICE;
+  // A list long enough to search starts with the choice. A shorter one opens around it.
+  if (searchable) shown.sort((a, b) => Number(isChosen(b)) - Number(isChosen(a)));
+  const lastInView = shown.slice(0, shown.findIndex(isChosen) + 1 + ROWS_BELOW_CHOICE).at(-1);
 
   return (
     <Sheet title={title} onClose={onClose} scrolls={false}>
@@ -46,18 +51,18 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
         className="shrink px-2"
         style={{ height: Math.min(options.length, VISIBLE_ROWS) * ROW_HEIGHT }}
       >
-        <FlashList
-          key={search}
+        <VirtualList
+          subject={search}
           data={shown}
-          initialScrollIndex={shown.length > VISIBLE_ROWS && firstRow > 0 ? firstRow : undefined}
-          keyboardShouldPersistTaps="handled"
+          keyExtractor={keyOf}
+          revealedKey={lastInView && !searchable ? keyOf(lastInView) : undefined}
           ListEmptyComponent={
             <Text color="muted" className="p-6 text-center">
               {t('common.noMatches')}
             </Text>
           }
           renderItem={({ item }) => {
-            const chosen = item.value === value;
+            const chosen = isChosen(item);
             return (
               <Tappable
                 role="radio"

@@ -5,6 +5,7 @@ export const history = {
   empty: 'No past repairs yet',
   emptyHelp: 'When a repair is collected, cancelled or declined, its record is kept here.',
   search: 'Device, shop or reference',
+  searchHint: 'Device, shop or ref',
   devices: 'My devices',
   exportAll: 'Export all',
   fileName: 'Mendlane records',
@@ -42,6 +43,7 @@ export const history = {
 export const shopRecords = {
   title: 'Records',
   search: 'Name, device or reference',
+  searchHint: 'Name, device or ref',
   unread: 'New addenda',
   empty: 'No records yet',
   moreFailed: 'More records didn’t load',

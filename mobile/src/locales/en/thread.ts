@@ -7,7 +7,6 @@ export const thread = {
     staff: 'No messages yet. What you write here goes to the customer.',
   },
   compose: { customer: 'Message the shop', staff: 'Message the customer' },
-  placeholder: 'Write a message',
   send: 'Send',
   kinds: MESSAGE_KIND_LABELS,
   earlier: 'Show earlier messages',

@@ -34,7 +34,7 @@ export function HistoryScreen() {
       {hasRecords && (
         <RecordSearch
           {...filtering}
-          label={t('history.search')}
+          of="history"
           listChoices={() => choicesIn(records)}
           count={found.length}
         />

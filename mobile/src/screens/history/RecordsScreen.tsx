@@ -45,9 +45,7 @@ export function RecordsScreen() {
       <TitleBar title={t('shopRecords.title')} />
       <View role="main" className="flex-1">
         <ConnectionBar />
-        {!hasNone && (
-          <RecordSearch {...filtering} label={t('shopRecords.search')} listChoices={listChoices} />
-        )}
+        {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
         <CardList
           source={records}
           subject={JSON.stringify(filters)}

@@ -35,7 +35,7 @@ export function Composer({ repairId, side, ref }: Props) {
           ref={ref}
           multiline
           aria-label={t(`thread.compose.${side}`)}
-          placeholder={t('thread.placeholder')}
+          placeholder={t(`thread.compose.${side}`)}
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={2}
           value={draft.body}
@@ -45,7 +45,7 @@ export function Composer({ repairId, side, ref }: Props) {
             event.preventDefault();
             send();
           }}
-          className="max-h-32 min-h-[44px] min-w-0 flex-1 rounded-[22px] border border-outline bg-page px-4 py-[11px] font-regular text-[1rem] text-ink web:outline-none web:focus:border-brand web:[field-sizing:content]"
+          className="max-h-32 min-h-[44px] min-w-0 flex-1 rounded-[22px] border border-outline bg-page px-[14px] py-[11px] font-regular text-[1rem] text-ink web:outline-none web:focus:border-brand web:[field-sizing:content]"
           {...(Platform.OS === 'web' && { rows: 1 })}
         />
         <IconButton
