@@ -41,6 +41,7 @@ export function startServices({ database, session }: Services): () => void {
 
   return () => {
     stops.forEach((stop) => stop());
-    accountData()?.pause();
+    // Android can destroy the app's view and keep its JavaScript, where an outbox would send on.
+    session.close();
   };
 }

@@ -89,5 +89,11 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe, for
     await Promise.all([vault.removeItem(KEY), wipe()]);
   }
 
-  return { store, restore, begin, setUser, refreshUser, leaveShop, end };
+  /** Stops all work for the account, which stays saved for `restore`. */
+  function close(): void {
+    store.getState().data?.close();
+    store.setState(store.getInitialState());
+  }
+
+  return { store, restore, begin, setUser, refreshUser, leaveShop, end, close };
 }
