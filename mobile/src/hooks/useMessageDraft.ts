@@ -4,6 +4,7 @@ import { newMessageSchema } from '@mendlane/domain';
 import { useState } from 'react';
 import { draftSchema, NO_DRAFT, withTakenBack, type MessageDraft } from '@/lib/messageDraft';
 import { newId } from '@/platform/ids';
+import { usePreparingPhotos } from './usePhotoPicker';
 import { useStoredSetting } from './useStoredSetting';
 
 /** What is being written in a repair's thread. It stays stored until the outbox has it safe. */
@@ -12,11 +13,13 @@ export function useMessageDraft(repairId: string) {
   const { settings, session } = useServices();
   const { outbox } = useAccountData();
   const [stored, store] = useStoredSetting(key, draftSchema, NO_DRAFT);
+  const preparingPhoto = usePreparingPhotos();
   const [handedOver, setHandedOver] = useState<string>();
   const [failure, setFailure] = useState<Error | null>(null);
 
   const draft = stored.id === handedOver ? NO_DRAFT : stored;
   const { data: message, error } = newMessageSchema.safeParse(draft);
+  const canSend = message !== undefined && !preparingPhoto;
 
   function revise(revision: (latest: MessageDraft) => MessageDraft) {
     if (session.store.getState().data?.outbox !== outbox) return;
@@ -24,7 +27,7 @@ export function useMessageDraft(repairId: string) {
   }
 
   function send() {
-    if (!message) return;
+    if (!canSend) return;
     setFailure(null);
     setHandedOver(draft.id);
     outbox.add({ kind: 'message', payload: { repairId, message } }).then(
@@ -56,7 +59,7 @@ export function useMessageDraft(repairId: string) {
     draft,
     failure,
     problem: draft.body.trim() ? error?.issues[0]?.message : undefined,
-    canSend: message !== undefined,
+    canSend,
     send,
     takeBack,
     change,

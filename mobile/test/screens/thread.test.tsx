@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as photoEncoder from '@/platform/photoEncoder';
 import { openSqlite } from '@/platform/sqlite';
 import { device } from '../support/device';
 import { aMessage, aRepair, aUser } from '../support/fixtures';
+import { attachPhoto } from '../support/photoSteps';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/renderData';
 import { DROPPED, refuse, server } from '../support/server';
@@ -108,4 +110,14 @@ test('a long thread opens on its latest messages', async () => {
   await press('Show earlier messages');
   expect(screen.getAllByText(/^Note /)).toHaveLength(45);
   expect(screen.queryByText('Show earlier messages')).toBeNull();
+});
+
+test('a message waits for the photo that is being prepared', async () => {
+  jest.spyOn(photoEncoder, 'encodePhoto').mockReturnValueOnce(new Promise(() => undefined));
+  await openThread();
+  await type('Message the shop', TYPED);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+
+  await attachPhoto();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled());
 });
