@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { draftSchema, type BookingDraft } from '@/lib/bookingDraft';
+import { draftAfter, draftSchema, type BookingDraft } from '@/lib/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { useStoredSetting } from './useStoredSetting';
@@ -29,7 +29,7 @@ export function useStoredDraft(kind: keyof typeof KEYS) {
     loaded,
     replace,
     update: (change: BookingDraft) => replace({ ...latest.current, ...change }),
-    clear: () => setDraft(BLANK),
+    finish: () => setDraft(draftAfter(latest.current)),
   };
 }
 

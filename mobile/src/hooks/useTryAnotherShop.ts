@@ -3,7 +3,7 @@ import type { Repair } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { BookingDraft } from '@/lib/bookingDraft';
+import { draftForAnotherShop, type BookingDraft } from '@/lib/bookingDraft';
 import { toastFailure, toastSuccess } from '@/lib/toast';
 import { useStoredDraft } from './useBookingDraft';
 import { useShopFilters } from './useShopFilters';
@@ -11,11 +11,11 @@ import { useShopFilters } from './useShopFilters';
 /** Opens the shops that repair a draft's kind of device, with that draft ready for any of them. */
 export function useFindShopFor(): (draft: BookingDraft) => void {
   const navigation = useNavigation();
-  const { replace } = useStoredDraft('plain');
+  const { draft, replace } = useStoredDraft('plain');
   const filters = useShopFilters();
-  return ({ device, issue, photoPaths, replaces }) => {
-    replace({ device, issue, photoPaths, replaces });
-    if (device?.kind) filters.change({ kind: device.kind });
+  return (request) => {
+    replace(draftForAnotherShop(request, draft));
+    if (request.device?.kind) filters.change({ kind: request.device.kind });
     navigation.navigate('CustomerHome', { screen: 'Shops' }, { pop: true });
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 
-export const draftSchema = z.object({
+const formSchema = z.object({
   id: z.string().optional(),
   device: deviceSchema.partial().optional(),
   issue: z.string().optional(),
@@ -16,6 +16,11 @@ export const draftSchema = z.object({
   link: recordLinkSchema.extend({ reference: z.string(), deviceId: z.string() }).optional(),
   /** The refused booking whose place this one takes. */
   replaces: z.string().optional(),
+});
+
+export const draftSchema = formSchema.extend({
+  /** Unfinished drafts that made way for this one, latest first. */
+  setAside: z.array(formSchema).optional(),
 });
 export type BookingDraft = z.infer<typeof draftSchema>;
 
@@ -38,6 +43,19 @@ export function draftFromRefused(booking: Booking, records: Repair[]): BookingDr
   const record = records.find((candidate) => candidate.id === follows?.repairId);
   const link = follows && record ? draftFromRecord(record, follows.reason, {}).link : undefined;
   return { device, issue, photoPaths, preferredSlot, link, replaces: id };
+}
+
+/** Takes a request to another shop. What was being typed about something else waits its turn. */
+export function draftForAnotherShop(
+  { device, issue, photoPaths, replaces }: BookingDraft,
+  { setAside = [], ...typed }: BookingDraft,
+): BookingDraft {
+  const others = [typed, ...setAside].filter((other) => other.issue && other.issue !== issue);
+  return { device, issue, photoPaths, replaces, setAside: others };
+}
+
+export function draftAfter({ setAside: [next, ...setAside] = [] }: BookingDraft): BookingDraft {
+  return next ? { ...next, setAside } : {};
 }
 
 /** A link holds only while the booking is for the record's own device. */

@@ -24,7 +24,7 @@ import { LinkNotice } from './LinkNotice';
 function ReviewStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
-  const { draft, clear, params } = useBookingDraft();
+  const { draft, finish, params } = useBookingDraft();
   const book = useQueueBooking();
   const preparingPhotos = usePreparingPhotos();
   const outbox = useOutboxActions();
@@ -53,7 +53,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
         { name: 'Repair', params: { repairId: booking.id } },
       ],
     });
-    clear();
+    finish();
   };
   const editIssue = () => navigation.popTo('BookIssue', params);
 
