@@ -1,13 +1,25 @@
 import { useAccountData } from '@context/SessionContext';
 import type { NewAddendum, Repair } from '@mendlane/domain';
 import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
 import { addAddendum, fetchRecords } from '@/api/records';
 import type { RecordFilters } from '@/lib/recordFilters';
 import type { Paged } from './loadable';
+import { useRepairs } from './useRepairs';
 
 const TYPING_PAUSE_MS = 150;
+
+function useWhenRepairCloses(react: () => unknown) {
+  const active = useRepairs().data;
+  const before = useRef(active);
+  useEffect(() => {
+    const stillActive = new Set(active?.map(({ id }) => id));
+    if (before.current?.some(({ id }) => !stillActive.has(id))) react();
+    before.current = active;
+  }, [active, react]);
+}
 
 /** A shop's records, searched and paged on the server. */
 export function useShopRecords(filters: RecordFilters): Paged<Repair> {
@@ -24,6 +36,7 @@ export function useShopRecords(filters: RecordFilters): Paged<Repair> {
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
+  useWhenRepairCloses(query.refetch);
 
   // The feed brings addenda and read marks that are newer than a page.
   const records = query.data?.pages
