@@ -31,6 +31,7 @@ export const LIMITS = {
   pageSize: 100,
   feedWaitSeconds: 25,
   feedThreadLength: 50,
+  readMarks: 500,
   emailChars: 254,
   nameChars: 80,
   addressChars: 200,

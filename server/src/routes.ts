@@ -16,6 +16,7 @@ import { paperRoutes } from './features/papers/routes';
 import { photoRoutes } from './features/photos/routes';
 import { placeRoutes } from './features/places/routes';
 import { profileRoutes } from './features/profile/routes';
+import { readMarkRoutes } from './features/read-marks/routes';
 import { recordRoutes } from './features/records/routes';
 import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
@@ -46,6 +47,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   planRoutes,
   staffNoteRoutes,
   feedRoutes,
+  readMarkRoutes,
   messageRoutes,
   photoRoutes,
   recordRoutes,

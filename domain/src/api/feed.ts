@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { queryNumber } from './fields';
+import { idField, queryNumber } from './fields';
 import { messageSchema } from './message';
 import { cursorField, pageOf, pageQuerySchema } from './paging';
 import { repairSchema } from './repair';
@@ -32,3 +32,10 @@ export const readMarkSchema = z.object({
   addenda: z.int32().min(0).optional(),
 });
 export type ReadMark = z.infer<typeof readMarkSchema>;
+
+export const readMarksSchema = z.object({
+  marks: z
+    .array(readMarkSchema.extend({ repairId: idField }))
+    .max(LIMITS.readMarks, `Mark at most ${LIMITS.readMarks} repairs at a time.`),
+});
+export type ReadMarks = z.infer<typeof readMarksSchema>['marks'];

@@ -5,6 +5,7 @@ import {
   type Booking,
   type Move,
   type ReadMark,
+  type ReadMarks,
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { request, TIMEOUT_MS } from './client';
@@ -29,3 +30,10 @@ export const moveRepair = (id: string, data: Move) =>
 
 export const markRead = (id: string, data: ReadMark) =>
   request(z.unknown(), { method: 'POST', url: `${repairUrl(id)}/read`, data, repeatable: true });
+
+export async function markManyRead(marks: ReadMarks): Promise<void> {
+  for (let from = 0; from < marks.length; from += LIMITS.readMarks) {
+    const data = { marks: marks.slice(from, from + LIMITS.readMarks) };
+    await request(z.unknown(), { method: 'POST', url: '/repairs/read', data, repeatable: true });
+  }
+}

@@ -3,12 +3,10 @@ import type { Role } from '@mendlane/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { markRead } from '@/api/repairs';
+import { markManyRead } from '@/api/repairs';
 import { extentOf, listUpdates, recentOrUnread, type Update } from '@/lib/updates';
 import { withMessages } from '@/offline/merge';
 import type { Loadable } from './loadable';
-
-const MARKS_AT_ONCE = 4;
 
 export const useSide = (): Role => useUser().role ?? 'customer';
 
@@ -47,19 +45,14 @@ export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
 
 /** Marks what is held now, so that anything arriving meanwhile stays unread. */
 export function useMarkAllRead() {
-  const { replica, pause, refresh } = useAccountData();
+  const { replica, refresh } = useAccountData();
   return useMutation({
-    // Or each mark would come back through the feed by itself, and redraw every list.
-    onMutate: pause,
-    onSettled: refresh,
-    mutationFn: async () => {
-      const waiting = [...replica.store.getState().repairs.values()].filter(
-        ({ unread }) => unread > 0,
-      );
-      while (waiting.length > 0) {
-        const batch = waiting.splice(0, MARKS_AT_ONCE);
-        await Promise.all(batch.map((repair) => markRead(repair.id, extentOf(repair))));
-      }
-    },
+    mutationFn: () =>
+      markManyRead(
+        [...replica.store.getState().repairs.values()]
+          .filter(({ unread }) => unread > 0)
+          .map((repair) => ({ repairId: repair.id, ...extentOf(repair) })),
+      ),
+    onSuccess: refresh,
   });
 }

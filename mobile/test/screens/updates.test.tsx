@@ -47,15 +47,15 @@ test('Mark all read marks only the repairs with news, as far as they are held', 
   const unread = moved(aRepair(), 'accepted');
   await renderApp({ user, path: 'updates', repairs: [unread, aRepair({ status: 'ready' })] });
   await press('Mark all read');
-  expect(server.calls('POST /repairs/:id/read')).toMatchObject([
-    { id: unread.id, body: seenUpTo(2) },
+  expect(server.calls('POST /repairs/read')).toMatchObject([
+    { body: { marks: [{ repairId: unread.id, ...seenUpTo(2) }] } },
   ]);
 });
 
 test('news still arrives after Mark all read has failed', async () => {
   const unread = moved(aRepair(), 'accepted');
   await renderApp({ user, path: 'updates', repairs: [unread] });
-  server.on('POST /repairs/:id/read', refuse('not_allowed'));
+  server.on('POST /repairs/read', refuse('not_allowed'));
   await press('Mark all read');
   await screen.findByText('Your account can’t do that.');
   await arrive([moved(aRepair(), 'accepted')]);

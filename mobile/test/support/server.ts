@@ -122,6 +122,7 @@ export const server = {
     server.on('POST /auth/code', {});
     server.on('POST /auth/sign-out', {});
     server.on('POST /repairs/:id/read', {});
+    server.on('POST /repairs/read', {});
     server.on('POST /photos', ({ body }) => ({ path: `/photos/${body.id}` }));
     server.on('GET /photos/:id', ({ query }) => `a ${query.size} photo`);
     server.on('GET /devices', aPage([]));

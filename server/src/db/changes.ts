@@ -5,6 +5,8 @@ import type { DatabaseSettings } from './pool';
 import { Watch } from './watch';
 
 const CHANNEL = 'mendlane_changes';
+// Postgres takes 8,000 bytes, and a key is a UUID.
+const KEYS_A_NOTIFICATION = 200;
 
 /** Wakes held calls, in this process and the others. It is only a hint: the woken read again. */
 export class Changes {
@@ -46,9 +48,11 @@ export class Changes {
   /** Call after the commit: a NOTIFY inside a transaction makes all commits queue for the disk. */
   announce(keys: string[]): void {
     this.wake(keys);
-    if (!this.stopListening || keys.length === 0) return;
-    const payload = [this.processId, ...keys].join(' ');
-    this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+    if (!this.stopListening) return;
+    for (let from = 0; from < keys.length; from += KEYS_A_NOTIFICATION) {
+      const payload = [this.processId, ...keys.slice(from, from + KEYS_A_NOTIFICATION)].join(' ');
+      this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+    }
   }
 
   /** Ends every watch, now and from now on, so that held calls do not hold up a shutdown. */

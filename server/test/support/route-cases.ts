@@ -108,6 +108,11 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'POST /photos': { by: 'customer', call: () => ['/photos', photoForm()], others: 201 },
   'GET /photos/:id': only('staff', (s) => [s.photoPath]),
   'POST /repairs/:id/read': only('customer', open('/read', { events: 1, messages: 1 })),
+  'POST /repairs/read': {
+    by: 'staff',
+    call: (s) => ['/repairs/read', { marks: [{ repairId: s.repair.id, events: 1, messages: 1 }] }],
+    others: 204,
+  },
   'GET /repairs/:id/messages': only('customer', open('/messages')),
   'POST /repairs/:id/messages': only('customer', (s) => open('/messages', note())(s)),
 

@@ -1,14 +1,15 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql, type Selectable } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
+import { withSettledLocks } from '../../db/settled-locks';
 import type { Tables } from '../../db/tables';
 import type { JobSource } from '../../jobs/worker';
 import type { Services } from '../../services';
+import { feedsOf, rowsAround } from '../repairs/parties';
 import { endStranded } from './end-repair';
 import { eraseAccount } from './erase-account';
 import { eraseFromRepairs } from './erase-repairs';
 import { restartFeeds } from './restart-feeds';
-import { rowsAround, withSettledLocks } from './settled-locks';
 import { findMentions, readIdentifiers, readReach, shopsDealtWith } from './traces';
 
 type Request = Selectable<Tables['deletionRequests']>;
@@ -36,7 +37,7 @@ async function erase(services: Services, request: Request): Promise<void> {
 
   const feeds = await withSettledLocks(db, {
     read: (trx) => readReach(trx, request, mentions),
-    rowsOf: (reach) => rowsAround(userId, closedShopId, reach),
+    rowsOf: (reach) => rowsAround(reach, { userId, shopId: closedShopId }),
     async act(trx, reach) {
       const pending = trx
         .updateTable('deletionRequests')
@@ -53,13 +54,13 @@ async function erase(services: Services, request: Request): Promise<void> {
       await eraseAccount(services, trx, { userId, email: known.email });
       await endStranded(trx, request, clock());
 
-      const { users, shops, repairs } = rowsAround(userId, null, reach);
-      await restartFeeds(trx, [...users, ...shops], repairs);
+      const changedIds = reach.map((repair) => repair.id);
+      await restartFeeds(trx, feedsOf(reach), changedIds);
       await pending.set({ state: 'done', erasedAt: clock(), shopIds: [] }).execute();
-      return [...users, ...shops];
+      return feedsOf(reach);
     },
   });
-  for (const feed of feeds) changes.announce([feed]);
+  changes.announce(feeds);
 }
 
 export function erasureSource(services: Services): JobSource<Request> {

@@ -1,15 +1,16 @@
 import type { Deletion } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { withSettledLocks } from '../../db/settled-locks';
 import type { Services } from '../../services';
 import { NOTICES } from '../notices/send';
 import { ownerOf } from '../repairs/access';
-import { publishRepair } from '../repairs/publish';
+import { rowsAround } from '../repairs/parties';
+import { publishRepairs } from '../repairs/publish';
 import { teamMailJob } from '../team/send-mail';
 import { endRepair } from './end-repair';
 import { leaveShop } from './leave-shop';
 import { deletionMailJob } from './send-mail';
-import { rowsAround, withSettledLocks } from './settled-locks';
 import { describeStakes, erasureTimes, isUnstarted, readStakes, type Stakes } from './stakes';
 
 async function lockAccount(trx: Trx, { user, shop }: Stakes, now: Date): Promise<void> {
@@ -45,19 +46,19 @@ async function leaveRepairs({ jobs }: Services, trx: Trx, stakes: Stakes, now: D
   if (shop && shop.outcome !== 'closes') return;
   const ownerId = ownerOf(user);
   await markSideGone(trx, ownerId);
-  for (const { id, status, customerId } of repairs) {
-    if (isUnstarted({ status })) {
-      await endRepair({ trx, now }, user, { id, ownerId });
-      continue;
-    }
-    await publishRepair(trx, { id });
-    if (shop) {
-      await jobs.add(trx, deletionMailJob, { kind: 'stranded', userId: customerId, repairId: id });
-    }
+  for (const { id } of repairs.filter(isUnstarted)) {
+    await endRepair({ trx, now }, user, { id, ownerId });
+  }
+  const atShop = repairs.filter((repair) => !isUnstarted(repair));
+  await publishRepairs(trx, { ids: atShop.map(({ id }) => id) });
+  if (!shop) return;
+  for (const { id, customerId } of atShop) {
+    await jobs.add(trx, deletionMailJob, { kind: 'stranded', userId: customerId, repairId: id });
   }
 }
 
-const rowsOf = ({ user, repairs }: Stakes) => rowsAround(user.id, user.shopId, repairs);
+const rowsOf = ({ user, repairs }: Stakes) =>
+  rowsAround(repairs, { userId: user.id, shopId: user.shopId });
 
 /** All that happens at once. Erasure follows by itself. */
 export async function requestDeletion(services: Services, userId: string): Promise<Deletion> {
@@ -75,7 +76,7 @@ export async function requestDeletion(services: Services, userId: string): Promi
     },
   });
   const { users, shops } = rowsOf(done.stakes);
-  for (const feed of [...users, ...shops]) changes.announce([feed]);
+  changes.announce([...users, ...shops]);
   for (const job of [deletionMailJob, teamMailJob, NOTICES]) jobs.wake(job);
   return describeStakes(done.stakes, done.now);
 }

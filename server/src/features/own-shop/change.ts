@@ -1,13 +1,18 @@
 import type { Shop, ShopChange } from '@mendlane/domain';
 import type { Db, Trx } from '../../db/database';
+import { withSettledLocks } from '../../db/settled-locks';
+import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { surroundingsOf } from '../places/surroundings';
-import { shareShop, withShopAndCustomers } from '../repairs/share-shop';
+import { rowsAround } from '../repairs/parties';
+import { activeRepairsOf } from '../repairs/queries';
+import { shareShop } from '../repairs/share-shop';
 import { checkedCurrency, checkedPhone } from '../shops/fields';
 import { locateShop } from '../shops/locate';
 import { requireOwner } from '../shops/membership';
-import { readMembership, readVisibleShop, updateShop } from '../shops/queries';
+import { readVisibleShop, updateShop } from '../shops/queries';
 import { saveSearchColumns } from '../shops/search-columns';
+import { readUser } from '../users/queries';
 
 /** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
 async function relocate(db: Db, shop: Shop, change: ShopChange) {
@@ -43,19 +48,22 @@ async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Sho
 
 export async function changeShop(
   { db, clock, changes }: Services,
-  userId: string,
+  caller: Caller,
   id: string,
   change: ShopChange,
 ): Promise<Shop> {
   // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
-  requireOwner(await readMembership(db, userId), id);
-  const { shop, changedFeeds } = await withShopAndCustomers(db, id, async (trx) => {
-    requireOwner(await readMembership(trx, userId), id);
-    const saved = await saveChange(trx, id, change);
-    await saveSearchColumns(trx, [saved], clock());
-    return { shop: saved, changedFeeds: await shareShop(trx, saved) };
+  requireOwner(caller, id);
+  const { shop, changedFeeds } = await withSettledLocks(db, {
+    read: (trx) => activeRepairsOf(trx, { ownerId: id }),
+    rowsOf: (open) => rowsAround(open, { shopId: id }),
+    async act(trx, open) {
+      requireOwner(await readUser(trx, caller.id), id);
+      const saved = await saveChange(trx, id, change);
+      await saveSearchColumns(trx, [saved], clock());
+      return { shop: saved, changedFeeds: await shareShop(trx, saved, open) };
+    },
   });
-  // One at a time, since a busy shop's customers would not fit in one notification.
-  for (const feed of changedFeeds) changes.announce([feed]);
+  changes.announce(changedFeeds);
   return shop;
 }

@@ -33,6 +33,6 @@ export function ownShopRoutes(app: App, services: Services): void {
         response: answers({ 200: shopSchema }),
       },
     },
-    ({ params, body, caller }) => changeShop(services, caller.id, params.id, body),
+    ({ params, body, caller }) => changeShop(services, caller, params.id, body),
   );
 }

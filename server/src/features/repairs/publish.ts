@@ -7,7 +7,7 @@ import type { RepairKey } from './access';
  * locks, so positions rise in commit order. They rise by a random step, so that a database
  * restored from a backup does not reissue the positions that it lost, and knows their cursors.
  */
-const publish = (sides: Expression<boolean>) => sql`
+const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`) => sql`
   with moved as (
     update repair_sides as side
     set active = repairs.closed_at is null,
@@ -15,7 +15,7 @@ const publish = (sides: Expression<boolean>) => sql`
           select count(*) from addenda
           where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
         version = side.version + 1,
-        position = 1 + floor(random() * 1e6)::bigint + coalesce(
+        position = 1 + floor((${turn} + random()) * 1e6)::bigint + coalesce(
           (select max(position) from feed_positions where owner_id = side.owner_id), 0)
     from repairs
     where repairs.id = side.repair_id and ${sides}
@@ -25,6 +25,14 @@ const publish = (sides: Expression<boolean>) => sql`
 
 export const publishRepair = prepare((_, { id }: Placeholders<{ id: string }>) =>
   publish(sql`side.repair_id = ${id}`),
+);
+
+/** Each takes its turn, so that no two of one owner's land on the same position. */
+export const publishRepairs = prepare((_, { ids }: Placeholders<{ ids: string[] }>) =>
+  publish(
+    sql`side.repair_id = any(${ids})`,
+    sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
+  ),
 );
 
 export const publishSide = prepare((_, { id, ownerId }: Placeholders<RepairKey>) =>

@@ -3,7 +3,6 @@ import {
   estimateAnswerSchema,
   moveSchema,
   newAddendumSchema,
-  readMarkSchema,
   repairSchema,
 } from '@mendlane/domain';
 import { answers, idParams } from '../../http/schemas';
@@ -14,7 +13,6 @@ import { repairKey } from './access';
 import { addAddendum } from './add-addendum';
 import { answerEstimate } from './answer-estimate';
 import { book } from './book';
-import { markRead } from './mark-read';
 import { moveRepair } from './move';
 import { readRepairJson } from './queries';
 
@@ -79,12 +77,5 @@ export function repairRoutes(app: App, services: Services): void {
       const { created, json } = await addAddendum(services, caller, params.id, body);
       return sendJson(reply.code(created ? 201 : 200), json);
     },
-  );
-
-  app.post(
-    '/repairs/:id/read',
-    { schema: { ...oneRepair, summary: 'Mark what is new as seen', body: readMarkSchema } },
-    async ({ caller, params, body }, reply) =>
-      sendJson(reply, await markRead(services, caller, params.id, body)),
   );
 }

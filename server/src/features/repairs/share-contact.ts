@@ -1,7 +1,8 @@
 import type { User } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
-import { publishRepair } from './publish';
+import { feedsOf, rowsAround } from './parties';
+import { publishRepairs } from './publish';
 import { activeRepairsOf } from './queries';
 
 /**
@@ -12,14 +13,13 @@ export async function shareContact(trx: Trx, { id, name, phone }: User): Promise
   const active = await activeRepairsOf(trx, { ownerId: id });
   if (active.length === 0) return [];
 
-  const shops = active.map((repair) => repair.shopId);
-  const repairs = active.map((repair) => repair.id);
+  const { shops, repairs } = rowsAround(active);
   await lockRows(trx, { shops, repairs });
   await trx
     .updateTable('repairs')
     .set({ customer: { name, phone } })
     .where('id', 'in', repairs)
     .execute();
-  for (const repair of active) await publishRepair(trx, repair);
-  return [id, ...shops];
+  await publishRepairs(trx, { ids: repairs });
+  return feedsOf(active);
 }

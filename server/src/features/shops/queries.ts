@@ -27,14 +27,6 @@ export async function readVisibleShop(
   return found(await visibleShops(db, { id, ownId: viewer.shopId }));
 }
 
-export const readMembership = (db: Db, userId: string) =>
-  db
-    .selectFrom('users')
-    .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
-    .select(['users.role', 'shopStaff.shopId', 'shopStaff.role as shopRole'])
-    .where('users.id', '=', userId)
-    .executeTakeFirstOrThrow();
-
 export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise<Shop> =>
   trx.insertInto('shops').values(shop).returning(SHOP_COLUMNS).executeTakeFirstOrThrow();
 

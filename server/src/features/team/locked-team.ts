@@ -2,7 +2,7 @@ import type { Db, Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import type { Caller } from '../../http/session';
 import { requireMember, requireOwner } from '../shops/membership';
-import { readMembership } from '../shops/queries';
+import { readUser } from '../users/queries';
 
 interface TeamWrite {
   shopId: string;
@@ -27,7 +27,7 @@ export async function withLockedTeam<Result>(
   requirePlace(caller, shopId);
   return db.transaction().execute(async (trx) => {
     await lockRows(trx, { users: userId ? [userId] : undefined, shops: [shopId] });
-    requirePlace(await readMembership(trx, caller.id), shopId);
+    requirePlace(await readUser(trx, caller.id), shopId);
     return act(trx);
   });
 }

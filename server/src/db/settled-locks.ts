@@ -1,7 +1,7 @@
-import type { Db, Trx } from '../../db/database';
-import { lockRows } from '../../db/lock';
+import type { Db, Trx } from './database';
+import { lockRows } from './lock';
 
-type Rows = Required<Parameters<typeof lockRows>[1]>;
+type Rows = Parameters<typeof lockRows>[1];
 
 interface Steps<Subject, Result> {
   read: (trx: Trx) => Promise<Subject>;
@@ -29,14 +29,3 @@ export async function withSettledLocks<Subject, Result extends object>(
   });
   return result ?? withSettledLocks(db, steps);
 }
-
-/** The person, their shop, and the given repairs with both of their sides. */
-export const rowsAround = (
-  userId: string,
-  shopId: string | null,
-  repairs: { id: string; customerId: string; shopId: string }[],
-): Rows => ({
-  users: [...new Set([userId, ...repairs.map((repair) => repair.customerId)])],
-  shops: [...new Set([shopId ?? [], repairs.map((repair) => repair.shopId)].flat())],
-  repairs: repairs.map((repair) => repair.id),
-});
