@@ -10,7 +10,6 @@ import { erasureSource } from './features/deletion/erase';
 import { deletionMailJob } from './features/deletion/send-mail';
 import { noticeSource } from './features/notices/send';
 import { loadPlaces } from './features/places/load';
-import { keepTimetables } from './features/shops/renew';
 import { teamMailJob } from './features/team/send-mail';
 import { readCertificate } from './http/certificate';
 import { followRenewals } from './http/renewal';
@@ -65,10 +64,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     mailer,
   };
 
-  let stopTimetables: (() => Promise<void>) | undefined;
-
   async function disconnect() {
-    await stopTimetables?.();
     await jobs.stop();
     mailer.close?.();
     await changes.stop();
@@ -88,7 +84,6 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     jobs.workFrom(shopNoticeSource(services));
     jobs.workFrom(erasureSource(services));
     await changes.start(settings);
-    stopTimetables = await keepTimetables(services);
     const app = await buildApp(services, { certificate, webDir });
     const renewals = followRenewals(app.server, certificate, services);
     return {

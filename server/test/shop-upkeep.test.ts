@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, type Status } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { createClient } from './support/client';
 import { isEmbedded } from './support/database';
 import { useDiscovery, WORLD } from './support/discovery';
 import { move, openShop } from './support/repairs';
@@ -64,17 +65,26 @@ test('searches follow an owner’s edits at once', async () => {
 });
 
 test.skipIf(isEmbedded)(
-  'hours are caught up at start, and renewed while running',
+  'after a long stop only searches by the hour wait for timetables, which are then kept up',
   async ({ onTestFinished }) => {
-    await openShop(server);
+    const { customer } = await openShop(server);
     server.clock.advance(20 * DAY_MS);
     expect(await counts({ openNow: true })).toEqual([0, 0]);
 
     const timers = vi.spyOn(globalThis, 'setInterval');
-    const another = await server.startAnother();
-    onTestFinished(() => another.close());
+    const visitor = await server.db.transaction().execute(async (trx) => {
+      // Holds up the renewal, and no reader.
+      await sql`lock table shops in exclusive mode`.execute(trx);
+      const another = await server.startAnother();
+      onTestFinished(() => another.close());
+      const client = createClient(() => another.app, customer.token);
+      expect((await client.get('/shops')).body.items).toHaveLength(1);
+      expect((await client.get('/shops?openNow=true')).status).toBe(503);
+      return client;
+    });
     const hourly = timers.mock.calls.filter(([, delay]) => delay === HOUR_MS);
     timers.mockRestore();
+    expect((await visitor.get('/shops?openNow=true')).body.items).toHaveLength(1);
     expect(await counts({ openNow: true })).toEqual([1, 1]);
 
     server.clock.advance(20 * DAY_MS);

@@ -11,7 +11,7 @@ import type { Db } from '../../db/database';
 import { decodeCursor, toPage } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shops/queries';
-import { minuteOf, TIMETABLE_LIFE_MS } from '../shops/timetable';
+import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shops/timetable';
 import { objectJson } from './json-text';
 import { countShops, SHOPS_BY, shopsByName } from './list-queries';
 
@@ -21,9 +21,9 @@ const anyCursor = cursorAt(z.unknown());
 const rankCursor = cursorAt(z.tuple([z.int32(), z.number(), idField]));
 const nameCursor = cursorAt(z.tuple([z.string().refine((name) => !name.includes('\0')), idField]));
 
-function minuteOfList({ cursor, openNow, sort }: ShopQuery, now: Date): number {
-  if (!cursor || !(openNow || sort === 'soonest')) return minuteOf(now);
-  const [minute] = decodeCursor(anyCursor, cursor);
+function minuteOfList(query: ShopQuery, now: Date): number {
+  if (!query.cursor || !readsTimetables(query)) return minuteOf(now);
+  const [minute] = decodeCursor(anyCursor, query.cursor);
   if (Math.abs(now.getTime() - minute * MINUTE_MS) > TIMETABLE_LIFE_MS) {
     throw invalidField('cursor', 'This list is over a day old. Start again from its first page.');
   }

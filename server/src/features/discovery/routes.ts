@@ -13,16 +13,20 @@ import { answers } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
+import { keepTimetables } from '../shops/renew';
+import { readsTimetables } from '../shops/timetable';
 import { Directory } from './directory';
 import { listShops } from './list';
 import { findPins } from './pins';
 import { suggest } from './suggest';
 import { findServedTowns } from './towns';
 
-const tags = ['discovery'];
+const tags = ['Discovery'];
 
-export function discoveryRoutes(app: App, { db, clock }: Services): void {
+export function discoveryRoutes(app: App, services: Services): void {
+  const { db, clock } = services;
   const directory = new Directory(db);
+  const currentTimetables = keepTimetables(app, services);
 
   app.get(
     '/shops',
@@ -34,7 +38,10 @@ export function discoveryRoutes(app: App, { db, clock }: Services): void {
         response: answers({ 200: shopPageSchema }),
       },
     },
-    async ({ query }, reply) => sendJson(reply, await listShops(db, query, clock())),
+    async ({ query }, reply) => {
+      if (readsTimetables(query)) await currentTimetables();
+      return sendJson(reply, await listShops(db, query, clock()));
+    },
   );
 
   app.get(
@@ -47,7 +54,10 @@ export function discoveryRoutes(app: App, { db, clock }: Services): void {
         response: answers({ 200: pageOf(pinSchema) }),
       },
     },
-    async ({ query }) => ({ items: await findPins(db, directory, query, clock()), next: null }),
+    async ({ query }) => {
+      if (readsTimetables(query)) await currentTimetables();
+      return { items: await findPins(db, directory, query, clock()), next: null };
+    },
   );
 
   app.get(

@@ -6,10 +6,14 @@ import {
   MINUTE_MS,
   openRanges,
   type Schedule,
+  type ShopQuery,
 } from '@mendlane/domain';
 
 /** A timetable is renewed at this age, and reaches as far back for lists that are being paged. */
 export const TIMETABLE_LIFE_MS = DAY_MS;
+
+export const readsTimetables = ({ openNow, sort }: Pick<ShopQuery, 'openNow' | 'sort'>): boolean =>
+  openNow === true || sort === 'soonest';
 
 export const minuteOf = (instant: Date): number => Math.floor(instant.getTime() / MINUTE_MS);
 
