@@ -1,8 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { dirname } from 'node:path';
 import { dateInZone, type Status } from '@mendlane/domain';
 import { signIn, type Person } from '../../dev/accounts';
-import { fillWithSample } from '../../dev/sample/create-database';
 import { TEST_LOGINS } from '../../dev/sample/people';
+import { runProgram } from '../../scripts/run-program';
 import { createGiven } from '../support/given';
 import type { Stack } from '../support/stack';
 
@@ -41,8 +41,8 @@ async function addTroubles(stack: Stack, given: Given) {
 export async function createWorld(stack: Stack) {
   // Its jobs would otherwise act on the sample's past while that is being played.
   await stack.stopServer();
-  const secrets = { tls: stack.tls, authSecret: randomBytes(32).toString('hex') };
-  await fillWithSample(stack.database.url, secrets);
+  const tlsFolder = dirname(stack.tls.caFile);
+  await runProgram('tsx', ['test/screens/add-sample.ts', stack.database.url, tlsFolder]);
   await stack.startServer();
 
   const given = createGiven(stack);
