@@ -48,3 +48,11 @@ test('in another person’s repair, a first name and a serial are theirs', () =>
   const known = { names: ['Ada Byron'], serials: ['C02XK1JGH5'] };
   check(known, 'Ada bought C02XK1JGH5 from «Ada Byron».', false);
 });
+
+test.each([
+  ['Cracked Screen', 'Cracked screen. Replaced the cracked screen.'],
+  ['Pro Max', 'iPhone 15 Pro Max'],
+  ['Will Power', 'It will power off by itself. «Will Power» collects it.'],
+])('the name %s leaves the words of another person’s repair: %s', (name, marked) => {
+  check({ names: [name] }, marked, false);
+});

@@ -24,4 +24,6 @@ export const deletion = /* sql */ `
 
   create index on status_events (by_user_id) where by_role = 'staff';
   create index on messages (sender_id) where sender_role = 'staff';
+  create index on addenda (by_user_id);
+  create index on staff_notes (by_user_id);
 `;

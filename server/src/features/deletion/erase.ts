@@ -10,7 +10,7 @@ import { endStranded } from './end-repair';
 import { eraseAccount } from './erase-account';
 import { eraseFromRepairs } from './erase-repairs';
 import { restartFeeds } from './restart-feeds';
-import { findMentions, readIdentifiers, readReach, shopsDealtWith } from './traces';
+import { findRepairsMentioning, readIdentifiers, readReach, shopsDealtWith } from './traces';
 
 type Request = Selectable<Tables['deletionRequests']>;
 
@@ -33,7 +33,7 @@ async function erase(services: Services, request: Request): Promise<void> {
   const { id, userId, closedShopId } = request;
   const shopIds = [...request.shopIds, ...(await shopsDealtWith(db, userId))];
   // This reads all of those shops' repairs, so it is done before anything is locked.
-  const mentions = await findMentions(db, shopIds, await readIdentifiers(db, userId));
+  const mentions = await findRepairsMentioning(db, shopIds, await readIdentifiers(db, userId));
 
   const feeds = await withSettledLocks(db, {
     read: (trx) => readReach(trx, request, mentions),

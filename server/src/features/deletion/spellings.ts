@@ -12,7 +12,7 @@ const SHORTEST_NUMBER = 6;
 
 const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 const spaced = (text: string) => Array.from(text).join(GAP);
-const wordsOf = (text: string): string[] => foldText(text).match(WORDS) ?? [];
+export const wordsOf = (text: string): string[] => foldText(text).match(WORDS) ?? [];
 const whole = (pattern: string) => `(?<!${WORD_LETTER})${pattern}(?!${WORD_LETTER})`;
 
 export const runTogether = (text: string): string => wordsOf(text).join('');
@@ -57,10 +57,8 @@ export function fullNames(name: string): string[][] {
 }
 
 /** With an initial it needs its gaps, or Sam E would take "same" with him. */
-export const fullNameSpellings = (name: string): string[] =>
-  fullNames(name).map((words) =>
-    whole(words.join(words.some((word) => INITIAL.test(word)) ? '[ .,]{1,2}' : GAP)),
-  );
+export const fullNameSpelling = (words: string[]): string =>
+  whole(words.join(words.some((word) => INITIAL.test(word)) ? '[ .,]{1,2}' : GAP));
 
 /** Each part of a name but an initial, with its pattern. O'Neil is one part. */
 export const nameParts = (name: string) =>

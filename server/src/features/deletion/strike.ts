@@ -1,8 +1,10 @@
 import { foldText } from '@mendlane/domain';
 import { isEverydayWord } from './everyday-names';
+import { readsAsFullName, readsAsName, type Span } from './reads-as-name';
 import {
   emailSpellings,
-  fullNameSpellings,
+  fullNames,
+  fullNameSpelling,
   nameParts,
   phoneSpellings,
   runTogether,
@@ -18,8 +20,6 @@ export interface Identifiers {
   phones: string[];
   serials: string[];
 }
-
-type Span = [start: number, end: number];
 
 /** Finds patterns in the folded text, and gives their places in the text as it was typed. */
 function finderIn(text: string) {
@@ -37,21 +37,6 @@ function finderIn(text: string) {
       origins[index]?.[0] ?? 0,
       origins[index + match.length - 1]?.[1] ?? 0,
     ]);
-}
-
-const ADDRESSED = /\b(?:mrs?|ms|miss|dr|dear|hi|hello|thanks|ask|tell|told|call|rang),?\.? $/i;
-const ACTS = /^(?:['’]s\b| (?:called|rang|phoned|said|says|asked|wants|agreed|approved|paid)\b)/i;
-const OPENS_SENTENCE = /(?:^|[.!?:\n])[\s"“(]*$/;
-const AS_SUBJECT = /^(?:,|\s*$| (?:will|dropped|brought|collected|picked)\b)/;
-
-/** Tells "ask Will" and "Will called" from "it will" and "Will not charge". */
-function readsAsName(text: string, [start, end]: Span, deviceName: string): boolean {
-  const [before, word, after] = [text.slice(0, start), text.slice(start, end), text.slice(end)];
-  if (/^['’]t\b/.test(after) || /\b(?:the|an?|my|your|its|no) $/i.test(before)) return false;
-  if (ADDRESSED.test(before) || ACTS.test(after)) return true;
-  const namesDevice = foldText(deviceName).split(' ').includes(foldText(word));
-  if (namesDevice || !/^\p{Lu}\p{Ll}/u.test(word)) return false;
-  return !OPENS_SENTENCE.test(before) || (text !== word && AS_SUBJECT.test(after));
 }
 
 function strikeSpans(text: string, spans: Span[]): string {
@@ -77,13 +62,19 @@ export function strikerFor({ email, names, phones, serials }: Identifiers): Stri
   const parts = names.flatMap(nameParts);
   const partsThat = (everyday: boolean) =>
     parts.filter(({ word }) => isEverydayWord(word) === everyday).map(({ spelling }) => spelling);
+  const wholesThat = (everyday: boolean) =>
+    names
+      .flatMap(fullNames)
+      .filter((words) => words.some(isEverydayWord) === everyday)
+      .map(fullNameSpelling);
   const anywhere = compile([
     ...emailSpellings(email),
     ...phones.flatMap(phoneSpellings),
-    ...names.flatMap(fullNameSpellings),
+    ...wholesThat(false),
   ]);
+  const doubtfulWholes = compile(wholesThat(true));
   const plainNames = compile(partsThat(false));
-  const doubtful = compile(partsThat(true));
+  const doubtfulParts = compile(partsThat(true));
   const codes = serials.map((serial) => ({ serial, code: runTogether(serial) }));
 
   // A person may have had a thousand devices, and a pattern for each is too slow.
@@ -95,10 +86,17 @@ export function strikerFor({ email, names, phones, serials }: Identifiers): Stri
 
   return (text, { tookPart, deviceName }) => {
     const find = finderIn(text);
-    const spans = anywhere.flatMap(find);
+    const spans = [
+      ...anywhere.flatMap(find),
+      ...doubtfulWholes
+        .flatMap(find)
+        .filter((span) => tookPart || readsAsFullName(text, span, deviceName)),
+    ];
     if (tookPart) {
       spans.push(...[...plainNames, ...serialsIn(text)].flatMap(find));
-      spans.push(...doubtful.flatMap(find).filter((span) => readsAsName(text, span, deviceName)));
+      spans.push(
+        ...doubtfulParts.flatMap(find).filter((span) => readsAsName(text, span, deviceName)),
+      );
     }
     return strikeSpans(text, spans);
   };

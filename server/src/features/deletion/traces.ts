@@ -13,6 +13,8 @@ const writings = (userId: string) => sql`
     where by_user_id = ${userId} and repair_id in (select id from (${ownRepairs(userId)}) as own)
   union select repair_id, sender_name from messages
     where sender_id = ${userId} and sender_role = 'staff'
+  union select repair_id, sender_name from messages
+    where sender_id = ${userId} and repair_id in (select id from (${ownRepairs(userId)}) as own)
   union select repair_id, by_name from addenda where by_user_id = ${userId}
   union select repair_id, by_name from staff_notes where by_user_id = ${userId}`;
 
@@ -49,7 +51,7 @@ const squeezed = (text: string) =>
   sql`regexp_replace(lower(normalize(${sql.ref(text)}, nfkd)), ${SEPARATORS}, '', 'g')`;
 
 /** A rough search of the shops' other repairs, for text like "Ada Byron will collect it". */
-export async function findMentions(db: Db, shopIds: string[], known: Identifiers) {
+export async function findRepairsMentioning(db: Db, shopIds: string[], known: Identifiers) {
   const needles = [
     known.email,
     ...known.phones.map((phone) => phoneParts(phone).local),
