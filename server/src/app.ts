@@ -18,7 +18,7 @@ import { Refusal } from './http/refusal';
 import { requireSessions } from './http/session';
 import type { App, Reply, Request } from './http/types';
 import { answerUnreadable } from './http/unrouted';
-import { serveWebApp } from './http/web-app';
+import { webApp } from './http/web-app';
 import { ROUTES } from './routes';
 import type { Services } from './services';
 
@@ -70,9 +70,9 @@ export async function buildApp(
   });
 
   acceptJsonOnly(app);
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   requireSessions(app, (token) => identify(services, token));
-  if (webDir) await serveWebApp(app, webDir);
+  if (webDir) await app.register(webApp, { root: webDir });
 
   await app.register(compress, {
     encodings: ['gzip'],

@@ -14,11 +14,11 @@ beforeAll(async () => {
   [scene, elsewhere] = await Promise.all([setScene(server), openShop(server)]);
 });
 
-/** Every row that people make, as text. The bundled places are left out for their size. */
+/** Every row that people make, as text. Left out: the bundled places, and mail that leaves by itself. */
 async function readRows() {
   const { rows: tables } = await sql<{ name: string }>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'notices')`.execute(
+    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'notices', 'shop_notices')`.execute(
     server.db,
   );
   const selects = tables.map(

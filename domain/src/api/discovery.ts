@@ -1,19 +1,25 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { countryField, deviceKindField, latField, lngField, queryNumber } from './fields';
+import {
+  countryField,
+  deviceKindField,
+  latField,
+  lngField,
+  queryNumber,
+  queryPosition,
+  wholePosition,
+} from './fields';
 import { pageOf, pageQuerySchema } from './paging';
 import { placeQuerySchema, placeSchema } from './place';
-import { shopSchema, wholePosition } from './shop';
+import { shopSchema } from './shop';
 
 export const SHOP_SORTS = ['nearest', 'soonest', 'quickest'] as const;
 export type ShopSort = (typeof SHOP_SORTS)[number];
 
-const origin = { lat: queryNumber(latField).optional(), lng: queryNumber(lngField).optional() };
-
 const WITHIN_PROBLEM = `A distance is above 0 and at most ${LIMITS.searchKm} km.`;
 
 const shopFiltersSchema = z.object({
-  ...origin,
+  ...queryPosition,
   kind: deviceKindField.optional(),
   openNow: z.stringbool().optional(),
   openWeekends: z.stringbool().optional(),
@@ -73,7 +79,7 @@ export const pinSchema = z.object({
 });
 export type Pin = z.infer<typeof pinSchema>;
 
-export const suggestionQuerySchema = placeQuerySchema.extend(origin).check(wholePosition);
+export const suggestionQuerySchema = placeQuerySchema.extend(queryPosition).check(wholePosition);
 export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 
 export const suggestionsSchema = z.object({
@@ -84,7 +90,7 @@ export const suggestionsSchema = z.object({
 export type Suggestions = z.infer<typeof suggestionsSchema>;
 
 export const servedTownQuerySchema = z
-  .object({ ...origin, country: countryField.optional() })
+  .object({ ...queryPosition, country: countryField.optional() })
   .check(wholePosition);
 export type ServedTownQuery = z.infer<typeof servedTownQuerySchema>;
 

@@ -76,3 +76,13 @@ export const queryNumber = <Field extends z.ZodType<number>>(field: Field) =>
     (value) => (typeof value === 'string' && value.trim() ? Number(value) : value),
     field,
   );
+
+export const queryPosition = {
+  lat: queryNumber(latField).optional(),
+  lng: queryNumber(lngField).optional(),
+};
+
+export const wholePosition = z.refine<{ lat?: number; lng?: number }>(
+  ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+  { path: ['lat'], error: 'Give lat and lng together.' },
+);

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { latField, lngField, queryNumber } from './fields';
+import { latField, lngField, queryPosition, wholePosition } from './fields';
 import { placeSchema } from './place';
-import { shopFieldsSchema, wholePosition } from './shop';
+import { shopFieldsSchema } from './shop';
 
 export const geocodeQuerySchema = shopFieldsSchema
   .pick({ addressText: true, country: true })
-  .extend({ lat: queryNumber(latField).optional(), lng: queryNumber(lngField).optional() })
+  .extend(queryPosition)
   .check(wholePosition);
 export type GeocodeQuery = z.infer<typeof geocodeQuerySchema>;
 

@@ -11,6 +11,7 @@ import {
   optionalText,
   phoneField,
   requiredLine,
+  wholePosition,
 } from './fields';
 import {
   closureSchema,
@@ -78,11 +79,6 @@ export const shopFieldsSchema = z.object({
   warrantyDays: warrantyDaysField.optional(),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
 });
-
-export const wholePosition = z.refine<{ lat?: number; lng?: number }>(
-  ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-  { path: ['lat'], error: 'Give lat and lng together.' },
-);
 
 export const newShopSchema = shopFieldsSchema.check(wholePosition);
 export type NewShop = z.infer<typeof newShopSchema>;

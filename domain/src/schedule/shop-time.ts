@@ -36,6 +36,10 @@ const toDateText = (utc: number): string => new Date(utc).toISOString().slice(0,
 export const dateInZone = (instant: Date, zone: string): string =>
   toDateText(instant.getTime() + zoneOffset(instant.getTime(), zone));
 
+/** The time, as HH:mm, that a zone's clocks show at an instant. */
+export const timeInZone = (instant: Date, zone: string): string =>
+  new Date(instant.getTime() + zoneOffset(instant.getTime(), zone)).toISOString().slice(11, 16);
+
 export const addDaysToDate = (date: string, days: number): string =>
   toDateText(Date.parse(date) + days * DAY_MS);
 

@@ -16,6 +16,13 @@ export function jsonObject<Shape>(
   return sql`(select row_to_json(fields) from (select ${sql.join(columns)}) as fields)`;
 }
 
+/** The fields of both objects, as JSON text. The first may be null, and neither may be empty. */
+export const mergedJsonText = (
+  first: Expression<unknown>,
+  second: Expression<unknown>,
+): RawBuilder<string> =>
+  sql`coalesce(left(${jsonText(first)}, -1) || ',', '{') || right(${jsonText(second)}, -1)`;
+
 /** A timestamp column as `Date.toISOString` writes it. */
 export const isoInstant = (column: string): RawBuilder<string> =>
   sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -8,3 +8,8 @@ export const answers = <Answers extends Record<number, z.ZodType>>(byStatus: Ans
   ...byStatus,
   default: errorBodySchema,
 });
+
+export const fileAnswers = (type: string, description: string) => ({
+  ...answers({}),
+  200: { description, content: { [type]: { schema: z.unknown() } } },
+});

@@ -17,6 +17,10 @@ export interface Letter {
   footnote: string;
 }
 
+/** Leaves out those with no value. */
+export const knownFacts = (byLabel: Record<string, string | null>): Required<Letter>['facts'] =>
+  Object.entries(byLabel).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+
 const letterText = ({ heading, body, quotes = [], code, facts = [], button, footnote }: Letter) =>
   [
     heading,

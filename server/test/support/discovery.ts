@@ -34,6 +34,7 @@ const USUAL: Omit<Shop, 'id'> = {
   collectedCount: 0,
   measuredTurnaroundHours: null,
   approved: true,
+  suspended: false,
 };
 
 const idOf = (at: number) => `00000000-0000-4000-8000-${String(at).padStart(12, '0')}`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const SEED = 8;
+const SEED = 8;
 
 /** JSON text, since some of these cannot be held in a JavaScript value. */
 export interface BadValue {

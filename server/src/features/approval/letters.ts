@@ -1,5 +1,5 @@
 import { formatPhone } from '@mendlane/domain';
-import type { Letter } from '../../mail/letter';
+import { knownFacts, type Letter } from '../../mail/letter';
 import { supportAddress } from '../../mail/support';
 import type { Settings } from '../../settings';
 import type { OwnedShop, ShopNotice } from './queries';
@@ -19,14 +19,14 @@ export const LETTERS: Record<ShopNotice['kind'], (shop: OwnedShop, settings: Set
       subject: `New shop to review · ${shop.name}`,
       heading: 'A new shop is waiting',
       body: `Customers can’t see it until you approve it in the database console: update shops set approved = true where id = '${shop.id}';`,
-      facts: Object.entries({
+      facts: knownFacts({
         Shop: shop.name,
         Address: shop.addressText,
         Country: shop.country,
         Phone: shop.phone && formatPhone(shop.phone),
         Owner: shop.ownerName,
         'E-mail': shop.ownerEmail,
-      }).flatMap(([label, value]) => (value ? [{ label, value }] : [])),
+      }),
       footnote:
         'The details are as the owner typed them; only the e-mail address is verified. They are told as soon as you approve.',
     }),

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SIGN_IN } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
+import { prepareLookup } from '../../db/lookup';
+import type { Placeholders } from '../../db/prepare';
 import { Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
@@ -15,14 +16,16 @@ const NOTE_USE_EVERY_MS = 5 * MINUTE_MS;
 export const hashToken = (token: string) => createHash('sha256').update(token).digest();
 export const idleCutoff = (now: Date) => new Date(now.getTime() - SIGN_IN.idleSessionDays * DAY_MS);
 
-const findSession = prepare((db, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
-    .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where((eb) => eb.not(isLocked)),
+const findSession = prepareLookup(
+  { tokenHash: 'bytea' },
+  (db, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
+      .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash)
+      .where((eb) => eb.not(isLocked)),
 );
 
 /** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */

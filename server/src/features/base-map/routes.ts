@@ -17,7 +17,7 @@ export function baseMapRoutes(app: App, { dataDir }: Services): void {
       config: { public: true },
       schema: {
         summary: 'Read a tile of the browser’s base map: water, borders and place names',
-        tags: ['places'],
+        tags: ['Places'],
         params: tileAddressSchema,
         response: answers({ 200: mapTileSchema }),
       },

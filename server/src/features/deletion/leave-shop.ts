@@ -1,5 +1,6 @@
 import type { Trx } from '../../db/database';
 import type { Services } from '../../services';
+import { setShopRole } from '../team/queries';
 import { teamMailJob } from '../team/send-mail';
 import type { Stakes } from './stakes';
 
@@ -24,11 +25,7 @@ export async function leaveShop(
   if (shop.outcome === 'closes') await closeShop(trx, shop.id, clock());
   if (shop.outcome === 'passes') {
     const userId = shop.heir.id;
-    await trx
-      .updateTable('shopStaff')
-      .set({ role: 'owner' })
-      .where('userId', '=', userId)
-      .execute();
+    await setShopRole(trx, userId, 'owner');
     await jobs.add(trx, teamMailJob, { kind: 'owner', shopId: shop.id, userId });
   }
 }

@@ -1,16 +1,16 @@
 import { deviceName, ERASURE, formatPhone } from '@mendlane/domain';
-import type { Letter } from '../../mail/letter';
+import { knownFacts, type Letter } from '../../mail/letter';
 import type { OpenRepair } from './stakes';
 
 const collectionFacts = ({ device, reference, shop, pickupCode }: OpenRepair) =>
-  Object.entries({
+  knownFacts({
     Device: deviceName(device),
     'Pickup code': pickupCode,
     Reference: reference,
     Shop: shop.name,
     Address: shop.addressText,
     Phone: shop.phone && formatPhone(shop.phone),
-  }).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+  });
 
 interface Confirmation {
   to: string;

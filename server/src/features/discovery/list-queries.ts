@@ -11,6 +11,8 @@ type Shape = Pick<ShopFilters, 'kind' | 'openNow' | 'openWeekends'> & { bounded:
 interface Search extends Point {
   chord: number;
   minute: number;
+  /** Whether to count the matches within the chord. */
+  counted: boolean;
 }
 
 interface After {
@@ -36,45 +38,54 @@ function conditions({ kind, openNow, openWeekends, bounded }: Shape, search: Pla
   return sql.join(all, sql` and `);
 }
 
-/** A statement for each shape, built when it is first asked for. */
-function prepareByShape<Params extends Search, Row>(
-  build: (matches: RawBuilder<unknown>, params: Placeholders<Params>) => RawBuilder<Row>,
-) {
-  const statements = new Map<string, (db: Db, params: Params) => Promise<Row[]>>();
-  return (db: Db, shape: Shape, params: Params) => {
-    const key = [shape.kind, shape.openNow, shape.openWeekends, shape.bounded].join();
-    const statement =
-      statements.get(key) ??
-      prepare<Params, Row>((_, values) => build(conditions(shape, values), values));
-    statements.set(key, statement);
-    return statement(db, params);
-  };
-}
-
-export const countShops = prepareByShape<Search, { count: number }>(
-  (matches) => sql`
-    select count(*)::integer as count
-    from (select from shops where ${matches} limit ${sql.lit(LIMITS.nearbyCount)}) as matching`,
-);
+/** Postgres counts once for all of a page's rows, which spares the count a round trip. */
+const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
+  case when ${search.counted} then (
+    select count(*)::integer from (
+      select from shops where ${conditions({ ...shape, bounded: true }, search)}
+      limit ${sql.lit(LIMITS.nearbyCount)}
+    ) as matching
+  ) end`;
 
 interface Listed {
   /** What the list is ordered by, from which the next page goes on. */
   place: unknown;
   json: string;
+  nearby: number | null;
 }
 
-export const shopsByName = prepareByShape<AfterName, Listed>(
-  (matches, { name, id, count }) => sql`
-    select json_build_array(lower(name), id) as place, ${shopJson} as json from shops
+type Parts = Record<'matches' | 'columns', RawBuilder<unknown>>;
+
+/** A statement for each shape, built when it is first asked for. */
+function prepareByShape<Params extends Search>(
+  build: (parts: Parts, params: Placeholders<Params>) => RawBuilder<Listed>,
+) {
+  const prepareFor = (shape: Shape) =>
+    prepare<Params, Listed>((_, values) => {
+      const columns = sql`${shopJson} as json, ${nearbyCount(shape, values)} as nearby`;
+      return build({ matches: conditions(shape, values), columns }, values);
+    });
+  const statements = new Map<string, ReturnType<typeof prepareFor>>();
+  return (db: Db, shape: Shape, params: Params) => {
+    const key = [shape.kind, shape.openNow, shape.openWeekends, shape.bounded].join();
+    const statement = statements.get(key) ?? prepareFor(shape);
+    statements.set(key, statement);
+    return statement(db, params);
+  };
+}
+
+export const shopsByName = prepareByShape<AfterName>(
+  ({ matches, columns }, { name, id, count }) => sql`
+    select json_build_array(lower(name), id) as place, ${columns} from shops
     where ${matches} and (lower(name), id) > (${name}, ${id})
     order by lower(name), id limit ${count}`,
 );
 
 // The index orders by distance alone, so the inner query takes whole ties for the outer to cut.
 // A limit that it could see would make Postgres plan each call anew, which takes longer than the call.
-const nearest = prepareByShape<AfterRank, Listed>(
-  (matches, after) => sql`
-    select json_build_array(0, distance, id) as place, ${shopJson} as json
+const nearest = prepareByShape<AfterRank>(
+  ({ matches, columns }, after) => sql`
+    select json_build_array(0, distance, id) as place, ${columns}
     from (
       select *, ${chordFrom(after)} as distance from shops
       where ${matches} and (${chordFrom(after)}, id) > (${after.distance}, ${after.id})
@@ -86,9 +97,9 @@ const nearest = prepareByShape<AfterRank, Listed>(
 const UNKNOWN_RANK = sql.lit(2 ** 31 - 1);
 
 const rankedBy = (rankOf: (search: Placeholders<Search>) => RawBuilder<unknown>) =>
-  prepareByShape<AfterRank, Listed>(
-    (matches, after) => sql`
-      select json_build_array(rank, distance, id) as place, ${shopJson} as json
+  prepareByShape<AfterRank>(
+    ({ matches, columns }, after) => sql`
+      select json_build_array(rank, distance, id) as place, ${columns}
       from (
         select * from (
           select coalesce(${rankOf(after)}, ${UNKNOWN_RANK}) as rank, ${chordFrom(after)} as distance, id

@@ -13,7 +13,7 @@ import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shops/queries';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shops/timetable';
 import { objectJson } from './json-text';
-import { countShops, SHOPS_BY, shopsByName } from './list-queries';
+import { SHOPS_BY, shopsByName } from './list-queries';
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
 const cursorAt = <Place extends z.ZodType>(place: Place) => z.tuple([z.int32().positive(), place]);
@@ -30,15 +30,11 @@ function minuteOfList(query: ShopQuery, now: Date): number {
   return minute;
 }
 
-function searchWithin(km: number | undefined, query: ShopQuery, minute: number) {
-  const { lat = 0, lng = 0 } = query;
-  const chord = 2 * Math.sin((km ?? 0) / EARTH_RADIUS_KM / 2);
-  return { shape: { ...query, bounded: km !== undefined }, search: { lat, lng, chord, minute } };
-}
-
-async function readRows(db: Db, query: ShopQuery, minute: number) {
-  const { cursor, sort = 'nearest' } = query;
-  const { shape, search } = searchWithin(reachKm(query), query, minute);
+async function readRows(db: Db, query: ShopQuery, minute: number, counted: boolean) {
+  const { cursor, sort = 'nearest', lat = 0, lng = 0, withinKm = LIMITS.nearbyKm } = query;
+  const shape = { ...query, bounded: reachKm(query) !== undefined };
+  const chord = 2 * Math.sin(withinKm / EARTH_RADIUS_KM / 2);
+  const search = { lat, lng, chord, minute, counted };
   const count = query.limit + 1;
   if (query.lat === undefined) {
     const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
@@ -48,20 +44,12 @@ async function readRows(db: Db, query: ShopQuery, minute: number) {
   return SHOPS_BY[sort](db, shape, { ...search, rank, distance, id, count });
 }
 
-async function countNearby(db: Db, query: ShopQuery, minute: number) {
-  if (query.cursor || query.lat === undefined) return undefined;
-  const { shape, search } = searchWithin(query.withinKm ?? LIMITS.nearbyKm, query, minute);
-  const [nearby] = await countShops(db, shape, search);
-  return nearby?.count;
-}
-
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
 export async function listShops(db: Db, query: ShopQuery, now: Date): Promise<string> {
   const minute = minuteOfList(query, now);
-  const [rows, nearby] = await Promise.all([
-    readRows(db, query, minute),
-    countNearby(db, query, minute),
-  ]);
+  const counted = !query.cursor && query.lat !== undefined;
+  const rows = await readRows(db, query, minute, counted);
+  const nearby = counted ? (rows[0]?.nearby ?? 0) : undefined;
   const { items, next } = toPage(rows, query.limit, ({ place }) => [minute, place]);
   return objectJson('items', items, { next, nearby });
 }

@@ -1,12 +1,10 @@
-import * as z from 'zod';
-import { answers } from '../../http/schemas';
+import { fileAnswers } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { streamArchive } from './archive';
 
 const type = 'application/zip';
-const zipFile = { description: 'A ZIP file', content: { [type]: { schema: z.unknown() } } };
 
 export function exportRoutes(app: App, services: Services): void {
   app.get(
@@ -16,7 +14,7 @@ export function exportRoutes(app: App, services: Services): void {
       schema: {
         summary: 'Download everything kept about the caller',
         tags: ['Profile'],
-        response: { ...answers({}), 200: zipFile },
+        response: fileAnswers(type, 'A ZIP file'),
       },
     },
     async ({ caller }, reply) => {

@@ -1,16 +1,18 @@
 import { sql, type Expression } from 'kysely';
+import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { latestMessages } from '../messages/queries';
 import { visibleRepairs } from '../repairs/access';
 import { repairJson } from '../repairs/projection';
 
 /** Where a feed stands, and whether it ever stood at `position`. */
-export const findHead = prepare(
+export const findHead = prepareLookup(
+  { ownerId: 'uuid', position: 'bigint' },
   (_, { ownerId, position }: Placeholders<{ ownerId: string; position: string }>) =>
     sql<{ head: string; known: boolean }>`
       select
         coalesce((select max(position) from feed_positions where owner_id = ${ownerId}), 0) as head,
-        ${position}::bigint = 0 or exists (
+        ${position} = 0 or exists (
           select from feed_positions where owner_id = ${ownerId} and position = ${position}
         ) as known`,
 );

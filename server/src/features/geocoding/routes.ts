@@ -11,7 +11,7 @@ export function geocodingRoutes(app: App, { db }: Services): void {
     {
       schema: {
         summary: 'See where an address would place a shop, as staff',
-        tags: ['places'],
+        tags: ['Places'],
         querystring: geocodeQuerySchema,
         response: answers({ 200: geocodingSchema }),
       },

@@ -1,6 +1,6 @@
 import { unansweredAt } from '@mendlane/domain';
 import type { Mail } from '../../mail/delivery';
-import { composeLetter } from '../../mail/letter';
+import { composeLetter, knownFacts } from '../../mail/letter';
 import type { Services } from '../../services';
 import { eventWording } from './event-wording';
 import {
@@ -82,9 +82,7 @@ function toMail(publicUrl: string, { notice, repair }: Due, wording: Wording): M
     // The dot is not ASCII, so the whole subject is encoded, and a typed "=?…?=" stays as typed.
     subject: `${words.heading}: ${device} · ${repair.reference}`,
     eyebrow: other,
-    facts: Object.entries({ ...facts, Device: device, Reference: repair.reference }).flatMap(
-      ([label, value]) => (value ? [{ label, value }] : []),
-    ),
+    facts: knownFacts({ ...facts, Device: device, Reference: repair.reference }),
     button: { label: button, url: link.href },
     footnote: `You get this because ${reason}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.`,
   });

@@ -1,4 +1,4 @@
-import { deviceName, formatPhone, zoneOffset } from '@mendlane/domain';
+import { dateInZone, deviceName, formatPhone, timeInZone } from '@mendlane/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Mail } from '../../mail/delivery';
@@ -15,11 +15,8 @@ export type Wording = Pick<Letter, 'heading' | 'body' | 'quotes' | 'code'> &
 
 export const formatDay = (date: string): string => format(parseISO(date), 'EEE d MMM yyyy');
 
-export function formatSlot({ shop }: AddressedRepair, slot: Date): string {
-  const utc = slot.getTime();
-  const wall = new Date(utc + zoneOffset(utc, shop.timezone)).toISOString();
-  return `${formatDay(wall.slice(0, 10))}, ${wall.slice(11, 16)} shop time`;
-}
+export const formatSlot = ({ shop: { timezone } }: AddressedRepair, slot: Date): string =>
+  `${formatDay(dateInZone(slot, timezone))}, ${timeInZone(slot, timezone)} shop time`;
 
 export const formatAmount = ({ currency }: AddressedRepair, minor: number | null): string | null =>
   minor === null ? null : moneyIn(currency)(minor);

@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 import { changeShop } from './change';
 import { createShop } from './create';
 
-const tags = ['shops'];
+const tags = ['Shops'];
 
 export function ownShopRoutes(app: App, services: Services): void {
   app.post(

@@ -1,4 +1,4 @@
-import { dateInZone, zoneOffset, type Repair } from '@mendlane/domain';
+import { dateInZone, timeInZone, type Repair } from '@mendlane/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -7,9 +7,8 @@ import { parseISO } from 'date-fns/parseISO';
 export const formatDate = (date: string): string => format(parseISO(date), 'd MMM yyyy');
 
 export function formatMoment(instant: string, zone: string): string {
-  const utc = Date.parse(instant);
-  const wall = new Date(utc + zoneOffset(utc, zone)).toISOString();
-  return `${formatDate(wall.slice(0, 10))}, ${wall.slice(11, 16)}`;
+  const at = new Date(instant);
+  return `${formatDate(dateInZone(at, zone))}, ${timeInZone(at, zone)}`;
 }
 
 export const closingDay = ({ closedAt, updatedAt, shop }: Repair): string =>

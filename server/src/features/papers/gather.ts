@@ -1,19 +1,20 @@
-import { isClosed, photoPathOf, repairSchema } from '@mendlane/domain';
+import { isClosed, photoPathOf } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Paper } from '../../pdf/paper';
 import { repairKey } from '../repairs/access';
-import { readRepairJson } from '../repairs/queries';
+import { readRepair } from '../repairs/queries';
+import { readUser } from '../users/queries';
 import { deviceHistoryPaper } from './device-history';
-import { collectedRepairs, nameOfUser, savedDevice, thumbnails, wholeThread } from './queries';
+import { collectedRepairs, savedDevice, thumbnails, wholeThread } from './queries';
 import { recordPaper } from './record';
 
 const NO_RECORD_YET = 'This repair is still open. Its record can be exported once it has closed.';
 
 export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<Paper> {
   const key = repairKey(caller, id);
-  const repair = repairSchema.parse(JSON.parse(await readRepairJson(db, key)));
+  const repair = await readRepair(db, key);
   if (!isClosed(repair.status))
     throw new Refusal('repair_open', { repair, message: NO_RECORD_YET });
   const photos = await thumbnails(db, key);
@@ -24,6 +25,6 @@ export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<
 export async function gatherDeviceHistory(db: Db, caller: Caller, id: string): Promise<Paper> {
   const repairs = await collectedRepairs(db, caller.id, id);
   const device = repairs[0]?.device ?? found(await savedDevice(db, { id, ownerId: caller.id }));
-  const owner = found(await nameOfUser(db, { id: caller.id }));
+  const owner = await readUser(db, caller.id);
   return deviceHistoryPaper(device, owner.name, repairs);
 }

@@ -55,7 +55,3 @@ export const savedDevice = prepare(
       .where('id', '=', id)
       .where('ownerId', '=', ownerId),
 );
-
-export const nameOfUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
-  db.selectFrom('users').select('name').where('id', '=', id),
-);

@@ -1,5 +1,4 @@
-import * as z from 'zod';
-import { answers, idParams } from '../../http/schemas';
+import { fileAnswers, idParams } from '../../http/schemas';
 import type { App } from '../../http/types';
 import { openFonts } from '../../pdf/fonts';
 import { renderPdf } from '../../pdf/render';
@@ -13,10 +12,7 @@ const describe = (summary: string) => ({
     summary,
     tags: ['Records'],
     params: idParams,
-    response: {
-      ...answers({}),
-      200: { description: 'A PDF', content: { [PDF]: { schema: z.unknown() } } },
-    },
+    response: fileAnswers(PDF, 'A PDF'),
   },
 });
 

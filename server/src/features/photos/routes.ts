@@ -1,7 +1,6 @@
 import { photoPathOf, photoQuerySchema, uploadedPhotoSchema } from '@mendlane/domain';
-import * as z from 'zod';
 import { found } from '../../http/refusal';
-import { answers, idParams } from '../../http/schemas';
+import { answers, fileAnswers, idParams } from '../../http/schemas';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { ownerOf } from '../repairs/access';
@@ -49,10 +48,7 @@ export function photoRoutes(app: App, services: Services): void {
         tags,
         params: idParams,
         querystring: photoQuerySchema,
-        response: {
-          ...answers({}),
-          200: { description: 'A JPEG', content: { [JPEG]: { schema: z.unknown() } } },
-        },
+        response: fileAnswers(JPEG, 'A JPEG'),
       },
     },
     async ({ caller, params, query }, reply) => {

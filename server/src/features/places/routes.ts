@@ -10,7 +10,7 @@ export function placeRoutes(app: App, { db }: Services): void {
     {
       schema: {
         summary: 'Suggest towns and postcodes for typed text, best first',
-        tags: ['places'],
+        tags: ['Places'],
         querystring: placeQuerySchema,
         response: answers({ 200: pageOf(placeSchema) }),
       },

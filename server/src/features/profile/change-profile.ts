@@ -1,24 +1,18 @@
-import { parsePhone, type User, type UserChange } from '@mendlane/domain';
+import type { User, UserChange } from '@mendlane/domain';
 import { lockRows } from '../../db/lock';
-import { invalidField, refuseField } from '../../http/refusal';
+import { refuseField } from '../../http/refusal';
 import type { Services } from '../../services';
 import { hasRepairs } from '../repairs/queries';
 import { shareContact } from '../repairs/share-contact';
+import { checkedPhone } from '../shops/fields';
 import { readUser } from '../users/queries';
-
-function readPhone({ phone, country }: UserChange) {
-  if (!phone) return phone;
-  const parsed = parsePhone(phone, country);
-  if (!parsed.ok) throw invalidField('phone', parsed.problem);
-  return parsed.value;
-}
 
 export async function changeProfile(
   { db, changes }: Services,
   id: string,
   change: UserChange,
 ): Promise<User> {
-  const wanted = { ...change, phone: readPhone(change) };
+  const wanted = { ...change, phone: checkedPhone(change.phone, change.country) };
 
   const { user, changedFeeds } = await db.transaction().execute(async (trx) => {
     await lockRows(trx, { users: [id] });

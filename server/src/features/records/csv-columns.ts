@@ -1,11 +1,12 @@
 import {
   CHARGE_KIND_LABELS,
+  dateInZone,
   DEVICE_KIND_LABELS,
   editableMoney,
   OUTCOME_LABELS,
   STATUS_LABELS,
+  timeInZone,
   totalOf,
-  zoneOffset,
   type ChargeLine,
 } from '@mendlane/domain';
 import type { RepairFacts } from '../repairs/projection';
@@ -14,9 +15,8 @@ type Cell = string | number | null | undefined;
 
 /** Like 2027-03-01 09:30, which spreadsheets read as a date in every locale. */
 function shopTime({ shop }: RepairFacts, at: string): string {
-  const instant = Date.parse(at);
-  const wall = new Date(instant + zoneOffset(instant, shop.timezone));
-  return wall.toISOString().slice(0, 16).replace('T', ' ');
+  const instant = new Date(at);
+  return `${dateInZone(instant, shop.timezone)} ${timeInZone(instant, shop.timezone)}`;
 }
 
 const amount = ({ currency }: RepairFacts, minor: number | null): string =>

@@ -1,6 +1,5 @@
 import { pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
-import * as z from 'zod';
-import { answers } from '../../http/schemas';
+import { answers, fileAnswers } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
@@ -10,7 +9,6 @@ import { streamRecordsCsv } from './csv';
 import { searchRecordsJson } from './search';
 
 const tags = ['Records'];
-const csvFile = { description: 'A CSV file', content: { 'text/csv': { schema: z.unknown() } } };
 
 export function recordRoutes(app: App, services: Services): void {
   app.get(
@@ -34,10 +32,10 @@ export function recordRoutes(app: App, services: Services): void {
       schema: {
         summary: 'Export every closed repair as CSV',
         tags,
-        response: { ...answers({}), 200: csvFile },
+        response: fileAnswers('text/csv', 'A CSV file'),
       },
     },
-    async ({ caller, log }, reply) => {
+    async ({ caller }, reply) => {
       const content = await streamRecordsCsv(services.db, ownerOf(caller));
       const type = 'text/csv; charset=utf-8';
       return sendDownload(reply, { type, fileName: 'mendlane-records.csv', content });

@@ -3,7 +3,6 @@ import {
   dateInZone,
   instantInZone,
   recordSearchText,
-  repairSchema,
   ROLES,
   type Repair,
   type SearchedRecord,
@@ -11,7 +10,7 @@ import {
 import type { Trx } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { RepairKey } from './access';
-import { readRepairJson } from './queries';
+import { readRepair } from './queries';
 
 export type IndexedRecord = SearchedRecord &
   Pick<Repair, 'id' | 'customerId' | 'shopId' | 'status' | 'closedAt' | 'warrantyUntil'>;
@@ -47,7 +46,7 @@ const wordColumns = (text: string) =>
     : { words: '', longWords: text };
 
 export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
-  await indexRecords(trx, [repairSchema.parse(JSON.parse(await readRepairJson(trx, key)))]);
+  await indexRecords(trx, [await readRepair(trx, key)]);
 }
 
 /** Lists closed repairs among both sides' records. Called again, it rewrites their words. */

@@ -1,6 +1,6 @@
 import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
 import { sql } from 'kysely';
-import { isoInstant, jsonObject, jsonText } from '../../db/json';
+import { isoInstant, jsonObject, mergedJsonText } from '../../db/json';
 
 const event = jsonObject<StatusEvent>({
   id: 'event.id',
@@ -109,20 +109,22 @@ const seen = jsonObject<Repair['seen']>({
   addenda: 'side.seenAddenda',
 });
 
-type Without<Key extends keyof Repair> = Omit<Repair, Key>;
+const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes'>>({
+  ...facts,
+  seen,
+  events: 'timeline.events',
+  unread: 'timeline.unread',
+});
 
-const forBothSides = { ...facts, seen, events: 'timeline.events', unread: 'timeline.unread' };
+const forOneSide = sql`case
+  when side.role = 'staff' then ${jsonObject<Pick<Repair, 'staffNotes'>>({ staffNotes })}
+  when repairs.pickup_code is not null
+  then ${jsonObject<Pick<Repair, 'pickupCode'>>({ pickupCode: 'repairs.pickupCode' })}
+end`;
 
 /** A row of `visibleRepairs` as its side may see it. Every answer that holds a repair uses this. */
-export const repairJson = jsonText(sql`
-  select case
-    when side.role = 'staff'
-    then ${jsonObject<Without<'pickupCode'>>({ ...forBothSides, staffNotes })}
-    when repairs.pickup_code is not null
-    then ${jsonObject<Without<'staffNotes'>>({ ...forBothSides, pickupCode: 'repairs.pickupCode' })}
-    else ${jsonObject<Without<'pickupCode' | 'staffNotes'>>(forBothSides)}
-  end
-  from (${timeline}) as timeline`);
+export const repairJson = sql<string>`(
+  select ${mergedJsonText(forOneSide, forBothSides)} from (${timeline}) as timeline)`;
 
 export type RepairFacts = Pick<Repair, keyof typeof facts> & { closingNote: string | null };
 

@@ -1,21 +1,26 @@
-import { repairSchema, type RefusalCode } from '@mendlane/domain';
+import { repairSchema, type RefusalCode, type Repair } from '@mendlane/domain';
 import type { Db } from '../../db/database';
+import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import { ownerOf, visibleRepair, visibleRepairs, type RepairKey } from './access';
 import { repairJson } from './projection';
 
-export const findRepairJson = prepare((db, key: Placeholders<RepairKey>) =>
-  visibleRepair(db, key).select(repairJson.as('json')),
+export const findRepairJson = prepareLookup(
+  { id: 'uuid', ownerId: 'uuid' },
+  (db, key: Placeholders<RepairKey>) => visibleRepair(db, key).select(repairJson.as('json')),
 );
 
 export const readRepairJson = async (db: Db, key: RepairKey): Promise<string> =>
   found(await findRepairJson(db, key)).json;
 
+export const readRepair = async (db: Db, key: RepairKey): Promise<Repair> =>
+  repairSchema.parse(JSON.parse(await readRepairJson(db, key)));
+
 /** A 409, which carries the repair as it stands. */
 export const conflict = async (db: Db, key: RepairKey, code: RefusalCode): Promise<Refusal> =>
-  new Refusal(code, { repair: repairSchema.parse(JSON.parse(await readRepairJson(db, key))) });
+  new Refusal(code, { repair: await readRepair(db, key) });
 
 export async function hasRepairs(db: Db, caller: Caller): Promise<boolean> {
   const any = await visibleRepairs(db, ownerOf(caller)).select('repairs.id').limit(1).execute();

@@ -13,7 +13,7 @@ export function checkedCurrency(country: string, chosen: string | undefined): st
   return chosen ?? usual;
 }
 
-export function checkedPhone(typed: string | null | undefined, country: string) {
+export function checkedPhone(typed: string | null | undefined, country?: string) {
   if (!typed) return typed;
   const phone = parsePhone(typed, country);
   if (!phone.ok) throw invalidField('phone', phone.problem);

@@ -4,7 +4,7 @@ import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { readVisibleShop } from './queries';
 
-const tags = ['shops'];
+const tags = ['Shops'];
 
 export function shopRoutes(app: App, { db }: Services): void {
   app.get(

@@ -1,5 +1,5 @@
-import type { Member, Team } from '@mendlane/domain';
-import type { Db } from '../../db/database';
+import type { Member, ShopRole, Team } from '@mendlane/domain';
+import type { Db, Trx } from '../../db/database';
 
 export const INVITE_COLUMNS = [
   'invites.id',
@@ -21,6 +21,9 @@ export const membersOf = (db: Db, shopId: string) =>
     .innerJoin('users', 'users.id', 'shopStaff.userId')
     .select(['users.id', 'name', 'email', 'shopStaff.role', 'joinedAt'])
     .where('shopId', '=', shopId);
+
+export const setShopRole = (trx: Trx, userId: string, role: ShopRole) =>
+  trx.updateTable('shopStaff').set({ role }).where('userId', '=', userId).execute();
 
 export const invitesOf = (db: Db, shopId: string) =>
   db.selectFrom('invites').select(INVITE_COLUMNS).where('shopId', '=', shopId);
