@@ -25,13 +25,8 @@ export function strandedDropOffs<Repair extends Booked>(
   repairs: Repair[],
   now: Date,
 ): Repair[] {
-  const coming = comingDropOffs(repairs, now);
-  const last = coming.at(-1);
-  if (!last) return [];
-  const ranges = openRanges(schedule, now, new Date(last.start + SLOT_MS));
-  const isOpen = (time: number) =>
-    ranges.some(({ opens, closes }) => opens.getTime() <= time && time < closes.getTime());
-  return coming
+  const isOpen = (time: number) => openRanges(schedule, new Date(time), new Date(time)).length > 0;
+  return comingDropOffs(repairs, now)
     .filter(({ start }) => !isOpen(start) || !isOpen(start + SLOT_MS - 1))
     .map(({ repair }) => repair);
 }
