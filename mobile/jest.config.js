@@ -13,7 +13,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/support/hermes.ts', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper: {

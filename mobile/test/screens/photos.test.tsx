@@ -97,6 +97,7 @@ describe('at check-in', () => {
     const answer = server.hold(UPLOAD);
     await press('Check in');
     await press('Not now');
+    await press('Discard');
     answer({ path: photoPathOf(server.calls(UPLOAD)[0].body.id) });
     await settle();
     expect(server.calls(MOVE)).toEqual([]);

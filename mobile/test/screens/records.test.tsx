@@ -8,6 +8,7 @@ test('a repair that a colleague closes joins the records on screen', async () =>
   server.on('GET /records', aPage([]));
   await renderApp({ user: anOwner(), shops: [aShop()], repairs: [repair], path: 'records' });
   await screen.findByText(/No records yet/);
+  await screen.findByText(/all caught up/, { includeHiddenElements: true });
 
   const record = aRepair({ id: repair.id, status: 'collected', version: 99 });
   server.on('GET /records', aPage([record]));

@@ -1,0 +1,163 @@
+import { STATUSES, type User } from '@mendlane/domain';
+import { randomUUID } from 'node:crypto';
+import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shopForm';
+import { en } from '@/locales/en';
+import type { Audience } from '@/navigation/audience';
+import { aMessage, anOwner, aRepair, aShop, aUser } from './fixtures';
+import { aPage } from './server';
+
+const shop = aShop({ collectedCount: 1250, measuredTurnaroundHours: 30 });
+const owner = anOwner();
+const AT = owner.createdAt;
+const { device } = aRepair();
+const WORK = {
+  outcome: 'repaired',
+  workDone: 'Replaced the display cable.',
+  totalMinor: 129_900,
+  lines: [{ kind: 'part' as const, description: 'Display cable', amountMinor: 129_900 }],
+  warrantyDays: 90,
+  warrantyUntil: '2999-01-01',
+} satisfies Parameters<typeof aRepair>[0];
+
+const repairs = STATUSES.map((status) =>
+  aRepair({
+    status,
+    device,
+    deviceId: device.id,
+    messageCount: 1,
+    preferredSlot: AT,
+    ...(status === 'repairing' && { estimateMinor: 129_900, readyBy: '2999-01-01' }),
+    ...((status === 'ready' || status === 'collected') && WORK),
+  }),
+);
+const messages = repairs.map(({ id, status }) =>
+  aMessage({ repairId: id, body: `A word while ${status}` }),
+);
+const droppedOffAtNight = aRepair({
+  status: 'accepted',
+  confirmedSlot: '2999-01-01T08:00:00.000Z',
+  customer: { name: 'Nell Owl', phone: null },
+});
+const invite = {
+  id: randomUUID(),
+  shopId: shop.id,
+  email: 'bo@example.com',
+  sentAt: AT,
+  expiresAt: '2999-01-01T00:00:00.000Z',
+  shopName: 'Uptown Fix',
+  addressText: '2880 Broadway, New York',
+  byName: 'Uma Patel',
+  obstacle: null,
+};
+const session = { id: randomUUID(), kind: 'app', deviceName: 'Pixel 8', current: true };
+
+export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight], messages };
+
+export const REPLIES = {
+  'GET /devices': aPage([device]),
+  'GET /records': aPage(repairs.filter(({ closedAt }) => closedAt)),
+  'GET /me/sessions': aPage([{ ...session, signedInAt: AT, lastUsedAt: AT }]),
+  'GET /me/invites': aPage([]),
+  'GET /me/deletion': { cancelled: [], atShop: [], shop: null, eraseFrom: AT, eraseBy: AT },
+  'GET /shops/:id/team': {
+    members: [{ ...owner, role: 'owner', joinedAt: AT }],
+    invites: [invite],
+  },
+};
+
+export interface ScreenCase {
+  route: string;
+  path: string;
+  /** Text that is there only once the screen has its content. */
+  shows: string;
+  replies?: Record<string, object>;
+}
+
+const at = (route: string, path: string, shows: string): ScreenCase => ({ route, path, shows });
+
+const invited = (folder = '') => ({
+  ...at('Invite', `${folder}invites/${invite.id}`, invite.shopName),
+  replies: { 'GET /me/invites': aPage([invite]) },
+});
+
+const PUBLIC = [
+  at('Privacy', 'privacy', en.privacy.heading),
+  at('DeleteData', 'delete-my-data', en.deletion.terms.locked.title),
+  at('Credits', 'credits', en.credits.geoNames.name),
+];
+const ACCOUNT = [
+  at('Profile', 'profile', '@example.com'),
+  at('Sessions', 'profile/signed-in', session.deviceName),
+  ...PUBLIC,
+];
+const BOTH_SIDES = [
+  ...messages.map(({ repairId, body }) => at('Repair', `repairs/${repairId}`, body)),
+  at('Updates', 'updates', device.model),
+  invited(),
+  ...ACCOUNT,
+];
+
+/** The farewell is left out, since no link leads to it. */
+export const AUDIENCES: Record<
+  Exclude<Audience, 'departed'>,
+  { user?: User; cases: ScreenCase[] }
+> = {
+  signedOut: {
+    cases: [
+      at('Welcome', 'welcome', en.welcome.find.title),
+      at('Email', 'sign-in', en.signIn.emailQuestion),
+      at('Code', 'sign-in/code', en.signIn.codeQuestion),
+      ...PUBLIC,
+    ],
+  },
+  newcomer: {
+    user: aUser({ role: null }),
+    cases: [at('Role', 'start', en.role.question), ...PUBLIC],
+  },
+  newBusiness: {
+    user: anOwner({ shopId: null, shopRole: null }),
+    cases: [
+      ...SETUP_SECTIONS.map((name) =>
+        at('ShopSetup', `set-up/${name}`, en.shopForm[name].question),
+      ),
+      invited('profile/'),
+      ...ACCOUNT,
+    ],
+  },
+  customer: {
+    user: aUser(),
+    cases: [
+      at('Shops', 'shops', shop.name),
+      at('Repairs', 'repairs', device.model),
+      at('History', 'history', WORK.workDone),
+      at('ShopsMap', 'map', shop.name),
+      at('ShopDetail', `shops/${shop.id}`, '1,250'),
+      at('BookDevice', `shops/${shop.id}/book`, device.model),
+      at('BookIssue', `shops/${shop.id}/book/issue`, en.slots.anyTime),
+      at('BookReview', `shops/${shop.id}/book/review`, 'It will not charge.'),
+      at('Devices', 'devices', device.model),
+      at('Device', `devices/${device.id}`, WORK.workDone),
+      ...BOTH_SIDES,
+    ],
+  },
+  staff: {
+    user: owner,
+    cases: [
+      at('Queue', 'queue', device.model),
+      at('InProgress', 'in-progress', device.model),
+      at('OwnShop', 'shop', shop.name),
+      at('Records', 'records', WORK.workDone),
+      at('Team', 'team', invite.email),
+      at('ShopPreview', 'shop/preview', '1,250'),
+      at('Stranded', 'shop/drop-offs', droppedOffAtNight.customer.name),
+      ...SHOP_SECTIONS.map((name) => at('ShopEdit', `shop/${name}`, en.shopForm[name].help)),
+      ...BOTH_SIDES,
+    ],
+  },
+};
+
+/** What the earlier steps of signing in and booking leave on the device. */
+export const SETTINGS = {
+  'code-sent': { email: 'ada@example.com', attemptId: randomUUID(), resendAt: 0 },
+  'booking-draft': { id: randomUUID(), device, issue: 'It will not charge.', preferredSlot: null },
+};
