@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { PHONE_BROWSER } from './test/support/browser';
 
 export default defineConfig({
   testDir: 'test',
@@ -9,13 +10,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: {
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: 'America/New_York',
-    actionTimeout: 20_000,
-    // Or every new browser would download the app twice. offline.spec.ts allows them.
-    serviceWorkers: 'block',
-    screenshot: 'only-on-failure',
-  },
+  use: { ...PHONE_BROWSER, actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });

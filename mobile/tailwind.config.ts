@@ -22,6 +22,8 @@ export default {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
+      // Tailwind's reset gives this name to a browser's placeholders.
+      gray: { 400: 'var(--color-muted)' },
       'hero-light': '#ffffff2e',
       'hero-sheen': '#ffffff14',
       'hero-shade': '#0b1f4d47',

@@ -4,6 +4,14 @@ import { publicKeyHash } from '../../dev/certificates';
 import { findChromium } from '../../scripts/chromium';
 import type { Stack } from './stack';
 
+export const PHONE_BROWSER = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'America/New_York',
+  // Or every new browser would download the app twice. offline.spec.ts allows them.
+  serviceWorkers: 'block',
+} as const;
+
 /** Chromium accepts the stack's one key, and checks every other certificate as usual. */
 export const launchOptionsFor = ({ tls }: Stack) => ({
   executablePath: findChromium(),

@@ -1,10 +1,9 @@
 import type { Bounds, Pin, Shop } from '@mendlane/domain';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchPins } from '@/api/pins';
-import { fetchShops } from '@/api/shops';
 import { diagonalKm, pinAt } from '@/lib/mapFraming';
 import { useShopFilters } from './useShopFilters';
-import { useRememberShops } from './useShops';
+import { useShopPages } from './useShops';
 
 const MOST_LISTED_PINS = 50;
 const SLACK_KM = 0.002;
@@ -25,17 +24,9 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
 
 /** The shops behind a cluster that no zoom can part. */
 export function useShopsAt({ lat, lng, bounds }: Pin) {
-  const remember = useRememberShops();
   const search = { ...useShopFilters().filters, lat, lng, withinKm: diagonalKm(bounds) + SLACK_KM };
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['shopsAt', search],
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const page = await fetchShops({ ...search, cursor }, signal);
-      remember(page.items);
-      return page;
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
+    ...useShopPages(search),
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
   return {

@@ -2,11 +2,10 @@ import { useAccountData } from '@context/SessionContext';
 import type { Shop, ShopPage } from '@mendlane/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import { fetchShops } from '@/api/shops';
 import type { Paged } from './loadable';
 import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
-import { useRememberShops } from './useShops';
+import { useShopPages } from './useShops';
 
 const FIX_GRACE_MS = 1500;
 
@@ -33,7 +32,6 @@ function useExpectingFix(): boolean {
 
 export function useShopResults(): ShopResults {
   const account = useAccountData();
-  const remember = useRememberShops();
   const { filters, sort, settled } = useShopFilters();
   const expectingFix = useExpectingFix();
   const search = { ...filters, sort };
@@ -49,14 +47,7 @@ export function useShopResults(): ShopResults {
     isFetchNextPageError,
     isFetchingNextPage,
   } = useInfiniteQuery({
-    queryKey: ['shops', search],
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const page = await fetchShops({ ...search, cursor }, signal);
-      remember(page.items);
-      return page;
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
+    ...useShopPages(search),
     select: joinPages,
     enabled: settled && !expectingFix,
   });

@@ -1,10 +1,16 @@
 import { useServices } from '@context/ServicesContext';
 import { useAccountData, useUser } from '@context/SessionContext';
-import type { Shop, ShopChange } from '@mendlane/domain';
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Shop, ShopChange, ShopQuery } from '@mendlane/domain';
+import {
+  infiniteQueryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
-import { changeShop, createShop, fetchShop } from '@/api/shops';
+import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
 import type { Loadable } from './loadable';
 import { useShopDraft } from './useShopDraft';
 
@@ -22,6 +28,20 @@ export function useRememberShops() {
     for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
     void account.shops.save(shops);
   };
+}
+
+export function useShopPages(search: Partial<ShopQuery>) {
+  const remember = useRememberShops();
+  return infiniteQueryOptions({
+    queryKey: ['shops', search],
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await fetchShops({ ...search, cursor }, signal);
+      remember(page.items);
+      return page;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+  });
 }
 
 /** Only its own staff can see an unapproved shop, and they are waiting for that to change. */

@@ -1,11 +1,8 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useKeepDevices } from '@/hooks/useDevices';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { countUnread } from '@/lib/repairGroups';
-import { ProfileScreen } from '@/screens/account/ProfileScreen';
-import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
 import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
@@ -17,15 +14,12 @@ import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { MapScreen } from '@/screens/shops/MapScreen';
 import { ShopDetailScreen } from '@/screens/shops/ShopDetailScreen';
 import { ShopsScreen } from '@/screens/shops/ShopsScreen';
-import { InviteScreen } from '@/screens/team/InviteScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
-import { HomeBar } from './HomeBar';
-import { publicScreens } from './publicScreens';
-import type { CustomerRoutes, CustomerTabRoutes } from './routes';
-import { TabPage } from './TabPage';
+import { HomeTabs, Tab } from './HomeTabs';
+import type { CustomerRoutes } from './routes';
+import { accountScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator<CustomerRoutes>();
-const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes>();
 
 function CustomerHome() {
   const { t } = useTranslation();
@@ -34,24 +28,20 @@ function CustomerHome() {
     History: countUnread(useHistory().data ?? []),
   };
   return (
-    <Tabs.Navigator
-      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
-      screenOptions={{ lazy: true }}
-    >
+    <HomeTabs unread={unread}>
       {/* The pager would otherwise take sideways drags from the chips. */}
-      <Tabs.Screen
+      <Tab
         name="Shops"
         component={ShopsScreen}
         options={{ title: t('shops.tab'), swipeEnabled: false }}
       />
-      <Tabs.Screen name="Repairs" component={RepairsScreen} options={{ title: t('repairs.tab') }} />
-      <Tabs.Screen
+      <Tab name="Repairs" component={RepairsScreen} options={{ title: t('repairs.tab') }} />
+      <Tab
         name="History"
         component={HistoryScreen}
         options={{ title: t('history.tab'), swipeEnabled: false }}
       />
-    </Tabs.Navigator>
+    </HomeTabs>
   );
 }
 
@@ -73,11 +63,8 @@ export function CustomerNavigator() {
       <Stack.Screen name="Repair" component={RepairScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Sessions" component={SessionsScreen} />
-      {publicScreens}
+      {accountScreens}
     </Stack.Navigator>
   );
 }

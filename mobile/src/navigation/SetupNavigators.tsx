@@ -1,13 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { ProfileScreen } from '@/screens/account/ProfileScreen';
-import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/own-shop/ShopSetupScreen';
 import { BeforeSetup } from '@/screens/team/BeforeSetup';
-import { InviteScreen } from '@/screens/team/InviteScreen';
-import { publicScreens } from './publicScreens';
 import type { SetupRoutes } from './routes';
+import { accountScreens, publicScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator<SetupRoutes>();
 
@@ -34,10 +31,7 @@ export function NewBusinessNavigator() {
         layout={teamNewsFirst}
         initialParams={{ section: 'basics' }}
       />
-      <Stack.Screen name="Invite" component={InviteScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Sessions" component={SessionsScreen} />
-      {publicScreens}
+      {accountScreens}
     </Stack.Navigator>
   );
 }

@@ -3,8 +3,8 @@ import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EmailScreen } from '@/screens/account/EmailScreen';
 import { FarewellScreen } from '@/screens/account/FarewellScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
-import { publicScreens } from './publicScreens';
 import type { SignedOutRoutes } from './routes';
+import { publicScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
 

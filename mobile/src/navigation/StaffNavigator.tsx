@@ -1,11 +1,8 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { hasUnreadAddendum } from '@/lib/recordFacts';
 import { countUnread } from '@/lib/repairGroups';
-import { ProfileScreen } from '@/screens/account/ProfileScreen';
-import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
 import { RecordsScreen } from '@/screens/history/RecordsScreen';
@@ -14,16 +11,13 @@ import { ShopEditScreen } from '@/screens/own-shop/ShopEditScreen';
 import { ShopPreviewScreen } from '@/screens/own-shop/ShopPreviewScreen';
 import { StrandedScreen } from '@/screens/own-shop/StrandedScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
-import { InviteScreen } from '@/screens/team/InviteScreen';
 import { TeamScreen } from '@/screens/team/TeamScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
-import { HomeBar } from './HomeBar';
-import { publicScreens } from './publicScreens';
-import type { StaffRoutes, StaffTabRoutes } from './routes';
-import { TabPage } from './TabPage';
+import { HomeTabs, Tab } from './HomeTabs';
+import type { StaffRoutes } from './routes';
+import { accountScreens } from './sharedScreens';
 
 const Stack = createNativeStackNavigator<StaffRoutes>();
-const Tabs = createMaterialTopTabNavigator<StaffTabRoutes>();
 
 function StaffHome() {
   const { t } = useTranslation();
@@ -35,19 +29,11 @@ function StaffHome() {
     InProgress: countUnread(inProgress) + amended.length,
   };
   return (
-    <Tabs.Navigator
-      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
-      screenOptions={{ lazy: true }}
-    >
-      <Tabs.Screen name="Queue" component={QueueScreen} options={{ title: t('queue.tab') }} />
-      <Tabs.Screen
-        name="InProgress"
-        component={InProgressScreen}
-        options={{ title: t('bench.tab') }}
-      />
-      <Tabs.Screen name="OwnShop" component={OwnShopScreen} options={{ title: t('ownShop.tab') }} />
-    </Tabs.Navigator>
+    <HomeTabs unread={unread}>
+      <Tab name="Queue" component={QueueScreen} options={{ title: t('queue.tab') }} />
+      <Tab name="InProgress" component={InProgressScreen} options={{ title: t('bench.tab') }} />
+      <Tab name="OwnShop" component={OwnShopScreen} options={{ title: t('ownShop.tab') }} />
+    </HomeTabs>
   );
 }
 
@@ -61,11 +47,8 @@ export function StaffNavigator() {
       <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
       <Stack.Screen name="Stranded" component={StrandedScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Sessions" component={SessionsScreen} />
-      {publicScreens}
+      {accountScreens}
     </Stack.Navigator>
   );
 }

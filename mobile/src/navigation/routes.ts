@@ -4,6 +4,12 @@ import type { SetupSection, ShopSection } from '@/lib/shopForm';
 
 export type PublicRoutes = { Privacy: undefined; DeleteData: undefined; Credits: undefined };
 
+export type AccountRoutes = {
+  Invite: { inviteId: string };
+  Profile: undefined;
+  Sessions: undefined;
+};
+
 export type SignedOutRoutes = {
   Farewell: undefined;
   Welcome: undefined;
@@ -15,7 +21,7 @@ export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History:
 
 type BookingParams = { shopId: string; from?: 'record' | 'unsent' };
 
-export type CustomerRoutes = {
+export type CustomerRoutes = AccountRoutes & {
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopsMap: undefined;
   ShopDetail: { shopId: string };
@@ -25,34 +31,25 @@ export type CustomerRoutes = {
   Devices: undefined;
   Updates: undefined;
   Device: { deviceId: string };
-  Invite: { inviteId: string };
   Repair: { repairId: string };
-  Profile: undefined;
-  Sessions: undefined;
 };
 
 export type StaffTabRoutes = { Queue: undefined; InProgress: undefined; OwnShop: undefined };
 
-export type StaffRoutes = {
+export type StaffRoutes = AccountRoutes & {
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   Repair: { repairId: string };
   Records: undefined;
   Team: undefined;
-  Invite: { inviteId: string };
   Updates: undefined;
   ShopEdit: { section: ShopSection };
   ShopPreview: undefined;
   Stranded: undefined;
-  Profile: undefined;
-  Sessions: undefined;
 };
 
-export type SetupRoutes = {
+export type SetupRoutes = AccountRoutes & {
   Role: { inviteId?: string } | undefined;
   ShopSetup: { section: SetupSection; inviteId?: string };
-  Invite: { inviteId: string };
-  Profile: undefined;
-  Sessions: undefined;
 };
 
 export type Routes = PublicRoutes & SignedOutRoutes & SetupRoutes & CustomerRoutes & StaffRoutes;

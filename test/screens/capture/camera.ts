@@ -1,11 +1,12 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { PHONE_BROWSER } from '../../support/browser';
 import { finishLoading, settle } from '../settle';
 import type { World } from '../world';
 import { PICTURES, type State } from './folder';
 import { lengthenNames } from './long-names';
 
-const PHONE = { width: 390, height: 844 };
+const PHONE = PHONE_BROWSER.viewport;
 const NARROW = { width: 320, height: 568 };
 const WIDE = { width: 1280, height: 800 };
 const TALLEST = 2400;

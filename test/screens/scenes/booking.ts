@@ -29,7 +29,7 @@ export const BOOKING: Scene[] = [
     name: 'book-device',
     ...booking,
     from: [homeShop(), 'Book repair'],
-    shows: 'Your devices',
+    shows: 'A different device',
     fetches: true,
     empty: { who: 'newCustomer', shows: 'Kind of device' },
   },

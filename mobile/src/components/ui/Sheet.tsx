@@ -9,6 +9,7 @@ import { useWideScreen } from '@/hooks/useWideScreen';
 import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useDialogFocus } from './useDialogFocus';
 
 const RISE = 80;
 const SETTLE = { duration: 180 };
@@ -43,6 +44,7 @@ export function Sheet(props: SheetProps) {
   const dismiss = () => (holdsInput ? setAsking(true) : onClose());
   const ownActions = typeof actions === 'function' ? actions(dismiss) : actions;
   const foot = asking ? <DiscardQuestion onKeep={stay} onDiscard={onClose} /> : ownActions;
+  useDialogFocus(asking ? 'asking' : title);
 
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@mendlane/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/EmailField';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
@@ -43,20 +43,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
     >
       <IconTile icon="mail-outline" />
       <Question title={t('signIn.emailQuestion')} text={t('signIn.emailHelp')} />
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
-        icon="at"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={() => void submit()}
-      />
+      <EmailField control={form.control} autoComplete="email" onSubmit={submit} />
       <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
       <PrivacyLink />
     </Screen>

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newInviteSchema, TEAM, type Invite } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/EmailField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormField } from '@/components/ui/Field';
 import { useNow } from '@/hooks/useNow';
 import { useSendInvite } from '@/hooks/useTeam';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
@@ -41,20 +41,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       onConfirm={submit}
       onClose={onClose}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
-        icon="at"
-        inputMode="email"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={() => void submit()}
-      />
+      <EmailField control={form.control} autoComplete="off" onSubmit={submit} />
     </ConfirmSheet>
   );
 }

@@ -1,0 +1,2 @@
+/** A phone's modal moves the focus by itself. */
+export const useDialogFocus: (step: string) => void = () => undefined;

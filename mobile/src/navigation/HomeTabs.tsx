@@ -1,0 +1,28 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ComponentProps, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { HomeBar } from './HomeBar';
+import type { CustomerTabRoutes, StaffTabRoutes } from './routes';
+import { TabPage } from './TabPage';
+
+const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes & StaffTabRoutes>();
+
+export const Tab = Tabs.Screen;
+
+interface Props extends Pick<ComponentProps<typeof HomeBar>, 'unread'> {
+  children: ReactNode;
+}
+
+export function HomeTabs({ unread, children }: Props) {
+  return (
+    <Tabs.Navigator
+      // A browser's Back retraces every address. Android's goes to the first tab, then leaves.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
+      screenLayout={(screen) => <TabPage>{screen.children}</TabPage>}
+      screenOptions={{ lazy: true }}
+    >
+      {children}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,79 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { expectFocusTrapped } from '../support/keyboard';
+import { button, control } from '../support/steps';
+import { SCENES } from './catalogue';
+import { test } from './fixtures';
+import type { Scene } from './scene';
+import { finishLoading, settle } from './settle';
+import { closeSheet, enterScene, expectText, openerOf, openSheet, urlOf, wayIn } from './visit';
+import type { World } from './world';
+
+async function expectAccessible(page: Page, name: string) {
+  await finishLoading(page);
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  for (const dark of [isDark, !isDark]) {
+    const colorScheme = dark ? 'dark' : 'light';
+    await page.emulateMedia({ colorScheme });
+    await settle(page);
+    // The app has no frames, which are all that the usual mode's second page is opened for.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const faults = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
+    );
+    expect.soft(faults, `${name} in ${colorScheme}`).toEqual([]);
+  }
+}
+
+/** Comes by the scene's way in where it has one, then goes back and forward in the browser. */
+async function arrive(page: Page, world: World, scene: Scene) {
+  if (!scene.from) return enterScene(page, world, scene);
+  const [address, name] = scene.from;
+  const [start, end] = [await urlOf(world, address), await urlOf(world, scene.path)];
+  await page.goto(start);
+  await wayIn(page, name).click();
+  await expect(page).toHaveURL(end);
+  await page.goBack();
+  await expect(page).toHaveURL(start);
+  await expect(wayIn(page, name)).not.toHaveAttribute('aria-selected', 'true');
+  await page.goForward();
+  await expect(page).toHaveURL(end);
+  await expectText(page, scene.shows);
+}
+
+async function expectReloadAndBack(page: Page, { shows }: Scene) {
+  const address = page.url();
+  await page.reload();
+  await expectText(page, shows);
+  await expect(page).toHaveURL(address);
+
+  if (!(await button(page, 'Back').isVisible())) return;
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(address);
+  await expect(control(page, 'heading', /./).first()).toBeVisible();
+}
+
+for (const scene of SCENES) {
+  test(`${scene.name} is accessible and keeps its address`, async ({
+    world,
+    pageFor,
+    browserErrors,
+  }) => {
+    if (scene.provokes) browserErrors.allow(scene.provokes);
+    const page = await pageFor(scene);
+    await arrive(page, world, scene);
+    await expectAccessible(page, scene.name);
+
+    for (const sheet of scene.sheets ?? []) {
+      await test.step(`its ${sheet.name} sheet`, async () => {
+        await openSheet(page, world, sheet);
+        await expectFocusTrapped(page);
+        await expectAccessible(page, sheet.name);
+        await closeSheet(page);
+        await expect.soft(openerOf(page, sheet)).toBeFocused();
+      });
+    }
+
+    if (!scene.fleeting) await expectReloadAndBack(page, scene);
+  });
+}
