@@ -1,8 +1,10 @@
 // @ts-expect-error The preset's declaration file is empty.
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import plugin from 'tailwindcss/plugin';
 import { PALETTES, type Palette } from './src/theme/palette';
+import { rem, TYPE_SCALE } from './src/theme/type';
 
 const colorNames = Object.keys(PALETTES.light);
 
@@ -11,11 +13,35 @@ const variablesOf = (palette: Palette) =>
 
 const jakarta = (weight: string) => [`PlusJakartaSans_${weight}`, 'system-ui', 'sans-serif'];
 
+const fontSize = Object.fromEntries(
+  Object.entries(TYPE_SCALE).map(([name, step]): [string, [string, object]] => [
+    name,
+    [
+      rem(step.size),
+      {
+        lineHeight: rem(step.line),
+        ...('tracking' in step && { letterSpacing: `${step.tracking}px` }),
+      },
+    ],
+  ]),
+);
+
+// In pixels, so that a browser's large text grows alone, as a phone's does.
+const spacing = Object.fromEntries(
+  Object.keys(defaultTheme.spacing).map((step) => [
+    step,
+    step === 'px' ? '1px' : `${4 * Number(step)}px`,
+  ]),
+);
+
 export default {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
   presets: [nativewind as Config],
   // Components build these class names from a token's name.
-  safelist: colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`, `border-${name}`]),
+  safelist: [
+    ...colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`, `border-${name}`]),
+    ...Object.keys(fontSize).map((name) => `text-${name}`),
+  ],
   // Android picks a font by family, so font-bold and the like name a family, not a weight.
   corePlugins: { fontWeight: false },
   theme: {
@@ -28,16 +54,8 @@ export default {
       'hero-sheen': '#ffffff14',
       'hero-shade': '#0b1f4d47',
     },
-    fontSize: {
-      display: ['1.875rem', { lineHeight: '2.25rem', letterSpacing: '-0.8px' }],
-      title: ['1.625rem', { lineHeight: '2rem', letterSpacing: '-0.6px' }],
-      heading: ['1.3125rem', { lineHeight: '1.75rem', letterSpacing: '-0.4px' }],
-      lead: ['1rem', '1.5rem'],
-      body: ['0.9375rem', '1.375rem'],
-      label: ['0.875rem', '1.25rem'],
-      meta: ['0.8125rem', '1.125rem'],
-      caption: ['0.75rem', '1rem'],
-    },
+    fontSize,
+    spacing,
     extend: {
       fontFamily: {
         regular: jakarta('400Regular'),

@@ -27,8 +27,14 @@
       textarea {
         text-rendering: geometricPrecision;
       }
+      /* Text takes its room in a row as it does on a phone. Classes outrank this. */
+      :where([dir='auto']:not(input, textarea)) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       input,
-      ::placeholder {
+      [rows='1']::placeholder {
         overflow: hidden;
         text-overflow: ellipsis;
         white-space: nowrap;

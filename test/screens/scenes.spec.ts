@@ -1,11 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { expectFocusTrapped } from '../support/keyboard';
-import { button, control } from '../support/steps';
+import { button, control, shown } from '../support/steps';
 import { SCENES } from './catalogue';
 import { test } from './fixtures';
 import type { Scene } from './scene';
 import { finishLoading, settle } from './settle';
+import { findSpills } from './spills';
+import { underEachStrain } from './strains';
 import { closeSheet, enterScene, expectText, openerOf, openSheet, urlOf, wayIn } from './visit';
 import type { World } from './world';
 
@@ -24,6 +26,17 @@ async function expectAccessible(page: Page, name: string) {
     expect.soft(faults, `${name} in ${colorScheme}`).toEqual([]);
   }
 }
+
+const expectTextFits = (page: Page, world: World, name: string) =>
+  underEachStrain(page, world, (strain) =>
+    expect
+      .configure({ soft: true })
+      .poll(() => settle(page).then(() => findSpills(page)), {
+        message: `${name}, ${strain}`,
+        timeout: 2000,
+      })
+      .toEqual([]),
+  );
 
 /** Comes by the scene's way in where it has one, then goes back and forward in the browser. */
 async function arrive(page: Page, world: World, scene: Scene) {
@@ -54,7 +67,7 @@ async function expectReloadAndBack(page: Page, { shows }: Scene) {
 }
 
 for (const scene of SCENES) {
-  test(`${scene.name} is accessible and keeps its address`, async ({
+  test(`${scene.name} is accessible, fits and keeps its address`, async ({
     world,
     pageFor,
     browserErrors,
@@ -63,12 +76,14 @@ for (const scene of SCENES) {
     const page = await pageFor(scene);
     await arrive(page, world, scene);
     await expectAccessible(page, scene.name);
+    await expectTextFits(page, world, scene.name);
 
     for (const sheet of scene.sheets ?? []) {
       await test.step(`its ${sheet.name} sheet`, async () => {
         await openSheet(page, world, sheet);
         await expectFocusTrapped(page);
         await expectAccessible(page, sheet.name);
+        await expectTextFits(page, world, sheet.name);
         await closeSheet(page);
         await expect.soft(openerOf(page, sheet)).toBeFocused();
       });
@@ -77,3 +92,10 @@ for (const scene of SCENES) {
     if (!scene.fleeting) await expectReloadAndBack(page, scene);
   });
 }
+
+test('text that outgrows its box is noticed', async ({ world, pageFor }) => {
+  const page = await pageFor({ path: 'welcome' });
+  await page.goto(await urlOf(world, 'welcome'));
+  await shown(page, 'Get started').evaluate((text) => (text.style.minWidth = '500px'));
+  expect(await findSpills(page)).toContain('Get started');
+});

@@ -1,4 +1,5 @@
 import type { User } from '@mendlane/domain';
+import type { BrowserContextOptions } from '@playwright/test';
 import type { Person } from '../../dev/accounts';
 import { publicKeyHash } from '../../dev/certificates';
 import { findChromium } from '../../scripts/chromium';
@@ -10,7 +11,7 @@ export const PHONE_BROWSER = {
   timezoneId: 'America/New_York',
   // Or every new browser would download the app twice. offline.spec.ts allows them.
   serviceWorkers: 'block',
-} as const;
+} satisfies BrowserContextOptions;
 
 /** Chromium accepts the stack's one key, and checks every other certificate as usual. */
 export const launchOptionsFor = ({ tls }: Stack) => ({

@@ -18,7 +18,7 @@ export interface Stack extends Service {
   mail: MailCatcher;
   database: TestPostgres;
   serverLog: string[];
-  serverLiveBytes: () => Promise<number>;
+  serverMemory: ServerProcess['memory'];
   sql: <Row extends QueryResultRow>(text: string, values?: unknown[]) => Promise<Row[]>;
   stopServer: (signal?: NodeJS.Signals) => Promise<void>;
   startServer: () => Promise<void>;
@@ -67,7 +67,7 @@ export async function startStack(limits?: Pick<ServerSetup, 'heapMegabytes'>): P
     mail,
     database,
     serverLog,
-    serverLiveBytes: () => server.liveBytes(),
+    serverMemory: () => server.memory(),
     sql: (text, values) => runSql(database.url, text, values),
     stopServer: (signal) => server.stop(signal),
     async startServer() {

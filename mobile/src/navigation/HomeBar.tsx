@@ -54,6 +54,7 @@ export function HomeBar({ state, descriptors, navigation, unread }: Props) {
                 <Text
                   weight={selected ? 'bold' : 'semibold'}
                   color={selected ? 'link' : 'muted'}
+                  growth="slight"
                   className="shrink text-center"
                 >
                   {descriptors[key]?.options.title}

@@ -14,12 +14,7 @@ export function Wordmark() {
         <Rect x={-50} y={-50} width={100} height={100} rx={28} fill={PALETTES.light.brand} />
         <Plaster transform="rotate(-45)" {...MARK_COLORS} />
       </Svg>
-      <Text
-        variant="heading"
-        headingLevel={1}
-        allowFontScaling={false}
-        style={{ fontSize: 21, lineHeight: 28 }}
-      >
+      <Text variant="heading" headingLevel={1} growth="none">
         {t('common.appName')}
       </Text>
     </View>

@@ -33,6 +33,7 @@ export function TitleBar({ title, action }: { title: string; action?: ReactNode 
           variant="lead"
           weight="bold"
           headingLevel={1}
+          growth="slight"
           numberOfLines={1}
           className="flex-1 text-center"
         >

@@ -20,7 +20,7 @@ function Outcome({ type, text1 }: Props) {
         size={20}
         color={failed ? 'rose-dot' : 'emerald-dot'}
       />
-      <Text variant="label" color="card" className="shrink">
+      <Text variant="label" color="card" growth="slight" className="shrink">
         {text1}
       </Text>
     </View>
@@ -35,10 +35,10 @@ function News({ text1, text2, onPress }: Props) {
       className="min-h-12 flex-row items-center gap-1 py-1.5 pl-3.5 pr-2"
     >
       <View className="flex-1">
-        <Text variant="label" weight="bold" color="card" numberOfLines={1}>
+        <Text variant="label" weight="bold" color="card" growth="slight" numberOfLines={1}>
           {text1}
         </Text>
-        <Text variant="caption" color="card" numberOfLines={1}>
+        <Text variant="caption" color="card" growth="slight" numberOfLines={1}>
           {text2}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export function PinFace({ mark: { pin, selected } }: { mark: Mark }) {
         className={`items-center justify-center rounded-full border-2 px-1 ${size} ${surface}`}
       >
         {isCluster ? (
-          <Text variant="meta" weight="bold" color={color} allowFontScaling={false}>
+          <Text variant="meta" weight="bold" color={color} growth="none">
             {pin.count < 1000
               ? pin.count
               : t('mapView.thousands', { value: Math.floor(pin.count / 1000) })}
@@ -47,7 +47,7 @@ export function OriginFace() {
 export function RingFace({ label }: { label: string }) {
   return (
     <View collapsable={false} className="rounded-full bg-map-land px-0.5">
-      <Text variant="caption" weight="bold" color="link" allowFontScaling={false} numberOfLines={1}>
+      <Text variant="caption" weight="bold" color="link" growth="none" numberOfLines={1}>
         {label}
       </Text>
     </View>

@@ -75,7 +75,7 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
               <Text
                 variant="label"
                 color="white"
-                maxFontSizeMultiplier={1.3}
+                growth="slight"
                 className="min-w-[52px] text-center"
               >
                 {t('photos.viewer.zoom', { percent: Math.round(zoom.scale * 100) })}

@@ -25,7 +25,7 @@ export function Stepper({ stage }: { stage: number }) {
                 {step < stage ? (
                   <Icon name="checkmark" size={16} color="brand" />
                 ) : (
-                  <Text variant="caption" weight="bold" color="white">
+                  <Text variant="caption" weight="bold" color="white" growth="slight">
                     {step}
                   </Text>
                 )}
@@ -36,7 +36,8 @@ export function Stepper({ stage }: { stage: number }) {
               variant="caption"
               weight="semibold"
               color="white"
-              className="max-w-full text-center"
+              growth="slight"
+              className="text-center"
             >
               {t(`repair.stages.${name}`)}
             </Text>

@@ -27,7 +27,7 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
         <Monogram name={shop.name} />
         <View className="flex-1">
           <View className="flex-row items-baseline gap-2">
-            <Text variant="rowTitle" numberOfLines={2} className="flex-1">
+            <Text variant="rowTitle" numberOfLines={3} className="flex-1">
               {shop.name}
             </Text>
             {origin && (

@@ -21,15 +21,15 @@ export function Chip({ label, onPress, selected, icon }: Props) {
       aria-checked={selected}
       haptic="select"
       onPress={onPress}
-      className="min-h-[44px] max-w-full justify-center"
+      className="min-h-[44px] max-w-full justify-center py-1"
     >
       <View
-        className={`min-h-9 min-w-[44px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${
+        className={`min-h-9 min-w-[44px] flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 py-0.5 ${
           selected ? 'border-ink bg-ink' : 'border-outline bg-card'
         }`}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="label" color={color} className="shrink">
+        <Text variant="label" color={color} numberOfLines={2} className="shrink">
           {label}
         </Text>
       </View>

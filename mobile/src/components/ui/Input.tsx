@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { IconName } from '@/theme/icons';
+import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from './Icon';
 
@@ -22,7 +23,7 @@ export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: Inp
       {icon && <Icon name={icon} color={focused ? 'link' : 'muted'} />}
       <TextInput
         aria-invalid={invalid}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={GROWTH.full}
         placeholderTextColor={palette.muted}
         textAlignVertical={rest.multiline ? 'top' : 'center'}
         // 16 px, or Safari zooms in on focus; no line height, which sets iOS's text off centre.

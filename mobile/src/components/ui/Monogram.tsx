@@ -15,10 +15,10 @@ export function Monogram({ name, large }: { name: string; large?: boolean }) {
   return (
     <View aria-hidden className={`items-center justify-center bg-${tone}-fill ${shape}`}>
       <Text
+        variant={large ? 'display' : 'body'}
         weight="extrabold"
         color={`${tone}-text`}
-        allowFontScaling={false}
-        style={large ? { fontSize: 28, lineHeight: 36 } : { fontSize: 15, lineHeight: 22 }}
+        growth="none"
       >
         {initials.toUpperCase()}
       </Text>

@@ -1,7 +1,7 @@
 import { foldText } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
@@ -27,6 +27,11 @@ export interface OptionProps<Value> {
 }
 
 const keyOf = ({ value }: Option<unknown>) => String(value);
+
+/** So that the Tab key starts from the choice, and not from the top of the list. */
+function focusInBrowser(row: View | null) {
+  if (Platform.OS === 'web') row?.focus();
+}
 
 export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => void }) {
   const { title, options, value, onChange, searchable, onClose } = props;
@@ -65,6 +70,7 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
             const chosen = isChosen(item);
             return (
               <Tappable
+                ref={chosen && !searchable ? focusInBrowser : undefined}
                 role="radio"
                 aria-checked={chosen}
                 haptic="select"

@@ -1,7 +1,9 @@
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import type { Ref } from 'react';
+import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
+  ref?: Ref<View>;
   onPress: () => void;
   haptic?: 'select' | 'commit';
 }

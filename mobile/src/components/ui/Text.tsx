@@ -1,5 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/theme/palette';
+import { GROWTH, rem, TYPE_SCALE } from '@/theme/type';
 
 const WEIGHTS = {
   regular: 'font-regular',
@@ -8,25 +9,35 @@ const WEIGHTS = {
   extrabold: 'font-extrabold',
 };
 type Weight = keyof typeof WEIGHTS;
+type Size = keyof typeof TYPE_SCALE;
 
 const VARIANTS = {
-  display: ['text-display', 'extrabold', 'ink'],
-  title: ['text-title', 'extrabold', 'ink'],
-  heading: ['text-heading', 'extrabold', 'ink'],
-  lead: ['text-lead', 'regular', 'ink'],
-  rowTitle: ['text-body', 'bold', 'ink'],
-  body: ['text-body', 'regular', 'ink'],
-  label: ['text-label', 'semibold', 'ink'],
-  meta: ['text-meta', 'regular', 'muted'],
-  caption: ['text-caption', 'regular', 'muted'],
-  overline: ['text-caption uppercase tracking-[1px]', 'bold', 'muted'],
-} satisfies Record<string, [size: string, Weight, ColorName]>;
+  display: ['display', 'extrabold', 'ink'],
+  title: ['title', 'extrabold', 'ink'],
+  heading: ['heading', 'extrabold', 'ink'],
+  lead: ['lead', 'regular', 'ink'],
+  rowTitle: ['body', 'bold', 'ink'],
+  body: ['body', 'regular', 'ink'],
+  label: ['label', 'semibold', 'ink'],
+  meta: ['meta', 'regular', 'muted'],
+  caption: ['caption', 'regular', 'muted'],
+  overline: ['caption', 'bold', 'muted'],
+} satisfies Record<string, [Size, Weight, ColorName]>;
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   weight?: Weight;
   color?: ColorName;
   headingLevel?: 1 | 2;
+  /** Less than full for bars, badges and drawings, which have no room to give. */
+  growth?: keyof typeof GROWTH;
+}
+
+/** react-native-web ignores `maxFontSizeMultiplier`. */
+function cappedInBrowser(step: Size, times: number) {
+  const { size, line } = TYPE_SCALE[step];
+  const capped = (points: number) => `min(${rem(points)}, ${points * times}px)`;
+  return { fontSize: capped(size), lineHeight: capped(line) } as unknown as TextStyle;
 }
 
 export function Text({
@@ -34,14 +45,19 @@ export function Text({
   weight,
   color,
   headingLevel,
+  growth = 'full',
   className = '',
+  style,
   ...rest
 }: Props) {
   const [size, usualWeight, usualColor] = VARIANTS[variant];
+  const look = `text-${size} ${WEIGHTS[weight ?? usualWeight]} text-${color ?? usualColor}`;
+  const isCapped = Platform.OS === 'web' && growth !== 'full';
   return (
     <NativeText
-      className={`${size} ${WEIGHTS[weight ?? usualWeight]} text-${color ?? usualColor} ${className}`}
-      maxFontSizeMultiplier={2}
+      className={`${look} ${variant === 'overline' ? 'uppercase tracking-[1px]' : ''} ${className}`}
+      maxFontSizeMultiplier={GROWTH[growth]}
+      style={isCapped ? [cappedInBrowser(size, GROWTH[growth]), style] : style}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
     />

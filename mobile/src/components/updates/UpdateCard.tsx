@@ -22,8 +22,8 @@ export function UpdateCard({ update, side, onPress }: Props) {
     <Card onPress={onPress} className="flex-row gap-3">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="rowTitle" weight={unread ? 'extrabold' : 'semibold'} className="flex-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+          <Text variant="rowTitle" weight={unread ? 'extrabold' : 'semibold'} className="shrink">
             {title}
           </Text>
           <View className="flex-row items-center gap-1.5 pt-0.5">

@@ -9,6 +9,7 @@ import { FieldProblem } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { isSendKey } from '@/platform/sendKey';
+import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props {
@@ -37,7 +38,7 @@ export function Composer({ repairId, side, ref }: Props) {
           aria-label={t(`thread.compose.${side}`)}
           placeholder={t(`thread.compose.${side}`)}
           placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={GROWTH.full}
           value={draft.body}
           onChangeText={(body) => change({ body })}
           onKeyPress={(event) => {

@@ -30,10 +30,10 @@ export function EstimateCard({ repair }: { repair: Repair }) {
   const event = estimateEvent(repair);
   const asked = event !== undefined && event === openQuestion(repair);
   const send = (decision: EstimateAnswer['decision']) =>
-    answer
-      .mutateAsync({ decision, amountMinor })
-      .then(() => toastSuccess(t('estimate.sent')), haptics.failure)
-      .finally(() => setDeclining(undefined));
+    answer.mutateAsync({ decision, amountMinor }).then(() => {
+      setDeclining(undefined);
+      toastSuccess(t('estimate.sent'));
+    }, haptics.failure);
 
   if (estimateDecision === 'approved') return <EstimateStatus repair={repair} />;
   if (estimateDecision === 'declined') {
@@ -64,7 +64,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
         </Text>
         <Text variant="heading">{amount}</Text>
       </View>
-      <FailureNotice error={answer.error} />
+      <FailureNotice error={declining === amountMinor ? null : answer.error} />
       <ButtonRow>
         <Button
           look="secondary"
@@ -88,6 +88,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
           subtitle={t('estimate.declineHelp')}
           confirmLabel={t('estimate.decline')}
           busy={answer.isPending}
+          error={answer.variables?.decision === 'declined' ? answer.error : null}
           onConfirm={() => send('declined')}
           onClose={() => setDeclining(undefined)}
         />

@@ -30,7 +30,10 @@ export function BeforeSetup({ inviteId, children }: Props) {
   }
 
   if (left) return <LeftShop onContinue={moveOn} />;
-  if (!invites.asked) return <LoadingScreen title={t('common.appName')} source={invites} />;
+  // Setup need not wait for invites that failed to load, unless a link named one.
+  if (!invites.asked || (inviteId && !invites.data)) {
+    return <LoadingScreen title={t('common.appName')} source={invites} />;
+  }
   if (!invites.data) return children;
 
   const isNews = (id: string) => !passed?.includes(id);

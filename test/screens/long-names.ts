@@ -1,6 +1,6 @@
 import { LIMITS } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
-import type { World } from '../world';
+import type { World } from './world';
 
 const fill = (text: string, length: number) => text.padEnd(length, ` ${text}`);
 

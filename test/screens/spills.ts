@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+
+/** The texts that reach past the side of a box that holds them. */
+export const findSpills = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    function spills(text: Element) {
+      const { left, right, width } = text.getBoundingClientRect();
+      for (let inner = text; width > 0 && inner.parentElement; inner = inner.parentElement) {
+        const { position, marginLeft, marginRight } = getComputedStyle(inner);
+        const scrolls = getComputedStyle(inner.parentElement).overflowX === 'auto';
+        if (scrolls || position === 'absolute') return false;
+        const leeway = 1 - Math.min(0, parseFloat(marginLeft), parseFloat(marginRight));
+        const box = inner.parentElement.getBoundingClientRect();
+        if (box.width > 0 && (left < box.left - leeway || right > box.right + leeway)) return true;
+        if (leeway > 1) return false;
+      }
+      return false;
+    }
+    const front = document.querySelector('[role=dialog]') ?? document.body;
+    return Array.from(front.querySelectorAll('[dir=auto]:not([inert] *)'))
+      .filter(spills)
+      .map(({ textContent }) => textContent);
+  });
