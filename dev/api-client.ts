@@ -17,7 +17,7 @@ export interface ApiClient {
   patch: <Answer>(path: string, body: object) => Promise<Answer>;
 }
 
-async function encode(body: object) {
+export async function encodeBody(body: object) {
   const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
   const type = encoded.headers.get('content-type') ?? '';
   return { type, bytes: Buffer.from(await encoded.arrayBuffer()) };
@@ -25,7 +25,7 @@ async function encode(body: object) {
 
 export function createApiClient({ origin, ca }: Endpoint, token?: string): ApiClient {
   const send: ApiClient['send'] = async (method, path, body) => {
-    const payload = body && (await encode(body));
+    const payload = body && (await encodeBody(body));
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(payload && { 'content-type': payload.type }),

@@ -7,9 +7,15 @@ import { Problem } from '../scripts/terminal';
 import { createApiClient } from './api-client';
 import { serverEnvironment, type ServerSetup } from './server-environment';
 
+interface Memory {
+  /** Heap and buffers after a garbage collection. */
+  liveBytes: number;
+  /** The most that was ever resident. */
+  peakBytes: number;
+}
+
 export interface ServerProcess {
-  /** Its heap and buffers after a garbage collection. */
-  liveBytes: () => Promise<number>;
+  memory: () => Promise<Memory>;
   /** Settles when the process ends, for any reason. */
   exited: Promise<unknown>;
   stop: (signal?: NodeJS.Signals) => Promise<void>;
@@ -50,9 +56,9 @@ export async function startServerProcess(
   }
 
   return {
-    async liveBytes() {
+    async memory() {
       child.send('memory');
-      return Number((await once(child, 'message'))[0]);
+      return (await once(child, 'message'))[0] as Memory;
     },
     exited,
     async stop(signal = 'SIGTERM') {

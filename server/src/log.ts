@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { destination, pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
 export interface LogOptions {
   logLevel?: LevelWithSilent;
@@ -28,9 +28,6 @@ function describeError(error: unknown): object {
   };
 }
 
-// A write for each line would be a tenth of a small request's cost.
-const bufferedOutput = () => destination({ sync: false, minLength: 8192, periodicFlush: 250 });
-
 export const createLog = ({ logLevel = 'info', logStream }: LogOptions): FastifyBaseLogger =>
   pino(
     {
@@ -45,5 +42,5 @@ export const createLog = ({ logLevel = 'info', logStream }: LogOptions): Fastify
         res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
       },
     },
-    logStream ?? bufferedOutput(),
+    logStream,
   );

@@ -15,16 +15,20 @@ const framed = (scene: string) => `
     <rect width="1200" height="900" fill="url(#lens)"/>
   </svg>`;
 
-const drawPhoto = (name: SamplePhoto): Promise<Buffer> =>
+export const drawPhoto = (name: SamplePhoto): Promise<Buffer> =>
   sharp(Buffer.from(framed(SCENES[name])))
     .jpeg()
     .toBuffer();
 
-async function upload(person: Person, name: SamplePhoto): Promise<string> {
+export function photoForm(jpeg: Buffer): FormData {
   const form = new FormData();
   form.set('id', randomUUID());
-  form.set('photo', new Blob([new Uint8Array(await drawPhoto(name))]), `${name}.jpg`);
-  return (await person.post<{ path: string }>('/photos', form)).path;
+  form.set('photo', new Blob([new Uint8Array(jpeg)]), 'photo.jpg');
+  return form;
+}
+
+async function upload(person: Person, name: SamplePhoto): Promise<string> {
+  return (await person.post<{ path: string }>('/photos', photoForm(await drawPhoto(name)))).path;
 }
 
 export const uploadPhotos = (person: Person, names: SamplePhoto[] = []): Promise<string[]> =>

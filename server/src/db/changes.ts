@@ -14,6 +14,7 @@ export class Changes {
   private readonly watches = new Map<string, Set<Watch>>();
   private stopListening: (() => Promise<void>) | undefined;
   private released = false;
+  private untold: string[] = [];
 
   constructor(
     private readonly pool: pg.Pool,
@@ -49,10 +50,9 @@ export class Changes {
   announce(keys: string[]): void {
     this.wake(keys);
     if (!this.stopListening) return;
-    for (let from = 0; from < keys.length; from += KEYS_A_NOTIFICATION) {
-      const payload = [this.processId, ...keys.slice(from, from + KEYS_A_NOTIFICATION)].join(' ');
-      this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
-    }
+    const isTelling = this.untold.length > 0;
+    this.untold = this.untold.concat(keys);
+    if (!isTelling) void this.tellOthers();
   }
 
   /** Ends every watch, now and from now on, so that held calls do not hold up a shutdown. */
@@ -63,6 +63,16 @@ export class Changes {
 
   async stop(): Promise<void> {
     await this.stopListening?.();
+  }
+
+  /** One notification at a time, so that a rush of changes shares them. */
+  private async tellOthers(): Promise<void> {
+    while (this.untold.length > 0) {
+      const keys = this.untold.slice(0, KEYS_A_NOTIFICATION);
+      const payload = [this.processId, ...keys].join(' ');
+      await this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+      this.untold.splice(0, keys.length);
+    }
   }
 
   private wake(keys: Iterable<string>): void {

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { sql, type ColumnDataType, type Expression } from 'kysely';
 import type { Db } from './database';
-import { prepare, type Placeholders } from './prepare';
+import { opaqueList, prepare, type Placeholders } from './prepare';
 
 // Few, so that a rush is still spread over the pool's connections.
 const KEYS_A_STATEMENT = 16;
@@ -20,12 +20,11 @@ export function prepareLookup<Key extends object, Row>(
     Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Record<keyof Key, unknown>;
 
   const findAll = prepare((db, lists: Placeholders<Record<keyof Key, unknown>>) => {
-    // Lists that it could see would make Postgres plan each call anew.
-    const hidden = names.map((name) => sql`(select ${lists[name]}::${sql.raw(types[name])}[])`);
+    const columns = names.map((name) => opaqueList(lists[name], types[name]));
     const key = byName((name) => sql.ref(`asked.${name}`)) as Placeholders<Key>;
     return sql<Row & { askedAs: number }>`
       select asked_as::int - 1 as asked_as, found.*
-      from unnest(${sql.join(hidden)})
+      from unnest(${sql.join(columns)})
         with ordinality as asked (${sql.join(names.map((name) => sql.id(name)))}, asked_as),
       lateral (select * from (${build(db, key)}) as found offset 0) as found`;
   });

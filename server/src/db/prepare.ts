@@ -5,6 +5,7 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
   sql,
+  type ColumnDataType,
   type Compilable,
   type PostgresPool,
   type PostgresPoolClient,
@@ -51,6 +52,12 @@ export function prepare<Params extends object, Row>(
     return rows;
   };
 }
+
+/** A list whose length Postgres could see would make it plan each call anew. */
+export const opaqueList = (
+  values: RawBuilder<unknown>,
+  type: ColumnDataType,
+): RawBuilder<unknown> => sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
 
 /** Kysely has no named statements, so the pool that it is given adds the names. */
 export const namingStatements = (pool: pg.Pool): PostgresPool => ({

@@ -31,6 +31,7 @@ export function startWorker<Job extends { id: string }>(
   const queue = source.name;
   const lanes = new Set<Promise<void>>();
   let wakings = 0;
+  let lanesLooking = 0;
   let stopped = false;
 
   /** Waits out an outage. With its result unsaved, a mail that has gone would be sent again. */
@@ -59,7 +60,8 @@ export function startWorker<Job extends { id: string }>(
   async function runUntilEmpty() {
     while (!stopped) {
       const wakingsBefore = wakings;
-      const job = await source.take();
+      lanesLooking += 1;
+      const job = await source.take().finally(() => (lanesLooking -= 1));
       if (job) {
         addLane();
         await runOne(job);
@@ -79,8 +81,8 @@ export function startWorker<Job extends { id: string }>(
   }
 
   function wake() {
-    // With no lane to spare, those under way must look again before they end.
-    if (!addLane()) wakings += 1;
+    // Lanes under way look again before they end, so a rush of wakings shares its queries.
+    if (lanesLooking > 0 || !addLane()) wakings += 1;
   }
 
   const poll = setInterval(wake, POLL_MS);

@@ -18,7 +18,8 @@ export const places = /* sql */ `
     timezone text not null,
     district boolean not null
   );
-  create index on towns (country);
+  create index on towns (country, lat) include (timezone, population);
+  create index on towns (country, region_code);
 
   -- Country and population are repeated here so that names are ranked before any join.
   create table town_names (

@@ -1,7 +1,7 @@
-import type { Point } from '@mendlane/domain';
+import { EARTH_RADIUS_KM, type Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, Trx } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
+import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
 import type { PlaceTables } from '../../db/tables/places';
 
 export type Postcode = Omit<PlaceTables['postcodes'], 'imported'>;
@@ -41,12 +41,11 @@ const townsOf = (names: RawBuilder<unknown>) => sql<Town>`
   left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
   order by weight desc, towns.id`;
 
-// The subquery hides the keys from the planner, which would weigh each of a typo's hundreds.
 export const townsNamed = prepare(
   (_, { keys, country }: Placeholders<Preference & { keys: string[] }>) =>
     townsOf(sql`
       select town_id, key, ${weightFor(country)} as weight
-      from town_names where key = any((select ${keys}::text[])::text[])`),
+      from town_names where key = any(${opaqueList(keys, 'text')})`),
 );
 
 // Large cities have so many aliases that a short prefix would match one of each.
@@ -108,13 +107,18 @@ export const regionsOf = (db: Db, country: string) =>
     .where('country', '=', country)
     .execute();
 
-/** Nearest first, in one country or anywhere. Only a shop's save asks, so no index is kept for it. */
-export const townsAround = (db: Db, { lat, lng }: Point, country?: string) => {
+/** Nearest first. `near` keeps to one country's towns in a band of latitude, which has an index. */
+export function townsAround(db: Db, { lat, lng }: Point, near?: { country: string; km: number }) {
   const towns = db
     .selectFrom('towns')
     .select(['id', 'lat', 'lng', 'population', 'timezone'])
     .where('district', '=', false)
     .orderBy(sql`unit_vector(lat, lng) <-> unit_vector(${lat}, ${lng})`)
     .limit(200);
-  return (country ? towns.where('country', '=', country) : towns).execute();
-};
+  if (!near) return towns.execute();
+  const degrees = (near.km / EARTH_RADIUS_KM) * (180 / Math.PI);
+  return towns
+    .where('country', '=', near.country)
+    .where((eb) => eb.between('lat', lat - degrees, lat + degrees))
+    .execute();
+}

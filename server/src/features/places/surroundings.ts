@@ -13,7 +13,7 @@ export async function surroundingsOf(
   position: Point,
   country: string,
 ): Promise<{ timezone: string; townId: number }> {
-  const own = await townsAround(db, position, country);
+  const own = await townsAround(db, position, { country, km: IN_COUNTRY_KM });
   const inCountry = own[0] && haversineKm(own[0], position) <= IN_COUNTRY_KM;
   const [nearest, ...others] = inCountry ? own : await townsAround(db, position);
   if (!nearest) throw new Error('The place table is empty');

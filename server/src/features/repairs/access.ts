@@ -19,6 +19,8 @@ export interface RepairKey {
   ownerId: string;
 }
 
+export const REPAIR_KEY_TYPES = { id: 'uuid', ownerId: 'uuid' } as const;
+
 export const repairKey = (caller: Caller, id: string): RepairKey => ({
   id,
   ownerId: ownerOf(caller),

@@ -1,46 +1,66 @@
 import { isClosed } from '@mendlane/domain';
-import type { Insertable, Updateable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
+import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { noticeEvent } from '../notices/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 
-type EventRow = Insertable<Tables['statusEvents']>;
-type NewEvent = Pick<EventRow, 'kind' | 'note' | 'confirmedSlot' | 'estimateMinor' | 'readyBy'> &
-  Partial<Pick<EventRow, 'to'>>;
+type EventRow = Omit<Selectable<Tables['statusEvents']>, 'id'>;
+
+const NO_DETAILS = { note: null, confirmedSlot: null, estimateMinor: null, readyBy: null };
+
+type NewEvent = Pick<EventRow, 'kind'> & Partial<Pick<EventRow, 'to' | keyof typeof NO_DETAILS>>;
 
 /** What an event sets on its repair. */
 export type Effects = Updateable<Tables['repairs']>;
 
+// The update reads the insert, so the event is in before its repair can close.
+const appendEvent = prepare((db, event: Placeholders<EventRow & { closedAt: Date | null }>) => {
+  const { repairId, position, kind, from, to, byUserId, byName, byRole, at, closedAt } = event;
+  const { note, confirmedSlot, estimateMinor, readyBy } = event;
+  const details = { note, confirmedSlot, estimateMinor, readyBy };
+  return db
+    .with('added', (creator) =>
+      creator
+        .insertInto('statusEvents')
+        .values({ repairId, position, kind, from, to, byUserId, byName, byRole, at, ...details })
+        .returning('repairId'),
+    )
+    .updateTable('repairs')
+    .from('added')
+    .set({ status: to, eventCount: position, updatedAt: at, closedAt })
+    .whereRef('repairs.id', '=', 'added.repairId');
+});
+
 /** Appends to the timeline and tells both sides. It may close the repair, so it is the last write. */
 export async function addEvent(
-  { trx, repair, actor, now, publish }: LockedRepair,
-  { to = repair.status, ...event }: NewEvent,
+  locked: LockedRepair,
+  { to = locked.repair.status, ...event }: NewEvent,
   effects: Effects,
 ): Promise<void> {
-  const position = repair.eventCount + 1;
-  await trx
-    .insertInto('statusEvents')
-    .values({
-      ...event,
-      repairId: repair.id,
-      position,
-      from: repair.status,
-      to,
-      byUserId: actor.id,
-      byName: actor.name,
-      byRole: actor.role,
-      at: now,
-    })
-    .execute();
+  const { trx, repair, actor, now, publish } = locked;
+  if (Object.keys(effects).length > 0) {
+    const changes = { ...effects, updatedAt: now };
+    await trx.updateTable('repairs').set(changes).where('id', '=', repair.id).execute();
+  }
 
+  const position = repair.eventCount + 1;
   const closedAt = isClosed(to) ? now : null;
-  await trx
-    .updateTable('repairs')
-    .set({ ...effects, status: to, eventCount: position, updatedAt: now, closedAt })
-    .where('id', '=', repair.id)
-    .execute();
+  await appendEvent(trx, {
+    ...NO_DETAILS,
+    ...event,
+    repairId: repair.id,
+    position,
+    from: repair.status,
+    to,
+    byUserId: actor.id,
+    byName: actor.name,
+    byRole: actor.role,
+    at: now,
+    closedAt,
+  });
   if (closedAt) await indexRecord(trx, repair);
-  await noticeEvent({ trx, repair, actor, now }, { ...event, position, to });
+  await noticeEvent(locked, { ...event, position, to });
   await publish();
 }

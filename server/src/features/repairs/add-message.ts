@@ -1,35 +1,60 @@
 import type { Message } from '@mendlane/domain';
+import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
 import { noticeMessage } from '../notices/queue';
 import type { LockedRepair } from './locked-repair';
 
+type Appended = Omit<Message, 'at' | 'readAt'> & { at: Date; awaitingReply: boolean };
+
+/** Gives no row if the id is taken. */
+const appendMessage = prepare((db, appended: Placeholders<Appended>) => {
+  const { id, repairId, position, kind, body, photoPath, at, awaitingReply } = appended;
+  const { senderId, senderName, senderRole } = appended;
+  return db
+    .with('added', (creator) =>
+      creator
+        .insertInto('messages')
+        .values({
+          id,
+          repairId,
+          position,
+          kind,
+          body,
+          photoPath,
+          at,
+          senderId,
+          senderName,
+          senderRole,
+        })
+        .onConflict((conflict) => conflict.column('id').doNothing())
+        .returning('repairId'),
+    )
+    .updateTable('repairs')
+    .from('added')
+    .set({ messageCount: position, awaitingReply, updatedAt: at })
+    .whereRef('repairs.id', '=', 'added.repairId')
+    .returning('repairs.id');
+});
+
 /** Appends to the thread, and keeps track of whether the shop's question has its reply. */
 export async function addMessage(
-  { trx, repair, actor, now }: LockedRepair,
-  message: Pick<Message, 'id' | 'kind' | 'body'> & { photoPath?: string },
+  locked: LockedRepair,
+  { photoPath, ...message }: Pick<Message, 'id' | 'kind' | 'body'> & { photoPath?: string },
 ): Promise<void> {
+  const { trx, repair, actor, now } = locked;
   const position = repair.messageCount + 1;
-  await trx
-    .insertInto('messages')
-    .values({
-      ...message,
-      repairId: repair.id,
-      position,
-      senderId: actor.id,
-      senderName: actor.name,
-      senderRole: actor.role,
-      at: now,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
-
   const staffChat = actor.role === 'staff' && message.kind === 'text';
-  const awaitingReply = staffChat ? repair.awaitingReply : message.kind === 'question';
-  await trx
-    .updateTable('repairs')
-    .set({ messageCount: position, awaitingReply, updatedAt: now })
-    .where('id', '=', repair.id)
-    .execute();
-  await noticeMessage({ trx, repair, actor, now }, message.kind, position);
+  const added = await appendMessage(trx, {
+    ...message,
+    repairId: repair.id,
+    position,
+    photoPath: photoPath ?? null,
+    senderId: actor.id,
+    senderName: actor.name,
+    senderRole: actor.role,
+    at: now,
+    awaitingReply: staffChat ? repair.awaitingReply : message.kind === 'question',
+  });
+  if (added.length === 0) throw refuseField('id_taken', 'id');
+  await noticeMessage(locked, message.kind, position);
 }

@@ -2,17 +2,22 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
+import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { NOTICES } from '../notices/send';
 import { readUser } from '../users/queries';
-import { repairKey, visibleRepair, type RepairKey } from './access';
+import { REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
 import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
 const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
+
+const findParties = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key).select(['customerId', 'shopId']),
+);
 
 export const findState = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
@@ -42,7 +47,7 @@ export async function withLockedRepair<Result>(
   id: string,
   act: (locked: LockedRepair) => Promise<Result>,
 ): Promise<Result> {
-  const { customerId, shopId } = found(await findState(db, repairKey(caller, id)));
+  const { customerId, shopId } = found(await findParties(db, repairKey(caller, id)));
   const changedFeeds: string[] = [];
 
   const result = await db.transaction().execute(async (trx) => {

@@ -4,12 +4,11 @@ import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
-import { ownerOf, visibleRepair, visibleRepairs, type RepairKey } from './access';
+import { ownerOf, REPAIR_KEY_TYPES, visibleRepair, visibleRepairs, type RepairKey } from './access';
 import { repairJson } from './projection';
 
-export const findRepairJson = prepareLookup(
-  { id: 'uuid', ownerId: 'uuid' },
-  (db, key: Placeholders<RepairKey>) => visibleRepair(db, key).select(repairJson.as('json')),
+export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key).select(repairJson.as('json')),
 );
 
 export const readRepairJson = async (db: Db, key: RepairKey): Promise<string> =>
