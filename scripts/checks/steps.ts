@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { ensureChromium } from '../chromium';
 import { inRoot } from '../paths';
-import { expoExport } from '../release/expo-export';
+import { exportPhones } from '../release/expo-export';
 import { refuseDevTraces } from './dev-traces';
 
 interface StepContext {
@@ -47,11 +47,7 @@ export const STEPS = {
   },
   async phones({ scratch }) {
     const outDir = join(scratch, 'export');
-    await expoExport({
-      platforms: ['ios', 'android'],
-      outDir,
-      apiUrl: 'https://api.mendlane.example',
-    });
+    await exportPhones(outDir);
     await refuseDevTraces(outDir);
   },
   release: vitest('scripts'),

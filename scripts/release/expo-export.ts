@@ -34,3 +34,7 @@ export const expoExport = ({ platforms, outDir, apiUrl }: Export): Promise<void>
       },
     ),
   );
+
+/** Both phone bundles, to be checked or measured. They call no real service. */
+export const exportPhones = (outDir: string): Promise<void> =>
+  expoExport({ platforms: ['ios', 'android'], outDir, apiUrl: 'https://api.mendlane.example' });
