@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { destination, pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
 export interface LogOptions {
   logLevel?: LevelWithSilent;
@@ -42,5 +42,6 @@ export const createLog = ({ logLevel = 'info', logStream }: LogOptions): Fastify
         res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
       },
     },
-    logStream,
+    // Pino's default flushes at exit, and retries for ever if the log's reader has gone.
+    logStream ?? destination({ sync: true }),
   );

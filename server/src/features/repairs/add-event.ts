@@ -1,12 +1,12 @@
 import { isClosed } from '@mendlane/domain';
-import type { Selectable, Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { noticeEvent } from '../notices/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 
-type EventRow = Omit<Selectable<Tables['statusEvents']>, 'id'>;
+type EventRow = Required<Omit<Insertable<Tables['statusEvents']>, 'id'>>;
 
 const NO_DETAILS = { note: null, confirmedSlot: null, estimateMinor: null, readyBy: null };
 
