@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { KIND_ICONS } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
+import { useTextRoom } from '@/theme/useTextRoom';
 import { StatusPill } from './StatusPill';
 
 interface Props {
@@ -32,6 +33,7 @@ export function RepairHeadline({ repair, ...rest }: Props & { repair: Repair }) 
 
 export function DeviceHeadline({ device, unread = 0, subtitle, tone, children }: DeviceProps) {
   const { t } = useTranslation();
+  const room = useTextRoom(96);
   return (
     <View className="flex-row items-center gap-2.5">
       <View>
@@ -41,7 +43,7 @@ export function DeviceHeadline({ device, unread = 0, subtitle, tone, children }:
         </View>
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="grow basis-24">
+        <View style={room}>
           <Text variant="rowTitle" numberOfLines={2}>
             {deviceName(device)}
           </Text>

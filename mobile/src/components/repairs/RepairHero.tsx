@@ -5,6 +5,7 @@ import { Hero, HeroPill } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { describeReadyBy } from '@/lib/readyBy';
 import { STATUS_LOOKS } from '@/lib/repairStages';
+import { useTextRoom } from '@/theme/useTextRoom';
 import { Stepper } from './Stepper';
 
 interface Props {
@@ -33,11 +34,12 @@ interface DeviceProps {
 }
 
 export function DeviceHero({ device, subtitle, status, stage }: DeviceProps) {
+  const room = useTextRoom(128);
   return (
     <Hero>
       <View className="gap-0.5">
         <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="heading" color="white" headingLevel={2} className="grow basis-32">
+          <Text variant="heading" color="white" headingLevel={2} style={room}>
             {deviceName(device)}
           </Text>
           <HeroPill label={status} />

@@ -13,7 +13,7 @@ export function RepairedKinds({ kinds }: { kinds: DeviceKind[] }) {
     <Card>
       <Grid columns={kinds.length === 5 ? 5 : 4}>
         {kinds.map((kind) => (
-          <View key={kind} className="items-center gap-1.5">
+          <View key={kind} className="-mx-1 items-center gap-1.5">
             <IconTile icon={KIND_ICONS[kind]} />
             <Text variant="caption">{t(`kinds.many.${kind}`)}</Text>
           </View>

@@ -51,7 +51,7 @@ export function Button(props: Props) {
       disabled={disabled || busy}
       haptic="commit"
       onPress={press}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control border px-3 py-2 ${
+      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-control border px-2.5 py-2 ${
         disabled && look !== 'plain' ? 'border-well bg-well' : surface
       } ${className}`}
       style={look === 'primary' && !disabled ? SHADOWS.glow : undefined}

@@ -16,7 +16,7 @@ export function DetailRow({ label, value, valueColor, marked }: Props) {
         variant="label"
         weight={marked ? 'bold' : 'regular'}
         color={marked ? 'link' : 'muted'}
-        className="max-w-[60%]"
+        className="max-w-[45%]"
       >
         {label}
       </Text>

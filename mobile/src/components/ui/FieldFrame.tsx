@@ -29,7 +29,7 @@ export function FieldFrame({
 }: FrameProps & { children: ReactNode }) {
   return (
     <View className="gap-2">
-      <View className="flex-row items-baseline justify-between gap-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="meta" weight="bold" color="ink" className="shrink">
           {label}
         </Text>

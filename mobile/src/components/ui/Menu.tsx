@@ -36,7 +36,7 @@ export function MenuRow({ icon, tone, title, subtitle, busy, onPress }: RowProps
       <View className="flex-1">
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

@@ -15,10 +15,12 @@ import { estimateEvent, openQuestion } from '@/lib/estimates';
 import { formatMoney } from '@/lib/money';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
+import { useTextRoom } from '@/theme/useTextRoom';
 import { NeedsConnection } from './NeedsConnection';
 
 export function EstimateCard({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
+  const room = useTextRoom(144);
   const answer = useAnswerEstimate(repair.id);
   const offline = useIsOffline();
   // An amount, so that the question lapses if the shop changes its estimate meanwhile.
@@ -59,7 +61,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       title={t(asked ? 'repair.infoNeeded.title' : 'estimate.title')}
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text variant="label" weight="regular" color="amber-text" className="grow basis-36">
+        <Text variant="label" weight="regular" color="amber-text" style={room}>
           {event?.note ?? t('estimate.question')}
         </Text>
         <Text variant="heading">{amount}</Text>
