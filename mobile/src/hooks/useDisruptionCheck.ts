@@ -1,3 +1,4 @@
+import { useAccountData } from '@context/SessionContext';
 import {
   disruptionOf,
   type Disruption,
@@ -6,7 +7,6 @@ import {
   type ShopChange,
 } from '@mendlane/domain';
 import { useState } from 'react';
-import { useRepairs } from './useRepairs';
 
 interface Question {
   disruption: Disruption<Repair>;
@@ -16,12 +16,15 @@ interface Question {
 
 /** Holds back a change that upsets confirmed drop-offs until the owner has seen them. */
 export function useDisruptionCheck(shop: Shop) {
-  const repairs = useRepairs().data ?? [];
+  const { replica, refresh } = useAccountData();
   const [question, setQuestion] = useState<Question | null>(null);
   const [strands, setStrands] = useState(false);
   const onClose = () => setQuestion(null);
 
-  function check(change: ShopChange, save: () => void) {
+  async function check(change: ShopChange, save: () => void) {
+    // Before its first sync has ended, a device knows of no drop-off.
+    if (replica.store.getState().syncedAt === null) await refresh();
+    const repairs = [...replica.store.getState().repairs.values()];
     const { hours = shop.hours, closures = shop.closures, timezone = shop.timezone } = change;
     const after = { hours, closures, timezone };
     const disruption = disruptionOf({ before: shop, after }, repairs, new Date());

@@ -1,5 +1,8 @@
 import type { PhotoShelf, ShelfName } from './photoTypes';
 
+/** A picture that began to load just before its photo was removed may finish. */
+const LOADING_GRACE_MS = 10_000;
+
 /** In the browser's Cache Storage, which holds the bytes until the app removes them. */
 export function openPhotoShelf(shelf: ShelfName): PhotoShelf {
   const open = () => caches.open(`mendlane.photos.${shelf}`);
@@ -34,7 +37,8 @@ export function openPhotoShelf(shelf: ShelfName): PhotoShelf {
       const files = await open();
       await Promise.all(names.map((name) => files.delete(`/${name}`)));
       for (const name of names) {
-        URL.revokeObjectURL(addresses.get(name) ?? '');
+        const address = addresses.get(name);
+        if (address) setTimeout(() => URL.revokeObjectURL(address), LOADING_GRACE_MS);
         addresses.delete(name);
       }
     },

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { device } from '../support/device';
-import { anOwner, aShop } from '../support/fixtures';
+import { anOwner, aRepair, aShop } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
 import { press } from '../support/steps';
@@ -58,4 +58,21 @@ test.each([
   await edit('address');
   await press('Use my position');
   expect(await screen.findByText(explanation)).toBeOnTheScreen();
+});
+
+test('a save during the first sync still warns of a drop-off that it strands', async () => {
+  const answerFeed = server.hold('GET /repairs');
+  await edit('closures');
+  await press('Add a closure');
+  await pickDate(/^First day/, new Date(2099, 11, 24));
+  await press('Done');
+  await press('Save');
+
+  const items = [aRepair({ status: 'accepted', confirmedSlot: '2099-12-24T16:00:00.000Z' })];
+  answerFeed({ items, messages: [], next: null, since: '1', reset: true });
+  server.on('GET /repairs', ({ query }) =>
+    query.wait ? new Promise(() => undefined) : { items, next: null, since: '1', reset: true },
+  );
+  expect(await screen.findByText('Save anyway')).toBeOnTheScreen();
+  expect(server.calls('PATCH /shops/:id')).toEqual([]);
 });

@@ -48,7 +48,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
   const save = form.handleSubmit((values) =>
     placement.settle(values, (placed) => {
       const edited = { ...valuesOfSection(section, values), ...placed };
-      check(edited, () =>
+      void check(edited, () =>
         change.mutate(edited, {
           onSuccess: () => toastSuccess(t('common.saved')),
           onError: (error) => placeProblems(error, fields, form.setError),
