@@ -4,6 +4,8 @@ export interface Tally {
   passed: number;
   failed: number;
   skipped: number;
+  /** Failed once, then passed. */
+  flaky?: number;
 }
 
 // Vitest writes Jest's format.
@@ -16,11 +18,14 @@ const jestReport = z
   }));
 
 const playwrightReport = z
-  .object({ stats: z.object({ expected: z.int(), unexpected: z.int(), skipped: z.int() }) })
+  .object({
+    stats: z.object({ expected: z.int(), unexpected: z.int(), skipped: z.int(), flaky: z.int() }),
+  })
   .transform(({ stats }) => ({
     passed: stats.expected,
     failed: stats.unexpected,
     skipped: stats.skipped,
+    flaky: stats.flaky,
   }));
 
 /** A runner can fail with no test failing, as when a file does not load. That still counts. */
@@ -35,7 +40,8 @@ export const addTallies = (a: Tally, b: Tally): Tally => ({
   passed: a.passed + b.passed,
   failed: a.failed + b.failed,
   skipped: a.skipped + b.skipped,
+  flaky: (a.flaky ?? 0) + (b.flaky ?? 0),
 });
 
-export const formatTally = ({ passed, failed, skipped }: Tally): string =>
-  `${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`;
+export const formatTally = ({ passed, failed, skipped, flaky }: Tally): string =>
+  `${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}${flaky ? `, ${flaky} flaky` : ''}`;
