@@ -28,17 +28,18 @@ test('a long list is tabbed through in the order shown, and keeps its place', as
     await expect(card(model)).toBeFocused();
   }
 
+  const place = await card(models[39]).boundingBox();
   await page.keyboard.press('Enter');
   await expect(button(page, 'Accept')).toBeVisible();
   expect(await page.getByText(/Yoga \d+/).count()).toBeLessThan(models.length);
 
-  test.fixme(true, 'In a browser, a long list often loses its place after Back.');
   await page.goBack();
-  await expect(card(models[39])).toBeInViewport();
+  await expect.poll(() => card(models[39]).boundingBox()).toEqual(place);
 
   await card(models[39]).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  const centred = await card(models[39]).boundingBox();
   await given.repair({ customer: await given.customer(), shop, device: { model: 'Legion' } });
-  await expect(card('Legion')).toBeAttached();
+  await expect.poll(() => card(models[39]).boundingBox()).not.toEqual(centred);
   await expect(card(models[39])).toBeInViewport();
 });
 
