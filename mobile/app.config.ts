@@ -112,6 +112,7 @@ const config: ExpoConfig = {
     ],
     ...(development ? [] : ['./plugins/withoutMetroDiscovery']),
     './plugins/withoutRemotePush',
+    './plugins/withSourceMap',
     ['expo-dev-client', { addGeneratedScheme: development }],
     [
       'expo-build-properties',

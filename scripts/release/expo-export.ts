@@ -7,10 +7,11 @@ interface Export {
   outDir: string;
   /** With none, the app calls the origin that served it. */
   apiUrl?: string;
+  sourceMaps?: boolean;
 }
 
 /** Exports the release variant. Exports share Metro's and NativeWind's caches, so they take turns. */
-export const expoExport = ({ platforms, outDir, apiUrl }: Export): Promise<void> =>
+export const expoExport = ({ platforms, outDir, apiUrl, sourceMaps }: Export): Promise<void> =>
   takeTurn('expo-export', () =>
     runProgram(
       'expo',
@@ -18,6 +19,7 @@ export const expoExport = ({ platforms, outDir, apiUrl }: Export): Promise<void>
         'export',
         ...platforms.flatMap((platform) => ['--platform', platform]),
         ...['--output-dir', outDir],
+        ...(sourceMaps ? ['--source-maps'] : []),
         // Hermes ships no compiler for Linux on Arm.
         ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
       ],
@@ -35,6 +37,11 @@ export const expoExport = ({ platforms, outDir, apiUrl }: Export): Promise<void>
     ),
   );
 
-/** Both phone bundles, to be checked or measured. They call no real service. */
+/** Both phone bundles, with their source maps apart as in a release. They call no real service. */
 export const exportPhones = (outDir: string): Promise<void> =>
-  expoExport({ platforms: ['ios', 'android'], outDir, apiUrl: 'https://api.mendlane.example' });
+  expoExport({
+    platforms: ['ios', 'android'],
+    outDir,
+    apiUrl: 'https://api.mendlane.example',
+    sourceMaps: true,
+  });

@@ -79,6 +79,10 @@ test('Crashlytics starts with the app, with no push registration, analytics or a
   });
 });
 
+test('an iOS release writes its source map', () => {
+  expect(store.xcode).toContain('SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map";');
+});
+
 test('the privacy manifest is in the app, and declares crash data and no tracking', () => {
   expect(store.xcode).toContain('PrivacyInfo.xcprivacy in Resources');
   expect(store.privacy.NSPrivacyTracking).toBe(false);
