@@ -21,7 +21,9 @@ const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`)
     where repairs.id = side.repair_id and ${sides}
     returning side.owner_id, side.position
   )
-  insert into feed_positions (owner_id, position) select owner_id, position from moved`;
+  -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
+  insert into feed_positions (owner_id, position)
+  select owner_id, position from moved order by owner_id, position`;
 
 export const publishRepair = prepare((_, { id }: Placeholders<{ id: string }>) =>
   publish(sql`side.repair_id = ${id}`),
