@@ -48,6 +48,17 @@ export const townsNamed = prepare(
       from town_names where key = any(${opaqueList(keys, 'text')})`),
 );
 
+const unknownStarts = prepare(
+  (_, { key }: Placeholders<{ key: string }>) => sql<{ start: string }>`
+    select start from generate_series(1, length(${key})) as letters, left(${key}, letters) as start
+    where starts_with((select min(key) from town_names where key >= start), start) is not true
+    order by letters limit 1`,
+);
+
+/** The shortest start of a key that begins no town's name. */
+export const findDeadEnd = async (db: Db, key: string): Promise<string | undefined> =>
+  (await unknownStarts(db, { key }))[0]?.start;
+
 // Large cities have so many aliases that a short prefix would match one of each.
 const startingWithMore = prepare(
   (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>

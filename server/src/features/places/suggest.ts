@@ -6,6 +6,7 @@ import { foldWords, hasDigit, keyOf, keyOfWords, MOST_NAME_WORDS } from './fold'
 import { toChoices } from './labels';
 import { couldServe, postcodeKeys } from './postcodes';
 import {
+  findDeadEnd,
   postcodesKeyed,
   postcodesStarting,
   townsNamed,
@@ -45,13 +46,13 @@ async function findQualified(
   db: Db,
   words: string[],
   country: string | null,
-  spelling: 'exact' | 'mistyped',
+  misspell?: (name: string) => string[],
 ): Promise<Town[]> {
   const lengths = words.slice(1, MOST_NAME_WORDS + 1).map((_, at) => at + 1);
   // The longest name is the likeliest, but has the most misspellings to look up.
-  for (const length of spelling === 'exact' ? lengths.toReversed() : lengths) {
+  for (const length of misspell ? lengths : lengths.toReversed()) {
     const name = keyOfWords(words.slice(0, length));
-    const keys = spelling === 'exact' ? [name] : oneEditAway(name);
+    const keys = misspell?.(name) ?? [name];
     const typed = keyOfWords(words.slice(length));
     const towns = (await townsNamed(db, { keys, country })).filter((town) =>
       qualifiersOf(town).some((qualifier) => qualifier.startsWith(typed)),
@@ -72,11 +73,12 @@ async function findTowns(db: Db, text: string, country: string | null): Promise<
   const [named, begun, qualified] = await Promise.all([
     townsNamed(db, { keys: [key], country }),
     townsStarting(db, { prefix: key, country }),
-    findQualified(db, words, country, 'exact'),
+    findQualified(db, words, country),
   ]);
   const towns = [...named, ...begun];
   if (!hasComma && qualified.length === 0 && towns.length < ENOUGH_WITHOUT_TYPOS) {
-    const mistyped = await townsNamed(db, { keys: oneEditAway(key), country });
+    const keys = oneEditAway(key, await findDeadEnd(db, key));
+    const mistyped = await townsNamed(db, { keys, country });
     towns.push(...mistyped.map((town) => ({ ...town, weight: town.weight / TYPO_DISCOUNT })));
   }
   towns.sort((a, b) => b.weight - a.weight);
@@ -84,7 +86,8 @@ async function findTowns(db: Db, text: string, country: string | null): Promise<
   const found = hasComma ? [...qualified, ...towns] : [...towns, ...qualified];
   if (found.length > 0) return found;
 
-  const mistyped = await findQualified(db, words, country, 'mistyped');
+  const deadEnd = await findDeadEnd(db, key);
+  const mistyped = await findQualified(db, words, country, (name) => oneEditAway(name, deadEnd));
   // The table has no counties and no regions' local names, so an unknown one is passed over.
   return mistyped.length === 0 && hasComma ? findTowns(db, beforeComma, country) : mistyped;
 }
