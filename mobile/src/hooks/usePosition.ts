@@ -12,14 +12,14 @@ interface Position {
   request: () => void;
 }
 
+/** Prompts for nothing and reads no position, so it can be known before Shops is opened. */
+export const useLocationAccess = () =>
+  useQuery({ queryKey: ACCESS_KEY, queryFn: readLocationAccess, refetchOnWindowFocus: 'always' });
+
 export function usePosition(): Position {
   const queryClient = useQueryClient();
   // Both are read again when the app comes to the front, perhaps back from Settings.
-  const { data: access } = useQuery({
-    queryKey: ACCESS_KEY,
-    queryFn: readLocationAccess,
-    refetchOnWindowFocus: 'always',
-  });
+  const { data: access } = useLocationAccess();
   const { data: fix } = useQuery({
     queryKey: FIX_KEY,
     queryFn: locate,

@@ -1,7 +1,7 @@
 import { useAccountData } from '@context/SessionContext';
 import type { Shop, ShopPage } from '@mendlane/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useState } from 'react';
 import type { Paged } from './loadable';
 import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
@@ -14,6 +14,8 @@ export interface ShopResults extends Paged<Shop> {
   nearby: number | undefined;
   /** When the oldest was seen, if these are shops from before the server went out of reach. */
   savedAt: Date | null;
+  /** The search is held back for a position that should come at any moment. */
+  expectingFix: boolean;
 }
 
 function joinPages({ pages }: { pages: ShopPage[] }) {
@@ -26,7 +28,11 @@ function joinPages({ pages }: { pages: ShopPage[] }) {
 function useExpectingFix(): boolean {
   const { origin, locationState } = useOrigin();
   const locating = !origin && locationState === 'locating';
-  const [slow] = useDebounce(locating, FIX_GRACE_MS);
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(locating), locating ? FIX_GRACE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [locating]);
   return locating && !slow;
 }
 
@@ -63,6 +69,7 @@ export function useShopResults(): ShopResults {
     data: (data ?? saved)?.shops,
     nearby: data?.nearby,
     savedAt: data ? staleSince : (saved?.seenAt ?? null),
+    expectingFix,
     error,
     refresh: () => refetch(),
     hasMore: hasNextPage,

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useKeepDevices } from '@/hooks/useDevices';
+import { useLocationAccess } from '@/hooks/usePosition';
 import { useHistory, useRepairs } from '@/hooks/useRepairs';
 import { countUnread } from '@/lib/repairGroups';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
@@ -47,6 +48,7 @@ function CustomerHome() {
 
 export function CustomerNavigator() {
   useKeepDevices();
+  useLocationAccess();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />

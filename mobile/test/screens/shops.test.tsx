@@ -93,9 +93,11 @@ test('when the position never comes, the list does, and then the reason', async 
   Object.assign(device.location, { permission: 'granted', position: null });
   jest.useFakeTimers();
   await openShops();
-  await screen.findByText('Finding where you are');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.queryByText(/Finding where you are|Flatiron Fix/)).toBeNull();
   await act(() => jest.advanceTimersByTimeAsync(2000));
   await screen.findByText('Flatiron Fix');
+  expect(screen.getByText('Finding where you are')).toBeOnTheScreen();
 
   await act(() => jest.advanceTimersByTimeAsync(8000));
   expect(await screen.findByText('We couldn’t find where you are')).toBeOnTheScreen();

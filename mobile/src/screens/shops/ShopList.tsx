@@ -23,7 +23,8 @@ export function ShopList({ withMap }: { withMap: boolean }) {
   const { filters, sort } = useShopFilters();
   const { selected } = useSelectedShop();
   const results = useShopResults();
-  const { data: shops, nearby, savedAt } = results;
+  const { data: shops, nearby, savedAt, expectingFix } = results;
+  const needsOrigin = !origin && !(expectingFix && !shops);
 
   return (
     <CardList
@@ -45,7 +46,7 @@ export function ShopList({ withMap }: { withMap: boolean }) {
       header={
         settled && (
           <View className="-mt-3 gap-2.5">
-            {origin ? withMap && <MapPanel className="h-[200px]" /> : <LocationPrompt />}
+            {needsOrigin ? <LocationPrompt /> : withMap && <MapPanel className="h-[200px]" />}
             <ResultsBar nearby={nearby} />
             {savedAt ? (
               <SavedShopsNote results={results} savedAt={savedAt} />
