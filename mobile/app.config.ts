@@ -153,7 +153,11 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiOrigin: api?.origin, hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
+  extra: {
+    apiOrigin: api?.origin,
+    hasFirebase: Boolean(firebaseDir),
+    hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
+  },
   experiments: { baseUrl: '/app', reactCompiler: true },
 };
 

@@ -13,7 +13,10 @@ jest.mock('@react-native-firebase/crashlytics', () =>
   jest.requireActual('../support/standIns/crashlytics'),
 );
 jest.mock('@/platform/crashReports', () => {
-  jest.requireMock('expo-constants').default.expoConfig.extra.hasFirebase = true;
+  const { expoConfig } = jest.requireMock('expo-constants').default;
+  process.env.FIREBASE_DIR = 'firebase';
+  const { extra } = jest.requireActual('../../app.config').default;
+  expoConfig.extra = { ...extra, ...expoConfig.extra };
   globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   return jest.requireActual('@/platform/crashReports');
 });
