@@ -45,6 +45,14 @@ test('Profile keeps a new name and a phone number as typed', async ({ given, ope
   expect(await customer.get('/me')).toMatchObject({ name: 'Zoë Åberg', phone: '+12125550142' });
 });
 
+test('Profile saves where the region is no country', async ({ given, open }) => {
+  const customer = await given.customer();
+  const page = await open(customer, { path: 'profile', locale: 'es-419' });
+  await field(page, 'Name').fill('Inés Ruiz');
+  await button(page, 'Save').click();
+  await expect.poll(() => customer.get('/me')).toMatchObject({ name: 'Inés Ruiz' });
+});
+
 test('signing out ends the session', async ({ given, open }) => {
   const customer = await given.customer();
   const page = await open(customer, { path: 'profile' });

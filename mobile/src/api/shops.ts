@@ -1,5 +1,4 @@
 import {
-  countryField,
   pageOf,
   servedTownSchema,
   shopPageSchema,
@@ -17,11 +16,7 @@ import { request } from './client';
 const townsSchema = pageOf(servedTownSchema);
 const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
 
-/** A region need not be a country: Latin America is 419. */
-const withCountry = (params: object) => ({
-  ...params,
-  country: countryField.safeParse(region.country).data,
-});
+const withCountry = (params: object) => ({ ...params, country: region.country });
 
 export const fetchShops = (params: Partial<ShopQuery>, signal: AbortSignal) =>
   request(shopPageSchema, { url: '/shops', params, signal });

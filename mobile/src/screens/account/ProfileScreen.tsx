@@ -40,7 +40,7 @@ export function ProfileScreen() {
 
   const save = form.handleSubmit((details) =>
     change.mutate(
-      { ...details, country: region.country ?? undefined },
+      { ...details, country: region.country },
       {
         onError: (error) => placeProblems(error, FIELDS, form.setError),
         onSuccess: (saved) => {
