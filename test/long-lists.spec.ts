@@ -1,6 +1,6 @@
 import { LIMITS } from '@mendlane/domain';
 import { expect, test } from './support/fixtures';
-import { button } from './support/steps';
+import { button, control } from './support/steps';
 
 const CUSTOMERS = 5;
 
@@ -41,6 +41,27 @@ test('a long list is tabbed through in the order shown, and keeps its place', as
   await given.repair({ customer: await given.customer(), shop, device: { model: 'Legion' } });
   await expect.poll(() => card(models[39]).boundingBox()).not.toEqual(centred);
   await expect(card(models[39])).toBeInViewport();
+});
+
+test('a long list of options opens on its choice, which has the focus', async ({ given, open }) => {
+  const { owner } = await given.shop({ hours: { mon: [['09:00', '18:00']] } });
+  const page = await open(owner, { path: 'shop/hours' });
+  await button(page, /^Monday closes/).click();
+  await expect(control(page, 'radio', '6 PM')).toBeFocused();
+  await expect(control(page, 'radio', '6 PM')).toBeInViewport();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Monday closes: 6:15/)).toBeFocused();
+});
+
+test('on a wide screen, cards line up with the search above them', async ({ given, open }) => {
+  const shop = await given.shop();
+  await given.repair({ customer: await given.customer(), shop, status: 'accepted' });
+  const viewport = { width: 1280, height: 800 };
+  const page = await open(shop.owner, { path: 'in-progress', viewport });
+  const card = await button(page, /ML-/).boundingBox();
+  const search = await page.getByRole('searchbox').locator('..').boundingBox();
+  expect(card).toMatchObject({ x: search?.x, width: search?.width });
 });
 
 test('on a small phone, the shop chosen on the map scrolls into view', async ({ given, open }) => {

@@ -9,6 +9,8 @@ import type { Group } from '@/lib/groups';
 import { Column } from './Column';
 import { VirtualList } from './VirtualList';
 
+const CARD_HEIGHT = 140;
+
 interface Props<Item> {
   source: Loadable<unknown>;
   groups: Group<Item>[];
@@ -39,6 +41,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
         subject={subject}
         revealedKey={revealedId}
         data={rows}
+        rowHeight={CARD_HEIGHT}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         renderItem={({ item: row }) => (
           <Column className="pb-2.5">

@@ -1,11 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { View } from 'react-native';
 import { Virtualizer, type VirtualizerHandle } from 'virtua';
-import type { VirtualListProps } from './virtualListProps';
-
-const USUAL_ROW = 140;
-/** Enough that Tab always has a next row to go to. */
-const DRAWN_AHEAD = 500;
-const HEADER = [0];
+import { ROWS_AHEAD, type VirtualListProps } from './virtualListProps';
 
 function EndOfRows({ onDrawn }: { onDrawn?: () => void }) {
   const announce = useEffectEvent(() => onDrawn?.());
@@ -18,11 +14,13 @@ function EndOfRows({ onDrawn }: { onDrawn?: () => void }) {
  * flat and lose their place, and FlashList's recycled rows also scramble the Tab and reading order.
  */
 export function VirtualList<Row>(props: VirtualListProps<Row>) {
-  const { data, keyExtractor, renderItem, subject, revealedKey, onEndReached } = props;
+  const { data, keyExtractor, renderItem, rowHeight, subject, revealedKey, onEndReached } = props;
   const list = useRef<VirtualizerHandle>(null);
   const scroller = useRef<HTMLDivElement>(null);
   const entries = [null, ...data];
   const revealed = entries.findIndex((row) => row !== null && keyExtractor(row) === revealedKey);
+  // These may hold the focus, so they stay drawn, and are not hidden while they are measured.
+  const leading = [...Array(Math.max(1, revealed + 1)).keys()];
   const shownSubject = useRef(subject);
   useEffect(() => {
     if (shownSubject.current !== subject) scroller.current?.scrollTo({ top: 0 });
@@ -37,23 +35,25 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
       <Virtualizer
         ref={list}
         data={entries}
-        keepMounted={HEADER}
-        itemSize={USUAL_ROW}
-        bufferSize={DRAWN_AHEAD}
+        keepMounted={leading}
+        itemSize={rowHeight}
+        bufferSize={rowHeight * ROWS_AHEAD}
       >
         {(row, index) =>
           row === null ? (
-            <div key="">{props.ListHeaderComponent}</div>
+            <View key="">{props.ListHeaderComponent}</View>
           ) : (
-            <div key={keyExtractor(row)}>
+            <View key={keyExtractor(row)} className={index < leading.length ? 'web:visible' : ''}>
               {renderItem({ item: row })}
               {index === data.length && <EndOfRows key={index} onDrawn={onEndReached} />}
-            </div>
+            </View>
           )
         }
       </Virtualizer>
-      {data.length === 0 && props.ListEmptyComponent}
-      {props.ListFooterComponent}
+      <View>
+        {data.length === 0 && props.ListEmptyComponent}
+        {props.ListFooterComponent}
+      </View>
     </div>
   );
 }

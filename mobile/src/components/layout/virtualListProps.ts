@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 
+/** Drawn past the edge of the view, so that a scroll or the Tab key always has somewhere to go. */
+export const ROWS_AHEAD = 4;
+
 export interface VirtualListProps<Row> {
   data: Row[];
   keyExtractor: (row: Row) => string;
   renderItem: (info: { item: Row }) => ReactElement;
+  /** A guess, for rows that are not yet drawn. */
+  rowHeight: number;
   refreshing?: boolean;
   onRefresh?: () => void;
   onEndReached?: () => void;

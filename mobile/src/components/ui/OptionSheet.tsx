@@ -59,6 +59,7 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
         <VirtualList
           subject={search}
           data={shown}
+          rowHeight={ROW_HEIGHT}
           keyExtractor={keyOf}
           revealedKey={lastInView && !searchable ? keyOf(lastInView) : undefined}
           ListEmptyComponent={
