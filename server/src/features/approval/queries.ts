@@ -1,6 +1,5 @@
-import { sql, type Selectable } from 'kysely';
+import { type Selectable } from 'kysely';
 import type { Db, Trx } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 
 export type ShopNotice = Selectable<Tables['shopNotices']>;
@@ -8,16 +7,6 @@ export type ShopNotice = Selectable<Tables['shopNotices']>;
 /** The other kinds are queued by the trigger on `shops.approved`. */
 export const askForReview = (trx: Trx, shopId: string) =>
   trx.insertInto('shopNotices').values({ shopId, kind: 'review' }).execute();
-
-export const takeShopNotice = prepare(
-  (_, { now }: Placeholders<{ now: Date }>) => sql<ShopNotice>`
-    update shop_notices set held_until = now() + interval '5 minutes', tries = tries + 1
-    where id = (
-      select id from shop_notices
-      where due_at <= ${now} and (held_until is null or held_until < now())
-      order by due_at limit 1 for update skip locked)
-    returning *`,
-);
 
 export const findOwnedShop = (db: Db, shopId: string) =>
   db

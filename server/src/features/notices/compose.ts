@@ -71,7 +71,7 @@ const WORDINGS: Record<Notice['kind'], (due: Due) => Promise<Wording | null> | W
   uncollected: ({ repair }) => (repair.status === 'ready' ? uncollectedWording(repair) : null),
 };
 
-function toMail(publicUrl: string, { notice, repair }: Due, wording: Wording): Mail {
+function toMail(publicUrl: string, repair: AddressedRepair, wording: Wording): Mail {
   const { facts, button = 'View the repair', attachments, ...words } = wording;
   const { shop, device, other } = namesOf(repair);
   const link = new URL(`/app/repairs/${repair.id}`, publicUrl);
@@ -86,7 +86,7 @@ function toMail(publicUrl: string, { notice, repair }: Due, wording: Wording): M
     button: { label: button, url: link.href },
     footnote: `You get this because ${reason}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.`,
   });
-  return { ...letter, attachments, messageId: `<${notice.id}@${link.hostname}>` };
+  return { ...letter, attachments };
 }
 
 /** The mail that a due notice calls for, if it still calls for one. */
@@ -96,7 +96,6 @@ export async function composeNotice(
 ): Promise<Mail | null> {
   const [repair] = await findAddressedRepair(db, notice);
   if (!repair) return null;
-  const due = { db, notice, repair, now: clock() };
-  const wording = await WORDINGS[notice.kind](due);
-  return wording && toMail(settings.PUBLIC_URL, due, wording);
+  const wording = await WORDINGS[notice.kind]({ db, notice, repair, now: clock() });
+  return wording && toMail(settings.PUBLIC_URL, repair, wording);
 }

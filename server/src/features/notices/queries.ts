@@ -22,26 +22,6 @@ export const addNotices = prepare(
     set id = excluded.id, due_at = excluded.due_at, tries = 0, held_until = null`,
 );
 
-/** The hold outlasts any one try, and lapses by itself if the process dies. */
-export const takeNotice = prepare(
-  (_, { now }: Placeholders<{ now: Date }>) => sql<Notice>`
-    update notices set held_until = now() + interval '5 minutes', tries = tries + 1
-    where id = (
-      select id from notices
-      where due_at <= ${now} and (held_until is null or held_until < now())
-      order by due_at limit 1 for update skip locked)
-    returning *`,
-);
-
-export const deleteNotice = prepare((db, { id }: Placeholders<Pick<Notice, 'id'>>) =>
-  db.deleteFrom('notices').where('id', '=', id),
-);
-
-export const postponeNotice = prepare(
-  (db, { id, dueAt }: Placeholders<Pick<Notice, 'id' | 'dueAt'>>) =>
-    db.updateTable('notices').set({ dueAt, heldUntil: null }).where('id', '=', id),
-);
-
 /** Makes a later notice of one that is being handled, which then finds nothing to delete. */
 export const renewNotice = (db: Db, { id, dueAt }: Pick<Notice, 'id' | 'dueAt'>) =>
   db
