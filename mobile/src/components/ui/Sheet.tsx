@@ -61,6 +61,7 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={asking ? stay : dismiss}
     >
@@ -79,7 +80,9 @@ export function Sheet(props: SheetProps) {
             >
               <GestureDetector gesture={drag}>
                 <View collapsable={false} className="gap-1 px-4 pb-3 pt-2.5">
-                  <View className="mb-3 h-1 w-10 self-center rounded-full bg-outline" />
+                  <View
+                    className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
+                  />
                   <Text variant="heading" headingLevel={2} className="pr-[48px]">
                     {title}
                   </Text>
