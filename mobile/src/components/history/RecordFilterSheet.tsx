@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import type { FilterChoices, RecordFilters } from '@/lib/recordFilters';
 import type { FilterProps } from './filterProps';
-
-const WRAPPED = 'flex-row flex-wrap gap-x-2';
 
 export interface FilterSheetProps extends FilterProps {
   listChoices: () => FilterChoices;
@@ -48,17 +45,17 @@ export function RecordFilterSheet(props: FilterSheetProps & { onClose: () => voi
       }
     >
       <Section title={t('history.filters.warranty')}>
-        <View className={WRAPPED}>
+        <ChipWrap>
           <Chip
             icon="shield-checkmark-outline"
             label={t('history.filters.inWarranty')}
             selected={filters.inWarranty === true}
             onPress={() => change({ inWarranty: filters.inWarranty ? undefined : true })}
           />
-        </View>
+        </ChipWrap>
       </Section>
       <Section title={t('history.filters.year')}>
-        <View className={WRAPPED}>
+        <ChipWrap>
           {years.map((year) => (
             <Chip
               key={year}
@@ -67,10 +64,10 @@ export function RecordFilterSheet(props: FilterSheetProps & { onClose: () => voi
               onPress={() => change({ year: year === filters.year ? undefined : year })}
             />
           ))}
-        </View>
+        </ChipWrap>
       </Section>
       <Section title={t('history.filters.device')}>
-        <View className={WRAPPED}>
+        <ChipWrap>
           {devices.map((device) => {
             const selected = device.value === filters.device?.value;
             return (
@@ -82,7 +79,7 @@ export function RecordFilterSheet(props: FilterSheetProps & { onClose: () => voi
               />
             );
           })}
-        </View>
+        </ChipWrap>
       </Section>
     </Sheet>
   );

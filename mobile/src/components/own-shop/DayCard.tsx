@@ -2,7 +2,7 @@ import { LIMITS, type Span, type Weekday } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -52,7 +52,7 @@ export function DayCard({ weekday, spans, problem, onChange, onCopy }: Props) {
       ))}
       <FieldProblem problem={problem} />
       {last && (
-        <View className="-my-1 flex-row flex-wrap gap-x-2">
+        <ChipWrap className="-my-1">
           {spans.length < LIMITS.spansPerDay && (
             <Chip
               icon="add"
@@ -61,7 +61,7 @@ export function DayCard({ weekday, spans, problem, onChange, onCopy }: Props) {
             />
           )}
           <Chip icon="copy-outline" label={t('shopForm.hours.copy')} onPress={onCopy} />
-        </View>
+        </ChipWrap>
       )}
     </Card>
   );

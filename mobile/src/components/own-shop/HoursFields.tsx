@@ -1,8 +1,7 @@
 import { findOverlaps, WEEKDAYS, type Weekday } from '@mendlane/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { formatClock } from '@/lib/dates';
 import { copyToOpenDays, HOURS_PRESETS, wholeWeek } from '@/lib/hoursEditing';
 import type { ShopSectionProps } from '@/lib/shopForm';
@@ -31,7 +30,7 @@ export function HoursFields({ control }: ShopSectionProps) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipWrap>
         {PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -39,7 +38,7 @@ export function HoursFields({ control }: ShopSectionProps) {
             onPress={() => onChange(HOURS_PRESETS[preset])}
           />
         ))}
-      </View>
+      </ChipWrap>
       {WEEKDAYS.map((day) => (
         <DayCard
           key={day}

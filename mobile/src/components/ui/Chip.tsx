@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useWideScreen } from '@/hooks/useWideScreen';
 import type { IconName } from '@/theme/icons';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -37,8 +38,9 @@ export function Chip({ label, onPress, selected, icon }: Props) {
   );
 }
 
-/** Scrolls sideways to the screen's edges, past the gutter. */
-export function ChipRow({ children }: { children: ReactNode }) {
+/** Scrolls sideways past the gutter. A mouse cannot, so on a wide screen it wraps. */
+export function ChipRow({ children, neverWraps }: { children: ReactNode; neverWraps?: boolean }) {
+  if (useWideScreen() && !neverWraps) return <ChipWrap>{children}</ChipWrap>;
   return (
     <ScrollView
       horizontal
@@ -50,4 +52,15 @@ export function ChipRow({ children }: { children: ReactNode }) {
       {children}
     </ScrollView>
   );
+}
+
+/** For choices that should all be in view. */
+export function ChipWrap({
+  children,
+  className = '',
+}: {
+  children: ReactNode;
+  className?: string;
+}) {
+  return <View className={`flex-row flex-wrap gap-x-2 ${className}`}>{children}</View>;
 }

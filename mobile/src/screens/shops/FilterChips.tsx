@@ -36,12 +36,12 @@ export function KindChips({ first }: { first?: DeviceKind }) {
 }
 
 /** Filters that are on come early, so that a remembered one is not hidden past the edge. */
-export function FilterChips() {
+export function FilterChips({ neverWraps }: { neverWraps?: boolean }) {
   const { filters, change } = useShopFilters();
   // Read once, so that chips do not change places under a finger.
   const [remembered] = useState(filters.kind);
   return (
-    <ChipRow>
+    <ChipRow neverWraps={neverWraps}>
       <HoursChip name="openNow" />
       {filters.openWeekends && <HoursChip name="openWeekends" />}
       {filters.withinKm !== undefined && (

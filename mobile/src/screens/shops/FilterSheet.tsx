@@ -1,9 +1,8 @@
 import { LIMITS, reachKm } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +11,6 @@ import { useShopFilters } from '@/hooks/useShopFilters';
 import { useShopResults } from '@/hooks/useShopResults';
 import { formatRadius, listRadii } from '@/lib/distance';
 import { HoursChip, KindChips } from './FilterChips';
-
-const WRAPPED = 'flex-row flex-wrap gap-x-2';
 
 function DistanceChoice() {
   const { t } = useTranslation();
@@ -29,7 +26,7 @@ function DistanceChoice() {
   const usualKm = reachKm({ ...filters, sort, withinKm: undefined });
   return (
     <Section title={t('shops.filters.distanceFrom', { origin: origin.name })}>
-      <View className={WRAPPED}>
+      <ChipWrap>
         <Chip
           label={t(usualKm ? 'shops.filters.usualDistance' : 'shops.filters.anyDistance')}
           selected={filters.withinKm === undefined}
@@ -43,7 +40,7 @@ function DistanceChoice() {
             onPress={() => change({ withinKm: km === filters.withinKm ? undefined : km })}
           />
         ))}
-      </View>
+      </ChipWrap>
       {usualKm ? (
         <Text variant="meta">
           {t('shops.filters.usualReach', { distance: formatRadius(usualKm) })}
@@ -81,15 +78,15 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <Section title={t('shops.filters.kind')}>
-        <View className={WRAPPED}>
+        <ChipWrap>
           <KindChips />
-        </View>
+        </ChipWrap>
       </Section>
       <Section title={t('shops.filters.hours')}>
-        <View className={WRAPPED}>
+        <ChipWrap>
           <HoursChip name="openNow" />
           <HoursChip name="openWeekends" />
-        </View>
+        </ChipWrap>
       </Section>
       <DistanceChoice />
     </Sheet>

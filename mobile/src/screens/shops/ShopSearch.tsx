@@ -62,7 +62,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
       {text.trim() === '' ? (
         <>
           <Column className="pb-1">
-            <FilterChips />
+            <FilterChips neverWraps />
           </Column>
           {children}
         </>
