@@ -18,7 +18,7 @@ export interface Schedule {
   timezone: string;
 }
 
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 export const toMinutes = (time: string): number =>

@@ -8,8 +8,7 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { phoneName } from '@/platform/phoneName';
-import { isRefusal } from './ApiError';
-import { request } from './client';
+import { request, takeAway } from './client';
 
 export const requestCode = (data: CodeRequest) =>
   request(z.unknown(), { method: 'POST', url: '/auth/code', data });
@@ -32,14 +31,7 @@ export const changeUser = (data: UserChange) =>
 export const fetchSessions = async () =>
   (await request(sessionListSchema, { url: '/me/sessions' })).items;
 
-export async function endSession(id: string): Promise<void> {
-  try {
-    await request(z.unknown(), { method: 'DELETE', url: `/me/sessions/${id}`, repeatable: true });
-  } catch (error) {
-    // One that has ended already is what was wanted.
-    if (!isRefusal(error, 'not_found')) throw error;
-  }
-}
+export const endSession = (id: string) => takeAway('DELETE', `/me/sessions/${id}`);
 
 export const endOtherSessions = () =>
   request(z.unknown(), { method: 'DELETE', url: '/me/sessions', repeatable: true });

@@ -3,7 +3,7 @@ import retryFailures, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
 import { apiOrigin } from '@/platform/apiOrigin';
 import { hasNetwork } from '@/platform/network';
-import type { ApiError } from './ApiError';
+import { isRefusal, type ApiError } from './ApiError';
 import { connection } from './connection';
 import { ownUrl, withCredentials } from './credentials';
 import { explainSilence, readRefusal, refusal } from './failures';
@@ -92,6 +92,15 @@ export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Pr
   const answer = schema.safeParse(await fetchBody(call));
   if (!answer.success) throw Object.assign(refusal('server_error'), { cause: answer.error });
   return answer.data;
+}
+
+/** Something that has gone already is what was wanted. */
+export async function takeAway(method: 'POST' | 'DELETE', url: string): Promise<void> {
+  try {
+    await fetchBody({ method, url, repeatable: true });
+  } catch (error) {
+    if (!isRefusal(error, 'not_found')) throw error;
+  }
 }
 
 export async function requestFile(

@@ -1,4 +1,4 @@
-import { uploadedPhotoSchema } from '@mendlane/domain';
+import { photoIdOf, uploadedPhotoSchema } from '@mendlane/domain';
 import { FILE_TIMEOUT_MS, request, requestFile } from './client';
 
 export type PhotoSize = 'full' | 'thumbnail';
@@ -9,8 +9,6 @@ interface Upload {
   signal?: AbortSignal;
   onProgress: (share: number) => void;
 }
-
-export const photoIdOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 export const fetchPhoto = (path: string, size: PhotoSize) => requestFile(path, { size });
 

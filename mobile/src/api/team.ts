@@ -1,16 +1,6 @@
 import { inviteSchema, receivedInvitesSchema, teamSchema, userSchema } from '@mendlane/domain';
 import * as z from 'zod';
-import { isRefusal } from './ApiError';
-import { request } from './client';
-
-/** Something that has gone already is what was wanted. */
-async function takeAway(method: 'POST' | 'DELETE', url: string): Promise<void> {
-  try {
-    await request(z.unknown(), { method, url, repeatable: true });
-  } catch (error) {
-    if (!isRefusal(error, 'not_found')) throw error;
-  }
-}
+import { request, takeAway } from './client';
 
 export const fetchTeam = (shopId: string) => request(teamSchema, { url: `/shops/${shopId}/team` });
 

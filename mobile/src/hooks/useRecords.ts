@@ -1,10 +1,10 @@
 import { useAccountData } from '@context/SessionContext';
-import type { NewAddendum, Repair } from '@mendlane/domain';
-import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import type { Repair } from '@mendlane/domain';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
-import { addAddendum, fetchRecords } from '@/api/records';
+import { fetchRecords } from '@/api/records';
 import type { RecordFilters } from '@/lib/recordFilters';
 import type { Paged } from './loadable';
 import { useRepairs } from './useRepairs';
@@ -58,12 +58,4 @@ export function useShopRecords(filters: RecordFilters): Paged<Repair> {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },
   };
-}
-
-export function useAddAddendum(repairId: string) {
-  const { replica } = useAccountData();
-  return useMutation({
-    mutationFn: (addendum: NewAddendum) => addAddendum(repairId, addendum),
-    onSuccess: (repair) => replica.accept({ repairs: [repair] }),
-  });
 }

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchRepair, markRead, moveRepair } from '@/api/repairs';
 import type { Loadable } from './loadable';
-import { useConnectionState } from './useConnection';
+import { useIsOffline } from './useConnection';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
   repairs
@@ -68,7 +68,7 @@ export function useMoveRepair(id: string) {
 /** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
 export function useMarkRead({ id, unread, events, messageCount, addenda }: Repair): void {
   const focused = useIsFocused();
-  const online = useConnectionState() === 'online';
+  const online = !useIsOffline();
   const due = focused && online && unread > 0;
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import {
+  DAY_MINUTES,
   toMinutes,
   WEEKDAYS,
   type Closure,
@@ -8,7 +9,6 @@ import {
 } from '@mendlane/domain';
 
 const STEP_MINUTES = 15;
-const DAY_MINUTES = 24 * 60;
 
 /** A long closure at a busy shop strands hundreds, of which the soonest matter first. */
 export const DROP_OFFS_LISTED = 30;

@@ -7,17 +7,13 @@ import {
   type Point,
 } from '@mendlane/domain';
 import { wrapLongitude } from './mapBounds';
+import type { Size } from './size';
 
 export const FURTHEST_ZOOM = 1;
 export const CLOSEST_ZOOM = 18;
 const LONE_POINT_ZOOM = 13;
 /** Keeps a pin on the frame's edge whole. */
 const FRAME_PADDING = 34;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** An area to fit, or with `zoom`, to centre on. */
 export type Frame = Bounds & { zoom?: number };

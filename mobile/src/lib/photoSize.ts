@@ -1,11 +1,7 @@
 import { LIMITS } from '@mendlane/domain';
+import type { Size } from './size';
 
 export const JPEG_QUALITY = 0.8;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export class PhotoTooLarge extends Error {}
 

@@ -1,4 +1,5 @@
-import type { Repair, Status } from '@mendlane/domain';
+import type { Repair } from '@mendlane/domain';
+import { ACTIVE_STATUSES } from '@mendlane/domain';
 import { t } from 'i18next';
 import { unansweredEstimate } from './estimates';
 import { groupByTitle, type Group } from './groups';
@@ -40,14 +41,7 @@ export const groupForCustomer = <Queued extends { state: 'pending' | 'refused' }
 export const groupByClosingMonth = (records: Repair[]): Group<Repair>[] =>
   groupByTitle(records, (record) => formatClosing(record, 'month'));
 
-const BENCH_STATUSES: Status[] = [
-  'accepted',
-  'checked_in',
-  'diagnosing',
-  'info_needed',
-  'repairing',
-  'ready',
-];
+const BENCH_STATUSES = ACTIVE_STATUSES.filter((status) => status !== 'submitted');
 
 export const groupForBench = (repairs: Repair[]): Group<Repair>[] =>
   BENCH_STATUSES.map((status) => {

@@ -1,4 +1,4 @@
-import { isOfferedSlot, zoneOffset, type Schedule } from '@mendlane/domain';
+import { isOfferedSlot, timeInZone, zoneOffset, type Schedule } from '@mendlane/domain';
 import { t } from 'i18next';
 import { region } from '@/platform/region';
 import { formatClock, formatInstant } from './dates';
@@ -7,10 +7,8 @@ import { formatClock, formatInstant } from './dates';
 export const differsFromOwnTime = (instant: Date, zone: string): boolean =>
   zoneOffset(instant.getTime(), zone) !== zoneOffset(instant.getTime(), region.timezone);
 
-export function formatShopClock(instant: Date, zone: string): string {
-  const wall = new Date(instant.getTime() + zoneOffset(instant.getTime(), zone));
-  return formatClock(wall.toISOString().slice(11, 16));
-}
+export const formatShopClock = (instant: Date, zone: string): string =>
+  formatClock(timeInZone(instant, zone));
 
 export function formatSlot(slot: string | null, zone: string): string {
   if (slot === null) return t('slots.anyTime');

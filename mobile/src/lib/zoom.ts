@@ -1,4 +1,4 @@
-import type { Size } from './photoSize';
+import type { Size } from './size';
 
 const MOST_ZOOM = 4;
 

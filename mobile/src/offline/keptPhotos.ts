@@ -1,6 +1,6 @@
-import { photoPathOf } from '@mendlane/domain';
+import { photoIdOf, photoPathOf } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
-import { fetchPhoto, photoIdOf, sendPhoto } from '@/api/photos';
+import { fetchPhoto, sendPhoto } from '@/api/photos';
 import { newId } from '@/platform/ids';
 import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
 import type { SeenPhotos } from './seenPhotos';

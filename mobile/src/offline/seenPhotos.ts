@@ -1,4 +1,5 @@
-import { fetchPhoto, photoIdOf, type PhotoSize } from '@/api/photos';
+import { photoIdOf } from '@mendlane/domain';
+import { fetchPhoto, type PhotoSize } from '@/api/photos';
 import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
 
 export type SeenPhotos = ReturnType<typeof createSeenPhotos>;

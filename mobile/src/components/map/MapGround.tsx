@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Size } from '@/lib/mapCamera';
+import type { Size } from '@/lib/size';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import MapView from 'react-native-maps';
-import type { Size } from '@/lib/mapCamera';
 import { marksFor } from '@/lib/mapMarks';
+import type { Size } from '@/lib/size';
 import { LAYERS, PinFace } from './Faces';
 import { PhoneMarker } from './PhoneMarker';
 import { PhoneOrigin } from './PhoneOrigin';

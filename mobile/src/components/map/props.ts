@@ -1,5 +1,6 @@
 import type { Bounds, Pin, Point, Shop } from '@mendlane/domain';
-import type { Frame, Size } from '@/lib/mapCamera';
+import type { Frame } from '@/lib/mapCamera';
+import type { Size } from '@/lib/size';
 
 export type MapInsets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 

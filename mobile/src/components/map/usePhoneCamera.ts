@@ -4,7 +4,8 @@ import type MapView from 'react-native-maps';
 import type { Details, Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { wrapLongitude } from '@/lib/mapBounds';
-import { boundsOf, cameraFor, type Camera, type Size } from '@/lib/mapCamera';
+import { boundsOf, cameraFor, type Camera } from '@/lib/mapCamera';
+import type { Size } from '@/lib/size';
 import type { ShopMapProps } from './props';
 
 const MOVE_MS = 350;

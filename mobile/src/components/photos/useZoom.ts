@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import type { Size } from '@/lib/photoSize';
+import type { Size } from '@/lib/size';
 import { FITTED, keptOnStage, zoomedTo, type Zoom } from '@/lib/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;

@@ -1,6 +1,7 @@
 import { SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/ApiError';
 import { CodeCells } from '@/components/account/CodeCells';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
@@ -11,7 +12,6 @@ import { useVerifyCode } from '@/hooks/useAccount';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useRetryWait } from '@/hooks/useRetryWait';
 import { useSignInCode } from '@/hooks/useSignInCode';
-import { refusalOf } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptics } from '@/platform/haptics';
@@ -34,7 +34,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const { email, attemptId } = sent;
   const onError = (error: Error) => {
     haptics.failure();
-    if (refusalOf(error)?.code === 'wrong_code') setDigits('');
+    if (isRefusal(error, 'wrong_code')) setDigits('');
   };
   const check = (code: string) => verify.mutate({ email, attemptId, code }, { onError });
   const type = (typed: string) => {

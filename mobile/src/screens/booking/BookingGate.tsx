@@ -2,6 +2,7 @@ import { LIMITS, REFUSALS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/ApiError';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,7 @@ import { useQueuedBookings } from '@/hooks/useOutbox';
 import { useRepairs } from '@/hooks/useRepairs';
 import { useShop } from '@/hooks/useShops';
 import { linkOf } from '@/lib/bookingDraft';
-import { refusalOf, translateProblem } from '@/lib/problems';
+import { translateProblem } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
 
 const [, LIMIT_MESSAGE] = REFUSALS.repair_limit;
@@ -35,7 +36,7 @@ export function BookingGate({
   const devices = useDevices();
   const link = linkOf(draft);
 
-  if (loaded && refusalOf(shop.error)?.code === 'not_found') return <ShopGone />;
+  if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
   if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
   if (link) {
     // The record has the device as it was then; only the saved list knows it as it is now.

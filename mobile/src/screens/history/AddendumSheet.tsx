@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { countCharacters, LIMITS, newAddendumSchema, type Role } from '@mendlane/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { addAddendum } from '@/api/records';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
-import { useAddAddendum } from '@/hooks/useRecords';
+import { useAddNote } from '@/hooks/useAddNote';
 import { toastSuccess } from '@/lib/toast';
-import { newId } from '@/platform/ids';
+import { haptics } from '@/platform/haptics';
 
 const textSchema = newAddendumSchema.pick({ body: true });
 
@@ -18,20 +19,16 @@ interface Props {
 
 export function AddendumSheet({ repairId, side, onClose }: Props) {
   const { t } = useTranslation();
-  const add = useAddAddendum(repairId);
+  const { add, busy, error } = useAddNote(repairId, addAddendum);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(textSchema),
     defaultValues: { body: '' },
   });
   const used = countCharacters(useWatch({ control, name: 'body' }));
-  const onSuccess = () => {
+  const finish = () => {
     toastSuccess(t('record.addenda.added'));
     onClose();
   };
-  // The same words keep their id, so a try whose answer was lost is not added twice.
-  const send = handleSubmit(({ body }) =>
-    add.mutate(add.variables?.body === body ? add.variables : { id: newId(), body }, { onSuccess }),
-  );
 
   return (
     <ConfirmSheet
@@ -39,9 +36,9 @@ export function AddendumSheet({ repairId, side, onClose }: Props) {
       subtitle={t(`record.addenda.notice.${side}`)}
       confirmLabel={t('record.addenda.confirm')}
       holdsInput={used > 0}
-      busy={add.isPending}
-      error={add.error}
-      onConfirm={send}
+      busy={busy}
+      error={error}
+      onConfirm={handleSubmit(({ body }) => add(body).then(finish, haptics.failure))}
       onClose={onClose}
     >
       <FormField

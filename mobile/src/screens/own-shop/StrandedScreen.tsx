@@ -6,7 +6,7 @@ import { StrandedCard } from '@/components/own-shop/StrandedCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { useConnectionState } from '@/hooks/useConnection';
+import { useIsOffline } from '@/hooks/useConnection';
 import { useRepairs } from '@/hooks/useRepairs';
 import { useStranded } from '@/hooks/useStranded';
 import { DROP_OFFS_LISTED } from '@/lib/hoursEditing';
@@ -16,7 +16,7 @@ import { RescheduleSheet } from '@/screens/repairs/RescheduleSheet';
 export function StrandedScreen({ navigation }: ScreenProps<'Stranded'>) {
   const { t } = useTranslation();
   const stranded = useStranded();
-  const online = useConnectionState() === 'online';
+  const online = !useIsOffline();
   const [movingId, setMovingId] = useState<string | null>(null);
   // From all repairs, since the sheet outlasts the move that takes its repair off this list.
   const moving = useRepairs().data?.find(({ id }) => id === movingId);

@@ -1,15 +1,15 @@
 import type { Repair } from '@mendlane/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/ApiError';
 import { LINK_ICONS } from '@/components/repairs/FollowsLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useRepair } from '@/hooks/useRepairs';
-import { refusalOf } from '@/lib/problems';
 
 function LinkRow({ repairId, reason, reference }: NonNullable<Repair['follows']>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const elsewhere = refusalOf(useRepair(repairId).error)?.code === 'not_found';
+  const elsewhere = isRefusal(useRepair(repairId).error, 'not_found');
   // Navigating would swap this repair for the earlier one, leaving no way back to it.
   const open = () => navigation.dispatch(StackActions.push('Repair', { repairId }));
   return (

@@ -3,6 +3,7 @@ import { userChangeSchema, type ReceivedInvite } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
+import { isRefusal } from '@/api/ApiError';
 import { NameField } from '@/components/account/NameField';
 import { Screen } from '@/components/layout/Screen';
 import { TeamHero } from '@/components/team/TeamHero';
@@ -12,7 +13,6 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useAcceptInvite } from '@/hooks/useInvites';
-import { refusalOf } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
 import { DeclineButton } from './DeclineButton';
 
@@ -32,7 +32,7 @@ export function JoinOffer({ invite, onPass }: Props) {
     defaultValues: user.name ? {} : { name: '' },
   });
   const submit = form.handleSubmit(({ name }) => accept.mutate(name));
-  const obstacle = refusalOf(accept.error)?.code === 'not_found' ? 'withdrawn' : invite.obstacle;
+  const obstacle = isRefusal(accept.error, 'not_found') ? 'withdrawn' : invite.obstacle;
 
   return (
     <Screen

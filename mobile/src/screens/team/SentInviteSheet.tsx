@@ -1,12 +1,12 @@
 import { TEAM, type Invite } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/ApiError';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/useNow';
 import { useResendInvite, useRevokeInvite } from '@/hooks/useTeam';
-import { refusalOf } from '@/lib/problems';
 import { formatAge } from '@/lib/relativeTime';
 import { toastSuccess } from '@/lib/toast';
 
@@ -15,7 +15,7 @@ export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: 
   const age = formatAge(invite.sentAt, useNow());
   const changes = { revoke: useRevokeInvite(), resend: useResendInvite() };
   const error = changes.revoke.error ?? changes.resend.error;
-  if (refusalOf(error)?.code === 'not_found') {
+  if (isRefusal(error, 'not_found')) {
     return <Sheet title={invite.email} subtitle={t('invite.answered')} onClose={onClose} />;
   }
 

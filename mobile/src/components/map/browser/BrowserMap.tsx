@@ -1,7 +1,8 @@
 import 'leaflet/dist/leaflet.css';
+import type { Size } from '@/lib/size';
 import './map.css';
 import { useRef } from 'react';
-import { nearestCopy, type Size } from '@/lib/mapCamera';
+import { nearestCopy } from '@/lib/mapCamera';
 import { clearOf } from '@/lib/mapLabels';
 import { marksFor, type Mark } from '@/lib/mapMarks';
 import { ringsAround } from '@/lib/mapRings';

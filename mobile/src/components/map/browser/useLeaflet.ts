@@ -1,14 +1,8 @@
 import { map as createMap, point, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import {
-  boundsOf,
-  cameraFor,
-  CLOSEST_ZOOM,
-  FURTHEST_ZOOM,
-  kmPerPoint,
-  type Size,
-} from '@/lib/mapCamera';
+import { boundsOf, cameraFor, CLOSEST_ZOOM, FURTHEST_ZOOM, kmPerPoint } from '@/lib/mapCamera';
+import type { Size } from '@/lib/size';
 import { allInsets, uncovered, type ShopMapProps } from '../props';
 import type { LeafletView } from './LeafletContext';
 

@@ -1,13 +1,18 @@
-import type { NewStaffNote } from '@mendlane/domain';
-import { useMutation } from '@tanstack/react-query';
 import { useAccountData } from '@context/SessionContext';
-import { addStaffNote } from '@/api/staffNotes';
+import type { Repair } from '@mendlane/domain';
+import { useMutation } from '@tanstack/react-query';
 import { newId } from '@/platform/ids';
 
-export function useAddStaffNote(repairId: string) {
+interface Note {
+  id: string;
+  body: string;
+}
+
+/** Adds a staff note or an addendum, by the call that is given. */
+export function useAddNote(repairId: string, post: (id: string, note: Note) => Promise<Repair>) {
   const { replica } = useAccountData();
   const { mutateAsync, variables, isPending, error } = useMutation({
-    mutationFn: (note: NewStaffNote) => addStaffNote(repairId, note),
+    mutationFn: (note: Note) => post(repairId, note),
     onSuccess: (repair) => replica.accept({ repairs: [repair] }),
   });
   // The same words keep their id, so a try whose answer was lost is not added twice.
