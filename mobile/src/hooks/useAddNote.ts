@@ -1,6 +1,8 @@
 import { useAccountData } from '@context/SessionContext';
 import type { Repair } from '@mendlane/domain';
 import { useMutation } from '@tanstack/react-query';
+import { addAddendum } from '@/api/records';
+import { addStaffNote } from '@/api/staffNotes';
 import { newId } from '@/platform/ids';
 
 interface Note {
@@ -8,8 +10,7 @@ interface Note {
   body: string;
 }
 
-/** Adds a staff note or an addendum, by the call that is given. */
-export function useAddNote(repairId: string, post: (id: string, note: Note) => Promise<Repair>) {
+function useAddNote(repairId: string, post: (id: string, note: Note) => Promise<Repair>) {
   const { replica } = useAccountData();
   const { mutateAsync, variables, isPending, error } = useMutation({
     mutationFn: (note: Note) => post(repairId, note),
@@ -20,3 +21,6 @@ export function useAddNote(repairId: string, post: (id: string, note: Note) => P
     mutateAsync(variables?.body === body ? variables : { id: newId(), body });
   return { add, busy: isPending, error };
 }
+
+export const useAddStaffNote = (repairId: string) => useAddNote(repairId, addStaffNote);
+export const useAddAddendum = (repairId: string) => useAddNote(repairId, addAddendum);

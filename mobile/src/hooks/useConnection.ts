@@ -5,7 +5,7 @@ import { connection, type ConnectionState } from '@/api/connection';
 
 const neverChanges = () => () => undefined;
 
-export const useConnectionState = (): ConnectionState => useStore(connection);
+const useConnectionState = (): ConnectionState => useStore(connection);
 
 export const useIsOffline = (): boolean => useConnectionState() !== 'online';
 

@@ -40,3 +40,5 @@ export function describeFailure(error: Error): Failure {
 
 export const refusalOf = (error: Error | null): ApiError | undefined =>
   error instanceof ApiError && error.kind === 'refused' ? error : undefined;
+
+export { isRefusal } from '@/api/ApiError';

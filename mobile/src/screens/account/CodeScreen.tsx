@@ -1,7 +1,6 @@
 import { SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/api/ApiError';
 import { CodeCells } from '@/components/account/CodeCells';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
@@ -12,6 +11,7 @@ import { useVerifyCode } from '@/hooks/useAccount';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useRetryWait } from '@/hooks/useRetryWait';
 import { useSignInCode } from '@/hooks/useSignInCode';
+import { isRefusal } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptics } from '@/platform/haptics';

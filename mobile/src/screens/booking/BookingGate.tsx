@@ -2,7 +2,6 @@ import { LIMITS, REFUSALS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/api/ApiError';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +12,7 @@ import { useQueuedBookings } from '@/hooks/useOutbox';
 import { useRepairs } from '@/hooks/useRepairs';
 import { useShop } from '@/hooks/useShops';
 import { linkOf } from '@/lib/bookingDraft';
-import { translateProblem } from '@/lib/problems';
+import { isRefusal, translateProblem } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
 
 const [, LIMIT_MESSAGE] = REFUSALS.repair_limit;

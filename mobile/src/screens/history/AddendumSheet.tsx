@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { countCharacters, LIMITS, newAddendumSchema, type Role } from '@mendlane/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { addAddendum } from '@/api/records';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
-import { useAddNote } from '@/hooks/useAddNote';
+import { useAddAddendum } from '@/hooks/useAddNote';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 
@@ -19,7 +18,7 @@ interface Props {
 
 export function AddendumSheet({ repairId, side, onClose }: Props) {
   const { t } = useTranslation();
-  const { add, busy, error } = useAddNote(repairId, addAddendum);
+  const { add, busy, error } = useAddAddendum(repairId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(textSchema),
     defaultValues: { body: '' },

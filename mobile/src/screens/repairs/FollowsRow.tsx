@@ -1,10 +1,10 @@
 import type { Repair } from '@mendlane/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/api/ApiError';
 import { LINK_ICONS } from '@/components/repairs/FollowsLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useRepair } from '@/hooks/useRepairs';
+import { isRefusal } from '@/lib/problems';
 
 function LinkRow({ repairId, reason, reference }: NonNullable<Repair['follows']>) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { userChangeSchema, type ReceivedInvite } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
-import { isRefusal } from '@/api/ApiError';
 import { NameField } from '@/components/account/NameField';
 import { Screen } from '@/components/layout/Screen';
 import { TeamHero } from '@/components/team/TeamHero';
@@ -13,6 +12,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useAcceptInvite } from '@/hooks/useInvites';
+import { isRefusal } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
 import { DeclineButton } from './DeclineButton';
 

@@ -1,12 +1,12 @@
 import { TEAM, type Invite } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '@/api/ApiError';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useNow } from '@/hooks/useNow';
 import { useResendInvite, useRevokeInvite } from '@/hooks/useTeam';
+import { isRefusal } from '@/lib/problems';
 import { formatAge } from '@/lib/relativeTime';
 import { toastSuccess } from '@/lib/toast';
 
