@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 import { button, control } from './support/steps';
 
 const CUSTOMERS = 5;
+const SMOOTH_SCROLL_MS = 1000;
 
 test('a long list is tabbed through in the order shown, and keeps its place', async ({
   given,
@@ -48,6 +49,7 @@ test('a long list of options opens on its choice, which has the focus', async ({
   const page = await open(owner, { path: 'shop/hours' });
   await button(page, /^Monday closes/).click();
   await expect(control(page, 'radio', '6 PM')).toBeFocused();
+  await page.waitForTimeout(SMOOTH_SCROLL_MS);
   await expect(control(page, 'radio', '6 PM')).toBeInViewport();
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');

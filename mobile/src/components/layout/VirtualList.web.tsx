@@ -27,7 +27,9 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
     shownSubject.current = subject;
   }, [subject]);
   useEffect(() => {
-    if (revealed >= 0) list.current?.scrollToIndex(revealed, { align: 'end', smooth: true });
+    // A smooth scroll fixes its goal at once, which is wrong while the list has no height yet.
+    const smooth = Boolean(list.current?.viewportSize);
+    if (revealed >= 0) list.current?.scrollToIndex(revealed, { align: 'end', smooth });
   }, [revealed, revealedKey]);
 
   return (

@@ -79,7 +79,7 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
                   onChange(item.value);
                   onClose();
                 }}
-                className={`min-h-12 flex-row items-center gap-3 rounded-tile px-3 ${chosen ? 'bg-blue-fill' : 'bg-card'}`}
+                className={`min-h-12 flex-row items-center gap-3 rounded-tile px-3 web:!-outline-offset-2 ${chosen ? 'bg-blue-fill' : 'bg-card'}`}
               >
                 <Text
                   weight={chosen ? 'bold' : 'regular'}
