@@ -54,6 +54,12 @@ test('Friday night runs into a closed Saturday', () => {
   expect(utcTimes(slotDays(shop, now)[0]?.slots ?? [])).toEqual(['00:30', '01:00', '01:30']);
 });
 
+test.each(['05:00', '14:45', '23:59'])('at %s UTC, the last bookable day is whole', (time) => {
+  const shop = aSchedule('America/New_York', daily(['09:00', '17:00']));
+  const last = slotDays(shop, new Date(`2027-01-08T${time}Z`)).at(-1);
+  expect([last?.date, last?.slots.length]).toEqual(['2027-01-22', 16]);
+});
+
 test('a slot must end by its span’s close', () => {
   const shop = aSchedule('UTC', daily(['09:00', '12:15'], ['13:00', '16:45']));
   const offered = (time: string) =>
@@ -112,10 +118,13 @@ test('in any zone, slots are the coming 14 days’ half hours that Intl puts ins
       dateStyle: 'short',
       timeStyle: 'short',
     });
+    const dayOf = (instant: Date | number) => Date.parse(clock.format(instant).slice(0, 10));
     const expected = Array.from(
-      { length: 14 * 96 },
+      { length: 16 * 96 },
       (_, step) => new Date(now + (step + 1) * QUARTER_MS),
-    ).filter((instant) => / (09|1[0-6]):[03]0$/.test(clock.format(instant)));
+    )
+      .filter((instant) => / (09|1[0-6]):[03]0$/.test(clock.format(instant)))
+      .filter((instant) => dayOf(instant) - dayOf(now) <= 14 * DAY_MS);
 
     expect(listSlots(aSchedule(timeZone, daily(['09:00', '17:00'])), new Date(now))).toEqual(
       expected,

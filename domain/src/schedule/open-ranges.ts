@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { compareAsc } from 'date-fns/compareAsc';
 import { LIMITS } from '../limits';
 import { spanMinutes, weekdayOf, type Schedule, type Span } from './hours';
@@ -29,8 +28,11 @@ export function openRanges(schedule: Schedule, from: Date, until: Date): OpenRan
   return ranges.sort((a, b) => compareAsc(a.opens, b.opens));
 }
 
-/** In hours, since calendar days would follow the clock changes of whichever machine asks. */
-export const bookingHorizon = (now: Date): Date => addHours(now, 24 * LIMITS.bookingDays);
+/** The last moment of the last bookable day, by the shop's calendar. */
+export function bookingHorizon({ timezone }: Pick<Schedule, 'timezone'>, now: Date): Date {
+  const dayAfter = addDaysToDate(dateInZone(now, timezone), LIMITS.bookingDays + 1);
+  return new Date(instantInZone(dayAfter, 0, timezone).getTime() - 1);
+}
 
 export interface OpenState {
   open: boolean;
@@ -39,7 +41,7 @@ export interface OpenState {
 }
 
 export function openState(schedule: Schedule, now: Date): OpenState {
-  const horizon = bookingHorizon(now);
+  const horizon = bookingHorizon(schedule, now);
   const [first, ...later] = openRanges(schedule, now, horizon);
   if (!first || first.opens > now) return { open: false, changesAt: first?.opens ?? null };
 

@@ -7,7 +7,11 @@ import { addDaysToDate, dateInZone, MINUTE_MS } from './shop-time';
 export const SLOT_MS = LIMITS.slotMinutes * MINUTE_MS;
 
 /** Drop-off times after `now`, in order. */
-export function listSlots(schedule: Schedule, now: Date, until = bookingHorizon(now)): Date[] {
+export function listSlots(
+  schedule: Schedule,
+  now: Date,
+  until = bookingHorizon(schedule, now),
+): Date[] {
   const starts = new Set<number>();
   for (const { opens, closes } of openRanges(schedule, now, until)) {
     for (let start = opens.getTime(); start + SLOT_MS <= closes.getTime(); start += SLOT_MS) {
@@ -29,7 +33,7 @@ export interface SlotDay {
 /** Each of the shop's dates from today to the booking horizon, closed ones included. */
 export function slotDays(schedule: Schedule, now: Date): SlotDay[] {
   const { timezone } = schedule;
-  const lastDate = dateInZone(bookingHorizon(now), timezone);
+  const lastDate = dateInZone(bookingHorizon(schedule, now), timezone);
   const days = new Map<string, Date[]>();
   for (let date = dateInZone(now, timezone); date <= lastDate; date = addDaysToDate(date, 1)) {
     days.set(date, []);

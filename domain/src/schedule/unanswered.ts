@@ -1,6 +1,7 @@
+import { LIMITS } from '../limits';
 import { spanMinutes, type Hours, type Schedule } from './hours';
-import { bookingHorizon, openRanges } from './open-ranges';
-import { MINUTE_MS } from './shop-time';
+import { openRanges } from './open-ranges';
+import { DAY_MS, MINUTE_MS } from './shop-time';
 
 /** How long the shop is open, on average, on a day that it opens. */
 function workingDayMs(hours: Hours): number {
@@ -14,10 +15,10 @@ function workingDayMs(hours: Hours): number {
 
 /**
  * When a request starts to count as unanswered: once its shop has been open for a working day
- * since. A shop that stays closed runs out of time at the booking horizon.
+ * since. A shop that stays closed runs out of time after two weeks.
  */
 export function unansweredAt(schedule: Schedule, requestedAt: Date): Date {
-  const horizon = bookingHorizon(requestedAt);
+  const horizon = new Date(requestedAt.getTime() + LIMITS.bookingDays * DAY_MS);
   let left = workingDayMs(schedule.hours);
   for (const { opens, closes } of openRanges(schedule, requestedAt, horizon)) {
     const from = Math.max(opens.getTime(), requestedAt.getTime());

@@ -32,7 +32,7 @@ function edgesOf(spans: [number, number][], join: (gap: number) => boolean): num
 export function timetableOf(schedule: Schedule, now: Date) {
   const from = new Date(now.getTime() - TIMETABLE_LIFE_MS);
   // Twice its life, so that a late renewal does no harm.
-  const until = bookingHorizon(new Date(now.getTime() + 2 * TIMETABLE_LIFE_MS));
+  const until = bookingHorizon(schedule, new Date(now.getTime() + 2 * TIMETABLE_LIFE_MS));
   return {
     openMinutes: edgesOf(
       openRanges(schedule, from, until).map(({ opens, closes }) => [
