@@ -1,20 +1,14 @@
 const PRODUCT = '^(domain/src|server/src|mobile/(App\\.tsx|index\\.ts|context|src))';
 const FEATURES = '^server/src/features/';
 
+const AREA = '(account|discovery|booking|repairs|records|bench|shop|team|updates)';
+
 const forbid = (name, comment, from, to) => ({ name, comment, severity: 'error', from, to });
 
 /** @type {import('dependency-cruiser').IConfiguration} */
 export default {
   forbidden: [
-    forbid(
-      'no-cycles',
-      'Imports run one way.',
-      {},
-      {
-        circular: true,
-        viaOnly: { dependencyTypesNot: ['type-only'] },
-      },
-    ),
+    forbid('no-cycles', 'Imports run one way, those of types too.', {}, { circular: true }),
     forbid('no-dangling-imports', 'Every import resolves.', {}, { couldNotResolve: true }),
     forbid(
       'product-stands-alone',
@@ -68,15 +62,56 @@ export default {
       scope: 'folder',
     },
     forbid(
+      'folders-are-areas',
+      'One list of areas names the folders everywhere.',
+      {},
+      {
+        path: '^(domain/src|server/src/features|mobile/src/(screens|components|hooks|lib))/[^/]+/',
+        pathNot: [
+          `^(domain/src|server/src/features|mobile/src/[a-z]+)/${AREA}/`,
+          '^domain/src/(api|time)/',
+          `${FEATURES}system/`,
+          '^mobile/src/components/(ui|layout)/',
+        ],
+      },
+    ),
+    forbid(
+      'screens-are-screens',
+      'All else that draws is a component.',
+      {},
+      {
+        path: '^mobile/src/screens/',
+        pathNot: 'Screen\\.tsx$',
+      },
+    ),
+    forbid(
+      'ui-gets-props',
+      'components/ui knows no hook, context or area.',
+      { path: '^mobile/src/components/ui/' },
+      { path: '^mobile/(context|src/(hooks|navigation|components))/', pathNot: '/components/ui/' },
+    ),
+    forbid(
+      'hooks-draw-nothing',
+      'Components use hooks, and hooks the context, never the other way.',
+      { path: '^mobile/(context|src/hooks)/' },
+      { path: '^mobile/src/components/' },
+    ),
+    forbid(
+      'context-knows-no-hook',
+      'Hooks read the context.',
+      { path: '^mobile/context/' },
+      { path: '^mobile/src/hooks/' },
+    ),
+    forbid(
       'views-use-hooks',
-      'Screens reach data through hooks, and components get props.',
+      'Screens and components reach data through hooks.',
       { path: '^mobile/src/(screens|components)/' },
       { path: '^mobile/src/(api|offline)/', dependencyTypesNot: ['type-only'] },
     ),
     forbid(
       'screens-come-first',
       'Only the navigators import screens.',
-      { path: '^mobile/(src|context)/', pathNot: '^mobile/src/(screens|navigation)/' },
+      { path: '^mobile/(src|context)/', pathNot: '^mobile/src/navigation/' },
       { path: '^mobile/src/screens/' },
     ),
     forbid(

@@ -10,14 +10,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '@context/DataProvider';
 import { useSession } from '@context/SessionContext';
+import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { OtherTabScreen } from '@/components/layout/OtherTabScreen';
 import { Toasts } from '@/components/layout/Toasts';
+import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { useTabTakeover } from '@/hooks/useTabTakeover';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { PushGateway } from '@/platform/pushGateway';
-import { OtherTabScreen } from '@/screens/account/OtherTabScreen';
-import { CrashScreen } from '@/screens/crash/CrashScreen';
-import { LiveUpdates } from '@/screens/updates/LiveUpdates';
 import { FONTS } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();

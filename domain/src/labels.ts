@@ -1,8 +1,8 @@
-import type { MessageKind } from './api/message';
-import type { StatusEvent } from './api/repair';
-import type { ChargeLine, Outcome } from './api/work';
-import type { DeviceKind } from './device-kinds';
-import type { Status } from './statuses';
+import type { ChargeLine, Outcome } from './bench/work';
+import type { DeviceKind } from './records/device-kinds';
+import type { MessageKind } from './repairs/message';
+import type { StatusEvent } from './repairs/repair';
+import type { Status } from './repairs/statuses';
 
 // The English words that the app and the exported files share.
 

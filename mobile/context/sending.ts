@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { connection } from '@/api/connection';
+import { DEVICES_KEY } from '@/api/devices';
 import { sendMessage } from '@/api/messages';
 import { bookRepair } from '@/api/repairs';
-import { DEVICES_KEY } from '@/hooks/useDevices';
 import { toastFailure } from '@/lib/toast';
 import type { AccountData } from '@/offline/accountData';
 import { sleep } from '@/offline/backoff';

@@ -1,8 +1,8 @@
 import type { User } from '@mendlane/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { fetchUser } from '@/api/account';
 import type { ApiError } from '@/api/ApiError';
+import { fetchUser } from '@/api/account';
 import { callAs } from '@/api/client';
 import { requestDeletion } from '@/api/deletion';
 import { fetchThread } from '@/api/messages';
@@ -12,13 +12,13 @@ import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
 import { createDeparture } from '@/offline/departure';
 import { createKeptPhotos } from '@/offline/keptPhotos';
-import { createSeenPhotos } from '@/offline/seenPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
+import { createSeenPhotos } from '@/offline/seenPhotos';
 import { createSession } from '@/offline/session';
 import { createSettings, LEFT_SHOP } from '@/offline/settings';
 import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
-import { openPhotoShelf } from '@/platform/photoShelf';
+import { openPhotoStorage } from '@/platform/photoStorage';
 import { openSqlite } from '@/platform/sqlite';
 import { vault } from '@/platform/vault';
 import { followFeedRestarts } from './feedRestarts';
@@ -47,9 +47,9 @@ export function createServices() {
   const queryClient = createQueryClient();
   const database = createDatabase(openSqlite);
   const settings = createSettings(AsyncStorage);
-  const seenPhotos = createSeenPhotos(openPhotoShelf('seen'));
+  const seenPhotos = createSeenPhotos(openPhotoStorage('seen'));
   const keptPhotos = createKeptPhotos({
-    shelf: openPhotoShelf('kept'),
+    storage: openPhotoStorage('kept'),
     seenPhotos,
     onDiscard: (path) => void queryClient.invalidateQueries({ queryKey: ['photo', path] }),
   });

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { ATLAS_FILE } from '../src/features/base-map/atlas';
+import { ATLAS_FILE } from '../src/features/discovery/base-map/atlas';
 import { packAtlas } from './sources/atlas';
 import { worldShapes } from './sources/outlines';
 import { postcodeRows } from './sources/postcodes';

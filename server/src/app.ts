@@ -6,7 +6,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { identify } from './features/auth/sessions';
+import { identify } from './features/account/auth/sessions';
 import type { Certificate } from './http/certificate';
 import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';

@@ -5,7 +5,7 @@ import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
 import { description, version } from '../../package.json';
 import { formatFinding, runChecks } from './check/run';
-import { runImport } from './features/places/import-command';
+import { runImport } from './features/discovery/places/import-command';
 import { explain } from './hops/faults';
 import { readImportSettings, readSettings, settingsSchema } from './settings';
 import { startServer } from './start-server';

@@ -1,29 +1,28 @@
-import { aboutRoutes } from './features/about/routes';
-import { appLinkRoutes } from './features/app-links/routes';
-import { authRoutes } from './features/auth/routes';
-import { sessionRoutes } from './features/auth/session-routes';
-import { baseMapRoutes } from './features/base-map/routes';
-import { deletionRoutes } from './features/deletion/routes';
-import { deviceRoutes } from './features/devices/routes';
+import { authRoutes } from './features/account/auth/routes';
+import { sessionRoutes } from './features/account/auth/session-routes';
+import { deletionRoutes } from './features/account/deletion/routes';
+import { exportRoutes } from './features/account/export/routes';
+import { profileRoutes } from './features/account/routes';
+import { staffNoteRoutes } from './features/bench/routes';
+import { bookingRoutes } from './features/booking/routes';
+import { baseMapRoutes } from './features/discovery/base-map/routes';
+import { placeRoutes } from './features/discovery/places/routes';
 import { discoveryRoutes } from './features/discovery/routes';
-import { exportRoutes } from './features/export/routes';
-import { feedRoutes } from './features/feed/routes';
-import { geocodingRoutes } from './features/geocoding/routes';
-import { healthRoutes } from './features/health/routes';
-import { messageRoutes } from './features/messages/routes';
-import { ownShopRoutes } from './features/own-shop/routes';
-import { paperRoutes } from './features/papers/routes';
-import { photoRoutes } from './features/photos/routes';
-import { placeRoutes } from './features/places/routes';
-import { profileRoutes } from './features/profile/routes';
-import { readMarkRoutes } from './features/read-marks/routes';
+import { deviceRoutes } from './features/records/devices/routes';
+import { pdfRoutes } from './features/records/pdf/routes';
 import { recordRoutes } from './features/records/routes';
+import { messageRoutes } from './features/repairs/messages/routes';
+import { photoRoutes } from './features/repairs/photos/routes';
 import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
-import { shopRoutes } from './features/shops/routes';
-import { staffNoteRoutes } from './features/staff-notes/routes';
+import { shopRoutes } from './features/shop/routes';
+import { aboutRoutes } from './features/system/about-routes';
+import { appLinkRoutes } from './features/system/app-links-routes';
+import { healthRoutes } from './features/system/health-routes';
 import { inviteRoutes, receivedInviteRoutes } from './features/team/invite-routes';
 import { teamRoutes } from './features/team/routes';
+import { feedRoutes } from './features/updates/feed/routes';
+import { readMarkRoutes } from './features/updates/read-marks/routes';
 import type { App } from './http/types';
 import type { Services } from './services';
 
@@ -35,14 +34,13 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   exportRoutes,
   placeRoutes,
   baseMapRoutes,
-  geocodingRoutes,
   shopRoutes,
-  ownShopRoutes,
   teamRoutes,
   inviteRoutes,
   receivedInviteRoutes,
   discoveryRoutes,
   deviceRoutes,
+  bookingRoutes,
   repairRoutes,
   planRoutes,
   staffNoteRoutes,
@@ -51,7 +49,7 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   messageRoutes,
   photoRoutes,
   recordRoutes,
-  paperRoutes,
+  pdfRoutes,
   healthRoutes,
   aboutRoutes,
   appLinkRoutes,

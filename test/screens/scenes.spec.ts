@@ -7,7 +7,7 @@ import { test } from './fixtures';
 import type { Scene } from './scene';
 import { finishLoading, settle } from './settle';
 import { findSpills } from './spills';
-import { underEachStrain } from './strains';
+import { inEachTightLayout } from './tight-layouts';
 import { closeSheet, enterScene, expectText, openerOf, openSheet, urlOf, wayIn } from './visit';
 import type { World } from './world';
 
@@ -28,11 +28,11 @@ async function expectAccessible(page: Page, name: string) {
 }
 
 const expectTextFits = (page: Page, world: World, name: string) =>
-  underEachStrain(page, world, (strain) =>
+  inEachTightLayout(page, world, (layout) =>
     expect
       .configure({ soft: true })
       .poll(() => settle(page).then(() => findSpills(page)), {
-        message: `${name}, ${strain}`,
+        message: `${name}, ${layout}`,
         timeout: 2000,
       })
       .toEqual([]),

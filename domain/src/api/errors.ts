@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { placeSchema } from '../discovery/place';
 import { LIMITS, TEAM } from '../limits';
-import { placeSchema } from './place';
-import { repairSchema } from './repair';
+import { repairSchema } from '../repairs/repair';
 
 /** Every refusal that the API makes: its HTTP status and the sentence that people read. */
 export const REFUSALS = {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { DEVICE_KINDS } from '../device-kinds';
 import { LIMITS } from '../limits';
-import { ROLES, STATUSES } from '../statuses';
+import { DEVICE_KINDS } from '../records/device-kinds';
+import { ROLES, STATUSES } from '../repairs/statuses';
 import { countCharacters, tidyText } from '../text';
 
 // Control characters and halves of surrogate pairs, which Postgres refuses or would alter.

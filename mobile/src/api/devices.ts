@@ -2,6 +2,8 @@ import { deviceSchema, LIMITS, pageOf, type Device, type TypedDevice } from '@me
 import * as z from 'zod';
 import { request } from './client';
 
+export const DEVICES_KEY = ['devices'];
+
 const devicePageSchema = pageOf(deviceSchema);
 
 const deviceUrl = (id: string) => `/devices/${encodeURIComponent(id)}`;

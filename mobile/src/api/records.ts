@@ -1,5 +1,5 @@
 import { pageOf, repairSchema, type NewAddendum } from '@mendlane/domain';
-import type { RecordFilters } from '@/lib/recordFilters';
+import type { RecordFilters } from '@/lib/records/recordFilters';
 import { request } from './client';
 import { repairUrl } from './repairs';
 

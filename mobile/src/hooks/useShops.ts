@@ -11,8 +11,8 @@ import {
 import { isRefusal } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
 import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
+import { useShopDraft } from '@/hooks/shop/useShopDraft';
 import type { Loadable } from './loadable';
-import { useShopDraft } from './useShopDraft';
 
 const APPROVAL_CHECK_MS = 5000;
 /** A counter's screen stays open all day, while the owner or the admin may change the shop. */

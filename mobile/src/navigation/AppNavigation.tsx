@@ -4,19 +4,19 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useSession } from '@context/SessionContext';
+import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
-import { useFarewell, useSigningInToDelete } from '@/hooks/useDeletion';
+import { FreshStart } from '@/components/layout/FreshStart';
+import { useFarewell, useSigningInToDelete } from '@/hooks/account/useDeletion';
 import { resetAddressBar } from '@/platform/addressBar';
-import { CrashScreen } from '@/screens/crash/CrashScreen';
-import { FreshStart } from '@/screens/crash/FreshStart';
 import { usePalette } from '@/theme/usePalette';
-import { audienceOf, type Audience } from './audience';
 import { CustomerNavigator } from './CustomerNavigator';
-import { navigationRef, noteFrontScreen } from './frontScreen';
-import { DELETION_LINK, isPublicLink, linkingFor, stateForLink } from './linking';
 import { NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
 import { DepartedNavigator, SignedOutNavigator } from './SignedOutNavigator';
 import { StaffNavigator } from './StaffNavigator';
+import { audienceOf, type Audience } from './audience';
+import { navigationRef, noteFrontScreen } from './frontScreen';
+import { DELETION_LINK, isPublicLink, linkingFor, stateForLink } from './linking';
 
 const NAVIGATORS: Record<Audience, ComponentType> = {
   signedOut: SignedOutNavigator,

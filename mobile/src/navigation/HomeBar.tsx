@@ -2,15 +2,15 @@ import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Wordmark } from '@/components/brand/Wordmark';
 import { Column } from '@/components/layout/Column';
 import { ConnectionBar } from '@/components/layout/ConnectionBar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
 import { Bell } from '@/components/updates/Bell';
-import { useUnreadCount } from '@/hooks/useUpdates';
+import { useUnreadCount } from '@/hooks/updates/useUpdates';
 
 interface Props extends MaterialTopTabBarProps {
   /** Repairs with news, by the tab that lists them. */

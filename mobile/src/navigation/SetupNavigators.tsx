@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { BeforeSetup } from '@/components/team/BeforeSetup';
 import { RoleScreen } from '@/screens/account/RoleScreen';
-import { ShopSetupScreen } from '@/screens/own-shop/ShopSetupScreen';
-import { BeforeSetup } from '@/screens/team/BeforeSetup';
+import { ShopSetupScreen } from '@/screens/shop/ShopSetupScreen';
 import type { SetupRoutes } from './routes';
 import { accountScreens, publicScreens } from './sharedScreens';
 

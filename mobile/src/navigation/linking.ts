@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shopForm';
+import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shop/shopForm';
 import { apiOrigin } from '@/platform/apiOrigin';
 import type { Audience } from './audience';
 import type { Routes } from './routes';

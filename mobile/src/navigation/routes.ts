@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SetupSection, ShopSection } from '@/lib/shopForm';
+import type { SetupSection, ShopSection } from '@/lib/shop/shopForm';
 
 export type PublicRoutes = { Privacy: undefined; DeleteData: undefined; Credits: undefined };
 

@@ -2,13 +2,13 @@ import { photoIdOf, photoPathOf } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
 import { fetchPhoto, sendPhoto } from '@/api/photos';
 import { newId } from '@/platform/ids';
-import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
+import type { Jpeg, PhotoStorage } from '@/platform/photoTypes';
 import type { SeenPhotos } from './seenPhotos';
 
 export type KeptPhotos = ReturnType<typeof createKeptPhotos>;
 
 interface Parts {
-  shelf: PhotoShelf;
+  storage: PhotoStorage;
   seenPhotos: SeenPhotos;
   /** Whatever shows this photo must now look for it elsewhere. */
   onDiscard: (path: string) => void;
@@ -18,13 +18,13 @@ const nameOf = (path: string) => `${photoIdOf(path)}.jpg`;
 const pathOf = (name: string) => photoPathOf(name.replace('.jpg', ''));
 
 /** Photos picked on this device, held until the server has the booking or message they go with. */
-export function createKeptPhotos({ shelf, seenPhotos, onDiscard }: Parts) {
+export function createKeptPhotos({ storage, seenPhotos, onDiscard }: Parts) {
   /** From 0 to 1, for each path that is on its way. */
   const progress = createStore<Partial<Record<string, number>>>(() => ({}));
 
   async function keep(jpeg: Jpeg): Promise<string> {
     const path = photoPathOf(newId());
-    await shelf.put(nameOf(path), jpeg);
+    await storage.put(nameOf(path), jpeg);
     return path;
   }
 
@@ -38,7 +38,7 @@ export function createKeptPhotos({ shelf, seenPhotos, onDiscard }: Parts) {
 
   /** A path that is not kept here is already on the server. */
   async function upload(path: string, signal?: AbortSignal): Promise<void> {
-    const kept = await shelf.read(nameOf(path));
+    const kept = await storage.read(nameOf(path));
     if (!kept) return;
 
     const onProgress = (share: number) => {
@@ -56,16 +56,16 @@ export function createKeptPhotos({ shelf, seenPhotos, onDiscard }: Parts) {
   }
 
   async function discard(paths: readonly string[]): Promise<void> {
-    await shelf.remove(paths.map(nameOf));
+    await storage.remove(paths.map(nameOf));
     paths.forEach((path) => onDiscard(path));
   }
 
   async function discardAllBut(paths: readonly string[]): Promise<void> {
     const wanted = new Set(paths);
-    await discard((await shelf.names()).map(pathOf).filter((path) => !wanted.has(path)));
+    await discard((await storage.names()).map(pathOf).filter((path) => !wanted.has(path)));
   }
 
-  const uriOf = (path: string) => shelf.uriOf(nameOf(path));
+  const uriOf = (path: string) => storage.uriOf(nameOf(path));
 
   return { progress, keep, copy, uriOf, upload, discard, discardAllBut };
 }

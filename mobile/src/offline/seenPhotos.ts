@@ -1,6 +1,6 @@
 import { photoIdOf } from '@mendlane/domain';
 import { fetchPhoto, type PhotoSize } from '@/api/photos';
-import type { Jpeg, PhotoShelf } from '@/platform/photoTypes';
+import type { Jpeg, PhotoStorage } from '@/platform/photoTypes';
 
 export type SeenPhotos = ReturnType<typeof createSeenPhotos>;
 
@@ -9,21 +9,21 @@ const MOST_FILES = 500;
 const nameOf = (path: string, size: PhotoSize) => `${photoIdOf(path)}-${size}.jpg`;
 
 /** Copies of the server's photos, which never change, for reading offline. */
-export function createSeenPhotos(shelf: PhotoShelf) {
+export function createSeenPhotos(storage: PhotoStorage) {
   let wipes = 0;
   let trimmed = false;
 
   async function save(path: string, size: PhotoSize, jpeg: Jpeg): Promise<void> {
     const wipesBefore = wipes;
-    await shelf.put(nameOf(path, size), jpeg);
-    if (wipes !== wipesBefore) await shelf.remove([nameOf(path, size)]);
+    await storage.put(nameOf(path, size), jpeg);
+    if (wipes !== wipesBefore) await storage.remove([nameOf(path, size)]);
     if (trimmed) return;
     trimmed = true;
-    await shelf.remove((await shelf.names()).slice(0, -MOST_FILES));
+    await storage.remove((await storage.names()).slice(0, -MOST_FILES));
   }
 
   async function load(path: string, size: PhotoSize): Promise<string> {
-    const find = (wanted: PhotoSize) => shelf.uriOf(nameOf(path, wanted));
+    const find = (wanted: PhotoSize) => storage.uriOf(nameOf(path, wanted));
     const saved = (await find(size)) ?? (await find('full'));
     if (saved) return saved;
 
@@ -35,7 +35,7 @@ export function createSeenPhotos(shelf: PhotoShelf) {
 
   async function wipe(): Promise<void> {
     wipes += 1;
-    await shelf.remove(await shelf.names());
+    await storage.remove(await storage.names());
   }
 
   return { save, load, wipe };

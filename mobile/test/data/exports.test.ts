@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { useSignOut } from '@/hooks/useAccount';
+import { useSignOut } from '@/hooks/account/useAccount';
 import { useExport } from '@/hooks/useExport';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { refusal } from '@/api/failures';
-import { idOf, repairIdOf, type Parcel } from '@/offline/outbox/item';
+import { idOf, repairIdOf, type Outgoing } from '@/offline/outbox/item';
 import { booking, FAULTS, message, outboxWorld, RETRY_AFTER_SECONDS } from '../support/outboxWorld';
 
 const noDisk = () => Promise.reject(new Error('The disk is full.'));
@@ -86,8 +86,8 @@ test('whatever goes wrong, every item is stored once and in its repair’s order
   const steps = fc.array(step, { maxLength: 40, size: 'max' });
   const property = fc.asyncProperty(faults, steps, async (script, actions) => {
     const world = outboxWorld([...script]);
-    const added: Parcel[] = [];
-    const add = (parcel: Parcel) => world.add(parcel).then(() => added.push(parcel));
+    const added: Outgoing[] = [];
+    const add = (outgoing: Outgoing) => world.add(outgoing).then(() => added.push(outgoing));
 
     for (const [index, action] of actions.entries()) {
       const id = `item ${index}`;
@@ -105,7 +105,7 @@ test('whatever goes wrong, every item is stored once and in its repair’s order
 
     expect([...world.stored].sort()).toEqual(added.map(idOf).sort());
     for (const repairId of new Set(added.map(repairIdOf))) {
-      const ids = added.filter((parcel) => repairIdOf(parcel) === repairId).map(idOf);
+      const ids = added.filter((outgoing) => repairIdOf(outgoing) === repairId).map(idOf);
       expect(world.stored.filter((id) => ids.includes(id))).toEqual(ids);
     }
     expect(world.kept.size).toBe(0);

@@ -2,7 +2,7 @@ import { useServices } from '@context/ServicesContext';
 import { photoPathOf } from '@mendlane/domain';
 import { act, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { useSignOut } from '@/hooks/useAccount';
+import { useSignOut } from '@/hooks/account/useAccount';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';

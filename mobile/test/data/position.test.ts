@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/discovery/usePosition';
 import { locate } from '@/platform/location';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';

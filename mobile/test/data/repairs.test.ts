@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { useHistory, useMoveRepair, useRepair, useRepairs } from '@/hooks/repairs/useRepairs';
+import { useSendMessage, useThread } from '@/hooks/repairs/useThread';
 import { useConnection } from '@/hooks/useConnection';
-import { useHistory, useMoveRepair, useRepair, useRepairs } from '@/hooks/useRepairs';
-import { useSendMessage, useThread } from '@/hooks/useThread';
 import { device } from '../support/device';
 import { aMessage, anOwner, aRepair, aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';

@@ -1,9 +1,9 @@
 import '@/lib/i18n';
 import { useUser } from '@context/SessionContext';
 import { act, waitFor } from '@testing-library/react-native';
-import { useRepairs } from '@/hooks/useRepairs';
-import { useShopFilters } from '@/hooks/useShopFilters';
-import { useShopResults } from '@/hooks/useShopResults';
+import { useShopFilters } from '@/hooks/discovery/useShopFilters';
+import { useShopResults } from '@/hooks/discovery/useShopResults';
+import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useChangeShop, useCreateShop, useOwnShop, useShop } from '@/hooks/useShops';
 import { device } from '../support/device';
 import { anOwner, aShop, aUser } from '../support/fixtures';

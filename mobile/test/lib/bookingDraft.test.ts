@@ -1,4 +1,4 @@
-import { draftAfter, draftForAnotherShop, draftSchema } from '@/lib/bookingDraft';
+import { draftAfter, draftForAnotherShop, draftSchema } from '@/lib/booking/bookingDraft';
 
 const halfTyped = { id: 'a', issue: 'The left speaker rattles', photoPaths: ['/photos/1'] };
 const declined = { issue: 'It will not charge.' };

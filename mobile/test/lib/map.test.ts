@@ -1,7 +1,7 @@
-import { boundsAround } from '@/lib/mapBounds';
-import { boundsOf, cameraFor, toScreen } from '@/lib/mapCamera';
-import { clearOf, layOutLabels } from '@/lib/mapLabels';
-import { tilesInView } from '@/lib/mapTiles';
+import { boundsAround } from '@/lib/discovery/mapBounds';
+import { boundsOf, cameraFor, toScreen } from '@/lib/discovery/mapCamera';
+import { clearOf, layOutLabels } from '@/lib/discovery/mapLabels';
+import { tilesInView } from '@/lib/discovery/mapTiles';
 
 const size = { width: 360, height: 240 };
 const fiji = [179.5, 179.95, -179.95].map((lng) => ({ lat: -16.8, lng }));

@@ -1,6 +1,6 @@
-import { formatClosing } from '@/lib/recordFacts';
-import { choicesIn, filterRecords } from '@/lib/recordFilters';
-import { totalsOf } from '@/lib/recordTotals';
+import { formatClosing } from '@/lib/records/recordFacts';
+import { choicesIn, filterRecords } from '@/lib/records/recordFilters';
+import { totalsOf } from '@/lib/records/recordTotals';
 import { aRepair } from '../support/fixtures';
 
 const NOW = new Date('2027-01-07T15:00:00Z');

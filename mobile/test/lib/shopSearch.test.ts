@@ -1,6 +1,6 @@
 import '@/lib/i18n';
-import { meansShop } from '@/lib/bestMatch';
-import { groupShops } from '@/lib/shopGroups';
+import { meansShop } from '@/lib/discovery/bestMatch';
+import { groupShops } from '@/lib/discovery/shopGroups';
 import { searchSaved, type ShopSearch } from '@/offline/searchSaved';
 import { aShop } from '../support/fixtures';
 

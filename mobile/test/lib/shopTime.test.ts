@@ -1,5 +1,5 @@
 import '@/lib/i18n';
-import { describeOpening } from '@/lib/shopFacts';
+import { describeOpening } from '@/lib/discovery/shopFacts';
 import { formatSlot } from '@/lib/shopTime';
 import { aShop } from '../support/fixtures';
 

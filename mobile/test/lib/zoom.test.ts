@@ -1,5 +1,5 @@
 import { sentSize } from '@/lib/photoSize';
-import { FITTED, keptOnStage, zoomedTo } from '@/lib/zoom';
+import { FITTED, keptOnStage, zoomedTo } from '@/lib/repairs/zoom';
 
 test('zooming keeps the focus still, from fitted to four times', () => {
   expect(zoomedTo(2, FITTED, { x: 100, y: -50 })).toEqual({ scale: 2, x: -100, y: 50 });

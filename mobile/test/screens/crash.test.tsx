@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { ShopHero } from '@/components/discovery/ShopHero';
 import { Toasts } from '@/components/layout/Toasts';
-import { ShopHero } from '@/components/shops/ShopHero';
 import { Bell } from '@/components/updates/Bell';
 import { crashReports } from '@/platform/crashReports';
 import { device } from '../support/device';
@@ -11,7 +11,7 @@ import { press } from '../support/steps';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('@/components/layout/Toasts', () => ({ Toasts: jest.fn() }));
-jest.mock('@/components/shops/ShopHero', () => ({ ShopHero: jest.fn() }));
+jest.mock('@/components/discovery/ShopHero', () => ({ ShopHero: jest.fn() }));
 jest.mock('@/components/updates/Bell', () => ({ Bell: jest.fn() }));
 
 const TITLE = 'Something broke on our side';

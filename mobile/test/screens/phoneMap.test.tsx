@@ -1,10 +1,10 @@
 import type { Pin, Point, Shop } from '@mendlane/domain';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import type { ShopMapProps } from '@/components/map/props';
-import { ShopMap } from '@/components/map/ShopMap';
+import { ShopMap } from '@/components/discovery/map/ShopMap';
+import type { ShopMapProps } from '@/lib/discovery/mapProps';
 import '@/lib/i18n';
-import { boundsAround } from '@/lib/mapBounds';
+import { boundsAround } from '@/lib/discovery/mapBounds';
 import { dragMap, layOutMap } from '../support/mapSteps';
 import { settle } from '../support/renderData';
 
@@ -76,7 +76,7 @@ test('rings the origin at round distances', async () => {
 });
 
 test('without a Google key, only Android goes without a map', () => {
-  expect(jest.requireActual('@/components/map/canShowMap').canShowMap).toBe(
+  expect(jest.requireActual('@/components/discovery/map/canShowMap').canShowMap).toBe(
     Platform.OS !== 'android',
   );
 });

@@ -4,7 +4,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import { ApiError } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
 import { createDatabase } from '@/offline/database';
-import type { Parcel } from '@/offline/outbox/item';
+import type { Outgoing } from '@/offline/outbox/item';
 import { createOutbox } from '@/offline/outbox/outbox';
 import { savedOutbox } from '@/offline/outbox/savedOutbox';
 import { openSqlite } from '@/platform/sqlite';
@@ -111,7 +111,7 @@ export function outboxWorld(faults: Fault[] = [], open = openSqlite) {
     triedAt,
     outbox: () => app.outbox,
     items: () => app.outbox.store.getState().items,
-    add: (parcel: Parcel) => app.outbox.add(parcel),
+    add: (outgoing: Outgoing) => app.outbox.add(outgoing),
     restart() {
       app.lifetime.abort();
       app = launch();
@@ -128,12 +128,12 @@ export function outboxWorld(faults: Fault[] = [], open = openSqlite) {
   };
 }
 
-export const message = (id: string, repairId = 'laptop', photoPath?: string): Parcel => ({
+export const message = (id: string, repairId = 'laptop', photoPath?: string): Outgoing => ({
   kind: 'message',
   payload: { repairId, message: { id, body: `“${id}” 😀`, photoPath } },
 });
 
-export function booking(id: string, photoPaths: string[] = []): Parcel {
+export function booking(id: string, photoPaths: string[] = []): Outgoing {
   const { shop, shopId, device: broken, issue } = aRepair();
   return {
     kind: 'booking',

@@ -1,6 +1,6 @@
 import { STATUSES, type User } from '@mendlane/domain';
 import { randomUUID } from 'node:crypto';
-import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shopForm';
+import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shop/shopForm';
 import { en } from '@/locales/en';
 import type { Audience } from '@/navigation/audience';
 import { aMessage, anOwner, aRepair, aShop, aUser } from './fixtures';

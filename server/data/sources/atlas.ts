@@ -6,8 +6,8 @@ import {
   sheetNumber,
   sheetOf,
   ZOOMS_PER_SHEET,
-} from '../../src/features/base-map/atlas';
-import { coarsen, cutOut, toTile, type Shapes } from '../../src/features/base-map/shapes';
+} from '../../src/features/discovery/base-map/atlas';
+import { coarsen, cutOut, toTile, type Shapes } from '../../src/features/discovery/base-map/shapes';
 
 const DEEPEST = sheetOf({ z: DEEPEST_TILE_ZOOM, x: 0, y: 0 }).z;
 const PACKING = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };

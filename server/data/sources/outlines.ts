@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { toWorld, type MapPlace } from '@mendlane/domain';
-import { areaOf, type Path, type Shapes } from '../../src/features/base-map/shapes';
+import { areaOf, type Path, type Shapes } from '../../src/features/discovery/base-map/shapes';
 import { readModule } from './read';
 
 /** 320 km² at the equator. The source draws smaller lakes too roughly to show. */

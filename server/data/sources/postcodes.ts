@@ -1,5 +1,5 @@
 import { haversineKm } from '@mendlane/domain';
-import { keyOf } from '../../src/features/places/fold';
+import { keyOf } from '../../src/features/discovery/places/fold';
 import { readModule, readTsv, roundDegrees, type Row } from './read';
 import { ABBREVIATED } from './regions';
 

@@ -1,4 +1,4 @@
-import { keyOf } from '../../src/features/places/fold';
+import { keyOf } from '../../src/features/discovery/places/fold';
 import { readTsv, roundDegrees, type Row } from './read';
 
 const KNOWN_ABROAD_POPULATION = 50_000;

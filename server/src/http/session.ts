@@ -9,6 +9,9 @@ export interface Caller {
   shopRole: ShopRole | null;
 }
 
+/** Staff act for their shop, and anyone else for themselves. */
+export const partyOf = (caller: Caller): string => caller.shopId ?? caller.id;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** The route needs no session, and has no `request.caller`. */

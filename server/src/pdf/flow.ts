@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Row, Section } from './paper';
+import type { Row, Section } from './content';
 import { drawRow, heightOf, setRow, takeTop, type SetRow } from './rows';
 import { MARGINS } from './theme';
 import type { Typesetter } from './typesetter';

@@ -1,5 +1,5 @@
 import { MARK_COLORS, PLASTER } from '@mendlane/domain';
-import type { Cell, Paper } from './paper';
+import type { Cell, PdfContent } from './content';
 import { drawRow, setRow } from './rows';
 import { COLORS, MARGINS } from './theme';
 import { PLACEHOLDER, type Typesetter } from './typesetter';
@@ -32,7 +32,7 @@ function drawCells(pdf: PDFKit.PDFDocument, typesetter: Typesetter, top: number,
 export function drawLetterhead(
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
-  { kind }: Paper,
+  { kind }: PdfContent,
 ): void {
   drawMark(pdf, MARGINS.side, MARGINS.top);
   drawCells(pdf, typesetter, MARGINS.top, [
@@ -46,7 +46,7 @@ export function drawLetterhead(
 export function drawSmallPrint(
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
-  { smallPrint }: Paper,
+  { smallPrint }: PdfContent,
 ): void {
   const notes = typesetter.usedPlaceholder ? `${smallPrint}\n${PLACEHOLDER_NOTE}` : smallPrint;
   drawCells(pdf, typesetter, pdf.page.height - SMALL_PRINT_HEIGHT, [
@@ -58,7 +58,7 @@ export function drawSmallPrint(
 export function drawFooters(
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
-  { kind, label }: Paper,
+  { kind, label }: PdfContent,
 ): void {
   const { count } = pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {

@@ -1,4 +1,4 @@
-import type { Paper } from './paper';
+import type { PdfContent } from './content';
 
 // From CLDR's paper sizes.
 const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
@@ -17,7 +17,7 @@ const LETTER_ZONES = new Set(
 );
 
 /** By time zone, which a record keeps for good, while a shop's country can be edited. */
-export function paperSizeIn(timeZone: string): Paper['size'] {
+export function paperSizeIn(timeZone: string): PdfContent['size'] {
   const usualName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   return LETTER_ZONES.has(usualName) ? 'LETTER' : 'A4';
 }

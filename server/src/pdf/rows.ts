@@ -1,4 +1,4 @@
-import type { Row } from './paper';
+import type { Row } from './content';
 import { COLORS, MARGINS, PHOTO_SIDE } from './theme';
 import type { Line, Typesetter } from './typesetter';
 

@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
+import type { Text } from './content';
 import type { FontName } from './font-files';
 import type { Fonts } from './fonts';
-import type { Text } from './paper';
 import { STYLES, type Style } from './theme';
 
 export const PLACEHOLDER = '\ufffd';

@@ -8,7 +8,7 @@ import { startTestPostgres, testDatabaseKind } from '../../../test/support/postg
 import { createDatabase } from '../../src/db/database';
 import { migrate } from '../../src/db/migrate';
 import { createPool } from '../../src/db/pool';
-import { loadPlaces } from '../../src/features/places/load';
+import { loadPlaces } from '../../src/features/discovery/places/load';
 
 export const DATA_DIR = fileURLToPath(new URL('../../data', import.meta.url));
 

@@ -11,7 +11,7 @@ import {
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll } from 'vitest';
-import { searchColumns } from '../../src/features/shops/search-columns';
+import { searchColumns } from '../../src/features/shop/listing/search-columns';
 import { useServer, type Person } from './server';
 
 export const WORLD = { west: -180, south: -90, east: 180, north: 90, zoom: 1 };

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { PHONE_BROWSER } from '../../support/browser';
 import { finishLoading, settle } from '../settle';
-import { underEachStrain } from '../strains';
+import { inEachTightLayout } from '../tight-layouts';
 import type { World } from '../world';
 import { PICTURES, type State } from './folder';
 
@@ -46,7 +46,7 @@ export async function shootEveryLook(page: Page, world: World, name: string): Pr
   await shoot(page, name, 'dark');
   await page.emulateMedia({ colorScheme: 'light' });
   if ((await hiddenHeight(page)) > 0) await shootUnrolled(page, name, 'scrolled');
-  await underEachStrain(page, world, (strain) => shootUnrolled(page, name, strain));
+  await inEachTightLayout(page, world, (layout) => shootUnrolled(page, name, layout));
   await page.setViewportSize(WIDE);
   await shoot(page, name, 'wide');
   await page.setViewportSize(PHONE);

@@ -1,5 +1,5 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { Plaster } from '@/components/brand/Plaster';
+import { Plaster } from '@/components/ui/Plaster';
 
 // Drawn on a 340 by 330 canvas, in colours that suit both the light and the dark backdrop.
 const CASE = '#111827';

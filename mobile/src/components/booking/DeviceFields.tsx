@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { suggestBrands } from '@/lib/brands';
+import { suggestBrands } from '@/lib/booking/brands';
 import { newId } from '@/platform/ids';
 import { KindTiles } from './KindTiles';
 

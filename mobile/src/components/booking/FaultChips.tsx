@@ -1,7 +1,7 @@
 import type { DeviceKind } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { toggleFault } from '@/lib/faults';
+import { toggleFault } from '@/lib/booking/faults';
 
 interface Props {
   kind: DeviceKind;

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LoadState } from '@/components/ui/LoadState';
 import { Section } from '@/components/ui/Section';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { Loadable } from '@/hooks/loadable';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
-import { VirtualList } from './VirtualList';
+import { LoadState } from './LoadState';
 
 const CARD_HEIGHT = 140;
 

@@ -1,5 +1,5 @@
-import { LoadState } from '@/components/ui/LoadState';
 import type { Loadable } from '@/hooks/loadable';
+import { LoadState } from './LoadState';
 import { Screen } from './Screen';
 
 /** A screen whose subject is still on its way, or failed to come. */

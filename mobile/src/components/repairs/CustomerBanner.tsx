@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/estimates';
+import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/repairs/estimates';
 
 /** What the customer has to do now, when there is something. */
 export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: () => void }) {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
-import { ESTIMATE_LOOKS } from '@/lib/estimates';
 import { formatMoney } from '@/lib/money';
+import { ESTIMATE_LOOKS } from '@/lib/repairs/estimates';
 
 interface Props {
   repair: Repair;

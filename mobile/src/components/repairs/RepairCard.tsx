@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
-import { unansweredEstimate } from '@/lib/estimates';
-import { describeReadyBy } from '@/lib/readyBy';
 import { formatAge } from '@/lib/relativeTime';
-import { needsAnswer } from '@/lib/repairGroups';
-import { STAGES, STATUS_LOOKS } from '@/lib/repairStages';
+import { unansweredEstimate } from '@/lib/repairs/estimates';
+import { describeReadyBy } from '@/lib/repairs/readyBy';
+import { needsAnswer } from '@/lib/repairs/repairGroups';
+import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { formatSlot } from '@/lib/shopTime';
 import { RepairHeadline } from './RepairHeadline';
 

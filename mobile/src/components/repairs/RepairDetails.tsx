@@ -1,7 +1,7 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Photos } from '@/components/photos/Photos';
+import { Photos } from '@/components/repairs/photos/Photos';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';

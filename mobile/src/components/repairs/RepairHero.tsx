@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { describeReadyBy } from '@/lib/readyBy';
-import { STATUS_LOOKS } from '@/lib/repairStages';
+import { describeReadyBy } from '@/lib/repairs/readyBy';
+import { STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { Stepper } from './Stepper';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { STAGES } from '@/lib/repairStages';
+import { STAGES } from '@/lib/repairs/repairStages';
 
 export function Stepper({ stage }: { stage: number }) {
   const { t } = useTranslation();

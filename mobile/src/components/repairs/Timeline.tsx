@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { describeEvent } from '@/lib/timeline';
+import { describeEvent } from '@/lib/repairs/timeline';
 
 const NEWEST_SHOWN = 3;
 

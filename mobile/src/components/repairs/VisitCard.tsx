@@ -2,12 +2,12 @@ import type { Repair } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ContactButtons } from '@/components/shops/ContactButtons';
+import { ContactButtons } from '@/components/discovery/ContactButtons';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { isUpcoming } from '@/lib/repairGroups';
+import { isUpcoming } from '@/lib/repairs/repairGroups';
 import { formatSlot } from '@/lib/shopTime';
 
 /** Where to go and how to reach the shop, and when to come until the device is there. */

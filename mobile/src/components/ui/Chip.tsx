@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useWideScreen } from '@/hooks/useWideScreen';
 import type { IconName } from '@/theme/icons';
+import { useWideScreen } from '@/theme/useWideScreen';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -2,12 +2,12 @@ import { foldText } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { VirtualList } from '@/components/layout/VirtualList';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { VirtualList } from './VirtualList';
 
 const ROW_HEIGHT = 48;
 const VISIBLE_ROWS = 7.5;

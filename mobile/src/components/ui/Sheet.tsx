@@ -5,7 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWideScreen } from '@/hooks/useWideScreen';
+import { useWideScreen } from '@/theme/useWideScreen';
 import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

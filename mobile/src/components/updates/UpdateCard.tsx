@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatInstant } from '@/lib/dates';
-import { describeUpdate, subjectOf } from '@/lib/describeUpdate';
-import type { Update } from '@/lib/updates';
+import { describeUpdate, subjectOf } from '@/lib/updates/describeUpdate';
+import type { Update } from '@/lib/updates/updates';
 
 interface Props {
   update: Update;

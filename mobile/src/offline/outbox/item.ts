@@ -5,11 +5,11 @@ export interface BookingPayload {
   shop: Pick<Shop, 'name' | 'addressText' | 'timezone'>;
 }
 
-export type Parcel =
+export type Outgoing =
   | { kind: 'booking'; payload: BookingPayload }
   | { kind: 'message'; payload: { repairId: string; message: NewMessage } };
 
-export type OutboxItem = Parcel & {
+export type OutboxItem = Outgoing & {
   /** That of its booking or message, by which the server knows a repeat. */
   id: string;
   attempts: number;
@@ -17,13 +17,13 @@ export type OutboxItem = Parcel & {
   refusal: ErrorBody['error'] | null;
 };
 
-export const idOf = ({ kind, payload }: Parcel): string =>
+export const idOf = ({ kind, payload }: Outgoing): string =>
   kind === 'booking' ? payload.booking.id : payload.message.id;
 
-export const repairIdOf = ({ kind, payload }: Parcel): string =>
+export const repairIdOf = ({ kind, payload }: Outgoing): string =>
   kind === 'booking' ? payload.booking.id : payload.repairId;
 
-export function photosOf({ kind, payload }: Parcel): string[] {
+export function photosOf({ kind, payload }: Outgoing): string[] {
   if (kind === 'booking') return payload.booking.photoPaths ?? [];
   return payload.message.photoPath ? [payload.message.photoPath] : [];
 }

@@ -1,11 +1,11 @@
 import type { Message, Repair } from '@mendlane/domain';
-import { createCourier, type CourierParts } from './courier';
 import { createDispatcher, type Clock } from './dispatcher';
-import { canTakeBack, idOf, photosOf, type OutboxItem, type Parcel } from './item';
+import { canTakeBack, idOf, photosOf, type OutboxItem, type Outgoing } from './item';
 import { createQueue } from './queue';
 import type { SavedOutbox } from './savedOutbox';
+import { createSender, type SenderParts } from './sender';
 
-export interface SendingParts extends CourierParts {
+export interface SendingParts extends SenderParts {
   clock: Clock;
   hasNetwork: () => Promise<boolean>;
 }
@@ -23,7 +23,7 @@ type Outcome = 'delivered' | { error: unknown };
 export function createOutbox(parts: Parts) {
   const { saved, accept, photos, clock, lifetime } = parts;
   const queue = createQueue(saved);
-  const carry = createCourier(parts);
+  const deliver = createSender(parts);
   const watchers = new Map<string, (outcome: Outcome) => void>();
 
   const dispatcher = createDispatcher({
@@ -31,7 +31,7 @@ export function createOutbox(parts: Parts) {
     queue,
     onFailure: (items, error) => items.forEach(({ id }) => watchers.get(id)?.({ error })),
     async deliver(item) {
-      accept(await carry(item, lifetime));
+      accept(await deliver(item, lifetime));
       watchers.get(item.id)?.('delivered');
       // A row that stays behind is sent again after a restart, and the server knows a repeat.
       queue
@@ -47,16 +47,16 @@ export function createOutbox(parts: Parts) {
   }
 
   /**
-   * Resolves once the parcel is safe: on disk or, if the disk won't take it, on the server.
+   * Resolves once the item is safe: on disk or, if the disk won't take it, on the server.
    * When it rejects, the outbox holds nothing, and the caller keeps what was typed.
    */
-  async function add(parcel: Parcel): Promise<void> {
+  async function add(outgoing: Outgoing): Promise<void> {
     if (!queue.store.getState().restored) await queue.restoring;
-    const id = idOf(parcel);
+    const id = idOf(outgoing);
     if (queue.find(id)?.refusal === null) return;
 
     const firstTry = new Promise<Outcome>((resolve) => watchers.set(id, resolve));
-    const item = { ...parcel, id, attempts: 0, createdAt: clock.now(), refusal: null };
+    const item = { ...outgoing, id, attempts: 0, createdAt: clock.now(), refusal: null };
     const storing = queue.append(item);
     dispatcher.start();
     try {

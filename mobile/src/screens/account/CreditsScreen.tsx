@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Wordmark } from '@/components/brand/Wordmark';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
 import { visit } from '@/lib/contact';
 import { appVersion } from '@/platform/appVersion';
 

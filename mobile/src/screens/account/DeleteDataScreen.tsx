@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
+import { PrivacyRow, SupportRow } from '@/components/account/AccountRows';
+import { ConfirmDeletion } from '@/components/account/ConfirmDeletion';
 import { DeletionTerms } from '@/components/account/DeletionTerms';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Menu';
 import { Question } from '@/components/ui/Question';
-import { useSigningInToDelete } from '@/hooks/useDeletion';
+import { useSigningInToDelete } from '@/hooks/account/useDeletion';
 import type { ScreenProps } from '@/navigation/routes';
-import { PrivacyRow, SupportRow } from './AccountRows';
-import { ConfirmDeletion } from './ConfirmDeletion';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
   const { t } = useTranslation();

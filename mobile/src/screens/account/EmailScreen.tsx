@@ -3,16 +3,16 @@ import { codeRequestSchema } from '@mendlane/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/account/EmailField';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
-import { useRetryWait } from '@/hooks/useRetryWait';
-import { useSignInCode } from '@/hooks/useSignInCode';
+import { useRetryWait } from '@/hooks/account/useRetryWait';
+import { useSignInCode } from '@/hooks/account/useSignInCode';
 import type { ScreenProps } from '@/navigation/routes';
-import { PrivacyLink } from './PrivacyLink';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Point, Points } from '@/components/account/Points';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useFarewell } from '@/hooks/useDeletion';
+import { useFarewell } from '@/hooks/account/useDeletion';
 import { formatInstant } from '@/lib/dates';
 
 function Deleted({ deletion }: { deletion: Deletion }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '@context/SessionContext';
+import { DeleteRow, DownloadRow, SupportRow } from '@/components/account/AccountRows';
 import { DeletionTerms } from '@/components/account/DeletionTerms';
 import { Point, Points } from '@/components/account/Points';
 import { Screen } from '@/components/layout/Screen';
@@ -8,7 +9,6 @@ import { Hero } from '@/components/ui/Hero';
 import { Menu } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { DeleteRow, DownloadRow, SupportRow } from './AccountRows';
 
 const GROUPS = [
   {

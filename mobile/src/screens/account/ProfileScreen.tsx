@@ -4,8 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
+import { AccountActions } from '@/components/account/AccountActions';
+import { DataAndAbout } from '@/components/account/DataAndAbout';
 import { IdentityCard } from '@/components/account/IdentityCard';
 import { NameField } from '@/components/account/NameField';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
@@ -14,14 +17,11 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/Field';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
-import { useChangeUser } from '@/hooks/useAccount';
+import { NotificationSettings } from '@/components/updates/NotificationSettings';
+import { useChangeUser } from '@/hooks/account/useAccount';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
 import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
-import { NotificationSettings } from '@/screens/updates/NotificationSettings';
-import { AccountActions } from './AccountActions';
-import { DataAndAbout } from './DataAndAbout';
-import { SignOutButton } from './SignOutButton';
 
 const FIELDS = ['name', 'phone'] as const;
 

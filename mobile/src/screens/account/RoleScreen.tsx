@@ -5,15 +5,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NameField } from '@/components/account/NameField';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
-import { useChangeUser, useSignOut } from '@/hooks/useAccount';
+import { useChangeUser, useSignOut } from '@/hooks/account/useAccount';
 import { ROLE_ICONS } from '@/theme/icons';
-import { PrivacyLink } from './PrivacyLink';
 
 export function RoleScreen() {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { SIGN_IN, type Session } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EndSessionsSheet } from '@/components/account/EndSessionsSheet';
 import { SessionCard } from '@/components/account/SessionCard';
+import { LoadState } from '@/components/layout/LoadState';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
-import { LoadState } from '@/components/ui/LoadState';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useSessions } from '@/hooks/account/useSessions';
 import { useNow } from '@/hooks/useNow';
-import { useSessions } from '@/hooks/useSessions';
-import { EndSessionsSheet } from './EndSessionsSheet';
 
 export function SessionsScreen() {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { SLIDES, WelcomeSlide } from '@/components/account/WelcomeSlide';
-import { Wordmark } from '@/components/brand/Wordmark';
 import { Button } from '@/components/ui/Button';
 import { Tappable } from '@/components/ui/Tappable';
-import { useSigningInToDelete } from '@/hooks/useDeletion';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { useSigningInToDelete } from '@/hooks/account/useDeletion';
 import type { ScreenProps } from '@/navigation/routes';
-import { PrivacyLink } from './PrivacyLink';
 
 const WIDEST = 440;
 

@@ -3,18 +3,18 @@ import { typedDeviceSchema, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
 import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
+import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SavedDevices } from '@/components/booking/SavedDevices';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useBookingDraft } from '@/hooks/useBookingDraft';
-import { useDevices } from '@/hooks/useDevices';
+import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useDevices } from '@/hooks/records/useDevices';
 import { useFormChanges } from '@/hooks/useFormChanges';
-import { linkOf } from '@/lib/bookingDraft';
+import { linkOf } from '@/lib/booking/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
-import { BookingGate } from './BookingGate';
-import { LinkNotice } from './LinkNotice';
 
 function DeviceStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();

@@ -2,20 +2,20 @@ import { bookingSchema, countCharacters, LIMITS, type Shop } from '@mendlane/dom
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
 import { FaultChips } from '@/components/booking/FaultChips';
+import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SlotPicker } from '@/components/booking/SlotPicker';
-import { PhotoTray } from '@/components/photos/PhotoTray';
+import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { useBookingDraft } from '@/hooks/useBookingDraft';
+import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useNow } from '@/hooks/useNow';
-import { usePreparingPhotos } from '@/hooks/usePhotoPicker';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
-import { BookingGate } from './BookingGate';
-import { LinkNotice } from './LinkNotice';
 
 function IssueStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();

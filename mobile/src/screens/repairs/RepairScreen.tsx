@@ -1,14 +1,14 @@
 import { isClosed, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
+import { StaffRepair } from '@/components/bench/StaffRepair';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { ServiceRecord } from '@/components/records/ServiceRecord';
+import { CustomerRepair } from '@/components/repairs/CustomerRepair';
+import { QueuedRepair } from '@/components/repairs/QueuedRepair';
+import { useMarkRead, useRepair } from '@/hooks/repairs/useRepairs';
 import { useQueuedBooking } from '@/hooks/useOutbox';
-import { useMarkRead, useRepair } from '@/hooks/useRepairs';
 import type { ScreenProps } from '@/navigation/routes';
-import { StaffRepair } from '@/screens/bench/StaffRepair';
-import { ServiceRecord } from '@/screens/history/ServiceRecord';
-import { CustomerRepair } from './CustomerRepair';
-import { QueuedRepair } from './QueuedRepair';
 
 function LoadedRepair({ repair }: { repair: Repair }) {
   const side = useUser().id === repair.customerId ? 'customer' : 'staff';

@@ -1,16 +1,16 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
+import { FindShopButton } from '@/components/repairs/FindShopButton';
+import { QueuedCard } from '@/components/repairs/QueuedCard';
 import { RepairCard } from '@/components/repairs/RepairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useUnanswered } from '@/hooks/repairs/useUnanswered';
 import { useNow } from '@/hooks/useNow';
 import { useQueuedBookings, type QueuedBooking } from '@/hooks/useOutbox';
-import { useRepairs } from '@/hooks/useRepairs';
-import { useUnanswered } from '@/hooks/useUnanswered';
-import { groupForCustomer } from '@/lib/repairGroups';
+import { groupForCustomer } from '@/lib/repairs/repairGroups';
 import { useOpenRepair } from '@/navigation/useOpenRepair';
-import { FindShopButton } from './FindShopButton';
-import { QueuedCard } from './QueuedCard';
 
 function SentCard(props: { repair: Repair; now: Date; onPress: () => void }) {
   return <RepairCard {...props} unanswered={useUnanswered(props.repair, props.now)} />;

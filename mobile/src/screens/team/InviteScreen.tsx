@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
-import { useAcceptedInvite, useReceivedInvites } from '@/hooks/useInvites';
+import { InviteGone } from '@/components/team/InviteGone';
+import { JoinOffer } from '@/components/team/JoinOffer';
+import { useAcceptedInvite, useReceivedInvites } from '@/hooks/team/useInvites';
 import type { ScreenProps } from '@/navigation/routes';
-import { InviteGone } from './InviteGone';
-import { JoinOffer } from './JoinOffer';
 
 /** Where an invite's link leads someone whose account is already set up. */
 export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {

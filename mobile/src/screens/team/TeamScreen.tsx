@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
+import { InviteList } from '@/components/team/InviteList';
+import { LeaveSheet } from '@/components/team/LeaveSheet';
+import { MemberList } from '@/components/team/MemberList';
+import { NewInviteSheet } from '@/components/team/NewInviteSheet';
 import { TeamHero } from '@/components/team/TeamHero';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTeam } from '@/hooks/team/useTeam';
 import { useOwnShop } from '@/hooks/useShops';
-import { useTeam } from '@/hooks/useTeam';
-import { InviteList } from './InviteList';
-import { LeaveSheet } from './LeaveSheet';
-import { MemberList } from './MemberList';
-import { NewInviteSheet } from './NewInviteSheet';
 
 export function TeamScreen() {
   const { t } = useTranslation();

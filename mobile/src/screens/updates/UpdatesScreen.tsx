@@ -5,12 +5,12 @@ import { ConnectionBar } from '@/components/layout/ConnectionBar';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
+import { MarkAllRead } from '@/components/updates/MarkAllRead';
 import { UpdateCard } from '@/components/updates/UpdateCard';
+import { useSide, useUnreadCount, useUpdates } from '@/hooks/updates/useUpdates';
 import { useNow } from '@/hooks/useNow';
-import { useSide, useUnreadCount, useUpdates } from '@/hooks/useUpdates';
-import { groupByDay } from '@/lib/updateDays';
+import { groupByDay } from '@/lib/updates/updateDays';
 import { useOpenRepair } from '@/navigation/useOpenRepair';
-import { MarkAllRead } from './MarkAllRead';
 
 export function UpdatesScreen() {
   const { t } = useTranslation();

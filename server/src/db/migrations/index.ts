@@ -11,6 +11,7 @@ import { approval } from './0010-approval';
 import { invites } from './0011-invites';
 import { deletion } from './0012-deletion';
 import { consoleViews } from './0013-console-views';
+import { plainNames } from './0014-plain-names';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0011-invites': invites,
   '0012-deletion': deletion,
   '0013-console-views': consoleViews,
+  '0014-plain-names': plainNames,
 };

@@ -3,7 +3,7 @@ import type { DeviceKind, Status } from '@mendlane/domain';
 export interface RecordTables {
   /** Two rows a closed repair: what its customer and its shop each find it by. */
   recordIndex: {
-    ownerId: string;
+    partyId: string;
     closedAt: Date;
     repairId: string;
     /** The epoch when there was no warranty. */

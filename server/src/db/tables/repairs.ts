@@ -85,11 +85,11 @@ export interface RepairTables {
   repairSides: {
     repairId: string;
     /** The customer's id or the shop's. */
-    ownerId: string;
+    partyId: string;
     role: Role;
     active: Generated<boolean>;
-    /** Where the repair's latest change stands in the owner's feed. */
-    position: Generated<string>;
+    /** Where the repair's latest change stands in the party's feed. */
+    sequence: Generated<string>;
     version: Generated<number>;
     seenEvents: Generated<number>;
     seenMessages: Generated<number>;
@@ -98,7 +98,7 @@ export interface RepairTables {
     unreadAddenda: Generated<number>;
     otherSideGone: Generated<boolean>;
   };
-  /** Every position that each feed has stood at. */
-  feedPositions: { ownerId: string; position: string };
+  /** Every sequence number that each feed has stood at. */
+  feedSequences: { partyId: string; sequence: string };
   messageReads: { messageId: string; readAt: Date };
 }

@@ -1,5 +1,5 @@
 import type { Db } from '../../db/database';
-import { LOWEST_ID } from '../shops/queries';
+import { LOWEST_ID } from '../shop/listing/columns';
 import {
   approvedShopsAfter,
   readMoment,

@@ -10,8 +10,8 @@ import * as z from 'zod';
 import type { Db } from '../../db/database';
 import { decodeCursor, toPage } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
-import { LOWEST_ID } from '../shops/queries';
-import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shops/timetable';
+import { LOWEST_ID } from '../shop/listing/columns';
+import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
 import { objectJson } from './json-text';
 import { SHOPS_BY, shopsByName } from './list-queries';
 

@@ -12,8 +12,8 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { SHOP_COLUMNS } from '../shops/queries';
-import { minuteOf } from '../shops/timetable';
+import { SHOP_COLUMNS } from '../shop/listing/columns';
+import { minuteOf } from '../shop/listing/timetable';
 import { clusterShops, type Cluster } from './cluster';
 import type { Directory } from './directory';
 import { isOpenAt, type Entry } from './entry';

@@ -2,7 +2,7 @@ import type { Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonObject, jsonText } from '../../db/json';
 import type { Placeholders } from '../../db/prepare';
-import { SHOP_COLUMNS } from '../shops/queries';
+import { SHOP_COLUMNS } from '../shop/listing/columns';
 
 export const shopJson = jsonText(
   jsonObject(Object.fromEntries(SHOP_COLUMNS.map((column) => [column, `shops.${column}`]))),

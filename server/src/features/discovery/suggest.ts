@@ -2,11 +2,11 @@ import type { Point, SuggestionQuery } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { isCode } from '../places/address';
-import { foldWords, hasDigit } from '../places/fold';
-import { suggestPlaces } from '../places/suggest';
 import { objectJson } from './json-text';
 import { originOf } from './origin';
+import { isCode } from './places/address';
+import { foldWords, hasDigit } from './places/fold';
+import { suggestPlaces } from './places/suggest';
 import { chordFrom, shopJson } from './shop-sql';
 
 const MOST_SHOPS = sql.lit(4);

@@ -8,11 +8,11 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { toChoices } from '../places/labels';
-import type { Town } from '../places/queries';
 import type { Directory } from './directory';
 import type { Entry } from './entry';
 import { originOf } from './origin';
+import { toChoices } from './places/labels';
+import type { Town } from './places/queries';
 
 const MOST_TOWNS = 8;
 

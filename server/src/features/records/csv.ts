@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Db } from '../../db/database';
 import { CSV_COLUMNS } from './csv-columns';
-import { findRecordFacts, NEWEST, type Place } from './queries';
+import { findRecordFacts, NEWEST, type Cursor } from './queries';
 
 const BATCH_ROWS = 250;
 
@@ -19,9 +19,9 @@ const CELLS = Object.values(CSV_COLUMNS);
  * Every record, newest first. A batch is read only once the reader has taken the one before, and
  * the first before the stream exists, so that an outage can still be answered with a refusal.
  */
-export async function streamRecordsCsv(db: Db, ownerId: string): Promise<Readable> {
-  const readAfter = ({ closedAt, id }: Place) =>
-    findRecordFacts(db, { ownerId, closedAt, id, limit: BATCH_ROWS });
+export async function streamRecordsCsv(db: Db, partyId: string): Promise<Readable> {
+  const readAfter = ({ closedAt, id }: Cursor) =>
+    findRecordFacts(db, { partyId, closedAt, id, limit: BATCH_ROWS });
   let batch = await readAfter(NEWEST);
 
   async function* chunks() {

@@ -7,15 +7,15 @@ import { visibleRepairs } from '../repairs/access';
 import { repairFacts, repairJson } from '../repairs/projection';
 
 /** A record's closing time and id, which order it among the others. */
-export interface Place {
+export interface Cursor {
   closedAt: string;
   id: string;
 }
 
-export const NEWEST: Place = { closedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+export const NEWEST: Cursor = { closedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
 
-interface Range extends Place {
-  ownerId: string;
+interface Range extends Cursor {
+  partyId: string;
   limit: number;
 }
 
@@ -28,11 +28,11 @@ interface Search extends Range {
   now: Date;
 }
 
-const olderEntries = (db: Db, { ownerId, closedAt, id, limit }: Placeholders<Range>) =>
+const olderEntries = (db: Db, { partyId, closedAt, id, limit }: Placeholders<Range>) =>
   db
     .selectFrom('recordIndex')
     .select(['closedAt', 'repairId'])
-    .where('ownerId', '=', ownerId)
+    .where('partyId', '=', partyId)
     .where(sql<boolean>`(closed_at, repair_id) < (${closedAt}, ${id})`)
     .orderBy('closedAt', 'desc')
     .orderBy('repairId', 'desc')
@@ -40,14 +40,14 @@ const olderEntries = (db: Db, { ownerId, closedAt, id, limit }: Placeholders<Ran
 
 function readEntries<Value>(
   db: Db,
-  ownerId: Expression<string>,
+  partyId: Expression<string>,
   entries: Expression<unknown>,
   value: Expression<Value>,
 ) {
-  const record = visibleRepairs(db, ownerId)
+  const record = visibleRepairs(db, partyId)
     .where('side.repairId', '=', sql.ref<string>('entry.repairId'))
     .select(sql`${value}`.as('record'));
-  return sql<Place & { record: Value }>`
+  return sql<Cursor & { record: Value }>`
     select ${isoInstant('entry.closedAt')} as closed_at, entry.repair_id as id, ${record} as record
     from (${entries}) as entry
     order by entry.closed_at desc, entry.repair_id desc`;
@@ -73,7 +73,7 @@ const prepareSearch = (termCount: number) =>
     const entries = sql`
       ${matching('words')} union all ${matching('longWords')}
       order by closed_at desc, repair_id desc limit ${search.limit}`;
-    return readEntries(db, search.ownerId, entries, repairJson);
+    return readEntries(db, search.partyId, entries, repairJson);
   });
 
 // A statement for each number of terms: looping over them for every row is slower.
@@ -91,5 +91,5 @@ export const findRarestFirst = prepare(
 );
 
 export const findRecordFacts = prepare((db, range: Placeholders<Range>) =>
-  readEntries(db, range.ownerId, olderEntries(db, range), repairFacts),
+  readEntries(db, range.partyId, olderEntries(db, range), repairFacts),
 );

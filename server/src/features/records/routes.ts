@@ -1,10 +1,12 @@
-import { pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
+import { newAddendumSchema, pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
 import { answers, fileAnswers } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';
+import { partyOf } from '../../http/session';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
-import { ownerOf } from '../repairs/access';
+import { oneRepair } from '../repairs/routes';
+import { addAddendum } from './add-addendum';
 import { streamRecordsCsv } from './csv';
 import { searchRecordsJson } from './search';
 
@@ -22,7 +24,7 @@ export function recordRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, query }, reply) =>
-      sendJson(reply, await searchRecordsJson(services, ownerOf(caller), query)),
+      sendJson(reply, await searchRecordsJson(services, partyOf(caller), query)),
   );
 
   app.get(
@@ -36,9 +38,25 @@ export function recordRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller }, reply) => {
-      const content = await streamRecordsCsv(services.db, ownerOf(caller));
+      const content = await streamRecordsCsv(services.db, partyOf(caller));
       const type = 'text/csv; charset=utf-8';
       return sendDownload(reply, { type, fileName: 'mendlane-records.csv', content });
+    },
+  );
+
+  app.post(
+    '/repairs/:id/addenda',
+    {
+      schema: {
+        ...oneRepair,
+        summary: 'Add a dated note beside a closed repair’s record',
+        body: newAddendumSchema,
+        response: answers({ 200: repairSchema, 201: repairSchema }),
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      const { created, json } = await addAddendum(services, caller, params.id, body);
+      return sendJson(reply.code(created ? 201 : 200), json);
     },
   );
 }

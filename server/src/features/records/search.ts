@@ -7,27 +7,27 @@ import type { Services } from '../../services';
 import { findRarestFirst, findRecordsJson, NEWEST } from './queries';
 
 // Postgres has no year 0.
-const placeSchema = z.object({ closedAt: z.iso.datetime().regex(/^[1-9]/), id: idField });
+const cursorSchema = z.object({ closedAt: z.iso.datetime().regex(/^[1-9]/), id: idField });
 
 const SAMPLED_RECORDS = 300;
 
 /** So that the first term rules out most records, and the others are seldom tried. */
-async function rarestFirst(db: Db, ownerId: string, terms: string[]): Promise<string[]> {
+async function rarestFirst(db: Db, partyId: string, terms: string[]): Promise<string[]> {
   if (terms.length < 2) return terms;
-  const ranked = await findRarestFirst(db, { ownerId, ...NEWEST, limit: SAMPLED_RECORDS, terms });
+  const ranked = await findRarestFirst(db, { partyId, ...NEWEST, limit: SAMPLED_RECORDS, terms });
   return ranked.map(({ term }) => term);
 }
 
 export async function searchRecordsJson(
   { db, clock }: Services,
-  ownerId: string,
+  partyId: string,
   { q = '', cursor, limit, ...filters }: RecordQuery,
 ): Promise<string> {
   const rows = await findRecordsJson(db, {
-    ownerId,
-    ...(cursor ? decodeCursor(placeSchema, cursor) : NEWEST),
+    partyId,
+    ...(cursor ? decodeCursor(cursorSchema, cursor) : NEWEST),
     limit: limit + 1,
-    terms: await rarestFirst(db, ownerId, searchTerms(q)),
+    terms: await rarestFirst(db, partyId, searchTerms(q)),
     status: filters.status ?? null,
     kind: filters.kind ?? null,
     year: filters.year ?? null,

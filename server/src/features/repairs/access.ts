@@ -1,30 +1,27 @@
 import type { Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Placeholders } from '../../db/prepare';
-import type { Caller } from '../../http/session';
-
-/** Staff have their shop's repairs, and anyone else their own. */
-export const ownerOf = (caller: Caller): string => caller.shopId ?? caller.id;
+import { partyOf, type Caller } from '../../http/session';
 
 /** The one way from a caller to repairs, and through them to their events and messages. */
-export const visibleRepairs = (db: Db, ownerId: string | Expression<string>) =>
+export const visibleRepairs = (db: Db, partyId: string | Expression<string>) =>
   db
     .selectFrom('repairSides as side')
     .innerJoin('repairs', 'repairs.id', 'side.repairId')
-    .where('side.ownerId', '=', ownerId);
+    .where('side.partyId', '=', partyId);
 
 /** A repair as someone asks for it. It finds nothing unless the repair is theirs. */
 export interface RepairKey {
   id: string;
-  ownerId: string;
+  partyId: string;
 }
 
-export const REPAIR_KEY_TYPES = { id: 'uuid', ownerId: 'uuid' } as const;
+export const REPAIR_KEY_TYPES = { id: 'uuid', partyId: 'uuid' } as const;
 
 export const repairKey = (caller: Caller, id: string): RepairKey => ({
   id,
-  ownerId: ownerOf(caller),
+  partyId: partyOf(caller),
 });
 
-export const visibleRepair = (db: Db, { id, ownerId }: Placeholders<RepairKey>) =>
-  visibleRepairs(db, ownerId).where('side.repairId', '=', id);
+export const visibleRepair = (db: Db, { id, partyId }: Placeholders<RepairKey>) =>
+  visibleRepairs(db, partyId).where('side.repairId', '=', id);

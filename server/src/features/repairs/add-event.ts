@@ -2,7 +2,7 @@ import { isClosed } from '@mendlane/domain';
 import type { Insertable, Updateable } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
-import { noticeEvent } from '../notices/queue';
+import { noticeEvent } from '../updates/mail/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 

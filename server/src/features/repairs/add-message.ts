@@ -1,7 +1,7 @@
 import type { Message } from '@mendlane/domain';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
-import { noticeMessage } from '../notices/queue';
+import { noticeMessage } from '../updates/mail/queue';
 import type { LockedRepair } from './locked-repair';
 
 type Appended = Omit<Message, 'at' | 'readAt'> & { at: Date; awaitingReply: boolean };

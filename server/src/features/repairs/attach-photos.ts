@@ -9,7 +9,7 @@ import { visiblePhotos } from './visible-photos';
 interface Attachment {
   repairId: string;
   userId: string;
-  ownerId: string;
+  partyId: string;
   /** The request's field that names the photos. */
   field: string;
 }
@@ -68,7 +68,7 @@ export async function attachPhotos(
   field: string,
   paths?: string[],
 ): Promise<string[]> {
-  const attachment = { repairId: repair.id, ownerId: repair.ownerId, userId: actor.id, field };
+  const attachment = { repairId: repair.id, partyId: repair.partyId, userId: actor.id, field };
   const claim = await claimPhotos(trx, attachment, paths);
   await claim.attach();
   return claim.paths;

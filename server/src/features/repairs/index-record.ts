@@ -31,7 +31,7 @@ export function indexRows(record: IndexedRecord): Tables['recordIndex'][] {
     kind: record.device.kind,
   };
   return ROLES.map((side) => ({
-    ownerId: side === 'staff' ? record.shopId : record.customerId,
+    partyId: side === 'staff' ? record.shopId : record.customerId,
     ...forBothSides,
     ...wordColumns(recordSearchText(record, side)),
   }));

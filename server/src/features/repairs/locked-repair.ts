@@ -7,8 +7,8 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
-import { NOTICES } from '../notices/send';
-import { readUser } from '../users/queries';
+import { readUser } from '../account/auth/users';
+import { NOTICES } from '../updates/mail/send';
 import { REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
 import { publishRepair, publishSide } from './publish';
 
@@ -25,7 +25,7 @@ export const findState = prepare((db, key: Placeholders<RepairKey>) =>
     .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'warrantyDays'])
     .select(['confirmedSlot', readyBy.as('readyBy')])
     .select(addendumCount.as('addendumCount'))
-    .select(['ownerId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']),
+    .select(['partyId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']),
 );
 
 export interface LockedRepair {
@@ -63,7 +63,7 @@ export async function withLockedRepair<Result>(
     }
     async function publishToOwnSide() {
       await publishSide(trx, repair);
-      changedFeeds.push(repair.ownerId);
+      changedFeeds.push(repair.partyId);
     }
     return act({ trx, repair, actor, now: clock(), publish, publishToOwnSide });
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { canMove, type Move } from '@mendlane/domain';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
-import { countCollected } from '../shops/turnaround';
+import { countCollected } from '../shop/listing/turnaround';
 import { addEvent } from './add-event';
 import { addMessage } from './add-message';
 import { withLockedRepair, type LockedRepair } from './locked-repair';

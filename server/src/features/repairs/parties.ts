@@ -18,6 +18,6 @@ export const rowsAround = (
   repairs: repairs.map((repair) => repair.id),
 });
 
-/** The owners whose feeds list these repairs. */
+/** The parties whose feeds list these repairs. */
 export const feedsOf = (repairs: Between[]): string[] =>
   distinct(repairs.flatMap(({ customerId, shopId }) => [customerId, shopId]));

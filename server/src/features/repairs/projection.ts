@@ -62,7 +62,7 @@ const link = jsonObject<NonNullable<Repair['follows']>>({
 const follows = sql`(
   select ${link} from repairs as earlier
   where earlier.id = repairs.follows_id
-    and side.owner_id in (earlier.customer_id, earlier.shop_id))`;
+    and side.party_id in (earlier.customer_id, earlier.shop_id))`;
 
 const facts = {
   id: 'repairs.id',

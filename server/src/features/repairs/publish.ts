@@ -3,9 +3,9 @@ import { prepare, type Placeholders } from '../../db/prepare';
 import type { RepairKey } from './access';
 
 /**
- * Puts sides of a changed repair at the head of their owners' feeds. The caller holds those owners'
- * locks, so positions rise in commit order. They rise by a random step, so that a database
- * restored from a backup does not reissue the positions that it lost, and knows their cursors.
+ * Puts sides of a changed repair at the head of their parties' feeds. The caller holds those parties'
+ * locks, so sequences rise in commit order. They rise by a random step, so that a database
+ * restored from a backup does not reissue the sequences that it lost, and knows their cursors.
  */
 const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`) => sql`
   with moved as (
@@ -15,21 +15,21 @@ const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`)
           select count(*) from addenda
           where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
         version = side.version + 1,
-        position = 1 + floor((${turn} + random()) * 1e6)::bigint + coalesce(
-          (select max(position) from feed_positions where owner_id = side.owner_id), 0)
+        sequence = 1 + floor((${turn} + random()) * 1e6)::bigint + coalesce(
+          (select max(sequence) from feed_sequences where party_id = side.party_id), 0)
     from repairs
     where repairs.id = side.repair_id and ${sides}
-    returning side.owner_id, side.position
+    returning side.party_id, side.sequence
   )
   -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
-  insert into feed_positions (owner_id, position)
-  select owner_id, position from moved order by owner_id, position`;
+  insert into feed_sequences (party_id, sequence)
+  select party_id, sequence from moved order by party_id, sequence`;
 
 export const publishRepair = prepare((_, { id }: Placeholders<{ id: string }>) =>
   publish(sql`side.repair_id = ${id}`),
 );
 
-/** Each takes its turn, so that no two of one owner's land on the same position. */
+/** Each takes its turn, so that no two of one party's land on the same sequence. */
 export const publishRepairs = prepare((_, { ids }: Placeholders<{ ids: string[] }>) =>
   publish(
     sql`side.repair_id = any(${ids})`,
@@ -37,6 +37,6 @@ export const publishRepairs = prepare((_, { ids }: Placeholders<{ ids: string[] 
   ),
 );
 
-export const publishSide = prepare((_, { id, ownerId }: Placeholders<RepairKey>) =>
-  publish(sql`side.repair_id = ${id} and side.owner_id = ${ownerId}`),
+export const publishSide = prepare((_, { id, partyId }: Placeholders<RepairKey>) =>
+  publish(sql`side.repair_id = ${id} and side.party_id = ${partyId}`),
 );

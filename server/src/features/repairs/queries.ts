@@ -3,8 +3,8 @@ import type { Db } from '../../db/database';
 import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { found, Refusal } from '../../http/refusal';
-import type { Caller } from '../../http/session';
-import { ownerOf, REPAIR_KEY_TYPES, visibleRepair, visibleRepairs, type RepairKey } from './access';
+import { partyOf, type Caller } from '../../http/session';
+import { REPAIR_KEY_TYPES, visibleRepair, visibleRepairs, type RepairKey } from './access';
 import { repairJson } from './projection';
 
 export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
@@ -22,12 +22,12 @@ export const conflict = async (db: Db, key: RepairKey, code: RefusalCode): Promi
   new Refusal(code, { repair: await readRepair(db, key) });
 
 export async function hasRepairs(db: Db, caller: Caller): Promise<boolean> {
-  const any = await visibleRepairs(db, ownerOf(caller)).select('repairs.id').limit(1).execute();
+  const any = await visibleRepairs(db, partyOf(caller)).select('repairs.id').limit(1).execute();
   return any.length > 0;
 }
 
-export const activeRepairsOf = prepare((db, { ownerId }: Placeholders<{ ownerId: string }>) =>
-  visibleRepairs(db, ownerId)
+export const activeRepairsOf = prepare((db, { partyId }: Placeholders<{ partyId: string }>) =>
+  visibleRepairs(db, partyId)
     .select(['repairs.id', 'repairs.customerId', 'repairs.shopId', 'side.otherSideGone'])
     .where((eb) => eb.ref('side.active')),
 );

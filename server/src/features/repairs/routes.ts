@@ -1,18 +1,10 @@
-import {
-  bookingSchema,
-  estimateAnswerSchema,
-  moveSchema,
-  newAddendumSchema,
-  repairSchema,
-} from '@mendlane/domain';
+import { estimateAnswerSchema, moveSchema, repairSchema } from '@mendlane/domain';
 import { answers, idParams } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
 import { repairKey } from './access';
-import { addAddendum } from './add-addendum';
 import { answerEstimate } from './answer-estimate';
-import { book } from './book';
 import { moveRepair } from './move';
 import { readRepairJson } from './queries';
 
@@ -20,22 +12,6 @@ const tags = ['Repairs'];
 export const oneRepair = { tags, params: idParams, response: answers({ 200: repairSchema }) };
 
 export function repairRoutes(app: App, services: Services): void {
-  app.post(
-    '/repairs',
-    {
-      schema: {
-        summary: 'Book a repair, saving its device',
-        tags,
-        body: bookingSchema,
-        response: answers({ 200: repairSchema, 201: repairSchema }),
-      },
-    },
-    async ({ caller, body }, reply) => {
-      const { created, json } = await book(services, caller, body);
-      return sendJson(reply.code(created ? 201 : 200), json);
-    },
-  );
-
   app.get(
     '/repairs/:id',
     { schema: { ...oneRepair, summary: 'Read a repair with its timeline' } },
@@ -61,21 +37,5 @@ export function repairRoutes(app: App, services: Services): void {
     },
     async ({ caller, params, body }, reply) =>
       sendJson(reply, await answerEstimate(services, caller, params.id, body)),
-  );
-
-  app.post(
-    '/repairs/:id/addenda',
-    {
-      schema: {
-        ...oneRepair,
-        summary: 'Add a dated note beside a closed repair’s record',
-        body: newAddendumSchema,
-        response: answers({ 200: repairSchema, 201: repairSchema }),
-      },
-    },
-    async ({ caller, params, body }, reply) => {
-      const { created, json } = await addAddendum(services, caller, params.id, body);
-      return sendJson(reply.code(created ? 201 : 200), json);
-    },
   );
 }

@@ -10,7 +10,7 @@ import { activeRepairsOf } from './queries';
  * repairs keep what they had. The caller holds the customer's lock, and gets the changed feeds.
  */
 export async function shareContact(trx: Trx, { id, name, phone }: User): Promise<string[]> {
-  const active = await activeRepairsOf(trx, { ownerId: id });
+  const active = await activeRepairsOf(trx, { partyId: id });
   if (active.length === 0) return [];
 
   const { shops, repairs } = rowsAround(active);

@@ -6,7 +6,7 @@ import { RateCounter, type Quota } from '../../db/rate-counter';
 import { found, Refusal, refuseField } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
-import { readVisibleShop } from '../shops/queries';
+import { readVisibleShop } from '../shop/queries';
 import { withLockedTeam } from './locked-team';
 import { INVITE_COLUMNS, invitesOf, membersOf, toInvite } from './queries';
 import { teamMailJob } from './send-mail';

@@ -3,8 +3,8 @@ import type { Db } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { found, Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
+import { readUser } from '../account/auth/users';
 import { hasRepairs } from '../repairs/queries';
-import { readUser } from '../users/queries';
 import { describedInvites, toInvite } from './queries';
 
 /** The one way from a person to invites, so that only the invited address can use one. */

@@ -1,8 +1,8 @@
 import type { Db, Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import type { Caller } from '../../http/session';
-import { requireMember, requireOwner } from '../shops/membership';
-import { readUser } from '../users/queries';
+import { readUser } from '../account/auth/users';
+import { requireMember, requireOwner } from '../shop/membership';
 
 interface TeamWrite {
   shopId: string;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { answers, idParams } from '../../http/schemas';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
-import { requireMember } from '../shops/membership';
+import { requireMember } from '../shop/membership';
 import { handOver, removeMember } from './members';
 import { readTeam } from './queries';
 

@@ -1,14 +1,14 @@
 import { TEAM } from '@mendlane/domain';
 import { subDays } from 'date-fns/subDays';
 import type { JobKind } from '../../jobs/queue';
-import { composeLetter } from '../../mail/letter';
+import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
-import { readVisibleShop } from '../shops/queries';
-import { findUser, isLockedAddress } from '../users/queries';
-import { inviteLetter, MEMBER_LETTERS } from './letters';
+import { findUser, isLockedAddress } from '../account/auth/users';
+import { readVisibleShop } from '../shop/queries';
+import { inviteMail, MEMBER_MAILS } from './mail-wording';
 import { describedInvites } from './queries';
 
-type MemberMail = Record<'userId' | 'shopId', string> & { kind: keyof typeof MEMBER_LETTERS };
+type MemberMail = Record<'userId' | 'shopId', string> & { kind: keyof typeof MEMBER_MAILS };
 type TeamMail = MemberMail | { kind: 'invite'; inviteId: string };
 
 async function toInvited({ db, clock, settings }: Services, id: string) {
@@ -17,7 +17,7 @@ async function toInvited({ db, clock, settings }: Services, id: string) {
     .where('invites.expiresAt', '>', clock())
     .executeTakeFirst();
   if (!invite || (await isLockedAddress(db, invite.email))) return undefined;
-  return inviteLetter(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
+  return inviteMail(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
 }
 
 async function toMember({ db, settings }: Services, { kind, userId, shopId }: MemberMail) {
@@ -27,7 +27,7 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   if (role !== kind || !user.notifyEnabled) return undefined;
   const { name: shopName } = await readVisibleShop(db, shopId, { shopId });
   const url = new URL('/app/team', settings.PUBLIC_URL).href;
-  return MEMBER_LETTERS[kind]({ email: user.email, shopName }, url);
+  return MEMBER_MAILS[kind]({ email: user.email, shopName }, url);
 }
 
 /** Each looks at how things stand now, and sends nothing that is no longer true. */
@@ -45,9 +45,9 @@ export const teamMailJob: JobKind<TeamMail, Services> = {
     const longAgo = subDays(clock(), TEAM.expiredInviteDays);
     await db.deleteFrom('invites').where('expiresAt', '<=', longAgo).execute();
 
-    const letter = await (mail.kind === 'invite'
+    const content = await (mail.kind === 'invite'
       ? toInvited(services, mail.inviteId)
       : toMember(services, mail));
-    if (letter) await mailer.send(composeLetter(letter));
+    if (content) await mailer.send(composeMail(content));
   },
 };

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { emailField, idField, instantField, typedText } from '../api/fields';
+import { LIMITS, SIGN_IN } from '../limits';
+import { userSchema } from './user';
+
+const CODE_PROBLEM = `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`;
+
+/** A code without the spacing or wide digits that it was typed or pasted with. */
+export const tidyCode = (code: string): string => code.normalize('NFKC').replace(/[\s-]/g, '');
+
+export const codeRequestSchema = z.object({
+  email: emailField,
+  attemptId: idField
+    .optional()
+    .describe('A random id that ties the code to you. Without one, it is tied to your network'),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+export const codeCheckSchema = codeRequestSchema.extend({
+  deviceName: typedText({ max: LIMITS.nameChars }).optional(),
+  code: z
+    .string(CODE_PROBLEM)
+    .overwrite(tidyCode)
+    .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), CODE_PROBLEM),
+});
+export type CodeCheck = z.infer<typeof codeCheckSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+const sessionSchema = z.object({
+  id: idField,
+  kind: z.enum(['app', 'browser']),
+  deviceName: z.string().nullable(),
+  signedInAt: instantField,
+  lastUsedAt: instantField.describe('To within five minutes'),
+  current: z.boolean().describe('Whether this is the session that asked'),
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const sessionListSchema = z.object({ items: z.array(sessionSchema), next: z.null() });

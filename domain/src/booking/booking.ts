@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { idField, instantField, typedText } from '../api/fields';
+import { LIMITS } from '../limits';
+import { typedDeviceSchema } from '../records/device';
+import { recordLinkSchema } from '../records/record';
+import { photoPathsField } from '../repairs/photo';
+
+export const bookingSchema = z.object({
+  id: idField,
+  shopId: idField,
+  device: typedDeviceSchema,
+  issue: typedText({
+    min: LIMITS.issueMinChars,
+    max: LIMITS.issueChars,
+    tooShort: `Describe the problem in at least ${LIMITS.issueMinChars} characters.`,
+    multiline: true,
+  }),
+  follows: recordLinkSchema.nullish(),
+  photoPaths: photoPathsField.optional(),
+  preferredSlot: instantField.nullish(),
+});
+export type Booking = z.infer<typeof bookingSchema>;

@@ -1,0 +1,98 @@
+import * as z from 'zod';
+import {
+  countryField,
+  deviceKindField,
+  latField,
+  lngField,
+  queryNumber,
+  queryPosition,
+  wholePosition,
+} from '../api/fields';
+import { pageOf, pageQuerySchema } from '../api/paging';
+import { LIMITS } from '../limits';
+import { shopSchema } from '../shop/shop';
+import { placeQuerySchema, placeSchema } from './place';
+
+export const SHOP_SORTS = ['nearest', 'soonest', 'quickest'] as const;
+export type ShopSort = (typeof SHOP_SORTS)[number];
+
+const WITHIN_PROBLEM = `A distance is above 0 and at most ${LIMITS.searchKm} km.`;
+
+const shopFiltersSchema = z.object({
+  ...queryPosition,
+  kind: deviceKindField.optional(),
+  openNow: z.stringbool().optional(),
+  openWeekends: z.stringbool().optional(),
+  withinKm: queryNumber(
+    z.number(WITHIN_PROBLEM).positive(WITHIN_PROBLEM).max(LIMITS.searchKm, WITHIN_PROBLEM),
+  )
+    .optional()
+    .describe(`From lat and lng. ${LIMITS.nearbyKm} by default for openNow, soonest and quickest`),
+});
+export type ShopFilters = z.infer<typeof shopFiltersSchema>;
+
+export const shopQuerySchema = pageQuerySchema
+  .extend({ ...shopFiltersSchema.shape, sort: z.enum(SHOP_SORTS).optional() })
+  .check(wholePosition)
+  .refine(({ lat, sort = 'nearest' }) => lat !== undefined || sort === 'nearest', {
+    path: ['sort'],
+    error: 'Choose a place first: this order compares the shops around it.',
+  });
+export type ShopQuery = z.infer<typeof shopQuerySchema>;
+
+export const shopPageSchema = pageOf(shopSchema).extend({
+  nearby: z
+    .int()
+    .optional()
+    .describe(
+      `On a first page with a position: matches within withinKm, else ${LIMITS.nearbyKm} km, counted up to ${LIMITS.nearbyCount}`,
+    ),
+});
+export type ShopPage = z.infer<typeof shopPageSchema>;
+
+/** A view that spans 180° has its west above its east. */
+const boundsSchema = z.object({ west: lngField, south: latField, east: lngField, north: latField });
+export type Bounds = z.infer<typeof boundsSchema>;
+
+export const pinQuerySchema = shopFiltersSchema
+  .extend({
+    west: queryNumber(lngField),
+    south: queryNumber(latField),
+    east: queryNumber(lngField),
+    north: queryNumber(latField),
+    zoom: queryNumber(z.number().min(0).max(22)).describe('The world is 256 × 2^zoom points wide'),
+  })
+  .check(wholePosition)
+  .refine(({ south, north }) => south <= north, {
+    path: ['south'],
+    error: 'South can’t be above north.',
+  });
+export type PinQuery = z.infer<typeof pinQuerySchema>;
+
+/** One shop, or a cluster of them. */
+export const pinSchema = z.object({
+  lat: latField,
+  lng: lngField,
+  count: z.int(),
+  bounds: boundsSchema.describe('Holds all of its shops; a point when they share one spot'),
+  shop: shopSchema.optional().describe('When count is 1'),
+});
+export type Pin = z.infer<typeof pinSchema>;
+
+export const suggestionQuerySchema = placeQuerySchema.extend(queryPosition).check(wholePosition);
+export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
+
+export const suggestionsSchema = z.object({
+  shops: z.array(shopSchema),
+  places: z.array(placeSchema),
+  postcodesMissing: z.boolean().describe('It reads as a postcode of a country with none loaded'),
+});
+export type Suggestions = z.infer<typeof suggestionsSchema>;
+
+export const servedTownQuerySchema = z
+  .object({ ...queryPosition, country: countryField.optional() })
+  .check(wholePosition);
+export type ServedTownQuery = z.infer<typeof servedTownQuerySchema>;
+
+export const servedTownSchema = placeSchema.extend({ name: z.string(), shopCount: z.int() });
+export type ServedTown = z.infer<typeof servedTownSchema>;

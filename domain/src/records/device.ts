@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { deviceKindField, idField, optionalText, requiredLine } from '../api/fields';
+import { LIMITS } from '../limits';
+
+export const deviceSchema = z.object({
+  id: idField,
+  kind: deviceKindField,
+  brand: z.string(),
+  model: z.string(),
+  serial: z.string().nullable(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const typedDeviceSchema = deviceSchema.extend({
+  brand: requiredLine(LIMITS.deviceFieldChars, 'Enter the brand.'),
+  model: requiredLine(LIMITS.deviceFieldChars, 'Enter the model.'),
+  serial: optionalText({ max: LIMITS.deviceFieldChars }),
+});
+export type TypedDevice = z.infer<typeof typedDeviceSchema>;

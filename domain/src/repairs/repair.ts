@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { dateField, idField, instantField, roleField, statusField } from '../api/fields';
+import { staffNoteSchema } from '../bench/staff-note';
+import { chargeLineSchema, intakeSchema, outcomeField } from '../bench/work';
+import { deviceSchema } from '../records/device';
+import { addendumSchema, recordLinkSchema } from '../records/record';
+import { shopSchema } from '../shop/shop';
+import { estimateDecisionField } from './estimate';
+
+export const statusEventSchema = z.object({
+  id: idField,
+  repairId: idField,
+  kind: z
+    .enum(['move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined', 'ready_by'])
+    .describe('Any kind but a move leaves the status as it was'),
+  from: statusField.nullable().describe('Null for the booking itself'),
+  to: statusField,
+  note: z.string().nullable().describe('The note, question or reason given with the move'),
+  confirmedSlot: instantField.nullable().describe('The slot that this move set'),
+  estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
+  readyBy: dateField.nullable().describe('The date that a ready_by event set'),
+  byUserId: idField,
+  byName: z.string(),
+  byRole: roleField,
+  at: instantField,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const repairSchema = z.object({
+  id: idField,
+  reference: z.string().describe('Short and easy to read aloud, like ML-7K42-Q9'),
+  status: statusField,
+  customerId: idField,
+  shopId: idField,
+  deviceId: idField,
+  customer: z.object({ name: z.string(), phone: z.string().nullable() }),
+  shop: shopSchema.pick({
+    name: true,
+    addressText: true,
+    phone: true,
+    lat: true,
+    lng: true,
+    timezone: true,
+  }),
+  device: deviceSchema,
+  issue: z.string(),
+  photoPaths: z.array(z.string()),
+  preferredSlot: instantField.nullable().describe('Null means any time'),
+  confirmedSlot: instantField.nullable(),
+  estimateMinor: z.int().nullable(),
+  estimateDecision: estimateDecisionField.nullable().describe('The answer to the current estimate'),
+  approvedMinor: z.int().nullable().describe('The last estimate that was approved'),
+  currency: z.string(),
+  intake: intakeSchema.nullable(),
+  outcome: outcomeField.nullable(),
+  workDone: z.string().nullable(),
+  lines: z.array(chargeLineSchema),
+  totalMinor: z.int().nullable().describe('Null when the shop recorded no lines'),
+  warrantyDays: z.int().nullable(),
+  warrantyUntil: dateField.nullable().describe('Its last day in shop time, set at collection'),
+  follows: recordLinkSchema.extend({ reference: z.string() }).nullable(),
+  addenda: z.array(addendumSchema).describe('Oldest first'),
+  readyBy: dateField.nullable().describe('When the shop expects to finish, in shop time'),
+  declineReason: z.string().nullable(),
+  awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
+  otherSideGone: z
+    .boolean()
+    .describe('The customer has deleted their account, or for a customer, the shop has closed'),
+  pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
+  pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
+  staffNotes: z.array(staffNoteSchema).optional().describe('For staff alone, oldest first'),
+  events: z.array(statusEventSchema).describe('Oldest first'),
+  messageCount: z.int(),
+  unread: z
+    .int()
+    .describe('Events, messages and addenda from the other side that yours has not seen'),
+  seen: z
+    .object({ events: z.int(), messages: z.int(), addenda: z.int() })
+    .describe('How many of each your side has marked read'),
+  version: z.int().describe('Rises with every change, so the later of two copies can be told'),
+  createdAt: instantField,
+  updatedAt: instantField,
+  closedAt: instantField.nullable(),
+});
+export type Repair = z.infer<typeof repairSchema>;

@@ -1,0 +1,87 @@
+import * as z from 'zod';
+import {
+  countryField,
+  currencyField,
+  deviceKindField,
+  idField,
+  latField,
+  lngField,
+  optionalText,
+  phoneField,
+  requiredLine,
+  wholePosition,
+} from '../api/fields';
+import { warrantyDaysField } from '../bench/work';
+import { LIMITS } from '../limits';
+import { DEVICE_KINDS } from '../records/device-kinds';
+import {
+  closureSchema,
+  hoursSchema,
+  timezoneField,
+  typedClosureSchema,
+  typedHoursSchema,
+} from './schedule';
+
+export const shopSchema = z.object({
+  id: idField,
+  name: z.string(),
+  addressText: z.string(),
+  country: z.string(),
+  lat: latField,
+  lng: lngField,
+  phone: z.string().nullable(),
+  hours: hoursSchema,
+  closures: z.array(closureSchema),
+  timezone: z.string(),
+  currency: z.string(),
+  deviceKinds: z.array(deviceKindField),
+  turnaroundDays: z.int().nullable().describe('The shop’s own figure; 0 is the same day'),
+  turnaroundNote: z.string().nullable(),
+  collectedCount: z.int(),
+  measuredTurnaroundHours: z
+    .number()
+    .nullable()
+    .describe(
+      `The median from check-in to ready; null under ${LIMITS.measuredRepairsMin} collected repairs`,
+    ),
+  warrantyDays: z.int().describe('The default for a repaired device; 0 is none'),
+  approved: z.boolean(),
+  suspended: z.boolean().describe('It was approved, and no longer is'),
+});
+export type Shop = z.infer<typeof shopSchema>;
+
+const TURNAROUND_PROBLEM = `Use 0 to ${LIMITS.turnaroundDays} days.`;
+
+/** What an owner can set. Forms pick their fields from here. */
+export const shopFieldsSchema = z.object({
+  name: requiredLine(LIMITS.nameChars, 'Enter the shop’s name.'),
+  addressText: requiredLine(LIMITS.addressChars, 'Enter the shop’s address.'),
+  country: countryField,
+  hours: typedHoursSchema,
+  deviceKinds: z
+    .array(deviceKindField)
+    .min(1, 'Choose at least one kind of device.')
+    .overwrite((kinds) => DEVICE_KINDS.filter((kind) => kinds.includes(kind))),
+  lat: latField.optional(),
+  lng: lngField.optional(),
+  timezone: timezoneField.optional(),
+  currency: currencyField.optional(),
+  phone: phoneField,
+  closures: z
+    .array(typedClosureSchema)
+    .max(LIMITS.closures, `A shop has at most ${LIMITS.closures} closures.`)
+    .optional(),
+  turnaroundDays: z
+    .int(TURNAROUND_PROBLEM)
+    .min(0, TURNAROUND_PROBLEM)
+    .max(LIMITS.turnaroundDays, TURNAROUND_PROBLEM)
+    .nullish(),
+  warrantyDays: warrantyDaysField.optional(),
+  turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
+});
+
+export const newShopSchema = shopFieldsSchema.check(wholePosition);
+export type NewShop = z.infer<typeof newShopSchema>;
+
+export const shopChangeSchema = shopFieldsSchema.partial().check(wholePosition);
+export type ShopChange = z.infer<typeof shopChangeSchema>;

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import {
+  matchesSearch,
+  recordSearchText,
+  searchTerms,
+  type Role,
+  type SearchedRecord,
+} from '../../src';
+
+const record = {
+  reference: 'ML-7K42-Q9',
+  customer: { name: 'Zoë O’Brien' },
+  shop: { name: 'Großmann Électronique' },
+  device: { kind: 'smartphone', brand: 'Apple', model: 'iPhone 14', serial: '35 691303 564380 9' },
+  issue: 'No Wi-Fi since the fall.\n画面が割れました。Σπασμένη οθόνη, 배터리',
+  workDone: 'Reseated the antenna/flex. Замена стекла.',
+  lines: [{ kind: 'part', description: 'USB-C port', amountMinor: 1900 }],
+} as SearchedRecord;
+
+const finds = (typed: string, side: Role = 'customer') =>
+  matchesSearch(recordSearchText(record, side), searchTerms(typed));
+
+test.each([
+  ...['', '  ', 'ML-7K42-Q9', 'ml7k42q9', 'ml 7k42 q9', '7K42–Q9', '#7k42'],
+  ...['APPLE iphone', '14 phone', 'iphone14', 'ｉＰｈｏｎｅ', 'smartphone', 'i'],
+  ...['356913035643809', '3569-1303-5643-809', '3569 1303 5643 80', '3809'],
+  ...['grossmann electronique', 'wifi', 'wi fi', 'fall,antenna', 'flex', 'usb-c', 'usb c'],
+  ...['画面', '割', 'ΟΘΟΝΗ', 'СТЕКЛ', '배터'],
+])('“%s” finds the record', (typed) => {
+  expect(finds(typed)).toBe(true);
+});
+
+test.each(['iphone battery', 'iphone 13', 'ML-7K42-Q8', '356913035643800', '電池', 'appleiphone'])(
+  '“%s” does not',
+  (typed) => {
+    expect(finds(typed)).toBe(false);
+  },
+);
+
+test('each side finds a record by the other’s name, and not by its own', () => {
+  for (const typed of ["zoe o'brien", 'obrien', 'brien']) expect(finds(typed, 'staff')).toBe(true);
+  expect(finds('zoe', 'customer')).toBe(false);
+  expect(finds('grossmann', 'staff')).toBe(false);
+});
+
+test('punctuation is dropped, so nothing is a wildcard', () => {
+  expect(searchTerms('100% a_b\\c ％ _')).toEqual(['100', 'abc']);
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@context/SessionContext';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+import { useChangeUser } from '@/hooks/account/useAccount';
+import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
+import { useReceivedInvites } from '@/hooks/team/useInvites';
+
+export function AccountActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const change = useChangeUser();
+  const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
+  const invites = useReceivedInvites().data?.filter(({ obstacle }) => !obstacle);
+  const otherRole = user.role === 'customer' ? 'staff' : 'customer';
+
+  return (
+    <Section title={t('profile.account')}>
+      <Menu>
+        {invites?.map(({ id, shopName }) => (
+          <MenuRow
+            key={id}
+            icon="mail-unread-outline"
+            tone="amber"
+            title={t('join.row', { shop: shopName })}
+            subtitle={t('join.rowHelp')}
+            onPress={() => navigation.navigate('Invite', { inviteId: id })}
+          />
+        ))}
+        <MenuRow
+          icon="shield-checkmark-outline"
+          tone="emerald"
+          title={t('sessions.title')}
+          subtitle={t('sessions.help')}
+          onPress={() => navigation.navigate('Sessions')}
+        />
+        {hasNoRepairs && !user.shopId && (
+          <MenuRow
+            icon="swap-horizontal"
+            tone="violet"
+            title={t(`profile.switchTo.${otherRole}`)}
+            subtitle={t('profile.switchHint')}
+            onPress={() => change.mutate({ role: otherRole })}
+          />
+        )}
+      </Menu>
+      <FailureNotice error={change.error} />
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Menu } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { useDeletionPreview } from '@/hooks/account/useDeletion';
+import { DownloadRow } from './AccountRows';
+import { Consequences } from './Consequences';
+import { DeletionSheet } from './DeletionSheet';
+import { DeletionTerms } from './DeletionTerms';
+
+export function ConfirmDeletion({ email, onKeep }: { email: string; onKeep: () => void }) {
+  const { t } = useTranslation();
+  const preview = useDeletionPreview();
+  const [confirming, setConfirming] = useState(false);
+  if (!preview.data) return <LoadingScreen title={t('deletion.title')} source={preview} />;
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <ButtonRow>
+          <Button look="secondary" label={t('deletion.keep')} onPress={onKeep} />
+          <Button
+            look="danger"
+            label={t('common.continue')}
+            icon="arrow-forward"
+            onPress={() => setConfirming(true)}
+          />
+        </ButtonRow>
+      }
+    >
+      <Notice
+        tone="rose"
+        icon="warning-outline"
+        title={t('deletion.final')}
+        text={t('deletion.finalHelp', { email })}
+      />
+      <Consequences deletion={preview.data} />
+      <DeletionTerms title={t('deletion.whatHappens')} />
+      <Menu>
+        <DownloadRow subtitle={t('deletion.downloadFirst')} />
+      </Menu>
+      {confirming && <DeletionSheet email={email} onClose={() => setConfirming(false)} />}
+    </Screen>
+  );
+}

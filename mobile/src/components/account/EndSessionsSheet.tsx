@@ -1,0 +1,36 @@
+import type { Session } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useEndSessions } from '@/hooks/account/useSessions';
+import { toastSuccess } from '@/lib/toast';
+
+interface Props {
+  target: Session | 'others';
+  onClose: () => void;
+}
+
+export function EndSessionsSheet({ target, onClose }: Props) {
+  const { t } = useTranslation();
+  const end = useEndSessions(target);
+  const scope = target === 'others' ? 'others' : 'one';
+  const onSuccess = () => {
+    toastSuccess(t(`sessions.${scope}.done`));
+    onClose();
+  };
+  return (
+    <ConfirmSheet
+      destructive
+      title={
+        target === 'others'
+          ? t('sessions.others.question')
+          : t('sessions.one.question', { name: target.deviceName ?? t('sessions.unknown') })
+      }
+      subtitle={t(`sessions.${scope}.help`)}
+      confirmLabel={t('profile.signOut')}
+      busy={end.isPending}
+      error={end.error}
+      onConfirm={() => end.mutate(undefined, { onSuccess })}
+      onClose={onClose}
+    />
+  );
+}

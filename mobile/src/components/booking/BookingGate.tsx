@@ -1,0 +1,62 @@
+import { LIMITS, REFUSALS, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useDevices } from '@/hooks/records/useDevices';
+import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useQueuedBookings } from '@/hooks/useOutbox';
+import { useShop } from '@/hooks/useShops';
+import { linkOf } from '@/lib/booking/bookingDraft';
+import { isRefusal, translateProblem } from '@/lib/problems';
+import { ShopGone } from './ShopGone';
+
+const [, LIMIT_MESSAGE] = REFUSALS.repair_limit;
+
+/** Shows a booking step once its shop is known, unless the customer is at the limit. */
+export function BookingGate({
+  shopId,
+  step: Step,
+}: {
+  shopId: string;
+  step: ComponentType<{ shop: Shop }>;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shop = useShop(shopId);
+  const { draft, loaded } = useBookingDraft();
+  const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
+  const counted = useRepairs().data?.filter(({ otherSideGone }) => !otherSideGone) ?? [];
+  const others = [...counted, ...pending].filter(({ id }) => id !== draft.id);
+  const devices = useDevices();
+  const link = linkOf(draft);
+
+  if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
+  if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
+  if (link) {
+    // The record has the device as it was then; only the saved list knows it as it is now.
+    if (!devices.data) return <LoadingScreen title={t('booking.title')} source={devices} />;
+    const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
+    if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
+  }
+  if (others.length < LIMITS.activeRepairs) return <Step shop={shop.data} />;
+  return (
+    <Screen title={t('booking.title')}>
+      <EmptyState
+        tone="amber"
+        icon="file-tray-full-outline"
+        title={translateProblem(LIMIT_MESSAGE)}
+      >
+        <Button
+          label={t('booking.limitAction')}
+          icon="arrow-forward"
+          onPress={() => navigation.navigate('CustomerHome', { screen: 'Repairs' }, { pop: true })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

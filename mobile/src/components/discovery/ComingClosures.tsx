@@ -1,0 +1,28 @@
+import { dateInZone, type Shop } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Section } from '@/components/ui/Section';
+import { formatClosure } from '@/lib/discovery/shopFacts';
+import { comingClosures } from '@/lib/shop/hoursEditing';
+
+export function ComingClosures({ shop, now }: { shop: Shop; now: Date }) {
+  const { t } = useTranslation();
+  const today = dateInZone(now, shop.timezone);
+  const closures = comingClosures(shop.closures, today);
+  if (closures.length === 0) return null;
+  return (
+    <Section title={t('shop.closures')}>
+      <Menu>
+        {closures.map((closure, index) => (
+          <MenuRow
+            key={index}
+            icon="calendar-outline"
+            tone="rose"
+            title={formatClosure(closure, today)}
+            subtitle={closure.reason ?? t('shop.closed')}
+          />
+        ))}
+      </Menu>
+    </Section>
+  );
+}

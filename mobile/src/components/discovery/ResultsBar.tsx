@@ -1,0 +1,85 @@
+import { LIMITS, SHOP_SORTS } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useOrigin } from '@/hooks/discovery/useOrigin';
+import { useShopFilters } from '@/hooks/discovery/useShopFilters';
+import { OriginSheet } from './OriginSheet';
+
+interface MenuLinkProps {
+  label: string;
+  lead?: string;
+  value: string;
+  onPress: () => void;
+}
+
+function MenuLink({ label, lead, value, onPress }: MenuLinkProps) {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      className={`min-h-[44px] flex-row items-center gap-1 ${lead ? 'shrink' : 'shrink-0'}`}
+    >
+      <Text variant="meta" aria-live="polite" className="shrink">
+        {lead && `${lead} `}
+        <Text variant="meta" weight="bold" color="link">
+          {value}
+        </Text>
+      </Text>
+      <Icon name="chevron-down" size={14} color="link" />
+    </Tappable>
+  );
+}
+
+/** "10 shops near Berlin", with the controls for the origin and the order. */
+export function ResultsBar({ nearby }: { nearby: number | undefined }) {
+  const { t } = useTranslation();
+  const { origin } = useOrigin();
+  const { sort, change } = useShopFilters();
+  const [sheet, setSheet] = useState<'origin' | 'sort'>();
+  const close = () => setSheet(undefined);
+
+  function describeCount() {
+    if (!origin) return t('shops.count.byName');
+    if (nearby === undefined) return t('shops.count.someNear');
+    return t(nearby < LIMITS.nearbyCount ? 'shops.count.near' : 'shops.count.manyNear', {
+      count: nearby,
+    });
+  }
+  const lead = describeCount();
+  const place = origin?.name ?? t('shops.origin.choose');
+
+  return (
+    <View className="-my-2.5 flex-row items-center justify-between gap-3">
+      <MenuLink
+        label={
+          origin ? t('shops.origin.change', { summary: `${lead} ${place}` }) : `${lead} ${place}`
+        }
+        lead={lead}
+        value={place}
+        onPress={() => setSheet('origin')}
+      />
+      {sort && (
+        <MenuLink
+          label={t('shops.sort.change', { sort: t(`shops.sort.long.${sort}`) })}
+          value={t(`shops.sort.short.${sort}`)}
+          onPress={() => setSheet('sort')}
+        />
+      )}
+      {sheet === 'origin' && <OriginSheet onClose={close} />}
+      {sheet === 'sort' && (
+        <OptionSheet
+          title={t('shops.sort.title')}
+          options={SHOP_SORTS.map((value) => ({ value, label: t(`shops.sort.long.${value}`) }))}
+          value={sort}
+          onChange={(value) => change({ sort: value })}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}

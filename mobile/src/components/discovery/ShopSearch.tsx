@@ -1,0 +1,83 @@
+import { LIMITS, type Place, type Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/layout/Column';
+import { SearchField } from '@/components/ui/SearchField';
+import { useOrigin } from '@/hooks/discovery/useOrigin';
+import { useSuggestions } from '@/hooks/discovery/useSuggestions';
+import { meansShop } from '@/lib/discovery/bestMatch';
+import { FilterButton } from './FilterButton';
+import { FilterChips } from './FilterChips';
+import { SuggestionList } from './SuggestionList';
+
+/** The search field and filters above the results, which give way to suggestions while typing. */
+export function ShopSearch({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const { choosePlace } = useOrigin();
+  const [text, setText] = useState('');
+  const suggestions = useSuggestions(text);
+
+  function finish() {
+    Keyboard.dismiss();
+    setText('');
+  }
+  function goToPlace(place: Place) {
+    finish();
+    choosePlace(place);
+  }
+  function openShop(shop: Shop) {
+    finish();
+    navigation.navigate('ShopDetail', { shopId: shop.id });
+  }
+  async function takeBestMatch() {
+    const found = await suggestions.askNow();
+    if (!found) return;
+    const [shop] = found.shops;
+    const [place] = found.places;
+    if (shop && meansShop(text, found)) openShop(shop);
+    else if (place && !found.postcodesMissing) goToPlace(place);
+  }
+
+  return (
+    <>
+      <Column className="flex-row gap-2.5 pb-1.5 pt-3.5">
+        <View className="flex-1">
+          <SearchField
+            label={t('shops.search.label')}
+            value={text}
+            maxLength={LIMITS.searchChars}
+            onChangeText={setText}
+            onSubmitEditing={() => void takeBestMatch()}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setText('')}
+          />
+        </View>
+        <FilterButton />
+      </Column>
+      {text.trim() === '' ? (
+        <>
+          <Column className="pb-1">
+            <FilterChips neverWraps />
+          </Column>
+          {children}
+        </>
+      ) : (
+        <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
+          <Column className="gap-3 pt-2" style={{ paddingBottom: bottom + 16 }}>
+            <SuggestionList
+              text={text}
+              source={suggestions}
+              onPlace={goToPlace}
+              onShop={openShop}
+            />
+          </Column>
+        </KeyboardAwareScrollView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Place, Shop, Suggestions } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { LoadState } from '@/components/layout/LoadState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { useOrigin } from '@/hooks/discovery/useOrigin';
+import type { Loadable } from '@/hooks/loadable';
+import { meansShop } from '@/lib/discovery/bestMatch';
+import { formatDistance } from '@/lib/discovery/distance';
+import { PlaceRows } from './PlaceRows';
+
+/** Any more would push the shops under the keyboard. */
+const PLACES_ABOVE_SHOPS = 3;
+
+interface Props {
+  text: string;
+  source: Loadable<Suggestions>;
+  onPlace: (place: Place) => void;
+  /** Without it, only places are offered. */
+  onShop?: (shop: Shop) => void;
+}
+
+/** The first row is the one that Enter takes. */
+export function SuggestionList({ text, source, onPlace, onShop }: Props) {
+  const { t } = useTranslation();
+  const { origin } = useOrigin();
+  if (!source.data) return <LoadState source={source} cards={1} />;
+
+  const { shops, places, postcodesMissing } = source.data;
+  const shopsFirst = meansShop(text, source.data);
+  const shopRows = onShop && shops.length > 0 && (
+    <Section title={t('shops.search.shops')}>
+      <Menu>
+        {shops.map((shop) => (
+          <MenuRow
+            key={shop.id}
+            icon="storefront-outline"
+            title={shop.name}
+            subtitle={
+              origin ? `${formatDistance(origin, shop)} · ${shop.addressText}` : shop.addressText
+            }
+            onPress={() => onShop(shop)}
+          />
+        ))}
+      </Menu>
+    </Section>
+  );
+
+  if (!shopRows && places.length === 0 && !postcodesMissing) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('shops.search.nothing', { text: text.trim() })}
+        text={t('shops.search.nothingHint')}
+      />
+    );
+  }
+  return (
+    <>
+      {postcodesMissing && (
+        <Notice
+          role="status"
+          tone="amber"
+          icon="information-circle-outline"
+          title={t('shops.search.noPostcodes')}
+          text={t('shops.search.noPostcodesHint')}
+        />
+      )}
+      {shopsFirst && shopRows}
+      <PlaceRows
+        title={t('shops.search.places')}
+        icon="location-outline"
+        places={shopRows && !shopsFirst ? places.slice(0, PLACES_ABOVE_SHOPS) : places}
+        onChoose={onPlace}
+      />
+      {!shopsFirst && shopRows}
+    </>
+  );
+}

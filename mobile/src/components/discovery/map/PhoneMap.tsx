@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import MapView from 'react-native-maps';
+import { usePhoneCamera } from '@/hooks/discovery/usePhoneCamera';
+import { marksFor } from '@/lib/discovery/mapMarks';
+import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
+import type { Size } from '@/lib/size';
+import { LAYERS, PinFace } from './Faces';
+import { PhoneMarker } from './PhoneMarker';
+import { PhoneOrigin } from './PhoneOrigin';
+
+export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
+  const { pins, origin, selectedShop, interactive = true, onPressPin } = props;
+  const insets = allInsets(props.insets);
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mapRef = useRef<MapView>(null);
+  const { camera, onTouchStart, ...steering } = usePhoneCamera(
+    mapRef,
+    props,
+    uncovered(size, insets),
+  );
+
+  return (
+    <View
+      className="flex-1"
+      style={{ pointerEvents: interactive ? 'auto' : 'none' }}
+      onTouchStart={onTouchStart}
+    >
+      <MapView
+        // Android reads the scheme only when it creates the map.
+        key={scheme}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle={scheme}
+        mapPadding={insets}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsPointsOfInterests={false}
+        {...steering}
+      >
+        {origin && <PhoneOrigin origin={origin} pins={pins} camera={camera} />}
+        {marksFor(pins, selectedShop, camera.centre).map((mark) => (
+          <PhoneMarker
+            key={mark.selected ? `selected ${mark.key}` : mark.key}
+            at={mark.pin}
+            layer={mark.selected ? LAYERS.selected : LAYERS.pin}
+            label={mark.label}
+            onPress={
+              onPressPin &&
+              (() => {
+                onPressPin(mark.pin);
+              })
+            }
+          >
+            <PinFace mark={mark} />
+          </PhoneMarker>
+        ))}
+      </MapView>
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import 'leaflet/dist/leaflet.css';
+import type { Size } from '@/lib/size';
+import './map.css';
+import { useRef } from 'react';
+import { nearestCopy } from '@/lib/discovery/mapCamera';
+import { clearOf } from '@/lib/discovery/mapLabels';
+import { marksFor, type Mark } from '@/lib/discovery/mapMarks';
+import { allInsets, type ShopMapProps } from '@/lib/discovery/mapProps';
+import { ringsAround } from '@/lib/discovery/mapRings';
+import { LAYERS, OriginFace, PinFace } from '../Faces';
+import { BaseTiles } from './BaseTiles';
+import { BrowserMarker } from './BrowserMarker';
+import { BrowserRing } from './BrowserRing';
+import { LeafletContext, useLeafletView } from './LeafletContext';
+import { MapFooter } from './MapFooter';
+import { PlaceLabels } from './PlaceLabels';
+import { useLeaflet } from './useLeaflet';
+
+function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPressPin'] }) {
+  const { map, camera } = useLeafletView();
+  return (
+    <BrowserMarker at={mark.pin} layer={mark.selected ? LAYERS.selected : LAYERS.pin}>
+      {onPress ? (
+        <button
+          type="button"
+          className="map-pin"
+          aria-label={mark.label}
+          aria-current={mark.selected}
+          onClick={() => {
+            onPress(mark.pin);
+          }}
+          // Reaching a pin by Tab brings it into view.
+          onKeyUp={({ key }) => {
+            if (key === 'Tab') map.panInside(nearestCopy(mark.pin, camera), { padding: [24, 24] });
+          }}
+        >
+          <PinFace mark={mark} />
+        </button>
+      ) : (
+        <div role="img" aria-label={mark.label}>
+          <PinFace mark={mark} />
+        </div>
+      )}
+    </BrowserMarker>
+  );
+}
+
+function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
+  const { camera } = useLeafletView();
+  const marks = marksFor(pins, selectedShop, camera.centre);
+  const covered = allInsets(insets);
+  const marked = [...marks.map(({ pin }) => pin), ...(origin ? [origin] : [])];
+  const rings = origin ? ringsAround(origin, camera, clearOf(marked, camera, covered)) : [];
+  const ringLabels = rings.flatMap(({ labelAt }) => labelAt ?? []);
+  return (
+    <>
+      <BaseTiles />
+      <PlaceLabels isClear={clearOf([...marked, ...ringLabels], camera, covered)} />
+      {origin && (
+        <>
+          {rings.map((ring) => (
+            <BrowserRing key={ring.label} origin={nearestCopy(origin, camera)} ring={ring} />
+          ))}
+          <BrowserMarker at={origin} layer={LAYERS.origin}>
+            <OriginFace />
+          </BrowserMarker>
+        </>
+      )}
+      {marks.map((mark) => (
+        <BrowserPin key={mark.key} mark={mark} onPress={onPressPin} />
+      ))}
+      <MapFooter insets={covered} />
+    </>
+  );
+}
+
+export function BrowserMap({ size, ...props }: ShopMapProps & { size: Size }) {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const view = useLeaflet(elementRef, props, size);
+  return (
+    <>
+      <div
+        ref={elementRef}
+        className="shop-map"
+        style={{ pointerEvents: props.interactive === false ? 'none' : 'auto' }}
+      />
+      {view && (
+        <LeafletContext value={view}>
+          <Layers {...props} />
+        </LeafletContext>
+      )}
+    </>
+  );
+}

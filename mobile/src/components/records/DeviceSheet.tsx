@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { typedDeviceSchema, type Device } from '@mendlane/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useSaveDevice } from '@/hooks/records/useDevices';
+import { useHasEdits } from '@/hooks/useHasEdits';
+import { toastSuccess } from '@/lib/toast';
+import { haptics } from '@/platform/haptics';
+
+/** Edits the device, or adds one. */
+export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {
+  const { t } = useTranslation();
+  const save = useSaveDevice();
+  const form = useForm({
+    resolver: zodResolver(typedDeviceSchema),
+    defaultValues: device ?? blankDevice(),
+  });
+  const edited = useHasEdits(form.control);
+  const finish = () => {
+    toastSuccess(t('common.saved'));
+    onClose();
+  };
+  return (
+    <ConfirmSheet
+      title={t(device ? 'devices.edit' : 'devices.add')}
+      subtitle={device && t('devices.editHelp')}
+      confirmLabel={t('common.save')}
+      holdsInput={edited}
+      busy={save.isPending}
+      error={save.error}
+      onConfirm={form.handleSubmit((typed) =>
+        save.mutateAsync(typed).then(finish, haptics.failure),
+      )}
+      onClose={onClose}
+    >
+      <DeviceFields form={form} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Repair, Role } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { useBookAgain } from '@/hooks/booking/useBookAgain';
+import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
+import { useExport } from '@/hooks/useExport';
+
+export function RecordActions({ record, side }: { record: Repair; side: Role }) {
+  const { t } = useTranslation();
+  const bookAgain = useBookAgain();
+  const tryAnotherShop = useTryAnotherShop();
+  const turnedAway = side === 'customer' && record.status === 'declined';
+  const pdf = useExport();
+  const file = {
+    path: `/repairs/${record.id}/record.pdf`,
+    fileName: `${t('record.title')} ${record.reference}.pdf`,
+  };
+  return (
+    <>
+      <FailureNotice error={pdf.error} />
+      {turnedAway && (
+        <Button
+          label={t('repair.elsewhere.action')}
+          icon="arrow-forward"
+          busy={tryAnotherShop.isPending}
+          onPress={() => tryAnotherShop.mutate(record)}
+        />
+      )}
+      <ButtonRow>
+        {side === 'customer' && (
+          <Button
+            look="secondary"
+            label={t('record.bookAgain')}
+            onPress={() => bookAgain(record, 'again')}
+          />
+        )}
+        <Button
+          look={turnedAway ? 'secondary' : 'primary'}
+          label={t('record.savePdf')}
+          icon="download-outline"
+          busy={pdf.isPending}
+          onPress={() => pdf.mutate(file)}
+        />
+      </ButtonRow>
+    </>
+  );
+}

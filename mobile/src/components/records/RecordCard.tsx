@@ -1,0 +1,54 @@
+import { warrantyDaysLeft, type Repair, type Role } from '@mendlane/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RepairHeadline } from '@/components/repairs/RepairHeadline';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/IconLine';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { formatClosing, gistOf } from '@/lib/records/recordFacts';
+
+interface Props {
+  record: Repair;
+  now: Date;
+  onPress: () => void;
+  side?: Role;
+}
+
+export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
+  const { t } = useTranslation();
+  const { status, totalMinor, currency } = record;
+  const otherSide = side === 'customer' ? record.shop : record.customer;
+  const coveredUntil = warrantyDaysLeft(record, now) === null ? null : record.warrantyUntil;
+  return (
+    <Card onPress={onPress} className="gap-2.5">
+      <RepairHeadline
+        repair={record}
+        tone={status === 'collected' ? 'blue' : 'grey'}
+        subtitle={otherSide.name}
+      />
+      <Text variant="label" weight="regular" numberOfLines={1}>
+        <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {gistOf(record, side)}
+      </Text>
+      {(coveredUntil !== null || totalMinor !== null) && (
+        <View className="flex-row items-center justify-between gap-x-3 border-t border-hairline pt-2.5">
+          {coveredUntil ? (
+            <IconLine
+              icon="shield-checkmark-outline"
+              color="emerald-text"
+              text={t('record.warranty.runsUntil', { date: formatDate(coveredUntil, 'date') })}
+            />
+          ) : (
+            <IconLine icon="document-text-outline" text={record.reference} />
+          )}
+          {totalMinor !== null && (
+            <Text variant="label" weight="bold">
+              {formatMoney(totalMinor, currency)}
+            </Text>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Repair, Role } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StaffNotes } from '@/components/bench/StaffNotes';
+import { Screen } from '@/components/layout/Screen';
+import { CallButton } from '@/components/repairs/CallButton';
+import { FollowsRow } from '@/components/repairs/FollowsRow';
+import { Timeline } from '@/components/repairs/Timeline';
+import { Thread } from '@/components/repairs/thread/Thread';
+import { IconLine } from '@/components/ui/IconLine';
+import { Notice } from '@/components/ui/Notice';
+import { useNow } from '@/hooks/useNow';
+import { closingOf, earlyEnding, hasUnreadAddendum } from '@/lib/records/recordFacts';
+import { STATUS_LOOKS } from '@/lib/repairs/repairStages';
+import { differsFromOwnTime } from '@/lib/shopTime';
+import { Addenda } from './Addenda';
+import { RecordActions } from './RecordActions';
+import { RecordCharges } from './RecordCharges';
+import { RecordStory } from './RecordStory';
+import { RecordSummary } from './RecordSummary';
+import { WarrantyNotice } from './WarrantyNotice';
+
+export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const ending = earlyEnding(repair, side);
+  const otherSide = side === 'customer' ? repair.shop : repair.customer;
+  // Opening a record marks it read, so a new addendum must not wait below the fold.
+  const [addendaFirst] = useState(hasUnreadAddendum(repair));
+  const addenda = <Addenda record={repair} side={side} />;
+
+  return (
+    <Screen
+      title={t('record.title')}
+      titleAction={<CallButton phone={otherSide.phone} label={t(`record.call.${side}`)} />}
+      footer={<RecordActions record={repair} side={side} />}
+    >
+      <RecordSummary record={repair} now={now} />
+      {addendaFirst && addenda}
+      {ending && (
+        <Notice
+          icon="close-circle-outline"
+          tone={STATUS_LOOKS[repair.status].tone}
+          title={ending.title}
+          text={ending.reason ?? undefined}
+        />
+      )}
+      <FollowsRow repair={repair} />
+      <RecordStory record={repair} />
+      <RecordCharges record={repair} side={side} />
+      <WarrantyNotice record={repair} side={side} now={now} />
+      {!addendaFirst && addenda}
+      {side === 'staff' && <StaffNotes repair={repair} />}
+      <Timeline repair={repair} now={now} />
+      <Thread repair={repair} side={side} now={now} />
+      {differsFromOwnTime(closingOf(repair), repair.shop.timezone) && (
+        <IconLine icon="time-outline" text={t('record.shopTime')} />
+      )}
+    </Screen>
+  );
+}

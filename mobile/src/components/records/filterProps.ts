@@ -1,0 +1,6 @@
+import type { RecordFilters } from '@/lib/records/recordFilters';
+
+export interface FilterProps {
+  filters: RecordFilters;
+  onChange: (filters: RecordFilters) => void;
+}

@@ -1,0 +1,89 @@
+import type { Repair } from '@mendlane/domain';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Screen, type ScreenScroller } from '@/components/layout/Screen';
+import { Composer } from '@/components/repairs/thread/Composer';
+import { Thread } from '@/components/repairs/thread/Thread';
+import { Notice } from '@/components/ui/Notice';
+import { NotificationOffer } from '@/components/updates/NotificationOffer';
+import { useCelebration } from '@/hooks/booking/useCelebration';
+import { useNow } from '@/hooks/useNow';
+import { isUpcoming } from '@/lib/repairs/repairGroups';
+import { BeforeYouGo } from './BeforeYouGo';
+import { BookingActions } from './BookingActions';
+import { CallButton } from './CallButton';
+import { Confetti } from './Confetti';
+import { CustomerBanner } from './CustomerBanner';
+import { EstimateCard } from './EstimateCard';
+import { FollowsRow } from './FollowsRow';
+import { RepairDetails } from './RepairDetails';
+import { RepairHero } from './RepairHero';
+import { Timeline } from './Timeline';
+import { UnansweredNotice } from './UnansweredNotice';
+import { VisitCard } from './VisitCard';
+import { WorkSummary } from './WorkSummary';
+
+export function CustomerRepair({ repair }: { repair: Repair }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const scroller = useRef<ScreenScroller>(null);
+  const composer = useRef<TextInput>(null);
+  const celebrating = useCelebration(repair.id) && repair.status === 'submitted';
+  const visitIsNext = isUpcoming(repair) || repair.status === 'ready' || repair.otherSideGone;
+  const visit = (
+    <VisitCard repair={repair}>
+      <BookingActions repair={repair} />
+    </VisitCard>
+  );
+  const preparations = isUpcoming(repair) && (
+    <>
+      <BeforeYouGo />
+      <NotificationOffer />
+    </>
+  );
+  return (
+    <>
+      <Screen
+        title={repair.reference}
+        titleAction={<CallButton phone={repair.shop.phone} label={t('repair.callShop')} />}
+        scrollerRef={scroller}
+        footer={
+          repair.otherSideGone ? undefined : (
+            <Composer ref={composer} repairId={repair.id} side="customer" />
+          )
+        }
+      >
+        <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
+        {celebrating ? (
+          <Notice
+            role="status"
+            tone="emerald"
+            icon="checkmark-circle"
+            title={t('repair.sent.title')}
+            text={t('repair.sent.text', { shop: repair.shop.name })}
+          />
+        ) : (
+          <UnansweredNotice repair={repair} now={now} />
+        )}
+        <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
+        {!repair.otherSideGone && <EstimateCard repair={repair} />}
+        <WorkSummary repair={repair} />
+        {celebrating && preparations}
+        {visitIsNext && visit}
+        {!celebrating && preparations}
+        <FollowsRow repair={repair} />
+        <Timeline repair={repair} now={now} />
+        <RepairDetails repair={repair} />
+        {!visitIsNext && visit}
+        <Thread
+          repair={repair}
+          side="customer"
+          now={now}
+          onNewMessage={() => scroller.current?.scrollToEnd()}
+        />
+      </Screen>
+      {celebrating && <Confetti />}
+    </>
+  );
+}

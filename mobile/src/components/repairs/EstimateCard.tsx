@@ -1,0 +1,100 @@
+import type { EstimateAnswer, Repair } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAnswerEstimate } from '@/hooks/repairs/useAnswerEstimate';
+import { useIsOffline } from '@/hooks/useConnection';
+import { formatMoney } from '@/lib/money';
+import { estimateEvent, openQuestion } from '@/lib/repairs/estimates';
+import { toastSuccess } from '@/lib/toast';
+import { haptics } from '@/platform/haptics';
+import { useTextRoom } from '@/theme/useTextRoom';
+import { EstimateStatus } from './EstimateStatus';
+import { NeedsConnection } from './NeedsConnection';
+
+export function EstimateCard({ repair }: { repair: Repair }) {
+  const { t } = useTranslation();
+  const room = useTextRoom(144);
+  const answer = useAnswerEstimate(repair.id);
+  const offline = useIsOffline();
+  // An amount, so that the question lapses if the shop changes its estimate meanwhile.
+  const [declining, setDeclining] = useState<number>();
+  const { estimateMinor: amountMinor, estimateDecision, status } = repair;
+  if (amountMinor === null || (estimateDecision && status === 'ready')) return null;
+
+  const amount = formatMoney(amountMinor, repair.currency);
+  const event = estimateEvent(repair);
+  const asked = event !== undefined && event === openQuestion(repair);
+  const send = (decision: EstimateAnswer['decision']) =>
+    answer.mutateAsync({ decision, amountMinor }).then(() => {
+      setDeclining(undefined);
+      toastSuccess(t('estimate.sent'));
+    }, haptics.failure);
+
+  if (estimateDecision === 'approved') return <EstimateStatus repair={repair} />;
+  if (estimateDecision === 'declined') {
+    return (
+      <EstimateStatus repair={repair}>
+        <FailureNotice error={answer.error} />
+        <Button
+          look="secondary"
+          label={t('estimate.approveAfterAll')}
+          disabled={offline}
+          busy={answer.isPending}
+          onPress={() => send('approved')}
+        />
+        <NeedsConnection text={t('estimate.needsConnection')} />
+      </EstimateStatus>
+    );
+  }
+  return (
+    <Notice
+      role="status"
+      tone="amber"
+      icon="alert-circle"
+      title={t(asked ? 'repair.infoNeeded.title' : 'estimate.title')}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="label" weight="regular" color="amber-text" style={room}>
+          {event?.note ?? t('estimate.question')}
+        </Text>
+        <Text variant="heading">{amount}</Text>
+      </View>
+      <FailureNotice error={declining === amountMinor ? null : answer.error} />
+      <ButtonRow>
+        <Button
+          look="secondary"
+          label={t('estimate.decline')}
+          disabled={offline || answer.isPending}
+          onPress={() => setDeclining(amountMinor)}
+        />
+        <Button
+          label={t('estimate.approve')}
+          icon="checkmark"
+          disabled={offline}
+          busy={answer.isPending && answer.variables.decision === 'approved'}
+          onPress={() => send('approved')}
+        />
+      </ButtonRow>
+      <NeedsConnection text={t('estimate.needsConnection')} />
+      {declining === amountMinor && (
+        <ConfirmSheet
+          destructive
+          title={t('estimate.declineQuestion', { amount })}
+          subtitle={t('estimate.declineHelp')}
+          confirmLabel={t('estimate.decline')}
+          busy={answer.isPending}
+          error={answer.variables?.decision === 'declined' ? answer.error : null}
+          onConfirm={() => send('declined')}
+          onClose={() => setDeclining(undefined)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
+import { useHistory } from '@/hooks/repairs/useRepairs';
+import { useOutboxActions, type QueuedBooking } from '@/hooks/useOutbox';
+import { draftFromRefused } from '@/lib/booking/bookingDraft';
+import { toastFailure } from '@/lib/toast';
+
+export function QueuedActions({ queued: { id, booking, reason } }: { queued: QueuedBooking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const outbox = useOutboxActions();
+  const records = useHistory().data ?? [];
+  const { draft, replace } = useStoredDraft('unsent');
+  const [discarding, setDiscarding] = useState(false);
+
+  // The refused booking stays listed until its replacement is submitted.
+  const edit = () => {
+    if (draft.replaces !== id) replace(draftFromRefused(booking, records));
+    const step = reason?.fields.preferredSlot ? 'BookIssue' : 'BookDevice';
+    navigation.navigate(step, { shopId: booking.shopId, from: 'unsent' });
+  };
+  const discard = () => {
+    setDiscarding(false);
+    navigation.navigate('CustomerHome', { screen: 'Repairs' }, { pop: true });
+    outbox.discard(id).then(
+      (removed) => {
+        if (!removed) toastFailure(t('queued.tooLate'));
+      },
+      () => toastFailure(t('failure.unexpected')),
+    );
+  };
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          look="caution"
+          leadingIcon="trash-outline"
+          label={t('queued.discard')}
+          onPress={() => setDiscarding(true)}
+        />
+        {reason && <Button label={t('common.edit')} icon="create-outline" onPress={edit} />}
+      </ButtonRow>
+      {discarding && (
+        <ConfirmSheet
+          destructive
+          title={t('queued.discardQuestion')}
+          subtitle={t('queued.discardHelp')}
+          keepLabel={t('repair.cancel.keep')}
+          confirmLabel={t('queued.discard')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { canReschedule, rescheduleSchema, type Repair, type Role } from '@mendlane/domain';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RepairSheet } from '@/components/bench/RepairSheet';
+import { SlotPicker } from '@/components/booking/SlotPicker';
+import { LoadState } from '@/components/layout/LoadState';
+import { FormField } from '@/components/ui/Field';
+import { FieldProblem } from '@/components/ui/FieldFrame';
+import { usePlanChange } from '@/hooks/repairs/usePlanChange';
+import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useNow } from '@/hooks/useNow';
+import { useShop } from '@/hooks/useShops';
+import { countArrivals } from '@/lib/bench/bench';
+import { formatSlot } from '@/lib/shopTime';
+
+interface Props {
+  repair: Repair;
+  side: Role;
+  onClose: () => void;
+}
+
+export function RescheduleSheet({ repair, side, onClose }: Props) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const shop = useShop(repair.shopId);
+  const others = (useRepairs().data ?? []).filter(({ id }) => id !== repair.id);
+  const change = usePlanChange(repair.id, 'reschedule', t('plans.reschedule.done'), onClose);
+  const current = new Date(repair.confirmedSlot ?? 0);
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(
+      rescheduleSchema.refine(
+        ({ confirmedSlot }) => Date.parse(confirmedSlot) !== current.getTime(),
+        {
+          path: ['confirmedSlot'],
+          error: t('plans.reschedule.choose'),
+        },
+      ),
+    ),
+    defaultValues: { confirmedSlot: current.toISOString(), note: '' },
+  });
+  const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
+
+  return (
+    <RepairSheet
+      repair={repair}
+      possible={canReschedule(repair.status)}
+      readTyped={() => [getValues('note')]}
+      title={t('plans.reschedule.title')}
+      subtitle={t('plans.reschedule.current', {
+        slot: formatSlot(repair.confirmedSlot, repair.shop.timezone),
+      })}
+      confirmLabel={t('plans.reschedule.action')}
+      holdsInput={formState.isDirty}
+      busy={change.busy}
+      error={change.error}
+      onConfirm={handleSubmit(change.send)}
+      onClose={onClose}
+    >
+      <FieldProblem problem={fieldState.error?.message} />
+      {shop.data ? (
+        <SlotPicker
+          label={t('plans.reschedule.slot')}
+          schedule={shop.data}
+          now={now}
+          arrivals={side === 'staff' ? countArrivals(others) : undefined}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      ) : (
+        <LoadState source={shop} cards={1} />
+      )}
+      <FormField
+        control={control}
+        name="note"
+        label={t(`plans.note.${side}`)}
+        aside={t('common.optional')}
+      />
+    </RepairSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Repair } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
+import { useMoveRepair } from '@/hooks/repairs/useRepairs';
+import { useUnanswered } from '@/hooks/repairs/useUnanswered';
+import { useIsOffline } from '@/hooks/useConnection';
+import { haptics } from '@/platform/haptics';
+import { NeedsConnection } from './NeedsConnection';
+
+/** The request is cancelled first, so that no device is ever expected at two shops. */
+export function UnansweredNotice({ repair, now }: { repair: Repair; now: Date }) {
+  const { t } = useTranslation();
+  const offline = useIsOffline();
+  const move = useMoveRepair(repair.id);
+  const tryAnotherShop = useTryAnotherShop();
+  const [confirming, setConfirming] = useState(false);
+  if (!useUnanswered(repair, now)) return null;
+
+  const shop = repair.shop.name;
+  const leave = () =>
+    move
+      .mutateAsync({ to: 'cancelled' })
+      .then(() => tryAnotherShop.mutate(repair), haptics.failure);
+
+  return (
+    <Notice
+      role="status"
+      tone="amber"
+      icon="hourglass"
+      title={t('repair.elsewhere.title')}
+      text={t('repair.elsewhere.text', { shop })}
+    >
+      <Button
+        label={t('repair.elsewhere.action')}
+        icon="arrow-forward"
+        disabled={offline}
+        onPress={() => setConfirming(true)}
+      />
+      <NeedsConnection text={t('repair.needsConnection')} />
+      {confirming && (
+        <ConfirmSheet
+          title={t('repair.elsewhere.question')}
+          subtitle={t('repair.elsewhere.help', { shop })}
+          keepLabel={t('repair.elsewhere.keep')}
+          confirmLabel={t('repair.elsewhere.confirm')}
+          busy={move.isPending}
+          error={move.error}
+          onConfirm={leave}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,103 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useKeys } from '@/hooks/repairs/useKeys';
+import { useZoom } from '@/hooks/repairs/useZoom';
+import { PhotoStage } from './PhotoStage';
+
+interface Props {
+  paths: readonly string[];
+  path: string;
+  onShow: (path: string) => void;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
+  const { t } = useTranslation();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const index = paths.indexOf(path);
+  const name = t('photos.name', { number: index + 1, total: paths.length });
+
+  const show = (step: 1 | -1) => onShow(paths.at((index + step) % paths.length) ?? path);
+  const zoom = useZoom(show);
+  const turn = (step: 1 | -1) => () => {
+    zoom.reset();
+    show(step);
+  };
+  const zoomIn = () => zoom.step(1);
+  const zoomOut = () => zoom.step(-1);
+  useKeys({ ArrowLeft: turn(-1), ArrowRight: turn(1), '+': zoomIn, '=': zoomIn, '-': zoomOut });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('photos.viewer.title')}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <View
+          className="flex-1 bg-night"
+          style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+          onAccessibilityEscape={onClose}
+        >
+          <View className="flex-row items-center justify-between gap-3 px-4 py-2.5">
+            <Text variant="rowTitle" color="white" aria-live="polite" className="shrink">
+              {name}
+            </Text>
+            <IconButton look="night" icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <PhotoStage path={path} label={name} zoom={zoom} />
+          <View className="flex-row items-center justify-center gap-5 p-4">
+            {paths.length > 1 && (
+              <IconButton
+                look="night"
+                icon="chevron-back"
+                label={t('photos.viewer.previous')}
+                onPress={turn(-1)}
+              />
+            )}
+            <View className="flex-row items-center gap-1">
+              <IconButton
+                look="night"
+                icon="remove"
+                label={t('photos.viewer.zoomOut')}
+                onPress={zoomOut}
+              />
+              <Text
+                variant="label"
+                color="white"
+                growth="slight"
+                className="min-w-[52px] text-center"
+              >
+                {t('photos.viewer.zoom', { percent: Math.round(zoom.scale * 100) })}
+              </Text>
+              <IconButton
+                look="night"
+                icon="add"
+                label={t('photos.viewer.zoomIn')}
+                onPress={zoomIn}
+              />
+            </View>
+            {paths.length > 1 && (
+              <IconButton
+                look="night"
+                icon="chevron-forward"
+                label={t('photos.viewer.next')}
+                onPress={turn(1)}
+              />
+            )}
+          </View>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

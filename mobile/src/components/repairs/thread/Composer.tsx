@@ -1,0 +1,62 @@
+import type { Role } from '@mendlane/domain';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, TextInput, View } from 'react-native';
+import { AttachButton } from '@/components/repairs/photos/AttachButton';
+import { Photos } from '@/components/repairs/photos/Photos';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FieldProblem } from '@/components/ui/FieldFrame';
+import { IconButton } from '@/components/ui/IconButton';
+import { useMessageDraft } from '@/hooks/repairs/useMessageDraft';
+import { isSendKey } from '@/platform/sendKey';
+import { GROWTH } from '@/theme/type';
+import { usePalette } from '@/theme/usePalette';
+
+interface Props {
+  repairId: string;
+  side: Role;
+  ref?: Ref<TextInput>;
+}
+
+export function Composer({ repairId, side, ref }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { draft, change, problem, failure, canSend, send } = useMessageDraft(repairId);
+
+  return (
+    <>
+      <FailureNotice error={failure} />
+      {problem ? <FieldProblem problem={problem} /> : null}
+      {draft.photoPath ? (
+        <Photos paths={[draft.photoPath]} onRemove={() => change({ photoPath: null })} />
+      ) : null}
+      <View className="flex-row items-end gap-2">
+        <AttachButton onPicked={(photoPath) => change({ photoPath })} />
+        <TextInput
+          ref={ref}
+          multiline
+          aria-label={t(`thread.compose.${side}`)}
+          placeholder={t(`thread.compose.${side}`)}
+          placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={GROWTH.full}
+          value={draft.body}
+          onChangeText={(body) => change({ body })}
+          onKeyPress={(event) => {
+            if (!isSendKey(event)) return;
+            event.preventDefault();
+            send();
+          }}
+          className="max-h-32 min-h-[44px] min-w-0 flex-1 rounded-[22px] border border-outline bg-page px-[14px] py-[11px] font-regular text-[1rem] text-ink web:outline-none web:focus:border-brand web:[field-sizing:content]"
+          {...(Platform.OS === 'web' && { rows: 1 })}
+        />
+        <IconButton
+          look="primary"
+          icon="arrow-up"
+          label={t('thread.send')}
+          disabled={!canSend}
+          onPress={send}
+        />
+      </View>
+    </>
+  );
+}

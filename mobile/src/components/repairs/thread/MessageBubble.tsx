@@ -1,0 +1,46 @@
+import type { NewMessage, MessageKind } from '@mendlane/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Photos } from '@/components/repairs/photos/Photos';
+import { Text } from '@/components/ui/Text';
+
+const PHOTO_SIZE = 176;
+
+interface Props {
+  message: Pick<NewMessage, 'body' | 'photoPath'> & { kind?: MessageKind };
+  own: boolean;
+  divider?: ReactNode;
+  /** Goes beneath the bubble. */
+  children?: ReactNode;
+}
+
+export function MessageBubble({ message, own, divider, children }: Props) {
+  const { t } = useTranslation();
+  const { body, photoPath, kind = 'text' } = message;
+  return (
+    <View role="listitem">
+      {divider}
+      <View className={`gap-1 ${own ? 'items-end pl-10' : 'items-start pr-10'}`}>
+        {photoPath ? <Photos paths={[photoPath]} size={PHOTO_SIZE} /> : null}
+        {body ? (
+          <View
+            className={`max-w-full gap-0.5 rounded-card border px-3.5 py-2.5 ${
+              own ? 'rounded-br-md border-brand bg-brand' : 'rounded-bl-md border-hairline bg-card'
+            }`}
+          >
+            {kind !== 'text' && (
+              <Text variant="caption" weight="bold" color={own ? 'frost' : 'amber-text'}>
+                {t(`thread.kinds.${kind}`)}
+              </Text>
+            )}
+            <Text selectable color={own ? 'white' : 'ink'}>
+              {body}
+            </Text>
+          </View>
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Message, Role } from '@mendlane/domain';
+import { formatInstant } from '@/lib/dates';
+import { formatDay } from '@/lib/relativeTime';
+import { threadRows } from '@/lib/repairs/threadRows';
+import { region } from '@/platform/region';
+import { DayDivider } from './DayDivider';
+import { MessageBubble } from './MessageBubble';
+import { MessageCaption } from './MessageCaption';
+
+interface Props {
+  messages: Message[];
+  side: Role;
+  now: Date;
+  /** A record gives whole dates, in its shop's time. */
+  recordZone?: string;
+}
+
+export function SentMessages({ messages, side, now, recordZone }: Props) {
+  const zone = recordZone ?? region.timezone;
+  const dayOf = (at: string) =>
+    recordZone ? formatInstant(at, 'date', zone) : formatDay(new Date(at), now);
+
+  return threadRows(messages, zone).map(({ message, opensDay, endsRun }) => {
+    const own = message.senderRole === side;
+    const mark = message.readAt ? 'read' : 'sent';
+    return (
+      <MessageBubble
+        key={message.id}
+        message={message}
+        own={own}
+        divider={opensDay && <DayDivider day={dayOf(message.at)} />}
+      >
+        {endsRun && (
+          <MessageCaption
+            text={`${message.senderName} · ${formatInstant(message.at, 'time', zone)}`}
+            mark={own ? mark : undefined}
+          />
+        )}
+      </MessageBubble>
+    );
+  });
+}

@@ -1,0 +1,49 @@
+import type { Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressSegments } from '@/components/ui/ProgressSegments';
+import { Text } from '@/components/ui/Text';
+import { useSetupSteps } from '@/hooks/shop/useSetupSteps';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { SetupStepRow } from './SetupStepRow';
+
+const hiddenSchema = z.boolean();
+
+export function SetupProgress({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const steps = useSetupSteps(shop) ?? [];
+  const [hidden, setHidden, loaded] = useStoredSetting('setup-hidden', hiddenSchema, false);
+  const progress = { filled: steps.filter(({ done }) => done).length, total: steps.length };
+  if (hidden || !loaded || progress.filled === progress.total) return null;
+
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="rowTitle" headingLevel={2}>
+          {t('ownShop.setup.title')}
+        </Text>
+        <Text variant="label" color="link">
+          {t('ownShop.setup.progress', progress)}
+        </Text>
+      </View>
+      <ProgressSegments {...progress} />
+      <View className="-mb-2">
+        {steps.map((step) => (
+          <SetupStepRow
+            key={step.name}
+            step={step}
+            onOpen={(section) => navigation.navigate('ShopEdit', { section })}
+          />
+        ))}
+        {shop.approved && (
+          <Button look="plain" label={t('ownShop.setup.hide')} onPress={() => setHidden(true)} />
+        )}
+      </View>
+    </Card>
+  );
+}

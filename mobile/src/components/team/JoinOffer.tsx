@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { userChangeSchema, type ReceivedInvite } from '@mendlane/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@context/SessionContext';
+import { NameField } from '@/components/account/NameField';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Notice } from '@/components/ui/Notice';
+import { useAcceptInvite } from '@/hooks/team/useInvites';
+import { isRefusal } from '@/lib/problems';
+import { toastSuccess } from '@/lib/toast';
+import { DeclineButton } from './DeclineButton';
+import { TeamHero } from './TeamHero';
+import { TechnicianDuties } from './TechnicianDuties';
+
+interface Props {
+  invite: ReceivedInvite;
+  /** They put it off, or declined it. */
+  onPass: () => void;
+}
+
+export function JoinOffer({ invite, onPass }: Props) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { shopName: shop, byName } = invite;
+  const accept = useAcceptInvite(invite.id, () => toastSuccess(t('join.done', { shop })));
+  const form = useForm({
+    resolver: zodResolver(userChangeSchema),
+    defaultValues: user.name ? {} : { name: '' },
+  });
+  const submit = form.handleSubmit(({ name }) => accept.mutate(name));
+  const obstacle = isRefusal(accept.error, 'not_found') ? 'withdrawn' : invite.obstacle;
+
+  return (
+    <Screen
+      title={t('join.title')}
+      footer={
+        <>
+          {!obstacle && (
+            <>
+              <FailureNotice error={accept.error} />
+              <Button label={t('join.action', { shop })} busy={accept.isPending} onPress={submit} />
+            </>
+          )}
+          <ButtonRow>
+            <DeclineButton invite={invite} onDeclined={onPass} />
+            <Button look="secondary" label={t('common.notNow')} onPress={onPass} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <TeamHero
+        label={byName ? t('join.from', { name: byName }) : t('join.fromOwner')}
+        title={shop}
+        text={invite.addressText}
+      />
+      {obstacle && (
+        <Notice
+          role="status"
+          tone="amber"
+          icon="alert-circle-outline"
+          title={t(`join.obstacle.${obstacle}.title`)}
+          text={t(`join.obstacle.${obstacle}.text`)}
+        />
+      )}
+      {!obstacle && !user.name && (
+        <NameField control={form.control} hint={t('join.nameHint')} onSubmit={submit} />
+      )}
+      {!obstacle && user.role === 'customer' && (
+        <Notice icon="swap-horizontal" text={t('join.becomesBusiness')} />
+      )}
+      <TechnicianDuties />
+    </Screen>
+  );
+}

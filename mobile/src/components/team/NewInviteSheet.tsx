@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newInviteSchema, TEAM, type Invite } from '@mendlane/domain';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { EmailField } from '@/components/account/EmailField';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useSendInvite } from '@/hooks/team/useTeam';
+import { useNow } from '@/hooks/useNow';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { toastSuccess } from '@/lib/toast';
+
+const FIELDS = ['email'] as const;
+
+export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClose: () => void }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const send = useSendInvite();
+  const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
+  const submit = form.handleSubmit(({ email }) => {
+    if (invites.some((invite) => invite.email === email && new Date(invite.expiresAt) > now)) {
+      form.setError('email', { message: t('invite.already') });
+      return;
+    }
+    send.mutate(email, {
+      onError: (error) => placeProblems(error, FIELDS, form.setError),
+      onSuccess: () => {
+        toastSuccess(t('invite.sent'));
+        onClose();
+      },
+    });
+  });
+
+  return (
+    <ConfirmSheet
+      title={t('invite.action')}
+      subtitle={t('invite.help', { days: TEAM.inviteDays })}
+      confirmLabel={t('invite.send')}
+      holdsInput={form.formState.isDirty}
+      busy={send.isPending}
+      error={unplacedFailure(send.error, FIELDS)}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <EmailField control={form.control} autoComplete="off" onSubmit={submit} />
+    </ConfirmSheet>
+  );
+}

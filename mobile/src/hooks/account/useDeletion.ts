@@ -1,0 +1,32 @@
+import type { Deletion } from '@mendlane/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as z from 'zod';
+import { useStore } from 'zustand';
+import { useServices } from '@context/ServicesContext';
+import { previewDeletion } from '@/api/deletion';
+import type { Loadable } from '@/hooks/loadable';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+
+/** Never from an earlier visit: what is confirmed must be what stands now. */
+export function useDeletionPreview(): Loadable<Deletion> {
+  const { data, error, refetch } = useQuery({
+    queryKey: ['deletion'],
+    queryFn: previewDeletion,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  return { data, error, refresh: () => refetch() };
+}
+
+export function useDeleteAccount() {
+  const { departure } = useServices();
+  return useMutation({ mutationFn: departure.deleteAccount });
+}
+
+export function useFarewell() {
+  const { departure } = useServices();
+  return { farewell: useStore(departure.store).farewell, dismiss: departure.forget };
+}
+
+/** Whether the sign-in under way began at "Delete my data", and so leads back there. */
+export const useSigningInToDelete = () => useStoredSetting('sign-in-to-delete', z.boolean(), false);

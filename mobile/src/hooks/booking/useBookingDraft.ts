@@ -1,0 +1,43 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { draftAfter, draftSchema, type BookingDraft } from '@/lib/booking/bookingDraft';
+import type { ScreenProps } from '@/navigation/routes';
+import { newId } from '@/platform/ids';
+
+const BLANK: BookingDraft = {};
+
+// Kept apart, so that a link reaches no other booking and replaces nothing typed there.
+const KEYS = {
+  plain: 'booking-draft',
+  record: 'linked-booking-draft',
+  unsent: 'unsent-booking-draft',
+};
+
+/** What has been filled in so far. It outlives the screens; a plain one follows to another shop. */
+export function useStoredDraft(kind: keyof typeof KEYS) {
+  const [draft, setDraft, loaded] = useStoredSetting(KEYS[kind], draftSchema, BLANK);
+  // A photo takes a moment to prepare, and must not undo what was typed meanwhile.
+  const latest = useRef(draft);
+  useEffect(() => {
+    latest.current = draft;
+  });
+  // An unchanged draft keeps its id, so sending it again cannot book twice.
+  const replace = (next: BookingDraft) => setDraft({ ...next, id: newId() });
+  return {
+    draft,
+    loaded,
+    replace,
+    update: (change: BookingDraft) => replace({ ...latest.current, ...change }),
+    finish: () => setDraft(draftAfter(latest.current)),
+  };
+}
+
+/** The draft of the booking step on screen, with the params that lead to its other steps. */
+export function useBookingDraft() {
+  const { params } = useRoute<ScreenProps<'BookDevice'>['route']>();
+  return {
+    ...useStoredDraft(params.from === 'unsent' || params.from === 'record' ? params.from : 'plain'),
+    params,
+  };
+}

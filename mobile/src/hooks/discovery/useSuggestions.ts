@@ -1,0 +1,41 @@
+import type { Suggestions } from '@mendlane/domain';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import { fetchSuggestions } from '@/api/shops';
+import type { Loadable } from '@/hooks/loadable';
+import { useRememberShops } from '@/hooks/useShops';
+import { useOrigin } from './useOrigin';
+
+const TYPING_PAUSE_MS = 150;
+
+interface Source extends Loadable<Suggestions> {
+  /** Skips the pause. Undefined if the call fails or the text changes first. */
+  askNow: () => Promise<Suggestions | undefined>;
+}
+
+/** Only ever the answer to the text as it stands. */
+export function useSuggestions(text: string): Source {
+  const queryClient = useQueryClient();
+  const remember = useRememberShops();
+  const { origin } = useOrigin();
+  const q = text.trim();
+  const [paused] = useDebounce(q, TYPING_PAUSE_MS);
+  const search = { q, lat: origin?.lat, lng: origin?.lng };
+  const options = queryOptions({
+    queryKey: ['suggestions', search],
+    queryFn: async ({ signal }) => {
+      const suggestions = await fetchSuggestions(search, signal);
+      remember(suggestions.shops);
+      return suggestions;
+    },
+  });
+  const { data, error, refetch } = useQuery({ ...options, enabled: q !== '' && q === paused });
+
+  return {
+    data,
+    error,
+    refresh: () => refetch(),
+    askNow: async () =>
+      q === '' ? undefined : (data ?? queryClient.query(options).catch(() => undefined)),
+  };
+}

@@ -1,0 +1,72 @@
+import { useServices } from '@context/ServicesContext';
+import { useAccountData } from '@context/SessionContext';
+import { newMessageSchema } from '@mendlane/domain';
+import { useState } from 'react';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+import {
+  draftSchema,
+  NO_DRAFT,
+  withTakenBack,
+  type MessageDraft,
+} from '@/lib/repairs/messageDraft';
+import { newId } from '@/platform/ids';
+import { usePreparingPhotos } from './usePhotoPicker';
+
+/** What is being written in a repair's thread. It stays stored until the outbox has it safe. */
+export function useMessageDraft(repairId: string) {
+  const key = `message-draft.${repairId}`;
+  const { settings, session } = useServices();
+  const { outbox } = useAccountData();
+  const [stored, store] = useStoredSetting(key, draftSchema, NO_DRAFT);
+  const preparingPhoto = usePreparingPhotos();
+  const [handedOver, setHandedOver] = useState<string>();
+  const [failure, setFailure] = useState<Error | null>(null);
+
+  const draft = stored.id === handedOver ? NO_DRAFT : stored;
+  const { data: message, error } = newMessageSchema.safeParse(draft);
+  const canSend = message !== undefined && !preparingPhoto;
+
+  function revise(revision: (latest: MessageDraft) => MessageDraft) {
+    if (session.store.getState().data?.outbox !== outbox) return;
+    store(revision(draftSchema.catch(NO_DRAFT).parse(settings.store.getState().values[key])));
+  }
+
+  function send() {
+    if (!canSend) return;
+    setFailure(null);
+    setHandedOver(draft.id);
+    outbox.add({ kind: 'message', payload: { repairId, message } }).then(
+      () => revise((latest) => (latest.id === draft.id ? NO_DRAFT : latest)),
+      (cause: unknown) => {
+        revise((latest) => (latest.id === draft.id ? latest : withTakenBack(latest, message)));
+        setHandedOver(undefined);
+        setFailure(cause instanceof Error ? cause : new Error(String(cause)));
+      },
+    );
+  }
+
+  function change(changes: Partial<MessageDraft>) {
+    revise((latest) => {
+      const queued = outbox.store.getState().items.some(({ id }) => id === latest.id);
+      const current = queued || latest.id === handedOver ? NO_DRAFT : latest;
+      // Changed words get a new id, or the server would take them for a repeat.
+      return { ...current, ...changes, id: newId() };
+    });
+  }
+
+  async function takeBack(id: string) {
+    const item = await outbox.takeBack(id);
+    if (item?.kind !== 'message') return;
+    revise((latest) => ({ ...withTakenBack(latest, item.payload.message), id: newId() }));
+  }
+
+  return {
+    draft,
+    failure,
+    problem: draft.body.trim() ? error?.issues[0]?.message : undefined,
+    canSend,
+    send,
+    takeBack,
+    change,
+  };
+}

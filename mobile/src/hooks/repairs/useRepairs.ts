@@ -1,0 +1,78 @@
+import { useAccountData } from '@context/SessionContext';
+import { isClosed, type Move, type Repair } from '@mendlane/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { fetchRepair, markRead, moveRepair } from '@/api/repairs';
+import type { Loadable } from '@/hooks/loadable';
+import { useIsOffline } from '@/hooks/useConnection';
+
+const newestFirst = (repairs: Repair[]): Repair[] =>
+  repairs
+    .map((repair) => ({ repair, at: Date.parse(repair.closedAt ?? repair.updatedAt) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ repair }) => repair);
+
+function useRepairList({ closed }: { closed: boolean }): Loadable<Repair[]> {
+  const { replica, syncStatus, refresh } = useAccountData();
+  const error = useStore(syncStatus, (status) => status.error);
+  const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
+  const listed = useStore(
+    replica.store,
+    useShallow(({ repairs }) =>
+      [...repairs.values()].filter(({ status }) => isClosed(status) === closed),
+    ),
+  );
+  const data = useMemo(() => (known ? newestFirst(listed) : undefined), [known, listed]);
+  return { data, error, refresh };
+}
+
+/** Active repairs, the last updated first. */
+export const useRepairs = () => useRepairList({ closed: false });
+
+/** Closed repairs, the last closed first. */
+export const useHistory = () => useRepairList({ closed: true });
+
+export function useRepair(id: string): Loadable<Repair> {
+  const { replica, outbox, syncStatus, refresh } = useAccountData();
+  const repair = useStore(replica.store, ({ repairs }) => repairs.get(id.toLowerCase()));
+  const restored = useStore(replica.store, (state) => state.restored);
+  const queueKnown = useStore(outbox.store, (state) => state.restored);
+  const syncError = useStore(syncStatus, (status) => status.error);
+
+  const { error, refetch } = useQuery({
+    queryKey: ['repair', id],
+    queryFn: async () => {
+      replica.accept({ repairs: [await fetchRepair(id)] });
+      return null;
+    },
+    enabled: restored && queueKnown && !repair,
+    staleTime: 0,
+  });
+
+  return repair
+    ? { data: repair, error: syncError, refresh }
+    : { data: undefined, error, refresh: () => refetch() };
+}
+
+export function useMoveRepair(id: string) {
+  const { replica } = useAccountData();
+  return useMutation({
+    mutationFn: (move: Move) => moveRepair(id, move),
+    onSuccess: (repair) => replica.accept({ repairs: [repair] }),
+  });
+}
+
+/** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
+export function useMarkRead({ id, unread, events, messageCount, addenda }: Repair): void {
+  const focused = useIsFocused();
+  const online = !useIsOffline();
+  const due = focused && online && unread > 0;
+
+  useEffect(() => {
+    const seen = { events: events.length, messages: messageCount, addenda: addenda.length };
+    if (due) markRead(id, seen).catch(() => undefined);
+  }, [due, id, events.length, messageCount, addenda.length]);
+}

@@ -1,0 +1,41 @@
+import { shopSchema } from '@mendlane/domain';
+import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { HOURS_PRESETS } from '@/lib/shop/hoursEditing';
+import { correctionsSchema, type Corrections } from '@/lib/shop/placement';
+import type { TypedShop } from '@/lib/shop/shopForm';
+import { region } from '@/platform/region';
+
+const draftSchema = shopSchema.partial();
+
+const BLANK: TypedShop = {
+  name: '',
+  addressText: '',
+  country: region.country ?? '',
+  deviceKinds: [],
+  hours: HOURS_PRESETS.weekdays,
+};
+
+/** A shop being set up, kept across its steps and across a restart. */
+export function useShopDraft() {
+  const [stored, setStored, loaded] = useStoredSetting<Partial<TypedShop>>(
+    'shop-draft',
+    draftSchema,
+    BLANK,
+  );
+  const [corrections, setCorrections] = useStoredSetting<Corrections>(
+    'shop-corrections',
+    correctionsSchema,
+    {},
+  );
+  return {
+    draft: { ...BLANK, ...stored },
+    corrections,
+    loaded,
+    update: (change: Partial<TypedShop>) => setStored({ ...stored, ...change }),
+    setCorrections,
+    clear: () => {
+      setStored({});
+      setCorrections({});
+    },
+  };
+}

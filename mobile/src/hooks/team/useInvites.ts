@@ -1,0 +1,52 @@
+import { useServices } from '@context/ServicesContext';
+import type { ReceivedInvite } from '@mendlane/domain';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { changeUser } from '@/api/account';
+import { acceptInvite, declineInvite, fetchReceivedInvites } from '@/api/team';
+import type { Loadable } from '@/hooks/loadable';
+import { useSessionValue } from '@/hooks/useSessionValue';
+
+const queryKey = ['receivedInvites'];
+
+export function useReceivedInvites(): Loadable<ReceivedInvite[]> & { asked: boolean } {
+  const { data, error, refetch, isFetched } = useQuery({
+    queryKey,
+    queryFn: fetchReceivedInvites,
+    staleTime: 0,
+  });
+  return { data, error, refresh: () => refetch(), asked: isFetched };
+}
+
+/** The id of the invite that was last accepted here, whose link has nothing more to show. */
+export const useAcceptedInvite = () => useSessionValue<string>('acceptedInvite');
+
+export function useAcceptInvite(id: string, onJoined: () => void) {
+  const { session } = useServices();
+  const queryClient = useQueryClient();
+  const [, setAccepted] = useAcceptedInvite();
+  return useMutation({
+    mutationFn: async (name?: string) => {
+      if (name) await changeUser({ name });
+      return acceptInvite(id);
+    },
+    onSuccess: (user) => {
+      setAccepted(id);
+      onJoined();
+      return session.setUser(user);
+    },
+    // It may have been accepted, and only the answer lost.
+    onError: () => void session.refreshUser(),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey, refetchType: 'none' }),
+  });
+}
+
+export function useDeclineInvite(id: string, onDeclined: () => void) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => declineInvite(id),
+    onSuccess: () => {
+      onDeclined();
+      void queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}

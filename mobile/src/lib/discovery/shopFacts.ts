@@ -1,0 +1,54 @@
+import {
+  listSlots,
+  MINUTE_MS,
+  openState,
+  type Closure,
+  type Schedule,
+  type Span,
+} from '@mendlane/domain';
+import { t } from 'i18next';
+import { formatClock, formatDate, formatInstant } from '@/lib/dates';
+import { daysAhead, formatDay } from '@/lib/relativeTime';
+import { formatShopClock } from '@/lib/shopTime';
+import type { Tone } from '@/theme/palette';
+
+const CLOSING_SOON_MINUTES = 60;
+
+export function describeOpening(shop: Schedule, now: Date): { label: string; tone: Tone } {
+  const { open, changesAt } = openState(shop, now);
+  const tone = open ? 'emerald' : 'grey';
+  if (!changesAt) return { tone, label: t(open ? 'shop.alwaysOpen' : 'shop.closed') };
+
+  const minutes = Math.ceil((changesAt.getTime() - now.getTime()) / MINUTE_MS);
+  if (open && minutes < CLOSING_SOON_MINUTES) {
+    return { tone: 'amber', label: t('shop.closesIn', { count: minutes }) };
+  }
+  const time = formatShopClock(changesAt, shop.timezone);
+  const dayIsObvious = open ? minutes < 24 * 60 : daysAhead(changesAt, now, shop.timezone) === 0;
+  const when = dayIsObvious ? time : `${formatDay(changesAt, now, shop.timezone)} ${time}`;
+  return { tone, label: t(open ? 'shop.openUntil' : 'shop.opens', { when }) };
+}
+
+export function describeNextSlot(shop: Schedule, now: Date): string {
+  const [slot] = listSlots(shop, now);
+  if (!slot) return t('shop.noSlots');
+  const isToday = daysAhead(slot, now, shop.timezone) === 0;
+  return t('shop.nextSlot', {
+    when: isToday
+      ? formatInstant(slot, 'time', shop.timezone)
+      : formatDay(slot, now, shop.timezone),
+  });
+}
+
+function formatSpan([open, close]: Span): string {
+  const [from, until] = [formatClock(open), formatClock(close)];
+  return from === until ? t('shop.alwaysOpen') : `${from} – ${until}`;
+}
+
+export const formatSpans = (spans: Span[]): string =>
+  spans.length === 0 ? t('shop.closed') : spans.map(formatSpan).join('\n');
+
+export function formatClosure({ from, to }: Closure, today: string): string {
+  const style = to.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : 'date';
+  return [...new Set([from, to])].map((date) => formatDate(date, style)).join(' – ');
+}

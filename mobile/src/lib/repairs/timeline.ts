@@ -1,0 +1,45 @@
+import { isClosed, type Repair, type StatusEvent } from '@mendlane/domain';
+import { t } from 'i18next';
+import { formatDate, formatInstant } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { formatMoment } from '@/lib/relativeTime';
+import { formatSlot } from '@/lib/shopTime';
+import { ESTIMATE_LOOKS } from './estimates';
+import { STATUS_LOOKS } from './repairStages';
+
+const KIND_TONES = {
+  reschedule: 'blue',
+  estimate: 'amber',
+  ready_by: 'blue',
+  estimate_approved: ESTIMATE_LOOKS.approved.tone,
+  estimate_declined: ESTIMATE_LOOKS.declined.tone,
+} as const;
+
+const describeDate = (readyBy: string | null): string =>
+  readyBy
+    ? t('plans.readyBy.brief', { day: formatDate(readyBy, 'date') })
+    : t('repair.readyByRemoved');
+
+/** One entry of a timeline. A record is read years later, so it has whole dates in shop time. */
+export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
+  const { kind, to, at, note, confirmedSlot, estimateMinor } = event;
+  const zone = repair.shop.timezone;
+  const recorded = (instant: string) =>
+    isClosed(repair.status) ? formatInstant(instant, 'dateTime', zone) : null;
+  const when = recorded(at) ?? formatMoment(at, now);
+  const amount = estimateMinor === null ? '' : formatMoney(estimateMinor, repair.currency);
+  const slot = confirmedSlot && (recorded(confirmedSlot) ?? formatSlot(confirmedSlot, zone));
+  const answersEstimate = kind === 'estimate_approved' || kind === 'estimate_declined';
+  const details = [
+    slot && t('repair.eventSlot', { slot }),
+    amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
+    kind === 'ready_by' && describeDate(event.readyBy),
+    answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
+    note,
+  ]
+    .filter(Boolean)
+    .join('\n');
+  return kind !== 'move'
+    ? { title: t(`eventKinds.${kind}`), tone: KIND_TONES[kind], when, details }
+    : { title: t(`status.${to}`), tone: STATUS_LOOKS[to].tone, when, details };
+}

@@ -1,0 +1,24 @@
+import { addDaysToDate, dateInZone, DAY_MS, zoneOffset } from '@mendlane/domain';
+import { t } from 'i18next';
+import { formatDate } from '@/lib/dates';
+import { groupByTitle, type Group } from '@/lib/groups';
+import { region } from '@/platform/region';
+import type { Update } from './updates';
+
+const DAY_ZERO = '1970-01-01';
+
+const dayNumber = (at: number) => Math.floor((at + zoneOffset(at, region.timezone)) / DAY_MS);
+
+export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
+  const today = dateInZone(now, region.timezone);
+  const nameOf = (date: string) => {
+    if (date === today) return t('updates.today');
+    if (date === addDaysToDate(today, -1)) return t('updates.yesterday');
+    return formatDate(date, date.startsWith(today.slice(0, 4)) ? 'longDate' : 'date');
+  };
+  // Naming a day is slow, so it is done once a group.
+  return groupByTitle(updates, ({ at }) => String(dayNumber(at))).map(({ title, items }) => ({
+    title: nameOf(addDaysToDate(DAY_ZERO, Number(title))),
+    items,
+  }));
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { ShopProfile } from '@/components/discovery/ShopProfile';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOrigin } from '@/hooks/discovery/useOrigin';
+import { useShop } from '@/hooks/useShops';
+import { shareShop } from '@/lib/discovery/shareShop';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'>) {
+  const { t } = useTranslation();
+  const { origin } = useOrigin();
+  const source = useShop(route.params.shopId);
+  const shop = source.data;
+  if (!shop) return <LoadingScreen title={t('shop.title')} source={source} />;
+
+  return (
+    <Screen
+      title={t('shop.title')}
+      titleAction={
+        <IconButton
+          icon="share-outline"
+          label={t('shop.share.action')}
+          onPress={() => shareShop(shop)}
+        />
+      }
+      footer={
+        <Button
+          label={t('shop.book')}
+          icon="arrow-forward"
+          onPress={() => navigation.navigate('BookDevice', { shopId: shop.id })}
+        />
+      }
+    >
+      <ShopProfile shop={shop} origin={origin} />
+    </Screen>
+  );
+}

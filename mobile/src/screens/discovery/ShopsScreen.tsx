@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { MapPanel } from '@/components/discovery/MapPanel';
+import { ShopList } from '@/components/discovery/ShopList';
+import { ShopSearch } from '@/components/discovery/ShopSearch';
+import { canShowMap } from '@/components/discovery/map/canShowMap';
+import { useWideScreen } from '@/theme/useWideScreen';
+
+export function ShopsScreen() {
+  const sideBySide = useWideScreen() && canShowMap;
+  return (
+    <View className="flex-1 flex-row bg-page">
+      <View className={sideBySide ? 'w-[460px]' : 'flex-1'}>
+        <ShopSearch>
+          <ShopList withMap={canShowMap && !sideBySide} />
+        </ShopSearch>
+      </View>
+      {sideBySide && <MapPanel className="mb-4 mr-4 mt-3.5 flex-1" />}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Device } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LoadState } from '@/components/layout/LoadState';
+import { Screen } from '@/components/layout/Screen';
+import { DeviceCard } from '@/components/records/DeviceCard';
+import { DeviceSheet } from '@/components/records/DeviceSheet';
+import { StatusPill } from '@/components/repairs/StatusPill';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconLine } from '@/components/ui/IconLine';
+import { useDeviceRepairs } from '@/hooks/records/useDeviceRepairs';
+import { useDevices } from '@/hooks/records/useDevices';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
+  const { t } = useTranslation();
+  const devices = useDevices();
+  const { repairsOf } = useDeviceRepairs();
+  const [adding, setAdding] = useState(false);
+
+  const renderDevice = (device: Device) => {
+    const { open, records } = repairsOf(device.id);
+    return (
+      <DeviceCard
+        key={device.id}
+        device={device}
+        onPress={() => navigation.navigate('Device', { deviceId: device.id })}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <IconLine
+            icon="document-text-outline"
+            text={t('devices.records', { count: records.length })}
+          />
+          {open[0] && <StatusPill status={open[0].status} />}
+        </View>
+      </DeviceCard>
+    );
+  };
+
+  return (
+    <Screen
+      title={t('devices.title')}
+      footer={<Button label={t('devices.add')} icon="add" onPress={() => setAdding(true)} />}
+    >
+      {devices.data ? devices.data.map(renderDevice) : <LoadState source={devices} />}
+      {devices.data?.length === 0 && (
+        <EmptyState
+          icon="hardware-chip-outline"
+          title={t('devices.empty')}
+          text={t('devices.emptyHelp')}
+        />
+      )}
+      {adding && <DeviceSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

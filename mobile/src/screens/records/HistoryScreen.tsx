@@ -1,0 +1,79 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardList } from '@/components/layout/CardList';
+import { HistoryHero } from '@/components/records/HistoryHero';
+import { DevicesButton, ExportRow } from '@/components/records/HistoryTools';
+import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
+import { RecordCard } from '@/components/records/RecordCard';
+import { RecordSearch } from '@/components/records/RecordSearch';
+import { StatusChips } from '@/components/records/StatusChips';
+import { FindShopButton } from '@/components/repairs/FindShopButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useHistory } from '@/hooks/repairs/useRepairs';
+import { useNow } from '@/hooks/useNow';
+import { choicesIn, filterRecords, type RecordFilters } from '@/lib/records/recordFilters';
+import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
+import { useOpenRepair } from '@/navigation/useOpenRepair';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const open = useOpenRepair();
+  const history = useHistory();
+  const [filters, setFilters] = useState<RecordFilters>({});
+  // A keystroke shows at once, and the cards follow.
+  const applied = useDeferredValue(filters);
+  const filtering = { filters, onChange: setFilters };
+  const records = history.data ?? [];
+  const found = filterRecords(records, applied, now);
+  const hasRecords = records.length > 0;
+
+  return (
+    <View className="flex-1 bg-page">
+      {hasRecords && (
+        <RecordSearch
+          {...filtering}
+          of="history"
+          listChoices={() => choicesIn(records)}
+          count={found.length}
+        />
+      )}
+      <CardList
+        source={history}
+        subject={JSON.stringify(applied)}
+        groups={groupByClosingMonth(found)}
+        renderCard={(record) => (
+          <RecordCard record={record} now={now} onPress={() => open(record.id)} />
+        )}
+        header={
+          hasRecords && (
+            <>
+              <HistoryHero records={found} now={now} />
+              {!applied.q && (
+                <ExportRow>
+                  <DevicesButton />
+                </ExportRow>
+              )}
+              <StatusChips {...filtering} />
+            </>
+          )
+        }
+        empty={
+          hasRecords ? (
+            <NoMatchingRecords {...filtering} />
+          ) : (
+            <EmptyState
+              icon="documents-outline"
+              title={t('history.empty')}
+              text={t('history.emptyHelp')}
+            >
+              <FindShopButton />
+              <DevicesButton />
+            </EmptyState>
+          )
+        }
+      />
+    </View>
+  );
+}

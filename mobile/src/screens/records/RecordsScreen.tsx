@@ -1,0 +1,81 @@
+import { DEVICE_KINDS, type Repair } from '@mendlane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccountData } from '@context/SessionContext';
+import { CardList } from '@/components/layout/CardList';
+import { ConnectionBar } from '@/components/layout/ConnectionBar';
+import { NextPage } from '@/components/layout/NextPage';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { ExportRow } from '@/components/records/HistoryTools';
+import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
+import { RecordCard } from '@/components/records/RecordCard';
+import { RecordSearch } from '@/components/records/RecordSearch';
+import { StatusChips } from '@/components/records/StatusChips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useShopRecords } from '@/hooks/records/useRecords';
+import { useNow } from '@/hooks/useNow';
+import { describeFilters, type RecordFilters } from '@/lib/records/recordFilters';
+import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
+import { useOpenRepair } from '@/navigation/useOpenRepair';
+
+const YEARS_OFFERED = 8;
+
+export function RecordsScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const openRepair = useOpenRepair();
+  const { replica } = useAccountData();
+  const [filters, setFilters] = useState<RecordFilters>({});
+  const filtering = { filters, onChange: setFilters };
+  const records = useShopRecords(filters);
+  const hasNone = records.data?.length === 0 && describeFilters(filters).length === 0;
+
+  const listChoices = () => ({
+    devices: DEVICE_KINDS.map((kind) => ({ value: kind, label: t(`kinds.many.${kind}`) })),
+    years: Array.from({ length: YEARS_OFFERED }, (_, age) => now.getFullYear() - age),
+  });
+  const open = (record: Repair) => {
+    replica.accept({ repairs: [record] });
+    openRepair(record.id);
+  };
+
+  return (
+    <View className="flex-1 bg-page">
+      <TitleBar title={t('shopRecords.title')} />
+      <View role="main" className="flex-1">
+        <ConnectionBar />
+        {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
+        <CardList
+          source={records}
+          subject={JSON.stringify(filters)}
+          groups={groupByClosingMonth(records.data ?? [])}
+          renderCard={(record) => (
+            <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
+          )}
+          onEndReached={records.loadMore}
+          header={
+            !hasNone && (
+              <>
+                {!filters.q && <ExportRow />}
+                <StatusChips {...filtering} />
+              </>
+            )
+          }
+          footer={<NextPage of="shopRecords" results={records} />}
+          empty={
+            hasNone ? (
+              <EmptyState
+                icon="documents-outline"
+                title={t('shopRecords.empty')}
+                text={t('history.emptyHelp')}
+              />
+            ) : (
+              <NoMatchingRecords {...filtering} />
+            )
+          }
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Shop } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '@context/SessionContext';
+import { ShopHero } from '@/components/discovery/ShopHero';
+import { Column } from '@/components/layout/Column';
+import { LoadState } from '@/components/layout/LoadState';
+import { PendingApproval } from '@/components/shop/PendingApproval';
+import { SettingsMenu } from '@/components/shop/SettingsMenu';
+import { SetupProgress } from '@/components/shop/SetupProgress';
+import { StrandedNotice } from '@/components/shop/StrandedNotice';
+import { TeamRow } from '@/components/shop/TeamRow';
+import { Menu, MenuRow } from '@/components/ui/Menu';
+import { useOwnShop } from '@/hooks/useShops';
+
+function ShopOverview({ shop }: { shop: Shop }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useUser().shopRole === 'owner';
+
+  return (
+    <>
+      <ShopHero shop={shop} badge={t(shop.approved ? 'ownShop.live' : 'ownShop.hidden')} />
+      {!shop.approved && <PendingApproval />}
+      <StrandedNotice />
+      {isOwner && !shop.suspended && <SetupProgress shop={shop} />}
+      <Menu>
+        <MenuRow
+          icon="file-tray-full-outline"
+          title={t('ownShop.records')}
+          subtitle={t('ownShop.recordsHelp')}
+          onPress={() => navigation.navigate('Records')}
+        />
+        <TeamRow />
+        <MenuRow
+          icon="eye-outline"
+          tone="emerald"
+          title={t('ownShop.preview.title')}
+          subtitle={t('ownShop.preview.help')}
+          onPress={() => navigation.navigate('ShopPreview')}
+        />
+      </Menu>
+      <SettingsMenu shop={shop} editable={isOwner} />
+    </>
+  );
+}
+
+export function OwnShopScreen() {
+  const shop = useOwnShop();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView className="flex-1 bg-page">
+      <Column className="gap-3.5 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
+        {shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}
+      </Column>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPhone, shopFieldsSchema, type Shop } from '@mendlane/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@context/SessionContext';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
+import { DisruptionSheet } from '@/components/shop/DisruptionSheet';
+import { OwnerOnly } from '@/components/shop/OwnerOnly';
+import { SectionFields } from '@/components/shop/SectionFields';
+import { WeekProblem } from '@/components/shop/WeekProblem';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { Text } from '@/components/ui/Text';
+import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
+import { usePlacement } from '@/hooks/shop/usePlacement';
+import { useChangeShop, useOwnShop } from '@/hooks/useShops';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
+import { toastSuccess } from '@/lib/toast';
+import type { ScreenProps } from '@/navigation/routes';
+
+function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useChangeShop();
+  const form = useForm({
+    resolver: zodResolver(shopFieldsSchema),
+    defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const placement = usePlacement(form, section === 'address' || section === 'region', {
+    saved: shop,
+  });
+  const { check, question, strands } = useDisruptionCheck(shop);
+  const fields = SECTION_FIELDS[section];
+
+  // After the render that lifts the guard below, which would otherwise stop this.
+  useEffect(() => {
+    if (!change.isSuccess) return;
+    if (strands) navigation.dispatch(StackActions.replace('Stranded'));
+    else navigation.goBack();
+  }, [change.isSuccess, strands, navigation]);
+
+  const save = form.handleSubmit((values) =>
+    placement.settle(values, (placed) => {
+      const edited = { ...valuesOfSection(section, values), ...placed };
+      void check(edited, () =>
+        change.mutate(edited, {
+          onSuccess: () => toastSuccess(t('common.saved')),
+          onError: (error) => placeProblems(error, fields, form.setError),
+        }),
+      );
+    }),
+  );
+
+  return (
+    <Screen
+      title={t(`shopForm.${section}.title`)}
+      footer={
+        <>
+          {section === 'hours' && <WeekProblem control={form.control} />}
+          <FailureNotice error={placement.settleError ?? unplacedFailure(change.error, fields)} />
+          <Button
+            label={t('common.save')}
+            icon="checkmark"
+            busy={placement.settling || change.isPending}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
+      <SectionFields section={section} control={form.control} placement={placement} />
+      {question && <DisruptionSheet {...question} />}
+      <UnsavedGuard unsaved={(isDirty || placement.changed) && !change.isSuccess} />
+    </Screen>
+  );
+}
+
+export function ShopEditScreen({ route }: ScreenProps<'ShopEdit'>) {
+  const { section } = route.params;
+  const { t } = useTranslation();
+  const shop = useOwnShop();
+  const title = t(`shopForm.${section}.title`);
+  if (useUser().shopRole !== 'owner') return <OwnerOnly title={title} />;
+  return shop.data ? (
+    <SectionEditor shop={shop.data} section={section} />
+  ) : (
+    <LoadingScreen title={title} source={shop} />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ShopProfile } from '@/components/discovery/ShopProfile';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useOwnShop } from '@/hooks/useShops';
+import { shareShop } from '@/lib/discovery/shareShop';
+
+export function ShopPreviewScreen() {
+  const { t } = useTranslation();
+  const source = useOwnShop();
+  const shop = source.data;
+  if (!shop) return <LoadingScreen title={t('ownShop.preview.title')} source={source} />;
+
+  return (
+    <Screen
+      title={t('ownShop.preview.title')}
+      titleAction={
+        shop.approved && (
+          <IconButton
+            icon="share-outline"
+            label={t('shop.share.action')}
+            onPress={() => shareShop(shop)}
+          />
+        )
+      }
+    >
+      <Notice
+        icon="eye-outline"
+        tone={shop.approved ? 'blue' : 'amber'}
+        text={t(shop.approved ? 'ownShop.preview.live' : 'ownShop.preview.hidden')}
+      />
+      <ShopProfile shop={shop} />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { shopFieldsSchema } from '@mendlane/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { SectionFields } from '@/components/shop/SectionFields';
+import { WeekProblem } from '@/components/shop/WeekProblem';
+import { Button } from '@/components/ui/Button';
+import { FailureNotice } from '@/components/ui/FailureNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { Question } from '@/components/ui/Question';
+import { usePlacement } from '@/hooks/shop/usePlacement';
+import { useShopDraft } from '@/hooks/shop/useShopDraft';
+import { useFormChanges } from '@/hooks/useFormChanges';
+import { useCreateShop } from '@/hooks/useShops';
+import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shop/shopForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
+  const { section } = route.params;
+  const { t } = useTranslation();
+  const { draft, corrections, update, setCorrections } = useShopDraft();
+  const create = useCreateShop();
+  const form = useForm({
+    resolver: zodResolver(shopFieldsSchema),
+    defaultValues: draft,
+    mode: 'onChange',
+  });
+  useFormChanges(form.subscribe, (values) => update(valuesOfSection(section, values)));
+  const places = section === 'address';
+  const placement = usePlacement(form, places, { drafted: corrections });
+  const keepCorrections = useEffectEvent(setCorrections);
+  useEffect(() => {
+    if (places) keepCorrections(placement.changes);
+  }, [places, placement.changes]);
+
+  const fields = SECTION_FIELDS[section];
+  const step = SETUP_SECTIONS.indexOf(section) + 1;
+  const following = SETUP_SECTIONS[step];
+
+  const finish = () =>
+    form.handleSubmit(
+      (shop) =>
+        placement.settle(shop, (placed) =>
+          create.mutate(
+            { ...shop, ...placed },
+            { onError: (error) => placeProblems(error, fields, form.setError) },
+          ),
+        ),
+      // A link can skip a step, which then still needs its answer.
+      (errors) => {
+        const faulty = SETUP_SECTIONS.find((other) =>
+          SECTION_FIELDS[other].some((name) => errors[name]),
+        );
+        if (faulty && faulty !== section) navigation.replace('ShopSetup', { section: faulty });
+      },
+    )();
+
+  const advance = async () => {
+    if (!following) await finish();
+    else if (await form.trigger(fields)) navigation.push('ShopSetup', { section: following });
+  };
+
+  return (
+    <Screen
+      title={t('shopForm.setupTitle')}
+      titleAction={
+        <IconButton
+          icon="person-outline"
+          label={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      }
+      footer={
+        <>
+          {section === 'hours' && <WeekProblem control={form.control} />}
+          <FailureNotice error={placement.settleError ?? unplacedFailure(create.error, fields)} />
+          <Button
+            label={t(following ? 'common.next' : 'shopForm.create')}
+            icon={following ? 'arrow-forward' : 'checkmark'}
+            busy={placement.settling || create.isPending}
+            onPress={advance}
+          />
+        </>
+      }
+    >
+      <Question
+        title={t(`shopForm.${section}.question`)}
+        text={t(`shopForm.${section}.help`)}
+        progress={{ step, total: SETUP_SECTIONS.length }}
+      />
+      <SectionFields section={section} control={form.control} placement={placement} />
+    </Screen>
+  );
+}
+
+export function ShopSetupScreen(props: ScreenProps<'ShopSetup'>) {
+  return useShopDraft().loaded ? <SetupStep {...props} /> : null;
+}

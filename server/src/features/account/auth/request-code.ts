@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { RateCounter } from '../../../db/rate-counter';
+import type { Services } from '../../../services';
+import { hashAsker, type Asker } from './codes';
+import { applicable, codesForAddress, codesForClient, resendPause } from './quotas';
+import { sendCodeJob } from './send-code';
+
+/** Never looks at accounts, so neither its answer nor its timing tells who has one. */
+export async function requestCode(
+  { db, jobs, clock, settings }: Services,
+  asker: Asker,
+): Promise<void> {
+  const now = clock();
+  const request = { requestId: randomUUID(), requestedAt: now, codeHash: null, tries: 0 };
+
+  await db.transaction().execute(async (trx) => {
+    const counter = new RateCounter(trx, settings.AUTH_SECRET, now);
+    const forAddress = await applicable(counter, codesForAddress(asker));
+    await counter.spend([resendPause(asker), ...forAddress, codesForClient(asker)]);
+    await trx
+      .insertInto('signInCodes')
+      .values({ askerHash: hashAsker(settings.AUTH_SECRET, asker), email: asker.email, ...request })
+      .onConflict((conflict) => conflict.column('askerHash').doUpdateSet(request))
+      .execute();
+    await jobs.add(trx, sendCodeJob, { requestId: request.requestId });
+  });
+  jobs.wake(sendCodeJob);
+}

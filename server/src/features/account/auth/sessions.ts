@@ -1,0 +1,74 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS, MINUTE_MS, SIGN_IN } from '@mendlane/domain';
+import type { Trx } from '../../../db/database';
+import { prepareLookup } from '../../../db/lookup';
+import type { Placeholders } from '../../../db/prepare';
+import { Refusal } from '../../../http/refusal';
+import type { Caller } from '../../../http/session';
+import type { Services } from '../../../services';
+import type { SessionDevice } from './device';
+import { isLocked } from './users';
+
+const TOKEN_BYTES = 32;
+// Noting every use would turn each read into a write.
+const NOTE_USE_EVERY_MS = 5 * MINUTE_MS;
+
+export const hashToken = (token: string) => createHash('sha256').update(token).digest();
+export const idleCutoff = (now: Date) => new Date(now.getTime() - SIGN_IN.idleSessionDays * DAY_MS);
+
+const findSession = prepareLookup(
+  { tokenHash: 'bytea' },
+  (db, { tokenHash }: Placeholders<{ tokenHash: Buffer }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
+      .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash)
+      .where((eb) => eb.not(isLocked)),
+);
+
+/** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */
+export async function openSession(
+  trx: Trx,
+  userId: string,
+  device: SessionDevice,
+  now: Date,
+): Promise<string> {
+  const kept = trx
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('lastUsedAt', '>', idleCutoff(now))
+    .orderBy('lastUsedAt', 'desc')
+    .limit(SIGN_IN.sessions - 1);
+  await trx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'not in', kept)
+    .execute();
+  const token = `${userId}.${randomBytes(TOKEN_BYTES).toString('base64url')}`;
+  await trx
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, ...device, createdAt: now, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+/** Asks the database every time, so that a sign-out or a removal from a shop holds at once. */
+export async function identify({ db, clock }: Services, token: string): Promise<Caller> {
+  const now = clock();
+  const tokenHash = hashToken(token);
+  const [session] = await findSession(db, { tokenHash });
+  if (!session || session.lastUsedAt <= idleCutoff(now)) throw new Refusal('signed_out');
+
+  const { lastUsedAt, ...caller } = session;
+  if (now.getTime() - lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return caller;
+}

@@ -1,0 +1,38 @@
+import type { User, UserChange } from '@mendlane/domain';
+import { lockRows } from '../../db/lock';
+import { checkedPhone } from '../../http/checked-phone';
+import { refuseField } from '../../http/refusal';
+import type { Services } from '../../services';
+import { hasRepairs } from '../repairs/queries';
+import { shareContact } from '../repairs/share-contact';
+import { readUser } from './auth/users';
+
+export async function changeProfile(
+  { db, changes }: Services,
+  id: string,
+  change: UserChange,
+): Promise<User> {
+  const wanted = { ...change, phone: checkedPhone(change.phone, change.country) };
+
+  const { user, changedFeeds } = await db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [id] });
+    const was = await readUser(trx, id);
+    const {
+      role = was.role,
+      name = was.name,
+      phone = was.phone,
+      notifyEnabled = was.notifyEnabled,
+    } = wanted;
+    if (role !== was.role && (was.shopId || (await hasRepairs(trx, was)))) {
+      throw refuseField('role_fixed', 'role');
+    }
+
+    const profile = { role, name, phone, notifyEnabled };
+    await trx.updateTable('users').set(profile).where('id', '=', id).execute();
+    const user = { ...was, ...profile };
+    const newContact = name !== was.name || phone !== was.phone;
+    return { user, changedFeeds: newContact ? await shareContact(trx, user) : [] };
+  });
+  changes.announce(changedFeeds);
+  return user;
+}

@@ -1,0 +1,88 @@
+import type { Deletion } from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Trx } from '../../../db/database';
+import { withSettledLocks } from '../../../db/settled-locks';
+import { partyOf } from '../../../http/session';
+import type { Services } from '../../../services';
+import { rowsAround } from '../../repairs/parties';
+import { publishRepairs } from '../../repairs/publish';
+import { teamMailJob } from '../../team/send-mail';
+import { NOTICES } from '../../updates/mail/send';
+import {
+  describeConsequences,
+  erasureTimes,
+  isUnstarted,
+  readConsequences,
+  type Consequences,
+} from './consequences';
+import { endRepair } from './end-repair';
+import { leaveShop } from './leave-shop';
+import { deletionMailJob } from './send-mail';
+
+async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): Promise<void> {
+  const { id: userId, shopId } = user;
+  const closedShopId = shop?.outcome === 'closes' ? shopId : null;
+  await trx
+    .insertInto('deletionRequests')
+    .values({
+      userId,
+      requestedAt: now,
+      shopIds: shopId ? [shopId] : [],
+      closedShopId,
+      ...erasureTimes(now),
+    })
+    .execute();
+  await trx
+    .updateTable('users')
+    .set({ notifyEnabled: false, pushToken: null })
+    .where('id', '=', userId)
+    .execute();
+  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+const markSideGone = (trx: Trx, partyId: string) =>
+  sql`
+    update repair_sides as other set other_side_gone = true, version = other.version + 1
+    from repair_sides as own
+    where own.party_id = ${partyId} and other.repair_id = own.repair_id and other.role <> own.role
+  `.execute(trx);
+
+async function leaveRepairs({ jobs }: Services, trx: Trx, consequences: Consequences, now: Date) {
+  const { user, shop, repairs } = consequences;
+  if (shop && shop.outcome !== 'closes') return;
+  const partyId = partyOf(user);
+  await markSideGone(trx, partyId);
+  for (const { id } of repairs.filter(isUnstarted)) {
+    await endRepair({ trx, now }, user, { id, partyId });
+  }
+  const atShop = repairs.filter((repair) => !isUnstarted(repair));
+  await publishRepairs(trx, { ids: atShop.map(({ id }) => id) });
+  if (!shop) return;
+  for (const { id, customerId } of atShop) {
+    await jobs.add(trx, deletionMailJob, { kind: 'stranded', userId: customerId, repairId: id });
+  }
+}
+
+const rowsOf = ({ user, repairs }: Consequences) =>
+  rowsAround(repairs, { userId: user.id, shopId: user.shopId });
+
+/** All that happens at once. Erasure follows by itself. */
+export async function requestDeletion(services: Services, userId: string): Promise<Deletion> {
+  const { db, clock, changes, jobs } = services;
+  const done = await withSettledLocks(db, {
+    read: (trx) => readConsequences(trx, userId),
+    rowsOf,
+    async act(trx, consequences) {
+      const now = clock();
+      await lockAccount(trx, consequences, now);
+      await leaveShop(services, trx, consequences);
+      await leaveRepairs(services, trx, consequences, now);
+      await jobs.add(trx, deletionMailJob, { kind: 'confirmation', userId });
+      return { consequences, now };
+    },
+  });
+  const { users, shops } = rowsOf(done.consequences);
+  changes.announce([...users, ...shops]);
+  for (const job of [deletionMailJob, teamMailJob, NOTICES]) jobs.wake(job);
+  return describeConsequences(done.consequences, done.now);
+}

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import type { JobKind } from '../../../jobs/queue';
+import { composeMail } from '../../../mail/compose';
+import { supportAddress } from '../../../mail/support';
+import type { Services } from '../../../services';
+import { teamMailJob } from '../../team/send-mail';
+import { findUser } from '../auth/users';
+import { openRepairsOf } from './consequences';
+import { confirmationMail, strandedMail } from './mail-wording';
+
+type Stranded = Record<'userId' | 'repairId', string> & { kind: 'stranded' };
+type DeletionMail = Stranded | { kind: 'confirmation'; userId: string };
+
+async function toLeaver({ db, settings }: Services, userId: string) {
+  const request = await db
+    .selectFrom('deletionRequests as request')
+    .innerJoin('users', 'users.id', 'request.userId')
+    .select(['email as to', sql<boolean>`erasure_due_at(request) > erase_from`.as('waits')])
+    .where('userId', '=', userId)
+    .where('state', '=', 'pending')
+    .executeTakeFirst();
+  const atShop = await openRepairsOf(db, userId);
+  return request && confirmationMail({ ...request, atShop }, supportAddress(settings));
+}
+
+async function toStranded({ db, settings }: Services, { userId, repairId }: Stranded) {
+  const [user] = await findUser(db, { id: userId });
+  const repair = (await openRepairsOf(db, userId)).find(({ id }) => id === repairId);
+  return user && repair && strandedMail(user.email, repair, supportAddress(settings));
+}
+
+/** These concern an account or someone's property, so they go even with e-mail updates off. */
+export const deletionMailJob: JobKind<DeletionMail, Services> = {
+  queue: { ...teamMailJob.queue, name: 'deletion-mail' },
+
+  async run(services, mail) {
+    const content = await (mail.kind === 'stranded'
+      ? toStranded(services, mail)
+      : toLeaver(services, mail.userId));
+    if (content) await services.mailer.send(composeMail(content));
+  },
+};

@@ -1,0 +1,30 @@
+import { Readable } from 'node:stream';
+import { LIMITS } from '@mendlane/domain';
+import { makeZip } from 'client-zip';
+import { secondsInHour } from 'date-fns/constants';
+import { RateCounter, type Quota } from '../../../db/rate-counter';
+import type { Services } from '../../../services';
+import { personalFiles } from './files';
+
+const downloads = (userId: string): Quota => ({
+  of: ['data-downloads', userId],
+  allowed: LIMITS.dataDownloadsPerHour,
+  seconds: secondsInHour,
+  cause: `Your data can be downloaded ${LIMITS.dataDownloadsPerHour} times an hour.`,
+});
+
+/** Each file is read only once the one before has been taken, and no connection is held between. */
+export async function streamArchive(
+  { db, settings, clock }: Services,
+  userId: string,
+): Promise<Readable> {
+  await db
+    .transaction()
+    .execute((trx) =>
+      new RateCounter(trx, settings.AUTH_SECRET, clock()).spend([downloads(userId)]),
+    );
+
+  // client-zip answers a cancel by throwing into its source, and leaves that rejection unhandled.
+  const chunks = makeZip(personalFiles(db, userId)).values({ preventCancel: true });
+  return Readable.from(chunks, { objectMode: false });
+}

@@ -1,0 +1,60 @@
+import { LIMITS, type Message, type Page } from '@mendlane/domain';
+import type { Db } from '../../../db/database';
+import type { RepairKey } from '../../repairs/access';
+import { listMessagesJson } from '../../repairs/messages/queries';
+import { findPhoto } from '../../repairs/photos/queries';
+import { readRepairJson } from '../../repairs/queries';
+import { findBookedRepairs, findLoosePhotoIds, findWorkDays, readAccount } from './queries';
+
+const GUIDE = `Your Mendlane data
+
+account.json    Your profile, signed-in devices, saved devices, shop and invites.
+repairs/        A folder for each repair that you booked, named by its reference:
+  repair.json     the device, the shop, every step, the work and its price;
+  messages.json   the conversation, if there was one;
+  photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
+photos/         Photos that you uploaded and have not sent yet.
+work.json       If you have worked at a shop: how many entries bear your name each day.
+                What they say belongs to the shop and its customers.
+
+The .json files open in any text editor. Times are in UTC. Amounts are in the
+currency's smallest unit, so 8900 in USD is $89.00.
+`;
+
+const readable = (value: unknown) => JSON.stringify(value, null, 2);
+
+async function* threadText(db: Db, key: RepairKey) {
+  let cursor: string | undefined;
+  do {
+    const json = await listMessagesJson(db, key, { cursor, limit: LIMITS.pageSize });
+    const { items, next } = JSON.parse(json) as Page<Message>;
+    yield `${cursor ? ',' : '['}\n${items.map(readable).join(',\n')}`;
+    cursor = next ?? undefined;
+  } while (cursor);
+  yield '\n]';
+}
+
+/** The person is the owner throughout, never their shop, so staff get nothing of a customer's. */
+export async function* personalFiles(db: Db, userId: string) {
+  async function* photos(folder: string, ids: string[]) {
+    for (const id of ids) {
+      const [photo] = await findPhoto.full(db, { id, userId, partyId: userId });
+      if (photo) yield { name: `${folder}photos/${id}.jpg`, input: photo.jpeg };
+    }
+  }
+
+  yield { name: 'README.txt', input: GUIDE };
+  yield { name: 'account.json', input: readable(await readAccount(db, userId)) };
+  const workDays = await findWorkDays(db, userId);
+  if (workDays.length > 0) yield { name: 'work.json', input: readable(workDays) };
+  yield* photos('', await findLoosePhotoIds(db, userId));
+
+  for (const { id, reference, messageCount, photoIds } of await findBookedRepairs(db, userId)) {
+    const key = { id, partyId: userId };
+    const folder = `repairs/${reference}/`;
+    const repair: unknown = JSON.parse(await readRepairJson(db, key));
+    yield { name: `${folder}repair.json`, input: readable(repair) };
+    if (messageCount > 0) yield { name: `${folder}messages.json`, input: threadText(db, key) };
+    yield* photos(folder, photoIds);
+  }
+}

@@ -1,0 +1,90 @@
+import { LIMITS, type Booking, type User } from '@mendlane/domain';
+import type { Trx } from '../../db/database';
+import { lockRows } from '../../db/lock';
+import { Refusal, refuseField } from '../../http/refusal';
+import type { Creation } from '../../http/send-json';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { readUser } from '../account/auth/users';
+import { saveDevice } from '../records/devices/queries';
+import { repairKey } from '../repairs/access';
+import { claimPhotos } from '../repairs/attach-photos';
+import { publishRepair } from '../repairs/publish';
+import { activeRepairsOf, findRepairJson, readRepairJson } from '../repairs/queries';
+import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
+import { noticeRequest } from '../updates/mail/queue';
+import { NOTICES } from '../updates/mail/send';
+import { checkLink } from './check-link';
+import { insertRepair } from './insert-repair';
+
+async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
+  const { id, shopId, issue, follows } = booking;
+  const [shop] = await findShopTerms(trx, { shopId });
+  if (!shop?.approved) throw new Refusal('shop_unavailable');
+  if (!shop.deviceKinds.includes(booking.device.kind)) {
+    throw refuseField('kind_not_repaired', 'device.kind');
+  }
+  const preferredSlot = booking.preferredSlot
+    ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
+    : null;
+  const active = await activeRepairsOf(trx, { partyId: customer.id });
+  // A repair at a shop that has closed can be neither collected nor cancelled.
+  const counted = active.filter(({ otherSideGone }) => !otherSideGone);
+  if (counted.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
+  await checkLink(trx, customer.id, booking, now);
+  const attachment = {
+    repairId: id,
+    userId: customer.id,
+    partyId: customer.id,
+    field: 'photoPaths',
+  };
+  const photos = await claimPhotos(trx, attachment, booking.photoPaths);
+
+  // With no room among the saved devices, the repair's own copy is enough.
+  const { result, device } = await saveDevice(trx, customer.id, booking.device, now);
+  if (result === 'not_theirs') throw refuseField('id_taken', 'device.id');
+  const repair = {
+    id,
+    customerId: customer.id,
+    customer: { name: customer.name, phone: customer.phone },
+    shopId,
+    shop: shopCopy(shop),
+    deviceId: device.id,
+    device,
+    issue,
+    photoPaths: photos.paths,
+    preferredSlot,
+    currency: shop.currency,
+    followsId: follows?.repairId,
+    followsReason: follows?.reason,
+  };
+  await insertRepair(trx, repair, now);
+  await photos.attach();
+  await noticeRequest(trx, id, shop, now);
+  await publishRepair(trx, { id });
+}
+
+export async function book(
+  { db, clock, changes, jobs }: Services,
+  caller: Caller,
+  booking: Booking,
+): Promise<Creation> {
+  const creation = await db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [caller.id], shops: [booking.shopId] });
+    const customer = await readUser(trx, caller.id);
+    if (customer.role !== 'customer') {
+      throw new Refusal('not_allowed', { message: 'Only a customer account can book a repair.' });
+    }
+
+    // Before any other check: a repeat gets its booking, even if a new one would now be refused.
+    const key = repairKey(customer, booking.id);
+    const [earlier] = await findRepairJson(trx, key);
+    if (earlier) return { created: false, json: earlier.json };
+
+    await submit(trx, customer, booking, clock());
+    return { created: true, json: await readRepairJson(trx, key) };
+  });
+  if (creation.created) changes.announce([caller.id, booking.shopId]);
+  jobs.wake(NOTICES);
+  return creation;
+}

@@ -1,0 +1,64 @@
+import type { Insertable } from 'kysely';
+import type { Trx } from '../../db/database';
+import type { Tables } from '../../db/tables';
+import { refuseField } from '../../http/refusal';
+import { randomText } from '../../random';
+
+// No vowels, so no words, and nothing that looks like 0 or 1.
+const REFERENCE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
+
+const newReference = () =>
+  `ML-${randomText(REFERENCE_ALPHABET, 4)}-${randomText(REFERENCE_ALPHABET, 2)}`;
+
+type NewRepair = Omit<
+  Insertable<Tables['repairs']>,
+  'reference' | 'status' | 'eventCount' | 'createdAt' | 'updatedAt'
+>;
+
+async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
+  const inserted = await trx
+    .insertInto('repairs')
+    .values({
+      ...repair,
+      reference: newReference(),
+      status: 'submitted',
+      eventCount: 1,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted) return;
+
+  const sameId = await trx.selectFrom('repairs').select('id').where('id', '=', repair.id).execute();
+  if (sameId.length > 0) throw refuseField('id_taken', 'id');
+  // So it was the reference that clashed: draw another.
+  await insertRow(trx, repair, now);
+}
+
+/** Stores a submitted repair, with its first event and its two sides. */
+export async function insertRepair(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
+  const { id: repairId, customerId, shopId } = repair;
+  await insertRow(trx, repair, now);
+  await trx
+    .insertInto('statusEvents')
+    .values({
+      repairId,
+      position: 1,
+      kind: 'move',
+      to: 'submitted',
+      byUserId: customerId,
+      byName: repair.customer.name,
+      byRole: 'customer',
+      at: now,
+    })
+    .execute();
+  await trx
+    .insertInto('repairSides')
+    .values([
+      { repairId, role: 'customer', partyId: customerId },
+      { repairId, role: 'staff', partyId: shopId },
+    ])
+    .execute();
+}

@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import type { Trx } from '../../../db/database';
+import { keyOf } from './fold';
+import { insertRows } from './insert-rows';
+import type { Locality } from './postal-file';
+import { storedKey } from './postcodes';
+
+const SAME_PLACE_DEGREES = 0.1;
+
+/** A code's rows can lie anywhere in a file, so they gather in Postgres rather than in memory. */
+export async function openStage(trx: Trx): Promise<void> {
+  await sql`
+    create temporary table localities (
+      line int, key text collate "C", country text collate "C", code text, name text,
+      name_key text collate "C", region text, lat float8, lng float8
+    ) on commit drop`.execute(trx);
+}
+
+export const stage = (trx: Trx, localities: Locality[]): Promise<void> =>
+  insertRows(
+    trx,
+    'localities',
+    {
+      line: 'int',
+      key: 'text',
+      country: 'text',
+      code: 'text',
+      name: 'text',
+      nameKey: 'text',
+      region: 'text',
+      lat: 'float8',
+      lng: 'float8',
+    },
+    localities.map(({ line, country, code, name, region, position: at }) => {
+      return [line, storedKey(code), country, code, name, keyOf(name), region, at?.lat, at?.lng];
+    }),
+  );
+
+/** The first code that is shorter than its country's others, where none starts with a zero. */
+export async function firstShortCode(trx: Trx) {
+  const { rows } = await sql<{ line: number; code: string }>`
+    with numbers as (select line, country, code from localities where code ~ '^[0-9]+$')
+    select line, code from numbers
+    join (
+      select country, mode() within group (order by length(code) desc) as usual
+      from numbers group by country having not bool_or(code like '0%')
+    ) as lengths using (country)
+    where length(code) < usual
+    order by line limit 1`.execute(trx);
+  return rows[0];
+}
+
+/**
+ * Gives each code one of its localities: the largest known town, else the one nearest their median,
+ * so that a stray row cannot move it. A rough code keeps the correction that it was bundled with.
+ */
+export async function storeStaged(trx: Trx): Promise<void> {
+  await sql`
+    insert into postcodes (key, country, code, name, region, lat, lng, imported)
+    select distinct on (key, country) key, country, code, name, region, lat, lng, true
+    from localities
+    join (
+      select key, country, count(*) as sharing, point(
+        percentile_disc(0.5) within group (order by lng),
+        percentile_disc(0.5) within group (order by lat)
+      ) as median
+      from localities group by key, country
+    ) as codes using (key, country)
+    order by key, country,
+      case when sharing > 1 then (
+        select max(towns.population) from town_names join towns on towns.id = town_id
+        where town_names.key = name_key
+          and point(towns.lng, towns.lat) <-> point(localities.lng, localities.lat)
+            < ${SAME_PLACE_DEGREES}
+      ) end desc nulls last,
+      point(lng, lat) <-> median, name
+    on conflict (key, country) do update
+      set code = excluded.code, name = excluded.name, region = excluded.region,
+        lat = excluded.lat, lng = excluded.lng, imported = true
+      where not postcodes.rough`.execute(trx);
+  await sql`analyze postcodes`.execute(trx);
+}
+
+export async function countStaged(trx: Trx) {
+  await sql`analyze localities`.execute(trx);
+  const { rows } = await sql<{ country: string; postcodes: number }>`
+    select country, count(distinct key)::int as postcodes
+    from localities group by country order by country`.execute(trx);
+  return rows;
+}

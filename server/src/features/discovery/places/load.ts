@@ -1,0 +1,103 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { sql } from 'kysely';
+import type { Db, Trx } from '../../../db/database';
+import type { PlaceTables } from '../../../db/tables/places';
+import { keyOf } from './fold';
+import { insertRows, type ColumnTypes } from './insert-rows';
+import { lockPlaces, type Postcode } from './queries';
+
+const rowsOf = (file: Buffer): string[][] =>
+  gunzipSync(file)
+    .toString()
+    .split('\n')
+    .map((line) => line.split('\t'));
+
+async function replaceRegions(trx: Trx, rows: string[][]) {
+  await trx.deleteFrom('regions').execute();
+  await insertRows<PlaceTables['regions']>(
+    trx,
+    'regions',
+    { country: 'text', code: 'text', name: 'text', abbreviation: 'text' },
+    rows,
+  );
+}
+
+const TOWN_COLUMNS: ColumnTypes<PlaceTables['towns']> = {
+  id: 'int',
+  country: 'text',
+  regionCode: 'text',
+  lat: 'float8',
+  lng: 'float8',
+  population: 'int',
+  timezone: 'text',
+  district: 'bool',
+  name: 'text',
+};
+
+/** In key order, so that names with one prefix share disk pages. */
+const nameRows = (towns: string[][]) =>
+  towns
+    .flatMap(([id, country, , , , population, , , ...names]) =>
+      names.map((name, at) => [keyOf(name), id, String(at > 0), country, population]),
+    )
+    .sort(([a = ''], [b = '']) => (a < b ? -1 : Number(a > b)));
+
+/** Shops refer to towns, so one that newer data drops loses only its names. */
+async function replaceTowns(trx: Trx, rows: string[][]) {
+  const updates = Object.keys(TOWN_COLUMNS).map(
+    (column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`,
+  );
+  const update = sql`on conflict (id) do update set ${sql.join(updates)}`;
+  await insertRows(trx, 'towns', TOWN_COLUMNS, rows, update);
+  await trx.deleteFrom('townNames').execute();
+  await insertRows<PlaceTables['townNames']>(
+    trx,
+    'townNames',
+    { key: 'text', townId: 'int', alias: 'bool', country: 'text', population: 'int' },
+    nameRows(rows),
+  );
+}
+
+async function replacePostcodes(trx: Trx, rows: string[][]) {
+  await trx.deleteFrom('postcodes').where('imported', '=', false).execute();
+  await insertRows<Postcode>(
+    trx,
+    'postcodes',
+    {
+      key: 'text',
+      country: 'text',
+      code: 'text',
+      name: 'text',
+      region: 'text',
+      lat: 'float8',
+      lng: 'float8',
+      rough: 'bool',
+    },
+    rows.map((row) => [keyOf(row[1] ?? ''), ...row]),
+    sql`on conflict do nothing`,
+  );
+}
+
+/** Brings the place tables in line with the bundled files, all or nothing. Imported rows stay. */
+export async function loadPlaces(db: Db, dataDir: string): Promise<void> {
+  const read = (name: string) => readFile(join(dataDir, `${name}.tsv.gz`));
+  const files = await Promise.all([read('regions'), read('towns'), read('postcodes')]);
+  const [regions, towns, postcodes] = files;
+  const digest = createHash('sha256').update(Buffer.concat(files)).digest('hex');
+
+  await db.transaction().execute(async (trx) => {
+    await lockPlaces(trx);
+    const loaded = await trx.selectFrom('placeBundle').select('digest').executeTakeFirst();
+    if (loaded?.digest === digest) return;
+
+    await replaceRegions(trx, rowsOf(regions));
+    await replaceTowns(trx, rowsOf(towns));
+    await replacePostcodes(trx, rowsOf(postcodes));
+    await trx.deleteFrom('placeBundle').execute();
+    await trx.insertInto('placeBundle').values({ digest }).execute();
+    await sql`analyze regions, towns, town_names, postcodes`.execute(trx);
+  });
+}

@@ -1,0 +1,53 @@
+import { isClosed, LIMITS, type NewAddendum } from '@mendlane/domain';
+import { Refusal, refuseField } from '../../http/refusal';
+import type { Creation } from '../../http/send-json';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { withLockedRepair, type LockedRepair } from '../repairs/locked-repair';
+import { conflict, readRepairJson } from '../repairs/queries';
+import { noticeAddendum } from '../updates/mail/queue';
+
+/** False for a repeat, which stores nothing. */
+async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<boolean> {
+  const { trx, repair, actor, now } = locked;
+  if (!isClosed(repair.status)) throw await conflict(trx, repair, 'repair_open');
+
+  const ownSide = await trx
+    .selectFrom('addenda')
+    .select(['id', 'byUserId'])
+    .where('repairId', '=', repair.id)
+    .where('byRole', '=', actor.role)
+    .execute();
+  if (ownSide.some((earlier) => earlier.id === id && earlier.byUserId === actor.id)) return false;
+  if (ownSide.length >= LIMITS.addendaPerSide) throw new Refusal('addendum_limit');
+
+  await trx
+    .insertInto('addenda')
+    .values({
+      id,
+      body,
+      repairId: repair.id,
+      position: repair.addendumCount + 1,
+      byUserId: actor.id,
+      byName: actor.name,
+      byRole: actor.role,
+      at: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
+  await noticeAddendum(locked, repair.addendumCount + 1);
+  await locked.publish();
+  return true;
+}
+
+export const addAddendum = (
+  services: Services,
+  caller: Caller,
+  repairId: string,
+  addendum: NewAddendum,
+): Promise<Creation> =>
+  withLockedRepair(services, caller, repairId, async (locked) => ({
+    created: await append(locked, addendum),
+    json: await readRepairJson(locked.trx, locked.repair),
+  }));

@@ -1,0 +1,57 @@
+import type { Cell, Row, Section, Text } from '../../../pdf/content';
+import { PHOTO_SIDE } from '../../../pdf/theme';
+
+export const LABEL_WIDTH = 104;
+
+export type Fact = [label: string, value: Text[1]];
+
+const known = (facts: Fact[]) => facts.filter(([, value]) => value);
+
+export const titleSection = (title: string, subtitle: string): Section => ({
+  rows: [
+    {
+      cells: [
+        {
+          texts: [
+            ['title', title],
+            ['quiet', subtitle],
+          ],
+        },
+      ],
+    },
+  ],
+});
+
+/** The few facts that a reader looks for first. */
+export const panelSection = (facts: Fact[]): Section => ({
+  rows: [
+    {
+      look: 'panel',
+      cells: known(facts).map(([label, value]) => ({
+        texts: [
+          ['caption', label],
+          ['figure', value],
+        ],
+      })),
+    },
+  ],
+});
+
+const labelCell = (label: string): Cell => ({ texts: [['quiet', label]], width: LABEL_WIDTH });
+
+export const labelledRow = (label: string, ...texts: Text[]): Row => ({
+  cells: [labelCell(label), { texts }],
+});
+
+/** A repair's thumbnails, by path. */
+export type Album = Map<string, Buffer>;
+
+export function photoRows(album: Album, label: string, paths: string[] = []): Row[] {
+  const photos = paths.flatMap((path) => album.get(path) ?? []);
+  if (photos.length === 0) return [];
+  const cells = photos.map((photo) => ({ texts: [], photo, width: PHOTO_SIDE }));
+  return [{ cells: [labelCell(label), ...cells] }];
+}
+
+export const factRows = (facts: Fact[]): Row[] =>
+  known(facts).map(([label, value]) => labelledRow(label, ['body', value]));

@@ -1,0 +1,63 @@
+import { LIMITS, type Message, type PageQuery } from '@mendlane/domain';
+import { sql, type Expression } from 'kysely';
+import * as z from 'zod';
+import type { Db } from '../../../db/database';
+import { isoInstant, jsonObject, jsonText } from '../../../db/json';
+import { prepare, type Placeholders } from '../../../db/prepare';
+import { decodeCursor, encodeCursor } from '../../../http/cursor';
+import { found } from '../../../http/refusal';
+import { pageJson } from '../../../http/send-json';
+import { visibleRepair, type RepairKey } from '../access';
+
+const messageJson = jsonText(
+  jsonObject<Message>({
+    id: 'messages.id',
+    repairId: 'messages.repairId',
+    position: 'messages.position',
+    kind: 'messages.kind',
+    senderId: 'messages.senderId',
+    senderName: 'messages.senderName',
+    senderRole: 'messages.senderRole',
+    body: 'messages.body',
+    photoPath: 'messages.photoPath',
+    at: isoInstant('messages.at'),
+    readAt: sql`(select ${isoInstant('readAt')} from message_reads where message_id = messages.id)`,
+  }),
+);
+
+/** Part of a visible repair's thread, as JSON values with commas between; null if it is empty. */
+const threadPart = (after: Expression<number>, length: Expression<number>) => sql<string | null>`(
+  select string_agg(${messageJson}, ',' order by messages.position) from messages
+  where messages.repair_id = repairs.id
+    and messages.position > ${after} and messages.position <= (${after})::bigint + ${length})`;
+
+const feedLength = sql.lit(LIMITS.feedThreadLength);
+export const latestMessages = threadPart(sql`repairs.message_count - ${feedLength}`, feedLength);
+
+const findThread = prepare(
+  (db, params: Placeholders<RepairKey & { after: number; limit: number }>) =>
+    visibleRepair(db, params).select([
+      'messageCount',
+      threadPart(params.after, params.limit).as('thread'),
+    ]),
+);
+
+export async function listMessagesJson(
+  db: Db,
+  key: RepairKey,
+  { cursor, limit }: PageQuery,
+): Promise<string> {
+  const after = cursor ? decodeCursor(z.int32().min(0), cursor) : 0;
+  const { thread, messageCount } = found(await findThread(db, { ...key, after, limit }));
+  const next = after + limit < messageCount ? encodeCursor(after + limit) : null;
+  return pageJson(thread ? [thread] : [], next);
+}
+
+export const findSentMessage = prepare(
+  (db, params: Placeholders<RepairKey & { messageId: string; senderId: string }>) =>
+    visibleRepair(db, params)
+      .innerJoin('messages', 'messages.repairId', 'repairs.id')
+      .where('messages.id', '=', params.messageId)
+      .where('messages.senderId', '=', params.senderId)
+      .select(messageJson.as('json')),
+);

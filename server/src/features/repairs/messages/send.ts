@@ -1,0 +1,50 @@
+import { isClosed, type NewMessage } from '@mendlane/domain';
+import type { Db } from '../../../db/database';
+import { found, Refusal } from '../../../http/refusal';
+import type { Creation } from '../../../http/send-json';
+import type { Caller } from '../../../http/session';
+import type { Services } from '../../../services';
+import { repairKey } from '../access';
+import { addMessage } from '../add-message';
+import { attachPhotos } from '../attach-photos';
+import { withLockedRepair, type LockedRepair } from '../locked-repair';
+import { conflict } from '../queries';
+import { findSentMessage } from './queries';
+
+async function post(locked: LockedRepair, message: NewMessage): Promise<void> {
+  const { trx, repair, actor } = locked;
+  const { id, body, photoPath: sentPath, kind = 'text' } = message;
+  if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
+  if (kind !== 'text') {
+    if (actor.role !== 'staff') throw new Refusal('not_allowed');
+    if (!repair.awaitingReply) throw await conflict(trx, repair, 'no_open_question');
+  }
+  const [photoPath] = await attachPhotos(locked, 'photoPath', sentPath ? [sentPath] : []);
+  await addMessage(locked, { id, kind, body, photoPath });
+  await locked.publish();
+}
+
+export async function sendMessage(
+  services: Services,
+  caller: Caller,
+  repairId: string,
+  message: NewMessage,
+): Promise<Creation> {
+  const findSent = (db: Db) =>
+    findSentMessage(db, {
+      ...repairKey(caller, repairId),
+      messageId: message.id,
+      senderId: caller.id,
+    });
+  try {
+    return await withLockedRepair(services, caller, repairId, async (locked) => {
+      await post(locked, message);
+      return { created: true, json: found(await findSent(locked.trx)).json };
+    });
+  } catch (error) {
+    // A repeat is always refused above, at the latest for its id.
+    const [earlier] = error instanceof Refusal ? await findSent(services.db) : [];
+    if (!earlier) throw error;
+    return { created: false, json: earlier.json };
+  }
+}

@@ -1,0 +1,60 @@
+import { photoPathOf, photoQuerySchema, uploadedPhotoSchema } from '@mendlane/domain';
+import { found } from '../../../http/refusal';
+import { answers, fileAnswers, idParams } from '../../../http/schemas';
+import { partyOf } from '../../../http/session';
+import type { App } from '../../../http/types';
+import type { Services } from '../../../services';
+import { findPhoto } from './queries';
+import { sweepLoosePhotos } from './sweep';
+import { uploadPhoto } from './upload';
+import { acceptUploads, readUpload, uploadForm } from './upload-form';
+import { withUploadTurn } from './upload-turns';
+
+const JPEG = 'image/jpeg';
+const tags = ['Photos'];
+
+export function photoRoutes(app: App, services: Services): void {
+  sweepLoosePhotos(app, services);
+
+  // In a scope of its own, since every other route takes JSON alone.
+  void app.register(async (scope: App) => {
+    await acceptUploads(scope);
+    scope.post(
+      '/photos',
+      {
+        validatorCompiler: () => () => true,
+        schema: {
+          summary: 'Upload a photo, to attach to a booking, a message or an intake',
+          tags,
+          ...uploadForm,
+          response: answers({ 200: uploadedPhotoSchema, 201: uploadedPhotoSchema }),
+        },
+      },
+      (request, reply) =>
+        withUploadTurn(request.caller.id, async () => {
+          const upload = await readUpload(request);
+          const { created } = await uploadPhoto(services, request.caller.id, upload);
+          reply.code(created ? 201 : 200);
+          return { path: photoPathOf(upload.id) };
+        }),
+    );
+  });
+
+  app.get(
+    '/photos/:id',
+    {
+      schema: {
+        summary: 'Read a photo, or its thumbnail',
+        tags,
+        params: idParams,
+        querystring: photoQuerySchema,
+        response: fileAnswers(JPEG, 'A JPEG'),
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const key = { id: params.id, userId: caller.id, partyId: partyOf(caller) };
+      const { jpeg } = found(await findPhoto[query.size](services.db, key));
+      return reply.type(JPEG).send(jpeg);
+    },
+  );
+}

@@ -1,0 +1,60 @@
+import { LIMITS } from '@mendlane/domain';
+import { addHours } from 'date-fns/addHours';
+import type { Db } from '../../../db/database';
+import { lockRows } from '../../../db/lock';
+import { refuseField, refuseUntil } from '../../../http/refusal';
+import type { Services } from '../../../services';
+import { redrawPhoto } from './redraw';
+import { staleBefore } from './sweep';
+import type { Upload } from './upload-form';
+
+async function isRepeat(db: Db, uploaderId: string, id: string): Promise<boolean> {
+  const [earlier] = await db
+    .selectFrom('photos')
+    .select('uploaderId')
+    .where('id', '=', id)
+    .execute();
+  if (earlier && earlier.uploaderId !== uploaderId) throw refuseField('id_taken', 'id');
+  return earlier !== undefined;
+}
+
+async function checkRoom(db: Db, uploaderId: string, now: Date): Promise<void> {
+  const nextToLapse = await db
+    .selectFrom('photos')
+    .select('uploadedAt')
+    .where('uploaderId', '=', uploaderId)
+    .where('repairId', 'is', null)
+    .where('uploadedAt', '>', staleBefore(now))
+    .orderBy('uploadedAt', 'desc')
+    .offset(LIMITS.loosePhotos - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (!nextToLapse) return;
+  const until = addHours(nextToLapse.uploadedAt, LIMITS.loosePhotoHours);
+  throw refuseUntil(until, now, `You’ve reached the limit of ${LIMITS.loosePhotos} unsent photos.`);
+}
+
+/** Stores a loose photo, unless its uploader has sent that id before. */
+export async function uploadPhoto(
+  { db, clock }: Services,
+  uploaderId: string,
+  { id, photo }: Upload,
+): Promise<{ created: boolean }> {
+  // Both checks run twice: here to spare the decoding, and under the lock to be sure.
+  if (await isRepeat(db, uploaderId, id)) return { created: false };
+  await checkRoom(db, uploaderId, clock());
+  const redrawn = await redrawPhoto(photo);
+
+  return db.transaction().execute(async (trx) => {
+    await lockRows(trx, { users: [uploaderId] });
+    if (await isRepeat(trx, uploaderId, id)) return { created: false };
+    await checkRoom(trx, uploaderId, clock());
+    await trx
+      .insertInto('photos')
+      .values({ id, uploaderId, uploadedAt: clock(), ...redrawn })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
+    return { created: true };
+  });
+}

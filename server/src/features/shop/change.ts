@@ -1,0 +1,70 @@
+import type { Shop, ShopChange } from '@mendlane/domain';
+import type { Db, Trx } from '../../db/database';
+import { withSettledLocks } from '../../db/settled-locks';
+import { checkedPhone } from '../../http/checked-phone';
+import type { Caller } from '../../http/session';
+import type { Services } from '../../services';
+import { readUser } from '../account/auth/users';
+import { checkedCurrency } from '../discovery/places/currency';
+import { surroundingsOf } from '../discovery/places/surroundings';
+import { rowsAround } from '../repairs/parties';
+import { activeRepairsOf } from '../repairs/queries';
+import { shareShop } from '../repairs/share-shop';
+import { saveSearchColumns } from './listing/search-columns';
+import { locateShop } from './locate';
+import { requireOwner } from './membership';
+import { readVisibleShop, updateShop } from './queries';
+
+/** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
+async function relocate(db: Db, shop: Shop, change: ShopChange) {
+  const { addressText = shop.addressText, country = shop.country, lat, lng } = change;
+  const samePosition = lat === undefined || (lat === shop.lat && lng === shop.lng);
+  if (samePosition && addressText === shop.addressText && country === shop.country)
+    return undefined;
+
+  const location = await locateShop(db, { addressText, country, lat, lng });
+  const former = await surroundingsOf(db, shop, shop.country);
+  return location.timezone === former.timezone
+    ? { ...location, timezone: shop.timezone }
+    : location;
+}
+
+async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Shop> {
+  const shop = await readVisibleShop(trx, id, { shopId: id });
+  const { country = shop.country } = change;
+  const keptCurrency = country === shop.country ? shop.currency : undefined;
+  const currency = checkedCurrency(country, change.currency ?? keptCurrency);
+  const phone = checkedPhone(change.phone, country);
+  const location = await relocate(trx, shop, change);
+  return updateShop(trx, id, {
+    ...change,
+    ...location,
+    currency,
+    phone,
+    timezone: change.timezone ?? location?.timezone,
+    hours: change.hours && JSON.stringify(change.hours),
+    closures: change.closures && JSON.stringify(change.closures),
+  });
+}
+
+export async function changeShop(
+  { db, clock, changes }: Services,
+  caller: Caller,
+  id: string,
+  change: ShopChange,
+): Promise<Shop> {
+  // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
+  requireOwner(caller, id);
+  const { shop, changedFeeds } = await withSettledLocks(db, {
+    read: (trx) => activeRepairsOf(trx, { partyId: id }),
+    rowsOf: (open) => rowsAround(open, { shopId: id }),
+    async act(trx, open) {
+      requireOwner(await readUser(trx, caller.id), id);
+      const saved = await saveChange(trx, id, change);
+      await saveSearchColumns(trx, [saved], clock());
+      return { shop: saved, changedFeeds: await shareShop(trx, saved, open) };
+    },
+  });
+  changes.announce(changedFeeds);
+  return shop;
+}

@@ -1,0 +1,46 @@
+import type { NewShop, Shop } from '@mendlane/domain';
+import type { Trx } from '../../db/database';
+import { lockRows } from '../../db/lock';
+import { checkedPhone } from '../../http/checked-phone';
+import { Refusal } from '../../http/refusal';
+import type { Services } from '../../services';
+import { readUser } from '../account/auth/users';
+import { checkedCurrency } from '../discovery/places/currency';
+import { askForReview } from './approval/queries';
+import { saveSearchColumns } from './listing/search-columns';
+import { locateShop } from './locate';
+import { addOwner, insertShop } from './queries';
+
+async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
+  await lockRows(trx, { users: [userId] });
+  const { role, shopId } = await readUser(trx, userId);
+  if (role !== 'staff') {
+    throw new Refusal('not_allowed', { message: 'Only a business account can set up a shop.' });
+  }
+  if (shopId) throw new Refusal('already_has_shop');
+}
+
+export const createShop = (
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  userId: string,
+  typed: NewShop,
+): Promise<Shop> =>
+  db.transaction().execute(async (trx) => {
+    await requireStaffWithoutShop(trx, userId);
+    const currency = checkedCurrency(typed.country, typed.currency);
+    const phone = checkedPhone(typed.phone, typed.country);
+    const location = await locateShop(trx, typed);
+    const shop = await insertShop(trx, {
+      ...typed,
+      ...location,
+      currency,
+      phone,
+      timezone: typed.timezone ?? location.timezone,
+      hours: JSON.stringify(typed.hours),
+      closures: JSON.stringify(typed.closures ?? []),
+    });
+    await saveSearchColumns(trx, [shop], clock());
+    await addOwner(trx, { shopId: shop.id, userId, joinedAt: clock() });
+    await askForReview(trx, shop.id);
+    return shop;
+  });

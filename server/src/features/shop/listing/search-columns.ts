@@ -1,0 +1,42 @@
+import { opensAtWeekends, typicalTurnaroundDays, type Schedule, type Shop } from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Trx } from '../../../db/database';
+import { foldWords } from '../../discovery/places/fold';
+import { timetableOf } from './timetable';
+
+type Searched = Schedule & Pick<Shop, 'name' | 'turnaroundDays' | 'measuredTurnaroundHours'>;
+
+/** "Fix-It" is also found by "fixit", and "QuickFix" by "fix". */
+const wordsOf = (name: string): string[] =>
+  name
+    .split(/\s+/)
+    .flatMap((word) => [
+      ...foldWords(word),
+      foldWords(word).join(''),
+      ...word.split(/(?<=\p{Ll})(?=\p{Lu})/u).flatMap(foldWords),
+    ]);
+
+/** The domain's answers about a shop, as the columns in which searches look them up. */
+export function searchColumns(shop: Searched, now: Date) {
+  return {
+    nameWords: wordsOf(shop.name).join(' '),
+    typicalDays: typicalTurnaroundDays(shop),
+    openWeekends: opensAtWeekends(shop.hours),
+    ...timetableOf(shop, now),
+    derivedAt: now,
+  };
+}
+
+/** Call in the transaction that changed the shops, with their rows locked. */
+export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Promise<void> {
+  const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
+  await sql`
+    update shops
+    set (name_words, typical_days, open_weekends, open_minutes, slot_minutes, derived_at) =
+      ("nameWords", "typicalDays", "openWeekends", "openMinutes", "slotMinutes", "derivedAt")
+    from json_to_recordset(${JSON.stringify(rows)}) as derived (
+      id uuid, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
+      "openMinutes" integer[], "slotMinutes" integer[], "derivedAt" timestamptz
+    )
+    where shops.id = derived.id`.execute(trx);
+}

@@ -1,0 +1,46 @@
+import type { Shop } from '@mendlane/domain';
+import type { Insertable, Updateable } from 'kysely';
+import type { Db, Trx } from '../../db/database';
+import { prepare, type Placeholders } from '../../db/prepare';
+import type { Tables } from '../../db/tables';
+import { found } from '../../http/refusal';
+import { SHOP_COLUMNS } from './listing/columns';
+
+const visibleShops = prepare(
+  (db, { id, ownId }: Placeholders<{ id: string; ownId: string | null }>) =>
+    db
+      .selectFrom('shops')
+      .select(SHOP_COLUMNS)
+      .where('id', '=', id)
+      .where((eb) => eb('approved', '=', true).or('id', '=', ownId)),
+);
+
+/** An unapproved shop exists only for its own staff. */
+export async function readVisibleShop(
+  db: Db,
+  id: string,
+  viewer: { shopId: string | null },
+): Promise<Shop> {
+  return found(await visibleShops(db, { id, ownId: viewer.shopId }));
+}
+
+export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise<Shop> =>
+  trx.insertInto('shops').values(shop).returning(SHOP_COLUMNS).executeTakeFirstOrThrow();
+
+export const updateShop = (
+  trx: Trx,
+  id: string,
+  change: Updateable<Tables['shops']>,
+): Promise<Shop> =>
+  trx
+    .updateTable('shops')
+    .set(change)
+    .where('id', '=', id)
+    .returning(SHOP_COLUMNS)
+    .executeTakeFirstOrThrow();
+
+export const addOwner = (trx: Trx, member: { shopId: string; userId: string; joinedAt: Date }) =>
+  trx
+    .insertInto('shopStaff')
+    .values({ ...member, role: 'owner' })
+    .execute();

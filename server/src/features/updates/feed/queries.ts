@@ -1,0 +1,47 @@
+import { sql, type Expression } from 'kysely';
+import { prepareLookup } from '../../../db/lookup';
+import { prepare, type Placeholders } from '../../../db/prepare';
+import { visibleRepairs } from '../../repairs/access';
+import { latestMessages } from '../../repairs/messages/queries';
+import { repairJson } from '../../repairs/projection';
+
+/** Where a feed stands, and whether it ever stood at `sequence`. */
+export const findHead = prepareLookup(
+  { partyId: 'uuid', sequence: 'bigint' },
+  (_, { partyId, sequence }: Placeholders<{ partyId: string; sequence: string }>) =>
+    sql<{ head: string; known: boolean }>`
+      select
+        coalesce((select max(sequence) from feed_sequences where party_id = ${partyId}), 0) as head,
+        ${sequence} = 0 or exists (
+          select from feed_sequences where party_id = ${partyId} and sequence = ${sequence}
+        ) as known`,
+);
+
+interface Range {
+  partyId: string;
+  activeAfter: string;
+  allAfter: string;
+  head: string;
+  limit: number;
+  threads: boolean;
+}
+
+const needsAttention = sql<boolean>`(side.active or side.unread_addenda > 0)`;
+
+export const findChanges = prepare((db, range: Placeholders<Range>) => {
+  const { partyId, activeAfter, allAfter, head, limit, threads } = range;
+  const changedBetween = (after: Expression<string>, through: Expression<string>) =>
+    visibleRepairs(db, partyId)
+      .where('side.sequence', '>', after)
+      .where('side.sequence', '<=', through)
+      .select(['side.sequence', repairJson.as('json')])
+      .select(sql<string | null>`case when ${threads} then ${latestMessages} end`.as('thread'))
+      .orderBy('side.sequence')
+      .limit(limit);
+
+  // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
+  return sql<{ sequence: string; json: string; thread: string | null }>`
+    ${changedBetween(activeAfter, allAfter).where(needsAttention)}
+    union all ${changedBetween(allAfter, head)}
+    order by sequence limit ${limit}`;
+});

@@ -1,0 +1,39 @@
+import { feedQuerySchema, feedSchema } from '@mendlane/domain';
+import { answers } from '../../../http/schemas';
+import { sendJson } from '../../../http/send-json';
+import { partyOf, bearerToken } from '../../../http/session';
+import type { App } from '../../../http/types';
+import type { Services } from '../../../services';
+import { identify } from '../../account/auth/sessions';
+import { readPage } from './read-page';
+
+export function feedRoutes(app: App, services: Services): void {
+  const { db, changes } = services;
+
+  app.get(
+    '/repairs',
+    {
+      schema: {
+        summary: 'List your repairs, or those that changed since an earlier answer',
+        tags: ['Repairs'],
+        querystring: feedQuerySchema,
+        response: answers({ 200: feedSchema }),
+      },
+    },
+    async (request, reply) => {
+      const { caller, query } = request;
+      if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json);
+
+      // Watching starts before the first read, so that no change can fall between the two.
+      const watch = changes.watch(partyOf(caller), query.wait * 1000);
+      reply.raw.once('close', watch.end);
+      let page = await readPage(db, caller, query);
+      while (!page.hasNews && !watch.over) {
+        await watch.next();
+        // The session, or the caller's start at the shop, may have ended during the wait.
+        page = await readPage(db, await identify(services, bearerToken(request)), query);
+      }
+      return sendJson(reply, page.json);
+    },
+  );
+}

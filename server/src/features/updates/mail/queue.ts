@@ -1,0 +1,100 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  ROLES,
+  unansweredAt,
+  type MessageKind,
+  type Role,
+  type Schedule,
+  type Status,
+} from '@mendlane/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Trx } from '../../../db/database';
+import { addNotices, findRecentUnread, type Notice } from './queries';
+
+/** The write that a notice comes of. It exists only if that write commits. */
+interface Cause {
+  trx: Trx;
+  /** As it stood before the write. */
+  repair: { id: string; status: Status };
+  actor: { role: Role };
+  now: Date;
+}
+
+const UNREAD_MS = 15 * MINUTE_MS;
+const UNCOLLECTED_MS = 3 * DAY_MS;
+/** The first that leaves an hour after the confirmation is used. */
+const DROP_OFF_WARNINGS_MS = [DAY_MS, 2 * HOUR_MS];
+
+const otherSide = ({ actor }: Cause): Role => (actor.role === 'staff' ? 'customer' : 'staff');
+
+const queue = (
+  { trx, repair, now }: Cause,
+  notice: Pick<Notice, 'kind' | 'position'> & { sides: readonly Role[]; dueAt?: Date },
+) => addNotices(trx, { repairId: repair.id, dueAt: now, ...notice });
+
+export async function noticeRequest(
+  trx: Trx,
+  repairId: string,
+  shop: Schedule,
+  now: Date,
+): Promise<void> {
+  const request = { repairId, position: 1 };
+  await addNotices(trx, { ...request, kind: 'event', sides: ['staff'], dueAt: now });
+  await addNotices(trx, {
+    ...request,
+    kind: 'unanswered',
+    sides: ROLES,
+    dueAt: unansweredAt(shop, now),
+  });
+}
+
+export async function noticeEvent(
+  cause: Cause,
+  { position, to, confirmedSlot }: { position: number; to: Status; confirmedSlot?: Date | null },
+): Promise<void> {
+  const { repair, now } = cause;
+  // Their own doing or not, the customer needs the file that corrects their calendar.
+  const movesCalendar =
+    Boolean(confirmedSlot) || (repair.status === 'accepted' && to === 'cancelled');
+  const sides: Role[] = movesCalendar ? [otherSide(cause), 'customer'] : [otherSide(cause)];
+  await queue(cause, { kind: 'event', position, sides });
+
+  const remind = (kind: Notice['kind'], dueAt: Date) =>
+    queue(cause, { kind, position, sides: ['customer'], dueAt });
+  if (confirmedSlot) {
+    const dueAt = DROP_OFF_WARNINGS_MS.map((warning) =>
+      addMilliseconds(confirmedSlot, -warning),
+    ).find((time) => time >= addMilliseconds(now, HOUR_MS));
+    if (dueAt) await remind('drop_off', dueAt);
+  }
+  if (to === 'ready' && repair.status !== 'ready') {
+    await remind('uncollected', addMilliseconds(now, UNCOLLECTED_MS));
+  }
+}
+
+/** Only the first of a run of unread messages counts. A day's silence begins a new run. */
+export async function noticeMessage(
+  cause: Cause,
+  kind: MessageKind,
+  position: number,
+): Promise<void> {
+  // A question is mailed with its move.
+  if (kind === 'question') return;
+  const { trx, repair, now } = cause;
+  const side = otherSide(cause);
+  const since = addMilliseconds(now, -DAY_MS);
+  const earlier = await findRecentUnread(trx, { repairId: repair.id, side, position, since });
+  if (earlier.length > 0) return;
+  await queue(cause, {
+    kind: 'unread',
+    position: 0,
+    sides: [side],
+    dueAt: addMilliseconds(now, UNREAD_MS),
+  });
+}
+
+export async function noticeAddendum(cause: Cause, position: number): Promise<void> {
+  await queue(cause, { kind: 'addendum', position, sides: [otherSide(cause)] });
+}

@@ -1,0 +1,9 @@
+import { parsePhone } from '@mendlane/domain';
+import { invalidField } from './refusal';
+
+export function checkedPhone(typed: string | null | undefined, country?: string) {
+  if (!typed) return typed;
+  const phone = parsePhone(typed, country);
+  if (!phone.ok) throw invalidField('phone', phone.problem);
+  return phone.value;
+}

@@ -1,0 +1,200 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { isEmbedded } from '../support/database';
+import { useErasure } from '../support/erasure';
+import { collectedRepair, fetchPdf } from '../support/pdf';
+import { canvas, fetchPhoto, uploaded } from '../support/photos';
+import { move, newDevice, openShop, reread, say } from '../support/repairs';
+import type { Person } from '../support/server';
+import { openTeam } from '../support/team';
+
+const { server, leave, requestOf, erasedAfter, foundInDump, mailTo } = useErasure();
+const DUMPING = { timeout: 120_000 };
+
+const add = (who: Person, { id }: { id: string }, what: 'notes' | 'addenda', body: string) =>
+  who.post(`/repairs/${id}/${what}`, { id: randomUUID(), body });
+
+/** A photo like no other, and its stored bytes as a dump writes them. */
+async function photoBy(who: Person, colour: string) {
+  const path = await uploaded(who, await canvas(40, 30, colour).jpeg().toBuffer());
+  return { path, hex: (await fetchPhoto(server, who, path)).rawPayload.toString('hex') };
+}
+
+test(
+  'a dump holds nothing of an erased customer, and the record still opens',
+  DUMPING,
+  async () => {
+    const shop = await openTeam(server);
+    const { customer, staff } = shop;
+    const { email } = customer.user;
+    await customer.patch('/me', { name: 'Zéphyrine Quillfeather', phone: '+1 212 555 0142' });
+    const [booked, sent, loose] = [
+      await photoBy(customer, 'red'),
+      await photoBy(staff, 'navy'),
+      await photoBy(customer, 'gold'),
+    ];
+    const record = await collectedRepair(shop, {
+      booking: {
+        device: newDevice({ model: 'Zephyrine’s ThinkPad', serial: 'QX77-TYPED-9' }),
+        issue: `It flickers. Ring (212) 555-0142 or ${email.toUpperCase()}. S/N qx77 typed 9`,
+        photoPaths: [booked.path],
+      },
+      work: { workDone: 'Replaced the cable of pf3k-9xq7 for Ms QUILLFEATHER.' },
+    });
+    await add(customer, record, 'addenda', 'I live above the xylophone shop.');
+    await add(staff, record, 'addenda', 'Refunded zephyrine 20.00.');
+    await customer.patch('/me', { name: 'Zéphyrine Oxenwhistle', phone: '+44 20 7946 0958' });
+    const open = await shop.repairIn('repairing');
+    await say(customer, open, 'My passphrase hint is marmalade.');
+    await say(staff, open, 'Here is the scorched inverter.', { photoPath: sent.path });
+    await add(staff, open, 'notes', 'Haggles relentlessly.');
+    const neighbour = await server.signUp('customer');
+    const issue = 'Zephyrine Oxenwhistle will collect it: 020 7946 0958.';
+    const { body: theirs } = await neighbour.post('/repairs', shop.booking({ issue }));
+    await shop.invited(email);
+    const { since } = (await staff.get('/repairs')).body;
+
+    await leave(customer);
+    await mailTo(customer, 'Your Mendlane account is deleted');
+    await sql`insert into pgboss.archive select * from pgboss.job`.execute(server.db);
+    server.clock.set('2027-03-29T11:59:00Z');
+    await server.visitor().post('/auth/code', { email });
+    const personal = [
+      ...['Zephyrine', 'Quillfeather', 'Oxenwhistle', email],
+      ...['2125550142', '(212) 555', '2079460958', '7946 0958'],
+      ...['PF3K9XQ7', 'pf3k-9xq7', 'QX77-TYPED', 'qx77 typed'],
+      ...['marmalade.', 'scorched inverter', 'Haggles', 'xylophone'],
+      ...[booked, sent, loose].map(({ hex }) => hex),
+      `"userId": "${customer.user.id}"`.replaceAll('"', isEmbedded ? '""' : '"'),
+    ];
+    expect(await foundInDump(personal)).toEqual(personal);
+
+    await erasedAfter(1 / 24 / 60, customer);
+    expect(await foundInDump(personal)).toEqual([]);
+    const counts = server.db
+      .selectFrom('rateCounts')
+      .selectAll()
+      .where('addressHash', 'is not', null);
+    expect(await counts.execute()).toEqual([]);
+
+    expect(await reread(staff, record)).toMatchObject({
+      customer: { name: 'Deleted account', phone: null },
+      device: { brand: 'Lenovo', model: '[removed]’s ThinkPad', serial: null },
+      issue: 'It flickers. Ring [removed] or [removed]. S/N [removed]',
+      totalMinor: 18_950,
+      events: record.events.map(({ to, at }) => ({ to, at })),
+      addenda: [{ body: '[removed]' }, { body: 'Refunded [removed] 20.00.', byName: 'Sam Okafor' }],
+    });
+    expect((await reread(neighbour, theirs)).issue).toBe('[removed] will collect it: [removed].');
+    const { text } = await fetchPdf(server, staff, `/repairs/${record.id}/record.pdf`);
+    expect(text).toContain('Replaced the cable of [removed] for Ms [removed].');
+    expect((await fetchPhoto(server, staff, '/records.csv')).body).toContain(record.reference);
+    expect((await staff.get('/records?q=flickers')).body.items).toMatchObject([{ id: record.id }]);
+    expect((await staff.get(`/repairs?threads=true&since=${since}`)).body).toMatchObject({
+      reset: true,
+      messages: [],
+    });
+
+    expect(await move(staff, open, 'ready')).toMatchObject({ status: 200 });
+    const again = await server.signIn(email);
+    expect(again.user).toMatchObject({ name: '', role: null });
+    expect((await again.get('/repairs')).body.items).toEqual([]);
+  },
+);
+
+test(
+  'a dump holds nothing of an erased owner, and customers keep their records',
+  DUMPING,
+  async () => {
+    const phone = '+1 646 555 0177';
+    const shop = await openTeam(server, { phone });
+    const { customer, owner } = shop;
+    await owner.patch('/me', { name: 'Thaddeusz Wrenchley', phone });
+    const record = await collectedRepair(shop, { work: { workDone: 'Tested by Thaddeusz.' } });
+    const talked = await shop.repairIn('ready');
+    await say(customer, talked, 'Thanks, thaddeusz!');
+    await say(owner, talked, 'Any trouble, ring 646-555-0177.');
+    await move(owner, talked, 'collected');
+    const elsewhere = await openShop(server);
+    await customer.post('/repairs', elsewhere.booking());
+    const { since } = (await customer.get('/repairs')).body;
+
+    await leave(owner);
+    await erasedAfter(7, owner);
+    const personal = ['Thaddeusz', 'Wrenchley', owner.user.email, '6465550177', '646-555-0177'];
+    expect(await foundInDump(personal)).toEqual([]);
+    expect(await reread(customer, record)).toMatchObject({
+      customer: { name: 'Ada Byron' },
+      device: { serial: 'PF3K9XQ7' },
+      workDone: 'Tested by [removed].',
+    });
+
+    const pages = [(await customer.get(`/repairs?limit=1&threads=true&since=${since}`)).body];
+    for (const last of [0, 1]) {
+      pages.push(
+        (await customer.get(`/repairs?limit=1&threads=true&cursor=${pages[last].next}`)).body,
+      );
+    }
+    expect(pages).toMatchObject([{ reset: true }, { reset: false }, { reset: false, next: null }]);
+    expect(pages.flatMap(({ messages }) => messages)).toContainEqual(
+      expect.objectContaining({ senderName: 'Ada Byron', body: 'Thanks, [removed]!' }),
+    );
+  },
+);
+
+test('erasure comes on day 7, or when the device has left the shop, or on day 28', async () => {
+  const [early, late] = [await openShop(server), await openShop(server)];
+  const collected = await early.repairIn('ready');
+  await late.repairIn('ready');
+  const [free, momentLater] = [await server.signUp('customer'), await server.signUp('customer')];
+  for (const person of [early.customer, late.customer, free]) await leave(person);
+  server.clock.advance(1);
+  await leave(momentLater);
+  server.clock.advance(-1);
+
+  await erasedAfter(7, free);
+  for (const person of [early.customer, late.customer, momentLater]) {
+    expect(await requestOf(person)).toEqual({ state: 'pending', tries: 0 });
+  }
+  await move(early.staff, collected, 'collected');
+  await erasedAfter(20, early.customer);
+  expect(await requestOf(late.customer)).toEqual({ state: 'pending', tries: 0 });
+  await erasedAfter(1, late.customer);
+});
+
+test('a failed erasure changes nothing, holds up nobody, and is tried again', async () => {
+  const { customer, staff, repairIn } = await openShop(server);
+  const record = await repairIn('collected');
+  const other = await server.signUp('customer');
+  const run = (statement: string) => sql.raw(statement).execute(server.db);
+  await run(
+    `alter table users add constraint stuck check (id <> '${customer.user.id}' or name <> '')`,
+  );
+  await leave(customer);
+  server.clock.advance(1);
+  await leave(other);
+
+  await erasedAfter(7, other);
+  await expect.poll(() => server.logs.join(), { timeout: 30_000 }).toContain('erasure failed');
+  expect((await reread(staff, record)).customer.name).toBe('Ada Byron');
+  await run('alter table users drop constraint stuck');
+  await erasedAfter(1 / 24, customer);
+  expect((await reread(staff, record)).customer.name).toBe('Deleted account');
+});
+
+test.skipIf(isEmbedded)('two processes erase both sides of a record, each once', async () => {
+  const second = await server.startAnother();
+  try {
+    const shops = [await openShop(server), await openShop(server)];
+    for (const shop of shops) await collectedRepair(shop);
+    const people = shops.flatMap(({ customer, staff }) => [customer, staff]);
+    await Promise.all(people.map(leave));
+    for (const [index, person] of people.entries()) {
+      await erasedAfter(index === 0 ? 7 : 0, person);
+      expect(await requestOf(person)).toMatchObject({ tries: 1 });
+    }
+  } finally {
+    await second.close();
+  }
+});

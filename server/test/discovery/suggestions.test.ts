@@ -1,0 +1,56 @@
+import type { Shop } from '@mendlane/domain';
+import { expect, test } from 'vitest';
+import { useDiscovery } from '../support/discovery';
+
+const { stock, ask } = useDiscovery();
+
+const suggest = async (query: object) => (await ask('/suggestions', query)).body;
+const namesFor = async (query: object) =>
+  (await suggest(query)).shops.map(({ name }: Shop) => name);
+
+test.each([
+  ['CLINICA', ['Clínica do Celular']],
+  [' celu  clí', ['Clínica do Celular']],
+  ['elular', []],
+  ["joe's", ['Joe’s Fix-It']],
+  ['fixit', ['Joe’s Fix-It']],
+  ['fix', ['Joe’s Fix-It', 'QuickFix']],
+  ['秋葉', ['秋葉原 修理']],
+  ['quick & !:* \\', ['QuickFix']],
+  ['%', []],
+  ['', []],
+])('“%s” suggests %j', async (q, names) => {
+  await stock(
+    ['Clínica do Celular', 'Joe’s Fix-It', 'QuickFix', '秋葉原 修理'].map((name) => ({ name })),
+  );
+  expect(await namesFor({ q })).toEqual(names);
+});
+
+test.each([10, 1000])(
+  'of %i shops with a name, the four nearest approved ones come',
+  async (length) => {
+    await stock(
+      Array.from({ length }, (_, at) => ({ name: `Fix ${at}`, lng: at / 10, approved: at !== 6 })),
+    );
+    expect(await namesFor({ q: 'fi', lat: 0, lng: 0.52 })).toEqual([
+      'Fix 5',
+      'Fix 4',
+      'Fix 7',
+      'Fix 3',
+    ]);
+  },
+);
+
+test('shops and places come together', async () => {
+  await stock([{ name: 'Berlin Bytes' }]);
+  const { shops, places } = await suggest({ q: 'berlin', country: 'DE' });
+  expect([shops[0].name, places[0].country]).toEqual(['Berlin Bytes', 'DE']);
+});
+
+test.each([
+  ['44600', 'NP', true],
+  ['Kathmandu', 'NP', false],
+  ['00000', 'US', false],
+])('for “%s” in %s, postcodesMissing is %s', async (q, country, postcodesMissing) => {
+  expect(await suggest({ q, country })).toMatchObject({ postcodesMissing });
+});

@@ -1,0 +1,234 @@
+import { randomUUID } from 'node:crypto';
+import { CLOSED_STATUSES } from '@mendlane/domain';
+import { CompiledQuery, sql } from 'kysely';
+import { beforeAll, describe, expect, test } from 'vitest';
+import type { Db } from '../../src/db/database';
+import { isEmbedded } from '../support/database';
+import { move, openShop, reread, say } from '../support/repairs';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+const FROZEN = 'record cannot change';
+const NEW_EVENT = `insert into status_events (repair_id, position, "to", by_user_id, by_name, by_role, at)
+  select id, 99, 'ready', customer_id, 'Ada', 'customer', now() from repairs where id = $1`;
+const NEW_MESSAGE = `insert into messages (id, repair_id, position, kind, sender_id, sender_name, sender_role, body, at)
+  select gen_random_uuid(), id, 99, 'text', customer_id, 'Ada', 'customer', 'Hi', now() from repairs where id = $1`;
+const NEW_NOTE = `insert into staff_notes (id, repair_id, position, body, by_user_id, by_name, at)
+  select gen_random_uuid(), id, 99, 'Bin 4', customer_id, 'Sam', now() from repairs where id = $1`;
+
+const ERASURE = [
+  `update repairs set customer = '{"name":"","phone":null}', message_count = 0 where id = $1`,
+  `update repairs set lines = replace(lines::text, 'Ada', '')::json where id = $1`,
+  `update status_events set by_name = '', note = null where repair_id = $1`,
+  `update messages set body = '' where repair_id = $1`,
+  `update addenda set body = '' where repair_id = $1`,
+  `update staff_notes set body = '', by_name = '' where repair_id = $1`,
+  'delete from staff_notes where repair_id = $1',
+  'delete from messages where repair_id = $1',
+  'delete from addenda where repair_id = $1',
+];
+
+const NEVER = [
+  `update repairs set status = 'ready', closed_at = null where id = $1`,
+  `update repairs set closed_at = 'epoch' where id = $1`,
+  `update repairs set warranty_until = '2099-01-01' where id = $1`,
+  `update repairs set total_minor = 1 where id = $1`,
+  `update repairs set currency = 'JPY' where id = $1`,
+  `update repairs set lines = replace(lines::text, '4500', '1')::json where id = $1`,
+  `update status_events set at = 'epoch' where repair_id = $1`,
+  'update status_events set estimate_minor = 1 where repair_id = $1',
+  `update messages set at = 'epoch' where repair_id = $1`,
+  `update addenda set at = 'epoch' where repair_id = $1`,
+  `update staff_notes set at = 'epoch' where repair_id = $1`,
+  'delete from status_events where repair_id = $1',
+  'delete from repairs where id = $1',
+  NEW_EVENT,
+  NEW_MESSAGE,
+  NEW_NOTE,
+];
+
+const run = (db: Db, statement: string, { id }: { id: string }) =>
+  db.executeQuery(CompiledQuery.raw(statement, [id]));
+
+async function closeRepair() {
+  const shop = await openShop(server);
+  const { staff, customer } = shop;
+  const repair = await shop.repairIn('repairing');
+  const lines = [{ kind: 'labour', description: 'Copying Ada’s files', amountMinor: 4500 }];
+  await say(customer, repair, 'Thank you');
+  await staff.post(`/repairs/${repair.id}/notes`, { id: randomUUID(), body: 'Ada is in a hurry' });
+  await move(staff, repair, 'ready', { outcome: 'repaired', lines });
+  await move(staff, repair, 'collected');
+  await customer.post(`/repairs/${repair.id}/addenda`, { id: randomUUID(), body: 'All good' });
+  return { ...shop, record: await reread(customer, repair) };
+}
+
+test.each(CLOSED_STATUSES)(
+  'a %s repair takes no move or message, but can be marked read',
+  async (status) => {
+    const { staff, customer, repairIn } = await openShop(server);
+    const record = await repairIn(status);
+
+    expect((await move(staff, record, 'ready')).status).toBe(409);
+    expect((await say(customer, record, 'Hello')).status).toBe(409);
+    await expect(run(server.db, NEW_MESSAGE, record)).rejects.toThrow(FROZEN);
+    const marked = await staff.post(`/repairs/${record.id}/read`, { events: 99, messages: 99 });
+    expect(marked).toMatchObject({ status: 200, body: { unread: 0 } });
+  },
+);
+
+test('changes to the shop, the owner and the device reach no record', async () => {
+  const { shopId, staff, customer, record } = await closeRepair();
+  const device = `/devices/${record.deviceId}`;
+  const answers = [
+    await staff.patch(`/shops/${shopId}`, { name: 'Fixit', currency: 'EUR', warrantyDays: 1 }),
+    await customer.patch('/me', { name: 'Ada Lovelace' }),
+    await customer.put(device, { kind: 'tablet', brand: 'Dell', model: 'Venue', serial: 'B2' }),
+    await customer.delete(device),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 204]);
+  expect(await reread(customer, record)).toEqual(record);
+});
+
+test('an open repair follows its shop’s details through the feed, but keeps its currency', async () => {
+  const { shopId, staff, customer, repairIn } = await openShop(server);
+  const repair = await repairIn('ready');
+  const { since } = (await customer.get('/repairs')).body;
+  const news = async () => (await customer.get(`/repairs?since=${since}`)).body.items;
+
+  await staff.patch(`/shops/${shopId}`, { currency: 'EUR' });
+  expect(await news()).toEqual([]);
+  const shop = { name: 'Fixit', addressText: '5 Elm St, Chicago, IL', phone: '+13125550142' };
+  await staff.patch(`/shops/${shopId}`, shop);
+  expect(await news()).toMatchObject([{ shop, currency: 'USD' }]);
+  expect((await move(staff, repair, 'collected')).body).toMatchObject({ shop, currency: 'USD' });
+});
+
+describe('direct SQL against a record', () => {
+  let closed: Awaited<ReturnType<typeof closeRepair>>;
+  beforeAll(async () => {
+    closed = await closeRepair();
+  });
+
+  test.each([...ERASURE, ...NEVER])('is refused: %s', async (statement) => {
+    await expect(run(server.db, statement, closed.record)).rejects.toThrow(FROZEN);
+  });
+
+  test.each(['repairs', 'status_events', 'messages', 'addenda', 'staff_notes', 'users'])(
+    'cannot truncate %s',
+    async (table) => {
+      await expect(sql`truncate ${sql.table(table)} cascade`.execute(server.db)).rejects.toThrow(
+        FROZEN,
+      );
+    },
+  );
+
+  test('cannot bring in an open repair’s event', async () => {
+    const open = await closed.repairIn('submitted');
+    const moving = server.db
+      .updateTable('statusEvents')
+      .set({ repairId: closed.record.id, position: 99 })
+      .where('repairId', '=', open.id);
+    await expect(moving.execute()).rejects.toThrow(FROZEN);
+  });
+});
+
+describe('erasure', () => {
+  const request = ({ id }: { id: string }, state: 'pending' | 'done' = 'pending') =>
+    server.db
+      .insertInto('deletionRequests')
+      .values({ userId: id, requestedAt: server.clock.now(), state })
+      .execute();
+  const erasing = (user: { id: string }, statement: string, record: { id: string }) =>
+    server.db.transaction().execute(async (trx) => {
+      await run(trx, 'select declare_erasure($1)', user);
+      await run(trx, statement, record);
+    });
+
+  test('strikes words, within its own transaction, and never a status, a date or an amount', async () => {
+    const { staff, customer, record } = await closeRepair();
+    await request(customer.user);
+
+    for (const statement of NEVER) {
+      await expect(erasing(customer.user, statement, record), statement).rejects.toThrow(FROZEN);
+    }
+    for (const statement of ERASURE) {
+      await expect(run(server.db, statement, record), statement).rejects.toThrow(FROZEN);
+      await erasing(customer.user, statement, record);
+    }
+    const kept = await reread(staff, record);
+    expect(kept).toMatchObject({
+      status: 'collected',
+      totalMinor: 4500,
+      closedAt: record.closedAt,
+    });
+    expect(JSON.stringify(kept)).not.toContain('Ada');
+  });
+
+  test('needs that person’s pending request', async () => {
+    const { customer, record } = await closeRepair();
+    const stranger = await server.signUp('customer');
+    await request(stranger.user);
+    await request(customer.user, 'done');
+
+    for (const statement of ERASURE) {
+      await expect(erasing(customer.user, statement, record)).rejects.toThrow(FROZEN);
+      await expect(erasing(stranger.user, statement, record)).rejects.toThrow(FROZEN);
+    }
+  });
+
+  test('of a member of staff reaches only what they wrote, outside the shops that it names', async () => {
+    const { staff, customer, record } = await closeRepair();
+    await request(staff.user);
+    const strike = `update status_events set by_name = '' where repair_id = $1`;
+
+    await expect(erasing(staff.user, strike, record)).rejects.toThrow(FROZEN);
+    await erasing(staff.user, `${strike} and by_role = 'staff'`, record);
+    expect(JSON.stringify(await reread(customer, record))).not.toContain(staff.user.name);
+  });
+});
+
+describe.skipIf(isEmbedded)('at the same moment', () => {
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  test.each([
+    NEW_EVENT,
+    NEW_MESSAGE,
+    'delete from status_events where repair_id = $1',
+    'update repairs set total_minor = 1 where id = $1',
+  ])('a write that meets a closing waits, and is refused: %s', async (statement) => {
+    const repair = await (await openShop(server)).repairIn('submitted');
+    const closing = await server.db.startTransaction().execute();
+    await run(
+      closing,
+      `update repairs set status = 'cancelled', closed_at = now() where id = $1`,
+      repair,
+    );
+
+    const late = run(server.db, statement, repair).catch(String);
+    await expect
+      .poll(async () => (await waiting.execute(server.db)).rows, { timeout: 10_000 })
+      .toHaveLength(1);
+    await closing.commit().execute();
+    expect(await late).toContain(FROZEN);
+  });
+
+  test('bookings and renamings all succeed, and every repair ends with the last name', async () => {
+    const { shopId, staff, booking } = await openShop(server);
+    const customers = await Promise.all(Array.from({ length: 6 }, () => server.signUp('customer')));
+    const answers = await Promise.all(
+      customers.flatMap((customer, index) => [
+        customer.post('/repairs', booking()),
+        staff.patch(`/shops/${shopId}`, { name: `Fixit ${index}` }),
+        customer.patch('/me', { name: `Ada ${index}` }),
+      ]),
+    );
+
+    expect(answers.filter(({ status }) => status > 201)).toEqual([]);
+    const { name } = (await staff.get(`/shops/${shopId}`)).body;
+    expect((await staff.get('/repairs')).body.items).toMatchObject(
+      customers.map(() => ({ shop: { name } })),
+    );
+  });
+});

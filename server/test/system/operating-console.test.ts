@@ -1,0 +1,113 @@
+import { DAY_MS, ERASURE, HOUR_MS } from '@mendlane/domain';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { printed } from '../support/manual';
+import { openShop } from '../support/repairs';
+import { useServer } from '../support/server';
+
+const server = useServer();
+const START = server.clock.now();
+
+beforeAll(async () => {
+  await sql.raw(printed("Create the admin's role")).execute(server.db);
+});
+afterAll(() => sql`drop owned by mendlane_admin; drop role mendlane_admin`.execute(server.db));
+beforeEach(() => void server.clock.set(START));
+
+const asAdmin = (statement: string) =>
+  server.db.transaction().execute(async (trx) => {
+    await sql`set local role mendlane_admin`.execute(trx);
+    return (await sql.raw(statement).execute(trx.withoutPlugins())).rows;
+  });
+
+const run = (title: string, value = '') =>
+  asAdmin(printed(title).replace(/SHOP_ID|PART_OF_NAME/, value));
+
+async function applyAs(name: string) {
+  const owner = await server.signUp('staff');
+  const { body } = await owner.post('/shops', {
+    name,
+    addressText: '200 Canal St, New York, NY 10013',
+    country: 'US',
+    hours: { mon: [['09:00', '17:00']] },
+    deviceKinds: ['laptop'],
+  });
+  const customer = await server.signUp('customer');
+  const isListed = async () => (await customer.get(`/shops/${body.id}`)).status === 200;
+  const subjects = () =>
+    server.mail.mails.filter(({ to }) => to === owner.user.email).map(({ subject }) => subject);
+  return { id: body.id, owner, isListed, subjects };
+}
+
+test('shops wait in order until they are approved or turned down', async () => {
+  const first = await applyAs('Zinc Repairs');
+  server.clock.advance(HOUR_MS);
+  const second = await applyAs('Amber Repairs');
+  expect(await run('List waiting shops')).toMatchObject([
+    { id: first.id, name: 'Zinc Repairs', owner_email: first.owner.user.email },
+    { id: second.id, owner_name: 'Sam Okafor', waiting_since: expect.any(Date) },
+  ]);
+
+  await run('Approve a shop', first.id);
+  await run('Turn a shop down, or withdraw its approval', second.id);
+  expect(await run('List waiting shops')).toEqual([]);
+  expect([await first.isListed(), await second.isListed()]).toEqual([true, false]);
+
+  await run('Approve a shop', second.id);
+  expect(await second.isListed()).toBe(true);
+});
+
+test('a shop is found by name and loses its approval, and its owner is told', async () => {
+  const { id, isListed, subjects } = await applyAs('Solder & Sons');
+  await run('Approve a shop', id);
+  await expect.poll(subjects).toContain('Your shop is approved');
+  expect(await run('Find any shop', 'solder')).toMatchObject([{ id, approved: true }]);
+
+  await run('Turn a shop down, or withdraw its approval', id);
+  expect(await isListed()).toBe(false);
+  expect(await run('List waiting shops')).toEqual([]);
+  await expect.poll(subjects).toContain('Your shop is no longer listed');
+});
+
+test('erasures are listed soonest first, and a closed shop no longer waits', async () => {
+  const { customer, repairIn } = await openShop(server);
+  await repairIn('repairing');
+  const { owner } = await applyAs('Short-lived Repairs');
+  for (const person of [customer, owner]) await person.post('/me/deletion');
+
+  const onDay = (day: number) => new Date(START.getTime() + day * DAY_MS);
+  expect(await run('List coming erasures')).toMatchObject([
+    { user_id: owner.user.id, due_at: onDay(ERASURE.days), waits_for_device: false },
+    { user_id: customer.user.id, due_at: onDay(ERASURE.latestDays), waits_for_device: true },
+  ]);
+  expect(await run('List waiting shops')).toEqual([]);
+});
+
+test('an erasure is late until a server has done it', async () => {
+  // By the database's own clock, this request is years old.
+  server.clock.set('2020-01-01');
+  const person = await server.signUp('customer');
+  await person.post('/me/deletion');
+  const late = async () => (await run('Find late erasures')).map((row) => row.user_id);
+  expect(await late()).toContain(person.user.id);
+
+  server.clock.advance(ERASURE.days * DAY_MS);
+  await expect.poll(late).not.toContain(person.user.id);
+});
+
+test.each([
+  'select from users',
+  'select from repairs',
+  'select from messages',
+  'select from photos',
+  "update shops set name = 'Renamed'",
+])('the admin’s role may not %s', async (statement) => {
+  await expect(asAdmin(statement)).rejects.toThrow('permission denied');
+});
+
+test('everyone can be signed out, and sign in again', async () => {
+  const person = await server.signUp('customer');
+  await sql.raw(printed('Sign everyone out')).execute(server.db);
+  expect((await person.get('/me')).status).toBe(401);
+  expect((await server.signIn(person.user.email)).user.id).toBe(person.user.id);
+});

@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { findPostgresPrograms } from '../../../test/support/installed-postgres';
+import { startTestPostgres } from '../../../test/support/postgres';
+import { createClient } from '../support/client';
+import { isEmbedded } from '../support/database';
+import { printed } from '../support/manual';
+import { openShop, reread } from '../support/repairs';
+import { useServer } from '../support/server';
+
+const server = useServer();
+const PATH = [findPostgresPrograms(), process.env.PATH].join(delimiter);
+
+const psql = (url: string, input: string) =>
+  execFileSync('psql', ['--no-psqlrc', '--tuples-only', '--set=ON_ERROR_STOP=1', url], {
+    input,
+    env: { PATH },
+    encoding: 'utf8',
+  }).trim();
+
+/** A new Postgres, set up as the page says. Returns the URL of its role, which is no superuser. */
+async function setUpDatabase() {
+  const { url, destroy } = await startTestPostgres();
+  onTestFinished(destroy);
+  psql(url, printed('Create the database'));
+  return `postgres://mendlane@/mendlane?host=${psql(url, 'show unix_socket_directories')}`;
+}
+
+test.skipIf(isEmbedded)(
+  'the page’s role can migrate, and a newer database is refused',
+  async () => {
+    const DATABASE_URL = await setUpDatabase();
+    await (await server.startAnother({ DATABASE_URL })).close();
+    expect(psql(DATABASE_URL, 'show is_superuser')).toBe('off');
+    expect(psql(DATABASE_URL, 'select count(*) from shops_awaiting_approval')).toBe('0');
+
+    psql(DATABASE_URL, `insert into kysely_migration values ('9999-later', '2999-01-01')`);
+    await expect(server.startAnother({ DATABASE_URL })).rejects.toThrow('could not be prepared');
+  },
+);
+
+test.skipIf(isEmbedded)('that role can restore a backup, serve it and back it up', async () => {
+  const cwd = await mkdtemp(join(tmpdir(), 'mendlane-backup-'));
+  onTestFinished(() => rm(cwd, { recursive: true }));
+  const shell = (title: string, DATABASE_URL: string) =>
+    execFileSync('sh', ['-ec', printed(title)], { cwd, env: { PATH, DATABASE_URL } });
+  const { customer, repairIn } = await openShop(server);
+  const record = await reread(customer, await repairIn('collected'));
+
+  shell('Back up', server.environment().DATABASE_URL);
+  const DATABASE_URL = await setUpDatabase();
+  shell('Restore', DATABASE_URL);
+  shell('Back up', DATABASE_URL);
+
+  const restored = await server.startAnother({ DATABASE_URL });
+  onTestFinished(restored.close);
+  const returning = createClient(() => restored.app, customer.token);
+  expect(await reread(returning, record)).toEqual(record);
+});
