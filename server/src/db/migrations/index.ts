@@ -12,6 +12,9 @@ import { invites } from './0011-invites';
 import { deletion } from './0012-deletion';
 import { consoleViews } from './0013-console-views';
 import { plainNames } from './0014-plain-names';
+import { bookableDays } from './0015-bookable-days';
+import { endingCauses } from './0016-ending-causes';
+import { jobs } from './0017-jobs';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +32,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0012-deletion': deletion,
   '0013-console-views': consoleViews,
   '0014-plain-names': plainNames,
+  '0015-bookable-days': bookableDays,
+  '0016-ending-causes': endingCauses,
+  '0017-jobs': jobs,
 };
