@@ -33,6 +33,8 @@ export interface ShopTables {
     openMinutes: Generated<number[]>;
     /** Likewise the first and last slot of each unbroken run of slots. */
     slotMinutes: Generated<number[]>;
+    /** Likewise the start of each of the shop's days. */
+    dayMinutes: Generated<number[]>;
     derivedAt: Generated<Date>;
   };
   shopStaff: {

@@ -118,9 +118,11 @@ function nextSlot({ minute }: Placeholders<Search>) {
   const step = sql.lit(LIMITS.slotMinutes);
   const passed = sql`width_bucket(${now}, slot_minutes)`;
   const nextRun = sql`slot_minutes[${passed} + 1]`;
+  // The start of the first day that cannot be booked. Null if the timetable ends before it.
+  const horizon = sql`day_minutes[width_bucket(${now}, day_minutes) + ${sql.lit(LIMITS.bookingDays + 1)}]`;
   return sql`case
     when ${passed} % 2 = 1 then ${now} + ${step} - (${now} - slot_minutes[${passed}]) % ${step}
-    when ${nextRun} <= ${now} + ${sql.lit(LIMITS.bookingDays * 24 * 60)} then ${nextRun}
+    when (${nextRun} < ${horizon}) is not false then ${nextRun}
   end`;
 }
 

@@ -32,11 +32,11 @@ export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Pro
   const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
   await sql`
     update shops
-    set (name_words, typical_days, open_weekends, open_minutes, slot_minutes, derived_at) =
-      ("nameWords", "typicalDays", "openWeekends", "openMinutes", "slotMinutes", "derivedAt")
+    set (name_words, typical_days, open_weekends, open_minutes, slot_minutes, day_minutes, derived_at) =
+      ("nameWords", "typicalDays", "openWeekends", "openMinutes", "slotMinutes", "dayMinutes", "derivedAt")
     from json_to_recordset(${JSON.stringify(rows)}) as derived (
       id uuid, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
-      "openMinutes" integer[], "slotMinutes" integer[], "derivedAt" timestamptz
+      "openMinutes" integer[], "slotMinutes" integer[], "dayMinutes" integer[], "derivedAt" timestamptz
     )
     where shops.id = derived.id`.execute(trx);
 }

@@ -1,6 +1,9 @@
 import {
+  addDaysToDate,
   bookingHorizon,
+  dateInZone,
   DAY_MS,
+  instantInZone,
   LIMITS,
   listSlots,
   MINUTE_MS,
@@ -28,12 +31,22 @@ function edgesOf(spans: [number, number][], join: (gap: number) => boolean): num
   return edges;
 }
 
-/** A shop's coming hours and slots in UTC, so that a search needs no calendar or time zone. */
+function dayStarts({ timezone }: Schedule, from: Date, until: Date): number[] {
+  const starts: number[] = [];
+  const last = dateInZone(until, timezone);
+  for (let date = dateInZone(from, timezone); date <= last; date = addDaysToDate(date, 1)) {
+    starts.push(minuteOf(instantInZone(date, 0, timezone)));
+  }
+  return starts;
+}
+
+/** A shop's coming days, hours and slots in UTC, so that a search needs no calendar or time zone. */
 export function timetableOf(schedule: Schedule, now: Date) {
   const from = new Date(now.getTime() - TIMETABLE_LIFE_MS);
   // Twice its life, so that a late renewal does no harm.
   const until = bookingHorizon(schedule, new Date(now.getTime() + 2 * TIMETABLE_LIFE_MS));
   return {
+    dayMinutes: dayStarts(schedule, from, until),
     openMinutes: edgesOf(
       openRanges(schedule, from, until).map(({ opens, closes }) => [
         minuteOf(opens),
