@@ -35,6 +35,7 @@ export interface ServerOptions extends LogOptions {
 export interface OpenServer {
   app: App;
   db: Db;
+  jobs: JobQueue;
   reloadCertificate: () => Promise<void>;
   /** Finishes requests and jobs under way, then lets go of the database. */
   close: () => Promise<void>;
@@ -89,6 +90,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     return {
       app,
       db,
+      jobs,
       reloadCertificate: renewals.reload,
       close: () => app.close().then(renewals.stop).then(disconnect),
     };

@@ -6,8 +6,18 @@ import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
 
+/** Those who wait for writes: held calls, and the workers. */
+export interface Waiters {
+  changes: { announce: (partyIds: string[]) => void };
+  jobs: { wake: (queue: string) => void };
+}
+export type AfterCommit = (waiters: Waiters) => void;
+
+/** For work that nobody waits on, which may run without a server. */
+export type PlainTrx = Transaction<Tables>;
+
 /** A step that takes one of these runs inside its caller's transaction, and must use only it. */
-export type Trx = Transaction<Tables>;
+export type Trx = PlainTrx & { afterCommit: (hook: AfterCommit) => void };
 
 export const createDatabase = (pool: pg.Pool): Db =>
   new Kysely({ dialect: new PostgresDialect({ pool: namingStatements(pool) }), plugins });

@@ -1,5 +1,6 @@
-import type { Db, Trx } from './database';
+import type { Trx } from './database';
 import { lockRows } from './lock';
+import { transact, type Transactor } from './transact';
 
 type Rows = Parameters<typeof lockRows>[1];
 
@@ -15,17 +16,18 @@ const idsOf = (rows: Rows) => Object.values(rows).flat();
  * A transaction that must read before it knows what to lock. If it needs more rows once it holds
  * those, it starts again, since taking them late would break the lock order.
  */
-export async function withSettledLocks<Subject, Result extends object>(
-  db: Db,
+export async function withSettledLocks<Subject, Result>(
+  services: Transactor,
   steps: Steps<Subject, Result>,
 ): Promise<Result> {
   const { read, rowsOf, act } = steps;
-  const result = await db.transaction().execute(async (trx) => {
+  const done = await transact(services, async (trx) => {
     const rows = rowsOf(await read(trx));
     await lockRows(trx, rows);
     const held = new Set(idsOf(rows));
     const subject = await read(trx);
-    return idsOf(rowsOf(subject)).every((id) => held.has(id)) ? act(trx, subject) : null;
+    const settled = idsOf(rowsOf(subject)).every((id) => held.has(id));
+    return settled && { result: await act(trx, subject) };
   });
-  return result ?? withSettledLocks(db, steps);
+  return done ? done.result : withSettledLocks(services, steps);
 }

@@ -65,6 +65,9 @@ export class JobQueue {
     const executeSql = (text: string, values: unknown[]) =>
       trx.executeQuery(CompiledQuery.raw(text, values));
     await this.boss.send(queue.name, data, { db: { executeSql } });
+    trx.afterCommit(({ jobs }) => {
+      jobs.wake(queue.name);
+    });
   }
 
   /** Deletes the jobs that name any of these ids, whether waiting, finished or archived. */
@@ -77,8 +80,8 @@ export class JobQueue {
   }
 
   /** Call after the commit, to run a job now and not at the next poll. */
-  wake({ queue }: { queue: PgBoss.Queue }): void {
-    this.workers.get(queue.name)?.wake();
+  wake(queue: string): void {
+    this.workers.get(queue)?.wake();
   }
 
   /** Lets running jobs finish. */

@@ -94,6 +94,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
   }
 
   async function dueMailSent() {
+    running.jobs.wake('notices');
     const due = () =>
       running.db.selectFrom('notices').select('kind').where('dueAt', '<=', clock.now()).execute();
     await expect.poll(due, { timeout: 30_000 }).toEqual([]);

@@ -1,5 +1,6 @@
 import type { User, UserChange } from '@mendlane/domain';
 import { lockRows } from '../../db/lock';
+import { transact } from '../../db/transact';
 import { checkedPhone } from '../../http/checked-phone';
 import { refuseField } from '../../http/refusal';
 import type { Services } from '../../services';
@@ -8,13 +9,13 @@ import { shareContact } from '../repairs/share-contact';
 import { readUser } from './auth/users';
 
 export async function changeProfile(
-  { db, changes }: Services,
+  services: Services,
   id: string,
   change: UserChange,
 ): Promise<User> {
   const wanted = { ...change, phone: checkedPhone(change.phone, change.country) };
 
-  const { user, changedFeeds } = await db.transaction().execute(async (trx) => {
+  return transact(services, async (trx) => {
     await lockRows(trx, { users: [id] });
     const was = await readUser(trx, id);
     const {
@@ -30,9 +31,7 @@ export async function changeProfile(
     const profile = { role, name, phone, notifyEnabled };
     await trx.updateTable('users').set(profile).where('id', '=', id).execute();
     const user = { ...was, ...profile };
-    const newContact = name !== was.name || phone !== was.phone;
-    return { user, changedFeeds: newContact ? await shareContact(trx, user) : [] };
+    if (name !== was.name || phone !== was.phone) await shareContact(trx, user);
+    return user;
   });
-  changes.announce(changedFeeds);
-  return user;
 }

@@ -1,6 +1,7 @@
 import { LIMITS, type Booking, type User } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
+import { transact } from '../../db/transact';
 import { Refusal, refuseField } from '../../http/refusal';
 import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
@@ -12,8 +13,7 @@ import { claimPhotos } from '../repairs/attach-photos';
 import { publishRepair } from '../repairs/publish';
 import { activeRepairsOf, findRepairJson, readRepairJson } from '../repairs/queries';
 import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
-import { noticeRequest } from '../updates/mail/queue';
-import { NOTICES } from '../updates/mail/send';
+import { queueRequestMail } from '../updates/mail/queue';
 import { checkLink } from './check-link';
 import { insertRepair } from './insert-repair';
 
@@ -60,16 +60,16 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   };
   await insertRepair(trx, repair, now);
   await photos.attach();
-  await noticeRequest(trx, id, shop, now);
+  await queueRequestMail(trx, id, shop, now);
   await publishRepair(trx, { id });
 }
 
 export async function book(
-  { db, clock, changes, jobs }: Services,
+  services: Services,
   caller: Caller,
   booking: Booking,
 ): Promise<Creation> {
-  const creation = await db.transaction().execute(async (trx) => {
+  return transact(services, async (trx) => {
     await lockRows(trx, { users: [caller.id], shops: [booking.shopId] });
     const customer = await readUser(trx, caller.id);
     if (customer.role !== 'customer') {
@@ -81,10 +81,7 @@ export async function book(
     const [earlier] = await findRepairJson(trx, key);
     if (earlier) return { created: false, json: earlier.json };
 
-    await submit(trx, customer, booking, clock());
+    await submit(trx, customer, booking, services.clock());
     return { created: true, json: await readRepairJson(trx, key) };
   });
-  if (creation.created) changes.announce([caller.id, booking.shopId]);
-  jobs.wake(NOTICES);
-  return creation;
 }

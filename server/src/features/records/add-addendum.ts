@@ -5,7 +5,7 @@ import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { withLockedRepair, type LockedRepair } from '../repairs/locked-repair';
 import { conflict, readRepairJson } from '../repairs/queries';
-import { noticeAddendum } from '../updates/mail/queue';
+import { queueAddendumMail } from '../updates/mail/queue';
 
 /** False for a repeat, which stores nothing. */
 async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<boolean> {
@@ -36,7 +36,7 @@ async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
-  await noticeAddendum(locked, repair.addendumCount + 1);
+  await queueAddendumMail(locked, repair.addendumCount + 1);
   await locked.publish();
   return true;
 }

@@ -2,7 +2,7 @@ import { isClosed } from '@mendlane/domain';
 import type { Insertable, Updateable } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
-import { noticeEvent } from '../updates/mail/queue';
+import { queueEventMail } from '../updates/mail/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
 
@@ -61,6 +61,6 @@ export async function addEvent(
     closedAt,
   });
   if (closedAt) await indexRecord(trx, repair);
-  await noticeEvent(locked, { ...event, position, to });
+  await queueEventMail(locked, { ...event, position, to });
   await publish();
 }

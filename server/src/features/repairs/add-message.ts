@@ -1,7 +1,7 @@
 import type { Message } from '@mendlane/domain';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
-import { noticeMessage } from '../updates/mail/queue';
+import { queueMessageMail } from '../updates/mail/queue';
 import type { LockedRepair } from './locked-repair';
 
 type Appended = Omit<Message, 'at' | 'readAt'> & { at: Date; awaitingReply: boolean };
@@ -56,5 +56,5 @@ export async function addMessage(
     awaitingReply: staffChat ? repair.awaitingReply : message.kind === 'question',
   });
   if (added.length === 0) throw refuseField('id_taken', 'id');
-  await noticeMessage(locked, message.kind, position);
+  await queueMessageMail(locked, message.kind, position);
 }

@@ -4,11 +4,11 @@ import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
+import { transact } from '../../db/transact';
 import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import { NOTICES } from '../updates/mail/send';
 import { REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
 import { publishRepair, publishSide } from './publish';
 
@@ -42,32 +42,22 @@ export interface LockedRepair {
 
 /** The transaction of every write to an existing repair: check access, lock, then act. */
 export async function withLockedRepair<Result>(
-  { db, clock, changes, jobs }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   act: (locked: LockedRepair) => Promise<Result>,
 ): Promise<Result> {
-  const { customerId, shopId } = found(await findParties(db, repairKey(caller, id)));
-  const changedFeeds: string[] = [];
+  const { customerId, shopId } = found(await findParties(services.db, repairKey(caller, id)));
 
-  const result = await db.transaction().execute(async (trx) => {
+  return transact(services, async (trx) => {
     await lockRows(trx, { users: [customerId], shops: [shopId], repairs: [id] });
     // Read again, since the repair or the caller's place at the shop may have changed meanwhile.
     const user = await readUser(trx, caller.id);
     const repair = found(await findState(trx, repairKey(user, id)));
     const actor = { id: user.id, name: user.name, role: repair.role };
 
-    async function publish() {
-      await publishRepair(trx, { id });
-      changedFeeds.push(customerId, shopId);
-    }
-    async function publishToOwnSide() {
-      await publishSide(trx, repair);
-      changedFeeds.push(repair.partyId);
-    }
-    return act({ trx, repair, actor, now: clock(), publish, publishToOwnSide });
+    const publish = () => publishRepair(trx, { id });
+    const publishToOwnSide = () => publishSide(trx, repair);
+    return act({ trx, repair, actor, now: services.clock(), publish, publishToOwnSide });
   });
-  changes.announce(changedFeeds);
-  jobs.wake(NOTICES);
-  return result;
 }

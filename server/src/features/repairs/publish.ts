@@ -1,5 +1,7 @@
 import { sql, type Expression } from 'kysely';
+import type { Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
+import { announce } from '../../db/transact';
 import type { RepairKey } from './access';
 
 /**
@@ -7,7 +9,9 @@ import type { RepairKey } from './access';
  * locks, so sequences rise in commit order. They rise by a random step, so that a database
  * restored from a backup does not reissue the sequences that it lost, and knows their cursors.
  */
-const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`) => sql`
+const moveToHead = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`) => sql<{
+  partyId: string;
+}>`
   with moved as (
     update repair_sides as side
     set active = repairs.closed_at is null,
@@ -23,20 +27,31 @@ const publish = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`)
   )
   -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
   insert into feed_sequences (party_id, sequence)
-  select party_id, sequence from moved order by party_id, sequence`;
+  select party_id, sequence from moved order by party_id, sequence
+  returning party_id`;
 
-export const publishRepair = prepare((_, { id }: Placeholders<{ id: string }>) =>
-  publish(sql`side.repair_id = ${id}`),
+function publisher<Params extends object>(
+  build: (params: Placeholders<Params>) => ReturnType<typeof moveToHead>,
+) {
+  const move = prepare((_, params: Placeholders<Params>) => build(params));
+  return async (trx: Trx, params: Params): Promise<void> => {
+    const partyIds = (await move(trx, params)).map(({ partyId }) => partyId);
+    announce(trx, partyIds);
+  };
+}
+
+export const publishRepair = publisher<{ id: string }>(({ id }) =>
+  moveToHead(sql`side.repair_id = ${id}`),
 );
 
 /** Each takes its turn, so that no two of one party's land on the same sequence. */
-export const publishRepairs = prepare((_, { ids }: Placeholders<{ ids: string[] }>) =>
-  publish(
+export const publishRepairs = publisher<{ ids: string[] }>(({ ids }) =>
+  moveToHead(
     sql`side.repair_id = any(${ids})`,
     sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
   ),
 );
 
-export const publishSide = prepare((_, { id, partyId }: Placeholders<RepairKey>) =>
-  publish(sql`side.repair_id = ${id} and side.party_id = ${partyId}`),
+export const publishSide = publisher<RepairKey>(({ id, partyId }) =>
+  moveToHead(sql`side.repair_id = ${id} and side.party_id = ${partyId}`),
 );

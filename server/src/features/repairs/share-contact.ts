@@ -1,17 +1,17 @@
 import type { User } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
-import { feedsOf, rowsAround } from './parties';
+import { rowsAround } from './parties';
 import { publishRepairs } from './publish';
 import { activeRepairsOf } from './queries';
 
 /**
  * Gives a customer's new name or number to the shops that may still need to reach them. Closed
- * repairs keep what they had. The caller holds the customer's lock, and gets the changed feeds.
+ * repairs keep what they had. The caller holds the customer's lock.
  */
-export async function shareContact(trx: Trx, { id, name, phone }: User): Promise<string[]> {
+export async function shareContact(trx: Trx, { id, name, phone }: User): Promise<void> {
   const active = await activeRepairsOf(trx, { partyId: id });
-  if (active.length === 0) return [];
+  if (active.length === 0) return;
 
   const { shops, repairs } = rowsAround(active);
   await lockRows(trx, { shops, repairs });
@@ -21,5 +21,4 @@ export async function shareContact(trx: Trx, { id, name, phone }: User): Promise
     .where('id', 'in', repairs)
     .execute();
   await publishRepairs(trx, { ids: repairs });
-  return feedsOf(active);
 }

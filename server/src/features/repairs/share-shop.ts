@@ -1,22 +1,20 @@
 import type { Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
-import { feedsOf } from './parties';
 import { publishRepairs } from './publish';
 import { shopCopy } from './shop-terms';
 
 /**
  * Gives a shop's new name, address or number to its open repairs. Closed repairs keep what they
- * had. The caller holds the locks around those repairs, and gets the changed feeds.
+ * had. The caller holds the locks around those repairs.
  */
-export async function shareShop(trx: Trx, shop: Shop, open: { id: string }[]): Promise<string[]> {
+export async function shareShop(trx: Trx, shop: Shop, open: { id: string }[]): Promise<void> {
   const copy = shopCopy(shop);
   const outdated = await trx
     .updateTable('repairs')
     .set({ shop: copy })
     .where(sql<boolean>`id = any(${open.map(({ id }) => id)}) and shop::jsonb <> ${copy}`)
-    .returning(['id', 'customerId', 'shopId'])
+    .returning('id')
     .execute();
   await publishRepairs(trx, { ids: outdated.map(({ id }) => id) });
-  return feedsOf(outdated);
 }

@@ -48,23 +48,22 @@ async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Sho
 }
 
 export async function changeShop(
-  { db, clock, changes }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   change: ShopChange,
 ): Promise<Shop> {
   // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
   requireOwner(caller, id);
-  const { shop, changedFeeds } = await withSettledLocks(db, {
+  return withSettledLocks(services, {
     read: (trx) => activeRepairsOf(trx, { partyId: id }),
     rowsOf: (open) => rowsAround(open, { shopId: id }),
     async act(trx, open) {
       requireOwner(await readUser(trx, caller.id), id);
       const saved = await saveChange(trx, id, change);
-      await saveSearchColumns(trx, [saved], clock());
-      return { shop: saved, changedFeeds: await shareShop(trx, saved, open) };
+      await saveSearchColumns(trx, [saved], services.clock());
+      await shareShop(trx, saved, open);
+      return saved;
     },
   });
-  changes.announce(changedFeeds);
-  return shop;
 }

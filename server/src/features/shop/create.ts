@@ -1,6 +1,7 @@
 import type { NewShop, Shop } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
+import { transact } from '../../db/transact';
 import { checkedPhone } from '../../http/checked-phone';
 import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
@@ -20,12 +21,8 @@ async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> 
   if (shopId) throw new Refusal('already_has_shop');
 }
 
-export const createShop = (
-  { db, clock }: Pick<Services, 'db' | 'clock'>,
-  userId: string,
-  typed: NewShop,
-): Promise<Shop> =>
-  db.transaction().execute(async (trx) => {
+export const createShop = (services: Services, userId: string, typed: NewShop): Promise<Shop> =>
+  transact(services, async (trx) => {
     await requireStaffWithoutShop(trx, userId);
     const currency = checkedCurrency(typed.country, typed.currency);
     const phone = checkedPhone(typed.phone, typed.country);
@@ -39,8 +36,8 @@ export const createShop = (
       hours: JSON.stringify(typed.hours),
       closures: JSON.stringify(typed.closures ?? []),
     });
-    await saveSearchColumns(trx, [shop], clock());
-    await addOwner(trx, { shopId: shop.id, userId, joinedAt: clock() });
+    await saveSearchColumns(trx, [shop], services.clock());
+    await addOwner(trx, { shopId: shop.id, userId, joinedAt: services.clock() });
     await askForReview(trx, shop.id);
     return shop;
   });

@@ -1,7 +1,7 @@
 import { DAY_MS, TEAM, type Invite } from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { secondsInDay } from 'date-fns/constants';
-import type { Trx } from '../../db/database';
+import type { Db, Trx } from '../../db/database';
 import { RateCounter, type Quota } from '../../db/rate-counter';
 import { found, Refusal, refuseField } from '../../http/refusal';
 import type { Caller } from '../../http/session';
@@ -57,7 +57,7 @@ export async function createInvite(
   shopId: string,
   email: string,
 ): Promise<{ invite: Invite; sent: boolean }> {
-  const result = await withLockedTeam(services.db, caller, { shopId }, async (trx) => {
+  return withLockedTeam(services, caller, { shopId }, async (trx) => {
     const members = await membersOf(trx, shopId).execute();
     if (members.some((member) => member.email === email)) throw refuseField('on_team', 'email');
 
@@ -69,34 +69,27 @@ export async function createInvite(
     if (!earlier && members.length + invites.length >= TEAM.size) throw new Refusal('team_limit');
     return { invite: await send(services, trx, { shopId, email, sentBy: caller.id }), sent: true };
   });
-  services.jobs.wake(teamMailJob);
-  return result;
 }
 
 async function withOwnInvite<Result>(
-  { db }: Services,
+  services: Services,
   caller: Caller,
   id: string,
   act: (trx: Trx, offer: Offer) => Promise<Result>,
 ): Promise<Result> {
   const { shopId } = caller;
   if (!shopId) throw new Refusal('not_found');
-  const read = async (from: typeof db) =>
+  const read = async (from: Db) =>
     found(await invitesOf(from, shopId).where('id', '=', id).execute());
   // Another shop's invite is a 404 even for a technician.
-  await read(db);
-  return withLockedTeam(db, caller, { shopId }, async (trx) =>
+  await read(services.db);
+  return withLockedTeam(services, caller, { shopId }, async (trx) =>
     act(trx, { shopId, email: (await read(trx)).email, sentBy: caller.id }),
   );
 }
 
-export async function resendInvite(services: Services, caller: Caller, id: string) {
-  const invite = await withOwnInvite(services, caller, id, (trx, offer) =>
-    send(services, trx, offer),
-  );
-  services.jobs.wake(teamMailJob);
-  return invite;
-}
+export const resendInvite = (services: Services, caller: Caller, id: string) =>
+  withOwnInvite(services, caller, id, (trx, offer) => send(services, trx, offer));
 
 export const revokeInvite = (services: Services, caller: Caller, id: string) =>
   withOwnInvite(services, caller, id, (trx) =>

@@ -1,6 +1,7 @@
 import { LIMITS, type ReceivedInvite, type User } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { lockRows } from '../../db/lock';
+import { transact } from '../../db/transact';
 import { found, Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
@@ -38,13 +39,13 @@ export async function listReceived(
   return rows.map((row) => ({ ...toInvite(row), obstacle: obstacleTo(row) }));
 }
 
-export const acceptInvite = ({ db, clock }: Services, userId: string, id: string): Promise<User> =>
-  db.transaction().execute(async (trx) => {
+export const acceptInvite = (services: Services, userId: string, id: string): Promise<User> =>
+  transact(services, async (trx) => {
     const { shopId } = await readInvite(trx, await readUser(trx, userId), id);
     await lockRows(trx, { users: [userId], shops: [shopId] });
     // Read again: it may have been revoked meanwhile, or the person have joined or booked elsewhere.
     const user = await readUser(trx, userId);
-    const obstacleTo = await obstaclesFor(trx, user, clock());
+    const obstacleTo = await obstaclesFor(trx, user, services.clock());
     const obstacle = obstacleTo(await readInvite(trx, user, id));
     if (obstacle) throw new Refusal(obstacle);
 
@@ -52,13 +53,13 @@ export const acceptInvite = ({ db, clock }: Services, userId: string, id: string
     await trx.updateTable('users').set({ role: 'staff' }).where('id', '=', userId).execute();
     await trx
       .insertInto('shopStaff')
-      .values({ shopId, userId, role: 'tech', joinedAt: clock() })
+      .values({ shopId, userId, role: 'tech', joinedAt: services.clock() })
       .execute();
     return readUser(trx, userId);
   });
 
-export const declineInvite = ({ db }: Services, userId: string, id: string): Promise<void> =>
-  db.transaction().execute(async (trx) => {
+export const declineInvite = (services: Services, userId: string, id: string): Promise<void> =>
+  transact(services, async (trx) => {
     const { shopId } = await readInvite(trx, await readUser(trx, userId), id);
     await lockRows(trx, { shops: [shopId] });
     found(await trx.deleteFrom('invites').where('id', '=', id).returning('id').execute());

@@ -1,5 +1,6 @@
-import type { Db, Trx } from '../../db/database';
+import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
+import { transact, type Transactor } from '../../db/transact';
 import type { Caller } from '../../http/session';
 import { readUser } from '../account/auth/users';
 import { requireMember, requireOwner } from '../shop/membership';
@@ -17,7 +18,7 @@ interface TeamWrite {
  * lock, so none can commit after its author's removal.
  */
 export async function withLockedTeam<Result>(
-  db: Db,
+  services: Transactor,
   caller: Caller,
   { shopId, userId, anyMember }: TeamWrite,
   act: (trx: Trx) => Promise<Result>,
@@ -25,7 +26,7 @@ export async function withLockedTeam<Result>(
   const requirePlace = anyMember ? requireMember : requireOwner;
   // Asked before the locks too, so that a stranger cannot hold up the shop.
   requirePlace(caller, shopId);
-  return db.transaction().execute(async (trx) => {
+  return transact(services, async (trx) => {
     await lockRows(trx, { users: userId ? [userId] : undefined, shops: [shopId] });
     requirePlace(await readUser(trx, caller.id), shopId);
     return act(trx);

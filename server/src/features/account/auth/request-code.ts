@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { RateCounter } from '../../../db/rate-counter';
+import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
 import { hashAsker, type Asker } from './codes';
 import { applicable, codesForAddress, codesForClient, resendPause } from './quotas';
 import { sendCodeJob } from './send-code';
 
 /** Never looks at accounts, so neither its answer nor its timing tells who has one. */
-export async function requestCode(
-  { db, jobs, clock, settings }: Services,
-  asker: Asker,
-): Promise<void> {
+export async function requestCode(services: Services, asker: Asker): Promise<void> {
+  const { jobs, clock, settings } = services;
   const now = clock();
   const request = { requestId: randomUUID(), requestedAt: now, codeHash: null, tries: 0 };
 
-  await db.transaction().execute(async (trx) => {
+  await transact(services, async (trx) => {
     const counter = new RateCounter(trx, settings.AUTH_SECRET, now);
     const forAddress = await applicable(counter, codesForAddress(asker));
     await counter.spend([resendPause(asker), ...forAddress, codesForClient(asker)]);
@@ -24,5 +23,4 @@ export async function requestCode(
       .execute();
     await jobs.add(trx, sendCodeJob, { requestId: request.requestId });
   });
-  jobs.wake(sendCodeJob);
 }

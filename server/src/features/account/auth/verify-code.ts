@@ -2,6 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { SIGN_IN, type SignedIn } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
 import { RateCounter } from '../../../db/rate-counter';
+import { transact } from '../../../db/transact';
 import { refuseField } from '../../../http/refusal';
 import type { Services } from '../../../services';
 import { codeCutoff, hashAsker, hashCode, type Asker } from './codes';
@@ -52,13 +53,13 @@ async function spendCode(trx: Trx, guess: Guess, secret: string, now: Date) {
 }
 
 export async function verifyCode(
-  { db, clock, settings }: Services,
+  services: Services,
   guess: Guess,
   device: SessionDevice,
 ): Promise<SignedIn> {
-  const now = clock();
-  const signedIn = await db.transaction().execute(async (trx) => {
-    if (!(await spendCode(trx, guess, settings.AUTH_SECRET, now))) return null;
+  const now = services.clock();
+  const signedIn = await transact(services, async (trx) => {
+    if (!(await spendCode(trx, guess, services.settings.AUTH_SECRET, now))) return null;
     if (await isLockedAddress(trx, guess.email)) return null;
     const userId = await ensureUser(trx, guess.email, now);
     return {

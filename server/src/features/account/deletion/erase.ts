@@ -29,13 +29,13 @@ const takeDue = prepare(
 );
 
 async function erase(services: Services, request: Request): Promise<void> {
-  const { db, clock, changes } = services;
+  const { db, clock } = services;
   const { id, userId, closedShopId } = request;
   const shopIds = [...request.shopIds, ...(await shopsDealtWith(db, userId))];
   // This reads all of those shops' repairs, so it is done before anything is locked.
   const mentions = await findRepairsMentioning(db, shopIds, await readIdentifiers(db, userId));
 
-  const feeds = await withSettledLocks(db, {
+  await withSettledLocks(services, {
     read: (trx) => readReach(trx, request, mentions),
     rowsOf: (reach) => rowsAround(reach, { userId, shopId: closedShopId }),
     async act(trx, reach) {
@@ -43,7 +43,7 @@ async function erase(services: Services, request: Request): Promise<void> {
         .updateTable('deletionRequests')
         .where('id', '=', id)
         .where('state', '=', 'pending');
-      if (!(await pending.set({ shopIds }).returning('id').executeTakeFirst())) return [];
+      if (!(await pending.set({ shopIds }).returning('id').executeTakeFirst())) return;
       await sql`select declare_erasure(${userId})`.execute(trx);
 
       const known = await readIdentifiers(trx, userId);
@@ -57,10 +57,8 @@ async function erase(services: Services, request: Request): Promise<void> {
       const changedIds = reach.map((repair) => repair.id);
       await restartFeeds(trx, feedsOf(reach), changedIds);
       await pending.set({ state: 'done', erasedAt: clock(), shopIds: [] }).execute();
-      return feedsOf(reach);
     },
   });
-  changes.announce(feeds);
 }
 
 export function erasureSource(services: Services): JobSource<Request> {

@@ -2,12 +2,12 @@ import type { Deletion } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { withSettledLocks } from '../../../db/settled-locks';
+import { announce } from '../../../db/transact';
 import { partyOf } from '../../../http/session';
 import type { Services } from '../../../services';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
 import { teamMailJob } from '../../team/send-mail';
-import { NOTICES } from '../../updates/mail/send';
 import {
   describeConsequences,
   erasureTimes,
@@ -38,6 +38,7 @@ async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): P
     .where('id', '=', userId)
     .execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  announce(trx, [partyOf(user)]);
 }
 
 const markSideGone = (trx: Trx, partyId: string) =>
@@ -68,8 +69,8 @@ const rowsOf = ({ user, repairs }: Consequences) =>
 
 /** All that happens at once. Erasure follows by itself. */
 export async function requestDeletion(services: Services, userId: string): Promise<Deletion> {
-  const { db, clock, changes, jobs } = services;
-  const done = await withSettledLocks(db, {
+  const { clock, jobs } = services;
+  return withSettledLocks(services, {
     read: (trx) => readConsequences(trx, userId),
     rowsOf,
     async act(trx, consequences) {
@@ -78,11 +79,7 @@ export async function requestDeletion(services: Services, userId: string): Promi
       await leaveShop(services, trx, consequences);
       await leaveRepairs(services, trx, consequences, now);
       await jobs.add(trx, deletionMailJob, { kind: 'confirmation', userId });
-      return { consequences, now };
+      return describeConsequences(consequences, now);
     },
   });
-  const { users, shops } = rowsOf(done.consequences);
-  changes.announce([...users, ...shops]);
-  for (const job of [deletionMailJob, teamMailJob, NOTICES]) jobs.wake(job);
-  return describeConsequences(done.consequences, done.now);
 }

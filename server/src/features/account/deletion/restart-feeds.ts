@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
+import { announce } from '../../../db/transact';
 
 /**
  * Forgets every sequence that these feeds have stood at, so that each device drops its copies and
  * syncs afresh. A customer's first sync pages through all their repairs, so all get new sequences.
  */
-export const restartFeeds = (trx: Trx, partyIds: string[], changedIds: string[]) =>
-  sql`
+export async function restartFeeds(trx: Trx, partyIds: string[], changedIds: string[]) {
+  announce(trx, partyIds);
+  await sql`
     with forgotten as (
       delete from feed_sequences where party_id = any(${partyIds}) returning party_id, sequence
     ), heads as (
@@ -22,3 +24,4 @@ export const restartFeeds = (trx: Trx, partyIds: string[], changedIds: string[])
       from placed where (side.repair_id, side.party_id) = (placed.repair_id, placed.party_id)
     )
     insert into feed_sequences select party_id, sequence from placed`.execute(trx);
+}

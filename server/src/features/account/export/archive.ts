@@ -3,6 +3,7 @@ import { LIMITS } from '@mendlane/domain';
 import { makeZip } from 'client-zip';
 import { secondsInHour } from 'date-fns/constants';
 import { RateCounter, type Quota } from '../../../db/rate-counter';
+import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
 import { personalFiles } from './files';
 
@@ -14,15 +15,11 @@ const downloads = (userId: string): Quota => ({
 });
 
 /** Each file is read only once the one before has been taken, and no connection is held between. */
-export async function streamArchive(
-  { db, settings, clock }: Services,
-  userId: string,
-): Promise<Readable> {
-  await db
-    .transaction()
-    .execute((trx) =>
-      new RateCounter(trx, settings.AUTH_SECRET, clock()).spend([downloads(userId)]),
-    );
+export async function streamArchive(services: Services, userId: string): Promise<Readable> {
+  const { db, settings, clock } = services;
+  await transact(services, (trx) =>
+    new RateCounter(trx, settings.AUTH_SECRET, clock()).spend([downloads(userId)]),
+  );
 
   // client-zip answers a cancel by throwing into its source, and leaves that rejection unhandled.
   const chunks = makeZip(personalFiles(db, userId)).values({ preventCancel: true });

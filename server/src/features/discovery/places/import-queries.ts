@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Trx } from '../../../db/database';
+import type { PlainTrx } from '../../../db/database';
 import { keyOf } from './fold';
 import { insertRows } from './insert-rows';
 import type { Locality } from './postal-file';
@@ -8,7 +8,7 @@ import { storedKey } from './postcodes';
 const SAME_PLACE_DEGREES = 0.1;
 
 /** A code's rows can lie anywhere in a file, so they gather in Postgres rather than in memory. */
-export async function openStage(trx: Trx): Promise<void> {
+export async function openStage(trx: PlainTrx): Promise<void> {
   await sql`
     create temporary table localities (
       line int, key text collate "C", country text collate "C", code text, name text,
@@ -16,7 +16,7 @@ export async function openStage(trx: Trx): Promise<void> {
     ) on commit drop`.execute(trx);
 }
 
-export const stage = (trx: Trx, localities: Locality[]): Promise<void> =>
+export const stage = (trx: PlainTrx, localities: Locality[]): Promise<void> =>
   insertRows(
     trx,
     'localities',
@@ -37,7 +37,7 @@ export const stage = (trx: Trx, localities: Locality[]): Promise<void> =>
   );
 
 /** The first code that is shorter than its country's others, where none starts with a zero. */
-export async function firstShortCode(trx: Trx) {
+export async function firstShortCode(trx: PlainTrx) {
   const { rows } = await sql<{ line: number; code: string }>`
     with numbers as (select line, country, code from localities where code ~ '^[0-9]+$')
     select line, code from numbers
@@ -54,7 +54,7 @@ export async function firstShortCode(trx: Trx) {
  * Gives each code one of its localities: the largest known town, else the one nearest their median,
  * so that a stray row cannot move it. A rough code keeps the correction that it was bundled with.
  */
-export async function storeStaged(trx: Trx): Promise<void> {
+export async function storeStaged(trx: PlainTrx): Promise<void> {
   await sql`
     insert into postcodes (key, country, code, name, region, lat, lng, imported)
     select distinct on (key, country) key, country, code, name, region, lat, lng, true
@@ -81,7 +81,7 @@ export async function storeStaged(trx: Trx): Promise<void> {
   await sql`analyze postcodes`.execute(trx);
 }
 
-export async function countStaged(trx: Trx) {
+export async function countStaged(trx: PlainTrx) {
   await sql`analyze localities`.execute(trx);
   const { rows } = await sql<{ country: string; postcodes: number }>`
     select country, count(distinct key)::int as postcodes

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Trx } from '../../../db/database';
+import type { PlainTrx } from '../../../db/database';
 
 export const BATCH_ROWS = 20_000;
 
@@ -7,7 +7,7 @@ export type ColumnTypes<Row> = Record<keyof Row, 'text' | 'int' | 'float8' | 'bo
 
 /** Sends each column as an array, because the embedded database cannot COPY over its socket. */
 export async function insertRows<Row>(
-  trx: Trx,
+  trx: PlainTrx,
   table: string,
   types: ColumnTypes<Row>,
   rows: unknown[][],

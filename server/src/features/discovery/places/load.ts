@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import type { Db, Trx } from '../../../db/database';
+import type { Db, PlainTrx } from '../../../db/database';
 import type { PlaceTables } from '../../../db/tables/places';
 import { keyOf } from './fold';
 import { insertRows, type ColumnTypes } from './insert-rows';
@@ -15,7 +15,7 @@ const rowsOf = (file: Buffer): string[][] =>
     .split('\n')
     .map((line) => line.split('\t'));
 
-async function replaceRegions(trx: Trx, rows: string[][]) {
+async function replaceRegions(trx: PlainTrx, rows: string[][]) {
   await trx.deleteFrom('regions').execute();
   await insertRows<PlaceTables['regions']>(
     trx,
@@ -46,7 +46,7 @@ const nameRows = (towns: string[][]) =>
     .sort(([a = ''], [b = '']) => (a < b ? -1 : Number(a > b)));
 
 /** Shops refer to towns, so one that newer data drops loses only its names. */
-async function replaceTowns(trx: Trx, rows: string[][]) {
+async function replaceTowns(trx: PlainTrx, rows: string[][]) {
   const updates = Object.keys(TOWN_COLUMNS).map(
     (column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`,
   );
@@ -61,7 +61,7 @@ async function replaceTowns(trx: Trx, rows: string[][]) {
   );
 }
 
-async function replacePostcodes(trx: Trx, rows: string[][]) {
+async function replacePostcodes(trx: PlainTrx, rows: string[][]) {
   await trx.deleteFrom('postcodes').where('imported', '=', false).execute();
   await insertRows<Postcode>(
     trx,

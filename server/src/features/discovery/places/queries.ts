@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM, type Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db, Trx } from '../../../db/database';
+import type { Db, PlainTrx } from '../../../db/database';
 import { opaqueList, prepare, type Placeholders } from '../../../db/prepare';
 import type { PlaceTables } from '../../../db/tables/places';
 
@@ -107,7 +107,7 @@ export const postcodesStarting = prepare(
 );
 
 /** Makes loads and imports take turns. Readers never wait. */
-export async function lockPlaces(trx: Trx): Promise<void> {
+export async function lockPlaces(trx: PlainTrx): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('load places'))`.execute(trx);
 }
 

@@ -1,18 +1,19 @@
 import type { TypedDevice } from '@mendlane/domain';
 import { lockRows } from '../../../db/lock';
+import { transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
 import { saveDevice } from './queries';
 
-export const putDevice = ({ db, clock }: Services, ownerId: string, typed: TypedDevice) =>
-  db.transaction().execute(async (trx) => {
+export const putDevice = (services: Services, ownerId: string, typed: TypedDevice) =>
+  transact(services, async (trx) => {
     await lockRows(trx, { users: [ownerId] });
     const { role } = await readUser(trx, ownerId);
     if (role !== 'customer') {
       throw new Refusal('not_allowed', { message: 'Only a customer account can save a device.' });
     }
-    const { result, device } = await saveDevice(trx, ownerId, typed, clock());
+    const { result, device } = await saveDevice(trx, ownerId, typed, services.clock());
     if (result === 'not_theirs') throw new Refusal('not_found');
     if (result === 'no_room') throw new Refusal('device_limit');
     return { created: result === 'added', device };

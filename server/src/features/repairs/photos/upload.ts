@@ -2,6 +2,7 @@ import { LIMITS } from '@mendlane/domain';
 import { addHours } from 'date-fns/addHours';
 import type { Db } from '../../../db/database';
 import { lockRows } from '../../../db/lock';
+import { transact } from '../../../db/transact';
 import { refuseField, refuseUntil } from '../../../http/refusal';
 import type { Services } from '../../../services';
 import { redrawPhoto } from './redraw';
@@ -36,16 +37,17 @@ async function checkRoom(db: Db, uploaderId: string, now: Date): Promise<void> {
 
 /** Stores a loose photo, unless its uploader has sent that id before. */
 export async function uploadPhoto(
-  { db, clock }: Services,
+  services: Services,
   uploaderId: string,
   { id, photo }: Upload,
 ): Promise<{ created: boolean }> {
+  const { db, clock } = services;
   // Both checks run twice: here to spare the decoding, and under the lock to be sure.
   if (await isRepeat(db, uploaderId, id)) return { created: false };
   await checkRoom(db, uploaderId, clock());
   const redrawn = await redrawPhoto(photo);
 
-  return db.transaction().execute(async (trx) => {
+  return transact(services, async (trx) => {
     await lockRows(trx, { users: [uploaderId] });
     if (await isRepeat(trx, uploaderId, id)) return { created: false };
     await checkRoom(trx, uploaderId, clock());

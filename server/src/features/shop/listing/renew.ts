@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@mendlane/domain';
+import { transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
 import type { App } from '../../../http/types';
 import type { Services } from '../../../services';
@@ -17,9 +18,9 @@ const STILL_RENEWING = {
 };
 
 /** A shop that is locked is being saved, or renewed by another server, or can wait an hour. */
-const renewBatch = ({ db, clock }: Services, ageMs: number, afterId: string) =>
-  db.transaction().execute(async (trx) => {
-    const now = clock();
+const renewBatch = (services: Services, ageMs: number, afterId: string) =>
+  transact(services, async (trx) => {
+    const now = services.clock();
     const shops = await trx
       .selectFrom('shops')
       .select(SHOP_COLUMNS)

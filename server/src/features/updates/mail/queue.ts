@@ -29,20 +29,27 @@ const DROP_OFF_WARNINGS_MS = [DAY_MS, 2 * HOUR_MS];
 
 const otherSide = ({ actor }: Cause): Role => (actor.role === 'staff' ? 'customer' : 'staff');
 
+async function addAndWake(trx: Trx, notices: Parameters<typeof addNotices>[1]) {
+  await addNotices(trx, notices);
+  trx.afterCommit(({ jobs }) => {
+    jobs.wake('notices');
+  });
+}
+
 const queue = (
   { trx, repair, now }: Cause,
   notice: Pick<Notice, 'kind' | 'position'> & { sides: readonly Role[]; dueAt?: Date },
-) => addNotices(trx, { repairId: repair.id, dueAt: now, ...notice });
+) => addAndWake(trx, { repairId: repair.id, dueAt: now, ...notice });
 
-export async function noticeRequest(
+export async function queueRequestMail(
   trx: Trx,
   repairId: string,
   shop: Schedule,
   now: Date,
 ): Promise<void> {
   const request = { repairId, position: 1 };
-  await addNotices(trx, { ...request, kind: 'event', sides: ['staff'], dueAt: now });
-  await addNotices(trx, {
+  await addAndWake(trx, { ...request, kind: 'event', sides: ['staff'], dueAt: now });
+  await addAndWake(trx, {
     ...request,
     kind: 'unanswered',
     sides: ROLES,
@@ -50,7 +57,7 @@ export async function noticeRequest(
   });
 }
 
-export async function noticeEvent(
+export async function queueEventMail(
   cause: Cause,
   { position, to, confirmedSlot }: { position: number; to: Status; confirmedSlot?: Date | null },
 ): Promise<void> {
@@ -75,7 +82,7 @@ export async function noticeEvent(
 }
 
 /** Only the first of a run of unread messages counts. A day's silence begins a new run. */
-export async function noticeMessage(
+export async function queueMessageMail(
   cause: Cause,
   kind: MessageKind,
   position: number,
@@ -95,6 +102,6 @@ export async function noticeMessage(
   });
 }
 
-export async function noticeAddendum(cause: Cause, position: number): Promise<void> {
+export async function queueAddendumMail(cause: Cause, position: number): Promise<void> {
   await queue(cause, { kind: 'addendum', position, sides: [otherSide(cause)] });
 }
