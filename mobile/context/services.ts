@@ -94,8 +94,9 @@ export function createServices() {
       .clear()
       .catch(() => undefined);
 
-  function onRefusal({ code, repair }: ApiError): void {
-    if (code === 'signed_out') departure.onSessionRefused();
+  function onRefusal({ status, code, repair }: ApiError): void {
+    // A 401 from something in between reads as `unavailable`, and says nothing of the session.
+    if (status === 401 && code !== 'unavailable') departure.onSessionRefused();
     if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }

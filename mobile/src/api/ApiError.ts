@@ -5,6 +5,7 @@ type Kind = 'refused' | 'offline' | 'insecure' | 'timeout';
 interface Details {
   kind: Kind;
   message: string;
+  status?: number;
   code?: RefusalCode;
   fields?: Record<string, string>;
   repair?: Repair;
@@ -16,6 +17,7 @@ interface Details {
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly kind: Kind;
+  readonly status?: number;
   readonly code?: RefusalCode;
   /** A sentence for each faulty field, by its dotted path. */
   readonly fields: Record<string, string>;
@@ -28,6 +30,7 @@ export class ApiError extends Error {
   constructor(details: Details) {
     super(details.message);
     this.kind = details.kind;
+    this.status = details.status;
     this.code = details.code;
     this.fields = details.fields ?? {};
     this.repair = details.repair;

@@ -1,6 +1,7 @@
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import retryFailures, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
+import { tolerant } from '@/lib/tolerant';
 import { apiOrigin } from '@/platform/apiOrigin';
 import { hasNetwork } from '@/platform/network';
 import { isRefusal, type ApiError } from './ApiError';
@@ -88,8 +89,11 @@ async function fetchBody(call: Call): Promise<unknown> {
   return response.data;
 }
 
-export async function request<Answer>(schema: z.ZodType<Answer>, call: Call): Promise<Answer> {
-  const answer = schema.safeParse(await fetchBody(call));
+export async function request<Answer>(
+  schema: z.ZodType<Answer, Answer>,
+  call: Call,
+): Promise<Answer> {
+  const answer = tolerant(schema).safeParse(await fetchBody(call));
   if (!answer.success) throw Object.assign(refusal('server_error'), { cause: answer.error });
   return answer.data;
 }

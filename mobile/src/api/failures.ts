@@ -1,5 +1,6 @@
-import { errorBodySchema, REFUSALS, type RefusalCode } from '@mendlane/domain';
+import { errorBodySchema, REFUSALS, type ErrorBody, type RefusalCode } from '@mendlane/domain';
 import { AxiosError, type AxiosResponse } from 'axios';
+import { tolerant } from '@/lib/tolerant';
 import { hasNetwork } from '@/platform/network';
 import { ApiError } from './ApiError';
 
@@ -10,7 +11,7 @@ const UNANSWERED = {
 };
 
 export const refusal = (code: RefusalCode): ApiError =>
-  new ApiError({ kind: 'refused', code, message: REFUSALS[code][1] });
+  new ApiError({ kind: 'refused', status: REFUSALS[code][0], code, message: REFUSALS[code][1] });
 
 /** A call for a file gets bytes back even when it is refused. */
 function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
@@ -22,14 +23,15 @@ function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
   }
 }
 
-export function readRefusal(response: AxiosResponse<unknown>): ApiError {
-  const body = errorBodySchema.safeParse(jsonOf(response));
-  // Any other body comes from something in between, such as a load balancer.
-  if (!body.success) return refusal('unavailable');
+/** Stands for the body of something in between, such as a load balancer. */
+const NOT_OURS: ErrorBody = { error: { code: 'unavailable', message: REFUSALS.unavailable[1] } };
 
-  const { error, repair, places } = body.data;
-  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
-  return new ApiError({ kind: 'refused', ...error, repair, places, retryAfterSeconds });
+export function readRefusal(response: AxiosResponse<unknown>): ApiError {
+  const body = tolerant(errorBodySchema).safeParse(jsonOf(response)).data;
+  const { error, repair, places } = body ?? NOT_OURS;
+  const { status, headers } = response;
+  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+  return new ApiError({ ...error, kind: 'refused', status, repair, places, retryAfterSeconds });
 }
 
 /** Apps are not told why a connection failed, so on a live network it counts as insecure. */

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import i18next from 'i18next';
+import i18next, { exists, t, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';
 
@@ -10,10 +10,22 @@ declare module 'i18next' {
   }
 }
 
+/**
+ * Keys are typed, so one is missing only where it holds a list's value from a later server.
+ * That reads as the list's `unknown` entry, or else as "Other".
+ */
+function neutralWords(key: string, defaultValue?: string, options?: object): unknown {
+  const path = key.split('.');
+  const gap = path.findIndex((_, end) => !exists(path.slice(0, end + 1).join('.')));
+  path[gap] = 'unknown';
+  return defaultValue ?? t([path.join('.') as ParseKeys, 'common.unknown'], { ...options });
+}
+
 // eslint-disable-next-line import/no-named-as-default-member -- a named `use` reads as React's hook
 void i18next.use(initReactI18next).init({
   lng: 'en',
   initAsync: false,
+  parseMissingKeyHandler: neutralWords,
   resources: { en: { translation: en } },
   // React never treats a string as markup.
   interpolation: { escapeValue: false },

@@ -1,6 +1,7 @@
 import { signedInSchema, type SignedIn, type User } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { tolerant } from '@/lib/tolerant';
 import { scopeOf, type AccountData } from './accountData';
 import { readStored } from './readStored';
 
@@ -56,7 +57,8 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe, for
 
   async function restore(): Promise<void> {
     // A keychain that cannot be read, as after a change of screen lock, means signing in again.
-    const saved = readStored(await vault.getItem(KEY).catch(() => null), signedInSchema);
+    const text = await vault.getItem(KEY).catch(() => null);
+    const saved = readStored(text, tolerant(signedInSchema));
     if (saved) enter(saved);
     else store.setState({ ready: true });
   }

@@ -21,6 +21,7 @@ const ERRORS = {
   500: refusal('server_error'),
   429: new ApiError({
     kind: 'refused',
+    status: 429,
     code: 'rate_limited',
     message: 'Wait.',
     retryAfterSeconds: RETRY_AFTER_SECONDS,

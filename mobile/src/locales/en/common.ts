@@ -13,6 +13,7 @@ export const common = {
   loading: 'Loading',
   optional: 'Optional',
   choose: 'Choose',
+  unknown: 'Other',
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches that.',

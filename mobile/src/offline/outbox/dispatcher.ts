@@ -1,4 +1,3 @@
-import { REFUSALS } from '@mendlane/domain';
 import { ApiError } from '@/api/ApiError';
 import { reportFailure } from '@/api/reportFailure';
 import { backoffMs } from '../backoff';
@@ -21,13 +20,12 @@ interface Parts {
   onFailure: (items: OutboxItem[], error: unknown) => void;
 }
 
-const PASSING_STATUSES = [401, 429];
+const PASSING_STATUSES = [401, 408, 429];
 
 /** The server's reason, if trying again would only get the same answer. */
 function finalRefusal(error: unknown): OutboxItem['refusal'] {
-  if (!(error instanceof ApiError) || !error.code) return null;
-  const { code, message, fields } = error;
-  const [status] = REFUSALS[code];
+  if (!(error instanceof ApiError) || !error.status || !error.code) return null;
+  const { status, code, message, fields } = error;
   return status >= 500 || PASSING_STATUSES.includes(status) ? null : { code, message, fields };
 }
 
