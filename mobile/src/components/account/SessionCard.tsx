@@ -8,8 +8,13 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatAge, formatDay } from '@/lib/relativeTime';
+import { withNeutral } from '@/lib/tolerant';
+import type { IconName } from '@/theme/icons';
 
-const ICONS = { app: 'phone-portrait-outline', browser: 'globe-outline' } as const;
+const ICONS = withNeutral<Session['kind'], IconName>(
+  { app: 'phone-portrait-outline', browser: 'globe-outline' },
+  'cube-outline',
+);
 
 interface Props {
   session: Session;

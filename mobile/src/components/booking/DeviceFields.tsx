@@ -6,10 +6,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { suggestBrands } from '@/lib/booking/brands';
-import { newId } from '@/platform/ids';
 import { KindTiles } from './KindTiles';
-
-export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
 
 export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop?: Shop }) {
   const { t } = useTranslation();
@@ -20,7 +17,7 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
     setValue('brand', brand, { shouldDirty: true, shouldValidate: true });
     setFocus('model');
   };
-  const takesAll = !shop || shop.deviceKinds.length === DEVICE_KINDS.length;
+  const takesAll = !shop || DEVICE_KINDS.every((each) => shop.deviceKinds.includes(each));
   return (
     <>
       <FieldFrame

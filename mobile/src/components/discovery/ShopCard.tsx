@@ -7,7 +7,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatDistance } from '@/lib/discovery/distance';
-import { describeNextSlot, describeOpening } from '@/lib/discovery/shopFacts';
+import { describeNextSlot, describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
 
 interface Props {
@@ -42,10 +42,12 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
           <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
             <View
               role="img"
-              aria-label={shop.deviceKinds.map((kind) => t(`kinds.many.${kind}`)).join(', ')}
+              aria-label={shownKinds(shop.deviceKinds)
+                .map((kind) => t(`kinds.many.${kind}`))
+                .join(', ')}
               className="flex-row gap-[5px]"
             >
-              {shop.deviceKinds.map((kind) => (
+              {shownKinds(shop.deviceKinds).map((kind) => (
                 <Icon key={kind} name={KIND_ICONS[kind]} size={15} color="muted" />
               ))}
             </View>

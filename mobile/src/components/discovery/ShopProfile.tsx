@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
-import { describeOpening } from '@/lib/discovery/shopFacts';
+import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
 import { RepairedKinds } from './RepairedKinds';
@@ -26,7 +26,7 @@ export function ShopProfile({ shop, origin }: Props) {
       <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
       <Section title={t('shop.repairs')}>
-        <RepairedKinds kinds={shop.deviceKinds} />
+        <RepairedKinds kinds={shownKinds(shop.deviceKinds)} />
       </Section>
       <Section title={t('shop.hours')}>
         <WeekHours shop={shop} now={now} />

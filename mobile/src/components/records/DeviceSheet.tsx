@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { typedDeviceSchema, type Device } from '@mendlane/domain';
+import { type Device } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
+import { DeviceFields } from '@/components/booking/DeviceFields';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSaveDevice } from '@/hooks/records/useDevices';
 import { useHasEdits } from '@/hooks/useHasEdits';
+import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 
@@ -14,7 +15,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
   const { t } = useTranslation();
   const save = useSaveDevice();
   const form = useForm({
-    resolver: zodResolver(typedDeviceSchema),
+    resolver: zodResolver(deviceFormSchema),
     defaultValues: device ?? blankDevice(),
   });
   const edited = useHasEdits(form.control);

@@ -37,7 +37,6 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       toastSuccess(t('estimate.sent'));
     }, haptics.failure);
 
-  if (estimateDecision === 'approved') return <EstimateStatus repair={repair} />;
   if (estimateDecision === 'declined') {
     return (
       <EstimateStatus repair={repair}>
@@ -53,6 +52,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       </EstimateStatus>
     );
   }
+  if (estimateDecision) return <EstimateStatus repair={repair} />;
   return (
     <Notice
       role="status"

@@ -1,8 +1,13 @@
-import type { Repair } from '@mendlane/domain';
+import type { RecordLink, Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
+import { withNeutral } from '@/lib/tolerant';
+import type { IconName } from '@/theme/icons';
 
-export const LINK_ICONS = { again: 'link-outline', warranty: 'shield-checkmark-outline' } as const;
+export const LINK_ICONS = withNeutral<RecordLink['reason'], IconName>(
+  { again: 'link-outline', warranty: 'shield-checkmark-outline' },
+  'link-outline',
+);
 
 export function FollowsLine({ link }: { link: NonNullable<Repair['follows']> }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
+import { shownKinds } from '@/lib/discovery/shopFacts';
 import { comingClosures } from '@/lib/shop/hoursEditing';
 import { zoneName } from '@/lib/shop/placement';
 import type { ShopSection } from '@/lib/shop/shopForm';
@@ -49,7 +50,12 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
           tone="rose"
         />
         <MenuRow
-          {...row('kinds', shop.deviceKinds.map((kind) => t(`kinds.many.${kind}`)).join(', '))}
+          {...row(
+            'kinds',
+            shownKinds(shop.deviceKinds)
+              .map((kind) => t(`kinds.many.${kind}`))
+              .join(', '),
+          )}
           icon="hardware-chip-outline"
           tone="violet"
         />

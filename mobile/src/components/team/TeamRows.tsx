@@ -9,6 +9,14 @@ import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { formatDay } from '@/lib/relativeTime';
+import { withNeutral } from '@/lib/tolerant';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
+
+const ROLE_LOOKS = withNeutral<Member['role'], { tone: Tone; icon: IconName }>(
+  { owner: { tone: 'blue', icon: 'key' }, tech: { tone: 'emerald', icon: 'construct' } },
+  { tone: 'grey', icon: 'person' },
+);
 
 interface RowProps {
   picture: ReactNode;
@@ -60,13 +68,7 @@ export function MemberRow({
       picture={<Monogram name={name} />}
       name={own ? t('team.you', { name }) : name}
       email={email}
-      pill={
-        role === 'owner' ? (
-          <Pill tone="blue" icon="key" label={t('team.role.owner')} />
-        ) : (
-          <Pill tone="emerald" icon="construct" label={t('team.role.tech')} />
-        )
-      }
+      pill={<Pill {...ROLE_LOOKS[role]} label={t(`team.role.${role}`)} />}
       when={t('team.joined', { day: formatDay(new Date(joinedAt), now) })}
       onPress={onPress}
     />

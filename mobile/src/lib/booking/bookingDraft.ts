@@ -6,10 +6,11 @@ import {
   type Repair,
 } from '@mendlane/domain';
 import * as z from 'zod';
+import { tolerant } from '@/lib/tolerant';
 
 const formSchema = z.object({
   id: z.string().optional(),
-  device: deviceSchema.partial().optional(),
+  device: tolerant(deviceSchema.partial()).optional(),
   issue: z.string().optional(),
   photoPaths: z.array(z.string()).optional(),
   preferredSlot: z.string().nullish(),

@@ -1,8 +1,10 @@
 import {
+  DEVICE_KINDS,
   listSlots,
   MINUTE_MS,
   openState,
   type Closure,
+  type DeviceKind,
   type Schedule,
   type Span,
 } from '@mendlane/domain';
@@ -39,6 +41,12 @@ export function describeNextSlot(shop: Schedule, now: Date): string {
       : formatDay(slot, now, shop.timezone),
   });
 }
+
+/** The first kind that this app does not know stands for them all, as they would look alike. */
+export const shownKinds = (kinds: DeviceKind[]): DeviceKind[] => [
+  ...kinds.filter((kind) => DEVICE_KINDS.includes(kind)),
+  ...kinds.filter((kind) => !DEVICE_KINDS.includes(kind)).slice(0, 1),
+];
 
 function formatSpan([open, close]: Span): string {
   const [from, until] = [formatClock(open), formatClock(close)];

@@ -10,7 +10,7 @@ export const formatClosing = (record: Repair, style: 'date' | 'dayMonth' | 'mont
 
 /** Who ended a repair that was not carried out, and why. */
 export function earlyEnding({ status, events, declineReason }: Repair, side: Role) {
-  const last = events.at(-1);
+  const last = events.findLast(({ kind }) => kind === 'move');
   if (status === 'declined') return { title: t('record.declined'), reason: declineReason };
   if (status !== 'cancelled' || !last) return null;
   const by = side === 'customer' && last.byRole === side ? 'you' : last.byRole;

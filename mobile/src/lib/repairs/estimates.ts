@@ -1,4 +1,7 @@
 import type { Repair } from '@mendlane/domain';
+import { withNeutral } from '@/lib/tolerant';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/palette';
 
 /** The amount that the customer has yet to approve or decline. */
 export const unansweredEstimate = ({ estimateMinor, estimateDecision }: Repair): number | null =>
@@ -16,8 +19,13 @@ export const estimateEvent = ({ events }: Repair) =>
     ({ kind, estimateMinor }) => (kind === 'move' || kind === 'estimate') && estimateMinor !== null,
   );
 
-export const ESTIMATE_LOOKS = {
-  unanswered: { tone: 'grey', icon: 'hourglass-outline' },
-  approved: { tone: 'emerald', icon: 'checkmark-circle' },
-  declined: { tone: 'rose', icon: 'close-circle' },
-} as const;
+type EstimateState = NonNullable<Repair['estimateDecision']> | 'unanswered';
+
+export const ESTIMATE_LOOKS = withNeutral<EstimateState, { tone: Tone; icon: IconName }>(
+  {
+    unanswered: { tone: 'grey', icon: 'hourglass-outline' },
+    approved: { tone: 'emerald', icon: 'checkmark-circle' },
+    declined: { tone: 'rose', icon: 'close-circle' },
+  },
+  { tone: 'grey', icon: 'pricetag-outline' },
+);

@@ -4,16 +4,21 @@ import { formatDate, formatInstant } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { formatMoment } from '@/lib/relativeTime';
 import { formatSlot } from '@/lib/shopTime';
+import { withNeutral } from '@/lib/tolerant';
+import type { Tone } from '@/theme/palette';
 import { ESTIMATE_LOOKS } from './estimates';
 import { STATUS_LOOKS } from './repairStages';
 
-const KIND_TONES = {
-  reschedule: 'blue',
-  estimate: 'amber',
-  ready_by: 'blue',
-  estimate_approved: ESTIMATE_LOOKS.approved.tone,
-  estimate_declined: ESTIMATE_LOOKS.declined.tone,
-} as const;
+const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>(
+  {
+    reschedule: 'blue',
+    estimate: 'amber',
+    ready_by: 'blue',
+    estimate_approved: ESTIMATE_LOOKS.approved.tone,
+    estimate_declined: ESTIMATE_LOOKS.declined.tone,
+  },
+  'grey',
+);
 
 const describeDate = (readyBy: string | null): string =>
   readyBy

@@ -1,27 +1,31 @@
 import { deviceName, type Role, type Status, type StatusEvent } from '@mendlane/domain';
 import { t } from 'i18next';
 import { describeEvent } from '@/lib/repairs/timeline';
+import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import type { Update } from './updates';
 
-const ICONS: Record<Status | Exclude<StatusEvent['kind'], 'move'>, IconName> = {
-  submitted: 'file-tray-outline',
-  accepted: 'calendar-outline',
-  checked_in: 'storefront-outline',
-  diagnosing: 'search-outline',
-  info_needed: 'help-circle-outline',
-  repairing: 'construct-outline',
-  ready: 'bag-check-outline',
-  collected: 'checkmark-done-outline',
-  cancelled: 'close-circle-outline',
-  declined: 'close-circle-outline',
-  reschedule: 'calendar-outline',
-  ready_by: 'time-outline',
-  estimate: 'pricetag-outline',
-  estimate_approved: 'thumbs-up-outline',
-  estimate_declined: 'thumbs-down-outline',
-};
+const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconName>(
+  {
+    submitted: 'file-tray-outline',
+    accepted: 'calendar-outline',
+    checked_in: 'storefront-outline',
+    diagnosing: 'search-outline',
+    info_needed: 'help-circle-outline',
+    repairing: 'construct-outline',
+    ready: 'bag-check-outline',
+    collected: 'checkmark-done-outline',
+    cancelled: 'close-circle-outline',
+    declined: 'close-circle-outline',
+    reschedule: 'calendar-outline',
+    ready_by: 'time-outline',
+    estimate: 'pricetag-outline',
+    estimate_approved: 'thumbs-up-outline',
+    estimate_declined: 'thumbs-down-outline',
+  },
+  'information-circle-outline',
+);
 
 interface Description {
   icon: IconName;

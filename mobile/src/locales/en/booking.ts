@@ -53,6 +53,7 @@ export const booking = {
 export const follows = {
   again: 'Booked again from {{reference}}',
   warranty: 'Warranty claim on {{reference}}',
+  unknown: 'Follows {{reference}}',
   drop: 'Remove the link to this record',
   open: 'Open the earlier record',
   elsewhere: 'That record is another shop’s',

@@ -40,6 +40,10 @@ export const deletion = {
       title: '{{name}} closes',
       text: 'Nobody else is on the team, so customers can no longer find or book it.',
     },
+    unknown: {
+      title: 'You leave {{name}}',
+      text: 'To see what happens to the shop, update Mendlane first.',
+    },
     requests_one: '{{count}} booking is called off',
     requests_other: '{{count}} bookings are called off',
     requestsHelp: 'We’ll tell each customer.',

@@ -16,6 +16,7 @@ const games = { label: 'Won’t read games', sentence: 'It won’t read discs or
 const buttons = { label: 'Buttons', sentence: 'A button is stuck or doesn’t respond.' };
 
 const portable = [screen, battery, charging, power, keyboard, liquid, heat, slow];
+const general = [power, charging, liquid, sound, buttons];
 
 export const faults = {
   smartphone: [screen, battery, charging, power, liquid, camera, sound],
@@ -25,5 +26,6 @@ export const faults = {
   desktop: [power, picture, slow, heat, sound],
   smartwatch: [screen, battery, charging, liquid, buttons],
   console: [picture, power, heat, controller, games],
-  other: [power, charging, liquid, sound, buttons],
-} satisfies Record<DeviceKind, unknown>;
+  other: general,
+  unknown: general,
+} satisfies Record<DeviceKind | 'unknown', unknown>;

@@ -148,6 +148,7 @@ export const moves = {
     title: 'Start without approval?',
     declined: '{{name}} declined the {{amount}} estimate.',
     unanswered: '{{name}} hasn’t answered the {{amount}} estimate.',
+    unknown: 'The {{amount}} estimate isn’t marked as approved.',
     revised: '{{name}} hasn’t seen this new estimate.',
     confirm: 'Start anyway',
   },

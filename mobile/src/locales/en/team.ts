@@ -8,7 +8,7 @@ export const team = {
   },
   members: 'Members',
   invites: 'Invites',
-  role: { owner: 'Owner', tech: 'Technician' },
+  role: { owner: 'Owner', tech: 'Technician', unknown: 'Team member' },
   you: '{{name}} (you)',
   joined: 'Joined {{day}}',
   manage: 'Manage {{name}}',
@@ -97,6 +97,7 @@ export const join = {
       title: 'This account holds your own repairs',
       text: 'So it stays a customer’s account. Ask the owner to invite another address of yours.',
     },
+    unknown: { title: 'This invite can’t be accepted now', text: 'Ask the shop’s owner about it.' },
   },
   decline: {
     action: 'Decline',

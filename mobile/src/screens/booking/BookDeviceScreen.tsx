@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { typedDeviceSchema, type Shop } from '@mendlane/domain';
+import { type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
-import { blankDevice, DeviceFields } from '@/components/booking/DeviceFields';
+import { DeviceFields } from '@/components/booking/DeviceFields';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SavedDevices } from '@/components/booking/SavedDevices';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,7 @@ import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useDevices } from '@/hooks/records/useDevices';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { linkOf } from '@/lib/booking/bookingDraft';
+import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 function DeviceStep({ shop }: { shop: Shop }) {
@@ -23,7 +24,7 @@ function DeviceStep({ shop }: { shop: Shop }) {
   const saved = useDevices().data ?? [];
   const draftFits = !draft.device?.kind || shop.deviceKinds.includes(draft.device.kind);
   const form = useForm({
-    resolver: zodResolver(typedDeviceSchema),
+    resolver: zodResolver(deviceFormSchema),
     defaultValues: { ...blankDevice(), ...(draftFits && draft.device) },
   });
   useFormChanges(form.subscribe, (device) => update({ device }));

@@ -17,9 +17,12 @@ import { useDevices } from '@/hooks/records/useDevices';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useOutboxActions, useQueueBooking } from '@/hooks/useOutbox';
 import { linkOf } from '@/lib/booking/bookingDraft';
+import { deviceFormSchema } from '@/lib/records/deviceForm';
 import { formatSlot } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 import { KIND_ICONS } from '@/theme/icons';
+
+const reviewSchema = bookingSchema.extend({ device: deviceFormSchema });
 
 function ReviewStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
   const outbox = useOutboxActions();
   const [, setFreshBooking] = useFreshBooking();
   const device = useDevices().data?.find(({ id }) => id === draft.device?.id) ?? draft.device;
-  const booking = bookingSchema.safeParse({
+  const booking = reviewSchema.safeParse({
     ...draft,
     device,
     shopId: shop.id,

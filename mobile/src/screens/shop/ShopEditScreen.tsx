@@ -21,14 +21,19 @@ import { useChangeShop, useOwnShop } from '@/hooks/useShops';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
 import { toastSuccess } from '@/lib/toast';
+import { tolerant } from '@/lib/tolerant';
 import type { ScreenProps } from '@/navigation/routes';
+
+const editSchema = shopFieldsSchema.extend({
+  deviceKinds: tolerant(shopFieldsSchema.shape.deviceKinds),
+});
 
 function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const change = useChangeShop();
   const form = useForm({
-    resolver: zodResolver(shopFieldsSchema),
+    resolver: zodResolver(editSchema),
     defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
   });
   const { isDirty } = useFormState({ control: form.control });
