@@ -1,6 +1,5 @@
-import type { Shop } from '@mendlane/domain';
+import { searchShops, type Shop, type ShopSearch } from '@mendlane/domain';
 import type { Cache } from './cache';
-import { searchSaved, type ShopSearch } from './searchSaved';
 
 const MOST_SHOPS_KEPT = 1000;
 
@@ -20,7 +19,7 @@ export function savedShops(cache: Cache) {
     async search(search: ShopSearch, now: Date): Promise<{ shops: Shop[]; seenAt: Date } | null> {
       const rows = await cache.rows<{ id: string; seen_at: number; body: string }>(APPROVED);
       if (rows.length === 0) return null;
-      const shops = searchSaved(
+      const shops = searchShops(
         rows.map(({ body }) => JSON.parse(body) as Shop),
         search,
         now,

@@ -1,7 +1,7 @@
 import '@/lib/i18n';
+import { searchShops, type ShopSearch } from '@mendlane/domain';
 import { meansShop } from '@/lib/discovery/bestMatch';
 import { groupShops } from '@/lib/discovery/shopGroups';
-import { searchSaved, type ShopSearch } from '@/offline/searchSaved';
 import { aShop } from '../support/fixtures';
 
 const origin = { lat: 40.7415, lng: -73.9903 };
@@ -23,7 +23,7 @@ test.each<[ShopSearch, string]>([
   [{ sort: 'soonest' }, 'Early Near Quick'],
   [{ sort: 'quickest' }, 'Quick Early Near'],
 ])('saved shops searched with %j are %s', (search, names) => {
-  const found = searchSaved([far, quick, early, near], { ...origin, ...search }, MONDAY_8_AM);
+  const found = searchShops([far, quick, early, near], { ...origin, ...search }, MONDAY_8_AM);
   expect(found.map(({ name }) => name).join(' ')).toBe(names);
 });
 

@@ -1,12 +1,10 @@
 import {
   DAY_MS,
   haversineKm,
-  listSlots,
   MINUTE_MS,
-  reachKm,
+  searchShops,
   SHOP_SORTS,
   typedHoursSchema,
-  typicalTurnaroundDays,
   type Shop,
 } from '@mendlane/domain';
 import fc from 'fast-check';
@@ -73,27 +71,16 @@ test.each(SHOP_SORTS)(
         async (origin, filters, quarters) => {
           const now = server.clock.set(new Date(savedAt + quarters * 15 * MINUTE_MS));
           const query = { ...origin, ...filters, sort, limit: 17 };
-          const within = (withinKm?: number) =>
-            shops.filter((shop) => passes(shop, { ...query, withinKm }, now));
-          const rankOf = {
-            nearest: () => 0,
-            soonest: (shop: Shop) => listSlots(shop, now)[0]?.getTime(),
-            quickest: typicalTurnaroundDays,
-          }[sort];
+          const expected = searchShops(shops, query, now).filter(({ approved }) => approved);
 
           const listed = await allPages(query);
-          expect(ids(listed)).toEqual(ids(within(reachKm(query))));
-          const places = listed.map((shop) => ({
-            rank: rankOf(shop) ?? Number.MAX_VALUE,
-            km: haversineKm(origin, shop),
-          }));
-          expect(places).toEqual(
-            places
-              .toSorted((a, b) => a.rank - b.rank || a.km - b.km)
-              .map(({ rank, km }) => ({ rank, km: expect.closeTo(km, 3) })),
+          expect(ids(listed)).toEqual(ids(expected));
+          // By distance and not by id, since two that tie may come in either order.
+          expect(listed.map((shop) => haversineKm(origin, shop))).toEqual(
+            expected.map((shop) => expect.closeTo(haversineKm(origin, shop), 6)),
           );
-          const { nearby } = (await ask('/shops', query)).body;
-          expect(nearby).toBe(Math.min(100, within(filters.withinKm ?? 50).length));
+          const nearby = shops.filter((shop) => passes(shop, { withinKm: 50, ...query }, now));
+          expect((await ask('/shops', query)).body.nearby).toBe(Math.min(100, nearby.length));
         },
       ),
       { seed: 3, numRuns: 40 },

@@ -1,7 +1,6 @@
 import {
-  haversineKm,
-  opensAtWeekends,
-  openState,
+  shopFactsAt,
+  shopMatcher,
   typedHoursSchema,
   WEEKDAYS,
   type Point,
@@ -100,11 +99,7 @@ export const sampleShops = (point: fc.Arbitrary<Point>, count: number) =>
 
 /** The domain's answer, which the server's must equal. */
 export const passes = (shop: Shop, filters: ShopFilters, now: Date) =>
-  shop.approved &&
-  (!filters.kind || shop.deviceKinds.includes(filters.kind)) &&
-  (!filters.openWeekends || opensAtWeekends(shop.hours)) &&
-  (!filters.withinKm || haversineKm(filters as Point, shop) <= filters.withinKm) &&
-  (!filters.openNow || openState(shop, now).open);
+  shop.approved && shopMatcher(filters, shopFactsAt(now))(shop);
 
 /** A server, a customer who searches it, and a quick way to replace its shops. */
 export function useDiscovery() {

@@ -22,6 +22,7 @@ interface After {
 type AfterName = Search & After & { name: string };
 type AfterRank = Search & After & { rank: number; distance: number };
 
+/** The domain's `shopMatcher`, in SQL. */
 function conditions({ kind, openNow, openWeekends, bounded }: Shape, search: Placeholders<Search>) {
   const { lat, lng, chord, minute } = search;
   const all = [sql`approved`];
@@ -49,7 +50,7 @@ const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
 
 interface Listed {
   /** What the list is ordered by, from which the next page goes on. */
-  place: unknown;
+  sortKey: unknown;
   json: string;
   nearby: number | null;
 }
@@ -76,7 +77,7 @@ function prepareByShape<Params extends Search>(
 
 export const shopsByName = prepareByShape<AfterName>(
   ({ matches, columns }, { name, id, count }) => sql`
-    select json_build_array(lower(name), id) as place, ${columns} from shops
+    select json_build_array(lower(name), id) as sort_key, ${columns} from shops
     where ${matches} and (lower(name), id) > (${name}, ${id})
     order by lower(name), id limit ${count}`,
 );
@@ -85,7 +86,7 @@ export const shopsByName = prepareByShape<AfterName>(
 // A limit that it could see would make Postgres plan each call anew, which takes longer than the call.
 const nearest = prepareByShape<AfterRank>(
   ({ matches, columns }, after) => sql`
-    select json_build_array(0, distance, id) as place, ${columns}
+    select json_build_array(0, distance, id) as sort_key, ${columns}
     from (
       select *, ${chordFrom(after)} as distance from shops
       where ${matches} and (${chordFrom(after)}, id) > (${after.distance}, ${after.id})
@@ -99,7 +100,7 @@ const UNKNOWN_RANK = sql.lit(2 ** 31 - 1);
 const rankedBy = (rankOf: (search: Placeholders<Search>) => RawBuilder<unknown>) =>
   prepareByShape<AfterRank>(
     ({ matches, columns }, after) => sql`
-      select json_build_array(rank, distance, id) as place, ${columns}
+      select json_build_array(rank, distance, id) as sort_key, ${columns}
       from (
         select * from (
           select coalesce(${rankOf(after)}, ${UNKNOWN_RANK}) as rank, ${chordFrom(after)} as distance, id

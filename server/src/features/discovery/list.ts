@@ -16,7 +16,7 @@ import { objectJson } from './json-text';
 import { SHOPS_BY, shopsByName } from './list-queries';
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
-const cursorAt = <Place extends z.ZodType>(place: Place) => z.tuple([z.int32().positive(), place]);
+const cursorAt = <Key extends z.ZodType>(sortKey: Key) => z.tuple([z.int32().positive(), sortKey]);
 const anyCursor = cursorAt(z.unknown());
 const rankCursor = cursorAt(z.tuple([z.int32(), z.number(), idField]));
 const nameCursor = cursorAt(z.tuple([z.string().refine((name) => !name.includes('\0')), idField]));
@@ -50,6 +50,6 @@ export async function listShops(db: Db, query: ShopQuery, now: Date): Promise<st
   const counted = !query.cursor && query.lat !== undefined;
   const rows = await readRows(db, query, minute, counted);
   const nearby = counted ? (rows[0]?.nearby ?? 0) : undefined;
-  const { items, next } = toPage(rows, query.limit, ({ place }) => [minute, place]);
+  const { items, next } = toPage(rows, query.limit, ({ sortKey }) => [minute, sortKey]);
   return objectJson('items', items, { next, nearby });
 }

@@ -1,13 +1,10 @@
 import {
   DEVICE_KINDS,
-  EARTH_RADIUS_KM,
   fromWorld,
-  haversineKm,
-  toRadians,
+  shopMatcher,
   type Pin,
   type PinQuery,
-  type Point,
-  type ShopFilters,
+  type ShopFacts,
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
@@ -17,7 +14,6 @@ import { minuteOf } from '../shop/listing/timetable';
 import { clusterShops, type Cluster } from './cluster';
 import type { Directory } from './directory';
 import { isOpenAt, type Entry } from './entry';
-import { originOf } from './origin';
 import { viewOf } from './view';
 
 const approvedShops = prepare((db, { ids }: Placeholders<{ ids: string[] }>) =>
@@ -28,20 +24,11 @@ const approvedShops = prepare((db, { ids }: Placeholders<{ ids: string[] }>) =>
     .where('approved', '=', true),
 );
 
-// Latitude alone rules out most of the world, at a fraction of the cost.
-const isWithin = (km: number, from: Point, to: Point): boolean =>
-  toRadians(Math.abs(to.lat - from.lat)) * EARTH_RADIUS_KM <= km && haversineKm(from, to) <= km;
-
-function matcherOf(filters: ShopFilters, minute: number) {
-  const { kind, openNow, openWeekends, withinKm } = filters;
-  const kindBit = kind && 1 << DEVICE_KINDS.indexOf(kind);
-  const origin = originOf(filters);
-  return (entry: Entry) =>
-    (!kindBit || (entry.kindBits & kindBit) !== 0) &&
-    (!openWeekends || entry.openWeekends) &&
-    (!openNow || isOpenAt(entry, minute)) &&
-    (!origin || !withinKm || isWithin(withinKm, origin, entry));
-}
+const listedFactsAt = (minute: number): ShopFacts<Entry> => ({
+  repairs: (entry, kind) => (entry.kindBits & (1 << DEVICE_KINDS.indexOf(kind))) !== 0,
+  opensAtWeekends: (entry) => entry.openWeekends,
+  isOpen: (entry) => isOpenAt(entry, minute),
+});
 
 function toPin(cluster: Cluster): Pin {
   const { west, south, east, north, count } = cluster;
@@ -56,7 +43,7 @@ export async function findPins(
   query: PinQuery,
   now: Date,
 ): Promise<Pin[]> {
-  const matches = matcherOf(query, minuteOf(now));
+  const matches = shopMatcher(query, listedFactsAt(minuteOf(now)));
   const clusters = clusterShops(await directory.read(), viewOf(query), matches);
   const ids = clusters.filter(({ count }) => count === 1).map(({ shopId }) => shopId);
   const shops = ids.length > 0 ? await approvedShops(db, { ids }) : [];

@@ -1,9 +1,8 @@
-import type { Point, SuggestionQuery } from '@mendlane/domain';
+import { originOf, type Point, type SuggestionQuery } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { objectJson } from './json-text';
-import { originOf } from './origin';
 import { isCode } from './places/address';
 import { foldWords, hasDigit } from './places/fold';
 import { suggestPlaces } from './places/suggest';

@@ -1,6 +1,7 @@
 import {
   haversineKm,
   LIMITS,
+  originOf,
   type Point,
   type ServedTown,
   type ServedTownQuery,
@@ -10,7 +11,6 @@ import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Directory } from './directory';
 import type { Entry } from './entry';
-import { originOf } from './origin';
 import { toChoices } from './places/labels';
 import type { Town } from './places/queries';
 
