@@ -1,4 +1,4 @@
-const PRODUCT = '^(domain/src|server/src|mobile/(App\\.tsx|index\\.ts|context|src))';
+const PRODUCT = '^(domain/(src|locales)|server/src|mobile/(App\\.tsx|index\\.ts|context|src))';
 const FEATURES = '^server/src/features/';
 
 const AREA = '(account|discovery|booking|repairs|records|bench|shop|team|updates)';
@@ -19,8 +19,11 @@ export default {
     forbid(
       'domain-is-pure',
       'The rules run on phones and on the server, with no I/O.',
-      { path: '^domain/src/' },
-      { pathNot: '^domain/src/|node_modules/(zod|date-fns|date-fns-tz|libphonenumber-js)/' },
+      { path: '^domain/(src|locales)/' },
+      {
+        pathNot:
+          '^domain/(src|locales)/|node_modules/(zod|date-fns|date-fns-tz|libphonenumber-js)/',
+      },
     ),
     forbid(
       'server-knows-no-app',

@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import type { Parsed } from './parsed';
+import { problem, unparsed, type Parsed } from './problem';
 
 export type DecimalMark = '.' | ',';
 
@@ -26,8 +26,6 @@ const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of two allow for lakhs, as in 1,00,000.
 const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 
-const refuse = (problem: string): Parsed<number> => ({ ok: false, problem });
-
 /**
  * Reads a typed amount as minor units, with either decimal mark. The typist's own mark only
  * settles text like "1.543", which could be a fraction or thousands.
@@ -39,7 +37,7 @@ export function parseMoney(
 ): Parsed<number> {
   const typed = text.normalize('NFKC').toUpperCase().replace(currency, '');
   const amount = typed.trim().replace(OUTER_SIGNS, '').trim().replace(THOUSANDS_GAPS, '');
-  if (/^[-−]/.test(amount)) return refuse('An amount can’t be negative.');
+  if (/^[-−]/.test(amount)) return unparsed('amount_negative');
 
   const decimals = currencyDecimals(currency);
   const ungrouped = /\d/.test(amount) ? UNGROUPED.exec(amount) : null;
@@ -47,9 +45,7 @@ export function parseMoney(
   if (ungrouped && grouped) {
     const meansFraction = decimals > 0 && grouped[2] === mark;
     if (meansFraction !== (decimals === 3)) {
-      return refuse(
-        `“${amount}” could mean thousands or a fraction. Leave out any thousands mark.`,
-      );
+      return unparsed(problem('amount_ambiguous', { amount }));
     }
     if (meansFraction) grouped = null;
   }
@@ -58,15 +54,14 @@ export function parseMoney(
     ? [grouped[1], grouped[3]]
     : [ungrouped?.[1], ungrouped?.[2]];
   if (whole === undefined) {
-    return refuse(`Enter an amount in digits, like ${editableMoney(4990, currency, mark)}.`);
+    return unparsed(problem('amount_format', { example: editableMoney(4990, currency, mark) }));
   }
   if (/[1-9]/.test(fraction.slice(decimals))) {
-    return refuse(`${currency} amounts have ${decimals === 0 ? 'no' : decimals} decimal places.`);
+    if (decimals === 0) return unparsed(problem('no_decimals', { currency }));
+    return unparsed(problem('too_many_decimals', { currency, count: decimals }));
   }
   const minor = Number(
     whole.replace(/\D/g, '') + fraction.slice(0, decimals).padEnd(decimals, '0'),
   );
-  return minor > LIMITS.amountMinor
-    ? refuse('That amount is too large.')
-    : { ok: true, value: minor };
+  return minor > LIMITS.amountMinor ? unparsed('amount_too_large') : { ok: true, value: minor };
 }

@@ -1,5 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import type { Parsed } from './parsed';
+import { unparsed, type Parsed } from './problem';
 
 /** Reads a number as people type it into E.164. `country` places one without a country code. */
 export function parsePhone(text: string, country?: string | null): Parsed<string> {
@@ -9,15 +9,11 @@ export function parsePhone(text: string, country?: string | null): Parsed<string
   const international = typed.replace(/^00/, '+');
   const asDialled = parsePhoneNumberFromString(typed, home);
   const number = asDialled?.isValid() ? asDialled : parsePhoneNumberFromString(international, home);
-  if (number?.ext) return { ok: false, problem: 'Enter a number without an extension.' };
+  if (number?.ext) return unparsed('phone_extension');
   if (number?.isPossible()) return { ok: true, value: number.number };
-  return {
-    ok: false,
-    problem:
-      home || international.includes('+')
-        ? 'That doesn’t look like a full phone number.'
-        : 'Start with the country code, like +44.',
-  };
+  return unparsed(
+    home || international.includes('+') ? 'phone_incomplete' : 'phone_without_country',
+  );
 }
 
 export const formatPhone = (e164: string): string =>

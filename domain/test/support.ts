@@ -1,6 +1,15 @@
-import { WEEKDAYS, type Hours, type Schedule, type Span } from '../src';
+import { createInstance } from 'i18next';
+import { shared } from '../locales/en/shared';
+import { readProblem, WEEKDAYS, type Hours, type Schedule, type Span } from '../src';
 
 export const SEEDED = { seed: 20270314, numRuns: 200 };
+
+const t = await createInstance().init({ lng: 'en', resources: { en: { translation: shared } } });
+
+export function inEnglish(problem: string) {
+  const { code, params } = readProblem(problem);
+  return t(`problems.${code}`, params);
+}
 
 export const daily = (...spans: Span[]) =>
   Object.fromEntries(WEEKDAYS.map((day) => [day, spans])) as Hours;

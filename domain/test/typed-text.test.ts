@@ -8,9 +8,9 @@ import {
   shopQuerySchema,
   typedText,
 } from '../src';
-import { SEEDED } from './support';
+import { inEnglish, SEEDED } from './support';
 
-const line = requiredLine(10, 'Enter a name.');
+const line = requiredLine(10, 'name_needed');
 const { issue } = bookingSchema.shape;
 
 test('a line loses stray space and has its accents composed', () => {
@@ -32,13 +32,14 @@ test('limits count characters after trimming, not UTF-16 units', () => {
 });
 
 test.each([
-  ['   ', 'Enter a name.'],
-  [undefined, 'Enter a name.'],
+  ['   ', 'Enter your name.'],
+  [undefined, 'Enter your name.'],
   ['Bartholomew', 'Use at most 10 characters.'],
   ['a\u0000b', 'Remove the hidden or broken characters.'],
   ['a\ud83d', 'Remove the hidden or broken characters.'],
 ])('the line %j is refused: %s', (text, message) => {
-  expect(line.safeParse(text).error?.issues).toMatchObject([{ message }]);
+  const { issues } = line.safeParse(text).error;
+  expect(issues.map((issue) => inEnglish(issue.message))).toEqual([message]);
 });
 
 test('optional text is none when blank, and unchanged when left out', () => {

@@ -22,7 +22,7 @@ export const PARTS: Part[] = [
   {
     name: 'server',
     label: 'Building the server',
-    inputs: ['server/src/**', 'domain/src/**', 'package*.json'],
+    inputs: ['server/src/**', 'domain/{src,locales}/**', 'package*.json'],
     async write(outDir) {
       await build({
         absWorkingDir: ROOT,
@@ -65,7 +65,7 @@ export const PARTS: Part[] = [
     inputs: [
       'mobile/**',
       '!mobile/{android,dev,dist,ios,node_modules,test}/**',
-      'domain/src/**',
+      'domain/{src,locales}/**',
       'package*.json',
     ],
     async write(outDir) {

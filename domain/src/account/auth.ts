@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { emailField, idField, instantField, typedText } from '../api/fields';
 import { LIMITS, SIGN_IN } from '../limits';
+import { problem } from '../problem';
 import { userSchema } from './user';
 
-const CODE_PROBLEM = `Enter the ${SIGN_IN.codeDigits} digits from the e-mail.`;
+const CODE_PROBLEM = problem('code_format', { count: SIGN_IN.codeDigits });
 
 /** A code without the spacing or wide digits that it was typed or pasted with. */
 export const tidyCode = (code: string): string => code.normalize('NFKC').replace(/[\s-]/g, '');

@@ -27,7 +27,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const userChangeSchema = z.object({
   role: roleField.optional(),
-  name: requiredLine(LIMITS.nameChars, 'Enter your name.').optional(),
+  name: requiredLine(LIMITS.nameChars, 'name_needed').optional(),
   phone: phoneField,
   country: countryField.optional().describe('Places a phone number that has no country code'),
   notifyEnabled: z.boolean().optional(),

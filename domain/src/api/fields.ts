@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { problem, type Problem } from '../problem';
 import { DEVICE_KINDS } from '../records/device-kinds';
 import { ROLES, STATUSES } from '../repairs/statuses';
 import { countCharacters, tidyText } from '../text';
@@ -11,7 +12,7 @@ interface TextRule {
   max: number;
   min?: number;
   /** Shown for text under `min`. */
-  tooShort?: string;
+  tooShort?: Problem;
   multiline?: boolean;
 }
 
@@ -19,12 +20,13 @@ export const typedText = ({ max, min = 0, tooShort, multiline = false }: TextRul
   z
     .string({ error: tooShort })
     .overwrite((text) => tidyText(multiline ? text : text.replace(/\s+/g, ' ')))
-    .refine((text) => !UNSTORABLE.test(text), 'Remove the hidden or broken characters.')
+    .refine((text) => !UNSTORABLE.test(text), problem('broken_text'))
     .refine((text) => countCharacters(text) >= min, tooShort)
-    .refine((text) => countCharacters(text) <= max, `Use at most ${max} characters.`)
+    .refine((text) => countCharacters(text) <= max, problem('too_long', { count: max }))
     .meta({ minLength: min, maxLength: max });
 
-export const requiredLine = (max: number, tooShort: string) => typedText({ max, min: 1, tooShort });
+export const requiredLine = (max: number, tooShort: Problem) =>
+  typedText({ max, min: 1, tooShort });
 
 /** Blank means none. Left out of a change, it means unchanged. */
 export const optionalText = (rule: TextRule) =>
@@ -33,36 +35,37 @@ export const optionalText = (rule: TextRule) =>
     .overwrite((text) => (text === '' ? null : text))
     .optional();
 
-const letterCode = (letters: number, problem: string) =>
+const letterCode = (letters: number, error: Problem) =>
   z
-    .string({ error: problem })
+    .string(error)
     .trim()
     .toUpperCase()
-    .regex(new RegExp(`^[A-Za-z]{${letters}}$`), problem);
+    .regex(new RegExp(`^[A-Za-z]{${letters}}$`), error);
 
-export const idField = z.uuid('Use a UUID.').toLowerCase();
-export const instantField = z.iso.datetime({ offset: true, error: 'Use an ISO 8601 time.' });
-export const dateField = z.iso.date('Use a date like 2027-12-25.');
-export const countryField = letterCode(2, 'Choose a country.');
-export const currencyField = letterCode(3, 'Choose a currency.');
-export const deviceKindField = z.enum(DEVICE_KINDS, 'Choose a kind of device.');
+export const idField = z.uuid(problem('id_format')).toLowerCase();
+export const instantField = z.iso.datetime({ offset: true, error: problem('instant_format') });
+export const dateField = z.iso.date(problem('date_format'));
+export const countryField = letterCode(2, 'country_needed');
+export const currencyField = letterCode(3, 'currency_needed');
+export const deviceKindField = z.enum(DEVICE_KINDS, problem('kind_needed'));
 export const statusField = z.enum(STATUSES);
 export const roleField = z.enum(ROLES);
 export const phoneField = optionalText({ max: LIMITS.phoneChars });
 
-const degrees = (name: string, limit: number) => {
-  const problem = `${name} runs from -${limit} to ${limit}.`;
-  return z.number(problem).min(-limit, problem).max(limit, problem);
-};
-export const latField = degrees('Latitude', 90);
-export const lngField = degrees('Longitude', 180);
+export const wholeNumber = (min: number, max: number, error: Problem) =>
+  z.int(error).min(min, error).max(max, error);
+
+const degrees = (limit: number, error: Problem) =>
+  z.number(error).min(-limit, error).max(limit, error);
+export const latField = degrees(90, 'latitude_range');
+export const lngField = degrees(180, 'longitude_range');
 
 export const amountField = z
-  .int('Give the amount in whole minor units.')
-  .min(0, 'An amount can’t be negative.')
-  .max(LIMITS.amountMinor, `An amount is at most ${LIMITS.amountMinor} minor units.`);
+  .int(problem('amount_not_whole'))
+  .min(0, problem('amount_negative'))
+  .max(LIMITS.amountMinor, problem('amount_limit', { count: LIMITS.amountMinor }));
 
-const EMAIL_PROBLEM = 'Enter an e-mail address, like name@example.com.';
+const EMAIL_PROBLEM = problem('email_format');
 export const emailField = z
   .string(EMAIL_PROBLEM)
   .trim()
@@ -84,5 +87,5 @@ export const queryPosition = {
 
 export const wholePosition = z.refine<{ lat?: number; lng?: number }>(
   ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-  { path: ['lat'], error: 'Give lat and lng together.' },
+  { path: ['lat'], error: problem('half_position') },
 );

@@ -1,16 +1,15 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { queryNumber } from './fields';
+import { problem } from '../problem';
+import { queryNumber, wholeNumber } from './fields';
 
-const LIMIT_PROBLEM = `A page holds 1 to ${LIMITS.pageSize} items.`;
+const LIMIT_PROBLEM = problem('page_size', { count: LIMITS.pageSize });
 
 export const cursorField = z.string().max(512);
 
 export const pageQuerySchema = z.object({
   cursor: cursorField.optional(),
-  limit: queryNumber(
-    z.int(LIMIT_PROBLEM).min(1, LIMIT_PROBLEM).max(LIMITS.pageSize, LIMIT_PROBLEM),
-  ).default(20),
+  limit: queryNumber(wholeNumber(1, LIMITS.pageSize, LIMIT_PROBLEM)).default(20),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

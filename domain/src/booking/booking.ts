@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idField, instantField, typedText } from '../api/fields';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { typedDeviceSchema } from '../records/device';
 import { recordLinkSchema } from '../records/record';
 import { photoPathsField } from '../repairs/photo';
@@ -12,7 +13,7 @@ export const bookingSchema = z.object({
   issue: typedText({
     min: LIMITS.issueMinChars,
     max: LIMITS.issueChars,
-    tooShort: `Describe the problem in at least ${LIMITS.issueMinChars} characters.`,
+    tooShort: problem('issue_too_short', { count: LIMITS.issueMinChars }),
     multiline: true,
   }),
   follows: recordLinkSchema.nullish(),

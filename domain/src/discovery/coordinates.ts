@@ -1,11 +1,8 @@
 import * as z from 'zod';
 import { latField, lngField } from '../api/fields';
-import type { Parsed } from '../parsed';
+import { unparsed, type Parsed, type Problem } from '../problem';
 import type { Point } from './distance';
 
-const UNREADABLE = 'Enter a latitude and a longitude, like 40.7297, -73.9882.';
-const BARE_LINK =
-  'That link doesn’t hold coordinates. Open it, press and hold on your shop, and copy the numbers.';
 const LONGEST_PAIR = 120;
 
 const pointSchema = z.object({ lat: latField, lng: lngField });
@@ -26,17 +23,17 @@ const IN_LINKS = [
 const NUMBER = String.raw`(\d{1,3}(?:[.,]\d+)?)`;
 const ANGLE = new RegExp(`^([NSEW+-])? ?${NUMBER}(?: ${NUMBER})?(?: ${NUMBER})? ?([NSEW])?$`);
 
-const refuse = (problem: string): Parsed<Point> => ({ ok: false, problem });
-
 function checked(point: Point): Parsed<Point> {
   const problem = pointSchema.safeParse(point).error?.issues[0]?.message;
-  return problem ? refuse(problem) : { ok: true, value: point };
+  return problem ? unparsed(problem as Problem) : { ok: true, value: point };
 }
 
 function readLink(link: string): Parsed<Point> {
   // Google lists places that were looked at earlier before the one that is open.
   const [match] = IN_LINKS.flatMap((pattern) => [...link.matchAll(pattern)].slice(-1));
-  return match ? checked({ lat: Number(match[1]), lng: Number(match[2]) }) : refuse(BARE_LINK);
+  return match
+    ? checked({ lat: Number(match[1]), lng: Number(match[2]) })
+    : unparsed('link_without_coordinates');
 }
 
 function readAngle(text: string) {
@@ -84,12 +81,12 @@ const tidy = (text: string): string =>
 /** Reads a position as people paste it: decimal degrees, minutes and seconds, or a maps link. */
 export function parseCoordinates(pasted: string): Parsed<Point> {
   if (/https?:|geo:|[a-z]\.[a-z]{2,3}\//i.test(pasted)) return readLink(pasted);
-  if (pasted.trim().length > LONGEST_PAIR) return refuse(UNREADABLE);
+  if (pasted.trim().length > LONGEST_PAIR) return unparsed('coordinates_format');
 
   // A comma may part the two angles or mark a decimal, so every parting is tried.
   const text = tidy(pasted);
   const [point, ...others] = [...text.matchAll(/[,;/ ]+/g)].flatMap(
     ({ 0: gap, index }) => readPair(text.slice(0, index), text.slice(index + gap.length)) ?? [],
   );
-  return point && others.length === 0 ? checked(point) : refuse(UNREADABLE);
+  return point && others.length === 0 ? checked(point) : unparsed('coordinates_format');
 }

@@ -10,13 +10,14 @@ import {
 } from '../api/fields';
 import { pageOf, pageQuerySchema } from '../api/paging';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { shopSchema } from '../shop/shop';
 import { placeQuerySchema, placeSchema } from './place';
 
 export const SHOP_SORTS = ['nearest', 'soonest', 'quickest'] as const;
 export type ShopSort = (typeof SHOP_SORTS)[number];
 
-const WITHIN_PROBLEM = `A distance is above 0 and at most ${LIMITS.searchKm} km.`;
+const WITHIN_PROBLEM = problem('distance_range', { count: LIMITS.searchKm });
 
 const shopFiltersSchema = z.object({
   ...queryPosition,
@@ -36,7 +37,7 @@ export const shopQuerySchema = pageQuerySchema
   .check(wholePosition)
   .refine(({ lat, sort = 'nearest' }) => lat !== undefined || sort === 'nearest', {
     path: ['sort'],
-    error: 'Choose a place first: this order compares the shops around it.',
+    error: problem('place_needed'),
   });
 export type ShopQuery = z.infer<typeof shopQuerySchema>;
 
@@ -65,7 +66,7 @@ export const pinQuerySchema = shopFiltersSchema
   .check(wholePosition)
   .refine(({ south, north }) => south <= north, {
     path: ['south'],
-    error: 'South can’t be above north.',
+    error: problem('bounds_reversed'),
   });
 export type PinQuery = z.infer<typeof pinQuerySchema>;
 

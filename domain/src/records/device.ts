@@ -12,8 +12,8 @@ export const deviceSchema = z.object({
 export type Device = z.infer<typeof deviceSchema>;
 
 export const typedDeviceSchema = deviceSchema.extend({
-  brand: requiredLine(LIMITS.deviceFieldChars, 'Enter the brand.'),
-  model: requiredLine(LIMITS.deviceFieldChars, 'Enter the model.'),
+  brand: requiredLine(LIMITS.deviceFieldChars, 'brand_needed'),
+  model: requiredLine(LIMITS.deviceFieldChars, 'model_needed'),
   serial: optionalText({ max: LIMITS.deviceFieldChars }),
 });
 export type TypedDevice = z.infer<typeof typedDeviceSchema>;

@@ -26,7 +26,7 @@ export const newAddendumSchema = z.object({
   body: typedText({
     min: 1,
     max: LIMITS.messageChars,
-    tooShort: 'Write your addendum.',
+    tooShort: 'addendum_needed',
     multiline: true,
   }),
 });

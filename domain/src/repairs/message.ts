@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idField, instantField, roleField, typedText } from '../api/fields';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { photoPathField } from './photo';
 
 /**
@@ -34,6 +35,6 @@ export const newMessageSchema = z
   })
   .refine(({ body, photoPath }) => body !== '' || photoPath, {
     path: ['body'],
-    error: 'Write a message.',
+    error: problem('message_needed'),
   });
 export type NewMessage = z.infer<typeof newMessageSchema>;

@@ -1,18 +1,19 @@
+import { problem, type Problem } from '../problem';
 import type { Move } from './move';
 import type { Role, Status } from './statuses';
 
 export interface RequiredDetail {
   field: 'confirmedSlot' | 'declineReason' | 'note';
-  problem: string;
+  problem: Problem;
 }
 
 /** The one detail that a move cannot be made without, if it has one. */
 export function requiredDetail(to: Status, role: Role): RequiredDetail | null {
-  if (to === 'accepted') return { field: 'confirmedSlot', problem: 'Choose a drop-off time.' };
-  if (to === 'declined') return { field: 'declineReason', problem: 'Give the customer a reason.' };
-  if (to === 'info_needed') return { field: 'note', problem: 'Write your question.' };
+  if (to === 'accepted') return { field: 'confirmedSlot', problem: 'slot_needed' };
+  if (to === 'declined') return { field: 'declineReason', problem: 'reason_needed' };
+  if (to === 'info_needed') return { field: 'note', problem: 'question_needed' };
   if (to === 'cancelled' && role === 'staff') {
-    return { field: 'note', problem: 'Give the customer a reason.' };
+    return { field: 'note', problem: 'reason_needed' };
   }
   return null;
 }
@@ -29,11 +30,10 @@ const OWN_DETAILS: [field: keyof Move, to: Status][] = [
 ];
 
 /** A detail that belongs to another move, and so would be lost if this one were made. */
-export function misplacedDetail(move: Move): { field: keyof Move; problem: string } | null {
+export function misplacedDetail(move: Move): { field: keyof Move; problem: Problem } | null {
   for (const [field, to] of OWN_DETAILS) {
     const given = move[field] !== undefined && move[field] !== null;
-    if (given && to !== move.to)
-      return { field, problem: `Send this only with the move to ${to}.` };
+    if (given && to !== move.to) return { field, problem: problem('misplaced_detail', { to }) };
   }
   return null;
 }

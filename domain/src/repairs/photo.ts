@@ -1,19 +1,17 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 
 export const photoPathOf = (id: string): string => `/photos/${id}`;
 export const photoIdOf = (path: string): string => path.slice(photoPathOf('').length);
 
 export const photoPathField = z
   .string()
-  .regex(
-    /^\/photos\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
-    'Use a path that POST /photos gave.',
-  );
+  .regex(/^\/photos\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, problem('photo_path_format'));
 
 export const photoPathsField = z
   .array(photoPathField)
-  .max(LIMITS.photos, `Attach at most ${LIMITS.photos} photos.`)
+  .max(LIMITS.photos, problem('photo_limit', { count: LIMITS.photos }))
   .overwrite((paths) => [...new Set(paths)]);
 
 export const uploadedPhotoSchema = z.object({ path: photoPathField });

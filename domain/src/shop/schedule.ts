@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { dateField, optionalText } from '../api/fields';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { isTimeZone } from '../time/zones';
 import { findOverlaps, WEEKDAYS, type Weekday } from './hours';
 
-const TIME_PROBLEM = 'Use a time like 09:30.';
+const TIME_PROBLEM = problem('time_format');
 
 const spanSchema = z.tuple([
   z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: TIME_PROBLEM, abort: true }),
@@ -22,16 +23,19 @@ export const typedHoursSchema = z
     everyWeekday(
       z
         .array(spanSchema)
-        .max(LIMITS.spansPerDay, `A day has at most ${LIMITS.spansPerDay} opening times.`)
+        .max(LIMITS.spansPerDay, problem('span_limit', { count: LIMITS.spansPerDay }))
         .default([]),
     ),
   )
   .superRefine((hours, context) => {
     if (WEEKDAYS.every((day) => hours[day].length === 0)) {
-      context.addIssue('Open on at least one day.');
+      context.addIssue(problem('never_open'));
     }
     for (const { day, span, earlier } of findOverlaps(hours)) {
-      const message = `${span.join('–')} overlaps ${earlier.join('–')}.`;
+      const message = problem('hours_overlap', {
+        span: span.join('–'),
+        earlier: earlier.join('–'),
+      });
       context.addIssue({ code: 'custom', path: [day], message });
     }
   });
@@ -46,11 +50,11 @@ export const typedClosureSchema = closureSchema
   .extend({ reason: optionalText({ max: LIMITS.nameChars }).default(null) })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    error: 'The last day can’t be before the first.',
+    error: problem('closure_reversed'),
   });
 
 export const timezoneField = z
   .string()
   .trim()
   .max(LIMITS.nameChars)
-  .refine(isTimeZone, 'Use a time zone like Europe/London.');
+  .refine(isTimeZone, problem('timezone_unknown'));

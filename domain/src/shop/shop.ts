@@ -10,9 +10,11 @@ import {
   phoneField,
   requiredLine,
   wholePosition,
+  wholeNumber,
 } from '../api/fields';
 import { warrantyDaysField } from '../bench/work';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { DEVICE_KINDS } from '../records/device-kinds';
 import {
   closureSchema,
@@ -50,17 +52,17 @@ export const shopSchema = z.object({
 });
 export type Shop = z.infer<typeof shopSchema>;
 
-const TURNAROUND_PROBLEM = `Use 0 to ${LIMITS.turnaroundDays} days.`;
+const TURNAROUND_PROBLEM = problem('turnaround_range', { count: LIMITS.turnaroundDays });
 
 /** What an owner can set. Forms pick their fields from here. */
 export const shopFieldsSchema = z.object({
-  name: requiredLine(LIMITS.nameChars, 'Enter the shop’s name.'),
-  addressText: requiredLine(LIMITS.addressChars, 'Enter the shop’s address.'),
+  name: requiredLine(LIMITS.nameChars, 'shop_name_needed'),
+  addressText: requiredLine(LIMITS.addressChars, 'address_needed'),
   country: countryField,
   hours: typedHoursSchema,
   deviceKinds: z
     .array(deviceKindField)
-    .min(1, 'Choose at least one kind of device.')
+    .min(1, problem('kinds_needed'))
     .overwrite((kinds) => DEVICE_KINDS.filter((kind) => kinds.includes(kind))),
   lat: latField.optional(),
   lng: lngField.optional(),
@@ -69,13 +71,9 @@ export const shopFieldsSchema = z.object({
   phone: phoneField,
   closures: z
     .array(typedClosureSchema)
-    .max(LIMITS.closures, `A shop has at most ${LIMITS.closures} closures.`)
+    .max(LIMITS.closures, problem('closure_limit', { count: LIMITS.closures }))
     .optional(),
-  turnaroundDays: z
-    .int(TURNAROUND_PROBLEM)
-    .min(0, TURNAROUND_PROBLEM)
-    .max(LIMITS.turnaroundDays, TURNAROUND_PROBLEM)
-    .nullish(),
+  turnaroundDays: wholeNumber(0, LIMITS.turnaroundDays, TURNAROUND_PROBLEM).nullish(),
   warrantyDays: warrantyDaysField.optional(),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
 });

@@ -1,17 +1,16 @@
 import * as z from 'zod';
-import { idField, queryNumber } from '../api/fields';
+import { idField, queryNumber, wholeNumber } from '../api/fields';
 import { cursorField, pageOf, pageQuerySchema } from '../api/paging';
 import { LIMITS } from '../limits';
+import { problem } from '../problem';
 import { messageSchema } from '../repairs/message';
 import { repairSchema } from '../repairs/repair';
 
-const WAIT_PROBLEM = `A call waits 0 to ${LIMITS.feedWaitSeconds} seconds.`;
+const WAIT_PROBLEM = problem('wait_range', { count: LIMITS.feedWaitSeconds });
 
 export const feedQuerySchema = pageQuerySchema.extend({
   since: cursorField.optional().describe('From an earlier answer; left out for a first sync'),
-  wait: queryNumber(
-    z.int(WAIT_PROBLEM).min(0, WAIT_PROBLEM).max(LIMITS.feedWaitSeconds, WAIT_PROBLEM),
-  )
+  wait: queryNumber(wholeNumber(0, LIMITS.feedWaitSeconds, WAIT_PROBLEM))
     .optional()
     .describe('Seconds to hold the call while nothing has changed'),
   threads: z.stringbool().optional().describe('Adds the latest messages of each listed repair'),
@@ -36,6 +35,6 @@ export type ReadMark = z.infer<typeof readMarkSchema>;
 export const readMarksSchema = z.object({
   marks: z
     .array(readMarkSchema.extend({ repairId: idField }))
-    .max(LIMITS.readMarks, `Mark at most ${LIMITS.readMarks} repairs at a time.`),
+    .max(LIMITS.readMarks, problem('read_mark_limit', { count: LIMITS.readMarks })),
 });
 export type ReadMarks = z.infer<typeof readMarksSchema>['marks'];

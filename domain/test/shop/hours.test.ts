@@ -9,10 +9,10 @@ import {
   WEEKDAYS,
   type Span,
 } from '../../src';
-import { aSchedule, daily, SEEDED } from '../support';
+import { aSchedule, daily, inEnglish, SEEDED } from '../support';
 
 const problems = (hours: object) =>
-  typedHoursSchema.safeParse(hours).error?.issues.map(({ message }) => message) ?? [];
+  typedHoursSchema.safeParse(hours).error?.issues.map(({ message }) => inEnglish(message)) ?? [];
 
 test.each<[Span, number[]]>([
   [

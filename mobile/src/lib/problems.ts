@@ -1,16 +1,13 @@
-import { t } from 'i18next';
+import { problemKey, readProblem } from '@mendlane/domain';
+import { exists, t } from 'i18next';
 import { ApiError } from '@/api/ApiError';
 import type { IconName } from '@/theme/icons';
 
-/** The shared rules word their problems in English; each sentence is its own translation key. */
-export const translateProblem = (sentence: string): string =>
-  t(sentence, {
-    ns: 'problems',
-    keySeparator: false,
-    nsSeparator: false,
-    skipInterpolation: true,
-    defaultValue: sentence,
-  });
+/** Words a problem. Text that is already a sentence stays as it is. */
+export function translateProblem(text: string): string {
+  const parts = readProblem(text);
+  return parts && exists(problemKey(parts)) ? t(problemKey(parts), parts.params) : text;
+}
 
 interface Failure {
   icon: IconName;

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import type { Problem } from '@mendlane/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import { refuseUntil } from '../http/refusal';
@@ -12,8 +13,7 @@ export interface Quota {
   address?: string;
   allowed: number;
   seconds: number;
-  /** The first sentence of the refusal. */
-  cause: string;
+  cause: Problem;
 }
 
 // Skipping rows in use keeps a delete of many from deadlocking with a count.
@@ -51,7 +51,7 @@ export class RateCounter {
 
   /** Counts one use of each, or refuses with the longest wait among those that are used up. */
   async spend(quotas: Quota[]): Promise<void> {
-    let longest: { until: Date; cause: string } | undefined;
+    let longest: { until: Date; cause: Problem } | undefined;
     for (const quota of quotas) {
       const until = await this.count(quota);
       if (until && until > (longest?.until ?? this.now)) longest = { until, cause: quota.cause };

@@ -1,6 +1,7 @@
-import type { RefusalCode } from '@mendlane/domain';
+import type { Problem, RefusalCode } from '@mendlane/domain';
 import type { FastifyError } from 'fastify';
 import { isDatabaseOutage } from '../db/outage';
+import { translator } from '../i18n';
 import { Refusal } from './refusal';
 import type { Reply, Request } from './types';
 import { discardUnreadBody } from './unread-body';
@@ -18,9 +19,9 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return new Refusal('not_found');
   if (error.validation) {
-    const fields: Record<string, string> = {};
+    const fields: Record<string, Problem> = {};
     for (const { instancePath, message = '' } of error.validation.slice(0, FAULTS_NAMED)) {
-      fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message;
+      fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message as Problem;
     }
     return new Refusal('invalid', { fields });
   }
@@ -31,7 +32,7 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
 }
 
 export function answerError(error: FastifyError | Refusal, request: Request, reply: Reply): void {
-  const { status, body, retryAfterSeconds } = toRefusal(error);
+  const { status, body, retryAfterSeconds } = toRefusal(error).answer(translator());
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   discardUnreadBody(request, reply);

@@ -1,41 +1,70 @@
-import { REFUSALS, type ErrorBody, type RefusalCode } from '@mendlane/domain';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import {
+  problemKey,
+  readProblem,
+  REFUSALS,
+  usualProblem,
+  writeProblem,
+  type ErrorBody,
+  type Problem,
+  type ProblemParts,
+  type RefusalCode,
+} from '@mendlane/domain';
+import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
+import type { TFunction } from 'i18next';
 
 interface Details extends Omit<ErrorBody, 'error'> {
-  /** In place of the code's usual sentence. */
-  message?: string;
-  fields?: Record<string, string>;
+  /** In place of the code's usual one. */
+  problem?: Problem;
+  fields?: Record<string, Problem>;
   retryAfterSeconds?: number;
 }
 
+/** Zod words some faults itself: those of a value that no form could send. */
+const partsOf = (problem: Problem): ProblemParts =>
+  readProblem(problem) ?? { code: 'malformed', params: { detail: problem } };
+
 /** Thrown anywhere in a request to answer with an error body. It rolls back a transaction. */
 export class Refusal extends Error {
-  readonly status: number;
-  readonly body: ErrorBody;
-  readonly retryAfterSeconds: number | undefined;
+  constructor(
+    readonly code: RefusalCode,
+    private readonly details: Details = {},
+  ) {
+    super(code);
+  }
 
-  constructor(code: RefusalCode, { message, fields, retryAfterSeconds, ...rest }: Details = {}) {
-    const [status, usualMessage] = REFUSALS[code];
-    super(message ?? usualMessage);
-    this.status = status;
-    this.body = { error: { code, message: this.message, fields }, ...rest };
-    this.retryAfterSeconds = retryAfterSeconds;
+  answer(t: TFunction): { status: number; body: ErrorBody; retryAfterSeconds?: number } {
+    const { code } = this;
+    const { problem = usualProblem(code), fields = {}, retryAfterSeconds, ...rest } = this.details;
+    const word = (parts: ProblemParts) => t(problemKey(parts), parts.params);
+
+    const cause = partsOf(problem);
+    const error: ErrorBody['error'] = { code, message: word(cause), problem: cause };
+    for (const [path, fault] of Object.entries(fields)) {
+      const parts = partsOf(fault);
+      (error.fields ??= {})[path] = word(parts);
+      (error.fieldProblems ??= {})[path] = parts;
+    }
+    return { status: REFUSALS[code][0], body: { error, ...rest }, retryAfterSeconds };
   }
 }
 
 export const invalidField = (field: string, problem: string): Refusal =>
-  new Refusal('invalid', { fields: { [field]: problem } });
+  new Refusal('invalid', { fields: { [field]: problem as Problem } });
 
 /** A refusal whose sentence also belongs beside one field of the form. */
-export const refuseField = (code: RefusalCode, field: string): Refusal =>
-  new Refusal(code, { fields: { [field]: REFUSALS[code][1] } });
+export const refuseField = (code: RefusalCode, field: string, details?: Details): Refusal =>
+  new Refusal(code, { ...details, fields: { [field]: usualProblem(code) } });
 
-export function refuseUntil(until: Date, now: Date, cause: string): Refusal {
-  const wait = formatDistanceStrict(until, now, { roundingMethod: 'ceil' });
+const UNITS = Object.entries({ day: secondsInDay, hour: secondsInHour, minute: secondsInMinute });
+
+/** The cause's sentence ends in `$t(retry)`, which words the wait that is added here. */
+export function refuseUntil(until: Date, now: Date, cause: Problem): Refusal {
+  const seconds = (until.getTime() - now.getTime()) / 1000;
+  const [unit, size] = UNITS.find(([, length]) => seconds >= length) ?? ['second', 1];
+  const { code, params } = partsOf(cause);
   return new Refusal('rate_limited', {
-    message: `${cause} Try again in ${wait}.`,
-    retryAfterSeconds: differenceInSeconds(until, now, { roundingMethod: 'ceil' }),
+    problem: writeProblem({ code, params: { ...params, count: Math.ceil(seconds / size), unit } }),
+    retryAfterSeconds: Math.ceil(seconds),
   });
 }
 

@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Http2SecureServer, Http2ServerRequest, Http2ServerResponse } from 'node:http2';
 import { Socket } from 'node:net';
+import { translator } from '../i18n';
 import { baseHeaders } from './headers';
 import { Refusal } from './refusal';
 
@@ -12,7 +13,7 @@ const PARSER_FAULT = /^HPE_/;
 
 /** With no readable Host header, the name from the handshake stands in for it. */
 function refusalFor(socket: Socket) {
-  const body = JSON.stringify(new Refusal('bad_request').body);
+  const body = JSON.stringify(new Refusal('bad_request').answer(translator()).body);
   const headers = {
     ...baseHeaders(String(Reflect.get(socket, 'servername'))),
     'content-type': 'application/json; charset=utf-8',

@@ -1,4 +1,5 @@
 import { MARK_COLORS, PLASTER } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
 import type { Cell, PdfContent } from './content';
 import { drawRow, setRow } from './rows';
 import { COLORS, MARGINS } from './theme';
@@ -9,7 +10,6 @@ const WORDMARK_INDENT = 21;
 const PAGE_NUMBER_WIDTH = 90;
 const FOOTER_HEIGHT = 36;
 const SMALL_PRINT_HEIGHT = 74;
-const PLACEHOLDER_NOTE = `${PLACEHOLDER} stands for a character that this document cannot print. The Mendlane app shows the full text.`;
 
 export const UNDER_LETTERHEAD = MARGINS.top + MARK_SIZE + 14;
 
@@ -44,11 +44,13 @@ export function drawLetterhead(
 
 /** In the last page's margin, so that it never takes a page of its own. */
 export function drawSmallPrint(
+  t: TFunction,
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
   { smallPrint }: PdfContent,
 ): void {
-  const notes = typesetter.usedPlaceholder ? `${smallPrint}\n${PLACEHOLDER_NOTE}` : smallPrint;
+  const unprintable = t('pdf.unprintable', { mark: PLACEHOLDER });
+  const notes = typesetter.usedPlaceholder ? `${smallPrint}\n${unprintable}` : smallPrint;
   drawCells(pdf, typesetter, pdf.page.height - SMALL_PRINT_HEIGHT, [
     { texts: [['caption', notes]] },
   ]);
@@ -56,6 +58,7 @@ export function drawSmallPrint(
 
 /** Comes last, once the number of pages is known. */
 export function drawFooters(
+  t: TFunction,
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
   { kind, label }: PdfContent,
@@ -66,7 +69,7 @@ export function drawFooters(
     drawCells(pdf, typesetter, pdf.page.height - FOOTER_HEIGHT, [
       { texts: [['caption', `${kind} · ${label}`]] },
       {
-        texts: [['caption', `Page ${page + 1} of ${count}`]],
+        texts: [['caption', t('pdf.page', { page: page + 1, pages: count })]],
         width: PAGE_NUMBER_WIDTH,
         align: 'right',
       },

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { PdfContent } from './content';
@@ -6,11 +7,11 @@ import type { Fonts } from './fonts';
 import { drawFooters, drawLetterhead, drawSmallPrint, UNDER_LETTERHEAD } from './letterhead';
 import { Typesetter } from './typesetter';
 
-export async function renderPdf(content: PdfContent, fonts: Fonts, now: Date): Promise<Buffer> {
+export async function renderPdf(t: TFunction, content: PdfContent, fonts: Fonts, now: Date) {
   const pdf = new PDFDocument({
     size: content.size,
     pdfVersion: '1.7',
-    lang: 'en',
+    lang: t('language'),
     bufferPages: true,
     displayTitle: true,
     info: { Title: `${content.kind} · ${content.label}`, Creator: 'Mendlane', CreationDate: now },
@@ -19,8 +20,8 @@ export async function renderPdf(content: PdfContent, fonts: Fonts, now: Date): P
 
   drawLetterhead(pdf, typesetter, content);
   await flowSections(pdf, typesetter, content.sections, UNDER_LETTERHEAD);
-  drawSmallPrint(pdf, typesetter, content);
-  drawFooters(pdf, typesetter, content);
+  drawSmallPrint(t, pdf, typesetter, content);
+  drawFooters(t, pdf, typesetter, content);
   pdf.end();
   return buffer(pdf);
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FONT_PACKAGES } from '../../../scripts/paths';
+import { translator } from '../../src/i18n';
 import type { PdfContent } from '../../src/pdf/content';
 import { FONT_FILES } from '../../src/pdf/font-files';
 import { openFonts } from '../../src/pdf/fonts';
@@ -27,7 +28,7 @@ async function print(words: string, fonts = allFonts) {
       },
     ],
   };
-  return readPdf(await renderPdf(content, fonts, new Date(0)));
+  return readPdf(await renderPdf(translator(), content, fonts, new Date(0)));
 }
 
 test.each([

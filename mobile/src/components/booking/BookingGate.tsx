@@ -1,4 +1,4 @@
-import { LIMITS, REFUSALS, type Shop } from '@mendlane/domain';
+import { LIMITS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +12,8 @@ import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useQueuedBookings } from '@/hooks/useOutbox';
 import { useShop } from '@/hooks/useShops';
 import { linkOf } from '@/lib/booking/bookingDraft';
-import { isRefusal, translateProblem } from '@/lib/problems';
+import { isRefusal } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
-
-const [, LIMIT_MESSAGE] = REFUSALS.repair_limit;
 
 /** Shows a booking step once its shop is known, unless the customer is at the limit. */
 export function BookingGate({
@@ -49,7 +47,7 @@ export function BookingGate({
       <EmptyState
         tone="amber"
         icon="file-tray-full-outline"
-        title={translateProblem(LIMIT_MESSAGE)}
+        title={t('problems.repair_limit', { count: LIMITS.activeRepairs })}
       >
         <Button
           label={t('booking.limitAction')}

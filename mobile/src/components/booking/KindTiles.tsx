@@ -30,7 +30,7 @@ export function KindTiles({ selected, onPress, available = DEVICE_KINDS, several
           >
             <Icon name={KIND_ICONS[kind]} size={24} color={color} />
             <Text variant="caption" weight="semibold" color={color}>
-              {t(`kinds.${several ? 'many' : 'one'}.${kind}`)}
+              {t(several ? `kinds.many.${kind}` : `deviceKinds.${kind}`)}
             </Text>
           </Choice>
         );

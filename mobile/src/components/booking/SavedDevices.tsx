@@ -33,7 +33,7 @@ export function SavedDevices({ devices, repairable, chosen, onChoose }: Props) {
           title={deviceName(device)}
           text={
             fits(device)
-              ? (device.serial ?? t(`kinds.one.${device.kind}`))
+              ? (device.serial ?? t(`deviceKinds.${device.kind}`))
               : t('booking.device.notRepaired')
           }
           selected={device === chosen}

@@ -28,7 +28,7 @@ export function KindChips({ first }: { first?: DeviceKind }) {
     <Chip
       key={kind}
       icon={KIND_ICONS[kind]}
-      label={t(`kinds.one.${kind}`)}
+      label={t(`deviceKinds.${kind}`)}
       selected={kind === filters.kind}
       onPress={() => change({ kind: kind === filters.kind ? undefined : kind })}
     />

@@ -24,7 +24,7 @@ export function DeviceCard({ device, onPress, children }: Props) {
         <View className="flex-1">
           <Text variant={onPress ? 'rowTitle' : 'heading'}>{deviceName(device)}</Text>
           <Text variant="meta">
-            {t(`kinds.one.${kind}`)}
+            {t(`deviceKinds.${kind}`)}
             {serial && ` · ${t('devices.serial', { serial })}`}
           </Text>
         </View>

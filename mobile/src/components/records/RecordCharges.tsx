@@ -26,7 +26,7 @@ export function RecordCharges({ record, side }: { record: Repair; side: Role }) 
             <Text variant="label" weight="regular">
               {description}
             </Text>
-            <Text variant="caption">{t(`record.charges.${kind}`)}</Text>
+            <Text variant="caption">{t(`chargeKinds.${kind}`)}</Text>
           </View>
           <Text variant="label">{money(amountMinor)}</Text>
         </View>

@@ -18,7 +18,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
         <Text selectable>{repair.issue}</Text>
         <Photos paths={repair.photoPaths} />
         <View className="h-px bg-hairline" />
-        <DetailRow label={t('booking.review.device')} value={t(`kinds.one.${device.kind}`)} />
+        <DetailRow label={t('booking.review.device')} value={t(`deviceKinds.${device.kind}`)} />
         {serial !== null && (
           <DetailRow
             label={t(intake?.serial ? 'intake.checkedSerial' : 'repair.serial')}

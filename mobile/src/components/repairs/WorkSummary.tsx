@@ -29,7 +29,7 @@ export function WorkSummary({ repair }: { repair: Repair }) {
         {lines.map(({ kind, description, amountMinor }, index) => (
           <DetailRow
             key={index}
-            label={`${t(`work.kinds.${kind}`)} · ${description}`}
+            label={`${t(`chargeKinds.${kind}`)} · ${description}`}
             value={formatMoney(amountMinor, currency)}
           />
         ))}

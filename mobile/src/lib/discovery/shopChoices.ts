@@ -33,7 +33,7 @@ export const activeFilters = (filters: ShopFilters): FilterName[] =>
   FILTER_NAMES.filter((name) => filters[name] !== undefined);
 
 export function describeFilter(name: FilterName, { kind, withinKm }: ShopFilters): string {
-  if (name === 'kind') return t(kind ? `kinds.one.${kind}` : 'shops.filters.anyKind');
+  if (name === 'kind') return t(kind ? `deviceKinds.${kind}` : 'shops.filters.anyKind');
   if (name !== 'withinKm') return t(`shops.filters.${name}`);
   return withinKm
     ? t('shops.filters.within', { distance: formatRadius(withinKm) })

@@ -1,5 +1,3 @@
-import { CHARGE_KIND_LABELS } from '@mendlane/domain';
-
 export const history = {
   tab: 'History',
   empty: 'No past repairs yet',
@@ -86,7 +84,6 @@ export const record = {
     approved: { customer: 'Estimate you approved', staff: 'Approved estimate' },
     declined: 'Estimate declined',
     unanswered: 'Estimate, not answered',
-    ...CHARGE_KIND_LABELS,
     total: 'Total',
     none: 'No charge recorded',
     over: '{{amount}} more than the approved estimate',

@@ -1,3 +1,4 @@
+import { shared } from '@mendlane/domain/locales/en/shared';
 import * as about from './about';
 import * as account from './account';
 import * as booking from './booking';
@@ -22,6 +23,7 @@ import * as updates from './updates';
 import * as work from './work';
 
 export const en = {
+  ...shared,
   ...about,
   ...account,
   ...booking,

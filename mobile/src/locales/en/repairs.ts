@@ -1,7 +1,3 @@
-import { EVENT_KIND_LABELS, OUTCOME_LABELS, STATUS_LABELS } from '@mendlane/domain';
-
-export const status = STATUS_LABELS;
-
 export const repairs = {
   tab: 'Repairs',
   groups: { needsYou: 'Needs you', atTheShop: 'At the shop', upcoming: 'Upcoming' },
@@ -70,7 +66,3 @@ export const repair = {
     confirm: 'Cancel repair',
   },
 };
-
-export const outcomes = OUTCOME_LABELS;
-
-export const eventKinds = EVENT_KIND_LABELS;

@@ -1,7 +1,4 @@
-import { DEVICE_KIND_LABELS } from '@mendlane/domain';
-
 export const kinds = {
-  one: DEVICE_KIND_LABELS,
   many: {
     smartphone: 'Phones',
     tablet: 'Tablets',

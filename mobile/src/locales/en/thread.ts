@@ -1,5 +1,3 @@
-import { MESSAGE_KIND_LABELS } from '@mendlane/domain';
-
 export const thread = {
   title: 'Messages',
   empty: {
@@ -8,7 +6,6 @@ export const thread = {
   },
   compose: { customer: 'Message the shop', staff: 'Message the customer' },
   send: 'Send',
-  kinds: MESSAGE_KIND_LABELS,
   earlier: 'Show earlier messages',
   marks: { pending: 'Pending', refused: 'Not sent', sent: 'Sent', read: 'Read' },
   edit: 'Edit',

@@ -1,5 +1,3 @@
-import { CHARGE_KIND_LABELS } from '@mendlane/domain';
-
 export const intake = {
   checkSerial: 'The customer gave this. Check it against the device.',
   readSerial: 'Read it off the device, for the service record.',
@@ -15,7 +13,6 @@ export const intake = {
 export const work = {
   outcome: 'Outcome',
   done: 'Work done',
-  kinds: CHARGE_KIND_LABELS,
   add: { part: 'Add a part', labour: 'Add labour' },
   description: 'Description',
   lineDescription: 'Line {{line}} description',

@@ -73,7 +73,7 @@ export async function book(
     await lockRows(trx, { users: [caller.id], shops: [booking.shopId] });
     const customer = await readUser(trx, caller.id);
     if (customer.role !== 'customer') {
-      throw new Refusal('not_allowed', { message: 'Only a customer account can book a repair.' });
+      throw new Refusal('not_allowed', { problem: 'only_customers_book' });
     }
 
     // Before any other check: a repeat gets its booking, even if a new one would now be refused.

@@ -17,9 +17,7 @@ export async function checkLink(
     .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
     .where('side.repairId', '=', follows.repairId)
     .where('repairs.closedAt', 'is not', null)
-    .executeTakeFirstOrThrow(() =>
-      invalidField('follows.repairId', 'That isn’t one of your service records.'),
-    );
+    .executeTakeFirstOrThrow(() => invalidField('follows.repairId', 'not_your_record'));
   const covered = record.shopId === shopId && warrantyDaysLeft(record, now) !== null;
   if (follows.reason === 'warranty' && !covered) {
     throw refuseField('not_in_warranty', 'follows.reason');

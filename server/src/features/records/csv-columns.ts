@@ -1,14 +1,5 @@
-import {
-  CHARGE_KIND_LABELS,
-  dateInZone,
-  DEVICE_KIND_LABELS,
-  editableMoney,
-  OUTCOME_LABELS,
-  STATUS_LABELS,
-  timeInZone,
-  totalOf,
-  type ChargeLine,
-} from '@mendlane/domain';
+import { dateInZone, editableMoney, timeInZone, totalOf, type ChargeLine } from '@mendlane/domain';
+import * as labels from '@mendlane/domain/locales/en/labels';
 import type { RepairFacts } from '../repairs/projection';
 
 type Cell = string | number | null | undefined;
@@ -35,7 +26,7 @@ const keptAsText = (text: string | null): Cell =>
 
 export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Reference: ({ reference }) => reference,
-  Status: ({ status }) => STATUS_LABELS[status],
+  Status: ({ status }) => labels.status[status],
   Booked: (record) => shopTime(record, record.createdAt),
   Closed: (record) => record.closedAt && shopTime(record, record.closedAt),
   'Time zone': ({ shop }) => shop.timezone,
@@ -44,20 +35,20 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   'Shop phone': ({ shop }) => keptAsText(shop.phone),
   Customer: ({ customer }) => customer.name,
   'Customer phone': ({ customer }) => keptAsText(customer.phone),
-  Device: ({ device }) => DEVICE_KIND_LABELS[device.kind],
+  Device: ({ device }) => labels.deviceKinds[device.kind],
   Brand: ({ device }) => device.brand,
   Model: ({ device }) => keptAsText(device.model),
   'Serial or IMEI': ({ device }) => keptAsText(device.serial),
   Fault: ({ issue }) => issue,
   Condition: ({ intake }) => intake?.condition,
   Accessories: ({ intake }) => intake?.accessories,
-  Outcome: ({ outcome }) => outcome && OUTCOME_LABELS[outcome],
+  Outcome: ({ outcome }) => outcome && labels.outcomes[outcome],
   'Work done': ({ workDone }) => workDone,
   Charges: (record) =>
     record.lines
       .map(
         ({ kind, description, amountMinor }) =>
-          `${CHARGE_KIND_LABELS[kind]}: ${description} (${amount(record, amountMinor)})`,
+          `${labels.chargeKinds[kind]}: ${description} (${amount(record, amountMinor)})`,
       )
       .join('\n'),
   'Approved estimate': (record) => amount(record, record.approvedMinor),

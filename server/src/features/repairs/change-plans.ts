@@ -5,6 +5,7 @@ import {
   isClosed,
   LIMITS,
   readyByRange,
+  problem,
   type NewEstimate,
   type ReadyBy,
   type Reschedule,
@@ -78,7 +79,7 @@ export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }
 
   const { first, last } = readyByRange(now, repair.shop.timezone);
   if (readyBy && (readyBy < first || readyBy > last)) {
-    throw invalidField('readyBy', `Choose today or a day in the next ${LIMITS.readyByDays} days.`);
+    throw invalidField('readyBy', problem('ready_by_range', { count: LIMITS.readyByDays }));
   }
   await addEvent(locked, { kind: 'ready_by', readyBy, note }, { readyBy });
 });

@@ -76,7 +76,7 @@ export function estimateEffects(
 ): Effects {
   if (estimateMinor === null) return {};
   if (actor.role !== 'staff') {
-    throw invalidField('estimateMinor', 'Only the shop can set an estimate.');
+    throw invalidField('estimateMinor', 'only_shop_estimates');
   }
   const unchanged = estimateMinor === repair.estimateMinor;
   return { estimateMinor, estimateDecision: unchanged ? repair.estimateDecision : null };

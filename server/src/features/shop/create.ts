@@ -16,7 +16,7 @@ async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> 
   await lockRows(trx, { users: [userId] });
   const { role, shopId } = await readUser(trx, userId);
   if (role !== 'staff') {
-    throw new Refusal('not_allowed', { message: 'Only a business account can set up a shop.' });
+    throw new Refusal('not_allowed', { problem: 'only_business_sets_up' });
   }
   if (shopId) throw new Refusal('already_has_shop');
 }

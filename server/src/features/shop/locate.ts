@@ -1,6 +1,6 @@
-import { REFUSALS, type NewShop, type Point } from '@mendlane/domain';
+import type { NewShop, Point } from '@mendlane/domain';
 import type { Db } from '../../db/database';
-import { Refusal, refuseField } from '../../http/refusal';
+import { refuseField } from '../../http/refusal';
 import { geocode } from '../discovery/places/geocode';
 import { surroundingsOf } from '../discovery/places/surroundings';
 import { cityAround } from './city';
@@ -12,11 +12,7 @@ async function positionOf(db: Db, { addressText, country, lat, lng }: Whereabout
   const found = await geocode(db, addressText, country);
   if ('position' in found) return found.position;
   if (found.choices.length === 0) throw refuseField('address_not_found', 'addressText');
-  const [, problem] = REFUSALS.address_ambiguous;
-  throw new Refusal('address_ambiguous', {
-    fields: { addressText: problem },
-    places: found.choices,
-  });
+  throw refuseField('address_ambiguous', 'addressText', { places: found.choices });
 }
 
 /** A shop's position, as given or else from its address, with the town and time zone there. */

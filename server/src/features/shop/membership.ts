@@ -10,8 +10,6 @@ export function requireMember(person: Membership, shopId: string): void {
 export function requireOwner(person: Membership, shopId: string): void {
   requireMember(person, shopId);
   if (person.shopRole !== 'owner') {
-    throw new Refusal('not_allowed', {
-      message: 'Only the owner can change the shop or its team.',
-    });
+    throw new Refusal('not_allowed', { problem: 'only_owner_changes' });
   }
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, TEAM, type Invite } from '@mendlane/domain';
+import { DAY_MS, TEAM, problem, type Invite } from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { secondsInDay } from 'date-fns/constants';
 import type { Db, Trx } from '../../db/database';
@@ -23,14 +23,14 @@ const mailQuotas = ({ shopId, email }: Offer, approved: boolean): Quota[] => [
     of: ['invites', shopId],
     allowed: approved ? TEAM.mailsPerDay : TEAM.mailsPerDayUnapproved,
     seconds: secondsInDay,
-    cause: 'Your shop has sent as many invites as it can in a day.',
+    cause: 'invites_from_shop',
   },
   {
     of: ['invites', shopId, email],
     address: email,
     allowed: TEAM.mailsPerAddress,
     seconds: secondsInDay,
-    cause: `This address has had ${TEAM.mailsPerAddress} invites from you in a day.`,
+    cause: problem('invites_to_address', { limit: TEAM.mailsPerAddress }),
   },
 ];
 

@@ -31,7 +31,7 @@ export function MessageBubble({ message, own, divider, children }: Props) {
           >
             {kind !== 'text' && (
               <Text variant="caption" weight="bold" color={own ? 'frost' : 'amber-text'}>
-                {t(`thread.kinds.${kind}`)}
+                {t(`messageKinds.${kind}`)}
               </Text>
             )}
             <Text selectable color={own ? 'white' : 'ink'}>

@@ -1,4 +1,4 @@
-import { SIGN_IN } from '@mendlane/domain';
+import { SIGN_IN, type Problem } from '@mendlane/domain';
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import type { Quota, RateCounter } from '../../../db/rate-counter';
 import type { Asker } from './codes';
@@ -9,7 +9,7 @@ const PAUSE_SECONDS = 15 * secondsInMinute;
  * An address has two pools. A client that has had its share today draws on the one for persistent
  * clients, so however long it keeps on, it leaves the other for the address's owner.
  */
-function addressQuotas(what: string, share: number, cause: string, { email, client }: Asker) {
+function addressQuotas(what: string, share: number, cause: Problem, { email, client }: Asker) {
   const usual = { address: email, allowed: share, seconds: PAUSE_SECONDS, cause };
   return {
     today: { ...usual, of: [what, 'today', email, client], seconds: secondsInDay },
@@ -20,10 +20,10 @@ function addressQuotas(what: string, share: number, cause: string, { email, clie
 }
 
 export const codesForAddress = (asker: Asker) =>
-  addressQuotas('codes', 5, 'Too many codes were sent to this address.', asker);
+  addressQuotas('codes', 5, 'codes_to_address', asker);
 
 export const guessesAtAddress = (asker: Asker) =>
-  addressQuotas('guesses', 10, 'Too many wrong codes.', asker);
+  addressQuotas('guesses', 10, 'guesses_at_address', asker);
 
 /** The quotas that this use falls under, given what the client has had today. */
 export async function applicable(
@@ -38,19 +38,19 @@ export const resendPause = ({ email, client }: Asker): Quota => ({
   address: email,
   allowed: 1,
   seconds: SIGN_IN.resendSeconds,
-  cause: 'A code was sent a moment ago.',
+  cause: 'code_just_sent',
 });
 
 export const codesForClient = ({ client }: Asker): Quota => ({
   of: ['codes', client],
   allowed: 120,
   seconds: secondsInHour,
-  cause: 'Too many codes were asked for from this network.',
+  cause: 'codes_from_network',
 });
 
 export const guessesByClient = ({ client }: Asker): Quota => ({
   of: ['guesses', client],
   allowed: 100,
   seconds: PAUSE_SECONDS,
-  cause: 'Too many wrong codes came from this network.',
+  cause: 'guesses_from_network',
 });

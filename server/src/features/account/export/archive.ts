@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { LIMITS } from '@mendlane/domain';
+import { LIMITS, problem } from '@mendlane/domain';
 import { makeZip } from 'client-zip';
 import { secondsInHour } from 'date-fns/constants';
 import { RateCounter, type Quota } from '../../../db/rate-counter';
@@ -11,7 +11,7 @@ const downloads = (userId: string): Quota => ({
   of: ['data-downloads', userId],
   allowed: LIMITS.dataDownloadsPerHour,
   seconds: secondsInHour,
-  cause: `Your data can be downloaded ${LIMITS.dataDownloadsPerHour} times an hour.`,
+  cause: problem('download_limit', { limit: LIMITS.dataDownloadsPerHour }),
 });
 
 /** Each file is read only once the one before has been taken, and no connection is held between. */

@@ -1,13 +1,13 @@
+import { problem } from '@mendlane/domain';
 import { invalidField } from '../../../http/refusal';
 import { currencyOf, isCurrency } from './countries';
 
 /** The chosen currency, or else the country's. Refuses either code if it is unknown. */
 export function checkedCurrency(country: string, chosen: string | undefined): string {
   const usual = currencyOf(country);
-  if (!usual)
-    throw invalidField('country', `“${country}” isn’t a country code. Use one like US or GB.`);
+  if (!usual) throw invalidField('country', problem('country_unknown', { country }));
   if (chosen && !isCurrency(chosen)) {
-    throw invalidField('currency', `“${chosen}” isn’t a currency code. Use one like ${usual}.`);
+    throw invalidField('currency', problem('currency_unknown', { currency: chosen, usual }));
   }
   return chosen ?? usual;
 }

@@ -38,7 +38,7 @@ export function placeRoutes(app: App, { db }: Services): void {
     },
     ({ query, caller }) => {
       if (caller.role !== 'staff') {
-        throw new Refusal('not_allowed', { message: 'Only a business account can place a shop.' });
+        throw new Refusal('not_allowed', { problem: 'only_business_places' });
       }
       return previewAddress(db, query);
     },

@@ -11,7 +11,7 @@ export const putDevice = (services: Services, ownerId: string, typed: TypedDevic
     await lockRows(trx, { users: [ownerId] });
     const { role } = await readUser(trx, ownerId);
     if (role !== 'customer') {
-      throw new Refusal('not_allowed', { message: 'Only a customer account can save a device.' });
+      throw new Refusal('not_allowed', { problem: 'only_customers_save' });
     }
     const { result, device } = await saveDevice(trx, ownerId, typed, services.clock());
     if (result === 'not_theirs') throw new Refusal('not_found');

@@ -1,5 +1,6 @@
-import { DEVICE_KIND_LABELS, OUTCOME_LABELS, type Device, type Repair } from '@mendlane/domain';
-import type { PdfContent, Section } from '../../../pdf/content';
+import type { Device, Repair } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import type { PdfContent } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { closingDay, dotted, warrantyTerms } from './format';
 import { factRows, panelSection, titleSection } from './layout';
@@ -8,14 +9,9 @@ import { privacyFilterFor, type PrivacyFilter } from './privacy-filter';
 const SERIAL_ENDING = 4;
 const WITHHELD = '[…]';
 
-const SMALL_PRINT =
-  'Lists this device’s collected repairs that its owner booked through Mendlane, newest first. ' +
-  'Work done elsewhere is not shown. Personal details and prices are left out, and ' +
-  `${WITHHELD} marks text from the shop that might have held them.`;
-
 /** Enough for a buyer to match the device in their hand. */
-const serialEnding = (serial: string | null) =>
-  serial && `Serial ending ${Array.from(serial).slice(-SERIAL_ENDING).join('')}`;
+const serialEnding = (t: TFunction, serial: string | null) =>
+  serial && t('historyPdf.serial', { ending: Array.from(serial).slice(-SERIAL_ENDING).join('') });
 
 const withGaps = (parts: (string | null)[], separator: string) =>
   parts
@@ -23,47 +19,52 @@ const withGaps = (parts: (string | null)[], separator: string) =>
     .map((part) => part ?? WITHHELD)
     .join(separator);
 
-function repairSection(repair: Repair, subject: Device, privacyFilter: PrivacyFilter): Section {
+function repairSection(t: TFunction, repair: Repair, subject: Device, filter: PrivacyFilter) {
   const { outcome, workDone, lines } = repair;
   const identify = (device: Device) =>
-    dotted(privacyFilter.nameOf(device), serialEnding(device.serial));
+    dotted(filter.nameOf(device), serialEnding(t, device.serial));
   const recordedAs = identify(repair.device);
   const parts = lines
     .filter(({ kind }) => kind === 'part')
-    .map(({ description }) => privacyFilter.itemOf(description));
+    .map(({ description }) => filter.itemOf(description));
   return {
-    heading: dotted(closingDay(repair), outcome && OUTCOME_LABELS[outcome]),
-    rows: factRows([
-      ['Shop', repair.shop.name],
+    heading: dotted(closingDay(t, repair), outcome && t(`outcomes.${outcome}`)),
+    rows: factRows(t, {
+      shop: repair.shop.name,
       // Editing a saved device must not pass one device's repairs off as another's.
-      ['Recorded as', recordedAs === identify(subject) ? null : recordedAs],
-      ['Work done', workDone && withGaps(privacyFilter.sentencesOf(workDone), ' ')],
-      ['Parts', withGaps(parts, '\n')],
-      ['Warranty', warrantyTerms(repair)],
-      ['Reference', repair.reference],
-    ]),
+      recordedAs: recordedAs === identify(subject) ? null : recordedAs,
+      workDone: workDone && withGaps(filter.sentencesOf(workDone), ' '),
+      parts: withGaps(parts, '\n'),
+      warranty: warrantyTerms(t, repair),
+      reference: repair.reference,
+    }),
   };
 }
 
 /** `repairs` come newest first. The device is named as the newest has it, or else as saved. */
-export function deviceHistoryPdf(saved: Device, ownerName: string, repairs: Repair[]): PdfContent {
+export function deviceHistoryPdf(
+  t: TFunction,
+  saved: Device,
+  ownerName: string,
+  repairs: Repair[],
+): PdfContent {
   const [latest] = repairs;
   const device = latest?.device ?? saved;
-  const privacyFilter = privacyFilterFor(device, ownerName, repairs);
-  const kind = DEVICE_KIND_LABELS[device.kind];
-  const name = privacyFilter.nameOf(device) || kind;
+  const filter = privacyFilterFor(device, ownerName, repairs);
+  const kind = t(`deviceKinds.${device.kind}`);
+  const name = filter.nameOf(device) || kind;
   return {
-    kind: 'Service history',
+    kind: t('historyPdf.title'),
     label: name,
     size: paperSizeIn(latest?.shop.timezone ?? 'UTC'),
-    smallPrint: SMALL_PRINT,
+    smallPrint: t('historyPdf.smallPrint', { mark: WITHHELD }),
     sections: [
-      titleSection(name, dotted(kind, serialEnding(device.serial))),
-      panelSection([
-        ['Shop visits on record', latest ? String(repairs.length) : 'None'],
-        ['Latest', latest && closingDay(latest)],
-      ]),
-      ...repairs.map((repair) => repairSection(repair, device, privacyFilter)),
+      titleSection(name, dotted(kind, serialEnding(t, device.serial))),
+      panelSection(t, {
+        visits: latest ? String(repairs.length) : t('historyPdf.noVisits'),
+        latest: latest && closingDay(t, latest),
+      }),
+      ...repairs.map((repair) => repairSection(t, repair, device, filter)),
     ],
   };
 }

@@ -1,26 +1,17 @@
 import { dateInZone, timeInZone, type Repair } from '@mendlane/domain';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+import { formatDate } from '../../../format';
 
-// Months are named, so that a reader in any country reads them the same way.
-
-export const formatDate = (date: string): string => format(parseISO(date), 'd MMM yyyy');
-
-export function formatMoment(instant: string, zone: string): string {
+export function formatMoment(t: TFunction, instant: string, zone: string): string {
   const at = new Date(instant);
-  return `${formatDate(dateInZone(at, zone))}, ${timeInZone(at, zone)}`;
+  return t('moment', { date: formatDate(t, dateInZone(at, zone)), time: timeInZone(at, zone) });
 }
 
-export const closingDay = ({ closedAt, updatedAt, shop }: Repair): string =>
-  formatDate(dateInZone(new Date(closedAt ?? updatedAt), shop.timezone));
+export const closingDay = (t: TFunction, { closedAt, updatedAt, shop }: Repair): string =>
+  formatDate(t, dateInZone(new Date(closedAt ?? updatedAt), shop.timezone));
 
-const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-export const warrantyTerms = ({ warrantyDays, warrantyUntil }: Repair): string | null =>
-  warrantyDays && warrantyUntil
-    ? `${counted(warrantyDays, 'day')} from collection, until ${formatDate(warrantyUntil)}`
-    : null;
+export const warrantyTerms = (t: TFunction, { warrantyDays: count, warrantyUntil }: Repair) =>
+  count && warrantyUntil ? t('pdf.warranty', { count, date: formatDate(t, warrantyUntil) }) : null;
 
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

@@ -1,33 +1,24 @@
+import type { TFunction } from 'i18next';
+import { knownFacts, type Facts } from '../../../format';
 import type { Cell, Row, Section, Text } from '../../../pdf/content';
 import { PHOTO_SIDE } from '../../../pdf/theme';
 
 export const LABEL_WIDTH = 104;
 
-export type Fact = [label: string, value: Text[1]];
-
-const known = (facts: Fact[]) => facts.filter(([, value]) => value);
-
-export const titleSection = (title: string, subtitle: string): Section => ({
-  rows: [
-    {
-      cells: [
-        {
-          texts: [
-            ['title', title],
-            ['quiet', subtitle],
-          ],
-        },
-      ],
-    },
-  ],
-});
+export function titleSection(title: string, subtitle: string): Section {
+  const texts: Text[] = [
+    ['title', title],
+    ['quiet', subtitle],
+  ];
+  return { rows: [{ cells: [{ texts }] }] };
+}
 
 /** The few facts that a reader looks for first. */
-export const panelSection = (facts: Fact[]): Section => ({
+export const panelSection = (t: TFunction, facts: Facts): Section => ({
   rows: [
     {
       look: 'panel',
-      cells: known(facts).map(([label, value]) => ({
+      cells: knownFacts(t, facts).map(({ label, value }) => ({
         texts: [
           ['caption', label],
           ['figure', value],
@@ -53,5 +44,5 @@ export function photoRows(album: Album, label: string, paths: string[] = []): Ro
   return [{ cells: [labelCell(label), ...cells] }];
 }
 
-export const factRows = (facts: Fact[]): Row[] =>
-  known(facts).map(([label, value]) => labelledRow(label, ['body', value]));
+export const factRows = (t: TFunction, facts: Facts): Row[] =>
+  knownFacts(t, facts).map(({ label, value }) => labelledRow(label, ['body', value]));

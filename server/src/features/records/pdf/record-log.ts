@@ -1,79 +1,64 @@
-import {
-  EVENT_KIND_LABELS,
-  MESSAGE_KIND_LABELS,
-  STATUS_LABELS,
-  type Repair,
-  type Role,
-  type StatusEvent,
-} from '@mendlane/domain';
-import { moneyIn } from '../../../money';
+import type { Repair, Role } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { formatDate, moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
-import { dotted, formatDate, formatMoment } from './format';
+import { dotted, formatMoment } from './format';
 import { labelledRow, photoRows, type Album } from './layout';
 import type { PrintedMessage } from './queries';
 
 const AUTHOR_WIDTH = 140;
-const SIDES = { customer: 'owner', staff: 'shop' };
 
-const author = (name: string, role: Role) => `${name} (${SIDES[role]})`;
+const author = (t: TFunction, name: string, role: Role) => t(`recordPdf.author.${role}`, { name });
 
-const datedRow = ({ shop }: Repair, at: string, ...texts: Text[]): Row => ({
-  ...labelledRow(formatMoment(at, shop.timezone), ...texts),
+const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]): Row => ({
+  ...labelledRow(formatMoment(t, at, shop.timezone), ...texts),
   look: 'spaced',
 });
 
-const eventName = ({ kind, to }: StatusEvent) =>
-  kind === 'move' ? STATUS_LABELS[to] : EVENT_KIND_LABELS[kind];
-
-export function timelineSection(repair: Repair): Section {
-  const money = moneyIn(repair.currency);
+export function timelineSection(t: TFunction, repair: Repair): Section {
+  const money = moneyIn(t, repair.currency);
   const rows = repair.events.map((event): Row => {
-    const { kind, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
+    const { kind, at, note, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
     const isAnswer = kind === 'estimate_approved' || kind === 'estimate_declined';
-    const promise = readyBy ? formatDate(readyBy) : 'Withdrawn';
+    const promise = readyBy ? formatDate(t, readyBy) : t('recordPdf.event.withdrawn');
+    const slot = confirmedSlot && formatMoment(t, confirmedSlot, repair.shop.timezone);
+    const name = t(kind === 'move' ? `status.${event.to}` : `eventKinds.${kind}`);
     const details = dotted(
-      confirmedSlot && `Drop-off ${formatMoment(confirmedSlot, repair.shop.timezone)}`,
-      estimateMinor === null ? null : `Estimate ${money(estimateMinor)}`,
+      slot && t('recordPdf.event.slot', { slot }),
+      estimateMinor === null
+        ? null
+        : t('recordPdf.event.estimate', { amount: money(estimateMinor) }),
       kind === 'ready_by' ? promise : null,
-      isAnswer && byRole === 'staff' ? MESSAGE_KIND_LABELS.recorded_answer : null,
+      isAnswer && byRole === 'staff' ? t('messageKinds.recorded_answer') : null,
     );
-    const { cells } = datedRow(
-      repair,
-      event.at,
-      ['strong', eventName(event)],
-      ['body', details],
-      ['body', event.note],
-    );
-    return {
-      cells: [
-        ...cells,
-        { texts: [['quiet', author(byName, byRole)]], width: AUTHOR_WIDTH, align: 'right' },
-      ],
-    };
+    const { cells } = datedRow(t, repair, at, ['strong', name], ['body', details], ['body', note]);
+    const by: Text = ['quiet', author(t, byName, byRole)];
+    return { cells: [...cells, { texts: [by], width: AUTHOR_WIDTH, align: 'right' }] };
   });
-  return { heading: 'Timeline', rows };
+  return { heading: t('recordPdf.logs.events'), rows };
 }
 
 export const threadSection = (
+  t: TFunction,
   repair: Repair,
   messages: PrintedMessage[],
   album: Album,
 ): Section => ({
-  heading: 'Messages',
+  heading: t('recordPdf.logs.messages'),
   rows: messages.flatMap(({ at, kind, senderName, senderRole, body, photoPath }) => {
     const from = dotted(
-      author(senderName, senderRole),
-      kind === 'text' ? null : MESSAGE_KIND_LABELS[kind],
+      author(t, senderName, senderRole),
+      kind === 'text' ? null : t(`messageKinds.${kind}`),
     );
-    const words = datedRow(repair, at.toISOString(), ['strong', from], ['body', body]);
+    const words = datedRow(t, repair, at.toISOString(), ['strong', from], ['body', body]);
     const photo = photoRows(album, '', photoPath ? [photoPath] : []);
     return [{ ...words, keepWithNext: photo.length > 0 }, ...photo];
   }),
 });
 
-export const addendaSection = (repair: Repair): Section => ({
-  heading: 'Addenda',
+export const addendaSection = (t: TFunction, repair: Repair): Section => ({
+  heading: t('recordPdf.logs.addenda'),
   rows: repair.addenda.map(({ at, byName, byRole, body }) =>
-    datedRow(repair, at, ['strong', author(byName, byRole)], ['body', body]),
+    datedRow(t, repair, at, ['strong', author(t, byName, byRole)], ['body', body]),
   ),
 });

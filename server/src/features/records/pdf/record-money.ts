@@ -1,21 +1,24 @@
-import { CHARGE_KIND_LABELS, type Repair } from '@mendlane/domain';
-import { moneyIn } from '../../../money';
+import type { Repair } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
 import { factRows, LABEL_WIDTH } from './layout';
 
 const AMOUNT_WIDTH = 124;
 
-export function agreedSection(repair: Repair): Section {
+export function agreedSection(t: TFunction, repair: Repair): Section {
   const { approvedMinor, estimateMinor, estimateDecision } = repair;
-  const money = moneyIn(repair.currency);
+  const money = moneyIn(t, repair.currency);
   const unapproved = estimateMinor !== null && estimateDecision !== 'approved';
-  const answer = estimateDecision ?? 'no answer recorded';
+  const answer = estimateDecision === 'declined' ? 'declined' : 'open';
   return {
-    heading: approvedMinor === null ? 'Estimated' : 'Agreed',
-    rows: factRows([
-      ['Approved estimate', approvedMinor === null ? null : money(approvedMinor)],
-      ['Last estimate', unapproved ? `${money(estimateMinor)} (${answer})` : null],
-    ]),
+    heading: t(`recordPdf.estimate.${approvedMinor === null ? 'unapproved' : 'approved'}`),
+    rows: factRows(t, {
+      approvedEstimate: approvedMinor === null ? null : money(approvedMinor),
+      lastEstimate: unapproved
+        ? t(`recordPdf.lastEstimate.${answer}`, { amount: money(estimateMinor) })
+        : null,
+    }),
   };
 }
 
@@ -28,21 +31,23 @@ const tableRow = (kind: Text, description: Text, amount: Text): Row => ({
   ],
 });
 
-export function chargesSection({ lines, totalMinor, currency }: Repair): Section {
+export function chargesSection(t: TFunction, { lines, totalMinor, currency }: Repair): Section {
   if (totalMinor === null) return { rows: [] };
-  const money = moneyIn(currency);
+  const money = moneyIn(t, currency);
   const charges = lines.map(({ kind, description, amountMinor }, index) => ({
     ...tableRow(
-      ['quiet', CHARGE_KIND_LABELS[kind]],
+      ['quiet', t(`chargeKinds.${kind}`)],
       ['body', description],
       ['body', money(amountMinor)],
     ),
     keepWithNext: index === lines.length - 1,
   }));
-  const total = tableRow(['figure', 'Total'], ['body', null], ['figure', money(totalMinor)]);
+  const sum: Text = ['figure', money(totalMinor)];
+  const total = tableRow(['figure', t('facts.total')], ['body', null], sum);
+  const { title, kind, description, amount } = t('recordPdf.charges', { returnObjects: true });
   return {
-    heading: 'Charges',
-    header: tableRow(['caption', 'Type'], ['caption', 'Description'], ['caption', 'Amount']),
+    heading: title,
+    header: tableRow(['caption', kind], ['caption', description], ['caption', amount]),
     rows: [...charges, { ...total, look: 'spaced' }],
   };
 }

@@ -1,131 +1,99 @@
-import {
-  DEVICE_KIND_LABELS,
-  deviceName,
-  formatPhone,
-  OUTCOME_LABELS,
-  STATUS_LABELS,
-  type Repair,
-} from '@mendlane/domain';
-import { moneyIn } from '../../../money';
+import { deviceName, formatPhone, type Repair } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { formatDate, moneyIn, type Facts } from '../../../format';
 import type { Cell, PdfContent, Section, Text } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
-import { closingDay, dotted, formatDate, formatMoment, warrantyTerms } from './format';
-import { factRows, panelSection, photoRows, titleSection, type Album, type Fact } from './layout';
+import { closingDay, dotted, formatMoment, warrantyTerms } from './format';
+import { factRows, panelSection, photoRows, titleSection, type Album } from './layout';
 import type { PrintedMessage } from './queries';
 import { addendaSection, threadSection, timelineSection } from './record-log';
 import { agreedSection, chargesSection } from './record-money';
 
-const NOT_RECORDED = 'Not recorded';
-
-function keyFacts(repair: Repair): Fact[] {
+function keyFacts(t: TFunction, repair: Repair): Facts {
   const { status, totalMinor, warrantyDays, warrantyUntil } = repair;
-  const always: Fact[] = [
-    ['Reference', repair.reference],
-    [STATUS_LABELS[status], closingDay(repair)],
-  ];
+  const always = { reference: repair.reference, [status]: closingDay(t, repair) };
   if (status !== 'collected') return always;
-  const noWarranty = warrantyDays === null ? NOT_RECORDED : 'None';
-  return [
+  const unknown = t('recordPdf.notRecorded');
+  const warranty = warrantyDays === null ? unknown : t('recordPdf.noWarranty');
+  return {
     ...always,
-    ['Total charged', totalMinor === null ? NOT_RECORDED : moneyIn(repair.currency)(totalMinor)],
-    warrantyUntil ? ['Warranty until', formatDate(warrantyUntil)] : ['Warranty', noWarranty],
-  ];
+    totalCharged: totalMinor === null ? unknown : moneyIn(t, repair.currency)(totalMinor),
+    ...(warrantyUntil ? { warrantyUntil: formatDate(t, warrantyUntil) } : { warranty }),
+  };
 }
 
 const party = (role: string, name: string, ...details: Text[1][]): Cell => ({
   texts: [['caption', role], ['strong', name], ...details.map((words): Text => ['body', words])],
 });
 
-function partiesSection({ shop, customer, device }: Repair): Section {
+function partiesSection(t: TFunction, { shop, customer, device }: Repair): Section {
+  const serial = device.serial && t('recordPdf.serial', { serial: device.serial });
   const cells = [
-    party('Shop', shop.name, shop.addressText, shop.phone && formatPhone(shop.phone)),
-    party('Owner', customer.name, customer.phone && formatPhone(customer.phone)),
-    party(
-      'Device',
-      deviceName(device),
-      DEVICE_KIND_LABELS[device.kind],
-      device.serial && `Serial ${device.serial}`,
-    ),
+    party(t('facts.shop'), shop.name, shop.addressText, shop.phone && formatPhone(shop.phone)),
+    party(t('facts.owner'), customer.name, customer.phone && formatPhone(customer.phone)),
+    party(t('facts.device'), deviceName(device), t(`deviceKinds.${device.kind}`), serial),
   ];
   return { rows: [{ cells }] };
 }
 
-const reportedFacts = ({ issue, follows }: Repair): Fact[] => [
-  ['Fault', issue],
-  [follows?.reason === 'warranty' ? 'Warranty claim on' : 'Follows', follows?.reference],
-];
-
-function receivedFacts({ events, intake, shop }: Repair): Fact[] {
+function receivedFacts(t: TFunction, { events, intake, shop }: Repair): Facts {
   const checkIn = events.find(({ to }) => to === 'checked_in');
-  return [
-    [STATUS_LABELS.checked_in, checkIn && formatMoment(checkIn.at, shop.timezone)],
-    ['Serial on the device', intake?.serial],
-    ['Condition', intake?.condition],
-    ['Accessories', intake?.accessories],
-  ];
+  return {
+    checked_in: checkIn && formatMoment(t, checkIn.at, shop.timezone),
+    serialOnDevice: intake?.serial,
+    condition: intake?.condition,
+    accessories: intake?.accessories,
+  };
 }
 
-const doneFacts = ({ outcome, workDone }: Repair): Fact[] => [
-  ['Outcome', outcome && OUTCOME_LABELS[outcome]],
-  ['Work done', workDone],
-];
-
-function closingFacts(repair: Repair): Fact[] {
+function closingFacts(t: TFunction, repair: Repair): Facts {
   if (repair.status !== 'collected') {
-    return [['Reason', repair.declineReason ?? repair.events.at(-1)?.note ?? 'None given']];
+    const reason = repair.declineReason ?? repair.events.at(-1)?.note;
+    return { reason: reason ?? t('recordPdf.noReason') };
   }
-  return [
-    [
-      'Pickup code',
-      repair.pickupCodeChecked ? 'Checked at handover' : 'Handed over without the code',
-    ],
-    ['Warranty', warrantyTerms(repair)],
-  ];
+  return {
+    pickupCode: t(`recordPdf.pickupCode.${repair.pickupCodeChecked ? 'checked' : 'unchecked'}`),
+    warranty: warrantyTerms(t, repair),
+  };
 }
-
-const smallPrint = (repair: Repair) =>
-  `Entered by the shop and the owner, and closed to edits on ${closingDay(repair)}. ` +
-  'Anything added later is a dated addendum. An estimate is not a charge, and this record is ' +
-  `not a receipt for payment. Times are the shop’s (${repair.shop.timezone.replaceAll('_', ' ')}).`;
 
 /** Draws on nothing but the closed repair, not even today's date, so it always reads the same. */
-export function recordPdf(repair: Repair, messages: PrintedMessage[], album: Album): PdfContent {
-  const { outcome, status, shop, addenda } = repair;
+export function recordPdf(
+  t: TFunction,
+  repair: Repair,
+  messages: PrintedMessage[],
+  album: Album,
+): PdfContent {
+  const { outcome, workDone, status, shop, follows, addenda } = repair;
   const subtitle = dotted(
-    outcome ? OUTCOME_LABELS[outcome] : STATUS_LABELS[status],
+    t(outcome ? `outcomes.${outcome}` : `status.${status}`),
     shop.name,
-    addenda.length > 0 ? 'See the addenda at the end' : null,
+    addenda.length > 0 ? t('recordPdf.seeAddenda') : null,
   );
+  const stage = (name: 'reported' | 'received' | 'done', facts: Facts, photoPaths?: string[]) => ({
+    heading: t(`recordPdf.stages.${name}`),
+    rows: [...factRows(t, facts), ...photoRows(album, t('facts.photos'), photoPaths)],
+  });
+  const link = follows?.reason === 'warranty' ? 'claimOn' : 'follows';
+  const zone = shop.timezone.replaceAll('_', ' ');
   return {
-    kind: 'Service record',
+    kind: t('recordPdf.title'),
     label: repair.reference,
     size: paperSizeIn(shop.timezone),
-    smallPrint: smallPrint(repair),
+    smallPrint: t('recordPdf.smallPrint', { date: closingDay(t, repair), zone }),
     sections: [
       titleSection(deviceName(repair.device), subtitle),
-      panelSection(keyFacts(repair)),
-      partiesSection(repair),
-      {
-        heading: 'Reported',
-        rows: [
-          ...factRows(reportedFacts(repair)),
-          ...photoRows(album, 'Photos', repair.photoPaths),
-        ],
-      },
-      {
-        heading: 'Received',
-        rows: [
-          ...factRows(receivedFacts(repair)),
-          ...photoRows(album, 'Photos', repair.intake?.photoPaths),
-        ],
-      },
-      agreedSection(repair),
-      { heading: 'Done', rows: factRows(doneFacts(repair)) },
-      chargesSection(repair),
-      { heading: STATUS_LABELS[status], rows: factRows(closingFacts(repair)) },
-      timelineSection(repair),
-      threadSection(repair, messages, album),
-      addendaSection(repair),
+      panelSection(t, keyFacts(t, repair)),
+      partiesSection(t, repair),
+      stage('reported', { fault: repair.issue, [link]: follows?.reference }, repair.photoPaths),
+      stage('received', receivedFacts(t, repair), repair.intake?.photoPaths),
+      agreedSection(t, repair),
+      stage('done', { outcome: outcome && t(`outcomes.${outcome}`), workDone }),
+      chargesSection(t, repair),
+      { heading: t(`status.${status}`), rows: factRows(t, closingFacts(t, repair)) },
+      timelineSection(t, repair),
+      threadSection(t, repair, messages, album),
+      addendaSection(t, repair),
     ],
   };
 }

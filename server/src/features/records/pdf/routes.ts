@@ -1,5 +1,6 @@
 import { fileAnswers, idParams } from '../../../http/schemas';
 import type { App } from '../../../http/types';
+import { translator } from '../../../i18n';
 import { openFonts } from '../../../pdf/fonts';
 import { renderPdf } from '../../../pdf/render';
 import type { Services } from '../../../services';
@@ -28,8 +29,9 @@ export function pdfRoutes(app: App, { db, clock, fontsDir }: Services): void {
     '/repairs/:id/record.pdf',
     describe('Export a closed repair’s service record as a PDF'),
     async ({ caller, params }, reply) => {
-      const content = await gatherRecord(db, caller, params.id);
-      const file = await renderPdf(content, fonts, clock());
+      const t = translator();
+      const content = await gatherRecord(t, db, caller, params.id);
+      const file = await renderPdf(t, content, fonts, clock());
       return reply.headers(download(`mendlane-record-${content.label}`)).send(file);
     },
   );
@@ -38,8 +40,9 @@ export function pdfRoutes(app: App, { db, clock, fontsDir }: Services): void {
     '/devices/:id/history.pdf',
     describe('Export your device’s history as a PDF, without personal details or prices'),
     async ({ caller, params }, reply) => {
-      const content = await gatherDeviceHistory(db, caller, params.id);
-      const file = await renderPdf(content, fonts, clock());
+      const t = translator();
+      const content = await gatherDeviceHistory(t, db, caller, params.id);
+      const file = await renderPdf(t, content, fonts, clock());
       return reply.headers(download('mendlane-service-history')).send(file);
     },
   );

@@ -7,7 +7,7 @@ import { afterReading } from '../../../http/unread-body';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 const FORM_BYTES = LIMITS.photoBytes + FORM_OVERHEAD_BYTES;
-const HOW_TO_SEND = { message: 'Send multipart/form-data with one id and one photo.' };
+const HOW_TO_SEND = { problem: 'upload_format' } as const;
 
 export interface Upload {
   id: string;
@@ -62,8 +62,8 @@ export async function readUpload(request: Request): Promise<Upload> {
   if (request.raw.destroyed) throw new Refusal('bad_request');
   const parts = await Promise.race([readParts(request), overflow(request)]);
   const id = idField.safeParse(parts.get('id')).data;
-  if (!id) throw invalidField('id', 'Give the photo a UUID.');
+  if (!id) throw invalidField('id', 'photo_id_needed');
   const photo = parts.get('photo');
-  if (!Buffer.isBuffer(photo)) throw invalidField('photo', 'Attach the photo as a file.');
+  if (!Buffer.isBuffer(photo)) throw invalidField('photo', 'photo_file_needed');
   return { id, photo };
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from '@mendlane/domain';
+import { LIMITS, problem } from '@mendlane/domain';
 import { Refusal } from '../../../http/refusal';
 
 const underWay = new Map<string, { count: number }>();
@@ -10,8 +10,8 @@ export async function withUploadTurn<Result>(
 ): Promise<Result> {
   const turns = underWay.get(userId) ?? { count: 0 };
   if (turns.count >= LIMITS.uploadsAtOnce) {
-    const message = `Send at most ${LIMITS.uploadsAtOnce} photos at a time.`;
-    throw new Refusal('rate_limited', { message, retryAfterSeconds: 2 });
+    const tooMany = problem('upload_limit', { count: LIMITS.uploadsAtOnce });
+    throw new Refusal('rate_limited', { problem: tooMany, retryAfterSeconds: 2 });
   }
   turns.count += 1;
   underWay.set(userId, turns);

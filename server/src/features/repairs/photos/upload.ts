@@ -1,4 +1,4 @@
-import { LIMITS } from '@mendlane/domain';
+import { LIMITS, problem } from '@mendlane/domain';
 import { addHours } from 'date-fns/addHours';
 import type { Db } from '../../../db/database';
 import { lockRows } from '../../../db/lock';
@@ -32,7 +32,7 @@ async function checkRoom(db: Db, uploaderId: string, now: Date): Promise<void> {
     .executeTakeFirst();
   if (!nextToLapse) return;
   const until = addHours(nextToLapse.uploadedAt, LIMITS.loosePhotoHours);
-  throw refuseUntil(until, now, `You’ve reached the limit of ${LIMITS.loosePhotos} unsent photos.`);
+  throw refuseUntil(until, now, problem('unsent_photo_limit', { limit: LIMITS.loosePhotos }));
 }
 
 /** Stores a loose photo, unless its uploader has sent that id before. */

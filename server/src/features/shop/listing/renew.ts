@@ -12,10 +12,7 @@ const BATCH_SHOPS = 100;
 // A younger timetable still covers the coming week, so a search need not wait for its renewal.
 const TOO_OLD_TO_SERVE_MS = 7 * DAY_MS;
 const PATIENCE_MS = 3000;
-const STILL_RENEWING = {
-  message: 'Opening hours are being brought up to date. Try this filter again in a minute.',
-  retryAfterSeconds: 30,
-};
+const STILL_RENEWING = { problem: 'hours_renewing', retryAfterSeconds: 30 } as const;
 
 /** A shop that is locked is being saved, or renewed by another server, or can wait an hour. */
 const renewBatch = (services: Services, ageMs: number, afterId: string) =>

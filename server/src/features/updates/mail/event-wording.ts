@@ -1,4 +1,4 @@
-import { OUTCOME_LABELS } from '@mendlane/domain';
+import * as labels from '@mendlane/domain/locales/en/labels';
 import { calendarFiles } from './calendar';
 import type { AddressedRepair, NoticedEvent } from './queries';
 import {
@@ -21,7 +21,7 @@ function readyWording(repair: AddressedRepair): Wording {
     body: `You can collect your ${device} from ${shop}. Show this code at the counter.`,
     code,
     quotes: workDone ? [{ by: 'Work done', text: workDone }] : [],
-    facts: { Outcome: outcome && OUTCOME_LABELS[outcome], ...facts },
+    facts: { Outcome: outcome && labels.outcomes[outcome], ...facts },
   };
 }
 

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { MailContent } from '../../../mail/content';
 import type { Mail } from '../../../mail/delivery';
-import { moneyIn } from '../../../money';
+import { moneyIn } from '../../../format';
+import { translator } from '../../../i18n';
 import type { AddressedRepair } from './queries';
 
 /** Values by label. Those with no value are left out. */
@@ -19,7 +20,7 @@ export const formatSlot = ({ shop: { timezone } }: AddressedRepair, slot: Date):
   `${formatDay(dateInZone(slot, timezone))}, ${timeInZone(slot, timezone)} shop time`;
 
 export const formatAmount = ({ currency }: AddressedRepair, minor: number | null): string | null =>
-  minor === null ? null : moneyIn(currency)(minor);
+  minor === null ? null : moneyIn(translator(), currency)(minor);
 
 export function namesOf({ shop, customer, device, side }: AddressedRepair) {
   const names = { shop: shop.name, customer: customer.name || 'The customer' };

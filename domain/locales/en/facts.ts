@@ -1,0 +1,31 @@
+import { status } from './labels';
+
+/** What stands beside a value, in an e-mail or a PDF. */
+export const facts = {
+  ...status,
+  accessories: 'Accessories',
+  approvedEstimate: 'Approved estimate',
+  claimOn: 'Warranty claim on',
+  condition: 'Condition',
+  device: 'Device',
+  fault: 'Fault',
+  follows: 'Follows',
+  lastEstimate: 'Last estimate',
+  latest: 'Latest',
+  outcome: 'Outcome',
+  owner: 'Owner',
+  parts: 'Parts',
+  photos: 'Photos',
+  pickupCode: 'Pickup code',
+  reason: 'Reason',
+  recordedAs: 'Recorded as',
+  reference: 'Reference',
+  serialOnDevice: 'Serial on the device',
+  shop: 'Shop',
+  total: 'Total',
+  totalCharged: 'Total charged',
+  visits: 'Shop visits on record',
+  warranty: 'Warranty',
+  warrantyUntil: 'Warranty until',
+  workDone: 'Work done',
+} as const;

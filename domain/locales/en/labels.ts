@@ -1,0 +1,46 @@
+export const status = {
+  submitted: 'Submitted',
+  accepted: 'Accepted',
+  checked_in: 'Checked in',
+  diagnosing: 'Diagnosing',
+  info_needed: 'Info needed',
+  repairing: 'Repairing',
+  ready: 'Ready',
+  collected: 'Collected',
+  cancelled: 'Cancelled',
+  declined: 'Declined',
+} as const;
+
+export const outcomes = {
+  repaired: 'Repaired',
+  not_repairable: 'Could not be repaired',
+  estimate_declined: 'Estimate declined',
+  no_fault_found: 'No fault found',
+} as const;
+
+export const eventKinds = {
+  reschedule: 'Rescheduled',
+  estimate: 'Estimate sent',
+  ready_by: 'Ready-by date',
+  estimate_approved: 'Estimate approved',
+  estimate_declined: 'Estimate declined',
+} as const;
+
+export const chargeKinds = { part: 'Part', labour: 'Labour' } as const;
+
+export const messageKinds = {
+  question: 'Question',
+  recorded_answer: 'Answer recorded by staff',
+  unreachable: 'Could not be reached',
+} as const;
+
+export const deviceKinds = {
+  smartphone: 'Phone',
+  tablet: 'Tablet',
+  laptop: 'Laptop',
+  desktop: 'Desktop',
+  smartwatch: 'Watch',
+  console: 'Console',
+  macbook: 'MacBook',
+  other: 'Other',
+} as const;

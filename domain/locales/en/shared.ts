@@ -1,0 +1,37 @@
+import * as labels from './labels';
+import { account } from './problems/account';
+import { bench } from './problems/bench';
+import { booking } from './problems/booking';
+import { discovery } from './problems/discovery';
+import { general } from './problems/general';
+import { records } from './problems/records';
+import { repairs } from './problems/repairs';
+import { shop } from './problems/shop';
+import { team } from './problems/team';
+
+/** What both the app and the server say. */
+export const shared = {
+  ...labels,
+  problems: {
+    ...account,
+    ...bench,
+    ...booking,
+    ...discovery,
+    ...general,
+    ...records,
+    ...repairs,
+    ...shop,
+    ...team,
+  },
+  retry: 'Try again in $t(durations.{{unit}}).',
+  durations: {
+    second_one: '{{count}} second',
+    second_other: '{{count}} seconds',
+    minute_one: '{{count}} minute',
+    minute_other: '{{count}} minutes',
+    hour_one: '{{count}} hour',
+    hour_other: '{{count}} hours',
+    day_one: '{{count}} day',
+    day_other: '{{count}} days',
+  },
+} as const;

@@ -1,0 +1,20 @@
+import { server as en } from '@mendlane/domain/locales/en/server';
+import { createInstance, type TFunction } from 'i18next';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+void i18n.init({
+  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  initAsync: false,
+  // Whatever writes HTML escapes whole sentences.
+  interpolation: { escapeValue: false },
+});
+
+/** The server has no language of its own: a route or a mail job takes its reader's, and passes it on. */
+export const translator = (language = 'en'): TFunction => i18n.getFixedT(language);
