@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const guardedResolver = require('./plugins/guardedResolver');
-const leanResolver = require('./plugins/leanResolver');
 
 const config = getDefaultConfig(__dirname);
 
@@ -15,7 +14,7 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-const resolve = leanResolver(guardedResolver(process.env));
+const resolve = guardedResolver(process.env);
 const entry = require.resolve('./index.ts');
 const root = process.env.APP_VARIANT === 'development' ? './dev/DevApp' : './App';
 

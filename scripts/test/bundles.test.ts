@@ -1,8 +1,7 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { glob } from 'tinyglobby';
 import { beforeEach, expect, test } from 'vitest';
 import { createAuthority } from '../../dev/certificates';
 import { TEST_LOGINS } from '../../dev/sample/people';
@@ -49,17 +48,6 @@ const resolving =
   (file: string, platform: string, env = {}) =>
   () =>
     guardedResolver(env)({ resolveRequest: () => ({ filePath: inRoot(file) }) }, file, platform);
-
-test('date-fns-tz takes from the root of date-fns only the function that Metro gives it', async () => {
-  const files = await glob('node_modules/date-fns-tz/dist/esm/**/*.js', {
-    cwd: ROOT,
-    absolute: true,
-  });
-  const code = (await Promise.all(files.map((file) => readFile(file, 'utf8')))).join('\n');
-  expect(code.match(/^.* from .date-fns.;$/gm)).toEqual([
-    "import { getDefaultOptions } from 'date-fns';",
-  ]);
-});
 
 test('Metro bundles only the web app without an address', () => {
   expect(resolving('mobile/App.tsx', 'ios')).toThrow('EXPO_PUBLIC_API_URL');
