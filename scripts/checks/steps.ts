@@ -39,6 +39,7 @@ export const STEPS = {
   unused: ({ run, extra }) => run('knip', extra),
   unit: vitest('domain'),
   api: vitest('server'),
+  upgrade: (context) => vitest()({ ...context, extra: ['--root=test/upgrade', ...context.extra] }),
   components: ({ run, extra, report }) =>
     run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
   async build({ run }) {
@@ -77,7 +78,7 @@ export type StepName = keyof typeof STEPS;
  */
 export const STAGES: StepName[][][] = [
   [
-    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api', 'faults'],
+    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api', 'upgrade', 'faults'],
     ['build', 'phones', 'release', 'components', 'local', 'package'],
   ],
   [['browser']],

@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto';
+import { STATUSES } from '@mendlane/domain';
+import { describe, expect, test } from 'vitest';
+import { refusal } from '../../server/test/support/client';
+import { readPdf } from '../../server/test/support/pdf';
+import { move, say } from '../../server/test/support/repairs';
+import { breakingChanges } from './support/api-changes';
+import { RELEASES } from './support/releases';
+import { useUpgradedServer } from './support/upgraded-server';
+
+/** A migration may send a repair through the feed again, which changes only these. */
+const lasting = (body: object) =>
+  JSON.parse(JSON.stringify(body), (key, value) =>
+    ['version', 'since'].includes(key) ? undefined : value,
+  );
+
+// A release's tests run in order on one database, and its clock only goes forward.
+describe.each(RELEASES)('on the database of $version', (release) => {
+  const { facts, answers } = release;
+  const server = useUpgradedServer(release);
+  const [customer, owner, anonymous] = [
+    server.as('customer'),
+    server.as('owner'),
+    server.withToken(),
+  ];
+
+  const sentMail = () =>
+    server.mail.mails
+      .map(({ to, subject, code }) => `${to}: ${code ? subject.replace(code, 'CODE') : subject}`)
+      .sort();
+  const mailOwedBy = (time: string) =>
+    facts.owedMail.flatMap(({ by, mails }) => (by <= time ? mails : [])).sort();
+
+  async function expectOwedMail({ by }: { by: string }) {
+    server.setClock(by);
+    await expect.poll(sentMail).toEqual(mailOwedBy(by));
+  }
+
+  test('no documented call, parameter, field or value has gone', async () => {
+    const openapi = (await server.download('owner', '/openapi.json')).json();
+    expect(breakingChanges(release.openapi, openapi)).toEqual([]);
+  });
+
+  test.each<any>(answers)('$by reads $url as before', async ({ by, url, body }) => {
+    expect(await server.as(by).get(url)).toMatchObject({ status: 200, body: lasting(body) });
+  });
+
+  test('there is a repair in every status', async () => {
+    const { items } = (await customer.get('/repairs?limit=50')).body;
+    expect(new Set(items.map(({ status }) => status))).toEqual(new Set(STATUSES));
+  });
+
+  test.each<any>(facts.photos)('photo %$ has the same bytes', async ({ by, url, sha256 }) => {
+    const { rawPayload } = await server.download(by, url);
+    expect(createHash('sha256').update(rawPayload).digest('hex')).toBe(sha256);
+  });
+
+  test('a record still prints, and still cannot change', async () => {
+    const { body: record } = await customer.get(`/repairs/${facts.recordId}`);
+    const { rawPayload } = await server.download('customer', `/repairs/${record.id}/record.pdf`);
+    expect((await readPdf(rawPayload)).text).toContain(record.addenda[0].body);
+    expect(await say(customer, record, 'One more thing.')).toMatchObject({ status: 409 });
+  });
+
+  test.each(Object.keys(facts.endedTokens))('the deleted account %s stays shut', async (who) => {
+    const answer = await server.withToken(facts.endedTokens[who]).get('/me');
+    expect(answer).toMatchObject(refusal(401, 'signed_out'));
+  });
+
+  test('queued mail goes, and its code and invite work', async () => {
+    await expectOwedMail(facts.owedMail[0]);
+
+    const code = await server.mail.nextCode(facts.signingIn.email);
+    const { body } = await anonymous.post('/auth/verify', { ...facts.signingIn, code });
+    const invited = server.withToken(body.token);
+    const [invite] = (await invited.get('/me/invites')).body.items;
+    expect(await invited.post(`/invites/${invite.id}/accept`)).toMatchObject({ status: 200 });
+  });
+
+  test('reminders go when they are due, and a restart repeats no mail', async () => {
+    for (const owed of facts.owedMail.slice(1)) {
+      await server.restart();
+      await expectOwedMail(owed);
+    }
+  });
+
+  test('an old feed cursor gives what has changed since, with no reset', async () => {
+    const repair = { id: facts.openRepairId };
+    await move(server.as('tech'), repair, 'repairing');
+    for (const [who, since] of Object.entries(facts.cursors)) {
+      const { body } = await server.as(who).get(`/repairs?since=${since}`);
+      expect(body.reset).toBe(false);
+      expect(body.items.at(-1)).toMatchObject({ ...repair, status: 'repairing' });
+      expect(body.items.map(({ id }) => id)).not.toContain(facts.recordId);
+    }
+  });
+
+  test('the pending erasure runs when it is due', async () => {
+    const { dueAt, name, photo, after } = facts.erasure;
+    const read = async () => JSON.stringify((await owner.get(after.url)).body);
+    expect(await read()).toContain(name);
+    expect(await server.download('owner', photo)).toMatchObject({ statusCode: 200 });
+
+    server.setClock(dueAt);
+    await expect.poll(read).not.toContain(name);
+    expect(JSON.parse(await read())).toMatchObject(lasting(after.body));
+    expect(await server.download('owner', photo)).toMatchObject({ statusCode: 404 });
+  });
+
+  test('in the end, each mail that was owed has gone once', async () => {
+    await server.restart();
+    const owed = mailOwedBy(facts.erasure.dueAt);
+    expect(sentMail().filter((mail) => owed.includes(mail))).toEqual(owed);
+  });
+});
