@@ -1,7 +1,27 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-/** JSON as Postgres wrote it, on its way to `sendJson` without being parsed. */
-export const jsonText = (json: Expression<unknown>): RawBuilder<string> => sql`(${json})::text`;
+declare const parsed: unique symbol;
+
+/** A `Value` on its way from Postgres to `sendJson` unparsed. Only this file joins such texts. */
+export type JsonText<Value> = string & { [parsed]?: Value };
+
+export const jsonText = <Value>(json: Expression<Value>) => sql<JsonText<Value>>`(${json})::text`;
+
+/** An aggregate: a run of a list's items, to be given to `objectJson` as if it were one. */
+export const jsonItems = <Value>(item: Expression<JsonText<Value>>, orderColumn: string) =>
+  sql<JsonText<Value> | null>`string_agg(${item}, ',' order by ${sql.ref(orderColumn)})`;
+
+/** An object of plain `fields`, and of `lists` whose items are JSON text already. */
+export function objectJson<Fields extends object, Items extends object>(
+  fields: Fields,
+  lists: { [Key in keyof Items]: JsonText<Items[Key]>[] },
+) {
+  const members = Object.entries<string[]>(lists).map(
+    ([key, items]) => `"${key}":[${items.join()}]`,
+  );
+  const json = `{${[...members, JSON.stringify(fields).slice(1, -1)].filter(Boolean).join()}}`;
+  return json as JsonText<NoInfer<Fields & { [Key in keyof Items]: Items[Key][] }>>;
+}
 
 /** An object with exactly the keys of `Shape`. A string value names a column. */
 export function jsonObject<Shape>(
@@ -17,10 +37,10 @@ export function jsonObject<Shape>(
 }
 
 /** The fields of both objects, as JSON text. The first may be null, and neither may be empty. */
-export const mergedJsonText = (
-  first: Expression<unknown>,
-  second: Expression<unknown>,
-): RawBuilder<string> =>
+export const mergedJsonText = <First, Second>(
+  first: Expression<First | null>,
+  second: Expression<Second>,
+): RawBuilder<JsonText<Partial<First> & Second>> =>
   sql`coalesce(left(${jsonText(first)}, -1) || ',', '{') || right(${jsonText(second)}, -1)`;
 
 /** A timestamp column as `Date.toISOString` writes it. */

@@ -1,20 +1,22 @@
-interface Sender<Sent> {
+import type { Repair } from '@mendlane/domain';
+import type { JsonText } from '../db/json';
+
+interface Sender<Answer, Sent> {
   type(contentType: string): unknown;
-  send(payload: never): Sent;
+  send(payload: Answer): Sent;
 }
 
 /** Sends JSON text as it is, past the route's serializer. Tests hold it to the route's schema. */
-export function sendJson<Sent>(reply: Sender<Sent>, json: string): Sent {
+export function sendJson<Answer, Sent>(
+  reply: Sender<Answer, Sent>,
+  json: JsonText<NoInfer<Answer>>,
+): Sent {
   reply.type('application/json; charset=utf-8');
-  return reply.send(json as never);
+  return reply.send(json as Answer);
 }
 
-/** A page whose items are JSON text already. */
-export const pageJson = (items: string[], next: string | null): string =>
-  `{"items":[${items.join(',')}],"next":${JSON.stringify(next)}}`;
-
 /** The result of a create whose id the client made: the thing, and whether it is new. */
-export interface Creation {
+export interface Creation<Thing = Repair> {
   created: boolean;
-  json: string;
+  json: JsonText<Thing>;
 }

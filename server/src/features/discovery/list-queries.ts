@@ -1,6 +1,7 @@
-import { LIMITS, type Point, type ShopFilters } from '@mendlane/domain';
+import { LIMITS, type Point, type Shop, type ShopFilters } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
+import type { JsonText } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { chordFrom, shopJson } from './shop-sql';
 
@@ -51,7 +52,7 @@ const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
 interface Listed {
   /** What the list is ordered by, from which the next page goes on. */
   sortKey: unknown;
-  json: string;
+  json: JsonText<Shop>;
   nearby: number | null;
 }
 

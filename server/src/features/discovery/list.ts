@@ -8,11 +8,11 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
+import { objectJson } from '../../db/json';
 import { decodeCursor, toPage } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shop/listing/columns';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
-import { objectJson } from './json-text';
 import { SHOPS_BY, shopsByName } from './list-queries';
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
@@ -45,11 +45,11 @@ async function readRows(db: Db, query: ShopQuery, minute: number, counted: boole
 }
 
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
-export async function listShops(db: Db, query: ShopQuery, now: Date): Promise<string> {
+export async function listShops(db: Db, query: ShopQuery, now: Date) {
   const minute = minuteOfList(query, now);
   const counted = !query.cursor && query.lat !== undefined;
   const rows = await readRows(db, query, minute, counted);
   const nearby = counted ? (rows[0]?.nearby ?? 0) : undefined;
   const { items, next } = toPage(rows, query.limit, ({ sortKey }) => [minute, sortKey]);
-  return objectJson('items', items, { next, nearby });
+  return objectJson({ next, nearby }, { items: items.map(({ json }) => json) });
 }

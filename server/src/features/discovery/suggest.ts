@@ -1,8 +1,8 @@
-import { originOf, type Point, type SuggestionQuery } from '@mendlane/domain';
+import { originOf, type Point, type Shop, type SuggestionQuery } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
+import { objectJson, type JsonText } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { objectJson } from './json-text';
 import { isCode } from './places/address';
 import { foldWords, hasDigit } from './places/fold';
 import { suggestPlaces } from './places/suggest';
@@ -23,7 +23,7 @@ const firstNamed = (
   order: RawBuilder<unknown>,
   compared = sql`all`,
 ) =>
-  sql<{ json: string }>`
+  sql<{ json: JsonText<Shop> }>`
     with early as (
       select id, rank
       from (
@@ -69,12 +69,12 @@ async function lacksPostcodes(db: Db, typed: string[], country: string | undefin
 }
 
 /** The shops and places that typed text could mean, as JSON text. */
-export async function suggest(db: Db, query: SuggestionQuery): Promise<string> {
+export async function suggest(db: Db, query: SuggestionQuery) {
   const typed = foldWords(query.q);
   const [shops, places, postcodesMissing] = await Promise.all([
     suggestShops(db, typed, originOf(query)),
     suggestPlaces(db, query),
     lacksPostcodes(db, typed, query.country),
   ]);
-  return objectJson('shops', shops, { places, postcodesMissing });
+  return objectJson({ places, postcodesMissing }, { shops: shops.map(({ json }) => json) });
 }

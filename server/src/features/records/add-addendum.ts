@@ -1,10 +1,8 @@
 import { isClosed, LIMITS, type NewAddendum } from '@mendlane/domain';
 import { Refusal, refuseField } from '../../http/refusal';
-import type { Creation } from '../../http/send-json';
-import type { Caller } from '../../http/session';
-import type { Services } from '../../services';
-import { withLockedRepair, type LockedRepair } from '../repairs/locked-repair';
-import { conflict, readRepairJson } from '../repairs/queries';
+import type { LockedRepair } from '../repairs/locked-repair';
+import { conflict } from '../repairs/queries';
+import { repairAddition } from '../repairs/repair-action';
 import { queueAddendumMail } from '../updates/mail/queue';
 
 /** False for a repeat, which stores nothing. */
@@ -41,13 +39,4 @@ async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<
   return true;
 }
 
-export const addAddendum = (
-  services: Services,
-  caller: Caller,
-  repairId: string,
-  addendum: NewAddendum,
-): Promise<Creation> =>
-  withLockedRepair(services, caller, repairId, async (locked) => ({
-    created: await append(locked, addendum),
-    json: await readRepairJson(locked.trx, locked.repair),
-  }));
+export const addAddendum = repairAddition(append);

@@ -82,7 +82,7 @@ const searches: ReturnType<typeof prepareSearch>[] = [];
 export const findRecordsJson = (db: Db, search: Search) =>
   (searches[search.terms.length] ??= prepareSearch(search.terms.length))(db, search);
 
-/** Judged by a range of the owner's records. */
+/** Judged by a range of the party's records. */
 export const findRarestFirst = prepare(
   (db, search: Placeholders<Range & { terms: string[] }>) => sql<{ term: string }>`
     with sample as materialized ${olderEntries(db, search).select('words')}

@@ -1,8 +1,8 @@
 import { idField, searchTerms, type RecordQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
+import { objectJson } from '../../db/json';
 import { decodeCursor, toPage } from '../../http/cursor';
-import { pageJson } from '../../http/send-json';
 import type { Services } from '../../services';
 import { findRarestFirst, findRecordsJson, NEWEST } from './queries';
 
@@ -22,7 +22,7 @@ export async function searchRecordsJson(
   { db, clock }: Services,
   partyId: string,
   { q = '', cursor, limit, ...filters }: RecordQuery,
-): Promise<string> {
+) {
   const rows = await findRecordsJson(db, {
     partyId,
     ...(cursor ? decodeCursor(cursorSchema, cursor) : NEWEST),
@@ -35,8 +35,5 @@ export async function searchRecordsJson(
     now: clock(),
   });
   const { items, next } = toPage(rows, limit, ({ closedAt, id }) => ({ closedAt, id }));
-  return pageJson(
-    items.map(({ record }) => record),
-    next,
-  );
+  return objectJson({ next }, { items: items.map(({ record }) => record) });
 }

@@ -1,9 +1,8 @@
 import { isClosed, type EstimateAnswer } from '@mendlane/domain';
-import type { Caller } from '../../http/session';
-import type { Services } from '../../services';
 import { addEvent } from './add-event';
-import { withLockedRepair, type LockedRepair } from './locked-repair';
-import { conflict, readRepairJson } from './queries';
+import type { LockedRepair } from './locked-repair';
+import { conflict } from './queries';
+import { repairChange } from './repair-action';
 
 async function recordAnswer(locked: LockedRepair, { decision, amountMinor }: EstimateAnswer) {
   const { trx, repair } = locked;
@@ -27,13 +26,4 @@ async function recordAnswer(locked: LockedRepair, { decision, amountMinor }: Est
   );
 }
 
-export const answerEstimate = (
-  services: Services,
-  caller: Caller,
-  id: string,
-  answer: EstimateAnswer,
-): Promise<string> =>
-  withLockedRepair(services, caller, id, async (locked) => {
-    await recordAnswer(locked, answer);
-    return readRepairJson(locked.trx, locked.repair);
-  });
+export const answerEstimate = repairChange(recordAnswer);

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { canMove, type Move } from '@mendlane/domain';
-import type { Caller } from '../../http/session';
-import type { Services } from '../../services';
 import { countCollected } from '../shop/listing/turnaround';
 import { addEvent } from './add-event';
 import { addMessage } from './add-message';
-import { withLockedRepair, type LockedRepair } from './locked-repair';
+import type { LockedRepair } from './locked-repair';
 import { moveEffects } from './move-effects';
-import { conflict, readRepairJson } from './queries';
+import { conflict } from './queries';
+import { repairChange } from './repair-action';
 
 async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   const { trx, repair, actor, now } = locked;
@@ -26,13 +25,4 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   if (to === 'collected') await countCollected(trx, repair.shopId, now);
 }
 
-export const moveRepair = (
-  services: Services,
-  caller: Caller,
-  id: string,
-  move: Move,
-): Promise<string> =>
-  withLockedRepair(services, caller, id, async (locked) => {
-    await applyMove(locked, move);
-    return readRepairJson(locked.trx, locked.repair);
-  });
+export const moveRepair = repairChange(applyMove);

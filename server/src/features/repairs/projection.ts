@@ -1,6 +1,6 @@
 import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
 import { sql } from 'kysely';
-import { isoInstant, jsonObject, mergedJsonText } from '../../db/json';
+import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 
 const event = jsonObject<StatusEvent>({
   id: 'event.id',
@@ -123,7 +123,7 @@ const forOneSide = sql`case
 end`;
 
 /** A row of `visibleRepairs` as its side may see it. Every answer that holds a repair uses this. */
-export const repairJson = sql<string>`(
+export const repairJson = sql<JsonText<Repair>>`(
   select ${mergedJsonText(forOneSide, forBothSides)} from (${timeline}) as timeline)`;
 
 export type RepairFacts = Pick<Repair, keyof typeof facts> & { closingNote: string | null };

@@ -11,7 +11,7 @@ export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placehol
   visibleRepair(db, key).select(repairJson.as('json')),
 );
 
-export const readRepairJson = async (db: Db, key: RepairKey): Promise<string> =>
+export const readRepairJson = async (db: Db, key: RepairKey) =>
   found(await findRepairJson(db, key)).json;
 
 export const readRepair = async (db: Db, key: RepairKey): Promise<Repair> =>

@@ -34,7 +34,7 @@ async function* threadText(db: Db, key: RepairKey) {
   yield '\n]';
 }
 
-/** The person is the owner throughout, never their shop, so staff get nothing of a customer's. */
+/** The person is the party throughout, never their shop, so staff get nothing of a customer's. */
 export async function* personalFiles(db: Db, userId: string) {
   async function* photos(folder: string, ids: string[]) {
     for (const id of ids) {

@@ -1,4 +1,5 @@
 import { mapTileSchema, tileAddressSchema } from '@mendlane/domain';
+import { objectJson } from '../../../db/json';
 import { Refusal } from '../../../http/refusal';
 import { answers } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
@@ -26,7 +27,7 @@ export function baseMapRoutes(app: App, { dataDir }: Services): void {
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw new Refusal('not_found');
       const tile = await cutTile(params);
       reply.header('cache-control', `public, max-age=${CACHE_SECONDS}`);
-      return sendJson(reply, JSON.stringify(tile));
+      return sendJson(reply, objectJson(tile, {}));
     },
   );
 }

@@ -2,11 +2,17 @@ import { LIMITS, type Message, type PageQuery } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../../db/database';
-import { isoInstant, jsonObject, jsonText } from '../../../db/json';
+import {
+  isoInstant,
+  jsonItems,
+  jsonObject,
+  jsonText,
+  objectJson,
+  type JsonText,
+} from '../../../db/json';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { decodeCursor, encodeCursor } from '../../../http/cursor';
 import { found } from '../../../http/refusal';
-import { pageJson } from '../../../http/send-json';
 import { visibleRepair, type RepairKey } from '../access';
 
 const messageJson = jsonText(
@@ -25,9 +31,12 @@ const messageJson = jsonText(
   }),
 );
 
-/** Part of a visible repair's thread, as JSON values with commas between; null if it is empty. */
-const threadPart = (after: Expression<number>, length: Expression<number>) => sql<string | null>`(
-  select string_agg(${messageJson}, ',' order by messages.position) from messages
+/** Part of a visible repair's thread, or null if it is empty. */
+const threadPart = (
+  after: Expression<number>,
+  length: Expression<number>,
+) => sql<JsonText<Message> | null>`(
+  select ${jsonItems(messageJson, 'messages.position')} from messages
   where messages.repair_id = repairs.id
     and messages.position > ${after} and messages.position <= (${after})::bigint + ${length})`;
 
@@ -42,15 +51,11 @@ const findThread = prepare(
     ]),
 );
 
-export async function listMessagesJson(
-  db: Db,
-  key: RepairKey,
-  { cursor, limit }: PageQuery,
-): Promise<string> {
+export async function listMessagesJson(db: Db, key: RepairKey, { cursor, limit }: PageQuery) {
   const after = cursor ? decodeCursor(z.int32().min(0), cursor) : 0;
   const { thread, messageCount } = found(await findThread(db, { ...key, after, limit }));
   const next = after + limit < messageCount ? encodeCursor(after + limit) : null;
-  return pageJson(thread ? [thread] : [], next);
+  return objectJson({ next }, { items: thread ? [thread] : [] });
 }
 
 export const findSentMessage = prepare(

@@ -1,4 +1,4 @@
-import { isClosed, type NewMessage } from '@mendlane/domain';
+import { isClosed, type Message, type NewMessage } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { found, Refusal } from '../../../http/refusal';
 import type { Creation } from '../../../http/send-json';
@@ -29,7 +29,7 @@ export async function sendMessage(
   caller: Caller,
   repairId: string,
   message: NewMessage,
-): Promise<Creation> {
+): Promise<Creation<Message>> {
   const findSent = (db: Db) =>
     findSentMessage(db, {
       ...repairKey(caller, repairId),

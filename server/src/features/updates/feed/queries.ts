@@ -1,4 +1,6 @@
+import type { Message, Repair } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
+import type { JsonText } from '../../../db/json';
 import { prepareLookup } from '../../../db/lookup';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { visibleRepairs } from '../../repairs/access';
@@ -35,12 +37,12 @@ export const findChanges = prepare((db, range: Placeholders<Range>) => {
       .where('side.sequence', '>', after)
       .where('side.sequence', '<=', through)
       .select(['side.sequence', repairJson.as('json')])
-      .select(sql<string | null>`case when ${threads} then ${latestMessages} end`.as('thread'))
+      .select(sql`case when ${threads} then ${latestMessages} end`.as('thread'))
       .orderBy('side.sequence')
       .limit(limit);
 
   // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
-  return sql<{ sequence: string; json: string; thread: string | null }>`
+  return sql<{ sequence: string; json: JsonText<Repair>; thread: JsonText<Message> | null }>`
     ${changedBetween(activeAfter, allAfter).where(needsAttention)}
     union all ${changedBetween(allAfter, head)}
     order by sequence limit ${limit}`;

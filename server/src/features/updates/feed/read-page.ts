@@ -1,6 +1,7 @@
-import { idField, type FeedQuery } from '@mendlane/domain';
+import { idField, type Feed, type FeedQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../../db/database';
+import { objectJson, type JsonText } from '../../../db/json';
 import { encodeCursor, readCursor, toPage } from '../../../http/cursor';
 import { found, Refusal } from '../../../http/refusal';
 import { partyOf, type Caller } from '../../../http/session';
@@ -32,12 +33,7 @@ async function findStart(db: Db, caller: Caller, cursor: string | undefined) {
   return { head, start, reset: true };
 }
 
-interface FeedPage {
-  hasNews: boolean;
-  json: string;
-}
-
-export async function readPage(db: Db, caller: Caller, query: FeedQuery): Promise<FeedPage> {
+export async function readPage(db: Db, caller: Caller, query: FeedQuery) {
   const { limit, threads = false } = query;
   const { head, start, reset } = await findStart(db, caller, query.cursor ?? query.since);
   const [partyId, activeAfter, allAfter] = start;
@@ -48,12 +44,10 @@ export async function readPage(db: Db, caller: Caller, query: FeedQuery): Promis
   const startAt = (sequence: string): Start => [partyId, sequence, later(sequence, allAfter)];
   const { items, next } = toPage(rows, limit, ({ sequence }) => startAt(sequence));
 
-  const fields = [
-    `"items":[${items.map(({ json }) => json).join(',')}]`,
-    `"next":${JSON.stringify(next)}`,
-    `"since":"${next ?? encodeCursor(startAt(head))}"`,
-    `"reset":${String(reset)}`,
-  ];
-  if (threads) fields.push(`"messages":[${items.flatMap(({ thread }) => thread ?? []).join(',')}]`);
-  return { hasNews: reset || items.length > 0, json: `{${fields.join(',')}}` };
+  const fields = { next, since: next ?? encodeCursor(startAt(head)), reset };
+  const repairs = { items: items.map(({ json }) => json) };
+  const json: JsonText<Feed> = threads
+    ? objectJson(fields, { ...repairs, messages: items.flatMap(({ thread }) => thread ?? []) })
+    : objectJson(fields, repairs);
+  return { hasNews: reset || items.length > 0, json };
 }

@@ -30,7 +30,7 @@ export function feedRoutes(app: App, services: Services): void {
       let page = await readPage(db, caller, query);
       while (!page.hasNews && !watch.over) {
         await watch.next();
-        // The session, or the caller's start at the shop, may have ended during the wait.
+        // The session, or the caller's membership of the shop, may have ended during the wait.
         page = await readPage(db, await identify(services, bearerToken(request)), query);
       }
       return sendJson(reply, page.json);
