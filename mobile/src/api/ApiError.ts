@@ -19,7 +19,7 @@ export class ApiError extends Error {
   readonly kind: Kind;
   readonly status?: number;
   readonly code?: RefusalCode;
-  /** A sentence for each faulty field, by its dotted path. */
+  /** By dotted path. Like the message, each is a problem or a sentence, for `translateProblem`. */
   readonly fields: Record<string, string>;
   readonly repair?: Repair;
   readonly places?: Place[];

@@ -1,17 +1,21 @@
-import { errorBodySchema, REFUSALS, type ErrorBody, type RefusalCode } from '@mendlane/domain';
+import {
+  errorBodySchema,
+  problemKey,
+  REFUSALS,
+  usualProblem,
+  writeProblem,
+  type ErrorBody,
+  type ProblemParts,
+  type RefusalCode,
+} from '@mendlane/domain';
 import { AxiosError, type AxiosResponse } from 'axios';
+import { exists } from 'i18next';
 import { tolerant } from '@/lib/tolerant';
 import { hasNetwork } from '@/platform/network';
 import { ApiError } from './ApiError';
 
-const UNANSWERED = {
-  offline: 'You’re offline. Connect, then try again.',
-  insecure: 'Can’t connect securely. Check your network, then try again.',
-  timeout: 'Mendlane took too long to answer. Please try again.',
-};
-
 export const refusal = (code: RefusalCode): ApiError =>
-  new ApiError({ kind: 'refused', status: REFUSALS[code][0], code, message: REFUSALS[code][1] });
+  new ApiError({ kind: 'refused', status: REFUSALS[code][0], code, message: usualProblem(code) });
 
 /** A call for a file gets bytes back even when it is refused. */
 function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
@@ -24,19 +28,28 @@ function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
 }
 
 /** Stands for the body of something in between, such as a load balancer. */
-const NOT_OURS: ErrorBody = { error: { code: 'unavailable', message: REFUSALS.unavailable[1] } };
+const NOT_OURS: ErrorBody = { error: { code: 'unavailable', message: 'unavailable' } };
+
+/** A problem that only a later server knows keeps that server's sentence. */
+const problemOr = (sentence: string, parts?: ProblemParts) =>
+  parts && exists(problemKey(parts)) ? writeProblem(parts) : sentence;
 
 export function readRefusal(response: AxiosResponse<unknown>): ApiError {
   const body = tolerant(errorBodySchema).safeParse(jsonOf(response)).data;
   const { error, repair, places } = body ?? NOT_OURS;
   const { status, headers } = response;
   const retryAfterSeconds = Number(headers['retry-after']) || undefined;
-  return new ApiError({ ...error, kind: 'refused', status, repair, places, retryAfterSeconds });
+  const fields: Record<string, string> = {};
+  for (const [path, sentence] of Object.entries(error.fields ?? {})) {
+    fields[path] = problemOr(sentence, error.fieldProblems?.[path]);
+  }
+  const reason = { code: error.code, message: problemOr(error.message, error.problem), fields };
+  return new ApiError({ ...reason, kind: 'refused', status, repair, places, retryAfterSeconds });
 }
 
 /** Apps are not told why a connection failed, so on a live network it counts as insecure. */
 export async function explainSilence(error: AxiosError): Promise<ApiError> {
   const onNetwork = error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'insecure';
   const kind = (await hasNetwork()) ? onNetwork : 'offline';
-  return new ApiError({ kind, message: UNANSWERED[kind] });
+  return new ApiError({ kind, message: kind });
 }

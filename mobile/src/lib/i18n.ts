@@ -6,7 +6,7 @@ import { en } from '@/locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en; problems: Record<string, string> };
+    resources: { translation: typeof en };
   }
 }
 

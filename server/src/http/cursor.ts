@@ -16,7 +16,7 @@ export function readCursor<Key>(schema: z.ZodType<Key>, cursor: string): Key | u
 
 export function decodeCursor<Key>(schema: z.ZodType<Key>, cursor: string): Key {
   const sortKey = readCursor(schema, cursor);
-  if (sortKey === undefined) throw invalidField('cursor', 'Use the “next” of an earlier page.');
+  if (sortKey === undefined) throw invalidField('cursor', 'cursor_unknown');
   return sortKey;
 }
 
