@@ -1,19 +1,13 @@
 import { SessionContext } from '@context/SessionContext';
-import { use, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
+import { use } from 'react';
+import { createStore, useStore } from 'zustand';
 import { connection, type ConnectionState } from '@/api/connection';
 
-const neverChanges = () => () => undefined;
+const neverSynced = createStore(() => ({ syncedAt: null }));
 
-const useConnectionState = (): ConnectionState => useStore(connection);
-
-export const useIsOffline = (): boolean => useConnectionState() !== 'online';
+export const useIsOffline = (): boolean => useStore(connection) !== 'online';
 
 export function useConnection(): { state: ConnectionState; syncedAt: Date | null } {
-  const store = use(SessionContext).data?.replica.store;
-  const syncedAt = useSyncExternalStore(
-    store?.subscribe ?? neverChanges,
-    () => store?.getState().syncedAt ?? null,
-  );
-  return { state: useConnectionState(), syncedAt };
+  const replica = use(SessionContext).data?.replica.store ?? neverSynced;
+  return { state: useStore(connection), syncedAt: useStore(replica, (state) => state.syncedAt) };
 }

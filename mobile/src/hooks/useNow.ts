@@ -2,6 +2,12 @@ import { useSyncExternalStore } from 'react';
 
 const TICK_MS = 20_000;
 
+export const ticksEvery = (ms: number) => (onTick: () => void) => {
+  const timer = setInterval(onTick, ms);
+  return () => clearInterval(timer);
+};
+
+const ticks = ticksEvery(TICK_MS);
 let now = new Date();
 
 function readNow(): Date {
@@ -9,10 +15,5 @@ function readNow(): Date {
   return now;
 }
 
-function subscribe(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_MS);
-  return () => clearInterval(timer);
-}
-
 /** The time, fresh enough for "5 min ago" and for slots that pass while a screen is open. */
-export const useNow = (): Date => useSyncExternalStore(subscribe, readNow);
+export const useNow = (): Date => useSyncExternalStore(ticks, readNow);

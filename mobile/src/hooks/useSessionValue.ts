@@ -1,11 +1,9 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '@context/ServicesContext';
+import { useStore } from 'zustand';
 
 /** A value that every screen shares, held in memory only and dropped at sign-out. */
-export function useSessionValue<Value>(
-  name: string,
-): [value: Value | null, setValue: (value: Value | null) => void] {
-  const queryClient = useQueryClient();
-  const queryKey = ['sessionValue', name];
-  const { data } = useQuery<Value | null>({ queryKey, queryFn: skipToken, gcTime: Infinity });
-  return [data ?? null, (value) => void queryClient.setQueryData(queryKey, value)];
+export function useSessionValue<Value>(key: string): [Value | null, (value: Value | null) => void] {
+  const { unsaved } = useServices().settings;
+  const value = useStore(unsaved, (values) => values[key] as Value | undefined);
+  return [value ?? null, (next) => unsaved.setState({ [key]: next })];
 }

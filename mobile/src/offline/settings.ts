@@ -17,6 +17,7 @@ interface SettingsState {
 /** Small choices that outlast a restart, but not a sign-out. */
 export function createSettings(storage: AsyncStorageStatic) {
   const store = createStore<SettingsState>(() => ({ loaded: false, values: {} }));
+  const unsaved = createStore<Record<string, unknown>>(() => ({}));
 
   const loading = storage
     .getItem(KEY)
@@ -34,10 +35,11 @@ export function createSettings(storage: AsyncStorageStatic) {
 
   /** Leaves nothing but the given values. */
   async function wipe(values?: Record<string, unknown>): Promise<void> {
+    unsaved.setState({}, true);
     await loading;
     store.setState({ values: values ?? {} });
     await (values ? storage.setItem(KEY, JSON.stringify(values)) : storage.removeItem(KEY));
   }
 
-  return { store, set, wipe };
+  return { store, unsaved, set, wipe };
 }

@@ -7,6 +7,7 @@ import { useChangeUser, useSignOut, useVerifyCode } from '@/hooks/account/useAcc
 import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { useMoveRepair, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useConnection } from '@/hooks/useConnection';
+import { useSessionValue } from '@/hooks/useSessionValue';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { openSqlite } from '@/platform/sqlite';
 import { device } from '../support/device';
@@ -140,4 +141,18 @@ test('a damaged saved session means signing in again', async () => {
   device.keychain.set('mendlane.session', '{"token":');
   const { result } = await renderData(useSession, { signedOut: true });
   expect(result.current).toMatchObject({ ready: true, user: null });
+});
+
+test('a session value is shared, never saved, and dropped at sign-out', async () => {
+  const { result } = await renderData(
+    () => ({ ...useAccount(), map: useSessionValue('area'), list: useSessionValue('area') }),
+    { user: aUser(), signedOut: true },
+  );
+  await act(async () => result.current.map[1]('Near home'));
+  await act(async () => result.current.town[1]('Tromsø'));
+  expect(result.current.list[0]).toBe('Near home');
+  expect(await AsyncStorage.getItem('mendlane.settings')).toBe('{"town":"Tromsø"}');
+
+  await act(() => result.current.signOut.mutateAsync());
+  expect(result.current.list[0]).toBeNull();
 });
