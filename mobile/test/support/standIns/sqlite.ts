@@ -4,8 +4,8 @@ import { device } from '../device';
 const engine = initSqlJs();
 
 /** Real SQLite, in memory, behind the part of expo-sqlite's async API that the app uses. */
-async function createDatabase() {
-  const sqlite = new (await engine).Database();
+export async function createDatabase(file?: Uint8Array) {
+  const sqlite = new (await engine).Database(file);
 
   async function getAllAsync(sql: string, values: unknown[] = []) {
     const statement = sqlite.prepare(sql, values);
