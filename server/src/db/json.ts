@@ -3,7 +3,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 declare const parsed: unique symbol;
 
 /** A `Value` on its way from Postgres to `sendJson` unparsed. Only this file joins such texts. */
-export type JsonText<Value> = string & { [parsed]?: Value };
+export type JsonText<Value> = string & { [parsed]: Value };
 
 export const jsonText = <Value>(json: Expression<Value>) => sql<JsonText<Value>>`(${json})::text`;
 

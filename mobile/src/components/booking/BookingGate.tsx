@@ -1,4 +1,4 @@
-import { LIMITS, type Shop } from '@mendlane/domain';
+import { isAtRepairLimit, LIMITS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +28,8 @@ export function BookingGate({
   const shop = useShop(shopId);
   const { draft, loaded } = useBookingDraft();
   const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
-  const counted = useRepairs().data?.filter(({ otherSideGone }) => !otherSideGone) ?? [];
-  const others = [...counted, ...pending].filter(({ id }) => id !== draft.id);
+  const active = useRepairs().data ?? [];
+  const others = [...active, ...pending].filter(({ id }) => id !== draft.id);
   const devices = useDevices();
   const link = linkOf(draft);
 
@@ -41,7 +41,7 @@ export function BookingGate({
     const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
     if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
   }
-  if (others.length < LIMITS.activeRepairs) return <Step shop={shop.data} />;
+  if (!isAtRepairLimit(others)) return <Step shop={shop.data} />;
   return (
     <Screen title={t('booking.title')}>
       <EmptyState

@@ -1,4 +1,4 @@
-import type { Role } from '@mendlane/domain';
+import type { Role, Update } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -6,7 +6,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatInstant } from '@/lib/dates';
 import { describeUpdate, subjectOf } from '@/lib/updates/describeUpdate';
-import type { Update } from '@/lib/updates/updates';
 
 interface Props {
   update: Update;

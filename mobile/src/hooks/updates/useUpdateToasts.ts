@@ -1,11 +1,11 @@
 import { useAccountData } from '@context/SessionContext';
 import { StackActions } from '@react-navigation/native';
-import type { Role } from '@mendlane/domain';
+import type { Role, Update } from '@mendlane/domain';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { hideToast, toastNews } from '@/lib/toast';
 import { describeUpdate, subjectOf } from '@/lib/updates/describeUpdate';
-import { arrivals, type Update } from '@/lib/updates/updates';
+import { arrivals } from '@/lib/updates/updates';
 import { frontScreen, navigationRef } from '@/navigation/frontScreen';
 import { useSide } from './useUpdates';
 

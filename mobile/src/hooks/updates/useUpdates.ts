@@ -1,11 +1,11 @@
 import { useAccountData, useUser } from '@context/SessionContext';
-import type { Role } from '@mendlane/domain';
+import type { Role, Update } from '@mendlane/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { markManyRead } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
-import { extentOf, listUpdates, recentOrUnread, type Update } from '@/lib/updates/updates';
+import { extentOf, listUpdates, recentOrUnread } from '@/lib/updates/updates';
 import { withMessages } from '@/offline/merge';
 
 export const useSide = (): Role => useUser().role ?? 'customer';

@@ -1,10 +1,15 @@
-import { deviceName, type Role, type Status, type StatusEvent } from '@mendlane/domain';
+import {
+  deviceName,
+  type Role,
+  type Status,
+  type StatusEvent,
+  type Update,
+} from '@mendlane/domain';
 import { t } from 'i18next';
 import { describeEvent } from '@/lib/repairs/timeline';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
-import type { Update } from './updates';
 
 const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconName>(
   {

@@ -1,9 +1,9 @@
+import type { Update } from '@mendlane/domain';
 import { addDaysToDate, dateInZone, DAY_MS, zoneOffset } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatDate } from '@/lib/dates';
 import { groupByTitle, type Group } from '@/lib/groups';
 import { region } from '@/platform/region';
-import type { Update } from './updates';
 
 const DAY_ZERO = '1970-01-01';
 

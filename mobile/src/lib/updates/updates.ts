@@ -1,22 +1,8 @@
-import type { Addendum, Message, Repair, Role, StatusEvent } from '@mendlane/domain';
+import { updatesOf, type Repair, type Role, type Update } from '@mendlane/domain';
 import type { Repairs, Threads } from '@/offline/merge';
 
 /** Read updates are listed for this many repairs; unread ones for all. */
 const RECENT_REPAIRS = 100;
-
-type Entry =
-  | { list: 'events'; item: StatusEvent }
-  | { list: 'messages'; item: Message }
-  | { list: 'addenda'; item: Addendum };
-
-/** Something that a repair's other side did. */
-export type Update = Entry & {
-  id: string;
-  repair: Repair;
-  position: number;
-  at: number;
-  unread: boolean;
-};
 
 interface Held {
   repairs: Repairs;
@@ -30,33 +16,12 @@ export const extentOf = ({ events, messageCount, addenda }: Repair): Repair['see
   addenda: addenda.length,
 });
 
-function updatesOf(repair: Repair, threads: Threads, side: Role): Update[] {
-  const update = (entry: Entry, position: number): Update => ({
-    ...entry,
-    id: entry.item.id,
-    repair,
-    position,
-    at: Date.parse(entry.item.at),
-    unread: position > repair.seen[entry.list],
-  });
-  return [
-    ...repair.events.flatMap((item, index) =>
-      item.byRole === side ? [] : update({ list: 'events', item }, index + 1),
-    ),
-    // A question is listed with its move.
-    ...(threads.get(repair.id) ?? [])
-      .filter(({ senderRole, kind }) => senderRole !== side && kind !== 'question')
-      .map((item) => update({ list: 'messages', item }, item.position)),
-    ...repair.addenda.flatMap((item, index) =>
-      item.byRole === side ? [] : update({ list: 'addenda', item }, index + 1),
-    ),
-  ];
-}
-
 const newestFirst = (a: Update, b: Update) => b.at - a.at || b.position - a.position;
 
 export const listUpdates = (repairs: Repair[], threads: Threads, side: Role): Update[] =>
-  repairs.flatMap((repair) => updatesOf(repair, threads, side)).sort(newestFirst);
+  repairs
+    .flatMap((repair) => updatesOf(repair, threads.get(repair.id) ?? [], side))
+    .sort(newestFirst);
 
 export const recentOrUnread = (repairs: Repairs): Repair[] =>
   [...repairs.values()]

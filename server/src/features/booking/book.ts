@@ -1,4 +1,4 @@
-import { LIMITS, type Booking, type User } from '@mendlane/domain';
+import { isAtRepairLimit, type Booking, type User } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { transact } from '../../db/transact';
@@ -28,9 +28,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
     : null;
   const active = await activeRepairsOf(trx, { partyId: customer.id });
-  // A repair at a shop that has closed can be neither collected nor cancelled.
-  const counted = active.filter(({ otherSideGone }) => !otherSideGone);
-  if (counted.length >= LIMITS.activeRepairs) throw new Refusal('repair_limit');
+  if (isAtRepairLimit(active)) throw new Refusal('repair_limit');
   await checkLink(trx, customer.id, booking, now);
   const attachment = {
     repairId: id,

@@ -1,4 +1,4 @@
-import type { Message } from '@mendlane/domain';
+import { isReply, type Message } from '@mendlane/domain';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
 import { queueMessageMail } from '../updates/mail/queue';
@@ -43,7 +43,7 @@ export async function addMessage(
 ): Promise<void> {
   const { trx, repair, actor, now } = locked;
   const position = repair.messageCount + 1;
-  const staffChat = actor.role === 'staff' && message.kind === 'text';
+  const stillWaiting = repair.awaitingReply && !isReply({ ...message, senderRole: actor.role });
   const added = await appendMessage(trx, {
     ...message,
     repairId: repair.id,
@@ -53,7 +53,7 @@ export async function addMessage(
     senderName: actor.name,
     senderRole: actor.role,
     at: now,
-    awaitingReply: staffChat ? repair.awaitingReply : message.kind === 'question',
+    awaitingReply: stillWaiting || message.kind === 'question',
   });
   if (added.length === 0) throw refuseField('id_taken', 'id');
   await queueMessageMail(locked, message.kind, position);

@@ -12,12 +12,11 @@ import {
 } from '@mendlane/domain';
 import { isEqual } from 'date-fns/isEqual';
 import { found, invalidField, Refusal } from '../../http/refusal';
-import type { Caller } from '../../http/session';
-import type { Services } from '../../services';
 import { addEvent } from './add-event';
-import { withLockedRepair, type LockedRepair } from './locked-repair';
+import type { LockedRepair } from './locked-repair';
 import { estimateEffects } from './move-effects';
-import { conflict, readRepairJson } from './queries';
+import { conflict } from './queries';
+import { repairChange } from './repair-action';
 import { findShopTerms, offeredSlot } from './shop-terms';
 
 /** A repeat has the value that stands and no new words. It changes nothing, so it is harmless. */
@@ -33,15 +32,12 @@ async function saysNothingNew({ trx, repair }: LockedRepair, note: string | null
   return earlier.length > 0;
 }
 
-const onOpenRepair =
-  <Change>(apply: (locked: LockedRepair, change: Change) => Promise<void>) =>
-  (services: Services, caller: Caller, id: string, change: Change): Promise<string> =>
-    withLockedRepair(services, caller, id, async (locked) => {
-      const { trx, repair } = locked;
-      if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
-      await apply(locked, change);
-      return readRepairJson(trx, repair);
-    });
+const onOpenRepair = <Change>(apply: (locked: LockedRepair, change: Change) => Promise<void>) =>
+  repairChange(async (locked, change: Change) => {
+    const { trx, repair } = locked;
+    if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
+    await apply(locked, change);
+  });
 
 export const reschedule = onOpenRepair<Reschedule>(
   async (locked, { confirmedSlot: time, note }) => {

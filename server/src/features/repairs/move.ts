@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { canMove, type Move } from '@mendlane/domain';
+import { moveRefusal, type Move } from '@mendlane/domain';
 import { countCollected } from '../shop/listing/turnaround';
 import { addEvent } from './add-event';
 import { addMessage } from './add-message';
@@ -11,9 +11,8 @@ import { repairChange } from './repair-action';
 async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   const { trx, repair, actor, now } = locked;
   const { to, note } = move;
-  if (!canMove(repair.status, to, actor.role))
-    throw await conflict(trx, repair, 'move_not_allowed');
-  if (repair.awaitingReply) throw await conflict(trx, repair, 'reply_needed');
+  const refusal = moveRefusal(repair, to, actor.role);
+  if (refusal) throw await conflict(trx, repair, refusal);
   const effects = await moveEffects(locked, move);
 
   if (to === 'info_needed' && note) {

@@ -1,4 +1,10 @@
-import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
+import {
+  TOLD_WITH_MOVE,
+  type Addendum,
+  type Repair,
+  type StaffNote,
+  type StatusEvent,
+} from '@mendlane/domain';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 
@@ -18,14 +24,16 @@ const event = jsonObject<StatusEvent>({
   at: isoInstant('event.at'),
 });
 
+/** Of a row of `messages`, for a `side` of its repair. */
+export const isUnreadMessage = sql<boolean>`
+  messages.position > side.seen_messages and messages.sender_role <> side.role
+    and messages.kind <> ${sql.lit(TOLD_WITH_MOVE)}`;
+
 const timeline = sql`
   select
     array_to_json(array_agg(${event} order by event.position)) as events,
     count(*) filter (where event.position > side.seen_events and event.by_role <> side.role)
-      -- A question is counted with its move, not again as a message.
-      + (select count(*) from messages
-         where repair_id = repairs.id and position > side.seen_messages
-           and sender_role <> side.role and kind <> 'question')
+      + (select count(*) from messages where repair_id = repairs.id and ${isUnreadMessage})
       + side.unread_addenda as unread
   from status_events as event
   where event.repair_id = repairs.id`;

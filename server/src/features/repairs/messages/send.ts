@@ -1,4 +1,4 @@
-import { isClosed, type Message, type NewMessage } from '@mendlane/domain';
+import { messageRefusal, type Message, type NewMessage } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { found, Refusal } from '../../../http/refusal';
 import type { Creation } from '../../../http/send-json';
@@ -14,11 +14,9 @@ import { findSentMessage } from './queries';
 async function post(locked: LockedRepair, message: NewMessage): Promise<void> {
   const { trx, repair, actor } = locked;
   const { id, body, photoPath: sentPath, kind = 'text' } = message;
-  if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
-  if (kind !== 'text') {
-    if (actor.role !== 'staff') throw new Refusal('not_allowed');
-    if (!repair.awaitingReply) throw await conflict(trx, repair, 'no_open_question');
-  }
+  const refusal = messageRefusal(repair, kind, actor.role);
+  if (refusal === 'not_allowed') throw new Refusal(refusal);
+  if (refusal) throw await conflict(trx, repair, refusal);
   const [photoPath] = await attachPhotos(locked, 'photoPath', sentPath ? [sentPath] : []);
   await addMessage(locked, { id, kind, body, photoPath });
   await locked.publish();

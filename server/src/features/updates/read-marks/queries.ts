@@ -9,7 +9,7 @@ interface Claim {
   marks: string;
 }
 
-/** Each mark beside its repair, if that is the owner's. The limit keeps Postgres to a look-up each. */
+/** Each mark beside its repair, if that is the party's. The limit keeps Postgres to a look-up each. */
 const claimed = (db: Db, claim: Placeholders<Claim>) => sql`
   json_to_recordset(${claim.marks}) as mark ("repairId" uuid, events int, messages int, addenda int),
   lateral ${visibleRepair(db, { id: sql`mark."repairId"`, partyId: claim.partyId })
