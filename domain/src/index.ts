@@ -6,6 +6,7 @@ export * from './account/deletion';
 export * from './records/device';
 export * from './discovery/search';
 export * from './api/errors';
+export * from './repairs/ending';
 export * from './repairs/estimate';
 export * from './updates/feed';
 export * from './api/fields';

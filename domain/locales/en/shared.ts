@@ -1,3 +1,4 @@
+import { endings } from './endings';
 import * as labels from './labels';
 import { account } from './problems/account';
 import { bench } from './problems/bench';
@@ -12,6 +13,7 @@ import { team } from './problems/team';
 /** What both the app and the server say. */
 export const shared = {
   ...labels,
+  endings,
   problems: {
     ...account,
     ...bench,

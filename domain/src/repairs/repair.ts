@@ -5,6 +5,7 @@ import { chargeLineSchema, intakeSchema, outcomeField } from '../bench/work';
 import { deviceSchema } from '../records/device';
 import { addendumSchema, recordLinkSchema } from '../records/record';
 import { shopSchema } from '../shop/shop';
+import { ENDING_CAUSES } from './ending';
 import { estimateDecisionField } from './estimate';
 
 export const statusEventSchema = z.object({
@@ -16,6 +17,10 @@ export const statusEventSchema = z.object({
   from: statusField.nullable().describe('Null for the booking itself'),
   to: statusField,
   note: z.string().nullable().describe('The note, question or reason given with the move'),
+  cause: z
+    .enum(ENDING_CAUSES)
+    .nullish()
+    .describe('Why it ended when a side left for good. The note then says so in English'),
   confirmedSlot: instantField.nullable().describe('The slot that this move set'),
   estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
   readyBy: dateField.nullable().describe('The date that a ready_by event set'),

@@ -1,4 +1,4 @@
-import type { Repair, Role } from '@mendlane/domain';
+import { endingReason, type Repair, type Role } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatInstant } from '@/lib/dates';
 
@@ -9,12 +9,14 @@ export const formatClosing = (record: Repair, style: 'date' | 'dayMonth' | 'mont
   formatInstant(closingOf(record), style, record.shop.timezone);
 
 /** Who ended a repair that was not carried out, and why. */
-export function earlyEnding({ status, events, declineReason }: Repair, side: Role) {
+export function earlyEnding(record: Repair, side: Role) {
+  const { status, events } = record;
+  const reason = endingReason(record, t);
   const last = events.findLast(({ kind }) => kind === 'move');
-  if (status === 'declined') return { title: t('record.declined'), reason: declineReason };
+  if (status === 'declined') return { title: t('record.declined'), reason };
   if (status !== 'cancelled' || !last) return null;
   const by = side === 'customer' && last.byRole === side ? 'you' : last.byRole;
-  return { title: t(`record.cancelledBy.${by}`), reason: last.note };
+  return { title: t(`record.cancelledBy.${by}`), reason };
 }
 
 /** What became of a repair, for one line of a list. */

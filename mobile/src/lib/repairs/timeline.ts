@@ -1,4 +1,4 @@
-import { isClosed, type Repair, type StatusEvent } from '@mendlane/domain';
+import { isClosed, noteOf, type Repair, type StatusEvent } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatDate, formatInstant } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
@@ -27,7 +27,7 @@ const describeDate = (readyBy: string | null): string =>
 
 /** One entry of a timeline. A record is read years later, so it has whole dates in shop time. */
 export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
-  const { kind, to, at, note, confirmedSlot, estimateMinor } = event;
+  const { kind, to, at, confirmedSlot, estimateMinor } = event;
   const zone = repair.shop.timezone;
   const recorded = (instant: string) =>
     isClosed(repair.status) ? formatInstant(instant, 'dateTime', zone) : null;
@@ -40,7 +40,7 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
     amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
     kind === 'ready_by' && describeDate(event.readyBy),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
-    note,
+    noteOf(event, t),
   ]
     .filter(Boolean)
     .join('\n');

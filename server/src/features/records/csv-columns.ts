@@ -1,8 +1,18 @@
-import { dateInZone, editableMoney, timeInZone, totalOf, type ChargeLine } from '@mendlane/domain';
+import {
+  dateInZone,
+  editableMoney,
+  noteOf,
+  timeInZone,
+  totalOf,
+  type ChargeLine,
+} from '@mendlane/domain';
 import * as labels from '@mendlane/domain/locales/en/labels';
+import { translator } from '../../i18n';
 import type { RepairFacts } from '../repairs/projection';
 
 type Cell = string | number | null | undefined;
+
+const english = translator();
 
 /** Like 2027-03-01 09:30, which spreadsheets read as a date in every locale. */
 function shopTime({ shop }: RepairFacts, at: string): string {
@@ -58,7 +68,7 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Currency: ({ currency }) => currency,
   'Warranty days': ({ warrantyDays }) => warrantyDays,
   'Warranty until': ({ warrantyUntil }) => warrantyUntil,
-  'Closing note': ({ closingNote }) => closingNote,
+  'Closing note': ({ lastEvent }) => noteOf(lastEvent, english),
   Follows: ({ follows }) => follows?.reference,
   Addenda: (record) =>
     record.addenda

@@ -8,7 +8,13 @@ import type { LockedRepair } from './locked-repair';
 
 type EventRow = Required<Omit<Insertable<Tables['statusEvents']>, 'id'>>;
 
-const NO_DETAILS = { note: null, confirmedSlot: null, estimateMinor: null, readyBy: null };
+const NO_DETAILS = {
+  note: null,
+  cause: null,
+  confirmedSlot: null,
+  estimateMinor: null,
+  readyBy: null,
+};
 
 type NewEvent = Pick<EventRow, 'kind'> & Partial<Pick<EventRow, 'to' | keyof typeof NO_DETAILS>>;
 
@@ -18,8 +24,8 @@ export type Effects = Updateable<Tables['repairs']>;
 // The update reads the insert, so the event is in before its repair can close.
 const appendEvent = prepare((db, event: Placeholders<EventRow & { closedAt: Date | null }>) => {
   const { repairId, position, kind, from, to, byUserId, byName, byRole, at, closedAt } = event;
-  const { note, confirmedSlot, estimateMinor, readyBy } = event;
-  const details = { note, confirmedSlot, estimateMinor, readyBy };
+  const { note, cause, confirmedSlot, estimateMinor, readyBy } = event;
+  const details = { note, cause, confirmedSlot, estimateMinor, readyBy };
   return db
     .with('added', (creator) =>
       creator

@@ -5,8 +5,17 @@ import {
   type StaffNote,
   type StatusEvent,
 } from '@mendlane/domain';
+import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
+
+/** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
+const causeInEnglish = sql`case event.cause ${sql.join(
+  Object.entries(endings).map(
+    ([cause, words]) => sql`when ${sql.lit(cause)} then ${sql.lit(words)}`,
+  ),
+  sql` `,
+)} end`;
 
 const event = jsonObject<StatusEvent>({
   id: 'event.id',
@@ -14,7 +23,8 @@ const event = jsonObject<StatusEvent>({
   kind: 'event.kind',
   from: 'event.from',
   to: 'event.to',
-  note: 'event.note',
+  note: sql`coalesce(event.note, ${causeInEnglish})`,
+  cause: 'event.cause',
   confirmedSlot: isoInstant('event.confirmedSlot'),
   estimateMinor: 'event.estimateMinor',
   readyBy: 'event.readyBy',
@@ -32,6 +42,7 @@ export const isUnreadMessage = sql<boolean>`
 const timeline = sql`
   select
     array_to_json(array_agg(${event} order by event.position)) as events,
+    max(${causeInEnglish}) filter (where event."to" = 'declined') as decline_cause,
     count(*) filter (where event.position > side.seen_events and event.by_role <> side.role)
       + (select count(*) from messages where repair_id = repairs.id and ${isUnreadMessage})
       + side.unread_addenda as unread
@@ -119,6 +130,7 @@ const seen = jsonObject<Repair['seen']>({
 
 const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes'>>({
   ...facts,
+  declineReason: sql`coalesce(repairs.decline_reason, timeline.decline_cause)`,
   seen,
   events: 'timeline.events',
   unread: 'timeline.unread',
@@ -134,11 +146,14 @@ end`;
 export const repairJson = sql<JsonText<Repair>>`(
   select ${mergedJsonText(forOneSide, forBothSides)} from (${timeline}) as timeline)`;
 
-export type RepairFacts = Pick<Repair, keyof typeof facts> & { closingNote: string | null };
+export type RepairFacts = Pick<Repair, keyof typeof facts> & {
+  lastEvent: Pick<StatusEvent, 'note' | 'cause'>;
+};
 
 /** The same without its timeline, which is most of the cost. */
 export const repairFacts = jsonObject<RepairFacts>({
   ...facts,
-  closingNote: sql`(
-    select note from status_events where repair_id = repairs.id and position = repairs.event_count)`,
+  lastEvent: sql`(
+    select json_build_object('note', note, 'cause', cause) from status_events
+    where repair_id = repairs.id and position = repairs.event_count)`,
 });

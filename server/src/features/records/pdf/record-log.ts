@@ -1,4 +1,4 @@
-import type { Repair, Role } from '@mendlane/domain';
+import { noteOf, type Repair, type Role } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
@@ -18,7 +18,8 @@ const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]):
 export function timelineSection(t: TFunction, repair: Repair): Section {
   const money = moneyIn(t, repair.currency);
   const rows = repair.events.map((event): Row => {
-    const { kind, at, note, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
+    const { kind, at, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
+    const note = noteOf(event, t);
     const isAnswer = kind === 'estimate_approved' || kind === 'estimate_declined';
     const promise = readyBy ? formatDate(t, readyBy) : t('recordPdf.event.withdrawn');
     const slot = confirmedSlot && formatMoment(t, confirmedSlot, repair.shop.timezone);

@@ -1,4 +1,4 @@
-import { deviceName, formatPhone, type Repair } from '@mendlane/domain';
+import { deviceName, endingReason, formatPhone, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn, type Facts } from '../../../format';
 import type { Cell, PdfContent, Section, Text } from '../../../pdf/content';
@@ -48,8 +48,7 @@ function receivedFacts(t: TFunction, { events, intake, shop }: Repair): Facts {
 
 function closingFacts(t: TFunction, repair: Repair): Facts {
   if (repair.status !== 'collected') {
-    const reason = repair.declineReason ?? repair.events.at(-1)?.note;
-    return { reason: reason ?? t('recordPdf.noReason') };
+    return { reason: endingReason(repair, t) ?? t('recordPdf.noReason') };
   }
   return {
     pickupCode: t(`recordPdf.pickupCode.${repair.pickupCodeChecked ? 'checked' : 'unchecked'}`),
