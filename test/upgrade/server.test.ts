@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { STATUSES } from '@mendlane/domain';
+import { photoIdOf, STATUSES } from '@mendlane/domain';
 import { describe, expect, test } from 'vitest';
 import { refusal } from '../../server/test/support/client';
 import { readPdf } from '../../server/test/support/pdf';
+import { photoForm } from '../../server/test/support/photos';
 import { move, say } from '../../server/test/support/repairs';
 import { breakingChanges } from './support/api-changes';
 import { RELEASES } from './support/releases';
@@ -16,7 +17,7 @@ const lasting = (body: object) =>
 
 // A release's tests run in order on one database, and its clock only goes forward.
 describe.each(RELEASES)('on the database of $version', (release) => {
-  const { facts, answers } = release;
+  const { facts, answers, phone } = release;
   const server = useUpgradedServer(release);
   const [customer, owner, anonymous] = [
     server.as('customer'),
@@ -93,6 +94,20 @@ describe.each(RELEASES)('on the database of $version', (release) => {
       expect(body.items.at(-1)).toMatchObject({ ...repair, status: 'repairing' });
       expect(body.items.map(({ id }) => id)).not.toContain(facts.recordId);
     }
+  });
+
+  test('what the app of that release had still to send is accepted', async () => {
+    const { booking, repairId, message } = phone.outbox;
+    for (const id of [...booking.photoPaths, message.photoPath].map(photoIdOf)) {
+      const jpeg = Buffer.from(phone.documents[`photos/${id}.jpg`], 'base64');
+      await customer.post('/photos', photoForm(jpeg, id));
+    }
+    await customer.post('/repairs', booking);
+    await customer.post(`/repairs/${repairId}/messages`, message);
+
+    expect((await owner.get(`/repairs/${booking.id}`)).body).toMatchObject(booking);
+    const { items } = (await owner.get(`/repairs/${repairId}/messages`)).body;
+    expect(items.at(-1)).toMatchObject(message);
   });
 
   test('the pending erasure runs when it is due', async () => {

@@ -11,6 +11,7 @@ function readRelease(version: string) {
     version,
     facts: JSON.parse(read('server.json')),
     answers: JSON.parse(read('answers.json')),
+    phone: JSON.parse(read('phone.json')),
     openapi: JSON.parse(read('openapi.json')),
     // A dump empties the search path, and the embedded database has one session for everyone.
     restoreInto: (url: string) => runSql(url, `${read('database.sql')} reset all;`),
