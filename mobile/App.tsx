@@ -4,7 +4,7 @@ import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { OtherTabScreen } from '@/components/layout/OtherTabScreen';
 import { Toasts } from '@/components/layout/Toasts';
+import { UpdateGate } from '@/components/layout/UpdateGate';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { useTabTakeover } from '@/hooks/useTabTakeover';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -22,9 +23,14 @@ import { FONTS } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
-function LoadedApp() {
+interface Props {
+  pushGateway?: PushGateway;
+}
+
+function LoadedApp({ pushGateway }: Props) {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const { displaced, reclaim } = useTabTakeover();
+  const [openedAt] = useState(() => new Date());
   const loaded = useSession().ready && (fontsLoaded || fontFailure !== null);
 
   useEffect(() => {
@@ -32,22 +38,27 @@ function LoadedApp() {
   }, [loaded]);
 
   if (displaced) return <OtherTabScreen onReclaim={reclaim} />;
-  return loaded ? <AppNavigation /> : null;
+  if (!loaded) return null;
+  return (
+    <UpdateGate>
+      <AppNavigation />
+      <LiveUpdates pushGateway={pushGateway} openedAt={openedAt} />
+    </UpdateGate>
+  );
 }
 
 // Screens have a boundary of their own. A render error that escaped both would end the app with a
 // native crash that quotes its message.
 const lastResort = () => <CrashScreen onRestart={() => reloadAppAsync()} />;
 
-export default function App({ pushGateway }: { pushGateway?: PushGateway }) {
+export default function App(props: Props) {
   return (
     <ErrorBoundary fallback={lastResort} onCrash={SplashScreen.hide}>
       <GestureHandlerRootView style={{ flex: 1 }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <DataProvider>
-              <LoadedApp />
-              <LiveUpdates pushGateway={pushGateway} />
+              <LoadedApp {...props} />
             </DataProvider>
             <Toasts />
             <StatusBar style="auto" />

@@ -69,6 +69,11 @@ export const settingsSchema = z.object({
     .toUpperCase()
     .regex(/^[A-Z\d]{10}$/, 'must be the ten letters and digits of an Apple team.')
     .optional(),
+  APP_STORE_ID: z
+    .string()
+    .trim()
+    .regex(/^\d+$/, 'must be the digits of the app’s Apple ID.')
+    .optional(),
   ANDROID_CERT_FINGERPRINTS: z
     .string()
     .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? [list])

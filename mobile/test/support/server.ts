@@ -100,6 +100,9 @@ export const server = {
     return (reply: object) => release(reply);
   },
 
+  /** Changes each body on its way out, until the next test. */
+  rewrite: undefined as ((body: unknown, url?: string) => unknown) | undefined,
+
   calls: (route: string) => log.filter((call) => call.route === route),
 
   /** Puts repairs, with their new messages, on the change feed. */
@@ -111,14 +114,21 @@ export const server = {
       : DROPPED;
     if (result instanceof AxiosError) throw new AxiosError(result.message, result.code, config);
     const { status, data, headers } = result instanceof Reply ? result : new Reply(200, result);
-    return { status, statusText: '', data: encode(data, config), headers, config };
+    const body = server.rewrite?.(data, config.url) ?? data;
+    return { status, statusText: '', data: encode(body, config), headers, config };
   },
 
   reset() {
     handlers.clear();
+    server.rewrite = undefined;
     log = [];
     feed = createFeed();
-    server.on('GET /about', { supportEmail: 'help@mendlane.example', version: '1.0.0' });
+    server.on('GET /about', {
+      supportEmail: 'help@mendlane.example',
+      version: '1.0.0',
+      oldestAppVersion: '0.2.0',
+      appStoreId: null,
+    });
     server.on('POST /auth/code', {});
     server.on('POST /auth/sign-out', {});
     server.on('POST /repairs/:id/read', {});

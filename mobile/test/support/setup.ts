@@ -14,7 +14,13 @@ jest.mock('../../global.css', () => ({}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { scheme: 'mendlane', extra: { apiOrigin: 'https://mendlane.test' } } },
+  default: {
+    expoConfig: {
+      scheme: 'mendlane',
+      version: '0.9.0',
+      extra: { apiOrigin: 'https://mendlane.test' },
+    },
+  },
 }));
 jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));

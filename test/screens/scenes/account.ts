@@ -1,3 +1,4 @@
+import { outdateApp } from '../../support/later-server';
 import { confirmDeletion } from '../../support/steps';
 import { homeShop } from '../addresses';
 import type { Scene } from '../scene';
@@ -63,6 +64,17 @@ export const ACCOUNT: Scene[] = [
       await page.bringToFront();
     },
     shows: 'Mendlane is open in another tab',
+    fleeting: true,
+  },
+  {
+    name: 'update-app',
+    who,
+    path: 'repairs',
+    async steps(page) {
+      await outdateApp(page);
+      await page.reload();
+    },
+    shows: 'Update Mendlane to carry on',
     fleeting: true,
   },
   {

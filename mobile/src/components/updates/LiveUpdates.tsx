@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSession } from '@context/SessionContext';
 import { useAppBadge } from '@/hooks/updates/useAppBadge';
 import { usePushGateway } from '@/hooks/updates/usePushGateway';
@@ -8,9 +7,10 @@ import type { PushGateway } from '@/platform/pushGateway';
 
 interface Props {
   pushGateway?: PushGateway;
+  openedAt: Date;
 }
 
-function Watcher({ pushGateway, openedAt }: Props & { openedAt: Date }) {
+function Watcher({ pushGateway, openedAt }: Props) {
   useUpdateToasts(openedAt);
   useAppBadge();
   usePushGateway(pushGateway);
@@ -18,9 +18,8 @@ function Watcher({ pushGateway, openedAt }: Props & { openedAt: Date }) {
 }
 
 /** Toasts, the app icon's badge and push, for as long as someone who can have repairs is signed in. */
-export function LiveUpdates({ pushGateway }: Props) {
-  const [openedAt] = useState(() => new Date());
+export function LiveUpdates(props: Props) {
   const audience = audienceOf(useSession().user);
   if (audience !== 'customer' && audience !== 'staff') return null;
-  return <Watcher pushGateway={pushGateway} openedAt={openedAt} />;
+  return <Watcher {...props} />;
 }

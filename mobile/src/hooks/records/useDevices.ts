@@ -4,9 +4,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { DEVICES_KEY, fetchDevices, removeDevice, saveDevice } from '@/api/devices';
 import type { Loadable } from '@/hooks/loadable';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { tolerant } from '@/lib/tolerant';
 
 const DEVICES_QUERY = { queryKey: DEVICES_KEY, queryFn: () => fetchDevices() };
-const keptSchema = deviceSchema.array().optional();
+const keptSchema = tolerant(deviceSchema).array().optional();
 
 const useKeptDevices = () => useStoredSetting('devices', keptSchema, undefined);
 

@@ -5,6 +5,19 @@ export const about = {
   version: 'Version {{version}}',
 };
 
+export const appUpdate = {
+  title: 'Update Mendlane to carry on',
+  text: 'This version is no longer supported. Updating keeps your repairs, and any booking or message that hasn’t been sent.',
+  from: {
+    appStore: 'Update in the App Store',
+    googlePlay: 'Update on Google Play',
+    reload: 'Reload to update',
+  },
+  kept_one: 'It’s safe on this device while you update.',
+  kept_other: 'They’re safe on this device while you update.',
+  noStore: 'The store didn’t open. Find Mendlane there to update it.',
+};
+
 export const credits = {
   title: 'Credits',
   places: 'Maps and places',

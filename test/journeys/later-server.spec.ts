@@ -1,0 +1,40 @@
+import { expect, test } from '../support/fixtures';
+import { outdateApp } from '../support/later-server';
+import { button, field, shown } from '../support/steps';
+
+test('an open app that is too old asks for an update, then sends what was waiting', async ({
+  given,
+  open,
+  browserErrors,
+}) => {
+  browserErrors.allow(/status of 503/);
+  const customer = await given.customer();
+  const { id } = await given.repair({ customer, shop: await given.shop(), status: 'accepted' });
+  const page = await open(customer, { path: `repairs/${id}` });
+  await page.route('**/messages', (route) => route.fulfill({ status: 503, body: 'Upgrading' }));
+  await field(page, 'Message the shop').fill('See you at ten');
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Pending')).toBeVisible();
+
+  await outdateApp(page);
+  browserErrors.allow(/net::ERR_/);
+  await page.context().setOffline(true);
+  await expect(shown(page, /You’re offline/).first()).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Update Mendlane to carry on')).toBeVisible();
+  await expect(shown(page, '1 message hasn’t been sent')).toBeVisible();
+  await page.screenshot({ path: '/tmp/tol_1.png' }); // SHOT
+  await page.emulateMedia({ colorScheme: 'dark' }); // SHOT
+  await page.setViewportSize({ width: 320, height: 844 }); // SHOT
+  await page.screenshot({ path: '/tmp/tol_2.png' }); // SHOT
+
+  await page.unroute('**/about');
+  await button(page, 'Reload to update').click();
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await page.unroute('**/messages');
+  await page.reload();
+  await expect(shown(page, 'Sent')).toBeVisible();
+  expect(await customer.get(`/repairs/${id}/messages`)).toMatchObject({
+    items: [{ body: 'See you at ten' }],
+  });
+});
