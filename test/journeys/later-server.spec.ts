@@ -1,3 +1,4 @@
+import type { Feed } from '@mendlane/domain';
 import { expect, test } from '../support/fixtures';
 import { outdateApp } from '../support/later-server';
 import { button, field, shown } from '../support/steps';
@@ -37,4 +38,26 @@ test('an open app that is too old asks for an update, then sends what was waitin
   expect(await customer.get(`/repairs/${id}/messages`)).toMatchObject({
     items: [{ body: 'See you at ten' }],
   });
+});
+
+test('a feed with unknown kinds is shown in neutral words', async ({ given, open }) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'accepted' });
+  const feed = await customer.get<Feed>('/repairs');
+  const items = feed.items.map(({ device, events, version, ...repair }) => ({
+    ...repair,
+    version: version + 1,
+    insured: true,
+    device: { ...device, kind: 'drone' },
+    events: [...events, { ...events.at(-1), id, kind: 'part_ordered', confirmedSlot: null }],
+  }));
+  const page = await open(customer, { path: `repairs/${id}` });
+  await page.route('**/repairs?*', (route) => route.fulfill({ json: { ...feed, items } }), {
+    times: 2,
+  });
+  await page.reload();
+  await expect(shown(page, 'Repair updated')).toBeVisible();
+  await expect(shown(page, 'Another kind')).toBeVisible();
+  await shown(page, 'Another kind').scrollIntoViewIfNeeded(); // SHOT
+  await page.screenshot({ path: '/tmp/tol_3.png' }); // SHOT
 });

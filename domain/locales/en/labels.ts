@@ -16,6 +16,7 @@ export const outcomes = {
   not_repairable: 'Could not be repaired',
   estimate_declined: 'Estimate declined',
   no_fault_found: 'No fault found',
+  unknown: 'Other outcome',
 } as const;
 
 export const eventKinds = {
@@ -24,6 +25,7 @@ export const eventKinds = {
   ready_by: 'Ready-by date',
   estimate_approved: 'Estimate approved',
   estimate_declined: 'Estimate declined',
+  unknown: 'Repair updated',
 } as const;
 
 export const chargeKinds = { part: 'Part', labour: 'Labour' } as const;
@@ -32,6 +34,7 @@ export const messageKinds = {
   question: 'Question',
   recorded_answer: 'Answer recorded by staff',
   unreachable: 'Could not be reached',
+  unknown: 'Message',
 } as const;
 
 export const deviceKinds = {
@@ -43,4 +46,5 @@ export const deviceKinds = {
   console: 'Console',
   macbook: 'MacBook',
   other: 'Other',
+  unknown: 'Another kind',
 } as const;

@@ -18,6 +18,6 @@ test('it names the iOS app that an old one should update to', async () => {
 });
 
 test('the reference lists the values that are known today', async () => {
-  const { body } = await server.anonymous.get('/openapi.json');
-  expect(JSON.stringify(body)).toContain(`"enum":${JSON.stringify(DEVICE_KINDS)}`);
+  const { body } = await server.app.inject('/openapi.json');
+  expect(body).toContain(`"enum":${JSON.stringify(DEVICE_KINDS)}`);
 });

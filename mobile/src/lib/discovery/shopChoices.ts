@@ -7,10 +7,11 @@ import {
 } from '@mendlane/domain';
 import { t } from 'i18next';
 import * as z from 'zod';
+import { tolerant } from '@/lib/tolerant';
 import { formatRadius } from './distance';
 
 export const shopChoicesSchema = z.object({
-  kind: deviceKindField.optional(),
+  kind: tolerant(deviceKindField).optional(),
   openNow: z.literal(true).optional(),
   openWeekends: z.literal(true).optional(),
   withinKm: z.number().positive().max(LIMITS.searchKm).optional(),

@@ -8,7 +8,11 @@ export const kinds = {
     console: 'Consoles',
     macbook: 'MacBooks',
     other: 'Other',
+    unknown: 'More',
   },
+  kept: 'You also repair kinds that only a newer Mendlane can show. They stay chosen.',
+  keptAlone:
+    'Only a newer Mendlane can show this device’s kind. It’s kept unless you choose another.',
 };
 
 export const shop = {
