@@ -24,10 +24,6 @@ test('an open app that is too old asks for an update, then sends what was waitin
   await page.context().setOffline(false);
   await expect(shown(page, 'Update Mendlane to carry on')).toBeVisible();
   await expect(shown(page, '1 message hasn’t been sent')).toBeVisible();
-  await page.screenshot({ path: '/tmp/tol_1.png' }); // SHOT
-  await page.emulateMedia({ colorScheme: 'dark' }); // SHOT
-  await page.setViewportSize({ width: 320, height: 844 }); // SHOT
-  await page.screenshot({ path: '/tmp/tol_2.png' }); // SHOT
 
   await page.unroute('**/about');
   await button(page, 'Reload to update').click();
@@ -58,6 +54,4 @@ test('a feed with unknown kinds is shown in neutral words', async ({ given, open
   await page.reload();
   await expect(shown(page, 'Repair updated')).toBeVisible();
   await expect(shown(page, 'Another kind')).toBeVisible();
-  await shown(page, 'Another kind').scrollIntoViewIfNeeded(); // SHOT
-  await page.screenshot({ path: '/tmp/tol_3.png' }); // SHOT
 });

@@ -20,6 +20,6 @@ export const tolerant = <Value>(schema: z.ZodType<Value, Value>) =>
 
 /** A table by a list's values, which gives `neutral` for one that this app does not know. */
 export const withNeutral = <Value extends string, Entry>(
-  table: Record<Value, Entry>,
   neutral: Entry,
+  table: Record<Value, Entry>,
 ) => new Proxy(table, { get: (known, value) => known[value as Value] ?? neutral });

@@ -4,19 +4,16 @@ import { withNeutral } from '@/lib/tolerant';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export const KIND_ICONS = withNeutral<DeviceKind, IconName>(
-  {
-    smartphone: 'phone-portrait-outline',
-    tablet: 'tablet-portrait-outline',
-    laptop: 'laptop-outline',
-    desktop: 'desktop-outline',
-    smartwatch: 'watch-outline',
-    console: 'game-controller-outline',
-    macbook: 'laptop',
-    other: 'hardware-chip-outline',
-  },
-  'cube-outline',
-);
+export const KIND_ICONS = withNeutral<DeviceKind, IconName>('cube-outline', {
+  smartphone: 'phone-portrait-outline',
+  tablet: 'tablet-portrait-outline',
+  laptop: 'laptop-outline',
+  desktop: 'desktop-outline',
+  smartwatch: 'watch-outline',
+  console: 'game-controller-outline',
+  macbook: 'laptop',
+  other: 'hardware-chip-outline',
+});
 
 export const ROLE_ICONS: Record<Role, IconName> = {
   customer: 'phone-portrait-outline',

@@ -11,10 +11,10 @@ import { formatAge, formatDay } from '@/lib/relativeTime';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 
-const ICONS = withNeutral<Session['kind'], IconName>(
-  { app: 'phone-portrait-outline', browser: 'globe-outline' },
-  'cube-outline',
-);
+const ICONS = withNeutral<Session['kind'], IconName>('cube-outline', {
+  app: 'phone-portrait-outline',
+  browser: 'globe-outline',
+});
 
 interface Props {
   session: Session;

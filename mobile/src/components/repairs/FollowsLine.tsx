@@ -4,10 +4,10 @@ import { IconLine } from '@/components/ui/IconLine';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 
-export const LINK_ICONS = withNeutral<RecordLink['reason'], IconName>(
-  { again: 'link-outline', warranty: 'shield-checkmark-outline' },
-  'link-outline',
-);
+export const LINK_ICONS = withNeutral<RecordLink['reason'], IconName>('link-outline', {
+  again: 'link-outline',
+  warranty: 'shield-checkmark-outline',
+});
 
 export function FollowsLine({ link }: { link: NonNullable<Repair['follows']> }) {
   const { t } = useTranslation();

@@ -14,8 +14,8 @@ import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 
 const ROLE_LOOKS = withNeutral<Member['role'], { tone: Tone; icon: IconName }>(
-  { owner: { tone: 'blue', icon: 'key' }, tech: { tone: 'emerald', icon: 'construct' } },
   { tone: 'grey', icon: 'person' },
+  { owner: { tone: 'blue', icon: 'key' }, tech: { tone: 'emerald', icon: 'construct' } },
 );
 
 interface RowProps {

@@ -22,10 +22,10 @@ export const estimateEvent = ({ events }: Repair) =>
 type EstimateState = NonNullable<Repair['estimateDecision']> | 'unanswered';
 
 export const ESTIMATE_LOOKS = withNeutral<EstimateState, { tone: Tone; icon: IconName }>(
+  { tone: 'grey', icon: 'pricetag-outline' },
   {
     unanswered: { tone: 'grey', icon: 'hourglass-outline' },
     approved: { tone: 'emerald', icon: 'checkmark-circle' },
     declined: { tone: 'rose', icon: 'close-circle' },
   },
-  { tone: 'grey', icon: 'pricetag-outline' },
 );

@@ -9,16 +9,13 @@ import type { Tone } from '@/theme/palette';
 import { ESTIMATE_LOOKS } from './estimates';
 import { STATUS_LOOKS } from './repairStages';
 
-const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>(
-  {
-    reschedule: 'blue',
-    estimate: 'amber',
-    ready_by: 'blue',
-    estimate_approved: ESTIMATE_LOOKS.approved.tone,
-    estimate_declined: ESTIMATE_LOOKS.declined.tone,
-  },
-  'grey',
-);
+const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>('grey', {
+  reschedule: 'blue',
+  estimate: 'amber',
+  ready_by: 'blue',
+  estimate_approved: ESTIMATE_LOOKS.approved.tone,
+  estimate_declined: ESTIMATE_LOOKS.declined.tone,
+});
 
 const describeDate = (readyBy: string | null): string =>
   readyBy

@@ -12,6 +12,7 @@ import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 
 const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconName>(
+  'information-circle-outline',
   {
     submitted: 'file-tray-outline',
     accepted: 'calendar-outline',
@@ -29,7 +30,6 @@ const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconNam
     estimate_approved: 'thumbs-up-outline',
     estimate_declined: 'thumbs-down-outline',
   },
-  'information-circle-outline',
 );
 
 interface Description {

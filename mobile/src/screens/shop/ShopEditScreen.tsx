@@ -19,6 +19,7 @@ import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useChangeShop, useOwnShop } from '@/hooks/useShops';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { wholeWeek } from '@/lib/shop/hoursEditing';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
 import { toastSuccess } from '@/lib/toast';
 import { tolerant } from '@/lib/tolerant';
@@ -34,7 +35,11 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
   const change = useChangeShop();
   const form = useForm({
     resolver: zodResolver(editSchema),
-    defaultValues: { ...shop, phone: shop.phone && formatPhone(shop.phone) },
+    defaultValues: {
+      ...shop,
+      hours: wholeWeek(shop.hours),
+      phone: shop.phone && formatPhone(shop.phone),
+    },
   });
   const { isDirty } = useFormState({ control: form.control });
   const placement = usePlacement(form, section === 'address' || section === 'region', {
