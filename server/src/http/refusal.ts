@@ -48,8 +48,8 @@ export class Refusal extends Error {
   }
 }
 
-export const invalidField = (field: string, problem: string): Refusal =>
-  new Refusal('invalid', { fields: { [field]: problem as Problem } });
+export const invalidField = (field: string, problem: Problem): Refusal =>
+  new Refusal('invalid', { fields: { [field]: problem } });
 
 /** A refusal whose sentence also belongs beside one field of the form. */
 export const refuseField = (code: RefusalCode, field: string, details?: Details): Refusal =>

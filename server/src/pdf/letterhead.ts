@@ -42,37 +42,26 @@ export function drawLetterhead(
   ]);
 }
 
-/** In the last page's margin, so that it never takes a page of its own. */
-export function drawSmallPrint(
-  t: TFunction,
-  pdf: PDFKit.PDFDocument,
-  typesetter: Typesetter,
-  { smallPrint }: PdfContent,
-): void {
-  const unprintable = t('pdf.unprintable', { mark: PLACEHOLDER });
-  const notes = typesetter.usedPlaceholder ? `${smallPrint}\n${unprintable}` : smallPrint;
-  drawCells(pdf, typesetter, pdf.page.height - SMALL_PRINT_HEIGHT, [
-    { texts: [['caption', notes]] },
-  ]);
-}
+const caption = (words: string): Cell => ({ texts: [['caption', words]] });
 
 /** Comes last, once the number of pages is known. */
 export function drawFooters(
   t: TFunction,
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
-  { kind, label }: PdfContent,
+  { kind, label, smallPrint }: PdfContent,
 ): void {
-  const { count } = pdf.bufferedPageRange();
-  for (let page = 0; page < count; page++) {
-    pdf.switchToPage(page);
+  const unprintable = t('pdf.unprintable', { mark: PLACEHOLDER });
+  const notes = typesetter.usedPlaceholder ? `${smallPrint}\n${unprintable}` : smallPrint;
+  // In the last page's margin, so that it never takes a page of its own.
+  drawCells(pdf, typesetter, pdf.page.height - SMALL_PRINT_HEIGHT, [caption(notes)]);
+
+  const { count: pages } = pdf.bufferedPageRange();
+  for (let page = 1; page <= pages; page++) {
+    pdf.switchToPage(page - 1);
     drawCells(pdf, typesetter, pdf.page.height - FOOTER_HEIGHT, [
-      { texts: [['caption', `${kind} · ${label}`]] },
-      {
-        texts: [['caption', t('pdf.page', { page: page + 1, pages: count })]],
-        width: PAGE_NUMBER_WIDTH,
-        align: 'right',
-      },
+      caption(`${kind} · ${label}`),
+      { ...caption(t('pdf.page', { page, pages })), width: PAGE_NUMBER_WIDTH, align: 'right' },
     ]);
   }
 }

@@ -4,7 +4,7 @@ import PDFDocument from 'pdfkit';
 import type { PdfContent } from './content';
 import { flowSections } from './flow';
 import type { Fonts } from './fonts';
-import { drawFooters, drawLetterhead, drawSmallPrint, UNDER_LETTERHEAD } from './letterhead';
+import { drawFooters, drawLetterhead, UNDER_LETTERHEAD } from './letterhead';
 import { Typesetter } from './typesetter';
 
 export async function renderPdf(t: TFunction, content: PdfContent, fonts: Fonts, now: Date) {
@@ -20,7 +20,6 @@ export async function renderPdf(t: TFunction, content: PdfContent, fonts: Fonts,
 
   drawLetterhead(pdf, typesetter, content);
   await flowSections(pdf, typesetter, content.sections, UNDER_LETTERHEAD);
-  drawSmallPrint(t, pdf, typesetter, content);
   drawFooters(t, pdf, typesetter, content);
   pdf.end();
   return buffer(pdf);

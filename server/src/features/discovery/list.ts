@@ -25,7 +25,7 @@ function minuteOfList(query: ShopQuery, now: Date): number {
   if (!query.cursor || !readsTimetables(query)) return minuteOf(now);
   const [minute] = decodeCursor(anyCursor, query.cursor);
   if (Math.abs(now.getTime() - minute * MINUTE_MS) > TIMETABLE_LIFE_MS) {
-    throw invalidField('cursor', 'This list is over a day old. Start again from its first page.');
+    throw invalidField('cursor', 'cursor_expired');
   }
   return minute;
 }
