@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { version } = require('../package.json');
 const guardedResolver = require('./plugins/guardedResolver');
 
 const config = getDefaultConfig(__dirname);
@@ -8,11 +9,12 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // These values are written into the code, but Metro's cache does not notice when they change.
-config.cacheVersion = JSON.stringify(
+config.cacheVersion = JSON.stringify([
+  version,
   Object.entries(process.env)
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
-);
+]);
 
 const resolve = guardedResolver(process.env);
 const entry = require.resolve('./index.ts');
