@@ -1,7 +1,7 @@
 import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, rm, writeFile } from 'node:fs/promises';
+import { chown, cp, readdir, rm, writeFile } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Credentials } from '../../dev/certificates';
@@ -39,18 +39,25 @@ function untilReady(server: ChildProcess) {
   });
 }
 
-/** A new cluster in a temporary folder. It is not yet running. */
-export async function createCluster(programs: string) {
+/** A new cluster in a temporary folder, empty or copied from another's files. It is not yet running. */
+export async function createCluster(programs: string, copyOf?: string) {
   const folder = await createSocketFolder();
   const data = join(folder, 'data');
   const user = unprivilegedUser();
   if (user) await chown(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder, env: { PATH: process.env.PATH, LC_ALL: 'C' } };
-  await promisify(execFile)(
-    join(programs, 'initdb'),
-    ['-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
-    options,
-  );
+  if (copyOf) {
+    await cp(copyOf, data, { recursive: true });
+    for (const file of await readdir(folder, { recursive: true })) {
+      if (user) await chown(join(folder, file), user.uid, user.gid);
+    }
+  } else {
+    await promisify(execFile)(
+      join(programs, 'initdb'),
+      ['-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+      options,
+    );
+  }
 
   let server: ChildProcess | undefined;
   const quit = () => server?.kill('SIGQUIT');
@@ -61,6 +68,8 @@ export async function createCluster(programs: string) {
       'listen_addresses=',
       'fsync=off',
       'full_page_writes=off',
+      // Or a copy of the files would be mostly spent log.
+      'wal_recycle=off',
       'max_connections=300',
       ...overrides,
     ];
@@ -105,5 +114,5 @@ export async function createCluster(programs: string) {
     await rm(folder, { recursive: true, force: true });
   }
 
-  return { url: socketUrl(folder), start, startOnPort, stop, destroy };
+  return { url: socketUrl(folder), dataDir: data, start, startOnPort, stop, destroy };
 }

@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startEmbeddedPostgres, type EmbeddedPostgres } from '../../dev/embedded-postgres';
 import { createSocketFolder, socketUrl } from '../../dev/socket-folder';
@@ -12,6 +12,8 @@ export interface TestPostgres {
   url: string;
   /** The value for DATABASE_POOL_SIZE. */
   poolSize: number;
+  /** Its files, which can be copied while it is stopped. */
+  dataDir: string;
   /** Drops every connection and keeps the data. To PostgreSQL, `immediate` is a crash. */
   stop: (mode?: 'fast' | 'immediate') => Promise<void>;
   start: () => Promise<void>;
@@ -32,12 +34,14 @@ export function testDatabaseKind(): DatabaseKind {
   return kind;
 }
 
-async function createEmbedded() {
+async function createEmbedded(copyOf?: string) {
   const socketFolder = await createSocketFolder();
+  const dataDir = join(socketFolder, 'data');
+  if (copyOf) await cp(copyOf, dataDir, { recursive: true });
   let running: EmbeddedPostgres | undefined;
 
   async function start() {
-    running = await startEmbeddedPostgres({ dataDir: join(socketFolder, 'data'), socketFolder });
+    running = await startEmbeddedPostgres({ dataDir, socketFolder });
   }
 
   async function stop() {
@@ -50,13 +54,16 @@ async function createEmbedded() {
     await rm(socketFolder, { recursive: true, force: true });
   }
 
-  return { url: socketUrl(socketFolder), start, stop, destroy };
+  return { url: socketUrl(socketFolder), dataDir, start, stop, destroy };
 }
 
-/** A running, empty, throwaway database server. */
-export async function startTestPostgres(kind = testDatabaseKind()): Promise<TestPostgres> {
+/** A running, throwaway database server: empty, or a copy of a stopped one's `dataDir`. */
+export async function startTestPostgres(
+  kind = testDatabaseKind(),
+  copyOf?: string,
+): Promise<TestPostgres> {
   const programs = kind === 'postgres' ? findPostgresPrograms() : undefined;
-  const server = await (programs ? createCluster(programs) : createEmbedded());
+  const server = await (programs ? createCluster(programs, copyOf) : createEmbedded(copyOf));
   await server.start();
   return { ...server, kind, poolSize: programs ? 10 : 1 };
 }

@@ -11,7 +11,8 @@ import type { ServerSetup } from '../../dev/server-environment';
 import { startServerProcess, type ServerProcess } from '../../dev/server-process';
 import { runSql } from '../../dev/sql';
 import { ensureTlsFiles, type TlsFiles } from '../../dev/tls-files';
-import { startTestPostgres, type TestPostgres } from './postgres';
+import { startMigratedPostgres } from './migrated-postgres';
+import type { TestPostgres } from './postgres';
 
 export interface Stack extends Service {
   tls: TlsFiles;
@@ -41,7 +42,7 @@ export async function startStack(limits?: Pick<ServerSetup, 'heapMegabytes'>): P
   const folder = await mkdtemp(join(tmpdir(), 'mendlane-stack-'));
   const tls = await ensureTlsFiles(folder);
   const mail = await startMailCatcher({ credentials: tls.server });
-  const database = await startTestPostgres();
+  const database = await startMigratedPostgres();
   const port = await probePort(0);
   const setup = {
     host: '127.0.0.1',

@@ -1,68 +1,45 @@
 import { randomUUID } from 'node:crypto';
-import { cp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { startEmbeddedPostgres } from '../../../dev/embedded-postgres';
 import { runSql } from '../../../dev/sql';
-import { startTestPostgres, testDatabaseKind } from '../../../test/support/postgres';
-import { createDatabase } from '../../src/db/database';
-import { migrate } from '../../src/db/migrate';
-import { createPool } from '../../src/db/pool';
-import { loadPlaces } from '../../src/features/discovery/places/load';
+import { startMigratedPostgres } from '../../../test/support/migrated-postgres';
+import { testDatabaseKind } from '../../../test/support/postgres';
 
 export const DATA_DIR = fileURLToPath(new URL('../../data', import.meta.url));
 
 /** The embedded database runs one statement at a time, so it can show no race. */
 export const isEmbedded = testDatabaseKind() === 'embedded';
 
-/** A migrated database to copy: one on a running server, or the embedded one's folder. */
-export type Template = { serverUrl: string } | { dataDir: string };
+/** The server that has a migrated database to copy. An embedded one holds a single database. */
+export interface Template {
+  serverUrl?: string;
+}
 
 const TEMPLATE = 'migrated';
 const urlOf = (serverUrl: string, database: string) => serverUrl.replace(/[^/]+$/, database);
 
-async function fill(url: string) {
-  const db = createDatabase(
-    createPool({ DATABASE_URL: url, DATABASE_POOL_SIZE: 1 }, console.error),
-  );
-  try {
-    await migrate(db);
-    await loadPlaces(db, DATA_DIR);
-  } finally {
-    await db.destroy();
-  }
-}
+const copyDatabase = (serverUrl: string, from: string, to: string) =>
+  runSql(serverUrl, `create database ${to} template ${from} strategy file_copy`);
 
-export async function createTemplate(
-  folder: string,
-): Promise<{ template: Template; destroy?: () => Promise<void> }> {
+export async function createTemplate(): Promise<{
+  template: Template;
+  destroy?: () => Promise<void>;
+}> {
+  const { url, destroy } = await startMigratedPostgres();
   if (isEmbedded) {
-    const dataDir = join(folder, TEMPLATE);
-    const { url, stop } = await startEmbeddedPostgres({ dataDir });
-    await fill(url).finally(stop);
-    return { template: { dataDir } };
-  }
-  const { url, destroy } = await startTestPostgres();
-  try {
-    await runSql(url, `create database ${TEMPLATE}`);
-    await fill(urlOf(url, TEMPLATE));
-  } catch (error) {
     await destroy();
-    throw error;
+    return { template: {} };
   }
+  await copyDatabase(url, 'postgres', TEMPLATE);
   return { template: { serverUrl: url }, destroy };
 }
 
-export async function cloneTemplate(template: Template) {
-  const name = `test_${randomUUID().slice(0, 8)}`;
-  if ('dataDir' in template) {
-    const dataDir = `${template.dataDir}-${name}`;
-    await cp(template.dataDir, dataDir, { recursive: true });
-    const { url, stop } = await startEmbeddedPostgres({ dataDir });
-    return { url, poolSize: 1, drop: () => stop().then(() => rm(dataDir, { recursive: true })) };
+export async function cloneTemplate({ serverUrl }: Template) {
+  if (!serverUrl) {
+    const { url, poolSize, destroy } = await startMigratedPostgres();
+    return { url, poolSize, drop: destroy };
   }
-  const { serverUrl } = template;
-  await runSql(serverUrl, `create database ${name} template ${TEMPLATE} strategy file_copy`);
+  const name = `test_${randomUUID().slice(0, 8)}`;
+  await copyDatabase(serverUrl, TEMPLATE, name);
   const drop = () => runSql(serverUrl, `drop database ${name} with (force)`);
   return { url: urlOf(serverUrl, name), poolSize: 10, drop };
 }

@@ -39,7 +39,7 @@ export default async function setup(project: TestProject) {
     TLS_KEY_FILE: await save('key.pem', credentials.key),
   });
 
-  const { template, destroy } = await createTemplate(folder);
+  const { template, destroy } = await createTemplate();
   project.provide('template', template);
 
   return async () => {
