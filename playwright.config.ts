@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE_BROWSER } from './test/support/browser';
 
@@ -5,6 +6,8 @@ export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
+  // A test spends much of its time waiting, so the usual half would leave cores idle.
+  workers: Math.min(availableParallelism(), 8),
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
   // Generous, so that a loaded machine fails nothing.
