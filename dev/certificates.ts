@@ -2,7 +2,8 @@ import 'reflect-metadata';
 import * as x509 from '@peculiar/x509';
 import { createHash, KeyObject, X509Certificate } from 'node:crypto';
 import { isIP } from 'node:net';
-import { addDays, addYears, subDays } from 'date-fns';
+import { addDays, addYears, max, min, subDays } from 'date-fns';
+import { clockShiftMs } from './clock-shift';
 
 /** A certificate and its private key, both as PEM. */
 export interface Credentials {
@@ -16,6 +17,9 @@ const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 // Apple refuses long-lived server certificates, even from an authority that the user trusts.
 const LEAF_DAYS = 365;
 
+// Under a test's set time, the server judges a certificate by that, and a handshake by the machine's.
+const bothClocks = () => [Date.now(), Date.now() - clockShiftMs()];
+
 const newKeys = () => crypto.subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
 
 const toCredentials = (certificate: x509.X509Certificate, keys: CryptoKeyPair): Credentials => ({
@@ -27,8 +31,8 @@ export async function createAuthority(name = 'Mendlane local CA'): Promise<Crede
   const keys = await newKeys();
   const certificate = await x509.X509CertificateGenerator.createSelfSigned({
     name: [{ CN: [name] }],
-    notBefore: subDays(new Date(), 1),
-    notAfter: addYears(new Date(), 10),
+    notBefore: subDays(min(bothClocks()), 1),
+    notAfter: addYears(max(bothClocks()), 10),
     signingAlgorithm: ALGORITHM,
     keys,
     extensions: [
@@ -52,8 +56,8 @@ export async function issueCertificate(
   authority: Credentials,
   {
     hosts = LOOPBACK_HOSTS,
-    notAfter = addDays(new Date(), LEAF_DAYS),
-    notBefore = subDays(notAfter, LEAF_DAYS + 1),
+    notAfter = addDays(max(bothClocks()), LEAF_DAYS),
+    notBefore = subDays(min([subDays(notAfter, LEAF_DAYS), ...bothClocks()]), 1),
     keys: givenKeys,
   }: LeafOptions = {},
 ): Promise<Credentials> {

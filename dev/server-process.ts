@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { inRoot } from '../scripts/paths';
 import { Problem } from '../scripts/terminal';
 import { createApiClient } from './api-client';
+import { clockArguments, clockShiftMs } from './clock-shift';
 import { serverEnvironment, type ServerSetup } from './server-environment';
 
 interface Memory {
@@ -30,9 +31,10 @@ export async function startServerProcess(
   onLogLine: (line: string) => void,
 ): Promise<ServerProcess> {
   const child = fork(inRoot('dist/server/cli.js'), ['serve'], {
-    env: serverEnvironment(setup),
+    env: { ...serverEnvironment(setup), MENDLANE_CLOCK_SHIFT_MS: String(clockShiftMs()) },
     execArgv: [
       '--expose-gc',
+      ...clockArguments(),
       ...PRELOADS.map((file) => `--import=${new URL(file, import.meta.url).href}`),
     ],
     silent: true,

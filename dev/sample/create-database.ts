@@ -1,4 +1,5 @@
 import { rename, rm } from 'node:fs/promises';
+import { addHours } from 'date-fns';
 import { FONT_PACKAGES, inRoot } from '../../scripts/paths';
 import { withProgress } from '../../scripts/terminal';
 import { readSettings } from '../../server/src/settings';
@@ -48,7 +49,7 @@ export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
     }),
   ).finally(() => server.close());
   // Or the first start would open with the reminders that the sample's past has run up.
-  await runSql(databaseUrl, `delete from notices where due_at < now() + interval '1 hour'`);
+  await runSql(databaseUrl, 'delete from notices where due_at < $1', [addHours(new Date(), 1)]);
   await runSql(databaseUrl, 'delete from shop_notices');
 }
 

@@ -1,3 +1,4 @@
+import '../../test/support/set-clock';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -7,6 +8,7 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { ROOT } from '../../scripts/paths';
 import { signIn, type Person } from '../accounts';
+import { clockArguments } from '../clock-shift';
 import { probePort } from '../ports';
 import { TEST_LOGINS } from '../sample/people';
 import { SHOPS, UNAPPROVED_SHOP } from '../sample/shops';
@@ -17,7 +19,8 @@ const port = await probePort(0);
 const launched: ReturnType<typeof launch>[] = [];
 
 function launch(command: string, args: string[] = [], env = {}) {
-  const child = spawn(process.execPath, ['scripts/bootstrap.js', `dev/${command}.ts`, ...args], {
+  const script = ['scripts/bootstrap.js', `dev/${command}.ts`, ...args];
+  const child = spawn(process.execPath, [...clockArguments(), ...script], {
     cwd: ROOT,
     env: { ...process.env, PORT: String(port), MENDLANE_DATA_DIR: folder, ...env },
   });

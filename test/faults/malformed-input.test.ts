@@ -11,7 +11,7 @@ import {
   type Operation,
 } from './support/bad-calls';
 import { wildCursorsLike } from './support/bad-values';
-import { movedToToday, useReleaseServer } from './support/release-server';
+import { useReleaseServer } from './support/release-server';
 import { refusalCode, type RawCall } from './support/wire';
 
 const release = useReleaseServer();
@@ -33,8 +33,8 @@ async function expectSoundAnswer(call: RawCall, { label, mustRefuse }: Omit<BadC
   return { accepted, bytes };
 }
 
-const sendSpoilt = (bad: BadCall, [url, body]: GoodCall, as: Pick<RawCall, 'method' | 'token'>) =>
-  expectSoundAnswer({ ...bad.spoil([url, body && movedToToday(body)]), ...as }, bad);
+const sendSpoilt = (bad: BadCall, call: GoodCall, as: Pick<RawCall, 'method' | 'token'>) =>
+  expectSoundAnswer({ ...bad.spoil(call), ...as }, bad);
 
 test('every described route refuses malformed input', { timeout: 400_000 }, async () => {
   const scene = await setScene(release.server);

@@ -5,7 +5,6 @@ import type { IncomingMessage, RequestListener } from 'node:http';
 import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { dirname, join } from 'node:path';
-import { subDays } from 'date-fns';
 import { createAuthority, issueCertificate, type Credentials } from '../../dev/certificates';
 import { test as base, expect } from '../support/fixtures';
 import type { Stack } from '../support/stack';
@@ -65,7 +64,7 @@ const FAULTS: [string, string, (ca: Credentials) => Promise<Credentials>][] = [
   [
     'an expired',
     'DATE_INVALID',
-    (ca) => issueCertificate(ca, { notAfter: subDays(new Date(), 1) }),
+    (ca) => issueCertificate(ca, { notAfter: new Date('2020-01-01') }),
   ],
   [
     'another host’s',

@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { test as base } from '../support/fixtures';
 import type { Visit } from './scene';
 import { contextFor } from './visit';
@@ -18,15 +18,11 @@ export const test = base.extend<Fixtures, { world: World }>({
 
   emptyStack: ({}, use) => use(undefined),
 
-  async pageFor({ browser, world, browserErrors }, use) {
-    const contexts: BrowserContext[] = [];
+  async pageFor({ newContext, world }, use) {
     await use(async (visit) => {
       const options = await contextFor(world, visit);
-      const context = await browser.newContext({ ...options, reducedMotion: 'reduce' });
-      contexts.push(context);
-      browserErrors.watch(context);
+      const context = await newContext({ ...options, reducedMotion: 'reduce' });
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
   },
 });

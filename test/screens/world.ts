@@ -1,6 +1,7 @@
 import { dirname } from 'node:path';
 import { dateInZone, type Status } from '@mendlane/domain';
 import { signIn, type Person } from '../../dev/accounts';
+import { clockArguments } from '../../dev/clock-shift';
 import { TEST_LOGINS } from '../../dev/sample/people';
 import { runProgram } from '../../scripts/run-program';
 import { createGiven } from '../support/given';
@@ -27,7 +28,7 @@ async function addTroubles(stack: Stack, given: Given) {
     note: 'The display cable is worn. Shall we replace it?',
   });
   const unanswered = await job('submitted', 'IdeaPad 3');
-  await stack.sql(`update repairs set created_at = now() - interval '3 days' where id = $1`, [
+  await stack.sql(`update repairs set created_at = created_at - interval '3 days' where id = $1`, [
     unanswered.id,
   ]);
   const { confirmedSlot } = await job('accepted', 'Yoga 7');
@@ -42,7 +43,8 @@ export async function createWorld(stack: Stack) {
   // Its jobs would otherwise act on the sample's past while that is being played.
   await stack.stopServer();
   const tlsFolder = dirname(stack.tls.caFile);
-  await runProgram('tsx', ['test/screens/add-sample.ts', stack.database.url, tlsFolder]);
+  const script = ['test/screens/add-sample.ts', stack.database.url, tlsFolder];
+  await runProgram('tsx', [...clockArguments(), ...script]);
   await stack.startServer();
 
   const given = createGiven(stack);

@@ -1,3 +1,4 @@
+import './set-clock';
 import { writeFile } from 'node:fs/promises';
 import {
   test as base,
@@ -7,6 +8,9 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Person } from '../../dev/accounts';
+import { clockShiftMs } from '../../dev/clock-shift';
+import { shiftDate } from '../../dev/shifted-date.js';
+import { findTestBrowser } from '../../scripts/chromium';
 import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
 import { createGiven } from './given';
@@ -15,11 +19,19 @@ import { startStack, type Stack } from './stack';
 interface Fixtures {
   given: ReturnType<typeof createGiven>;
   browserErrors: BrowserErrors;
+  /** A blank browser, at the set time and with its errors watched. It closes with the test. */
+  newContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
   /** Opens the app in a browser of that person's own, or signed out. `path` is under /app/. */
   open: (
     person?: Person | null,
     options?: BrowserContextOptions & { path?: string },
   ) => Promise<Page>;
+}
+
+async function prepare(context: BrowserContext, errors: BrowserErrors) {
+  errors.watch(context);
+  await context.addInitScript(shiftDate, clockShiftMs());
+  return context;
 }
 
 export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: Stack }>({
@@ -34,7 +46,11 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
 
   launchOptions: [
     async ({ launchOptions, stack }, use) => {
-      await use({ ...launchOptions, ...launchOptionsFor(stack) });
+      await use({
+        ...launchOptions,
+        ...launchOptionsFor(stack),
+        executablePath: findTestBrowser(),
+      });
     },
     { scope: 'worker' },
   ],
@@ -61,25 +77,30 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
   },
 
   async context({ context, browserErrors }, use) {
-    browserErrors.watch(context);
-    await use(context);
+    await use(await prepare(context, browserErrors));
   },
 
-  async open({ browser, stack, browserErrors }, use) {
+  async newContext({ browser, browserErrors }, use) {
     const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      return prepare(context, browserErrors);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  async open({ newContext, stack }, use) {
     await use(async (person, { path = '', ...options } = {}) => {
-      const context = await browser.newContext({
+      const context = await newContext({
         storageState: person ? await storedSession(stack.origin, person) : undefined,
         permissions: options.geolocation ? ['geolocation'] : undefined,
         ...options,
       });
-      contexts.push(context);
-      browserErrors.watch(context);
       const page = await context.newPage();
       await page.goto(`./${path.replace(/^\//, '')}`);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
   },
 });
 

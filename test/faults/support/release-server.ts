@@ -1,30 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, type Role } from '@mendlane/domain';
+import type { Role } from '@mendlane/domain';
+import { subDays } from 'date-fns';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { signIn as signInTo } from '../../../dev/accounts';
 import { createApiClient } from '../../../dev/api-client';
 import { createDatabase, type Db } from '../../../server/src/db/database';
+import { SLOT } from '../../../server/test/support/repairs';
 import type { TestServer } from '../../../server/test/support/server';
+import { setClock } from '../../support/clock';
 import { startStack, type Stack } from '../../support/stack';
 import { openWire, type Wire } from './wire';
 
 const HEAP_MEGABYTES = 256;
 
-/** The API tests' scenes are set on 1 March 2027, and a release server has only the real clock. */
-export const movedToToday = (body: object) =>
-  JSON.parse(
-    JSON.stringify(body).replaceAll(/2027-03-(\d\d)/g, (_, day) =>
-      new Date(Date.now() + (day - 1) * DAY_MS).toISOString().slice(0, 10),
-    ),
-  );
+// The API tests' scenes book fixed dates.
+const SCENE_TIME = subDays(SLOT, 1);
 
 /** As much of the API tests' server as their scenes need. */
 function asTestServer(stack: Stack, db: Db) {
   function client(token?: string) {
     const { send } = createApiClient(stack, token);
-    const call = (method: string) => (url: string, body?: object) =>
-      send(method, url, !body || body instanceof FormData ? body : movedToToday(body));
+    const call = (method: string) => (url: string, body?: object) => send(method, url, body);
     return { get: call('GET'), post: call('POST'), patch: call('PATCH'), put: call('PUT') };
   }
 
@@ -47,6 +44,7 @@ function asTestServer(stack: Stack, db: Db) {
 export function useReleaseServer() {
   const release = {} as { stack: Stack; server: TestServer; wire: Wire };
   beforeAll(async () => {
+    setClock(SCENE_TIME);
     release.stack = await startStack({ heapMegabytes: HEAP_MEGABYTES });
     const pool = new pg.Pool({ connectionString: release.stack.database.url, max: 1 });
     release.server = asTestServer(release.stack, createDatabase(pool));
