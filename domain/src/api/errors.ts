@@ -11,7 +11,7 @@ import {
 import { repairSchema } from '../repairs/repair';
 
 /** Every refusal that the API makes: its HTTP status, and what its sentence is filled in with. */
-const DETAILS = {
+export const REFUSALS = {
   bad_request: [400],
   signed_out: [401],
   not_allowed: [403],
@@ -58,17 +58,10 @@ const DETAILS = {
   unavailable: [503],
 } as const satisfies { [Code in ProblemCode]?: [status: number, ...ParamsOf<Code>] };
 
-export type RefusalCode = keyof typeof DETAILS;
+export type RefusalCode = keyof typeof REFUSALS;
 
 export const usualProblem = (code: RefusalCode): Problem =>
-  writeProblem({ code, params: DETAILS[code][1] ?? {} });
-
-export const REFUSALS = Object.fromEntries(
-  Object.entries(DETAILS).map(([code, [status]]) => [
-    code,
-    [status, usualProblem(code as RefusalCode)],
-  ]),
-) as Record<RefusalCode, [number, Problem]>;
+  writeProblem({ code, params: REFUSALS[code][1] ?? {} });
 
 export const errorBodySchema = z.object({
   error: z.object({

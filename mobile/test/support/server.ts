@@ -39,9 +39,10 @@ export class Reply {
 type Extras = Omit<ErrorBody, 'error'> & { fields?: Record<string, string>; retryAfter?: number };
 
 export function refuse(code: RefusalCode, { fields, retryAfter, ...rest }: Extras = {}): Reply {
-  const [status, message] = REFUSALS[code];
+  const [status, params = {}] = REFUSALS[code];
+  const error = { code, message: code, problem: { code, params }, fields };
   const headers = retryAfter ? { 'retry-after': String(retryAfter) } : undefined;
-  return new Reply(status, { error: { code, message, fields }, ...rest }, headers);
+  return new Reply(status, { error, ...rest }, headers);
 }
 
 export const aPage = <Item>(items: Item[], next: string | null = null) => ({ items, next });
