@@ -10,6 +10,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false, ...patience } },
       'server/vitest.config.ts',
+      'test/upgrade/vitest.config.ts',
       { test: { name: 'scripts', include: ['scripts/test/*.test.ts'], ...patience } },
       {
         test: {
