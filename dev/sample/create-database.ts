@@ -48,9 +48,10 @@ export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
       clock,
     }),
   ).finally(() => server.close());
-  // Or the first start would open with the reminders that the sample's past has run up.
-  await runSql(databaseUrl, 'delete from notices where due_at < $1', [addHours(new Date(), 1)]);
-  await runSql(databaseUrl, 'delete from shop_notices');
+  // Or the first start would open with the mail that the sample's past has run up.
+  await runSql(databaseUrl, `delete from jobs where queue like '%-mail' and due_at < $1`, [
+    addHours(new Date(), 1),
+  ]);
 }
 
 /** The folder appears only when it is complete, so an interrupted run leaves no half of it. */

@@ -4,20 +4,15 @@ import { createDatabase, type Db } from './db/database';
 import { migrate } from './db/migrate';
 import { createPool } from './db/pool';
 import { withSetupLock } from './db/setup-lock';
-import { sendCodeJob } from './features/account/auth/send-code';
-import { erasureSource } from './features/account/deletion/erase';
-import { deletionMailJob } from './features/account/deletion/send-mail';
 import { loadPlaces } from './features/discovery/places/load';
-import { shopNoticeSource } from './features/shop/approval/send';
-import { teamMailJob } from './features/team/send-mail';
-import { noticeSource } from './features/updates/mail/send';
 import { readCertificate } from './http/certificate';
 import { followRenewals } from './http/renewal';
 import type { App } from './http/types';
-import { JobQueue } from './jobs/queue';
+import { startWorker, type Worker } from './jobs/worker';
 import { createLog, type LogOptions } from './log';
 import type { Mailer } from './mail/delivery';
 import { createSmtpMailer } from './mail/smtp';
+import { QUEUES, queueUpkeep } from './queues';
 import type { Clock, Services } from './services';
 import type { Settings } from './settings';
 
@@ -35,7 +30,7 @@ export interface ServerOptions extends LogOptions {
 export interface OpenServer {
   app: App;
   db: Db;
-  jobs: JobQueue;
+  workers: Services['workers'];
   reloadCertificate: () => Promise<void>;
   /** Finishes requests and jobs under way, then lets go of the database. */
   close: () => Promise<void>;
@@ -52,7 +47,8 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const pool = createPool(settings, onLost);
   const db = createDatabase(pool);
   const changes = new Changes(pool, onLost);
-  const jobs = new JobQueue(pool, log);
+  const workers = new Map<string, Worker>();
+  const closing = new AbortController();
   const services: Services = {
     settings,
     dataDir: options.dataDir,
@@ -61,12 +57,14 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     log,
     db,
     changes,
-    jobs,
+    workers,
+    closing: closing.signal,
     mailer,
   };
 
   async function disconnect() {
-    await jobs.stop();
+    closing.abort();
+    await Promise.all([...workers.values()].map((worker) => worker.stop()));
     mailer.close?.();
     await changes.stop();
     await pool.end();
@@ -76,21 +74,16 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     await withSetupLock(settings.DATABASE_URL, async () => {
       await migrate(db);
       await loadPlaces(db, options.dataDir);
-      await jobs.start();
-      await jobs.work(sendCodeJob, services);
-      await jobs.work(teamMailJob, services);
-      await jobs.work(deletionMailJob, services);
+      await queueUpkeep(services);
     });
-    jobs.workFrom(noticeSource(services));
-    jobs.workFrom(shopNoticeSource(services));
-    jobs.workFrom(erasureSource(services));
+    for (const queue of QUEUES) workers.set(queue.name, startWorker(services, queue));
     await changes.start(settings);
     const app = await buildApp(services, { certificate, webDir });
     const renewals = followRenewals(app.server, certificate, services);
     return {
       app,
       db,
-      jobs,
+      workers,
       reloadCertificate: renewals.reload,
       close: () => app.close().then(renewals.stop).then(disconnect),
     };

@@ -1,7 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Changes } from './db/changes';
-import type { Db } from './db/database';
-import type { JobQueue } from './jobs/queue';
+import type { Db, Waiters } from './db/database';
 import type { Mailer, SmsSender } from './mail/delivery';
 import type { Settings } from './settings';
 
@@ -18,7 +17,9 @@ export interface Services {
   log: FastifyBaseLogger;
   db: Db;
   changes: Changes;
-  jobs: JobQueue;
+  workers: Waiters['workers'];
+  /** Aborted as the server closes, for a long job to end early. */
+  closing: AbortSignal;
   mailer: Mailer;
   sms?: SmsSender;
 }

@@ -29,8 +29,8 @@ describe.skipIf(testDatabaseKind() === 'embedded')('two busy servers', { timeout
   /** A mail that was taken at the moment of a fault is held for five minutes, which this skips. */
   async function noteHeldMail() {
     const { sql } = deployment.stack;
-    const [{ latest }] = await sql('select max(held_until)::text as latest from notices');
-    return () => sql('update notices set held_until = now() where held_until <= $1', [latest]);
+    const [{ latest }] = await sql('select max(held_until)::text as latest from jobs');
+    return () => sql('update jobs set held_until = now() where held_until <= $1', [latest]);
   }
 
   async function audit(day: BusyDay, skipHolds?: () => Promise<unknown>) {
@@ -122,7 +122,7 @@ describe.skipIf(testDatabaseKind() === 'embedded')('two busy servers', { timeout
     await stack.database.start();
 
     const unsent = () =>
-      stack.sql(`select from notices where repair_id = $1 and kind = 'event'`, [id]);
+      stack.sql('select from jobs where data @> $1', [{ repairId: id, kind: 'event' }]);
     await expect.poll(unsent, PATIENTLY).toEqual([]);
     expect(stack.mail.mails.filter(({ subject }) => subject.endsWith(reference))).toHaveLength(1);
   });

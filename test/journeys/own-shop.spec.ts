@@ -30,7 +30,7 @@ test('an approval made while no server runs clears the notice and sends one e-ma
   await stack.startServer();
   await expect(shown(page, 'Taking bookings')).toBeVisible({ timeout: 30_000 });
   await expect(shown(page, 'Pending approval')).toBeHidden();
-  await expect.poll(() => stack.sql('select kind from shop_notices')).toEqual([]);
+  await expect.poll(() => stack.sql(`select from jobs where queue = 'approval-mail'`)).toEqual([]);
   expect(
     stack.mail.mails.filter(({ subject }) => subject === 'Your shop is approved'),
   ).toMatchObject([{ to: owner.user.email }]);

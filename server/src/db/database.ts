@@ -6,10 +6,10 @@ import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
 
-/** Those who wait for writes: held calls, and the workers. */
+/** Those who wait for writes: held calls, and each queue's worker. */
 export interface Waiters {
   changes: { announce: (partyIds: string[]) => void };
-  jobs: { wake: (queue: string) => void };
+  workers: ReadonlyMap<string, { wake: () => void }>;
 }
 export type AfterCommit = (waiters: Waiters) => void;
 

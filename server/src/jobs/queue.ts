@@ -1,92 +1,34 @@
-import type { FastifyBaseLogger } from 'fastify';
-import { CompiledQuery, sql } from 'kysely';
-import type pg from 'pg';
-import PgBoss from 'pg-boss';
+import { sql } from 'kysely';
 import type { Trx } from '../db/database';
-import { startWorker, type JobSource, type Worker } from './worker';
+import type { Job, JobData } from '../db/tables/jobs';
+import type { Services } from '../services';
 
-/** Jobs carry ids, never personal data. */
-type Ids = Record<string, string>;
-
-export interface JobKind<Data extends Ids, Context> {
-  queue: PgBoss.Queue;
-  /** Throws to be retried, so it must be safe to run twice. */
-  run: (context: Context, data: Data) => Promise<void>;
+/** One kind of background work. Each has its own worker, so none waits behind another. */
+export interface Queue<Data extends JobData = JobData> {
+  name: string;
+  /** In each process. */
+  jobsAtOnce: number;
+  /** Must be safe to run twice. Returns when to run again, or null if the job is done. */
+  run(services: Services, job: Job<Data>): Promise<Date | null>;
+  /** Once `run` has thrown: the milliseconds until the next try, or null to give up. */
+  onFailure(services: Services, job: Job<Data>): number | null;
 }
 
-export class JobQueue {
-  private readonly boss: PgBoss;
-  private readonly workers = new Map<string, Worker>();
-
-  constructor(
-    pool: pg.Pool,
-    private readonly log: FastifyBaseLogger,
-  ) {
-    this.boss = new PgBoss({
-      db: { executeSql: (text, values: unknown[]) => pool.query(text, values) },
-      schedule: false,
-    });
-    this.boss.on('error', (error) => {
-      log.warn({ err: error }, 'job queue upkeep failed');
-    });
-  }
-
-  async start(): Promise<void> {
-    await this.boss.start();
-  }
-
-  async work<Data extends Ids, Context>(
-    { queue, run }: JobKind<Data, Context>,
-    context: Context,
-  ): Promise<void> {
-    const { name } = queue;
-    await this.boss.createQueue(name, queue);
-    this.workFrom<PgBoss.Job<Data>>({
-      name,
-      jobsAtOnce: 10,
-      take: async () => (await this.boss.fetch<Data>(name))[0],
-      run: ({ data }) => run(context, data),
-      complete: ({ id }) => this.boss.complete(name, id),
-      fail: ({ id }) => this.boss.fail(name, id),
-    });
-  }
-
-  /** For jobs that a feature stores itself. */
-  workFrom<Job extends { id: string }>(source: JobSource<Job>): void {
-    this.workers.set(source.name, startWorker(source, this.log));
-  }
-
-  /** The job exists only if the transaction commits. */
-  async add<Data extends Ids>(
-    trx: Trx,
-    { queue }: JobKind<Data, never>,
-    data: Data,
-  ): Promise<void> {
-    const executeSql = (text: string, values: unknown[]) =>
-      trx.executeQuery(CompiledQuery.raw(text, values));
-    await this.boss.send(queue.name, data, { db: { executeSql } });
-    trx.afterCommit(({ jobs }) => {
-      jobs.wake(queue.name);
-    });
-  }
-
-  /** Deletes the jobs that name any of these ids, whether waiting, finished or archived. */
-  async forget(trx: Trx, ids: string[]): Promise<void> {
-    for (const table of ['pgboss.job', 'pgboss.archive']) {
-      await sql`
-        delete from ${sql.table(table)}
-        where jsonb_path_query_array(data, '$.*') ?| ${ids}`.execute(trx);
-    }
-  }
-
-  /** Call after the commit, to run a job now and not at the next poll. */
-  wake(queue: string): void {
-    this.workers.get(queue)?.wake();
-  }
-
-  /** Lets running jobs finish. */
-  async stop(): Promise<void> {
-    await Promise.all([...this.workers.values()].map((worker) => worker.stop()));
-    await this.boss.stop();
-  }
+export function wakeWorker(trx: Trx, { name }: Queue): void {
+  trx.afterCommit(({ workers }) => workers.get(name)?.wake());
 }
+
+/** The job exists only if the transaction commits. It replaces any with the same data. */
+export async function addJob<Data extends JobData>(
+  trx: Trx,
+  queue: Queue<Data>,
+  data: NoInfer<Data>,
+  dueAt: Date,
+): Promise<void> {
+  await sql`select add_job(${queue.name}, ${data}, ${dueAt})`.execute(trx);
+  wakeWorker(trx, queue);
+}
+
+/** Deletes the jobs that name any of these ids. */
+export const forgetJobs = (trx: Trx, ids: string[]) =>
+  sql`delete from jobs where jsonb_path_query_array(data, '$.*') ?| ${ids}`.execute(trx);

@@ -6,7 +6,7 @@ import type { Mailer } from './delivery';
 import { parseSmtpUrl } from './url';
 
 const PATIENCE_MS = 15_000;
-/** More than the repair mails use at once, so that a sign-in code never waits behind them. */
+/** More than the other mail queues use at once, so that a sign-in code never waits behind them. */
 const CONNECTIONS = 10;
 
 export const smtpOptions = (url: string) => ({

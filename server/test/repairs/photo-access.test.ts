@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { clearStalePhotos } from '../../src/features/repairs/photos/sweep';
 import { refusal } from '../support/client';
 import { readPdf } from '../support/pdf';
 import { fetchPhoto, uploaded } from '../support/photos';
@@ -134,7 +133,7 @@ test('a loose photo is cleared after a day, and an attached one stays', async ()
   const fresh = await uploaded(customer);
   server.clock.advance(HOUR_MS);
 
-  await clearStalePhotos({ db: server.db, clock: server.clock.now, log: server.app.log });
+  await server.dueJobsDone('upkeep');
   expect(await book({ photoPaths: [stale] })).toMatchObject(refusal(422, 'photo_missing'));
   for (const path of [attached, fresh]) expect(await statuses(path, customer)).toEqual([200]);
 });

@@ -17,13 +17,7 @@ afterEach(() => {
 });
 
 async function mailsTo(address: string) {
-  const due = () =>
-    server.db
-      .selectFrom('shopNotices')
-      .select('kind')
-      .where('dueAt', '<=', server.clock.now())
-      .execute();
-  await expect.poll(due, { timeout: 30_000 }).toEqual([]);
+  await server.dueJobsDone('approval-mail');
   return server.mail.mails.filter(({ to, code }) => to === address && !code);
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, type Status } from '@mendlane/domain';
 import { sql } from 'kysely';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createClient } from '../support/client';
 import { isEmbedded } from '../support/database';
 import { useDiscovery, WORLD } from '../support/discovery';
@@ -68,13 +68,10 @@ test.skipIf(isEmbedded)(
   'after a long stop only searches by the hour wait for timetables, which are then kept up',
   async ({ onTestFinished }) => {
     const { customer } = await openShop(server);
-    server.clock.advance(20 * DAY_MS);
-    expect(await counts({ openNow: true })).toEqual([0, 0]);
-
-    const timers = vi.spyOn(globalThis, 'setInterval');
     const visitor = await server.db.transaction().execute(async (trx) => {
       // Holds up the renewal, and no reader.
       await sql`lock table shops in exclusive mode`.execute(trx);
+      server.clock.advance(20 * DAY_MS);
       const another = await server.startAnother();
       onTestFinished(() => another.close());
       const client = createClient(() => another.app, customer.token);
@@ -82,14 +79,28 @@ test.skipIf(isEmbedded)(
       expect((await client.get('/shops?openNow=true')).status).toBe(503);
       return client;
     });
-    const hourly = timers.mock.calls.filter(([, delay]) => delay === HOUR_MS);
-    timers.mockRestore();
     expect((await visitor.get('/shops?openNow=true')).body.items).toHaveLength(1);
     expect(await counts({ openNow: true })).toEqual([1, 1]);
 
     server.clock.advance(20 * DAY_MS);
-    for (const [tick] of hourly) tick();
-    await expect.poll(() => counts({ openNow: true }), { timeout: 10_000 }).toEqual([1, 1]);
+    await server.dueJobsDone('upkeep');
+    expect(await counts({ openNow: true })).toEqual([1, 1]);
+  },
+);
+
+test.skipIf(isEmbedded)(
+  'a shop that is locked during a renewal is renewed soon after',
+  async () => {
+    await openShop(server);
+    await server.db.transaction().execute(async (trx) => {
+      await sql`select from shops for update`.execute(trx);
+      server.clock.advance(70 * DAY_MS);
+      await server.dueJobsDone('upkeep');
+    });
+    server.clock.advance(10_000);
+    await server.dueJobsDone('upkeep');
+    const renewals = await server.db.selectFrom('shops').select('derivedAt').distinct().execute();
+    expect(renewals).toEqual([{ derivedAt: server.clock.now() }]);
   },
 );
 

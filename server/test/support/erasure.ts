@@ -4,7 +4,7 @@ import { DAY_MS, foldText } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { beforeEach, expect } from 'vitest';
 import { isEmbedded } from './database';
-import { useNotices } from './notices';
+import { useUpdateMail } from './update-mail';
 import type { Person, TestServer } from './server';
 
 async function dumpOf(server: TestServer): Promise<string> {
@@ -23,8 +23,8 @@ async function dumpOf(server: TestServer): Promise<string> {
 }
 
 export function useErasure() {
-  const notices = useNotices();
-  const { server } = notices;
+  const updateMail = useUpdateMail();
+  const { server } = updateMail;
   // Each test starts on the same morning, so one's unfinished erasure would come due in the next.
   beforeEach(async () => {
     await sql`update deletion_requests set erase_from = 'infinity'`.execute(server.db);
@@ -33,7 +33,7 @@ export function useErasure() {
   const requestOf = ({ user }: Person) =>
     server.db
       .selectFrom('deletionRequests')
-      .select(['state', 'tries'])
+      .select('state')
       .where('userId', '=', user.id)
       .executeTakeFirst();
 
@@ -45,9 +45,8 @@ export function useErasure() {
 
   async function erasedAfter(days: number, person: Person) {
     server.clock.advance(days * DAY_MS);
-    await expect
-      .poll(() => requestOf(person), { timeout: 30_000 })
-      .toMatchObject({ state: 'done' });
+    await server.dueJobsDone('erasure');
+    expect(await requestOf(person)).toEqual({ state: 'done' });
   }
 
   /** Which of these a dump of the whole database holds, whatever their case and accents. */
@@ -56,5 +55,5 @@ export function useErasure() {
     return needles.filter((needle) => dump.includes(foldText(needle)));
   }
 
-  return { ...notices, requestOf, leave, erasedAfter, foundInDump };
+  return { ...updateMail, requestOf, leave, erasedAfter, foundInDump };
 }

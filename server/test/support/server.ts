@@ -93,17 +93,18 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     return { ...person, user: (await person.patch('/me', { role, name })).body };
   }
 
-  async function dueMailSent() {
-    running.jobs.wake('notices');
-    const due = () =>
-      running.db.selectFrom('notices').select('kind').where('dueAt', '<=', clock.now()).execute();
+  async function dueJobsDone(queue: string) {
+    running.workers.get(queue).wake();
+    const jobs = running.db.selectFrom('jobs').select('data').where('queue', '=', queue);
+    const due = () => jobs.where('dueAt', '<=', clock.now()).execute();
     await expect.poll(due, { timeout: 30_000 }).toEqual([]);
   }
 
   return {
     clock,
-    /** Waits until each e-mail that is due by the clock has been sent, dropped or put off. */
-    dueMailSent,
+    /** Waits until each of a queue's jobs that is due by the clock has been done or put off. */
+    dueJobsDone,
+    dueMailSent: () => dueJobsDone('update-mail'),
     logs,
     anonymous,
     /** Nobody, on a network of their own. */

@@ -14,11 +14,11 @@ beforeAll(async () => {
   [scene, elsewhere] = await Promise.all([setScene(server), openShop(server)]);
 });
 
-/** Every row that people make, as text. Left out: the bundled places, and mail that leaves by itself. */
+/** Every row that people make, as text. Left out: the bundled places, and jobs, which run by themselves. */
 async function readRows() {
   const { rows: tables } = await sql<{ name: string }>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'notices', 'shop_notices')`.execute(
+    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'jobs')`.execute(
     server.db,
   );
   const selects = tables.map(

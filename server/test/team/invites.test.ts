@@ -56,6 +56,18 @@ test('an invite expires, and resending revives the same link', async () => {
   expect((await accept(tess, invite)).status).toBe(200);
 });
 
+test('an invite is deleted once it has long expired', async () => {
+  const { invited } = await openTeam(server);
+  const { id } = await invited();
+  const rowsAfter = async (days: number) => {
+    server.clock.advance(days * DAY_MS);
+    await server.dueJobsDone('upkeep');
+    return server.db.selectFrom('invites').select('id').where('id', '=', id).execute();
+  };
+  expect(await rowsAfter(TEAM.inviteDays + TEAM.expiredInviteDays - 1)).toEqual([{ id }]);
+  expect(await rowsAfter(1)).toEqual([]);
+});
+
 test.each(['revoked', 'declined'])('a %s invite is gone for both sides', async (how) => {
   const { owner, invited, team } = await openTeam(server);
   const tess = await server.signUp('staff');

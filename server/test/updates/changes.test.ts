@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { Changes } from '../../src/db/changes';
 import { createPool } from '../../src/db/pool';
+import { announce, transact } from '../../src/db/transact';
+import { teamMailQueue } from '../../src/features/team/send-mail';
+import { addJob } from '../../src/jobs/queue';
 import { readSettings } from '../../src/settings';
 import { isEmbedded } from '../support/database';
 import { useServer } from '../support/server';
@@ -35,6 +38,25 @@ test('a change announced between two waits is kept, and a release ends the watch
   changes.release();
   await watch.next();
   expect(watch.over).toBe(true);
+});
+
+test('a write announces and wakes after its commit, and a failed one leaves no trace', async () => {
+  const heard: string[] = [];
+  const workers = new Map([['team-mail', { wake: () => heard.push('worker') }]]);
+  const changes = { announce: (ids: string[]) => heard.push(...ids) };
+  const write = (inviteId: string, last: string) =>
+    transact({ db: server.db, workers, changes }, async (trx) => {
+      announce(trx, ['shop', 'shop']);
+      await addJob(trx, teamMailQueue, { kind: 'invite', inviteId }, new Date('2100-01-01'));
+      await sql.raw(last).execute(trx);
+      expect(heard).toEqual([]);
+    });
+
+  await expect(write('lost', 'select 1 / 0')).rejects.toThrow('division by zero');
+  await write('kept', 'select');
+  expect(heard).toEqual(['shop', 'worker']);
+  const jobs = server.db.selectFrom('jobs').select('data').where('queue', '=', 'team-mail');
+  expect(await jobs.execute()).toEqual([{ data: { kind: 'invite', inviteId: 'kept' } }]);
 });
 
 describe.skipIf(isEmbedded)('between servers', () => {

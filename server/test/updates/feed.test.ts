@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Feed } from '@mendlane/domain';
+import { DAY_MS, SIGN_IN, type Feed } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createClient, type Client } from '../support/client';
@@ -82,7 +82,45 @@ test('an unreadable cursor, or someone else’s, starts a full sync', async () =
   }
 });
 
-test('a cursor that a restore lost starts a full sync, even after newer writes', async () => {
+/** Lets time pass in two steps, each with its pruning, and keeps a session in use meanwhile. */
+async function passDays(days: number, who: Client) {
+  for (const step of [days / 2, days / 2]) {
+    server.clock.advance(step * DAY_MS);
+    await server.dueJobsDone('upkeep');
+    await who.get('/me');
+  }
+}
+
+test('pruning leaves one sequence a repair, and no cursor misses a change', async () => {
+  const { customer, repairIn } = await openShop(server);
+  const repairs = [await repairIn('collected'), await repairIn('accepted')];
+  const { since: behind } = await sync(customer);
+  await say(customer, repairs[1], 'Hello.');
+  const { since: current } = await sync(customer);
+
+  await passDays(2, customer);
+  await passDays(SIGN_IN.idleSessionDays - 2, customer);
+  expect(await sync(customer, { since: behind })).toMatchObject({
+    reset: false,
+    items: [{ id: repairs[1].id }],
+  });
+
+  await passDays(2, customer);
+  const kept = server.db
+    .selectFrom('feedSequences')
+    .selectAll()
+    .where('partyId', '=', customer.user.id);
+  expect(await kept.execute()).toHaveLength(2);
+  const afresh = await sync(customer, { since: behind });
+  expect([afresh.reset, ids(afresh)]).toEqual([true, ids({ items: repairs })]);
+  await say(customer, repairs[1], 'Still there?');
+  expect(await sync(customer, { since: current })).toMatchObject({
+    reset: false,
+    items: [{ id: repairs[1].id }],
+  });
+});
+
+test('a cursor that a restore lost starts a full sync, even after newer writes and pruning', async () => {
   const { customer, repairIn } = await openShop(server);
   const repair = await repairIn('submitted');
   await sql`create table backup as table feed_sequences`.execute(server.db);
@@ -91,6 +129,8 @@ test('a cursor that a restore lost starts a full sync, even after newer writes',
   await sql`truncate feed_sequences; insert into feed_sequences table backup`.execute(server.db);
 
   for (const text of ['After the restore.', 'And again.']) await say(customer, repair, text);
+  expect((await sync(customer, { since })).reset).toBe(true);
+  for (const days of [2, SIGN_IN.idleSessionDays]) await passDays(days, customer);
   expect((await sync(customer, { since })).reset).toBe(true);
 });
 

@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import type { CaughtMail } from '../../../dev/mail-catcher';
 import { isEmbedded } from '../support/database';
-import { useNotices } from '../support/notices';
+import { useUpdateMail } from '../support/update-mail';
 import { openShop, say } from '../support/repairs';
 import type { Person } from '../support/server';
 
-const { server, mailsTo, headingsTo } = useNotices();
+const { server, mailsTo, headingsTo } = useUpdateMail();
 afterEach(() => {
   server.mail.refuse(() => false);
 });
@@ -27,13 +27,11 @@ test('a mail refused for a day is tried ever less often, and repeats nobody else
 
   const waits: number[] = [];
   for (let waited = 0; waited < DAY_MS; waited += Number(waits.at(-1))) {
-    // Any write wakes the sender, which spares the wait for its next poll.
-    await customer.post(`/repairs/${id}/read`, { events: 0, messages: 0 });
     await server.dueMailSent();
     const { dueAt } = await server.db
-      .selectFrom('notices')
+      .selectFrom('jobs')
       .select('dueAt')
-      .where('kind', '=', 'event')
+      .where('data', '@>', { kind: 'event' })
       .executeTakeFirstOrThrow();
     waits.push(dueAt.getTime() - server.clock.now().getTime());
     server.clock.set(dueAt);
@@ -51,6 +49,20 @@ test('a mail refused for a day is tried ever less often, and repeats nobody else
   expect(messageIds(refused)).toEqual(messageIds(await mailsTo(tech)));
   expect(messageIds([...refused, ...(await mailsTo(staff))]).size).toBe(4);
 }, 120_000);
+
+test('a mail that fails its last try is given up, and logged', async () => {
+  const { staff, repairIn } = await openShop(server);
+  const refused = refuseMailTo(staff);
+  await repairIn('submitted');
+  await server.dueMailSent();
+  await sql`update jobs set tries = 154 where data->>'kind' = 'event'`.execute(server.db);
+  for (const wait of [MINUTE_MS, HOUR_MS]) {
+    server.clock.advance(wait);
+    await server.dueMailSent();
+  }
+  expect(refused.filter(({ subject }) => subject.startsWith('New request'))).toHaveLength(2);
+  expect(server.logs.join()).toContain('e-mail given up');
+});
 
 test('the toggle and shop membership count as they stand when a mail is due', async () => {
   const { staff, customer, hire, repairIn } = await openShop(server);
@@ -73,9 +85,9 @@ test('a mail held by a process that died goes once the hold has lapsed', async (
   const { customer, repairIn } = await openShop(server);
   await repairIn('submitted');
   await server.db
-    .updateTable('notices')
+    .updateTable('jobs')
     .set({ heldUntil: sql`now()` })
-    .where('kind', '=', 'unanswered')
+    .where('data', '@>', { kind: 'unanswered' })
     .execute();
   server.clock.advance(DAY_MS);
   expect(await headingsTo(customer)).toEqual(['No answer yet']);
@@ -83,19 +95,12 @@ test('a mail held by a process that died goes once the hold has lapsed', async (
 
 test.skipIf(isEmbedded)('several servers send each mail once', async () => {
   const { staff, customer, book } = await openShop(server);
-  const { id } = (await book()).body;
-  await Promise.all(Array.from({ length: 9 }, () => book()));
+  await Promise.all(Array.from({ length: 10 }, () => book()));
   const others = [await server.startAnother(), await server.startAnother()];
   for (const other of others) onTestFinished(other.close);
 
   server.clock.advance(DAY_MS);
-  const wake = {
-    method: 'POST',
-    url: `/repairs/${id}/read`,
-    headers: { authorization: `Bearer ${customer.token}` },
-    body: { events: 0, messages: 0 },
-  } as const;
-  await Promise.all([server, ...others].map(({ app }) => app.inject(wake)));
+  for (const { workers } of others) workers.get('update-mail').wake();
 
   expect(await mailsTo(customer, 'No answer')).toHaveLength(10);
   expect(await mailsTo(staff, 'A request is waiting')).toHaveLength(10);

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 import type { CaughtMail } from '../../../dev/mail-catcher';
-import { useNotices } from '../support/notices';
+import { useUpdateMail } from '../support/update-mail';
 import { collectedRepair } from '../support/pdf';
 import { move, newDevice, openShop, reread, SLOT } from '../support/repairs';
 
-const { server, mailTo, mailsTo, headingsTo } = useNotices();
+const { server, mailTo, mailsTo, headingsTo } = useUpdateMail();
 
 function calendarEntry({ parsed }: CaughtMail) {
   expect(parsed.attachments).toMatchObject([{ contentType: 'text/calendar' }]);

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mendlane/domain';
 import { expect, test } from 'vitest';
-import { useNotices } from '../support/notices';
+import { useUpdateMail } from '../support/update-mail';
 import { move, openShop, say } from '../support/repairs';
 
-const { server, mailsTo, headingsTo } = useNotices();
+const { server, mailsTo, headingsTo } = useUpdateMail();
 const saying = (words: string) => [{ text: expect.stringContaining(words) }];
 
 test('both sides hear of a request that a working day has left unanswered', async () => {

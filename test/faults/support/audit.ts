@@ -45,7 +45,7 @@ export async function expectCurrentApps({ apps, visits }: BusyDay) {
 /** Returns how many mails came a second time, under the Message-ID of the first. */
 export async function expectEveryMail(stack: Stack, { visits }: BusyDay): Promise<number> {
   await expect
-    .poll(() => stack.sql(`select tries from notices where kind = 'event'`), PATIENTLY)
+    .poll(() => stack.sql(`select tries from jobs where data->>'kind' = 'event'`), PATIENTLY)
     .toEqual([]);
   let repeats = 0;
   for (const { customer, shop, repairs } of visits) {

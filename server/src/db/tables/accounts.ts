@@ -52,8 +52,6 @@ export interface AccountTables {
     shopIds: Generated<string[]>;
     /** The shop that closed because they left. */
     closedShopId: string | null;
-    tries: Generated<number>;
-    triedAt: Date | null;
     erasedAt: Date | null;
   };
 }

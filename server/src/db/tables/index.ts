@@ -1,6 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { InviteTables } from './invites';
-import type { NoticeTables } from './notices';
+import type { Job } from './jobs';
 import type { PlaceTables } from './places';
 import type { RecordTables } from './records';
 import type { RepairTables } from './repairs';
@@ -8,8 +8,7 @@ import type { ShopTables } from './shops';
 
 export type Tables = AccountTables &
   InviteTables &
-  NoticeTables &
   PlaceTables &
   RecordTables &
   RepairTables &
-  ShopTables;
+  ShopTables & { jobs: Job };

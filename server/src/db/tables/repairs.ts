@@ -99,6 +99,6 @@ export interface RepairTables {
     otherSideGone: Generated<boolean>;
   };
   /** Every sequence number that each feed has stood at. */
-  feedSequences: { partyId: string; sequence: string };
+  feedSequences: { partyId: string; sequence: string; outdatedAt: Date | null };
   messageReads: { messageId: string; readAt: Date };
 }

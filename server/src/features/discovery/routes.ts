@@ -13,7 +13,7 @@ import { answers } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { App } from '../../http/types';
 import type { Services } from '../../services';
-import { keepTimetables } from '../shop/listing/renew';
+import { awaitingTimetables } from '../shop/listing/renew';
 import { readsTimetables } from '../shop/listing/timetable';
 import { Directory } from './directory';
 import { listShops } from './list';
@@ -26,7 +26,7 @@ const tags = ['Discovery'];
 export function discoveryRoutes(app: App, services: Services): void {
   const { db, clock } = services;
   const directory = new Directory(db);
-  const currentTimetables = keepTimetables(app, services);
+  const currentTimetables = awaitingTimetables(app, services);
 
   app.get(
     '/shops',

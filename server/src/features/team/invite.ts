@@ -5,11 +5,12 @@ import type { Db, Trx } from '../../db/database';
 import { RateCounter, type Quota } from '../../db/rate-counter';
 import { found, Refusal, refuseField } from '../../http/refusal';
 import type { Caller } from '../../http/session';
+import { addJob } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { readVisibleShop } from '../shop/queries';
 import { withLockedTeam } from './locked-team';
 import { INVITE_COLUMNS, invitesOf, membersOf, toInvite } from './queries';
-import { teamMailJob } from './send-mail';
+import { teamMailQueue } from './send-mail';
 
 interface Offer {
   shopId: string;
@@ -35,7 +36,7 @@ const mailQuotas = ({ shopId, email }: Offer, approved: boolean): Quota[] => [
 ];
 
 /** An invite that is sent again keeps its id, so the link in every one of its e-mails works. */
-async function send({ clock, jobs, settings }: Services, trx: Trx, offer: Offer): Promise<Invite> {
+async function send({ clock, settings }: Services, trx: Trx, offer: Offer): Promise<Invite> {
   const now = clock();
   const { approved } = await readVisibleShop(trx, offer.shopId, offer);
   await new RateCounter(trx, settings.AUTH_SECRET, now).spend(mailQuotas(offer, approved));
@@ -46,7 +47,7 @@ async function send({ clock, jobs, settings }: Services, trx: Trx, offer: Offer)
     .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet(row))
     .returning(INVITE_COLUMNS)
     .executeTakeFirstOrThrow();
-  await jobs.add(trx, teamMailJob, { kind: 'invite', inviteId: invite.id });
+  await addJob(trx, teamMailQueue, { kind: 'invite', inviteId: invite.id }, now);
   return toInvite(invite);
 }
 

@@ -3,10 +3,11 @@ import type { Trx } from '../../db/database';
 import { announce } from '../../db/transact';
 import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
+import { addJob } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { withLockedTeam } from './locked-team';
 import { membersOf, readTeam, setShopRole } from './queries';
-import { teamMailJob } from './send-mail';
+import { teamMailQueue } from './send-mail';
 
 interface MemberKey {
   shopId: string;
@@ -26,7 +27,8 @@ export async function removeMember(
   await withLockedTeam(services, caller, { ...member, anyMember: leaving }, async (trx) => {
     if ((await readMember(trx, member)).role === 'owner') throw new Refusal('owner_needed');
     await trx.deleteFrom('shopStaff').where('userId', '=', member.userId).execute();
-    if (!leaving) await services.jobs.add(trx, teamMailJob, { kind: 'removed', ...member });
+    if (!leaving)
+      await addJob(trx, teamMailQueue, { kind: 'removed', ...member }, services.clock());
     // Their held calls wait on the shop's feed. Woken, they are refused.
     announce(trx, [member.shopId]);
   });
@@ -42,7 +44,7 @@ export async function handOver(
     if ((await readMember(trx, member)).role !== 'owner') {
       await setShopRole(trx, caller.id, 'tech');
       await setShopRole(trx, member.userId, 'owner');
-      await services.jobs.add(trx, teamMailJob, { kind: 'owner', ...member });
+      await addJob(trx, teamMailQueue, { kind: 'owner', ...member }, services.clock());
     }
     return readTeam(trx, member.shopId, caller.id);
   });

@@ -1,6 +1,6 @@
 import { TEAM } from '@mendlane/domain';
 import { subDays } from 'date-fns/subDays';
-import type { JobKind } from '../../jobs/queue';
+import { mailQueue } from '../../jobs/mail-queue';
 import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
 import { findUser, isLockedAddress } from '../account/auth/users';
@@ -30,24 +30,18 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   return MEMBER_MAILS[kind]({ email: user.email, shopName }, url);
 }
 
-/** Each looks at how things stand now, and sends nothing that is no longer true. */
-export const teamMailJob: JobKind<TeamMail, Services> = {
-  queue: {
-    name: 'team-mail',
-    retryLimit: 15,
-    retryDelay: 2,
-    retryBackoff: true,
-    expireInSeconds: 90,
-  },
-
-  async run(services, mail) {
-    const { db, clock, mailer } = services;
-    const longAgo = subDays(clock(), TEAM.expiredInviteDays);
-    await db.deleteFrom('invites').where('expiresAt', '<=', longAgo).execute();
-
+export const teamMailQueue = mailQueue<TeamMail>(
+  { name: 'team-mail', jobsAtOnce: 2 },
+  async (services, mail) => {
     const content = await (mail.kind === 'invite'
       ? toInvited(services, mail.inviteId)
       : toMember(services, mail));
-    if (content) await mailer.send(composeMail(content));
+    return content && composeMail(content);
   },
-};
+);
+
+export const sweepInvites = ({ db, clock }: Services) =>
+  db
+    .deleteFrom('invites')
+    .where('expiresAt', '<=', subDays(clock(), TEAM.expiredInviteDays))
+    .execute();

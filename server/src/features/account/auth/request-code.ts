@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { RateCounter } from '../../../db/rate-counter';
 import { transact } from '../../../db/transact';
+import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { hashAsker, type Asker } from './codes';
 import { applicable, codesForAddress, codesForClient, resendPause } from './quotas';
-import { sendCodeJob } from './send-code';
+import { codeQueue } from './send-code';
 
 /** Never looks at accounts, so neither its answer nor its timing tells who has one. */
 export async function requestCode(services: Services, asker: Asker): Promise<void> {
-  const { jobs, clock, settings } = services;
+  const { clock, settings } = services;
   const now = clock();
   const request = { requestId: randomUUID(), requestedAt: now, codeHash: null, tries: 0 };
 
@@ -21,6 +22,6 @@ export async function requestCode(services: Services, asker: Asker): Promise<voi
       .values({ askerHash: hashAsker(settings.AUTH_SECRET, asker), email: asker.email, ...request })
       .onConflict((conflict) => conflict.column('askerHash').doUpdateSet(request))
       .execute();
-    await jobs.add(trx, sendCodeJob, { requestId: request.requestId });
+    await addJob(trx, codeQueue, { requestId: request.requestId }, now);
   });
 }

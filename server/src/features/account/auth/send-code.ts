@@ -1,6 +1,5 @@
 import { ERASURE, SIGN_IN } from '@mendlane/domain';
-import { sweepRateCounts } from '../../../db/rate-counter';
-import type { JobKind } from '../../../jobs/queue';
+import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
 import { randomDigits } from '../../../random';
 import type { Services } from '../../../services';
@@ -28,32 +27,29 @@ const lockedMail = (to: string) =>
   });
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
-export const sendCodeJob: JobKind<{ requestId: string }, Services> = {
-  queue: {
-    name: 'sign-in-code',
-    retryLimit: 9,
-    retryDelay: 1,
-    retryBackoff: true,
-    expireInSeconds: 90,
-  },
+export const codeQueue: Queue<{ requestId: string }> = {
+  name: 'sign-in-code',
+  jobsAtOnce: 10,
+  // The tries end when the request expires.
+  onFailure: (_, { tries }) => 1000 * 2 ** (tries - 1),
 
-  async run({ db, clock, mailer, settings }, { requestId }) {
-    const now = clock();
-    await db.deleteFrom('signInCodes').where('requestedAt', '<=', codeCutoff(now)).execute();
-    await sweepRateCounts(db, now);
-
+  async run({ db, clock, mailer, settings }, { data: { requestId } }) {
     const code = randomDigits(SIGN_IN.codeDigits);
     const stillWanted = await db
       .updateTable('signInCodes')
       .set({ codeHash: hashCode(settings.AUTH_SECRET, requestId, code) })
       .where('requestId', '=', requestId)
-      .where('requestedAt', '>', codeCutoff(now))
+      .where('requestedAt', '>', codeCutoff(clock()))
       .returning('email')
       .executeTakeFirst();
-    if (!stillWanted) return;
+    if (!stillWanted) return null;
     const { email } = stillWanted;
     // A locked address's code is stored but never sent, so guesses at it count as at any other.
     const locked = await isLockedAddress(db, email);
     await mailer.send(locked ? lockedMail(email) : codeMail(email, code));
+    return null;
   },
 };
+
+export const sweepCodes = ({ db, clock }: Services) =>
+  db.deleteFrom('signInCodes').where('requestedAt', '<=', codeCutoff(clock())).execute();

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { RateCounter } from '../../../db/rate-counter';
+import { forgetJobs } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 
 /** All of a person that lies outside repairs. Their row stays, empty, for records to refer to. */
 export async function eraseAccount(
-  { clock, jobs, settings }: Services,
+  { clock, settings }: Services,
   trx: Trx,
   { userId, email }: { userId: string; email: string },
 ): Promise<void> {
   await trx.deleteFrom('devices').where('ownerId', '=', userId).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await trx.deleteFrom('notices').where('userId', '=', userId).execute();
   await trx.deleteFrom('recordIndex').where('partyId', '=', userId).execute();
   await trx
     .deleteFrom('photos')
@@ -29,7 +29,7 @@ export async function eraseAccount(
     .where('email', '=', email)
     .returning('requestId as id')
     .execute();
-  await jobs.forget(trx, [userId, ...[...invites, ...codes].map(({ id }) => id)]);
+  await forgetJobs(trx, [userId, ...[...invites, ...codes].map(({ id }) => id)]);
   await new RateCounter(trx, settings.AUTH_SECRET, clock()).forget(email);
 
   // Unique, and no address, so that nobody can ask for a code to it.

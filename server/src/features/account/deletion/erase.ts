@@ -1,9 +1,10 @@
-import { subMinutes } from 'date-fns/subMinutes';
+import { MINUTE_MS } from '@mendlane/domain';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import { sql, type Selectable } from 'kysely';
-import { prepare, type Placeholders } from '../../../db/prepare';
 import { withSettledLocks } from '../../../db/settled-locks';
 import type { Tables } from '../../../db/tables';
-import type { JobSource } from '../../../jobs/worker';
+import type { Queue } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { feedsOf, rowsAround } from '../../repairs/parties';
 import { endStranded } from './end-repair';
@@ -13,20 +14,6 @@ import { restartFeeds } from './restart-feeds';
 import { findRepairsMentioning, readIdentifiers, readReach, shopsDealtWith } from './traces';
 
 type Request = Selectable<Tables['deletionRequests']>;
-
-const RETRY_MINUTES = 15;
-
-/** Taking one puts off its next try, so neither a failure nor a crash holds up the others. */
-const takeDue = prepare(
-  (_, { now, triedBefore }: Placeholders<{ now: Date; triedBefore: Date }>) => sql<Request>`
-    update deletion_requests set tried_at = ${now}, tries = tries + 1
-    where id = (
-      select id from deletion_requests as request
-      where state = 'pending' and erase_from <= ${now} and erasure_due_at(request) <= ${now}
-        and (tried_at is null or tried_at <= ${triedBefore})
-      order by tries, erase_from limit 1 for update skip locked)
-    returning *`,
-);
 
 async function erase(services: Services, request: Request): Promise<void> {
   const { db, clock } = services;
@@ -61,20 +48,26 @@ async function erase(services: Services, request: Request): Promise<void> {
   });
 }
 
-export function erasureSource(services: Services): JobSource<Request> {
-  const { db, clock, log } = services;
-  return {
-    name: 'erasure',
-    jobsAtOnce: 2,
-    async take() {
-      const now = clock();
-      return (await takeDue(db, { now, triedBefore: subMinutes(now, RETRY_MINUTES) }))[0];
-    },
-    run: (request) => erase(services, request),
-    complete: () => Promise.resolve(),
-    fail({ id, tries }) {
-      log.error({ job: id, tries }, 'erasure failed');
-      return Promise.resolve();
-    },
-  };
-}
+/** Filled by the trigger on `deletion_requests`. */
+export const erasureQueue: Queue<{ requestId: string }> = {
+  name: 'erasure',
+  jobsAtOnce: 2,
+  async run(services, { data }) {
+    const now = services.clock();
+    const request = await services.db
+      .selectFrom('deletionRequests as request')
+      .selectAll()
+      .select(sql<Date>`erasure_due_at(request)`.as('dueAt'))
+      .where('id', '=', data.requestId)
+      .executeTakeFirst();
+    if (request?.state !== 'pending') return null;
+    // It waits for a device, which may be collected before the last day.
+    if (request.dueAt > now) return min([request.dueAt, addHours(now, 1)]);
+    await erase(services, request);
+    return null;
+  },
+  onFailure({ log }, { id, tries }) {
+    log.error({ job: id, tries }, 'erasure failed');
+    return 15 * MINUTE_MS;
+  },
+};

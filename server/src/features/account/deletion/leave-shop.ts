@@ -1,7 +1,7 @@
 import type { Trx } from '../../../db/database';
-import type { Services } from '../../../services';
+import { addJob } from '../../../jobs/queue';
 import { setShopRole } from '../../team/queries';
-import { teamMailJob } from '../../team/send-mail';
+import { teamMailQueue } from '../../team/send-mail';
 import type { Consequences } from './consequences';
 
 async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
@@ -10,22 +10,17 @@ async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
     .set({ approved: false, closedAt: now })
     .where('id', '=', id)
     .execute();
-  await trx.deleteFrom('shopNotices').where('shopId', '=', id).execute();
   await trx.deleteFrom('invites').where('shopId', '=', id).execute();
 }
 
 /** A shop always has an owner or is closed. */
-export async function leaveShop(
-  { jobs, clock }: Services,
-  trx: Trx,
-  { user, shop }: Consequences,
-): Promise<void> {
+export async function leaveShop(trx: Trx, { user, shop }: Consequences, now: Date): Promise<void> {
   if (!shop) return;
   await trx.deleteFrom('shopStaff').where('userId', '=', user.id).execute();
-  if (shop.outcome === 'closes') await closeShop(trx, shop.id, clock());
+  if (shop.outcome === 'closes') await closeShop(trx, shop.id, now);
   if (shop.outcome === 'passes') {
     const userId = shop.heir.id;
     await setShopRole(trx, userId, 'owner');
-    await jobs.add(trx, teamMailJob, { kind: 'owner', shopId: shop.id, userId });
+    await addJob(trx, teamMailQueue, { kind: 'owner', shopId: shop.id, userId }, now);
   }
 }

@@ -4,10 +4,10 @@ import type { Trx } from '../../../db/database';
 import { withSettledLocks } from '../../../db/settled-locks';
 import { announce } from '../../../db/transact';
 import { partyOf } from '../../../http/session';
+import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
-import { teamMailJob } from '../../team/send-mail';
 import {
   describeConsequences,
   erasureTimes,
@@ -17,7 +17,7 @@ import {
 } from './consequences';
 import { endRepair } from './end-repair';
 import { leaveShop } from './leave-shop';
-import { deletionMailJob } from './send-mail';
+import { deletionMailQueue } from './send-mail';
 
 async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): Promise<void> {
   const { id: userId, shopId } = user;
@@ -48,7 +48,7 @@ const markSideGone = (trx: Trx, partyId: string) =>
     where own.party_id = ${partyId} and other.repair_id = own.repair_id and other.role <> own.role
   `.execute(trx);
 
-async function leaveRepairs({ jobs }: Services, trx: Trx, consequences: Consequences, now: Date) {
+async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   const { user, shop, repairs } = consequences;
   if (shop && shop.outcome !== 'closes') return;
   const partyId = partyOf(user);
@@ -60,7 +60,12 @@ async function leaveRepairs({ jobs }: Services, trx: Trx, consequences: Conseque
   await publishRepairs(trx, { ids: atShop.map(({ id }) => id) });
   if (!shop) return;
   for (const { id, customerId } of atShop) {
-    await jobs.add(trx, deletionMailJob, { kind: 'stranded', userId: customerId, repairId: id });
+    await addJob(
+      trx,
+      deletionMailQueue,
+      { kind: 'stranded', userId: customerId, repairId: id },
+      now,
+    );
   }
 }
 
@@ -69,16 +74,15 @@ const rowsOf = ({ user, repairs }: Consequences) =>
 
 /** All that happens at once. Erasure follows by itself. */
 export async function requestDeletion(services: Services, userId: string): Promise<Deletion> {
-  const { clock, jobs } = services;
   return withSettledLocks(services, {
     read: (trx) => readConsequences(trx, userId),
     rowsOf,
     async act(trx, consequences) {
-      const now = clock();
+      const now = services.clock();
       await lockAccount(trx, consequences, now);
-      await leaveShop(services, trx, consequences);
-      await leaveRepairs(services, trx, consequences, now);
-      await jobs.add(trx, deletionMailJob, { kind: 'confirmation', userId });
+      await leaveShop(trx, consequences, now);
+      await leaveRepairs(trx, consequences, now);
+      await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
       return describeConsequences(consequences, now);
     },
   });

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import type { JobKind } from '../../../jobs/queue';
+import { mailQueue } from '../../../jobs/mail-queue';
 import { composeMail } from '../../../mail/compose';
 import { supportAddress } from '../../../mail/support';
 import type { Services } from '../../../services';
-import { teamMailJob } from '../../team/send-mail';
 import { findUser } from '../auth/users';
 import { openRepairsOf } from './consequences';
 import { confirmationMail, strandedMail } from './mail-wording';
@@ -30,13 +29,12 @@ async function toStranded({ db, settings }: Services, { userId, repairId }: Stra
 }
 
 /** These concern an account or someone's property, so they go even with e-mail updates off. */
-export const deletionMailJob: JobKind<DeletionMail, Services> = {
-  queue: { ...teamMailJob.queue, name: 'deletion-mail' },
-
-  async run(services, mail) {
+export const deletionMailQueue = mailQueue<DeletionMail>(
+  { name: 'deletion-mail', jobsAtOnce: 1 },
+  async (services, mail) => {
     const content = await (mail.kind === 'stranded'
       ? toStranded(services, mail)
       : toLeaver(services, mail.userId));
-    if (content) await services.mailer.send(composeMail(content));
+    return content && composeMail(content);
   },
-};
+);

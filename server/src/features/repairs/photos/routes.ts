@@ -5,7 +5,6 @@ import { partyOf } from '../../../http/session';
 import type { App } from '../../../http/types';
 import type { Services } from '../../../services';
 import { findPhoto } from './queries';
-import { sweepLoosePhotos } from './sweep';
 import { uploadPhoto } from './upload';
 import { acceptUploads, readUpload, uploadForm } from './upload-form';
 import { withUploadTurn } from './upload-turns';
@@ -14,8 +13,6 @@ const JPEG = 'image/jpeg';
 const tags = ['Photos'];
 
 export function photoRoutes(app: App, services: Services): void {
-  sweepLoosePhotos(app, services);
-
   // In a scope of its own, since every other route takes JSON alone.
   void app.register(async (scope: App) => {
     await acceptUploads(scope);

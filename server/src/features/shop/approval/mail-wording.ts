@@ -2,7 +2,7 @@ import { formatPhone } from '@mendlane/domain';
 import { knownFacts, type MailContent } from '../../../mail/content';
 import { supportAddress } from '../../../mail/support';
 import type { Settings } from '../../../settings';
-import type { OwnedShop, ShopNotice } from './queries';
+import type { ApprovalMail, OwnedShop } from './queries';
 
 const toOwner = (shop: OwnedShop, settings: Settings) => ({
   to: shop.ownerEmail,
@@ -12,7 +12,7 @@ const toOwner = (shop: OwnedShop, settings: Settings) => ({
 });
 
 export const APPROVAL_MAILS: Record<
-  ShopNotice['kind'],
+  ApprovalMail['kind'],
   (shop: OwnedShop, settings: Settings) => MailContent
 > = {
   review: (shop, settings) => ({

@@ -1,12 +1,7 @@
-import { type Selectable } from 'kysely';
-import type { Db, Trx } from '../../../db/database';
-import type { Tables } from '../../../db/tables';
+import type { Db } from '../../../db/database';
 
-export type ShopNotice = Selectable<Tables['shopNotices']>;
-
-/** The other kinds are queued by the trigger on `shops.approved`. */
-export const askForReview = (trx: Trx, shopId: string) =>
-  trx.insertInto('shopNotices').values({ shopId, kind: 'review' }).execute();
+/** `review` goes to support. The trigger on `shops.approved` queues the others, for the owner. */
+export type ApprovalMail = Record<'shopId', string> & { kind: 'review' | 'approved' | 'suspended' };
 
 export const findOwnedShop = (db: Db, shopId: string) =>
   db

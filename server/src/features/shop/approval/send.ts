@@ -1,17 +1,13 @@
-import { mailTableSource } from '../../../jobs/mail-table';
+import { mailQueue } from '../../../jobs/mail-queue';
 import { composeMail } from '../../../mail/compose';
-import type { Services } from '../../../services';
 import { APPROVAL_MAILS } from './mail-wording';
-import { findOwnedShop, type ShopNotice } from './queries';
+import { findOwnedShop, type ApprovalMail } from './queries';
 
 /** These concern the account, so they go even to an owner who has turned e-mail updates off. */
-export const shopNoticeSource = (services: Services) =>
-  mailTableSource<ShopNotice>(services, {
-    name: 'shop-notices',
-    table: 'shopNotices',
-    jobsAtOnce: 2,
-    async compose({ shopId, kind }) {
-      const shop = await findOwnedShop(services.db, shopId);
-      return shop ? composeMail(APPROVAL_MAILS[kind](shop, services.settings)) : null;
-    },
-  });
+export const approvalMailQueue = mailQueue<ApprovalMail>(
+  { name: 'approval-mail', jobsAtOnce: 2 },
+  async ({ db, settings }, { shopId, kind }) => {
+    const shop = await findOwnedShop(db, shopId);
+    return shop && composeMail(APPROVAL_MAILS[kind](shop, settings));
+  },
+);

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@mendlane/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Db } from '../../../db/database';
 import { transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
 import type { App } from '../../../http/types';
@@ -12,22 +14,29 @@ const BATCH_SHOPS = 100;
 // A younger timetable still covers the coming week, so a search need not wait for its renewal.
 const TOO_OLD_TO_SERVE_MS = 7 * DAY_MS;
 const PATIENCE_MS = 3000;
+const LOOK_EVERY_MS = 500;
+const LEFTOVER_WAIT_MS = 10_000;
 const STILL_RENEWING = { problem: 'hours_renewing', retryAfterSeconds: 30 } as const;
 
-/** A shop that is locked is being saved, or renewed by another server, or can wait an hour. */
+const shopsOlderThan = (db: Db, now: Date, ageMs: number) =>
+  db
+    .selectFrom('shops')
+    .where((eb) =>
+      eb.or([
+        eb('derivedAt', '<=', addMilliseconds(now, -ageMs)),
+        eb('derivedAt', '>', addMilliseconds(now, HOUR_MS)),
+      ]),
+    );
+
+const isAnyOlder = async ({ db, clock }: Services, ageMs: number) =>
+  (await shopsOlderThan(db, clock(), ageMs).select('id').limit(1).execute()).length > 0;
+
 const renewBatch = (services: Services, ageMs: number, afterId: string) =>
   transact(services, async (trx) => {
     const now = services.clock();
-    const shops = await trx
-      .selectFrom('shops')
+    const shops = await shopsOlderThan(trx, now, ageMs)
       .select(SHOP_COLUMNS)
       .where('id', '>', afterId)
-      .where((eb) =>
-        eb.or([
-          eb('derivedAt', '<=', new Date(now.getTime() - ageMs)),
-          eb('derivedAt', '>', new Date(now.getTime() + HOUR_MS)),
-        ]),
-      )
       .orderBy('id')
       .limit(BATCH_SHOPS)
       .forNoKeyUpdate()
@@ -37,50 +46,29 @@ const renewBatch = (services: Services, ageMs: number, afterId: string) =>
     return shops[BATCH_SHOPS - 1]?.id;
   });
 
-/**
- * Renews each timetable as it turns a day old. After a long stop the server opens without waiting
- * for that, so a search that reads timetables first awaits the returned function.
- */
-export function keepTimetables(app: App, services: Services): () => Promise<void> {
-  let stopped = false;
-  let caughtUp = false;
-  let catchingUp: Promise<void> | undefined;
-  let renewing = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
-
-  async function renewFrom(ageMs: number) {
+/** Renews each timetable that is a day old. It comes back soon for any shop that it had to leave. */
+export async function renewTimetables(services: Services): Promise<Date | null> {
+  const { clock, closing } = services;
+  for (const ageMs of [TOO_OLD_TO_SERVE_MS, TIMETABLE_LIFE_MS]) {
     let afterId: string | undefined = LOWEST_ID;
-    while (afterId && !stopped) afterId = await renewBatch(services, ageMs, afterId);
+    while (afterId && !closing.aborted) afterId = await renewBatch(services, ageMs, afterId);
   }
+  const hasLeftovers = await isAnyOlder(services, TIMETABLE_LIFE_MS);
+  return hasLeftovers ? addMilliseconds(clock(), LEFTOVER_WAIT_MS) : null;
+}
 
-  async function catchUp() {
-    if (caughtUp) return;
-    await (catchingUp ??= renewFrom(TOO_OLD_TO_SERVE_MS).finally(() => (catchingUp = undefined)));
-    caughtUp = true;
-  }
-
-  function renewInBackground() {
-    renewing = renewing
-      .then(catchUp)
-      .then(() => renewFrom(TIMETABLE_LIFE_MS))
-      .catch((error: unknown) => {
-        services.log.warn({ err: error }, 'timetables not renewed');
-      });
-  }
-
-  app.addHook('onReady', (done) => {
-    renewInBackground();
-    timer = setInterval(renewInBackground, HOUR_MS);
-    done();
-  });
-  app.addHook('onClose', async () => {
-    stopped = true;
-    clearInterval(timer);
-    await renewing;
-  });
-
+/**
+ * After a long stop the server opens without waiting for the renewal, so a search that reads
+ * timetables first awaits the returned function.
+ */
+export function awaitingTimetables(app: App, services: Services): () => Promise<void> {
+  let behind = true;
+  const isBehind = async () => (behind &&= await isAnyOlder(services, TOO_OLD_TO_SERVE_MS));
+  app.addHook('onReady', async () => void (await isBehind()));
   return async () => {
-    if (!caughtUp) await Promise.race([catchUp(), sleep(PATIENCE_MS, null, { ref: false })]);
-    if (!caughtUp) throw new Refusal('unavailable', STILL_RENEWING);
+    for (let waited = 0; await isBehind(); waited += LOOK_EVERY_MS) {
+      if (waited >= PATIENCE_MS) throw new Refusal('unavailable', STILL_RENEWING);
+      await sleep(LOOK_EVERY_MS);
+    }
   };
 }

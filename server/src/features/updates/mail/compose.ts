@@ -11,9 +11,8 @@ import {
   findLaterSlot,
   findLatestUnread,
   readSchedule,
-  renewNotice,
   type AddressedRepair,
-  type Notice,
+  type UpdateMail,
 } from './queries';
 import {
   dropOffWording,
@@ -25,20 +24,22 @@ import { namesOf, type Wording } from './wording';
 
 interface Due {
   db: Services['db'];
-  notice: Notice;
+  update: UpdateMail;
   repair: AddressedRepair;
   now: Date;
 }
 
-/** Each looks at how things stand now, and gives null if there is nothing to say. */
-const WORDINGS: Record<Notice['kind'], (due: Due) => Promise<Wording | null> | Wording | null> = {
-  async event({ db, notice, repair }) {
-    const [event] = await findEvent(db, notice);
+/** A later time if it is too early to say, and null if there is nothing to say. */
+type Outcome = Wording | Date | null;
+
+const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
+  async event({ db, update, repair }) {
+    const [event] = await findEvent(db, update);
     return event ? eventWording(repair, event) : null;
   },
 
-  async addendum({ db, notice, repair }) {
-    const addendum = await findAddendum(db, notice);
+  async addendum({ db, update, repair }) {
+    const addendum = await findAddendum(db, update);
     if (!addendum) return null;
     const { other, device } = namesOf(repair);
     return {
@@ -54,19 +55,17 @@ const WORDINGS: Record<Notice['kind'], (due: Due) => Promise<Wording | null> | W
     return latest[0] ? unreadWording(repair, latest, latest[0].total) : null;
   },
 
-  async unanswered({ db, notice, repair, now }) {
+  async unanswered({ db, update, repair, now }) {
     if (repair.status !== 'submitted') return null;
     const dueAt = unansweredAt(await readSchedule(db, repair.shopId), repair.createdAt);
-    if (dueAt <= now) return unansweredWording(repair);
-    // The shop has changed its hours or closures since.
-    await renewNotice(db, { id: notice.id, dueAt });
-    return null;
+    // The shop may have changed its hours or closures since.
+    return dueAt <= now ? unansweredWording(repair) : dueAt;
   },
 
-  async drop_off({ db, notice, repair, now }) {
+  async drop_off({ db, update, repair, now }) {
     const { status, confirmedSlot: slot } = repair;
     if (status !== 'accepted' || !slot || slot <= now) return null;
-    return (await findLaterSlot(db, notice)) ? null : dropOffWording(repair, slot);
+    return (await findLaterSlot(db, update)) ? null : dropOffWording(repair, slot);
   },
 
   uncollected: ({ repair }) => (repair.status === 'ready' ? uncollectedWording(repair) : null),
@@ -90,13 +89,13 @@ function toMail(publicUrl: string, repair: AddressedRepair, wording: Wording): M
   return { ...mail, attachments };
 }
 
-/** The mail that a due notice calls for, if it still calls for one. */
-export async function composeNotice(
+export async function composeUpdateMail(
   { db, clock, settings }: Services,
-  notice: Notice,
-): Promise<Mail | null> {
-  const [repair] = await findAddressedRepair(db, notice);
+  update: UpdateMail,
+): Promise<Mail | Date | null> {
+  const [repair] = await findAddressedRepair(db, update);
   if (!repair) return null;
-  const wording = await WORDINGS[notice.kind]({ db, notice, repair, now: clock() });
+  const wording = await WORDINGS[update.kind]({ db, update, repair, now: clock() });
+  if (wording instanceof Date) return wording;
   return wording && toMail(settings.PUBLIC_URL, repair, wording);
 }

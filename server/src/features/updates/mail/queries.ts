@@ -1,38 +1,32 @@
-import { randomUUID } from 'node:crypto';
 import type { Role } from '@mendlane/domain';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
-import type { Tables } from '../../../db/tables';
 
-export type Notice = Selectable<Tables['notices']>;
-type Origin = Pick<Notice, 'repairId' | 'position'>;
-type NewNotices = Origin & Pick<Notice, 'kind' | 'dueAt'> & { sides: readonly Role[] };
+/** One e-mail that one person is owed about a repair. */
+export type UpdateMail = Record<'repairId' | 'userId', string> & {
+  kind: 'event' | 'addendum' | 'unread' | 'unanswered' | 'drop_off' | 'uncollected';
+  /** Of the event or addendum that caused it. Unread messages share position 0. */
+  position: number;
+};
+type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
+type NewMails = Omit<UpdateMail, 'userId'> & { dueAt: Date; sides: readonly Role[] };
 
-/** A row for each person on the given sides, so that each one's mail succeeds or fails alone. */
-export const addNotices = prepare(
-  (_, { repairId, kind, position, dueAt, sides }: Placeholders<NewNotices>) => sql`
-    insert into notices (repair_id, user_id, kind, position, due_at)
-    select side.repair_id, coalesce(staff.user_id, side.party_id), ${kind}, ${position}, ${dueAt}
+/** A job for each person on the given sides, so that each one's mail succeeds or fails alone. */
+export const addUpdateMails = prepare(
+  (_, { repairId, kind, position, dueAt, sides }: Placeholders<NewMails>) => sql`
+    select count(add_job('update-mail', jsonb_build_object(
+      'repairId', side.repair_id, 'userId', coalesce(staff.user_id, side.party_id),
+      'kind', ${kind}::text, 'position', ${position}::int), ${dueAt}))
     from repair_sides as side
     left join shop_staff as staff on staff.shop_id = side.party_id
     where side.repair_id = ${repairId} and side.role = any(${sides}::text[])
-      and (side.role = 'customer' or staff.user_id is not null)
-    on conflict (repair_id, user_id, kind, position) do update
-    set id = excluded.id, due_at = excluded.due_at, tries = 0, held_until = null`,
+      and (side.role = 'customer' or staff.user_id is not null)`,
 );
-
-/** Makes a later notice of one that is being handled, which then finds nothing to delete. */
-export const renewNotice = (db: Db, { id, dueAt }: Pick<Notice, 'id' | 'dueAt'>) =>
-  db
-    .updateTable('notices')
-    .set({ id: randomUUID(), dueAt, tries: 0, heldUntil: null })
-    .where('id', '=', id)
-    .execute();
 
 /** Nothing, unless the person still wants mail and still has the repair. */
 export const findAddressedRepair = prepare(
-  (db, { repairId, userId }: Placeholders<Pick<Notice, 'repairId' | 'userId'>>) =>
+  (db, { repairId, userId }: Placeholders<Pick<UpdateMail, 'repairId' | 'userId'>>) =>
     db
       .selectFrom('users')
       .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')

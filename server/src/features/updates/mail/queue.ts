@@ -11,9 +11,15 @@ import {
 } from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Trx } from '../../../db/database';
-import { addNotices, findRecentUnread, type Notice } from './queries';
+import { mailQueue } from '../../../jobs/mail-queue';
+import { wakeWorker } from '../../../jobs/queue';
+import { composeUpdateMail } from './compose';
+import { addUpdateMails, findRecentUnread, type UpdateMail } from './queries';
 
-/** The write that a notice comes of. It exists only if that write commits. */
+// Few at once, so that a backlog leaves most of the process and the pool to requests.
+export const updateMailQueue = mailQueue({ name: 'update-mail', jobsAtOnce: 4 }, composeUpdateMail);
+
+/** The write that a mail comes of. It exists only if that write commits. */
 interface Cause {
   trx: Trx;
   /** As it stood before the write. */
@@ -29,17 +35,13 @@ const DROP_OFF_WARNINGS_MS = [DAY_MS, 2 * HOUR_MS];
 
 const otherSide = ({ actor }: Cause): Role => (actor.role === 'staff' ? 'customer' : 'staff');
 
-async function addAndWake(trx: Trx, notices: Parameters<typeof addNotices>[1]) {
-  await addNotices(trx, notices);
-  trx.afterCommit(({ jobs }) => {
-    jobs.wake('notices');
-  });
+async function queue(
+  { trx, repair, now }: Pick<Cause, 'trx' | 'now'> & { repair: { id: string } },
+  mail: Pick<UpdateMail, 'kind' | 'position'> & { sides: readonly Role[]; dueAt?: Date },
+) {
+  await addUpdateMails(trx, { repairId: repair.id, dueAt: now, ...mail });
+  if (!mail.dueAt) wakeWorker(trx, updateMailQueue);
 }
-
-const queue = (
-  { trx, repair, now }: Cause,
-  notice: Pick<Notice, 'kind' | 'position'> & { sides: readonly Role[]; dueAt?: Date },
-) => addAndWake(trx, { repairId: repair.id, dueAt: now, ...notice });
 
 export async function queueRequestMail(
   trx: Trx,
@@ -47,14 +49,10 @@ export async function queueRequestMail(
   shop: Schedule,
   now: Date,
 ): Promise<void> {
-  const request = { repairId, position: 1 };
-  await addAndWake(trx, { ...request, kind: 'event', sides: ['staff'], dueAt: now });
-  await addAndWake(trx, {
-    ...request,
-    kind: 'unanswered',
-    sides: ROLES,
-    dueAt: unansweredAt(shop, now),
-  });
+  const cause = { trx, repair: { id: repairId }, now };
+  await queue(cause, { kind: 'event', position: 1, sides: ['staff'] });
+  const dueAt = unansweredAt(shop, now);
+  await queue(cause, { kind: 'unanswered', position: 1, sides: ROLES, dueAt });
 }
 
 export async function queueEventMail(
@@ -68,7 +66,7 @@ export async function queueEventMail(
   const sides: Role[] = movesCalendar ? [otherSide(cause), 'customer'] : [otherSide(cause)];
   await queue(cause, { kind: 'event', position, sides });
 
-  const remind = (kind: Notice['kind'], dueAt: Date) =>
+  const remind = (kind: UpdateMail['kind'], dueAt: Date) =>
     queue(cause, { kind, position, sides: ['customer'], dueAt });
   if (confirmedSlot) {
     const dueAt = DROP_OFF_WARNINGS_MS.map((warning) =>

@@ -2,11 +2,11 @@ import { beforeEach } from 'vitest';
 import { useServer, type Person } from './server';
 
 /** A server whose every test starts on the same Monday morning, with no mail owed. */
-export function useNotices() {
+export function useUpdateMail() {
   const server = useServer();
   const start = server.clock.now();
   beforeEach(async () => {
-    await server.db.deleteFrom('notices').execute();
+    await server.db.deleteFrom('jobs').where('queue', '=', 'update-mail').execute();
     server.clock.set(start);
   });
 

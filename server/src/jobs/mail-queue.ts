@@ -1,0 +1,30 @@
+import { MINUTE_MS } from '@mendlane/domain';
+import type { JobData } from '../db/tables/jobs';
+import type { Mail } from '../mail/delivery';
+import type { Services } from '../services';
+import type { Queue } from './queue';
+
+const FIRST_WAIT_MS = 5000;
+const LONGEST_WAIT_MS = 30 * MINUTE_MS;
+/** Enough for three days. */
+const TRIES = 155;
+
+/** `compose` looks at how things stand now. It gives a mail, a time to ask again, or nothing. */
+export const mailQueue = <Data extends JobData>(
+  worker: Pick<Queue, 'name' | 'jobsAtOnce'>,
+  compose: (services: Services, data: Data) => Promise<Mail | Date | null | undefined>,
+): Queue<Data> => ({
+  ...worker,
+  async run(services, { id, data }) {
+    const mail = await compose(services, data);
+    if (mail instanceof Date) return mail;
+    const { hostname } = new URL(services.settings.PUBLIC_URL);
+    if (mail) await services.mailer.send({ ...mail, messageId: `<${id}@${hostname}>` });
+    return null;
+  },
+  onFailure({ log }, { id, tries }) {
+    if (tries < TRIES) return Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS);
+    log.error({ job: id }, 'e-mail given up');
+    return null;
+  },
+});

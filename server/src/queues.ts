@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@mendlane/domain';
+import { addHours } from 'date-fns/addHours';
+import { sweepRateCounts } from './db/rate-counter';
+import { transact } from './db/transact';
+import { codeQueue, sweepCodes } from './features/account/auth/send-code';
+import { erasureQueue } from './features/account/deletion/erase';
+import { deletionMailQueue } from './features/account/deletion/send-mail';
+import { sweepLoosePhotos } from './features/repairs/photos/sweep';
+import { approvalMailQueue } from './features/shop/approval/send';
+import { renewTimetables } from './features/shop/listing/renew';
+import { sweepInvites, teamMailQueue } from './features/team/send-mail';
+import { pruneFeeds } from './features/updates/feed/prune';
+import { updateMailQueue } from './features/updates/mail/queue';
+import { addJob, type Queue } from './jobs/queue';
+import type { Services } from './services';
+
+/** Each runs as a server starts, and then every hour, unless it returns another time. */
+const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
+  codes: sweepCodes,
+  feeds: pruneFeeds,
+  invites: sweepInvites,
+  photos: sweepLoosePhotos,
+  'rate-counts': ({ db, clock }) => sweepRateCounts(db, clock()),
+  timetables: renewTimetables,
+};
+
+const upkeepQueue: Queue<{ kind: string }> = {
+  name: 'upkeep',
+  jobsAtOnce: 2,
+  async run(services, { data }) {
+    const inAnHour = addHours(services.clock(), 1);
+    const next = await UPKEEP[data.kind]?.(services);
+    return next instanceof Date ? next : inAnHour;
+  },
+  onFailure: () => MINUTE_MS,
+};
+
+export const queueUpkeep = (services: Services): Promise<void> =>
+  transact(services, async (trx) => {
+    for (const kind in UPKEEP) await addJob(trx, upkeepQueue, { kind }, services.clock());
+  });
+
+export const QUEUES: Queue[] = [
+  codeQueue,
+  updateMailQueue,
+  approvalMailQueue,
+  teamMailQueue,
+  deletionMailQueue,
+  erasureQueue,
+  upkeepQueue,
+];
