@@ -31,7 +31,7 @@ export async function endRepair(
 }
 
 /** Nobody is left to finish a closed shop's repairs, so they end with its last member's erasure. */
-export async function endStranded(
+export async function endRepairsOfClosedShop(
   trx: Trx,
   { userId, closedShopId: partyId }: Leaver,
   now: Date,

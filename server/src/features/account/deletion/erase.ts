@@ -7,7 +7,7 @@ import type { Tables } from '../../../db/tables';
 import type { Queue } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { feedsOf, rowsAround } from '../../repairs/parties';
-import { endStranded } from './end-repair';
+import { endRepairsOfClosedShop } from './end-repair';
 import { eraseAccount } from './erase-account';
 import { eraseFromRepairs } from './erase-repairs';
 import { restartFeeds } from './restart-feeds';
@@ -39,7 +39,7 @@ async function erase(services: Services, request: Request): Promise<void> {
         update shops set phone = null
         where id = ${closedShopId} and phone = any(${known.phones})`.execute(trx);
       await eraseAccount(services, trx, { userId, email: known.email });
-      await endStranded(trx, request, clock());
+      await endRepairsOfClosedShop(trx, request, clock());
 
       const changedIds = reach.map((repair) => repair.id);
       await restartFeeds(trx, feedsOf(reach), changedIds);

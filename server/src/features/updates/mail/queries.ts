@@ -2,6 +2,7 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
+import { isUnreadMessage } from '../../repairs/projection';
 
 /** One e-mail that one person is owed about a repair. */
 export type UpdateMail = Record<'repairId' | 'userId', string> & {
@@ -57,7 +58,7 @@ export const findEvent = prepare((db, { repairId, position }: Placeholders<Origi
   db
     .selectFrom('statusEvents')
     .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
-    .select(['byName', 'byRole', 'at'])
+    .select(['cause', 'byName', 'byRole', 'at'])
     .select(sql<string | null>`to_char(ready_by, 'YYYY-MM-DD')`.as('readyBy'))
     .where('repairId', '=', repairId)
     .where('position', '=', position),
@@ -99,9 +100,7 @@ const unreadMessages = (db: Db, { repairId, side }: Placeholders<Reader>) =>
     .innerJoin('messages', 'messages.repairId', 'side.repairId')
     .where('side.repairId', '=', repairId)
     .where('side.role', '=', side)
-    .whereRef('messages.position', '>', 'side.seenMessages')
-    .whereRef('messages.senderRole', '<>', 'side.role')
-    .where('messages.kind', '<>', 'question')
+    .where(isUnreadMessage)
     .orderBy('messages.position', 'desc');
 
 export const findRecentUnread = prepare(

@@ -3,6 +3,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   ROLES,
+  TOLD_WITH_MOVE,
   unansweredAt,
   type MessageKind,
   type Role,
@@ -85,8 +86,7 @@ export async function queueMessageMail(
   kind: MessageKind,
   position: number,
 ): Promise<void> {
-  // A question is mailed with its move.
-  if (kind === 'question') return;
+  if (kind === TOLD_WITH_MOVE) return;
   const { trx, repair, now } = cause;
   const side = otherSide(cause);
   const since = addMilliseconds(now, -DAY_MS);
