@@ -16,9 +16,9 @@ import { OtherTabScreen } from '@/components/layout/OtherTabScreen';
 import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
-import { useTabTakeover } from '@/hooks/useTabTakeover';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { PushGateway } from '@/platform/pushGateway';
+import { tab } from '@/platform/tabs';
 import { FONTS } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -29,7 +29,6 @@ interface Props {
 
 function LoadedApp({ pushGateway }: Props) {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
-  const { displaced, reclaim } = useTabTakeover();
   const [openedAt] = useState(() => new Date());
   const loaded = useSession().ready && (fontsLoaded || fontFailure !== null);
 
@@ -37,7 +36,7 @@ function LoadedApp({ pushGateway }: Props) {
     if (loaded) SplashScreen.hide();
   }, [loaded]);
 
-  if (displaced) return <OtherTabScreen onReclaim={reclaim} />;
+  if (tab.displaced) return <OtherTabScreen onReclaim={tab.reclaim} />;
   if (!loaded) return null;
   return (
     <UpdateGate>

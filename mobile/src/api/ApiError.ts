@@ -1,4 +1,4 @@
-import type { Place, RefusalCode, Repair } from '@mendlane/domain';
+import type { RefusalCode, Repair } from '@mendlane/domain';
 
 type Kind = 'refused' | 'offline' | 'insecure' | 'timeout';
 
@@ -9,7 +9,6 @@ interface Details {
   code?: RefusalCode;
   fields?: Record<string, string>;
   repair?: Repair;
-  places?: Place[];
   retryAfterSeconds?: number;
 }
 
@@ -22,7 +21,6 @@ export class ApiError extends Error {
   /** By dotted path. Like the message, each is a problem or a sentence, for `translateProblem`. */
   readonly fields: Record<string, string>;
   readonly repair?: Repair;
-  readonly places?: Place[];
   readonly retryAfterSeconds?: number;
   /** When that wait ends, by this device's clock. */
   readonly retryAt?: number;
@@ -34,7 +32,6 @@ export class ApiError extends Error {
     this.code = details.code;
     this.fields = details.fields ?? {};
     this.repair = details.repair;
-    this.places = details.places;
     this.retryAfterSeconds = details.retryAfterSeconds;
     if (details.retryAfterSeconds) this.retryAt = Date.now() + details.retryAfterSeconds * 1000;
   }

@@ -1,4 +1,5 @@
 import {
+  deletionSchema,
   sessionListSchema,
   signedInSchema,
   userSchema,
@@ -35,3 +36,8 @@ export const endSession = (id: string) => takeAway('DELETE', `/me/sessions/${id}
 
 export const endOtherSessions = () =>
   request(z.unknown(), { method: 'DELETE', url: '/me/sessions', repeatable: true });
+
+export const previewDeletion = () => request(deletionSchema, { url: '/me/deletion' });
+
+export const requestDeletion = () =>
+  request(deletionSchema, { method: 'POST', url: '/me/deletion' });

@@ -36,7 +36,7 @@ const problemOr = (sentence: string, parts?: ProblemParts) =>
 
 export function readRefusal(response: AxiosResponse<unknown>): ApiError {
   const body = tolerant(errorBodySchema).safeParse(jsonOf(response)).data;
-  const { error, repair, places } = body ?? NOT_OURS;
+  const { error, repair } = body ?? NOT_OURS;
   const { status, headers } = response;
   const retryAfterSeconds = Number(headers['retry-after']) || undefined;
   const fields: Record<string, string> = {};
@@ -44,7 +44,7 @@ export function readRefusal(response: AxiosResponse<unknown>): ApiError {
     fields[path] = problemOr(sentence, error.fieldProblems?.[path]);
   }
   const reason = { code: error.code, message: problemOr(error.message, error.problem), fields };
-  return new ApiError({ ...reason, kind: 'refused', status, repair, places, retryAfterSeconds });
+  return new ApiError({ ...reason, kind: 'refused', status, repair, retryAfterSeconds });
 }
 
 /** Apps are not told why a connection failed, so on a live network it counts as insecure. */

@@ -3,9 +3,15 @@ import {
   LIMITS,
   repairSchema,
   type Booking,
+  type EstimateAnswer,
   type Move,
+  type NewAddendum,
+  type NewEstimate,
+  type NewStaffNote,
   type ReadMark,
   type ReadMarks,
+  type ReadyBy,
+  type Reschedule,
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { request, TIMEOUT_MS } from './client';
@@ -25,8 +31,25 @@ export const fetchRepair = (id: string) => request(repairSchema, { url: repairUr
 export const bookRepair = (data: Booking, signal: AbortSignal) =>
   request(repairSchema, { method: 'POST', url: '/repairs', data, signal });
 
-export const moveRepair = (id: string, data: Move) =>
-  request(repairSchema, { method: 'POST', url: `${repairUrl(id)}/status`, data });
+/** A change whose answer is the repair as it then stands. */
+const change =
+  <Body>(path: string, { repeatable = false } = {}) =>
+  (id: string, data: Body) =>
+    request(repairSchema, { method: 'POST', url: `${repairUrl(id)}/${path}`, data, repeatable });
+
+export const moveRepair = change<Move>('status');
+export const answerEstimate = change<EstimateAnswer>('estimate/answer');
+export const addStaffNote = change<NewStaffNote>('notes', { repeatable: true });
+export const addAddendum = change<NewAddendum>('addenda', { repeatable: true });
+
+export interface PlanChanges {
+  reschedule: Reschedule;
+  estimate: NewEstimate;
+  'ready-by': ReadyBy;
+}
+
+export const changePlan = <Plan extends keyof PlanChanges>(plan: Plan) =>
+  change<PlanChanges[Plan]>(plan);
 
 export const markRead = (id: string, data: ReadMark) =>
   request(z.unknown(), { method: 'POST', url: `${repairUrl(id)}/read`, data, repeatable: true });

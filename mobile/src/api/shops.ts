@@ -1,10 +1,14 @@
 import {
+  geocodingSchema,
   pageOf,
+  pinSchema,
   servedTownSchema,
   shopPageSchema,
   shopSchema,
   suggestionsSchema,
+  type GeocodeQuery,
   type NewShop,
+  type PinQuery,
   type ServedTownQuery,
   type ShopChange,
   type ShopQuery,
@@ -14,12 +18,16 @@ import { region } from '@/platform/region';
 import { request } from './client';
 
 const townsSchema = pageOf(servedTownSchema);
+const pinsSchema = pageOf(pinSchema).pick({ items: true });
 const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
 
 const withCountry = (params: object) => ({ ...params, country: region.country });
 
 export const fetchShops = (params: Partial<ShopQuery>, signal: AbortSignal) =>
   request(shopPageSchema, { url: '/shops', params, signal });
+
+export const fetchPins = async (params: PinQuery, signal: AbortSignal) =>
+  (await request(pinsSchema, { url: '/shops/map', params, signal })).items;
 
 export const fetchSuggestions = (params: SuggestionQuery, signal: AbortSignal) =>
   request(suggestionsSchema, { url: '/suggestions', params: withCountry(params), signal });
@@ -34,3 +42,6 @@ export const createShop = (data: NewShop) =>
 
 export const changeShop = (id: string, data: ShopChange) =>
   request(shopSchema, { method: 'PATCH', url: shopUrl(id), data });
+
+export const fetchGeocoding = (params: GeocodeQuery) =>
+  request(geocodingSchema, { url: '/geocode', params });

@@ -9,7 +9,6 @@ import { canTakeBack, type BookingPayload, type OutboxItem } from '@/offline/out
 
 type Queued = {
   id: string;
-  createdAt: string;
   /** Whether Edit and Discard are possible: it was refused, or has never left the device. */
   changeable: boolean;
 } & ({ state: 'pending'; reason: null } | { state: 'refused'; reason: ApiError });
@@ -19,7 +18,6 @@ export type QueuedMessage = Queued & { message: NewMessage };
 
 const describe = (item: OutboxItem): Queued => ({
   id: item.id,
-  createdAt: new Date(item.createdAt).toISOString(),
   changeable: canTakeBack(item),
   ...(item.refusal
     ? { state: 'refused', reason: new ApiError({ kind: 'refused', ...item.refusal }) }

@@ -9,6 +9,12 @@ export function toastSuccess(text: string): void {
   Toast.show({ type: 'success', text1: text });
 }
 
+/** For when a change has been saved: says so, then closes what made it. */
+export const toastThen = (text: string, close: () => void) => (): void => {
+  toastSuccess(text);
+  close();
+};
+
 export function toastFailure(text: string): void {
   haptics.failure();
   Toast.show({ type: 'error', text1: text });

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useLocationAccess } from '@/hooks/discovery/usePosition';
 import { useKeepDevices } from '@/hooks/records/useDevices';
@@ -17,10 +16,8 @@ import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeTabs, Tab } from './HomeTabs';
-import type { CustomerRoutes } from './routes';
+import { Stack } from './Stack';
 import { accountScreens } from './sharedScreens';
-
-const Stack = createNativeStackNavigator<CustomerRoutes>();
 
 function CustomerHome() {
   const { t } = useTranslation();

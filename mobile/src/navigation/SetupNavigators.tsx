@@ -1,12 +1,9 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { BeforeSetup } from '@/components/team/BeforeSetup';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/shop/ShopSetupScreen';
-import type { SetupRoutes } from './routes';
+import { Stack } from './Stack';
 import { accountScreens, publicScreens } from './sharedScreens';
-
-const Stack = createNativeStackNavigator<SetupRoutes>();
 
 const teamNewsFirst = (screen: {
   route: { params?: { inviteId?: string } };

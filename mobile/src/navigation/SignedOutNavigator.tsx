@@ -1,12 +1,9 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EmailScreen } from '@/screens/account/EmailScreen';
 import { FarewellScreen } from '@/screens/account/FarewellScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
-import type { SignedOutRoutes } from './routes';
+import { Stack } from './Stack';
 import { publicScreens } from './sharedScreens';
-
-const Stack = createNativeStackNavigator<SignedOutRoutes>();
 
 export function DepartedNavigator() {
   return (

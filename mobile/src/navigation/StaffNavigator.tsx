@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { hasUnreadAddendum } from '@/lib/records/recordFacts';
@@ -14,10 +13,8 @@ import { StrandedScreen } from '@/screens/shop/StrandedScreen';
 import { TeamScreen } from '@/screens/team/TeamScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeTabs, Tab } from './HomeTabs';
-import type { StaffRoutes } from './routes';
+import { Stack } from './Stack';
 import { accountScreens } from './sharedScreens';
-
-const Stack = createNativeStackNavigator<StaffRoutes>();
 
 function StaffHome() {
   const { t } = useTranslation();

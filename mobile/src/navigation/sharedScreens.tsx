@@ -1,13 +1,10 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
-import type { AccountRoutes, PublicRoutes } from './routes';
-
-const Stack = createNativeStackNavigator<PublicRoutes & AccountRoutes>();
+import { Stack } from './Stack';
 
 /** In every audience's stack, at addresses that app stores link to. */
 export const publicScreens = (

@@ -2,7 +2,7 @@ import type { Session } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useEndSessions } from '@/hooks/account/useSessions';
-import { toastSuccess } from '@/lib/toast';
+import { toastThen } from '@/lib/toast';
 
 interface Props {
   target: Session | 'others';
@@ -13,10 +13,7 @@ export function EndSessionsSheet({ target, onClose }: Props) {
   const { t } = useTranslation();
   const end = useEndSessions(target);
   const scope = target === 'others' ? 'others' : 'one';
-  const onSuccess = () => {
-    toastSuccess(t(`sessions.${scope}.done`));
-    onClose();
-  };
+  const onSuccess = toastThen(t(`sessions.${scope}.done`), onClose);
   return (
     <ConfirmSheet
       destructive

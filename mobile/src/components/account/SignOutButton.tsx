@@ -1,20 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { SignOutSheet } from './SignOutSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { useSignOut } from '@/hooks/account/useAccount';
+import { UnsentNotices } from './UnsentNotices';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const [confirming, setConfirming] = useState(false);
+  const signOut = useSignOut();
   return (
-    <>
-      <Button
-        look="caution"
-        leadingIcon="log-out-outline"
-        label={t('profile.signOut')}
-        onPress={() => setConfirming(true)}
-      />
-      {confirming && <SignOutSheet onClose={() => setConfirming(false)} />}
-    </>
+    <ConfirmButton
+      button={{ label: t('profile.signOut'), leadingIcon: 'log-out-outline' }}
+      destructive
+      title={t('profile.signOutQuestion')}
+      subtitle={t('profile.signOutHelp')}
+      confirmLabel={t('profile.signOut')}
+      busy={signOut.isPending}
+      onConfirm={() => signOut.mutate()}
+    >
+      <UnsentNotices fate="lost" />
+    </ConfirmButton>
   );
 }

@@ -63,7 +63,7 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
         control={control}
         name="serial"
         label={t('booking.device.serial')}
-        aside={t('common.optional')}
+        optional
         hint={t('booking.device.serialHint')}
         icon="barcode-outline"
         autoCapitalize="characters"

@@ -6,13 +6,13 @@ import { useResultsMap } from '@/hooks/discovery/useResultsMap';
 import { MapButton } from './MapButton';
 import { SpotChooser } from './SpotChooser';
 
-/** The shared search as a map, which fills its parent. */
-export function ResultsMap() {
+/** The shared search as a map. */
+export function ResultsMap({ className }: { className: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { map, chooser } = useResultsMap();
   return (
-    <View className="absolute inset-0 bg-well">
+    <View className={`overflow-hidden rounded-hero border border-hairline bg-well ${className}`}>
       {map && <ShopMap {...map} label={t('explore.label')} />}
       <View className="absolute bottom-2.5 right-2.5">
         <MapButton

@@ -10,9 +10,9 @@ import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { useNow } from '@/hooks/useNow';
 import { groupShops } from '@/lib/discovery/shopGroups';
 import { LocationPrompt } from './LocationPrompt';
-import { MapPanel } from './MapPanel';
 import { NothingNearby } from './NothingNearby';
 import { ResultsBar } from './ResultsBar';
+import { ResultsMap } from './ResultsMap';
 import { SavedShopsNote } from './SavedShopsNote';
 import { ShopCard } from './ShopCard';
 
@@ -46,7 +46,7 @@ export function ShopList({ withMap }: { withMap: boolean }) {
       header={
         settled && (
           <View className="-mt-3 gap-2.5">
-            {needsOrigin ? <LocationPrompt /> : withMap && <MapPanel className="h-[200px]" />}
+            {needsOrigin ? <LocationPrompt /> : withMap && <ResultsMap className="h-[200px]" />}
             <ResultsBar nearby={nearby} />
             {savedAt ? (
               <SavedShopsNote results={results} savedAt={savedAt} />

@@ -7,8 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
-import { ConnectionBar } from './ConnectionBar';
-import { TitleBar } from './TitleBar';
+import { ScreenFrame } from './ScreenFrame';
 
 const FIELD_CLEARANCE = 40;
 
@@ -27,33 +26,29 @@ export function Screen({ title, titleAction, footer, scrollerRef, children }: Pr
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View className="flex-1 bg-page">
-      <TitleBar title={title} action={titleAction} />
-      <View role="main" className="flex-1">
-        <ConnectionBar />
-        <KeyboardAwareScrollView
-          ref={scrollerRef}
-          tabIndex={0}
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
-        >
-          <Column className="gap-3.5 pb-6 pt-3.5">{children}</Column>
-        </KeyboardAwareScrollView>
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: bottom }}>
-            <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
-              <Column
-                className="gap-2.5 py-3"
-                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-              >
-                {footer}
-              </Column>
-            </View>
-          </KeyboardStickyView>
-        ) : null}
-      </View>
-    </View>
+    <ScreenFrame title={title} action={titleAction}>
+      <KeyboardAwareScrollView
+        ref={scrollerRef}
+        tabIndex={0}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+      >
+        <Column className="gap-3.5 pb-6 pt-3.5">{children}</Column>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
+            <Column
+              className="gap-2.5 py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </Column>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
   );
 }

@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { countCharacters, LIMITS, newAddendumSchema, type Role } from '@mendlane/domain';
-import { useForm, useWatch } from 'react-hook-form';
+import { newAddendumSchema, type Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
-import { useAddAddendum } from '@/hooks/useAddNote';
-import { toastSuccess } from '@/lib/toast';
-import { haptics } from '@/platform/haptics';
+import { useNoteForm } from '@/hooks/useNoteForm';
+import { toastThen } from '@/lib/toast';
 
 const textSchema = newAddendumSchema.pick({ body: true });
 
@@ -18,35 +15,17 @@ interface Props {
 
 export function AddendumSheet({ repairId, side, onClose }: Props) {
   const { t } = useTranslation();
-  const { add, busy, error } = useAddAddendum(repairId);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(textSchema),
-    defaultValues: { body: '' },
-  });
-  const used = countCharacters(useWatch({ control, name: 'body' }));
-  const finish = () => {
-    toastSuccess(t('record.addenda.added'));
-    onClose();
-  };
-
+  const finish = toastThen(t('record.addenda.added'), onClose);
+  const { field, sheet } = useNoteForm('addendum', repairId, finish);
   return (
     <ConfirmSheet
       title={t('record.addenda.add')}
       subtitle={t(`record.addenda.notice.${side}`)}
       confirmLabel={t('record.addenda.confirm')}
-      holdsInput={used > 0}
-      busy={busy}
-      error={error}
-      onConfirm={handleSubmit(({ body }) => add(body).then(finish, haptics.failure))}
+      {...sheet}
       onClose={onClose}
     >
-      <FormField
-        multiline
-        control={control}
-        name="body"
-        label={t('record.addenda.field')}
-        aside={t('common.counter', { used, limit: LIMITS.messageChars })}
-      />
+      <FormField label={t('record.addenda.field')} {...field} />
     </ConfirmSheet>
   );
 }

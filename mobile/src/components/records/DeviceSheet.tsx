@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSaveDevice } from '@/hooks/records/useDevices';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
-import { toastSuccess } from '@/lib/toast';
+import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 
 /** Edits the device, or adds one. */
@@ -19,10 +19,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
     defaultValues: device ?? blankDevice(),
   });
   const edited = useHasEdits(form.control);
-  const finish = () => {
-    toastSuccess(t('common.saved'));
-    onClose();
-  };
+  const finish = toastThen(t('common.saved'), onClose);
   return (
     <ConfirmSheet
       title={t(device ? 'devices.edit' : 'devices.add')}

@@ -70,12 +70,7 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
       ) : (
         <LoadState source={shop} cards={1} />
       )}
-      <FormField
-        control={control}
-        name="note"
-        label={t(`plans.note.${side}`)}
-        aside={t('common.optional')}
-      />
+      <FormField control={control} name="note" label={t(`plans.note.${side}`)} optional />
     </RepairSheet>
   );
 }

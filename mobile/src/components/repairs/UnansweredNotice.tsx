@@ -1,8 +1,6 @@
 import type { Repair } from '@mendlane/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
 import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
 import { useMoveRepair } from '@/hooks/repairs/useRepairs';
@@ -17,7 +15,6 @@ export function UnansweredNotice({ repair, now }: { repair: Repair; now: Date })
   const offline = useIsOffline();
   const move = useMoveRepair(repair.id);
   const tryAnotherShop = useTryAnotherShop();
-  const [confirming, setConfirming] = useState(false);
   if (!useUnanswered(repair, now)) return null;
 
   const shop = repair.shop.name;
@@ -34,25 +31,17 @@ export function UnansweredNotice({ repair, now }: { repair: Repair; now: Date })
       title={t('repair.elsewhere.title')}
       text={t('repair.elsewhere.text', { shop })}
     >
-      <Button
-        label={t('repair.elsewhere.action')}
-        icon="arrow-forward"
-        disabled={offline}
-        onPress={() => setConfirming(true)}
+      <ConfirmButton
+        button={{ label: t('repair.elsewhere.action'), icon: 'arrow-forward', disabled: offline }}
+        title={t('repair.elsewhere.question')}
+        subtitle={t('repair.elsewhere.help', { shop })}
+        keepLabel={t('repair.elsewhere.keep')}
+        confirmLabel={t('repair.elsewhere.confirm')}
+        busy={move.isPending}
+        error={move.error}
+        onConfirm={leave}
       />
       <NeedsConnection text={t('repair.needsConnection')} />
-      {confirming && (
-        <ConfirmSheet
-          title={t('repair.elsewhere.question')}
-          subtitle={t('repair.elsewhere.help', { shop })}
-          keepLabel={t('repair.elsewhere.keep')}
-          confirmLabel={t('repair.elsewhere.confirm')}
-          busy={move.isPending}
-          error={move.error}
-          onConfirm={leave}
-          onClose={() => setConfirming(false)}
-        />
-      )}
     </Notice>
   );
 }

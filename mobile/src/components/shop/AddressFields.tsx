@@ -35,7 +35,7 @@ export function AddressFields({
         control={control}
         name="phone"
         label={t('shopForm.address.phone')}
-        aside={t('common.optional')}
+        optional
         icon="call-outline"
         inputMode="tel"
         autoComplete="tel"

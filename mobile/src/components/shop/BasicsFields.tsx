@@ -21,7 +21,7 @@ export function BasicsFields({ control }: ShopSectionProps) {
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <FieldFrame label={t('shopForm.basics.turnaround')} aside={t('common.optional')}>
+      <FieldFrame label={t('shopForm.basics.turnaround')} optional>
         <Select
           icon="time-outline"
           title={t('shopForm.basics.turnaround')}
@@ -41,7 +41,7 @@ export function BasicsFields({ control }: ShopSectionProps) {
         control={control}
         name="turnaroundNote"
         label={t('shopForm.basics.note')}
-        aside={t('common.optional')}
+        optional
         placeholder={t('shopForm.basics.noteExample')}
       />
     </>

@@ -66,7 +66,7 @@ export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
         control={control}
         name="reason"
         label={t('shopForm.closures.reason')}
-        aside={t('common.optional')}
+        optional
         placeholder={t('shopForm.closures.reasonExample')}
       />
     </Sheet>

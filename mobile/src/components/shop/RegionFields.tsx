@@ -1,20 +1,56 @@
+import { currencies as currencyTable } from 'countries-list/currencies';
+import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/layout/LoadState';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Select } from '@/components/ui/Select';
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';
-import { ZoneAndCurrency } from './ZoneAndCurrency';
+import { useNow } from '@/hooks/useNow';
+import { formatInstant } from '@/lib/dates';
+import { zoneName } from '@/lib/shop/placement';
+
+const CURRENCY_NAMES = new Map(
+  Object.entries(currencyTable).map(([code, { name }]) => [code, name]),
+);
 
 /** Nothing until the shop has a place on the map. */
 export function RegionFields({ placement }: { placement: PlacementEditor }) {
-  const { data, chooseTimezone, chooseCurrency } = placement;
-  if (!data) return <LoadState cards={2} source={placement} />;
-  if (data.timezone === null) return null;
+  const { t } = useTranslation();
+  const now = useNow();
+  if (!placement.data) return <LoadState cards={2} source={placement} />;
+  const { timezone, timezones, currency, currencies } = placement.data;
+  if (timezone === null) return null;
+  const time = formatInstant(now, 'time', timezone);
   return (
-    <ZoneAndCurrency
-      timezone={data.timezone}
-      timezones={data.timezones}
-      currency={data.currency}
-      currencies={data.currencies}
-      onTimezone={chooseTimezone}
-      onCurrency={chooseCurrency}
-    />
+    <>
+      <FieldFrame
+        label={t('shopForm.address.timezone')}
+        aside={t('shopForm.address.timeThere', { time })}
+      >
+        <Select
+          searchable={timezones.length > 1}
+          icon="time-outline"
+          title={t('shopForm.address.timezone')}
+          value={timezone}
+          onChange={placement.chooseTimezone}
+          options={[...new Set([...timezones, timezone])].map((value) => ({
+            value,
+            label: zoneName(value),
+          }))}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('shopForm.address.currency')} aside={t('shopForm.address.forEstimates')}>
+        <Select
+          searchable
+          icon="cash-outline"
+          title={t('shopForm.address.currency')}
+          value={currency}
+          onChange={placement.chooseCurrency}
+          options={[...new Set([...currencies, currency])].map((value) => ({
+            value,
+            label: [value, CURRENCY_NAMES.get(value)].filter(Boolean).join(' · '),
+          }))}
+        />
+      </FieldFrame>
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useHandOver, useRemoveMember } from '@/hooks/team/useTeam';
-import { toastSuccess } from '@/lib/toast';
+import { toastThen } from '@/lib/toast';
 
 const STEPS = [
   { step: 'handOver', icon: 'key-outline', tone: 'blue' },
@@ -40,10 +40,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   }
 
   const change = changes[chosen];
-  const onSuccess = () => {
-    toastSuccess(t(`team.${chosen}.done`, { name }));
-    onClose();
-  };
+  const onSuccess = toastThen(t(`team.${chosen}.done`, { name }), onClose);
   return (
     <Sheet
       title={t(`team.${chosen}.question`, { name })}

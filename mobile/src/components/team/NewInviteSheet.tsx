@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSendInvite } from '@/hooks/team/useTeam';
 import { useNow } from '@/hooks/useNow';
 import { placeProblems, unplacedFailure } from '@/lib/formProblems';
-import { toastSuccess } from '@/lib/toast';
+import { toastThen } from '@/lib/toast';
 
 const FIELDS = ['email'] as const;
 
@@ -23,10 +23,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
     }
     send.mutate(email, {
       onError: (error) => placeProblems(error, FIELDS, form.setError),
-      onSuccess: () => {
-        toastSuccess(t('invite.sent'));
-        onClose();
-      },
+      onSuccess: toastThen(t('invite.sent'), onClose),
     });
   });
 

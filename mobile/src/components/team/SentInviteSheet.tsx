@@ -8,7 +8,7 @@ import { useResendInvite, useRevokeInvite } from '@/hooks/team/useTeam';
 import { useNow } from '@/hooks/useNow';
 import { isRefusal } from '@/lib/problems';
 import { formatAge } from '@/lib/relativeTime';
-import { toastSuccess } from '@/lib/toast';
+import { toastThen } from '@/lib/toast';
 
 export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
   const { t } = useTranslation();
@@ -20,10 +20,7 @@ export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: 
   }
 
   const action = (step: keyof typeof changes) => {
-    const onSuccess = () => {
-      toastSuccess(t(`invite.${step}.done`));
-      onClose();
-    };
+    const onSuccess = toastThen(t(`invite.${step}.done`), onClose);
     return {
       label: t(`invite.${step}.action`),
       busy: changes[step].isPending,

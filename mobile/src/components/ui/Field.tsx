@@ -4,9 +4,9 @@ import { Input, type InputProps } from './Input';
 
 type FieldProps = FrameProps & InputProps;
 
-export function Field({ label, aside, hint, problem, ...input }: FieldProps) {
+export function Field({ label, optional, aside, hint, problem, ...input }: FieldProps) {
   return (
-    <FieldFrame label={label} aside={aside} hint={hint} problem={problem}>
+    <FieldFrame label={label} optional={optional} aside={aside} hint={hint} problem={problem}>
       <Input aria-label={label} invalid={Boolean(problem)} {...input} />
     </FieldFrame>
   );

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateProblem } from '@/lib/problems';
 import { Text } from './Text';
 
 export interface FrameProps {
   label: string;
-  /** Opposite the label: a counter, or "Optional". */
+  optional?: boolean;
+  /** Opposite the label, such as a counter. */
   aside?: string;
   hint?: string;
   problem?: string;
@@ -20,13 +22,10 @@ export function FieldProblem({ problem }: { problem?: string }) {
   );
 }
 
-export function FieldFrame({
-  label,
-  aside,
-  hint,
-  problem,
-  children,
-}: FrameProps & { children: ReactNode }) {
+export function FieldFrame(props: FrameProps & { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { label, hint, problem, children } = props;
+  const aside = props.optional ? t('common.optional') : props.aside;
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

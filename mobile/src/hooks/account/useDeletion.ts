@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import * as z from 'zod';
 import { useStore } from 'zustand';
 import { useServices } from '@context/ServicesContext';
-import { previewDeletion } from '@/api/deletion';
+import { previewDeletion } from '@/api/account';
 import type { Loadable } from '@/hooks/loadable';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 

@@ -58,6 +58,9 @@ export function usePhoneCamera(
     if (ready) showFrame();
   }, [frame, ready]);
 
+  const report = (at: Camera, byUser: boolean) =>
+    onViewChange?.({ bounds: boundsOf(at), zoom: at.zoom, centre: at.centre, byUser });
+
   return {
     camera,
     initialRegion: toRegion(camera),
@@ -66,23 +69,13 @@ export function usePhoneCamera(
     },
     onMapReady: () => {
       setReady(true);
-      onViewChange?.({
-        bounds: boundsOf(camera),
-        zoom: camera.zoom,
-        centre: camera.centre,
-        byUser: false,
-      });
+      report(camera, false);
     },
     onRegionChangeComplete: (region: Region, { isGesture }: Details) => {
       const rested = toCamera(region, size);
       const byUser = isGesture === true || touched.current;
       setCamera(rested);
-      onViewChange?.({
-        bounds: boundsOf(rested),
-        zoom: rested.zoom,
-        centre: rested.centre,
-        byUser,
-      });
+      report(rested, byUser);
     },
   };
 }

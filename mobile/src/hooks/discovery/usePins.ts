@@ -1,6 +1,6 @@
 import type { Bounds, Pin, Shop } from '@mendlane/domain';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { fetchPins } from '@/api/pins';
+import { fetchPins } from '@/api/shops';
 import { useShopPages } from '@/hooks/useShops';
 import { diagonalKm, pinAt } from '@/lib/discovery/mapFraming';
 import { useShopFilters } from './useShopFilters';

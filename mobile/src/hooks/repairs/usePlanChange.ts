@@ -1,8 +1,7 @@
-import { useAccountData } from '@context/SessionContext';
-import { useMutation } from '@tanstack/react-query';
-import { changePlan, type PlanChanges } from '@/api/plans';
-import { toastSuccess } from '@/lib/toast';
+import { changePlan, type PlanChanges } from '@/api/repairs';
+import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
+import { useRepairChange } from './useRepairs';
 
 /** Sends a new slot, estimate or ready-by date, and says `done` once the server has it. */
 export function usePlanChange<Plan extends keyof PlanChanges>(
@@ -11,14 +10,8 @@ export function usePlanChange<Plan extends keyof PlanChanges>(
   done: string,
   onDone: () => void,
 ) {
-  const { replica } = useAccountData();
-  const { mutateAsync, isPending, error } = useMutation({
-    mutationFn: (change: PlanChanges[Plan]) => changePlan(repairId, plan, change),
-    onSuccess: (repair) => {
-      replica.accept({ repairs: [repair] });
-      toastSuccess(done);
-    },
-  });
-  const send = (change: PlanChanges[Plan]) => mutateAsync(change).then(onDone, haptics.failure);
+  const { mutateAsync, isPending, error } = useRepairChange(repairId, changePlan(plan));
+  const send = (change: PlanChanges[Plan]) =>
+    mutateAsync(change).then(toastThen(done, onDone), haptics.failure);
   return { send, busy: isPending, error };
 }

@@ -1,11 +1,11 @@
 import { useAccountData } from '@context/SessionContext';
-import { isClosed, type Move, type Repair } from '@mendlane/domain';
+import { isClosed, type Repair } from '@mendlane/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { fetchRepair, markRead, moveRepair } from '@/api/repairs';
+import { answerEstimate, fetchRepair, markRead, moveRepair } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
 import { useIsOffline } from '@/hooks/useConnection';
 
@@ -57,13 +57,20 @@ export function useRepair(id: string): Loadable<Repair> {
     : { data: undefined, error, refresh: () => refetch() };
 }
 
-export function useMoveRepair(id: string) {
+/** Sends a change to a repair, and keeps the repair that comes back. */
+export function useRepairChange<Body>(
+  id: string,
+  send: (id: string, body: Body) => Promise<Repair>,
+) {
   const { replica } = useAccountData();
   return useMutation({
-    mutationFn: (move: Move) => moveRepair(id, move),
+    mutationFn: (body: Body) => send(id, body),
     onSuccess: (repair) => replica.accept({ repairs: [repair] }),
   });
 }
+
+export const useMoveRepair = (id: string) => useRepairChange(id, moveRepair);
+export const useAnswerEstimate = (id: string) => useRepairChange(id, answerEstimate);
 
 /** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
 export function useMarkRead({ id, unread, events, messageCount, addenda }: Repair): void {

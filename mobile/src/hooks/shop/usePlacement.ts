@@ -17,7 +17,7 @@ import {
 import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
-import { fetchGeocoding } from '@/api/geocoding';
+import { fetchGeocoding } from '@/api/shops';
 import { correctionsOf, placeShop, type Address, type Corrections } from '@/lib/shop/placement';
 import type { TypedShop } from '@/lib/shop/shopForm';
 

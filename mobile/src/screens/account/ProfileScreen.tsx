@@ -76,7 +76,7 @@ export function ProfileScreen() {
             control={form.control}
             name="phone"
             label={t('profile.phone')}
-            aside={t('common.optional')}
+            optional
             hint={user.role === 'customer' ? t('profile.phoneHint') : undefined}
             icon="call-outline"
             inputMode="tel"

@@ -9,8 +9,7 @@ import { SpotChooser } from '@/components/discovery/SpotChooser';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
 import { canShowMap } from '@/components/discovery/map/canShowMap';
 import { Column } from '@/components/layout/Column';
-import { ConnectionBar } from '@/components/layout/ConnectionBar';
-import { TitleBar } from '@/components/layout/TitleBar';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useResultsMap } from '@/hooks/discovery/useResultsMap';
@@ -27,55 +26,49 @@ export function MapScreen() {
   const [covered, setCovered] = useState(USUAL_CARDS_HEIGHT + bottom);
 
   return (
-    <View className="flex-1 bg-page">
-      <TitleBar title={origin ? t('explore.near', { place: origin.name }) : t('explore.title')} />
-      <View role="main" className="flex-1">
-        <ConnectionBar />
-        <View className="border-b border-hairline bg-card">
-          <Column className="py-1">
-            <FilterChips />
-          </Column>
-        </View>
-        <View className="flex-1 justify-end overflow-hidden bg-well">
-          {!canShowMap && <EmptyState icon="map-outline" title={t('explore.unavailable')} />}
-          {map && (
-            <ShopMap
-              {...map}
-              selectedShop={map.selectedShop ?? firstShop}
-              insets={{ bottom: covered }}
-              label={t('explore.label')}
-            />
-          )}
-          {movedTo && (
-            <View className="absolute top-3 self-center">
-              <MapButton
-                worded
-                icon="search"
-                label={t('explore.searchArea')}
-                onPress={() => chooseArea(movedTo)}
-              />
-            </View>
-          )}
-          <View
-            style={[styles.overlay, { paddingBottom: bottom + 12 }]}
-            onLayout={({ nativeEvent: { layout } }) =>
-              layout.height > 0 && setCovered(layout.height)
-            }
-          >
-            <MapCards
-              controls={
-                <MapButton
-                  icon="locate"
-                  label={t('explore.recentre')}
-                  onPress={origin?.kind === 'area' ? leaveArea : showFirstView}
-                />
-              }
+    <ScreenFrame title={origin ? t('explore.near', { place: origin.name }) : t('explore.title')}>
+      <View className="border-b border-hairline bg-card">
+        <Column className="py-1">
+          <FilterChips />
+        </Column>
+      </View>
+      <View className="flex-1 justify-end overflow-hidden bg-well">
+        {!canShowMap && <EmptyState icon="map-outline" title={t('explore.unavailable')} />}
+        {map && (
+          <ShopMap
+            {...map}
+            selectedShop={map.selectedShop ?? firstShop}
+            insets={{ bottom: covered }}
+            label={t('explore.label')}
+          />
+        )}
+        {movedTo && (
+          <View className="absolute top-3 self-center">
+            <MapButton
+              worded
+              icon="search"
+              label={t('explore.searchArea')}
+              onPress={() => chooseArea(movedTo)}
             />
           </View>
+        )}
+        <View
+          style={[styles.overlay, { paddingBottom: bottom + 12 }]}
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setCovered(layout.height)}
+        >
+          <MapCards
+            controls={
+              <MapButton
+                icon="locate"
+                label={t('explore.recentre')}
+                onPress={origin?.kind === 'area' ? leaveArea : showFirstView}
+              />
+            }
+          />
         </View>
       </View>
       {chooser && <SpotChooser {...chooser} />}
-    </View>
+    </ScreenFrame>
   );
 }
 

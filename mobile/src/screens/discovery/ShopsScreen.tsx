@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MapPanel } from '@/components/discovery/MapPanel';
+import { ResultsMap } from '@/components/discovery/ResultsMap';
 import { ShopList } from '@/components/discovery/ShopList';
 import { ShopSearch } from '@/components/discovery/ShopSearch';
 import { canShowMap } from '@/components/discovery/map/canShowMap';
@@ -14,7 +14,7 @@ export function ShopsScreen() {
           <ShopList withMap={canShowMap && !sideBySide} />
         </ShopSearch>
       </View>
-      {sideBySide && <MapPanel className="mb-4 mr-4 mt-3.5 flex-1" />}
+      {sideBySide && <ResultsMap className="mb-4 mr-4 mt-3.5 flex-1" />}
     </View>
   );
 }

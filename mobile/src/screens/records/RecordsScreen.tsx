@@ -1,12 +1,10 @@
 import { DEVICE_KINDS, type Repair } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAccountData } from '@context/SessionContext';
 import { CardList } from '@/components/layout/CardList';
-import { ConnectionBar } from '@/components/layout/ConnectionBar';
 import { NextPage } from '@/components/layout/NextPage';
-import { TitleBar } from '@/components/layout/TitleBar';
+import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ExportRow } from '@/components/records/HistoryTools';
 import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
 import { RecordCard } from '@/components/records/RecordCard';
@@ -41,41 +39,37 @@ export function RecordsScreen() {
   };
 
   return (
-    <View className="flex-1 bg-page">
-      <TitleBar title={t('shopRecords.title')} />
-      <View role="main" className="flex-1">
-        <ConnectionBar />
-        {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
-        <CardList
-          source={records}
-          subject={JSON.stringify(filters)}
-          groups={groupByClosingMonth(records.data ?? [])}
-          renderCard={(record) => (
-            <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
-          )}
-          onEndReached={records.loadMore}
-          header={
-            !hasNone && (
-              <>
-                {!filters.q && <ExportRow />}
-                <StatusChips {...filtering} />
-              </>
-            )
-          }
-          footer={<NextPage of="shopRecords" results={records} />}
-          empty={
-            hasNone ? (
-              <EmptyState
-                icon="documents-outline"
-                title={t('shopRecords.empty')}
-                text={t('history.emptyHelp')}
-              />
-            ) : (
-              <NoMatchingRecords {...filtering} />
-            )
-          }
-        />
-      </View>
-    </View>
+    <ScreenFrame title={t('shopRecords.title')}>
+      {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
+      <CardList
+        source={records}
+        subject={JSON.stringify(filters)}
+        groups={groupByClosingMonth(records.data ?? [])}
+        renderCard={(record) => (
+          <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
+        )}
+        onEndReached={records.loadMore}
+        header={
+          !hasNone && (
+            <>
+              {!filters.q && <ExportRow />}
+              <StatusChips {...filtering} />
+            </>
+          )
+        }
+        footer={<NextPage of="shopRecords" results={records} />}
+        empty={
+          hasNone ? (
+            <EmptyState
+              icon="documents-outline"
+              title={t('shopRecords.empty')}
+              text={t('history.emptyHelp')}
+            />
+          ) : (
+            <NoMatchingRecords {...filtering} />
+          )
+        }
+      />
+    </ScreenFrame>
   );
 }

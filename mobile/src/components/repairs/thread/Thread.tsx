@@ -6,9 +6,8 @@ import { LoadState } from '@/components/layout/LoadState';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { useMessageDraft } from '@/hooks/repairs/useMessageDraft';
 import { useThread } from '@/hooks/repairs/useThread';
-import { useOutboxActions, useQueuedMessages, type QueuedMessage } from '@/hooks/useOutbox';
+import { useQueuedMessages } from '@/hooks/useOutbox';
 import { SentMessages } from './SentMessages';
 import { UnsentMessage } from './UnsentMessage';
 
@@ -20,18 +19,6 @@ interface Props {
   now: Date;
   /** Called when a message is written or arrives while the thread is open. */
   onNewMessage?: () => void;
-}
-
-function Unsent({ repair, queued }: { repair: Repair; queued: QueuedMessage }) {
-  const { takeBack } = useMessageDraft(repair.id);
-  const { discard } = useOutboxActions();
-  return (
-    <UnsentMessage
-      queued={queued}
-      onEdit={isClosed(repair.status) ? undefined : () => takeBack(queued.id)}
-      onDiscard={() => discard(queued.id)}
-    />
-  );
 }
 
 export function Thread({ repair, side, now, onNewMessage }: Props) {
@@ -76,7 +63,7 @@ export function Thread({ repair, side, now, onNewMessage }: Props) {
             recordZone={closed ? repair.shop.timezone : undefined}
           />
           {unsent.map((queued) => (
-            <Unsent key={queued.id} repair={repair} queued={queued} />
+            <UnsentMessage key={queued.id} repair={repair} queued={queued} />
           ))}
         </View>
       )}

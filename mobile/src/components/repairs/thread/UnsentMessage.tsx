@@ -1,25 +1,21 @@
-import { useState } from 'react';
+import { isClosed, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
-import type { QueuedMessage } from '@/hooks/useOutbox';
+import { useMessageDraft } from '@/hooks/repairs/useMessageDraft';
+import { useOutboxActions, type QueuedMessage } from '@/hooks/useOutbox';
 import { describeFailure } from '@/lib/problems';
 import { MessageBubble } from './MessageBubble';
 import { MessageCaption } from './MessageCaption';
 
-interface Props {
-  queued: QueuedMessage;
-  /** Left out where nothing more can be written. */
-  onEdit?: () => unknown;
-  onDiscard: () => unknown;
-}
-
-export function UnsentMessage({ queued: { message, reason }, onEdit, onDiscard }: Props) {
+export function UnsentMessage({ repair, queued }: { repair: Repair; queued: QueuedMessage }) {
   const { t } = useTranslation();
-  const [discarding, setDiscarding] = useState(false);
+  const { takeBack } = useMessageDraft(repair.id);
+  const { discard } = useOutboxActions();
+  const { id, message, reason } = queued;
   return (
     <MessageBubble own message={message}>
       {reason ? (
@@ -31,28 +27,23 @@ export function UnsentMessage({ queued: { message, reason }, onEdit, onDiscard }
             title={t('thread.marks.refused')}
           >
             <ButtonRow>
-              <Button
-                look="caution"
-                label={t('thread.discard')}
-                onPress={() => setDiscarding(true)}
+              <ConfirmButton
+                button={{ label: t('thread.discard') }}
+                destructive
+                title={t('thread.discardQuestion')}
+                subtitle={t('thread.discardHelp')}
+                keepLabel={t('thread.keep')}
+                confirmLabel={t('thread.discard')}
+                onConfirm={() => discard(id)}
               />
-              {onEdit && <Button look="secondary" label={t('thread.edit')} onPress={onEdit} />}
+              {!isClosed(repair.status) && (
+                <Button look="secondary" label={t('thread.edit')} onPress={() => takeBack(id)} />
+              )}
             </ButtonRow>
           </Notice>
         </View>
       ) : (
         <MessageCaption mark="pending" />
-      )}
-      {discarding && (
-        <ConfirmSheet
-          destructive
-          title={t('thread.discardQuestion')}
-          subtitle={t('thread.discardHelp')}
-          keepLabel={t('thread.keep')}
-          confirmLabel={t('thread.discard')}
-          onConfirm={onDiscard}
-          onClose={() => setDiscarding(false)}
-        />
       )}
     </MessageBubble>
   );
