@@ -9,7 +9,7 @@ import { fetchFeed } from '@/api/repairs';
 import { openAccountData } from '@/offline/accountData';
 import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
-import { createDeparture } from '@/offline/departure';
+import { createAccountDeletion } from '@/offline/accountDeletion';
 import { createKeptPhotos } from '@/offline/keptPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
 import { createSeenPhotos } from '@/offline/seenPhotos';
@@ -75,7 +75,11 @@ export function createServices() {
     },
   });
 
-  const departure = createDeparture({ requestDeletion, signOut, endSession: session.end });
+  const accountDeletion = createAccountDeletion({
+    requestDeletion,
+    signOut,
+    endSession: session.end,
+  });
 
   function wipe(settingsAfter?: Record<string, unknown>) {
     queryClient.removeQueries();
@@ -95,7 +99,7 @@ export function createServices() {
 
   function onRefusal({ status, code, repair }: ApiError): void {
     // A 401 from something in between reads as `unavailable`, and says nothing of the session.
-    if (status === 401 && code !== 'unavailable') departure.onSessionRefused();
+    if (status === 401 && code !== 'unavailable') accountDeletion.onSessionRefused();
     if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
@@ -106,5 +110,14 @@ export function createServices() {
     await Promise.all([user && clearOutbox(user), session.end()]);
   }
 
-  return { queryClient, database, keptPhotos, seenPhotos, settings, session, signOut, departure };
+  return {
+    queryClient,
+    database,
+    keptPhotos,
+    seenPhotos,
+    settings,
+    session,
+    signOut,
+    accountDeletion,
+  };
 }

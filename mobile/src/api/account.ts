@@ -9,7 +9,7 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { phoneName } from '@/platform/phoneName';
-import { request, takeAway } from './client';
+import { request, removeIfPresent } from './client';
 
 export const requestCode = (data: CodeRequest) =>
   request(z.unknown(), { method: 'POST', url: '/auth/code', data });
@@ -32,7 +32,7 @@ export const changeUser = (data: UserChange) =>
 export const fetchSessions = async () =>
   (await request(sessionListSchema, { url: '/me/sessions' })).items;
 
-export const endSession = (id: string) => takeAway('DELETE', `/me/sessions/${id}`);
+export const endSession = (id: string) => removeIfPresent('DELETE', `/me/sessions/${id}`);
 
 export const endOtherSessions = () =>
   request(z.unknown(), { method: 'DELETE', url: '/me/sessions', repeatable: true });

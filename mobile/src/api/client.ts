@@ -7,7 +7,7 @@ import { hasNetwork } from '@/platform/network';
 import { isRefusal, type ApiError } from './ApiError';
 import { connection } from './connection';
 import { ownUrl, withCredentials } from './credentials';
-import { explainSilence, readRefusal, refusal } from './failures';
+import { explainNoAnswer, readRefusal, refusal } from './failures';
 
 export const TIMEOUT_MS = 15_000;
 export const FILE_TIMEOUT_MS = 120_000;
@@ -70,7 +70,7 @@ async function send(
     return response;
   } catch (error) {
     if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
-    const failure = await explainSilence(error);
+    const failure = await explainNoAnswer(error);
     connection.setState(failure.kind === 'insecure' ? 'insecure' : 'offline');
     throw failure;
   }
@@ -99,7 +99,7 @@ export async function request<Answer>(
 }
 
 /** Something that has gone already is what was wanted. */
-export async function takeAway(method: 'POST' | 'DELETE', url: string): Promise<void> {
+export async function removeIfPresent(method: 'POST' | 'DELETE', url: string): Promise<void> {
   try {
     await fetchBody({ method, url, repeatable: true });
   } catch (error) {

@@ -48,7 +48,7 @@ export function readRefusal(response: AxiosResponse<unknown>): ApiError {
 }
 
 /** Apps are not told why a connection failed, so on a live network it counts as insecure. */
-export async function explainSilence(error: AxiosError): Promise<ApiError> {
+export async function explainNoAnswer(error: AxiosError): Promise<ApiError> {
   const onNetwork = error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'insecure';
   const kind = (await hasNetwork()) ? onNetwork : 'offline';
   return new ApiError({ kind, message: kind });

@@ -1,6 +1,6 @@
 import { inviteSchema, receivedInvitesSchema, teamSchema, userSchema } from '@mendlane/domain';
 import * as z from 'zod';
-import { request, takeAway } from './client';
+import { request, removeIfPresent } from './client';
 
 export const fetchTeam = (shopId: string) => request(teamSchema, { url: `/shops/${shopId}/team` });
 
@@ -20,7 +20,7 @@ export const revokeInvite = (id: string) =>
   request(z.unknown(), { method: 'DELETE', url: `/invites/${id}` });
 
 export const removeMember = (shopId: string, userId: string) =>
-  takeAway('DELETE', `/shops/${shopId}/staff/${userId}`);
+  removeIfPresent('DELETE', `/shops/${shopId}/staff/${userId}`);
 
 export const handOver = (shopId: string, userId: string) =>
   request(teamSchema, { method: 'POST', url: `/shops/${shopId}/owner`, data: { userId } });
@@ -31,4 +31,4 @@ export const fetchReceivedInvites = async () =>
 export const acceptInvite = (id: string) =>
   request(userSchema, { method: 'POST', url: `/invites/${id}/accept` });
 
-export const declineInvite = (id: string) => takeAway('POST', `/invites/${id}/decline`);
+export const declineInvite = (id: string) => removeIfPresent('POST', `/invites/${id}/decline`);

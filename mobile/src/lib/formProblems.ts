@@ -2,7 +2,7 @@ import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 import { refusalOf } from './problems';
 
 /** Puts the server's objections beside the fields that they are about. */
-export function placeProblems<Values extends FieldValues>(
+export function showFieldProblems<Values extends FieldValues>(
   error: Error,
   names: readonly FieldPath<Values>[],
   setError: UseFormSetError<Values>,
@@ -14,5 +14,5 @@ export function placeProblems<Values extends FieldValues>(
 }
 
 /** The failure, unless one of these fields already shows it. */
-export const unplacedFailure = (error: Error | null, names: readonly string[]): Error | null =>
+export const failureBeyondFields = (error: Error | null, names: readonly string[]): Error | null =>
   names.some((name) => refusalOf(error)?.fields[name]) ? null : error;

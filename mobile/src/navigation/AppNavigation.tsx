@@ -4,9 +4,9 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useSession } from '@context/SessionContext';
+import { ClearAndSignOut } from '@/components/account/ClearAndSignOut';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
-import { FreshStart } from '@/components/layout/FreshStart';
 import { useFarewell, useSigningInToDelete } from '@/hooks/account/useDeletion';
 import { resetAddressBar } from '@/platform/addressBar';
 import { usePalette } from '@/theme/usePalette';
@@ -55,7 +55,7 @@ export function AppNavigation() {
     resetAddressBar();
   };
   const crashScreen = (retry: () => void) => (
-    <CrashScreen onRestart={retry}>{crashes > 1 && user && <FreshStart />}</CrashScreen>
+    <CrashScreen onRestart={retry}>{crashes > 1 && user && <ClearAndSignOut />}</CrashScreen>
   );
 
   // A phone rereads its launch link at each sign-in and sign-out, which would reopen a public

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BeforeSetup } from '@/components/team/BeforeSetup';
+import { TeamNewsGate } from '@/components/team/TeamNewsGate';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { ShopSetupScreen } from '@/screens/shop/ShopSetupScreen';
 import { Stack } from './Stack';
@@ -8,7 +8,7 @@ import { accountScreens, publicScreens } from './sharedScreens';
 const teamNewsFirst = (screen: {
   route: { params?: { inviteId?: string } };
   children: ReactNode;
-}) => <BeforeSetup inviteId={screen.route.params?.inviteId}>{screen.children}</BeforeSetup>;
+}) => <TeamNewsGate inviteId={screen.route.params?.inviteId}>{screen.children}</TeamNewsGate>;
 
 export function NewcomerNavigator() {
   return (

@@ -1,7 +1,7 @@
 import type { Point } from '@mendlane/domain';
 import * as Location from 'expo-location';
 import { askForLocation } from './location';
-import { within } from './within';
+import { withTimeout } from './withTimeout';
 
 const PATIENCE_MS = 20_000;
 const ROUGHEST_METRES = 500;
@@ -18,5 +18,5 @@ async function readFix(): Promise<Point | Obstacle> {
 /** Fresh and unrounded, unlike a customer's position: it marks a shop's door, which is public. */
 export async function readExactPosition(): Promise<Point | Obstacle> {
   if ((await askForLocation()) !== 'granted') return 'denied';
-  return within(PATIENCE_MS, readFix()).catch((): Obstacle => 'timedOut');
+  return withTimeout(PATIENCE_MS, readFix()).catch((): Obstacle => 'timedOut');
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, roundPosition, type Point } from '@mendlane/domain';
 import * as Location from 'expo-location';
-import { within } from './within';
+import { withTimeout } from './withTimeout';
 
 const PATIENCE_MS = 8000;
 const GOOD_ENOUGH = { maxAge: 5 * MINUTE_MS, requiredAccuracy: 500 };
@@ -42,4 +42,4 @@ async function readFix(): Promise<Fix> {
 }
 
 /** The exact position never leaves this module. Indoors a fix may never come, hence the limit. */
-export const locate = (): Promise<Fix> => within(PATIENCE_MS, readFix()).catch(() => NO_FIX);
+export const locate = (): Promise<Fix> => withTimeout(PATIENCE_MS, readFix()).catch(() => NO_FIX);

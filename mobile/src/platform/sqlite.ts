@@ -1,11 +1,11 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { tab } from './tabs';
-import { within } from './within';
+import { withTimeout } from './withTimeout';
 
 // In a browser, a worker that fails to load never answers and raises no error.
 const PATIENCE_MS = 10_000;
 
 export async function openSqlite(): Promise<SQLiteDatabase> {
   await tab.claim();
-  return within(PATIENCE_MS, openDatabaseAsync('mendlane.db'));
+  return withTimeout(PATIENCE_MS, openDatabaseAsync('mendlane.db'));
 }

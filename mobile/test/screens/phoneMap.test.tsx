@@ -76,7 +76,5 @@ test('rings the origin at round distances', async () => {
 });
 
 test('without a Google key, only Android goes without a map', () => {
-  expect(jest.requireActual('@/components/discovery/map/canShowMap').canShowMap).toBe(
-    Platform.OS !== 'android',
-  );
+  expect(jest.requireActual('@/platform/canShowMap').canShowMap).toBe(Platform.OS !== 'android');
 });

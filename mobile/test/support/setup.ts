@@ -30,7 +30,7 @@ jest.mock('expo-notifications', () => jest.requireActual('./standIns/notificatio
 jest.mock('expo-image-picker', () => jest.requireActual('./standIns/imagePicker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/imageManipulator'));
 jest.mock('react-native-maps', () => jest.requireActual('./standIns/maps'));
-jest.mock('@/components/discovery/map/canShowMap', () => ({ canShowMap: true }));
+jest.mock('@/platform/canShowMap', () => ({ canShowMap: true }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   useLinkingURL: jest.fn(),

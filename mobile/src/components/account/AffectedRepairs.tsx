@@ -1,8 +1,8 @@
 import { deviceName, type Deletion } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { Explanation, Explanations } from '@/components/ui/Explanations';
 import { Pill } from '@/components/ui/Pill';
 import { KIND_ICONS } from '@/theme/icons';
-import { Point, Points } from './Points';
 
 interface Props {
   deletion: Deletion;
@@ -13,9 +13,9 @@ export function AffectedRepairs({ deletion, which }: Props) {
   const { t } = useTranslation();
   if (deletion[which].length === 0) return null;
   return (
-    <Points title={t(`deletion.${which}`)}>
+    <Explanations title={t(`deletion.${which}`)}>
       {deletion[which].map(({ id, device, shop, reference, pickupCode }) => (
-        <Point
+        <Explanation
           key={id}
           icon={KIND_ICONS[device.kind]}
           tone={which === 'atShop' ? 'violet' : 'grey'}
@@ -26,8 +26,8 @@ export function AffectedRepairs({ deletion, which }: Props) {
           {which === 'atShop' && pickupCode && (
             <Pill tone="violet" icon="key-outline" label={t('deletion.code', { pickupCode })} />
           )}
-        </Point>
+        </Explanation>
       ))}
-    </Points>
+    </Explanations>
   );
 }

@@ -8,7 +8,7 @@ import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useDeletionPreview } from '@/hooks/account/useDeletion';
 import { DownloadRow } from './AccountRows';
-import { Consequences } from './Consequences';
+import { DeletionConsequences } from './DeletionConsequences';
 import { DeletionSheet } from './DeletionSheet';
 import { DeletionTerms } from './DeletionTerms';
 
@@ -39,7 +39,7 @@ export function ConfirmDeletion({ email, onKeep }: { email: string; onKeep: () =
         title={t('deletion.final')}
         text={t('deletion.finalHelp', { email })}
       />
-      <Consequences deletion={preview.data} />
+      <DeletionConsequences deletion={preview.data} />
       <DeletionTerms title={t('deletion.whatHappens')} />
       <Menu>
         <DownloadRow subtitle={t('deletion.downloadFirst')} />

@@ -1,6 +1,6 @@
 import { ERASURE } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Point, Points } from './Points';
+import { Explanation, Explanations } from '@/components/ui/Explanations';
 
 const TERMS = [
   ['locked', 'lock-closed-outline', 'rose'],
@@ -11,9 +11,9 @@ const TERMS = [
 export function DeletionTerms({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
-    <Points title={title}>
+    <Explanations title={title}>
       {TERMS.map(([term, icon, tone]) => (
-        <Point
+        <Explanation
           key={term}
           icon={icon}
           tone={tone}
@@ -21,6 +21,6 @@ export function DeletionTerms({ title }: { title: string }) {
           text={t(`deletion.terms.${term}.text`, { ...ERASURE })}
         />
       ))}
-    </Points>
+    </Explanations>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
 import { useResultsMap } from '@/hooks/discovery/useResultsMap';
+import { ClusterSheet } from './ClusterSheet';
 import { MapButton } from './MapButton';
-import { SpotChooser } from './SpotChooser';
 
 /** The shared search as a map. */
 export function ResultsMap({ className }: { className: string }) {
@@ -21,7 +21,7 @@ export function ResultsMap({ className }: { className: string }) {
           onPress={() => navigation.navigate('ShopsMap')}
         />
       </View>
-      {chooser && <SpotChooser {...chooser} />}
+      {chooser && <ClusterSheet {...chooser} />}
     </View>
   );
 }

@@ -6,9 +6,9 @@ import { useNow } from '@/hooks/useNow';
 import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
+import { LocationMap } from './LocationMap';
 import { RepairedKinds } from './RepairedKinds';
 import { ShopHero } from './ShopHero';
-import { SpotMap } from './SpotMap';
 import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
 
@@ -34,7 +34,7 @@ export function ShopProfile({ shop, origin }: Props) {
       <ComingClosures shop={shop} now={now} />
       <Turnaround shop={shop} />
       <Section title={t('shop.location')}>
-        <SpotMap spot={shop} label={t('shop.mapOf', { name: shop.name })} />
+        <LocationMap spot={shop} label={t('shop.mapOf', { name: shop.name })} />
         <IconLine icon="location-outline" text={shop.addressText} />
       </Section>
     </>

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Device } from '@mendlane/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DeviceFields } from '@/components/booking/DeviceFields';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSaveDevice } from '@/hooks/records/useDevices';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
 import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
+import { DeviceFields } from './DeviceFields';
 
 /** Edits the device, or adds one. */
 export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {

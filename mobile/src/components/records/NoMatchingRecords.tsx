@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { describeFilters } from '@/lib/records/recordFilters';
-import type { FilterProps } from './filterProps';
+import { describeFilters, type FilterProps } from '@/lib/records/recordFilters';
 
 export function NoMatchingRecords({ filters, onChange }: FilterProps) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { formatClosing, gistOf } from '@/lib/records/recordFacts';
+import { formatClosing, summaryOf } from '@/lib/records/recordFacts';
 
 interface Props {
   record: Repair;
@@ -29,7 +29,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
         subtitle={otherSide.name}
       />
       <Text variant="label" weight="regular" numberOfLines={1}>
-        <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {gistOf(record, side)}
+        <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {summaryOf(record, side)}
       </Text>
       {(coveredUntil !== null || totalMinor !== null) && (
         <View className="flex-row items-center justify-between gap-x-3 border-t border-hairline pt-2.5">

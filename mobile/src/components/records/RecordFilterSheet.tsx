@@ -4,8 +4,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import type { FilterChoices, RecordFilters } from '@/lib/records/recordFilters';
-import type { FilterProps } from './filterProps';
+import type { FilterChoices, FilterProps, RecordFilters } from '@/lib/records/recordFilters';
 
 export interface FilterSheetProps extends FilterProps {
   listChoices: () => FilterChoices;

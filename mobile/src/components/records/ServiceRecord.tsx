@@ -16,7 +16,7 @@ import { differsFromOwnTime } from '@/lib/shopTime';
 import { Addenda } from './Addenda';
 import { RecordActions } from './RecordActions';
 import { RecordCharges } from './RecordCharges';
-import { RecordStory } from './RecordStory';
+import { RecordNotes } from './RecordNotes';
 import { RecordSummary } from './RecordSummary';
 import { WarrantyNotice } from './WarrantyNotice';
 
@@ -46,7 +46,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
         />
       )}
       <FollowsRow repair={repair} />
-      <RecordStory record={repair} />
+      <RecordNotes record={repair} />
       <RecordCharges record={repair} side={side} />
       <WarrantyNotice record={repair} side={side} now={now} />
       {!addendaFirst && addenda}

@@ -1,7 +1,7 @@
 import { CLOSED_STATUSES } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import type { FilterProps } from './filterProps';
+import type { FilterProps } from '@/lib/records/recordFilters';
 
 export function StatusChips({ filters, onChange }: FilterProps) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { canMove, canReschedule, type Repair } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NeedsConnection } from '@/components/layout/NeedsConnection';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useIsOffline } from '@/hooks/useConnection';
 import { CancelButton } from './CancelButton';
-import { NeedsConnection } from './NeedsConnection';
 import { RescheduleSheet } from './RescheduleSheet';
 
 /** What a customer may still change before handing the device over. */

@@ -2,6 +2,7 @@ import type { EstimateAnswer, Repair } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NeedsConnection } from '@/components/layout/NeedsConnection';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -16,7 +17,6 @@ import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { EstimateStatus } from './EstimateStatus';
-import { NeedsConnection } from './NeedsConnection';
 
 export function EstimateCard({ repair }: { repair: Repair }) {
   const { t } = useTranslation();

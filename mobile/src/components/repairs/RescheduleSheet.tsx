@@ -11,7 +11,7 @@ import { usePlanChange } from '@/hooks/repairs/usePlanChange';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
 import { useShop } from '@/hooks/useShops';
-import { countArrivals } from '@/lib/bench/bench';
+import { countArrivals } from '@/lib/bench/benchFilters';
 import { formatSlot } from '@/lib/shopTime';
 
 interface Props {

@@ -1,5 +1,6 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { NeedsConnection } from '@/components/layout/NeedsConnection';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
 import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
@@ -7,7 +8,6 @@ import { useMoveRepair } from '@/hooks/repairs/useRepairs';
 import { useUnanswered } from '@/hooks/repairs/useUnanswered';
 import { useIsOffline } from '@/hooks/useConnection';
 import { haptics } from '@/platform/haptics';
-import { NeedsConnection } from './NeedsConnection';
 
 /** The request is cancelled first, so that no device is ever expected at two shops. */
 export function UnansweredNotice({ repair, now }: { repair: Repair; now: Date }) {

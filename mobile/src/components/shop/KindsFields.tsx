@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { KindTiles } from '@/components/booking/KindTiles';
+import { KindTiles } from '@/components/records/KindTiles';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import type { ShopSectionProps } from '@/lib/shop/shopForm';
 

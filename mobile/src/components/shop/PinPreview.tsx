@@ -1,6 +1,6 @@
 import type { Point } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { SpotMap } from '@/components/discovery/SpotMap';
+import { LocationMap } from '@/components/discovery/LocationMap';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconLine } from '@/components/ui/IconLine';
@@ -21,7 +21,7 @@ export function PinPreview({ placement, spot, onReset }: Props) {
   const address = strayedFrom(placement);
   return (
     <FieldFrame label={t('shopForm.pin.title')} aside={chosen?.label}>
-      <SpotMap spot={spot} label={t('shopForm.pin.map')} />
+      <LocationMap spot={spot} label={t('shopForm.pin.map')} />
       {pin && !chosen ? (
         <IconLine
           icon="location"

@@ -6,7 +6,7 @@ import { EmailField } from '@/components/account/EmailField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSendInvite } from '@/hooks/team/useTeam';
 import { useNow } from '@/hooks/useNow';
-import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { toastThen } from '@/lib/toast';
 
 const FIELDS = ['email'] as const;
@@ -22,7 +22,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       return;
     }
     send.mutate(email, {
-      onError: (error) => placeProblems(error, FIELDS, form.setError),
+      onError: (error) => showFieldProblems(error, FIELDS, form.setError),
       onSuccess: toastThen(t('invite.sent'), onClose),
     });
   });
@@ -34,7 +34,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       confirmLabel={t('invite.send')}
       holdsInput={form.formState.isDirty}
       busy={send.isPending}
-      error={unplacedFailure(send.error, FIELDS)}
+      error={failureBeyondFields(send.error, FIELDS)}
       onConfirm={submit}
       onClose={onClose}
     >

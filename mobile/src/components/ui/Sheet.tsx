@@ -5,11 +5,11 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogFocus } from '@/platform/useDialogFocus';
 import { useWideScreen } from '@/theme/useWideScreen';
 import { DiscardQuestion } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useDialogFocus } from './useDialogFocus';
 
 const RISE = 80;
 const SETTLE = { duration: 180 };

@@ -1,8 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { useMutation } from '@tanstack/react-query';
-import { changeUser, requestCode, revokeToken, verifyCode } from '@/api/account';
-
-export const useRequestCode = () => useMutation({ mutationFn: requestCode });
+import { changeUser, revokeToken, verifyCode } from '@/api/account';
 
 export function useVerifyCode() {
   const { session } = useServices();
@@ -16,11 +14,11 @@ export function useChangeUser() {
 
 /** The token leaves the device at once. If the server can't be told, it lapses there unused. */
 export function useSignOut() {
-  const { signOut, departure } = useServices();
+  const { signOut, accountDeletion } = useServices();
   return useMutation({
     mutationFn: () => {
       revokeToken().catch(() => undefined);
-      departure.forget();
+      accountDeletion.forget();
       return signOut();
     },
   });

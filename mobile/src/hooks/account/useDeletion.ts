@@ -19,13 +19,13 @@ export function useDeletionPreview(): Loadable<Deletion> {
 }
 
 export function useDeleteAccount() {
-  const { departure } = useServices();
-  return useMutation({ mutationFn: departure.deleteAccount });
+  const { accountDeletion } = useServices();
+  return useMutation({ mutationFn: accountDeletion.deleteAccount });
 }
 
 export function useFarewell() {
-  const { departure } = useServices();
-  return { farewell: useStore(departure.store).farewell, dismiss: departure.forget };
+  const { accountDeletion } = useServices();
+  return { farewell: useStore(accountDeletion.store).farewell, dismiss: accountDeletion.forget };
 }
 
 /** Whether the sign-in under way began at "Delete my data", and so leads back there. */

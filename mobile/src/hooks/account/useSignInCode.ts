@@ -1,8 +1,9 @@
 import { SIGN_IN } from '@mendlane/domain';
+import { useMutation } from '@tanstack/react-query';
 import * as z from 'zod';
+import { requestCode } from '@/api/account';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { newId } from '@/platform/ids';
-import { useRequestCode } from './useAccount';
 
 const sentSchema = z
   .object({ email: z.string(), attemptId: z.string(), resendAt: z.number() })
@@ -11,7 +12,7 @@ const sentSchema = z
 /** Where the last code went. Stored, so that it survives a reload yet stays out of the URL. */
 export function useSignInCode() {
   const [sent, setSent, loaded] = useStoredSetting('code-sent', sentSchema, null);
-  const request = useRequestCode();
+  const request = useMutation({ mutationFn: requestCode });
 
   const send = (email: string, onSent: () => void) => {
     // The code from a moment ago is still good, and the server would refuse another.

@@ -20,7 +20,7 @@ export function earlyEnding(record: Repair, side: Role) {
 }
 
 /** What became of a repair, for one line of a list. */
-export function gistOf(record: Repair, side: Role): string {
+export function summaryOf(record: Repair, side: Role): string {
   const ending = earlyEnding(record, side);
   return ending ? (ending.reason ?? ending.title) : (record.workDone ?? record.issue);
 }

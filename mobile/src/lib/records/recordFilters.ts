@@ -26,6 +26,11 @@ export interface RecordFilters {
   inWarranty?: true;
 }
 
+export interface FilterProps {
+  filters: RecordFilters;
+  onChange: (filters: RecordFilters) => void;
+}
+
 export interface FilterChoices {
   devices: DeviceChoice[];
   years: number[];

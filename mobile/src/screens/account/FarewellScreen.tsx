@@ -1,10 +1,10 @@
 import type { Deletion } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { AffectedRepairs } from '@/components/account/AffectedRepairs';
-import { Point, Points } from '@/components/account/Points';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Explanation, Explanations } from '@/components/ui/Explanations';
 import { useFarewell } from '@/hooks/account/useDeletion';
 import { formatInstant } from '@/lib/dates';
 
@@ -21,14 +21,14 @@ function Deleted({ deletion }: { deletion: Deletion }) {
         text={t('farewell.text')}
       />
       <AffectedRepairs deletion={deletion} which="atShop" />
-      <Points title={t('farewell.next')}>
-        <Point icon="mail-outline" title={t('farewell.mail')} text={t('farewell.mailHelp')} />
-        <Point
+      <Explanations title={t('farewell.next')}>
+        <Explanation icon="mail-outline" title={t('farewell.mail')} text={t('farewell.mailHelp')} />
+        <Explanation
           icon="calendar-outline"
           title={t(`farewell.${waits ? 'erasedBy' : 'erasedOn'}`, { date })}
           text={t('farewell.erasedHelp')}
         />
-      </Points>
+      </Explanations>
     </>
   );
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useSession } from '@context/SessionContext';
 import { DeleteRow, DownloadRow, SupportRow } from '@/components/account/AccountRows';
 import { DeletionTerms } from '@/components/account/DeletionTerms';
-import { Point, Points } from '@/components/account/Points';
 import { Screen } from '@/components/layout/Screen';
+import { Explanation, Explanations } from '@/components/ui/Explanations';
 import { Hero } from '@/components/ui/Hero';
 import { Menu } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
@@ -47,9 +47,9 @@ export function PrivacyScreen() {
         </View>
       </Hero>
       {GROUPS.map(({ name, tone, points }) => (
-        <Points key={name} title={t(`privacy.${name}`)}>
+        <Explanations key={name} title={t(`privacy.${name}`)}>
           {points.map(([point, icon]) => (
-            <Point
+            <Explanation
               key={point}
               icon={icon}
               tone={tone}
@@ -57,7 +57,7 @@ export function PrivacyScreen() {
               text={t(`privacy.${point}.text`)}
             />
           ))}
-        </Points>
+        </Explanations>
       ))}
       <DeletionTerms title={t('privacy.deleting')} />
       <Section title={t('privacy.choices')}>

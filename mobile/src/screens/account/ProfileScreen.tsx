@@ -19,7 +19,7 @@ import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { NotificationSettings } from '@/components/updates/NotificationSettings';
 import { useChangeUser } from '@/hooks/account/useAccount';
-import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
 
@@ -42,7 +42,7 @@ export function ProfileScreen() {
     change.mutate(
       { ...details, country: region.country },
       {
-        onError: (error) => placeProblems(error, FIELDS, form.setError),
+        onError: (error) => showFieldProblems(error, FIELDS, form.setError),
         onSuccess: (saved) => {
           form.reset(editable(saved));
           toastSuccess(t('common.saved'));
@@ -57,7 +57,7 @@ export function ProfileScreen() {
       footer={
         isDirty && (
           <>
-            <FailureNotice error={unplacedFailure(change.error, FIELDS)} />
+            <FailureNotice error={failureBeyondFields(change.error, FIELDS)} />
             <Button
               label={t('common.save')}
               icon="checkmark"

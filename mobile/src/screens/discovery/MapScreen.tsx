@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClusterSheet } from '@/components/discovery/ClusterSheet';
 import { FilterChips } from '@/components/discovery/FilterChips';
 import { MapButton } from '@/components/discovery/MapButton';
 import { MapCards } from '@/components/discovery/MapCards';
-import { SpotChooser } from '@/components/discovery/SpotChooser';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
-import { canShowMap } from '@/components/discovery/map/canShowMap';
 import { Column } from '@/components/layout/Column';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useResultsMap } from '@/hooks/discovery/useResultsMap';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
+import { canShowMap } from '@/platform/canShowMap';
 
 const USUAL_CARDS_HEIGHT = 200;
 
@@ -67,7 +67,7 @@ export function MapScreen() {
           />
         </View>
       </View>
-      {chooser && <SpotChooser {...chooser} />}
+      {chooser && <ClusterSheet {...chooser} />}
     </ScreenFrame>
   );
 }

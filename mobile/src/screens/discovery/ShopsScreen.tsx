@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { ResultsMap } from '@/components/discovery/ResultsMap';
 import { ShopList } from '@/components/discovery/ShopList';
 import { ShopSearch } from '@/components/discovery/ShopSearch';
-import { canShowMap } from '@/components/discovery/map/canShowMap';
+import { canShowMap } from '@/platform/canShowMap';
 import { useWideScreen } from '@/theme/useWideScreen';
 
 export function ShopsScreen() {

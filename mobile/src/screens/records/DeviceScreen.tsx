@@ -13,10 +13,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { useDeviceRepairs } from '@/hooks/records/useDeviceRepairs';
 import { useDevices } from '@/hooks/records/useDevices';
+import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useNow } from '@/hooks/useNow';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
 import type { ScreenProps } from '@/navigation/routes';
-import { useOpenRepair } from '@/navigation/useOpenRepair';
 
 function SavedDevice({ device }: { device: Device }) {
   const { t } = useTranslation();

@@ -10,11 +10,11 @@ import { RecordSearch } from '@/components/records/RecordSearch';
 import { StatusChips } from '@/components/records/StatusChips';
 import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
 import { choicesIn, filterRecords, type RecordFilters } from '@/lib/records/recordFilters';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
-import { useOpenRepair } from '@/navigation/useOpenRepair';
 
 export function HistoryScreen() {
   const { t } = useTranslation();

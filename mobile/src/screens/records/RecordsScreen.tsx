@@ -12,10 +12,10 @@ import { RecordSearch } from '@/components/records/RecordSearch';
 import { StatusChips } from '@/components/records/StatusChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useShopRecords } from '@/hooks/records/useRecords';
+import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useNow } from '@/hooks/useNow';
 import { describeFilters, type RecordFilters } from '@/lib/records/recordFilters';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
-import { useOpenRepair } from '@/navigation/useOpenRepair';
 
 const YEARS_OFFERED = 8;
 

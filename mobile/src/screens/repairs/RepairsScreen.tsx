@@ -5,12 +5,12 @@ import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { QueuedCard } from '@/components/repairs/QueuedCard';
 import { RepairCard } from '@/components/repairs/RepairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useUnanswered } from '@/hooks/repairs/useUnanswered';
 import { useNow } from '@/hooks/useNow';
 import { useQueuedBookings, type QueuedBooking } from '@/hooks/useOutbox';
 import { groupForCustomer } from '@/lib/repairs/repairGroups';
-import { useOpenRepair } from '@/navigation/useOpenRepair';
 
 function SentCard(props: { repair: Repair; now: Date; onPress: () => void }) {
   return <RepairCard {...props} unanswered={useUnanswered(props.repair, props.now)} />;

@@ -11,7 +11,7 @@ import { PendingApproval } from '@/components/shop/PendingApproval';
 import { SettingsMenu } from '@/components/shop/SettingsMenu';
 import { SetupProgress } from '@/components/shop/SetupProgress';
 import { StrandedNotice } from '@/components/shop/StrandedNotice';
-import { TeamRow } from '@/components/shop/TeamRow';
+import { TeamMenuRow } from '@/components/team/TeamMenuRow';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useOwnShop } from '@/hooks/useShops';
 
@@ -33,7 +33,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
           subtitle={t('ownShop.recordsHelp')}
           onPress={() => navigation.navigate('Records')}
         />
-        <TeamRow />
+        <TeamMenuRow />
         <MenuRow
           icon="eye-outline"
           tone="emerald"

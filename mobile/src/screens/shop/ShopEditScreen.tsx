@@ -18,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useChangeShop, useOwnShop } from '@/hooks/useShops';
-import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { wholeWeek } from '@/lib/shop/hoursEditing';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
 import { toastSuccess } from '@/lib/toast';
@@ -61,7 +61,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
       void check(edited, () =>
         change.mutate(edited, {
           onSuccess: () => toastSuccess(t('common.saved')),
-          onError: (error) => placeProblems(error, fields, form.setError),
+          onError: (error) => showFieldProblems(error, fields, form.setError),
         }),
       );
     }),
@@ -73,7 +73,9 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
       footer={
         <>
           {section === 'hours' && <WeekProblem control={form.control} />}
-          <FailureNotice error={placement.settleError ?? unplacedFailure(change.error, fields)} />
+          <FailureNotice
+            error={placement.settleError ?? failureBeyondFields(change.error, fields)}
+          />
           <Button
             label={t('common.save')}
             icon="checkmark"

@@ -14,7 +14,7 @@ import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useShopDraft } from '@/hooks/shop/useShopDraft';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { useCreateShop } from '@/hooks/useShops';
-import { placeProblems, unplacedFailure } from '@/lib/formProblems';
+import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shop/shopForm';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -46,7 +46,7 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
         placement.settle(shop, (placed) =>
           create.mutate(
             { ...shop, ...placed },
-            { onError: (error) => placeProblems(error, fields, form.setError) },
+            { onError: (error) => showFieldProblems(error, fields, form.setError) },
           ),
         ),
       // A link can skip a step, which then still needs its answer.
@@ -76,7 +76,9 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
       footer={
         <>
           {section === 'hours' && <WeekProblem control={form.control} />}
-          <FailureNotice error={placement.settleError ?? unplacedFailure(create.error, fields)} />
+          <FailureNotice
+            error={placement.settleError ?? failureBeyondFields(create.error, fields)}
+          />
           <Button
             label={t(following ? 'common.next' : 'shopForm.create')}
             icon={following ? 'arrow-forward' : 'checkmark'}

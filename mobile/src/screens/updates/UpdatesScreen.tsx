@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { MarkAllRead } from '@/components/updates/MarkAllRead';
 import { UpdateCard } from '@/components/updates/UpdateCard';
+import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useSide, useUnreadCount, useUpdates } from '@/hooks/updates/useUpdates';
 import { useNow } from '@/hooks/useNow';
 import { groupByDay } from '@/lib/updates/updateDays';
-import { useOpenRepair } from '@/navigation/useOpenRepair';
 
 export function UpdatesScreen() {
   const { t } = useTranslation();

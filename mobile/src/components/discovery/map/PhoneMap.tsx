@@ -5,7 +5,7 @@ import { usePhoneCamera } from '@/hooks/discovery/usePhoneCamera';
 import { marksFor } from '@/lib/discovery/mapMarks';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
-import { LAYERS, PinFace } from './Faces';
+import { LAYERS, PinFace } from './MarkerFaces';
 import { PhoneMarker } from './PhoneMarker';
 import { PhoneOrigin } from './PhoneOrigin';
 

@@ -5,7 +5,7 @@ import type { Camera } from '@/lib/discovery/mapCamera';
 import { clearOf } from '@/lib/discovery/mapLabels';
 import { ringsAround } from '@/lib/discovery/mapRings';
 import { usePalette } from '@/theme/usePalette';
-import { LAYERS, OriginFace, RingFace } from './Faces';
+import { LAYERS, OriginFace, RingFace } from './MarkerFaces';
 import { PhoneMarker } from './PhoneMarker';
 
 export function PhoneOrigin({

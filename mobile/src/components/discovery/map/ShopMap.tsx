@@ -1,7 +1,7 @@
 import type { ShopMapProps } from '@/lib/discovery/mapProps';
+import { canShowMap } from '@/platform/canShowMap';
 import { MapGround } from './MapGround';
 import { PhoneMap } from './PhoneMap';
-import { canShowMap } from './canShowMap';
 
 export function ShopMap(props: ShopMapProps) {
   if (!canShowMap) return null;

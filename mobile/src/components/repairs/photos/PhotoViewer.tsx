@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useKeys } from '@/hooks/repairs/useKeys';
 import { useZoom } from '@/hooks/repairs/useZoom';
+import { useKeyboardShortcuts } from '@/platform/useKeyboardShortcuts';
 import { PhotoStage } from './PhotoStage';
 
 interface Props {
@@ -30,7 +30,13 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
   };
   const zoomIn = () => zoom.step(1);
   const zoomOut = () => zoom.step(-1);
-  useKeys({ ArrowLeft: turn(-1), ArrowRight: turn(1), '+': zoomIn, '=': zoomIn, '-': zoomOut });
+  useKeyboardShortcuts({
+    ArrowLeft: turn(-1),
+    ArrowRight: turn(1),
+    '+': zoomIn,
+    '=': zoomIn,
+    '-': zoomOut,
+  });
 
   return (
     <Modal

@@ -1,10 +1,10 @@
 import { DEEPEST_TILE_ZOOM } from '@mendlane/domain';
 import { GridLayer, Util, type Coords, type DoneCallback } from 'leaflet';
 import { useEffect, useState } from 'react';
+import { useLeafletView } from '@/hooks/discovery/useLeafletView';
 import { useMapTile } from '@/hooks/discovery/useMapTiles';
 import { TILE_POINTS, tileZoomAt } from '@/lib/discovery/mapTiles';
 import { usePalette } from '@/theme/usePalette';
-import { useLeafletView } from './LeafletContext';
 import { CANVAS_POINTS, drawTile } from './drawTile';
 
 /** A square that Leaflet wants painted. It keeps the last zoom's in view until `done`. */

@@ -1,4 +1,7 @@
 import 'leaflet/dist/leaflet.css';
+import { LAYERS, OriginFace, PinFace } from '@/components/discovery/map/MarkerFaces';
+import { useLeaflet } from '@/hooks/discovery/useLeaflet';
+import { LeafletContext, useLeafletView } from '@/hooks/discovery/useLeafletView';
 import type { Size } from '@/lib/size';
 import './map.css';
 import { useRef } from 'react';
@@ -7,14 +10,11 @@ import { clearOf } from '@/lib/discovery/mapLabels';
 import { marksFor, type Mark } from '@/lib/discovery/mapMarks';
 import { allInsets, type ShopMapProps } from '@/lib/discovery/mapProps';
 import { ringsAround } from '@/lib/discovery/mapRings';
-import { LAYERS, OriginFace, PinFace } from '../Faces';
 import { BaseTiles } from './BaseTiles';
 import { BrowserMarker } from './BrowserMarker';
 import { BrowserRing } from './BrowserRing';
-import { LeafletContext, useLeafletView } from './LeafletContext';
 import { MapFooter } from './MapFooter';
 import { PlaceLabels } from './PlaceLabels';
-import { useLeaflet } from './useLeaflet';
 
 function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPressPin'] }) {
   const { map, camera } = useLeafletView();

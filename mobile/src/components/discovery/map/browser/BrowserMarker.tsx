@@ -2,8 +2,8 @@ import type { Point } from '@mendlane/domain';
 import { divIcon, marker } from 'leaflet';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { createPortal } from 'react-dom';
+import { useLeafletView } from '@/hooks/discovery/useLeafletView';
 import { nearestCopy } from '@/lib/discovery/mapCamera';
-import { useLeafletView } from './LeafletContext';
 
 // Leaflet stacks markers by their height on screen, so a layer must outweigh any screen.
 const LAYER_STEP = 10_000;

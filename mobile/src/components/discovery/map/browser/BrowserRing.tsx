@@ -1,11 +1,11 @@
 import type { Point } from '@mendlane/domain';
 import { circle } from 'leaflet';
 import { useEffect } from 'react';
+import { LAYERS, RingFace } from '@/components/discovery/map/MarkerFaces';
+import { useLeafletView } from '@/hooks/discovery/useLeafletView';
 import type { Ring } from '@/lib/discovery/mapRings';
 import { usePalette } from '@/theme/usePalette';
-import { LAYERS, RingFace } from '../Faces';
 import { BrowserMarker } from './BrowserMarker';
-import { useLeafletView } from './LeafletContext';
 
 export function BrowserRing({ origin: { lat, lng }, ring }: { origin: Point; ring: Ring }) {
   const { map } = useLeafletView();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useLeafletView } from '@/hooks/discovery/useLeafletView';
 import type { MapInsets } from '@/lib/discovery/mapProps';
 import { scaleBar } from '@/lib/discovery/mapRings';
-import { useLeafletView } from './LeafletContext';
 
 export function MapFooter({ insets: { left, bottom } }: { insets: MapInsets }) {
   const { t } = useTranslation();

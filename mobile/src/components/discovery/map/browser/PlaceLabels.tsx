@@ -1,9 +1,9 @@
+import { LAYERS } from '@/components/discovery/map/MarkerFaces';
+import { useLeafletView } from '@/hooks/discovery/useLeafletView';
 import { useMapPlaces } from '@/hooks/discovery/useMapTiles';
 import { layOutLabels, type IsClear } from '@/lib/discovery/mapLabels';
 import { tilesInView } from '@/lib/discovery/mapTiles';
-import { LAYERS } from '../Faces';
 import { BrowserMarker } from './BrowserMarker';
-import { useLeafletView } from './LeafletContext';
 
 export function PlaceLabels({ isClear }: { isClear: IsClear }) {
   const { camera } = useLeafletView();

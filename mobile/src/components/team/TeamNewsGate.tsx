@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Stands in for a setup screen while there is news of a team: a place lost, or one offered. */
-export function BeforeSetup({ inviteId, children }: Props) {
+export function TeamNewsGate({ inviteId, children }: Props) {
   const { t } = useTranslation();
   const [left, setLeft] = useLeftShop();
   const invites = useReceivedInvites();

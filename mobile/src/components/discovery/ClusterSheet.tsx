@@ -14,7 +14,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function SpotChooser({ pin, onChoose, onClose }: Props) {
+export function ClusterSheet({ pin, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const shops = useShopsAt(pin);

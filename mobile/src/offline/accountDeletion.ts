@@ -13,7 +13,7 @@ interface Parts {
 }
 
 /** Deleting an account ends its sessions, so other calls may get a 401 before its own answer comes. */
-export function createDeparture({ requestDeletion, signOut, endSession }: Parts) {
+export function createAccountDeletion({ requestDeletion, signOut, endSession }: Parts) {
   // In memory alone, since nothing of the account may stay on the device.
   const store = createStore<{ farewell: Farewell | null }>(() => ({ farewell: null }));
   let request: 'none' | 'sent' | 'unanswered' = 'none';

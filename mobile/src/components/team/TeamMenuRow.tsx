@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/Menu';
 import { useTeam } from '@/hooks/team/useTeam';
 
-export function TeamRow() {
+export function TeamMenuRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const team = useTeam().data;

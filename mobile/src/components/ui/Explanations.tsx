@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconTile } from '@/components/ui/IconTile';
-import { Menu } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { IconTile } from './IconTile';
+import { Menu } from './Menu';
+import { Section } from './Section';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
+import { Text } from './Text';
 
-interface PointProps {
+interface ExplanationProps {
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -16,7 +16,7 @@ interface PointProps {
 }
 
 /** Like a menu's row, for text that must be read in full. */
-export function Point({ icon, tone, title, text, children }: PointProps) {
+export function Explanation({ icon, tone, title, text, children }: ExplanationProps) {
   return (
     <View className="flex-row gap-3 p-3.5">
       <IconTile icon={icon} tone={tone} />
@@ -31,7 +31,7 @@ export function Point({ icon, tone, title, text, children }: PointProps) {
   );
 }
 
-export function Points({ title, children }: { title: string; children: ReactNode }) {
+export function Explanations({ title, children }: { title: string; children: ReactNode }) {
   return (
     <Section title={title}>
       <Menu>{children}</Menu>

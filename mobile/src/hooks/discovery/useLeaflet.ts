@@ -10,7 +10,7 @@ import {
 } from '@/lib/discovery/mapCamera';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
-import type { LeafletView } from './LeafletContext';
+import type { LeafletView } from './useLeafletView';
 
 const ZOOM_STEP = 0.25;
 /** With no streets drawn, it takes this much of a town to recognise it. */

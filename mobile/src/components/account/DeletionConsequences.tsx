@@ -1,22 +1,22 @@
 import type { Deletion } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { Explanation, Explanations } from '@/components/ui/Explanations';
 import { Notice } from '@/components/ui/Notice';
 import { AffectedRepairs } from './AffectedRepairs';
-import { Point, Points } from './Points';
 
 function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
   const { t } = useTranslation();
   const { outcome, name, heirName, requests, devices } = shop;
   return (
-    <Points title={t('deletion.shop.title')}>
-      <Point
+    <Explanations title={t('deletion.shop.title')}>
+      <Explanation
         icon="storefront-outline"
         tone={outcome === 'closes' ? 'rose' : 'violet'}
         title={t(`deletion.shop.${outcome}.title`, { name, heirName })}
         text={t(`deletion.shop.${outcome}.text`)}
       />
       {requests > 0 && (
-        <Point
+        <Explanation
           icon="calendar-outline"
           tone="amber"
           title={t('deletion.shop.requests', { count: requests })}
@@ -24,19 +24,19 @@ function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
         />
       )}
       {devices > 0 && (
-        <Point
+        <Explanation
           icon="hardware-chip-outline"
           tone="amber"
           title={t('deletion.shop.devices', { count: devices })}
           text={t('deletion.shop.devicesHelp', { count: devices })}
         />
       )}
-    </Points>
+    </Explanations>
   );
 }
 
 /** What a deletion would do to this person's own repairs and shop. */
-export function Consequences({ deletion }: { deletion: Deletion }) {
+export function DeletionConsequences({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();
   const count = deletion.atShop.length;
   return (

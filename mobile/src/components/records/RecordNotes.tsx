@@ -29,7 +29,7 @@ function Passage({ title, text, photoPaths = [] }: PassageProps) {
   );
 }
 
-export function RecordStory({ record }: { record: Repair }) {
+export function RecordNotes({ record }: { record: Repair }) {
   const { t } = useTranslation();
   return (
     <Card className="gap-3.5">

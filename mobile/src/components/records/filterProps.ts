@@ -1,6 +1,0 @@
-import type { RecordFilters } from '@/lib/records/recordFilters';
-
-export interface FilterProps {
-  filters: RecordFilters;
-  onChange: (filters: RecordFilters) => void;
-}
