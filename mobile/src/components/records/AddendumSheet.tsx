@@ -1,11 +1,9 @@
-import { newAddendumSchema, type Role } from '@mendlane/domain';
+import { type Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import { toastThen } from '@/lib/toast';
-
-const textSchema = newAddendumSchema.pick({ body: true });
 
 interface Props {
   repairId: string;
