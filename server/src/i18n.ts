@@ -1,3 +1,4 @@
+import { problemKey, readProblem } from '@mendlane/domain';
 import { server as en } from '@mendlane/domain/locales/en/server';
 import { createInstance, type TFunction } from 'i18next';
 
@@ -18,3 +19,9 @@ void i18n.init({
 
 /** The server has no language of its own: a route or a mail job takes its reader's, and passes it on. */
 export const translator = (language = 'en'): TFunction => i18n.getFixedT(language);
+
+/** Operators read English, also where a shared rule finds the fault. */
+export function inEnglish(fault: string): string {
+  const parts = readProblem(fault);
+  return parts ? translator('en')(problemKey(parts), parts.params) : fault;
+}

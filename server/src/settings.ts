@@ -1,6 +1,7 @@
 import { emailField } from '@mendlane/domain';
 import * as z from 'zod';
 import { parseDatabaseUrl, SSL_MODES } from './db/url';
+import { inEnglish } from './i18n';
 import { parseSmtpUrl } from './mail/url';
 
 const SECRET_CHARS = 32;
@@ -143,6 +144,6 @@ function read<Values>(schema: z.ZodType<Values>, environment: Environment): Valu
   const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new SettingsError(
-    result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`),
+    result.error.issues.map(({ path, message }) => `${path.join('.')} ${inEnglish(message)}`),
   );
 }

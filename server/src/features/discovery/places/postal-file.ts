@@ -2,6 +2,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { latField, lngField } from '@mendlane/domain';
 import { parse, type Info } from 'csv-parse';
 import * as z from 'zod';
+import { inEnglish } from '../../../i18n';
 import { currencyOf } from './countries';
 
 const COLUMNS = 12;
@@ -60,7 +61,7 @@ function readLocality(cells: string[], line: number): Locality {
 
   const given: Record<PropertyKey, string | undefined> = { country, code, lat, lng };
   const problems = error.issues.map(
-    ({ message, path }) => `${message} Found “${given[path.at(-1) ?? ''] ?? ''}”.`,
+    ({ message, path }) => `${inEnglish(message)} Found “${given[path.at(-1) ?? ''] ?? ''}”.`,
   );
   throw badLine(line, problems.join(' '));
 }
