@@ -22,7 +22,7 @@ export const formatDate = (t: TFunction, date: string, form: 'date' | 'day' = 'd
 export type Facts = { [Key in keyof typeof facts]?: string | null };
 
 /** Labels each value, and leaves out those with none. */
-export const knownFacts = (t: TFunction, values: Facts): { label: string; value: string }[] =>
-  Object.entries(values).flatMap(([key, value]) =>
-    value ? { label: t(`facts.${key as keyof Facts}`), value } : [],
-  );
+export const knownFacts = (t: TFunction, ...groups: Facts[]): { label: string; value: string }[] =>
+  groups
+    .flatMap((values) => Object.entries(values))
+    .flatMap(([key, value]) => (value ? { label: t(`facts.${key as keyof Facts}`), value } : []));

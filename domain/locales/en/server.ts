@@ -1,10 +1,20 @@
+import { dataGuide } from './data-guide';
 import { facts } from './facts';
+import * as account from './mail/account';
+import * as repairs from './mail/repairs';
+import * as shop from './mail/shop';
+import * as team from './mail/team';
 import * as pdf from './pdf';
 import { shared } from './shared';
 
 export const server = {
   ...shared,
+  ...account,
+  ...repairs,
+  ...shop,
+  ...team,
   ...pdf,
+  dataGuide,
   facts,
   language: 'en',
   // Months are named, so that a reader in any country reads them the same way.

@@ -1,30 +1,22 @@
+import type { TFunction } from 'i18next';
+import { knownFacts } from '../format';
 import type { MailContent } from './content';
 import type { Mail } from './delivery';
 import { mailHtml } from './html';
 
-const mailText = ({
-  heading,
-  body,
-  quotes = [],
-  code,
-  facts = [],
-  button,
-  footnote,
-}: MailContent) =>
-  [
+/** One wording, as both HTML and plain text. */
+export function composeMail(t: TFunction, content: MailContent): Mail {
+  const { to, subject, heading, body, code, quotes = [], facts = [], button, url } = content;
+  const paragraphs = [
     heading,
     body,
     code,
     ...quotes.map(({ by, text }) => `${by}:\n${text.replace(/^/gm, '> ')}`),
-    facts.map(({ label, value }) => `${label}: ${value}`).join('\n'),
-    button && `${button.label}: ${button.url}`,
-    footnote,
-  ]
-    .filter(Boolean)
-    .join('\n\n');
-
-/** One wording, as both HTML and plain text. */
-export function composeMail(content: MailContent): Mail {
-  const { to, subject } = content;
-  return { to, subject, text: mailText(content), html: mailHtml(content) };
+    knownFacts(t, ...facts)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join('\n'),
+    button && url && `${button}: ${url}`,
+    content.footnote,
+  ];
+  return { to, subject, text: paragraphs.filter(Boolean).join('\n\n'), html: mailHtml(t, content) };
 }

@@ -1,3 +1,5 @@
+import type { Facts } from '../format';
+
 export interface MailContent {
   to: string;
   subject: string;
@@ -9,13 +11,8 @@ export interface MailContent {
   quotes?: { by: string; text: string }[];
   /** Set large, to be read off or copied. */
   code?: string;
-  facts?: { label: string; value: string }[];
-  button?: { label: string; url: string };
+  facts?: Facts[];
+  button?: string;
+  url?: string;
   footnote: string;
 }
-
-/** Leaves out those with no value. */
-export const knownFacts = (
-  byLabel: Record<string, string | null>,
-): Required<MailContent>['facts'] =>
-  Object.entries(byLabel).flatMap(([label, value]) => (value ? [{ label, value }] : []));

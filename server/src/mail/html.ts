@@ -1,4 +1,6 @@
 import escapeHtml from 'escape-html';
+import type { TFunction } from 'i18next';
+import { knownFacts } from '../format';
 import type { MailContent } from './content';
 
 // Tables and inline styles, because mail programs drop most other layout.
@@ -28,15 +30,17 @@ const quoteBlock = ({ by, text }: Parts['quotes'][number]) =>
 
 const CELL = 'padding:10px 0;border-top:1px solid #eceef2;font-size:14px;line-height:20px';
 
-const factRow = ({ label, value }: Parts['facts'][number]) => `<tr valign="top">
+const factRow = ({ label, value }: { label: string; value: string }) => `<tr valign="top">
 <td class="rule muted" width="92" style="${CELL};color:#5b6472">${escapeHtml(label)}</td>
 <td class="rule" align="right" style="${CELL};font-weight:600">${escapeHtml(value)}</td>
 </tr>`;
 
-const factsBlock = (facts: Parts['facts']) =>
-  `<table ${TABLE} style="margin-top:20px;table-layout:fixed">${facts.map(factRow).join('')}</table>`;
+const factsBlock = (t: TFunction, facts: Parts['facts']) =>
+  `<table ${TABLE} style="margin-top:20px;table-layout:fixed">${knownFacts(t, ...facts)
+    .map(factRow)
+    .join('')}</table>`;
 
-const buttonBlock = ({ label, url }: Parts['button']) =>
+const buttonBlock = (label: string, url: string) =>
   `<table ${TABLE} style="margin-top:14px"><tr><td align="center" style="background:#2563eb;border-radius:16px;mso-padding-alt:15px">
 <a href="${escapeHtml(url)}" style="display:block;padding:15px;font-size:16px;font-weight:700;color:#ffffff;text-decoration:none">${escapeHtml(label)}</a>
 </td></tr></table>`;
@@ -44,10 +48,10 @@ const buttonBlock = ({ label, url }: Parts['button']) =>
 const eyebrowLine = (eyebrow: string) =>
   `<p style="margin:0 0 6px;font-size:13px;line-height:18px;font-weight:600;color:#dbeafe">${escapeHtml(eyebrow)}</p>`;
 
-export function mailHtml(content: MailContent): string {
+export function mailHtml(t: TFunction, content: MailContent): string {
   const { subject, eyebrow, heading, body, code, quotes = [], facts, button, footnote } = content;
   return `<!doctype html>
-<html lang="en">
+<html lang="${t('language')}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
@@ -66,8 +70,8 @@ ${eyebrow ? eyebrowLine(eyebrow) : ''}
 <p style="margin:0">${escapeHtml(body)}</p>
 ${code ? codeBlock(code) : ''}
 ${quotes.map(quoteBlock).join('')}
-${facts ? factsBlock(facts) : ''}
-${button ? buttonBlock(button) : ''}
+${facts ? factsBlock(t, facts) : ''}
+${button && content.url ? buttonBlock(button, content.url) : ''}
 </td></tr>
 <tr><td class="muted" style="padding:16px 4px 0;font-size:13px;line-height:19px;color:#5b6472">${escapeHtml(footnote)}</td></tr>
 </table>

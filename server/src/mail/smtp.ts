@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { hopFault } from '../hops/faults';
 import type { Settings } from '../settings';
 import { VERIFIED_TLS } from '../tls';
@@ -40,8 +41,12 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
   return {
     async send(mail) {
       const headers = { 'Auto-Submitted': 'auto-generated' };
+      // Or a mail program would decode a typed "=?…?=".
+      const subject = mail.subject.includes('=?')
+        ? encodeWord(mail.subject, 'B', 52)
+        : mail.subject;
       try {
-        await transport.sendMail({ ...mail, from: settings.MAIL_FROM, headers });
+        await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers });
       } catch (cause) {
         throw smtpFault(options, cause);
       }

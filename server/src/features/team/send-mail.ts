@@ -1,14 +1,14 @@
 import { TEAM } from '@mendlane/domain';
 import { subDays } from 'date-fns/subDays';
+import { translator } from '../../i18n';
 import { mailQueue } from '../../jobs/mail-queue';
 import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
 import { findUser, isLockedAddress } from '../account/auth/users';
 import { readVisibleShop } from '../shop/queries';
-import { inviteMail, MEMBER_MAILS } from './mail-wording';
 import { describedInvites } from './queries';
 
-type MemberMail = Record<'userId' | 'shopId', string> & { kind: keyof typeof MEMBER_MAILS };
+type MemberMail = Record<'userId' | 'shopId', string> & { kind: 'owner' | 'removed' };
 type TeamMail = MemberMail | { kind: 'invite'; inviteId: string };
 
 async function toInvited({ db, clock, settings }: Services, id: string) {
@@ -17,7 +17,16 @@ async function toInvited({ db, clock, settings }: Services, id: string) {
     .where('invites.expiresAt', '>', clock())
     .executeTakeFirst();
   if (!invite || (await isLockedAddress(db, invite.email))) return undefined;
-  return inviteMail(invite, new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href);
+  const t = translator();
+  const { email, shopName: shop, addressText: address } = invite;
+  const name = invite.byName || t('teamMail.unnamedOwner');
+  return composeMail(t, {
+    ...t('teamMail.invite', { shop, name, days: TEAM.inviteDays, returnObjects: true }),
+    to: email,
+    eyebrow: shop,
+    facts: [{ shop, address, signInAs: email }],
+    url: new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href,
+  });
 }
 
 async function toMember({ db, settings }: Services, { kind, userId, shopId }: MemberMail) {
@@ -25,19 +34,17 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   if (!user) return undefined;
   const role = user.shopId === shopId ? user.shopRole : 'removed';
   if (role !== kind || !user.notifyEnabled) return undefined;
-  const { name: shopName } = await readVisibleShop(db, shopId, { shopId });
+  const { name: shop } = await readVisibleShop(db, shopId, { shopId });
   const url = new URL('/app/team', settings.PUBLIC_URL).href;
-  return MEMBER_MAILS[kind]({ email: user.email, shopName }, url);
+  const t = translator();
+  const words = t(`teamMail.${kind}`, { shop, returnObjects: true });
+  return composeMail(t, { ...words, to: user.email, eyebrow: shop, url });
 }
 
 export const teamMailQueue = mailQueue<TeamMail>(
   { name: 'team-mail', jobsAtOnce: 2 },
-  async (services, mail) => {
-    const content = await (mail.kind === 'invite'
-      ? toInvited(services, mail.inviteId)
-      : toMember(services, mail));
-    return content && composeMail(content);
-  },
+  (services, mail) =>
+    mail.kind === 'invite' ? toInvited(services, mail.inviteId) : toMember(services, mail),
 );
 
 export const sweepInvites = ({ db, clock }: Services) =>

@@ -1,30 +1,11 @@
 import { ERASURE, SIGN_IN } from '@mendlane/domain';
+import { translator } from '../../../i18n';
 import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
 import { randomDigits } from '../../../random';
 import type { Services } from '../../../services';
 import { codeCutoff, hashCode } from './codes';
 import { isLockedAddress } from './users';
-
-const codeMail = (to: string, code: string) =>
-  composeMail({
-    to,
-    subject: `${code} is your Mendlane sign-in code`,
-    heading: 'Your sign-in code',
-    body: `Enter this code in Mendlane. It works once, for ${SIGN_IN.codeMinutes} minutes.`,
-    code,
-    footnote:
-      'If you didn’t ask for it, you can ignore this e-mail. Never share it: no repair shop needs it.',
-  });
-
-const lockedMail = (to: string) =>
-  composeMail({
-    to,
-    subject: 'This Mendlane account can’t be opened',
-    heading: 'This account is deleted',
-    body: `You can’t sign in to a deleted account. Its data is erased ${ERASURE.days} days after the deletion, or up to ${ERASURE.latestDays} while a shop still has a device. After that, this address can open a new, empty account.`,
-    footnote: 'If you didn’t try to sign in, you can ignore this e-mail.',
-  });
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
 export const codeQueue: Queue<{ requestId: string }> = {
@@ -46,7 +27,12 @@ export const codeQueue: Queue<{ requestId: string }> = {
     const { email } = stillWanted;
     // A locked address's code is stored but never sent, so guesses at it count as at any other.
     const locked = await isLockedAddress(db, email);
-    await mailer.send(locked ? lockedMail(email) : codeMail(email, code));
+    const t = translator();
+    const values = { ...ERASURE, minutes: SIGN_IN.codeMinutes, returnObjects: true as const };
+    const words = locked
+      ? t('signInMail.locked', values)
+      : { ...t('signInMail.code', { ...values, code }), code };
+    await mailer.send(composeMail(t, { ...words, to: email }));
     return null;
   },
 };

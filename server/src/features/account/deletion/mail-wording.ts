@@ -1,16 +1,16 @@
 import { deviceName, ERASURE, formatPhone } from '@mendlane/domain';
-import { knownFacts, type MailContent } from '../../../mail/content';
+import type { TFunction } from 'i18next';
+import { composeMail } from '../../../mail/compose';
 import type { OpenRepair } from './consequences';
 
-const collectionFacts = ({ device, reference, shop, pickupCode }: OpenRepair) =>
-  knownFacts({
-    Device: deviceName(device),
-    'Pickup code': pickupCode,
-    Reference: reference,
-    Shop: shop.name,
-    Address: shop.addressText,
-    Phone: shop.phone && formatPhone(shop.phone),
-  });
+const collectionFacts = ({ device, reference, shop, pickupCode }: OpenRepair) => ({
+  device: deviceName(device),
+  pickupCode,
+  reference,
+  shop: shop.name,
+  address: shop.addressText,
+  phone: shop.phone && formatPhone(shop.phone),
+});
 
 interface Confirmation {
   to: string;
@@ -19,33 +19,19 @@ interface Confirmation {
   waits: boolean;
 }
 
-export const confirmationMail = (
+export function confirmationMail(
+  t: TFunction,
   { to, atShop, waits }: Confirmation,
   support: string,
-): MailContent => ({
-  to,
-  subject: 'Your Mendlane account is deleted',
-  heading: 'Your account is deleted',
-  body: [
-    'You’ve been signed out everywhere, and the account can’t be opened again.',
-    waits
-      ? `Erasure of your personal data waits while a device is still at the shop, for ${ERASURE.latestDays} days at most.`
-      : `Your personal data will be erased in ${ERASURE.days} days.`,
-    ...(atShop.length > 0
-      ? ['Keep this e-mail: it has what you need to collect from the shop.']
-      : []),
-  ].join(' '),
-  facts: atShop.flatMap(collectionFacts),
-  footnote: `After the erasure, this address can open a new, empty account. If you didn’t ask for this, write to ${support}.`,
-});
+) {
+  const words = t('deletionMail.confirmation', { ...ERASURE, support, returnObjects: true });
+  const body: string[] = [words.body, waits ? words.erasureWaits : words.erasure];
+  if (atShop.length > 0) body.push(words.keep);
+  return composeMail(t, { ...words, to, body: body.join(' '), facts: atShop.map(collectionFacts) });
+}
 
-export const strandedMail = (to: string, repair: OpenRepair, support: string): MailContent => ({
-  to,
-  // The dot is not ASCII, so the whole subject is encoded, and a typed "=?…?=" stays as typed.
-  subject: `The shop has closed: ${deviceName(repair.device)} · ${repair.reference}`,
-  eyebrow: repair.shop.name,
-  heading: 'The shop has closed',
-  body: `${repair.shop.name} has closed on Mendlane while it has your ${deviceName(repair.device)}. Nobody there reads messages in the app now, so call or visit them to get it back.`,
-  facts: collectionFacts(repair),
-  footnote: `If you can’t reach them, write to ${support}.`,
-});
+export function strandedMail(t: TFunction, to: string, repair: OpenRepair, support: string) {
+  const facts = collectionFacts(repair);
+  const words = t('deletionMail.shopClosed', { ...facts, support, returnObjects: true });
+  return composeMail(t, { ...words, to, eyebrow: facts.shop, facts: [facts] });
+}

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { translator } from '../../../i18n';
 import { mailQueue } from '../../../jobs/mail-queue';
-import { composeMail } from '../../../mail/compose';
 import { supportAddress } from '../../../mail/support';
 import type { Services } from '../../../services';
 import { findUser } from '../auth/users';
@@ -19,22 +19,20 @@ async function toLeaver({ db, settings }: Services, userId: string) {
     .where('state', '=', 'pending')
     .executeTakeFirst();
   const atShop = await openRepairsOf(db, userId);
-  return request && confirmationMail({ ...request, atShop }, supportAddress(settings));
+  return (
+    request && confirmationMail(translator(), { ...request, atShop }, supportAddress(settings))
+  );
 }
 
 async function toStranded({ db, settings }: Services, { userId, repairId }: Stranded) {
   const [user] = await findUser(db, { id: userId });
   const repair = (await openRepairsOf(db, userId)).find(({ id }) => id === repairId);
-  return user && repair && strandedMail(user.email, repair, supportAddress(settings));
+  return user && repair && strandedMail(translator(), user.email, repair, supportAddress(settings));
 }
 
 /** These concern an account or someone's property, so they go even with e-mail updates off. */
 export const deletionMailQueue = mailQueue<DeletionMail>(
   { name: 'deletion-mail', jobsAtOnce: 1 },
-  async (services, mail) => {
-    const content = await (mail.kind === 'stranded'
-      ? toStranded(services, mail)
-      : toLeaver(services, mail.userId));
-    return content && composeMail(content);
-  },
+  (services, mail) =>
+    mail.kind === 'stranded' ? toStranded(services, mail) : toLeaver(services, mail.userId),
 );

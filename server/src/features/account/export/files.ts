@@ -1,25 +1,11 @@
 import { LIMITS, type Message, type Page } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
+import { translator } from '../../../i18n';
 import type { RepairKey } from '../../repairs/access';
 import { listMessagesJson } from '../../repairs/messages/queries';
 import { findPhoto } from '../../repairs/photos/queries';
 import { readRepairJson } from '../../repairs/queries';
 import { findBookedRepairs, findLoosePhotoIds, findWorkDays, readAccount } from './queries';
-
-const GUIDE = `Your Mendlane data
-
-account.json    Your profile, signed-in devices, saved devices, shop and invites.
-repairs/        A folder for each repair that you booked, named by its reference:
-  repair.json     the device, the shop, every step, the work and its price;
-  messages.json   the conversation, if there was one;
-  photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
-photos/         Photos that you uploaded and have not sent yet.
-work.json       If you have worked at a shop: how many entries bear your name each day.
-                What they say belongs to the shop and its customers.
-
-The .json files open in any text editor. Times are in UTC. Amounts are in the
-currency's smallest unit, so 8900 in USD is $89.00.
-`;
 
 const readable = (value: unknown) => JSON.stringify(value, null, 2);
 
@@ -43,7 +29,7 @@ export async function* personalFiles(db: Db, userId: string) {
     }
   }
 
-  yield { name: 'README.txt', input: GUIDE };
+  yield { name: 'README.txt', input: translator()('dataGuide') };
   yield { name: 'account.json', input: readable(await readAccount(db, userId)) };
   const workDays = await findWorkDays(db, userId);
   if (workDays.length > 0) yield { name: 'work.json', input: readable(workDays) };

@@ -1,14 +1,14 @@
 import { deviceName, LIMITS } from '@mendlane/domain';
 import { addMinutes } from 'date-fns/addMinutes';
+import type { TFunction } from 'i18next';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
-import type { Mail } from '../../../mail/delivery';
 import type { AddressedRepair, NoticedEvent } from './queries';
 
 /**
  * The customer's entry for the drop-off, if this event set, moved or cancelled it. Its UID is the
  * repair and its sequence the event's position, so the latest wins in whatever order they arrive.
  */
-export function calendarFiles(repair: AddressedRepair, event: NoticedEvent): Mail['attachments'] {
+export function calendarFiles(t: TFunction, repair: AddressedRepair, event: NoticedEvent) {
   const { id, shop, device, reference, side } = repair;
   const cancelled = event.to === 'cancelled';
   const start = cancelled ? repair.confirmedSlot : event.confirmedSlot;
@@ -22,9 +22,9 @@ export function calendarFiles(repair: AddressedRepair, event: NoticedEvent): Mai
     start,
     end: addMinutes(start, LIMITS.slotMinutes),
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    summary: `Drop off ${deviceName(device)} at ${shop.name}`,
+    summary: t('repairMail.calendar.summary', { device: deviceName(device), shop: shop.name }),
     location: shop.addressText,
-    description: `Mendlane repair ${reference}. Back up your device before you go.`,
+    description: t('repairMail.calendar.description', { reference }),
   });
   return [
     {

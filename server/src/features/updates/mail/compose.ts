@@ -1,6 +1,7 @@
 import { unansweredAt } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { translator } from '../../../i18n';
 import { composeMail } from '../../../mail/compose';
-import { knownFacts } from '../../../mail/content';
 import type { Mail } from '../../../mail/delivery';
 import type { Services } from '../../../services';
 import { eventWording } from './event-wording';
@@ -20,9 +21,10 @@ import {
   uncollectedWording,
   unreadWording,
 } from './reminder-wording';
-import { namesOf, type Wording } from './wording';
+import { about, type Wording } from './wording';
 
 interface Due {
+  t: TFunction;
   db: Services['db'];
   update: UpdateMail;
   repair: AddressedRepair;
@@ -33,58 +35,51 @@ interface Due {
 type Outcome = Wording | Date | null;
 
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
-  async event({ db, update, repair }) {
+  async event({ t, db, update, repair }) {
     const [event] = await findEvent(db, update);
-    return event ? eventWording(repair, event) : null;
+    return event ? eventWording(t, repair, event) : null;
   },
 
-  async addendum({ db, update, repair }) {
+  async addendum({ t, db, update, repair }) {
     const addendum = await findAddendum(db, update);
-    if (!addendum) return null;
-    const { other, device } = namesOf(repair);
-    return {
-      heading: 'A note was added',
-      body: `${other} has added a note beside the service record of the ${device}. The record itself is unchanged.`,
-      quotes: [addendum],
-      button: 'View the record',
-    };
+    return addendum ? { ...t('eventMail.addendum', about(t, repair)), quotes: [addendum] } : null;
   },
 
-  async unread({ db, repair }) {
+  async unread({ t, db, repair }) {
     const latest = await findLatestUnread(db, { repairId: repair.id, side: repair.side });
-    return latest[0] ? unreadWording(repair, latest, latest[0].total) : null;
+    return unreadWording(t, repair, latest);
   },
 
-  async unanswered({ db, update, repair, now }) {
+  async unanswered({ t, db, repair, now }) {
     if (repair.status !== 'submitted') return null;
     const dueAt = unansweredAt(await readSchedule(db, repair.shopId), repair.createdAt);
     // The shop may have changed its hours or closures since.
-    return dueAt <= now ? unansweredWording(repair) : dueAt;
+    return dueAt <= now ? unansweredWording(t, repair) : dueAt;
   },
 
-  async drop_off({ db, update, repair, now }) {
+  async drop_off({ t, db, update, repair, now }) {
     const { status, confirmedSlot: slot } = repair;
     if (status !== 'accepted' || !slot || slot <= now) return null;
-    return (await findLaterSlot(db, update)) ? null : dropOffWording(repair, slot);
+    return (await findLaterSlot(db, update)) ? null : dropOffWording(t, repair, slot);
   },
 
-  uncollected: ({ repair }) => (repair.status === 'ready' ? uncollectedWording(repair) : null),
+  uncollected: ({ t, repair }) =>
+    repair.status === 'ready' ? uncollectedWording(t, repair) : null,
 };
 
-function toMail(publicUrl: string, repair: AddressedRepair, wording: Wording): Mail {
-  const { facts, button = 'View the repair', attachments, ...words } = wording;
-  const { shop, device, other } = namesOf(repair);
-  const link = new URL(`/app/repairs/${repair.id}`, publicUrl);
-  const reason = repair.side === 'staff' ? `you work at ${shop}` : `you booked a repair at ${shop}`;
-  const mail = composeMail({
+function toMail(t: TFunction, publicUrl: string, repair: AddressedRepair, wording: Wording): Mail {
+  const { facts, button = t('repairMail.button.view'), attachments, ...words } = wording;
+  const { shop, device, other } = about(t, repair);
+  const { id, reference, side } = repair;
+  const mail = composeMail(t, {
     ...words,
     to: repair.email,
-    // The dot is not ASCII, so the whole subject is encoded, and a typed "=?…?=" stays as typed.
-    subject: `${words.heading}: ${device} · ${repair.reference}`,
+    subject: t('repairMail.subject', { heading: words.heading, device, reference }),
     eyebrow: other,
-    facts: knownFacts({ ...facts, Device: device, Reference: repair.reference }),
-    button: { label: button, url: link.href },
-    footnote: `You get this because ${reason}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.`,
+    facts: [{ ...facts, device, reference }],
+    button,
+    url: new URL(`/app/repairs/${id}`, publicUrl).href,
+    footnote: t(`repairMail.footnote.${side}`, { shop }),
   });
   return { ...mail, attachments };
 }
@@ -95,7 +90,8 @@ export async function composeUpdateMail(
 ): Promise<Mail | Date | null> {
   const [repair] = await findAddressedRepair(db, update);
   if (!repair) return null;
-  const wording = await WORDINGS[update.kind]({ db, update, repair, now: clock() });
+  const t = translator();
+  const wording = await WORDINGS[update.kind]({ t, db, update, repair, now: clock() });
   if (wording instanceof Date) return wording;
-  return wording && toMail(settings.PUBLIC_URL, repair, wording);
+  return wording && toMail(t, settings.PUBLIC_URL, repair, wording);
 }

@@ -1,0 +1,14 @@
+export const dataGuide = `Your Mendlane data
+
+account.json    Your profile, signed-in devices, saved devices, shop and invites.
+repairs/        A folder for each repair that you booked, named by its reference:
+  repair.json     the device, the shop, every step, the work and its price;
+  messages.json   the conversation, if there was one;
+  photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
+photos/         Photos that you uploaded and have not sent yet.
+work.json       If you have worked at a shop: how many entries bear your name each day.
+                What they say belongs to the shop and its customers.
+
+The .json files open in any text editor. Times are in UTC. Amounts are in the
+currency's smallest unit, so 8900 in USD is $89.00.
+`;

@@ -1,0 +1,35 @@
+export const signInMail = {
+  code: {
+    subject: '{{code}} is your Mendlane sign-in code',
+    heading: 'Your sign-in code',
+    body: 'Enter this code in Mendlane. It works once, for {{minutes}} minutes.',
+    footnote:
+      'If you didn’t ask for it, you can ignore this e-mail. Never share it: no repair shop needs it.',
+  },
+  locked: {
+    subject: 'This Mendlane account can’t be opened',
+    heading: 'This account is deleted',
+    body: 'You can’t sign in to a deleted account. Its data is erased {{days}} days after the deletion, or up to {{latestDays}} while a shop still has a device. After that, this address can open a new, empty account.',
+    footnote: 'If you didn’t try to sign in, you can ignore this e-mail.',
+  },
+} as const;
+
+export const deletionMail = {
+  confirmation: {
+    subject: 'Your Mendlane account is deleted',
+    heading: 'Your account is deleted',
+    body: 'You’ve been signed out everywhere, and the account can’t be opened again.',
+    erasure: 'Your personal data will be erased in {{days}} days.',
+    erasureWaits:
+      'Erasure of your personal data waits while a device is still at the shop, for {{latestDays}} days at most.',
+    keep: 'Keep this e-mail: it has what you need to collect from the shop.',
+    footnote:
+      'After the erasure, this address can open a new, empty account. If you didn’t ask for this, write to {{support}}.',
+  },
+  shopClosed: {
+    subject: 'The shop has closed: {{device}} · {{reference}}',
+    heading: 'The shop has closed',
+    body: '{{shop}} has closed on Mendlane while it has your {{device}}. Nobody there reads messages in the app now, so call or visit them to get it back.',
+    footnote: 'If you can’t reach them, write to {{support}}.',
+  },
+} as const;
