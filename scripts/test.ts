@@ -1,33 +1,43 @@
+import { availableParallelism } from 'node:os';
 import { Argument, program } from 'commander';
+import pLimit from 'p-limit';
+import { findChange, stepsFor } from './checks/changed';
 import { runStep, type StepResult } from './checks/run-step';
-import { STAGES, STEPS, type StepName } from './checks/steps';
+import { STEPS, type StepName } from './checks/steps';
 import { addTallies, formatTally } from './checks/tally';
+import { runCommand } from './terminal';
 
-async function runEveryStep() {
-  const results: StepResult[] = [];
-  for (const lanes of STAGES) {
-    await Promise.all(
-      lanes.map(async (lane) => {
-        for (const name of lane) results.push(await runStep(name));
-      }),
-    );
+const STEP_NAMES = Object.keys(STEPS) as StepName[];
+
+// Most steps use one core for long stretches, or wait on a server.
+const inTurn = pLimit(availableParallelism() < 4 ? 2 : 3);
+
+async function runSteps(choice: StepName | 'changed' | undefined, extra: string[]) {
+  if (!choice) return inTurn.map(STEP_NAMES, (name) => runStep(name));
+  if (choice !== 'changed') return [await runStep(choice, { extra, live: true })];
+  const wanted = stepsFor(findChange(extra[0]));
+  return inTurn.map(
+    STEP_NAMES.filter((name) => name in wanted),
+    (name) => runStep(name, { extra: wanted[name] }),
+  );
+}
+
+function report(results: StepResult[]) {
+  console.log();
+  for (const { name } of results.filter(({ failed }) => failed > 0)) {
+    console.log(`Failed: npm test -- ${name}`);
+    process.exitCode = 1;
   }
-  return results;
+  console.log(formatTally(results.reduce(addTallies, { passed: 0, failed: 0, skipped: 0 })));
 }
 
 await program
   .name('npm test --')
-  .description('Runs every check and test, or one step of them.')
-  .addArgument(new Argument('[step]', 'only this step').choices(Object.keys(STEPS)))
-  .argument('[arguments...]', 'for that step’s tool')
+  .description('Runs every check and test, one step of them, or those that a change touches.')
+  .addArgument(new Argument('[step]', 'only this step').choices([...STEP_NAMES, 'changed']))
+  .argument('[arguments...]', 'for that step’s tool; for changed, the commit to compare with')
   .passThroughOptions()
-  .action(async (step: StepName | undefined, extra: string[]) => {
-    const results = step ? [await runStep(step, { extra, live: true })] : await runEveryStep();
-    console.log();
-    for (const { name } of results.filter(({ failed }) => failed > 0)) {
-      console.log(`Failed: npm test -- ${name}`);
-      process.exitCode = 1;
-    }
-    console.log(formatTally(results.reduce(addTallies, { passed: 0, failed: 0, skipped: 0 })));
-  })
+  .action((choice: StepName | 'changed' | undefined, extra: string[]) =>
+    runCommand(() => runSteps(choice, extra).then(report)),
+  )
   .parseAsync();

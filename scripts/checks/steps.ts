@@ -28,39 +28,44 @@ const vitest =
       ...extra,
     ]);
 
+/**
+ * In the order that they start. The long ones come early, so that none is left running alone, and
+ * the browser comes last, since it can keep every core busy to its end.
+ */
 export const STEPS = {
-  format: ({ run, extra }) => run('prettier', ['--check', '.', ...extra]),
-  lint: ({ run, extra }) => run('eslint', ['--max-warnings=0', ...extra]),
-  async types({ run }) {
-    for (const project of TYPED_PROJECTS) await run('tsc', ['--noEmit', '--project', project]);
-  },
-  imports: ({ run, extra }) =>
-    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
-  unused: ({ run, extra }) => run('knip', extra),
-  unit: vitest('domain'),
-  api: vitest('server'),
-  upgrade: (context) => vitest()({ ...context, extra: ['--root=test/upgrade', ...context.extra] }),
-  components: ({ run, extra, report }) =>
-    run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
   async build({ run }) {
     await run('npm', ['run', '--silent', 'build']);
     await refuseDevTraces(inRoot('dist'));
   },
+  async types({ run }) {
+    for (const project of TYPED_PROJECTS) await run('tsc', ['--noEmit', '--project', project]);
+  },
+  api: vitest('server'),
+  lint: ({ run, extra }) => run('eslint', ['--max-warnings=0', ...extra]),
   async phones({ scratch }) {
     const outDir = join(scratch, 'export');
     await exportPhones(outDir);
     await refuseDevTraces(outDir);
   },
-  release: vitest('scripts'),
   package: vitest('package'),
-  async local(context): Promise<void> {
-    await STEPS.build(context);
-    await vitest('dev')(context);
-  },
+  components: ({ run, extra, report }) =>
+    run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
   async faults(context): Promise<void> {
     await context.run('npm', ['run', '--silent', 'build', '--', 'server', 'data', 'fonts']);
     await vitest('faults')(context);
   },
+  async local(context): Promise<void> {
+    await STEPS.build(context);
+    await vitest('dev')(context);
+  },
+  release: vitest('scripts'),
+  upgrade: (context) => vitest()({ ...context, extra: ['--root=test/upgrade', ...context.extra] }),
+  format: ({ run, extra }) =>
+    run('prettier', ['--check', '--cache', ...(extra.length > 0 ? extra : ['.'])]),
+  imports: ({ run, extra }) =>
+    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
+  unused: ({ run, extra }) => run('knip', extra),
+  unit: vitest('domain'),
   async browser(context): Promise<void> {
     await ensureChromium();
     await STEPS.build(context);
@@ -71,15 +76,3 @@ export const STEPS = {
 } satisfies Record<string, Step>;
 
 export type StepName = keyof typeof STEPS;
-
-/**
- * Stages run in turn, and a stage's lanes side by side. The exports share a lane, and the browser
- * has the machine to itself.
- */
-export const STAGES: StepName[][][] = [
-  [
-    ['format', 'types', 'lint', 'imports', 'unused', 'unit', 'api', 'upgrade', 'faults'],
-    ['build', 'phones', 'release', 'components', 'local', 'package'],
-  ],
-  [['browser']],
-];
