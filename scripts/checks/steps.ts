@@ -16,6 +16,8 @@ interface StepContext {
 
 type Step = (context: StepContext) => Promise<void>;
 
+// TypeScript 7, which is many times quicker. The linters need 6, whose command has the same name.
+const TSC = inRoot('node_modules/@typescript/native/bin/tsc');
 const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile', 'mobile/plugins'];
 
 const vitest =
@@ -38,7 +40,7 @@ export const STEPS = {
     await refuseDevTraces(inRoot('dist'));
   },
   async types({ run }) {
-    for (const project of TYPED_PROJECTS) await run('tsc', ['--noEmit', '--project', project]);
+    for (const project of TYPED_PROJECTS) await run(TSC, ['--noEmit', '--project', project]);
   },
   api: vitest('server'),
   lint: ({ run, extra }) => run('eslint', ['--max-warnings=0', ...extra]),
