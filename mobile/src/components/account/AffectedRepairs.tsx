@@ -1,6 +1,7 @@
 import { deviceName, type Deletion } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Explanation, Explanations } from '@/components/ui/Explanations';
+import { Explanation } from '@/components/ui/Explanation';
+import { Menu } from '@/components/ui/Menu';
 import { Pill } from '@/components/ui/Pill';
 import { KIND_ICONS } from '@/theme/icons';
 
@@ -13,7 +14,7 @@ export function AffectedRepairs({ deletion, which }: Props) {
   const { t } = useTranslation();
   if (deletion[which].length === 0) return null;
   return (
-    <Explanations title={t(`deletion.${which}`)}>
+    <Menu title={t(`deletion.${which}`)}>
       {deletion[which].map(({ id, device, shop, reference, pickupCode }) => (
         <Explanation
           key={id}
@@ -28,6 +29,6 @@ export function AffectedRepairs({ deletion, which }: Props) {
           )}
         </Explanation>
       ))}
-    </Explanations>
+    </Menu>
   );
 }

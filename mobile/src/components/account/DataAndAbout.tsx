@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { appVersion } from '@/platform/appVersion';
 import { DeleteRow, DownloadRow, PrivacyRow, SupportRow } from './AccountRows';
 
@@ -10,25 +9,21 @@ export function DataAndAbout() {
   const navigation = useNavigation();
   return (
     <>
-      <Section title={t('myData.title')}>
-        <Menu>
-          <DownloadRow subtitle={t('myData.downloadHelp')} />
-          <PrivacyRow />
-          <DeleteRow />
-        </Menu>
-      </Section>
-      <Section title={t('about.title')}>
-        <Menu>
-          <SupportRow />
-          <MenuRow
-            icon="information-circle-outline"
-            tone="grey"
-            title={t('credits.title')}
-            subtitle={t('about.version', { version: appVersion })}
-            onPress={() => navigation.navigate('Credits')}
-          />
-        </Menu>
-      </Section>
+      <Menu title={t('myData.title')}>
+        <DownloadRow subtitle={t('myData.downloadHelp')} />
+        <PrivacyRow />
+        <DeleteRow />
+      </Menu>
+      <Menu title={t('about.title')}>
+        <SupportRow />
+        <MenuRow
+          icon="information-circle-outline"
+          tone="grey"
+          title={t('credits.title')}
+          subtitle={t('about.version', { version: appVersion })}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Menu>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Deletion } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Explanation, Explanations } from '@/components/ui/Explanations';
+import { Explanation } from '@/components/ui/Explanation';
+import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { AffectedRepairs } from './AffectedRepairs';
 
@@ -8,7 +9,7 @@ function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
   const { t } = useTranslation();
   const { outcome, name, heirName, requests, devices } = shop;
   return (
-    <Explanations title={t('deletion.shop.title')}>
+    <Menu title={t('deletion.shop.title')}>
       <Explanation
         icon="storefront-outline"
         tone={outcome === 'closes' ? 'rose' : 'violet'}
@@ -31,7 +32,7 @@ function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
           text={t('deletion.shop.devicesHelp', { count: devices })}
         />
       )}
-    </Explanations>
+    </Menu>
   );
 }
 

@@ -1,6 +1,7 @@
 import { ERASURE } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Explanation, Explanations } from '@/components/ui/Explanations';
+import { Explanation } from '@/components/ui/Explanation';
+import { Menu } from '@/components/ui/Menu';
 
 const TERMS = [
   ['locked', 'lock-closed-outline', 'rose'],
@@ -11,7 +12,7 @@ const TERMS = [
 export function DeletionTerms({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
-    <Explanations title={title}>
+    <Menu title={title}>
       {TERMS.map(([term, icon, tone]) => (
         <Explanation
           key={term}
@@ -21,6 +22,6 @@ export function DeletionTerms({ title }: { title: string }) {
           text={t(`deletion.terms.${term}.text`, { ...ERASURE })}
         />
       ))}
-    </Explanations>
+    </Menu>
   );
 }

@@ -1,7 +1,6 @@
 import { dateInZone, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { formatClosure } from '@/lib/discovery/shopFacts';
 import { comingClosures } from '@/lib/shop/hoursEditing';
 
@@ -11,18 +10,16 @@ export function ComingClosures({ shop, now }: { shop: Shop; now: Date }) {
   const closures = comingClosures(shop.closures, today);
   if (closures.length === 0) return null;
   return (
-    <Section title={t('shop.closures')}>
-      <Menu>
-        {closures.map((closure, index) => (
-          <MenuRow
-            key={index}
-            icon="calendar-outline"
-            tone="rose"
-            title={formatClosure(closure, today)}
-            subtitle={closure.reason ?? t('shop.closed')}
-          />
-        ))}
-      </Menu>
-    </Section>
+    <Menu title={t('shop.closures')}>
+      {closures.map((closure, index) => (
+        <MenuRow
+          key={index}
+          icon="calendar-outline"
+          tone="rose"
+          title={formatClosure(closure, today)}
+          subtitle={closure.reason ?? t('shop.closed')}
+        />
+      ))}
+    </Menu>
   );
 }

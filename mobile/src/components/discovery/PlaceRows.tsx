@@ -1,6 +1,5 @@
 import type { Place } from '@mendlane/domain';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { splitLabel } from '@/lib/discovery/placeName';
 import type { IconName } from '@/theme/icons';
 
@@ -14,22 +13,20 @@ interface Props {
 export function PlaceRows({ title, icon, places, onChoose }: Props) {
   if (places.length === 0) return null;
   return (
-    <Section title={title}>
-      <Menu>
-        {places.map((place) => {
-          const { name, within } = splitLabel(place);
-          return (
-            <MenuRow
-              key={place.label}
-              icon={icon}
-              tone="grey"
-              title={name}
-              subtitle={within}
-              onPress={() => onChoose(place)}
-            />
-          );
-        })}
-      </Menu>
-    </Section>
+    <Menu title={title}>
+      {places.map((place) => {
+        const { name, within } = splitLabel(place);
+        return (
+          <MenuRow
+            key={place.label}
+            icon={icon}
+            tone="grey"
+            title={name}
+            subtitle={within}
+            onPress={() => onChoose(place)}
+          />
+        );
+      })}
+    </Menu>
   );
 }

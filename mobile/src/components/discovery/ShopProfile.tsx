@@ -1,13 +1,18 @@
 import type { Point, Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Grid } from '@/components/ui/Grid';
 import { IconLine } from '@/components/ui/IconLine';
+import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
+import { KIND_ICONS } from '@/theme/icons';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
 import { LocationMap } from './LocationMap';
-import { RepairedKinds } from './RepairedKinds';
 import { ShopHero } from './ShopHero';
 import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
@@ -21,12 +26,22 @@ interface Props {
 export function ShopProfile({ shop, origin }: Props) {
   const { t } = useTranslation();
   const now = useNow();
+  const kinds = shownKinds(shop.deviceKinds);
   return (
     <>
       <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
       <Section title={t('shop.repairs')}>
-        <RepairedKinds kinds={shownKinds(shop.deviceKinds)} />
+        <Card>
+          <Grid columns={kinds.length === 5 ? 5 : 4}>
+            {kinds.map((kind) => (
+              <View key={kind} className="-mx-1 items-center gap-1.5">
+                <IconTile icon={KIND_ICONS[kind]} />
+                <Text variant="caption">{t(`kinds.many.${kind}`)}</Text>
+              </View>
+            ))}
+          </Grid>
+        </Card>
       </Section>
       <Section title={t('shop.hours')}>
         <WeekHours shop={shop} now={now} />

@@ -6,12 +6,14 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/layout/Column';
+import { FilterToggle } from '@/components/ui/FilterToggle';
 import { SearchField } from '@/components/ui/SearchField';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
+import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useSuggestions } from '@/hooks/discovery/useSuggestions';
 import { meansShop } from '@/lib/discovery/bestMatch';
-import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
 import { SuggestionList } from './SuggestionList';
 
 /** The search field and filters above the results, which give way to suggestions while typing. */
@@ -20,6 +22,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { choosePlace } = useOrigin();
+  const { active } = useShopFilters();
   const [text, setText] = useState('');
   const suggestions = useSuggestions(text);
 
@@ -57,7 +60,11 @@ export function ShopSearch({ children }: { children: ReactNode }) {
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setText('')}
           />
         </View>
-        <FilterButton />
+        <FilterToggle
+          of="shops"
+          count={active.length}
+          renderSheet={(close) => <FilterSheet onClose={close} />}
+        />
       </Column>
       {text.trim() === '' ? (
         <>

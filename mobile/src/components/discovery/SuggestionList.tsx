@@ -4,7 +4,6 @@ import { LoadState } from '@/components/layout/LoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import type { Loadable } from '@/hooks/loadable';
 import { meansShop } from '@/lib/discovery/bestMatch';
@@ -31,21 +30,19 @@ export function SuggestionList({ text, source, onPlace, onShop }: Props) {
   const { shops, places, postcodesMissing } = source.data;
   const shopsFirst = meansShop(text, source.data);
   const shopRows = onShop && shops.length > 0 && (
-    <Section title={t('shops.search.shops')}>
-      <Menu>
-        {shops.map((shop) => (
-          <MenuRow
-            key={shop.id}
-            icon="storefront-outline"
-            title={shop.name}
-            subtitle={
-              origin ? `${formatDistance(origin, shop)} · ${shop.addressText}` : shop.addressText
-            }
-            onPress={() => onShop(shop)}
-          />
-        ))}
-      </Menu>
-    </Section>
+    <Menu title={t('shops.search.shops')}>
+      {shops.map((shop) => (
+        <MenuRow
+          key={shop.id}
+          icon="storefront-outline"
+          title={shop.name}
+          subtitle={
+            origin ? `${formatDistance(origin, shop)} · ${shop.addressText}` : shop.addressText
+          }
+          onPress={() => onShop(shop)}
+        />
+      ))}
+    </Menu>
   );
 
   if (!shopRows && places.length === 0 && !postcodesMissing) {

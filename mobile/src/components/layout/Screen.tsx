@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Column } from './Column';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -18,11 +19,13 @@ interface Props {
   titleAction?: ReactNode;
   /** Pinned above the safe area and the keyboard. */
   footer?: ReactNode;
+  /** Why the footer's action failed. */
+  error?: Error | null;
   scrollerRef?: Ref<ScreenScroller>;
   children: ReactNode;
 }
 
-export function Screen({ title, titleAction, footer, scrollerRef, children }: Props) {
+export function Screen({ title, titleAction, footer, error, scrollerRef, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -44,6 +47,7 @@ export function Screen({ title, titleAction, footer, scrollerRef, children }: Pr
               className="gap-2.5 py-3"
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >
+              <FailureNotice error={error} />
               {footer}
             </Column>
           </View>

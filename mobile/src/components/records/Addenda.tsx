@@ -1,17 +1,15 @@
 import type { Repair, Role } from '@mendlane/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { SheetButton } from '@/components/ui/SheetButton';
 import { Text } from '@/components/ui/Text';
 import { formatInstant } from '@/lib/dates';
 import { AddendumSheet } from './AddendumSheet';
 
 export function Addenda({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
-  const [adding, setAdding] = useState(false);
   return (
     <Section title={t('record.addenda.title')}>
       <Text variant="meta">{t('record.addenda.help')}</Text>
@@ -30,15 +28,12 @@ export function Addenda({ record, side }: { record: Repair; side: Role }) {
           ))}
         </View>
       )}
-      <Button
+      <SheetButton
         look="secondary"
         leadingIcon="add"
         label={t('record.addenda.add')}
-        onPress={() => setAdding(true)}
+        renderSheet={(close) => <AddendumSheet repairId={record.id} side={side} onClose={close} />}
       />
-      {adding && (
-        <AddendumSheet repairId={record.id} side={side} onClose={() => setAdding(false)} />
-      )}
     </Section>
   );
 }

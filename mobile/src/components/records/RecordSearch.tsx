@@ -1,5 +1,4 @@
 import { LIMITS } from '@mendlane/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '@/components/layout/Column';
@@ -13,9 +12,7 @@ export function RecordSearch({
   ...sheet
 }: FilterSheetProps & { of: 'history' | 'shopRecords' }) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   const { filters, onChange } = sheet;
-  const count = countSheetFilters(filters);
   return (
     <Column className="flex-row gap-2.5 pb-1 pt-3.5">
       <View className="flex-1">
@@ -28,13 +25,10 @@ export function RecordSearch({
         />
       </View>
       <FilterToggle
-        label={
-          count > 0 ? t('history.filters.titleWithCount', { count }) : t('history.filters.title')
-        }
-        count={count}
-        onPress={() => setOpen(true)}
+        of="history"
+        count={countSheetFilters(filters)}
+        renderSheet={(close) => <RecordFilterSheet {...sheet} onClose={close} />}
       />
-      {open && <RecordFilterSheet {...sheet} onClose={() => setOpen(false)} />}
     </Column>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 
 const TIPS = [
   ['backUp', 'cloud-upload-outline'],
@@ -11,17 +10,15 @@ const TIPS = [
 export function BeforeYouGo() {
   const { t } = useTranslation();
   return (
-    <Section title={t('repair.beforeYouGo.title')}>
-      <Menu>
-        {TIPS.map(([tip, icon]) => (
-          <MenuRow
-            key={tip}
-            icon={icon}
-            title={t(`repair.beforeYouGo.${tip}.title`)}
-            subtitle={t(`repair.beforeYouGo.${tip}.text`)}
-          />
-        ))}
-      </Menu>
-    </Section>
+    <Menu title={t('repair.beforeYouGo.title')}>
+      {TIPS.map(([tip, icon]) => (
+        <MenuRow
+          key={tip}
+          icon={icon}
+          title={t(`repair.beforeYouGo.${tip}.title`)}
+          subtitle={t(`repair.beforeYouGo.${tip}.text`)}
+        />
+      ))}
+    </Menu>
   );
 }

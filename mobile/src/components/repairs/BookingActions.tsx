@@ -1,38 +1,46 @@
 import { canMove, canReschedule, type Repair } from '@mendlane/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsConnection } from '@/components/layout/NeedsConnection';
-import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { SheetButton } from '@/components/ui/SheetButton';
+import { useMoveRepair } from '@/hooks/repairs/useRepairs';
 import { useIsOffline } from '@/hooks/useConnection';
-import { CancelButton } from './CancelButton';
 import { RescheduleSheet } from './RescheduleSheet';
 
 /** What a customer may still change before handing the device over. */
 export function BookingActions({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
   const offline = useIsOffline();
-  const [rescheduling, setRescheduling] = useState(false);
-  const movable = canReschedule(repair.status);
+  const move = useMoveRepair(repair.id);
   if (!canMove(repair.status, 'cancelled', 'customer')) return null;
   return (
     <>
       <ButtonRow>
-        {movable && (
-          <Button
+        {canReschedule(repair.status) && (
+          <SheetButton
             look="secondary"
 
             label={t('plans.reschedule.action')}
             disabled={offline}
-            onPress={() => setRescheduling(true)}
+            renderSheet={(close) => (
+              <RescheduleSheet repair={repair} side="customer" onClose={close} />
+            )}
           />
         )}
-        <CancelButton repairId={repair.id} disabled={offline} />
+        <ConfirmButton
+          button={{ label: t('repair.cancel.action'), disabled: offline }}
+          destructive
+          title={t('repair.cancel.question')}
+          subtitle={t('repair.cancel.help')}
+          keepLabel={t('repair.cancel.keep')}
+          confirmLabel={t('repair.cancel.confirm')}
+          busy={move.isPending}
+          error={move.error}
+          onConfirm={() => move.mutate({ to: 'cancelled' })}
+        />
       </ButtonRow>
       <NeedsConnection text={t('repair.needsConnection')} />
-      {movable && rescheduling && (
-        <RescheduleSheet repair={repair} side="customer" onClose={() => setRescheduling(false)} />
-      )}
     </>
   );
 }

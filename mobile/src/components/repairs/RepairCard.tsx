@@ -11,7 +11,7 @@ import { describeReadyBy } from '@/lib/repairs/readyBy';
 import { needsAnswer } from '@/lib/repairs/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { formatSlot } from '@/lib/shopTime';
-import { RepairHeadline } from './RepairHeadline';
+import { RepairHeadline, type RepairCardProps } from './RepairHeadline';
 
 function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (repair.otherSideGone) return t('repair.shopClosed.title');
@@ -23,11 +23,8 @@ function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   return describeReadyBy(repair, now);
 }
 
-interface Props {
-  repair: Repair;
-  now: Date;
+interface Props extends RepairCardProps {
   unanswered?: boolean;
-  onPress: () => void;
 }
 
 export function RepairCard({ repair, now, unanswered = false, onPress }: Props) {

@@ -10,6 +10,12 @@ import type { Tone } from '@/theme/palette';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { StatusPill } from './StatusPill';
 
+export interface RepairCardProps {
+  repair: Repair;
+  now: Date;
+  onPress: () => void;
+}
+
 interface Props {
   subtitle: string;
   tone?: Tone;

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LoadState } from '@/components/layout/LoadState';
+import { Choice } from '@/components/ui/Choice';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';
 import { PinButtons } from './PinButtons';
 import { PinPreview } from './PinPreview';
-import { PlaceChoices } from './PlaceChoices';
 import { RegionFields } from './RegionFields';
 
 /** What follows from the address, each part open to correction. */
@@ -19,7 +23,25 @@ export function PlacementFields({ placement }: { placement: PlacementEditor }) {
   return (
     <>
       {spot && <PinPreview placement={data} spot={spot} onReset={() => movePin(null)} />}
-      {!spot && choices.length > 0 && <PlaceChoices places={choices} onChoose={movePin} />}
+      {!spot && choices.length > 0 && (
+        <FieldFrame label={t('shopForm.address.which')}>
+          <View role="radiogroup" aria-label={t('shopForm.address.which')} className="gap-2">
+            {choices.map(({ label, lat, lng }) => (
+              <Choice
+                key={label}
+                selected={false}
+                onPress={() => movePin({ lat, lng })}
+                className="min-h-12 flex-row items-center gap-2.5 px-3.5 py-2"
+              >
+                <Icon name="location-outline" color="link" />
+                <Text variant="label" className="flex-1">
+                  {label}
+                </Text>
+              </Choice>
+            ))}
+          </View>
+        </FieldFrame>
+      )}
       {!spot && choices.length === 0 && (
         <Notice role="status" icon="map-outline" text={t('shopForm.address.notFound')} />
       )}

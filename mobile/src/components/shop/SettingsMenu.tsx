@@ -10,61 +10,44 @@ import { comingClosures } from '@/lib/shop/hoursEditing';
 import { zoneName } from '@/lib/shop/placement';
 import type { ShopSection } from '@/lib/shop/shopForm';
 
+const LOOKS = {
+  basics: { icon: 'storefront-outline' },
+  address: { icon: 'location-outline', tone: 'emerald' },
+  hours: { icon: 'time-outline', tone: 'amber' },
+  closures: { icon: 'calendar-outline', tone: 'rose' },
+  kinds: { icon: 'hardware-chip-outline', tone: 'violet' },
+  warranty: { icon: 'shield-checkmark-outline', tone: 'emerald' },
+  region: { icon: 'globe-outline' },
+} as const;
+
 export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const row = (section: ShopSection, ...facts: (string | null)[]) => ({
-    title: t(`shopForm.${section}.title`),
-    subtitle: facts.filter(Boolean).join(' · '),
-    onPress: editable ? () => navigation.navigate('ShopEdit', { section }) : undefined,
-  });
+  const row = (section: ShopSection, ...facts: (string | null)[]) => (
+    <MenuRow
+      {...LOOKS[section]}
+      title={t(`shopForm.${section}.title`)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      onPress={editable ? () => navigation.navigate('ShopEdit', { section }) : undefined}
+    />
+  );
   const openDays = WEEKDAYS.filter((day) => shop.hours[day].length > 0).length;
   const closures = comingClosures(shop.closures, dateInZone(useNow(), shop.timezone));
   const { turnaroundDays: days, phone } = shop;
+  const turnaround = days === null ? null : t('shop.turnaround', { count: days });
+  const kinds = shownKinds(shop.deviceKinds).map((kind) => t(`kinds.many.${kind}`));
 
   return (
     <Section title={t('ownShop.settings')}>
       {!editable && <IconLine icon="lock-closed-outline" text={t('ownShop.ownerOnly')} />}
       <Menu>
-        <MenuRow
-          {...row(
-            'basics',
-            shop.name,
-            days === null ? null : t('shop.turnaround', { count: days }),
-          )}
-          icon="storefront-outline"
-        />
-        <MenuRow
-          {...row('address', phone && formatPhone(phone), shop.addressText)}
-          icon="location-outline"
-          tone="emerald"
-        />
-        <MenuRow
-          {...row('hours', t('ownShop.openDays', { count: openDays }))}
-          icon="time-outline"
-          tone="amber"
-        />
-        <MenuRow
-          {...row('closures', t('shopForm.closures.planned', { count: closures.length }))}
-          icon="calendar-outline"
-          tone="rose"
-        />
-        <MenuRow
-          {...row(
-            'kinds',
-            shownKinds(shop.deviceKinds)
-              .map((kind) => t(`kinds.many.${kind}`))
-              .join(', '),
-          )}
-          icon="hardware-chip-outline"
-          tone="violet"
-        />
-        <MenuRow
-          {...row('warranty', t('work.warranty.days', { count: shop.warrantyDays }))}
-          icon="shield-checkmark-outline"
-          tone="emerald"
-        />
-        <MenuRow {...row('region', zoneName(shop.timezone), shop.currency)} icon="globe-outline" />
+        {row('basics', shop.name, turnaround)}
+        {row('address', phone && formatPhone(phone), shop.addressText)}
+        {row('hours', t('ownShop.openDays', { count: openDays }))}
+        {row('closures', t('shopForm.closures.planned', { count: closures.length }))}
+        {row('kinds', kinds.join(', '))}
+        {row('warranty', t('work.warranty.days', { count: shop.warrantyDays }))}
+        {row('region', zoneName(shop.timezone), shop.currency)}
       </Menu>
     </Section>
   );

@@ -2,7 +2,6 @@ import type { Invite } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
 import { SentInviteSheet } from './SentInviteSheet';
 import { InviteRow } from './TeamRows';
@@ -14,18 +13,16 @@ export function InviteList({ invites }: { invites: Invite[] }) {
   return (
     <>
       {invites.length > 0 && (
-        <Section title={t('team.invites')}>
-          <Menu>
-            {invites.map((invite) => (
-              <InviteRow
-                key={invite.id}
-                invite={invite}
-                now={now}
-                onPress={() => setChosen(invite)}
-              />
-            ))}
-          </Menu>
-        </Section>
+        <Menu title={t('team.invites')}>
+          {invites.map((invite) => (
+            <InviteRow
+              key={invite.id}
+              invite={invite}
+              now={now}
+              onPress={() => setChosen(invite)}
+            />
+          ))}
+        </Menu>
       )}
       {chosen && <SentInviteSheet invite={chosen} onClose={() => setChosen(null)} />}
     </>

@@ -7,12 +7,11 @@ import { NameField } from '@/components/account/NameField';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { FailureNotice } from '@/components/ui/FailureNotice';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
-import { useAcceptInvite } from '@/hooks/team/useInvites';
+import { useAcceptInvite, useDeclineInvite } from '@/hooks/team/useInvites';
 import { isRefusal } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
-import { DeclineButton } from './DeclineButton';
 import { TeamHero } from './TeamHero';
 import { TechnicianDuties } from './TechnicianDuties';
 
@@ -27,6 +26,7 @@ export function JoinOffer({ invite, onPass }: Props) {
   const user = useUser();
   const { shopName: shop, byName } = invite;
   const accept = useAcceptInvite(invite.id, () => toastSuccess(t('join.done', { shop })));
+  const decline = useDeclineInvite(invite.id, onPass);
   const form = useForm({
     resolver: zodResolver(userChangeSchema),
     defaultValues: user.name ? {} : { name: '' },
@@ -37,16 +37,23 @@ export function JoinOffer({ invite, onPass }: Props) {
   return (
     <Screen
       title={t('join.title')}
+      error={obstacle ? null : accept.error}
       footer={
         <>
           {!obstacle && (
-            <>
-              <FailureNotice error={accept.error} />
-              <Button label={t('join.action', { shop })} busy={accept.isPending} onPress={submit} />
-            </>
+            <Button label={t('join.action', { shop })} busy={accept.isPending} onPress={submit} />
           )}
           <ButtonRow>
-            <DeclineButton invite={invite} onDeclined={onPass} />
+            <ConfirmButton
+              button={{ label: t('join.decline.action') }}
+              destructive
+              title={t('join.decline.question')}
+              subtitle={t('join.decline.help', { shop })}
+              confirmLabel={t('join.decline.action')}
+              busy={decline.isPending}
+              error={decline.error}
+              onConfirm={() => decline.mutate()}
+            />
             <Button look="secondary" label={t('common.notNow')} onPress={onPass} />
           </ButtonRow>
         </>

@@ -1,6 +1,7 @@
-import { useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
+import { SheetButton } from './SheetButton';
 
 interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'onClose'> {
   button: Omit<ComponentProps<typeof Button>, 'onPress'>;
@@ -8,15 +9,11 @@ interface Props extends Omit<ComponentProps<typeof ConfirmSheet>, 'onClose'> {
 
 /** A button that asks first, for an action that takes the button away once it is done. */
 export function ConfirmButton({ button, ...sheet }: Props) {
-  const [asking, setAsking] = useState(false);
   return (
-    <>
-      <Button
-        look={sheet.destructive ? 'caution' : 'primary'}
-        {...button}
-        onPress={() => setAsking(true)}
-      />
-      {asking && <ConfirmSheet {...sheet} onClose={() => setAsking(false)} />}
-    </>
+    <SheetButton
+      look={sheet.destructive ? 'caution' : 'primary'}
+      {...button}
+      renderSheet={(close) => <ConfirmSheet {...sheet} onClose={close} />}
+    />
   );
 }

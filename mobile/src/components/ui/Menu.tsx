@@ -5,18 +5,20 @@ import type { Tone } from '@/theme/palette';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { Section } from './Section';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** Rows in one card, with a hairline between them. */
-export function Menu({ children }: { children: ReactNode }) {
-  return (
+export function Menu({ title, children }: { title?: string; children: ReactNode }) {
+  const card = (
     <Card flush>
       {Children.map(children, (row) =>
         row ? <View className="-mt-px border-t border-hairline">{row}</View> : null,
       )}
     </Card>
   );
+  return title ? <Section title={title}>{card}</Section> : card;
 }
 
 interface RowProps {

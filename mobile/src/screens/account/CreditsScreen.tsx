@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { visit } from '@/lib/contact';
@@ -40,20 +39,18 @@ export function CreditsScreen() {
         <Text variant="meta">{t('about.version', { version: appVersion })}</Text>
       </Card>
       {GROUPS.map(({ name, tone, sources }) => (
-        <Section key={name} title={t(`credits.${name}`)}>
-          <Menu>
-            {sources.map(([source, icon, url]) => (
-              <MenuRow
-                key={source}
-                icon={icon}
-                tone={tone}
-                title={t(`credits.${source}.name`)}
-                subtitle={t(`credits.${source}.use`)}
-                onPress={() => visit(url)}
-              />
-            ))}
-          </Menu>
-        </Section>
+        <Menu key={name} title={t(`credits.${name}`)}>
+          {sources.map(([source, icon, url]) => (
+            <MenuRow
+              key={source}
+              icon={icon}
+              tone={tone}
+              title={t(`credits.${source}.name`)}
+              subtitle={t(`credits.${source}.use`)}
+              onPress={() => visit(url)}
+            />
+          ))}
+        </Menu>
       ))}
     </Screen>
   );

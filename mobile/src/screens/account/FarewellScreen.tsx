@@ -4,7 +4,8 @@ import { AffectedRepairs } from '@/components/account/AffectedRepairs';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Explanation, Explanations } from '@/components/ui/Explanations';
+import { Explanation } from '@/components/ui/Explanation';
+import { Menu } from '@/components/ui/Menu';
 import { useFarewell } from '@/hooks/account/useDeletion';
 import { formatInstant } from '@/lib/dates';
 
@@ -21,14 +22,14 @@ function Deleted({ deletion }: { deletion: Deletion }) {
         text={t('farewell.text')}
       />
       <AffectedRepairs deletion={deletion} which="atShop" />
-      <Explanations title={t('farewell.next')}>
+      <Menu title={t('farewell.next')}>
         <Explanation icon="mail-outline" title={t('farewell.mail')} text={t('farewell.mailHelp')} />
         <Explanation
           icon="calendar-outline"
           title={t(`farewell.${waits ? 'erasedBy' : 'erasedOn'}`, { date })}
           text={t('farewell.erasedHelp')}
         />
-      </Explanations>
+      </Menu>
     </>
   );
 }

@@ -4,10 +4,9 @@ import { useSession } from '@context/SessionContext';
 import { DeleteRow, DownloadRow, SupportRow } from '@/components/account/AccountRows';
 import { DeletionTerms } from '@/components/account/DeletionTerms';
 import { Screen } from '@/components/layout/Screen';
-import { Explanation, Explanations } from '@/components/ui/Explanations';
+import { Explanation } from '@/components/ui/Explanation';
 import { Hero } from '@/components/ui/Hero';
 import { Menu } from '@/components/ui/Menu';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
 const GROUPS = [
@@ -47,7 +46,7 @@ export function PrivacyScreen() {
         </View>
       </Hero>
       {GROUPS.map(({ name, tone, points }) => (
-        <Explanations key={name} title={t(`privacy.${name}`)}>
+        <Menu key={name} title={t(`privacy.${name}`)}>
           {points.map(([point, icon]) => (
             <Explanation
               key={point}
@@ -57,16 +56,14 @@ export function PrivacyScreen() {
               text={t(`privacy.${point}.text`)}
             />
           ))}
-        </Explanations>
+        </Menu>
       ))}
       <DeletionTerms title={t('privacy.deleting')} />
-      <Section title={t('privacy.choices')}>
-        <Menu>
-          {user && <DownloadRow subtitle={t('myData.downloadHelp')} />}
-          <DeleteRow />
-          <SupportRow />
-        </Menu>
-      </Section>
+      <Menu title={t('privacy.choices')}>
+        {user && <DownloadRow subtitle={t('myData.downloadHelp')} />}
+        <DeleteRow />
+        <SupportRow />
+      </Menu>
     </Screen>
   );
 }

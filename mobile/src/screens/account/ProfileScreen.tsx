@@ -6,22 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { AccountActions } from '@/components/account/AccountActions';
 import { DataAndAbout } from '@/components/account/DataAndAbout';
-import { IdentityCard } from '@/components/account/IdentityCard';
 import { NameField } from '@/components/account/NameField';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormField } from '@/components/ui/Field';
 import { Menu, MenuRow } from '@/components/ui/Menu';
+import { Monogram } from '@/components/ui/Monogram';
+import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { NotificationSettings } from '@/components/updates/NotificationSettings';
 import { useChangeUser } from '@/hooks/account/useAccount';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
+import { ROLE_ICONS } from '@/theme/icons';
 
 const FIELDS = ['name', 'phone'] as const;
 
@@ -54,21 +56,30 @@ export function ProfileScreen() {
   return (
     <Screen
       title={t('profile.title')}
+      error={failureBeyondFields(change.error, FIELDS)}
       footer={
         isDirty && (
-          <>
-            <FailureNotice error={failureBeyondFields(change.error, FIELDS)} />
-            <Button
-              label={t('common.save')}
-              icon="checkmark"
-              busy={change.isPending}
-              onPress={save}
-            />
-          </>
+          <Button
+            label={t('common.save')}
+            icon="checkmark"
+            busy={change.isPending}
+            onPress={save}
+          />
         )
       }
     >
-      <IdentityCard user={user} />
+      <Card flush className="items-center gap-1 p-5">
+        <Monogram large name={user.name} />
+        <Text variant="heading" className="mt-2 max-w-full text-center">
+          {user.name}
+        </Text>
+        <Text variant="meta" className="mb-2 max-w-full text-center">
+          {user.email}
+        </Text>
+        {user.role && (
+          <Pill tone="blue" icon={ROLE_ICONS[user.role]} label={t(`profile.${user.role}`)} />
+        )}
+      </Card>
       <Section title={t('profile.details')}>
         <Card className="gap-3.5">
           <NameField control={form.control} onSubmit={save} />

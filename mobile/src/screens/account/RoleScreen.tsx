@@ -9,7 +9,6 @@ import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useChangeUser, useSignOut } from '@/hooks/account/useAccount';
@@ -33,16 +32,14 @@ export function RoleScreen() {
           onPress={() => signOut.mutate()}
         />
       }
+      error={change.error}
       footer={
-        <>
-          <FailureNotice error={change.error} />
-          <Button
-            label={t('common.continue')}
-            icon="arrow-forward"
-            busy={change.isPending}
-            onPress={submit}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          icon="arrow-forward"
+          busy={change.isPending}
+          onPress={submit}
+        />
       }
     >
       <Question title={t('role.question')} text={t('role.help')} />

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
-import { FaultChips } from '@/components/booking/FaultChips';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useNow } from '@/hooks/useNow';
+import { toggleFault } from '@/lib/booking/faults';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -24,6 +25,7 @@ function IssueStep({ shop }: { shop: Shop }) {
   const { draft, update, params } = useBookingDraft();
   const preparingPhotos = usePreparingPhotos();
   const issue = draft.issue ?? '';
+  const kind = draft.device?.kind ?? 'other';
   const problem = bookingSchema.shape.issue.safeParse(issue).error?.issues[0]?.message;
   const preferredSlot = stillOffered(draft.preferredSlot, shop, now);
 
@@ -56,11 +58,16 @@ function IssueStep({ shop }: { shop: Shop }) {
           value={issue}
           onChangeText={(text) => update({ issue: text })}
         />
-        <FaultChips
-          kind={draft.device?.kind ?? 'other'}
-          issue={issue}
-          onChange={(text) => update({ issue: text })}
-        />
+        <ChipRow>
+          {t(`faults.${kind}`, { returnObjects: true }).map(({ label, sentence }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={issue.includes(sentence)}
+              onPress={() => update({ issue: toggleFault(issue, sentence) })}
+            />
+          ))}
+        </ChipRow>
       </View>
       <PhotoTray paths={draft.photoPaths ?? []} onChange={(photoPaths) => update({ photoPaths })} />
       {draft.preferredSlot && !preferredSlot ? (

@@ -49,12 +49,7 @@ export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
             at={mark.pin}
             layer={mark.selected ? LAYERS.selected : LAYERS.pin}
             label={mark.label}
-            onPress={
-              onPressPin &&
-              (() => {
-                onPressPin(mark.pin);
-              })
-            }
+            onPress={onPressPin && (() => onPressPin(mark.pin))}
           >
             <PinFace mark={mark} />
           </PhoneMarker>

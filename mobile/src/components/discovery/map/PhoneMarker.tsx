@@ -17,12 +17,8 @@ interface Props extends PropsWithChildren {
 export function PhoneMarker({ at, layer, label, onPress, children }: Props) {
   const [drawn, setDrawn] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => {
-      setDrawn(true);
-    }, DRAWING_MS);
-    return () => {
-      clearTimeout(timer);
-    };
+    const timer = setTimeout(() => setDrawn(true), DRAWING_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return (

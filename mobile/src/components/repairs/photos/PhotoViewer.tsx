@@ -30,6 +30,8 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
   };
   const zoomIn = () => zoom.step(1);
   const zoomOut = () => zoom.step(-1);
+  const control = (name: 'previous' | 'next' | 'zoomIn' | 'zoomOut') =>
+    ({ look: 'night', label: t(`photos.viewer.${name}`) }) as const;
   useKeyboardShortcuts({
     ArrowLeft: turn(-1),
     ArrowRight: turn(1),
@@ -64,20 +66,10 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
           <PhotoStage path={path} label={name} zoom={zoom} />
           <View className="flex-row items-center justify-center gap-5 p-4">
             {paths.length > 1 && (
-              <IconButton
-                look="night"
-                icon="chevron-back"
-                label={t('photos.viewer.previous')}
-                onPress={turn(-1)}
-              />
+              <IconButton {...control('previous')} icon="chevron-back" onPress={turn(-1)} />
             )}
             <View className="flex-row items-center gap-1">
-              <IconButton
-                look="night"
-                icon="remove"
-                label={t('photos.viewer.zoomOut')}
-                onPress={zoomOut}
-              />
+              <IconButton {...control('zoomOut')} icon="remove" onPress={zoomOut} />
               <Text
                 variant="label"
                 color="white"
@@ -86,20 +78,10 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
               >
                 {t('photos.viewer.zoom', { percent: Math.round(zoom.scale * 100) })}
               </Text>
-              <IconButton
-                look="night"
-                icon="add"
-                label={t('photos.viewer.zoomIn')}
-                onPress={zoomIn}
-              />
+              <IconButton {...control('zoomIn')} icon="add" onPress={zoomIn} />
             </View>
             {paths.length > 1 && (
-              <IconButton
-                look="night"
-                icon="chevron-forward"
-                label={t('photos.viewer.next')}
-                onPress={turn(1)}
-              />
+              <IconButton {...control('next')} icon="chevron-forward" onPress={turn(1)} />
             )}
           </View>
         </View>

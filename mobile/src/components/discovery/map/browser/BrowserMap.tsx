@@ -26,9 +26,7 @@ function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPr
           className="map-pin"
           aria-label={mark.label}
           aria-current={mark.selected}
-          onClick={() => {
-            onPress(mark.pin);
-          }}
+          onClick={() => onPress(mark.pin)}
           // Reaching a pin by Tab brings it into view.
           onKeyUp={({ key }) => {
             if (key === 'Tab') map.panInside(nearestCopy(mark.pin, camera), { padding: [24, 24] });

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from './IconTile';
-import { Menu } from './Menu';
-import { Section } from './Section';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import { Text } from './Text';
@@ -28,13 +26,5 @@ export function Explanation({ icon, tone, title, text, children }: ExplanationPr
         {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
       </View>
     </View>
-  );
-}
-
-export function Explanations({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Section title={title}>
-      <Menu>{children}</Menu>
-    </Section>
   );
 }
