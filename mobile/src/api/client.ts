@@ -1,3 +1,4 @@
+import { LIMITS, type Page } from '@mendlane/domain';
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import retryFailures, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
@@ -96,6 +97,15 @@ export async function request<Answer>(
   const answer = tolerant(schema).safeParse(await fetchBody(call));
   if (!answer.success) throw Object.assign(refusal('server_error'), { cause: answer.error });
   return answer.data;
+}
+
+export async function requestAll<Item>(schema: z.ZodType<Page<Item>, Page<Item>>, call: Call) {
+  async function itemsFrom(cursor?: string): Promise<Item[]> {
+    const params = { cursor, limit: LIMITS.pageSize };
+    const { items, next } = await request(schema, { ...call, params });
+    return next ? [...items, ...(await itemsFrom(next))] : items;
+  }
+  return itemsFrom();
 }
 
 /** Something that has gone already is what was wanted. */

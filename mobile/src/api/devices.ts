@@ -1,6 +1,6 @@
-import { deviceSchema, LIMITS, pageOf, type Device, type TypedDevice } from '@mendlane/domain';
+import { deviceSchema, pageOf, type TypedDevice } from '@mendlane/domain';
 import * as z from 'zod';
-import { request } from './client';
+import { request, requestAll } from './client';
 
 export const DEVICES_KEY = ['devices'];
 
@@ -8,11 +8,7 @@ const devicePageSchema = pageOf(deviceSchema);
 
 const deviceUrl = (id: string) => `/devices/${encodeURIComponent(id)}`;
 
-export async function fetchDevices(cursor?: string): Promise<Device[]> {
-  const params = { cursor, limit: LIMITS.pageSize };
-  const { items, next } = await request(devicePageSchema, { url: '/devices', params });
-  return next ? [...items, ...(await fetchDevices(next))] : items;
-}
+export const fetchDevices = () => requestAll(devicePageSchema, { url: '/devices' });
 
 export const saveDevice = ({ id, ...data }: TypedDevice) =>
   request(deviceSchema, { method: 'PUT', url: deviceUrl(id), data, repeatable: true });

@@ -1,31 +1,12 @@
-import {
-  LIMITS,
-  messageSchema,
-  pageOf,
-  type Message,
-  type NewMessage,
-  type Page,
-} from '@mendlane/domain';
-import { request } from './client';
+import { messageSchema, pageOf, type NewMessage } from '@mendlane/domain';
+import { request, requestAll } from './client';
 import { repairUrl } from './repairs';
 
 const messagePageSchema = pageOf(messageSchema);
 const threadUrl = (repairId: string) => `${repairUrl(repairId)}/messages`;
 
-export async function fetchThread(repairId: string, signal: AbortSignal): Promise<Message[]> {
-  const thread: Message[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: Page<Message> = await request(messagePageSchema, {
-      url: threadUrl(repairId),
-      params: { cursor, limit: LIMITS.pageSize },
-      signal,
-    });
-    thread.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return thread;
-}
+export const fetchThread = (repairId: string, signal: AbortSignal) =>
+  requestAll(messagePageSchema, { url: threadUrl(repairId), signal });
 
 export const sendMessage = (
   repairId: string,

@@ -31,6 +31,6 @@ export function useNoteForm(kind: keyof typeof KINDS, repairId: string, onAdded:
   return {
     typed,
     field: { control, name: 'body', multiline: true, aside } as const,
-    sheet: { holdsInput: used > 0, busy: isPending, error, onConfirm },
+    sheet: { holdsInput: used > 0, request: { isPending, error }, onConfirm },
   };
 }

@@ -72,7 +72,4 @@ export const useQueuedMessages = (repairId: string): QueuedMessage[] =>
   );
 
 /** `takeBack` keeps an item's photos, for editing. Each gives the item, or nothing if it has left. */
-export function useOutboxActions() {
-  const { takeBack, discard } = useAccountData().outbox;
-  return { takeBack, discard };
-}
+export const useOutboxActions = () => useAccountData().outbox;

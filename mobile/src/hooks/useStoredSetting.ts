@@ -1,6 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { useMemo } from 'react';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { useStore } from 'zustand';
 
 /** A choice that every screen shares and that lasts until sign-out. */
@@ -16,3 +16,6 @@ export function useStoredSetting<Value>(
 
   return [read.success ? read.data : initial, (value) => void settings.set(key, value), loaded];
 }
+
+const flagSchema = z.boolean();
+export const useStoredFlag = (key: string) => useStoredSetting(key, flagSchema, false);

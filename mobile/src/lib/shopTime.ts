@@ -1,4 +1,10 @@
-import { isOfferedSlot, timeInZone, zoneOffset, type Schedule } from '@mendlane/domain';
+import {
+  isOfferedSlot,
+  timeInZone,
+  zoneOffset,
+  type Repair,
+  type Schedule,
+} from '@mendlane/domain';
 import { t } from 'i18next';
 import { region } from '@/platform/region';
 import { formatClock, formatInstant } from './dates';
@@ -15,6 +21,9 @@ export function formatSlot(slot: string | null, zone: string): string {
   const time = formatInstant(slot, 'appointment', zone);
   return differsFromOwnTime(new Date(slot), zone) ? t('slots.inShopTime', { time }) : time;
 }
+
+export const formatDropOff = ({ confirmedSlot, shop }: Repair): string =>
+  formatSlot(confirmedSlot, shop.timezone);
 
 /** The slot, unless it has passed or the shop's hours no longer hold it. */
 export const stillOffered = (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useClearAndSignOut } from '@/hooks/account/useClearAndSignOut';
+import { useClearAndSignOut } from '@/hooks/account/useAccount';
 
 /** The way out when the first screen fails too, as it would over damaged saved data. */
 export function ClearAndSignOut() {

@@ -27,8 +27,7 @@ export function DeletionSheet({ email, onClose }: { email: string; onClose: () =
       title={t('deletion.question')}
       subtitle={t('deletion.finalHelp', { email })}
       confirmLabel={t('deletion.title')}
-      busy={deletion.isPending}
-      error={deletion.error}
+      request={deletion}
       onConfirm={confirm}
       onClose={onClose}
     >

@@ -24,8 +24,7 @@ export function EndSessionsSheet({ target, onClose }: Props) {
       }
       subtitle={t(`sessions.${scope}.help`)}
       confirmLabel={t('profile.signOut')}
-      busy={end.isPending}
-      error={end.error}
+      request={end}
       onConfirm={() => end.mutate(undefined, { onSuccess })}
       onClose={onClose}
     />

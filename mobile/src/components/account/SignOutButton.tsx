@@ -13,7 +13,7 @@ export function SignOutButton() {
       title={t('profile.signOutQuestion')}
       subtitle={t('profile.signOutHelp')}
       confirmLabel={t('profile.signOut')}
-      busy={signOut.isPending}
+      request={{ isPending: signOut.isPending }}
       onConfirm={() => signOut.mutate()}
     >
       <UnsentNotices fate="lost" />

@@ -16,17 +16,11 @@ import { isRefusal } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
 
 /** Shows a booking step once its shop is known, unless the customer is at the limit. */
-export function BookingGate({
-  shopId,
-  step: Step,
-}: {
-  shopId: string;
-  step: ComponentType<{ shop: Shop }>;
-}) {
+export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shop = useShop(shopId);
-  const { draft, loaded } = useBookingDraft();
+  const { draft, loaded, params } = useBookingDraft();
+  const shop = useShop(params.shopId);
   const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
   const active = useRepairs().data ?? [];
   const others = [...active, ...pending].filter(({ id }) => id !== draft.id);

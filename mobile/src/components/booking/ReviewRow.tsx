@@ -32,7 +32,7 @@ export function ReviewRow({ icon, label, value, detail, onEdit, children }: Prop
           onPress={onEdit}
           className="min-h-11 min-w-11 items-end justify-center"
         >
-          <Text variant="label" weight="bold" color="link">
+          <Text variant="strong" color="link">
             {t('common.edit')}
           </Text>
         </Tappable>

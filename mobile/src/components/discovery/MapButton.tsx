@@ -27,7 +27,7 @@ export function MapButton({ icon, label, onPress, worded, disabled }: Props) {
     >
       <Icon name={icon} size={20} color={disabled ? 'faint' : color} />
       {worded && (
-        <Text variant="label" weight="bold" color={color} className="shrink">
+        <Text variant="strong" color={color} className="shrink">
           {label}
         </Text>
       )}

@@ -29,7 +29,7 @@ function NoCards() {
         text={t('explore.noneHelp')}
       >
         {active.length > 0 && (
-          <Button look="secondary" label={t('explore.clear')} onPress={clear} />
+          <Button look="secondary" label={t('shops.filters.clear')} onPress={clear} />
         )}
       </Notice>
     );

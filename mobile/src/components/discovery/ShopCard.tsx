@@ -30,11 +30,7 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
             <Text variant="rowTitle" numberOfLines={3} className="flex-1">
               {shop.name}
             </Text>
-            {origin && (
-              <Text variant="label" weight="bold">
-                {formatDistance(origin, shop)}
-              </Text>
-            )}
+            {origin && <Text variant="strong">{formatDistance(origin, shop)}</Text>}
           </View>
           <Text variant="meta" numberOfLines={1}>
             {shop.addressText}

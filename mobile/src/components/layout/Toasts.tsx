@@ -35,7 +35,7 @@ function News({ text1, text2, onPress }: Props) {
       className="min-h-12 flex-row items-center gap-1 py-1.5 pl-3.5 pr-2"
     >
       <View className="flex-1">
-        <Text variant="label" weight="bold" color="card" growth="slight" numberOfLines={1}>
+        <Text variant="strong" color="card" growth="slight" numberOfLines={1}>
           {text1}
         </Text>
         <Text variant="caption" color="card" growth="slight" numberOfLines={1}>

@@ -18,9 +18,7 @@ export function Addenda({ record, side }: { record: Repair; side: Role }) {
           {record.addenda.map(({ id, body, byName, byRole, at }) => (
             <View key={id} role="listitem">
               <Card className="gap-1">
-                <Text variant="label" weight="bold">
-                  {t(`record.addenda.by.${byRole}`, { name: byName })}
-                </Text>
+                <Text variant="strong">{t(`record.addenda.by.${byRole}`, { name: byName })}</Text>
                 <Text selectable>{body}</Text>
                 <Text variant="caption">{formatInstant(at, 'dateTime', record.shop.timezone)}</Text>
               </Card>

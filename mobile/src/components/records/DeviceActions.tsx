@@ -23,8 +23,7 @@ export function DeviceActions({ device }: { device: Device }) {
         subtitle={t('devices.remove.help')}
         keepLabel={t('devices.remove.keep')}
         confirmLabel={t('devices.remove.action')}
-        busy={remove.isPending}
-        error={remove.error}
+        request={remove}
         onConfirm={() => remove.mutateAsync(device.id).then(leave, haptics.failure)}
       />
       <SheetButton

@@ -26,8 +26,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
       subtitle={device && t('devices.editHelp')}
       confirmLabel={t('common.save')}
       holdsInput={edited}
-      busy={save.isPending}
-      error={save.error}
+      request={save}
       onConfirm={form.handleSubmit((typed) =>
         save.mutateAsync(typed).then(finish, haptics.failure),
       )}

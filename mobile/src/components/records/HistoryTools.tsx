@@ -13,7 +13,7 @@ export function DevicesButton() {
     <Button
       look="secondary"
       leadingIcon="phone-portrait-outline"
-      label={t('history.devices')}
+      label={t('devices.title')}
       onPress={() => navigation.navigate('Devices')}
     />
   );

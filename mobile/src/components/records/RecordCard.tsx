@@ -28,7 +28,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
         tone={status === 'collected' ? 'blue' : 'grey'}
         subtitle={otherSide.name}
       />
-      <Text variant="label" weight="regular" numberOfLines={1}>
+      <Text variant="note" numberOfLines={1}>
         <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {summaryOf(record, side)}
       </Text>
       {(coveredUntil !== null || totalMinor !== null) && (
@@ -42,11 +42,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
           ) : (
             <IconLine icon="document-text-outline" text={record.reference} />
           )}
-          {totalMinor !== null && (
-            <Text variant="label" weight="bold">
-              {formatMoney(totalMinor, currency)}
-            </Text>
-          )}
+          {totalMinor !== null && <Text variant="strong">{formatMoney(totalMinor, currency)}</Text>}
         </View>
       )}
     </Card>

@@ -23,9 +23,7 @@ export function RecordCharges({ record, side }: { record: Repair; side: Role }) 
       {lines.map(({ kind, description, amountMinor }, position) => (
         <View key={position} accessible className="flex-row justify-between gap-4">
           <View className="flex-1">
-            <Text variant="label" weight="regular">
-              {description}
-            </Text>
+            <Text variant="note">{description}</Text>
             <Text variant="caption">{t(`chargeKinds.${kind}`)}</Text>
           </View>
           <Text variant="label">{money(amountMinor)}</Text>

@@ -35,8 +35,7 @@ export function BookingActions({ repair }: { repair: Repair }) {
           subtitle={t('repair.cancel.help')}
           keepLabel={t('repair.cancel.keep')}
           confirmLabel={t('repair.cancel.confirm')}
-          busy={move.isPending}
-          error={move.error}
+          request={move}
           onConfirm={() => move.mutate({ to: 'cancelled' })}
         />
       </ButtonRow>

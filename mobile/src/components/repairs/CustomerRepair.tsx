@@ -46,7 +46,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
     <>
       <Screen
         title={repair.reference}
-        titleAction={<CallButton phone={repair.shop.phone} label={t('repair.callShop')} />}
+        titleAction={<CallButton phone={repair.shop.phone} label={t('record.call.customer')} />}
         scrollerRef={scroller}
         footer={
           repair.otherSideGone ? undefined : (

@@ -61,7 +61,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       title={t(asked ? 'repair.infoNeeded.title' : 'estimate.title')}
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text variant="label" weight="regular" color="amber-text" style={room}>
+        <Text variant="note" color="amber-text" style={room}>
           {event?.note ?? t('estimate.question')}
         </Text>
         <Text variant="heading">{amount}</Text>
@@ -89,8 +89,7 @@ export function EstimateCard({ repair }: { repair: Repair }) {
           title={t('estimate.declineQuestion', { amount })}
           subtitle={t('estimate.declineHelp')}
           confirmLabel={t('estimate.decline')}
-          busy={answer.isPending}
-          error={answer.variables?.decision === 'declined' ? answer.error : null}
+          request={answer.variables?.decision === 'declined' ? answer : undefined}
           onConfirm={() => send('declined')}
           onClose={() => setDeclining(undefined)}
         />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { SheetButton } from '@/components/ui/SheetButton';
 import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useOutboxActions, type QueuedBooking } from '@/hooks/useOutbox';
@@ -16,7 +16,6 @@ export function QueuedActions({ queued: { id, booking, reason } }: { queued: Que
   const outbox = useOutboxActions();
   const records = useHistory().data ?? [];
   const { draft, replace } = useStoredDraft('unsent');
-  const [discarding, setDiscarding] = useState(false);
 
   // The refused booking stays listed until its replacement is submitted.
   const edit = () => {
@@ -24,8 +23,8 @@ export function QueuedActions({ queued: { id, booking, reason } }: { queued: Que
     const step = reason?.fields.preferredSlot ? 'BookIssue' : 'BookDevice';
     navigation.navigate(step, { shopId: booking.shopId, from: 'unsent' });
   };
-  const discard = () => {
-    setDiscarding(false);
+  const discard = (close: () => void) => {
+    close();
     navigation.navigate('CustomerHome', { screen: 'Repairs' }, { pop: true });
     outbox.discard(id).then(
       (removed) => {
@@ -36,27 +35,24 @@ export function QueuedActions({ queued: { id, booking, reason } }: { queued: Que
   };
 
   return (
-    <>
-      <ButtonRow>
-        <Button
-          look="caution"
-          leadingIcon="trash-outline"
-          label={t('queued.discard')}
-          onPress={() => setDiscarding(true)}
-        />
-        {reason && <Button label={t('common.edit')} icon="create-outline" onPress={edit} />}
-      </ButtonRow>
-      {discarding && (
-        <ConfirmSheet
-          destructive
-          title={t('queued.discardQuestion')}
-          subtitle={t('queued.discardHelp')}
-          keepLabel={t('repair.cancel.keep')}
-          confirmLabel={t('queued.discard')}
-          onConfirm={discard}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
-    </>
+    <ButtonRow>
+      <SheetButton
+        look="caution"
+        leadingIcon="trash-outline"
+        label={t('queued.discard')}
+        renderSheet={(close) => (
+          <ConfirmSheet
+            destructive
+            title={t('queued.discardQuestion')}
+            subtitle={t('queued.discardHelp')}
+            keepLabel={t('repair.cancel.keep')}
+            confirmLabel={t('queued.discard')}
+            onConfirm={() => discard(close)}
+            onClose={close}
+          />
+        )}
+      />
+      {reason && <Button label={t('common.edit')} icon="create-outline" onPress={edit} />}
+    </ButtonRow>
   );
 }

@@ -10,7 +10,7 @@ import { unansweredEstimate } from '@/lib/repairs/estimates';
 import { describeReadyBy } from '@/lib/repairs/readyBy';
 import { needsAnswer } from '@/lib/repairs/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
-import { formatSlot } from '@/lib/shopTime';
+import { formatDropOff } from '@/lib/shopTime';
 import { RepairHeadline, type RepairCardProps } from './RepairHeadline';
 
 function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
@@ -18,7 +18,7 @@ function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (unansweredEstimate(repair) !== null) return t('estimate.review');
   if (repair.awaitingReply) return t('repairs.answer');
   if (repair.status === 'submitted') return t('repairs.awaitingShop');
-  if (repair.status === 'accepted') return formatSlot(repair.confirmedSlot, repair.shop.timezone);
+  if (repair.status === 'accepted') return formatDropOff(repair);
   if (repair.status === 'ready') return t('repairs.pickupCode', { code: repair.pickupCode });
   return describeReadyBy(repair, now);
 }
@@ -42,11 +42,7 @@ export function RepairCard({ repair, now, unanswered = false, onPress }: Props) 
         <Text variant="meta">
           {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
         </Text>
-        <Text
-          variant="label"
-          weight="bold"
-          color={unanswered || needsAnswer(repair) ? 'link' : 'ink'}
-        >
+        <Text variant="strong" color={unanswered || needsAnswer(repair) ? 'link' : 'ink'}>
           {unanswered ? t('repair.elsewhere.action') : whatIsNext(repair, now, t)}
         </Text>
       </View>

@@ -37,7 +37,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
         ) : null}
         {intake?.photoPaths.length ? (
           <>
-            <Text variant="label" weight="regular" color="muted">
+            <Text variant="note" color="muted">
               {t('repair.intakePhotos')}
             </Text>
             <Photos paths={intake.photoPaths} />

@@ -12,7 +12,7 @@ import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
 import { useShop } from '@/hooks/useShops';
 import { countArrivals } from '@/lib/bench/benchFilters';
-import { formatSlot } from '@/lib/shopTime';
+import { formatDropOff } from '@/lib/shopTime';
 
 interface Props {
   repair: Repair;
@@ -47,13 +47,10 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
       possible={canReschedule(repair.status)}
       readTyped={() => [getValues('note')]}
       title={t('plans.reschedule.title')}
-      subtitle={t('plans.reschedule.current', {
-        slot: formatSlot(repair.confirmedSlot, repair.shop.timezone),
-      })}
+      subtitle={t('plans.reschedule.current', { slot: formatDropOff(repair) })}
       confirmLabel={t('plans.reschedule.action')}
       holdsInput={formState.isDirty}
-      busy={change.busy}
-      error={change.error}
+      request={change}
       onConfirm={handleSubmit(change.send)}
       onClose={onClose}
     >

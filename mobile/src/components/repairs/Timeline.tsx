@@ -33,9 +33,7 @@ export function Timeline({ repair, now }: { repair: Repair; now: Date }) {
                 </View>
                 <View className="flex-1">
                   <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-                    <Text variant="label" weight="bold">
-                      {title}
-                    </Text>
+                    <Text variant="strong">{title}</Text>
                     <Text variant="meta">{when}</Text>
                   </View>
                   {details !== '' && (

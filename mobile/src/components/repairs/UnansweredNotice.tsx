@@ -37,8 +37,7 @@ export function UnansweredNotice({ repair, now }: { repair: Repair; now: Date })
         subtitle={t('repair.elsewhere.help', { shop })}
         keepLabel={t('repair.elsewhere.keep')}
         confirmLabel={t('repair.elsewhere.confirm')}
-        busy={move.isPending}
-        error={move.error}
+        request={move}
         onConfirm={leave}
       />
       <NeedsConnection text={t('repair.needsConnection')} />

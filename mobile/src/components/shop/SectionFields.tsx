@@ -6,7 +6,11 @@ import { ClosuresFields } from './ClosuresFields';
 import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
 import { RegionFields } from './RegionFields';
-import { WarrantyFields } from './WarrantyFields';
+import { WarrantyDaysField } from './WarrantyDaysField';
+
+function WarrantyFields({ control }: ShopSectionProps) {
+  return <WarrantyDaysField control={control} name="warrantyDays" />;
+}
 
 const FIELDS = {
   basics: BasicsFields,

@@ -1,23 +1,18 @@
 import type { Shop } from '@mendlane/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { useSetupSteps } from '@/hooks/shop/useSetupSteps';
-import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { useStoredFlag } from '@/hooks/useStoredSetting';
 import { SetupStepRow } from './SetupStepRow';
-
-const hiddenSchema = z.boolean();
 
 export function SetupProgress({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const steps = useSetupSteps(shop) ?? [];
-  const [hidden, setHidden, loaded] = useStoredSetting('setup-hidden', hiddenSchema, false);
+  const [hidden, setHidden, loaded] = useStoredFlag('setup-hidden');
   const progress = { filled: steps.filter(({ done }) => done).length, total: steps.length };
   if (hidden || !loaded || progress.filled === progress.total) return null;
 
@@ -34,11 +29,7 @@ export function SetupProgress({ shop }: { shop: Shop }) {
       <ProgressSegments {...progress} />
       <View className="-mb-2">
         {steps.map((step) => (
-          <SetupStepRow
-            key={step.name}
-            step={step}
-            onOpen={(section) => navigation.navigate('ShopEdit', { section })}
-          />
+          <SetupStepRow key={step.name} step={step} />
         ))}
         {shop.approved && (
           <Button look="plain" label={t('ownShop.setup.hide')} onPress={() => setHidden(true)} />

@@ -1,18 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { SetupStep } from '@/hooks/shop/useSetupSteps';
-import type { ShopSection } from '@/lib/shop/shopForm';
 
-interface Props {
-  step: SetupStep;
-  onOpen: (section: ShopSection) => void;
-}
-
-export function SetupStepRow({ step: { name, done, section }, onOpen }: Props) {
+export function SetupStepRow({ step: { name, done, section } }: { step: SetupStep }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const label = t(`ownShop.setup.${name}.${done ? 'done' : 'open'}`);
 
   if (done || !section) {
@@ -23,7 +19,7 @@ export function SetupStepRow({ step: { name, done, section }, onOpen }: Props) {
           size={22}
           color={done ? 'emerald-text' : 'amber-text'}
         />
-        <Text variant="label" weight="regular" color="muted" className="flex-1">
+        <Text variant="note" color="muted" className="flex-1">
           {label}
         </Text>
       </View>
@@ -33,7 +29,7 @@ export function SetupStepRow({ step: { name, done, section }, onOpen }: Props) {
     <Tappable
       aria-label={label}
       className="min-h-[44px] flex-row items-center gap-2.5"
-      onPress={() => onOpen(section)}
+      onPress={() => navigation.navigate('ShopEdit', { section })}
     >
       <Icon name="ellipse-outline" size={22} color="link" />
       <Text variant="label" className="flex-1">

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Tappable } from '@/components/ui/Tappable';
 import { call } from '@/lib/contact';
-import { formatSlot } from '@/lib/shopTime';
+import { formatDropOff } from '@/lib/shopTime';
 
 interface Props {
   repair: Repair;
@@ -23,11 +23,7 @@ export function StrandedCard({ repair, online, onPress, onReschedule }: Props) {
     <Card className="gap-3">
       <Tappable onPress={onPress} className="gap-2.5">
         <RepairHeadline repair={repair} subtitle={`${name} · ${repair.reference}`} />
-        <IconLine
-          icon="calendar-outline"
-          color="amber-text"
-          text={formatSlot(repair.confirmedSlot, repair.shop.timezone)}
-        />
+        <IconLine icon="calendar-outline" color="amber-text" text={formatDropOff(repair)} />
       </Tappable>
       <ButtonRow>
         {phone !== null && (
@@ -38,7 +34,7 @@ export function StrandedCard({ repair, online, onPress, onReschedule }: Props) {
             onPress={() => call(phone)}
           />
         )}
-        <Button label={t('ownShop.stranded.move')} disabled={!online} onPress={onReschedule} />
+        <Button label={t('plans.reschedule.action')} disabled={!online} onPress={onReschedule} />
       </ButtonRow>
     </Card>
   );

@@ -1,4 +1,10 @@
 import { useState } from 'react';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -11,19 +17,17 @@ function readDays(text: string): number {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
-interface Props {
-  /** NaN while what is typed is no whole number. */
-  days: number;
-  problem?: string;
-  onChange: (days: number) => void;
-}
-
-export function WarrantyDaysField({ days, problem, onChange }: Props) {
+export function WarrantyDaysField<Values extends FieldValues, Output>(
+  props: UseControllerProps<Values, FieldPath<Values>, Output>,
+) {
   const { t } = useTranslation();
+  const { field, fieldState } = useController(props);
+  // NaN while what is typed is no whole number.
+  const days = typeof field.value === 'number' ? field.value : 0;
   const [text, setText] = useState(Number.isNaN(days) ? '' : String(days));
   const change = (typed: string) => {
     setText(typed);
-    onChange(readDays(typed));
+    field.onChange(readDays(typed));
   };
   return (
     <View className="gap-1">
@@ -32,7 +36,7 @@ export function WarrantyDaysField({ days, problem, onChange }: Props) {
         aside={t('work.warranty.starts')}
         icon="shield-checkmark-outline"
         inputMode="numeric"
-        problem={problem}
+        problem={fieldState.error?.message}
         value={text}
         onChangeText={change}
       />

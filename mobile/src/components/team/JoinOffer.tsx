@@ -8,12 +8,12 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useAcceptInvite, useDeclineInvite } from '@/hooks/team/useInvites';
 import { isRefusal } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
 import { TeamHero } from './TeamHero';
-import { TechnicianDuties } from './TechnicianDuties';
 
 interface Props {
   invite: ReceivedInvite;
@@ -50,8 +50,7 @@ export function JoinOffer({ invite, onPass }: Props) {
               title={t('join.decline.question')}
               subtitle={t('join.decline.help', { shop })}
               confirmLabel={t('join.decline.action')}
-              busy={decline.isPending}
-              error={decline.error}
+              request={decline}
               onConfirm={() => decline.mutate()}
             />
             <Button look="secondary" label={t('common.notNow')} onPress={onPass} />
@@ -79,7 +78,19 @@ export function JoinOffer({ invite, onPass }: Props) {
       {!obstacle && user.role === 'customer' && (
         <Notice icon="swap-horizontal" text={t('join.becomesBusiness')} />
       )}
-      <TechnicianDuties />
+      <Menu title={t('join.asTechnician')}>
+        <MenuRow
+          icon="file-tray-outline"
+          title={t('join.queue.title')}
+          subtitle={t('join.queue.text')}
+        />
+        <MenuRow
+          icon="construct-outline"
+          tone="violet"
+          title={t('join.bench.title')}
+          subtitle={t('join.bench.text')}
+        />
+      </Menu>
     </Screen>
   );
 }

@@ -16,8 +16,7 @@ export function LeaveSheet({ onClose }: { onClose: () => void }) {
       title={t('team.leave.question')}
       subtitle={t('team.leave.help')}
       confirmLabel={t('team.leave.confirm')}
-      busy={leave.isPending}
-      error={leave.error}
+      request={leave}
       onConfirm={() => leave.mutate(id)}
       onClose={onClose}
     >

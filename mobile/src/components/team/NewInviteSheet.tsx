@@ -33,8 +33,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       subtitle={t('invite.help', { days: TEAM.inviteDays })}
       confirmLabel={t('invite.send')}
       holdsInput={form.formState.isDirty}
-      busy={send.isPending}
-      error={failureBeyondFields(send.error, FIELDS)}
+      request={{ isPending: send.isPending, error: failureBeyondFields(send.error, FIELDS) }}
       onConfirm={submit}
       onClose={onClose}
     >

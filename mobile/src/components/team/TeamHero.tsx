@@ -10,7 +10,7 @@ export function TeamHero({ label, title, text }: { label?: string; title: string
         <Text variant="title" color="white" headingLevel={2}>
           {title}
         </Text>
-        <Text variant="label" weight="regular" color="frost">
+        <Text variant="note" color="frost">
           {text}
         </Text>
       </View>

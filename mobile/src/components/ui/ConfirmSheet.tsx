@@ -9,25 +9,25 @@ interface Props extends Omit<SheetProps, 'actions'> {
   keepLabel?: string;
   onConfirm: () => unknown;
   destructive?: boolean;
-  busy?: boolean;
-  error?: Error | null;
+  /** The call that confirming makes. */
+  request?: { isPending: boolean; error?: Error | null };
 }
 
 export function ConfirmSheet(props: Props) {
-  const { confirmLabel, keepLabel, onConfirm, destructive, busy, error, ...sheet } = props;
+  const { confirmLabel, keepLabel, onConfirm, destructive, request, ...sheet } = props;
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheet}
       actions={(dismiss) => (
         <>
-          <FailureNotice error={error} />
+          <FailureNotice error={request?.error} />
           <ButtonRow>
             <Button look="secondary" label={keepLabel ?? t('common.notNow')} onPress={dismiss} />
             <Button
               look={destructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              busy={busy}
+              busy={request?.isPending}
               onPress={onConfirm}
             />
           </ButtonRow>

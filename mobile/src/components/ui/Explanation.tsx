@@ -20,7 +20,7 @@ export function Explanation({ icon, tone, title, text, children }: ExplanationPr
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="label" weight="regular" color="muted">
+        <Text variant="note" color="muted">
           {text}
         </Text>
         {children ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{children}</View> : null}

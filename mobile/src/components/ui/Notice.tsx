@@ -31,7 +31,7 @@ export function Notice({ icon, tone = 'blue', title, text, role, children }: Pro
             </Text>
           ) : null}
           {text ? (
-            <Text variant="label" weight="regular" color={color}>
+            <Text variant="note" color={color}>
               {text}
             </Text>
           ) : null}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -8,20 +7,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useNotificationPermission } from '@/hooks/updates/useNotificationPermission';
 import { useSide } from '@/hooks/updates/useUpdates';
-import { useStoredSetting } from '@/hooks/useStoredSetting';
-
-const offeredSchema = z.boolean();
+import { useStoredFlag } from '@/hooks/useStoredSetting';
 
 /** Says what the permission is for before the system asks. Either answer ends the offer. */
 export function NotificationOffer() {
   const { t } = useTranslation();
   const side = useSide();
   const { permission, ask } = useNotificationPermission();
-  const [offered, setOffered, loaded] = useStoredSetting(
-    'notificationsOffered',
-    offeredSchema,
-    false,
-  );
+  const [offered, setOffered, loaded] = useStoredFlag('notificationsOffered');
   if (!loaded || offered || permission !== 'undecided') return null;
 
   const accept = () => {
@@ -39,7 +32,7 @@ export function NotificationOffer() {
         </View>
       </View>
       <ButtonRow>
-        <Button look="plain" label={t('notifications.later')} onPress={() => setOffered(true)} />
+        <Button look="plain" label={t('common.notNow')} onPress={() => setOffered(true)} />
         <Button look="secondary" label={t('notifications.allow')} onPress={accept} />
       </ButtonRow>
     </Card>

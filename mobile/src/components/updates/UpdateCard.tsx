@@ -42,7 +42,7 @@ export function UpdateCard({ update, side, onPress }: Props) {
           {subjectOf(update, side)}
         </Text>
         {details ? (
-          <Text variant="label" weight="regular" color={unread ? 'ink' : 'muted'} numberOfLines={3}>
+          <Text variant="note" color={unread ? 'ink' : 'muted'} numberOfLines={3}>
             {details}
           </Text>
         ) : null}

@@ -1,21 +1,15 @@
 import type { Deletion } from '@mendlane/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import * as z from 'zod';
 import { useStore } from 'zustand';
 import { useServices } from '@context/ServicesContext';
 import { previewDeletion } from '@/api/account';
-import type { Loadable } from '@/hooks/loadable';
-import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { loadable, type Loadable } from '@/hooks/loadable';
+import { useStoredFlag } from '@/hooks/useStoredSetting';
 
 /** Never from an earlier visit: what is confirmed must be what stands now. */
 export function useDeletionPreview(): Loadable<Deletion> {
-  const { data, error, refetch } = useQuery({
-    queryKey: ['deletion'],
-    queryFn: previewDeletion,
-    staleTime: 0,
-    gcTime: 0,
-  });
-  return { data, error, refresh: () => refetch() };
+  const query = { queryKey: ['deletion'], queryFn: previewDeletion, staleTime: 0, gcTime: 0 };
+  return loadable(useQuery(query));
 }
 
 export function useDeleteAccount() {
@@ -29,4 +23,4 @@ export function useFarewell() {
 }
 
 /** Whether the sign-in under way began at "Delete my data", and so leads back there. */
-export const useSigningInToDelete = () => useStoredSetting('sign-in-to-delete', z.boolean(), false);
+export const useSigningInToDelete = () => useStoredFlag('sign-in-to-delete');

@@ -1,13 +1,12 @@
 import type { Session } from '@mendlane/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { endOtherSessions, endSession, fetchSessions } from '@/api/account';
-import type { Loadable } from '@/hooks/loadable';
+import { loadable, type Loadable } from '@/hooks/loadable';
 
 const queryKey = ['sessions'];
 
 export function useSessions(): Loadable<Session[]> {
-  const { data, error, refetch } = useQuery({ queryKey, queryFn: fetchSessions, staleTime: 0 });
-  return { data, error, refresh: () => refetch() };
+  return loadable(useQuery({ queryKey, queryFn: fetchSessions, staleTime: 0 }));
 }
 
 export function useEndSessions(target: Session | 'others') {

@@ -71,9 +71,7 @@ export function useLeaflet(
       keyboard: interactive,
     });
     mapRef.current = map;
-    map.on('moveend', () => {
-      report(map);
-    });
+    map.on('moveend', () => report(map));
     const noteTouch = ({ target }: Event) => {
       touched.current = target instanceof Element && target.closest('.map-pin') ? 'pin' : 'map';
     };

@@ -1,6 +1,7 @@
 import type { Bounds, Pin, Shop } from '@mendlane/domain';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { fetchPins } from '@/api/shops';
+import { pagingOf } from '@/hooks/loadable';
 import { useShopPages } from '@/hooks/useShops';
 import { diagonalKm, pinAt } from '@/lib/discovery/mapFraming';
 import { useShopFilters } from './useShopFilters';
@@ -25,15 +26,9 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
 /** The shops behind a cluster that no zoom can part. */
 export function useShopsAt({ lat, lng, bounds }: Pin) {
   const search = { ...useShopFilters().filters, lat, lng, withinKm: diagonalKm(bounds) + SLACK_KM };
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...useShopPages(search),
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
-  return {
-    data,
-    error,
-    refresh: () => refetch(),
-    hasMore: hasNextPage,
-    loadMore: () => fetchNextPage(),
-  };
+  return { ...pagingOf(query), data: query.data, loadMore: () => query.fetchNextPage() };
 }

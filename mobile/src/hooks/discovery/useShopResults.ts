@@ -2,7 +2,7 @@ import { useAccountData } from '@context/SessionContext';
 import type { Shop, ShopPage } from '@mendlane/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Paged } from '@/hooks/loadable';
+import { pagingOf, type Paged } from '@/hooks/loadable';
 import { useShopPages } from '@/hooks/useShops';
 import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
@@ -42,21 +42,12 @@ export function useShopResults(): ShopResults {
   const expectingFix = useExpectingFix();
   const search = { ...filters, sort };
 
-  const {
-    data,
-    error,
-    dataUpdatedAt,
-    errorUpdateCount,
-    refetch,
-    fetchNextPage,
-    hasNextPage,
-    isFetchNextPageError,
-    isFetchingNextPage,
-  } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...useShopPages(search),
     select: joinPages,
     enabled: settled && !expectingFix,
   });
+  const { data, error, dataUpdatedAt, errorUpdateCount, isFetchNextPageError } = query;
   const { data: saved } = useQuery({
     queryKey: ['savedShops', search],
     queryFn: () => account.shops.search(search, new Date()),
@@ -70,12 +61,9 @@ export function useShopResults(): ShopResults {
     nearby: data?.nearby,
     savedAt: data ? staleSince : (saved?.seenAt ?? null),
     expectingFix,
-    error,
-    refresh: () => refetch(),
-    hasMore: hasNextPage,
-    moreError: isFetchNextPageError && !isFetchingNextPage ? error : null,
+    ...pagingOf(query),
     loadMore: () => {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
   };
 }

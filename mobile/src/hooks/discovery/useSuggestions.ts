@@ -2,7 +2,7 @@ import type { Suggestions } from '@mendlane/domain';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { fetchSuggestions } from '@/api/shops';
-import type { Loadable } from '@/hooks/loadable';
+import { loadable, type Loadable } from '@/hooks/loadable';
 import { useRememberShops } from '@/hooks/useShops';
 import { useOrigin } from './useOrigin';
 
@@ -29,13 +29,11 @@ export function useSuggestions(text: string): Source {
       return suggestions;
     },
   });
-  const { data, error, refetch } = useQuery({ ...options, enabled: q !== '' && q === paused });
+  const query = useQuery({ ...options, enabled: q !== '' && q === paused });
 
   return {
-    data,
-    error,
-    refresh: () => refetch(),
+    ...loadable(query),
     askNow: async () =>
-      q === '' ? undefined : (data ?? queryClient.query(options).catch(() => undefined)),
+      q === '' ? undefined : (query.data ?? queryClient.query(options).catch(() => undefined)),
   };
 }

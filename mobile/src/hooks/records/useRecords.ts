@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
 import { fetchRecords } from '@/api/records';
-import type { Paged } from '@/hooks/loadable';
+import { pagingOf, type Paged } from '@/hooks/loadable';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import type { RecordFilters } from '@/lib/records/recordFilters';
 
@@ -50,10 +50,7 @@ export function useShopRecords(filters: RecordFilters): Paged<Repair> {
   return {
     // The last search's cards stay while the next one loads, but not its "nothing matches".
     data: outdated && records?.length === 0 ? undefined : records,
-    error: query.error,
-    refresh: () => query.refetch(),
-    hasMore: query.hasNextPage,
-    moreError: query.isFetchNextPageError && !query.isFetchingNextPage ? query.error : null,
+    ...pagingOf(query),
     loadMore: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },

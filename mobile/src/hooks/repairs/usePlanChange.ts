@@ -13,5 +13,5 @@ export function usePlanChange<Plan extends keyof PlanChanges>(
   const { mutateAsync, isPending, error } = useRepairChange(repairId, changePlan(plan));
   const send = (change: PlanChanges[Plan]) =>
     mutateAsync(change).then(toastThen(done, onDone), haptics.failure);
-  return { send, busy: isPending, error };
+  return { send, isPending, error };
 }

@@ -18,6 +18,7 @@ import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { fetchGeocoding } from '@/api/shops';
+import { loadable } from '@/hooks/loadable';
 import { correctionsOf, placeShop, type Address, type Corrections } from '@/lib/shop/placement';
 import type { TypedShop } from '@/lib/shop/shopForm';
 
@@ -50,7 +51,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
   const address = geocodeQuerySchema.safeParse({ addressText: paused, country }).data;
 
   const lookUp = (query: GeocodeQuery) => queryClient.query(geocodingOf(query));
-  const { data, error, refetch } = useQuery({
+  const placement = useQuery({
     queryKey: ['placement', address, corrections],
     queryFn: enabled && address ? () => placeShop(lookUp, address, corrections) : skipToken,
     placeholderData: keepPreviousData,
@@ -69,9 +70,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
 
   return {
     hasAddress: address !== undefined,
-    data,
-    error,
-    refresh: () => refetch(),
+    ...loadable(placement),
     changes,
     changed: Object.keys(changes).length > 0,
     /** Gives the fields to save for the address as typed, which the map may not show yet. */
@@ -84,7 +83,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
       clearErrors('addressText');
     },
     chooseTimezone: (value: string) =>
-      correct({ timezone: address && { value, at: { ...address, ...data?.pin } } }),
+      correct({ timezone: address && { value, at: { ...address, ...placement.data?.pin } } }),
     chooseCurrency: (value: string) => correct({ currency: { value, country } }),
   };
 }

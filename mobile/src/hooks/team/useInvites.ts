@@ -3,18 +3,14 @@ import type { ReceivedInvite } from '@mendlane/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { changeUser } from '@/api/account';
 import { acceptInvite, declineInvite, fetchReceivedInvites } from '@/api/team';
-import type { Loadable } from '@/hooks/loadable';
+import { loadable, type Loadable } from '@/hooks/loadable';
 import { useSessionValue } from '@/hooks/useSessionValue';
 
 const queryKey = ['receivedInvites'];
 
 export function useReceivedInvites(): Loadable<ReceivedInvite[]> & { asked: boolean } {
-  const { data, error, refetch, isFetched } = useQuery({
-    queryKey,
-    queryFn: fetchReceivedInvites,
-    staleTime: 0,
-  });
-  return { data, error, refresh: () => refetch(), asked: isFetched };
+  const query = useQuery({ queryKey, queryFn: fetchReceivedInvites, staleTime: 0 });
+  return { ...loadable(query), asked: query.isFetched };
 }
 
 /** The id of the invite that was last accepted here, whose link has nothing more to show. */

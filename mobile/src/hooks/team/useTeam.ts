@@ -2,7 +2,6 @@ import { useServices } from '@context/ServicesContext';
 import { useUser } from '@context/SessionContext';
 import type { Team } from '@mendlane/domain';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import * as z from 'zod';
 import { refusal } from '@/api/failures';
 import {
   fetchTeam,
@@ -12,8 +11,8 @@ import {
   revokeInvite,
   sendInvite,
 } from '@/api/team';
-import type { Loadable } from '@/hooks/loadable';
-import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { loadable, type Loadable } from '@/hooks/loadable';
+import { useStoredFlag } from '@/hooks/useStoredSetting';
 import { LEFT_SHOP } from '@/offline/settings';
 
 const WATCH_MS = 5000;
@@ -34,13 +33,13 @@ export function useTeam({ watching = false } = {}): Loadable<Team> {
     return team;
   }
 
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: teamKey(shopId),
     queryFn: shopId ? () => load(shopId) : skipToken,
     staleTime: 0,
     refetchInterval: watching && WATCH_MS,
   });
-  return { data, error, refresh: () => refetch() };
+  return loadable(query);
 }
 
 /** The team is read again after a refusal too, since its usual cause is a list that is behind. */
@@ -60,8 +59,7 @@ export const useRevokeInvite = () => useTeamChange((_, id) => revokeInvite(id));
 export const useRemoveMember = () => useTeamChange(removeMember);
 export const useHandOver = () => useTeamChange(handOver);
 
-const flag = z.boolean();
-export const useLeftShop = () => useStoredSetting(LEFT_SHOP, flag, false);
+export const useLeftShop = () => useStoredFlag(LEFT_SHOP);
 
 export function useLeaveShop() {
   const { session } = useServices();

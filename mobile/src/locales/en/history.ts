@@ -4,7 +4,6 @@ export const history = {
   emptyHelp: 'When a repair is collected, cancelled or declined, its record is kept here.',
   search: 'Device, shop or reference',
   searchHint: 'Device, shop or ref',
-  devices: 'My devices',
   exportAll: 'Export all',
   fileName: 'Mendlane records',
   summary: {

@@ -12,7 +12,6 @@ export const repairs = {
 export const repair = {
   title: 'Repair',
   stages: { booked: 'Booked', checkedIn: 'Checked in', repair: 'Repair', ready: 'Ready' },
-  callShop: 'Call the shop',
   shopClosed: {
     title: 'This shop has closed',
     text: 'Nobody there uses Mendlane now. Call or visit them to get your device back. Your pickup code is {{code}}.',

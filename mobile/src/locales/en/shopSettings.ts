@@ -146,7 +146,6 @@ export const ownShop = {
     review: 'Review drop-offs',
     listHelp: 'You’re closed at these times. Choose a new one, and the customer is told.',
     offline: 'You’re closed at these times. Rescheduling needs a connection.',
-    move: 'Reschedule',
     later_one: 'And {{count}} later one, listed as you move these.',
     later_other: 'And {{count}} later ones, listed as you move these.',
     none: 'You’re open for every confirmed drop-off.',

@@ -70,6 +70,5 @@ export const explore = {
   more: 'Show more',
   none: 'No shops match here',
   noneHelp: 'Move the map and search again, or relax a filter.',
-  clear: 'Clear filters',
   unavailable: 'The map isn’t available on this device.',
 };

@@ -8,7 +8,6 @@ export const thread = {
   send: 'Send',
   earlier: 'Show earlier messages',
   marks: { pending: 'Pending', refused: 'Not sent', sent: 'Sent', read: 'Read' },
-  edit: 'Edit',
   discard: 'Discard',
   discardQuestion: 'Discard this message?',
   discardHelp: 'It was never sent, and can’t be brought back.',

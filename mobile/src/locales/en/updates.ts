@@ -9,7 +9,6 @@ export const notifications = {
   },
   allow: 'Allow',
   allowAll: 'Allow notifications',
-  later: 'Not now',
   email: 'E-mail updates',
   emailHelp: {
     customer: 'Status changes and missed messages',

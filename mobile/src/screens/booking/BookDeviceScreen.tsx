@@ -8,14 +8,12 @@ import { BookingStep } from '@/components/booking/BookingStep';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SavedDevices } from '@/components/booking/SavedDevices';
 import { DeviceFields } from '@/components/records/DeviceFields';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useDevices } from '@/hooks/records/useDevices';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { linkOf } from '@/lib/booking/bookingDraft';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
-import type { ScreenProps } from '@/navigation/routes';
 
 function DeviceStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
@@ -37,10 +35,7 @@ function DeviceStep({ shop }: { shop: Shop }) {
   });
 
   return (
-    <BookingStep
-      name="device"
-      footer={<Button label={t('common.next')} icon="arrow-forward" onPress={next} />}
-    >
+    <BookingStep name="device" action={{ onPress: next }}>
       <LinkNotice />
       {linkOf(draft) && !chosen && (
         <Notice tone="amber" icon="information-circle-outline" text={t('booking.device.removed')} />
@@ -58,6 +53,6 @@ function DeviceStep({ shop }: { shop: Shop }) {
   );
 }
 
-export function BookDeviceScreen({ route }: ScreenProps<'BookDevice'>) {
-  return <BookingGate shopId={route.params.shopId} step={DeviceStep} />;
+export function BookDeviceScreen() {
+  return <BookingGate step={DeviceStep} />;
 }

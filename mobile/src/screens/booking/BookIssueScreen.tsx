@@ -7,7 +7,6 @@ import { BookingStep } from '@/components/booking/BookingStep';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
-import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +15,6 @@ import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useNow } from '@/hooks/useNow';
 import { toggleFault } from '@/lib/booking/faults';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
-import type { ScreenProps } from '@/navigation/routes';
 
 function IssueStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
@@ -37,15 +35,7 @@ function IssueStep({ shop }: { shop: Shop }) {
   return (
     <BookingStep
       name="issue"
-      footer={
-        <Button
-          label={t('common.next')}
-          icon="arrow-forward"
-          busy={preparingPhotos}
-          disabled={problem !== undefined}
-          onPress={next}
-        />
-      }
+      action={{ busy: preparingPhotos, disabled: problem !== undefined, onPress: next }}
     >
       <LinkNotice />
       <View className="gap-1">
@@ -92,6 +82,6 @@ function IssueStep({ shop }: { shop: Shop }) {
   );
 }
 
-export function BookIssueScreen({ route }: ScreenProps<'BookIssue'>) {
-  return <BookingGate shopId={route.params.shopId} step={IssueStep} />;
+export function BookIssueScreen() {
+  return <BookingGate step={IssueStep} />;
 }

@@ -7,8 +7,6 @@ import { BookingStep } from '@/components/booking/BookingStep';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { ReviewRow } from '@/components/booking/ReviewRow';
 import { Photos } from '@/components/repairs/photos/Photos';
-import { Button } from '@/components/ui/Button';
-import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
@@ -63,17 +61,13 @@ function ReviewStep({ shop }: { shop: Shop }) {
   return (
     <BookingStep
       name="review"
-      footer={
-        <>
-          <FailureNotice error={book.error} />
-          <Button
-            label={t('booking.review.submit')}
-            icon="checkmark"
-            busy={book.isPending || preparingPhotos}
-            onPress={() => book.mutate({ booking, shop }, { onSuccess })}
-          />
-        </>
-      }
+      error={book.error}
+      action={{
+        label: t('booking.review.submit'),
+        icon: 'checkmark',
+        busy: book.isPending || preparingPhotos,
+        onPress: () => book.mutate({ booking, shop }, { onSuccess }),
+      }}
     >
       <LinkNotice />
       <Menu>
@@ -110,6 +104,6 @@ function ReviewStep({ shop }: { shop: Shop }) {
   );
 }
 
-export function BookReviewScreen({ route }: ScreenProps<'BookReview'>) {
-  return <BookingGate shopId={route.params.shopId} step={ReviewStep} />;
+export function BookReviewScreen() {
+  return <BookingGate step={ReviewStep} />;
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ShareButton } from '@/components/discovery/ShareButton';
 import { ShopProfile } from '@/components/discovery/ShopProfile';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShop } from '@/hooks/useShops';
-import { shareShop } from '@/lib/discovery/shareShop';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'>) {
@@ -19,13 +18,7 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
   return (
     <Screen
       title={t('shop.title')}
-      titleAction={
-        <IconButton
-          icon="share-outline"
-          label={t('shop.share.action')}
-          onPress={() => shareShop(shop)}
-        />
-      }
+      titleAction={<ShareButton shop={shop} />}
       footer={
         <Button
           label={t('shop.book')}

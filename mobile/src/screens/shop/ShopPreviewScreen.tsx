@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { ShareButton } from '@/components/discovery/ShareButton';
 import { ShopProfile } from '@/components/discovery/ShopProfile';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
-import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useOwnShop } from '@/hooks/useShops';
-import { shareShop } from '@/lib/discovery/shareShop';
 
 export function ShopPreviewScreen() {
   const { t } = useTranslation();
@@ -16,15 +15,7 @@ export function ShopPreviewScreen() {
   return (
     <Screen
       title={t('ownShop.preview.title')}
-      titleAction={
-        shop.approved && (
-          <IconButton
-            icon="share-outline"
-            label={t('shop.share.action')}
-            onPress={() => shareShop(shop)}
-          />
-        )
-      }
+      titleAction={shop.approved && <ShareButton shop={shop} />}
     >
       <Notice
         icon="eye-outline"

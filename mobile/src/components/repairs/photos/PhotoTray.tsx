@@ -72,7 +72,7 @@ export function PhotoTray({ paths, onChange, hint, locked = false }: Props) {
             onPress={() => void Linking.openSettings()}
             className="-my-2.5 min-h-[44px] justify-center pl-[30px]"
           >
-            <Text variant="label" weight="bold" color="link">
+            <Text variant="strong" color="link">
               {t('photos.settings')}
             </Text>
           </Tappable>

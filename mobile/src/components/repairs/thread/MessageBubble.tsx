@@ -10,17 +10,26 @@ const PHOTO_SIZE = 176;
 interface Props {
   message: Pick<NewMessage, 'body' | 'photoPath'> & { kind?: MessageKind };
   own: boolean;
-  divider?: ReactNode;
+  /** Set for the first message of a day. */
+  day?: string;
   /** Goes beneath the bubble. */
   children?: ReactNode;
 }
 
-export function MessageBubble({ message, own, divider, children }: Props) {
+export function MessageBubble({ message, own, day, children }: Props) {
   const { t } = useTranslation();
   const { body, photoPath, kind = 'text' } = message;
   return (
     <View role="listitem">
-      {divider}
+      {day !== undefined && (
+        <View className="flex-row items-center gap-3 pb-3 pt-1">
+          <View className="h-px flex-1 bg-outline" />
+          <Text variant="caption" weight="semibold" className="capitalize">
+            {day}
+          </Text>
+          <View className="h-px flex-1 bg-outline" />
+        </View>
+      )}
       <View className={`gap-1 ${own ? 'items-end pl-10' : 'items-start pr-10'}`}>
         {photoPath ? <Photos paths={[photoPath]} size={PHOTO_SIZE} /> : null}
         {body ? (

@@ -3,7 +3,6 @@ import { formatInstant } from '@/lib/dates';
 import { formatDay } from '@/lib/relativeTime';
 import { threadRows } from '@/lib/repairs/threadRows';
 import { region } from '@/platform/region';
-import { DayDivider } from './DayDivider';
 import { MessageBubble } from './MessageBubble';
 import { MessageCaption } from './MessageCaption';
 
@@ -28,7 +27,7 @@ export function SentMessages({ messages, side, now, recordZone }: Props) {
         key={message.id}
         message={message}
         own={own}
-        divider={opensDay && <DayDivider day={dayOf(message.at)} />}
+        day={opensDay ? dayOf(message.at) : undefined}
       >
         {endsRun && (
           <MessageCaption

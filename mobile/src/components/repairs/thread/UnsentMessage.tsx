@@ -37,7 +37,7 @@ export function UnsentMessage({ repair, queued }: { repair: Repair; queued: Queu
                 onConfirm={() => discard(id)}
               />
               {!isClosed(repair.status) && (
-                <Button look="secondary" label={t('thread.edit')} onPress={() => takeBack(id)} />
+                <Button look="secondary" label={t('common.edit')} onPress={() => takeBack(id)} />
               )}
             </ButtonRow>
           </Notice>

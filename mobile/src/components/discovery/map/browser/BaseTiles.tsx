@@ -53,9 +53,7 @@ export function BaseTiles() {
       updateWhenIdle: false,
       updateWhenZooming: false,
     });
-    grid.onSlot = (slot) => {
-      setSlots((others) => [...others, slot]);
-    };
+    grid.onSlot = (slot) => setSlots((others) => [...others, slot]);
     grid.on('tileunload', ({ tile }: { tile: HTMLElement }) => {
       setSlots((all) => all.filter(({ canvas }) => canvas !== tile));
     });

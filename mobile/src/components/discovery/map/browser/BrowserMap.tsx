@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import { useTranslation } from 'react-i18next';
 import { LAYERS, OriginFace, PinFace } from '@/components/discovery/map/MarkerFaces';
 import { useLeaflet } from '@/hooks/discovery/useLeaflet';
 import { LeafletContext, useLeafletView } from '@/hooks/discovery/useLeafletView';
@@ -9,11 +10,10 @@ import { nearestCopy } from '@/lib/discovery/mapCamera';
 import { clearOf } from '@/lib/discovery/mapLabels';
 import { marksFor, type Mark } from '@/lib/discovery/mapMarks';
 import { allInsets, type ShopMapProps } from '@/lib/discovery/mapProps';
-import { ringsAround } from '@/lib/discovery/mapRings';
+import { ringsAround, scaleBar } from '@/lib/discovery/mapRings';
 import { BaseTiles } from './BaseTiles';
 import { BrowserMarker } from './BrowserMarker';
 import { BrowserRing } from './BrowserRing';
-import { MapFooter } from './MapFooter';
 import { PlaceLabels } from './PlaceLabels';
 
 function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPressPin'] }) {
@@ -44,9 +44,11 @@ function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPr
 }
 
 function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
+  const { t } = useTranslation();
   const { camera } = useLeafletView();
   const marks = marksFor(pins, selectedShop, camera.centre);
   const covered = allInsets(insets);
+  const scale = scaleBar(camera);
   const marked = [...marks.map(({ pin }) => pin), ...(origin ? [origin] : [])];
   const rings = origin ? ringsAround(origin, camera, clearOf(marked, camera, covered)) : [];
   const ringLabels = rings.flatMap(({ labelAt }) => labelAt ?? []);
@@ -67,7 +69,13 @@ function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps
       {marks.map((mark) => (
         <BrowserPin key={mark.key} mark={mark} onPress={onPressPin} />
       ))}
-      <MapFooter insets={covered} />
+      <div className="map-footer" style={{ left: covered.left, bottom: covered.bottom }}>
+        <div aria-hidden>
+          {scale.label}
+          <div className="map-scale" style={{ width: scale.width }} />
+        </div>
+        {t('mapView.credits')}
+      </div>
     </>
   );
 }
