@@ -61,7 +61,7 @@ export const STEPS = {
     await vitest('dev')(context);
   },
   release: vitest('scripts'),
-  upgrade: (context) => vitest()({ ...context, extra: ['--root=test/upgrade', ...context.extra] }),
+  upgrade: vitest('upgrade'),
   format: ({ run, extra }) =>
     run('prettier', ['--check', '--cache', ...(extra.length > 0 ? extra : ['.'])]),
   imports: ({ run, extra }) =>
