@@ -13,20 +13,17 @@ import { pdfRoutes } from './features/records/pdf/routes';
 import { recordRoutes } from './features/records/routes';
 import { messageRoutes } from './features/repairs/messages/routes';
 import { photoRoutes } from './features/repairs/photos/routes';
-import { planRoutes } from './features/repairs/plan-routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shop/routes';
-import { aboutRoutes } from './features/system/about-routes';
 import { appLinkRoutes } from './features/system/app-links-routes';
-import { healthRoutes } from './features/system/health-routes';
-import { inviteRoutes, receivedInviteRoutes } from './features/team/invite-routes';
+import { serviceRoutes } from './features/system/routes';
+import { inviteRoutes } from './features/team/invite-routes';
 import { teamRoutes } from './features/team/routes';
 import { feedRoutes } from './features/updates/feed/routes';
 import { readMarkRoutes } from './features/updates/read-marks/routes';
-import type { App } from './http/types';
-import type { Services } from './services';
+import type { Routes } from './http/types';
 
-export const ROUTES: ((app: App, services: Services) => void)[] = [
+export const ROUTES: Routes[] = [
   authRoutes,
   sessionRoutes,
   profileRoutes,
@@ -37,12 +34,10 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   shopRoutes,
   teamRoutes,
   inviteRoutes,
-  receivedInviteRoutes,
   discoveryRoutes,
   deviceRoutes,
   bookingRoutes,
   repairRoutes,
-  planRoutes,
   staffNoteRoutes,
   feedRoutes,
   readMarkRoutes,
@@ -50,7 +45,6 @@ export const ROUTES: ((app: App, services: Services) => void)[] = [
   photoRoutes,
   recordRoutes,
   pdfRoutes,
-  healthRoutes,
-  aboutRoutes,
+  serviceRoutes,
   appLinkRoutes,
 ];

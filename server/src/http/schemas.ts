@@ -1,5 +1,14 @@
 import { errorBodySchema, idField } from '@mendlane/domain';
+import type { FastifyContextConfig, FastifySchema } from 'fastify';
 import * as z from 'zod';
+
+/** Gives the way to write the options of routes that the API's description lists under one tag. */
+export const operationsUnder =
+  (tag: string, config?: FastifyContextConfig) =>
+  <Schema extends FastifySchema>(summary: string, schema: Schema) => ({
+    config,
+    schema: { summary, tags: [tag], ...schema },
+  });
 
 export const idParams = z.object({ id: idField });
 
@@ -8,6 +17,8 @@ export const answers = <Answers extends Record<number, z.ZodType>>(byStatus: Ans
   ...byStatus,
   default: errorBodySchema,
 });
+
+export const noContent = answers({ 204: z.null() });
 
 export const fileAnswers = (type: string, description: string) => ({
   ...answers({}),

@@ -7,6 +7,7 @@ import type {
   RouteGenericInterface,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Services } from '../services';
 
 export type App = FastifyInstance<
   Http2SecureServer,
@@ -15,6 +16,8 @@ export type App = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+export type Routes = (app: App, services: Services) => void;
 
 export type Request = FastifyRequest<RouteGenericInterface, Http2SecureServer>;
 export type Reply = FastifyReply<RouteGenericInterface, Http2SecureServer>;

@@ -1,21 +1,20 @@
 import { userChangeSchema, userSchema } from '@mendlane/domain';
-import { answers } from '../../http/schemas';
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import { answers, operationsUnder } from '../../http/schemas';
+import type { Routes } from '../../http/types';
 import { readUser } from './auth/users';
 import { changeProfile } from './change-profile';
 
-const tags = ['Profile'];
+const operation = operationsUnder('Profile');
 const response = answers({ 200: userSchema });
 
-export function profileRoutes(app: App, services: Services): void {
-  app.get('/me', { schema: { summary: 'Read your profile', tags, response } }, ({ caller }) =>
+export const profileRoutes: Routes = (app, services) => {
+  app.get('/me', operation('Read your profile', { response }), ({ caller }) =>
     readUser(services.db, caller.id),
   );
 
   app.patch(
     '/me',
-    { schema: { summary: 'Change your profile', tags, body: userChangeSchema, response } },
+    operation('Change your profile', { body: userChangeSchema, response }),
     ({ caller, body }) => changeProfile(services, caller.id, body),
   );
-}
+};

@@ -1,24 +1,21 @@
 import { bookingSchema, repairSchema } from '@mendlane/domain';
-import { answers } from '../../http/schemas';
+import { answers, operationsUnder } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import type { Routes } from '../../http/types';
 import { book } from './book';
 
-export function bookingRoutes(app: App, services: Services): void {
+const operation = operationsUnder('Repairs');
+
+export const bookingRoutes: Routes = (app, services) => {
   app.post(
     '/repairs',
-    {
-      schema: {
-        summary: 'Book a repair, saving its device',
-        tags: ['Repairs'],
-        body: bookingSchema,
-        response: answers({ 200: repairSchema, 201: repairSchema }),
-      },
-    },
+    operation('Book a repair, saving its device', {
+      body: bookingSchema,
+      response: answers({ 200: repairSchema, 201: repairSchema }),
+    }),
     async ({ caller, body }, reply) => {
       const { created, json } = await book(services, caller, body);
       return sendJson(reply.code(created ? 201 : 200), json);
     },
   );
-}
+};

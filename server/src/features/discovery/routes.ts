@@ -9,10 +9,9 @@ import {
   suggestionQuerySchema,
   suggestionsSchema,
 } from '@mendlane/domain';
-import { answers } from '../../http/schemas';
+import { answers, operationsUnder } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import type { Routes } from '../../http/types';
 import { awaitingTimetables } from '../shop/listing/renew';
 import { readsTimetables } from '../shop/listing/timetable';
 import { Directory } from './directory';
@@ -21,23 +20,19 @@ import { findPins } from './pins';
 import { suggest } from './suggest';
 import { findServedTowns } from './towns';
 
-const tags = ['Discovery'];
+const operation = operationsUnder('Discovery');
 
-export function discoveryRoutes(app: App, services: Services): void {
+export const discoveryRoutes: Routes = (app, services) => {
   const { db, clock } = services;
   const directory = new Directory(db);
   const currentTimetables = awaitingTimetables(app, services);
 
   app.get(
     '/shops',
-    {
-      schema: {
-        summary: 'List approved shops, nearest first by default, or by name without a position',
-        tags,
-        querystring: shopQuerySchema,
-        response: answers({ 200: shopPageSchema }),
-      },
-    },
+    operation('List approved shops, nearest first by default, or by name without a position', {
+      querystring: shopQuerySchema,
+      response: answers({ 200: shopPageSchema }),
+    }),
     async ({ query }, reply) => {
       if (readsTimetables(query)) await currentTimetables();
       return sendJson(reply, await listShops(db, query, clock()));
@@ -46,14 +41,10 @@ export function discoveryRoutes(app: App, services: Services): void {
 
   app.get(
     '/shops/map',
-    {
-      schema: {
-        summary: 'List the pins of a map view: single shops, and clusters with their counts',
-        tags,
-        querystring: pinQuerySchema,
-        response: answers({ 200: pageOf(pinSchema) }),
-      },
-    },
+    operation('List the pins of a map view: single shops, and clusters with their counts', {
+      querystring: pinQuerySchema,
+      response: answers({ 200: pageOf(pinSchema) }),
+    }),
     async ({ query }) => {
       if (readsTimetables(query)) await currentTimetables();
       return { items: await findPins(db, directory, query, clock()), next: null };
@@ -62,27 +53,19 @@ export function discoveryRoutes(app: App, services: Services): void {
 
   app.get(
     '/suggestions',
-    {
-      schema: {
-        summary: 'Suggest shops, towns and postcodes for typed text',
-        tags,
-        querystring: suggestionQuerySchema,
-        response: answers({ 200: suggestionsSchema }),
-      },
-    },
+    operation('Suggest shops, towns and postcodes for typed text', {
+      querystring: suggestionQuerySchema,
+      response: answers({ 200: suggestionsSchema }),
+    }),
     async ({ query }, reply) => sendJson(reply, await suggest(db, query)),
   );
 
   app.get(
     '/towns',
-    {
-      schema: {
-        summary: 'List a few towns that have shops: the nearest, or else the best served',
-        tags,
-        querystring: servedTownQuerySchema,
-        response: answers({ 200: pageOf(servedTownSchema) }),
-      },
-    },
+    operation('List a few towns that have shops: the nearest, or else the best served', {
+      querystring: servedTownQuerySchema,
+      response: answers({ 200: pageOf(servedTownSchema) }),
+    }),
     async ({ query }) => ({ items: await findServedTowns(db, directory, query), next: null }),
   );
-}
+};

@@ -1,41 +1,51 @@
-import { estimateAnswerSchema, moveSchema, repairSchema } from '@mendlane/domain';
-import { answers, idParams } from '../../http/schemas';
+import {
+  estimateAnswerSchema,
+  moveSchema,
+  newEstimateSchema,
+  readyBySchema,
+  repairSchema,
+  rescheduleSchema,
+} from '@mendlane/domain';
+import type * as z from 'zod';
+import { answers, idParams, operationsUnder } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import type { Routes } from '../../http/types';
 import { repairKey } from './access';
 import { answerEstimate } from './answer-estimate';
+import { reschedule, setEstimate, setReadyBy } from './change-plans';
 import { moveRepair } from './move';
 import { readRepairJson } from './queries';
+import type { repairChange } from './repair-action';
 
-const tags = ['Repairs'];
-export const oneRepair = { tags, params: idParams, response: answers({ 200: repairSchema }) };
+export const repairOperation = operationsUnder('Repairs');
+export const oneRepair = { params: idParams, response: answers({ 200: repairSchema }) };
 
-export function repairRoutes(app: App, services: Services): void {
+type Change<Input> = ReturnType<typeof repairChange<Input>>;
+
+export const repairRoutes: Routes = (app, services) => {
   app.get(
     '/repairs/:id',
-    { schema: { ...oneRepair, summary: 'Read a repair with its timeline' } },
+    repairOperation('Read a repair with its timeline', oneRepair),
     async ({ caller, params }, reply) =>
       sendJson(reply, await readRepairJson(services.db, repairKey(caller, params.id))),
   );
 
-  app.post(
-    '/repairs/:id/status',
-    { schema: { ...oneRepair, summary: 'Move a repair to its next status', body: moveSchema } },
-    async ({ caller, params, body }, reply) =>
-      sendJson(reply, await moveRepair(services, caller, params.id, body)),
-  );
+  const post = <Input>(url: string, summary: string, body: z.ZodType<Input>, act: Change<Input>) =>
+    app.post(url, repairOperation(summary, { ...oneRepair, body }), async (request, reply) =>
+      sendJson(
+        reply,
+        await act(services, request.caller, request.params.id, request.body as Input),
+      ),
+    );
 
-  app.post(
+  post('/repairs/:id/status', 'Move a repair to its next status', moveSchema, moveRepair);
+  post(
     '/repairs/:id/estimate/answer',
-    {
-      schema: {
-        ...oneRepair,
-        summary: 'Approve or decline the estimate, or record the customer’s answer',
-        body: estimateAnswerSchema,
-      },
-    },
-    async ({ caller, params, body }, reply) =>
-      sendJson(reply, await answerEstimate(services, caller, params.id, body)),
+    'Approve or decline the estimate, or record the customer’s answer',
+    estimateAnswerSchema,
+    answerEstimate,
   );
-}
+  post('/repairs/:id/reschedule', 'Move the confirmed drop-off', rescheduleSchema, reschedule);
+  post('/repairs/:id/estimate', 'Set or revise the estimate', newEstimateSchema, setEstimate);
+  post('/repairs/:id/ready-by', 'Set or clear the ready-by date', readyBySchema, setReadyBy);
+};

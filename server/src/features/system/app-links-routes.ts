@@ -1,11 +1,10 @@
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import type { Routes } from '../../http/types';
 
 const APP_ID = 'app.mendlane';
 const OPTIONS = { config: { public: true }, schema: { hide: true } };
 
 /** Tells iOS and Android that the phone app may open this host's links to the web app. */
-export function appLinkRoutes(app: App, { settings }: Services): void {
+export const appLinkRoutes: Routes = (app, { settings }) => {
   const { APPLE_TEAM_ID: team, ANDROID_CERT_FINGERPRINTS: fingerprints } = settings;
   if (team) {
     app.get('/.well-known/apple-app-site-association', OPTIONS, () => ({
@@ -24,4 +23,4 @@ export function appLinkRoutes(app: App, { settings }: Services): void {
       },
     ]);
   }
-}
+};

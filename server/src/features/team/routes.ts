@@ -1,19 +1,17 @@
 import { handOverSchema, idField, teamSchema } from '@mendlane/domain';
-import * as z from 'zod';
-import { answers, idParams } from '../../http/schemas';
-import type { App } from '../../http/types';
-import type { Services } from '../../services';
+import { answers, idParams, noContent, operationsUnder } from '../../http/schemas';
+import type { Routes } from '../../http/types';
 import { requireMember } from '../shop/membership';
 import { handOver, removeMember } from './members';
 import { readTeam } from './queries';
 
-const tags = ['Team'];
+const operation = operationsUnder('Team');
 const response = answers({ 200: teamSchema });
 
-export function teamRoutes(app: App, services: Services): void {
+export const teamRoutes: Routes = (app, services) => {
   app.get(
     '/shops/:id/team',
-    { schema: { summary: 'List your shop’s team', tags, params: idParams, response } },
+    operation('List your shop’s team', { params: idParams, response }),
     async ({ caller, params }) => {
       requireMember(caller, params.id);
       return readTeam(services.db, params.id, caller.id);
@@ -22,14 +20,10 @@ export function teamRoutes(app: App, services: Services): void {
 
   app.delete(
     '/shops/:id/staff/:userId',
-    {
-      schema: {
-        summary: 'Remove a technician as the owner or, with your own id, leave',
-        tags,
-        params: idParams.extend({ userId: idField }),
-        response: answers({ 204: z.null() }),
-      },
-    },
+    operation('Remove a technician as the owner or, with your own id, leave', {
+      params: idParams.extend({ userId: idField }),
+      response: noContent,
+    }),
     async ({ caller, params }, reply) => {
       await removeMember(services, caller, { shopId: params.id, userId: params.userId });
       return reply.code(204).send(null);
@@ -38,15 +32,11 @@ export function teamRoutes(app: App, services: Services): void {
 
   app.post(
     '/shops/:id/owner',
-    {
-      schema: {
-        summary: 'Hand the shop over to a technician, and become one',
-        tags,
-        params: idParams,
-        body: handOverSchema,
-        response,
-      },
-    },
+    operation('Hand the shop over to a technician, and become one', {
+      params: idParams,
+      body: handOverSchema,
+      response,
+    }),
     ({ caller, params, body }) => handOver(services, caller, { shopId: params.id, ...body }),
   );
-}
+};

@@ -1,25 +1,16 @@
 import { sessionListSchema } from '@mendlane/domain';
-import * as z from 'zod';
 import { found } from '../../../http/refusal';
-import { answers, idParams } from '../../../http/schemas';
+import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import { bearerToken } from '../../../http/session';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { Routes } from '../../../http/types';
 import { endSessions, listSessions } from './own-sessions';
 
-const tags = ['Sessions'];
-const ending = { tags, response: answers({ 204: z.null() }) };
+const operation = operationsUnder('Sessions');
 
-export function sessionRoutes(app: App, services: Services): void {
+export const sessionRoutes: Routes = (app, services) => {
   app.get(
     '/me/sessions',
-    {
-      schema: {
-        summary: 'List your signed-in devices',
-        tags,
-        response: answers({ 200: sessionListSchema }),
-      },
-    },
+    operation('List your signed-in devices', { response: answers({ 200: sessionListSchema }) }),
     async (request) => ({
       items: await listSessions(services, request.caller, bearerToken(request)),
       next: null,
@@ -28,7 +19,7 @@ export function sessionRoutes(app: App, services: Services): void {
 
   app.delete(
     '/me/sessions',
-    { schema: { ...ending, summary: 'End all your sessions but this one' } },
+    operation('End all your sessions but this one', { response: noContent }),
     async (request, reply) => {
       await endSessions(services, request.caller, { exceptToken: bearerToken(request) });
       return reply.code(204).send(null);
@@ -37,7 +28,7 @@ export function sessionRoutes(app: App, services: Services): void {
 
   app.delete(
     '/me/sessions/:id',
-    { schema: { ...ending, summary: 'End one of your sessions', params: idParams } },
+    operation('End one of your sessions', { params: idParams, response: noContent }),
     async ({ caller, params }, reply) => {
       found(await endSessions(services, caller, params));
       return reply.code(204).send(null);
@@ -46,10 +37,10 @@ export function sessionRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/sign-out',
-    { schema: { ...ending, summary: 'End this session' } },
+    operation('End this session', { response: noContent }),
     async (request, reply) => {
       await endSessions(services, request.caller, { token: bearerToken(request) });
       return reply.code(204).send(null);
     },
   );
-}
+};

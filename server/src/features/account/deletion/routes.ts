@@ -1,35 +1,26 @@
 import { deletionSchema } from '@mendlane/domain';
-import { answers } from '../../../http/schemas';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import { answers, operationsUnder } from '../../../http/schemas';
+import type { Routes } from '../../../http/types';
 import { describeConsequences, readConsequences } from './consequences';
 import { requestDeletion } from './request';
 
-const tags = ['Profile'];
+const operation = operationsUnder('Profile');
 
-export function deletionRoutes(app: App, services: Services): void {
+export const deletionRoutes: Routes = (app, services) => {
   app.get(
     '/me/deletion',
-    {
-      schema: {
-        summary: 'See what deleting your account would do',
-        tags,
-        response: answers({ 200: deletionSchema }),
-      },
-    },
+    operation('See what deleting your account would do', {
+      response: answers({ 200: deletionSchema }),
+    }),
     async ({ caller }) =>
       describeConsequences(await readConsequences(services.db, caller.id), services.clock()),
   );
 
   app.post(
     '/me/deletion',
-    {
-      schema: {
-        summary: 'Delete your account, and have your data erased',
-        tags,
-        response: answers({ 202: deletionSchema }),
-      },
-    },
+    operation('Delete your account, and have your data erased', {
+      response: answers({ 202: deletionSchema }),
+    }),
     async ({ caller }, reply) => reply.code(202).send(await requestDeletion(services, caller.id)),
   );
-}
+};

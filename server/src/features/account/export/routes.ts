@@ -1,25 +1,23 @@
-import { fileAnswers } from '../../../http/schemas';
+import { fileAnswers, operationsUnder } from '../../../http/schemas';
 import { sendDownload } from '../../../http/send-download';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { Routes } from '../../../http/types';
 import { streamArchive } from './archive';
 
+const operation = operationsUnder('Profile');
 const type = 'application/zip';
 
-export function exportRoutes(app: App, services: Services): void {
+export const exportRoutes: Routes = (app, services) => {
   app.get(
     '/me/data.zip',
     {
       exposeHeadRoute: false,
-      schema: {
-        summary: 'Download everything kept about the caller',
-        tags: ['Profile'],
+      ...operation('Download everything kept about the caller', {
         response: fileAnswers(type, 'A ZIP file'),
-      },
+      }),
     },
     async ({ caller }, reply) => {
       const content = await streamArchive(services, caller.id);
       return sendDownload(reply, { type, fileName: 'mendlane-data.zip', content });
     },
   );
-}
+};

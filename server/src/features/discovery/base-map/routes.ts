@@ -1,28 +1,23 @@
 import { mapTileSchema, tileAddressSchema } from '@mendlane/domain';
 import { objectJson } from '../../../db/json';
 import { Refusal } from '../../../http/refusal';
-import { answers } from '../../../http/schemas';
+import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { Routes } from '../../../http/types';
 import { createTileCutter } from './tiles';
 
+const publicOperation = operationsUnder('Places', { public: true });
 const CACHE_SECONDS = 30 * 24 * 60 * 60;
 
-export function baseMapRoutes(app: App, { dataDir }: Services): void {
+export const baseMapRoutes: Routes = (app, { dataDir }) => {
   const cutTile = createTileCutter(dataDir);
 
   app.get(
     '/map/:z/:x/:y',
-    {
-      config: { public: true },
-      schema: {
-        summary: 'Read a tile of the browser’s base map: water, borders and place names',
-        tags: ['Places'],
-        params: tileAddressSchema,
-        response: answers({ 200: mapTileSchema }),
-      },
-    },
+    publicOperation('Read a tile of the browser’s base map: water, borders and place names', {
+      params: tileAddressSchema,
+      response: answers({ 200: mapTileSchema }),
+    }),
     async ({ params }, reply) => {
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw new Refusal('not_found');
       const tile = await cutTile(params);
@@ -30,4 +25,4 @@ export function baseMapRoutes(app: App, { dataDir }: Services): void {
       return sendJson(reply, objectJson(tile, {}));
     },
   );
-}
+};

@@ -1,40 +1,30 @@
 import { deviceSchema, pageOf, pageQuerySchema, typedDeviceSchema } from '@mendlane/domain';
-import * as z from 'zod';
-import { answers, idParams } from '../../../http/schemas';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
+import type { Routes } from '../../../http/types';
 import { putDevice } from './put';
 import { listDevices, removeDevice } from './queries';
 
-const tags = ['Devices'];
+const operation = operationsUnder('Devices');
 
-export function deviceRoutes(app: App, services: Services): void {
+export const deviceRoutes: Routes = (app, services) => {
   const { db } = services;
 
   app.get(
     '/devices',
-    {
-      schema: {
-        summary: 'List your saved devices, last saved or booked first',
-        tags,
-        querystring: pageQuerySchema,
-        response: answers({ 200: pageOf(deviceSchema) }),
-      },
-    },
+    operation('List your saved devices, last saved or booked first', {
+      querystring: pageQuerySchema,
+      response: answers({ 200: pageOf(deviceSchema) }),
+    }),
     ({ caller, query }) => listDevices(db, caller.id, query),
   );
 
   app.put(
     '/devices/:id',
-    {
-      schema: {
-        summary: 'Add or edit a saved device',
-        tags,
-        params: idParams,
-        body: typedDeviceSchema.omit({ id: true }),
-        response: answers({ 200: deviceSchema, 201: deviceSchema }),
-      },
-    },
+    operation('Add or edit a saved device', {
+      params: idParams,
+      body: typedDeviceSchema.omit({ id: true }),
+      response: answers({ 200: deviceSchema, 201: deviceSchema }),
+    }),
     async ({ caller, params, body }, reply) => {
       const { created, device } = await putDevice(services, caller.id, { ...body, id: params.id });
       return reply.code(created ? 201 : 200).send(device);
@@ -43,17 +33,10 @@ export function deviceRoutes(app: App, services: Services): void {
 
   app.delete(
     '/devices/:id',
-    {
-      schema: {
-        summary: 'Remove a saved device; its repairs stay',
-        tags,
-        params: idParams,
-        response: answers({ 204: z.null() }),
-      },
-    },
+    operation('Remove a saved device; its repairs stay', { params: idParams, response: noContent }),
     async ({ caller, params }, reply) => {
       await removeDevice(db, caller.id, params.id);
       return reply.code(204).send(null);
     },
   );
-}
+};

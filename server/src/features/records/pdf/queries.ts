@@ -1,15 +1,8 @@
-import { repairSchema, type Message, type Repair } from '@mendlane/domain';
+import { repairSchema, type Repair } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { visibleRepair, visibleRepairs, type RepairKey } from '../../repairs/access';
 import { repairJson } from '../../repairs/projection';
-
-export type PrintedMessage = Pick<
-  Message,
-  'kind' | 'senderName' | 'senderRole' | 'body' | 'photoPath'
-> & {
-  at: Date;
-};
 
 export const wholeThread = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
@@ -24,6 +17,7 @@ export const wholeThread = prepare((db, key: Placeholders<RepairKey>) =>
     ])
     .orderBy('messages.position'),
 );
+export type PrintedMessage = Awaited<ReturnType<typeof wholeThread>>[number];
 
 export const thumbnails = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)

@@ -1,18 +1,17 @@
 import { photoPathOf, photoQuerySchema, uploadedPhotoSchema } from '@mendlane/domain';
 import { found } from '../../../http/refusal';
-import { answers, fileAnswers, idParams } from '../../../http/schemas';
+import { answers, fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import { partyOf } from '../../../http/session';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { App, Routes } from '../../../http/types';
 import { findPhoto } from './queries';
 import { uploadPhoto } from './upload';
 import { acceptUploads, readUpload, uploadForm } from './upload-form';
 import { withUploadTurn } from './upload-turns';
 
+const operation = operationsUnder('Photos');
 const JPEG = 'image/jpeg';
-const tags = ['Photos'];
 
-export function photoRoutes(app: App, services: Services): void {
+export const photoRoutes: Routes = (app, services) => {
   // In a scope of its own, since every other route takes JSON alone.
   void app.register(async (scope: App) => {
     await acceptUploads(scope);
@@ -20,12 +19,10 @@ export function photoRoutes(app: App, services: Services): void {
       '/photos',
       {
         validatorCompiler: () => () => true,
-        schema: {
-          summary: 'Upload a photo, to attach to a booking, a message or an intake',
-          tags,
+        ...operation('Upload a photo, to attach to a booking, a message or an intake', {
           ...uploadForm,
           response: answers({ 200: uploadedPhotoSchema, 201: uploadedPhotoSchema }),
-        },
+        }),
       },
       (request, reply) =>
         withUploadTurn(request.caller.id, async () => {
@@ -39,19 +36,15 @@ export function photoRoutes(app: App, services: Services): void {
 
   app.get(
     '/photos/:id',
-    {
-      schema: {
-        summary: 'Read a photo, or its thumbnail',
-        tags,
-        params: idParams,
-        querystring: photoQuerySchema,
-        response: fileAnswers(JPEG, 'A JPEG'),
-      },
-    },
+    operation('Read a photo, or its thumbnail', {
+      params: idParams,
+      querystring: photoQuerySchema,
+      response: fileAnswers(JPEG, 'A JPEG'),
+    }),
     async ({ caller, params, query }, reply) => {
       const key = { id: params.id, userId: caller.id, partyId: partyOf(caller) };
       const { jpeg } = found(await findPhoto[query.size](services.db, key));
       return reply.type(JPEG).send(jpeg);
     },
   );
-}
+};

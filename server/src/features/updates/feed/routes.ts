@@ -1,25 +1,22 @@
 import { feedQuerySchema, feedSchema } from '@mendlane/domain';
-import { answers } from '../../../http/schemas';
+import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
 import { partyOf, bearerToken } from '../../../http/session';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { Routes } from '../../../http/types';
 import { identify } from '../../account/auth/sessions';
 import { readPage } from './read-page';
 
-export function feedRoutes(app: App, services: Services): void {
+const operation = operationsUnder('Repairs');
+
+export const feedRoutes: Routes = (app, services) => {
   const { db, changes } = services;
 
   app.get(
     '/repairs',
-    {
-      schema: {
-        summary: 'List your repairs, or those that changed since an earlier answer',
-        tags: ['Repairs'],
-        querystring: feedQuerySchema,
-        response: answers({ 200: feedSchema }),
-      },
-    },
+    operation('List your repairs, or those that changed since an earlier answer', {
+      querystring: feedQuerySchema,
+      response: answers({ 200: feedSchema }),
+    }),
     async (request, reply) => {
       const { caller, query } = request;
       if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json);
@@ -36,4 +33,4 @@ export function feedRoutes(app: App, services: Services): void {
       return sendJson(reply, page.json);
     },
   );
-}
+};

@@ -1,18 +1,16 @@
 import { readMarkSchema, readMarksSchema } from '@mendlane/domain';
-import * as z from 'zod';
-import { answers } from '../../../http/schemas';
+import { noContent } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
-import type { App } from '../../../http/types';
-import type { Services } from '../../../services';
+import type { Routes } from '../../../http/types';
 import { repairKey } from '../../repairs/access';
 import { readRepairJson } from '../../repairs/queries';
-import { oneRepair } from '../../repairs/routes';
+import { oneRepair, repairOperation } from '../../repairs/routes';
 import { markRead } from './mark';
 
-export function readMarkRoutes(app: App, services: Services): void {
+export const readMarkRoutes: Routes = (app, services) => {
   app.post(
     '/repairs/:id/read',
-    { schema: { ...oneRepair, summary: 'Mark what is new as seen', body: readMarkSchema } },
+    repairOperation('Mark what is new as seen', { ...oneRepair, body: readMarkSchema }),
     async ({ caller, params, body }, reply) => {
       await markRead(services, caller, [{ ...body, repairId: params.id }]);
       return sendJson(reply, await readRepairJson(services.db, repairKey(caller, params.id)));
@@ -21,17 +19,13 @@ export function readMarkRoutes(app: App, services: Services): void {
 
   app.post(
     '/repairs/read',
-    {
-      schema: {
-        summary: 'Mark what is new in many repairs as seen',
-        tags: oneRepair.tags,
-        body: readMarksSchema,
-        response: answers({ 204: z.null() }),
-      },
-    },
+    repairOperation('Mark what is new in many repairs as seen', {
+      body: readMarksSchema,
+      response: noContent,
+    }),
     async ({ caller, body }, reply) => {
       await markRead(services, caller, body.marks);
       return reply.code(204).send(null);
     },
   );
-}
+};

@@ -1,0 +1,39 @@
+import { aboutSchema } from '@mendlane/domain';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { version } from '../../../../package.json';
+import { answers, operationsUnder } from '../../http/schemas';
+import type { Routes } from '../../http/types';
+import { supportAddress } from '../../mail/support';
+
+const publicOperation = operationsUnder('Service', { public: true });
+
+/** Raise it only when older apps can no longer work with this server. */
+const OLDEST_APP_VERSION = '0.2.0';
+
+export const serviceRoutes: Routes = (app, { db, settings }) => {
+  app.get(
+    '/health',
+    publicOperation('Check that the server and its database answer', {
+      response: answers({ 200: z.object({ status: z.literal('ok') }) }),
+    }),
+    async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' as const };
+    },
+  );
+
+  const about = {
+    supportEmail: supportAddress(settings),
+    version,
+    oldestAppVersion: OLDEST_APP_VERSION,
+    appStoreId: settings.APP_STORE_ID ?? null,
+  };
+  app.get(
+    '/about',
+    publicOperation('Read the support address, the server’s version and the oldest supported app', {
+      response: answers({ 200: aboutSchema }),
+    }),
+    () => about,
+  );
+};
