@@ -11,16 +11,18 @@ export const jsonText = <Value>(json: Expression<Value>) => sql<JsonText<Value>>
 export const jsonItems = <Value>(item: Expression<JsonText<Value>>, orderColumn: string) =>
   sql<JsonText<Value> | null>`string_agg(${item}, ',' order by ${sql.ref(orderColumn)})`;
 
+type Lists<Items> = { [Key in keyof Items]: Items[Key][] };
+
 /** An object of plain `fields`, and of `lists` whose items are JSON text already. */
 export function objectJson<Fields extends object, Items extends object>(
   fields: Fields,
   lists: { [Key in keyof Items]: JsonText<Items[Key]>[] },
-) {
+): JsonText<Fields & NoInfer<Lists<Items>>> {
   const members = Object.entries<string[]>(lists).map(
     ([key, items]) => `"${key}":[${items.join()}]`,
   );
   const json = `{${[...members, JSON.stringify(fields).slice(1, -1)].filter(Boolean).join()}}`;
-  return json as JsonText<NoInfer<Fields & { [Key in keyof Items]: Items[Key][] }>>;
+  return json as JsonText<Fields & Lists<Items>>;
 }
 
 /** An object with exactly the keys of `Shape`. A string value names a column. */

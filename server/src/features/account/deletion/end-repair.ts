@@ -1,3 +1,4 @@
+import { endingMove } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
 import { found } from '../../../http/refusal';
 import type { RepairKey } from '../../repairs/access';
@@ -8,8 +9,6 @@ import { openRepairsOf } from './consequences';
 import { ERASED_NAME } from './erase-parts';
 import type { Leaver } from './traces';
 
-const REASONS = { customer: 'The customer deleted their account.', staff: 'The shop has closed.' };
-
 /** Closes a repair for a side that is leaving for good. The caller holds its locks. */
 export async function endRepair(
   { trx, now }: Pick<LockedRepair, 'trx' | 'now'>,
@@ -17,17 +16,12 @@ export async function endRepair(
   key: RepairKey,
 ): Promise<void> {
   const repair = found(await findState(trx, key));
+  const move = endingMove(repair.status, repair.role);
+  if (!move) return;
   const actor = { id: person.id, name: person.name, role: repair.role };
-  const note = REASONS[repair.role];
-  const declines = repair.role === 'staff' && repair.status === 'submitted';
-  const publish = async () => {
-    await publishRepair(trx, key);
-  };
-  await addEvent(
-    { trx, repair, actor, now, publish, publishToOwnSide: publish },
-    { kind: 'move', to: declines ? 'declined' : 'cancelled', note },
-    { declineReason: declines ? note : null, awaitingReply: false },
-  );
+  const publish = () => publishRepair(trx, key);
+  const locked = { trx, repair, actor, now, publish, publishToOwnSide: publish };
+  await addEvent(locked, { kind: 'move', ...move }, { awaitingReply: false });
 }
 
 /** Nobody is left to finish a closed shop's repairs, so they end with its last member's erasure. */

@@ -1,3 +1,4 @@
+import { noteOf } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
 import { calendarFiles } from './calendar';
@@ -43,7 +44,8 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
 }
 
 export function eventWording(t: TFunction, repair: AddressedRepair, event: NoticedEvent): Wording {
-  const { note, byName, confirmedSlot, estimateMinor, kind } = event;
+  const { byName, confirmedSlot, estimateMinor, kind } = event;
+  const note = noteOf(event, t);
   const { quotes = [], facts, ...parts } = extraParts(t, repair, event);
   const date = event.readyBy ? formatDate(t, event.readyBy, 'day') : '';
   const asksApproval = estimateMinor !== null && (kind === 'move' || kind === 'estimate');
