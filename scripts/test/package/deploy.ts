@@ -5,6 +5,7 @@ import { connect, type ClientHttp2Stream } from 'node:http2';
 import { dirname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { expect } from 'vitest';
+import { clockArguments, clockShiftMs } from '../../../dev/clock-shift';
 import { startMailCatcher } from '../../../dev/mail-catcher';
 import { probePort } from '../../../dev/ports';
 import { serverEnvironment } from '../../../dev/server-environment';
@@ -36,7 +37,12 @@ export async function deploy(command: string, folder: string) {
   });
   const server = spawn(command, ['serve'], {
     cwd: '/',
-    env: { ...settings, PATH: dirname(process.execPath) },
+    env: {
+      ...settings,
+      PATH: dirname(process.execPath),
+      NODE_OPTIONS: clockArguments().join(' '),
+      MENDLANE_CLOCK_SHIFT_MS: String(clockShiftMs()),
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(server, 'exit');
