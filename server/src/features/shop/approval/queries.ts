@@ -13,4 +13,3 @@ export const findOwnedShop = (db: Db, shopId: string) =>
     .where('shops.id', '=', shopId)
     .where('shopStaff.role', '=', 'owner')
     .executeTakeFirst();
-export type OwnedShop = NonNullable<Awaited<ReturnType<typeof findOwnedShop>>>;
