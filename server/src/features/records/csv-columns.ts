@@ -68,7 +68,7 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Currency: ({ currency }) => currency,
   'Warranty days': ({ warrantyDays }) => warrantyDays,
   'Warranty until': ({ warrantyUntil }) => warrantyUntil,
-  'Closing note': ({ lastEvent }) => noteOf(lastEvent, english),
+  'Closing note': ({ lastEvent }) => lastEvent && noteOf(lastEvent, english),
   Follows: ({ follows }) => follows?.reference,
   Addenda: (record) =>
     record.addenda

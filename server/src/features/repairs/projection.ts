@@ -147,7 +147,7 @@ export const repairJson = sql<JsonText<Repair>>`(
   select ${mergedJsonText(forOneSide, forBothSides)} from (${timeline}) as timeline)`;
 
 export type RepairFacts = Pick<Repair, keyof typeof facts> & {
-  lastEvent: Pick<StatusEvent, 'note' | 'cause'>;
+  lastEvent: Pick<StatusEvent, 'note' | 'cause'> | null;
 };
 
 /** The same without its timeline, which is most of the cost. */
