@@ -75,7 +75,7 @@ test(
 
     await erasedAfter(1 / 24 / 60, customer);
     expect(await foundInDump(personal)).toEqual([]);
-    await server.dueJobsDone('upkeep');
+    await server.runUpkeep();
     const counts = server.db
       .selectFrom('rateCounts')
       .selectAll()

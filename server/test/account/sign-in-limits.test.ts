@@ -140,7 +140,7 @@ test('counts hold no address, and go once they are stale', async () => {
   await attempt(newAddress());
   clock.advance(DAY_MS);
   await attempt(newAddress());
-  await server.dueJobsDone('upkeep');
+  await server.runUpkeep();
   const counts = await server.db.selectFrom('rateCounts').selectAll().execute();
   expect(counts.map(({ key, uses, endsAt }) => [key.length, uses, endsAt > clock.now()])).toEqual(
     Array(5).fill([32, 1, true]),

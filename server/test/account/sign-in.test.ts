@@ -98,7 +98,7 @@ test('an address that never signs in is forgotten', async () => {
   const email = newAddress();
   await askForCode(email);
   clock.advance(2 * HOUR_MS);
-  await server.dueJobsDone('upkeep');
+  await server.runUpkeep();
   expect(await server.db.selectFrom('signInCodes').select('email').execute()).not.toContainEqual({
     email,
   });

@@ -133,7 +133,7 @@ test('a loose photo is cleared after a day, and an attached one stays', async ()
   const fresh = await uploaded(customer);
   server.clock.advance(HOUR_MS);
 
-  await server.dueJobsDone('upkeep');
+  await server.runUpkeep();
   expect(await book({ photoPaths: [stale] })).toMatchObject(refusal(422, 'photo_missing'));
   for (const path of [attached, fresh]) expect(await statuses(path, customer)).toEqual([200]);
 });

@@ -83,7 +83,7 @@ test.skipIf(isEmbedded)(
     expect(await counts({ openNow: true })).toEqual([1, 1]);
 
     server.clock.advance(20 * DAY_MS);
-    await server.dueJobsDone('upkeep');
+    await server.runUpkeep();
     expect(await counts({ openNow: true })).toEqual([1, 1]);
   },
 );
@@ -95,10 +95,10 @@ test.skipIf(isEmbedded)(
     await server.db.transaction().execute(async (trx) => {
       await sql`select from shops for update`.execute(trx);
       server.clock.advance(70 * DAY_MS);
-      await server.dueJobsDone('upkeep');
+      await server.runUpkeep();
     });
     server.clock.advance(10_000);
-    await server.dueJobsDone('upkeep');
+    await server.runUpkeep();
     const renewals = await server.db.selectFrom('shops').select('derivedAt').distinct().execute();
     expect(renewals).toEqual([{ derivedAt: server.clock.now() }]);
   },

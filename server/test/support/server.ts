@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@mendlane/domain';
-import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, inject, vi } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
 import { FONT_PACKAGES } from '../../../scripts/paths';
 import type { ServerOptions } from '../../src/open-server';
@@ -60,6 +60,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     database = await cloneTemplate(inject('template'));
     mail = await startMailCatcher({ credentials: inject('credentials') });
     running = await start();
+    await runUpkeep();
   });
   beforeEach(({ onTestFailed }) => {
     logs.length = 0;
@@ -97,7 +98,17 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     running.workers.get(queue).wake();
     const jobs = running.db.selectFrom('jobs').select('data').where('queue', '=', queue);
     const due = () => jobs.where('dueAt', '<=', clock.now()).execute();
-    await expect.poll(due, { timeout: 30_000 }).toEqual([]);
+    await vi.waitFor(async () => {
+      expect(await due()).toEqual([]);
+    }, 30_000);
+  }
+
+  /** In between it is held, or a timetable renewed meanwhile would not cover a clock set back. */
+  async function runUpkeep() {
+    const upkeep = running.db.updateTable('jobs').where('queue', '=', 'upkeep');
+    await upkeep.set({ heldUntil: null }).where('heldUntil', '=', 'infinity').execute();
+    await dueJobsDone('upkeep');
+    await upkeep.set({ heldUntil: 'infinity' }).execute();
   }
 
   return {
@@ -105,6 +116,8 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     /** Waits until each of a queue's jobs that is due by the clock has been done or put off. */
     dueJobsDone,
     dueMailSent: () => dueJobsDone('update-mail'),
+    /** Runs the sweeps and renewals that are due by the clock. */
+    runUpkeep,
     logs,
     anonymous,
     /** Nobody, on a network of their own. */

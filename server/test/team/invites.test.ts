@@ -61,7 +61,7 @@ test('an invite is deleted once it has long expired', async () => {
   const { id } = await invited();
   const rowsAfter = async (days: number) => {
     server.clock.advance(days * DAY_MS);
-    await server.dueJobsDone('upkeep');
+    await server.runUpkeep();
     return server.db.selectFrom('invites').select('id').where('id', '=', id).execute();
   };
   expect(await rowsAfter(TEAM.inviteDays + TEAM.expiredInviteDays - 1)).toEqual([{ id }]);

@@ -86,7 +86,7 @@ test('an unreadable cursor, or someone else’s, starts a full sync', async () =
 async function passDays(days: number, who: Client) {
   for (const step of [days / 2, days / 2]) {
     server.clock.advance(step * DAY_MS);
-    await server.dueJobsDone('upkeep');
+    await server.runUpkeep();
     await who.get('/me');
   }
 }
