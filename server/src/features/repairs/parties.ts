@@ -17,7 +17,3 @@ export const rowsAround = (
   shops: distinct([also.shopId, ...repairs.map((repair) => repair.shopId)]),
   repairs: repairs.map((repair) => repair.id),
 });
-
-/** The parties whose feeds list these repairs. */
-export const feedsOf = (repairs: Between[]): string[] =>
-  distinct(repairs.flatMap(({ customerId, shopId }) => [customerId, shopId]));

@@ -27,8 +27,8 @@ export async function removeMember(
   await withLockedTeam(services, caller, { ...member, anyMember: leaving }, async (trx) => {
     if ((await readMember(trx, member)).role === 'owner') throw new Refusal('owner_needed');
     await trx.deleteFrom('shopStaff').where('userId', '=', member.userId).execute();
-    if (!leaving)
-      await addJob(trx, teamMailQueue, { kind: 'removed', ...member }, services.clock());
+    const now = services.clock();
+    if (!leaving) await addJob(trx, teamMailQueue, { kind: 'removed', ...member }, now);
     // Their held calls wait on the shop's feed. Woken, they are refused.
     announce(trx, [member.shopId]);
   });

@@ -6,7 +6,7 @@ import { withSettledLocks } from '../../../db/settled-locks';
 import type { Tables } from '../../../db/tables';
 import type { Queue } from '../../../jobs/queue';
 import type { Services } from '../../../services';
-import { feedsOf, rowsAround } from '../../repairs/parties';
+import { rowsAround } from '../../repairs/parties';
 import { endRepairsOfClosedShop } from './end-repair';
 import { eraseAccount } from './erase-account';
 import { eraseFromRepairs } from './erase-repairs';
@@ -41,8 +41,8 @@ async function erase(services: Services, request: Request): Promise<void> {
       await eraseAccount(services, trx, { userId, email: known.email });
       await endRepairsOfClosedShop(trx, request, clock());
 
-      const changedIds = reach.map((repair) => repair.id);
-      await restartFeeds(trx, feedsOf(reach), changedIds);
+      const { users, shops, repairs } = rowsAround(reach);
+      await restartFeeds(trx, [...users, ...shops], repairs);
       await pending.set({ state: 'done', erasedAt: clock(), shopIds: [] }).execute();
     },
   });

@@ -59,13 +59,8 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   const atShop = repairs.filter((repair) => !isUnstarted(repair));
   await publishRepairs(trx, { ids: atShop.map(({ id }) => id) });
   if (!shop) return;
-  for (const { id, customerId } of atShop) {
-    await addJob(
-      trx,
-      deletionMailQueue,
-      { kind: 'stranded', userId: customerId, repairId: id },
-      now,
-    );
+  for (const { id: repairId, customerId: userId } of atShop) {
+    await addJob(trx, deletionMailQueue, { kind: 'stranded', userId, repairId }, now);
   }
 }
 

@@ -64,7 +64,9 @@ export async function renewTimetables(services: Services): Promise<Date | null> 
 export function awaitingTimetables(app: App, services: Services): () => Promise<void> {
   let behind = true;
   const isBehind = async () => (behind &&= await isAnyOlder(services, TOO_OLD_TO_SERVE_MS));
-  app.addHook('onReady', async () => void (await isBehind()));
+  app.addHook('onReady', async () => {
+    await isBehind();
+  });
   return async () => {
     for (let waited = 0; await isBehind(); waited += LOOK_EVERY_MS) {
       if (waited >= PATIENCE_MS) throw new Refusal('unavailable', STILL_RENEWING);
