@@ -1,13 +1,8 @@
-import {
-  TOLD_WITH_MOVE,
-  type Addendum,
-  type Repair,
-  type StaffNote,
-  type StatusEvent,
-} from '@mendlane/domain';
+import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
 import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
+import { isUnreadMessage } from '../updates/unread-sql';
 
 /** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
 const causeInEnglish = sql`case event.cause ${sql.join(
@@ -33,11 +28,6 @@ const event = jsonObject<StatusEvent>({
   byRole: 'event.byRole',
   at: isoInstant('event.at'),
 });
-
-/** Of a row of `messages`, for a `side` of its repair. */
-export const isUnreadMessage = sql<boolean>`
-  messages.position > side.seen_messages and messages.sender_role <> side.role
-    and messages.kind <> ${sql.lit(TOLD_WITH_MOVE)}`;
 
 const timeline = sql`
   select
