@@ -2,7 +2,7 @@ import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain'
 import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
-import { isUnreadMessage } from '../updates/unread-sql';
+import { isUnreadMessage } from '../updates/mail/unread-sql';
 
 /** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
 const causeInEnglish = sql`case event.cause ${sql.join(

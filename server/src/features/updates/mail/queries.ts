@@ -2,7 +2,7 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
-import { isUnreadMessage } from '../unread-sql';
+import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */
 export type UpdateMail = Record<'repairId' | 'userId', string> & {
