@@ -15,6 +15,14 @@ import { plainNames } from './0014-plain-names';
 import { bookableDays } from './0015-bookable-days';
 import { endingCauses } from './0016-ending-causes';
 import { jobs } from './0017-jobs';
+import { largeAmounts } from './0018-large-amounts';
+import { photoBytes } from './0019-photo-bytes';
+import { mailDelivery } from './0020-mail-delivery';
+import { questions } from './0021-questions';
+import { erasure } from './0022-erasure';
+import { signIn } from './0023-sign-in';
+import { pinPrecision } from './0024-pin-precision';
+import { placeReader } from './0025-places';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +43,12 @@ export const MIGRATIONS: Record<string, string> = {
   '0015-bookable-days': bookableDays,
   '0016-ending-causes': endingCauses,
   '0017-jobs': jobs,
+  '0018-large-amounts': largeAmounts,
+  '0019-photo-bytes': photoBytes,
+  '0020-mail-delivery': mailDelivery,
+  '0021-questions': questions,
+  '0022-erasure': erasure,
+  '0023-sign-in': signIn,
+  '0024-pin-precision': pinPrecision,
+  '0025-places': placeReader,
 };

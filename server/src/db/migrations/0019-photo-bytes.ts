@@ -1,0 +1,1 @@
+export const photoBytes = /* sql */ `select`;

@@ -1,0 +1,1 @@
+export const questions = /* sql */ `select`;
