@@ -2,11 +2,16 @@ import * as z from 'zod';
 import { countryField, latField, lngField, typedText } from '../api/fields';
 import { LIMITS } from '../limits';
 
+const placePrecisionSchema = z.enum(['postcode', 'town']);
+export type PlacePrecision = z.infer<typeof placePrecisionSchema>;
+
 export const placeSchema = z.object({
   label: z.string(),
   lat: latField,
   lng: lngField,
   country: z.string(),
+  // Optional, because phones keep places that were chosen before it existed.
+  precision: placePrecisionSchema.optional().describe('What the position is the centre of'),
 });
 export type Place = z.infer<typeof placeSchema>;
 

@@ -42,9 +42,13 @@ test.each(['W10 5QB', 'w105qb', 'W10'])('%s is found and placed once imported', 
   await run(W10 + row('GB', 'W1', 'London', 51.514, -0.142));
 
   const position = { lat: 51.523, lng: -0.219 };
+  const precision = 'postcode';
   const label = 'W10 Kensal Town, United Kingdom';
-  expect(await search(typed)).toEqual([{ label, country: 'GB', ...position }]);
-  expect(await geocode(server.db, `1 Golborne Rd, London ${typed}`, 'GB')).toEqual({ position });
+  expect(await search(typed)).toEqual([{ label, country: 'GB', ...position, precision }]);
+  expect(await geocode(server.db, `1 Golborne Rd, London ${typed}`, 'GB')).toEqual({
+    position,
+    precision,
+  });
 });
 
 test('a unit’s number or a half-typed code is not taken for another area', async () => {

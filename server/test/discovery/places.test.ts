@@ -40,6 +40,7 @@ test.each(['02134', '02134-1234', '021341234', ' ０２１３４ ', 'Boston 0213
           lat: 42.353,
           lng: -71.133,
           country: 'US',
+          precision: 'postcode',
         },
       ],
       next: null,

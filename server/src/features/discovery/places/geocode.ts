@@ -1,4 +1,4 @@
-import { haversineKm, type Place, type Point } from '@mendlane/domain';
+import { haversineKm, type PlacePrecision, type Point } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import {
   followsHouseNumber,
@@ -9,18 +9,21 @@ import {
   type Address,
 } from './address';
 import { hasDigit, keyOf } from './fold';
-import { toChoices } from './labels';
+import { precisionOf, toChoices, type Choice } from './labels';
 import { findMentions, narrowDown, type Mention } from './mentions';
 import { couldServe, postcodeKeys } from './postcodes';
-import { postcodesKeyed, type Postcode } from './queries';
+import { postcodesKeyed, type Postcode, type Town } from './queries';
 
 const SAME_TOWN_KM = 15;
 const SIZEABLE_SHARE = 1 / 10;
 
 /** A position, or else the places to choose from, of which there may be none. */
-type Geocoded = { position: Point } | { choices: Place[] };
+type Geocoded = { position: Point; precision: PlacePrecision } | { choices: Choice[] };
 
-const at = ({ lat, lng }: Point): Geocoded => ({ position: { lat, lng } });
+const at = (found: Town | Postcode): Geocoded => ({
+  position: { lat: found.lat, lng: found.lng },
+  precision: precisionOf(found),
+});
 
 /** Everything that reads as one of the country's postcodes, last first. */
 async function findPostcodes(db: Db, address: Address, country: string) {
