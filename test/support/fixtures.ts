@@ -14,11 +14,13 @@ import { findTestBrowser } from '../../scripts/chromium';
 import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
 import { createGiven } from './given';
+import { breakServer, FAULT_LOGS } from './server-faults';
 import { startStack, type Stack } from './stack';
 
 interface Fixtures {
   given: ReturnType<typeof createGiven>;
   browserErrors: BrowserErrors;
+  breakServer: typeof breakServer;
   /** A blank browser, at the set time and with its errors watched. It closes with the test. */
   newContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
   /** Opens the app in a browser of that person's own, or signed out. `path` is under /app/. */
@@ -74,6 +76,11 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
     const errors = new BrowserErrors();
     await use(errors);
     expect(errors.unexpected(), 'errors in the browser').toEqual([]);
+  },
+
+  async breakServer({ browserErrors }, use) {
+    browserErrors.allow(FAULT_LOGS);
+    await use(breakServer);
   },
 
   async context({ context, browserErrors }, use) {
