@@ -39,14 +39,18 @@ export const repairSchema = z.object({
   shopId: idField,
   deviceId: idField,
   customer: z.object({ name: z.string(), phone: z.string().nullable() }),
-  shop: shopSchema.pick({
-    name: true,
-    addressText: true,
-    phone: true,
-    lat: true,
-    lng: true,
-    timezone: true,
-  }),
+  shop: shopSchema
+    .pick({
+      name: true,
+      addressText: true,
+      phone: true,
+      lat: true,
+      lng: true,
+      timezone: true,
+    })
+    .extend({
+      pinPrecision: shopSchema.shape.pinPrecision.optional().describe('Records of 0.1.0 have none'),
+    }),
   device: deviceSchema,
   issue: z.string(),
   photoPaths: z.array(z.string()),

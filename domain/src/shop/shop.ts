@@ -24,6 +24,9 @@ import {
   typedHoursSchema,
 } from './schedule';
 
+const pinPrecisionField = z.enum(['door', 'postcode', 'town']);
+export type PinPrecision = z.infer<typeof pinPrecisionField>;
+
 export const shopSchema = z.object({
   id: idField,
   name: z.string(),
@@ -31,6 +34,7 @@ export const shopSchema = z.object({
   country: z.string(),
   lat: latField,
   lng: lngField,
+  pinPrecision: pinPrecisionField.describe('Whether lat and lng are its door, or only a centre'),
   phone: z.string().nullable(),
   hours: hoursSchema,
   closures: z.array(closureSchema),

@@ -48,6 +48,7 @@ export const aShop = (changes: Partial<Shop> = {}): Shop => ({
   country: 'US',
   lat: 40.7415,
   lng: -73.9903,
+  pinPrecision: 'door',
   phone: '+12125550142',
   hours: Object.fromEntries(WEEKDAYS.map((day) => [day, [['09:00', '17:00']]])) as Hours,
   closures: [],
@@ -91,7 +92,7 @@ function eventsUpTo(to: Status, repairId: string): StatusEvent[] {
 /** A repair of `aUser()` at `aShop()`, with the timeline that leads to its status. */
 export function aRepair(changes: Partial<Repair> = {}): Repair {
   const { id = randomUUID(), status = 'submitted' } = changes;
-  const { name, addressText, phone, lat, lng, timezone } = aShop();
+  const { name, addressText, phone, lat, lng, pinPrecision, timezone } = aShop();
   const deviceId = randomUUID();
   const events = eventsUpTo(status, id);
   return {
@@ -102,7 +103,7 @@ export function aRepair(changes: Partial<Repair> = {}): Repair {
     shopId: SHOP_ID,
     deviceId,
     customer: { name: CUSTOMER.name, phone: null },
-    shop: { name, addressText, phone, lat, lng, timezone },
+    shop: { name, addressText, phone, lat, lng, pinPrecision, timezone },
     device: { id: deviceId, kind: 'laptop', brand: 'Lenovo', model: 'ThinkPad X1', serial: null },
     issue: 'The screen flickers when the lid moves.',
     photoPaths: [],

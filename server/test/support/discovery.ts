@@ -21,6 +21,7 @@ const USUAL: Omit<Shop, 'id'> = {
   country: 'FJ',
   lat: 0,
   lng: 0,
+  pinPrecision: 'door',
   phone: null,
   timezone: 'UTC',
   currency: 'FJD',

@@ -1,4 +1,4 @@
-import type { Closure, DeviceKind, Hours, ShopRole } from '@mendlane/domain';
+import type { Closure, DeviceKind, Hours, PinPrecision, ShopRole } from '@mendlane/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface ShopTables {
@@ -9,6 +9,7 @@ export interface ShopTables {
     country: string;
     lat: number;
     lng: number;
+    pinPrecision: Generated<PinPrecision>;
     townId: number | null;
     phone: string | null;
     hours: JSONColumnType<Hours>;

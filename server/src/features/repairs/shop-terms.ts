@@ -7,13 +7,13 @@ export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: str
   db
     .selectFrom('shops')
     .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'currency'])
-    .select(['name', 'addressText', 'phone', 'lat', 'lng', 'warrantyDays'])
+    .select(['name', 'addressText', 'phone', 'lat', 'lng', 'pinPrecision', 'warrantyDays'])
     .where('id', '=', shopId),
 );
 
 export function shopCopy(shop: Repair['shop']): Repair['shop'] {
-  const { name, addressText, phone, lat, lng, timezone } = shop;
-  return { name, addressText, phone, lat, lng, timezone };
+  const { name, addressText, phone, lat, lng, pinPrecision, timezone } = shop;
+  return { name, addressText, phone, lat, lng, pinPrecision, timezone };
 }
 
 export function offeredSlot(shop: Schedule, field: string, time: string, now: Date): Date {

@@ -18,15 +18,17 @@ import { readVisibleShop, updateShop } from './queries';
 /** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
 async function relocate(db: Db, shop: Shop, change: ShopChange) {
   const { addressText = shop.addressText, country = shop.country, lat, lng } = change;
-  const samePosition = lat === undefined || (lat === shop.lat && lng === shop.lng);
-  if (samePosition && addressText === shop.addressText && country === shop.country)
-    return undefined;
+  const keepsPin = lat === shop.lat && lng === shop.lng;
+  const sameAddress = addressText === shop.addressText && country === shop.country;
+  if (sameAddress && (keepsPin || lat === undefined)) return undefined;
 
   const location = await locateShop(db, { addressText, country, lat, lng });
   const former = await surroundingsOf(db, shop, shop.country);
-  return location.timezone === former.timezone
-    ? { ...location, timezone: shop.timezone }
-    : location;
+  return {
+    ...location,
+    pinPrecision: keepsPin ? shop.pinPrecision : location.pinPrecision,
+    timezone: location.timezone === former.timezone ? shop.timezone : location.timezone,
+  };
 }
 
 async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Shop> {

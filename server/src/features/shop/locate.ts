@@ -1,4 +1,4 @@
-import type { NewShop, Point } from '@mendlane/domain';
+import type { NewShop, Point, Shop } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { refuseField } from '../../http/refusal';
 import { geocode } from '../discovery/places/geocode';
@@ -6,18 +6,34 @@ import { surroundingsOf } from '../discovery/places/surroundings';
 import { cityAround } from './city';
 
 type Whereabouts = Pick<NewShop, 'addressText' | 'country' | 'lat' | 'lng'>;
+type ShopPin = Pick<Shop, 'lat' | 'lng' | 'pinPrecision'>;
 
-async function positionOf(db: Db, { addressText, country, lat, lng }: Whereabouts): Promise<Point> {
-  if (lat !== undefined && lng !== undefined) return { lat, lng };
+const townCentredOn = (db: Db, { lat, lng }: Point, country: string) =>
+  db
+    .selectFrom('towns')
+    .select('id')
+    .where((eb) => eb.and({ country, lat, lng }))
+    .executeTakeFirst();
+
+async function pinOf(db: Db, { addressText, country, lat, lng }: Whereabouts): Promise<ShopPin> {
   const found = await geocode(db, addressText, country);
-  if ('position' in found) return found.position;
-  if (found.choices.length === 0) throw refuseField('address_not_found', 'addressText');
-  throw refuseField('address_ambiguous', 'addressText', { places: found.choices });
+  if (lat === undefined || lng === undefined) {
+    if ('position' in found) return { ...found.position, pinPrecision: found.precision };
+    if (found.choices.length === 0) throw refuseField('address_not_found', 'addressText');
+    throw refuseField('address_ambiguous', 'addressText', { places: found.choices });
+  }
+
+  // Callers settle an address by sending back a centre that they were offered, which is no door.
+  const offered = 'position' in found ? [{ ...found, ...found.position }] : found.choices;
+  const centre = offered.find((place) => place.lat === lat && place.lng === lng);
+  if (centre) return { lat, lng, pinPrecision: centre.precision };
+  const town = await townCentredOn(db, { lat, lng }, country);
+  return { lat, lng, pinPrecision: town ? 'town' : 'door' };
 }
 
-/** A shop's position, as given or else from its address, with the town and time zone there. */
+/** A shop's pin, as given or else from its address, with the town and time zone there. */
 export async function locateShop(db: Db, shop: Whereabouts) {
-  const position = await positionOf(db, shop);
-  const { timezone, townId } = await surroundingsOf(db, position, shop.country);
-  return { ...position, timezone, townId: await cityAround(db, position, townId) };
+  const pin = await pinOf(db, shop);
+  const { timezone, townId } = await surroundingsOf(db, pin, shop.country);
+  return { ...pin, timezone, townId: await cityAround(db, pin, townId) };
 }
