@@ -14,12 +14,22 @@ export interface CaughtMail {
   parsed: ParsedMail;
 }
 
+/** Each runs before that step is answered. It may wait, or throw an error with a `responseCode`. */
+interface Steps {
+  sender?: () => unknown;
+  recipient?: (address: string) => unknown;
+  /** The mail is already in the inbox. */
+  acknowledgement?: (mail: CaughtMail) => unknown;
+}
+
 export interface MailCatcher extends Inbox<CaughtMail> {
   /** The value for SMTP_URL. */
   url: string;
   port: number;
   /** From now on, answers the matching mails with an error. */
   refuse: (matches: (mail: CaughtMail) => boolean) => void;
+  /** Replaces the steps given before. */
+  intercept: (steps: Steps) => void;
   stop: () => Promise<void>;
 }
 
@@ -29,17 +39,27 @@ interface CatcherOptions {
   onMail?: (mail: CaughtMail) => void;
 }
 
+function answerAfter(step: () => unknown, done: (error?: Error) => void) {
+  Promise.resolve()
+    .then(step)
+    .then(() => {
+      done();
+    }, done);
+}
+
 /** An SMTP server on the loopback address that takes mail only after STARTTLS, and sends none on. */
 export async function startMailCatcher(options: CatcherOptions): Promise<MailCatcher> {
   const inbox = createInbox<CaughtMail>();
   let isRefused: ((mail: CaughtMail) => boolean) | undefined;
+  let steps: Steps = {};
 
-  function keep(to: string, parsed: ParsedMail) {
+  async function keep(to: string, parsed: ParsedMail) {
     const { subject = '', text = '' } = parsed;
     const mail = { to, subject, text, code: findCode(subject), parsed };
     if (isRefused?.(mail)) throw new Error('Try again later');
     inbox.deliver(mail);
     options.onMail?.(mail);
+    await steps.acknowledgement?.(mail);
   }
 
   const smtp = new SMTPServer({
@@ -49,15 +69,17 @@ export async function startMailCatcher(options: CatcherOptions): Promise<MailCat
     disableReverseLookup: true,
     closeTimeout: 50,
     onMailFrom(_address, session, done) {
-      done(session.secure ? null : new Error('Issue STARTTLS first'));
+      if (session.secure) answerAfter(() => steps.sender?.(), done);
+      else done(new Error('Issue STARTTLS first'));
+    },
+    onRcptTo({ address }, _session, done) {
+      answerAfter(() => steps.recipient?.(address), done);
     },
     onData(stream, session, done) {
-      simpleParser(stream)
-        .then((parsed) => {
-          for (const { address } of session.envelope.rcptTo) keep(address, parsed);
-          done();
-        })
-        .catch(done);
+      answerAfter(async () => {
+        const parsed = await simpleParser(stream);
+        for (const { address } of session.envelope.rcptTo) await keep(address, parsed);
+      }, done);
     },
   });
   // A client that hangs up or rejects the certificate reports that itself.
@@ -71,6 +93,9 @@ export async function startMailCatcher(options: CatcherOptions): Promise<MailCat
     port,
     refuse(matches) {
       isRefused = matches;
+    },
+    intercept(next) {
+      steps = next;
     },
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@mendlane/domain';
 import { createTransport } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { hopFault } from '../hops/faults';
@@ -7,6 +8,11 @@ import type { Mailer } from './delivery';
 import { parseSmtpUrl } from './url';
 
 const PATIENCE_MS = 15_000;
+/**
+ * A server that is slow to acknowledge has usually taken the mail, so hanging up would double it
+ * (RFC 5321, 4.5.3.2.6). This is as long as a job's hold allows.
+ */
+const SEND_MS = 4 * MINUTE_MS;
 /** More than the other mail queues use at once, so that a sign-in code never waits behind them. */
 const CONNECTIONS = 10;
 
@@ -34,7 +40,9 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
   const options = smtpOptions(settings.SMTP_URL);
   const transport = createTransport({
     ...options,
+    socketTimeout: SEND_MS,
     pool: true,
+    idleTimeout: PATIENCE_MS,
     maxConnections: CONNECTIONS,
     maxRequeues: 1,
   });
@@ -45,8 +53,9 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
       const subject = mail.subject.includes('=?')
         ? encodeWord(mail.subject, 'B', 52)
         : mail.subject;
+      const signal = AbortSignal.timeout(SEND_MS);
       try {
-        await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers });
+        await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers, signal });
       } catch (cause) {
         throw smtpFault(options, cause);
       }

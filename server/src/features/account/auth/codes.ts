@@ -2,6 +2,12 @@ import { createHmac } from 'node:crypto';
 import { SIGN_IN, type CodeRequest } from '@mendlane/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 
+/** The same for every try at mailing it, so a second copy cannot void the first. */
+export function codeOf(secret: string, requestId: string): string {
+  const number = createHmac('sha256', secret).update(`code ${requestId}`).digest().readUIntBE(0, 6);
+  return String(number % 10 ** SIGN_IN.codeDigits).padStart(SIGN_IN.codeDigits, '0');
+}
+
 /** Keyed, because a million codes are quickly tried against a plain hash. */
 export const hashCode = (secret: string, requestId: string, code: string): Buffer =>
   createHmac('sha256', secret).update(`${requestId} ${code}`).digest();

@@ -1,10 +1,10 @@
 import { ERASURE, SIGN_IN } from '@mendlane/domain';
 import { translator } from '../../../i18n';
+import { sendForJob } from '../../../jobs/mail-queue';
 import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
-import { randomDigits } from '../../../random';
 import type { Services } from '../../../services';
-import { codeCutoff, hashCode } from './codes';
+import { codeCutoff, codeOf, hashCode } from './codes';
 import { isLockedAddress } from './users';
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
@@ -14,8 +14,10 @@ export const codeQueue: Queue<{ requestId: string }> = {
   // The tries end when the request expires.
   onFailure: (_, { tries }) => 1000 * 2 ** (tries - 1),
 
-  async run({ db, clock, mailer, settings }, { data: { requestId } }) {
-    const code = randomDigits(SIGN_IN.codeDigits);
+  async run(services, job) {
+    const { db, clock, settings } = services;
+    const { requestId } = job.data;
+    const code = codeOf(settings.AUTH_SECRET, requestId);
     const stillWanted = await db
       .updateTable('signInCodes')
       .set({ codeHash: hashCode(settings.AUTH_SECRET, requestId, code) })
@@ -32,7 +34,7 @@ export const codeQueue: Queue<{ requestId: string }> = {
     const words = locked
       ? t('signInMail.locked', values)
       : { ...t('signInMail.code', { ...values, code }), code };
-    await mailer.send(composeMail(t, { ...words, to: email }));
+    await sendForJob(services, job, composeMail(t, { ...words, to: email }));
     return null;
   },
 };
