@@ -22,7 +22,7 @@ export default {
       { path: '^domain/(src|locales)/' },
       {
         pathNot:
-          '^domain/(src|locales)/|node_modules/(zod|date-fns|date-fns-tz|libphonenumber-js)/',
+          '^domain/(src|locales)/|node_modules/(zod|date-fns|date-fns-tz|libphonenumber-js|punycode\\.js)/',
       },
     ),
     forbid(
