@@ -23,6 +23,11 @@ const HERMES_GAPS = [
   },
 ];
 
+const INTL_TIME_ZONE = {
+  selector: 'ObjectExpression > Property[key.name="timeZone"][value.value!="UTC"]',
+  message: 'Intl’s time zone rules may be old. Format a wallClock in UTC.',
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -83,7 +88,8 @@ export default defineConfig(
   {
     files: ['{mobile,domain}/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...HERMES_GAPS] },
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_GAPS, INTL_TIME_ZONE] },
   },
+  { files: ['server/src/**'], rules: { 'no-restricted-syntax': ['error', INTL_TIME_ZONE] } },
   { rules: { 'max-lines': ['error', 250] } },
 );

@@ -41,6 +41,8 @@ export * from './repairs/plan-rules';
 export * from './records/search';
 export * from './shop/hours';
 export * from './shop/open-ranges';
+export * from './time/offsets';
+export * from './time/zone-rules';
 export * from './time/zones';
 export * from './booking/slots';
 export * from './booking/repair-limit';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { dateField, optionalText } from '../api/fields';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
-import { isTimeZone } from '../time/zones';
+import { isTimeZone } from '../time/offsets';
 import { findOverlaps, WEEKDAYS, type Weekday } from './hours';
 
 const TIME_PROBLEM = problem('time_format');

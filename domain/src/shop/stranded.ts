@@ -1,6 +1,6 @@
 import { SLOT_MS } from '../booking/slots';
 import type { Status } from '../repairs/statuses';
-import { zoneOffset } from '../time/zones';
+import { zoneOffset } from '../time/offsets';
 import type { Schedule } from './hours';
 import { openRanges } from './open-ranges';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, toMinutes } from '@mendlane/domain';
+import { MINUTE_MS, toMinutes, wallClock } from '@mendlane/domain';
 import { region } from '@/platform/region';
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
@@ -21,13 +21,14 @@ const STYLES = {
 type Style = keyof typeof STYLES;
 
 // Making a formatter costs milliseconds on a phone; using one does not.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const formatters = new Map<Style, Intl.DateTimeFormat>();
 
-function formatterFor(style: Style, timeZone: string): Intl.DateTimeFormat {
-  const key = `${style} ${timeZone}`;
+/** Always in UTC, since the device's rules for any other zone may be old or missing. */
+function formatterFor(style: Style): Intl.DateTimeFormat {
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(region.locale, { ...STYLES[style], timeZone });
-  formatters.set(key, formatter);
+    formatters.get(style) ??
+    new Intl.DateTimeFormat(region.locale, { ...STYLES[style], timeZone: 'UTC' });
+  formatters.set(style, formatter);
   return formatter;
 }
 
@@ -35,12 +36,12 @@ export const formatInstant = (
   instant: Date | string,
   style: Style,
   zone = region.timezone,
-): string => formatterFor(style, zone).format(new Date(instant));
+): string => formatterFor(style).format(wallClock(new Date(instant), zone));
 
 /** For a YYYY-MM-DD date, which belongs to no zone. */
 export const formatDate = (date: string, style: Style): string => formatInstant(date, style, 'UTC');
 
-const usesTwelveHours = formatterFor('time', 'UTC').resolvedOptions().hour12 === true;
+const usesTwelveHours = formatterFor('time').resolvedOptions().hour12 === true;
 
 /** For an HH:mm time: "9 AM", "9:30 AM" or "09:00". */
 export function formatClock(time: string): string {

@@ -1,3 +1,4 @@
+import { intlZoneName } from '@mendlane/domain';
 import type { PdfContent } from './content';
 
 // From CLDR's paper sizes.
@@ -17,7 +18,5 @@ const LETTER_ZONES = new Set(
 );
 
 /** By time zone, which a record keeps for good, while a shop's country can be edited. */
-export function paperSizeIn(timeZone: string): PdfContent['size'] {
-  const usualName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  return LETTER_ZONES.has(usualName) ? 'LETTER' : 'A4';
-}
+export const paperSizeIn = (timeZone: string): PdfContent['size'] =>
+  LETTER_ZONES.has(intlZoneName(timeZone)) ? 'LETTER' : 'A4';
