@@ -6,9 +6,14 @@ const CONNECT_TIMEOUT_MS = 10_000;
 /** Left to the system, a listener would take two hours to notice a host that has vanished. */
 const PROBE_AFTER_MS = 30_000;
 
+// Amounts are numeric(14), which a number holds exactly. A bigint may not fit, and stays text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
 /** Every connection to Postgres is made with these. */
 export const connectionOptions = (url: string): pg.ClientConfig => ({
   ...parseDatabaseUrl(url),
+  types,
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   keepAlive: true,
   keepAliveInitialDelayMillis: PROBE_AFTER_MS,
