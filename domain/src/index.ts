@@ -30,6 +30,7 @@ export * from './records/device-kinds';
 export * from './records/device-name';
 export * from './discovery/filters';
 export * from './discovery/distance';
+export * from './email';
 export * from './limits';
 export * from './brand-mark';
 export * from './discovery/mercator';

@@ -1,5 +1,6 @@
 import { LIMITS } from './limits';
 import { problem, unparsed, type Parsed } from './problem';
+import { tidyNumber } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -21,7 +22,11 @@ export const editableMoney = (minor: number, currency: string, mark: DecimalMark
 
 // Signs and gaps are dropped only where they mean nothing, or "49€90" would be read as 4,990.
 const OUTER_SIGNS = /^[$¢-¥\u20a0-\u20bf]|[$¢-¥\u20a0-\u20bf]$/g;
-const THOUSANDS_GAPS = /[\s'’](?=\d{3}(?!\d))/g;
+const THOUSANDS_GAPS = /[\s'’\u066c](?=\d{3}(?!\d))/g;
+const ARABIC_DECIMAL_MARK = '\u066b';
+const ARABIC_COMMA = '\u060c';
+// As plain digits, the raised cents of "49⁹⁰" would join the whole.
+const RAISED_DIGIT = /[¹²³⁰⁴-⁹₀-₉]/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of two allow for lakhs, as in 1,00,000.
 const GROUPED = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
@@ -35,7 +40,11 @@ export function parseMoney(
   currency: string,
   mark: DecimalMark = '.',
 ): Parsed<number> {
-  const typed = text.normalize('NFKC').toUpperCase().replace(currency, '');
+  const typed = tidyNumber(text)
+    .toUpperCase()
+    .replace(currency, '')
+    .replaceAll(ARABIC_DECIMAL_MARK, mark)
+    .replaceAll(ARABIC_COMMA, ',');
   const amount = typed.trim().replace(OUTER_SIGNS, '').trim().replace(THOUSANDS_GAPS, '');
   if (/^[-−]/.test(amount)) return unparsed('amount_negative');
 
@@ -53,7 +62,7 @@ export function parseMoney(
   const [whole, fraction = ''] = grouped
     ? [grouped[1], grouped[3]]
     : [ungrouped?.[1], ungrouped?.[2]];
-  if (whole === undefined) {
+  if (whole === undefined || RAISED_DIGIT.test(text)) {
     return unparsed(problem('amount_format', { example: editableMoney(4990, currency, mark) }));
   }
   if (/[1-9]/.test(fraction.slice(decimals))) {

@@ -1,9 +1,35 @@
+// Unicode counts the empty Braille cell as a symbol, but it too draws nothing.
+const HIDDEN = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+/** Drops direction marks and zero-width characters. Prose keeps them: Persian and emoji need some. */
+export const withoutHidden = (text: string): string => text.replace(HIDDEN, '');
+
+export const isBlank = (text: string): boolean => withoutHidden(text).trim() === '';
+
 /** Text as it is stored: one kind of line end, composed accents, no outer space. */
 export const tidyText = (text: string): string =>
-  text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  isBlank(text) ? '' : text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
 
 /** The length that limits and counters use, so an emoji counts once. */
 export const countCharacters = (text: string): number => Array.from(tidyText(text)).length;
+
+const DIGITS = /\p{Nd}/gu;
+const isDigit = (code: number): boolean => String.fromCodePoint(code).search(DIGITS) === 0;
+
+/** Writes the digits of any script as 0 to 9, one for one, and leaves all else as it is. */
+export const foldDigits = (text: string): string =>
+  text.replace(DIGITS, (digit) => {
+    if (digit <= '9') return digit;
+    // Unicode keeps each script's digits together, in order from zero.
+    const code = digit.codePointAt(0) ?? 0;
+    let before = 0;
+    while (isDigit(code - before - 1)) before++;
+    return String(before % 10);
+  });
+
+/** A code, amount or phone number as a plain keyboard would have typed it. */
+export const tidyNumber = (text: string): string =>
+  foldDigits(withoutHidden(text).normalize('NFKC')).trim();
 
 // Letters that carry their accent in the letter itself, so decomposing leaves them as they are.
 const PLAIN_LETTERS: Record<string, string> = {
@@ -20,9 +46,9 @@ const PLAIN_LETTERS: Record<string, string> = {
   '’': "'",
 };
 
-/** Text as a search compares it: without case, accents or spare spaces. */
+/** Text as a search compares it: with plain digits, and no case, accents or spare spaces. */
 export const foldText = (text: string): string =>
-  text
+  foldDigits(withoutHidden(text))
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')

@@ -18,6 +18,10 @@ test.each([
   ['EUR', '1 543,00 eur', 154300],
   ['CHF', '1’543.00', 154300],
   ['INR', '₹1,00,000', 10000000],
+  ['INR', '₹१,२९९.५०', 129950],
+  ['EGP', '\u200f١٬٢٩٩٫٥٠\u200f', 129950],
+  ['KWD', '١٢٫٣٤٥', 12345],
+  ['IRR', '۱،۵۰۰،۰۰۰', 150000000],
 ])('%s "%s" is %i minor units, whichever mark the typist uses', (currency, text, value) => {
   for (const mark of MARKS) expect(parseMoney(text, currency, mark)).toEqual({ ok: true, value });
 });
@@ -37,6 +41,7 @@ test.each([
   ['EUR', '1e3', 'in digits'],
   ['EUR', '-5', 'negative'],
   ['EUR', '49€90', 'in digits'],
+  ['EUR', '49⁹⁰', 'in digits'],
   ['EUR', '49 90', 'in digits'],
   ['EUR', "49'90", 'in digits'],
   ['USD', '$50 $100', 'in digits'],

@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { isEmail, tidyEmail } from '../email';
 import { LIMITS } from '../limits';
 import { problem, type Problem } from '../problem';
 import { DEVICE_KINDS } from '../records/device-kinds';
 import { ROLES, STATUSES } from '../repairs/statuses';
-import { countCharacters, tidyText } from '../text';
+import { countCharacters, foldDigits, tidyText, withoutHidden } from '../text';
 
 // Control characters and halves of surrogate pairs, which Postgres refuses or would alter.
 const UNSTORABLE = /[^\t\n\u0020-\u007e\u00a0-\ud7ff\ue000-\u{10ffff}]/u;
@@ -21,7 +22,7 @@ export const typedText = ({ max, min = 0, tooShort, multiline = false }: TextRul
     .string({ error: tooShort })
     .overwrite((text) => tidyText(multiline ? text : text.replace(/\s+/g, ' ')))
     .refine((text) => !UNSTORABLE.test(text), problem('broken_text'))
-    .refine((text) => countCharacters(text) >= min, tooShort)
+    .refine((text) => countCharacters(withoutHidden(text)) >= min, tooShort)
     .refine((text) => countCharacters(text) <= max, problem('too_long', { count: max }))
     .meta({ minLength: min, maxLength: max });
 
@@ -52,6 +53,10 @@ export const statusField = z.enum(STATUSES);
 export const roleField = z.enum(ROLES);
 export const phoneField = optionalText({ max: LIMITS.phoneChars });
 
+export const serialField = optionalText({ max: LIMITS.deviceFieldChars }).overwrite(
+  (serial) => serial && foldDigits(withoutHidden(serial)).trim(),
+);
+
 export const wholeNumber = (min: number, max: number, error: Problem) =>
   z.int(error).min(min, error).max(max, error);
 
@@ -65,13 +70,17 @@ export const amountField = z
   .min(0, problem('amount_negative'))
   .max(LIMITS.amountMinor, problem('amount_limit', { count: LIMITS.amountMinor }));
 
-const EMAIL_PROBLEM = problem('email_format');
+const BEYOND_ASCII_BEFORE_AT = /^[ -?A-~]*[\u0080-\uffff][^@]*@/;
+
 export const emailField = z
-  .string(EMAIL_PROBLEM)
-  .trim()
-  .toLowerCase()
-  .max(LIMITS.emailChars, { error: EMAIL_PROBLEM, abort: true })
-  .check(z.email(EMAIL_PROBLEM));
+  .string(problem('email_format'))
+  .overwrite(tidyEmail)
+  .refine((address) => !BEYOND_ASCII_BEFORE_AT.test(address), {
+    error: problem('email_letters'),
+    abort: true,
+  })
+  .refine(isEmail, problem('email_format'))
+  .meta({ format: 'idn-email', maxLength: LIMITS.emailChars });
 
 /** A number in a query string. Unlike `z.coerce`, it does not read an empty value as zero. */
 export const queryNumber = <Field extends z.ZodType<number>>(field: Field) =>

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { latField, lngField } from '../api/fields';
 import { unparsed, type Parsed, type Problem } from '../problem';
+import { tidyNumber } from '../text';
 import type { Point } from './distance';
 
 const LONGEST_PAIR = 120;
@@ -67,14 +68,13 @@ function readPair(left: string, right: string): Point | undefined {
 }
 
 const tidy = (text: string): string =>
-  text
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´″”“]/g, "'")
-    .normalize('NFKC')
+  tidyNumber(text.replace(/[º˚]/g, '°').replace(/[′’‘´″”“]/g, "'"))
+    .replace(/\u066b/g, '.')
+    .replace(/\u060c/g, ',')
     .toUpperCase()
     .replace(/[−–]/g, '-')
     .replace(/^[\s([]*LAT(?:ITUDE)?[:=]?(.*?)(?:LONGITUDE|LONG|LON|LNG)[:=]?/s, '$1 ')
-    .replace(/[()[\]\s\u200e\u200f]+/g, ' ')
+    .replace(/[()[\]\s]+/g, ' ')
     .replace(/ ?([NSEW]) ?/g, ' $1 ')
     .trim();
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { deviceKindField, idField, optionalText, requiredLine } from '../api/fields';
+import { deviceKindField, idField, requiredLine, serialField } from '../api/fields';
 import { LIMITS } from '../limits';
 
 export const deviceSchema = z.object({
@@ -14,6 +14,6 @@ export type Device = z.infer<typeof deviceSchema>;
 export const typedDeviceSchema = deviceSchema.extend({
   brand: requiredLine(LIMITS.deviceFieldChars, 'brand_needed'),
   model: requiredLine(LIMITS.deviceFieldChars, 'model_needed'),
-  serial: optionalText({ max: LIMITS.deviceFieldChars }),
+  serial: serialField,
 });
 export type TypedDevice = z.infer<typeof typedDeviceSchema>;

@@ -25,6 +25,6 @@ export const moveSchema = z.object({
   warrantyDays: warrantyDaysField
     .optional()
     .describe('Left out, a repaired device gets the shop’s default'),
-  pickupCode: optionalText({ max: 2 * PICKUP_CODE_DIGITS }).describe('Checked at collection'),
+  pickupCode: optionalText({ max: 5 * PICKUP_CODE_DIGITS }).describe('Checked at collection'),
 });
 export type Move = z.infer<typeof moveSchema>;

@@ -16,5 +16,7 @@ export function openDirections(address: string): Promise<unknown> {
 
 export const openSite = (url: string): Promise<unknown> => Linking.openURL(url);
 
-export const composeMail = (address: string, subject: string): Promise<unknown> =>
-  Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`);
+export function composeMail(address: string, subject: string): Promise<unknown> {
+  const to = address.split('@').map(encodeURIComponent).join('@');
+  return Linking.openURL(`mailto:${to}?subject=${encodeURIComponent(subject)}`);
+}

@@ -16,6 +16,7 @@ export const general = {
   instant_format: 'Use an ISO 8601 time.',
   date_format: 'Use a date like 2027-12-25.',
   email_format: 'Enter an e-mail address, like name@example.com.',
+  email_letters: 'Before the @, only the letters a to z work, with no accents.',
   amount_not_whole: 'Give the amount in whole minor units.',
   amount_negative: 'An amount can’t be negative.',
   amount_limit: 'An amount is at most {{count}} minor units.',

@@ -1,4 +1,4 @@
-import { SIGN_IN } from '@mendlane/domain';
+import { SIGN_IN, tidyNumber } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -35,7 +35,7 @@ export function CodeCells({ value, onChange, invalid }: Props) {
         aria-label={t('signIn.code')}
         value={value}
         onChangeText={(text) =>
-          onChange(text.normalize('NFKC').replace(/\D/g, '').slice(-SIGN_IN.codeDigits))
+          onChange(tidyNumber(text).replace(/\D/g, '').slice(-SIGN_IN.codeDigits))
         }
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

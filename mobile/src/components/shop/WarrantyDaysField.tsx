@@ -1,3 +1,4 @@
+import { tidyNumber } from '@mendlane/domain';
 import { useState } from 'react';
 import {
   useController,
@@ -13,7 +14,7 @@ import { Field } from '@/components/ui/Field';
 const USUAL_DAYS = [0, 30, 90, 180, 365];
 
 function readDays(text: string): number {
-  const digits = text.normalize('NFKC').trim();
+  const digits = tidyNumber(text);
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

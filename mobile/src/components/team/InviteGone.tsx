@@ -1,3 +1,4 @@
+import { formatEmail } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { Screen } from '@/components/layout/Screen';
@@ -6,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 
 export function InviteGone({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation();
-  const { email } = useUser();
+  const email = formatEmail(useUser().email);
   return (
     <Screen title={t('join.title')}>
       <EmptyState

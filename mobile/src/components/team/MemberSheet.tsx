@@ -1,4 +1,4 @@
-import type { Member } from '@mendlane/domain';
+import { formatEmail, type Member } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -19,11 +19,12 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const { t } = useTranslation();
   const changes = { handOver: useHandOver(), remove: useRemoveMember() };
   const [chosen, setChosen] = useState<keyof typeof changes | null>(null);
-  const name = member.name || member.email;
+  const email = formatEmail(member.email);
+  const name = member.name || email;
 
   if (!chosen) {
     return (
-      <Sheet title={name} subtitle={member.email} onClose={onClose}>
+      <Sheet title={name} subtitle={email} onClose={onClose}>
         <Menu>
           {STEPS.map(({ step, ...tile }) => (
             <MenuRow

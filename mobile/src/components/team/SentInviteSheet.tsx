@@ -1,4 +1,4 @@
-import { TEAM, type Invite } from '@mendlane/domain';
+import { formatEmail, TEAM, type Invite } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -12,11 +12,12 @@ import { toastThen } from '@/lib/toast';
 
 export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
   const { t } = useTranslation();
+  const email = formatEmail(invite.email);
   const age = formatAge(invite.sentAt, useNow());
   const changes = { revoke: useRevokeInvite(), resend: useResendInvite() };
   const error = changes.revoke.error ?? changes.resend.error;
   if (isRefusal(error, 'not_found')) {
-    return <Sheet title={invite.email} subtitle={t('invite.answered')} onClose={onClose} />;
+    return <Sheet title={email} subtitle={t('invite.answered')} onClose={onClose} />;
   }
 
   const action = (step: keyof typeof changes) => {
@@ -29,7 +30,7 @@ export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: 
   };
   return (
     <Sheet
-      title={invite.email}
+      title={email}
       subtitle={t('invite.lastSent', { age, days: TEAM.inviteDays })}
       onClose={onClose}
       actions={

@@ -1,4 +1,4 @@
-import type { Invite, Member } from '@mendlane/domain';
+import { formatEmail, type Invite, type Member } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,7 +61,8 @@ export function MemberRow({
   onPress,
 }: Shared & { member: Member; own: boolean }) {
   const { t } = useTranslation();
-  const { email, role, joinedAt } = member;
+  const { role, joinedAt } = member;
+  const email = formatEmail(member.email);
   const name = member.name || email;
   return (
     <PersonRow
@@ -83,7 +84,7 @@ export function InviteRow({ invite, now, onPress }: Shared & { invite: Invite })
   return (
     <PersonRow
       picture={<IconTile icon="mail-outline" tone={tone} />}
-      name={invite.email}
+      name={formatEmail(invite.email)}
       pill={<Pill tone={tone} label={t(`invite.${state}.label`)} />}
       when={t(`invite.${state}.when`, { day: formatDay(expiresAt, now) })}
       onPress={onPress}

@@ -1,6 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { useAccountData } from '@context/SessionContext';
-import { newMessageSchema } from '@mendlane/domain';
+import { isBlank, newMessageSchema } from '@mendlane/domain';
 import { useState } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
@@ -63,7 +63,7 @@ export function useMessageDraft(repairId: string) {
   return {
     draft,
     failure,
-    problem: draft.body.trim() ? error?.issues[0]?.message : undefined,
+    problem: isBlank(draft.body) ? undefined : error?.issues[0]?.message,
     canSend,
     send,
     takeBack,

@@ -1,4 +1,4 @@
-import { SIGN_IN } from '@mendlane/domain';
+import { formatEmail, SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeCells } from '@/components/account/CodeCells';
@@ -68,7 +68,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
       <IconTile icon="mail-unread-outline" />
       <Question
         title={t('signIn.codeQuestion')}
-        text={t('signIn.codeHelp', { email, minutes: SIGN_IN.codeMinutes })}
+        text={t('signIn.codeHelp', { email: formatEmail(email), minutes: SIGN_IN.codeMinutes })}
       />
       <CodeCells value={digits} onChange={type} invalid={verify.isError && digits === ''} />
       <SignInFailure error={verifying.error} step="verify" />

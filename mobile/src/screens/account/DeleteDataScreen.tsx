@@ -1,3 +1,4 @@
+import { formatEmail } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
 import { PrivacyRow, SupportRow } from '@/components/account/AccountRows';
@@ -24,7 +25,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
     else if (home) navigation.reset({ routes: [{ name: home }] });
   };
 
-  if (user) return <ConfirmDeletion email={user.email} onKeep={leave} />;
+  if (user) return <ConfirmDeletion email={formatEmail(user.email)} onKeep={leave} />;
   return (
     <Screen
       title={t('deletion.title')}

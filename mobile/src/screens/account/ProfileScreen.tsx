@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhone, userChangeSchema, type User, type UserChange } from '@mendlane/domain';
+import {
+  formatEmail,
+  formatPhone,
+  userChangeSchema,
+  type User,
+  type UserChange,
+} from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +80,7 @@ export function ProfileScreen() {
           {user.name}
         </Text>
         <Text variant="meta" className="mb-2 max-w-full text-center">
-          {user.email}
+          {formatEmail(user.email)}
         </Text>
         {user.role && (
           <Pill tone="blue" icon={ROLE_ICONS[user.role]} label={t(`profile.${user.role}`)} />

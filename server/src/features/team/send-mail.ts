@@ -1,4 +1,4 @@
-import { TEAM } from '@mendlane/domain';
+import { formatEmail, TEAM } from '@mendlane/domain';
 import { subDays } from 'date-fns/subDays';
 import { translator } from '../../i18n';
 import { mailQueue } from '../../jobs/mail-queue';
@@ -24,7 +24,7 @@ async function toInvited({ db, clock, settings }: Services, id: string) {
     ...t('teamMail.invite', { shop, name, days: TEAM.inviteDays, returnObjects: true }),
     to: email,
     eyebrow: shop,
-    facts: [{ shop, address, signInAs: email }],
+    facts: [{ shop, address, signInAs: formatEmail(email) }],
     url: new URL(`/app/invites/${id}`, settings.PUBLIC_URL).href,
   });
 }

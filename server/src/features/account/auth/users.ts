@@ -1,4 +1,4 @@
-import type { User } from '@mendlane/domain';
+import { formatEmail, type User } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
@@ -8,7 +8,11 @@ import { Refusal } from '../../../http/refusal';
 export const isLocked = sql<boolean>`exists (select from deletion_requests where user_id = users.id)`;
 
 export async function isLockedAddress(db: Db, email: string): Promise<boolean> {
-  const locked = db.selectFrom('users').select('id').where('email', '=', email).where(isLocked);
+  const locked = db
+    .selectFrom('users')
+    .select('id')
+    .where('email', 'in', [email, formatEmail(email)])
+    .where(isLocked);
   return (await locked.execute()).length > 0;
 }
 
@@ -38,8 +42,21 @@ export async function readUser(db: Db, id: string): Promise<User> {
   return { ...user, createdAt: user.createdAt.toISOString() };
 }
 
+/** An address that was set in the database console may have its domain as people write it. */
+async function adoptReadableAddress(trx: Trx, email: string): Promise<void> {
+  const readable = formatEmail(email);
+  if (readable === email) return;
+  await trx
+    .updateTable('users')
+    .set({ authId: `email:${email}`, email })
+    .where('email', '=', readable)
+    .where(sql<boolean>`not exists (select from users where email = ${email})`)
+    .execute();
+}
+
 /** The id of the address's account, which is opened if there is none. */
 export async function ensureUser(trx: Trx, email: string, now: Date): Promise<string> {
+  await adoptReadableAddress(trx, email);
   await trx
     .insertInto('users')
     .values({ authId: `email:${email}`, email, createdAt: now })
