@@ -4,10 +4,18 @@ import type { DeviceKind } from '../records/device-kinds';
 import type { Hours } from '../shop/hours';
 import { openState } from '../shop/open-ranges';
 import type { Shop } from '../shop/shop';
+import { foldText } from '../text';
 import { EARTH_RADIUS_KM, haversineKm, toRadians, type Point } from './distance';
-import type { ShopFilters, ShopSort } from './search';
+import type { ShopFilters, ShopQuery, ShopSort } from './search';
 
-export type ShopSearch = ShopFilters & { sort?: ShopSort };
+export type ShopSearch = Omit<ShopQuery, 'cursor' | 'limit'>;
+
+/** The list that holds just the shops of a map with these filters, whatever its order. */
+export const listOf = (filters: ShopFilters, sort?: ShopSort): ShopSearch => ({
+  ...filters,
+  sort,
+  anyDistance: true,
+});
 
 /** Measured if known, else the shop's own figure. 0 is the same day. */
 export const typicalTurnaroundDays = ({
@@ -19,10 +27,36 @@ export const typicalTurnaroundDays = ({
 /** A Friday night that runs past midnight does not count. */
 export const opensAtWeekends = ({ sat, sun }: Hours): boolean => sat.length + sun.length > 0;
 
+/** Without case, accents or punctuation. A shop matches when its name's key holds them all. */
+export const wordsOfName = (name: string): string[] =>
+  foldText(name).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+
+/** Joined, so that "fixit" finds "Fix-It", and any part of a name in a script without spaces. */
+export const nameKeyOf = (name: string): string => wordsOfName(name).join('');
+
 /** How far from its position a list looks. Undefined is everywhere. */
-export function reachKm({ lat, withinKm, openNow, sort = 'nearest' }: ShopSearch) {
+function reachKm({ lat, withinKm, anyDistance, openNow, sort = 'nearest' }: ShopSearch) {
   if (lat === undefined) return undefined;
-  return withinKm ?? (openNow || sort !== 'nearest' ? LIMITS.nearbyKm : undefined);
+  const staysNearby = !anyDistance && (openNow === true || sort !== 'nearest');
+  return withinKm ?? (staysNearby ? LIMITS.nearbyKm : undefined);
+}
+
+/** The shops past the band before, as far as `toKm`, in one order. */
+export interface Band {
+  toKm: number;
+  sort: ShopSort;
+}
+
+/** A list with no reach compares near shops first, or the quickest would be a continent away. */
+export function bandsOf(search: ShopSearch): Band[] {
+  const { sort = 'nearest' } = search;
+  const toKm = reachKm(search) ?? Infinity;
+  if (sort === 'nearest' || toKm < Infinity) return [{ toKm, sort }];
+  return [
+    { toKm: LIMITS.nearbyKm, sort },
+    { toKm: LIMITS.searchKm, sort },
+    { toKm, sort: 'nearest' },
+  ];
 }
 
 export const originOf = ({ lat, lng }: Partial<Point>): Point | undefined =>
@@ -32,27 +66,33 @@ export const originOf = ({ lat, lng }: Partial<Point>): Point | undefined =>
 const isWithin = (km: number, from: Point, to: Point): boolean =>
   toRadians(Math.abs(to.lat - from.lat)) * EARTH_RADIUS_KM <= km && haversineKm(from, to) <= km;
 
+const holdsAll = (key: string, words: string[]) => words.every((word) => key.includes(word));
+
 /** What the filters ask about a shop, in whatever form it is held. */
 export interface ShopFacts<Held> {
+  nameKey: (shop: Held) => string;
   repairs: (shop: Held, kind: DeviceKind) => boolean;
   opensAtWeekends: (shop: Held) => boolean;
   isOpen: (shop: Held) => boolean;
 }
 
 export const shopFactsAt = (now: Date): ShopFacts<Shop> => ({
+  nameKey: (shop) => nameKeyOf(shop.name),
   repairs: (shop, kind) => shop.deviceKinds.includes(kind),
   opensAtWeekends: (shop) => opensAtWeekends(shop.hours),
   isOpen: (shop) => openState(shop, now).open,
 });
 
 export function shopMatcher<Held extends Point>(filters: ShopFilters, facts: ShopFacts<Held>) {
-  const { kind, openNow, openWeekends, withinKm } = filters;
+  const { name = '', kind, openNow, openWeekends, withinKm } = filters;
+  const words = wordsOfName(name);
   const origin = originOf(filters);
   return (shop: Held): boolean =>
     (!kind || facts.repairs(shop, kind)) &&
     (!openWeekends || facts.opensAtWeekends(shop)) &&
     (!origin || !withinKm || isWithin(withinKm, origin, shop)) &&
-    (!openNow || facts.isOpen(shop));
+    (!openNow || facts.isOpen(shop)) &&
+    (words.length === 0 || holdsAll(facts.nameKey(shop), words));
 }
 
 const RANKS: Record<ShopSort, (shop: Shop, now: Date) => number | null | undefined> = {
@@ -64,13 +104,17 @@ const RANKS: Record<ShopSort, (shop: Shop, now: Date) => number | null | undefin
 /** The list of shops, which the server repeats in SQL. Without a position, the given order stands. */
 export function searchShops(shops: Shop[], search: ShopSearch, now: Date): Shop[] {
   const origin = originOf(search);
+  const bands = bandsOf(search);
   return shops
     .filter(shopMatcher({ ...search, withinKm: reachKm(search) }, shopFactsAt(now)))
-    .map((shop) => ({
-      shop,
-      rank: RANKS[search.sort ?? 'nearest'](shop, now) ?? Number.MAX_SAFE_INTEGER,
-      km: origin ? haversineKm(origin, shop) : 0,
-    }))
-    .sort((a, b) => a.rank - b.rank || a.km - b.km)
+    .map((shop) => {
+      const km = origin ? haversineKm(origin, shop) : 0;
+      const band = bands.findIndex(({ toKm }) => km <= toKm);
+      const rank = RANKS[bands[band]?.sort ?? 'nearest'](shop, now) ?? Number.MAX_SAFE_INTEGER;
+      return { shop, band, rank, km };
+    })
+    .sort((a, b) => a.band - b.band || a.rank - b.rank || a.km - b.km)
     .map(({ shop }) => shop);
 }
+
+export { clusterShops } from './clusters';

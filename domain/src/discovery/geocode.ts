@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { latField, lngField, queryPosition, wholePosition } from '../api/fields';
+import { queryPosition, wholePosition } from '../api/fields';
 import { shopFieldsSchema } from '../shop/shop';
 import { placeSchema } from './place';
 
@@ -10,7 +10,10 @@ export const geocodeQuerySchema = shopFieldsSchema
 export type GeocodeQuery = z.infer<typeof geocodeQuerySchema>;
 
 export const geocodingSchema = z.object({
-  found: z.object({ lat: latField, lng: lngField }).nullable().describe('By the address alone'),
+  found: placeSchema
+    .pick({ lat: true, lng: true, precision: true })
+    .nullable()
+    .describe('By the address alone'),
   choices: z.array(placeSchema).describe('What an ambiguous address could mean'),
   timezone: z.string().nullable().describe('At lat and lng, else at the address'),
   timezones: z.array(z.string()).describe('All of the country’s, most populous first'),

@@ -6,6 +6,7 @@ import {
   lngField,
   queryNumber,
   queryPosition,
+  typedText,
   wholePosition,
 } from '../api/fields';
 import { pageOf, pageQuerySchema } from '../api/paging';
@@ -21,6 +22,7 @@ const WITHIN_PROBLEM = problem('distance_range', { count: LIMITS.searchKm });
 
 const shopFiltersSchema = z.object({
   ...queryPosition,
+  name: typedText({ max: LIMITS.searchChars }).optional().describe('Words that its name holds'),
   kind: deviceKindField.optional(),
   openNow: z.stringbool().optional(),
   openWeekends: z.stringbool().optional(),
@@ -33,7 +35,11 @@ const shopFiltersSchema = z.object({
 export type ShopFilters = z.infer<typeof shopFiltersSchema>;
 
 export const shopQuerySchema = pageQuerySchema
-  .extend({ ...shopFiltersSchema.shape, sort: z.enum(SHOP_SORTS).optional() })
+  .extend({
+    ...shopFiltersSchema.shape,
+    sort: z.enum(SHOP_SORTS).optional(),
+    anyDistance: z.stringbool().optional().describe('Lifts the default of withinKm'),
+  })
   .check(wholePosition)
   .refine(({ lat, sort = 'nearest' }) => lat !== undefined || sort === 'nearest', {
     path: ['sort'],

@@ -13,7 +13,12 @@ const SAVE = `
 const TRIM = `
   delete from shops where id in (select id from shops order by seen_at desc limit -1 offset ?)`;
 
+const REMOVE = 'delete from shops where id in (select value from json_each(?))';
+
 export function savedShops(cache: Cache) {
+  const remove = (...ids: string[]) =>
+    cache.write((sqlite) => sqlite.runAsync(REMOVE, [JSON.stringify(ids)]));
+
   return {
     /** Null when nothing is saved. `seenAt` is that of the oldest match. */
     async search(search: ShopSearch, now: Date): Promise<{ shops: Shop[]; seenAt: Date } | null> {
@@ -40,7 +45,19 @@ export function savedShops(cache: Cache) {
         await sqlite.runAsync(TRIM, [MOST_SHOPS_KEPT]);
       }),
 
-    remove: (id: string) =>
-      cache.write((sqlite) => sqlite.runAsync('delete from shops where id = ?', [id])),
+    remove,
+
+    /** A shop that the server's list has passed over has gone, or has changed since it was saved. */
+    async removeUnlisted(search: ShopSearch, list: { shops: Shop[]; hasMore: boolean }, now: Date) {
+      const { shops: listed, hasMore } = list;
+      // Postgres and SQLite order names differently, so how far such a list has come is not known.
+      if (hasMore && search.lat === undefined) return;
+      const ids = new Set(listed.map(({ id }) => id));
+      const others = (await cache.bodies<Shop>(APPROVED)).filter(({ id }) => !ids.has(id));
+      const ordered = searchShops([...listed, ...others], search, now).map(({ id }) => id);
+      const reached = hasMore ? ordered.findLastIndex((id) => ids.has(id)) + 1 : ordered.length;
+      const passedOver = ordered.slice(0, reached).filter((id) => !ids.has(id));
+      if (passedOver.length > 0) await remove(...passedOver);
+    },
   };
 }

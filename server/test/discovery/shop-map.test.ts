@@ -2,7 +2,7 @@ import { fromWorld, toWorld, type Bounds, type Pin, type Point } from '@mendlane
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { across } from '../../src/features/discovery/view';
+import { across } from '../../../domain/src/discovery/map-view';
 import { refusal } from '../support/client';
 import {
   anyFilters,

@@ -83,7 +83,7 @@ test('the migration tells the doors of 0.1.0 from its centres', async () => {
 
   await sql
     .raw(
-      `alter table shops drop column pin_precision cascade;
+      `alter table shops drop column pin_precision cascade, drop column name_key;
        update repairs set shop = (shop::jsonb - 'pinPrecision')::json where closed_at is null;
        ${migration}`,
     )

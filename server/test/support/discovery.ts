@@ -68,7 +68,30 @@ const anyDay = fc
   )
   .map((day) => (day ? day.split(' ').map((span) => span.split('-')) : []));
 
+const NAMES = [
+  'QuickFix',
+  'Fix-It Café',
+  'Joe’s Phones',
+  'Straße 100%',
+  '秋葉原リペア',
+  'Ремонт',
+  '🔧',
+];
+const TYPED_NAMES = [
+  'fix',
+  'CAFE fixit',
+  "joe's",
+  'strasse',
+  'リペア',
+  'ремонт',
+  '%',
+  'e',
+  'none',
+  '',
+];
+
 const anyDetails = fc.record({
+  name: fc.constantFrom(...NAMES),
   hours: fc.record(Object.fromEntries(WEEKDAYS.map((day) => [day, anyDay]))),
   closures: fc.constantFrom(
     [],
@@ -85,6 +108,7 @@ const anyDetails = fc.record({
 
 export const anyFilters: fc.Arbitrary<ShopFilters> = fc.record(
   {
+    name: fc.constantFrom(...TYPED_NAMES),
     kind: fc.constantFrom('tablet', 'other'),
     openNow: fc.boolean(),
     openWeekends: fc.boolean(),

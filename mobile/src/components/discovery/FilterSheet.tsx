@@ -1,4 +1,4 @@
-import { LIMITS, reachKm } from '@mendlane/domain';
+import { LIMITS } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -15,7 +15,7 @@ import { HoursChip, KindChips } from './FilterChips';
 function DistanceChoice() {
   const { t } = useTranslation();
   const { origin } = useOrigin();
-  const { filters, sort, change } = useShopFilters();
+  const { filters, change } = useShopFilters();
   if (!origin) {
     return (
       <Section title={t('shops.filters.distance')}>
@@ -23,12 +23,11 @@ function DistanceChoice() {
       </Section>
     );
   }
-  const usualKm = reachKm({ ...filters, sort, withinKm: undefined });
   return (
     <Section title={t('shops.filters.distanceFrom', { origin: origin.name })}>
       <ChipWrap>
         <Chip
-          label={t(usualKm ? 'shops.filters.usualDistance' : 'shops.filters.anyDistance')}
+          label={t('shops.filters.anyDistance')}
           selected={filters.withinKm === undefined}
           onPress={() => change({ withinKm: undefined })}
         />
@@ -41,11 +40,6 @@ function DistanceChoice() {
           />
         ))}
       </ChipWrap>
-      {usualKm ? (
-        <Text variant="meta">
-          {t('shops.filters.usualReach', { distance: formatRadius(usualKm) })}
-        </Text>
-      ) : null}
     </Section>
   );
 }

@@ -3,6 +3,10 @@ export const pinPrecision = /* sql */ `
   alter table shops add column pin_precision text not null default 'town'
     check (pin_precision in ('door', 'postcode', 'town'));
 
+  -- What the name filter reads. It is filled in when a listing this old is derived again.
+  alter table shops add column name_key text not null default '';
+  update shops set derived_at = 'epoch' where derived_at > 'epoch';
+
   update shops set pin_precision = 'postcode'
   where not exists (
     select from (

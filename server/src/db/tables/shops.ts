@@ -27,6 +27,7 @@ export interface ShopTables {
     suspended: Generated<boolean>;
     /** When its last member deleted their account. */
     closedAt: Date | null;
+    nameKey: Generated<string>;
     nameWords: Generated<string>;
     typicalDays: number | null;
     openWeekends: Generated<boolean>;

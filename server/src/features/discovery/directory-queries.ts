@@ -7,6 +7,7 @@ export interface DirectoryRow extends Point {
   /** Null once the shop is deleted. */
   approved: boolean | null;
   townId: number | null;
+  nameKey: string;
   /** A bit for each of DEVICE_KINDS. */
   kindBits: number;
   openWeekends: boolean;
@@ -20,8 +21,8 @@ const kindBits = sql.join(
   sql` + `,
 );
 
-const columns = sql`approved, lat, lng, town_id, ${kindBits} as kind_bits, open_weekends,
-  to_json(open_minutes) as open_minutes`;
+const columns = sql`approved, lat, lng, town_id, name_key, ${kindBits} as kind_bits,
+  open_weekends, to_json(open_minutes) as open_minutes`;
 
 export interface Moment {
   /** Which transactions had committed. */

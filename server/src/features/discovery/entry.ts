@@ -1,4 +1,4 @@
-import { toWorld, type WorldPoint } from '@mendlane/domain';
+import { DEVICE_KINDS, toWorld, type ShopFacts, type WorldPoint } from '@mendlane/domain';
 import type { DirectoryRow } from './directory-queries';
 
 export interface Entry extends Omit<DirectoryRow, 'approved'>, WorldPoint {
@@ -10,7 +10,7 @@ export interface Entry extends Omit<DirectoryRow, 'approved'>, WorldPoint {
 
 // Written out, since objects made by spreading are several times slower to scan.
 export function toEntry(row: DirectoryRow): Entry {
-  const { id, lat, lng, townId, kindBits, openWeekends, openMinutes } = row;
+  const { id, lat, lng, townId, nameKey, kindBits, openWeekends, openMinutes } = row;
   const { x, y } = toWorld(row);
   return {
     id,
@@ -19,6 +19,7 @@ export function toEntry(row: DirectoryRow): Entry {
     x,
     y,
     townId,
+    nameKey,
     kindBits,
     openWeekends,
     openMinutes,
@@ -28,7 +29,7 @@ export function toEntry(row: DirectoryRow): Entry {
   };
 }
 
-export function isOpenAt(entry: Entry, minute: number): boolean {
+function isOpenAt(entry: Entry, minute: number): boolean {
   if (minute < entry.since || minute >= entry.until) {
     const next = entry.openMinutes.findIndex((edge) => edge > minute);
     entry.open = next % 2 === 1;
@@ -37,3 +38,10 @@ export function isOpenAt(entry: Entry, minute: number): boolean {
   }
   return entry.open;
 }
+
+export const entryFactsAt = (minute: number): ShopFacts<Entry> => ({
+  nameKey: (entry) => entry.nameKey,
+  repairs: (entry, kind) => (entry.kindBits & (1 << DEVICE_KINDS.indexOf(kind))) !== 0,
+  opensAtWeekends: (entry) => entry.openWeekends,
+  isOpen: (entry) => isOpenAt(entry, minute),
+});

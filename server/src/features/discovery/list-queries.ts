@@ -2,16 +2,19 @@ import { LIMITS, type Point, type Shop, type ShopFilters } from '@mendlane/domai
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import type { JsonText } from '../../db/json';
-import { prepare, type Placeholders } from '../../db/prepare';
+import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
 import { chordFrom, shopJson } from './shop-sql';
 
 /** Which conditions a statement has. */
-type Shape = Pick<ShopFilters, 'kind' | 'openNow' | 'openWeekends'> & { bounded: boolean };
+type Shape = Pick<ShopFilters, 'kind' | 'openNow' | 'openWeekends'> &
+  Record<'named' | 'bounded', boolean>;
 
 /** The values of those conditions. */
 interface Search extends Point {
   chord: number;
   minute: number;
+  /** A `like` pattern for each word of the name. */
+  patterns: string[];
   /** Whether to count the matches within the chord. */
   counted: boolean;
 }
@@ -21,16 +24,19 @@ interface After {
   count: number;
 }
 type AfterName = Search & After & { name: string };
-type AfterRank = Search & After & { rank: number; distance: number };
+/** `beyond` is the chord at which the band begins. */
+type AfterRank = Search & After & { rank: number; distance: number; beyond: number };
 
 /** The domain's `shopMatcher`, in SQL. */
-function conditions({ kind, openNow, openWeekends, bounded }: Shape, search: Placeholders<Search>) {
-  const { lat, lng, chord, minute } = search;
+function conditions(shape: Shape, search: Placeholders<Search>) {
+  const { kind, openNow, openWeekends, named, bounded } = shape;
+  const { lat, lng, chord, minute, patterns } = search;
   const all = [sql`approved`];
   // Only a literal lets Postgres choose that kind's index.
   if (kind) all.push(sql`${sql.lit(kind)} = any(device_kinds)`);
   if (openWeekends) all.push(sql`open_weekends`);
   if (openNow) all.push(sql`width_bucket(${minute}::integer, open_minutes) % 2 <> 0`);
+  if (named) all.push(sql`name_key like all (${opaqueList(patterns, 'text')})`);
   if (bounded) {
     all.push(
       sql`pos <@ (select cube_enlarge(unit_vector(${lat}, ${lng}), ${chord}, 3))`,
@@ -49,10 +55,11 @@ const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
     ) as matching
   ) end`;
 
-interface Listed {
+export interface Listed {
   /** What the list is ordered by, from which the next page goes on. */
   sortKey: unknown;
-  json: JsonText<Shop>;
+  /** Missing if the shop went while the list was being read. */
+  json?: JsonText<Shop>;
   nearby: number | null;
 }
 
@@ -69,7 +76,7 @@ function prepareByShape<Params extends Search>(
     });
   const statements = new Map<string, ReturnType<typeof prepareFor>>();
   return (db: Db, shape: Shape, params: Params) => {
-    const key = [shape.kind, shape.openNow, shape.openWeekends, shape.bounded].join();
+    const key = JSON.stringify(shape);
     const statement = statements.get(key) ?? prepareFor(shape);
     statements.set(key, statement);
     return statement(db, params);
@@ -107,7 +114,8 @@ const rankedBy = (rankOf: (search: Placeholders<Search>) => RawBuilder<unknown>)
           select coalesce(${rankOf(after)}, ${UNKNOWN_RANK}) as rank, ${chordFrom(after)} as distance, id
           from shops where ${matches}
         ) as matching
-        where (rank, distance, id) > (${after.rank}, ${after.distance}, ${after.id})
+        where distance > ${after.beyond}
+          and (rank, distance, id) > (${after.rank}, ${after.distance}, ${after.id})
         order by rank, distance, id limit ${after.count}
       ) as page
       join shops using (id)

@@ -1,9 +1,11 @@
 import {
-  EARTH_RADIUS_KM,
+  bandsOf,
   idField,
   LIMITS,
   MINUTE_MS,
-  reachKm,
+  shopMatcher,
+  wordsOfName,
+  type Band,
   type ShopQuery,
 } from '@mendlane/domain';
 import * as z from 'zod';
@@ -13,7 +15,17 @@ import { decodeCursor, toPage } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shop/listing/columns';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
-import { SHOPS_BY, shopsByName } from './list-queries';
+import type { Directory } from './directory';
+import { entryFactsAt } from './entry';
+import { SHOPS_BY, shopsByName, type Listed } from './list-queries';
+import { chordOf, scanByName, scanNearest, type Scan } from './list-scan';
+
+const NEARBY: Band = { toKm: LIMITS.nearbyKm, sort: 'nearest' };
+
+interface List extends Scan {
+  query: ShopQuery;
+  minute: number;
+}
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
 const cursorAt = <Key extends z.ZodType>(sortKey: Key) => z.tuple([z.int32().positive(), sortKey]);
@@ -30,26 +42,65 @@ function minuteOfList(query: ShopQuery, now: Date): number {
   return minute;
 }
 
-async function readRows(db: Db, query: ShopQuery, minute: number, counted: boolean) {
-  const { cursor, sort = 'nearest', lat = 0, lng = 0, withinKm = LIMITS.nearbyKm } = query;
-  const shape = { ...query, bounded: reachKm(query) !== undefined };
-  const chord = 2 * Math.sin(withinKm / EARTH_RADIUS_KM / 2);
-  const search = { lat, lng, chord, minute, counted };
-  const count = query.limit + 1;
-  if (query.lat === undefined) {
-    const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
-    return shopsByName(db, shape, { ...search, name, id, count });
+/** Filters that no index covers, and that hardly any shop may pass. */
+const mayBeRare = ({ name, openNow }: ShopQuery): boolean => Boolean(name) || openNow === true;
+
+/** The list's conditions and their values, for a statement that looks as far as `toKm`. */
+function conditionsOf({ query, minute }: List, toKm: number) {
+  const { name = '', kind, openNow, openWeekends, lat = 0, lng = 0 } = query;
+  // Those words hold only letters and digits, so none can be read as a wildcard.
+  const patterns = wordsOfName(name).map((word) => `%${word}%`);
+  const bounded = toKm < Infinity;
+  const chord = chordOf(bounded ? toKm : LIMITS.nearbyKm);
+  return {
+    shape: { kind, openNow, openWeekends, named: patterns.length > 0, bounded },
+    search: { lat, lng, chord, minute, patterns },
+  };
+}
+
+function readByName(list: List): Promise<Listed[]> {
+  const { cursor, limit } = list.query;
+  const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
+  const count = limit + 1;
+  if (list.query.name) return scanByName(list, { key: name, id }, count);
+  const { shape, search } = conditionsOf(list, Infinity);
+  return shopsByName(list.db, shape, { ...search, name, id, count, counted: false });
+}
+
+/** Reads band after band until the page is full. A cursor's distance tells which band it is in. */
+async function readOutwards(list: List): Promise<Listed[]> {
+  const { db, query } = list;
+  const cursor = query.cursor ? decodeCursor(rankCursor, query.cursor)[1] : undefined;
+  const bands = bandsOf(query);
+  // Most such pages fill up nearby, where an index is still quicker than a scan.
+  if (mayBeRare(query) && bands[0]?.toKm === Infinity) bands.unshift(NEARBY);
+
+  const rows: Listed[] = [];
+  for (const [at, { toKm, sort }] of bands.entries()) {
+    const { shape, search } = conditionsOf(list, toKm);
+    const count = query.limit + 1 - rows.length;
+    if (count === 0 || (cursor && shape.bounded && cursor[1] > search.chord)) continue;
+
+    const inner = bands[at - 1];
+    const beyond = inner ? chordOf(inner.toKm) : -1;
+    const [rank, distance, id] = cursor && cursor[1] > beyond ? cursor : [-1, beyond, LOWEST_ID];
+    const page = { rank, distance, id, beyond, count, counted: !cursor && !inner };
+    const found =
+      mayBeRare(query) && !shape.bounded
+        ? scanNearest(list, search, { key: distance, id }, count)
+        : SHOPS_BY[sort](db, shape, { ...search, ...page });
+    rows.push(...(await found));
   }
-  const [rank, distance, id] = cursor ? decodeCursor(rankCursor, cursor)[1] : [-1, -1, LOWEST_ID];
-  return SHOPS_BY[sort](db, shape, { ...search, rank, distance, id, count });
+  return rows;
 }
 
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
-export async function listShops(db: Db, query: ShopQuery, now: Date) {
+export async function listShops(db: Db, directory: Directory, query: ShopQuery, now: Date) {
   const minute = minuteOfList(query, now);
-  const counted = !query.cursor && query.lat !== undefined;
-  const rows = await readRows(db, query, minute, counted);
-  const nearby = counted ? (rows[0]?.nearby ?? 0) : undefined;
+  const list = { db, directory, query, minute, matches: shopMatcher(query, entryFactsAt(minute)) };
+  const placed = query.lat !== undefined;
+  const rows = await (placed ? readOutwards(list) : readByName(list));
+  const nearby = placed && !query.cursor ? (rows[0]?.nearby ?? 0) : undefined;
   const { items, next } = toPage(rows, query.limit, ({ sortKey }) => [minute, sortKey]);
-  return objectJson({ next, nearby }, { items: items.map(({ json }) => json) });
+  return objectJson({ next, nearby }, { items: items.flatMap(({ json }) => json ?? []) });
 }

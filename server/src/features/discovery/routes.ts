@@ -34,8 +34,8 @@ export const discoveryRoutes: Routes = (app, services) => {
       response: answers({ 200: shopPageSchema }),
     }),
     async ({ query }, reply) => {
-      if (readsTimetables(query)) await currentTimetables();
-      return sendJson(reply, await listShops(db, query, clock()));
+      if (readsTimetables(query) || query.name) await currentTimetables();
+      return sendJson(reply, await listShops(db, directory, query, clock()));
     },
   );
 
@@ -46,7 +46,7 @@ export const discoveryRoutes: Routes = (app, services) => {
       response: answers({ 200: pageOf(pinSchema) }),
     }),
     async ({ query }) => {
-      if (readsTimetables(query)) await currentTimetables();
+      if (readsTimetables(query) || query.name) await currentTimetables();
       return { items: await findPins(db, directory, query, clock()), next: null };
     },
   );

@@ -1,4 +1,10 @@
-import { opensAtWeekends, typicalTurnaroundDays, type Schedule, type Shop } from '@mendlane/domain';
+import {
+  nameKeyOf,
+  opensAtWeekends,
+  typicalTurnaroundDays,
+  type Schedule,
+  type Shop,
+} from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { foldWords } from '../../discovery/places/fold';
@@ -19,6 +25,7 @@ const wordsOf = (name: string): string[] =>
 /** The domain's answers about a shop, as the columns in which searches look them up. */
 export function searchColumns(shop: Searched, now: Date) {
   return {
+    nameKey: nameKeyOf(shop.name),
     nameWords: wordsOf(shop.name).join(' '),
     typicalDays: typicalTurnaroundDays(shop),
     openWeekends: opensAtWeekends(shop.hours),
@@ -32,10 +39,12 @@ export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Pro
   const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
   await sql`
     update shops
-    set (name_words, typical_days, open_weekends, open_minutes, slot_minutes, day_minutes, derived_at) =
-      ("nameWords", "typicalDays", "openWeekends", "openMinutes", "slotMinutes", "dayMinutes", "derivedAt")
+    set (name_key, name_words, typical_days, open_weekends) =
+        ("nameKey", "nameWords", "typicalDays", "openWeekends"),
+      (open_minutes, slot_minutes, day_minutes, derived_at) =
+        ("openMinutes", "slotMinutes", "dayMinutes", "derivedAt")
     from json_to_recordset(${JSON.stringify(rows)}) as derived (
-      id uuid, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
+      id uuid, "nameKey" text, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
       "openMinutes" integer[], "slotMinutes" integer[], "dayMinutes" integer[], "derivedAt" timestamptz
     )
     where shops.id = derived.id`.execute(trx);

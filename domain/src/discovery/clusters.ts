@@ -1,11 +1,16 @@
-import type { Bounds, WorldPoint } from '@mendlane/domain';
-import type { Entry } from './entry';
-import { across, isInView, type View } from './view';
+import type { Point } from './distance';
+import { across, isInView, viewOf, type View } from './map-view';
+import { fromWorld, type WorldPoint } from './mercator';
+import type { Bounds, Pin, PinQuery } from './search';
 
 // Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.
 const MARGIN_CELLS = 6;
 
-export interface Cluster extends WorldPoint, Bounds {
+interface Mapped extends Point, WorldPoint {
+  id: string;
+}
+
+interface Cluster extends WorldPoint, Bounds {
   count: number;
   /** One of its shops. */
   shopId: string;
@@ -14,7 +19,11 @@ export interface Cluster extends WorldPoint, Bounds {
 }
 
 /** A cluster for each grid cell that has shops, at their mean position. */
-function clusterByCell(entries: readonly Entry[], view: View, matches: (entry: Entry) => boolean) {
+function clusterByCell<Entry extends Mapped>(
+  entries: readonly Entry[],
+  view: View,
+  matches: (entry: Entry) => boolean,
+) {
   const { columns } = view;
   const margin = MARGIN_CELLS / columns;
   const cells = new Map<number, Cluster>();
@@ -61,12 +70,20 @@ function absorb(cluster: Cluster, other: Cluster): void {
   cluster.inView ||= other.inView;
 }
 
-/** Clusters that hold each matching shop in view once, and whose pins do not touch. */
-export function clusterShops(
+function toPin(cluster: Cluster) {
+  const { west, south, east, north, count, shopId } = cluster;
+  const position =
+    west === east && south === north ? { lat: south, lng: west } : fromWorld(cluster);
+  return { shopId, pin: { ...position, count, bounds: { west, south, east, north } } };
+}
+
+/** Pins that hold each matching shop in view once and do not touch, each with one of its shops. */
+export function clusterShops<Entry extends Mapped>(
   entries: readonly Entry[],
-  view: View,
-  matches: (entry: Entry) => boolean,
-): Cluster[] {
+  area: PinQuery,
+  matches: (entry: Entry) => boolean = () => true,
+): { pin: Pin; shopId: string }[] {
+  const view = viewOf(area);
   const cells = clusterByCell(entries, view, matches).sort(
     (a, b) => b.count - a.count || (a.shopId < b.shopId ? -1 : 1),
   );
@@ -78,5 +95,5 @@ export function clusterShops(
     if (touched) absorb(touched, cell);
     else clusters.push(cell);
   }
-  return clusters.filter(({ inView }) => inView);
+  return clusters.filter(({ inView }) => inView).map(toPin);
 }

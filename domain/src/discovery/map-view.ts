@@ -1,4 +1,5 @@
-import { toWorld, type PinQuery, type WorldPoint } from '@mendlane/domain';
+import { toWorld, type WorldPoint } from './mercator';
+import type { PinQuery } from './search';
 
 const WORLD_POINTS = 256;
 const PIN_POINTS = 44;
