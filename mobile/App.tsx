@@ -15,6 +15,7 @@ import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { OtherTabScreen } from '@/components/layout/OtherTabScreen';
 import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
+import { TapShield } from '@/components/ui/TapShield';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { PushGateway } from '@/platform/pushGateway';
@@ -60,6 +61,7 @@ export default function App(props: Props) {
               <LoadedApp {...props} />
             </DataProvider>
             <Toasts />
+            <TapShield />
             <StatusBar style="auto" />
           </KeyboardProvider>
         </SafeAreaProvider>

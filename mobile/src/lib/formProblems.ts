@@ -9,7 +9,7 @@ export function showFieldProblems<Values extends FieldValues>(
 ): void {
   for (const name of names) {
     const message = refusalOf(error)?.fields[name];
-    if (message) setError(name, { message });
+    if (message) setError(name, { message }, { shouldFocus: true });
   }
 }
 

@@ -1,45 +1,77 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormBody, FormFoot } from '@/components/ui/FormParts';
+import { createViewport } from '@/components/ui/viewport';
 import { Column } from './Column';
 import { ScreenFrame } from './ScreenFrame';
 
 const FIELD_CLEARANCE = 40;
+const FLOAT_GAP = 12;
 
-export type ScreenScroller = KeyboardAwareScrollViewRef;
+const keyboardHeight = () =>
+  KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+
+export type ScreenScroller = { scrollToEnd: () => void };
 
 interface Props {
+  scrollerRef?: Ref<ScreenScroller>;
   title: string;
   titleAction?: ReactNode;
   /** Pinned above the safe area and the keyboard. */
   footer?: ReactNode;
   /** Why the footer's action failed. */
   error?: Error | null;
-  scrollerRef?: Ref<ScreenScroller>;
+  /** Lies over the content, just above the footer. */
+  floating?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, titleAction, footer, error, scrollerRef, children }: Props) {
+export function Screen({
+  title,
+  titleAction,
+  footer,
+  error,
+  floating,
+  scrollerRef,
+  children,
+}: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewport] = useState(() => createViewport(keyboardHeight));
+  useImperativeHandle(scrollerRef, () => viewport);
   return (
     <ScreenFrame title={title} action={titleAction}>
       <KeyboardAwareScrollView
-        ref={scrollerRef}
+        {...viewport.scrollerProps}
         tabIndex={0}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
       >
-        <Column className="gap-3.5 pb-6 pt-3.5">{children}</Column>
+        <Column className="gap-3.5 pb-6 pt-3.5">
+          <FormBody viewport={viewport}>{children}</FormBody>
+        </Column>
       </KeyboardAwareScrollView>
+      {floating ? (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={{
+            position: 'absolute',
+            alignSelf: 'center',
+            bottom: bottom + (footer ? footerHeight : 0) + FLOAT_GAP,
+          }}
+        >
+          <FormBody viewport={viewport}>{floating}</FormBody>
+        </KeyboardStickyView>
+      ) : null}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
@@ -48,7 +80,7 @@ export function Screen({ title, titleAction, footer, error, scrollerRef, childre
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             >
               <FailureNotice error={error} />
-              {footer}
+              <FormFoot viewport={viewport}>{footer}</FormFoot>
             </Column>
           </View>
         </KeyboardStickyView>

@@ -1,5 +1,6 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useTapShield } from '@/components/ui/TapShield';
 import { ConnectionBar } from './ConnectionBar';
 import { TitleBar } from './TitleBar';
 
@@ -7,6 +8,8 @@ type Props = PropsWithChildren<ComponentProps<typeof TitleBar>>;
 
 /** The bars of a pushed screen, around content that scrolls by itself. */
 export function ScreenFrame({ children, ...bar }: Props) {
+  // One screen can take another's place with no navigation.
+  useTapShield();
   return (
     <View className="flex-1 bg-page">
       <TitleBar {...bar} />

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { SHADOWS, type ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
+import { AfterSubmit } from './FormParts';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -36,12 +37,17 @@ export function Button(props: Props) {
 
   // `busy` arrives a render late, which is long enough for a double tap.
   const running = useRef(false);
+  const afterSubmit = use(AfterSubmit);
+  const finish = () => {
+    running.current = false;
+    if (look === 'primary' || look === 'danger') afterSubmit?.();
+  };
   const press = () => {
     if (running.current) return;
     const result = onPress();
-    if (!(result instanceof Promise)) return;
     running.current = true;
-    void result.finally(() => (running.current = false));
+    if (result instanceof Promise) void result.finally(finish);
+    else finish();
   };
 
   return (

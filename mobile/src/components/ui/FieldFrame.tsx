@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { translateProblem } from '@/lib/problems';
+import { moveFocus } from '@/platform/moveFocus';
 import { Text } from './Text';
+import { ViewportContext } from './viewport';
 
 export interface FrameProps {
   label: string;
@@ -13,18 +15,36 @@ export interface FrameProps {
   problem?: string;
 }
 
-export function FieldProblem({ problem }: { problem?: string }) {
+interface ProblemProps {
+  problem?: string;
+  /** The field to focus for it. Without one, the problem itself takes the focus. */
+  inputRef?: RefObject<TextInput | null>;
+}
+
+export function FieldProblem({ problem, inputRef }: ProblemProps) {
+  const viewport = use(ViewportContext);
+  const ref = useRef<View>(null);
+  const shown = Boolean(problem);
+  useEffect(() => {
+    const view = ref.current;
+    if (!shown || !view) return undefined;
+    const focus = () => (inputRef?.current ? inputRef.current.focus() : moveFocus(view));
+    return viewport?.addProblem({ view, focus });
+  }, [shown, viewport, inputRef]);
+
   if (!problem) return null;
   return (
-    <Text role="alert" variant="meta" weight="semibold" color="rose-text">
-      {translateProblem(problem)}
-    </Text>
+    <View ref={ref} accessible className="web:outline-none">
+      <Text role="alert" variant="meta" weight="semibold" color="rose-text">
+        {translateProblem(problem)}
+      </Text>
+    </View>
   );
 }
 
-export function FieldFrame(props: FrameProps & { children: ReactNode }) {
+export function FieldFrame(props: FrameProps & ProblemProps & { children: ReactNode }) {
   const { t } = useTranslation();
-  const { label, hint, problem, children } = props;
+  const { label, hint, problem, inputRef, children } = props;
   const aside = props.optional ? t('common.optional') : props.aside;
   return (
     <View className="gap-2">
@@ -39,7 +59,7 @@ export function FieldFrame(props: FrameProps & { children: ReactNode }) {
         ) : null}
       </View>
       {children}
-      <FieldProblem problem={problem} />
+      <FieldProblem problem={problem} inputRef={inputRef} />
       {hint && !problem ? <Text variant="meta">{hint}</Text> : null}
     </View>
   );

@@ -1,15 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogFocus } from '@/platform/useDialogFocus';
 import { useWideScreen } from '@/theme/useWideScreen';
 import { DiscardQuestion } from './DiscardQuestion';
+import { FormBody, FormFoot } from './FormParts';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { noteTap } from './TapShield';
 import { Text } from './Text';
+import { createViewport } from './viewport';
 
 const RISE = 80;
 const SETTLE = { duration: 180 };
@@ -44,7 +48,10 @@ export function Sheet(props: SheetProps) {
   const dismiss = () => (holdsInput ? setAsking(true) : onClose());
   const ownActions = typeof actions === 'function' ? actions(dismiss) : actions;
   const foot = asking ? <DiscardQuestion onKeep={stay} onDiscard={onClose} /> : ownActions;
-  useDialogFocus(asking ? 'asking' : title);
+  const step = asking ? 'asking' : title;
+  useDialogFocus(step);
+  const [viewport] = useState(createViewport);
+  const body = <FormBody viewport={viewport}>{children}</FormBody>;
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -53,66 +60,67 @@ export function Sheet(props: SheetProps) {
       if (translationY > CLOSING_DRAG) dismiss();
       if (translationY <= CLOSING_DRAG || holdsInput) offset.set(withTiming(0, SETTLE));
     });
-  const tapOutside = Gesture.Tap().runOnJS(true).enabled(!holdsInput).onEnd(onClose);
+  const tapOutside = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!holdsInput)
+    .onEnd(({ absoluteX, absoluteY }) => {
+      noteTap(absoluteX, absoluteY);
+      onClose();
+    });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={asking ? stay : dismiss}
-    >
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <GestureDetector gesture={tapOutside}>
-          <View collapsable={false} className="bg-scrim" style={StyleSheet.absoluteFill} />
-        </GestureDetector>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + 24 }]}
-        >
-          <Animated.View style={[styles.panel, slide]}>
-            <View
-              className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet' : 'rounded-t-sheet'}`}
-              style={{ paddingBottom: insets.bottom + 16 }}
-            >
-              <GestureDetector gesture={drag}>
-                <View collapsable={false} className="gap-1 px-4 pb-3 pt-2.5">
-                  <View
-                    className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
-                  />
-                  <Text variant="heading" headingLevel={2} className="pr-[48px]">
-                    {title}
+    <Overlay step={step} label={title} onRequestClose={asking ? stay : dismiss}>
+      <GestureDetector gesture={tapOutside}>
+        <View collapsable={false} className="bg-scrim" style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + 24 }]}
+      >
+        <Animated.View style={[styles.panel, slide]}>
+          <View
+            className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet' : 'rounded-t-sheet'}`}
+            style={{ paddingBottom: insets.bottom + 16 }}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} className="gap-1 px-4 pb-3 pt-2.5">
+                <View
+                  className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
+                />
+                <Text variant="heading" headingLevel={2} className="pr-[48px]">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text color="muted" className="pr-[40px]">
+                    {subtitle}
                   </Text>
-                  {subtitle ? (
-                    <Text color="muted" className="pr-[40px]">
-                      {subtitle}
-                    </Text>
-                  ) : null}
-                </View>
-              </GestureDetector>
-              <View className="absolute right-[14px] top-[22px]">
-                <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+                ) : null}
               </View>
-              {scrolls ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="shrink grow-0"
-                  contentContainerClassName="gap-4 px-4 py-2"
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
-              {foot ? <View className="gap-2.5 px-4 pt-3">{foot}</View> : null}
+            </GestureDetector>
+            <View className="absolute right-[14px] top-[22px]">
+              <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
             </View>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+            {scrolls ? (
+              <ScrollView
+                {...viewport.scrollerProps}
+                keyboardShouldPersistTaps="handled"
+                className="shrink grow-0"
+                contentContainerClassName="gap-4 px-4 py-2"
+              >
+                {body}
+              </ScrollView>
+            ) : (
+              body
+            )}
+            {foot ? (
+              <View className="gap-2.5 px-4 pt-3">
+                <FormFoot viewport={viewport}>{foot}</FormFoot>
+              </View>
+            ) : null}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

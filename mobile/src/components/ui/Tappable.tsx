@@ -1,6 +1,13 @@
 import type { Ref } from 'react';
-import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type View,
+} from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { noteTap } from './TapShield';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   ref?: Ref<View>;
@@ -10,7 +17,8 @@ interface Props extends Omit<PressableProps, 'onPress'> {
 
 /** The base of every control: a role, press feedback and an optional haptic. */
 export function Tappable({ onPress, haptic, role = 'button', className = '', ...rest }: Props) {
-  const press = () => {
+  const press = (tap?: GestureResponderEvent) => {
+    noteTap(tap?.nativeEvent.pageX, tap?.nativeEvent.pageY);
     if (haptic) haptics[haptic]();
     onPress();
   };

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { useZoom } from '@/hooks/repairs/useZoom';
 import { useKeyboardShortcuts } from '@/platform/useKeyboardShortcuts';
@@ -41,51 +41,41 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('photos.viewer.title')}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t('photos.viewer.title')} onRequestClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <View
-          className="flex-1 bg-night"
-          style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
-          onAccessibilityEscape={onClose}
-        >
-          <View className="flex-row items-center justify-between gap-3 px-4 py-2.5">
-            <Text variant="rowTitle" color="white" aria-live="polite" className="shrink">
-              {name}
-            </Text>
-            <IconButton look="night" icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          <PhotoStage path={path} label={name} zoom={zoom} />
-          <View className="flex-row items-center justify-center gap-5 p-4">
-            {paths.length > 1 && (
-              <IconButton {...control('previous')} icon="chevron-back" onPress={turn(-1)} />
-            )}
-            <View className="flex-row items-center gap-1">
-              <IconButton {...control('zoomOut')} icon="remove" onPress={zoomOut} />
-              <Text
-                variant="label"
-                color="white"
-                growth="slight"
-                className="min-w-[52px] text-center"
-              >
-                {t('photos.viewer.zoom', { percent: Math.round(zoom.scale * 100) })}
-              </Text>
-              <IconButton {...control('zoomIn')} icon="add" onPress={zoomIn} />
-            </View>
-            {paths.length > 1 && (
-              <IconButton {...control('next')} icon="chevron-forward" onPress={turn(1)} />
-            )}
-          </View>
+      <View
+        className="flex-1 bg-night"
+        style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+        onAccessibilityEscape={onClose}
+      >
+        <View className="flex-row items-center justify-between gap-3 px-4 py-2.5">
+          <Text variant="rowTitle" color="white" aria-live="polite" className="shrink">
+            {name}
+          </Text>
+          <IconButton look="night" icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+        <PhotoStage path={path} label={name} zoom={zoom} />
+        <View className="flex-row items-center justify-center gap-5 p-4">
+          {paths.length > 1 && (
+            <IconButton {...control('previous')} icon="chevron-back" onPress={turn(-1)} />
+          )}
+          <View className="flex-row items-center gap-1">
+            <IconButton {...control('zoomOut')} icon="remove" onPress={zoomOut} />
+            <Text
+              variant="label"
+              color="white"
+              growth="slight"
+              className="min-w-[52px] text-center"
+            >
+              {t('photos.viewer.zoom', { percent: Math.round(zoom.scale * 100) })}
+            </Text>
+            <IconButton {...control('zoomIn')} icon="add" onPress={zoomIn} />
+          </View>
+          {paths.length > 1 && (
+            <IconButton {...control('next')} icon="chevron-forward" onPress={turn(1)} />
+          )}
+        </View>
+      </View>
+    </Overlay>
   );
 }

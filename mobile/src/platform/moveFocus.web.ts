@@ -1,0 +1,4 @@
+export function moveFocus(element: HTMLElement): void {
+  element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
