@@ -10,7 +10,7 @@ import { test as base, expect } from '../support/fixtures';
 import type { Stack } from '../support/stack';
 import { button, control, field, shown } from '../support/steps';
 
-const INSECURE = 'Can’t connect securely';
+const INSECURE = 'its certificate may not be valid';
 const TYPED = 'The charger is in the bag.';
 
 // Elsewhere Chromium cannot be given the test's CA, and calls every bad certificate untrusted.

@@ -1,6 +1,12 @@
 import type { RefusalCode, Repair } from '@mendlane/domain';
 
-type Kind = 'refused' | 'offline' | 'insecure' | 'timeout';
+/**
+ * Why a call got no answer. No platform says why a connection failed, so `unreachable` covers a closed
+ * port, a dropped call and a bad certificate alike.
+ */
+export type NoAnswer = 'offline' | 'unreachable' | 'timeout';
+
+type Kind = 'refused' | NoAnswer;
 
 interface Details {
   kind: Kind;

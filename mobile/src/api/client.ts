@@ -4,8 +4,7 @@ import retryFailures, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
 import { tolerant } from '@/lib/tolerant';
 import { apiOrigin } from '@/platform/apiOrigin';
-import { hasNetwork } from '@/platform/network';
-import { isRefusal, type ApiError } from './ApiError';
+import { ApiError, isRefusal } from './ApiError';
 import { connection } from './connection';
 import { ownUrl, withCredentials } from './credentials';
 import { explainNoAnswer, readRefusal, refusal } from './failures';
@@ -40,7 +39,8 @@ const http = create({
 });
 
 retryFailures(http, {
-  retryCondition: async ({ code }) => code === AxiosError.ERR_NETWORK && (await hasNetwork()),
+  retryCondition: async (error) =>
+    error.code === AxiosError.ERR_NETWORK && (await explainNoAnswer(error)) === 'unreachable',
   retryDelay: exponentialDelay,
   shouldResetTimeout: true,
 });
@@ -71,9 +71,9 @@ async function send(
     return response;
   } catch (error) {
     if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
-    const failure = await explainNoAnswer(error);
-    connection.setState(failure.kind === 'insecure' ? 'insecure' : 'offline');
-    throw failure;
+    const kind = await explainNoAnswer(error);
+    connection.setState(kind);
+    throw new ApiError({ kind, message: kind });
   }
 }
 

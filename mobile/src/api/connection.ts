@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-
-export type ConnectionState = 'online' | 'offline' | 'insecure';
+import type { NoAnswer } from './ApiError';
 
 /** Whether the server can be reached, going by the latest call or change of network. */
-export const connection = createStore<ConnectionState>(() => 'online');
+export const connection = createStore<'online' | NoAnswer>(() => 'online');

@@ -12,7 +12,7 @@ import { AxiosError, type AxiosResponse } from 'axios';
 import { exists } from 'i18next';
 import { tolerant } from '@/lib/tolerant';
 import { hasNetwork } from '@/platform/network';
-import { ApiError } from './ApiError';
+import { ApiError, type NoAnswer } from './ApiError';
 
 export const refusal = (code: RefusalCode): ApiError =>
   new ApiError({ kind: 'refused', status: REFUSALS[code][0], code, message: usualProblem(code) });
@@ -47,9 +47,13 @@ export function readRefusal(response: AxiosResponse<unknown>): ApiError {
   return new ApiError({ ...reason, kind: 'refused', status, repair, retryAfterSeconds });
 }
 
-/** Apps are not told why a connection failed, so on a live network it counts as insecure. */
-export async function explainNoAnswer(error: AxiosError): Promise<ApiError> {
-  const onNetwork = error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'insecure';
-  const kind = (await hasNetwork()) ? onNetwork : 'offline';
-  return new ApiError({ kind, message: kind });
+/** Android reports a timeout as ERR_NETWORK, so there only the time taken tells the two apart. */
+function timedOut({ code, config }: AxiosError): boolean {
+  const sentAt = config?.['axios-retry']?.lastRequestTime ?? Date.now();
+  return code === AxiosError.ETIMEDOUT || Date.now() - sentAt >= (config?.timeout ?? Infinity);
+}
+
+export async function explainNoAnswer(error: AxiosError): Promise<NoAnswer> {
+  const onNetwork = timedOut(error) ? 'timeout' : 'unreachable';
+  return (await hasNetwork()) ? onNetwork : 'offline';
 }

@@ -17,22 +17,27 @@ interface Failure {
 
 const CONNECTION_ICONS = {
   offline: 'cloud-offline-outline',
-  insecure: 'shield-outline',
+  unreachable: 'unlink-outline',
   timeout: 'hourglass-outline',
+  trouble: 'warning-outline',
+  updating: 'sync-outline',
 } as const;
+
+export type ConnectionCause = keyof typeof CONNECTION_ICONS;
+
+export const describeConnection = (cause: ConnectionCause) => ({
+  icon: CONNECTION_ICONS[cause],
+  title: t(`failure.${cause}.title`),
+});
 
 export function describeFailure(error: Error): Failure {
   const icon = 'alert-circle-outline';
   if (!(error instanceof ApiError)) return { icon, text: t('failure.unexpected') };
 
-  const { kind, fields, message } = error;
-  if (kind === 'refused')
-    return { icon, text: translateProblem(Object.values(fields)[0] ?? message) };
-  return {
-    icon: CONNECTION_ICONS[kind],
-    title: t(`failure.${kind}.title`),
-    text: t(`failure.${kind}.text`),
-  };
+  const { kind, status = 0, fields, message } = error;
+  if (kind !== 'refused') return { ...describeConnection(kind), text: t(`failure.${kind}.text`) };
+  const text = translateProblem(Object.values(fields)[0] ?? message);
+  return status >= 500 ? { ...describeConnection('trouble'), text } : { icon, text };
 }
 
 export const refusalOf = (error: Error | null): ApiError | undefined =>

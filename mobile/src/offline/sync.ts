@@ -6,6 +6,14 @@ import type { Replica } from './replica';
 
 // A server that is shutting down answers held calls at once, and must not be asked in a spin.
 const SHORTEST_HOLD_MS = 1000;
+// Most catching up is done by then, and a bar should not flash for it.
+const GRACE_MS = 3000;
+
+interface SyncStatus {
+  error: Error | null;
+  /** The feed's end should have been reached by now. */
+  late: boolean;
+}
 
 export type FetchFeed = (
   from: { since?: string; wait: number },
@@ -14,9 +22,21 @@ export type FetchFeed = (
 
 /** Keeps a replica current by following the change feed, one call at a time. */
 export function createSync(replica: Replica, fetchFeed: FetchFeed) {
-  const store = createStore<{ error: Error | null }>(() => ({ error: null }));
+  const store = createStore<SyncStatus>(() => ({ error: null, late: false }));
   let run: AbortController | undefined;
   let backingOff = false;
+  let lateTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function expectEndIn(ms: number): void {
+    clearTimeout(lateTimer);
+    lateTimer = setTimeout(() => store.setState({ late: true }), ms + GRACE_MS);
+  }
+
+  function notePage({ next }: Feed, signal: AbortSignal): void {
+    if (signal.aborted) return;
+    store.setState(({ late }) => ({ error: null, late: late && next !== null }));
+    if (next === null) expectEndIn(LIMITS.feedWaitSeconds * 1000);
+  }
 
   /** Tells whether the feed's end was reached. */
   async function readPage(hold: boolean, signal: AbortSignal): Promise<boolean> {
@@ -26,7 +46,7 @@ export function createSync(replica: Replica, fetchFeed: FetchFeed) {
     if (signal.aborted) return false;
 
     await replica.applyPage(page, signal);
-    store.setState({ error: null });
+    notePage(page, signal);
     if (hold && page.items.length === 0) {
       await sleep(askedAt + SHORTEST_HOLD_MS - performance.now(), signal);
     }
@@ -61,12 +81,16 @@ export function createSync(replica: Replica, fetchFeed: FetchFeed) {
     onSettled();
   }
 
-  const pause = () => run?.abort();
+  function pause(): void {
+    run?.abort();
+    clearTimeout(lateTimer);
+  }
 
   /** Asks now and goes on following. Resolves once caught up, failed or paused. */
   function resume(): Promise<void> {
     pause();
     run = new AbortController();
+    expectEndIn(0);
     const { signal } = run;
     return new Promise((resolve) => void follow(signal, resolve));
   }

@@ -1,5 +1,5 @@
 import { requestCode } from '@/api/account';
-import { callAs } from '@/api/client';
+import { callAs, TIMEOUT_MS } from '@/api/client';
 import { sendMessage } from '@/api/messages';
 import { fetchRepair, moveRepair } from '@/api/repairs';
 import { aMessage, aRepair } from '../support/fixtures';
@@ -17,8 +17,21 @@ test('a write that carries its id is repeated after a dropped connection; a move
   expect(server.calls(SEND).map(({ body }) => body.id)).toEqual([message.id, message.id]);
 
   server.on('POST /repairs/:id/status', DROPPED);
-  await expect(moveRepair(id, { to: 'ready' })).rejects.toMatchObject({ kind: 'insecure' });
+  await expect(moveRepair(id, { to: 'ready' })).rejects.toMatchObject({ kind: 'unreachable' });
   expect(server.calls('POST /repairs/:id/status')).toHaveLength(1);
+});
+
+test('a network error at the end of the wait, as Android reports it, is a timeout and not repeated', async () => {
+  const clock = jest.spyOn(Date, 'now');
+  server.on(SEND, () => {
+    clock.mockReturnValue(Date.now() + TIMEOUT_MS);
+    return DROPPED;
+  });
+  const sending = sendMessage(id, { id: message.id, body: 'Hello' }).finally(() =>
+    clock.mockRestore(),
+  );
+  await expect(sending).rejects.toMatchObject({ kind: 'timeout' });
+  expect(server.calls(SEND)).toHaveLength(1);
 });
 
 test('a retry never goes out as the next account', async () => {

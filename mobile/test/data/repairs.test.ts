@@ -1,24 +1,29 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useHistory, useMoveRepair, useRepair, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useSendMessage, useThread } from '@/hooks/repairs/useThread';
-import { useConnection } from '@/hooks/useConnection';
+import { useSyncedAt, useWhyBehind } from '@/hooks/useConnection';
 import { device } from '../support/device';
 import { aMessage, anOwner, aRepair, aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';
 import { refuse, server } from '../support/server';
 
 const user = aUser();
-const useLists = () => ({ active: useRepairs(), history: useHistory(), ...useConnection() });
+const useLists = () => ({
+  active: useRepairs(),
+  history: useHistory(),
+  whyBehind: useWhyBehind(),
+  syncedAt: useSyncedAt(),
+});
 
 test('before the first sync nothing is known, which is not the same as no repairs', async () => {
   device.online = false;
   const { result } = await renderData(useLists, { user });
   await waitFor(() => expect(result.current.active.error).toMatchObject({ kind: 'offline' }));
-  expect(result.current).toMatchObject({ state: 'offline', active: { data: undefined } });
+  expect(result.current).toMatchObject({ whyBehind: 'offline', active: { data: undefined } });
 
   await device.setOnline(true);
   await waitFor(() => expect(result.current.active).toMatchObject({ data: [], error: null }));
-  expect(result.current.state).toBe('online');
+  await waitFor(() => expect(result.current.whyBehind).toBeNull());
 });
 
 test('a collected repair moves to History, and untouched rows keep their identity', async () => {

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { useChangeUser, useSignOut, useVerifyCode } from '@/hooks/account/useAccount';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { useMoveRepair, useRepairs } from '@/hooks/repairs/useRepairs';
-import { useConnection } from '@/hooks/useConnection';
+import { useSyncedAt, useWhyBehind } from '@/hooks/useConnection';
 import { useSessionValue } from '@/hooks/useSessionValue';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { openSqlite } from '@/platform/sqlite';
@@ -19,7 +19,8 @@ import { DROPPED, refuse, server } from '../support/server';
 const text = z.string();
 const useAccount = () => ({
   ...useSession(),
-  ...useConnection(),
+  whyBehind: useWhyBehind(),
+  syncedAt: useSyncedAt(),
   verify: useVerifyCode(),
   change: useChangeUser(),
   signOut: useSignOut(),
@@ -119,10 +120,10 @@ test('A signs out with a sync in flight, and B sees and sends nothing of A’s',
   expect(sentAsB.map(({ query }) => query.since)).toEqual([undefined, 'b']);
 });
 
-test('a connection that fails on a live network is insecure, and keeps the session', async () => {
+test('a connection that fails on a live network is unreachable, and keeps the session', async () => {
   server.on('GET /repairs', DROPPED);
   const { result } = await renderData(useAccount, { user: aUser(), signedOut: true });
-  await waitFor(() => expect(result.current.state).toBe('insecure'));
+  await waitFor(() => expect(result.current.whyBehind).toBe('unreachable'));
   expect(result.current.user).toEqual(aUser());
 });
 

@@ -80,7 +80,7 @@ test('a 401 that overtakes the answer still ends in the farewell and a wiped dev
 test('a lost answer keeps everything until the session turns out to be over', async () => {
   server.on(DELETE, DROPPED);
   await deleteWithUnsentMessage();
-  await screen.findAllByText(/Can’t connect securely/);
+  await screen.findAllByText(/Mendlane isn’t answering/);
   expect(await queued()).toHaveLength(1);
   await anotherCallIsRefused();
   expect(await screen.findByText('We couldn’t confirm the deletion')).toBeOnTheScreen();

@@ -62,7 +62,7 @@ test('each of the outbox’s tries is one call', async () => {
   server.on(SEND, DROPPED);
   await openThread();
   await send();
-  await screen.findAllByText(/Can’t connect securely/);
+  await screen.findAllByText(/Mendlane isn’t answering/);
   expect(await queuedRows()).toEqual([{ attempts: server.calls(SEND).length }]);
 });
 

@@ -15,7 +15,7 @@ export const FAULTS = ['none', 'lost reply', '503', '500', '429', 'timeout'] as 
 type Fault = (typeof FAULTS)[number] | ApiError;
 
 export const RETRY_AFTER_SECONDS = 90;
-const silence = (kind: 'timeout' | 'insecure') => new ApiError({ kind, message: kind });
+const silence = (kind: 'timeout' | 'unreachable') => new ApiError({ kind, message: kind });
 const ERRORS = {
   503: refusal('unavailable'),
   500: refusal('server_error'),
@@ -71,7 +71,7 @@ export function outboxWorld(faults: Fault[] = [], open = openSqlite) {
     if (fault instanceof ApiError) throw fault;
     if (fault !== 'none' && fault !== 'lost reply') throw ERRORS[fault];
     effect();
-    if (fault === 'lost reply' || signal.aborted) throw silence('insecure');
+    if (fault === 'lost reply' || signal.aborted) throw silence('unreachable');
   }
 
   function store(id: string, photos: string[]) {

@@ -20,7 +20,7 @@ function NoCards() {
   const { t } = useTranslation();
   const { data, error, refresh } = useShopResults();
   const { active, clear } = useShopFilters();
-  if (data) {
+  if (data && !error) {
     return (
       <Notice
         role="status"

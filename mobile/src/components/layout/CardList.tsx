@@ -7,6 +7,7 @@ import type { Loadable } from '@/hooks/loadable';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
+import { EmptyClaim } from './EmptyClaim';
 import { LoadState } from './LoadState';
 
 const CARD_HEIGHT = 140;
@@ -55,7 +56,13 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
           <Column className={header ? 'gap-2.5 pb-2.5 pt-3.5' : 'pt-3'}>{header}</Column>
         }
         ListEmptyComponent={
-          <Column>{source.data === undefined ? <LoadState source={source} /> : empty}</Column>
+          <Column>
+            {source.data === undefined ? (
+              <LoadState source={source} />
+            ) : (
+              <EmptyClaim source={source}>{empty}</EmptyClaim>
+            )}
+          </Column>
         }
         ListFooterComponent={<Column style={{ paddingBottom: bottom + 16 }}>{footer}</Column>}
       />

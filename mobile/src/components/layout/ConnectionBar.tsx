@@ -1,28 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconLine } from '@/components/ui/IconLine';
-import { useConnection } from '@/hooks/useConnection';
+import { Text } from '@/components/ui/Text';
+import { useSyncedAt, useWhyBehind } from '@/hooks/useConnection';
 import { useNow } from '@/hooks/useNow';
+import { describeConnection, type ConnectionCause } from '@/lib/problems';
 import { formatAge } from '@/lib/relativeTime';
 import { Column } from './Column';
 
-/** Says that what is on screen is saved data, and how old it is. */
-export function ConnectionBar() {
+function Bar({ cause }: { cause: ConnectionCause }) {
   const { t } = useTranslation();
-  const { state, syncedAt } = useConnection();
+  const syncedAt = useSyncedAt();
   const now = useNow();
-  if (state === 'online') return null;
+  // Until the first sync ends, skeletons say as much.
+  if (cause === 'updating' && !syncedAt) return null;
 
-  const cause = t(`failure.${state}.title`);
+  const { icon, title } = describeConnection(cause);
+  const age = syncedAt && formatAge(syncedAt, now);
   return (
     <View role="status" className="border-b border-amber-line bg-amber-fill">
       <Column className="py-2">
         <IconLine
-          icon={state === 'offline' ? 'cloud-offline-outline' : 'shield-outline'}
+          icon={icon}
           color="amber-text"
-          text={syncedAt ? t('failure.savedData', { cause, age: formatAge(syncedAt, now) }) : cause}
+          text={age ? t('failure.savedData', { cause: title, age }) : title}
         />
+        {cause === 'unreachable' && (
+          <Text variant="caption" color="amber-text" growth="slight" className="pl-[22px]">
+            {t('failure.unreachable.text')}
+          </Text>
+        )}
       </Column>
     </View>
   );
+}
+
+/** Says that what is on screen is saved data, why, and how old it is. */
+export function ConnectionBar() {
+  const cause = useWhyBehind();
+  return cause && <Bar cause={cause} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
@@ -14,7 +14,12 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone, title, text, children }: Props) {
+/** Replaces what the empty states within it say, and adds to their actions. */
+export const EmptyStateOverride = createContext<Props | null>(null);
+
+export function EmptyState(own: Props) {
+  const override = use(EmptyStateOverride);
+  const { icon, tone, title, text, children } = override ?? own;
   return (
     <View className="w-full max-w-[380px] items-center gap-2 self-center px-4 py-12">
       <IconTile large icon={icon} tone={tone} />
@@ -26,7 +31,12 @@ export function EmptyState({ icon, tone, title, text, children }: Props) {
           {text}
         </Text>
       ) : null}
-      {children ? <View className="mt-3 min-w-[168px] max-w-full gap-2.5">{children}</View> : null}
+      {children ? (
+        <View className="mt-3 min-w-[168px] max-w-full gap-2.5">
+          {own.children}
+          {override?.children}
+        </View>
+      ) : null}
     </View>
   );
 }

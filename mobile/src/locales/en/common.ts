@@ -41,11 +41,18 @@ export const failure = {
     title: 'You’re offline',
     text: 'This needs a connection. Try again when you’re back online.',
   },
-  insecure: {
-    title: 'Can’t connect securely',
-    text: 'This network may want you to sign in first, or Mendlane can’t be reached from it.',
+  unreachable: {
+    title: 'Mendlane isn’t answering',
+    text: 'It may be down, its certificate may not be valid, or this network may want a sign-in.',
   },
-  timeout: { title: 'That took too long', text: 'The connection is slow. Please try again.' },
+  timeout: { title: 'Mendlane isn’t answering', text: 'No reply came in time. Please try again.' },
+  trouble: { title: 'Mendlane is having trouble' },
+  updating: { title: 'Updating' },
+  unconfirmed: {
+    title: 'Nothing here when last checked',
+    text: 'There may be something new by now.',
+    action: 'Check again',
+  },
   savedData: '{{cause}}. Showing what was saved {{age}}.',
   noDialler: 'This device can’t make calls. The number is {{phone}}.',
   noMail: 'No e-mail app opened. Write to {{address}}.',

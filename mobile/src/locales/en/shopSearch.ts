@@ -95,7 +95,7 @@ export const shops = {
     filteredNear: 'No shops near {{origin}} match',
     relax: 'There are some without “{{filter}}”.',
     saved: 'None of the shops saved on this device match',
-    savedHint: 'There may be more once you’re back online.',
+    savedHint: 'There may be more once Mendlane can be reached.',
     relaxSeveral: 'Try again with fewer filters.',
     remove: 'Remove “{{filter}}”',
   },

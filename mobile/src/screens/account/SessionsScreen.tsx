@@ -11,11 +11,13 @@ import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useSessions } from '@/hooks/account/useSessions';
+import { useIsCurrent } from '@/hooks/useConnection';
 import { useNow } from '@/hooks/useNow';
 
 export function SessionsScreen() {
   const { t } = useTranslation();
   const sessions = useSessions();
+  const isCurrent = useIsCurrent(sessions);
   const now = useNow();
   const [ending, setEnding] = useState<Session | 'others' | null>(null);
   const others = sessions.data?.filter(({ current }) => !current) ?? [];
@@ -54,10 +56,10 @@ export function SessionsScreen() {
             {others.length === 0 && (
               <Menu>
                 <MenuRow
-                  icon="shield-checkmark-outline"
-                  tone="emerald"
-                  title={t('sessions.none')}
-                  subtitle={t('sessions.noneHelp')}
+                  icon={isCurrent ? 'shield-checkmark-outline' : 'time-outline'}
+                  tone={isCurrent ? 'emerald' : 'grey'}
+                  title={t(isCurrent ? 'sessions.none' : 'failure.unconfirmed.title')}
+                  subtitle={t(isCurrent ? 'sessions.noneHelp' : 'failure.unconfirmed.text')}
                 />
               </Menu>
             )}

@@ -1,5 +1,6 @@
 import type { Device } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { EmptyClaim } from '@/components/layout/EmptyClaim';
 import { LoadState } from '@/components/layout/LoadState';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -32,13 +33,15 @@ function SavedDevice({ device }: { device: Device }) {
       </DeviceCard>
       {!source.data && <LoadState source={source} cards={2} />}
       {source.data && open.length + records.length === 0 && (
-        <EmptyState
-          icon="document-text-outline"
-          title={t('devices.noHistory')}
-          text={t('devices.noHistoryHelp')}
-        >
-          <FindShopButton />
-        </EmptyState>
+        <EmptyClaim source={source}>
+          <EmptyState
+            icon="document-text-outline"
+            title={t('devices.noHistory')}
+            text={t('devices.noHistoryHelp')}
+          >
+            <FindShopButton />
+          </EmptyState>
+        </EmptyClaim>
       )}
       {open.length > 0 && (
         <Section title={t('devices.open')}>
@@ -66,12 +69,14 @@ export function DeviceScreen({ route }: ScreenProps<'Device'>) {
   if (device) return <SavedDevice device={device} />;
   return (
     <Screen title={t('devices.one')}>
-      <EmptyState
-        tone="grey"
-        icon="hardware-chip-outline"
-        title={t('devices.gone')}
-        text={t('devices.goneHelp')}
-      />
+      <EmptyClaim source={devices}>
+        <EmptyState
+          tone="grey"
+          icon="hardware-chip-outline"
+          title={t('devices.gone')}
+          text={t('devices.goneHelp')}
+        />
+      </EmptyClaim>
     </Screen>
   );
 }

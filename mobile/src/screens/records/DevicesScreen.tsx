@@ -2,6 +2,7 @@ import type { Device } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EmptyClaim } from '@/components/layout/EmptyClaim';
 import { LoadState } from '@/components/layout/LoadState';
 import { Screen } from '@/components/layout/Screen';
 import { DeviceCard } from '@/components/records/DeviceCard';
@@ -17,7 +18,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const { t } = useTranslation();
   const devices = useDevices();
-  const { repairsOf } = useDeviceRepairs();
+  const { source: repairs, repairsOf } = useDeviceRepairs();
   const [adding, setAdding] = useState(false);
 
   const renderDevice = (device: Device) => {
@@ -28,13 +29,15 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
         device={device}
         onPress={() => navigation.navigate('Device', { deviceId: device.id })}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <IconLine
-            icon="document-text-outline"
-            text={t('devices.records', { count: records.length })}
-          />
-          {open[0] && <StatusPill status={open[0].status} />}
-        </View>
+        {repairs.data && (
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <IconLine
+              icon="document-text-outline"
+              text={t('devices.records', { count: records.length })}
+            />
+            {open[0] && <StatusPill status={open[0].status} />}
+          </View>
+        )}
       </DeviceCard>
     );
   };
@@ -46,11 +49,13 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
     >
       {devices.data ? devices.data.map(renderDevice) : <LoadState source={devices} />}
       {devices.data?.length === 0 && (
-        <EmptyState
-          icon="hardware-chip-outline"
-          title={t('devices.empty')}
-          text={t('devices.emptyHelp')}
-        />
+        <EmptyClaim source={devices}>
+          <EmptyState
+            icon="hardware-chip-outline"
+            title={t('devices.empty')}
+            text={t('devices.emptyHelp')}
+          />
+        </EmptyClaim>
       )}
       {adding && <DeviceSheet onClose={() => setAdding(false)} />}
     </Screen>

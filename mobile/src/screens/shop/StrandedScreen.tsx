@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyClaim } from '@/components/layout/EmptyClaim';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { RescheduleSheet } from '@/components/repairs/RescheduleSheet';
@@ -29,12 +30,14 @@ export function StrandedScreen({ navigation }: ScreenProps<'Stranded'>) {
       {stranded.data.length > 0 ? (
         <Text color="muted">{t(`ownShop.stranded.${online ? 'listHelp' : 'offline'}`)}</Text>
       ) : (
-        <EmptyState tone="emerald" icon="checkmark-done" title={t('ownShop.stranded.none')}>
-          <Button
-            label={t('ownShop.back')}
-            onPress={() => navigation.popTo('StaffHome', { screen: 'OwnShop' })}
-          />
-        </EmptyState>
+        <EmptyClaim source={stranded}>
+          <EmptyState tone="emerald" icon="checkmark-done" title={t('ownShop.stranded.none')}>
+            <Button
+              label={t('ownShop.back')}
+              onPress={() => navigation.popTo('StaffHome', { screen: 'OwnShop' })}
+            />
+          </EmptyState>
+        </EmptyClaim>
       )}
       {stranded.data.slice(0, DROP_OFFS_LISTED).map((repair) => (
         <StrandedCard

@@ -11,6 +11,7 @@ import { TeamHero } from '@/components/team/TeamHero';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useTeam } from '@/hooks/team/useTeam';
+import { useIsCurrent } from '@/hooks/useConnection';
 import { useOwnShop } from '@/hooks/useShops';
 
 export function TeamScreen() {
@@ -18,6 +19,7 @@ export function TeamScreen() {
   const owns = useUser().shopRole === 'owner';
   const shop = useOwnShop();
   const team = useTeam({ watching: true });
+  const isCurrent = useIsCurrent(team);
   const [sheet, setSheet] = useState<'invite' | 'leave' | null>(null);
   if (!team.data) return <LoadingScreen title={t('team.title')} source={team} />;
 
@@ -50,7 +52,7 @@ export function TeamScreen() {
       />
       <MemberList members={members} />
       <InviteList invites={invites} />
-      {members.length + invites.length === 1 && (
+      {isCurrent && members.length + invites.length === 1 && (
         <EmptyState
           icon="people-outline"
           title={t('team.alone.title')}
