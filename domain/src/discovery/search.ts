@@ -92,6 +92,7 @@ export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 export const suggestionsSchema = z.object({
   shops: z.array(shopSchema),
   places: z.array(placeSchema),
+  postcodeUnknown: z.boolean().optional().describe('It reads as a postcode that we do not know'),
   postcodesMissing: z.boolean().describe('It reads as a postcode of a country with none loaded'),
 });
 export type Suggestions = z.infer<typeof suggestionsSchema>;
