@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@mendlane/domain';
 import type { Job, JobData } from '../db/tables/jobs';
-import type { Mail } from '../mail/delivery';
+import { MailRefusal, type Mail } from '../mail/delivery';
 import type { Services } from '../services';
 import type { Queue } from './queue';
 
@@ -12,6 +12,15 @@ const TRIES = 155;
 export function sendForJob({ mailer, settings }: Services, job: Job, mail: Mail): Promise<void> {
   const { hostname } = new URL(settings.PUBLIC_URL);
   return mailer.send({ ...mail, messageId: `<${job.id}@${hostname}>` });
+}
+
+/** Logs a refusal, and says whether another try is pointless. */
+export function isUndeliverable({ log }: Services, { id, queue }: Job, error: unknown): boolean {
+  if (!(error instanceof MailRefusal)) return false;
+  if (error.of === 'sender')
+    log.error({ err: error, queue }, 'mail server refuses our login or sender');
+  else log.warn({ err: error, queue, job: id }, 'e-mail refused and given up');
+  return error.of === 'mail';
 }
 
 /** `compose` looks at how things stand now. It gives a mail, a time to ask again, or nothing. */
@@ -26,9 +35,13 @@ export const mailQueue = <Data extends JobData>(
     if (mail) await sendForJob(services, job, mail);
     return null;
   },
-  onFailure({ log }, { id, tries }) {
-    if (tries < TRIES) return Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS);
-    log.error({ job: id }, 'e-mail given up');
+  onFailure(services, job, error) {
+    const { id, tries } = job;
+    if (isUndeliverable(services, job, error)) return null;
+    // Until the operator has mended the settings, no mail has had its chance.
+    const keep = tries < TRIES || error instanceof MailRefusal;
+    if (keep) return Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS);
+    services.log.error({ job: id }, 'e-mail given up');
     return null;
   },
 });

@@ -11,7 +11,7 @@ export interface Queue<Data extends JobData = JobData> {
   /** Must be safe to run twice. Returns when to run again, or null if the job is done. */
   run(services: Services, job: Job<Data>): Promise<Date | null>;
   /** Once `run` has thrown: the milliseconds until the next try, or null to give up. */
-  onFailure(services: Services, job: Job<Data>): number | null;
+  onFailure(services: Services, job: Job<Data>, error: unknown): number | null;
 }
 
 export function wakeWorker(trx: Trx, { name }: Queue): void {
@@ -30,5 +30,9 @@ export async function addJob<Data extends JobData>(
 }
 
 /** Deletes the jobs that name any of these ids. */
-export const forgetJobs = (trx: Trx, ids: string[]) =>
-  sql`delete from jobs where jsonb_path_query_array(data, '$.*') ?| ${ids}`.execute(trx);
+export async function forgetJobs(trx: Trx, ids: string[]): Promise<void> {
+  const named = sql`jsonb_path_query_array(data, '$.*') ?| ${ids}`;
+  await sql`
+    with failed as (delete from failed_jobs where ${named})
+    delete from jobs where ${named}`.execute(trx);
+}

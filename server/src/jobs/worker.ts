@@ -5,19 +5,17 @@ import { isDatabaseOutage } from '../db/outage';
 import { prepare, type Placeholders } from '../db/prepare';
 import type { Job } from '../db/tables/jobs';
 import type { Services } from '../services';
+import { giveUp } from './failed';
 import type { Queue } from './queue';
 
 const POLL_MS = 2000;
 
-// The hold outlasts any one try, and lapses by itself if the process dies.
+/** Each `shopId` has its turn, and jobs with the same `repairId` and `userId` go one by one. */
 const take = prepare(
-  (_, { name, now }: Placeholders<{ name: string; now: Date }>) => sql<Job>`
-    update jobs set held_until = now() + interval '5 minutes', tries = tries + 1
-    where id = (
-      select id from jobs
-      where queue = ${name} and due_at <= ${now} and (held_until is null or held_until < now())
-      order by due_at limit 1 for update skip locked)
-    returning *`,
+  (
+    _,
+    { name, now, lastShop }: Placeholders<{ name: string; now: Date; lastShop: string | null }>,
+  ) => sql<Job>`select * from take_job(${name}, ${now}, ${lastShop})`,
 );
 const remove = prepare((db, { id }: Placeholders<Job>) =>
   db.deleteFrom('jobs').where('id', '=', id),
@@ -35,14 +33,13 @@ export function startWorker(services: Services, queue: Queue): Worker {
   const lanes = new Set<Promise<void>>();
   let wakings = 0;
   let lanesLooking = 0;
+  let lastShop: string | null = null;
 
   /** Waits out an outage. With its result unsaved, a mail that has gone would be sent again. */
-  async function saveResult(job: Job, dueAt: Date | null, tries: number) {
+  async function saveResult(save: () => Promise<unknown>) {
     for (;;) {
       try {
-        if (!dueAt) return await remove(db, job);
-        const later = { dueAt, tries, heldUntil: null };
-        return await db.updateTable('jobs').set(later).where('id', '=', job.id).execute();
+        return await save();
       } catch (error) {
         if (closing.aborted || !(error instanceof Error && isDatabaseOutage(error))) throw error;
         await sleep(POLL_MS);
@@ -50,14 +47,27 @@ export function startWorker(services: Services, queue: Queue): Worker {
     }
   }
 
+  const putOff = ({ id }: Job, change: Partial<Job>) =>
+    saveResult(() =>
+      db
+        .updateTable('jobs')
+        .set({ ...change, heldUntil: null })
+        .where('id', '=', id)
+        .execute(),
+    );
+
   const runOne = (job: Job) =>
     queue.run(services, job).then(
-      (againAt) => saveResult(job, againAt, 0),
+      (dueAt) =>
+        dueAt
+          ? putOff(job, { dueAt, firstDueAt: dueAt, tries: 0 })
+          : saveResult(() => remove(db, job)),
       (error: unknown) => {
         // The error is logged and not stored with the job, since it may quote an address.
         log.warn({ err: error, queue: name, job: job.id }, 'job failed');
-        const wait = queue.onFailure(services, job);
-        return saveResult(job, wait === null ? null : addMilliseconds(clock(), wait), job.tries);
+        const wait = queue.onFailure(services, job, error);
+        if (wait === null) return saveResult(() => giveUp(db, job.id, clock()));
+        return putOff(job, { dueAt: addMilliseconds(clock(), wait) });
       },
     );
 
@@ -65,8 +75,12 @@ export function startWorker(services: Services, queue: Queue): Worker {
     while (!closing.aborted) {
       const wakingsBefore = wakings;
       lanesLooking += 1;
-      const [job] = await take(db, { name, now: clock() }).finally(() => (lanesLooking -= 1));
+      const [job] = await take(db, { name, now: clock(), lastShop }).finally(
+        () => (lanesLooking -= 1),
+      );
       if (job) {
+        lastShop = job.shopId;
+        if (!job.heldUntil) continue;
         addLane();
         await runOne(job);
       } else if (wakings === wakingsBefore) return;

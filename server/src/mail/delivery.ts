@@ -8,6 +8,16 @@ export interface Mail {
   attachments?: { filename: string; contentType: string; content: string }[];
 }
 
+/** The next server's lasting no: to this one mail, or to us, and so to any mail. */
+export class MailRefusal extends Error {
+  constructor(
+    readonly of: 'mail' | 'sender',
+    { message, cause }: Error,
+  ) {
+    super(message, { cause });
+  }
+}
+
 /** `send` settles once the next server has taken the mail, and rejects if it has not. */
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@mendlane/domain';
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { hopFault } from '../hops/faults';
 import type { Settings } from '../settings';
 import { VERIFIED_TLS } from '../tls';
-import type { Mailer } from './delivery';
+import { MailRefusal, type Mailer } from './delivery';
+import { whatIsRefused } from './smtp-refusal';
 import { parseSmtpUrl } from './url';
 
 const PATIENCE_MS = 15_000;
@@ -57,11 +58,13 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
       try {
         await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers, signal });
       } catch (cause) {
-        throw smtpFault(options, cause);
+        const fault = smtpFault(options, cause);
+        const refused = whatIsRefused(cause as NodemailerError);
+        throw refused ? new MailRefusal(refused, fault) : fault;
       }
     },
     close() {
-      transport.close();
+      transport.close({ force: true });
     },
   };
 }

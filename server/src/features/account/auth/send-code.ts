@@ -1,6 +1,6 @@
 import { ERASURE, SIGN_IN } from '@mendlane/domain';
 import { translator } from '../../../i18n';
-import { sendForJob } from '../../../jobs/mail-queue';
+import { isUndeliverable, sendForJob } from '../../../jobs/mail-queue';
 import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
 import type { Services } from '../../../services';
@@ -12,7 +12,8 @@ export const codeQueue: Queue<{ requestId: string }> = {
   name: 'sign-in-code',
   jobsAtOnce: 10,
   // The tries end when the request expires.
-  onFailure: (_, { tries }) => 1000 * 2 ** (tries - 1),
+  onFailure: (services, job, error) =>
+    isUndeliverable(services, job, error) ? null : 1000 * 2 ** (job.tries - 1),
 
   async run(services, job) {
     const { db, clock, settings } = services;

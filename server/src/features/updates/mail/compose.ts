@@ -5,11 +5,12 @@ import { composeMail } from '../../../mail/compose';
 import type { Mail } from '../../../mail/delivery';
 import type { Services } from '../../../services';
 import { eventWording } from './event-wording';
+import { stillNews } from './outdated';
 import {
   findAddendum,
   findAddressedRepair,
   findEvent,
-  findLaterSlot,
+  findLaterEvents,
   findLatestUnread,
   readSchedule,
   type AddressedRepair,
@@ -34,10 +35,16 @@ interface Due {
 /** A later time if it is too early to say, and null if there is nothing to say. */
 type Outcome = Wording | Date | null;
 
+/** Steps taken moments apart are each told. Only a mail that has been held up can be outdated. */
+const HELD_UP_MS = 5000;
+
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
-  async event({ t, db, update, repair }) {
+  async event({ t, db, update, repair, now }) {
     const [event] = await findEvent(db, update);
-    return event ? eventWording(t, repair, event) : null;
+    if (!event) return null;
+    const heldUp = now.getTime() - event.at.getTime() >= HELD_UP_MS;
+    const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
+    return news && eventWording(t, repair, news);
   },
 
   async addendum({ t, db, update, repair }) {
@@ -60,7 +67,10 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
   async drop_off({ t, db, update, repair, now }) {
     const { status, confirmedSlot: slot } = repair;
     if (status !== 'accepted' || !slot || slot <= now) return null;
-    return (await findLaterSlot(db, update)) ? null : dropOffWording(t, repair, slot);
+    const later = await findLaterEvents(db, update);
+    return later.some(({ confirmedSlot }) => confirmedSlot)
+      ? null
+      : dropOffWording(t, repair, slot);
   },
 
   uncollected: ({ t, repair }) =>

@@ -5,19 +5,20 @@ import { prepare, type Placeholders } from '../../../db/prepare';
 import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */
-export type UpdateMail = Record<'repairId' | 'userId', string> & {
+export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
   kind: 'event' | 'addendum' | 'unread' | 'unanswered' | 'drop_off' | 'uncollected';
   /** Of the event or addendum that caused it. Unread messages share position 0. */
   position: number;
 };
 type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
-type NewMails = Omit<UpdateMail, 'userId'> & { dueAt: Date; sides: readonly Role[] };
+type NewMails = Omit<UpdateMail, 'userId' | 'shopId'> & { dueAt: Date; sides: readonly Role[] };
 
 /** A job for each person on the given sides, so that each one's mail succeeds or fails alone. */
 export const addUpdateMails = prepare(
   (_, { repairId, kind, position, dueAt, sides }: Placeholders<NewMails>) => sql`
     select count(add_job('update-mail', jsonb_build_object(
       'repairId', side.repair_id, 'userId', coalesce(staff.user_id, side.party_id),
+      'shopId', (select shop_id from repairs where id = side.repair_id),
       'kind', ${kind}::text, 'position', ${position}::int), ${dueAt}))
     from repair_sides as side
     left join shop_staff as staff on staff.shop_id = side.party_id
@@ -43,7 +44,14 @@ export const findAddressedRepair = prepare(
         'repairs.createdAt',
       ])
       .select(['reference', 'status', 'customer', 'shop', 'device', 'issue', 'currency'])
-      .select(['preferredSlot', 'confirmedSlot', 'outcome', 'workDone', 'totalMinor'])
+      .select([
+        'preferredSlot',
+        'confirmedSlot',
+        'outcome',
+        'workDone',
+        'totalMinor',
+        'awaitingReply',
+      ])
       .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
       .select(
         sql<string | null>`case when side.role = 'customer' then pickup_code end`.as('pickupCode'),
@@ -65,14 +73,15 @@ export const findEvent = prepare((db, { repairId, position }: Placeholders<Origi
 );
 export type NoticedEvent = Awaited<ReturnType<typeof findEvent>>[number];
 
-export const findLaterSlot = (db: Db, { repairId, position }: Origin) =>
+export const findLaterEvents = prepare((db, { repairId, position }: Placeholders<Origin>) =>
   db
     .selectFrom('statusEvents')
-    .select('id')
+    .select(['kind', 'confirmedSlot', 'estimateMinor', 'readyBy'])
     .where('repairId', '=', repairId)
     .where('position', '>', position)
-    .where('confirmedSlot', 'is not', null)
-    .executeTakeFirst();
+    .orderBy('position'),
+);
+export type LaterEvent = Awaited<ReturnType<typeof findLaterEvents>>[number];
 
 export const findAddendum = (db: Db, { repairId, position }: Origin) =>
   db

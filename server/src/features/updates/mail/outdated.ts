@@ -1,0 +1,34 @@
+import { isClosed } from '@mendlane/domain';
+import type { AddressedRepair, LaterEvent, NoticedEvent } from './queries';
+
+/** What is still news of an event, now that others have followed it. */
+export function stillNews(
+  event: NoticedEvent,
+  later: LaterEvent[],
+  { status, awaitingReply }: AddressedRepair,
+): NoticedEvent | null {
+  const followedBy = (...kinds: LaterEvent['kind'][]) =>
+    later.some(({ kind }) => kinds.includes(kind));
+  const unless = (outdated: boolean) => (outdated ? null : event);
+  const finished = later.length > 0 && (status === 'ready' || isClosed(status));
+  const estimateMovedOn = later.some(({ estimateMinor }) => estimateMinor !== null);
+
+  switch (event.kind) {
+    case 'move': {
+      const answered = event.to === 'info_needed' && !awaitingReply;
+      if (!answered && !followedBy('move', 'reschedule')) {
+        return estimateMovedOn ? { ...event, estimateMinor: null } : event;
+      }
+      const estimateStands = event.estimateMinor !== null && !estimateMovedOn && !finished;
+      return estimateStands ? { ...event, kind: 'estimate', confirmedSlot: null } : null;
+    }
+    case 'reschedule':
+      return unless(followedBy('move', 'reschedule'));
+    case 'estimate':
+      return unless(finished || estimateMovedOn);
+    case 'ready_by':
+      return unless(finished || followedBy('ready_by') || later.some(({ readyBy }) => readyBy));
+    default:
+      return unless(event.estimateMinor !== null && estimateMovedOn);
+  }
+}
