@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findAccessFaults } from '../support/axe';
 import { expectFocusTrapped } from '../support/keyboard';
 import { button, control, shown } from '../support/steps';
 import { SCENES } from './catalogue';
@@ -18,12 +18,7 @@ async function expectAccessible(page: Page, name: string) {
     const colorScheme = dark ? 'dark' : 'light';
     await page.emulateMedia({ colorScheme });
     await settle(page);
-    // The app has no frames, which are all that the usual mode's second page is opened for.
-    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-    const faults = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
-    );
-    expect.soft(faults, `${name} in ${colorScheme}`).toEqual([]);
+    expect.soft(await findAccessFaults(page), `${name} in ${colorScheme}`).toEqual([]);
   }
 }
 
