@@ -53,6 +53,19 @@ test('the other side’s held call hears of the marks, and a repeat changes noth
   expect((await staff.get(`/repairs?since=${since}`)).body.items).toEqual([]);
 });
 
+test.each(['accepted', 'declined'] as const)(
+  'a request that is %s has been read, but not its messages',
+  async (to) => {
+    const { staff, customer, repairIn } = await openShop(server);
+    const repair = await repairIn('submitted');
+    await say(customer, repair, 'Can I come early?');
+    expect((await move(staff, repair, to)).body).toMatchObject({
+      unread: 1,
+      seen: { events: 1, messages: 0 },
+    });
+  },
+);
+
 test('marks on someone else’s repair are passed over, and too many are refused', async () => {
   const { staff, customer, repairIn } = await openShop(server);
   const repair = await repairIn('accepted');

@@ -7,6 +7,7 @@ import type { LockedRepair } from './locked-repair';
 import { moveEffects } from './move-effects';
 import { conflict } from './queries';
 import { repairChange } from './repair-action';
+import { markRequestRead } from './request-read';
 
 async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   const { trx, repair, actor, now } = locked;
@@ -15,6 +16,7 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   if (refusal) throw await conflict(trx, repair, refusal);
   const effects = await moveEffects(locked, move);
 
+  if (to === 'accepted' || to === 'declined') await markRequestRead(trx, repair);
   if (to === 'info_needed' && note) {
     await addMessage(locked, { id: randomUUID(), kind: 'question', body: note });
   }
