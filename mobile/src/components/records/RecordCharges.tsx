@@ -6,10 +6,12 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { formatMoney } from '@/lib/money';
+import { useTextRoom } from '@/theme/useTextRoom';
 
 /** What was charged, beside what was agreed. */
 export function RecordCharges({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
+  const room = useTextRoom(112);
   const { status, lines, totalMinor, approvedMinor, estimateMinor, estimateDecision } = record;
   if (status !== 'collected' && estimateMinor === null) return null;
 
@@ -21,8 +23,8 @@ export function RecordCharges({ record, side }: { record: Repair; side: Role }) 
         {t('record.charges.title')}
       </Text>
       {lines.map(({ kind, description, amountMinor }, position) => (
-        <View key={position} accessible className="flex-row justify-between gap-4">
-          <View className="flex-1">
+        <View key={position} accessible className="flex-row flex-wrap justify-end gap-x-4">
+          <View style={room}>
             <Text variant="note">{description}</Text>
             <Text variant="caption">{t(`chargeKinds.${kind}`)}</Text>
           </View>

@@ -13,12 +13,22 @@ export function titleSection(title: string, subtitle: string): Section {
   return { rows: [{ cells: [{ texts }] }] };
 }
 
+const FIGURE_CHARACTER_WIDTH = 6.4;
+const USUAL_FIGURE_CHARACTERS = 16;
+
+/** A long amount has no space to break at, so it takes more than an even share. */
+const widthForFigure = (value: string) =>
+  !value.includes(' ') && value.length > USUAL_FIGURE_CHARACTERS
+    ? value.length * FIGURE_CHARACTER_WIDTH
+    : undefined;
+
 /** The few facts that a reader looks for first. */
 export const panelSection = (t: TFunction, facts: Facts): Section => ({
   rows: [
     {
       look: 'panel',
       cells: knownFacts(t, facts).map(({ label, value }) => ({
+        width: widthForFigure(value),
         texts: [
           ['caption', label],
           ['figure', value],

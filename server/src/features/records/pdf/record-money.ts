@@ -4,7 +4,8 @@ import { moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
 import { factRows, LABEL_WIDTH } from './layout';
 
-const AMOUNT_WIDTH = 124;
+/** Holds the largest total on one line. */
+const AMOUNT_WIDTH = 144;
 
 export function agreedSection(t: TFunction, repair: Repair): Section {
   const { approvedMinor, estimateMinor, estimateDecision } = repair;
