@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connection } from '@/api/connection';
+import { restoreZoneRules } from '@/offline/zoneRules';
 import { keepAppShell } from '@/platform/appShell';
 import { crashReports } from '@/platform/crashReports';
 import { isInForeground, watchForeground } from '@/platform/foreground';
@@ -17,7 +18,7 @@ export function startServices({ database, session }: Services): () => void {
 
   database.warmUp();
   keepAppShell();
-  void session.restore().then(session.refreshUser);
+  void restoreZoneRules().then(session.restore).then(session.refreshUser);
 
   const stops = [
     session.store.subscribe(({ user }) => crashReports.identify(user?.id ?? null)),

@@ -1,8 +1,9 @@
-import { LIMITS, type Page } from '@mendlane/domain';
+import { LIMITS, ZONE_RULES_HEADER, type Page } from '@mendlane/domain';
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import retryFailures, { exponentialDelay } from 'axios-retry';
 import type * as z from 'zod';
 import { tolerant } from '@/lib/tolerant';
+import { followZoneRules } from '@/offline/zoneRules';
 import { apiOrigin } from '@/platform/apiOrigin';
 import { ApiError, isRefusal } from './ApiError';
 import { connection } from './connection';
@@ -77,9 +78,13 @@ async function send(
   }
 }
 
+const fetchZoneRules = async () => (await send({ url: '/time-zones' })).data;
+
 async function fetchBody(call: Call): Promise<unknown> {
   const caller = currentCaller;
   const response = await send(call, caller?.token);
+  // First, so that no shop or repair is shown or saved without the rules for its time.
+  await followZoneRules(response.headers[ZONE_RULES_HEADER], fetchZoneRules);
   if (caller !== currentCaller) throw refusal('signed_out');
 
   if (response.status >= 400) {

@@ -8,6 +8,7 @@ import { ClearAndSignOut } from '@/components/account/ClearAndSignOut';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useFarewell, useSigningInToDelete } from '@/hooks/account/useDeletion';
+import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
 import { usePalette } from '@/theme/usePalette';
 import { CustomerNavigator } from './CustomerNavigator';
@@ -32,6 +33,7 @@ export function AppNavigation() {
   const { user } = useSession();
   const audience = audienceOf(user, useFarewell().farewell !== null);
   const Navigator = NAVIGATORS[audience];
+  const zoneChanges = useZoneChanges();
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -81,7 +83,7 @@ export function AppNavigation() {
           },
         }}
       >
-        <Navigator />
+        <Navigator key={zoneChanges} />
       </NavigationContainer>
     </ErrorBoundary>
   );
