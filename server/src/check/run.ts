@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { zoneRules } from '@mendlane/domain';
 import { explain } from '../hops/faults';
 import {
   readDatabaseSettings,
@@ -27,6 +28,7 @@ const CHECKS: Record<string, (environment: Environment) => string | Promise<stri
   Listener: (environment) => checkListener(readListenerSettings(environment)),
   Postgres: (environment) => checkDatabase(readDatabaseSettings(environment)),
   SMTP: (environment) => checkMail(readMailSettings(environment)),
+  Zones: () => `time zone rules of tzdata ${zoneRules().version}`,
 };
 
 function describeFault(name: string, error: unknown): string {

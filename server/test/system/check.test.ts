@@ -47,6 +47,7 @@ test('a sound setup gets a line a hop, beside a live server, and no mail is sent
     expect.stringMatching(new RegExp(`^ok +Listener +localhost, ${TLS}$`)),
     expect.stringMatching(/^ok +Postgres +Unix socket/),
     expect.stringMatching(new RegExp(`^ok +SMTP .*${TLS}, login accepted$`)),
+    expect.stringMatching(/^ok +Zones +time zone rules of tzdata 20\d\d[a-z]$/),
   ]);
   expect(code).toBe(0);
   expect(heard).toEqual(['mail@mendlane hunter/2']);
@@ -65,6 +66,7 @@ test('every hop is tried, whatever else fails', async () => {
     expect.stringMatching(/^FAIL +Listener .*PUBLIC_URL names elsewhere/),
     expect.stringMatching(/^FAIL +Postgres .*offers no TLS/),
     expect.stringMatching(/^FAIL +SMTP .*refused the login/),
+    expect.stringMatching(/^ok +Zones/),
   ]);
   expect(code).toBe(1);
 });
@@ -78,7 +80,7 @@ test('serve stops with the same words as check', async () => {
 test('a hop with a refused URL is not dialled', async () => {
   const { url, heard } = await startMailServer();
   const findings = await runChecks(environment({ SMTP_URL: `${url}?ignoreTLS=true` }));
-  expect(findings.map(({ ok }) => ok)).toEqual([false, true, true, false]);
+  expect(findings.map(({ ok }) => ok)).toEqual([false, true, true, false, true]);
   expect(heard).toEqual([]);
 });
 
@@ -103,5 +105,5 @@ test('servers that never answer are given up on', async () => {
     100,
   );
   const late = { ok: false, detail: expect.stringContaining('did not answer in time') };
-  expect(hops).toMatchObject([late, late]);
+  expect(hops).toMatchObject([late, late, { ok: true }]);
 });
