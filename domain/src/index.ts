@@ -8,6 +8,7 @@ export * from './discovery/search';
 export * from './api/errors';
 export * from './repairs/ending';
 export * from './repairs/estimate';
+export * from './repairs/estimate-rules';
 export * from './updates/feed';
 export * from './api/fields';
 export * from './discovery/geocode';

@@ -25,6 +25,7 @@ export const eventKinds = {
   ready_by: 'Ready-by date',
   estimate_approved: 'Estimate approved',
   estimate_declined: 'Estimate declined',
+  decision_withdrawn: 'Decision taken back',
   unknown: 'Repair updated',
 } as const;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { expectedField } from '../api/expected';
 import {
   countryField,
   idField,
@@ -25,11 +26,16 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const userChangeSchema = z.object({
+const changeable = {
   role: roleField.optional(),
   name: requiredLine(LIMITS.nameChars, 'name_needed').optional(),
   phone: phoneField,
-  country: countryField.optional().describe('Places a phone number that has no country code'),
   notifyEnabled: z.boolean().optional(),
+};
+
+export const userChangeSchema = z.object({
+  ...changeable,
+  country: countryField.optional().describe('Places a phone number that has no country code'),
+  expected: expectedField(userSchema, changeable),
 });
 export type UserChange = z.infer<typeof userChangeSchema>;

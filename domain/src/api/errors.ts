@@ -22,8 +22,12 @@ export const REFUSALS = {
   no_open_question: [409],
   repair_closed: [409],
   repair_open: [409],
+  already_booked: [409],
+  edit_conflict: [409],
   estimate_changed: [409],
   estimate_approved: [409],
+  estimate_lapsed: [409],
+  no_recorded_decision: [409],
   too_large: [413, { kilobytes: LIMITS.jsonBodyBytes / 1024 }],
   unsupported_type: [415],
   photo_too_large: [
@@ -72,7 +76,7 @@ export const errorBodySchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
     fieldProblems: z.record(z.string(), problemSchema).optional().describe('What fields say'),
   }),
-  /** With a 409: the repair as it stands. */
+  /** With a 409 about a repair: that repair as it stands. */
   repair: repairSchema.optional(),
   /** With `address_ambiguous`: the places that the address could mean. */
   places: z.array(placeSchema).optional(),

@@ -19,5 +19,10 @@ export const bookingSchema = z.object({
   follows: recordLinkSchema.nullish(),
   photoPaths: photoPathsField.optional(),
   preferredSlot: instantField.nullish(),
+  saveDevice: z
+    .enum(['always', 'if_new', 'never'])
+    .optional()
+    .describe('Whether it is also put among the saved devices. Left out, always'),
+  unlessBooked: z.boolean().optional().describe('Refuse it if the device has an open repair'),
 });
 export type Booking = z.infer<typeof bookingSchema>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { expectedField } from '../api/expected';
 import { deviceKindField, idField, requiredLine, serialField } from '../api/fields';
 import { LIMITS } from '../limits';
 
@@ -17,3 +18,10 @@ export const typedDeviceSchema = deviceSchema.extend({
   serial: serialField,
 });
 export type TypedDevice = z.infer<typeof typedDeviceSchema>;
+
+const detailsSchema = typedDeviceSchema.omit({ id: true });
+
+export const deviceChangeSchema = detailsSchema
+  .partial()
+  .extend({ expected: expectedField(deviceSchema, detailsSchema.shape) });
+export type DeviceChange = z.infer<typeof deviceChangeSchema>;

@@ -32,6 +32,11 @@ export const newMessageSchema = z
     body: typedText({ max: LIMITS.messageChars, multiline: true }).default(''),
     photoPath: photoPathField.nullish(),
     kind: messageKindField.exclude(['question']).optional(),
+    writtenAfter: z
+      .int32()
+      .min(0)
+      .optional()
+      .describe('The repair’s messageCount as its writer had it. It answers no later question'),
   })
   .refine(({ body, photoPath }) => body !== '' || photoPath, {
     path: ['body'],

@@ -12,7 +12,15 @@ export const statusEventSchema = z.object({
   id: idField,
   repairId: idField,
   kind: z
-    .enum(['move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined', 'ready_by'])
+    .enum([
+      'move',
+      'reschedule',
+      'estimate',
+      'estimate_approved',
+      'estimate_declined',
+      'decision_withdrawn',
+      'ready_by',
+    ])
     .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
   to: statusField,

@@ -18,6 +18,6 @@ export function messageRefusal({ status, awaitingReply }: State, kind: MessageKi
   return awaitingReply ? null : 'no_open_question';
 }
 
-/** Whether a message settles the shop's question. So does an answer to an estimate. */
+/** Whether a message is of a kind that settles the shop's question, if it came after that. */
 export const isReply = ({ kind, senderRole }: Pick<Message, 'kind' | 'senderRole'>): boolean =>
   senderRole === 'customer' || kind === 'recorded_answer' || kind === 'unreachable';

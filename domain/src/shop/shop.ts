@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { expectedField } from '../api/expected';
 import {
   countryField,
   currencyField,
@@ -85,5 +86,8 @@ export const shopFieldsSchema = z.object({
 export const newShopSchema = shopFieldsSchema.check(wholePosition);
 export type NewShop = z.infer<typeof newShopSchema>;
 
-export const shopChangeSchema = shopFieldsSchema.partial().check(wholePosition);
+export const shopChangeSchema = shopFieldsSchema
+  .partial()
+  .extend({ expected: expectedField(shopSchema, shopFieldsSchema.shape) })
+  .check(wholePosition);
 export type ShopChange = z.infer<typeof shopChangeSchema>;

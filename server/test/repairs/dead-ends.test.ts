@@ -78,7 +78,7 @@ test('the walk finds every open status with every kind of estimate, and nothing 
   const expected = [...ACTIVE_STATUSES, 'info_needed awaiting a reply'].flatMap((status) =>
     ['no', 'unanswered', 'approved', 'declined'].map((kind) => `${status}, ${kind} estimate`),
   );
-  expect(new Set(paths.keys())).toEqual(new Set(expected));
+  expect(new Set(paths.keys())).toEqual(new Set([...expected, 'ready, lapsed estimate']));
 });
 
 test.each(Object.entries({ ...HARDSHIPS, 'all of these hold at once': allAtOnce }))(

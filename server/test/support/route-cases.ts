@@ -88,6 +88,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     call: device('', newDevice({ id: undefined })),
     others: [404, 403],
   },
+  'PATCH /devices/:id': only('customer', device('', { serial: 'PF3ZK81D' })),
   'GET /devices/:id/history.pdf': only('customer', device('/history.pdf')),
 
   'GET /repairs': lookUp('/repairs?threads=true'),
@@ -98,6 +99,10 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     'customer',
     open('/estimate/answer', { decision: 'approved', amountMinor: 9000 }),
   ),
+  'POST /repairs/:id/estimate/answer/withdraw': only('staff', (s) => [
+    `/repairs/${s.expected.id}/estimate/answer/withdraw`,
+    s.quoted,
+  ]),
   'POST /repairs/:id/estimate': only('staff', open('/estimate', { estimateMinor: 9900 })),
   'POST /repairs/:id/ready-by': only('staff', open('/ready-by', { readyBy: '2027-03-05' })),
   'POST /repairs/:id/reschedule': only('customer', (s) => [

@@ -37,6 +37,9 @@ export async function setScene(server: TestServer) {
   const photoPath = await uploaded(customer);
   await say(customer, repair, '', { photoPath });
   const expected = await shop.repairIn('accepted');
+  const quoted = { decision: 'approved', amountMinor: 4500 };
+  await staff.post(`/repairs/${expected.id}/estimate`, { estimateMinor: quoted.amountMinor });
+  await staff.post(`/repairs/${expected.id}/estimate/answer`, quoted);
   const otherDevice = await server.signIn(customer.user.email);
   const sessionId: string = (await otherDevice.get('/me/sessions')).body.items[0].id;
 
@@ -55,6 +58,7 @@ export async function setScene(server: TestServer) {
     record,
     repair,
     expected,
+    quoted,
     photoPath,
     sessionId,
     founder: await server.signUp('staff'),

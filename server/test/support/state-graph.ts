@@ -1,4 +1,12 @@
-import { isClosed, nextStatuses, ROLES, STATUSES, type Repair, type Role } from '@mendlane/domain';
+import {
+  hasLapsed,
+  isClosed,
+  nextStatuses,
+  ROLES,
+  STATUSES,
+  type Repair,
+  type Role,
+} from '@mendlane/domain';
 import { expect } from 'vitest';
 import type { Client } from './client';
 import { move, reread, say } from './repairs';
@@ -30,8 +38,10 @@ const ACTS: Act[] = [
 ];
 
 /** All that decides what may happen to a repair next. */
-export function stateOf({ status, awaitingReply, estimateMinor, estimateDecision }: Repair) {
-  const estimate = estimateMinor === null ? 'no' : (estimateDecision ?? 'unanswered');
+export function stateOf(repair: Repair) {
+  const { status, awaitingReply, estimateMinor, estimateDecision } = repair;
+  const open = hasLapsed(repair) ? 'lapsed' : 'unanswered';
+  const estimate = estimateMinor === null ? 'no' : (estimateDecision ?? open);
   return `${status}${awaitingReply ? ' awaiting a reply' : ''}, ${estimate} estimate`;
 }
 

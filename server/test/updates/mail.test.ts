@@ -117,12 +117,17 @@ test('estimates, their answers and ready-by dates are mailed', async () => {
   await staff.post(`${path}/estimate`, { estimateMinor: 12_950 });
   await customer.post(`${path}/estimate/answer`, { decision: 'declined', amountMinor: 12_950 });
   await staff.post(`${path}/estimate/answer`, { decision: 'approved', amountMinor: 12_950 });
+  await staff.post(`${path}/estimate/answer/withdraw`, {
+    decision: 'approved',
+    amountMinor: 12_950,
+  });
   await staff.post(`${path}/ready-by`, { readyBy: '2027-03-05' });
   await staff.post(`${path}/ready-by`, { readyBy: null, note: 'The part is late.' });
 
   expect((await mailTo(customer, 'New estimate')).text).toMatch(/USD\s129\.50/);
   expect((await mailTo(staff, 'Estimate declined')).text).toContain('Ada Byron has declined');
   expect((await mailTo(customer, 'Estimate approved')).text).toContain('has recorded that you');
+  expect((await mailTo(customer, 'Decision taken back')).text).toContain('by mistake');
   expect((await mailTo(customer, 'New ready-by date')).text).toContain('Fri 5 Mar 2027');
   expect((await mailTo(customer, 'Ready-by date withdrawn')).text).toContain('The part is late.');
 });

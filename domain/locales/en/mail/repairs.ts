@@ -75,6 +75,10 @@ export const eventMail = {
       body: '{{customer}} has declined the estimate for their {{device}}.',
     },
   },
+  decision_withdrawn: {
+    heading: 'Decision taken back',
+    body: '{{shop}} had recorded an answer from you to the estimate by mistake, and has taken it back.',
+  },
   ready_by: {
     heading: 'New ready-by date',
     body: '{{shop}} expects to have your {{device}} ready by {{date}}.',

@@ -4,6 +4,7 @@ export const booking = {
   slot_unavailable: 'That time has passed or is outside the shop’s hours. Choose another.',
   repair_limit:
     'You’ve reached the limit of {{count}} active repairs. Collect or cancel one to book another.',
+  already_booked: 'This device already has an open repair.',
   not_in_warranty: 'That repair has no warranty running at this shop. Book a new repair instead.',
   issue_too_short: 'Describe the problem in at least {{count}} characters.',
   only_customers_book: 'Only a customer account can book a repair.',

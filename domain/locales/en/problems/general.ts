@@ -5,6 +5,7 @@ export const general = {
   too_large: 'A request body is at most {{kilobytes}} KB.',
   unsupported_type: 'Send the body as application/json.',
   invalid: 'Some details need another look.',
+  edit_conflict: 'This was changed elsewhere in the meantime, so nothing was saved.',
   id_taken: 'That id is already in use.',
   rate_limited: 'Too many tries. Wait a moment, then try again.',
   server_error: 'Something went wrong on our side. Please try again.',

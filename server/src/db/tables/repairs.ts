@@ -59,7 +59,7 @@ export interface RepairTables {
     readyBy: DateColumn;
     at: Date;
   };
-  messages: Omit<Message, 'at' | 'readAt'> & { at: Date };
+  messages: Omit<Message, 'at' | 'readAt'> & { at: Date; writtenAfter: number | null };
   addenda: Omit<Addendum, 'at'> & {
     repairId: string;
     position: number;

@@ -1,6 +1,7 @@
 import type { User, UserChange } from '@mendlane/domain';
 import { lockRows } from '../../db/lock';
 import { transact } from '../../db/transact';
+import { checkExpected } from '../../http/check-expected';
 import { checkedPhone } from '../../http/checked-phone';
 import { refuseField } from '../../http/refusal';
 import type { Services } from '../../services';
@@ -18,6 +19,7 @@ export async function changeProfile(
   return transact(services, async (trx) => {
     await lockRows(trx, { users: [id] });
     const was = await readUser(trx, id);
+    checkExpected(was, change.expected, wanted);
     const {
       role = was.role,
       name = was.name,

@@ -7,13 +7,13 @@ import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import { saveDevice } from '../records/devices/queries';
 import { repairKey } from '../repairs/access';
 import { claimPhotos } from '../repairs/attach-photos';
 import { publishRepair } from '../repairs/publish';
 import { activeRepairsOf, findRepairJson, readRepairJson } from '../repairs/queries';
 import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
 import { queueRequestMail } from '../updates/mail/queue';
+import { checkNotBooked, saveBookedDevice } from './booked-device';
 import { checkLink } from './check-link';
 import { insertRepair } from './insert-repair';
 
@@ -29,6 +29,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     : null;
   const active = await activeRepairsOf(trx, { partyId: customer.id });
   if (isAtRepairLimit(active)) throw new Refusal('repair_limit');
+  if (booking.unlessBooked) await checkNotBooked(trx, customer.id, booking);
   await checkLink(trx, customer.id, booking, now);
   const attachment = {
     repairId: id,
@@ -38,9 +39,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   };
   const photos = await claimPhotos(trx, attachment, booking.photoPaths);
 
-  // With no room among the saved devices, the repair's own copy is enough.
-  const { result, device } = await saveDevice(trx, customer.id, booking.device, now);
-  if (result === 'not_theirs') throw refuseField('id_taken', 'device.id');
+  const device = await saveBookedDevice(trx, customer.id, booking, now);
   const repair = {
     id,
     customerId: customer.id,

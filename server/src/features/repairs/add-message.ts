@@ -1,15 +1,20 @@
-import { isReply, type Message } from '@mendlane/domain';
+import { isReply, type Message, type NewMessage } from '@mendlane/domain';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { refuseField } from '../../http/refusal';
 import { queueMessageMail } from '../updates/mail/queue';
 import type { LockedRepair } from './locked-repair';
+import { predatesQuestion } from './question';
 
-type Appended = Omit<Message, 'at' | 'readAt'> & { at: Date; awaitingReply: boolean };
+type Appended = Omit<Message, 'at' | 'readAt'> & {
+  at: Date;
+  writtenAfter: number | null;
+  awaitingReply: boolean;
+};
 
 /** Gives no row if the id is taken. */
 const appendMessage = prepare((db, appended: Placeholders<Appended>) => {
   const { id, repairId, position, kind, body, photoPath, at, awaitingReply } = appended;
-  const { senderId, senderName, senderRole } = appended;
+  const { senderId, senderName, senderRole, writtenAfter } = appended;
   return db
     .with('added', (creator) =>
       creator
@@ -25,6 +30,7 @@ const appendMessage = prepare((db, appended: Placeholders<Appended>) => {
           senderId,
           senderName,
           senderRole,
+          writtenAfter,
         })
         .onConflict((conflict) => conflict.column('id').doNothing())
         .returning('repairId'),
@@ -39,16 +45,19 @@ const appendMessage = prepare((db, appended: Placeholders<Appended>) => {
 /** Appends to the thread, and keeps track of whether the shop's question has its reply. */
 export async function addMessage(
   locked: LockedRepair,
-  { photoPath, ...message }: Pick<Message, 'id' | 'kind' | 'body'> & { photoPath?: string },
+  { photoPath, ...message }: Omit<NewMessage, 'kind'> & Pick<Message, 'kind'>,
 ): Promise<void> {
   const { trx, repair, actor, now } = locked;
   const position = repair.messageCount + 1;
-  const stillWaiting = repair.awaitingReply && !isReply({ ...message, senderRole: actor.role });
+  const stillWaiting =
+    repair.awaitingReply &&
+    (!isReply({ ...message, senderRole: actor.role }) || (await predatesQuestion(locked, message)));
   const added = await appendMessage(trx, {
     ...message,
     repairId: repair.id,
     position,
     photoPath: photoPath ?? null,
+    writtenAfter: message.writtenAfter ?? null,
     senderId: actor.id,
     senderName: actor.name,
     senderRole: actor.role,

@@ -11,7 +11,7 @@ import { answers, idParams, operationsUnder } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { Routes } from '../../http/types';
 import { repairKey } from './access';
-import { answerEstimate } from './answer-estimate';
+import { answerEstimate, withdrawDecision } from './answer-estimate';
 import { reschedule, setEstimate, setReadyBy } from './change-plans';
 import { moveRepair } from './move';
 import { readRepairJson } from './queries';
@@ -44,6 +44,12 @@ export const repairRoutes: Routes = (app, services) => {
     'Approve or decline the estimate, or record the customer’s answer',
     estimateAnswerSchema,
     answerEstimate,
+  );
+  post(
+    '/repairs/:id/estimate/answer/withdraw',
+    'Take back a decision that staff recorded by mistake',
+    estimateAnswerSchema,
+    withdrawDecision,
   );
   post('/repairs/:id/reschedule', 'Move the confirmed drop-off', rescheduleSchema, reschedule);
   post('/repairs/:id/estimate', 'Set or revise the estimate', newEstimateSchema, setEstimate);

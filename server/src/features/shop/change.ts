@@ -1,6 +1,7 @@
 import type { Shop, ShopChange } from '@mendlane/domain';
 import type { Db, Trx } from '../../db/database';
 import { withSettledLocks } from '../../db/settled-locks';
+import { checkExpected } from '../../http/check-expected';
 import { checkedPhone } from '../../http/checked-phone';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
@@ -31,12 +32,17 @@ async function relocate(db: Db, shop: Shop, change: ShopChange) {
   };
 }
 
-async function saveChange(trx: Trx, id: string, change: ShopChange): Promise<Shop> {
+async function saveChange(
+  trx: Trx,
+  id: string,
+  { expected, ...change }: ShopChange,
+): Promise<Shop> {
   const shop = await readVisibleShop(trx, id, { shopId: id });
   const { country = shop.country } = change;
   const keptCurrency = country === shop.country ? shop.currency : undefined;
   const currency = checkedCurrency(country, change.currency ?? keptCurrency);
   const phone = checkedPhone(change.phone, country);
+  checkExpected(shop, expected, { ...change, phone });
   const location = await relocate(trx, shop, change);
   return updateShop(trx, id, {
     ...change,

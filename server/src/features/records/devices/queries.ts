@@ -47,6 +47,17 @@ export async function saveDevice(
   return { result: isNew ? 'added' : 'changed', device };
 }
 
+export async function findDevice(db: Db, id: string) {
+  const row = await db
+    .selectFrom('devices')
+    .select([...COLUMNS, 'ownerId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { ownerId, ...device } = row;
+  return { ownerId, device };
+}
+
 export const removeDevice = (db: Db, ownerId: string, id: string) =>
   db.deleteFrom('devices').where('id', '=', id).where('ownerId', '=', ownerId).execute();
 

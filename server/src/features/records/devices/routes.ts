@@ -1,6 +1,13 @@
-import { deviceSchema, pageOf, pageQuerySchema, typedDeviceSchema } from '@mendlane/domain';
+import {
+  deviceChangeSchema,
+  deviceSchema,
+  pageOf,
+  pageQuerySchema,
+  typedDeviceSchema,
+} from '@mendlane/domain';
 import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
+import { changeDevice } from './change';
 import { putDevice } from './put';
 import { listDevices, removeDevice } from './queries';
 
@@ -29,6 +36,16 @@ export const deviceRoutes: Routes = (app, services) => {
       const { created, device } = await putDevice(services, caller.id, { ...body, id: params.id });
       return reply.code(created ? 201 : 200).send(device);
     },
+  );
+
+  app.patch(
+    '/devices/:id',
+    operation('Change some details of a saved device', {
+      params: idParams,
+      body: deviceChangeSchema,
+      response: answers({ 200: deviceSchema }),
+    }),
+    ({ caller, params, body }) => changeDevice(services, caller.id, params.id, body),
   );
 
   app.delete(

@@ -8,17 +8,24 @@ import { repairKey } from '../access';
 import { addMessage } from '../add-message';
 import { attachPhotos } from '../attach-photos';
 import { withLockedRepair, type LockedRepair } from '../locked-repair';
-import { conflict } from '../queries';
+import { conflict, readRepair } from '../queries';
+import { predatesQuestion } from '../question';
 import { findSentMessage } from './queries';
 
 async function post(locked: LockedRepair, message: NewMessage): Promise<void> {
   const { trx, repair, actor } = locked;
-  const { id, body, photoPath: sentPath, kind = 'text' } = message;
+  const { id, body, photoPath: sentPath, kind = 'text', writtenAfter } = message;
   const refusal = messageRefusal(repair, kind, actor.role);
   if (refusal === 'not_allowed') throw new Refusal(refusal);
   if (refusal) throw await conflict(trx, repair, refusal);
+  if (kind !== 'text' && (await predatesQuestion(locked, message))) {
+    throw new Refusal('no_open_question', {
+      problem: 'question_changed',
+      repair: await readRepair(trx, repair),
+    });
+  }
   const [photoPath] = await attachPhotos(locked, 'photoPath', sentPath ? [sentPath] : []);
-  await addMessage(locked, { id, kind, body, photoPath });
+  await addMessage(locked, { id, kind, body, photoPath, writtenAfter });
   await locked.publish();
 }
 

@@ -17,6 +17,7 @@ function wordsKey({ side }: AddressedRepair, { kind, to, byRole, readyBy }: Noti
   if (kind === 'move') return `moveMail.${to}` as const;
   if (kind === 'reschedule') return `eventMail.reschedule.${side}` as const;
   if (kind === 'ready_by') return readyBy ? 'eventMail.ready_by' : 'eventMail.ready_by_withdrawn';
+  if (kind === 'decision_withdrawn') return 'eventMail.decision_withdrawn';
   return kind === 'estimate' ? 'eventMail.estimate' : (`eventMail.${kind}.${byRole}` as const);
 }
 
@@ -48,7 +49,8 @@ export function eventWording(t: TFunction, repair: AddressedRepair, event: Notic
   const note = noteOf(event, t);
   const { quotes = [], facts, ...parts } = extraParts(t, repair, event);
   const date = event.readyBy ? formatDate(t, event.readyBy, 'day') : '';
-  const asksApproval = estimateMinor !== null && (kind === 'move' || kind === 'estimate');
+  const asksApproval =
+    estimateMinor !== null && (kind === 'move' ? event.to !== 'ready' : kind === 'estimate');
   return {
     button: asksApproval ? t('repairMail.button.review') : undefined,
     ...t(wordsKey(repair, event), { ...about(t, repair), date }),
