@@ -10,6 +10,7 @@ import { openAccountData } from '@/offline/accountData';
 import { wipeCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
 import { createAccountDeletion } from '@/offline/accountDeletion';
+import { textsIn } from '@/offline/drafts';
 import { createKeptPhotos } from '@/offline/keptPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
 import { createSeenPhotos } from '@/offline/seenPhotos';
@@ -58,6 +59,7 @@ export function createServices() {
     fetchUser,
     authorize: (token) => callAs(token ? { token, onRefusal } : null),
     openData: (user) => {
+      void settings.resumeDrafts(user.id);
       const data = openAccountData(user, {
         database,
         fetchFeed,
@@ -78,7 +80,7 @@ export function createServices() {
   const accountDeletion = createAccountDeletion({
     requestDeletion,
     signOut,
-    endSession: session.end,
+    endSession,
   });
 
   function wipe(settingsAfter?: Record<string, unknown>) {
@@ -87,7 +89,9 @@ export function createServices() {
       wipeCache(database),
       settings.wipe(settingsAfter),
       wipeExports(),
-      queuedPhotos(database).then(keptPhotos.discardAllBut),
+      queuedPhotos(database).then((queued) =>
+        keptPhotos.discardAllBut([...queued, ...textsIn(settings.store.getState().values)]),
+      ),
       seenPhotos.wipe(),
     ]);
   }
@@ -102,6 +106,12 @@ export function createServices() {
     if (status === 401 && code !== 'unavailable') accountDeletion.onSessionRefused();
     if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
+  }
+
+  /** What was typed waits, as the outbox does, for that account to sign in again. */
+  async function endSession(): Promise<void> {
+    const { user } = session.store.getState();
+    await Promise.all([user && settings.setDraftsAside(user.id), session.end()]);
   }
 
   /** Unlike a session that the server ends, this takes the account's unsent items with it. */

@@ -95,11 +95,7 @@ test('a pending booking counts towards the limit', async ({ given, open }) => {
   await button(page, /Copper Trace Repair/)
     .last()
     .click();
-  await button(page, 'Book repair').click();
-  await control(page, 'radio', /ThinkPad/)
-    .first()
-    .click();
-  await button(page, 'Next').click();
+  await enterLaptop(page);
   await submitOffline(page);
 
   await button(page, 'Back').click();

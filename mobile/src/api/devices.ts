@@ -1,4 +1,4 @@
-import { deviceSchema, pageOf, type TypedDevice } from '@mendlane/domain';
+import { deviceSchema, pageOf, type DeviceChange, type TypedDevice } from '@mendlane/domain';
 import * as z from 'zod';
 import { request, requestAll } from './client';
 
@@ -12,6 +12,9 @@ export const fetchDevices = () => requestAll(devicePageSchema, { url: '/devices'
 
 export const saveDevice = ({ id, ...data }: TypedDevice) =>
   request(deviceSchema, { method: 'PUT', url: deviceUrl(id), data, repeatable: true });
+
+export const changeDevice = (id: string, data: DeviceChange) =>
+  request(deviceSchema, { method: 'PATCH', url: deviceUrl(id), data, repeatable: true });
 
 export const removeDevice = (id: string) =>
   request(z.unknown(), { method: 'DELETE', url: deviceUrl(id), repeatable: true });

@@ -39,6 +39,7 @@ const change =
 
 export const moveRepair = change<Move>('status');
 export const answerEstimate = change<EstimateAnswer>('estimate/answer');
+export const withdrawDecision = change<EstimateAnswer>('estimate/answer/withdraw');
 export const addStaffNote = change<NewStaffNote>('notes', { repeatable: true });
 export const addAddendum = change<NewAddendum>('addenda', { repeatable: true });
 

@@ -1,5 +1,5 @@
 import { useAccountData } from '@context/SessionContext';
-import type { NewMessage } from '@mendlane/domain';
+import { isSameDevice, type NewMessage } from '@mendlane/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -9,7 +9,7 @@ import { canTakeBack, type BookingPayload, type OutboxItem } from '@/offline/out
 
 type Queued = {
   id: string;
-  /** Whether Edit and Discard are possible: it was refused, or has never left the device. */
+  /** Whether it can be discarded: it was refused, or has never left the device. */
   changeable: boolean;
 } & ({ state: 'pending'; reason: null } | { state: 'refused'; reason: ApiError });
 
@@ -43,9 +43,23 @@ export function useUnsentItems(): OutboxItem[] {
 /** Succeeds once the booking is safely stored. Its id becomes the repair's. */
 export function useQueueBooking() {
   const { outbox } = useAccountData();
+
+  /** Both are wanted, so the earlier must not be refused should the later arrive first. */
+  async function allowBeside({ id, device }: BookingPayload['booking']) {
+    for (const { kind, payload, refusal } of outbox.store.getState().items) {
+      if (kind !== 'booking' || refusal || payload.booking.id === id) continue;
+      const booking = { ...payload.booking, unlessBooked: false };
+      if (isSameDevice(booking.device, device))
+        await outbox.add({ kind, payload: { ...payload, booking } });
+    }
+  }
+
   return useMutation({
-    mutationFn: ({ booking, shop: { name, addressText, timezone } }: BookingPayload) =>
-      outbox.add({ kind: 'booking', payload: { booking, shop: { name, addressText, timezone } } }),
+    async mutationFn({ booking, shop: { name, addressText, timezone }, edited }: BookingPayload) {
+      if (!booking.unlessBooked) await allowBeside(booking);
+      const shop = { name, addressText, timezone };
+      await outbox.add({ kind: 'booking', payload: { booking, shop, edited } });
+    },
   });
 }
 

@@ -1,6 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { useAccountData, useUser } from '@context/SessionContext';
-import type { Shop, ShopChange, ShopQuery } from '@mendlane/domain';
+import type { Shop, ShopQuery } from '@mendlane/domain';
 import {
   infiniteQueryOptions,
   skipToken,
@@ -9,10 +9,11 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
-import { refusal } from '@/api/failures';
 import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
 import { useShopDraft } from '@/hooks/shop/useShopDraft';
+import { SHOP_EDITS } from '@/lib/shop/shopEdits';
 import type { Loadable } from './loadable';
+import { useSaveEdit, type SaveHandlers } from './useSaveEdit';
 
 const APPROVAL_CHECK_MS = 5000;
 /** A counter's screen stays open all day, while the owner or the admin may change the shop. */
@@ -99,16 +100,18 @@ export function useCreateShop() {
   });
 }
 
-export function useChangeShop() {
-  const { shopId } = useUser();
+export function useSaveShop(id: string, handlers: SaveHandlers<Shop>) {
   const queryClient = useQueryClient();
   const remember = useRememberShops();
-  return useMutation({
-    mutationFn: (change: ShopChange) =>
-      shopId ? changeShop(shopId, change) : Promise.reject(refusal('not_allowed')),
-    onSuccess: async (shop) => {
-      await queryClient.cancelQueries({ queryKey: shopKey(shop.id) });
-      remember([shop]);
-    },
+  async function keep(shop: Shop) {
+    await queryClient.cancelQueries({ queryKey: shopKey(id) });
+    remember([shop]);
+    return shop;
+  }
+  return useSaveEdit({
+    rules: SHOP_EDITS,
+    send: (change) => changeShop(id, change).then(keep),
+    read: () => fetchShop(id).then(keep),
+    ...handlers,
   });
 }

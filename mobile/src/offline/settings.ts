@@ -1,9 +1,11 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { isDraftKey } from './drafts';
 import { readStored } from './readStored';
 
 const KEY = 'mendlane.settings';
+const SET_ASIDE = 'drafts-of.';
 const valuesSchema = z.record(z.string(), z.unknown());
 
 /** Set from when someone's place at a shop ends until they have read that it has. */
@@ -33,13 +35,34 @@ export function createSettings(storage: AsyncStorageStatic) {
     await storage.setItem(KEY, JSON.stringify(store.getState().values));
   }
 
-  /** Leaves nothing but the given values. */
+  const valuesWhere = (wanted: (key: string) => boolean) =>
+    Object.entries(store.getState().values).filter(([key, value]) => value && wanted(key));
+
+  /** Keeps the drafts through a wipe, where only their own account gets them back. */
+  async function setDraftsAside(userId: string): Promise<void> {
+    await loading;
+    const drafts = valuesWhere(isDraftKey);
+    if (drafts.length > 0) await set(SET_ASIDE + userId, Object.fromEntries(drafts));
+  }
+
+  async function resumeDrafts(userId: string): Promise<void> {
+    await loading;
+    const drafts = valuesSchema.safeParse(store.getState().values[SET_ASIDE + userId]).data;
+    if (!drafts) return;
+    store.setState(({ values }) => ({ values: { ...values, ...drafts } }));
+    await set(SET_ASIDE + userId, undefined);
+  }
+
+  /** Leaves nothing but the given values, and any drafts that were set aside. */
   async function wipe(values?: Record<string, unknown>): Promise<void> {
     unsaved.setState({}, true);
     await loading;
-    store.setState({ values: values ?? {} });
-    await (values ? storage.setItem(KEY, JSON.stringify(values)) : storage.removeItem(KEY));
+    const setAside = valuesWhere((key) => key.startsWith(SET_ASIDE));
+    const left = { ...Object.fromEntries(setAside), ...values };
+    store.setState({ values: left });
+    if (Object.keys(left).length > 0) await storage.setItem(KEY, JSON.stringify(left));
+    else await storage.removeItem(KEY);
   }
 
-  return { store, unsaved, set, wipe };
+  return { store, unsaved, set, setDraftsAside, resumeDrafts, wipe };
 }

@@ -118,3 +118,17 @@ test('whatever goes wrong, every item is stored once and in its repair’s order
   });
   await fc.assert(property, { seed: 6, numRuns: 150 });
 });
+
+test('an edit takes a tried booking’s place, and the server may still have that one', async () => {
+  const world = outboxWorld(['lost reply']);
+  await world.add(booking('tried'));
+  await world.clock.pass(1);
+  world.setNetwork(false);
+  const edited = booking('tried', [world.keepPhoto()]);
+  await world.add(edited);
+  world.restart();
+  await world.clock.pass(1);
+
+  expect(await world.outbox().discard('tried')).toBeUndefined();
+  expect(world.items()).toMatchObject([edited]);
+});

@@ -1,5 +1,6 @@
+import type { User } from '@mendlane/domain';
 import { outdateApp } from '../../support/later-server';
-import { confirmDeletion } from '../../support/steps';
+import { button, confirmDeletion, field } from '../../support/steps';
 import { homeShop } from '../addresses';
 import type { Scene } from '../scene';
 import { expectText } from '../visit';
@@ -14,6 +15,20 @@ export const ACCOUNT: Scene[] = [
     from: ['repairs', 'Profile'],
     shows: 'Contact support',
     sheets: [{ name: 'sign-out', opener: 'Sign out' }],
+  },
+  {
+    name: 'profile-conflict',
+    who: 'newOwner',
+    path: 'profile',
+    async steps(page, { cast }) {
+      const other = (await cast.newOwner.get<User>('/me')).phone === '+12125550142' ? 3 : 2;
+      await field(page, /^Phone/).fill('+1 212 555 0177');
+      await cast.newOwner.patch('/me', { phone: `+1212555014${other}` });
+      await button(page, 'Save').click();
+    },
+    shows: 'Also changed on another device',
+    provokes: /status of 409/,
+    fleeting: true,
   },
   { name: 'profile-staff', who: 'owner', path: 'profile', shows: 'Contact support' },
   {

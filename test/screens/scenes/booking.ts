@@ -19,9 +19,10 @@ async function review(page: Page) {
   await button(page, 'Next').click();
 }
 
+/** The sample's device has a repair open already. */
 async function submit(page: Page) {
-  await review(page);
   await button(page, 'Submit').click();
+  await button(page, 'Book anyway').click();
 }
 
 export const BOOKING: Scene[] = [
@@ -34,14 +35,20 @@ export const BOOKING: Scene[] = [
     empty: { who: 'newCustomer', shows: 'Kind of device' },
   },
   { name: 'book-issue', ...booking, steps: describeIssue, shows: 'What’s wrong with it?' },
-  { name: 'book-review', ...booking, steps: review, shows: 'Does this look right?' },
+  {
+    name: 'book-review',
+    ...booking,
+    steps: review,
+    shows: 'Does this look right?',
+    sheets: [{ name: 'duplicate', opener: 'Submit' }],
+  },
   {
     name: 'book-pending',
     ...booking,
     async steps(page) {
       await review(page);
       await page.context().setOffline(true);
-      await button(page, 'Submit').click();
+      await submit(page);
     },
     shows: 'Sends when you’re back online',
     fleeting: true,
@@ -52,6 +59,7 @@ export const BOOKING: Scene[] = [
     ...booking,
     async steps(page) {
       await spoilWrites(page, '**/repairs', { preferredSlot: '2020-01-06T15:00:00.000Z' });
+      await review(page);
       await submit(page);
     },
     shows: /^The shop hasn’t seen this request/,

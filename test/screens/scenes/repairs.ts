@@ -1,9 +1,32 @@
+import type { Status } from '@mendlane/domain';
+import { expect, type Page } from '@playwright/test';
 import { button, field } from '../../support/steps';
 import { repair } from '../addresses';
-import type { Scene } from '../scene';
+import type { Scene, Visit } from '../scene';
 import { spoilWrites } from '../spoil-writes';
+import type { World } from '../world';
 
 const who = 'customer';
+
+const overtaken = (status: Status): Visit => ({
+  who: 'troubledCustomer',
+  async path({ given, stack, troubled }) {
+    // An earlier visit's repair would count towards the customer's limit.
+    const left = await stack.sql<{ id: string }>(
+      `select id from repairs where shop_id = $1 and status = 'checked_in'`,
+      [troubled.shop.id],
+    );
+    for (const { id } of left) {
+      for (const to of ['diagnosing', 'ready', 'collected']) {
+        await troubled.shop.owner.post(`/repairs/${id}/status`, { to });
+      }
+    }
+    return `repairs/${(await given.repair({ ...troubled, status })).id}`;
+  },
+});
+
+const moveOn = (page: Page, { troubled }: World, to: Status) =>
+  troubled.shop.owner.post(`${new URL(page.url()).pathname.replace('/app', '')}/status`, { to });
 
 export const REPAIRS: Scene[] = [
   {
@@ -66,6 +89,27 @@ export const REPAIRS: Scene[] = [
     },
     shows: 'Not sent',
     provokes: /status of 422/,
+    sheets: [{ name: 'discard', opener: 'Discard' }],
+  },
+  {
+    name: 'repair-cancel-too-late',
+    ...overtaken('accepted'),
+    async steps(page, world) {
+      await button(page, 'Cancel').click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await moveOn(page, world, 'checked_in');
+    },
+    shows: 'It’s too late to cancel',
+    fleeting: true,
+  },
+  {
+    name: 'repair-closed-while-typing',
+    ...overtaken('ready'),
+    async steps(page, world) {
+      await field(page, 'Message the shop').fill('Could you keep the old screen for me?');
+      await moveOn(page, world, 'collected');
+    },
+    shows: 'You didn’t send this message',
     sheets: [{ name: 'discard', opener: 'Discard' }],
   },
   {

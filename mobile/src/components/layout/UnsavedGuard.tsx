@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 /** Asks before a screen with unsaved changes is left. */
-export function UnsavedGuard({ unsaved }: { unsaved: boolean }) {
+export function UnsavedGuard({ unsaved, onDiscard }: { unsaved: boolean; onDiscard: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -21,6 +21,7 @@ export function UnsavedGuard({ unsaved }: { unsaved: boolean }) {
       onClose={() => setLeaving(null)}
       onConfirm={() => {
         setLeaving(null);
+        onDiscard();
         navigation.dispatch(leaving);
       }}
     />

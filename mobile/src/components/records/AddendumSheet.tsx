@@ -8,20 +8,28 @@ import { toastThen } from '@/lib/toast';
 interface Props {
   repairId: string;
   side: Role;
+  /** A message that the closing of the repair overtook. */
+  unsent?: { text: string; drop: () => void };
   onClose: () => void;
 }
 
-export function AddendumSheet({ repairId, side, onClose }: Props) {
+export function AddendumSheet({ repairId, side, unsent, onClose }: Props) {
   const { t } = useTranslation();
-  const finish = toastThen(t('record.addenda.added'), onClose);
-  const { field, sheet } = useNoteForm('addendum', repairId, finish);
+  const onAdded = toastThen(t('record.addenda.added'), () => {
+    unsent?.drop();
+    onClose();
+  });
+  const { field, sheet } = useNoteForm('addendum', repairId, {
+    text: unsent?.text,
+    onAdded,
+    onClose,
+  });
   return (
     <ConfirmSheet
       title={t('record.addenda.add')}
       subtitle={t(`record.addenda.notice.${side}`)}
       confirmLabel={t('record.addenda.confirm')}
       {...sheet}
-      onClose={onClose}
     >
       <FormField label={t('record.addenda.field')} {...field} />
     </ConfirmSheet>

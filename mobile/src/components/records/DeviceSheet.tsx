@@ -1,38 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Device } from '@mendlane/domain';
+import { deviceSchema, type Device } from '@mendlane/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useSaveDevice } from '@/hooks/records/useDevices';
+import { useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
+import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
 import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 import { DeviceFields } from './DeviceFields';
 
+const baseSchema = deviceSchema.optional();
+
 /** Edits the device, or adds one. */
 export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {
   const { t } = useTranslation();
-  const save = useSaveDevice();
-  const form = useForm({
-    resolver: zodResolver(deviceFormSchema),
-    defaultValues: device ?? blankDevice(),
-  });
+  const draftName = `device.${device?.id ?? 'new'}`;
+  const [base] = useState(useDraftBase(draftName, baseSchema, device));
+  const [defaultValues] = useState(() => base ?? blankDevice());
+  const form = useForm({ resolver: zodResolver(deviceFormSchema), defaultValues });
   const edited = useHasEdits(form.control);
-  const finish = toastThen(t('common.saved'), onClose);
+  const close = useFormDraft(draftName, form, { base }).closing(onClose);
+  const finish = toastThen(t('common.saved'), close);
+  const add = useSaveDevice();
+  const edit = useEditDevice(defaultValues.id, { onSaved: finish, onError: haptics.failure });
+  const save = form.handleSubmit((typed) =>
+    base ? edit.save(base, typed) : add.mutateAsync(typed).then(finish, haptics.failure),
+  );
+
   return (
     <ConfirmSheet
       title={t(device ? 'devices.edit' : 'devices.add')}
       subtitle={device && t('devices.editHelp')}
       confirmLabel={t('common.save')}
       holdsInput={edited}
-      request={save}
-      onConfirm={form.handleSubmit((typed) =>
-        save.mutateAsync(typed).then(finish, haptics.failure),
-      )}
-      onClose={onClose}
+      request={base ? edit : add}
+      onConfirm={save}
+      onClose={close}
     >
       <DeviceFields form={form} />
+      {edit.conflict && <ConflictSheet {...edit.conflict} />}
     </ConfirmSheet>
   );
 }

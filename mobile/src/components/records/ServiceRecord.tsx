@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CallButton } from '@/components/repairs/CallButton';
 import { FollowsRow } from '@/components/repairs/FollowsRow';
 import { Timeline } from '@/components/repairs/Timeline';
+import { UnsentDrafts } from '@/components/repairs/UnsentDrafts';
 import { Thread } from '@/components/repairs/thread/Thread';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
@@ -35,6 +36,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       titleAction={<CallButton phone={otherSide.phone} label={t(`record.call.${side}`)} />}
       footer={<RecordActions record={repair} side={side} />}
     >
+      <UnsentDrafts repair={repair} side={side} />
       <RecordSummary record={repair} now={now} />
       {addendaFirst && addenda}
       {ending && (

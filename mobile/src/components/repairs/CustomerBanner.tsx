@@ -1,10 +1,10 @@
-import type { Repair } from '@mendlane/domain';
+import { asksAboutEstimate, questionEvent, type Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { estimateEvent, openQuestion, unansweredEstimate } from '@/lib/repairs/estimates';
+import { unansweredEstimate } from '@/lib/repairs/estimates';
 
 /** What the customer has to do now, when there is something. */
 export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: () => void }) {
@@ -49,16 +49,15 @@ export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: (
       />
     );
   }
-  const question = openQuestion(repair);
   // A question that came with a price is asked by the estimate's own card.
-  if (unansweredEstimate(repair) !== null && question === estimateEvent(repair)) return null;
+  if (unansweredEstimate(repair) !== null && asksAboutEstimate(repair)) return null;
   return (
     <Notice
       role="status"
       tone="amber"
       icon="alert-circle"
       title={t('repair.infoNeeded.title')}
-      text={question?.note ?? undefined}
+      text={questionEvent(repair)?.note ?? undefined}
     >
       <Button label={t('repair.infoNeeded.reply')} icon="arrow-undo" onPress={onReply} />
     </Notice>

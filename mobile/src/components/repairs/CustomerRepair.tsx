@@ -1,5 +1,5 @@
 import type { Repair } from '@mendlane/domain';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Screen, type ScreenScroller } from '@/components/layout/Screen';
@@ -13,14 +13,17 @@ import { isUpcoming } from '@/lib/repairs/repairGroups';
 import { BeforeYouGo } from './BeforeYouGo';
 import { BookingActions } from './BookingActions';
 import { CallButton } from './CallButton';
+import { CancelSheet } from './CancelSheet';
 import { Confetti } from './Confetti';
 import { CustomerBanner } from './CustomerBanner';
 import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
 import { RepairDetails } from './RepairDetails';
 import { RepairHero } from './RepairHero';
+import { RescheduleSheet } from './RescheduleSheet';
 import { Timeline } from './Timeline';
 import { UnansweredNotice } from './UnansweredNotice';
+import { UnsentDrafts } from './UnsentDrafts';
 import { VisitCard } from './VisitCard';
 import { WorkSummary } from './WorkSummary';
 
@@ -29,11 +32,14 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
   const now = useNow();
   const scroller = useRef<ScreenScroller>(null);
   const composer = useRef<TextInput>(null);
+  // Held here, so that a sheet can say when the shop has overtaken its button.
+  const [sheet, setSheet] = useState<'reschedule' | 'cancel'>();
+  const close = () => setSheet(undefined);
   const celebrating = useCelebration(repair.id) && repair.status === 'submitted';
   const visitIsNext = isUpcoming(repair) || repair.status === 'ready' || repair.otherSideGone;
   const visit = (
     <VisitCard repair={repair}>
-      <BookingActions repair={repair} />
+      <BookingActions repair={repair} onStart={setSheet} />
     </VisitCard>
   );
   const preparations = isUpcoming(repair) && (
@@ -66,6 +72,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         ) : (
           <UnansweredNotice repair={repair} now={now} />
         )}
+        <UnsentDrafts repair={repair} side="customer" onContinue={() => setSheet('reschedule')} />
         <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
         {!repair.otherSideGone && <EstimateCard repair={repair} />}
         <WorkSummary repair={repair} />
@@ -83,6 +90,10 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
           onNewMessage={() => scroller.current?.scrollToEnd()}
         />
       </Screen>
+      {sheet === 'reschedule' && (
+        <RescheduleSheet repair={repair} side="customer" onClose={close} />
+      )}
+      {sheet === 'cancel' && <CancelSheet repair={repair} onClose={close} />}
       {celebrating && <Confetti />}
     </>
   );

@@ -1,4 +1,10 @@
-import type { EstimateAnswer, Repair } from '@mendlane/domain';
+import {
+  asksAboutEstimate,
+  estimateEvent,
+  hasLapsed,
+  type EstimateAnswer,
+  type Repair,
+} from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +18,8 @@ import { Text } from '@/components/ui/Text';
 import { useAnswerEstimate } from '@/hooks/repairs/useRepairs';
 import { useIsOffline } from '@/hooks/useConnection';
 import { formatMoney } from '@/lib/money';
-import { estimateEvent, openQuestion } from '@/lib/repairs/estimates';
-import { toastSuccess } from '@/lib/toast';
+import { isRefusal } from '@/lib/problems';
+import { toastFailure, toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { EstimateStatus } from './EstimateStatus';
@@ -30,12 +36,15 @@ export function EstimateCard({ repair }: { repair: Repair }) {
 
   const amount = formatMoney(amountMinor, repair.currency);
   const event = estimateEvent(repair);
-  const asked = event !== undefined && event === openQuestion(repair);
+  const asked = repair.awaitingReply && asksAboutEstimate(repair);
+  // A closed repair takes this card away, and its notice with it.
+  const fail = (error: Error) =>
+    isRefusal(error, 'repair_closed') ? toastFailure(t('estimate.tooLate')) : haptics.failure();
   const send = (decision: EstimateAnswer['decision']) =>
     answer.mutateAsync({ decision, amountMinor }).then(() => {
       setDeclining(undefined);
       toastSuccess(t('estimate.sent'));
-    }, haptics.failure);
+    }, fail);
 
   if (estimateDecision === 'declined') {
     return (
@@ -52,7 +61,14 @@ export function EstimateCard({ repair }: { repair: Repair }) {
       </EstimateStatus>
     );
   }
-  if (estimateDecision) return <EstimateStatus repair={repair} />;
+  if (estimateDecision || hasLapsed(repair)) {
+    const overtaken = answer.variables?.decision !== estimateDecision;
+    return (
+      <EstimateStatus repair={repair}>
+        {overtaken && <FailureNotice error={answer.error} />}
+      </EstimateStatus>
+    );
+  }
   return (
     <Notice
       role="status"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
 import { formatMoney } from '@/lib/money';
-import { ESTIMATE_LOOKS } from '@/lib/repairs/estimates';
+import { ESTIMATE_LOOKS, estimateState } from '@/lib/repairs/estimates';
 
 interface Props {
   repair: Repair;
@@ -16,7 +16,7 @@ interface Props {
 export function EstimateStatus({ repair, brief, children }: Props) {
   const { t } = useTranslation();
   if (repair.estimateMinor === null) return null;
-  const state = repair.estimateDecision ?? 'unanswered';
+  const state = estimateState(repair);
   const { tone, icon } = ESTIMATE_LOOKS[state];
   const amount = formatMoney(repair.estimateMinor, repair.currency);
   const text = t(`estimate.state.${state}`, { amount });

@@ -7,19 +7,20 @@ import { SheetButton } from '@/components/ui/SheetButton';
 import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useOutboxActions, type QueuedBooking } from '@/hooks/useOutbox';
-import { draftFromRefused } from '@/lib/booking/bookingDraft';
+import { draftFromUnsent } from '@/lib/booking/bookingDraft';
 import { toastFailure } from '@/lib/toast';
 
-export function QueuedActions({ queued: { id, booking, reason } }: { queued: QueuedBooking }) {
+export function QueuedActions({ queued }: { queued: QueuedBooking }) {
+  const { id, booking, reason, changeable } = queued;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const outbox = useOutboxActions();
   const records = useHistory().data ?? [];
   const { draft, replace } = useStoredDraft('unsent');
 
-  // The refused booking stays listed until its replacement is submitted.
+  // The booking stays in the outbox as it is, until the edit is submitted.
   const edit = () => {
-    if (draft.replaces !== id) replace(draftFromRefused(booking, records));
+    replace(draftFromUnsent(booking, records, draft));
     const step = reason?.fields.preferredSlot ? 'BookIssue' : 'BookDevice';
     navigation.navigate(step, { shopId: booking.shopId, from: 'unsent' });
   };
@@ -36,23 +37,30 @@ export function QueuedActions({ queued: { id, booking, reason } }: { queued: Que
 
   return (
     <ButtonRow>
-      <SheetButton
-        look="caution"
-        leadingIcon="trash-outline"
-        label={t('queued.discard')}
-        renderSheet={(close) => (
-          <ConfirmSheet
-            destructive
-            title={t('queued.discardQuestion')}
-            subtitle={t('queued.discardHelp')}
-            keepLabel={t('repair.cancel.keep')}
-            confirmLabel={t('queued.discard')}
-            onConfirm={() => discard(close)}
-            onClose={close}
-          />
-        )}
+      {changeable && (
+        <SheetButton
+          look="caution"
+          leadingIcon="trash-outline"
+          label={t('queued.discard')}
+          renderSheet={(close) => (
+            <ConfirmSheet
+              destructive
+              title={t('queued.discardQuestion')}
+              subtitle={t('queued.discardHelp')}
+              keepLabel={t('repair.cancel.keep')}
+              confirmLabel={t('queued.discard')}
+              onConfirm={() => discard(close)}
+              onClose={close}
+            />
+          )}
+        />
+      )}
+      <Button
+        look={reason ? 'primary' : 'secondary'}
+        label={t('common.edit')}
+        icon="create-outline"
+        onPress={edit}
       />
-      {reason && <Button label={t('common.edit')} icon="create-outline" onPress={edit} />}
     </ButtonRow>
   );
 }

@@ -11,16 +11,17 @@ import { useIsOffline } from '@/hooks/useConnection';
 import type { QueuedBooking } from '@/hooks/useOutbox';
 import { describeQueued } from '@/lib/booking/queuedBooking';
 import { formatSlot } from '@/lib/shopTime';
+import { AlreadyBooked } from './AlreadyBooked';
 import { QueuedActions } from './QueuedActions';
 import { DeviceHero } from './RepairHero';
 
 /** A booking that the server doesn't have, at the address that its repair will take. */
 export function QueuedRepair({ queued }: { queued: QueuedBooking }) {
   const { t } = useTranslation();
-  const { booking, shop, reason, changeable } = queued;
+  const { booking, shop, reason } = queued;
   const { tone, label, icon, text } = describeQueued(reason, useIsOffline());
   return (
-    <Screen title={t('queued.title')} footer={changeable && <QueuedActions queued={queued} />}>
+    <Screen title={t('queued.title')} footer={<QueuedActions queued={queued} />}>
       <DeviceHero device={booking.device} subtitle={shop.name} status={label} stage={0} />
       <Notice
         role={reason ? 'alert' : 'status'}
@@ -29,6 +30,7 @@ export function QueuedRepair({ queued }: { queued: QueuedBooking }) {
         title={text}
         text={t(reason ? 'queued.refusedHelp' : 'queued.kept')}
       />
+      {reason?.code === 'already_booked' && <AlreadyBooked queued={queued} />}
       <Section title={t('repair.details')}>
         <Card className="gap-2.5">
           <Text selectable>{booking.issue}</Text>

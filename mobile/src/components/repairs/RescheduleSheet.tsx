@@ -9,6 +9,7 @@ import { FormField } from '@/components/ui/Field';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { usePlanChange } from '@/hooks/repairs/usePlanChange';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useTaskDraft } from '@/hooks/repairs/useTaskDrafts';
 import { useNow } from '@/hooks/useNow';
 import { useShop } from '@/hooks/useShops';
 import { countArrivals } from '@/lib/bench/benchFilters';
@@ -25,9 +26,8 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
   const now = useNow();
   const shop = useShop(repair.shopId);
   const others = (useRepairs().data ?? []).filter(({ id }) => id !== repair.id);
-  const change = usePlanChange(repair.id, 'reschedule', t('plans.reschedule.done'), onClose);
   const current = new Date(repair.confirmedSlot ?? 0);
-  const { control, handleSubmit, getValues } = useForm({
+  const form = useForm({
     resolver: zodResolver(
       rescheduleSchema.refine(
         ({ confirmedSlot }) => Date.parse(confirmedSlot) !== current.getTime(),
@@ -39,20 +39,24 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
     ),
     defaultValues: { confirmedSlot: current.toISOString(), note: '' },
   });
+  const { control, handleSubmit, getValues } = form;
   const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
+  const readTyped = () => [getValues('note')];
+  const close = useTaskDraft(repair.id, 'reschedule', form, readTyped).closing(onClose);
+  const change = usePlanChange(repair.id, 'reschedule', t('plans.reschedule.done'), close);
 
   return (
     <RepairSheet
       repair={repair}
       possible={canReschedule(repair.status)}
-      readTyped={() => [getValues('note')]}
+      readTyped={readTyped}
       title={t('plans.reschedule.title')}
       subtitle={t('plans.reschedule.current', { slot: formatDropOff(repair) })}
       confirmLabel={t('plans.reschedule.action')}
       holdsInput={formState.isDirty}
       request={change}
       onConfirm={handleSubmit(change.send)}
-      onClose={onClose}
+      onClose={close}
     >
       <FieldProblem problem={fieldState.error?.message} />
       {shop.data ? (

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
+import { useFormDraft } from '@/hooks/useFormDraft';
 
 interface Props {
   today: string;
@@ -17,7 +18,7 @@ interface Props {
 
 export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(
       typedClosureSchema.refine(({ to }) => to >= today, {
         path: ['to'],
@@ -26,6 +27,8 @@ export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
     ),
     defaultValues: closure ?? { from: today, to: today, reason: '' },
   });
+  const { control, handleSubmit, formState } = form;
+  const draft = useFormDraft(`closure.${closure ? `${closure.from}/${closure.to}` : 'new'}`, form);
   const first = useController({ control, name: 'from' });
   const last = useController({ control, name: 'to' });
 
@@ -39,12 +42,15 @@ export function ClosureSheet({ today, closure, onDone, onClose }: Props) {
     <Sheet
       holdsInput={formState.isDirty}
       title={t(closure ? 'shopForm.closures.change' : 'shopForm.closures.add')}
-      onClose={onClose}
+      onClose={draft.closing(onClose)}
       actions={
         <Button
           label={t('shopForm.closures.done')}
           icon="checkmark"
-          onPress={handleSubmit((values) => onDone(values))}
+          onPress={handleSubmit((values) => {
+            draft.drop();
+            onDone(values);
+          })}
         />
       }
     >

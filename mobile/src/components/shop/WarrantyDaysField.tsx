@@ -26,6 +26,8 @@ export function WarrantyDaysField<Values extends FieldValues, Output>(
   // NaN while what is typed is no whole number.
   const days = typeof field.value === 'number' ? field.value : 0;
   const [text, setText] = useState(Number.isNaN(days) ? '' : String(days));
+  // The form can be set from outside, as by a draft.
+  const shown = Number.isNaN(days) || readDays(text) === days ? text : String(days);
   const change = (typed: string) => {
     setText(typed);
     field.onChange(readDays(typed));
@@ -38,7 +40,7 @@ export function WarrantyDaysField<Values extends FieldValues, Output>(
         icon="shield-checkmark-outline"
         inputMode="numeric"
         problem={fieldState.error?.message}
-        value={text}
+        value={shown}
         onChangeText={change}
       />
       <ChipRow>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/account/EmailField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useSendInvite } from '@/hooks/team/useTeam';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { useNow } from '@/hooks/useNow';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { toastThen } from '@/lib/toast';
@@ -16,6 +17,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
   const now = useNow();
   const send = useSendInvite();
   const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
+  const close = useFormDraft('invite', form).closing(onClose);
   const submit = form.handleSubmit(({ email }) => {
     if (invites.some((invite) => invite.email === email && new Date(invite.expiresAt) > now)) {
       form.setError('email', { message: t('invite.already') });
@@ -23,7 +25,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
     }
     send.mutate(email, {
       onError: (error) => showFieldProblems(error, FIELDS, form.setError),
-      onSuccess: toastThen(t('invite.sent'), onClose),
+      onSuccess: toastThen(t('invite.sent'), close),
     });
   });
 
@@ -35,7 +37,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       holdsInput={form.formState.isDirty}
       request={{ isPending: send.isPending, error: failureBeyondFields(send.error, FIELDS) }}
       onConfirm={submit}
-      onClose={onClose}
+      onClose={close}
     >
       <EmailField control={form.control} autoComplete="off" onSubmit={submit} />
     </ConfirmSheet>

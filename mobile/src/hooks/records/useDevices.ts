@@ -1,9 +1,12 @@
 import { deviceSchema, type Device } from '@mendlane/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { DEVICES_KEY, fetchDevices, removeDevice, saveDevice } from '@/api/devices';
+import { changeDevice, DEVICES_KEY, fetchDevices, removeDevice, saveDevice } from '@/api/devices';
+import { refusal } from '@/api/failures';
 import type { Loadable } from '@/hooks/loadable';
+import { useSaveEdit, type SaveHandlers } from '@/hooks/useSaveEdit';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
+import { DEVICE_EDITS } from '@/lib/records/deviceForm';
 import { tolerant } from '@/lib/tolerant';
 
 const DEVICES_QUERY = { queryKey: DEVICES_KEY, queryFn: () => fetchDevices() };
@@ -21,7 +24,7 @@ export function useKeepDevices(): void {
 }
 
 export function useDevices(): Loadable<Device[]> {
-  // Always asked afresh, since a booking saves the device as this list has it.
+  // Always asked afresh, since a booking sends the device as this list has it.
   const { data, error, refetch } = useQuery({ ...DEVICES_QUERY, staleTime: 0 });
   const [kept] = useKeptDevices();
   return { data: data ?? kept, error, refresh: () => refetch() };
@@ -35,12 +38,31 @@ function useChangeList() {
   };
 }
 
+const withFirst = (saved: Device) => (devices: Device[]) => [
+  saved,
+  ...devices.filter(({ id }) => id !== saved.id),
+];
+
 export function useSaveDevice() {
   const changeList = useChangeList();
   return useMutation({
     mutationFn: saveDevice,
-    onSuccess: (saved) =>
-      changeList((devices) => [saved, ...devices.filter(({ id }) => id !== saved.id)]),
+    onSuccess: (saved) => changeList(withFirst(saved)),
+  });
+}
+
+export function useEditDevice(id: string, handlers: SaveHandlers<Device>) {
+  const changeList = useChangeList();
+  function keep(device: Device | undefined) {
+    if (!device) throw refusal('not_found');
+    changeList(withFirst(device));
+    return device;
+  }
+  return useSaveEdit({
+    rules: DEVICE_EDITS,
+    send: (change) => changeDevice(id, change).then(keep),
+    read: async () => keep((await fetchDevices()).find((device) => device.id === id)),
+    ...handlers,
   });
 }
 

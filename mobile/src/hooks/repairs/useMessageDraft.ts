@@ -4,19 +4,23 @@ import { isBlank, newMessageSchema } from '@mendlane/domain';
 import { useState } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
+  draftPhotos,
   draftSchema,
   NO_DRAFT,
+  withMorePhotos,
+  withPhotos,
   withTakenBack,
   type MessageDraft,
 } from '@/lib/repairs/messageDraft';
+import { messageDraftKey } from '@/offline/drafts';
 import { newId } from '@/platform/ids';
 import { usePreparingPhotos } from './usePhotoPicker';
 
 /** What is being written in a repair's thread. It stays stored until the outbox has it safe. */
 export function useMessageDraft(repairId: string) {
-  const key = `message-draft.${repairId}`;
+  const key = messageDraftKey(repairId);
   const { settings, session } = useServices();
-  const { outbox } = useAccountData();
+  const { outbox, replica } = useAccountData();
   const [stored, store] = useStoredSetting(key, draftSchema, NO_DRAFT);
   const preparingPhoto = usePreparingPhotos();
   const [handedOver, setHandedOver] = useState<string>();
@@ -35,22 +39,26 @@ export function useMessageDraft(repairId: string) {
     if (!canSend) return;
     setFailure(null);
     setHandedOver(draft.id);
-    outbox.add({ kind: 'message', payload: { repairId, message } }).then(
+    const adding = withMorePhotos(message, draft.morePhotos).map((each) =>
+      outbox.add({ kind: 'message', payload: { repairId, message: each } }),
+    );
+    Promise.all(adding).then(
       () => revise((latest) => (latest.id === draft.id ? NO_DRAFT : latest)),
       (cause: unknown) => {
-        revise((latest) => (latest.id === draft.id ? latest : withTakenBack(latest, message)));
+        revise((latest) => (latest.id === draft.id ? latest : withTakenBack(latest, draft)));
         setHandedOver(undefined);
         setFailure(cause instanceof Error ? cause : new Error(String(cause)));
       },
     );
   }
 
-  function change(changes: Partial<MessageDraft>) {
+  function edit(changesTo: (current: MessageDraft) => Partial<MessageDraft>) {
     revise((latest) => {
       const queued = outbox.store.getState().items.some(({ id }) => id === latest.id);
       const current = queued || latest.id === handedOver ? NO_DRAFT : latest;
+      const writtenAfter = replica.store.getState().repairs.get(repairId)?.messageCount;
       // Changed words get a new id, or the server would take them for a repeat.
-      return { ...current, ...changes, id: newId() };
+      return { ...current, ...changesTo(current), writtenAfter, id: newId() };
     });
   }
 
@@ -67,6 +75,7 @@ export function useMessageDraft(repairId: string) {
     canSend,
     send,
     takeBack,
-    change,
+    change: (changes: Partial<MessageDraft>) => edit(() => changes),
+    addPhoto: (path: string) => edit((current) => withPhotos([...draftPhotos(current), path])),
   };
 }

@@ -1,4 +1,5 @@
 import { useServices } from '@context/ServicesContext';
+import { useAccountData } from '@context/SessionContext';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -25,4 +26,5 @@ export function usePhoto(path: string, size: PhotoSize) {
 export const useUploadProgress = (path: string): number | undefined =>
   useStore(useServices().keptPhotos.progress, (shares) => shares[path]);
 
-export const useDiscardPhotos = () => useServices().keptPhotos.discard;
+/** Spares any that the outbox has still to send, as while a pending booking is edited. */
+export const useDiscardPhotos = () => useAccountData().outbox.discardPhotos;

@@ -11,11 +11,15 @@ import { tolerant } from '@/lib/tolerant';
 const formSchema = z.object({
   id: z.string().optional(),
   device: tolerant(deviceSchema.partial()).optional(),
+  /** What was typed as a different device, while a saved one is chosen. */
+  typedDevice: tolerant(deviceSchema.partial()).optional(),
   issue: z.string().optional(),
   photoPaths: z.array(z.string()).optional(),
   preferredSlot: z.string().nullish(),
   link: recordLinkSchema.extend({ reference: z.string(), deviceId: z.string() }).optional(),
-  /** The refused booking whose place this one takes. */
+  /** The record and reason that it was begun from, even if the link has been removed. */
+  origin: z.string().optional(),
+  /** The unsent booking whose place this one takes. */
   replaces: z.string().optional(),
 });
 
@@ -25,25 +29,39 @@ export const draftSchema = formSchema.extend({
 });
 export type BookingDraft = z.infer<typeof draftSchema>;
 
-/** Prefills a booking from a record, keeping what was already typed about that same record. */
+const originOf = ({ replaces, origin, link }: BookingDraft) =>
+  replaces ?? origin ?? (link && `${link.reason} ${link.repairId}`);
+
+/** Goes back to the draft with the same origin as `fresh`, or begins it. The others wait. */
+function resume(fresh: BookingDraft, { setAside = [], ...typed }: BookingDraft): BookingDraft {
+  const origin = originOf(fresh);
+  const begun = [typed, ...setAside].filter(originOf);
+  return {
+    ...(begun.find((draft) => originOf(draft) === origin) ?? fresh),
+    origin,
+    setAside: begun.filter((draft) => originOf(draft) !== origin),
+  };
+}
+
+/** Prefills a booking from a record. A claim and a second booking each keep what was typed. */
 export function draftFromRecord(
   { id, reference, deviceId, device, issue }: Repair,
   reason: RecordLink['reason'],
   earlier: BookingDraft,
 ): BookingDraft {
-  return {
-    issue,
-    ...(earlier.link?.repairId === id && earlier),
-    device,
-    link: { repairId: id, reason, reference, deviceId },
-  };
+  const link = { repairId: id, reason, reference, deviceId };
+  return { ...resume({ issue, link }, earlier), device, link };
 }
 
-export function draftFromRefused(booking: Booking, records: Repair[]): BookingDraft {
+export function draftFromUnsent(
+  booking: Booking,
+  records: Repair[],
+  earlier: BookingDraft,
+): BookingDraft {
   const { id, device, issue, photoPaths, preferredSlot, follows } = booking;
   const record = records.find((candidate) => candidate.id === follows?.repairId);
   const link = follows && record ? draftFromRecord(record, follows.reason, {}).link : undefined;
-  return { device, issue, photoPaths, preferredSlot, link, replaces: id };
+  return resume({ device, issue, photoPaths, preferredSlot, link, replaces: id }, earlier);
 }
 
 /** Takes a request to another shop. What was being typed about something else waits its turn. */
@@ -58,6 +76,10 @@ export function draftForAnotherShop(
 export function draftAfter({ setAside: [next, ...setAside] = [] }: BookingDraft): BookingDraft {
   return next ? { ...next, setAside } : {};
 }
+
+/** A half-made edit of a booking is of no use once another version has taken its place. */
+export const withoutEditOf = (replaces: string, draft: BookingDraft): BookingDraft =>
+  draftAfter(resume({ replaces }, draft));
 
 /** A link holds only while the booking is for the record's own device. */
 export const linkOf = ({ link, device }: BookingDraft) =>

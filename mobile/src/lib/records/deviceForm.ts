@@ -1,7 +1,17 @@
-import { deviceKindField, typedDeviceSchema } from '@mendlane/domain';
+import { deviceKindField, typedDeviceSchema, type Device } from '@mendlane/domain';
+import { t } from 'i18next';
+import type { EditRules } from '@/lib/edits';
 import { tolerant } from '@/lib/tolerant';
 import { newId } from '@/platform/ids';
 
 export const deviceFormSchema = typedDeviceSchema.extend({ kind: tolerant(deviceKindField) });
 
 export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
+
+export const DEVICE_EDITS: EditRules<Device> = {
+  describe(part, device) {
+    const field = part as Exclude<keyof Device, 'id'>;
+    const value = field === 'kind' ? t(`deviceKinds.${device.kind}`) : device[field];
+    return { label: t(`booking.device.${field}`), value };
+  },
+};

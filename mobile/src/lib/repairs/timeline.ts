@@ -15,6 +15,7 @@ const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>('grey
   ready_by: 'blue',
   estimate_approved: ESTIMATE_LOOKS.approved.tone,
   estimate_declined: ESTIMATE_LOOKS.declined.tone,
+  decision_withdrawn: 'amber',
 });
 
 const describeDate = (readyBy: string | null): string =>
@@ -37,6 +38,7 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
     amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
     kind === 'ready_by' && describeDate(event.readyBy),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
+    kind === 'decision_withdrawn' && t('estimate.withdrawn'),
     noteOf(event, t),
   ]
     .filter(Boolean)

@@ -29,6 +29,7 @@ const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconNam
     estimate: 'pricetag-outline',
     estimate_approved: 'thumbs-up-outline',
     estimate_declined: 'thumbs-down-outline',
+    decision_withdrawn: 'arrow-undo-outline',
   },
 );
 

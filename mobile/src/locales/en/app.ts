@@ -5,6 +5,7 @@ export * from './common';
 export * from './crash';
 export * from './deletion';
 export * from './devices';
+export * from './editing';
 export * from './faults';
 export * from './history';
 export * from './mapView';

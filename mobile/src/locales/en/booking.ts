@@ -40,6 +40,16 @@ export const booking = {
     slot: 'Preferred drop-off',
     slotGone: '{{slot}} is no longer available. Pick another time, or go on with “Any time”.',
   },
+  duplicate: {
+    title: 'This device is already booked',
+    help: 'Book again only if this is another device, or a separate job.',
+    confirm: 'Book anyway',
+  },
+  duplicateUnsent: {
+    title: 'You have an unsent request for this device',
+    help: 'This one will take its place.',
+    confirm: 'Replace it',
+  },
   review: {
     question: 'Does this look right?',
     shop: 'Shop',
@@ -71,4 +81,10 @@ export const queued = {
   discardQuestion: 'Discard this request?',
   discardHelp: 'Its description and photos are removed from this device.',
   tooLate: 'That request is already on its way.',
+  late: {
+    told: 'The shop already had it. Your changes go as a message.',
+    opening: 'I’ve changed my request:',
+    device: 'Device: {{device}}',
+    slot: 'Preferred drop-off: {{slot}}',
+  },
 };

@@ -63,5 +63,8 @@ export const repair = {
     help: 'The shop will be told, and the booking moves to your History.',
     keep: 'Keep it',
     confirm: 'Cancel repair',
+    tooLate: 'It’s too late to cancel',
+    tooLateHelp:
+      '{{shop}} has checked your device in, so the repair wasn’t cancelled. Message or call them if you want it back.',
   },
 };

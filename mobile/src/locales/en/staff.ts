@@ -70,6 +70,13 @@ export const bench = {
     approved: { title: 'They approved', text: 'Go ahead at {{amount}}.' },
     declined: { title: 'They declined', text: 'No repair at {{amount}}.' },
   },
+  withdraw: {
+    action: 'Take back this decision',
+    title: 'Take back this decision?',
+    help: 'For one that was recorded by mistake. The timeline keeps both entries, and the customer is told.',
+    keep: 'Keep it',
+    confirm: 'Take it back',
+  },
   gone: {
     title: 'This customer deleted their account',
     text: 'They get no messages or updates from Mendlane now. Their pickup code was e-mailed to them.',

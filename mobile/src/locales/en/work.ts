@@ -43,9 +43,12 @@ export const estimate = {
   declineHelp: 'The shop will be told, and may send another estimate.',
   sent: 'Answer sent',
   recorded: 'Recorded by the shop',
+  withdrawn: 'The shop had recorded it by mistake',
+  tooLate: 'Your answer came too late',
   needsConnection: 'Answering needs a connection.',
   state: {
     unanswered: '{{amount}} estimate not answered yet',
+    lapsed: '{{amount}} estimate lapsed unanswered',
     approved: '{{amount}} estimate approved',
     declined: '{{amount}} estimate declined',
   },

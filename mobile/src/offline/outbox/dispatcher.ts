@@ -48,6 +48,7 @@ export function createDispatcher({
       await deliver(item);
     } catch (error) {
       if (!lifetime.aborted) reportFailure('outbox', error);
+      if (queue.isReplaced(item)) return;
       const refusal = finalRefusal(error);
       if (refusal) queue.update({ ...item, refusal });
       onFailure(refusal ? [item] : queue.waitingFor(repairIdOf(item)), error);

@@ -3,6 +3,8 @@ import type { Booking, ErrorBody, NewMessage, Shop } from '@mendlane/domain';
 export interface BookingPayload {
   booking: Booking;
   shop: Pick<Shop, 'name' | 'addressText' | 'timezone'>;
+  /** It took the place of an earlier version, which the server may hold. */
+  edited?: boolean;
 }
 
 export type Outgoing =

@@ -1,6 +1,7 @@
 import type { Message, Repair } from '@mendlane/domain';
+import { isEqual } from '@/lib/edits';
 import { createDispatcher, type Clock } from './dispatcher';
-import { canTakeBack, idOf, photosOf, type OutboxItem, type Outgoing } from './item';
+import { canTakeBack, idOf, photosOf, repairIdOf, type OutboxItem, type Outgoing } from './item';
 import { createQueue } from './queue';
 import type { SavedOutbox } from './savedOutbox';
 import { createSender, type SenderParts } from './sender';
@@ -32,31 +33,35 @@ export function createOutbox(parts: Parts) {
     onFailure: (items, error) => items.forEach(({ id }) => watchers.get(id)?.({ error })),
     async deliver(item) {
       accept(await deliver(item, lifetime));
+      if (queue.isReplaced(item)) return;
       watchers.get(item.id)?.('delivered');
       // A row that stays behind is sent again after a restart, and the server knows a repeat.
       queue
         .remove(item.id)
-        .then(() => discardPhotos(item))
+        .then(() => discardPhotos(photosOf(item)))
         .catch(() => undefined);
     },
   });
 
-  function discardPhotos(item: OutboxItem) {
+  function discardPhotos(paths: readonly string[]) {
     const needed = queue.all().flatMap(photosOf);
-    return photos.discard(photosOf(item).filter((path) => !needed.includes(path)));
+    return photos.discard(paths.filter((path) => !needed.includes(path)));
   }
 
   /**
    * Resolves once the item is safe: on disk or, if the disk won't take it, on the server.
    * When it rejects, the outbox holds nothing, and the caller keeps what was typed.
+   * It takes the place of any item with its id, of which the server stores only the first to arrive.
    */
   async function add(outgoing: Outgoing): Promise<void> {
     if (!queue.store.getState().restored) await queue.restoring;
     const id = idOf(outgoing);
-    if (queue.find(id)?.refusal === null) return;
+    const pending = queue.waitingFor(repairIdOf(outgoing)).find((held) => held.id === id);
+    if (isEqual(pending?.payload, outgoing.payload)) return;
 
     const firstTry = new Promise<Outcome>((resolve) => watchers.set(id, resolve));
-    const item = { ...outgoing, id, attempts: 0, createdAt: clock.now(), refusal: null };
+    const attempts = pending?.attempts ?? 0;
+    const item = { ...outgoing, id, attempts, createdAt: clock.now(), refusal: null };
     const storing = queue.append(item);
     dispatcher.start();
     try {
@@ -83,11 +88,18 @@ export function createOutbox(parts: Parts) {
 
   async function discard(id: string): Promise<OutboxItem | undefined> {
     const item = await takeBack(id);
-    if (item) await discardPhotos(item);
+    if (item) await discardPhotos(photosOf(item));
     return item;
   }
 
   void queue.restoring.then(dispatcher.start);
 
-  return { store: queue.store, add, takeBack, discard, skipBackoff: dispatcher.skipBackoff };
+  return {
+    store: queue.store,
+    add,
+    takeBack,
+    discard,
+    discardPhotos,
+    skipBackoff: dispatcher.skipBackoff,
+  };
 }

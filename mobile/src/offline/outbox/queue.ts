@@ -26,6 +26,10 @@ export function createQueue(saved: SavedOutbox) {
 
     find: (id: string) => all().find((item) => item.id === id),
 
+    /** Whether an edit has taken this item's place. */
+    isReplaced: ({ id, payload }: OutboxItem) =>
+      all().some((held) => held.id === id && held.payload !== payload),
+
     waitingFor: (repairId: string) =>
       all().filter((item) => !item.refusal && repairIdOf(item) === repairId),
 

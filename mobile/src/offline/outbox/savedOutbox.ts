@@ -9,7 +9,8 @@ const ITEMS = `
   from outbox_items`;
 
 const ADD = `
-  replace into outbox_items (id, user_id, kind, payload, created_at) values (?, ?, ?, ?, ?)`;
+  replace into outbox_items (id, user_id, kind, payload, attempts, created_at)
+  values (?, ?, ?, ?, ?, ?)`;
 
 async function readItems(database: Database, sql: string, ...values: string[]) {
   const rows = await database.run((sqlite) => sqlite.getAllAsync<{ body: string }>(sql, values));
@@ -32,8 +33,8 @@ export function savedOutbox(database: Database, userId: string) {
   return {
     all: () => readItems(database, `${ITEMS} where user_id = ? order by position`, userId),
 
-    add: ({ id, kind, payload, createdAt }: OutboxItem) =>
-      write(ADD, id, userId, kind, JSON.stringify(payload), createdAt),
+    add: ({ id, kind, payload, attempts, createdAt }: OutboxItem) =>
+      write(ADD, id, userId, kind, JSON.stringify(payload), attempts, createdAt),
 
     update: ({ id, attempts, refusal }: OutboxItem) =>
       write(

@@ -1,11 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  formatEmail,
-  formatPhone,
-  userChangeSchema,
-  type User,
-  type UserChange,
-} from '@mendlane/domain';
+import { formatEmail, userChangeSchema, userSchema } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +8,7 @@ import { AccountActions } from '@/components/account/AccountActions';
 import { DataAndAbout } from '@/components/account/DataAndAbout';
 import { NameField } from '@/components/account/NameField';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
@@ -25,38 +20,36 @@ import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { NotificationSettings } from '@/components/updates/NotificationSettings';
-import { useChangeUser } from '@/hooks/account/useAccount';
+import { useSaveProfile } from '@/hooks/account/useSaveProfile';
+import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { typedProfile } from '@/lib/account/profileForm';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
+import { storedPhone } from '@/lib/storedPhone';
 import { toastSuccess } from '@/lib/toast';
 import { region } from '@/platform/region';
 import { ROLE_ICONS } from '@/theme/icons';
 
 const FIELDS = ['name', 'phone'] as const;
 
-const editable = ({ name, phone }: User): UserChange => ({
-  name,
-  phone: phone ? formatPhone(phone) : '',
-});
-
 export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const change = useChangeUser();
-  const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: editable(user) });
+  const base = useDraftBase('profile', userSchema, user);
+  const form = useForm({ resolver: zodResolver(userChangeSchema), values: typedProfile(base) });
+  const draft = useFormDraft('profile', form, { base });
   const { isDirty } = useFormState({ control: form.control });
 
-  const save = form.handleSubmit((details) =>
-    change.mutate(
-      { ...details, country: region.country },
-      {
-        onError: (error) => showFieldProblems(error, FIELDS, form.setError),
-        onSuccess: (saved) => {
-          form.reset(editable(saved));
-          toastSuccess(t('common.saved'));
-        },
-      },
-    ),
+  const change = useSaveProfile({
+    onError: (error) => showFieldProblems(error, FIELDS, form.setError),
+    onSaved: (saved) => {
+      form.reset(typedProfile(saved));
+      draft.drop();
+      toastSuccess(t('common.saved'));
+    },
+  });
+  const save = form.handleSubmit(({ name, phone }) =>
+    change.save(base, { name, phone: storedPhone(phone, region.country) }),
   );
 
   return (
@@ -116,7 +109,8 @@ export function ProfileScreen() {
       <AccountActions />
       <DataAndAbout />
       <SignOutButton />
-      <UnsavedGuard unsaved={isDirty} />
+      {change.conflict && <ConflictSheet {...change.conflict} />}
+      <UnsavedGuard unsaved={isDirty} onDiscard={draft.drop} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Shop } from '@mendlane/domain';
+import type { Device, Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,13 @@ function DeviceStep({ shop }: { shop: Shop }) {
   const deviceId = useWatch({ control: form.control, name: 'id' });
   const chosen = saved.find(({ id }) => id === deviceId);
 
+  function choose(device?: Device) {
+    const typedDevice = chosen ? draft.typedDevice : form.getValues();
+    const shown = device ?? { ...blankDevice(), ...typedDevice };
+    form.reset(shown);
+    update({ device: shown, typedDevice });
+  }
+
   const next = form.handleSubmit((device) => {
     update({ device: chosen ?? device });
     navigation.navigate('BookIssue', params);
@@ -45,7 +52,7 @@ function DeviceStep({ shop }: { shop: Shop }) {
           devices={saved}
           repairable={shop.deviceKinds}
           chosen={chosen}
-          onChoose={(device) => form.reset(device ?? blankDevice())}
+          onChoose={choose}
         />
       )}
       {!chosen && <DeviceFields form={form} shop={shop} />}

@@ -1,20 +1,26 @@
-import { bookingSchema, deviceName, type Shop } from '@mendlane/domain';
+import { bookingSchema, deviceName, type Booking, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
+import { DuplicateSheet } from '@/components/booking/DuplicateSheet';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { ReviewRow } from '@/components/booking/ReviewRow';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
-import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useBookingDraft, useStoredDraft } from '@/hooks/booking/useBookingDraft';
 import { useFreshBooking } from '@/hooks/booking/useCelebration';
+import {
+  isRefused,
+  useEarlierBooking,
+  type EarlierBooking,
+} from '@/hooks/booking/useEarlierBooking';
 import { useDevices } from '@/hooks/records/useDevices';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useOutboxActions, useQueueBooking } from '@/hooks/useOutbox';
-import { linkOf } from '@/lib/booking/bookingDraft';
+import { linkOf, withoutEditOf } from '@/lib/booking/bookingDraft';
 import { deviceFormSchema } from '@/lib/records/deviceForm';
 import { formatSlot } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
@@ -26,14 +32,21 @@ function ReviewStep({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
   const { draft, finish, params } = useBookingDraft();
+  const edits = useStoredDraft('unsent');
   const book = useQueueBooking();
   const preparingPhotos = usePreparingPhotos();
   const outbox = useOutboxActions();
   const [, setFreshBooking] = useFreshBooking();
-  const device = useDevices().data?.find(({ id }) => id === draft.device?.id) ?? draft.device;
+  const saved = useDevices().data?.find(({ id }) => id === draft.device?.id);
+  const { duplicateOf, canReplace } = useEarlierBooking();
+  const [first, setFirst] = useState<EarlierBooking>();
   const booking = reviewSchema.safeParse({
     ...draft,
-    device,
+    // An edit keeps its booking's id, so that the two versions can never both exist.
+    id: draft.replaces && canReplace(draft.replaces, shop.id) ? draft.replaces : draft.id,
+    device: saved ?? draft.device,
+    saveDevice: saved ? 'never' : 'if_new',
+    unlessBooked: true,
     shopId: shop.id,
     follows: linkOf(draft),
   }).data;
@@ -45,16 +58,27 @@ function ReviewStep({ shop }: { shop: Shop }) {
   }, [incomplete, navigation, params]);
   if (!booking) return null;
 
-  const onSuccess = () => {
-    setFreshBooking(booking.id);
-    if (draft.replaces) void outbox.discard(draft.replaces);
+  const show = (repairId: string) => {
+    setFreshBooking(repairId);
+    if (draft.replaces && draft.replaces !== repairId) void outbox.discard(draft.replaces);
     navigation.reset({
       routes: [
         { name: 'CustomerHome', params: { screen: 'Repairs' } },
-        { name: 'Repair', params: { repairId: booking.id } },
+        { name: 'Repair', params: { repairId } },
       ],
     });
+    edits.replace(withoutEditOf(repairId, edits.draft));
     finish();
+  };
+  const send = (sent: Booking) =>
+    book.mutate(
+      { booking: sent, shop, edited: sent.id !== draft.id },
+      { onSuccess: () => show(sent.id) },
+    );
+  const submit = () => {
+    const duplicate = duplicateOf(booking);
+    if (duplicate) setFirst(duplicate);
+    else send(booking);
   };
   const editIssue = () => navigation.popTo('BookIssue', params);
 
@@ -66,7 +90,7 @@ function ReviewStep({ shop }: { shop: Shop }) {
         label: t('booking.review.submit'),
         icon: 'checkmark',
         busy: book.isPending || preparingPhotos,
-        onPress: () => book.mutate({ booking, shop }, { onSuccess }),
+        onPress: submit,
       }}
     >
       <LinkNotice />
@@ -100,6 +124,17 @@ function ReviewStep({ shop }: { shop: Shop }) {
         />
       </Menu>
       <Notice icon="information-circle-outline" text={t('booking.review.next')} />
+      {first && (
+        <DuplicateSheet
+          first={first}
+          onConfirm={() =>
+            send(
+              isRefused(first) ? { ...booking, id: first.id } : { ...booking, unlessBooked: false },
+            )
+          }
+          onClose={() => setFirst(undefined)}
+        />
+      )}
     </BookingStep>
   );
 }

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhone, shopFieldsSchema, type Shop } from '@mendlane/domain';
+import { formatPhone, shopFieldsSchema, shopSchema, type Shop } from '@mendlane/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
+import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
@@ -17,11 +18,13 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Text } from '@/components/ui/Text';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
-import { useChangeShop, useOwnShop } from '@/hooks/useShops';
+import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { useOwnShop, useSaveShop } from '@/hooks/useShops';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { wholeWeek } from '@/lib/shop/hoursEditing';
 import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
-import { toastSuccess } from '@/lib/toast';
+import { storedPhone } from '@/lib/storedPhone';
+import { toastThen } from '@/lib/toast';
 import { tolerant } from '@/lib/tolerant';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -32,38 +35,40 @@ const editSchema = shopFieldsSchema.extend({
 function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const change = useChangeShop();
+  const draftName = `shop.${section}`;
+  const [base] = useState(useDraftBase(draftName, shopSchema, shop));
   const form = useForm({
     resolver: zodResolver(editSchema),
     defaultValues: {
-      ...shop,
-      hours: wholeWeek(shop.hours),
-      phone: shop.phone && formatPhone(shop.phone),
+      ...base,
+      hours: wholeWeek(base.hours),
+      phone: base.phone && formatPhone(base.phone),
     },
   });
+  const draft = useFormDraft(draftName, form, { base });
   const { isDirty } = useFormState({ control: form.control });
   const placement = usePlacement(form, section === 'address' || section === 'region', {
-    saved: shop,
+    saved: base,
   });
   const { check, question, strands } = useDisruptionCheck(shop);
   const fields = SECTION_FIELDS[section];
+  const change = useSaveShop(shop.id, {
+    onSaved: toastThen(t('common.saved'), draft.drop),
+    onError: (error) => showFieldProblems(error, fields, form.setError),
+  });
 
   // After the render that lifts the guard below, which would otherwise stop this.
   useEffect(() => {
-    if (!change.isSuccess) return;
+    if (!change.isSaved) return;
     if (strands) navigation.dispatch(StackActions.replace('Stranded'));
     else navigation.goBack();
-  }, [change.isSuccess, strands, navigation]);
+  }, [change.isSaved, strands, navigation]);
 
   const save = form.handleSubmit((values) =>
     placement.settle(values, (placed) => {
-      const edited = { ...valuesOfSection(section, values), ...placed };
-      void check(edited, () =>
-        change.mutate(edited, {
-          onSuccess: () => toastSuccess(t('common.saved')),
-          onError: (error) => showFieldProblems(error, fields, form.setError),
-        }),
-      );
+      const phone = storedPhone(values.phone, values.country);
+      const edited = { ...valuesOfSection(section, { ...values, phone }), ...placed };
+      void check(edited, () => change.save(base, edited));
     }),
   );
 
@@ -87,8 +92,12 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     >
       <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
       <SectionFields section={section} control={form.control} placement={placement} />
+      {change.conflict && <ConflictSheet {...change.conflict} />}
       {question && <DisruptionSheet {...question} />}
-      <UnsavedGuard unsaved={(isDirty || placement.changed) && !change.isSuccess} />
+      <UnsavedGuard
+        unsaved={(isDirty || placement.changed) && !change.isSaved}
+        onDiscard={draft.drop}
+      />
     </Screen>
   );
 }

@@ -9,7 +9,13 @@ import { toastFailure } from '@/lib/toast';
 import { usePalette } from '@/theme/usePalette';
 import { SourceSheet } from './SourceSheet';
 
-export function AttachButton({ onPicked }: { onPicked: (path: string) => void }) {
+export function AttachButton({
+  full,
+  onPicked,
+}: {
+  full: boolean;
+  onPicked: (path: string) => void;
+}) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { denied, preparing, start, sourceSheet } = usePhotoPicker({
@@ -38,7 +44,7 @@ export function AttachButton({ onPicked }: { onPicked: (path: string) => void })
       {preparing ? (
         <ActivityIndicator aria-label={t('common.loading')} color={palette.link} />
       ) : (
-        <IconButton icon="camera-outline" label={t('photos.add')} onPress={start} />
+        <IconButton icon="camera-outline" label={t('photos.add')} disabled={full} onPress={start} />
       )}
       {sourceSheet && <SourceSheet {...sourceSheet} />}
     </View>

@@ -1,4 +1,4 @@
-import type { Role } from '@mendlane/domain';
+import { LIMITS, type Role } from '@mendlane/domain';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
@@ -8,6 +8,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMessageDraft } from '@/hooks/repairs/useMessageDraft';
+import { draftPhotos, withPhotos } from '@/lib/repairs/messageDraft';
 import { isSendKey } from '@/platform/sendKey';
 import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
@@ -21,17 +22,19 @@ interface Props {
 export function Composer({ repairId, side, ref }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { draft, change, problem, failure, canSend, send } = useMessageDraft(repairId);
+  const { draft, change, addPhoto, problem, failure, canSend, send } = useMessageDraft(repairId);
+  const photos = draftPhotos(draft);
 
   return (
     <>
       <FailureNotice error={failure} />
       {problem ? <FieldProblem problem={problem} /> : null}
-      {draft.photoPath ? (
-        <Photos paths={[draft.photoPath]} onRemove={() => change({ photoPath: null })} />
-      ) : null}
+      <Photos
+        paths={photos}
+        onRemove={(removed) => change(withPhotos(photos.filter((path) => path !== removed)))}
+      />
       <View className="flex-row items-end gap-2">
-        <AttachButton onPicked={(photoPath) => change({ photoPath })} />
+        <AttachButton full={photos.length >= LIMITS.photos} onPicked={addPhoto} />
         <TextInput
           ref={ref}
           multiline

@@ -1,0 +1,96 @@
+import { useServices } from '@context/ServicesContext';
+import { useEffect, useEffectEvent } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import * as z from 'zod';
+import { differences, isEqual, pick, type Parts } from '@/lib/edits';
+import { tolerant } from '@/lib/tolerant';
+import { formDraftKey } from '@/offline/drafts';
+import { newId } from '@/platform/ids';
+import { useStoredSetting } from './useStoredSetting';
+
+export const formDraftSchema = z
+  .object({
+    /** New at each edit. Sent with the form, it lets the server know a repeat. */
+    id: z.string(),
+    /** The fields that were changed. */
+    values: z.record(z.string(), z.unknown()),
+    words: z.array(z.string().nullish()).optional(),
+    base: z.unknown().optional(),
+  })
+  .optional();
+export type FormDraft = NonNullable<z.infer<typeof formDraftSchema>>;
+
+interface Extras {
+  /** What was typed, to be shown where the form itself is not. */
+  readTyped?: () => FormDraft['words'];
+  /** What the form edits, as it stood at the start. See `useDraftBase`. */
+  base?: unknown;
+}
+
+/** A copy, since a form changes its values in place. */
+const snapshot = (values: FieldValues): Parts =>
+  JSON.parse(
+    JSON.stringify(values, (_, value: unknown) => (Number.isNaN(value) ? undefined : value)),
+  ) as Parts;
+
+const useStoredForm = (name: string) =>
+  useStoredSetting(formDraftKey(name), formDraftSchema, undefined);
+
+/**
+ * Stores what is typed into a form and puts it back the next time, whatever took the form away: an
+ * ended session, a closed repair, an update or a restart. Call `drop` once it is sent or given up.
+ */
+export function useFormDraft<Values extends FieldValues, Output>(
+  name: string,
+  form: UseFormReturn<Values, unknown, Output>,
+  { readTyped, base }: Extras = {},
+) {
+  const { settings, session } = useServices();
+  const [draft, store] = useStoredForm(name);
+  const { subscribe, getValues, reset } = form;
+
+  const restore = useEffectEvent(() => {
+    if (draft) reset({ ...getValues(), ...draft.values }, { keepDefaultValues: true });
+  });
+  const keep = useEffectEvent((typed: Parts, defaults: Parts) => {
+    if (!session.store.getState().user) return;
+    const changed = differences(typed, defaults).filter(
+      (field) => typed[field] !== undefined && (typed[field] ?? '') !== (defaults[field] ?? ''),
+    );
+    const values = pick(typed, changed);
+    const stored = formDraftSchema.safeParse(settings.store.getState().values[formDraftKey(name)]);
+    if (isEqual(values, stored.data?.values ?? {})) return;
+    store(changed.length > 0 ? { id: newId(), values, words: readTyped?.(), base } : undefined);
+  });
+
+  useEffect(() => {
+    restore();
+    settings.unsaved.setState({ [formDraftKey(name)]: 'open' });
+    const stop = subscribe({
+      formState: { values: true },
+      callback: ({ values, defaultValues }) =>
+        keep(snapshot(values), snapshot(defaultValues ?? {})),
+    });
+    return () => {
+      stop();
+      settings.unsaved.setState({ [formDraftKey(name)]: undefined });
+    };
+  }, [name, settings, subscribe]);
+
+  const drop = () => store(undefined);
+  return {
+    id: draft?.id,
+    drop,
+    /** For a sheet, whose draft goes whenever its writer closes it. */
+    closing: (onClose: () => void) => () => {
+      drop();
+      onClose();
+    },
+  };
+}
+
+/** What a form's draft was begun from, so that saving it much later still undoes nothing. */
+export function useDraftBase<Saved>(name: string, schema: z.ZodType<Saved, Saved>, now: Saved) {
+  const [draft] = useStoredForm(name);
+  return tolerant(schema).safeParse(draft?.base).data ?? now;
+}

@@ -1,0 +1,22 @@
+const FIXED_KEYS = [
+  'booking-draft',
+  'linked-booking-draft',
+  'unsent-booking-draft',
+  'shop-draft',
+  'shop-corrections',
+];
+
+export const messageDraftKey = (repairId: string) => `message-draft.${repairId}`;
+export const formDraftKey = (name: string) => `form-draft.${name}`;
+
+/** Whether a setting holds something that was typed and not yet sent. */
+export const isDraftKey = (key: string): boolean =>
+  FIXED_KEYS.includes(key) ||
+  key.startsWith(messageDraftKey('')) ||
+  key.startsWith(formDraftKey(''));
+
+/** Every text in a value, at any depth. The paths of a draft's photos are among them. */
+export function textsIn(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
+}
