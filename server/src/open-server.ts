@@ -1,11 +1,14 @@
 import { buildApp } from './app';
 import { Changes } from './db/changes';
 import { createDatabase, type Db } from './db/database';
+import { LockWaits } from './db/lock-waits';
 import { migrate } from './db/migrate';
-import { createPool } from './db/pool';
+import { BRIEF_LOCK_WAITS, createPool } from './db/pool';
+import { untilDatabaseSilent } from './db/probe';
 import { withSetupLock } from './db/setup-lock';
 import { loadPlaces } from './features/discovery/places/load';
 import { readCertificate } from './http/certificate';
+import { GRACE_MS } from './http/drain';
 import { followRenewals } from './http/renewal';
 import type { App } from './http/types';
 import { startWorker, type Worker } from './jobs/worker';
@@ -32,7 +35,7 @@ export interface OpenServer {
   db: Db;
   workers: Services['workers'];
   reloadCertificate: () => Promise<void>;
-  /** Finishes requests and jobs under way, then lets go of the database. */
+  /** Finishes requests and jobs under way, then lets go of the database. It gives up on a hung one. */
   close: () => Promise<void>;
 }
 
@@ -44,7 +47,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const onLost = (error: unknown) => {
     log.warn({ err: error }, 'database connection lost');
   };
-  const pool = createPool(settings, onLost);
+  const pool = createPool(settings, onLost, BRIEF_LOCK_WAITS);
   const db = createDatabase(pool);
   const changes = new Changes(pool, onLost);
   const workers = new Map<string, Worker>();
@@ -56,6 +59,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     clock,
     log,
     db,
+    lockWaits: new LockWaits(settings.DATABASE_POOL_SIZE),
     changes,
     workers,
     closing: closing.signal,
@@ -70,12 +74,20 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     await pool.end();
   }
 
+  /** On connections of its own, which wait for a lock as long as it takes. */
+  async function setUp() {
+    const patient = createDatabase(createPool(settings, onLost));
+    try {
+      await migrate(patient);
+      await loadPlaces(patient, options.dataDir);
+      await queueUpkeep({ ...services, db: patient });
+    } finally {
+      await patient.destroy();
+    }
+  }
+
   try {
-    await withSetupLock(settings.DATABASE_URL, async () => {
-      await migrate(db);
-      await loadPlaces(db, options.dataDir);
-      await queueUpkeep(services);
-    });
+    await withSetupLock(settings.DATABASE_URL, setUp);
     for (const queue of QUEUES) workers.set(queue.name, startWorker(services, queue));
     await changes.start(settings);
     const app = await buildApp(services, { certificate, webDir });
@@ -85,7 +97,11 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
       db,
       workers,
       reloadCertificate: renewals.reload,
-      close: () => app.close().then(renewals.stop).then(disconnect),
+      close: () =>
+        Promise.race([
+          app.close().then(renewals.stop).then(disconnect),
+          untilDatabaseSilent(db, GRACE_MS),
+        ]),
     };
   } catch (error) {
     await disconnect();

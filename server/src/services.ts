@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Changes } from './db/changes';
 import type { Db, Waiters } from './db/database';
+import type { LockWaits } from './db/lock-waits';
 import type { Mailer, SmsSender } from './mail/delivery';
 import type { Settings } from './settings';
 
@@ -16,6 +17,7 @@ export interface Services {
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;
+  lockWaits: LockWaits;
   changes: Changes;
   workers: Waiters['workers'];
   /** Aborted as the server closes, for a long job to end early. */

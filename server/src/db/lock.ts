@@ -1,24 +1,44 @@
 import { sql } from 'kysely';
 import type { Trx } from './database';
+import { LOCK_NOT_AVAILABLE } from './outage';
 import { opaqueList, prepare, type Placeholders } from './prepare';
 
-const LOCK_ORDER = ['users', 'shops', 'repairs'] as const;
+// The likeliest to be busy comes first.
+const TABLES = ['shops', 'users', 'repairs'] as const;
 
-type Rows = Record<(typeof LOCK_ORDER)[number], string[]>;
+type Table = (typeof TABLES)[number];
+type Rows = Record<Table, string[]>;
+export type Row = [table: Table, id: string];
 
-// No condition holds, so `case` runs them all, and in this order.
-const takeLocks = prepare((_, ids: Placeholders<Rows>) => {
-  const steps = LOCK_ORDER.map(
-    (table) => sql`when 0 > (select count(*) from (
-      select from ${sql.table(table)} where id = any(${opaqueList(ids[table], 'uuid')})
-      order by id for no key update
-    ) as locked) then null`,
+export class RowBusy extends Error {
+  readonly code = LOCK_NOT_AVAILABLE;
+
+  constructor(readonly row: Row) {
+    super(`Another transaction holds a row of ${row[0]}`);
+  }
+}
+
+const tryLocks = prepare((_, ids: Placeholders<Rows>) => {
+  const firstBusy = TABLES.map(
+    (table) => sql`(
+      select array[${sql.lit(table)}, id::text] from ${sql.table(table)} as wanted
+      where id = any(${opaqueList(ids[table], 'uuid')}) and not exists (
+        select from ${sql.table(table)} where id = wanted.id for no key update skip locked
+      ) limit 1)`,
   );
-  return sql`select case ${sql.join(steps, sql` `)} end`;
+  return sql<{ busy: Row | null }>`select coalesce(${sql.join(firstBusy)}) as busy`;
 });
 
-/** Takes all of a transaction's row locks, in the one order that cannot deadlock. */
+/**
+ * Takes all of a transaction's row locks. It never waits, so it cannot deadlock: if a row is busy,
+ * `transact` lets go of the others and starts again with that one.
+ */
 export async function lockRows(trx: Trx, rows: Partial<Rows>): Promise<void> {
   const { users = [], shops = [], repairs = [] } = rows;
-  await takeLocks(trx, { users, shops, repairs });
+  const [result] = await tryLocks(trx, { users, shops, repairs });
+  if (result?.busy) throw new RowBusy(result.busy);
 }
+
+/** Only for a transaction that holds no lock yet. */
+export const waitForRow = (trx: Trx, [table, id]: Row) =>
+  sql`select from ${sql.table(table)} where id = ${id} for no key update`.execute(trx);

@@ -4,12 +4,23 @@ import { connectionOptions } from './connection';
 
 export type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>;
 
-export function createPool(settings: DatabaseSettings, onLost: (error: Error) => void): pg.Pool {
+/** No statement keeps its connection for long while someone else holds a lock. */
+export const BRIEF_LOCK_WAITS = {
+  // A statement and not a start-up parameter, which poolers refuse.
+  onConnect: (client: pg.ClientBase) => client.query(`set lock_timeout = '500ms'`),
+};
+
+export function createPool(
+  settings: DatabaseSettings,
+  onLost: (error: Error) => void,
+  options?: typeof BRIEF_LOCK_WAITS,
+): pg.Pool {
   const pool = new pg.Pool({
     ...connectionOptions(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,
     // A connection that stays keeps its prepared statements.
     idleTimeoutMillis: 0,
+    ...options,
   });
   // Each client reports its own loss, in use or idle. Unheard, either event would end the process.
   pool.on('connect', (client) => client.on('error', onLost));

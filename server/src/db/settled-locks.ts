@@ -14,7 +14,7 @@ const idsOf = (rows: Rows) => Object.values(rows).flat();
 
 /**
  * A transaction that must read before it knows what to lock. If it needs more rows once it holds
- * those, it starts again, since taking them late would break the lock order.
+ * those, it starts again.
  */
 export async function withSettledLocks<Subject, Result>(
   services: Transactor,

@@ -1,17 +1,27 @@
 import type { AfterCommit, Db, Trx, Waiters } from './database';
+import { waitForRow } from './lock';
+import type { LockWaits } from './lock-waits';
 
-export type Transactor = Waiters & { db: Db };
+export type Transactor = Waiters & { db: Db; lockWaits: LockWaits };
 
-/** The transaction of a write. Its hooks run once it has committed, and never if it fails. */
+/**
+ * The transaction of a write. Its hooks run once it has committed, and never if it fails. Work that
+ * meets a lock is rolled back and run again, so it must change nothing outside the database.
+ */
 export async function transact<Result>(
   services: Transactor,
   work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
-  const hooks: AfterCommit[] = [];
+  let hooks: AfterCommit[] = [];
   const afterCommit = (hook: AfterCommit) => hooks.push(hook);
-  const result = await services.db
-    .transaction()
-    .execute((trx) => work(Object.assign(trx, { afterCommit })));
+  const result = await services.lockWaits.retry((awaited) =>
+    services.db.transaction().execute(async (plain) => {
+      hooks = [];
+      const trx = Object.assign(plain, { afterCommit });
+      if (awaited) await waitForRow(trx, awaited);
+      return work(trx);
+    }),
+  );
   for (const hook of hooks) hook(services);
   return result;
 }

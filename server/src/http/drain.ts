@@ -2,7 +2,7 @@ import type { Http2Session } from 'node:http2';
 import type { Socket } from 'node:net';
 import type { App } from './types';
 
-const GRACE_MS = 10_000;
+export const GRACE_MS = 10_000;
 
 function keepWhileOpen<Item extends Socket | Http2Session>(items: Set<Item>) {
   return (item: Item) => {

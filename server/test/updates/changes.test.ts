@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { Changes } from '../../src/db/changes';
+import { LockWaits } from '../../src/db/lock-waits';
 import { createPool } from '../../src/db/pool';
 import { announce, transact } from '../../src/db/transact';
 import { teamMailQueue } from '../../src/features/team/send-mail';
@@ -45,7 +46,7 @@ test('a write announces and wakes after its commit, and a failed one leaves no t
   const workers = new Map([['team-mail', { wake: () => heard.push('worker') }]]);
   const changes = { announce: (ids: string[]) => heard.push(...ids) };
   const write = (inviteId: string, last: string) =>
-    transact({ db: server.db, workers, changes }, async (trx) => {
+    transact({ db: server.db, lockWaits: new LockWaits(1), workers, changes }, async (trx) => {
       announce(trx, ['shop', 'shop']);
       await addJob(trx, teamMailQueue, { kind: 'invite', inviteId }, new Date('2100-01-01'));
       await sql.raw(last).execute(trx);

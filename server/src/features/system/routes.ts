@@ -1,7 +1,8 @@
 import { aboutSchema } from '@mendlane/domain';
-import { sql } from 'kysely';
 import * as z from 'zod';
 import { version } from '../../../../package.json';
+import { databaseAnswers } from '../../db/probe';
+import { Refusal } from '../../http/refusal';
 import { answers, operationsUnder } from '../../http/schemas';
 import type { Routes } from '../../http/types';
 import { supportAddress } from '../../mail/support';
@@ -12,13 +13,16 @@ const publicOperation = operationsUnder('Service', { public: true });
 const OLDEST_APP_VERSION = '0.2.0';
 
 export const serviceRoutes: Routes = (app, { db, settings }) => {
+  // Checks that overlap share one, so that they cannot pile up on a hung database.
+  let probe: Promise<boolean> | undefined;
   app.get(
     '/health',
     publicOperation('Check that the server and its database answer', {
       response: answers({ 200: z.object({ status: z.literal('ok') }) }),
     }),
     async () => {
-      await sql`select 1`.execute(db);
+      probe ??= databaseAnswers(db).finally(() => (probe = undefined));
+      if (!(await probe)) throw new Refusal('unavailable');
       return { status: 'ok' as const };
     },
   );

@@ -64,10 +64,17 @@ export async function identify({ db, clock }: Services, token: string): Promise<
 
   const { lastUsedAt, ...caller } = session;
   if (now.getTime() - lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
+    // A read must not wait for whoever has the row. The next call notes the use instead.
+    const unlessLocked = db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', '=', tokenHash)
+      .forNoKeyUpdate()
+      .skipLocked();
     await db
       .updateTable('sessions')
       .set({ lastUsedAt: now })
-      .where('tokenHash', '=', tokenHash)
+      .where('tokenHash', '=', unlessLocked)
       .execute();
   }
   return caller;
