@@ -7,6 +7,7 @@ import { description, version } from '../../package.json';
 import { formatFinding, runChecks } from './check/run';
 import { runImport } from './features/discovery/places/import-command';
 import { explain } from './hops/faults';
+import { flushBriefly } from './log-output';
 import { readImportSettings, readSettings, settingsSchema } from './settings';
 import { startServer } from './start-server';
 
@@ -41,6 +42,9 @@ async function serve() {
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   server.app.log.info('finishing requests, then stopping');
   await server.close();
+  await flushBriefly(process.stdout);
+  // A hung database or an unread log would keep the process alive.
+  process.exit(0);
 }
 
 async function check() {

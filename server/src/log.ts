@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { destination, pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { droppingOutput } from './log-output';
 
 export interface LogOptions {
   logLevel?: LevelWithSilent;
@@ -28,8 +29,11 @@ function describeError(error: unknown): object {
   };
 }
 
-export const createLog = ({ logLevel = 'info', logStream }: LogOptions): FastifyBaseLogger =>
-  pino(
+export function createLog({ logLevel = 'info', logStream }: LogOptions): FastifyBaseLogger {
+  const onDropped = (lines: number) => {
+    log.warn({ lines }, 'log lines dropped');
+  };
+  const log = pino(
     {
       level: logLevel,
       serializers: {
@@ -42,6 +46,7 @@ export const createLog = ({ logLevel = 'info', logStream }: LogOptions): Fastify
         res: ({ statusCode }: { statusCode: number }) => ({ statusCode }),
       },
     },
-    // Pino's default flushes at exit, and retries for ever if the log's reader has gone.
-    logStream ?? destination({ sync: true }),
+    logStream ?? droppingOutput(process.stdout, onDropped),
   );
+  return log;
+}
