@@ -10,7 +10,11 @@ export interface ServerSetup {
   authSecret: string;
   tls: TlsFiles;
   heapMegabytes?: number;
+  rateLimitFactor?: number;
 }
+
+/** For tests and benchmarks, in which one client does the work of thousands. */
+export const AMPLE_RATES = { rateLimitFactor: 10_000 };
 
 /** The server has no development mode. It gets the settings of any deployment, with local values. */
 export const serverEnvironment = (setup: ServerSetup): Record<string, string> => ({
@@ -25,5 +29,6 @@ export const serverEnvironment = (setup: ServerSetup): Record<string, string> =>
   TLS_CERT_FILE: setup.tls.certFile,
   TLS_KEY_FILE: setup.tls.keyFile,
   NODE_EXTRA_CA_CERTS: setup.tls.caFile,
+  RATE_LIMIT_FACTOR: String(setup.rateLimitFactor ?? 1),
   ...(setup.heapMegabytes && { NODE_OPTIONS: `--max-old-space-size=${setup.heapMegabytes}` }),
 });

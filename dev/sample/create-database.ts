@@ -6,7 +6,7 @@ import { readSettings } from '../../server/src/settings';
 import { startServer } from '../../server/src/start-server';
 import { startEmbeddedPostgres } from '../embedded-postgres';
 import { createInbox, findCode } from '../inbox';
-import { serverEnvironment, type ServerSetup } from '../server-environment';
+import { AMPLE_RATES, serverEnvironment, type ServerSetup } from '../server-environment';
 import { runSql } from '../sql';
 import { playSample } from './play';
 
@@ -18,6 +18,7 @@ export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
   const inbox = createInbox();
   const environment = serverEnvironment({
     ...secrets,
+    ...AMPLE_RATES,
     host: '127.0.0.1',
     port: 0,
     publicUrl: 'https://localhost',

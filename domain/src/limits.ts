@@ -1,6 +1,7 @@
 /** Every stated limit. Text limits count characters after trimming. */
 export const LIMITS = {
   activeRepairs: 10,
+  bookingsPerDay: 30,
   savedDevices: 50,
   bookingDays: 14,
   slotMinutes: 30,
@@ -14,6 +15,8 @@ export const LIMITS = {
   searchKm: 200,
   lines: 30,
   warrantyDays: 3650,
+  messagesPerSide: 500,
+  eventsPerSide: 100,
   addendaPerSide: 20,
   staffNotes: 50,
   photos: 4,
@@ -22,9 +25,15 @@ export const LIMITS = {
   photoSide: 1600,
   thumbnailSide: 480,
   uploadsAtOnce: 8,
+  uploadsPerDay: 1000,
   loosePhotos: 40,
   loosePhotoHours: 24,
   dataDownloadsPerHour: 5,
+  downloadsAtOnce: 2,
+  pdfsAtOnce: 8,
+  newTilesAtOnce: 200,
+  streamsPerConnection: 100,
+  heldCallsPerSession: 20,
   readyByDays: 365,
   amountMinor: 2_000_000_000,
   jsonBodyBytes: 64 * 1024,
@@ -44,6 +53,19 @@ export const LIMITS = {
   messageChars: 2000,
   searchChars: 100,
 } as const;
+
+/** An account's calls of each kind. They are counted apart, so that too many of one stop no other. */
+export const RATES = {
+  reads: { burst: 500, perSecond: 50 },
+  writes: { burst: 100, perSecond: 5 },
+  moves: { burst: 100, perSecond: 5 },
+  exports: { burst: 30, perSecond: 1 },
+  tiles: { burst: 500, perSecond: 50 },
+  appFiles: { burst: 500, perSecond: 50 },
+} as const;
+
+/** Many people can be signed out behind one address, so a network has this many times as much. */
+export const NETWORK_RATE_FACTOR = 2;
 
 export const TEAM = {
   /** Members and invites together. */

@@ -26,7 +26,7 @@ export const PARTS: Part[] = [
     async write(outDir) {
       await build({
         absWorkingDir: ROOT,
-        entryPoints: ['server/src/cli.ts'],
+        entryPoints: ['server/src/cli.ts', 'server/src/threads/*.ts'],
         outdir: outDir,
         bundle: true,
         platform: 'node',

@@ -14,8 +14,9 @@ import { addSecurityHeaders, baseHeaders } from './http/headers';
 import { acceptJsonOnly } from './http/json-body';
 import { createListener } from './http/listener';
 import { serveOpenApi } from './http/openapi';
+import { createRates } from './http/rates';
 import { Refusal } from './http/refusal';
-import { requireSessions } from './http/session';
+import { admitCallers } from './http/session';
 import type { App, Reply, Request } from './http/types';
 import { answerUnreadable } from './http/unrouted';
 import { webApp } from './http/web-app';
@@ -71,7 +72,7 @@ export async function buildApp(
 
   acceptJsonOnly(app);
   addSecurityHeaders(app);
-  requireSessions(app, (token) => identify(services, token));
+  admitCallers(app, createRates(services), (token) => identify(services, token));
   if (webDir) await app.register(webApp, { root: webDir });
 
   await app.register(compress, {

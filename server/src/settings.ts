@@ -63,6 +63,7 @@ export const settingsSchema = z.object({
       'must list the proxies’ addresses or ranges, like 10.0.0.0/8.',
     )
     .optional(),
+  RATE_LIMIT_FACTOR: wholeNumber(1, 1_000_000).default(1),
   SUPPORT_EMAIL: emailField.optional(),
   APPLE_TEAM_ID: z
     .string()

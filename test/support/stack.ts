@@ -7,7 +7,7 @@ import type { Service } from '../../dev/accounts';
 import type { Endpoint } from '../../dev/api-client';
 import { startMailCatcher, type MailCatcher } from '../../dev/mail-catcher';
 import { probePort } from '../../dev/ports';
-import type { ServerSetup } from '../../dev/server-environment';
+import { AMPLE_RATES, type ServerSetup } from '../../dev/server-environment';
 import { startServerProcess, type ServerProcess } from '../../dev/server-process';
 import { runSql } from '../../dev/sql';
 import { ensureTlsFiles, type TlsFiles } from '../../dev/tls-files';
@@ -38,7 +38,9 @@ const EMPTY_TABLES = `do $$ begin
 end $$`;
 
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
-export async function startStack(limits?: Pick<ServerSetup, 'heapMegabytes'>): Promise<Stack> {
+export async function startStack(
+  limits?: Pick<ServerSetup, 'heapMegabytes' | 'rateLimitFactor'>,
+): Promise<Stack> {
   const folder = await mkdtemp(join(tmpdir(), 'mendlane-stack-'));
   const tls = await ensureTlsFiles(folder);
   const mail = await startMailCatcher({ credentials: tls.server });
@@ -53,6 +55,7 @@ export async function startStack(limits?: Pick<ServerSetup, 'heapMegabytes'>): P
     smtpUrl: mail.url,
     authSecret: randomBytes(32).toString('hex'),
     tls,
+    ...AMPLE_RATES,
     ...limits,
   };
   const serverLog: string[] = [];

@@ -5,6 +5,7 @@ import { bench } from './problems/bench';
 import { booking } from './problems/booking';
 import { discovery } from './problems/discovery';
 import { general } from './problems/general';
+import { rates } from './problems/rates';
 import { records } from './problems/records';
 import { repairs } from './problems/repairs';
 import { shop } from './problems/shop';
@@ -20,6 +21,7 @@ export const shared = {
     ...booking,
     ...discovery,
     ...general,
+    ...rates,
     ...records,
     ...repairs,
     ...shop,

@@ -6,6 +6,7 @@ import {
   type Http2ServerRequest,
   type Http2ServerResponse,
 } from 'node:http2';
+import { LIMITS } from '@mendlane/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 import { LISTENER_TLS } from '../tls';
 import type { Certificate } from './certificate';
@@ -83,7 +84,10 @@ export function createListener(
       ...LISTENER_TLS,
       allowHTTP1: true,
       handshakeTimeout: timeouts.handshake,
-      settings: { maxHeaderListSize: HEADER_BYTES },
+      settings: {
+        maxHeaderListSize: HEADER_BYTES,
+        maxConcurrentStreams: LIMITS.streamsPerConnection,
+      },
     },
     handler,
   );

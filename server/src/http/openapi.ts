@@ -47,7 +47,9 @@ export async function serveOpenApi(app: App, publicUrl: string): Promise<void> {
     transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
   });
 
-  app.get('/openapi.json', { config: { public: true }, schema: { hide: true } }, () =>
-    app.swagger(),
+  app.get(
+    '/openapi.json',
+    { config: { public: true, rate: 'exports' }, schema: { hide: true } },
+    () => app.swagger(),
   );
 }

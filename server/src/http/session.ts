@@ -1,4 +1,5 @@
 import type { Role, ShopRole } from '@mendlane/domain';
+import { refuseForRate, usualRate, type Rates } from './rates';
 import { Refusal } from './refusal';
 import type { App } from './types';
 
@@ -28,11 +29,31 @@ export function bearerToken({ headers }: { headers: { authorization?: string } }
   return token;
 }
 
-/** Every route needs a session unless it says `config: { public: true }`. */
-export function requireSessions(app: App, identify: (token: string) => Promise<Caller>): void {
+/**
+ * Every route needs a session unless it says `config: { public: true }`. A call counts towards its
+ * account's rate, or without one its network's.
+ */
+export function admitCallers(
+  app: App,
+  rates: Rates,
+  identify: (token: string) => Promise<Caller>,
+): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    request.caller = await identify(bearerToken(request));
+    const { public: isPublic = request.is404, rate = usualRate(request) } =
+      request.routeOptions.config;
+    // Only once its network has run out is a public call's session looked up, to count it there.
+    if (isPublic && rates.admitNetwork(rate, request)) return;
+
+    let caller: Caller;
+    try {
+      caller = await identify(bearerToken(request));
+    } catch (error) {
+      if (isPublic || (error instanceof Refusal && !rates.admitNetwork(rate, request)))
+        await refuseForRate();
+      throw error;
+    }
+    if (!rates.admitAccount(rate, caller.id)) await refuseForRate();
+    if (!isPublic) request.caller = caller;
   });
 }

@@ -38,7 +38,7 @@ export async function webApp(app: App, { root }: { root: string }): Promise<void
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
   });
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true });
-  const config = { public: true };
+  const config = { public: true, rate: 'appFiles' } as const;
 
   for (const path of ['/', '/app']) {
     app.get(path, { config, schema: { hide: true } }, (_request, reply) => reply.redirect(HOME));

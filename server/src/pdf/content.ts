@@ -6,7 +6,7 @@ export type Text = [style: keyof typeof STYLES, words: string | null | undefined
 export interface Cell {
   texts: Text[];
   /** A JPEG, in place of the texts. */
-  photo?: Buffer;
+  photo?: Uint8Array;
   /** In points. Cells without one share what is left. */
   width?: number;
   align?: 'right';
@@ -28,7 +28,7 @@ export interface Section {
   rows: Row[];
 }
 
-/** What a document says, in the few shapes that the typesetter knows. */
+/** What a document says, in the few shapes that the typesetter knows. Plain data, for a thread. */
 export interface PdfContent {
   kind: string;
   /** Tells it from others of its kind, on every page. */

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Row, Section } from './content';
 import { drawRow, heightOf, setRow, takeTop, type SetRow } from './rows';
 import { MARGINS } from './theme';
@@ -25,12 +24,12 @@ const headingRow = (words: string): Row => ({
 });
 
 /** Lays sections down the page from `top`, adding pages as they fill. */
-export async function flowSections(
+export function flowSections(
   pdf: PDFKit.PDFDocument,
   typesetter: Typesetter,
   sections: Section[],
   top: number,
-): Promise<void> {
+): void {
   let y = top;
   const roomLeft = () => pdf.page.height - MARGINS.bottom - y;
   const set = (row: Row) => setRow(typesetter, row, pdf.page.width);
@@ -48,9 +47,7 @@ export async function flowSections(
     if (opening.length === 1) y += UNDER_HEADING;
   }
 
-  async function turnPage(opening: SetRow[]) {
-    // A long document lets other requests in between its pages.
-    await setImmediate();
+  function turnPage(opening: SetRow[]) {
     pdf.addPage();
     y = MARGINS.top;
     open(opening);
@@ -64,15 +61,15 @@ export async function flowSections(
       const needed = roomToStart([row, ...rowsKeptWith(section.rows, index).map(set)]);
       if (index === 0) {
         const opening = openingOf(section);
-        if (roomToStart(opening) + UNDER_HEADING + needed > roomLeft()) await turnPage(opening);
+        if (roomToStart(opening) + UNDER_HEADING + needed > roomLeft()) turnPage(opening);
         else open(opening);
       } else if (needed > roomLeft()) {
-        await carryOver();
+        carryOver();
       }
 
       while (heightOf(row) > roomLeft()) {
         draw(takeTop(row, roomLeft()));
-        await carryOver();
+        carryOver();
       }
       draw(row);
     }

@@ -19,7 +19,7 @@ export async function renderPdf(t: TFunction, content: PdfContent, fonts: Fonts,
   const typesetter = new Typesetter(pdf, fonts);
 
   drawLetterhead(pdf, typesetter, content);
-  await flowSections(pdf, typesetter, content.sections, UNDER_LETTERHEAD);
+  flowSections(pdf, typesetter, content.sections, UNDER_LETTERHEAD);
   drawFooters(t, pdf, typesetter, content);
   pdf.end();
   return buffer(pdf);

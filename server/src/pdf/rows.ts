@@ -62,7 +62,7 @@ export function drawRow(
 
   for (const { edge, align, lines, photo } of row.columns) {
     let y = top + row.padding;
-    if (photo) pdf.image(photo, edge, y, { fit: [PHOTO_SIDE, PHOTO_SIDE] });
+    if (photo) pdf.image(Buffer.from(photo), edge, y, { fit: [PHOTO_SIDE, PHOTO_SIDE] });
     for (const line of lines) {
       typesetter.draw(line, edge, y, align);
       y += line.style.leading;

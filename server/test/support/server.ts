@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Role, User } from '@mendlane/domain';
 import { afterAll, beforeAll, beforeEach, expect, inject, vi } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
+import { AMPLE_RATES } from '../../../dev/server-environment';
 import { FONT_PACKAGES } from '../../../scripts/paths';
 import type { ServerOptions } from '../../src/open-server';
 import { readSettings } from '../../src/settings';
@@ -45,6 +46,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     AUTH_SECRET: 'a secret of thirty-two characters or more',
     HOST: '127.0.0.1',
     PORT: '0',
+    RATE_LIMIT_FACTOR: String(AMPLE_RATES.rateLimitFactor),
   });
 
   const start = (settings: Record<string, string> = {}) =>

@@ -1,10 +1,13 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Db } from '../../db/database';
 import { CSV_COLUMNS } from './csv-columns';
 import { findRecordFacts, NEWEST, type Cursor } from './queries';
 
 const BATCH_ROWS = 250;
+/** Other requests get their turn after each few rows. */
+const ROWS_A_TURN = 10;
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
@@ -14,6 +17,17 @@ const FOR_SPREADSHEETS: Options = {
 };
 
 const CELLS = Object.values(CSV_COLUMNS);
+
+async function writeRows(batch: Awaited<ReturnType<typeof findRecordFacts>>): Promise<string> {
+  let csv = '';
+  for (let from = 0; from < batch.length; from += ROWS_A_TURN) {
+    await setImmediate();
+    const records = batch.slice(from, from + ROWS_A_TURN);
+    const rows = records.map(({ record }) => CELLS.map((cell) => cell(record)));
+    csv += stringify(rows, FOR_SPREADSHEETS);
+  }
+  return csv;
+}
 
 /**
  * Every record, newest first. A batch is read only once the reader has taken the one before, and
@@ -27,8 +41,7 @@ export async function streamRecordsCsv(db: Db, partyId: string): Promise<Readabl
   async function* chunks() {
     yield stringify([Object.keys(CSV_COLUMNS)], { ...FOR_SPREADSHEETS, bom: true });
     for (let last = batch.at(-1); last; last = batch.at(-1)) {
-      const rows = batch.map(({ record }) => CELLS.map((cell) => cell(record)));
-      yield stringify(rows, FOR_SPREADSHEETS);
+      yield await writeRows(batch);
       batch = await readAfter(last);
     }
   }

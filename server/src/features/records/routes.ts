@@ -10,6 +10,7 @@ import { streamRecordsCsv } from './csv';
 import { searchRecordsJson } from './search';
 
 const operation = operationsUnder('Records');
+const exportOperation = operationsUnder('Records', { rate: 'exports' });
 
 export const recordRoutes: Routes = (app, services) => {
   app.get(
@@ -26,14 +27,14 @@ export const recordRoutes: Routes = (app, services) => {
     '/records.csv',
     {
       exposeHeadRoute: false,
-      ...operation('Export every closed repair as CSV', {
+      ...exportOperation('Export every closed repair as CSV', {
         response: fileAnswers('text/csv', 'A CSV file'),
       }),
     },
-    async ({ caller }, reply) => {
-      const content = await streamRecordsCsv(services.db, partyOf(caller));
+    ({ caller }, reply) => {
+      const open = () => streamRecordsCsv(services.db, partyOf(caller));
       const type = 'text/csv; charset=utf-8';
-      return sendDownload(reply, { type, fileName: 'mendlane-records.csv', content });
+      return sendDownload(reply, { type, fileName: 'mendlane-records.csv', open });
     },
   );
 

@@ -8,6 +8,8 @@ import type { Routes } from '../../http/types';
 import { supportAddress } from '../../mail/support';
 
 const publicOperation = operationsUnder('Service', { public: true });
+// A load balancer may share its address with the calls that it passes on.
+const healthOperation = operationsUnder('Service', { public: true, rate: 'unlimited' });
 
 /** Raise it only when older apps can no longer work with this server. */
 const OLDEST_APP_VERSION = '0.2.0';
@@ -17,7 +19,7 @@ export const serviceRoutes: Routes = (app, { db, settings }) => {
   let probe: Promise<boolean> | undefined;
   app.get(
     '/health',
-    publicOperation('Check that the server and its database answer', {
+    healthOperation('Check that the server and its database answer', {
       response: answers({ 200: z.object({ status: z.literal('ok') }) }),
     }),
     async () => {

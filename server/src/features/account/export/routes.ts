@@ -3,7 +3,7 @@ import { sendDownload } from '../../../http/send-download';
 import type { Routes } from '../../../http/types';
 import { streamArchive } from './archive';
 
-const operation = operationsUnder('Profile');
+const operation = operationsUnder('Profile', { rate: 'exports' });
 const type = 'application/zip';
 
 export const exportRoutes: Routes = (app, services) => {
@@ -15,9 +15,9 @@ export const exportRoutes: Routes = (app, services) => {
         response: fileAnswers(type, 'A ZIP file'),
       }),
     },
-    async ({ caller }, reply) => {
-      const content = await streamArchive(services, caller.id);
-      return sendDownload(reply, { type, fileName: 'mendlane-data.zip', content });
+    ({ caller }, reply) => {
+      const open = () => streamArchive(services, caller.id);
+      return sendDownload(reply, { type, fileName: 'mendlane-data.zip', open });
     },
   );
 };

@@ -1,16 +1,17 @@
 import { mapTileSchema, tileAddressSchema } from '@mendlane/domain';
-import { objectJson } from '../../../db/json';
+import { clientGone } from '../../../http/client-gone';
+import { clientNetwork } from '../../../http/client-network';
 import { Refusal } from '../../../http/refusal';
 import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
 import type { Routes } from '../../../http/types';
-import { createTileCutter } from './tiles';
+import { createTileCache } from './cache';
 
-const publicOperation = operationsUnder('Places', { public: true });
+const publicOperation = operationsUnder('Places', { public: true, rate: 'tiles' });
 const CACHE_SECONDS = 30 * 24 * 60 * 60;
 
 export const baseMapRoutes: Routes = (app, { dataDir }) => {
-  const cutTile = createTileCutter(dataDir);
+  const tiles = createTileCache(app, dataDir);
 
   app.get(
     '/map/:z/:x/:y',
@@ -18,11 +19,14 @@ export const baseMapRoutes: Routes = (app, { dataDir }) => {
       params: tileAddressSchema,
       response: answers({ 200: mapTileSchema }),
     }),
-    async ({ params }, reply) => {
+    async (request, reply) => {
+      const { params } = request;
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw new Refusal('not_found');
-      const tile = await cutTile(params);
+      const tile =
+        tiles.find(params) ??
+        (await tiles.cutFor(clientNetwork(request), params, clientGone(reply)));
       reply.header('cache-control', `public, max-age=${CACHE_SECONDS}`);
-      return sendJson(reply, objectJson(tile, {}));
+      return sendJson(reply, tile);
     },
   );
 };

@@ -1,4 +1,11 @@
-import { photoPathOf, photoQuerySchema, uploadedPhotoSchema } from '@mendlane/domain';
+import {
+  LIMITS,
+  photoPathOf,
+  photoQuerySchema,
+  problem,
+  uploadedPhotoSchema,
+} from '@mendlane/domain';
+import { clientTurns } from '../../../http/client-turns';
 import { found } from '../../../http/refusal';
 import { answers, fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import { partyOf } from '../../../http/session';
@@ -6,12 +13,15 @@ import type { App, Routes } from '../../../http/types';
 import { findPhoto } from './queries';
 import { uploadPhoto } from './upload';
 import { acceptUploads, readUpload, uploadForm } from './upload-form';
-import { withUploadTurn } from './upload-turns';
 
 const operation = operationsUnder('Photos');
 const JPEG = 'image/jpeg';
 
 export const photoRoutes: Routes = (app, services) => {
+  // An upload is held in memory, so one person may have only a few under way.
+  const atOnce = LIMITS.uploadsAtOnce;
+  const uploads = clientTurns(problem('upload_limit', { count: atOnce }), { atOnce });
+
   // In a scope of its own, since every other route takes JSON alone.
   void app.register(async (scope: App) => {
     await acceptUploads(scope);
@@ -25,7 +35,7 @@ export const photoRoutes: Routes = (app, services) => {
         }),
       },
       (request, reply) =>
-        withUploadTurn(request.caller.id, async () => {
+        uploads.run(request.caller.id, async () => {
           const upload = await readUpload(request);
           const { created } = await uploadPhoto(services, request.caller.id, upload);
           reply.code(created ? 201 : 200);

@@ -1,4 +1,6 @@
-import { feedQuerySchema, feedSchema } from '@mendlane/domain';
+import { feedQuerySchema, feedSchema, LIMITS, problem } from '@mendlane/domain';
+import { whenClosed } from '../../../http/client-gone';
+import { clientTurns } from '../../../http/client-turns';
 import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
 import { partyOf, bearerToken } from '../../../http/session';
@@ -10,6 +12,8 @@ const operation = operationsUnder('Repairs');
 
 export const feedRoutes: Routes = (app, services) => {
   const { db, changes } = services;
+  const atOnce = LIMITS.heldCallsPerSession;
+  const heldCalls = clientTurns(problem('held_call_limit', { count: atOnce }), { atOnce });
 
   app.get(
     '/repairs',
@@ -21,16 +25,21 @@ export const feedRoutes: Routes = (app, services) => {
       const { caller, query } = request;
       if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json);
 
-      // Watching starts before the first read, so that no change can fall between the two.
-      const watch = changes.watch(partyOf(caller), query.wait * 1000);
-      reply.raw.once('close', watch.end);
-      let page = await readPage(db, caller, query);
-      while (!page.hasNews && !watch.over) {
-        await watch.next();
-        // The session, or the caller's membership of the shop, may have ended during the wait.
-        page = await readPage(db, await identify(services, bearerToken(request)), query);
-      }
-      return sendJson(reply, page.json);
+      const token = bearerToken(request);
+      const waitMs = query.wait * 1000;
+      const { json } = await heldCalls.run(token, async () => {
+        // Watching starts before the first read, so that no change can fall between the two.
+        const watch = changes.watch(partyOf(caller), waitMs);
+        whenClosed(reply, watch.end);
+        let page = await readPage(db, caller, query);
+        while (!page.hasNews && !watch.over) {
+          await watch.next();
+          // The session, or the caller's membership of the shop, may have ended during the wait.
+          page = await readPage(db, await identify(services, token), query);
+        }
+        return page;
+      });
+      return sendJson(reply, json);
     },
   );
 };

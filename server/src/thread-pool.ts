@@ -1,0 +1,51 @@
+import { extname } from 'node:path';
+import { MINUTE_MS } from '@mendlane/domain';
+import { Piscina } from 'piscina';
+import { Refusal } from './http/refusal';
+import type { App } from './http/types';
+import { Turns } from './turns';
+
+const IDLE_MS = 5 * MINUTE_MS;
+const HEAP_MEGABYTES = 512;
+
+interface PoolOptions {
+  /** A file in threads/, whose default export does the task. */
+  name: string;
+  threads: number;
+  /** Past this many, a task is refused. */
+  waiting: number;
+}
+
+const refuse = () => new Refusal('unavailable', { problem: 'server_busy', retryAfterSeconds: 5 });
+
+/**
+ * Runs work that would stall other requests in threads, which start on demand. A task's input is
+ * made only in its turn, so one that waits holds no memory. An abort ends it, also midway.
+ */
+export function openThreadPool<Task extends (input: never) => Promise<unknown>>(
+  app: App,
+  { name, threads, waiting }: PoolOptions,
+) {
+  type Input = Parameters<Task>[0];
+  const pool = new Piscina<Input, Awaited<ReturnType<Task>>>({
+    filename: new URL(`threads/${name}${extname(import.meta.url)}`, import.meta.url).href,
+    minThreads: 0,
+    maxThreads: threads,
+    idleTimeout: IDLE_MS,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+  });
+  pool.on('error', (error: unknown) => {
+    app.log.error({ err: error, pool: name }, 'thread failed');
+  });
+  app.addHook('onClose', () => pool.destroy());
+
+  // Piscina's own bound on its queue leaves out tasks that can be aborted.
+  const turns = new Turns({ atOnce: threads, overflow: { after: waiting, refuse } });
+  return (makeInput: () => Input | Promise<Input>, signal?: AbortSignal) =>
+    turns
+      .run(name, async () => pool.run(await makeInput(), { signal }), signal)
+      .catch((error: unknown) => {
+        signal?.throwIfAborted();
+        throw error;
+      });
+}

@@ -1,0 +1,21 @@
+import { fastify } from 'fastify';
+import { expect, test, vi } from 'vitest';
+import { openThreadPool } from '../../src/thread-pool';
+import { DATA_DIR } from '../support/database';
+
+test('a full pool refuses a task without making its input, and outlives one that fails', async ({
+  onTestFinished,
+}) => {
+  const app = fastify();
+  onTestFinished(() => app.close());
+  const run = openThreadPool(app, { name: 'tiles', threads: 1, waiting: 1 });
+  const taskIn = (dataDir: string) => vi.fn(() => ({ dataDir, tile: { z: 11, x: 0, y: 1000 } }));
+  const inputs = [taskIn(`${DATA_DIR}/missing`), taskIn(DATA_DIR), taskIn(DATA_DIR)];
+
+  expect(await Promise.allSettled(inputs.map((input) => run(input)))).toMatchObject([
+    { reason: { message: expect.stringContaining('ENOENT') } },
+    { value: expect.stringContaining('water') },
+    { reason: { code: 'unavailable' } },
+  ]);
+  expect(inputs[2]).not.toHaveBeenCalled();
+});
