@@ -113,7 +113,7 @@ test('a connection has so many streams, and a session so many held calls until t
   const [settings] = await once(session, 'remoteSettings');
   expect(settings.maxConcurrentStreams).toBe(LIMITS.streamsPerConnection);
   await expect.poll(() => statuses).toEqual([429, 429]);
-  expect((await as(customer.token).get(path)).body.error.message).toContain('more than 20 tabs');
+  expect((await as(customer.token).get(path)).body.error.message).toContain('at most 20 calls');
   expect((await as(customer.token).get('/repairs')).status).toBe(200);
   const held = as(otherDevice.token).get(path);
 
