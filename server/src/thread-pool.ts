@@ -27,7 +27,8 @@ export function openThreadPool<Task extends (input: never) => Promise<unknown>>(
   { name, threads, waiting }: PoolOptions,
 ) {
   type Input = Parameters<Task>[0];
-  const pool = new Piscina<Input, Awaited<ReturnType<Task>>>({
+  type Output = Awaited<ReturnType<Task>>;
+  const pool = new Piscina<Input, Output>({
     filename: new URL(`threads/${name}${extname(import.meta.url)}`, import.meta.url).href,
     minThreads: 0,
     maxThreads: threads,
@@ -43,7 +44,7 @@ export function openThreadPool<Task extends (input: never) => Promise<unknown>>(
   const turns = new Turns({ atOnce: threads, overflow: { after: waiting, refuse } });
   return (makeInput: () => Input | Promise<Input>, signal?: AbortSignal) =>
     turns
-      .run(name, async () => pool.run(await makeInput(), { signal }), signal)
+      .run<Output>(name, async () => pool.run(await makeInput(), { signal }), signal)
       .catch((error: unknown) => {
         signal?.throwIfAborted();
         throw error;

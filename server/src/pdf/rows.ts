@@ -14,7 +14,7 @@ const PADDING = {
 /** A row whose cells are placed and broken into lines. */
 export interface SetRow extends Omit<Row, 'cells'> {
   padding: number;
-  columns: { edge: number; align?: 'right'; lines: Line[]; photo?: Buffer }[];
+  columns: { edge: number; align?: 'right'; lines: Line[]; photo?: Uint8Array }[];
 }
 
 const depthOf = (lines: Line[]) => lines.reduce((depth, { style }) => depth + style.leading, 0);
