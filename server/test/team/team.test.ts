@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
-import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { lockRows } from '../../src/db/lock';
+import { Turns } from '../../src/turns';
 import { createClient, refusal, type Client } from '../support/client';
 import { isEmbedded } from '../support/database';
 import { move, reread } from '../support/repairs';
@@ -85,15 +85,12 @@ describe.skipIf(isEmbedded)('at the same moment', () => {
   /** Lets each call pass its first checks and wait for a lock, then lets them go in that order. */
   async function race(shops: string[], calls: Call[]) {
     const answers: ReturnType<Call>[] = [];
-    const waiting = sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const linedUp = vi.spyOn(Turns.prototype, 'run').mockClear();
     await server.db.transaction().execute(async (trx) => {
       await lockRows(trx, { shops });
       for (const call of calls) {
         answers.push(call());
-        await expect
-          .poll(async () => (await waiting.execute(server.db)).rows, { timeout: 20_000 })
-          .toHaveLength(answers.length);
+        await expect.poll(() => linedUp).toHaveBeenCalledTimes(answers.length);
       }
     });
     return (await Promise.all(answers)).map(({ status }) => status);
