@@ -9,11 +9,11 @@ test('a full pool refuses a task without making its input, and outlives one that
   const app = fastify();
   onTestFinished(() => app.close());
   const run = openThreadPool(app, { name: 'tiles', threads: 1, waiting: 1 });
-  const taskIn = (dataDir: string) => vi.fn(() => ({ dataDir, tile: { z: 11, x: 0, y: 1000 } }));
-  const inputs = [taskIn(`${DATA_DIR}/missing`), taskIn(DATA_DIR), taskIn(DATA_DIR)];
+  const ocean = { z: 11, x: 0, y: 1000 };
+  const inputs = [null, ocean, ocean].map((tile) => vi.fn(() => ({ dataDir: DATA_DIR, tile })));
 
   expect(await Promise.allSettled(inputs.map((input) => run(input)))).toMatchObject([
-    { reason: { message: expect.stringContaining('ENOENT') } },
+    { reason: { name: 'TypeError' } },
     { value: expect.stringContaining('water') },
     { reason: { code: 'unavailable' } },
   ]);
