@@ -42,11 +42,12 @@ export function openThreadPool<Task extends (input: never) => Promise<unknown>>(
 
   // Piscina's own bound on its queue leaves out tasks that can be aborted.
   const turns = new Turns({ atOnce: threads, overflow: { after: waiting, refuse } });
-  return (makeInput: () => Input | Promise<Input>, signal?: AbortSignal) =>
-    turns
-      .run<Output>(name, async () => pool.run(await makeInput(), { signal }), signal)
-      .catch((error: unknown) => {
-        signal?.throwIfAborted();
-        throw error;
-      });
+  return async (makeInput: () => Input | Promise<Input>, signal?: AbortSignal): Promise<Output> => {
+    try {
+      return await turns.run(name, async () => pool.run(await makeInput(), { signal }), signal);
+    } catch (error) {
+      signal?.throwIfAborted();
+      throw error;
+    }
+  };
 }
