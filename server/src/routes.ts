@@ -17,6 +17,7 @@ import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shop/routes';
 import { appLinkRoutes } from './features/system/app-links-routes';
 import { serviceRoutes } from './features/system/routes';
+import { zoneRoutes } from './features/system/zone-routes';
 import { inviteRoutes } from './features/team/invite-routes';
 import { teamRoutes } from './features/team/routes';
 import { feedRoutes } from './features/updates/feed/routes';
@@ -46,5 +47,6 @@ export const ROUTES: Routes[] = [
   recordRoutes,
   pdfRoutes,
   serviceRoutes,
+  zoneRoutes,
   appLinkRoutes,
 ];

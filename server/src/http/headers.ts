@@ -1,3 +1,4 @@
+import { ZONE_RULES_HEADER, zoneRules } from '@mendlane/domain';
 import type { App } from './types';
 
 const TWO_YEARS_SECONDS = 2 * 365 * 24 * 60 * 60;
@@ -7,6 +8,7 @@ const LOCAL_HEADERS = {
   'x-content-type-options': 'nosniff',
   'content-security-policy': "default-src 'none';frame-ancestors 'none'",
   'cross-origin-resource-policy': 'same-origin',
+  [ZONE_RULES_HEADER]: zoneRules().version,
 };
 const PUBLIC_HEADERS = {
   ...LOCAL_HEADERS,

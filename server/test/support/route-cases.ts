@@ -42,6 +42,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /app/*': { by: 'anyone', call: () => ['/app/profile'], others: 200 },
   'GET /health': { by: 'anyone', others: 200 },
   'GET /about': { by: 'anyone', others: 200 },
+  'GET /time-zones': { by: 'anyone', others: 200 },
   'GET /openapi.json': { by: 'anyone', others: 200 },
   'GET /map/:z/:x/:y': { by: 'anyone', call: () => ['/map/2/1/1'], others: 200 },
 

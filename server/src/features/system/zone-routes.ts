@@ -1,0 +1,15 @@
+import { zoneRules, zoneRulesSchema } from '@mendlane/domain';
+import { answers, operationsUnder } from '../../http/schemas';
+import type { Routes } from '../../http/types';
+
+const publicOperation = operationsUnder('Service', { public: true });
+
+export const zoneRoutes: Routes = (app) => {
+  app.get(
+    '/time-zones',
+    publicOperation('Read the offsets by which the server works out each shop’s time', {
+      response: answers({ 200: zoneRulesSchema }),
+    }),
+    zoneRules,
+  );
+};
