@@ -4,7 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';
 import { description, version } from '../../package.json';
-import { formatFinding, runChecks } from './check/run';
+import { formatFinding, runChecks, type Finding } from './check/run';
+import { readStatus } from './check/status';
 import { runImport } from './features/discovery/places/import-command';
 import { explain } from './hops/faults';
 import { flushBriefly } from './log-output';
@@ -47,8 +48,7 @@ async function serve() {
   process.exit(0);
 }
 
-async function check() {
-  const findings = await runChecks(process.env);
+function report(findings: Finding[]) {
   process.stdout.write(findings.map(formatFinding).join(''));
   const failed = findings.filter(({ ok }) => !ok);
   if (failed.length > 0) throw new Error(`${failed.length} of ${findings.length} checks failed.`);
@@ -74,7 +74,14 @@ program
   .command('check')
   .description('try the settings, certificate, database and mail server; change and send nothing')
   .addHelpText('after', settingsHelp)
-  .action(check);
+  .action(() => runChecks(process.env).then(report));
+program
+  .command('status')
+  .description(
+    'show queues, mail, erasures, waiting shops, storage and the certificate; fail if one needs attention',
+  )
+  .addHelpText('after', settingsHelp)
+  .action(() => readStatus(process.env).then(report));
 program
   .command('places')
   .description('manage the towns and postcodes that search and geocoding use')

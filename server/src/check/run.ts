@@ -16,13 +16,16 @@ import { checkMail } from './mail';
 // Longer than the drivers wait, since their errors say more. It catches a server that trickles.
 const PATIENCE_MS = 20_000;
 
-interface Finding {
+export interface Finding {
   name: string;
   ok: boolean;
   detail: string;
 }
 
-const CHECKS: Record<string, (environment: Environment) => string | Promise<string>> = {
+/** Each says what it found, or throws what is wrong. */
+type Checks = Record<string, (environment: Environment) => string | Promise<string>>;
+
+const CHECKS: Checks = {
   Settings: (environment) =>
     `complete, for ${new URL(readSettings(environment).PUBLIC_URL).origin}`,
   Listener: (environment) => checkListener(readListenerSettings(environment)),
@@ -37,12 +40,19 @@ function describeFault(name: string, error: unknown): string {
 }
 
 /** Tries every hop whose own settings can be read, all at once. It changes nothing. */
-export function runChecks(environment: Environment, patienceMs = PATIENCE_MS): Promise<Finding[]> {
+export const runChecks = (environment: Environment, patienceMs?: number): Promise<Finding[]> =>
+  runAll(CHECKS, environment, patienceMs);
+
+export function runAll(
+  checks: Checks,
+  environment: Environment,
+  patienceMs = PATIENCE_MS,
+): Promise<Finding[]> {
   const deadline = setTimeout(patienceMs, undefined, { ref: false }).then(() => {
     throw new Error('It did not answer in time. Check the host, the port and any firewall.');
   });
   return Promise.all(
-    Object.entries(CHECKS).map(async ([name, check]) => {
+    Object.entries(checks).map(async ([name, check]) => {
       const found = Promise.resolve(environment).then(check);
       try {
         return { name, ok: true, detail: await Promise.race([found, deadline]) };
