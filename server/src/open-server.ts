@@ -68,7 +68,10 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
 
   async function disconnect() {
     closing.abort();
+    // A mail server may take minutes to answer. A mail that is cut off is tried again.
+    const hangUp = setTimeout(() => mailer.close?.(), GRACE_MS);
     await Promise.all([...workers.values()].map((worker) => worker.stop()));
+    clearTimeout(hangUp);
     mailer.close?.();
     await changes.stop();
     await pool.end();
