@@ -16,12 +16,14 @@ import { photoRoutes } from './features/repairs/photos/routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopRoutes } from './features/shop/routes';
 import { appLinkRoutes } from './features/system/app-links-routes';
+import { fontRoutes } from './features/system/font-routes';
 import { serviceRoutes } from './features/system/routes';
 import { zoneRoutes } from './features/system/zone-routes';
 import { inviteRoutes } from './features/team/invite-routes';
 import { teamRoutes } from './features/team/routes';
 import { feedRoutes } from './features/updates/feed/routes';
 import { readMarkRoutes } from './features/updates/read-marks/routes';
+import { unsubscribeRoutes } from './features/updates/unsubscribe/routes';
 import type { Routes } from './http/types';
 
 export const ROUTES: Routes[] = [
@@ -42,6 +44,7 @@ export const ROUTES: Routes[] = [
   staffNoteRoutes,
   feedRoutes,
   readMarkRoutes,
+  unsubscribeRoutes,
   messageRoutes,
   photoRoutes,
   recordRoutes,
@@ -49,4 +52,5 @@ export const ROUTES: Routes[] = [
   serviceRoutes,
   zoneRoutes,
   appLinkRoutes,
+  fontRoutes,
 ];

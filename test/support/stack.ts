@@ -34,7 +34,7 @@ export interface Stack extends Service {
 // As a replica, the database runs no triggers, so closed records can go too.
 const EMPTY_TABLES = `do $$ begin
   set local session_replication_role = replica;
-  truncate users, shops, sign_in_codes, rate_counts, jobs cascade;
+  truncate users, shops, sign_in_codes, rate_counts, jobs, failed_jobs cascade;
 end $$`;
 
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */

@@ -4,6 +4,7 @@ import * as account from './mail/account';
 import * as repairs from './mail/repairs';
 import * as shop from './mail/shop';
 import * as team from './mail/team';
+import * as pages from './pages';
 import * as pdf from './pdf';
 import { shared } from './shared';
 
@@ -13,6 +14,7 @@ export const server = {
   ...repairs,
   ...shop,
   ...team,
+  ...pages,
   ...pdf,
   dataGuide,
   facts,

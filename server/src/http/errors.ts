@@ -31,10 +31,16 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   return new Refusal(isDatabaseOutage(error) ? 'unavailable' : 'server_error');
 }
 
-export function answerError(error: FastifyError | Refusal, request: Request, reply: Reply): void {
+/** Does all but send the body, which it returns. */
+export function startErrorAnswer(error: FastifyError | Refusal, request: Request, reply: Reply) {
   const { status, body, retryAfterSeconds } = toRefusal(error).answer(translator());
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   discardUnreadBody(request, reply);
-  reply.code(status).send(body);
+  reply.code(status);
+  return body;
+}
+
+export function answerError(error: FastifyError | Refusal, request: Request, reply: Reply): void {
+  reply.send(startErrorAnswer(error, request, reply));
 }

@@ -7,6 +7,7 @@ import { mailHtml } from './html';
 /** One wording, as both HTML and plain text. */
 export function composeMail(t: TFunction, content: MailContent): Mail {
   const { to, subject, heading, body, code, quotes = [], facts = [], button, url } = content;
+  const { unsubscribeUrl } = content;
   const paragraphs = [
     heading,
     body,
@@ -17,6 +18,13 @@ export function composeMail(t: TFunction, content: MailContent): Mail {
       .join('\n'),
     button && url && `${button}: ${url}`,
     content.footnote,
+    unsubscribeUrl && `${t('unsubscribe.action')}: ${unsubscribeUrl}`,
   ];
-  return { to, subject, text: paragraphs.filter(Boolean).join('\n\n'), html: mailHtml(t, content) };
+  return {
+    to,
+    subject,
+    text: paragraphs.filter(Boolean).join('\n\n'),
+    html: mailHtml(t, content),
+    unsubscribeUrl,
+  };
 }

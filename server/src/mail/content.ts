@@ -15,4 +15,6 @@ export interface MailContent {
   button?: string;
   url?: string;
   footnote: string;
+  /** For any mail that "E-mail updates" turns off. */
+  unsubscribeUrl?: string;
 }

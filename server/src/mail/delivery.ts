@@ -5,7 +5,10 @@ export interface Mail {
   html: string;
   /** The same on every try, so that a mailbox can tell a repeat. */
   messageId?: string;
-  attachments?: { filename: string; contentType: string; content: string }[];
+  /** An iCalendar file that adds, changes or cancels an entry (RFC 6047). */
+  icalEvent?: { filename: string; method: string; content: string };
+  /** Where one POST stops mails like this (RFC 8058). */
+  unsubscribeUrl?: string;
 }
 
 /** The next server's lasting no: to this one mail, or to us, and so to any mail. */
@@ -21,7 +24,7 @@ export class MailRefusal extends Error {
 /** `send` settles once the next server has taken the mail, and rejects if it has not. */
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
-  /** Lets go of any connections that are kept open between mails. */
+  /** Lets go of its connections. A mail that is still under way fails. */
   close?: () => void;
 }
 

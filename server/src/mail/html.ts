@@ -48,6 +48,9 @@ const buttonBlock = (label: string, url: string) =>
 const eyebrowLine = (eyebrow: string) =>
   `<p style="margin:0 0 6px;font-size:13px;line-height:18px;font-weight:600;color:#dbeafe">${escapeHtml(eyebrow)}</p>`;
 
+const unsubscribeLine = (t: TFunction, url: string) =>
+  `<br><a class="brand" href="${escapeHtml(url)}" style="line-height:44px;color:#1d4ed8">${escapeHtml(t('unsubscribe.action'))}</a>`;
+
 export function mailHtml(t: TFunction, content: MailContent): string {
   const { subject, eyebrow, heading, body, code, quotes = [], facts, button, footnote } = content;
   return `<!doctype html>
@@ -73,7 +76,7 @@ ${quotes.map(quoteBlock).join('')}
 ${facts ? factsBlock(t, facts) : ''}
 ${button && content.url ? buttonBlock(button, content.url) : ''}
 </td></tr>
-<tr><td class="muted" style="padding:16px 4px 0;font-size:13px;line-height:19px;color:#5b6472">${escapeHtml(footnote)}</td></tr>
+<tr><td class="muted" style="padding:16px 4px 0;font-size:13px;line-height:19px;color:#5b6472">${escapeHtml(footnote)}${content.unsubscribeUrl ? unsubscribeLine(t, content.unsubscribeUrl) : ''}</td></tr>
 </table>
 </body>
 </html>`;

@@ -48,8 +48,14 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
     maxRequeues: 1,
   });
   return {
-    async send(mail) {
-      const headers = { 'Auto-Submitted': 'auto-generated' };
+    async send({ unsubscribeUrl, ...mail }) {
+      const headers = {
+        'Auto-Submitted': 'auto-generated',
+        ...(unsubscribeUrl && {
+          'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+          'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+        }),
+      };
       // Or a mail program would decode a typed "=?…?=".
       const subject = mail.subject.includes('=?')
         ? encodeWord(mail.subject, 'B', 52)

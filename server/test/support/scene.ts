@@ -20,7 +20,12 @@ async function setTeam(server: TestServer, shop: Awaited<ReturnType<typeof openS
     decliner: await invite(decliner.user.email),
     spare: await invite(`${randomUUID()}@example.com`),
   };
-  return { joiner, decliner, leaver, heir, invites };
+  await shop.book();
+  const { text } = await server.mail.next(leaver.user.email, ({ subject }) =>
+    subject.startsWith('New request'),
+  );
+  const unsubscribePath = String(/\/unsubscribe\/\S+/.exec(text));
+  return { joiner, decliner, leaver, heir, invites, unsubscribePath };
 }
 
 /** A shop and its customer with something of every kind, for the route cases to name. */

@@ -8,15 +8,23 @@ import { move, newDevice, openShop, reread, SLOT } from '../support/repairs';
 
 const { server, mailTo, mailsTo, headingsTo } = useUpdateMail();
 
-function calendarEntry({ parsed }: CaughtMail) {
-  expect(parsed.attachments).toMatchObject([{ contentType: 'text/calendar' }]);
-  const events = ICAL.Component.fromString(
-    String(parsed.attachments[0]?.content),
-  ).getAllSubcomponents();
+function calendarEntry({ to, parsed }: CaughtMail) {
+  const [part, file] = parsed.attachments;
+  const calendar = ICAL.Component.fromString(String(part.content));
+  const method = calendar.getFirstPropertyValue('method');
+  expect(part.headers.get('content-type')).toMatchObject({
+    value: 'text/calendar',
+    params: { method },
+  });
+  expect(file.filename).toBe('drop-off.ics');
+  expect(ICAL.parse(String(file.content))).toEqual(calendar.toJSON());
+  const events = calendar.getAllSubcomponents();
   expect(events).toHaveLength(1);
   const { uid, sequence, summary, startDate, component } = new ICAL.Event(events[0]);
   const status = component.getFirstPropertyValue('status');
-  return { uid, sequence, summary, status, start: startDate.toJSDate().toISOString() };
+  expect(component.getFirstPropertyValue('organizer')).toMatch(/^mailto:hello@mendlane.example$/i);
+  expect(String(component.getFirstPropertyValue('attendee')).toLowerCase()).toBe(`mailto:${to}`);
+  return { method, uid, sequence, summary, status, start: startDate.toJSDate().toISOString() };
 }
 
 test('each step is mailed once, to the other side, with a link to the repair', async () => {
@@ -82,7 +90,7 @@ test('one calendar entry follows the drop-off as it is set, moved and cancelled'
   const { staff, customer, repairIn } = await openShop(server);
   const repair = await repairIn('accepted');
   const accepted = await mailTo(customer, 'Booking accepted');
-  const entry = { uid: repair.id, status: 'CONFIRMED' };
+  const entry = { method: 'REQUEST', uid: repair.id, status: 'CONFIRMED' };
   expect(accepted.text).toContain('Tue 2 Mar 2027, 10:00 shop time');
   expect(calendarEntry(accepted)).toMatchObject({ ...entry, sequence: 2, start: SLOT });
 
@@ -101,6 +109,7 @@ test('one calendar entry follows the drop-off as it is set, moved and cancelled'
   await move(customer, repair, 'cancelled');
   expect(calendarEntry(await mailTo(customer, 'Repair cancelled'))).toMatchObject({
     uid: repair.id,
+    method: 'CANCEL',
     sequence: 5,
     status: 'CANCELLED',
   });

@@ -135,9 +135,9 @@ export const repairMail = {
   button: { view: 'View the repair', answer: 'Answer the request', review: 'Review the estimate' },
   footnote: {
     staff:
-      'You get this because you work at {{shop}}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.',
+      'You get this because you work at {{shop}}. To answer, use Mendlane: a reply to this e-mail isn’t passed on.',
     customer:
-      'You get this because you booked a repair at {{shop}}. To answer, use Mendlane: a reply to this e-mail isn’t passed on. You can turn e-mail updates off in Profile.',
+      'You get this because you booked a repair at {{shop}}. To answer, use Mendlane: a reply to this e-mail isn’t passed on.',
   },
   calendar: {
     summary: 'Drop off {{device}} at {{shop}}',

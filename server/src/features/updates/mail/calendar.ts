@@ -1,24 +1,42 @@
 import { deviceName, LIMITS } from '@mendlane/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { TFunction } from 'i18next';
-import { ICalCalendar, ICalEventStatus } from 'ical-generator';
+import {
+  ICalAttendeeStatus,
+  ICalCalendar,
+  ICalCalendarMethod,
+  ICalEventStatus,
+} from 'ical-generator';
+import type { Mail } from '../../../mail/delivery';
 import type { AddressedRepair, NoticedEvent } from './queries';
 
 /**
  * The customer's entry for the drop-off, if this event set, moved or cancelled it. Its UID is the
  * repair and its sequence the event's position, so the latest wins in whatever order they arrive.
  */
-export function calendarFiles(t: TFunction, repair: AddressedRepair, event: NoticedEvent) {
+export function calendarFile(
+  t: TFunction,
+  repair: AddressedRepair,
+  event: NoticedEvent,
+  sender: string,
+): Mail['icalEvent'] {
   const { id, shop, device, reference, side } = repair;
-  const cancelled = event.to === 'cancelled';
+  const cancelled = event.from === 'accepted' && event.to === 'cancelled';
   const start = cancelled ? repair.confirmedSlot : event.confirmedSlot;
-  if (!start || side !== 'customer') return [];
+  if (!start || side !== 'customer') return undefined;
 
-  const calendar = new ICalCalendar({ prodId: { company: 'Mendlane', product: 'Repairs' } });
+  const method = cancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+  const calendar = new ICalCalendar({
+    method,
+    prodId: { company: 'Mendlane', product: 'Repairs' },
+  });
   calendar.createEvent({
     id,
     sequence: event.position,
     stamp: event.at,
+    // RFC 5546 asks for both, and calendars take changes only from an entry's organizer.
+    organizer: { name: 'Mendlane', email: sender },
+    attendees: [{ email: repair.email, status: ICalAttendeeStatus.ACCEPTED, rsvp: false }],
     start,
     end: addMinutes(start, LIMITS.slotMinutes),
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
@@ -26,11 +44,5 @@ export function calendarFiles(t: TFunction, repair: AddressedRepair, event: Noti
     location: shop.addressText,
     description: t('repairMail.calendar.description', { reference }),
   });
-  return [
-    {
-      filename: 'drop-off.ics',
-      contentType: 'text/calendar; charset=utf-8',
-      content: `${calendar.toString()}\r\n`,
-    },
-  ];
+  return { filename: 'drop-off.ics', method, content: `${calendar.toString()}\r\n` };
 }

@@ -3,7 +3,11 @@ import type { TFunction } from 'i18next';
 import { translator } from '../../../i18n';
 import { composeMail } from '../../../mail/compose';
 import type { Mail } from '../../../mail/delivery';
+import { senderAddress } from '../../../mail/support';
 import type { Services } from '../../../services';
+import type { Settings } from '../../../settings';
+import { unsubscribeUrl } from '../unsubscribe/link';
+import { calendarFile } from './calendar';
 import { eventWording } from './event-wording';
 import { stillNews } from './outdated';
 import {
@@ -27,6 +31,7 @@ import { about, type Wording } from './wording';
 interface Due {
   t: TFunction;
   db: Services['db'];
+  settings: Settings;
   update: UpdateMail;
   repair: AddressedRepair;
   now: Date;
@@ -39,12 +44,14 @@ type Outcome = Wording | Date | null;
 const HELD_UP_MS = 5000;
 
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
-  async event({ t, db, update, repair, now }) {
+  async event({ t, db, settings, update, repair, now }) {
     const [event] = await findEvent(db, update);
     if (!event) return null;
     const heldUp = now.getTime() - event.at.getTime() >= HELD_UP_MS;
     const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
-    return news && eventWording(t, repair, news);
+    if (!news) return null;
+    const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
+    return { ...eventWording(t, repair, news), icalEvent };
   },
 
   async addendum({ t, db, update, repair }) {
@@ -77,8 +84,8 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     repair.status === 'ready' ? uncollectedWording(t, repair) : null,
 };
 
-function toMail(t: TFunction, publicUrl: string, repair: AddressedRepair, wording: Wording): Mail {
-  const { facts, button = t('repairMail.button.view'), attachments, ...words } = wording;
+function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wording: Wording): Mail {
+  const { facts, button = t('repairMail.button.view'), icalEvent, ...words } = wording;
   const { shop, device, other } = about(t, repair);
   const { id, reference, side } = repair;
   const mail = composeMail(t, {
@@ -88,10 +95,11 @@ function toMail(t: TFunction, publicUrl: string, repair: AddressedRepair, wordin
     eyebrow: other,
     facts: [{ ...facts, device, reference }],
     button,
-    url: new URL(`/app/repairs/${id}`, publicUrl).href,
+    url: new URL(`/app/repairs/${id}`, settings.PUBLIC_URL).href,
     footnote: t(`repairMail.footnote.${side}`, { shop }),
+    unsubscribeUrl: unsubscribeUrl(settings, repair.userId),
   });
-  return { ...mail, attachments };
+  return { ...mail, icalEvent };
 }
 
 export async function composeUpdateMail(
@@ -101,7 +109,7 @@ export async function composeUpdateMail(
   const [repair] = await findAddressedRepair(db, update);
   if (!repair) return null;
   const t = translator();
-  const wording = await WORDINGS[update.kind]({ t, db, update, repair, now: clock() });
+  const wording = await WORDINGS[update.kind]({ t, db, settings, update, repair, now: clock() });
   if (wording instanceof Date) return wording;
-  return wording && toMail(t, settings.PUBLIC_URL, repair, wording);
+  return wording && toMail(t, settings, repair, wording);
 }

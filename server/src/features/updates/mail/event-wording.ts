@@ -1,7 +1,6 @@
 import { noteOf } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
-import { calendarFiles } from './calendar';
 import type { AddressedRepair, NoticedEvent } from './queries';
 import {
   about,
@@ -61,6 +60,5 @@ export function eventWording(t: TFunction, repair: AddressedRepair, event: Notic
       estimate: formatAmount(t, repair, estimateMinor),
       ...facts,
     },
-    attachments: calendarFiles(t, repair, event),
   };
 }

@@ -37,6 +37,7 @@ export const findAddressedRepair = prepare(
       )
       .innerJoin('repairs', 'repairs.id', 'side.repairId')
       .select([
+        'users.id as userId',
         'users.email',
         'side.role as side',
         'repairs.id',

@@ -7,7 +7,7 @@ import type { AddressedRepair } from './queries';
 
 /** What is particular to one e-mail about a repair. */
 export type Wording = Pick<MailContent, 'heading' | 'body' | 'quotes' | 'code' | 'button'> &
-  Pick<Mail, 'attachments'> & { facts?: Facts };
+  Pick<Mail, 'icalEvent'> & { facts?: Facts };
 
 export function formatSlot(t: TFunction, { shop: { timezone } }: AddressedRepair, slot: Date) {
   const date = formatDate(t, dateInZone(slot, timezone), 'day');

@@ -1,0 +1,14 @@
+import type { Db } from '../../../db/database';
+
+export async function wantsUpdates(db: Db, id: string): Promise<boolean> {
+  const user = db.selectFrom('users').select('notifyEnabled').where('id', '=', id);
+  return (await user.executeTakeFirst())?.notifyEnabled ?? false;
+}
+
+export const stopUpdates = (db: Db, id: string) =>
+  db
+    .updateTable('users')
+    .set({ notifyEnabled: false })
+    .where('id', '=', id)
+    .where('notifyEnabled', '=', true)
+    .execute();

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import type { Routes } from '../../../http/types';
+import { translator } from '../../../i18n';
+import { addPages, pageOptions, sendPage } from '../../../pages/serve';
+import { userOfToken } from './link';
+import { unsubscribePage } from './pages';
+import { stopUpdates, wantsUpdates } from './queries';
+
+const PATH = '/unsubscribe/:token';
+const options = pageOptions({ params: z.object({ token: z.string() }) });
+
+export const unsubscribeRoutes: Routes = (app, { db, settings }) => {
+  addPages(app, (pages) => {
+    // Mail scanners follow links, so this one only asks.
+    pages.get(PATH, options, async ({ params }, reply) => {
+      const t = translator();
+      const userId = userOfToken(settings.AUTH_SECRET, params.token);
+      if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
+      return sendPage(
+        reply,
+        t,
+        unsubscribePage(t, (await wantsUpdates(db, userId)) ? 'on' : 'off'),
+      );
+    });
+
+    // For both the page's button and a mail program's own. RFC 8058 allows no redirect.
+    pages.post(PATH, options, async ({ params }, reply) => {
+      const t = translator();
+      const userId = userOfToken(settings.AUTH_SECRET, params.token);
+      if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
+      await stopUpdates(db, userId);
+      return sendPage(reply, t, unsubscribePage(t, 'off'));
+    });
+  });
+};

@@ -1,0 +1,56 @@
+import { MARK_COLORS, PLASTER } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { html, type Html } from './html';
+import { STYLES } from './styles';
+
+export interface Page {
+  /** A small line above the heading. */
+  eyebrow?: string;
+  heading: string;
+  /** Blocks with the classes in styles.ts, which are stacked under the heading. */
+  content: Html;
+}
+
+const attributes = (shape: Record<string, number>) =>
+  Object.entries(shape).map(([name, value]) => html` ${name}="${value}"`);
+
+const MARK = html`<svg
+  xmlns="http://www.w3.org/2000/svg"
+  aria-hidden="true"
+  width="32"
+  height="32"
+  viewBox="-50 -50 100 100"
+>
+  <rect x="-50" y="-50" width="100" height="100" rx="28" fill="${MARK_COLORS.dots}" />
+  <g transform="rotate(-45)">
+    <rect ${attributes(PLASTER.strip)} fill="${MARK_COLORS.strip}" />
+    <rect ${attributes(PLASTER.pad)} fill="${MARK_COLORS.pad}" />
+    ${PLASTER.dots.map((dot) => html`<circle ${attributes(dot)} fill="${MARK_COLORS.dots}" />`)}
+  </g>
+</svg>`;
+
+// Exactly these bytes, since the content policy names their hash.
+const STYLE: Html = { markup: `<style>${STYLES}</style>` };
+
+export const framed = (t: TFunction, { eyebrow, heading, content }: Page): string =>
+  html`<!doctype html>
+    <html lang="${t('language')}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width,initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${t('page.title', { heading })}</title>
+        <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(MARK.markup)}" />
+        ${STYLE}
+      </head>
+      <body>
+        <header><p>${MARK} Mendlane</p></header>
+        <main>
+          <div class="hero">
+            ${eyebrow && html`<p class="meta">${eyebrow}</p>`}
+            <h1>${heading}</h1>
+          </div>
+          ${content}
+        </main>
+      </body>
+    </html>`.markup;

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import type { FastifyError, FastifySchema } from 'fastify';
+import type { TFunction } from 'i18next';
+import { startErrorAnswer } from '../http/errors';
+import type { App, Reply } from '../http/types';
+import { translator } from '../i18n';
+import { framed, type Page } from './frame';
+import { html } from './html';
+import { STYLES } from './styles';
+
+// A page's address is its key, so nothing may pass it on. Like every answer, it is also `no-store`.
+const HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex',
+  'content-security-policy': [
+    "default-src 'none'",
+    `style-src 'sha256-${createHash('sha256').update(STYLES).digest('base64')}'`,
+    "font-src 'self'",
+    'img-src data:',
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join(';'),
+};
+
+export const sendPage = (reply: Reply, t: TFunction, page: Page) =>
+  reply.headers(HEADERS).send(framed(t, page));
+
+/** A page needs no session, and is no part of the API's description. */
+export const pageOptions = <Schema extends FastifySchema>(schema: Schema) => ({
+  config: { public: true },
+  schema: { hide: true, ...schema },
+});
+
+/** Routes added here fail with a page, not with JSON. They take a form's POST, and ignore its fields. */
+export function addPages(app: App, addRoutes: (pages: App) => void): void {
+  void app.register((pages: App, _options, registered) => {
+    pages.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => {
+      done(null);
+    });
+    pages.setErrorHandler((error: FastifyError, request, reply) => {
+      const t = translator();
+      const { message } = startErrorAnswer(error, request, reply).error;
+      const content = html`<p class="card">${message}</p>`;
+      return sendPage(reply, t, { heading: t('page.failed'), content });
+    });
+    addRoutes(pages);
+    registered();
+  });
+}

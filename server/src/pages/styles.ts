@@ -1,0 +1,46 @@
+import { fontPath, PAGE_FONTS } from './font-files';
+
+const fontFaces = Object.keys(PAGE_FONTS).map(
+  (weight) => /* css */ `
+@font-face { font-family: 'Plus Jakarta Sans'; font-weight: ${weight}; font-display: swap;
+  src: url(${fontPath(weight)}) }`,
+);
+
+/** The colours have the names and values of the app's, in mobile/src/theme/palette.ts. */
+export const STYLES = /* css */ `${fontFaces.join('')}
+:root { color-scheme: light dark;
+  --page: #f9fafb; --card: #ffffff; --hairline: #eceef2; --outline: #dde1e7;
+  --ink: #111827; --muted: #5b6472; --brand: #2563eb; --link: #1d4ed8; --frost: #eef4ff }
+@media (prefers-color-scheme: dark) { :root {
+  --page: #0b1019; --card: #151c28; --hairline: #232d3d; --outline: #344054;
+  --ink: #f3f5f8; --muted: #a3adbd; --link: #8db4ff } }
+
+* { box-sizing: border-box; margin: 0 }
+body { background: var(--page); color: var(--ink); overflow-wrap: anywhere;
+  font: 500 0.9375rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif }
+a { color: var(--link) }
+:focus-visible { outline: 2px solid var(--link); outline-offset: 2px }
+
+header { background: var(--card); border-bottom: 1px solid var(--hairline) }
+header p, main { max-width: 35rem; margin: 0 auto; padding: 12px 16px }
+header p { display: flex; align-items: center; gap: 10px;
+  font-size: 1.375rem; font-weight: 800; letter-spacing: -0.02em }
+main { display: grid; gap: 12px; padding-bottom: 40px }
+
+.hero { padding: 20px; border-radius: 20px; color: #ffffff;
+  background: radial-gradient(circle at calc(100% - 12px) 0, #ffffff1a 76px, transparent 77px),
+    linear-gradient(135deg, #2f6ae0, #1f56c4, #143b8f) #1f56c4 }
+.hero .meta { color: var(--frost) }
+h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -0.02em }
+.card { display: grid; gap: 8px; padding: 16px; border-radius: 16px;
+  background: var(--card); border: 1px solid var(--hairline) }
+.meta { font-size: 0.8125rem; color: var(--muted) }
+
+.button { display: grid; place-items: center; width: 100%; min-height: 48px; padding: 8px 16px;
+  border: 1px solid transparent; border-radius: 14px; background: var(--brand); color: #ffffff;
+  box-shadow: 0 6px 14px #2563eb38; font: inherit; font-weight: 800;
+  text-align: center; text-decoration: none; cursor: pointer }
+.button.secondary { background: var(--card); border-color: var(--outline); color: var(--ink);
+  box-shadow: none }
+.button:active { opacity: 0.8 }
+`;
