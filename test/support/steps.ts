@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import { expect } from './fixtures';
+import { expect, type Page } from '@playwright/test';
 import type { Stack } from './stack';
 
 // Other tabs stay in the page, just off screen, and screens beneath the top one stay hidden.
