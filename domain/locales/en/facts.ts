@@ -24,6 +24,7 @@ export const facts = {
   phone: 'Phone',
   photos: 'Photos',
   pickupCode: 'Pickup code',
+  readyBy: 'Ready by',
   reason: 'Reason',
   recordedAs: 'Recorded as',
   reference: 'Reference',

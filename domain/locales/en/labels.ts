@@ -26,6 +26,10 @@ export const eventKinds = {
   estimate_approved: 'Estimate approved',
   estimate_declined: 'Estimate declined',
   decision_withdrawn: 'Decision taken back',
+  address_changed: 'New shop address',
+  drop_off_stranded: 'Drop-off needs a new time',
+  drop_off_restored: 'Drop-off stands after all',
+  shop_closed: 'The shop has closed',
   unknown: 'Repair updated',
 } as const;
 

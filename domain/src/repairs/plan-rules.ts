@@ -1,9 +1,21 @@
 import { LIMITS } from '../limits';
-import { addDaysToDate, dateInZone } from '../time/zones';
+import { addDaysToDate, dateInZone, MINUTE_MS } from '../time/zones';
 import { isClosed, type Role, type Status } from './statuses';
 
 /** Either side may move the drop-off, until the device is handed in. */
 export const canReschedule = (status: Status): boolean => status === 'accepted';
+
+interface Booked {
+  status: Status;
+  confirmedSlot: Date | string | null;
+}
+
+/** When the device is due at the counter, for as long as it has not come. */
+export const dropOffAt = ({ status, confirmedSlot }: Booked): number | null =>
+  status === 'accepted' && confirmedSlot !== null ? new Date(confirmedSlot).getTime() : null;
+
+export const missedDropOff = (repair: Booked, now: Date): boolean =>
+  (dropOffAt(repair) ?? Infinity) + LIMITS.slotMinutes * MINUTE_MS <= now.getTime();
 
 export const canSetEstimate = (status: Status, role: Role): boolean =>
   role === 'staff' && !isClosed(status);
@@ -12,8 +24,10 @@ export const canSetEstimate = (status: Status, role: Role): boolean =>
 export const canSetReadyBy = (status: Status, role: Role): boolean =>
   role === 'staff' && !isClosed(status) && status !== 'submitted' && status !== 'ready';
 
-/** The dates that a shop may promise, in its own time. */
-export function readyByRange(now: Date, timezone: string): { first: string; last: string } {
-  const first = dateInZone(now, timezone);
-  return { first, last: addDaysToDate(first, LIMITS.readyByDays) };
+/** The dates that a shop may promise, in its own time. None is before the drop-off. */
+export function readyByRange(repair: Booked & { shop: { timezone: string } }, now: Date) {
+  const { timezone } = repair.shop;
+  const today = dateInZone(now, timezone);
+  const first = dateInZone(new Date(Math.max(dropOffAt(repair) ?? 0, now.getTime())), timezone);
+  return { today, first, last: addDaysToDate(today, LIMITS.readyByDays) };
 }

@@ -20,18 +20,27 @@ export const statusEventSchema = z.object({
       'estimate_declined',
       'decision_withdrawn',
       'ready_by',
+      'address_changed',
+      'drop_off_stranded',
+      'drop_off_restored',
+      'shop_closed',
     ])
     .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
   to: statusField,
-  note: z.string().nullable().describe('The note, question or reason given with the move'),
+  note: z
+    .string()
+    .nullable()
+    .describe('The note, question or reason given with the move, or a new address'),
   cause: z
     .enum(ENDING_CAUSES)
     .nullish()
     .describe('Why it ended when a side left for good. The note then says so in English'),
   confirmedSlot: instantField.nullable().describe('The slot that this move set'),
   estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
-  readyBy: dateField.nullable().describe('The date that a ready_by event set'),
+  readyBy: dateField
+    .nullable()
+    .describe('The date that a ready_by event set, or that a reschedule withdrew'),
   byUserId: idField,
   byName: z.string(),
   byRole: roleField,

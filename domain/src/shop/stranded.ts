@@ -31,6 +31,20 @@ export function strandedDropOffs<Repair extends Booked>(
     .map(({ repair }) => repair);
 }
 
+/** The customer has been told that the shop is shut at their drop-off, and nothing has mended that. */
+export function isStranded(repair: {
+  status: Status;
+  events: { kind: string; confirmedSlot: unknown }[];
+}): boolean {
+  const latest = repair.events
+    .filter(
+      ({ kind, confirmedSlot }) =>
+        kind === 'drop_off_stranded' || kind === 'drop_off_restored' || confirmedSlot !== null,
+    )
+    .at(-1);
+  return repair.status === 'accepted' && latest?.kind === 'drop_off_stranded';
+}
+
 export interface Disruption<Repair> {
   /** Those that the shop was open for, and would not be. */
   stranded: Repair[];

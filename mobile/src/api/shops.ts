@@ -37,6 +37,9 @@ export const fetchServedTowns = (params: ServedTownQuery, signal: AbortSignal) =
 
 export const fetchShop = (id: string) => request(shopSchema, { url: shopUrl(id) });
 
+export const fetchShopOfRepair = (repairId: string) =>
+  request(shopSchema, { url: `/repairs/${encodeURIComponent(repairId)}/shop` });
+
 export const createShop = (data: NewShop) =>
   request(shopSchema, { method: 'POST', url: '/shops', data });
 

@@ -21,6 +21,10 @@ export function given({ user, shops, repairs, messages }: World): void {
     server.on('GET /shops', ({ query: { kind } }) =>
       aPage(shops.filter((shop) => shop.approved && (!kind || shop.deviceKinds.includes(kind)))),
     );
+    server.on('GET /repairs/:id/shop', ({ id }) => {
+      const shopId = repairs?.find((repair) => repair.id === id)?.shopId;
+      return shops.find((shop) => shop.id === shopId) ?? refuse('not_found');
+    });
     server.on(
       'GET /shops/:id',
       ({ id }) => shops.find((shop) => shop.id === id) ?? refuse('not_found'),

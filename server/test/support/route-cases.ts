@@ -99,6 +99,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET /repairs': lookUp('/repairs?threads=true'),
   'POST /repairs': { by: 'customer', call: (s) => ['/repairs', s.booking()], others: [201, 403] },
   'GET /repairs/:id': only('customer', open()),
+  'GET /repairs/:id/shop': only('customer', open('/shop')),
   'POST /repairs/:id/status': only('staff', open('/status', { to: 'repairing' })),
   'POST /repairs/:id/estimate/answer': only(
     'customer',

@@ -87,6 +87,19 @@ export const eventMail = {
     heading: 'Ready-by date withdrawn',
     body: '{{shop}} can’t yet say when your {{device}} will be ready.',
   },
+  address_changed: {
+    heading: 'The shop has a new address',
+    body: '{{shop}} has changed its address. Use the one below when you next go there about your {{device}}.',
+  },
+  drop_off_stranded: {
+    heading: 'Your drop-off needs a new time',
+    body: '{{shop}} has changed its hours, and is now closed at the time booked for your {{device}}. Please choose another.',
+    button: 'Choose a new time',
+  },
+  drop_off_restored: {
+    heading: 'Your drop-off stands after all',
+    body: '{{shop}} has changed its hours again, and is open at the time booked for your {{device}}.',
+  },
   addendum: {
     heading: 'A note was added',
     body: '{{other}} has added a note beside the service record of the {{device}}. The record itself is unchanged.',
@@ -111,6 +124,11 @@ export const reminderMail = {
     body: '{{shop}} is expecting your {{device}}. Back it up and sign out of your accounts first, and never send a passcode in a message.',
     button: 'View or reschedule',
   },
+  missed: {
+    heading: 'Missed your drop-off?',
+    body: '{{shop}} hasn’t checked in your {{device}}. Your booking is still open, so choose a new time or cancel it. If you did hand it in, send them a message.',
+    button: 'Choose a new time',
+  },
   uncollected: {
     heading: 'Still waiting for pickup',
     body: 'Your {{device}} is waiting for you at {{shop}}. Show this code at the counter.',
@@ -131,6 +149,7 @@ export const repairMail = {
   unsignedNote: 'Note',
   slot: '{{date}}, {{time}} shop time',
   anyTime: 'Any time',
+  noDate: 'No date for now',
   until: 'Until {{date}}',
   button: { view: 'View the repair', answer: 'Answer the request', review: 'Review the estimate' },
   footnote: {

@@ -10,11 +10,13 @@ import { unansweredEstimate } from '@/lib/repairs/estimates';
 import { describeReadyBy } from '@/lib/repairs/readyBy';
 import { needsAnswer } from '@/lib/repairs/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
+import { dropOffTrouble } from '@/lib/repairs/visit';
 import { formatDropOff } from '@/lib/shopTime';
 import { RepairHeadline, type RepairCardProps } from './RepairHeadline';
 
 function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (repair.otherSideGone) return t('repair.shopClosed.title');
+  if (dropOffTrouble(repair, now)) return t('visit.newTime');
   if (unansweredEstimate(repair) !== null) return t('estimate.review');
   if (repair.awaitingReply) return t('repairs.answer');
   if (repair.status === 'submitted') return t('repairs.awaitingShop');
@@ -30,8 +32,9 @@ interface Props extends RepairCardProps {
 export function RepairCard({ repair, now, unanswered = false, onPress }: Props) {
   const { t } = useTranslation();
   const { tone, stage } = STATUS_LOOKS[repair.status];
+  const needsYou = needsAnswer(repair) || dropOffTrouble(repair, now) !== null;
   return (
-    <Card onPress={onPress} highlighted={needsAnswer(repair)} className="gap-3">
+    <Card onPress={onPress} highlighted={needsYou} className="gap-3">
       <RepairHeadline repair={repair} subtitle={repair.shop.name} tone={tone} />
       {stage > 1 ? (
         <ProgressSegments filled={stage} total={STAGES.length} color={`${tone}-dot`} />
@@ -42,7 +45,7 @@ export function RepairCard({ repair, now, unanswered = false, onPress }: Props) 
         <Text variant="meta">
           {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
         </Text>
-        <Text variant="strong" color={unanswered || needsAnswer(repair) ? 'link' : 'ink'}>
+        <Text variant="strong" color={unanswered || needsYou ? 'link' : 'ink'}>
           {unanswered ? t('repair.elsewhere.action') : whatIsNext(repair, now, t)}
         </Text>
       </View>

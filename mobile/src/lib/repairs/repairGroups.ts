@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { groupByTitle, type Group } from '@/lib/groups';
 import { formatClosing } from '@/lib/records/recordFacts';
 import { unansweredEstimate } from './estimates';
+import { dropOffTrouble } from './visit';
 
 const earliestFirst = (timeOf: (repair: Repair) => string) => (a: Repair, b: Repair) =>
   Date.parse(timeOf(a)) - Date.parse(timeOf(b));
@@ -17,8 +18,9 @@ export const isUpcoming = ({ status }: Repair): boolean =>
 
 const CUSTOMER_GROUPS = ['needsYou', 'atTheShop', 'upcoming'] as const;
 
-function customerGroupOf(repair: Repair): (typeof CUSTOMER_GROUPS)[number] {
+function customerGroupOf(repair: Repair, now: Date): (typeof CUSTOMER_GROUPS)[number] {
   if (repair.status === 'ready' || repair.otherSideGone || needsAnswer(repair)) return 'needsYou';
+  if (dropOffTrouble(repair, now)) return 'needsYou';
   return isUpcoming(repair) ? 'upcoming' : 'atTheShop';
 }
 
@@ -26,13 +28,14 @@ function customerGroupOf(repair: Repair): (typeof CUSTOMER_GROUPS)[number] {
 export const groupForCustomer = <Queued extends { state: 'pending' | 'refused' }>(
   repairs: Repair[],
   queued: Queued[],
+  now: Date,
 ): Group<Repair | Queued>[] =>
   CUSTOMER_GROUPS.map((group) => ({
     title: t(`repairs.groups.${group}`),
     items: [
       ...queued.filter(({ state }) => group === (state === 'refused' ? 'needsYou' : 'upcoming')),
       ...repairs
-        .filter((repair) => customerGroupOf(repair) === group)
+        .filter((repair) => customerGroupOf(repair, now) === group)
         .sort(earliestFirst((repair) => repair.updatedAt))
         .reverse(),
     ],

@@ -13,6 +13,10 @@ const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>('grey
   reschedule: 'blue',
   estimate: 'amber',
   ready_by: 'blue',
+  address_changed: 'blue',
+  drop_off_stranded: 'amber',
+  drop_off_restored: 'blue',
+  shop_closed: 'amber',
   estimate_approved: ESTIMATE_LOOKS.approved.tone,
   estimate_declined: ESTIMATE_LOOKS.declined.tone,
   decision_withdrawn: 'amber',
@@ -37,6 +41,9 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
     slot && t('repair.eventSlot', { slot }),
     amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
     kind === 'ready_by' && describeDate(event.readyBy),
+    kind === 'reschedule' &&
+      event.readyBy &&
+      t('visit.readyByPassed', { day: formatDate(event.readyBy, 'date') }),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
     kind === 'decision_withdrawn' && t('estimate.withdrawn'),
     noteOf(event, t),

@@ -31,3 +31,18 @@ export const plans = {
     done: 'The customer has been told',
   },
 };
+
+export const visit = {
+  stranded: {
+    title: 'Your drop-off needs a new time',
+    text: '{{shop}} has changed its hours, which no longer include your drop-off ({{slot}}).',
+  },
+  missed: {
+    title: 'Missed your drop-off?',
+    text: 'Its time has passed ({{slot}}), and your booking is still open. If you did hand the device in, send the shop a message.',
+  },
+  newTime: 'Choose a new time',
+  needsConnection: 'Choosing a time needs a connection.',
+  newAddress: 'The shop has a new address',
+  readyByPassed: 'The ready-by date of {{day}} no longer holds',
+};

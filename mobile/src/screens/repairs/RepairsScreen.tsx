@@ -25,7 +25,7 @@ export function RepairsScreen() {
   return (
     <CardList<Repair | QueuedBooking>
       source={repairs}
-      groups={groupForCustomer(repairs.data ?? [], queued)}
+      groups={groupForCustomer(repairs.data ?? [], queued, now)}
       renderCard={(item) =>
         'booking' in item ? (
           <QueuedCard queued={item} onPress={() => open(item.id)} />

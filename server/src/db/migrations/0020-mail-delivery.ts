@@ -75,4 +75,11 @@ const turnsAndOrder = /* sql */ `
   );
 `;
 
-export const mailDelivery = turnsAndOrder;
+const shopEvents = /* sql */ `
+  alter table status_events drop constraint status_events_kind_check,
+    add constraint status_events_kind_check check (kind in (
+      'move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined', 'ready_by',
+      'address_changed', 'drop_off_stranded', 'drop_off_restored', 'shop_closed'));
+`;
+
+export const mailDelivery = shopEvents + turnsAndOrder;

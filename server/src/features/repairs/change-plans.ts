@@ -52,7 +52,14 @@ export const reschedule = onOpenRepair<Reschedule>(
 
     const shop = found(await findShopTerms(trx, repair));
     const confirmedSlot = offeredSlot(shop, 'confirmedSlot', time, now);
-    await addEvent(locked, { kind: 'reschedule', confirmedSlot, note }, { confirmedSlot });
+    // Nothing can be ready before it has come, so a date that the drop-off passes is withdrawn.
+    const { first } = readyByRange({ ...repair, confirmedSlot }, now);
+    const passed = repair.readyBy && repair.readyBy < first ? repair.readyBy : null;
+    await addEvent(
+      locked,
+      { kind: 'reschedule', confirmedSlot, note, readyBy: passed },
+      { confirmedSlot, readyBy: passed ? null : repair.readyBy },
+    );
   },
 );
 
@@ -73,9 +80,10 @@ export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }
   }
   if (readyBy === repair.readyBy && (await saysNothingNew(locked, note))) return;
 
-  const { first, last } = readyByRange(now, repair.shop.timezone);
-  if (readyBy && (readyBy < first || readyBy > last)) {
+  const { today, first, last } = readyByRange(repair, now);
+  if (readyBy && (readyBy < today || readyBy > last)) {
     throw invalidField('readyBy', problem('ready_by_range', { count: LIMITS.readyByDays }));
   }
+  if (readyBy && readyBy < first) throw invalidField('readyBy', 'ready_before_drop_off');
   await addEvent(locked, { kind: 'ready_by', readyBy, note }, { readyBy });
 });

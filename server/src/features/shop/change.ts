@@ -11,6 +11,7 @@ import { surroundingsOf } from '../discovery/places/surroundings';
 import { rowsAround } from '../repairs/parties';
 import { activeRepairsOf } from '../repairs/queries';
 import { shareShop } from '../repairs/share-shop';
+import { tellOfShopChange } from '../repairs/shop-events';
 import { saveSearchColumns } from './listing/search-columns';
 import { locateShop } from './locate';
 import { requireOwner } from './membership';
@@ -67,9 +68,11 @@ export async function changeShop(
     read: (trx) => activeRepairsOf(trx, { partyId: id }),
     rowsOf: (open) => rowsAround(open, { shopId: id }),
     async act(trx, open) {
-      requireOwner(await readUser(trx, caller.id), id);
+      const actor = await readUser(trx, caller.id);
+      requireOwner(actor, id);
       const saved = await saveChange(trx, id, change);
       await saveSearchColumns(trx, [saved], services.clock());
+      await tellOfShopChange({ trx, actor, now: services.clock() }, saved, open);
       await shareShop(trx, saved, open);
       return saved;
     },

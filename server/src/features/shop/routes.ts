@@ -3,6 +3,7 @@ import { answers, idParams, operationsUnder } from '../../http/schemas';
 import type { Routes } from '../../http/types';
 import { changeShop } from './change';
 import { createShop } from './create';
+import { readShopOfRepair } from './of-repair';
 import { readVisibleShop } from './queries';
 
 const operation = operationsUnder('Shops');
@@ -12,6 +13,15 @@ export const shopRoutes: Routes = (app, services) => {
     '/shops/:id',
     operation('Read a shop', { params: idParams, response: answers({ 200: shopSchema }) }),
     ({ params, caller }) => readVisibleShop(services.db, params.id, caller),
+  );
+
+  app.get(
+    '/repairs/:id/shop',
+    operation('Read the shop of your open repair, even if it is no longer listed', {
+      params: idParams,
+      response: answers({ 200: shopSchema }),
+    }),
+    ({ params, caller }) => readShopOfRepair(services.db, caller, params.id),
   );
 
   app.post(

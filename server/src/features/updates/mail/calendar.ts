@@ -11,8 +11,8 @@ import type { Mail } from '../../../mail/delivery';
 import type { AddressedRepair, NoticedEvent } from './queries';
 
 /**
- * The customer's entry for the drop-off, if this event set, moved or cancelled it. Its UID is the
- * repair and its sequence the event's position, so the latest wins in whatever order they arrive.
+ * The customer's entry for the drop-off, if this event set its time or place, or cancelled it. Its UID
+ * is the repair and its sequence the event's position, so the latest wins in whatever order they arrive.
  */
 export function calendarFile(
   t: TFunction,
@@ -22,7 +22,8 @@ export function calendarFile(
 ): Mail['icalEvent'] {
   const { id, shop, device, reference, side } = repair;
   const cancelled = event.from === 'accepted' && event.to === 'cancelled';
-  const start = cancelled ? repair.confirmedSlot : event.confirmedSlot;
+  const relocated = event.kind === 'address_changed' && event.to === 'accepted';
+  const start = cancelled || relocated ? repair.confirmedSlot : event.confirmedSlot;
   if (!start || side !== 'customer') return undefined;
 
   const method = cancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;

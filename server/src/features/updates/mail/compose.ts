@@ -1,4 +1,4 @@
-import { unansweredAt } from '@mendlane/domain';
+import { isStranded, unansweredAt } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { translator } from '../../../i18n';
 import { composeMail } from '../../../mail/compose';
@@ -43,6 +43,14 @@ type Outcome = Wording | Date | null;
 /** Steps taken moments apart are each told. Only a mail that has been held up can be outdated. */
 const HELD_UP_MS = 5000;
 
+/** The drop-off that a reminder was set for, while the device is still due then. */
+async function standingDropOff({ db, update, repair: { status, confirmedSlot: slot } }: Due) {
+  if (status !== 'accepted' || !slot) return null;
+  const events = await findLaterEvents(db, update);
+  if (events.some(({ confirmedSlot }) => confirmedSlot)) return null;
+  return { slot, stranded: isStranded({ status, events }) };
+}
+
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
   async event({ t, db, settings, update, repair, now }) {
     const [event] = await findEvent(db, update);
@@ -71,13 +79,18 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     return dueAt <= now ? unansweredWording(t, repair) : dueAt;
   },
 
-  async drop_off({ t, db, update, repair, now }) {
-    const { status, confirmedSlot: slot } = repair;
-    if (status !== 'accepted' || !slot || slot <= now) return null;
-    const later = await findLaterEvents(db, update);
-    return later.some(({ confirmedSlot }) => confirmedSlot)
-      ? null
-      : dropOffWording(t, repair, slot);
+  async drop_off(due) {
+    const { t, repair, now } = due;
+    const dropOff = await standingDropOff(due);
+    if (!dropOff || dropOff.slot <= now) return null;
+    const words = dropOff.stranded ? 'eventMail.drop_off_stranded' : 'reminderMail.dropOff';
+    return dropOffWording(t, repair, words);
+  },
+
+  async missed(due) {
+    const dropOff = await standingDropOff(due);
+    if (!dropOff || dropOff.stranded) return null;
+    return dropOffWording(due.t, due.repair, 'reminderMail.missed');
   },
 
   uncollected: ({ t, repair }) =>

@@ -4,6 +4,7 @@ import { formatDate } from '../../../format';
 import type { AddressedRepair, NoticedEvent } from './queries';
 import {
   about,
+  dropOffFacts,
   formatAmount,
   formatSlot,
   pickupParts,
@@ -15,6 +16,10 @@ import {
 function wordsKey({ side }: AddressedRepair, { kind, to, byRole, readyBy }: NoticedEvent) {
   if (kind === 'move') return `moveMail.${to}` as const;
   if (kind === 'reschedule') return `eventMail.reschedule.${side}` as const;
+  if (kind === 'address_changed' || kind === 'drop_off_stranded' || kind === 'drop_off_restored') {
+    return `eventMail.${kind}` as const;
+  }
+  if (kind === 'shop_closed') throw new Error('A closing is mailed with the deletion.');
   if (kind === 'ready_by') return readyBy ? 'eventMail.ready_by' : 'eventMail.ready_by_withdrawn';
   if (kind === 'decision_withdrawn') return 'eventMail.decision_withdrawn';
   return kind === 'estimate' ? 'eventMail.estimate' : (`eventMail.${kind}.${byRole}` as const);
@@ -26,8 +31,13 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
     case 'submitted':
       return requestParts(t, repair);
     case 'accepted':
-    case 'reschedule':
+    case 'address_changed':
       return { facts: visitFacts(repair) };
+    case 'reschedule':
+      return { facts: { readyBy: event.readyBy && t('repairMail.noDate'), ...visitFacts(repair) } };
+    case 'drop_off_stranded':
+    case 'drop_off_restored':
+      return { facts: dropOffFacts(t, repair) };
     case 'ready': {
       const { code, facts } = pickupParts(t, repair);
       const quotes = workDone ? [{ by: t('facts.workDone'), text: workDone }] : [];
@@ -45,7 +55,8 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
 
 export function eventWording(t: TFunction, repair: AddressedRepair, event: NoticedEvent): Wording {
   const { byName, confirmedSlot, estimateMinor, kind } = event;
-  const note = noteOf(event, t);
+  // A new address is among the facts.
+  const note = kind === 'address_changed' ? null : noteOf(event, t);
   const { quotes = [], facts, ...parts } = extraParts(t, repair, event);
   const date = event.readyBy ? formatDate(t, event.readyBy, 'day') : '';
   const asksApproval =

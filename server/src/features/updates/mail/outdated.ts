@@ -10,7 +10,7 @@ export function stillNews(
   const followedBy = (...kinds: LaterEvent['kind'][]) =>
     later.some(({ kind }) => kinds.includes(kind));
   const unless = (outdated: boolean) => (outdated ? null : event);
-  const finished = later.length > 0 && (status === 'ready' || isClosed(status));
+  const finished = followedBy('move') && (status === 'ready' || isClosed(status));
   const estimateMovedOn = later.some(({ estimateMinor }) => estimateMinor !== null);
 
   switch (event.kind) {
@@ -24,6 +24,11 @@ export function stillNews(
     }
     case 'reschedule':
       return unless(followedBy('move', 'reschedule'));
+    case 'drop_off_stranded':
+    case 'drop_off_restored':
+      return unless(followedBy('move', 'reschedule', 'drop_off_stranded', 'drop_off_restored'));
+    case 'address_changed':
+      return unless(isClosed(status) || followedBy('address_changed'));
     case 'estimate':
       return unless(finished || estimateMovedOn);
     case 'ready_by':

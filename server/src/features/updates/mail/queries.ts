@@ -6,7 +6,7 @@ import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */
 export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
-  kind: 'event' | 'addendum' | 'unread' | 'unanswered' | 'drop_off' | 'uncollected';
+  kind: 'event' | 'addendum' | 'unread' | 'unanswered' | 'drop_off' | 'missed' | 'uncollected';
   /** Of the event or addendum that caused it. Unread messages share position 0. */
   position: number;
 };
@@ -25,6 +25,13 @@ export const addUpdateMails = prepare(
     where side.repair_id = ${repairId} and side.role = any(${sides}::text[])
       and (side.role = 'customer' or staff.user_id is not null)`,
 );
+
+/** The same for many repairs at once: the latest event of each, to its customer. */
+export const addCustomerMails = (db: Db, repairIds: string[], dueAt: Date) =>
+  sql`
+    select count(add_job('update-mail', jsonb_build_object('repairId', id, 'userId', customer_id,
+      'shopId', shop_id, 'kind', 'event', 'position', event_count), ${dueAt}))
+    from repairs where id = any(${repairIds})`.execute(db);
 
 /** Nothing, unless the person still wants mail and still has the repair. */
 export const findAddressedRepair = prepare(

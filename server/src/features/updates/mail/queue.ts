@@ -15,7 +15,7 @@ import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { wakeWorker } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import { addUpdateMails, findRecentUnread, type UpdateMail } from './queries';
+import { addCustomerMails, addUpdateMails, findRecentUnread, type UpdateMail } from './queries';
 
 // Few at once, so that a backlog leaves most of the process and the pool to requests.
 export const updateMailQueue = mailQueue({ name: 'update-mail', jobsAtOnce: 4 }, composeUpdateMail);
@@ -30,6 +30,8 @@ interface Cause {
 }
 
 const UNREAD_MS = 15 * MINUTE_MS;
+/** Leaves a busy counter time to check in a device that did come. */
+const MISSED_MS = 2 * HOUR_MS;
 const UNCOLLECTED_MS = 3 * DAY_MS;
 /** The first that leaves an hour after the confirmation is used. */
 const DROP_OFF_WARNINGS_MS = [DAY_MS, 2 * HOUR_MS];
@@ -74,10 +76,16 @@ export async function queueEventMail(
       addMilliseconds(confirmedSlot, -warning),
     ).find((time) => time >= addMilliseconds(now, HOUR_MS));
     if (dueAt) await remind('drop_off', dueAt);
+    await remind('missed', addMilliseconds(confirmedSlot, MISSED_MS));
   }
   if (to === 'ready' && repair.status !== 'ready') {
     await remind('uncollected', addMilliseconds(now, UNCOLLECTED_MS));
   }
+}
+
+export async function queueShopEventMail(trx: Trx, repairIds: string[], now: Date): Promise<void> {
+  await addCustomerMails(trx, repairIds, now);
+  wakeWorker(trx, updateMailQueue);
 }
 
 /** Only the first of a run of unread messages counts. A day's silence begins a new run. */

@@ -1,15 +1,19 @@
 import type { TFunction } from 'i18next';
 import type { AddressedRepair, UnreadMessage } from './queries';
-import { about, formatSlot, pickupParts, requestParts, visitFacts, type Wording } from './wording';
+import { about, dropOffFacts, pickupParts, requestParts, type Wording } from './wording';
 
 export const unansweredWording = (t: TFunction, repair: AddressedRepair): Wording => ({
   ...t(`reminderMail.unanswered.${repair.side}`, about(t, repair)),
   ...(repair.side === 'staff' && requestParts(t, repair)),
 });
 
-export const dropOffWording = (t: TFunction, repair: AddressedRepair, slot: Date): Wording => ({
-  ...t('reminderMail.dropOff', about(t, repair)),
-  facts: { dropOff: formatSlot(t, repair, slot), ...visitFacts(repair) },
+export const dropOffWording = (
+  t: TFunction,
+  repair: AddressedRepair,
+  words: 'reminderMail.dropOff' | 'reminderMail.missed' | 'eventMail.drop_off_stranded',
+): Wording => ({
+  ...t(words, about(t, repair)),
+  facts: dropOffFacts(t, repair),
 });
 
 export const uncollectedWording = (t: TFunction, repair: AddressedRepair): Wording => ({

@@ -30,6 +30,11 @@ export const visitFacts = ({ shop, side }: AddressedRepair): Facts =>
     ? { address: shop.addressText, phone: shop.phone && formatPhone(shop.phone) }
     : {};
 
+export const dropOffFacts = (t: TFunction, repair: AddressedRepair): Facts => ({
+  dropOff: repair.confirmedSlot && formatSlot(t, repair, repair.confirmedSlot),
+  ...visitFacts(repair),
+});
+
 export function requestParts(t: TFunction, repair: AddressedRepair): Partial<Wording> {
   const slot = repair.preferredSlot;
   return {

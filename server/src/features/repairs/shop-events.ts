@@ -1,0 +1,81 @@
+import {
+  isStranded,
+  LIMITS,
+  strandedDropOffs,
+  type Shop,
+  type StatusEvent,
+} from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Trx } from '../../db/database';
+import { queueShopEventMail } from '../updates/mail/queue';
+import { publishRepairs } from './publish';
+
+/** A write to a shop, which holds the locks around its open repairs. */
+interface ShopWrite {
+  trx: Trx;
+  actor: { id: string; name: string };
+  now: Date;
+}
+type ShopEvent = Pick<StatusEvent, 'kind'> & { note?: string };
+
+/** Puts one event on many timelines at once, and publishes those repairs. */
+export async function addShopEvent(
+  { trx, actor, now }: ShopWrite,
+  ids: string[],
+  { kind, note }: ShopEvent,
+): Promise<void> {
+  await sql`
+    with counted as (
+      update repairs set event_count = event_count + 1, updated_at = ${now} where id = any(${ids})
+      returning id, event_count, status, updated_at)
+    insert into status_events
+      (repair_id, position, kind, "from", "to", note, by_user_id, by_name, by_role, at)
+    select id, event_count, ${kind}, status, status, ${note ?? null}, ${actor.id}, ${actor.name}, 'staff', updated_at
+    from counted`.execute(trx);
+  await publishRepairs(trx, { ids });
+}
+
+const eventsIfAccepted = sql<Pick<StatusEvent, 'kind' | 'confirmedSlot'>[]>`array_to_json(array(
+  select json_build_object('kind', kind, 'confirmedSlot', event.confirmed_slot)
+  from status_events as event
+  where repair_id = repairs.id and repairs.status = 'accepted' order by position))`;
+
+/** Tells customers what new settings mean for their visit. Their repairs still have the old address. */
+export async function tellOfShopChange(
+  write: ShopWrite,
+  shop: Shop,
+  open: { id: string }[],
+): Promise<void> {
+  const { trx, now } = write;
+  const rows = await trx
+    .selectFrom('repairs')
+    .select(['id', 'status', 'shop', 'confirmedSlot', eventsIfAccepted.as('events')])
+    .where(sql<boolean>`id = any(${open.map(({ id }) => id)})`)
+    // Or saving over and over could lengthen a timeline without end.
+    .where('eventCount', '<', 2 * LIMITS.eventsPerSide)
+    .execute();
+  const repairs = rows.map((row) => ({
+    ...row,
+    confirmedSlot: row.confirmedSlot?.toISOString() ?? null,
+  }));
+
+  async function tell(event: ShopEvent, concerns: (repair: (typeof repairs)[number]) => boolean) {
+    const ids = repairs.filter(concerns).map(({ id }) => id);
+    if (ids.length === 0) return;
+    await addShopEvent(write, ids, event);
+    await queueShopEventMail(trx, ids, now);
+  }
+
+  const { addressText } = shop;
+  const shut = new Set(strandedDropOffs(shop, repairs, now));
+  await tell(
+    { kind: 'address_changed', note: addressText },
+    (repair) => repair.shop.addressText !== addressText,
+  );
+  await tell({ kind: 'drop_off_stranded' }, (repair) => shut.has(repair) && !isStranded(repair));
+  await tell(
+    { kind: 'drop_off_restored' },
+    (repair) =>
+      isStranded(repair) && !shut.has(repair) && new Date(repair.confirmedSlot ?? 0) > now,
+  );
+}
