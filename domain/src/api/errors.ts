@@ -53,6 +53,8 @@ export const REFUSALS = {
   repair_limit: [422, { count: LIMITS.activeRepairs }],
   device_limit: [422, { count: LIMITS.savedDevices }],
   addendum_limit: [422, { count: LIMITS.addendaPerSide }],
+  message_limit: [422, { count: LIMITS.messagesPerSide }],
+  event_limit: [422, { count: LIMITS.eventsPerSide }],
   note_limit: [422, { count: LIMITS.staffNotes }],
   not_in_warranty: [422],
   address_not_found: [422],

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { ApiError } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
 import { idOf, repairIdOf, type Outgoing } from '@/offline/outbox/item';
 import { booking, FAULTS, message, outboxWorld, RETRY_AFTER_SECONDS } from '../support/outboxWorld';
@@ -21,6 +22,16 @@ test('reconnecting cuts a backoff short, but not a wait that the server asked fo
     world.setNetwork(true);
   }
   expect(world.triedAt).toEqual([0, 1, 1 + RETRY_AFTER_SECONDS]);
+});
+
+test('a daily limit is shown as a refusal, while an outage as long is waited out', async () => {
+  const inAnHour = (status: number, code: ApiError['code']) =>
+    new ApiError({ kind: 'refused', status, code, message: 'Later.', retryAfterSeconds: 3600 });
+  const world = outboxWorld([inAnHour(429, 'rate_limited'), inAnHour(503, 'unavailable')]);
+  for (const id of ['limited', 'delayed']) await world.add(message(id));
+  await world.clock.pass(7200);
+  expect(world.stored).toEqual(['delayed']);
+  expect(world.items()).toMatchObject([{ id: 'limited', refusal: { message: 'Later.' } }]);
 });
 
 test('a message typed online waits behind queued ones, and another repair’s does not', async () => {

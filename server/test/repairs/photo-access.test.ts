@@ -87,7 +87,9 @@ test('a record’s photos are frozen, except to its customer’s erasure', async
   const remove = sql`delete from photos where repair_id = ${repair.id}`;
   for (const write of [
     remove,
-    sql`update photos set image = 'x' where repair_id = ${repair.id}`,
+    sql`update photos set digest = 'x' where repair_id = ${repair.id}`,
+    sql`update photo_bytes set image = 'x'`,
+    sql`truncate photo_bytes cascade`,
     sql`update photos set repair_id = null where repair_id = ${repair.id}`,
     sql`update photos set repair_id = ${repair.id} where repair_id is null and uploader_id = ${userId}`,
     sql`truncate photos`,

@@ -52,7 +52,7 @@ test('an account’s writes run out and refill, and stop no colleague, read or c
   expect(await say(staff, other, 'Hello')).toMatchObject(TOO_FAST);
   expect((await say(colleague, other, 'Hello')).status).toBe(201);
   expect((await staff.get('/repairs')).status).toBe(200);
-  expect((await move(colleague, repair, 'collected')).status).toBe(200);
+  expect((await move(staff, repair, 'collected')).status).toBe(200);
 
   server.clock.advance(1000);
   expect(await tally(perSecond + 1, () => say(staff, other, ''))).toEqual({

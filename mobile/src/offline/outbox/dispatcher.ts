@@ -21,11 +21,14 @@ interface Parts {
 }
 
 const PASSING_STATUSES = [401, 408, 429];
+/** A longer wait is a daily limit. Its sender should hear of it, and not see "Pending" for hours. */
+const LONGEST_WAIT_SECONDS = 5 * 60;
 
 /** The server's reason, if trying again would only get the same answer. */
 function finalRefusal(error: unknown): OutboxItem['refusal'] {
   if (!(error instanceof ApiError) || !error.status || !error.code) return null;
-  const { status, code, message, fields } = error;
+  const { status, code, message, fields, retryAfterSeconds = 0 } = error;
+  if (status === 429 && retryAfterSeconds > LONGEST_WAIT_SECONDS) return { code, message, fields };
   return status >= 500 || PASSING_STATUSES.includes(status) ? null : { code, message, fields };
 }
 

@@ -77,10 +77,11 @@ export interface RepairTables {
     /** Null until the photo is attached. */
     repairId: string | null;
     uploaderId: string;
-    image: Buffer;
-    thumbnail: Buffer;
+    digest: Buffer;
     uploadedAt: Date;
   };
+  /** A trigger deletes a row with the last photo that uses it. */
+  photoBytes: { digest: Buffer; image: Buffer; thumbnail: Buffer };
   /** Two rows a repair: what its customer and its shop each have of it. */
   repairSides: {
     repairId: string;

@@ -1,4 +1,5 @@
 import { isAtRepairLimit, type Booking, type User } from '@mendlane/domain';
+import { spendDailyQuota } from '../../db/daily-quota';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { transact } from '../../db/transact';
@@ -78,6 +79,7 @@ export async function book(
     const [earlier] = await findRepairJson(trx, key);
     if (earlier) return { created: false, json: earlier.json };
 
+    await spendDailyQuota(services, trx, 'bookings', customer.id);
     await submit(trx, customer, booking, services.clock());
     return { created: true, json: await readRepairJson(trx, key) };
   });

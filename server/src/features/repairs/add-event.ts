@@ -5,6 +5,7 @@ import type { Tables } from '../../db/tables';
 import { queueEventMail } from '../updates/mail/queue';
 import { indexRecord } from './index-record';
 import type { LockedRepair } from './locked-repair';
+import { requireRoomForEvent } from './room';
 
 type EventRow = Required<Omit<Insertable<Tables['statusEvents']>, 'id'>>;
 
@@ -46,6 +47,7 @@ export async function addEvent(
   effects: Effects,
 ): Promise<void> {
   const { trx, repair, actor, now, publish } = locked;
+  await requireRoomForEvent(locked, { kind: event.kind, to });
   if (Object.keys(effects).length > 0) {
     const changes = { ...effects, updatedAt: now };
     await trx.updateTable('repairs').set(changes).where('id', '=', repair.id).execute();

@@ -4,6 +4,7 @@ import { refuseField } from '../../http/refusal';
 import { queueMessageMail } from '../updates/mail/queue';
 import type { LockedRepair } from './locked-repair';
 import { predatesQuestion } from './question';
+import { requireRoomForMessage } from './room';
 
 type Appended = Omit<Message, 'at' | 'readAt'> & {
   at: Date;
@@ -52,6 +53,9 @@ export async function addMessage(
   const stillWaiting =
     repair.awaitingReply &&
     (!isReply({ ...message, senderRole: actor.role }) || (await predatesQuestion(locked, message)));
+  // A question and its one reply always fit, or the repair could not move on.
+  const settlesQuestion = repair.awaitingReply && !stillWaiting;
+  if (message.kind !== 'question' && !settlesQuestion) await requireRoomForMessage(locked);
   const added = await appendMessage(trx, {
     ...message,
     repairId: repair.id,

@@ -34,14 +34,14 @@ async function claimPhoto(trx: Trx, attachment: Attachment, path: string) {
   if (photo.repairId === null || photo.repairId === repairId) {
     return { path, write: trx.updateTable('photos').set({ repairId }).where('id', '=', photo.id) };
   }
-  // A photo from another repair is copied under a new id, so that two shops share nothing.
+  // A photo from another repair gets a new id for the same bytes, so that two shops share no path.
   const id = randomUUID();
   const copy = sql`
-    select ${id}::uuid, ${repairId}::uuid, uploader_id, image, thumbnail, uploaded_at
+    select ${id}::uuid, ${repairId}::uuid, uploader_id, digest, uploaded_at
     from photos where id = ${photo.id}`;
   const write = trx
     .insertInto('photos')
-    .columns(['id', 'repairId', 'uploaderId', 'image', 'thumbnail', 'uploadedAt'])
+    .columns(['id', 'repairId', 'uploaderId', 'digest', 'uploadedAt'])
     .expression(copy);
   return { path: photoPathOf(id), write };
 }

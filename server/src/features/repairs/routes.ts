@@ -18,6 +18,7 @@ import { readRepairJson } from './queries';
 import type { repairChange } from './repair-action';
 
 export const repairOperation = operationsUnder('Repairs');
+const moveOperation = operationsUnder('Repairs', { rate: 'moves' });
 export const oneRepair = { params: idParams, response: answers({ 200: repairSchema }) };
 
 type Change<Input> = ReturnType<typeof repairChange<Input>>;
@@ -30,15 +31,27 @@ export const repairRoutes: Routes = (app, services) => {
       sendJson(reply, await readRepairJson(services.db, repairKey(caller, params.id))),
   );
 
-  const post = <Input>(url: string, summary: string, body: z.ZodType<Input>, act: Change<Input>) =>
-    app.post(url, repairOperation(summary, { ...oneRepair, body }), async (request, reply) =>
+  const post = <Input>(
+    url: string,
+    summary: string,
+    body: z.ZodType<Input>,
+    act: Change<Input>,
+    operation = repairOperation,
+  ) =>
+    app.post(url, operation(summary, { ...oneRepair, body }), async (request, reply) =>
       sendJson(
         reply,
         await act(services, request.caller, request.params.id, request.body as Input),
       ),
     );
 
-  post('/repairs/:id/status', 'Move a repair to its next status', moveSchema, moveRepair);
+  post(
+    '/repairs/:id/status',
+    'Move a repair to its next status',
+    moveSchema,
+    moveRepair,
+    moveOperation,
+  );
   post(
     '/repairs/:id/estimate/answer',
     'Approve or decline the estimate, or record the customer’s answer',

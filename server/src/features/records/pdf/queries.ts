@@ -22,7 +22,8 @@ export type PrintedMessage = Awaited<ReturnType<typeof wholeThread>>[number];
 export const thumbnails = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
     .innerJoin('photos', 'photos.repairId', 'repairs.id')
-    .select(['photos.id', 'photos.thumbnail']),
+    .innerJoin('photoBytes', 'photoBytes.digest', 'photos.digest')
+    .select(['photos.id', 'photoBytes.thumbnail']),
 );
 
 /** Newest first. A person's own id finds only the repairs that they booked, never their shop's. */

@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
 import { LIMITS, problem } from '@mendlane/domain';
 import { addHours } from 'date-fns/addHours';
-import type { Db } from '../../../db/database';
+import { sql } from 'kysely';
+import { spendDailyQuota } from '../../../db/daily-quota';
+import type { Db, Trx } from '../../../db/database';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
 import { refuseField, refuseUntil } from '../../../http/refusal';
@@ -35,6 +38,23 @@ async function checkRoom(db: Db, uploaderId: string, now: Date): Promise<void> {
   throw refuseUntil(until, now, problem('unsent_photo_limit', { limit: LIMITS.loosePhotos }));
 }
 
+async function storeBytes(
+  trx: Trx,
+  uploaderId: string,
+  redrawn: Record<'image' | 'thumbnail', Buffer>,
+): Promise<Buffer> {
+  const digest = createHash('sha256').update(uploaderId).update(redrawn.image).digest();
+  await trx
+    .insertInto('photoBytes')
+    .values({ digest, ...redrawn })
+    // Changes nothing, but locks the row, so that a sweep cannot take it meanwhile.
+    .onConflict((conflict) =>
+      conflict.column('digest').doUpdateSet({ digest }).where(sql.lit(false)),
+    )
+    .execute();
+  return digest;
+}
+
 /** Stores a loose photo, unless its uploader has sent that id before. */
 export async function uploadPhoto(
   services: Services,
@@ -51,9 +71,11 @@ export async function uploadPhoto(
     await lockRows(trx, { users: [uploaderId] });
     if (await isRepeat(trx, uploaderId, id)) return { created: false };
     await checkRoom(trx, uploaderId, clock());
+    await spendDailyQuota(services, trx, 'uploads', uploaderId);
+    const digest = await storeBytes(trx, uploaderId, redrawn);
     await trx
       .insertInto('photos')
-      .values({ id, uploaderId, uploadedAt: clock(), ...redrawn })
+      .values({ id, uploaderId, uploadedAt: clock(), digest })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
