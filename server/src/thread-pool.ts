@@ -22,12 +22,7 @@ const refuse = () => new Refusal('unavailable', { problem: 'server_busy', retryA
  * Runs work that would stall other requests in threads, which start on demand. A task's input is
  * made only in its turn, so one that waits holds no memory. An abort ends it, also midway.
  */
-export function openThreadPool<Task extends (input: never) => Promise<unknown>>(
-  app: App,
-  { name, threads, waiting }: PoolOptions,
-) {
-  type Input = Parameters<Task>[0];
-  type Output = Awaited<ReturnType<Task>>;
+export function openThreadPool<Input, Output>(app: App, { name, threads, waiting }: PoolOptions) {
   const pool = new Piscina<Input, Output>({
     filename: new URL(`threads/${name}${extname(import.meta.url)}`, import.meta.url).href,
     minThreads: 0,

@@ -28,7 +28,7 @@ export interface Section {
   rows: Row[];
 }
 
-/** What a document says, in the few shapes that the typesetter knows. Plain data, for a thread. */
+/** What a document says, in the few shapes that the typesetter knows. */
 export interface PdfContent {
   kind: string;
   /** Tells it from others of its kind, on every page. */

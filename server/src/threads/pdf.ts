@@ -1,16 +1,12 @@
+import { wordPdf } from '../features/records/pdf/documents';
+import type { PdfTask } from '../features/records/pdf/send';
 import { translator } from '../i18n';
-import type { PdfContent } from '../pdf/content';
 import { openFonts, type Fonts } from '../pdf/fonts';
 import { renderPdf } from '../pdf/render';
 
-interface PdfTask {
-  content: PdfContent;
-  language: string;
-  fontsDir: string;
-  now: Date;
-}
-
 let fonts: Fonts | undefined;
 
-export default ({ content, language, fontsDir, now }: PdfTask): Promise<Uint8Array> =>
-  renderPdf(translator(language), content, (fonts ??= openFonts(fontsDir)), now);
+export default ({ source, fontsDir, now }: PdfTask): Promise<Uint8Array> => {
+  const t = translator();
+  return renderPdf(t, wordPdf(t, source), (fonts ??= openFonts(fontsDir)), now);
+};

@@ -1,10 +1,9 @@
-import type { MapTile, TileAddress } from '@mendlane/domain';
-import type { JsonText } from '../db/json';
+import type { TileTask } from '../features/discovery/base-map/cache';
 import { createTileCutter } from '../features/discovery/base-map/tiles';
 
 let cutTile: ReturnType<typeof createTileCutter> | undefined;
 
-export default async ({ dataDir, tile }: { dataDir: string; tile: TileAddress }) => {
+export default async ({ dataDir, tile }: TileTask): Promise<string> => {
   cutTile ??= createTileCutter(dataDir);
-  return JSON.stringify(await cutTile(tile)) as JsonText<MapTile>;
+  return JSON.stringify(await cutTile(tile));
 };

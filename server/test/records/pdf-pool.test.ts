@@ -17,7 +17,7 @@ test('drawing stops when the client leaves, and the next PDF gets a new thread',
   const { run } = Piscina.prototype;
   const draws = vi.spyOn(Piscina.prototype, 'run').mockImplementationOnce(function (task, options) {
     // Far too long to finish by itself.
-    task.content.sections = Array(20_000).fill(task.content.sections).flat();
+    task.source.repair.events = Array(200_000).fill(task.source.repair.events[0]);
     this.once('workerCreate', () => session.destroy());
     return run.call(this, task, options);
   });

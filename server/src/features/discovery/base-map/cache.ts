@@ -4,7 +4,11 @@ import type { JsonText } from '../../../db/json';
 import { clientTurns } from '../../../http/client-turns';
 import type { App } from '../../../http/types';
 import { openThreadPool } from '../../../thread-pool';
-import type cutTile from '../../../threads/tiles';
+
+export interface TileTask {
+  dataDir: string;
+  tile: TileAddress;
+}
 
 const CACHE_CHARS = 16 * 1024 * 1024;
 
@@ -12,7 +16,11 @@ const keyOf = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
 
 /** Keeps recent tiles, and has a thread cut the others. Clients take turns at it, a tile each. */
 export function createTileCache(app: App, dataDir: string) {
-  const cut = openThreadPool<typeof cutTile>(app, { name: 'tiles', threads: 1, waiting: 200 });
+  const cut = openThreadPool<TileTask, JsonText<MapTile>>(app, {
+    name: 'tiles',
+    threads: 1,
+    waiting: 200,
+  });
   const turns = clientTurns('rate_limited', { atOnce: 1, inAll: LIMITS.newTilesAtOnce });
   const tiles = new LRUCache<string, JsonText<MapTile>, TileAddress>({
     max: 5000,

@@ -45,7 +45,7 @@ export const labelledRow = (label: string, ...texts: Text[]): Row => ({
 });
 
 /** A repair's thumbnails, by path. */
-export type Album = Map<string, Buffer>;
+export type Album = Map<string, Uint8Array>;
 
 export function photoRows(album: Album, label: string, paths: string[] = []): Row[] {
   const photos = paths.flatMap((path) => album.get(path) ?? []);

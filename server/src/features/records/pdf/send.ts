@@ -1,0 +1,34 @@
+import { LIMITS } from '@mendlane/domain';
+import { clientGone } from '../../../http/client-gone';
+import { clientTurns } from '../../../http/client-turns';
+import type { App, Reply } from '../../../http/types';
+import type { Services } from '../../../services';
+import { openThreadPool } from '../../../thread-pool';
+import { pdfFileName, type PdfSource } from './documents';
+
+export interface PdfTask {
+  source: PdfSource;
+  fontsDir: string;
+  now: Date;
+}
+
+/** Gives the way to answer with a PDF. One person's are drawn in turn, which leaves a thread for others. */
+export function createPdfSender(app: App, { clock, fontsDir }: Services) {
+  const draw = openThreadPool<PdfTask, Uint8Array>(app, { name: 'pdf', threads: 2, waiting: 32 });
+  const turns = clientTurns('exports_under_way', { atOnce: 1, inAll: LIMITS.pdfsAtOnce });
+
+  return async (reply: Reply, gather: () => Promise<PdfSource>) => {
+    const gone = clientGone(reply);
+    let fileName = '';
+    async function makeTask() {
+      const source = await gather();
+      fileName = pdfFileName(source);
+      return { source, fontsDir, now: clock() };
+    }
+    const file = await turns.run(reply.request.caller.id, () => draw(makeTask, gone), gone);
+    return reply
+      .type('application/pdf')
+      .header('content-disposition', `attachment; filename="${fileName}"`)
+      .send(file);
+  };
+}
