@@ -22,6 +22,10 @@ function outcomeOf<Result>(attempt: Promise<Result>): Promise<Outcome<Result>> {
   );
 }
 
+/** Postgres does not say which lock timed out, so all of those share a line. */
+const lineFor = (obstacle: Error) =>
+  obstacle instanceof RowBusy ? obstacle.row.join() : 'unknown';
+
 /**
  * Keeps writes that meet a locked row from filling the pool. They line up behind that row with no
  * connection and no lock, and only the first of a few lines may wait inside Postgres.
@@ -43,25 +47,20 @@ export class LockWaits {
       const left = Math.ceil(deadline - performance.now());
       if (left <= 0) throw obstacle;
       const signal = (patience ??= AbortSignal.timeout(left));
-      const next =
-        obstacle instanceof RowBusy
-          ? this.retryInLine(obstacle.row, attempt, signal)
-          : outcomeOf(attempt());
-      outcome = await next.catch((error: unknown) => {
+      outcome = await this.retryInLine(obstacle, attempt, signal).catch((error: unknown) => {
         throw error === signal.reason ? obstacle : error;
       });
     }
     return outcome.result;
   }
 
-  /** Tries until it is past this row. Another row may still stop it. */
-  private retryInLine<Result>(row: Row, attempt: Attempt<Result>, patience: AbortSignal) {
-    const line = row.join();
+  /** Tries until it is past this obstacle. Another may still stop it. */
+  private retryInLine<Result>(obstacle: Error, attempt: Attempt<Result>, patience: AbortSignal) {
+    const line = lineFor(obstacle);
     const persist = async () => {
       for (let pause = PAUSE_MS.first; ; pause = Math.min(2 * pause, PAUSE_MS.longest)) {
-        const outcome = await outcomeOf(this.waitIfSpare(row, attempt));
-        const movedOn = outcome instanceof RowBusy && outcome.row.join() !== line;
-        if (movedOn || !(outcome instanceof Error)) return outcome;
+        const outcome = await outcomeOf(this.waitIfSpare(obstacle, attempt));
+        if (!(outcome instanceof Error) || lineFor(outcome) !== line) return outcome;
         await sleep(pause);
         patience.throwIfAborted();
       }
@@ -69,9 +68,9 @@ export class LockWaits {
     return this.lines.run(line, persist, patience);
   }
 
-  private waitIfSpare<Result>(row: Row, attempt: Attempt<Result>): Promise<Result> {
-    if (this.spareConnections === 0) return attempt();
+  private waitIfSpare<Result>(obstacle: Error, attempt: Attempt<Result>): Promise<Result> {
+    if (this.spareConnections === 0 || !(obstacle instanceof RowBusy)) return attempt();
     this.spareConnections -= 1;
-    return attempt(row).finally(() => (this.spareConnections += 1));
+    return attempt(obstacle.row).finally(() => (this.spareConnections += 1));
   }
 }
