@@ -30,6 +30,7 @@ export * from './discovery/coordinates';
 export * from './records/device-kinds';
 export * from './records/device-name';
 export * from './discovery/filters';
+export * from './discovery/clusters';
 export * from './discovery/distance';
 export * from './email';
 export * from './limits';

@@ -116,5 +116,3 @@ export function searchShops(shops: Shop[], search: ShopSearch, now: Date): Shop[
     .sort((a, b) => a.band - b.band || a.rank - b.rank || a.km - b.km)
     .map(({ shop }) => shop);
 }
-
-export { clusterShops } from './clusters';

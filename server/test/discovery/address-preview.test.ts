@@ -18,7 +18,7 @@ test('shows the position, zone and currency that saving the address gives', asyn
     deviceKinds: ['laptop'],
   });
   expect((await preview(address)).body).toEqual({
-    found: { lat: shop.lat, lng: shop.lng },
+    found: { lat: shop.lat, lng: shop.lng, precision: shop.pinPrecision },
     choices: [],
     timezone: 'America/New_York',
     timezones: expect.arrayContaining(['America/Chicago', 'Pacific/Honolulu']),

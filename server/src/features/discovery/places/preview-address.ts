@@ -12,7 +12,7 @@ export async function previewAddress(db: Db, query: GeocodeQuery): Promise<Geoco
   const { addressText, country, lat, lng } = query;
   const currency = checkedCurrency(country, undefined);
   const result = await geocode(db, addressText, country);
-  const found = 'position' in result ? result.position : null;
+  const found = 'position' in result ? { ...result.position, precision: result.precision } : null;
   const position = lat !== undefined && lng !== undefined ? { lat, lng } : found;
   return {
     found,
