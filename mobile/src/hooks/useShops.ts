@@ -1,12 +1,13 @@
 import { useServices } from '@context/ServicesContext';
 import { useAccountData, useUser } from '@context/SessionContext';
-import type { Shop, ShopQuery } from '@mendlane/domain';
+import type { Shop, ShopPage, ShopQuery } from '@mendlane/domain';
 import {
   infiniteQueryOptions,
   skipToken,
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
 } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
 import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
@@ -19,6 +20,9 @@ const APPROVAL_CHECK_MS = 5000;
 /** A counter's screen stays open all day, while the owner or the admin may change the shop. */
 const OWN_SHOP_CHECK_MS = 60_000;
 
+/** The queries that hold what a search found. */
+export const RESULT_QUERIES = ['shops', 'pins', 'savedShops', 'suggestions'];
+
 const shopKey = (id: string | null) => ['shop', id];
 
 /** Shops that have been seen open at once, and read offline. */
@@ -28,6 +32,24 @@ export function useRememberShops() {
   return (shops: Shop[]) => {
     for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
     void account.shops.save(shops);
+  };
+}
+
+/** A shop that the server no longer shows leaves the lists at once, and the pins as they reload. */
+function useForgetShop() {
+  const queryClient = useQueryClient();
+  const account = useAccountData();
+  return (id: string) => {
+    void account.shops.remove(id);
+    const without = (page: ShopPage) => ({
+      ...page,
+      items: page.items.filter((shop) => shop.id !== id),
+    });
+    queryClient.setQueriesData<InfiniteData<ShopPage>>(
+      { queryKey: ['shops'] },
+      (list) => list && { ...list, pages: list.pages.map(without) },
+    );
+    for (const name of RESULT_QUERIES) void queryClient.invalidateQueries({ queryKey: [name] });
   };
 }
 
@@ -48,6 +70,7 @@ export function useShopPages(search: Partial<ShopQuery>) {
 /** Only its own staff can see an unapproved shop, and they are waiting for that to change. */
 export function useShop(id: string | null, checkEveryMs?: number): Loadable<Shop> {
   const { shops } = useAccountData();
+  const forget = useForgetShop();
 
   async function load(shopId: string) {
     try {
@@ -55,7 +78,7 @@ export function useShop(id: string | null, checkEveryMs?: number): Loadable<Shop
       void shops.save([shop]);
       return shop;
     } catch (error) {
-      if (isRefusal(error, 'not_found')) void shops.remove(shopId);
+      if (isRefusal(error, 'not_found')) forget(shopId);
       throw error;
     }
   }
