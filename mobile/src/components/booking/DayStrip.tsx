@@ -12,10 +12,12 @@ const DAYS_BEFORE_CHOICE = 2;
 interface Props {
   days: SlotDay[];
   date: string | undefined;
+  /** Whether a time on that day is chosen. Until then the day is only being looked at. */
+  settled: boolean;
   onChange: (date: string) => void;
 }
 
-export function DayStrip({ days, date, onChange }: Props) {
+export function DayStrip({ days, date, settled, onChange }: Props) {
   const { t } = useTranslation();
   const strip = useRef<ScrollView>(null);
   const position = days.findIndex((day) => day.date === date);
@@ -33,19 +35,21 @@ export function DayStrip({ days, date, onChange }: Props) {
     >
       <View role="radiogroup" aria-label={t('slots.days')} className="flex-row gap-2 px-4">
         {days.map((day) => {
-          const chosen = day.date === date;
+          const shown = day.date === date;
+          const chosen = shown && settled;
+          const outline = shown ? 'border-ink' : 'border-outline';
           const closed = day.slots.length === 0;
           return (
             <Tappable
               key={day.date}
               role="radio"
-              aria-checked={chosen}
+              aria-checked={shown}
               aria-label={formatDate(day.date, 'longDate')}
               disabled={closed}
               haptic="select"
               onPress={() => onChange(day.date)}
               className={`min-w-[52px] items-center rounded-control border p-2 ${
-                chosen ? 'border-brand bg-brand' : 'border-outline bg-card'
+                chosen ? 'border-brand bg-brand' : `${outline} bg-card`
               } ${closed ? 'opacity-40' : ''}`}
             >
               <Text variant="meta" color={chosen ? 'white' : 'muted'}>

@@ -7,7 +7,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useIsOffline } from '@/hooks/useConnection';
+import { useWhyBehind } from '@/hooks/useConnection';
 import type { QueuedBooking } from '@/hooks/useOutbox';
 import { describeQueued } from '@/lib/booking/queuedBooking';
 import { formatSlot } from '@/lib/shopTime';
@@ -19,7 +19,7 @@ import { DeviceHero } from './RepairHero';
 export function QueuedRepair({ queued }: { queued: QueuedBooking }) {
   const { t } = useTranslation();
   const { booking, shop, reason } = queued;
-  const { tone, label, icon, text } = describeQueued(reason, useIsOffline());
+  const { tone, label, icon, text } = describeQueued(reason, useWhyBehind());
   return (
     <Screen title={t('queued.title')} footer={<QueuedActions queued={queued} />}>
       <DeviceHero device={booking.device} subtitle={shop.name} status={label} stage={0} />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { canReschedule, rescheduleSchema, type Repair, type Role } from '@mendlane/domain';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { RepairSheet } from '@/components/bench/RepairSheet';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { LoadState } from '@/components/layout/LoadState';
@@ -29,16 +30,15 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
   const current = new Date(repair.confirmedSlot ?? 0);
   const form = useForm({
     resolver: zodResolver(
-      rescheduleSchema.refine(
-        ({ confirmedSlot }) => Date.parse(confirmedSlot) !== current.getTime(),
-        {
-          path: ['confirmedSlot'],
-          error: t('plans.reschedule.choose'),
-        },
-      ),
+      rescheduleSchema.extend({
+        confirmedSlot: z
+          .string(unchanged)
+          .refine((slot) => Date.parse(slot) !== current.getTime(), unchanged),
+      }),
     ),
     defaultValues: { confirmedSlot: current.toISOString(), note: '' },
   });
+  const unchanged = t('plans.reschedule.choose');
   const { control, handleSubmit, getValues } = form;
   const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
   const readTyped = () => [getValues('note')];

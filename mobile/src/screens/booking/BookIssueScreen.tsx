@@ -35,7 +35,8 @@ function IssueStep({ shop }: { shop: Shop }) {
   return (
     <BookingStep
       name="issue"
-      action={{ busy: preparingPhotos, disabled: problem !== undefined, onPress: next }}
+      action={{ busy: preparingPhotos, onPress: next }}
+      obstacle={problem && t('booking.issue.needed')}
     >
       <LinkNotice />
       <View className="gap-1">
