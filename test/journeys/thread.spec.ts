@@ -48,6 +48,7 @@ test('Enter sends a message with its photo, which is marked sent and then read',
   const staff = await open(shop.owner, { path: `repairs/${id}` });
   await expect(shown(staff, /^The hinge\nfrom behind$/)).toBeVisible();
   await expect(button(staff, 'Photo 1 of 1')).toBeVisible();
+  await button(staff, 'New message').click();
   await expect(shown(page, 'Read')).toBeVisible();
 
   await field(staff, 'Message the customer').fill('Thanks, that helps.');

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -18,10 +18,7 @@ const FLOAT_GAP = 12;
 const keyboardHeight = () =>
   KeyboardController.isVisible() ? KeyboardController.state().height : 0;
 
-export type ScreenScroller = { scrollToEnd: () => void };
-
 interface Props {
-  scrollerRef?: Ref<ScreenScroller>;
   title: string;
   titleAction?: ReactNode;
   /** Pinned above the safe area and the keyboard. */
@@ -39,13 +36,12 @@ export function Screen({
   footer,
   error,
   floating,
-  scrollerRef,
+
   children,
 }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewport] = useState(() => createViewport(keyboardHeight));
-  useImperativeHandle(scrollerRef, () => viewport);
   return (
     <ScreenFrame title={title} action={titleAction}>
       <KeyboardAwareScrollView

@@ -2,14 +2,15 @@ import type { Repair, Role } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StaffNotes } from '@/components/bench/StaffNotes';
-import { Screen } from '@/components/layout/Screen';
 import { CallButton } from '@/components/repairs/CallButton';
 import { FollowsRow } from '@/components/repairs/FollowsRow';
+import { RepairFrame } from '@/components/repairs/RepairFrame';
 import { Timeline } from '@/components/repairs/Timeline';
 import { UnsentDrafts } from '@/components/repairs/UnsentDrafts';
 import { Thread } from '@/components/repairs/thread/Thread';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
+import { Readable } from '@/components/updates/Readable';
 import { useNow } from '@/hooks/useNow';
 import { closingOf, earlyEnding, hasUnreadAddendum } from '@/lib/records/recordFacts';
 import { STATUS_LOOKS } from '@/lib/repairs/repairStages';
@@ -26,18 +27,22 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
   const now = useNow();
   const ending = earlyEnding(repair, side);
   const otherSide = side === 'customer' ? repair.shop : repair.customer;
-  // Opening a record marks it read, so a new addendum must not wait below the fold.
+  // A new addendum is what the record was opened for.
   const [addendaFirst] = useState(hasUnreadAddendum(repair));
   const addenda = <Addenda record={repair} side={side} />;
 
   return (
-    <Screen
+    <RepairFrame
+      repair={repair}
+      side={side}
       title={t('record.title')}
       titleAction={<CallButton phone={otherSide.phone} label={t(`record.call.${side}`)} />}
       footer={<RecordActions record={repair} side={side} />}
     >
       <UnsentDrafts repair={repair} side={side} />
-      <RecordSummary record={repair} now={now} />
+      <Readable list="events">
+        <RecordSummary record={repair} now={now} />
+      </Readable>
       {addendaFirst && addenda}
       {ending && (
         <Notice
@@ -58,6 +63,6 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       {differsFromOwnTime(closingOf(repair), repair.shop.timezone) && (
         <IconLine icon="time-outline" text={t('record.shopTime')} />
       )}
-    </Screen>
+    </RepairFrame>
   );
 }

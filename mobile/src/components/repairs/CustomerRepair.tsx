@@ -2,11 +2,11 @@ import type { Repair } from '@mendlane/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Screen, type ScreenScroller } from '@/components/layout/Screen';
 import { Composer } from '@/components/repairs/thread/Composer';
 import { Thread } from '@/components/repairs/thread/Thread';
 import { Notice } from '@/components/ui/Notice';
 import { NotificationOffer } from '@/components/updates/NotificationOffer';
+import { Readable } from '@/components/updates/Readable';
 import { useCelebration } from '@/hooks/booking/useCelebration';
 import { useNow } from '@/hooks/useNow';
 import { isUpcoming } from '@/lib/repairs/repairGroups';
@@ -19,6 +19,7 @@ import { CustomerBanner } from './CustomerBanner';
 import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
 import { RepairDetails } from './RepairDetails';
+import { RepairFrame } from './RepairFrame';
 import { RepairHero } from './RepairHero';
 import { RescheduleSheet } from './RescheduleSheet';
 import { Timeline } from './Timeline';
@@ -30,7 +31,6 @@ import { WorkSummary } from './WorkSummary';
 export function CustomerRepair({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
   const now = useNow();
-  const scroller = useRef<ScreenScroller>(null);
   const composer = useRef<TextInput>(null);
   // Held here, so that a sheet can say when the shop has overtaken its button.
   const [sheet, setSheet] = useState<'reschedule' | 'cancel'>();
@@ -50,17 +50,21 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
   );
   return (
     <>
-      <Screen
+      <RepairFrame
+        repair={repair}
+        side="customer"
         title={repair.reference}
         titleAction={<CallButton phone={repair.shop.phone} label={t('record.call.customer')} />}
-        scrollerRef={scroller}
+
         footer={
           repair.otherSideGone ? undefined : (
             <Composer ref={composer} repairId={repair.id} side="customer" />
           )
         }
       >
-        <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
+        <Readable list="events">
+          <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
+        </Readable>
         {celebrating ? (
           <Notice
             role="status"
@@ -83,13 +87,8 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <Timeline repair={repair} now={now} />
         <RepairDetails repair={repair} />
         {!visitIsNext && visit}
-        <Thread
-          repair={repair}
-          side="customer"
-          now={now}
-          onNewMessage={() => scroller.current?.scrollToEnd()}
-        />
-      </Screen>
+        <Thread repair={repair} side="customer" now={now} />
+      </RepairFrame>
       {sheet === 'reschedule' && (
         <RescheduleSheet repair={repair} side="customer" onClose={close} />
       )}

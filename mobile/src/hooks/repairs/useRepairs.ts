@@ -1,13 +1,11 @@
 import { useAccountData } from '@context/SessionContext';
 import { isClosed, type Repair } from '@mendlane/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { answerEstimate, fetchRepair, markRead, moveRepair } from '@/api/repairs';
+import { answerEstimate, fetchRepair, moveRepair } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
-import { useIsOffline } from '@/hooks/useConnection';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
   repairs
@@ -71,15 +69,3 @@ export function useRepairChange<Body>(
 
 export const useMoveRepair = (id: string) => useRepairChange(id, moveRepair);
 export const useAnswerEstimate = (id: string) => useRepairChange(id, answerEstimate);
-
-/** Marks a repair read while its screen is in front. A mark that fails goes again on reconnect. */
-export function useMarkRead({ id, unread, events, messageCount, addenda }: Repair): void {
-  const focused = useIsFocused();
-  const online = !useIsOffline();
-  const due = focused && online && unread > 0;
-
-  useEffect(() => {
-    const seen = { events: events.length, messages: messageCount, addenda: addenda.length };
-    if (due) markRead(id, seen).catch(() => undefined);
-  }, [due, id, events.length, messageCount, addenda.length]);
-}

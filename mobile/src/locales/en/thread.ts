@@ -3,6 +3,7 @@ export const thread = {
   empty: {
     customer: 'No messages yet. Ask the shop anything about this repair.',
     staff: 'No messages yet. What you write here goes to the customer.',
+    unconfirmed: 'No messages when last checked.',
   },
   compose: { customer: 'Message the shop', staff: 'Message the customer' },
   send: 'Send',

@@ -6,13 +6,12 @@ import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { ServiceRecord } from '@/components/records/ServiceRecord';
 import { CustomerRepair } from '@/components/repairs/CustomerRepair';
 import { QueuedRepair } from '@/components/repairs/QueuedRepair';
-import { useMarkRead, useRepair } from '@/hooks/repairs/useRepairs';
+import { useRepair } from '@/hooks/repairs/useRepairs';
 import { useQueuedBooking } from '@/hooks/useOutbox';
 import type { ScreenProps } from '@/navigation/routes';
 
 function LoadedRepair({ repair }: { repair: Repair }) {
   const side = useUser().id === repair.customerId ? 'customer' : 'staff';
-  useMarkRead(repair);
   if (side === 'staff') return <StaffRepair repair={repair} />;
   if (isClosed(repair.status)) return <ServiceRecord repair={repair} side={side} />;
   return <CustomerRepair repair={repair} />;

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { Text } from '@/components/ui/Text';
+import { Readable } from '@/components/updates/Readable';
 
 const PHOTO_SIZE = 176;
 
 interface Props {
-  message: Pick<NewMessage, 'body' | 'photoPath'> & { kind?: MessageKind };
+  message: Pick<NewMessage, 'body' | 'photoPath'> & { kind?: MessageKind; position?: number };
   own: boolean;
   /** Set for the first message of a day. */
   day?: string;
@@ -20,7 +21,7 @@ export function MessageBubble({ message, own, day, children }: Props) {
   const { t } = useTranslation();
   const { body, photoPath, kind = 'text' } = message;
   return (
-    <View role="listitem">
+    <Readable role="listitem" list="messages" position={message.position}>
       {day !== undefined && (
         <View className="flex-row items-center gap-3 pb-3 pt-1">
           <View className="h-px flex-1 bg-outline" />
@@ -50,6 +51,6 @@ export function MessageBubble({ message, own, day, children }: Props) {
         ) : null}
         {children}
       </View>
-    </View>
+    </Readable>
   );
 }

@@ -1,12 +1,14 @@
 import { isClosed, type Repair, type Role } from '@mendlane/domain';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadState } from '@/components/layout/LoadState';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { ViewportContext } from '@/components/ui/viewport';
 import { useThread } from '@/hooks/repairs/useThread';
+import { useIsCurrent } from '@/hooks/useConnection';
 import { useQueuedMessages } from '@/hooks/useOutbox';
 import { SentMessages } from './SentMessages';
 import { UnsentMessage } from './UnsentMessage';
@@ -17,27 +19,23 @@ interface Props {
   repair: Repair;
   side: Role;
   now: Date;
-  /** Called when a message is written or arrives while the thread is open. */
-  onNewMessage?: () => void;
 }
 
-export function Thread({ repair, side, now, onNewMessage }: Props) {
+export function Thread({ repair, side, now }: Props) {
   const { t } = useTranslation();
   const thread = useThread(repair);
   const unsent = useQueuedMessages(repair.id);
-  const [countAtOpening] = useState(repair.messageCount);
-  const [hidden, setHidden] = useState(countAtOpening - PAGE_LENGTH);
+  const isCurrent = useIsCurrent(thread);
+  const [hidden, setHidden] = useState(repair.messageCount - PAGE_LENGTH);
   const messages = thread.data?.filter(({ position }) => position > hidden) ?? [];
 
-  // A question is left out, since it is answered at the top of the screen.
-  const newCount =
-    unsent.length +
-    messages.filter(({ kind, position }) => kind === 'text' && position > countAtOpening).length;
-  const announced = useRef(newCount);
+  // Whoever writes a message is shown it.
+  const viewport = use(ViewportContext);
+  const unsentBefore = useRef(unsent.length);
   useEffect(() => {
-    if (newCount > announced.current) onNewMessage?.();
-    announced.current = newCount;
-  }, [newCount, onNewMessage]);
+    if (unsent.length > unsentBefore.current) viewport?.scrollToEnd();
+    unsentBefore.current = unsent.length;
+  }, [unsent.length, viewport]);
 
   const closed = isClosed(repair.status);
   if (closed && repair.messageCount + unsent.length === 0) return null;
@@ -53,7 +51,11 @@ export function Thread({ repair, side, now, onNewMessage }: Props) {
         />
       )}
       {thread.data?.length === 0 && unsent.length === 0 ? (
-        <Notice tone="grey" icon="chatbubbles-outline" text={t(`thread.empty.${side}`)} />
+        <Notice
+          tone="grey"
+          icon="chatbubbles-outline"
+          text={t(`thread.empty.${isCurrent ? side : 'unconfirmed'}`)}
+        />
       ) : (
         <View role="list" aria-label={t('thread.title')} className="gap-1">
           <SentMessages
