@@ -27,6 +27,7 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
   const now = useNow();
   const shop = useShop(repair.shopId);
   const others = (useRepairs().data ?? []).filter(({ id }) => id !== repair.id);
+  const unchanged = t('plans.reschedule.choose');
   const current = new Date(repair.confirmedSlot ?? 0);
   const form = useForm({
     resolver: zodResolver(
@@ -38,7 +39,6 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
     ),
     defaultValues: { confirmedSlot: current.toISOString(), note: '' },
   });
-  const unchanged = t('plans.reschedule.choose');
   const { control, handleSubmit, getValues } = form;
   const { field, fieldState, formState } = useController({ control, name: 'confirmedSlot' });
   const readTyped = () => [getValues('note')];
