@@ -118,7 +118,8 @@ describe.each(RELEASES)('on the database of $version', (release) => {
 
     server.setClock(dueAt);
     await expect.poll(read).not.toContain(name);
-    expect(JSON.parse(await read())).toMatchObject(lasting(after.body));
+    // 0.1.0 kept all of the fault's description but the name.
+    expect(JSON.parse(await read())).toMatchObject({ ...lasting(after.body), issue: '[removed]' });
     expect(await server.download('owner', photo)).toMatchObject({ statusCode: 404 });
   });
 

@@ -1,6 +1,7 @@
 export const dataGuide = `Your Mendlane data
 
 account.json    Your profile, signed-in devices, saved devices, shop and invites.
+                If you own the shop: all its details, hours and settings.
 repairs/        A folder for each repair that you booked, named by its reference:
   repair.json     the device, the shop, every step, the work and its price;
   messages.json   the conversation, if there was one;

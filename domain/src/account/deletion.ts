@@ -10,6 +10,11 @@ const affectedRepairSchema = repairSchema
 export const deletionSchema = z.object({
   cancelled: z.array(affectedRepairSchema).describe('Your repairs that are not yet checked in'),
   atShop: z.array(affectedRepairSchema).describe('Your devices that a shop still has'),
+  warranties: z
+    .array(affectedRepairSchema.omit({ pickupCode: true }).extend({ warrantyUntil: z.iso.date() }))
+    .describe('Your records that are still under warranty'),
+  records: z.int().describe('How many closed repairs you have, or your closing shop has'),
+  savedDevices: z.int(),
   shop: z
     .object({
       name: z.string(),
@@ -17,9 +22,20 @@ export const deletionSchema = z.object({
       heirName: z.string().nullable().describe('Whom it passes to'),
       requests: z.int().describe('How many requests and bookings its closing ends'),
       devices: z.int().describe('How many customers’ devices it has as it closes'),
+      invites: z.int().describe('How many open invites its closing withdraws'),
+      givesOwnPhone: z.boolean().describe('It passes on with a number that is or was yours'),
     })
     .nullable(),
   eraseFrom: instantField.describe('When erasure runs, unless a device is still at a shop'),
   eraseBy: instantField.describe('When it runs at the latest'),
+  version: z.string().describe('Changes with any of the consequences'),
 });
 export type Deletion = z.infer<typeof deletionSchema>;
+
+export const deletionQuerySchema = z.object({
+  version: z
+    .string()
+    .max(64)
+    .optional()
+    .describe('Refuses unless the consequences are still these'),
+});

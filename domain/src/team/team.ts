@@ -24,9 +24,21 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+const teamNewsSchema = z.object({
+  id: idField,
+  kind: z
+    .enum(['owner', 'check_contact', 'joined', 'left'])
+    .describe('Dismissing check_contact says that the shop’s name and phone are right'),
+  name: z.string().nullable().describe('Who joined or left, if they have a name'),
+  at: instantField,
+});
+export type TeamNews = z.infer<typeof teamNewsSchema>;
+
 export const teamSchema = z.object({
   members: z.array(memberSchema).describe('The owner, then the longest serving'),
   invites: z.array(inviteSchema).describe('Empty for all but the owner'),
+  news: z.array(teamNewsSchema).describe('What the owner has yet to dismiss; empty for others'),
+  version: z.int().describe('Rises when a role or the news changes'),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -21,6 +21,7 @@ export const feedSchema = pageOf(repairSchema).extend({
   since: z.string().describe('Resumes after this page'),
   reset: z.boolean().describe('This page starts a full sync: drop what earlier ones gave'),
   messages: z.array(messageSchema).optional(),
+  teamVersion: z.int().optional().describe('For staff: their team’s version. A change ends a wait'),
 });
 export type Feed = z.infer<typeof feedSchema>;
 

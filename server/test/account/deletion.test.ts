@@ -1,8 +1,9 @@
-import { LIMITS } from '@mendlane/domain';
+import { DAY_MS, LIMITS, type Status } from '@mendlane/domain';
 import { describe, expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { isEmbedded } from '../support/database';
 import { useErasure } from '../support/erasure';
+import { collectedRepair } from '../support/pdf';
 import { move, openShop, reread } from '../support/repairs';
 import { accept, openTeam } from '../support/team';
 
@@ -36,6 +37,31 @@ describe('a customer', () => {
 
     await move(staff, onBench, 'ready');
     expect(await mailsTo(customer)).toHaveLength(mailsBefore);
+  });
+
+  test('is told of their records, devices and running warranties', async () => {
+    const shop = await openShop(server);
+    await collectedRepair(shop, { work: { warrantyDays: 1 } });
+    const { id, warrantyUntil } = await collectedRepair(shop);
+    server.clock.advance(3 * DAY_MS);
+    expect((await shop.customer.get('/me/deletion')).body).toMatchObject({
+      records: 2,
+      savedDevices: 2,
+      warranties: [{ id, warrantyUntil }],
+    });
+  });
+
+  test('is not deleted once the consequences that they read have changed', async () => {
+    const { customer, staff, repairIn } = await openShop(server);
+    const repair = await repairIn('accepted');
+    async function confirmAfter(to: Status) {
+      const { version } = (await customer.get('/me/deletion')).body;
+      await move(staff, repair, to);
+      return customer.post(`/me/deletion?version=${version}`);
+    }
+    expect(await confirmAfter('checked_in')).toMatchObject(refusal(422, 'invalid'));
+    expect(await requestOf(customer)).toBeUndefined();
+    expect(await confirmAfter('diagnosing')).toMatchObject({ status: 202 });
   });
 
   test('is signed out everywhere, and cannot sign in again', async () => {
@@ -89,7 +115,7 @@ describe('staff', () => {
 
     expect(await leave(owner)).toMatchObject({
       atShop: [],
-      shop: { outcome: 'closes', requests: 2, devices: 1 },
+      shop: { outcome: 'closes', requests: 2, devices: 1, invites: 1 },
     });
     expect((await reread(customer, asked)).declineReason).toBe('The shop has closed.');
     expect((await reread(customer, booked)).status).toBe('cancelled');

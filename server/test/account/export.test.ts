@@ -72,6 +72,25 @@ test('staff get their place and a count of their work, with nothing of a custome
   expect(text).not.toMatch(new RegExp(`Ada|PF-778899|Haggles|flickers|${customer.user.id}`));
 });
 
+test('an owner gets all that they gave their shop, and a technician only its name and whereabouts', async () => {
+  const given = {
+    closures: [{ from: '2027-12-24', to: '2027-12-26' }],
+    deviceKinds: ['tablet', 'laptop'],
+    turnaroundDays: 2,
+    turnaroundNote: 'Most within a day.',
+    warrantyDays: 30,
+    currency: 'EUR',
+    timezone: 'America/Chicago',
+  };
+  const { shopId, staff, hire } = await openShop(server, given);
+  await staff.patch('/me', { name: 'Sam Varga' });
+  const { shop, profile } = (await download(staff)).json('account.json');
+  expect(shop).toMatchObject({ ...(await staff.get(`/shops/${shopId}`)).body, ...given });
+  expect(profile.earlierNames).toEqual(['Sam Okafor']);
+  const technician = await download(await hire('Lee Varga'));
+  expect(technician.json('account.json').shop).not.toHaveProperty('hours');
+});
+
 test('a thread of several pages comes whole and in order', async () => {
   const { customer, repairIn } = await openShop(server);
   const repair = await repairIn('submitted');

@@ -146,7 +146,7 @@ describe('erasure', () => {
       await run(trx, statement, record);
     });
 
-  test('strikes words, within its own transaction, and never a status, a date or an amount', async () => {
+  test('redacts words, within its own transaction, and never a status, a date or an amount', async () => {
     const { staff, customer, record } = await closeRepair();
     await request(customer.user);
 
@@ -166,9 +166,10 @@ describe('erasure', () => {
     expect(JSON.stringify(kept)).not.toContain('Ada');
   });
 
-  test('needs that person’s pending request', async () => {
-    const { customer, record } = await closeRepair();
+  test('needs that person’s pending request, and not another customer’s', async () => {
+    const { customer, record, booking } = await closeRepair();
     const stranger = await server.signUp('customer');
+    await stranger.post('/repairs', booking());
     await request(stranger.user);
     await request(customer.user, 'done');
 
@@ -178,13 +179,20 @@ describe('erasure', () => {
     }
   });
 
-  test('of a member of staff reaches only what they wrote, outside the shops that it names', async () => {
-    const { staff, customer, record } = await closeRepair();
+  test('of an owner reaches only their name, and the shop’s phone where they took part', async () => {
+    const { shopId, staff, customer, record, repairIn, hire } = await closeRepair();
+    const untouched = await repairIn('cancelled');
+    await staff.post(`/shops/${shopId}/owner`, { userId: (await hire('Lee Varga')).user.id });
     await request(staff.user);
-    const strike = `update status_events set by_name = '' where repair_id = $1`;
+    const unname = `update status_events set by_name = '' where repair_id = $1`;
+    const unlist = `update repairs set shop = jsonb_set(shop::jsonb, '{phone}', 'null') where id = $1`;
 
-    await expect(erasing(staff.user, strike, record)).rejects.toThrow(FROZEN);
-    await erasing(staff.user, `${strike} and by_role = 'staff'`, record);
+    for (const statement of [...ERASURE, unname]) {
+      await expect(erasing(staff.user, statement, record), statement).rejects.toThrow(FROZEN);
+    }
+    await expect(erasing(staff.user, unlist, untouched)).rejects.toThrow(FROZEN);
+    await erasing(staff.user, unlist, record);
+    await erasing(staff.user, `${unname} and by_role = 'staff'`, record);
     expect(JSON.stringify(await reread(customer, record))).not.toContain(staff.user.name);
   });
 });

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { DAY_MS, foldText } from '@mendlane/domain';
 import { sql } from 'kysely';
@@ -6,6 +7,9 @@ import { beforeEach, expect } from 'vitest';
 import { isEmbedded } from './database';
 import { useUpdateMail } from './update-mail';
 import type { Person, TestServer } from './server';
+
+export const add = (who: Person, { id }: { id: string }, what: 'notes' | 'addenda', body: string) =>
+  who.post(`/repairs/${id}/${what}`, { id: randomUUID(), body });
 
 async function dumpOf(server: TestServer): Promise<string> {
   if (!isEmbedded) {

@@ -81,6 +81,9 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     `/shops/${s.shopId}/invites`,
     { email: `${randomUUID()}@example.com` },
   ]),
+  'DELETE /shops/:id/news/:newsId': only('staff', (s) => [
+    `/shops/${s.shopId}/news/${randomUUID()}`,
+  ]),
   'GET /me/invites': { by: 'joiner', others: 200 },
   'POST /invites/:id/resend': only('staff', (s) => [`/invites/${s.invites.spare}/resend`]),
   'DELETE /invites/:id': only('staff', (s) => [`/invites/${s.invites.spare}`]),

@@ -28,7 +28,12 @@ async function holdFeed(who: Client) {
 test('a technician sees the members, but no invites, and changes neither', async () => {
   const { owner, tess, invite, invited, team, remove, handOver } = await shopWithTess();
   const { id } = await invited();
-  expect(await team(tess)).toEqual({ members: (await team()).members, invites: [] });
+  expect(await team(tess)).toEqual({
+    members: (await team()).members,
+    invites: [],
+    news: [],
+    version: 0,
+  });
   for (const answer of [
     await invite(newAddress(), tess),
     await tess.post(`/invites/${id}/resend`),

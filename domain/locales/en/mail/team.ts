@@ -11,7 +11,21 @@ export const teamMail = {
   owner: {
     subject: 'You’re now the owner of {{shop}} on Mendlane',
     heading: 'The shop is in your hands',
-    body: '{{shop}} has been handed over to you. You can now change its details, its hours and its team.',
+    body: '{{shop}} has passed to you. You can now change its details, its hours and its team. Please check its name and phone number, which may still be the last owner’s own.',
+    button: 'Check your shop',
+    footnote: 'This e-mail goes to every new owner, even with e-mail updates off.',
+  },
+  joined: {
+    subject: '{{name}} has joined {{shop}}',
+    heading: 'Your team has grown',
+    body: '{{name}} has accepted the invite, and can now see and work on the shop’s repairs.',
+    button: 'See your team',
+    footnote: 'You can turn e-mail updates off in Profile.',
+  },
+  left: {
+    subject: '{{name}} has left {{shop}}',
+    heading: 'Someone has left your team',
+    body: '{{name}} has left, and can no longer see the shop’s repairs. What they wrote for the shop stays.',
     button: 'See your team',
     footnote: 'You can turn e-mail updates off in Profile.',
   },

@@ -9,5 +9,6 @@ export const account = {
   codes_from_network: 'Too many codes were asked for from this network. $t(retry)',
   guesses_at_address: 'Too many wrong codes. $t(retry)',
   guesses_from_network: 'Too many wrong codes came from this network. $t(retry)',
+  deletion_changed: 'What this would do has changed, so nothing was deleted. Read it again first.',
   download_limit: 'Your data can be downloaded {{limit}} times an hour. $t(retry)',
 } as const;

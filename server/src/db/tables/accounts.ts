@@ -1,6 +1,14 @@
 import type { Role, Session } from '@mendlane/domain';
 import type { Generated } from 'kysely';
 
+/** All that a person has been known by. */
+export interface Identifiers {
+  email: string;
+  names: string[];
+  phones: string[];
+  serials: string[];
+}
+
 export interface AccountTables {
   users: {
     id: Generated<string>;
@@ -9,6 +17,9 @@ export interface AccountTables {
     role: Role | null;
     name: Generated<string>;
     phone: string | null;
+    /** Kept by a trigger, newest first, for erasure to look for. */
+    earlierNames: Generated<string[]>;
+    earlierPhones: Generated<string[]>;
     email: string;
     pushToken: string | null;
     notifyEnabled: Generated<boolean>;
@@ -48,8 +59,10 @@ export interface AccountTables {
     /** Postgres's `erasure_due_at` chooses between these two. */
     eraseFrom: Generated<Date>;
     eraseBy: Generated<Date>;
-    /** The shops in whose records the person's name may be struck out. */
-    shopIds: Generated<string[]>;
+    /** Set only while the erasure is under way. */
+    identifiers: Identifiers | null;
+    /** The shops whose repairs it has changed, and whose feeds it has yet to restart. */
+    staleShopIds: Generated<string[]>;
     /** The shop that closed because they left. */
     closedShopId: string | null;
     erasedAt: Date | null;

@@ -1,14 +1,14 @@
 import type { AccountTables } from './accounts';
-import type { InviteTables } from './invites';
 import type { Job } from './jobs';
 import type { PlaceTables } from './places';
 import type { RecordTables } from './records';
 import type { RepairTables } from './repairs';
 import type { ShopTables } from './shops';
+import type { TeamTables } from './team';
 
 export type Tables = AccountTables &
-  InviteTables &
   PlaceTables &
   RecordTables &
   RepairTables &
-  ShopTables & { jobs: Job };
+  ShopTables &
+  TeamTables & { jobs: Job };

@@ -1,11 +1,12 @@
 import { LIMITS, type ReceivedInvite, type User } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { lockRows } from '../../db/lock';
-import { transact } from '../../db/transact';
+import { announce, transact } from '../../db/transact';
 import { found, Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { hasRepairs } from '../repairs/queries';
+import { tellOwner } from './changes';
 import { describedInvites, toInvite } from './queries';
 
 /** The one way from a person to invites, so that only the invited address can use one. */
@@ -55,6 +56,9 @@ export const acceptInvite = (services: Services, userId: string, id: string): Pr
       .insertInto('shopStaff')
       .values({ shopId, userId, role: 'tech', joinedAt: services.clock() })
       .execute();
+    await tellOwner(trx, 'joined', { shopId, userId }, services.clock());
+    // Their other devices still wait on their own feed.
+    announce(trx, [userId]);
     return readUser(trx, userId);
   });
 

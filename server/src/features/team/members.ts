@@ -5,14 +5,11 @@ import { found, Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import { addJob } from '../../jobs/queue';
 import type { Services } from '../../services';
+import { beginOwnership, endOwnership, forgetNewsOf, tellOwner, type MemberKey } from './changes';
 import { withLockedTeam } from './locked-team';
-import { membersOf, readTeam, setShopRole } from './queries';
+import { publishTeam } from './news';
+import { membersOf, readTeam } from './queries';
 import { teamMailQueue } from './send-mail';
-
-interface MemberKey {
-  shopId: string;
-  userId: string;
-}
 
 const readMember = async (trx: Trx, { shopId, userId }: MemberKey) =>
   found(await membersOf(trx, shopId).where('userId', '=', userId).execute());
@@ -28,7 +25,9 @@ export async function removeMember(
     if ((await readMember(trx, member)).role === 'owner') throw new Refusal('owner_needed');
     await trx.deleteFrom('shopStaff').where('userId', '=', member.userId).execute();
     const now = services.clock();
-    if (!leaving) await addJob(trx, teamMailQueue, { kind: 'removed', ...member }, now);
+    if (leaving) return tellOwner(trx, 'left', member, now);
+    if ((await forgetNewsOf(trx, member)).length > 0) await publishTeam(trx, member.shopId);
+    await addJob(trx, teamMailQueue, { kind: 'removed', ...member }, now);
     // Their held calls wait on the shop's feed. Woken, they are refused.
     announce(trx, [member.shopId]);
   });
@@ -42,10 +41,19 @@ export async function handOver(
 ): Promise<Team> {
   return withLockedTeam(services, caller, member, async (trx) => {
     if ((await readMember(trx, member)).role !== 'owner') {
-      await setShopRole(trx, caller.id, 'tech');
-      await setShopRole(trx, member.userId, 'owner');
-      await addJob(trx, teamMailQueue, { kind: 'owner', ...member }, services.clock());
+      await endOwnership(trx, { shopId: member.shopId, userId: caller.id });
+      await beginOwnership(trx, member, services.clock());
     }
-    return readTeam(trx, member.shopId, caller.id);
+    return readTeam(trx, member.shopId, caller.id, services.clock());
   });
 }
+
+/** News that has already gone is no fault, since the owner's other device may have dismissed it. */
+export const dismissNews = (services: Services, caller: Caller, shopId: string, id: string) =>
+  withLockedTeam(services, caller, { shopId }, async (trx) => {
+    await trx
+      .deleteFrom('teamNews')
+      .where((eb) => eb.and({ shopId, id }))
+      .execute();
+    await publishTeam(trx, shopId);
+  });

@@ -1,5 +1,6 @@
 import type { Member, ShopRole, Team } from '@mendlane/domain';
 import type { Db, Trx } from '../../db/database';
+import { readNews, readTeamVersion } from './news';
 
 export const INVITE_COLUMNS = [
   'invites.id',
@@ -46,9 +47,12 @@ async function readMembers(db: Db, shopId: string): Promise<Member[]> {
   return rows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
 }
 
-export async function readTeam(db: Db, shopId: string, readerId: string): Promise<Team> {
+export async function readTeam(db: Db, shopId: string, readerId: string, now: Date): Promise<Team> {
+  // First, so that an answer is never older than its version says.
+  const version = await readTeamVersion(db, shopId);
   const members = await readMembers(db, shopId);
   const isOwner = members.some(({ id, role }) => id === readerId && role === 'owner');
   const invites = isOwner ? await invitesOf(db, shopId).orderBy('email').execute() : [];
-  return { members, invites: invites.map(toInvite) };
+  const news = isOwner ? await readNews(db, shopId, now) : [];
+  return { members, invites: invites.map(toInvite), news, version };
 }

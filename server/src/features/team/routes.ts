@@ -2,7 +2,7 @@ import { handOverSchema, idField, teamSchema } from '@mendlane/domain';
 import { answers, idParams, noContent, operationsUnder } from '../../http/schemas';
 import type { Routes } from '../../http/types';
 import { requireMember } from '../shop/membership';
-import { handOver, removeMember } from './members';
+import { dismissNews, handOver, removeMember } from './members';
 import { readTeam } from './queries';
 
 const operation = operationsUnder('Team');
@@ -14,7 +14,19 @@ export const teamRoutes: Routes = (app, services) => {
     operation('List your shop’s team', { params: idParams, response }),
     async ({ caller, params }) => {
       requireMember(caller, params.id);
-      return readTeam(services.db, params.id, caller.id);
+      return readTeam(services.db, params.id, caller.id, services.clock());
+    },
+  );
+
+  app.delete(
+    '/shops/:id/news/:newsId',
+    operation('Dismiss news of the team, as the owner', {
+      params: idParams.extend({ newsId: idField }),
+      response: noContent,
+    }),
+    async ({ caller, params }, reply) => {
+      await dismissNews(services, caller, params.id, params.newsId);
+      return reply.code(204).send(null);
     },
   );
 

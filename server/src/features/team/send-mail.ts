@@ -6,10 +6,11 @@ import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
 import { findUser, isLockedAddress } from '../account/auth/users';
 import { readVisibleShop } from '../shop/queries';
-import { describedInvites } from './queries';
+import { describedInvites, membersOf } from './queries';
 
 type MemberMail = Record<'userId' | 'shopId', string> & { kind: 'owner' | 'removed' };
-type TeamMail = MemberMail | { kind: 'invite'; inviteId: string };
+type OwnerMail = Record<'memberId' | 'shopId', string> & { kind: 'joined' | 'left' };
+type TeamMail = MemberMail | OwnerMail | { kind: 'invite'; inviteId: string };
 
 async function toInvited({ db, clock, settings }: Services, id: string) {
   const invite = await describedInvites(db)
@@ -33,18 +34,38 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   const [user] = await findUser(db, { id: userId });
   if (!user) return undefined;
   const role = user.shopId === shopId ? user.shopRole : 'removed';
-  if (role !== kind || !user.notifyEnabled) return undefined;
+  if (role !== kind || (kind === 'removed' && !user.notifyEnabled)) return undefined;
   const { name: shop } = await readVisibleShop(db, shopId, { shopId });
-  const url = new URL('/app/team', settings.PUBLIC_URL).href;
+  const url = new URL('/app/shop', settings.PUBLIC_URL).href;
   const t = translator();
   const words = t(`teamMail.${kind}`, { shop, returnObjects: true });
   return composeMail(t, { ...words, to: user.email, eyebrow: shop, url });
 }
 
+async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: OwnerMail) {
+  const members = await membersOf(db, shopId).select('notifyEnabled').execute();
+  const owner = members.find(({ role }) => role === 'owner');
+  const stands = members.some(({ id }) => id === memberId) === (kind === 'joined');
+  if (!stands || !owner?.notifyEnabled || owner.id === memberId) return undefined;
+  const member = await db
+    .selectFrom('users')
+    .select(['name', 'email'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const { name: shop } = await readVisibleShop(db, shopId, { shopId });
+  const url = new URL('/app/team', settings.PUBLIC_URL).href;
+  const t = translator();
+  const name = member.name || member.email;
+  const words = t(`teamMail.${kind}`, { shop, name, returnObjects: true });
+  return composeMail(t, { ...words, to: owner.email, eyebrow: shop, url });
+}
+
 export const teamMailQueue = mailQueue<TeamMail>(
   { name: 'team-mail', jobsAtOnce: 2 },
-  (services, mail) =>
-    mail.kind === 'invite' ? toInvited(services, mail.inviteId) : toMember(services, mail),
+  (services, mail) => {
+    if (mail.kind === 'invite') return toInvited(services, mail.inviteId);
+    return 'memberId' in mail ? toOwner(services, mail) : toMember(services, mail);
+  },
 );
 
 export const sweepInvites = ({ db, clock }: Services) =>

@@ -1,7 +1,15 @@
-import { canMove, DAY_MS, ERASURE, type Deletion, type Status } from '@mendlane/domain';
+import { hash } from 'node:crypto';
+import {
+  canMove,
+  DAY_MS,
+  ERASURE,
+  warrantyDaysLeft,
+  type Deletion,
+  type Status,
+} from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
-import { partyOf } from '../../../http/session';
 import { visibleRepairs } from '../../repairs/access';
 import { readVisibleShop } from '../../shop/queries';
 import { membersOf } from '../../team/queries';
@@ -20,25 +28,51 @@ export const openRepairsOf = (db: Db, partyId: string) =>
 export type OpenRepair = Awaited<ReturnType<typeof openRepairsOf>>[number];
 
 async function readShopFate(db: Db, shopId: string, userId: string) {
-  const { name } = await readVisibleShop(db, shopId, { shopId });
+  const { name, phone } = await readVisibleShop(db, shopId, { shopId });
   const others = await membersOf(db, shopId)
     .where('users.id', '<>', userId)
     .orderBy('joinedAt')
     .orderBy('users.id')
     .execute();
-  const shop = { id: shopId, name, heir: null };
+  const shop = { id: shopId, name, phone, heir: null };
   if (others.some(({ role }) => role === 'owner')) return { ...shop, outcome: 'stays' } as const;
   const [heir] = others;
   if (heir) return { ...shop, outcome: 'passes', heir } as const;
   return { ...shop, outcome: 'closes' } as const;
 }
 
+async function readWarranties(db: Db, userId: string, now: Date) {
+  const rows = await visibleRepairs(db, userId)
+    .select(['id', 'reference', 'status', 'device', 'shop'])
+    .select(sql<string>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+    .where('status', '=', 'collected')
+    .where('warrantyUntil', 'is not', null)
+    .orderBy('repairs.warrantyUntil')
+    .orderBy('id')
+    .execute();
+  return rows.filter((record) => warrantyDaysLeft(record, now) !== null);
+}
+
 /** What a person's deletion would touch: their shop, and their own or their closing shop's repairs. */
-export async function readConsequences(db: Db, userId: string) {
+export async function readConsequences(db: Db, userId: string, now: Date) {
   const user = await readUser(db, userId);
   const shop = user.shopId ? await readShopFate(db, user.shopId, userId) : null;
-  const repairs = !shop || shop.outcome === 'closes' ? await openRepairsOf(db, partyOf(user)) : [];
-  return { user, shop, repairs };
+  // Whose repairs are left without them. Staff have none of their own.
+  const partyId = shop?.outcome === 'closes' ? shop.id : userId;
+  const passedPhone = shop?.outcome === 'passes' ? shop.phone : null;
+  const count = (rows: ReturnType<typeof sql>) => sql<number>`(select count(*)::int from ${rows})`;
+  const facts = await db
+    .selectFrom('users')
+    .select([
+      count(sql`record_index where party_id = ${partyId}`).as('records'),
+      count(sql`devices where owner_id = ${userId}`).as('savedDevices'),
+      count(sql`invites where shop_id = ${partyId} and expires_at > ${now}`).as('invites'),
+      sql<boolean>`(${passedPhone} = any(phone || earlier_phones)) is true`.as('givesOwnPhone'),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const repairs = await openRepairsOf(db, partyId);
+  return { user, shop, repairs, warranties: await readWarranties(db, userId, now), ...facts };
 }
 export type Consequences = Awaited<ReturnType<typeof readConsequences>>;
 
@@ -47,16 +81,40 @@ export const erasureTimes = (now: Date) => ({
   eraseBy: addMilliseconds(now, ERASURE.latestDays * DAY_MS),
 });
 
-export function describeConsequences({ shop, repairs }: Consequences, now: Date): Deletion {
+function describeRepairsAndShop({ shop, repairs, invites, givesOwnPhone }: Consequences) {
   const cancelled = repairs.filter(isUnstarted);
   const atShop = repairs.filter((repair) => !isUnstarted(repair));
-  const { eraseFrom, eraseBy } = erasureTimes(now);
-  const times = { eraseFrom: eraseFrom.toISOString(), eraseBy: eraseBy.toISOString() };
-  if (!shop) return { cancelled, atShop, shop: null, ...times };
+  if (!shop) return { cancelled, atShop, shop: null };
 
   // Counts only, since staff may not read pickup codes.
-  const counts = { requests: cancelled.length, devices: atShop.length };
+  const counts = { requests: cancelled.length, devices: atShop.length, invites };
   const { name, outcome, heir } = shop;
-  const fate = { name, outcome, heirName: heir && (heir.name || heir.email), ...counts };
-  return { cancelled: [], atShop: [], shop: fate, ...times };
+  const heirName = heir && (heir.name || heir.email);
+  return { cancelled: [], atShop: [], shop: { name, outcome, heirName, givesOwnPhone, ...counts } };
+}
+
+/** Work that merely goes on at the shop changes no consequence. */
+function versionOf(consequences: Consequences): string {
+  const { shop, repairs, warranties, records, savedDevices, invites, givesOwnPhone } = consequences;
+  const gist = [
+    repairs.map((repair) => [repair.id, isUnstarted(repair)]),
+    warranties.map(({ id }) => id),
+    [shop?.id, shop?.outcome, shop?.heir?.id],
+    [records, savedDevices, invites, givesOwnPhone],
+  ];
+  return hash('sha256', JSON.stringify(gist), 'base64url');
+}
+
+export function describeConsequences(consequences: Consequences, now: Date): Deletion {
+  const { warranties, records, savedDevices } = consequences;
+  const { eraseFrom, eraseBy } = erasureTimes(now);
+  return {
+    ...describeRepairsAndShop(consequences),
+    warranties,
+    records,
+    savedDevices,
+    eraseFrom: eraseFrom.toISOString(),
+    eraseBy: eraseBy.toISOString(),
+    version: versionOf(consequences),
+  };
 }

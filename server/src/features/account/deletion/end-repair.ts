@@ -1,13 +1,9 @@
 import { endingMove } from '@mendlane/domain';
-import type { Trx } from '../../../db/database';
 import { found } from '../../../http/refusal';
 import type { RepairKey } from '../../repairs/access';
 import { addEvent } from '../../repairs/add-event';
 import { findState, type LockedRepair } from '../../repairs/locked-repair';
 import { publishRepair } from '../../repairs/publish';
-import { openRepairsOf } from './consequences';
-import { ERASED_NAME } from './erase-parts';
-import type { Leaver } from './traces';
 
 /** Closes a repair for a side that is leaving for good. The caller holds its locks. */
 export async function endRepair(
@@ -22,16 +18,4 @@ export async function endRepair(
   const publish = () => publishRepair(trx, key);
   const locked = { trx, repair, actor, now, publish, publishToOwnSide: publish };
   await addEvent(locked, { kind: 'move', ...move }, { awaitingReply: false });
-}
-
-/** Nobody is left to finish a closed shop's repairs, so they end with its last member's erasure. */
-export async function endRepairsOfClosedShop(
-  trx: Trx,
-  { userId, closedShopId: partyId }: Leaver,
-  now: Date,
-): Promise<void> {
-  if (!partyId) return;
-  for (const { id } of await openRepairsOf(trx, partyId)) {
-    await endRepair({ trx, now }, { id: userId, name: ERASED_NAME }, { id, partyId });
-  }
 }

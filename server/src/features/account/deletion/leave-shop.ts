@@ -1,7 +1,5 @@
 import type { Trx } from '../../../db/database';
-import { addJob } from '../../../jobs/queue';
-import { setShopRole } from '../../team/queries';
-import { teamMailQueue } from '../../team/send-mail';
+import { beginOwnership, endOwnership, tellOwner } from '../../team/changes';
 import type { Consequences } from './consequences';
 
 async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
@@ -16,11 +14,12 @@ async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
 /** A shop always has an owner or is closed. */
 export async function leaveShop(trx: Trx, { user, shop }: Consequences, now: Date): Promise<void> {
   if (!shop) return;
+  const member = { shopId: shop.id, userId: user.id };
+  if (shop.outcome === 'stays') await tellOwner(trx, 'left', member, now);
+  else await endOwnership(trx, member);
   await trx.deleteFrom('shopStaff').where('userId', '=', user.id).execute();
   if (shop.outcome === 'closes') await closeShop(trx, shop.id, now);
   if (shop.outcome === 'passes') {
-    const userId = shop.heir.id;
-    await setShopRole(trx, userId, 'owner');
-    await addJob(trx, teamMailQueue, { kind: 'owner', shopId: shop.id, userId }, now);
+    await beginOwnership(trx, { shopId: shop.id, userId: shop.heir.id }, now);
   }
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { withSettledLocks } from '../../../db/settled-locks';
 import { announce } from '../../../db/transact';
+import { Refusal } from '../../../http/refusal';
 import { partyOf } from '../../../http/session';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
@@ -27,7 +28,6 @@ async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): P
     .values({
       userId,
       requestedAt: now,
-      shopIds: shopId ? [shopId] : [],
       closedShopId,
       ...erasureTimes(now),
     })
@@ -68,17 +68,25 @@ const rowsOf = ({ user, repairs }: Consequences) =>
   rowsAround(repairs, { userId: user.id, shopId: user.shopId });
 
 /** All that happens at once. Erasure follows by itself. */
-export async function requestDeletion(services: Services, userId: string): Promise<Deletion> {
+export async function requestDeletion(
+  services: Services,
+  userId: string,
+  agreedVersion?: string,
+): Promise<Deletion> {
   return withSettledLocks(services, {
-    read: (trx) => readConsequences(trx, userId),
+    read: (trx) => readConsequences(trx, userId, services.clock()),
     rowsOf,
     async act(trx, consequences) {
       const now = services.clock();
+      const deletion = describeConsequences(consequences, now);
+      if (agreedVersion !== undefined && agreedVersion !== deletion.version) {
+        throw new Refusal('invalid', { problem: 'deletion_changed' });
+      }
       await lockAccount(trx, consequences, now);
       await leaveShop(trx, consequences, now);
       await leaveRepairs(trx, consequences, now);
       await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
-      return describeConsequences(consequences, now);
+      return deletion;
     },
   });
 }

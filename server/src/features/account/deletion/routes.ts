@@ -1,4 +1,4 @@
-import { deletionSchema } from '@mendlane/domain';
+import { deletionQuerySchema, deletionSchema } from '@mendlane/domain';
 import { answers, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { describeConsequences, readConsequences } from './consequences';
@@ -12,15 +12,19 @@ export const deletionRoutes: Routes = (app, services) => {
     operation('See what deleting your account would do', {
       response: answers({ 200: deletionSchema }),
     }),
-    async ({ caller }) =>
-      describeConsequences(await readConsequences(services.db, caller.id), services.clock()),
+    async ({ caller }) => {
+      const now = services.clock();
+      return describeConsequences(await readConsequences(services.db, caller.id, now), now);
+    },
   );
 
   app.post(
     '/me/deletion',
     operation('Delete your account, and have your data erased', {
+      querystring: deletionQuerySchema,
       response: answers({ 202: deletionSchema }),
     }),
-    async ({ caller }, reply) => reply.code(202).send(await requestDeletion(services, caller.id)),
+    async ({ caller, query }, reply) =>
+      reply.code(202).send(await requestDeletion(services, caller.id, query.version)),
   );
 };

@@ -1,11 +1,27 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { visibleRepairs } from '../../repairs/access';
+import { readVisibleShop } from '../../shop/queries';
+
+/** An owner gets all its details and settings, which are theirs to give. */
+async function readShop(db: Db, userId: string) {
+  const place = await db
+    .selectFrom('shopStaff')
+    .select(['shopId', 'role', 'joinedAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!place) return null;
+  const { shopId, ...membership } = place;
+  const shop = await readVisibleShop(db, shopId, place);
+  const { id, name, addressText, phone } = shop;
+  return { ...(place.role === 'owner' ? shop : { id, name, addressText, phone }), ...membership };
+}
 
 export async function readAccount(db: Db, userId: string) {
   const profile = await db
     .selectFrom('users')
     .select(['id', 'name', 'email', 'phone', 'role', 'notifyEnabled', 'pushToken', 'createdAt'])
+    .select(['earlierNames', 'earlierPhones'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const signedInDevices = await db
@@ -20,12 +36,7 @@ export async function readAccount(db: Db, userId: string) {
     .where('ownerId', '=', userId)
     .orderBy('savedAt')
     .execute();
-  const shop = await db
-    .selectFrom('shopStaff')
-    .innerJoin('shops', 'shops.id', 'shopStaff.shopId')
-    .select(['shops.id', 'name', 'addressText', 'phone', 'role', 'joinedAt'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const shop = await readShop(db, userId);
   const invites = await db
     .selectFrom('invites')
     .innerJoin('shops', 'shops.id', 'invites.shopId')
@@ -33,7 +44,7 @@ export async function readAccount(db: Db, userId: string) {
     .where('email', '=', profile.email)
     .orderBy('sentAt')
     .execute();
-  return { profile, signedInDevices, savedDevices, shop: shop ?? null, invites };
+  return { profile, signedInDevices, savedDevices, shop, invites };
 }
 
 export const findBookedRepairs = (db: Db, userId: string) =>

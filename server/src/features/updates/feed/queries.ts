@@ -7,16 +7,17 @@ import { visibleRepairs } from '../../repairs/access';
 import { latestMessages } from '../../repairs/messages/queries';
 import { repairJson } from '../../repairs/projection';
 
-/** Where a feed stands, and whether it ever stood at `sequence`. */
+/** Where a feed and its team stand, and whether the feed ever stood at `sequence`. */
 export const findHead = prepareLookup(
   { partyId: 'uuid', sequence: 'bigint' },
   (_, { partyId, sequence }: Placeholders<{ partyId: string; sequence: string }>) =>
-    sql<{ head: string; known: boolean }>`
+    sql<{ head: string; known: boolean; teamVersion: number }>`
       select
         coalesce((select max(sequence) from feed_sequences where party_id = ${partyId}), 0) as head,
         ${sequence} = 0 or exists (
           select from feed_sequences where party_id = ${partyId} and sequence = ${sequence}
-        ) as known`,
+        ) as known,
+        coalesce((select version from team_versions where shop_id = ${partyId}), 0) as team_version`,
 );
 
 interface Range {

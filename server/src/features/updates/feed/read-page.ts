@@ -13,9 +13,9 @@ const sequenceField = z.string().regex(/^\d{1,18}$/);
 /**
  * The reader still needs the active repairs after one sequence, and all repairs after another.
  * The two differ only during a shop's first sync, which leaves out what had closed before it began
- * and has no unread addendum.
+ * and has no unread addendum. Last comes the version of the team that a shop's reader was told of.
  */
-const startSchema = z.tuple([idField, sequenceField, sequenceField]);
+const startSchema = z.tuple([idField, sequenceField, sequenceField, z.int().optional()]);
 type Start = z.infer<typeof startSchema>;
 
 const later = (a: string, b: string) => (BigInt(a) > BigInt(b) ? a : b);
@@ -26,28 +26,34 @@ async function findStart(db: Db, caller: Caller, cursor: string | undefined) {
   const betweenShops = caller.role === 'staff' && !caller.shopId;
   if (betweenShops && given && given[0] !== partyId) throw new Refusal('left_shop');
 
-  const { head, known } = found(await findHead(db, { partyId, sequence: given?.[2] ?? START }));
-  if (known && given?.[0] === partyId) return { head, start: given, reset: false };
+  const latest = found(await findHead(db, { partyId, sequence: given?.[2] ?? START }));
+  const { head, known } = latest;
+  const teamVersion = caller.shopId ? latest.teamVersion : undefined;
+  if (known && given?.[0] === partyId) return { head, teamVersion, start: given, reset: false };
 
   const start: Start = [partyId, START, caller.shopId ? head : START];
-  return { head, start, reset: true };
+  return { head, teamVersion, start, reset: true };
 }
 
 export async function readPage(db: Db, caller: Caller, query: FeedQuery) {
-  const { limit, threads = false } = query;
-  const { head, start, reset } = await findStart(db, caller, query.cursor ?? query.since);
-  const [partyId, activeAfter, allAfter] = start;
+  const { limit, threads = false, cursor = query.since } = query;
+  const { head, teamVersion, start, reset } = await findStart(db, caller, cursor);
+  const [partyId, activeAfter, allAfter, toldVersion = 0] = start;
 
   // A repair that changes from here on moves past `head`, so the next call has it.
   const range = { partyId, activeAfter, allAfter, head, limit: limit + 1, threads };
   const rows = activeAfter === head ? [] : await findChanges(db, range);
-  const startAt = (sequence: string): Start => [partyId, sequence, later(sequence, allAfter)];
+  const startAt = (sequence: string): Start => {
+    const place: [string, string, string] = [partyId, sequence, later(sequence, allAfter)];
+    return teamVersion ? [...place, teamVersion] : place;
+  };
   const { items, next } = toPage(rows, limit, ({ sequence }) => startAt(sequence));
 
-  const fields = { next, since: next ?? encodeCursor(startAt(head)), reset };
+  const fields = { next, since: next ?? encodeCursor(startAt(head)), reset, teamVersion };
   const repairs = { items: items.map(({ json }) => json) };
   const json: JsonText<Feed> = threads
     ? objectJson(fields, { ...repairs, messages: items.flatMap(({ thread }) => thread ?? []) })
     : objectJson(fields, repairs);
-  return { hasNews: reset || items.length > 0, json };
+  const teamChanged = (teamVersion ?? 0) !== toldVersion;
+  return { hasNews: reset || teamChanged || items.length > 0, json };
 }

@@ -12,6 +12,7 @@ export async function eraseAccount(
 ): Promise<void> {
   await trx.deleteFrom('devices').where('ownerId', '=', userId).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await trx.deleteFrom('formerOwners').where('userId', '=', userId).execute();
   await trx.deleteFrom('recordIndex').where('partyId', '=', userId).execute();
   await trx
     .deleteFrom('photos')
@@ -37,6 +38,7 @@ export async function eraseAccount(
   await trx
     .updateTable('users')
     .set({ authId: nobody, email: nobody, name: '', phone: null })
+    .set({ earlierNames: [], earlierPhones: [] })
     .where('id', '=', userId)
     .execute();
 }

@@ -1,0 +1,26 @@
+import type { TeamNews } from '@mendlane/domain';
+import type { Generated } from 'kysely';
+
+export interface TeamTables {
+  /** An open offer of a place at a shop. Accepting, declining or revoking deletes it. */
+  invites: {
+    id: Generated<string>;
+    shopId: string;
+    email: string;
+    sentBy: string;
+    sentAt: Date;
+    expiresAt: Date;
+  };
+  /** Who has owned a shop before, and so may have left their own details on it. */
+  formerOwners: { userId: string; shopId: string };
+  /** None until the team first changes. */
+  teamVersions: { shopId: string; version: number };
+  /** What the shop's owner has yet to dismiss. */
+  teamNews: {
+    id: Generated<string>;
+    shopId: string;
+    kind: TeamNews['kind'];
+    memberId: string | null;
+    at: Date;
+  };
+}
