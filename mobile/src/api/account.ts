@@ -39,5 +39,5 @@ export const endOtherSessions = () =>
 
 export const previewDeletion = () => request(deletionSchema, { url: '/me/deletion' });
 
-export const requestDeletion = () =>
-  request(deletionSchema, { method: 'POST', url: '/me/deletion' });
+export const requestDeletion = (version: string) =>
+  request(deletionSchema, { method: 'POST', url: '/me/deletion', params: { version } });

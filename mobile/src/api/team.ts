@@ -25,6 +25,9 @@ export const removeMember = (shopId: string, userId: string) =>
 export const handOver = (shopId: string, userId: string) =>
   request(teamSchema, { method: 'POST', url: `/shops/${shopId}/owner`, data: { userId } });
 
+export const dismissNews = (shopId: string, id: string) =>
+  request(z.unknown(), { method: 'DELETE', url: `/shops/${shopId}/news/${id}`, repeatable: true });
+
 export const fetchReceivedInvites = async () =>
   (await request(receivedInvitesSchema, { url: '/me/invites' })).items;
 

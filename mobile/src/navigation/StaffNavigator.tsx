@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
+import { useLiveTeamNews } from '@/hooks/team/useTeamNews';
 import { hasUnreadAddendum } from '@/lib/records/recordFacts';
 import { countUnread } from '@/lib/repairs/repairGroups';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
@@ -24,6 +25,7 @@ function StaffHome() {
   const unread = {
     Queue: repairs.length - inProgress.length,
     InProgress: countUnread(inProgress) + amended.length,
+    OwnShop: useLiveTeamNews(),
   };
   return (
     <HomeTabs unread={unread}>

@@ -6,7 +6,7 @@ import { isRefusal } from '@/api/ApiError';
 export type Farewell = Deletion | 'unconfirmed';
 
 interface Parts {
-  requestDeletion: () => Promise<Deletion>;
+  requestDeletion: (version: string) => Promise<Deletion>;
   /** Wipes the device, outbox included. */
   signOut: () => Promise<void>;
   endSession: () => Promise<void>;
@@ -24,11 +24,11 @@ export function createAccountDeletion({ requestDeletion, signOut, endSession }: 
     return signOut();
   }
 
-  async function deleteAccount(): Promise<void> {
+  async function deleteAccount(version: string): Promise<void> {
     request = 'sent';
-    const farewell = await requestDeletion().catch((error: unknown) => {
+    const farewell = await requestDeletion(version).catch((error: unknown) => {
       if (isRefusal(error, 'signed_out')) return 'unconfirmed' as const;
-      request = 'unanswered';
+      request = isRefusal(error, 'invalid') ? 'none' : 'unanswered';
       throw error;
     });
     await leave(farewell);

@@ -13,6 +13,8 @@ interface SyncStatus {
   error: Error | null;
   /** The feed's end should have been reached by now. */
   late: boolean;
+  /** As the last page gave it. */
+  teamVersion?: number;
 }
 
 export type FetchFeed = (
@@ -32,9 +34,9 @@ export function createSync(replica: Replica, fetchFeed: FetchFeed) {
     lateTimer = setTimeout(() => store.setState({ late: true }), ms + GRACE_MS);
   }
 
-  function notePage({ next }: Feed, signal: AbortSignal): void {
+  function notePage({ next, teamVersion }: Feed, signal: AbortSignal): void {
     if (signal.aborted) return;
-    store.setState(({ late }) => ({ error: null, late: late && next !== null }));
+    store.setState(({ late }) => ({ error: null, late: late && next !== null, teamVersion }));
     if (next === null) expectEndIn(LIMITS.feedWaitSeconds * 1000);
   }
 

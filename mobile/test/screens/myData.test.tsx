@@ -14,6 +14,10 @@ const repair = aRepair({ status: 'repairing' });
 const deletion = {
   cancelled: [],
   atShop: [{ ...repair, pickupCode: '4821' }],
+  warranties: [],
+  records: 0,
+  savedDevices: 0,
+  version: 'first',
   shop: null,
   eraseFrom: '2027-03-08T12:00:00.000Z',
   eraseBy: '2027-03-29T12:00:00.000Z',
@@ -94,7 +98,15 @@ test('a session that had already ended is not passed off as a deletion', async (
 });
 
 test('signing in from the deletion link comes back to it, with what closing a shop does', async () => {
-  const shop = { name: 'Fixery', outcome: 'closes', heirName: null, requests: 2, devices: 1 };
+  const shop = {
+    name: 'Fixery',
+    outcome: 'closes',
+    heirName: null,
+    requests: 2,
+    devices: 1,
+    invites: 0,
+    givesOwnPhone: false,
+  };
   server.on('GET /me/deletion', { ...deletion, atShop: [], shop });
   server.on('POST /auth/verify', signedInAs(aUser({ role: 'staff' })));
   await renderApp();

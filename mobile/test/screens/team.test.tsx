@@ -32,7 +32,7 @@ const invite = {
 };
 
 test('a refused invite keeps the address, and a sent one shows in the list', async () => {
-  server.on('GET /shops/:id/team', { members, invites: [] });
+  server.on('GET /shops/:id/team', { members, invites: [], news: [], version: 0 });
   server.on('POST /shops/:id/invites', refuse('team_limit'));
   await renderApp({ user: owner, shops: [shop], path: 'team' });
   await press('Invite a technician');
@@ -41,7 +41,7 @@ test('a refused invite keeps the address, and a sent one shows in the list', asy
   expect(await screen.findByText(/at most 50 people/)).toBeOnTheScreen();
 
   server.on('POST /shops/:id/invites', invite);
-  server.on('GET /shops/:id/team', { members, invites: [invite] });
+  server.on('GET /shops/:id/team', { members, invites: [invite], news: [], version: 0 });
   await press('Send invite');
   expect(await screen.findByRole('button', { name: 'Manage bo@example.com' })).toBeOnTheScreen();
   expect(server.calls('POST /shops/:id/invites')[1]?.body).toEqual({ email: 'bo@example.com' });

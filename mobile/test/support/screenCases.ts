@@ -58,10 +58,27 @@ export const REPLIES = {
   'GET /records': aPage(repairs.filter(({ closedAt }) => closedAt)),
   'GET /me/sessions': aPage([{ ...session, signedInAt: AT, lastUsedAt: AT }]),
   'GET /me/invites': aPage([]),
-  'GET /me/deletion': { cancelled: [], atShop: [], shop: null, eraseFrom: AT, eraseBy: AT },
+  'GET /me/deletion': {
+    cancelled: [],
+    atShop: [],
+    warranties: [],
+    records: 1,
+    savedDevices: 1,
+    shop: null,
+    eraseFrom: AT,
+    eraseBy: AT,
+    version: 'a',
+  },
   'GET /shops/:id/team': {
     members: [{ ...owner, role: 'owner', joinedAt: AT }],
     invites: [invite],
+    news: ['joined', 'check_contact'].map((kind) => ({
+      id: randomUUID(),
+      kind,
+      name: 'Bo',
+      at: AT,
+    })),
+    version: 1,
   },
 };
 

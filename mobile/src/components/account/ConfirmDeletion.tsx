@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -6,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
-import { useDeletionPreview } from '@/hooks/account/useDeletion';
+import { useDeletionPreview, useDeletionStep } from '@/hooks/account/useDeletion';
 import { DownloadRow } from './AccountRows';
 import { DeletionConsequences } from './DeletionConsequences';
 import { DeletionSheet } from './DeletionSheet';
@@ -15,22 +14,33 @@ import { DeletionTerms } from './DeletionTerms';
 export function ConfirmDeletion({ email, onKeep }: { email: string; onKeep: () => void }) {
   const { t } = useTranslation();
   const preview = useDeletionPreview();
-  const [confirming, setConfirming] = useState(false);
+  const [step, setStep] = useDeletionStep(preview.data?.version);
   if (!preview.data) return <LoadingScreen title={t('deletion.title')} source={preview} />;
 
   return (
     <Screen
       title={t('deletion.title')}
       footer={
-        <ButtonRow>
-          <Button look="secondary" label={t('deletion.keep')} onPress={onKeep} />
-          <Button
-            look="danger"
-            label={t('common.continue')}
-            icon="arrow-forward"
-            onPress={() => setConfirming(true)}
-          />
-        </ButtonRow>
+        <>
+          {step === 'changed' && (
+            <Notice
+              role="alert"
+              tone="amber"
+              icon="refresh-outline"
+              title={t('deletion.changed')}
+              text={t('deletion.changedHelp')}
+            />
+          )}
+          <ButtonRow>
+            <Button look="secondary" label={t('deletion.keep')} onPress={onKeep} />
+            <Button
+              look="danger"
+              label={t('common.continue')}
+              icon="arrow-forward"
+              onPress={() => setStep('confirming')}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <Notice
@@ -44,7 +54,13 @@ export function ConfirmDeletion({ email, onKeep }: { email: string; onKeep: () =
       <Menu>
         <DownloadRow subtitle={t('deletion.downloadFirst')} />
       </Menu>
-      {confirming && <DeletionSheet email={email} onClose={() => setConfirming(false)} />}
+      {step === 'confirming' && (
+        <DeletionSheet
+          email={email}
+          version={preview.data.version}
+          onClose={() => setStep('reading')}
+        />
+      )}
     </Screen>
   );
 }

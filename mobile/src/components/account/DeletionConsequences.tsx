@@ -4,34 +4,29 @@ import { Explanation } from '@/components/ui/Explanation';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { AffectedRepairs } from './AffectedRepairs';
+import { ShopOutcome } from './ShopOutcome';
+import { UnsentNotices } from './UnsentNotices';
 
-function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
+const LOSSES = [
+  ['records', 'document-text-outline'],
+  ['savedDevices', 'hardware-chip-outline'],
+] as const;
+
+function Losses({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();
-  const { outcome, name, heirName, requests, devices } = shop;
+  const losses = LOSSES.filter(([what]) => deletion[what] > 0);
+  if (losses.length === 0) return null;
   return (
-    <Menu title={t('deletion.shop.title')}>
-      <Explanation
-        icon="storefront-outline"
-        tone={outcome === 'closes' ? 'rose' : 'violet'}
-        title={t(`deletion.shop.${outcome}.title`, { name, heirName })}
-        text={t(`deletion.shop.${outcome}.text`)}
-      />
-      {requests > 0 && (
+    <Menu title={t('deletion.lost')}>
+      {losses.map(([what, icon]) => (
         <Explanation
-          icon="calendar-outline"
+          key={what}
+          icon={icon}
           tone="amber"
-          title={t('deletion.shop.requests', { count: requests })}
-          text={t('deletion.shop.requestsHelp')}
+          title={t(`deletion.${what}`, { count: deletion[what] })}
+          text={t(`deletion.${what}Help`)}
         />
-      )}
-      {devices > 0 && (
-        <Explanation
-          icon="hardware-chip-outline"
-          tone="amber"
-          title={t('deletion.shop.devices', { count: devices })}
-          text={t('deletion.shop.devicesHelp', { count: devices })}
-        />
-      )}
+      ))}
     </Menu>
   );
 }
@@ -39,15 +34,28 @@ function ShopOutcome({ shop }: { shop: NonNullable<Deletion['shop']> }) {
 /** What a deletion would do to this person's own repairs and shop. */
 export function DeletionConsequences({ deletion }: { deletion: Deletion }) {
   const { t } = useTranslation();
-  const count = deletion.atShop.length;
+  const { atShop, warranties, shop, records } = deletion;
   return (
     <>
       <AffectedRepairs deletion={deletion} which="atShop" />
-      {count > 0 && (
-        <Notice tone="amber" icon="mail-outline" text={t('deletion.atShopHelp', { count })} />
+      {atShop.length > 0 && (
+        <Notice
+          tone="amber"
+          icon="mail-outline"
+          text={t('deletion.atShopHelp', { count: atShop.length })}
+        />
       )}
       <AffectedRepairs deletion={deletion} which="cancelled" />
-      {deletion.shop && <ShopOutcome shop={deletion.shop} />}
+      <UnsentNotices fate="lost" />
+      <AffectedRepairs deletion={deletion} which="warranties" />
+      {warranties.length > 0 && (
+        <Notice
+          tone="amber"
+          icon="shield-checkmark-outline"
+          text={t('deletion.warrantiesHelp', { count: warranties.length })}
+        />
+      )}
+      {shop ? <ShopOutcome shop={shop} records={records} /> : <Losses deletion={deletion} />}
     </>
   );
 }

@@ -7,7 +7,14 @@ import { useDeleteAccount } from '@/hooks/account/useDeletion';
 
 const letters = (text: string) => foldText(text).replace(/\s/g, '');
 
-export function DeletionSheet({ email, onClose }: { email: string; onClose: () => void }) {
+interface Props {
+  email: string;
+  /** Of the consequences that were read. */
+  version: string;
+  onClose: () => void;
+}
+
+export function DeletionSheet({ email, version, onClose }: Props) {
   const { t } = useTranslation();
   const deletion = useDeleteAccount();
   const [typed, setTyped] = useState('');
@@ -18,7 +25,7 @@ export function DeletionSheet({ email, onClose }: { email: string; onClose: () =
   async function confirm() {
     setTried(true);
     // A failure shows through `deletion.error`.
-    if (matches && !deletion.isPending) await deletion.mutateAsync().catch(() => undefined);
+    if (matches && !deletion.isPending) await deletion.mutateAsync(version).catch(() => undefined);
   }
 
   return (

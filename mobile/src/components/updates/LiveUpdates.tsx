@@ -1,4 +1,5 @@
 import { useSession } from '@context/SessionContext';
+import { useFollowTeam } from '@/hooks/team/useFollowTeam';
 import { useAppBadge } from '@/hooks/updates/useAppBadge';
 import { usePushGateway } from '@/hooks/updates/usePushGateway';
 import { useUpdateToasts } from '@/hooks/updates/useUpdateToasts';
@@ -13,6 +14,7 @@ interface Props {
 function Watcher({ pushGateway, openedAt }: Props) {
   useUpdateToasts(openedAt);
   useAppBadge();
+  useFollowTeam();
   usePushGateway(pushGateway);
   return null;
 }

@@ -4,6 +4,7 @@ import type { Team } from '@mendlane/domain';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { refusal } from '@/api/failures';
 import {
+  dismissNews,
   fetchTeam,
   handOver,
   removeMember,
@@ -17,25 +18,29 @@ import { LEFT_SHOP } from '@/offline/settings';
 
 const WATCH_MS = 5000;
 
-const teamKey = (shopId: string | null) => ['team', shopId];
+export const teamKey = (shopId: string | null) => ['team', shopId];
 
-/** While `watching`, people show up as they join. */
+/** Roles and news follow the feed. While `watching`, the rest stays current too. */
 export function useTeam({ watching = false } = {}): Loadable<Team> {
   const { session } = useServices();
-  const user = useUser();
-  const { shopId } = user;
+  const { shopId } = useUser();
+  const queryClient = useQueryClient();
 
-  async function load(id: string) {
+  async function load(id: string, overtaken: AbortSignal) {
     const team = await fetchTeam(id);
-    const own = team.members.find((member) => member.id === user.id);
-    // The shop has been handed over.
-    if (own?.role !== user.shopRole) await session.refreshUser();
+    const { user } = session.store.getState();
+    const shopRole = team.members.find((member) => member.id === user?.id)?.role;
+    if (!overtaken.aborted && user?.shopId === id && shopRole && shopRole !== user.shopRole) {
+      await session.setUser({ ...user, shopRole });
+      // A new owner is asked to check the shop's details, which must be today's.
+      void queryClient.invalidateQueries({ queryKey: ['shop', id] });
+    }
     return team;
   }
 
   const query = useQuery({
     queryKey: teamKey(shopId),
-    queryFn: shopId ? () => load(shopId) : skipToken,
+    queryFn: shopId ? ({ signal }) => load(shopId, signal) : skipToken,
     staleTime: 0,
     refetchInterval: watching && WATCH_MS,
   });
@@ -57,6 +62,7 @@ export const useSendInvite = () => useTeamChange(sendInvite);
 export const useResendInvite = () => useTeamChange((_, id) => resendInvite(id));
 export const useRevokeInvite = () => useTeamChange((_, id) => revokeInvite(id));
 export const useRemoveMember = () => useTeamChange(removeMember);
+export const useDismissNews = () => useTeamChange(dismissNews);
 export const useHandOver = () => useTeamChange(handOver);
 
 export const useLeftShop = () => useStoredFlag(LEFT_SHOP);

@@ -15,11 +15,11 @@ export const deletion = {
     },
     erased: {
       title: 'Your data is erased after {{days}} days',
-      text: 'Your name, e-mail, phone number and saved devices go, with the serial numbers, photos and messages of repairs you booked. If a shop still has your device this waits, but never past day {{latestDays}}.',
+      text: 'Your name, e-mail, phone number and saved devices go, with the serial numbers, photos, messages and all you wrote on repairs you booked. If a shop still has your device this waits, but never past day {{latestDays}}.',
     },
     kept: {
       title: 'Shops keep a record without your name',
-      text: 'It shows the device’s kind, brand and model, the fault, the timeline, the work and the price. If you worked at a shop, what you wrote for it stays too.',
+      text: 'It shows the device’s kind, brand and model, the timeline, the work and the price. If you worked at a shop, what you wrote for it stays too.',
     },
   },
   atShop: 'Still at a shop',
@@ -28,6 +28,21 @@ export const deletion = {
   atShopHelp_other:
     'You can still collect them, but you’ll get no more updates. We’ll e-mail you the pickup codes.',
   cancelled: 'Will be cancelled',
+  warranties: 'Still under warranty',
+  warrantyUntil: 'Until {{date}}',
+  warrantiesHelp_one:
+    'You won’t be able to claim in the app. Save its record as a PDF first, to show the shop.',
+  warrantiesHelp_other:
+    'You won’t be able to claim in the app. Save their records as PDFs first, to show the shops.',
+  lost: 'You’ll lose',
+  records_one: '{{count}} service record',
+  records_other: '{{count}} service records',
+  recordsHelp: 'Your history can’t be moved to a new account.',
+  savedDevices_one: '{{count}} saved device',
+  savedDevices_other: '{{count}} saved devices',
+  savedDevicesHelp: 'Serial numbers go too.',
+  changed: 'Something has just changed',
+  changedHelp: 'Nothing is deleted yet. Read the list again before you go on.',
   code: 'Pickup code {{pickupCode}}',
   shop: {
     title: 'Your shop',
@@ -49,8 +64,19 @@ export const deletion = {
     requestsHelp: 'We’ll tell each customer.',
     devices_one: 'You still have {{count}} customer’s device',
     devices_other: 'You still have {{count}} customers’ devices',
-    devicesHelp_one: 'Please hand it back first. Afterwards nobody can update its repair.',
-    devicesHelp_other: 'Please hand them back first. Afterwards nobody can update their repairs.',
+    devicesHelp_one:
+      'Please hand it back first. Afterwards nobody can update its repair, and it’s cancelled on day {{latestDays}}.',
+    devicesHelp_other:
+      'Please hand them back first. Afterwards nobody can update their repairs, and they’re cancelled on day {{latestDays}}.',
+    invites_one: '{{count}} invite is withdrawn',
+    invites_other: '{{count}} invites are withdrawn',
+    invitesHelp: 'If someone joins first, the shop passes to them and stays open.',
+    records_one: 'The shop’s {{count}} record closes with it',
+    records_other: 'The shop’s {{count}} records close with it',
+    recordsHelp: 'Customers keep their own. For your books, export them from Records first.',
+    ownPhone: 'Its phone number is also yours',
+    ownPhoneHelp:
+      'It leaves the shop’s page when your data is erased, unless the new owner says it’s the shop’s. To be sure, change it first.',
   },
   downloadFirst: 'Keep a copy before you go',
   keep: 'Keep account',

@@ -13,6 +13,31 @@ export const team = {
   joined: 'Joined {{day}}',
   manage: 'Manage {{name}}',
   ownerStays: 'To leave the shop, first make someone else its owner.',
+  news: {
+    title: 'Team news',
+    dismiss: 'Dismiss: {{title}}',
+    unnamed: 'A technician',
+    kinds: {
+      owner: {
+        title: 'You’re now the owner',
+        text: 'The shop’s details, hours and team are yours to change.',
+      },
+      check_contact: {
+        title: 'Check the shop’s name and phone',
+        text: 'Customers see both, and they may still be a former owner’s own.',
+      },
+      joined: { title: '{{name}} has joined', text: 'They can now work on the shop’s repairs.' },
+      left: { title: '{{name}} has left', text: 'They can no longer see the shop’s repairs.' },
+      unknown: { title: 'Your team has changed', text: 'Open Team to see how it stands.' },
+    },
+  },
+  contact: {
+    changeName: 'Change the name',
+    changePhone: 'Change the number',
+    noPhone: 'No phone number',
+    addPhone: 'Add a number',
+    confirm: 'Both are right',
+  },
   alone: {
     title: 'Share the bench',
     text: 'Invite the people you work with. Each signs in as themselves, so every step carries the right name.',

@@ -12,6 +12,7 @@ import { SettingsMenu } from '@/components/shop/SettingsMenu';
 import { SetupProgress } from '@/components/shop/SetupProgress';
 import { StrandedNotice } from '@/components/shop/StrandedNotice';
 import { TeamMenuRow } from '@/components/team/TeamMenuRow';
+import { TeamNews } from '@/components/team/TeamNews';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useOwnShop } from '@/hooks/useShops';
 
@@ -25,6 +26,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
       <ShopHero shop={shop} badge={t(shop.approved ? 'ownShop.live' : 'ownShop.hidden')} />
       {!shop.approved && <PendingApproval />}
       <StrandedNotice />
+      {isOwner && <TeamNews shop={shop} />}
       {isOwner && !shop.suspended && <SetupProgress shop={shop} />}
       <Menu>
         <MenuRow
