@@ -72,6 +72,12 @@ export const REPAIRS: Scene[] = [
     sheets: [{ name: 'decline', opener: 'Decline', confirm: 'Decline' }],
   },
   {
+    name: 'repair-stranded',
+    who: 'troubledCustomer',
+    path: repair('Yoga 7', 'accepted'),
+    shows: 'Your drop-off needs a new time',
+  },
+  {
     name: 'repair-unanswered',
     who: 'troubledCustomer',
     path: repair('IdeaPad 3', 'submitted'),

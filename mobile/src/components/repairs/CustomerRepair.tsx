@@ -26,6 +26,7 @@ import { Timeline } from './Timeline';
 import { UnansweredNotice } from './UnansweredNotice';
 import { UnsentDrafts } from './UnsentDrafts';
 import { VisitCard } from './VisitCard';
+import { VisitNotices } from './VisitNotices';
 import { WorkSummary } from './WorkSummary';
 
 export function CustomerRepair({ repair }: { repair: Repair }) {
@@ -78,6 +79,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         )}
         <UnsentDrafts repair={repair} side="customer" onContinue={() => setSheet('reschedule')} />
         <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
+        <VisitNotices repair={repair} now={now} onReschedule={() => setSheet('reschedule')} />
         {!repair.otherSideGone && <EstimateCard repair={repair} />}
         <WorkSummary repair={repair} />
         {celebrating && preparations}

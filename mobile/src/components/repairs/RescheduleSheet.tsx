@@ -10,9 +10,9 @@ import { FormField } from '@/components/ui/Field';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { usePlanChange } from '@/hooks/repairs/usePlanChange';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useRepairShop } from '@/hooks/repairs/useRepairShop';
 import { useTaskDraft } from '@/hooks/repairs/useTaskDrafts';
 import { useNow } from '@/hooks/useNow';
-import { useShop } from '@/hooks/useShops';
 import { countArrivals } from '@/lib/bench/benchFilters';
 import { formatDropOff } from '@/lib/shopTime';
 
@@ -25,7 +25,7 @@ interface Props {
 export function RescheduleSheet({ repair, side, onClose }: Props) {
   const { t } = useTranslation();
   const now = useNow();
-  const shop = useShop(repair.shopId);
+  const shop = useRepairShop(repair);
   const others = (useRepairs().data ?? []).filter(({ id }) => id !== repair.id);
   const unchanged = t('plans.reschedule.choose');
   const current = new Date(repair.confirmedSlot ?? 0);
@@ -55,7 +55,8 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
       confirmLabel={t('plans.reschedule.action')}
       holdsInput={formState.isDirty}
       request={change}
-      onConfirm={handleSubmit(change.send)}
+      // A refusal may mean that the hours have changed.
+      onConfirm={handleSubmit((values) => change.send(values).then(() => void shop.refresh()))}
       onClose={close}
     >
       <FieldProblem problem={fieldState.error?.message} />

@@ -9,6 +9,7 @@ import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
+import { addShopEvent } from '../../repairs/shop-events';
 import {
   describeConsequences,
   erasureTimes,
@@ -57,10 +58,16 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
     await endRepair({ trx, now }, user, { id, partyId });
   }
   const atShop = repairs.filter((repair) => !isUnstarted(repair));
-  await publishRepairs(trx, { ids: atShop.map(({ id }) => id) });
-  if (!shop) return;
+  const ids = atShop.map(({ id }) => id);
+  if (!shop) return publishRepairs(trx, { ids });
+  await addShopEvent({ trx, actor: user, now }, ids, { kind: 'shop_closed' });
   for (const { id: repairId, customerId: userId } of atShop) {
-    await addJob(trx, deletionMailQueue, { kind: 'stranded', userId, repairId }, now);
+    await addJob(
+      trx,
+      deletionMailQueue,
+      { kind: 'stranded', userId, repairId, shopId: partyId },
+      now,
+    );
   }
 }
 

@@ -7,7 +7,7 @@ import { findUser } from '../auth/users';
 import { openRepairsOf } from './consequences';
 import { confirmationMail, strandedMail } from './mail-wording';
 
-type Stranded = Record<'userId' | 'repairId', string> & { kind: 'stranded' };
+type Stranded = Record<'userId' | 'repairId' | 'shopId', string> & { kind: 'stranded' };
 type DeletionMail = Stranded | { kind: 'confirmation'; userId: string };
 
 async function toLeaver({ db, settings }: Services, userId: string) {
