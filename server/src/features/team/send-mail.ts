@@ -6,6 +6,7 @@ import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
 import { findUser, isLockedAddress } from '../account/auth/users';
 import { readVisibleShop } from '../shop/queries';
+import { unsubscribeUrl } from '../updates/unsubscribe/link';
 import { describedInvites, membersOf } from './queries';
 
 type MemberMail = Record<'userId' | 'shopId', string> & { kind: 'owner' | 'removed' };
@@ -39,7 +40,13 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   const url = new URL('/app/shop', settings.PUBLIC_URL).href;
   const t = translator();
   const words = t(`teamMail.${kind}`, { shop, returnObjects: true });
-  return composeMail(t, { ...words, to: user.email, eyebrow: shop, url });
+  return composeMail(t, {
+    ...words,
+    to: user.email,
+    eyebrow: shop,
+    url,
+    unsubscribeUrl: kind === 'removed' ? unsubscribeUrl(settings, userId) : undefined,
+  });
 }
 
 async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: OwnerMail) {
@@ -57,7 +64,13 @@ async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: O
   const t = translator();
   const name = member.name || member.email;
   const words = t(`teamMail.${kind}`, { shop, name, returnObjects: true });
-  return composeMail(t, { ...words, to: owner.email, eyebrow: shop, url });
+  return composeMail(t, {
+    ...words,
+    to: owner.email,
+    eyebrow: shop,
+    url,
+    unsubscribeUrl: unsubscribeUrl(settings, owner.id),
+  });
 }
 
 export const teamMailQueue = mailQueue<TeamMail>(
