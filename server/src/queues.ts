@@ -5,18 +5,21 @@ import { transact } from './db/transact';
 import { codeQueue, sweepCodes } from './features/account/auth/send-code';
 import { deletionMailQueue } from './features/account/deletion/send-mail';
 import { erasureQueue } from './features/account/erasure/queue';
+import { suspensionMailQueue } from './features/account/suspension-mail';
 import { sweepLoosePhotos } from './features/repairs/photos/sweep';
 import { approvalMailQueue } from './features/shop/approval/send';
 import { renewTimetables } from './features/shop/listing/renew';
 import { sweepInvites, teamMailQueue } from './features/team/send-mail';
 import { pruneFeeds } from './features/updates/feed/prune';
 import { updateMailQueue } from './features/updates/mail/queue';
+import { sweepFailedJobs } from './jobs/failed';
 import { addJob, type Queue } from './jobs/queue';
 import type { Services } from './services';
 
 /** Each runs as a server starts, and then every hour, unless it returns another time. */
 const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   codes: sweepCodes,
+  'failed-jobs': sweepFailedJobs,
   feeds: pruneFeeds,
   invites: sweepInvites,
   photos: sweepLoosePhotos,
@@ -46,6 +49,7 @@ export const QUEUES: Queue[] = [
   approvalMailQueue,
   teamMailQueue,
   deletionMailQueue,
+  suspensionMailQueue,
   erasureQueue,
   upkeepQueue,
 ];

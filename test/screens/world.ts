@@ -64,7 +64,12 @@ export async function createWorld(stack: Stack) {
     newOwner: (await given.shop({ ...ARCADE, name: 'Second Boot' })).owner,
     troubledCustomer: troubled.customer,
     troubledOwner: troubled.shop.owner,
+    suspendedCustomer: await given.customer({ name: 'Lee Varga' }),
   };
+  await stack.sql('update customer_accounts set suspension_reason = $2 where id = $1', [
+    cast.suspendedCustomer.user.id,
+    'You booked many times without bringing a device.',
+  ]);
 
   async function idOf(query: string, ...values: string[]): Promise<string> {
     const [row] = await stack.sql<{ id: string }>(query, values);

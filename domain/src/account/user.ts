@@ -20,6 +20,7 @@ export const userSchema = z.object({
   email: z.string(),
   phone: z.string().nullable(),
   notifyEnabled: z.boolean(),
+  suspensionReason: z.string().nullish().describe('Why the admin has stopped them from booking'),
   shopId: idField.nullable(),
   shopRole: z.enum(SHOP_ROLES).nullable(),
   createdAt: instantField,

@@ -16,6 +16,7 @@ export const REFUSALS = {
   signed_out: [401],
   not_allowed: [403],
   left_shop: [403],
+  account_suspended: [403],
   not_found: [404],
   move_not_allowed: [409],
   reply_needed: [409],

@@ -2,7 +2,7 @@ import { DAY_MS, ERASURE, HOUR_MS } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { printed } from '../support/manual';
-import { openShop } from '../support/repairs';
+import { move, openShop, say } from '../support/repairs';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -21,7 +21,7 @@ const asAdmin = (statement: string) =>
   });
 
 const run = (title: string, value = '') =>
-  asAdmin(printed(title).replace(/SHOP_ID|PART_OF_NAME/, value));
+  asAdmin(printed(title).replace(/SHOP_ID|USER_ID|PART_OF_NAME|REFERENCE/g, value));
 
 async function applyAs(name: string) {
   const owner = await server.signUp('staff');
@@ -69,6 +69,64 @@ test('a shop is found by name and loses its approval, and its owner is told', as
   await expect.poll(subjects).toContain('Your shop is no longer listed');
 });
 
+test('a suspended customer is told why they cannot book, and their open repair goes on', async () => {
+  const { staff, customer, book, booking, repairIn } = await openShop(server);
+  const { id, email } = customer.user;
+  const [repair, sent] = [await repairIn('info_needed'), booking()];
+  await customer.post('/repairs', sent);
+  await customer.patch('/me', { notifyEnabled: false });
+  const account = [{ id, email, bookings: 2, cancelled: 0, open: 2, suspension_reason: null }];
+  expect(await run('Find the customer of a repair', repair.reference)).toMatchObject(account);
+  expect(await run('Find a customer by name or address', email.slice(0, 8))).toMatchObject(account);
+
+  await run('Suspend a customer', id);
+  const suspensionReason = expect.stringContaining('without bringing');
+  expect((await customer.get('/me')).body).toMatchObject({ suspensionReason });
+  expect(await book()).toMatchObject({
+    status: 403,
+    body: { error: { code: 'account_suspended', message: suspensionReason } },
+  });
+  const told = await server.mail.next(email, ({ subject }) => subject.endsWith('new bookings'));
+  expect(told.text).toEqual(suspensionReason);
+  await customer.patch('/me', { name: 'Ada King', suspensionReason: null });
+  expect((await book()).status).toBe(403);
+
+  expect((await customer.post('/repairs', sent)).status).toBe(200);
+  expect((await say(customer, repair, 'No, never.')).status).toBe(201);
+  expect((await move(staff, repair, 'repairing')).status).toBe(200);
+
+  await run('Lift a suspension', id);
+  expect((await book()).status).toBe(201);
+  await server.mail.next(email, ({ subject }) => subject === 'You can book on Mendlane again');
+});
+
+test('a suspension needs a reason, which erasure removes', async () => {
+  const person = await server.signUp('customer');
+  const { id } = person.user;
+  await expect(
+    asAdmin(`update customer_accounts set suspension_reason = ' ' where id = '${id}'`),
+  ).rejects.toThrow('reason_of_1_to_500_characters');
+  await run('Suspend a customer', id);
+  await person.post('/me/deletion');
+  server.clock.advance(ERASURE.days * DAY_MS);
+  await server.dueJobsDone('erasure');
+  const user = server.db.selectFrom('users').select('suspensionReason').where('id', '=', id);
+  expect(await user.execute()).toEqual([{ suspensionReason: null }]);
+});
+
+test('mail that was given up can be sent again', async () => {
+  const { staff, book } = await openShop(server);
+  const refusal = Object.assign(new Error('Unverified identity'), { responseCode: 550 });
+  server.mail.intercept({ recipient: () => Promise.reject(refusal) });
+  await book();
+  await server.dueMailSent();
+  server.mail.intercept({});
+
+  await sql.raw(printed('Send given-up mail again')).execute(server.db);
+  await server.mail.next(staff.user.email, ({ subject }) => subject.startsWith('New request'));
+  expect((await sql`select from failed_jobs`.execute(server.db)).rows).toEqual([]);
+});
+
 test('erasures are listed soonest first, and a closed shop no longer waits', async () => {
   const { customer, repairIn } = await openShop(server);
   await repairIn('repairing');
@@ -101,6 +159,7 @@ test.each([
   'select from messages',
   'select from photos',
   "update shops set name = 'Renamed'",
+  "update customer_accounts set email = 'admin@example.com'",
 ])('the admin’s role may not %s', async (statement) => {
   await expect(asAdmin(statement)).rejects.toThrow('permission denied');
 });

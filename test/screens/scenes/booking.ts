@@ -26,6 +26,7 @@ async function submit(page: Page) {
 }
 
 export const BOOKING: Scene[] = [
+  { ...booking, name: 'book-suspended', who: 'suspendedCustomer', shows: 'The reason given' },
   {
     name: 'book-device',
     ...booking,

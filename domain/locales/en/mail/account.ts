@@ -33,3 +33,18 @@ export const deletionMail = {
     footnote: 'If you can’t reach them, write to {{support}}.',
   },
 } as const;
+
+export const suspensionMail = {
+  imposed: {
+    subject: 'Your Mendlane account can’t make new bookings',
+    heading: 'New bookings are suspended',
+    body: 'Mendlane has stopped new bookings from your account. Your open repairs carry on, and your records stay yours.',
+    footnote: 'If you think this is a mistake, write to {{support}}.',
+  },
+  lifted: {
+    subject: 'You can book on Mendlane again',
+    heading: 'You can book again',
+    body: 'The suspension of your account has been lifted.',
+    footnote: 'If you have a question, write to {{support}}.',
+  },
+} as const;

@@ -8,5 +8,7 @@ export const booking = {
   not_in_warranty: 'That repair has no warranty running at this shop. Book a new repair instead.',
   issue_too_short: 'Describe the problem in at least {{count}} characters.',
   only_customers_book: 'Only a customer account can book a repair.',
+  account_suspended: 'Your account can’t make new bookings.',
+  suspended_because: 'Your account can’t make new bookings. The reason given: {{reason}}',
   not_your_record: 'That isn’t one of your service records.',
 } as const;

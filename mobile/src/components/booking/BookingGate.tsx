@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useSuspension } from '@/hooks/booking/useSuspension';
 import { useDevices } from '@/hooks/records/useDevices';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useQueuedBookings } from '@/hooks/useOutbox';
@@ -14,8 +15,9 @@ import { useShop } from '@/hooks/useShops';
 import { linkOf } from '@/lib/booking/bookingDraft';
 import { isRefusal } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
+import { Suspended } from './Suspended';
 
-/** Shows a booking step once its shop is known, unless the customer is at the limit. */
+/** Shows a booking step once its shop is known, unless the customer is suspended or at the limit. */
 export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +28,9 @@ export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }
   const others = [...active, ...pending].filter(({ id }) => id !== draft.id);
   const devices = useDevices();
   const link = linkOf(draft);
+  const suspension = useSuspension();
 
+  if (suspension) return <Suspended reason={suspension} />;
   if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
   if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
   if (link) {

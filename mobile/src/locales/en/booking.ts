@@ -16,6 +16,12 @@ export const slots = {
 export const booking = {
   title: 'Book a repair',
   limitAction: 'See my repairs',
+  suspended: {
+    title: 'Your account can’t make new bookings',
+    text: 'Your open repairs carry on, and your records stay yours. If you think this is a mistake, write to us.',
+    reason: 'The reason given',
+    subject: 'About my suspended account',
+  },
   gone: {
     title: 'This shop can no longer take this booking',
     text: 'Choose another shop, and what is filled in so far comes with you.',

@@ -82,4 +82,29 @@ const shopEvents = /* sql */ `
       'address_changed', 'drop_off_stranded', 'drop_off_restored', 'shop_closed'));
 `;
 
-export const mailDelivery = shopEvents + turnsAndOrder;
+const suspension = /* sql */ `
+  alter table users add suspension_reason text constraint reason_of_1_to_500_characters
+    check (length(trim(suspension_reason)) between 1 and 500);
+
+  create function note_suspension() returns trigger
+    language plpgsql security definer set search_path from current as $$ begin
+      perform add_job('suspension-mail', jsonb_build_object('userId', new.id), 'epoch');
+      return null;
+    end $$;
+  create trigger note_suspension after update of suspension_reason on users for each row
+    when (old.suspension_reason is distinct from new.suspension_reason and new.name <> '')
+    execute function note_suspension();
+
+  -- The admin suspends through this view, and so needs no right to the table.
+  create view customer_accounts as
+    select id, name, email, created_at, suspension_reason,
+      (select count(*)::int from repairs where customer_id = users.id) as bookings,
+      (select count(*)::int from repairs where customer_id = users.id and status = 'cancelled') as cancelled,
+      (select count(*)::int from repairs where customer_id = users.id and closed_at is null) as open
+    from users
+    where (role = 'customer' or suspension_reason is not null)
+      and not exists (select from deletion_requests where user_id = users.id);
+  create view repair_customers as select reference, customer_id from repairs;
+`;
+
+export const mailDelivery = shopEvents + turnsAndOrder + suspension;

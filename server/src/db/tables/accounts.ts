@@ -23,6 +23,8 @@ export interface AccountTables {
     email: string;
     pushToken: string | null;
     notifyEnabled: Generated<boolean>;
+    /** Set by the admin. While there is one, the person cannot book. */
+    suspensionReason: string | null;
     createdAt: Date;
   };
   sessions: {

@@ -1,4 +1,4 @@
-import { isAtRepairLimit, type Booking, type User } from '@mendlane/domain';
+import { isAtRepairLimit, problem, type Booking, type User } from '@mendlane/domain';
 import { spendDailyQuota } from '../../db/daily-quota';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
@@ -20,6 +20,10 @@ import { insertRepair } from './insert-repair';
 
 async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
   const { id, shopId, issue, follows } = booking;
+  const { suspensionReason: reason } = customer;
+  if (reason) {
+    throw new Refusal('account_suspended', { problem: problem('suspended_because', { reason }) });
+  }
   const [shop] = await findShopTerms(trx, { shopId });
   if (!shop?.approved) throw new Refusal('shop_unavailable');
   if (!shop.deviceKinds.includes(booking.device.kind)) {

@@ -28,6 +28,7 @@ export const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
       'email',
       'phone',
       'notifyEnabled',
+      'suspensionReason',
       'users.createdAt',
     ])
     .select(['shopId', 'shopStaff.role as shopRole'])

@@ -37,7 +37,7 @@ export async function eraseAccount(
   const nobody = `erased:${userId}`;
   await trx
     .updateTable('users')
-    .set({ authId: nobody, email: nobody, name: '', phone: null })
+    .set({ authId: nobody, email: nobody, name: '', phone: null, suspensionReason: null })
     .set({ earlierNames: [], earlierPhones: [] })
     .where('id', '=', userId)
     .execute();
