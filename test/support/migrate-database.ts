@@ -18,7 +18,7 @@ async function fill(url: string) {
     await migrate(db);
     await loadPlaces(db, inRoot('server/data'));
     // Or each copy would be vacuumed.
-    await pool.query('vacuum freeze regions, towns, town_names, postcodes');
+    await pool.query('vacuum freeze regions, region_names, towns, town_names, postcodes');
   } finally {
     await db.destroy();
   }

@@ -32,8 +32,10 @@ const bundledTowns = (): MapPlace[] =>
   gunzipSync(readFileSync(new URL('../towns.tsv.gz', import.meta.url)))
     .toString()
     .split('\n')
+    // Labels go by population, which the towns with made-up ids lack.
+    .filter((row) => !row.startsWith('-'))
     .map((row) => {
-      const [, , , lat, lng, population, , , name = ''] = row.split('\t');
+      const [, , , lat, lng, population, , , , name = ''] = row.split('\t');
       return { name, lat: Number(lat), lng: Number(lng), population: Number(population) };
     })
     .sort((a, b) => b.population - a.population);

@@ -1,5 +1,7 @@
 import { haversineKm } from '@mendlane/domain';
+import { group } from 'd3-array';
 import { keyOf } from '../../src/features/discovery/places/fold';
+import { CODES_ON_A_ROUGH_POINT } from '../../src/features/discovery/places/postcode-formats';
 import { readModule, readTsv, roundDegrees, type Row } from './read';
 import { ABBREVIATED } from './regions';
 
@@ -65,30 +67,28 @@ function central(localities: Locality[]): Locality {
   return localities.reduce((best, next) => (offset(next) < offset(best) ? next : best));
 }
 
-const CODES_ON_A_ROUGH_POINT = 5;
 const DISTRICT_KM = 60;
 
-/** India's source puts many codes on one point of their district. Its main town serves better. */
+/** Sources put the codes that they cannot place on one point of their district. Its town serves better. */
 function markRough(centres: Locality[], towns: Row[]): (Locality & { rough: boolean })[] {
   const spot = ({ lat, lng }: Locality) => `${lat} ${lng}`;
   const codesAt = new Map<string, number>();
   for (const centre of centres) codesAt.set(spot(centre), (codesAt.get(spot(centre)) ?? 0) + 1);
-  const indian = towns
-    .filter(([, country]) => country === 'IN')
-    .map(([, , , lat, lng, , , , ...names]) => ({
-      position: { lat: Number(lat), lng: Number(lng) },
-      keys: names.map((name) => keyOf(String(name))),
-    }));
+  const named = group(
+    towns.flatMap(([, country, , lat, lng, , , , , ...names]) =>
+      names.map((name) => ({ country, name: String(name), lat: Number(lat), lng: Number(lng) })),
+    ),
+    ({ country }) => country,
+    ({ name }) => keyOf(name),
+  );
 
   return centres.map((centre) => {
-    const rough =
-      centre.country === 'IN' && (codesAt.get(spot(centre)) ?? 0) >= CODES_ON_A_ROUGH_POINT;
+    const rough = (codesAt.get(spot(centre)) ?? 0) >= CODES_ON_A_ROUGH_POINT;
     if (!rough) return { ...centre, rough };
-    const key = keyOf(centre.name);
-    const town = indian.find(
-      ({ keys, position }) => keys.includes(key) && haversineKm(position, centre) <= DISTRICT_KM,
-    );
-    return { ...centre, ...town?.position, rough };
+    const namesakes = named.get(centre.country)?.get(keyOf(centre.name));
+    const { lat, lng } =
+      namesakes?.find((town) => haversineKm(town, centre) <= DISTRICT_KM) ?? centre;
+    return { ...centre, lat, lng, rough };
   });
 }
 

@@ -14,7 +14,7 @@ test.each([
   ['US', '1 Main St, Springfield, IL', 39.802, -89.644],
   ['US', '1 Pike St, Seattle, Washington', 47.606, -122.332],
   ['US', '200 Bedford Ave, Brooklyn, New York', 40.65, -73.95],
-  ['US', '5 Calle Luna, San Juan 00901', 18.466, -66.106],
+  ['US', '5 Calle Luna, San Juan, PR 00901', 18.466, -66.106],
   ['CA', '1 Baseline Rd, Ottawa ON K2C 3P4', 45.359, -75.752],
   ['AU', '3000 George Street, Sydney NSW 2000', -33.871, 151.207],
   ['IN', '12 MG Road, Bangalore, Karnataka 560 001', 12.972, 77.594],
@@ -27,6 +27,12 @@ test.each([
   ['NL', 'Damrak 1 1012 LG Amsterdam', 52.374, 4.89],
   ['BR', 'Av. Paulista, 1000, São Paulo - SP, 01310-100', -23.547, -46.636],
   ['RU', 'Москва, ул. Тверская, 7', 55.752, 37.616],
+  ['DE', 'Karl-Marx-Straße 5, 15230 Frankfurt (Oder)', 52.347, 14.551],
+  ['DE', 'Karl-Marx-Str. 5, 15230 Frankfurt/Oder', 52.347, 14.551],
+  ['GB', '12 High Street, Newport, Isle of Wight', 50.701, -1.291],
+  ['ES', 'C/ Alcalá 5, 28014 Madrid', 40.417, -3.703],
+  ['JP', '東京都府中市宮町1-100', 35.675, 139.482],
+  ['JP', '千葉県市川市八幡1-1-1', 35.734, 139.906],
   ['JP', '神奈川県横浜市中区1-2', 35.433, 139.65],
 ])('%s: %s is placed', async (country, address, lat, lng) => {
   const found = await geocode(server.db, address, country);
@@ -51,9 +57,28 @@ test.each([
 });
 
 test.each([
+  ['GB', '5 The Broadway, W5 2NH'],
+  ['GB', '5 The Broadway W5 2NH'],
+  ['GB', '12 High Street, Newport, Gwent'],
+  ['FR', '12 Rue de Lyon 75012'],
+  ['DE', 'Bahnhofstraße 1, Frankfurt'],
+  ['US', '5 Colorado Ave, Springfield'],
+  ['US', '1 Main St, Chicgo'],
+])('%s: %s is not placed without a question', async (country, address) => {
+  expect(await geocode(server.db, address, country)).toHaveProperty('choices');
+});
+
+test.each([
+  ['US', '82 E 10th St, New York, NY 10003', 'postcode'],
+  ['US', '1 Main St, Springfield, IL', 'town'],
+  ['US', '200 Kent Ave, Brooklyn, NY 11249', 'town'],
+])('%s: %s is as exact as its %s', async (country, address, precision) => {
+  expect(await geocode(server.db, address, country)).toMatchObject({ precision });
+});
+
+test.each([
   ['US', '10001 Main St'],
   ['GB', '12 London Road, Nowhereville'],
-  ['FR', '12 Rue de Lyon'],
   ['DE', '1 Main St, Chicago 60601'],
   ['US', '???'],
 ])('%s: %s is not guessed at', async (country, address) => {

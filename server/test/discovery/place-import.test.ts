@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
+import { strToU8, zipSync } from 'fflate';
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { geocode } from '../../src/features/discovery/places/geocode';
 import { importPostcodes } from '../../src/features/discovery/places/import';
@@ -26,7 +27,8 @@ const row = (country: string, code: string, name: string, lat: unknown, lng: unk
 const W10 = row('GB', 'W10', 'Kensal Town', 51.523, -0.219);
 const MUNICH = row('DE', '80331', 'München', 48.134, 11.571);
 
-const run = (file: string | Buffer) => importPostcodes(server.db, Readable.from([file]));
+const run = (file: string | Buffer) =>
+  importPostcodes(server.db, { read: () => Readable.from([file]), bytes: 0, packed: false });
 const stored = () =>
   server.db
     .selectFrom('postcodes')
@@ -44,7 +46,7 @@ test.each(['W10 5QB', 'w105qb', 'W10'])('%s is found and placed once imported', 
   const position = { lat: 51.523, lng: -0.219 };
   const precision = 'postcode';
   const label = 'W10 Kensal Town, United Kingdom';
-  expect(await search(typed)).toEqual([{ label, country: 'GB', ...position, precision }]);
+  expect(await search(typed)).toMatchObject([{ label, country: 'GB', ...position, precision }]);
   expect(await geocode(server.db, `1 Golborne Rd, London ${typed}`, 'GB')).toEqual({
     position,
     precision,
@@ -69,6 +71,21 @@ test('a whole code wins over its area, and a later file keeps the earlier one’
   await run(row('GB', 'W10 5QB', 'London', 51.521, -0.208));
   expect(await search('w10 5qb')).toMatchObject([{ lat: 51.521 }]);
   expect(await search('w10 4aa')).toMatchObject([{ lat: 51.523 }]);
+});
+
+test('whole codes alone also place their area', async () => {
+  await run(
+    row('GB', 'W1F 8SU', 'Soho', 51.514, -0.136) + row('BR', '01310-000', 'Sé', -23.5, -46.6),
+  );
+  expect(await search('W1F 9ZZ')).toMatchObject([{ label: 'W1F Soho, United Kingdom' }]);
+  expect(await search('01310-100')).toMatchObject([{ country: 'BR' }]);
+});
+
+test('many codes on one point are only as exact as their town', async () => {
+  await run(
+    [1, 2, 3, 4, 5].map((last) => row('PL', `00-00${last}`, 'Warszawa', 52.2, 21)).join(''),
+  );
+  expect(await search('00-003')).toMatchObject([{ precision: 'town', centreOf: 'Warszawa' }]);
 });
 
 test('a country’s prefix and a CEDEX office are no part of what must be typed', async () => {
@@ -145,17 +162,33 @@ test('newer bundled data replaces the old and keeps what was imported', async ()
   expect((await search('94103'))[0].label).toContain('San Francisco');
 }, 240_000);
 
-test('the command needs only DATABASE_URL', async () => {
+async function runCommand(name: string, content: string | Uint8Array) {
   const folder = await mkdtemp(join(tmpdir(), 'mendlane-import-'));
   onTestFinished(() => rm(folder, { recursive: true }));
-  const file = join(folder, 'GB.txt');
-  await writeFile(file, W10);
-
-  const { stdout } = await promisify(execFile)(
+  const file = join(folder, name);
+  await writeFile(file, content);
+  return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', join(import.meta.dirname, '../../src/cli.ts'), 'places', 'import', file],
     { env: { DATABASE_URL: server.environment().DATABASE_URL } },
   );
+}
+
+const DOWNLOAD = zipSync({
+  'readme.txt': strToU8('Readme for GeoNames'),
+  'GB_full.txt': strToU8(W10),
+});
+
+test.each([
+  ['GB.txt', W10],
+  ['GB_full.csv.zip', DOWNLOAD],
+])('the command takes %s, shows progress and needs only DATABASE_URL', async (name, content) => {
+  const { stdout, stderr } = await runCommand(name, content);
+  expect(stderr).toContain('  Reading: 100%\n  Storing: 100%\n');
   expect(stdout).toBe('Postcodes imported for United Kingdom: 1\n');
   expect(await search('W10 5QB')).toHaveLength(1);
+});
+
+test('a download that broke off is refused as such', async () => {
+  await expect(runCommand('GB.zip', DOWNLOAD.slice(0, -30))).rejects.toThrow('download broke off');
 });

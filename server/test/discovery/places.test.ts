@@ -41,6 +41,7 @@ test.each(['02134', '02134-1234', '021341234', ' ０２１３４ ', 'Boston 0213
           lng: -71.133,
           country: 'US',
           precision: 'postcode',
+          clearlyBest: true,
         },
       ],
       next: null,
@@ -89,6 +90,61 @@ test.each([
   ['10115 Berlin', 'Berlin'],
 ])('%s finds %s first', async (q, name) => {
   expect((await labels(q))[0]).toMatch(new RegExp(`^${name},`));
+});
+
+const first = async (q: string, country?: string): Promise<Place> =>
+  (await search(q, country)).body.items[0];
+
+test.each([
+  ['San Francisco CA', 'San Francisco, California'],
+  ['82 E 10th St, New York, NY 10003', '10003 New York'],
+  ['Shibuya, Tokyo', 'Shibuya, Tokyo'],
+  ['渋谷', 'Shibuya, Tokyo'],
+  ['São Paulo - SP', 'São Paulo, Brazil'],
+  ['Newport, Isle of Wight', 'Newport, Isle of Wight'],
+  ['Williamsburg, Brooklyn', 'Williamsburg, New York'],
+  ['Williamsburg 11249', 'Williamsburg, New York'],
+  ['Whitefield 560066', 'Karnataka'],
+  ['Greenwich, London', 'England'],
+  ['Soho, London', 'England'],
+])('%s finds %s, whichever country asks', async (q, label) => {
+  for (const country of [undefined, 'US', 'GB', 'MX']) {
+    expect((await first(q, country)).label).toContain(label);
+  }
+});
+
+test.each([
+  ['Koramangala, Bengaluru', 'Bengaluru'],
+  ['560066', 'Bengaluru'],
+  ['11249', 'Brooklyn'],
+  ['10115 Berlin', 'Berlin'],
+  ['Berlin', undefined],
+  ['Reading, Berkshire', undefined],
+  ['10003', undefined],
+])('%s is marked as only the centre of %s', async (q, town) => {
+  expect((await first(q)).centreOf).toBe(town);
+});
+
+test.each([
+  ['boston', 'US', true],
+  ['Berlin', 'US', true],
+  ['Springfield IL', 'US', true],
+  ['lodnon', 'GB', true],
+  ['Springfield', 'US', false],
+  ['Washington', 'US', false],
+  ['Paris', 'US', false],
+  ['Paris, Germany', 'FR', false],
+  ['London Road', 'GB', false],
+  ['Whitefield', 'DE', false],
+  ['1000', 'US', false],
+  ['10003', 'DE', false],
+])('%s, asked in %s, has a clearly best place: %s', async (q, country, clear) => {
+  expect((await first(q, country)).clearlyBest ?? false).toBe(clear);
+});
+
+test('a postcode from another country is marked', async () => {
+  expect(await first('10119', 'DE')).toMatchObject({ country: 'US', foreignPostcode: true });
+  expect(await first('10119', 'US')).not.toHaveProperty('foreignPostcode');
 });
 
 test('namesakes are labelled by region, and each label finds its own place', async () => {

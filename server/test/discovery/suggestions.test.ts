@@ -48,9 +48,17 @@ test('shops and places come together', async () => {
 });
 
 test.each([
-  ['44600', 'NP', true],
-  ['Kathmandu', 'NP', false],
-  ['00000', 'US', false],
-])('for “%s” in %s, postcodesMissing is %s', async (q, country, postcodesMissing) => {
-  expect(await suggest({ q, country })).toMatchObject({ postcodesMissing });
-});
+  ['44600', 'NP', true, true],
+  ['W1F 8SU', 'GB', true, true],
+  ['10119', 'DE', true, true],
+  ['00000', 'US', true, false],
+  ['W1F 8SU', 'US', true, false],
+  ['K2C 3P4', 'US', false, false],
+  ['100', 'US', false, false],
+  ['Kathmandu', 'NP', false, false],
+])(
+  '“%s” in %s is an unknown postcode: %s',
+  async (q, country, postcodeUnknown, postcodesMissing) => {
+    expect(await suggest({ q, country })).toMatchObject({ postcodeUnknown, postcodesMissing });
+  },
+);

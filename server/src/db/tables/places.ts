@@ -1,13 +1,19 @@
 import type { Generated } from 'kysely';
 
 export interface PlaceTables {
+  /** Regions, and the counties within them. The box holds all of one's towns. */
   regions: {
     country: string;
+    /** A county's is its region's, a dot and its own. */
     code: string;
+    largestTownId: number;
+    south: number;
+    west: number;
+    north: number;
+    east: number;
     name: string;
-    /** Empty where addresses use none. */
-    abbreviation: string;
   };
+  regionNames: { key: string; country: string; code: string };
   towns: {
     /** Its GeoNames id, which stays the same in newer data. */
     id: number;
@@ -20,6 +26,8 @@ export interface PlaceTables {
     timezone: string;
     /** Part of a larger town. */
     district: boolean;
+    /** Named only where it tells the town from a namesake in its region. */
+    county: string;
   };
   townNames: {
     key: string;
@@ -37,7 +45,7 @@ export interface PlaceTables {
     region: string;
     lat: number;
     lng: number;
-    /** Its position is only its district's. */
+    /** Its position is only its town's. */
     rough: boolean;
     /** From an operator's file, so newer bundled data leaves it alone. */
     imported: Generated<boolean>;

@@ -29,6 +29,8 @@ export interface ShopTables {
     closedAt: Date | null;
     nameKey: Generated<string>;
     nameWords: Generated<string>;
+    /** As read from the address. */
+    postcode: string | null;
     typicalDays: number | null;
     openWeekends: Generated<boolean>;
     /** Coming openings and closings by turns, in minutes since 1970. */

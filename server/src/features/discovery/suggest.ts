@@ -3,8 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { objectJson, type JsonText } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { isCode } from './places/address';
-import { foldWords, hasDigit } from './places/fold';
+import { foldWords } from './places/fold';
+import { anyPostcodeOf } from './places/postcode-queries';
 import { suggestPlaces } from './places/suggest';
 import { chordFrom, shopJson } from './shop-sql';
 
@@ -59,22 +59,18 @@ async function suggestShops(db: Db, starts: string[], origin: Point | undefined)
   return origin ? namedNear(db, { ...origin, ...typed }) : namedAnywhere(db, typed);
 }
 
-const anyPostcode = prepare((db, { country }: Placeholders<{ country: string }>) =>
-  db.selectFrom('postcodes').select('country').where('country', '=', country).limit(1),
-);
-
-async function lacksPostcodes(db: Db, typed: string[], country: string | undefined) {
-  if (!country || !typed.some(hasDigit) || !typed.every(isCode)) return false;
-  return (await anyPostcode(db, { country })).length === 0;
-}
+const lacksPostcodes = async (db: Db, country: string | undefined) =>
+  country !== undefined && (await anyPostcodeOf(db, { country })).length === 0;
 
 /** The shops and places that typed text could mean, as JSON text. */
 export async function suggest(db: Db, query: SuggestionQuery) {
-  const typed = foldWords(query.q);
-  const [shops, places, postcodesMissing] = await Promise.all([
-    suggestShops(db, typed, originOf(query)),
+  const [shops, { places, postcodeUnknown }] = await Promise.all([
+    suggestShops(db, foldWords(query.q), originOf(query)),
     suggestPlaces(db, query),
-    lacksPostcodes(db, typed, query.country),
   ]);
-  return objectJson({ places, postcodesMissing }, { shops: shops.map(({ json }) => json) });
+  const postcodesMissing = postcodeUnknown && (await lacksPostcodes(db, query.country));
+  return objectJson(
+    { places, postcodeUnknown, postcodesMissing },
+    { shops: shops.map(({ json }) => json) },
+  );
 }

@@ -6,13 +6,12 @@ import {
   type ServedTown,
   type ServedTownQuery,
 } from '@mendlane/domain';
-import { sql } from 'kysely';
 import type { Db } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
 import type { Directory } from './directory';
 import type { Entry } from './entry';
-import { toChoices } from './places/labels';
-import type { Town } from './places/queries';
+import type { Town } from './places/known';
+import { toPlace } from './places/labels';
+import { townsById } from './places/queries';
 
 const MOST_TOWNS = 8;
 
@@ -20,15 +19,6 @@ interface Served extends Point {
   town: Town;
   shopCount: number;
 }
-
-const townsById = prepare(
-  (_, { ids }: Placeholders<{ ids: number[] }>) => sql<Town>`
-    select towns.id, towns.name, towns.country, lat, lng, '' as key, population as weight,
-      coalesce(regions.name, '') as region, coalesce(abbreviation, '') as abbreviation
-    from towns
-    left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
-    where towns.id = any(${ids})`,
-);
 
 /** A town's centre, unless a search from there would reach none of its shops. */
 function vantageOf(town: Point, shops: Point[]): Point {
@@ -52,7 +42,7 @@ async function tally(db: Db, entries: readonly Entry[]): Promise<Served[]> {
       const { lat, lng } = vantageOf(town, shops);
       return { town, lat, lng, shopCount: shops.length };
     })
-    .sort((a, b) => b.shopCount - a.shopCount || b.town.weight - a.town.weight);
+    .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
 }
 
 const tallies = new WeakMap<readonly Entry[], Served[]>();
@@ -80,7 +70,9 @@ export async function findServedTowns(
   const origin = originOf(query);
   const rankOf = (one: Served) =>
     origin ? haversineKm(origin, one) : Number(one.town.country !== query.country);
-  return firstBy(served, rankOf).flatMap(({ town, ...figures }) =>
-    toChoices([town]).map((place) => ({ ...place, ...figures, name: town.name })),
-  );
+  return firstBy(served, rankOf).map(({ town, ...figures }) => ({
+    ...toPlace(town),
+    ...figures,
+    name: town.name,
+  }));
 }

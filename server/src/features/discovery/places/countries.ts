@@ -6,7 +6,11 @@ const CURRENCIES = new Set([
   ...CURRENCY_BY_COUNTRY.values(),
   ...Intl.supportedValuesOf('currency'),
 ]);
-const SHORT_NAMES: Record<string, string[]> = { US: ['usa'], GB: ['uk'], AE: ['uae'] };
+const SHORT_NAMES: Record<string, string[]> = {
+  US: ['usa', 'unitedstatesofamerica'],
+  GB: ['uk', 'greatbritain'],
+  AE: ['uae'],
+};
 const TERRITORIES: Record<string, string[]> = {
   US: ['PR', 'VI', 'GU', 'AS', 'MP'],
   FR: ['GP', 'MQ', 'GF', 'RE', 'YT'],
@@ -23,6 +27,12 @@ export const countryName = (country: string): string => englishNames.of(country)
 /** Some territories have a code of their own, yet addresses there name the larger country. */
 export const belongsTo = (place: { country: string }, country: string): boolean =>
   place.country === country || (TERRITORIES[country]?.includes(place.country) ?? false);
+
+const BY_ENGLISH_NAME = new Map(
+  [...CURRENCY_BY_COUNTRY.keys()].map((country) => [keyOf(countryName(country)), [country]]),
+);
+
+export const countriesNamed = (key: string): string[] => BY_ENGLISH_NAME.get(key) ?? [];
 
 const knownKeys = new Map<string, string[]>();
 

@@ -1,13 +1,23 @@
-import { open } from 'node:fs/promises';
 import { createDatabase } from '../../../db/database';
 import { migrate } from '../../../db/migrate';
 import { createPool, type DatabaseSettings } from '../../../db/pool';
 import { withSetupLock } from '../../../db/setup-lock';
 import { countryName } from './countries';
-import { importPostcodes } from './import';
+import { importPostcodes, type Progress } from './import';
 import { loadPlaces } from './load';
+import { openPostalFile } from './open-postal-file';
 
 const count = (number: number) => number.toLocaleString('en');
+
+/** A line for each tenth of a step, which suits a log as well as a terminal. */
+function printProgress(): Progress {
+  let last = '';
+  return (step, share) => {
+    const line = `  ${step}: ${Math.floor(share * 10) * 10}%`;
+    if (line !== last) console.error(line);
+    last = line;
+  };
+}
 
 /** Prints progress on standard error, and the outcome on standard output. */
 export async function runImport(
@@ -15,7 +25,7 @@ export async function runImport(
   settings: DatabaseSettings,
   dataDir: string,
 ): Promise<void> {
-  const file = await open(path);
+  const file = await openPostalFile(path);
   // A lost connection fails the query under way, which reports it.
   const db = createDatabase(createPool(settings, () => undefined));
   try {
@@ -24,10 +34,8 @@ export async function runImport(
       await migrate(db);
       await loadPlaces(db, dataDir);
     });
-    console.error('Reading the file…');
-    const { countries, unplaced } = await importPostcodes(db, file.createReadStream(), (line) =>
-      console.error(`  ${count(line)} lines`),
-    );
+    console.error('Importing the file…');
+    const { countries, unplaced } = await importPostcodes(db, file, printProgress());
     for (const { country, postcodes } of countries) {
       console.log(`Postcodes imported for ${countryName(country)}: ${count(postcodes)}`);
     }

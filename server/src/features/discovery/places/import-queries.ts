@@ -3,7 +3,7 @@ import type { PlainTrx } from '../../../db/database';
 import { keyOf } from './fold';
 import { insertRows } from './insert-rows';
 import type { Locality } from './postal-file';
-import { storedKey } from './postcodes';
+import { areaOf, CODES_ON_A_ROUGH_POINT, storedKey } from './postcode-formats';
 
 const SAME_PLACE_DEGREES = 0.1;
 
@@ -11,7 +11,8 @@ const SAME_PLACE_DEGREES = 0.1;
 export async function openStage(trx: PlainTrx): Promise<void> {
   await sql`
     create temporary table localities (
-      line int, key text collate "C", country text collate "C", code text, name text,
+      line int, key text collate "C", area text collate "C",
+      country text collate "C", code text, name text,
       name_key text collate "C", region text, lat float8, lng float8
     ) on commit drop`.execute(trx);
 }
@@ -23,6 +24,7 @@ export const stage = (trx: PlainTrx, localities: Locality[]): Promise<void> =>
     {
       line: 'int',
       key: 'text',
+      area: 'text',
       country: 'text',
       code: 'text',
       name: 'text',
@@ -32,7 +34,9 @@ export const stage = (trx: PlainTrx, localities: Locality[]): Promise<void> =>
       lng: 'float8',
     },
     localities.map(({ line, country, code, name, region, position: at }) => {
-      return [line, storedKey(code), country, code, name, keyOf(name), region, at?.lat, at?.lng];
+      const key = storedKey(code);
+      const area = areaOf(key, country);
+      return [line, key, area, country, code, name, keyOf(name), region, at?.lat, at?.lng];
     }),
   );
 
@@ -50,22 +54,40 @@ export async function firstShortCode(trx: PlainTrx) {
   return rows[0];
 }
 
+/** Readies the stage to be stored by the codes' first characters, so that no statement takes long. */
+export async function sliceStaged(trx: PlainTrx) {
+  await sql`create index on localities (left(key, 1))`.execute(trx);
+  await sql`
+    create temporary table rough_points on commit drop as
+    select country, lat, lng, true as rough from localities group by country, lat, lng
+    having count(distinct coalesce(area, key)) >= ${sql.lit(CODES_ON_A_ROUGH_POINT)}`.execute(trx);
+  await sql`analyze localities, rough_points`.execute(trx);
+  const { rows } = await sql<{ initial: string; shareDone: number }>`
+    select initial, (sum(count(*)) over (order by initial) / sum(count(*)) over ())::float8 as share_done
+    from (select left(key, 1) as initial from localities) as initials
+    group by initial order by initial`.execute(trx);
+  return rows;
+}
+
 /**
  * Gives each code one of its localities: the largest known town, else the one nearest their median,
  * so that a stray row cannot move it. A rough code keeps the correction that it was bundled with.
  */
-export async function storeStaged(trx: PlainTrx): Promise<void> {
+export async function storeSlice(trx: PlainTrx, initial: string): Promise<void> {
   await sql`
-    insert into postcodes (key, country, code, name, region, lat, lng, imported)
-    select distinct on (key, country) key, country, code, name, region, lat, lng, true
+    insert into postcodes (key, country, code, name, region, lat, lng, rough, imported)
+    select distinct on (key, country)
+      key, country, code, name, region, lat, lng, rough is true, true
     from localities
     join (
       select key, country, count(*) as sharing, point(
         percentile_disc(0.5) within group (order by lng),
         percentile_disc(0.5) within group (order by lat)
       ) as median
-      from localities group by key, country
+      from localities where left(key, 1) = ${initial} group by key, country
     ) as codes using (key, country)
+    left join rough_points using (country, lat, lng)
+    where left(key, 1) = ${initial}
     order by key, country,
       case when sharing > 1 then (
         select max(towns.population) from town_names join towns on towns.id = town_id
@@ -76,8 +98,21 @@ export async function storeStaged(trx: PlainTrx): Promise<void> {
       point(lng, lat) <-> median, name
     on conflict (key, country) do update
       set code = excluded.code, name = excluded.name, region = excluded.region,
-        lat = excluded.lat, lng = excluded.lng, imported = true
-      where not postcodes.rough`.execute(trx);
+        lat = excluded.lat, lng = excluded.lng, rough = excluded.rough, imported = true
+      where postcodes.imported or not (postcodes.rough and excluded.rough)`.execute(trx);
+}
+
+/** A file of whole codes, such as "W1F 8SU", also tells where "W1F" is. */
+export async function storeAreas(trx: PlainTrx): Promise<void> {
+  await sql`
+    insert into postcodes (key, country, code, name, region, lat, lng, imported)
+    select area, country, upper(area),
+      mode() within group (order by name collate "C"),
+      mode() within group (order by region collate "C"),
+      percentile_disc(0.5) within group (order by lat),
+      percentile_disc(0.5) within group (order by lng), true
+    from localities where area is not null group by area, country
+    on conflict do nothing`.execute(trx);
   await sql`analyze postcodes`.execute(trx);
 }
 

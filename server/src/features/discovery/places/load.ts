@@ -7,7 +7,7 @@ import type { Db, PlainTrx } from '../../../db/database';
 import type { PlaceTables } from '../../../db/tables/places';
 import { keyOf } from './fold';
 import { insertRows, type ColumnTypes } from './insert-rows';
-import { lockPlaces, type Postcode } from './queries';
+import { lockPlaces } from './queries';
 
 const rowsOf = (file: Buffer): string[][] =>
   gunzipSync(file)
@@ -15,13 +15,28 @@ const rowsOf = (file: Buffer): string[][] =>
     .split('\n')
     .map((line) => line.split('\t'));
 
+const REGION_COLUMNS: ColumnTypes<PlaceTables['regions']> = {
+  country: 'text',
+  code: 'text',
+  largestTownId: 'int',
+  south: 'float8',
+  west: 'float8',
+  north: 'float8',
+  east: 'float8',
+  name: 'text',
+};
+
 async function replaceRegions(trx: PlainTrx, rows: string[][]) {
   await trx.deleteFrom('regions').execute();
-  await insertRows<PlaceTables['regions']>(
+  await insertRows(trx, 'regions', REGION_COLUMNS, rows);
+  await trx.deleteFrom('regionNames').execute();
+  await insertRows<PlaceTables['regionNames']>(
     trx,
-    'regions',
-    { country: 'text', code: 'text', name: 'text', abbreviation: 'text' },
-    rows,
+    'regionNames',
+    { key: 'text', country: 'text', code: 'text' },
+    rows.flatMap(([country, code, , , , , , ...names]) =>
+      names.map((name) => [keyOf(name), country, code]),
+    ),
   );
 }
 
@@ -34,13 +49,14 @@ const TOWN_COLUMNS: ColumnTypes<PlaceTables['towns']> = {
   population: 'int',
   timezone: 'text',
   district: 'bool',
+  county: 'text',
   name: 'text',
 };
 
 /** In key order, so that names with one prefix share disk pages. */
 const nameRows = (towns: string[][]) =>
   towns
-    .flatMap(([id, country, , , , population, , , ...names]) =>
+    .flatMap(([id, country, , , , population, , , , ...names]) =>
       names.map((name, at) => [keyOf(name), id, String(at > 0), country, population]),
     )
     .sort(([a = ''], [b = '']) => (a < b ? -1 : Number(a > b)));
@@ -63,7 +79,7 @@ async function replaceTowns(trx: PlainTrx, rows: string[][]) {
 
 async function replacePostcodes(trx: PlainTrx, rows: string[][]) {
   await trx.deleteFrom('postcodes').where('imported', '=', false).execute();
-  await insertRows<Postcode>(
+  await insertRows<Omit<PlaceTables['postcodes'], 'imported'>>(
     trx,
     'postcodes',
     {
@@ -98,6 +114,6 @@ export async function loadPlaces(db: Db, dataDir: string): Promise<void> {
     await replacePostcodes(trx, rowsOf(postcodes));
     await trx.deleteFrom('placeBundle').execute();
     await trx.insertInto('placeBundle').values({ digest }).execute();
-    await sql`analyze regions, towns, town_names, postcodes`.execute(trx);
+    await sql`analyze regions, region_names, towns, town_names, postcodes`.execute(trx);
   });
 }

@@ -1,4 +1,4 @@
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { latField, lngField } from '@mendlane/domain';
 import { parse, type Info } from 'csv-parse';
 import * as z from 'zod';
@@ -7,6 +7,8 @@ import { currencyOf } from './countries';
 
 const COLUMNS = 12;
 const LONGEST_ROW = 4096;
+// What Windows' dashes and quotation marks turn into in a source that was once misread.
+const STRAY_CONTROLS = /[\u0080-\u009F]/g;
 
 const degrees = (name: string, field: z.ZodType<number, number>) =>
   z
@@ -37,14 +39,14 @@ const localitySchema = z.object({
 });
 
 /** One of the places that a postcode serves. GeoNames has no position for a few. */
-export type Locality = z.infer<typeof localitySchema> & { line: number };
+export type Locality = z.infer<typeof localitySchema> & { line: number; bytesRead: number };
 
 export const badLine = (line: number, problem: string): Error =>
   new Error(`line ${line}: ${problem}`);
 
-function readLocality(cells: string[], line: number): Locality {
+function readLocality(cells: string[], { lines: line, bytes }: Info): Locality {
   if (cells.some((cell) => cell.includes('\uFFFD'))) {
-    throw badLine(line, 'This is not UTF-8 text. Unpack the file, or save it as UTF-8.');
+    throw badLine(line, 'This is not UTF-8 text. Give GeoNames’ .zip, or save the file as UTF-8.');
   }
   const broken = cells.findIndex((cell) => /\p{Cc}/u.test(cell));
   if (broken >= 0) {
@@ -57,7 +59,7 @@ function readLocality(cells: string[], line: number): Locality {
   const [country, code, name, region, , , , , , lat, lng] = cells;
   const position = lat || lng ? { lat, lng } : undefined;
   const { data, error } = localitySchema.safeParse({ country, code, name, region, position });
-  if (data) return { ...data, line };
+  if (data) return { ...data, line, bytesRead: bytes };
 
   const given: Record<PropertyKey, string | undefined> = { country, code, lat, lng };
   const problems = error.issues.map(
@@ -67,7 +69,7 @@ function readLocality(cells: string[], line: number): Locality {
 }
 
 /** Streams a GeoNames postal file: UTF-8, tab-separated, with no header. */
-export async function* readPostalFile(file: Readable): AsyncGenerator<Locality> {
+export async function* readPostalFile(file: NodeJS.ReadableStream): AsyncGenerator<Locality> {
   const parser = parse({
     bom: true,
     delimiter: '\t',
@@ -87,8 +89,8 @@ export async function* readPostalFile(file: Readable): AsyncGenerator<Locality> 
   );
   for await (const { record, info } of rows) {
     yield readLocality(
-      record.map((cell) => cell.normalize('NFKC').trim()),
-      info.lines,
+      record.map((cell) => cell.normalize('NFKC').replace(STRAY_CONTROLS, '').trim()),
+      info,
     );
   }
 }

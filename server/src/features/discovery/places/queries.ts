@@ -1,52 +1,62 @@
-import { EARTH_RADIUS_KM, type Point } from '@mendlane/domain';
+import { EARTH_RADIUS_KM, type Bounds, type Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, PlainTrx } from '../../../db/database';
 import { opaqueList, prepare, type Placeholders } from '../../../db/prepare';
-import type { PlaceTables } from '../../../db/tables/places';
+import { isUnspaced } from './fold';
+import type { Area, Found, Town } from './known';
 
-export type Postcode = Omit<PlaceTables['postcodes'], 'imported'>;
-
-export interface Town extends Point {
-  id: number;
-  name: string;
-  region: string;
-  abbreviation: string;
-  country: string;
-  /** Of the name that it was found by. */
-  key: string;
-  /** How likely it is to be meant, on the scale of population. */
-  weight: number;
-}
-
-interface Preference {
+interface Begun {
+  prefix: string;
   country: string | null;
 }
 
-// A town at home outranks one abroad that is up to fifty times its size. An alias counts a quarter.
-const weightFor = (country: RawBuilder<string | null>) => sql`
-  (population + 100)::float8
-    * case when country = ${country} then 50 else 1 end
-    / case when alias then 4 else 1 end`;
-
-const partWeightFor = (country: RawBuilder<string | null>) =>
-  sql`${weightFor(country)} / case when alias then 100 else 10 end`;
-
 const MOST_BEGUN = sql.lit(24);
 
-const townsOf = (names: RawBuilder<unknown>) => sql<Town>`
-  select towns.id, towns.name, towns.country, lat, lng, key, weight,
-    coalesce(regions.name, '') as region, coalesce(abbreviation, '') as abbreviation
-  from (${names}) as names
-  join towns on towns.id = names.town_id
-  left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
-  order by weight desc, towns.id`;
+// Only picks the few that are worth ranking.
+const likelihoodIn = (country: RawBuilder<string | null>) => sql`
+  (population + 100)::float8
+    * case when country = ${country} then 50 else 1 end
+    / case when alias then 30 else 1 end`;
 
-export const townsNamed = prepare(
-  (_, { keys, country }: Placeholders<Preference & { keys: string[] }>) =>
-    townsOf(sql`
-      select town_id, key, ${weightFor(country)} as weight
-      from town_names where key = any(${opaqueList(keys, 'text')})`),
+const TOWNS = sql`(
+  select 'town' as kind, towns.id, towns.name, county, coalesce(regions.name, '') as region,
+    region_code, towns.country, lat, lng, population
+  from towns
+  left join regions on (regions.country, regions.code) = (towns.country, towns.region_code)
+) as town`;
+
+const townsOf = (names: RawBuilder<unknown>) => sql<Found<Town>>`
+  select town.*, key, alias from (${names}) as names join ${TOWNS} on town.id = names.town_id
+  order by town.id`;
+
+export const townsById = prepare(
+  (_, { ids }: Placeholders<{ ids: number[] }>) =>
+    sql<Town>`select * from ${TOWNS} where id = any(${ids})`,
 );
+
+export const townsNamed = prepare((_, { keys }: Placeholders<{ keys: string[] }>) =>
+  townsOf(sql`select * from town_names where key = any(${opaqueList(keys, 'text')})`),
+);
+
+const regionsNamed = prepare(
+  (_, { keys }: Placeholders<{ keys: string[] }>) => sql<Found<Town> & Bounds & { code: string }>`
+    select town.*, key, area.code, south, west, north, east
+    from region_names
+    join regions as area using (country, code)
+    join ${TOWNS} on town.id = area.largest_town_id
+    where key = any(${opaqueList(keys, 'text')})`,
+);
+
+export const areasNamed = async (db: Db, names: { keys: string[] }): Promise<Found<Area>[]> =>
+  (await regionsNamed(db, names)).map(({ key, code, south, west, north, east, ...town }) => ({
+    kind: 'area',
+    key,
+    country: town.country,
+    regionCode: town.regionCode,
+    county: code !== town.regionCode,
+    bounds: { south, west, north, east },
+    largestTown: town,
+  }));
 
 const unknownStarts = prepare(
   (_, { key }: Placeholders<{ key: string }>) => sql<{ start: string }>`
@@ -59,64 +69,35 @@ const unknownStarts = prepare(
 export const findDeadEnd = async (db: Db, key: string): Promise<string | undefined> =>
   (await unknownStarts(db, { key }))[0]?.start;
 
-// Large cities have so many aliases that a short prefix would match one of each.
-const startingWithMore = prepare(
-  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) =>
-    townsOf(sql`
-      select town_id, key, ${partWeightFor(country)} as weight
-      from town_names
-      where key > ${prefix} and key < ${prefix} || '~' and (not alias or length(${prefix}) > 3)
-      order by weight desc limit ${MOST_BEGUN}`),
+// Large cities have so many aliases that a few letters would start one of each.
+const startingWithMore = prepare((_, { prefix, country }: Placeholders<Begun>) =>
+  townsOf(sql`
+    select * from town_names
+    where key > ${prefix} and key < ${prefix} || chr(1114111)
+      and (not alias or octet_length(${prefix}::text) > 3)
+    order by ${likelihoodIn(country)} desc limit ${MOST_BEGUN}`),
 );
 
 // Two letters start thousands of names, so the largest at home and anywhere come from indexes.
-const startingWithTwo = prepare(
-  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) => {
-    const largest = (wanted: RawBuilder<unknown>) => sql`(
-      select town_id, key, ${partWeightFor(country)} as weight from town_names
-      where left(key, 2) = ${prefix} and length(key) > 2 and not alias and ${wanted}
-      order by population desc limit ${MOST_BEGUN})`;
-    return townsOf(sql`
-      ${largest(sql`country = ${country}`)} union ${largest(sql`true`)}
-      order by weight desc limit ${MOST_BEGUN}`);
-  },
-);
+const startingWithTwo = prepare((_, { prefix, country }: Placeholders<Begun>) => {
+  const largest = (wanted: RawBuilder<unknown>) => sql`(
+    select *, ${likelihoodIn(country)} as likelihood from town_names
+    where left(key, 2) = ${prefix} and length(key) > 2 and not alias and ${wanted}
+    order by population desc limit ${MOST_BEGUN})`;
+  return townsOf(sql`
+    ${largest(sql`country = ${country}`)} union ${largest(sql`true`)}
+    order by likelihood desc limit ${MOST_BEGUN}`);
+});
 
-export const townsStarting = (db: Db, params: Preference & { prefix: string }): Promise<Town[]> =>
-  (params.prefix.length === 2 ? startingWithTwo : startingWithMore)(db, params);
-
-export const postcodesKeyed = prepare((db, { keys }: Placeholders<{ keys: string[] }>) =>
-  db
-    .selectFrom('postcodes')
-    .selectAll()
-    .where('key', '=', sql<string>`any(${keys})`)
-    .orderBy(sql`length(key)`, 'desc')
-    .orderBy('country'),
-);
-
-/** The country's own first. Each half reads only its few rows from an index. */
-export const postcodesStarting = prepare(
-  (_, { prefix, country }: Placeholders<Preference & { prefix: string }>) => {
-    const first = (wanted: RawBuilder<unknown>) => sql`(
-      select * from postcodes where key > ${prefix} and key < ${prefix} || '~' and ${wanted}
-      order by key limit 8)`;
-    return sql<Postcode>`
-      select * from (${first(sql`country = ${country}`)} union ${first(sql`true`)}) as begun
-      order by country = ${country} desc, key limit 8`;
-  },
-);
+export function townsStarting(db: Db, begun: Begun): Promise<Found<Town>[]> {
+  const isTwoLetters = begun.prefix.length === 2 && !isUnspaced(begun.prefix);
+  return (isTwoLetters ? startingWithTwo : startingWithMore)(db, begun);
+}
 
 /** Makes loads and imports take turns. Readers never wait. */
 export async function lockPlaces(trx: PlainTrx): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('load places'))`.execute(trx);
 }
-
-export const regionsOf = (db: Db, country: string) =>
-  db
-    .selectFrom('regions')
-    .select(['name', 'abbreviation'])
-    .where('country', '=', country)
-    .execute();
 
 /** Nearest first. `near` keeps to one country's towns in a band of latitude, which has an index. */
 export function townsAround(db: Db, { lat, lng }: Point, near?: { country: string; km: number }) {

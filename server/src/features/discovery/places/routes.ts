@@ -20,7 +20,7 @@ export const placeRoutes: Routes = (app, { db }) => {
       querystring: placeQuerySchema,
       response: answers({ 200: pageOf(placeSchema) }),
     }),
-    async ({ query }) => ({ items: await suggestPlaces(db, query), next: null }),
+    async ({ query }) => ({ items: (await suggestPlaces(db, query)).places, next: null }),
   );
 
   app.get(

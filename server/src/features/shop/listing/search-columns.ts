@@ -8,9 +8,11 @@ import {
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { foldWords } from '../../discovery/places/fold';
+import { postcodeOf } from '../../discovery/places/shop-postcode';
 import { timetableOf } from './timetable';
 
-type Searched = Schedule & Pick<Shop, 'name' | 'turnaroundDays' | 'measuredTurnaroundHours'>;
+type Searched = Schedule &
+  Pick<Shop, 'name' | 'addressText' | 'country' | 'turnaroundDays' | 'measuredTurnaroundHours'>;
 
 /** "Fix-It" is also found by "fixit", and "QuickFix" by "fix". */
 const wordsOf = (name: string): string[] =>
@@ -27,6 +29,7 @@ export function searchColumns(shop: Searched, now: Date) {
   return {
     nameKey: nameKeyOf(shop.name),
     nameWords: wordsOf(shop.name).join(' '),
+    postcode: postcodeOf(shop),
     typicalDays: typicalTurnaroundDays(shop),
     openWeekends: opensAtWeekends(shop.hours),
     ...timetableOf(shop, now),
@@ -39,12 +42,14 @@ export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Pro
   const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
   await sql`
     update shops
-    set (name_key, name_words, typical_days, open_weekends) =
+    set postcode = derived.postcode,
+      (name_key, name_words, typical_days, open_weekends) =
         ("nameKey", "nameWords", "typicalDays", "openWeekends"),
       (open_minutes, slot_minutes, day_minutes, derived_at) =
         ("openMinutes", "slotMinutes", "dayMinutes", "derivedAt")
     from json_to_recordset(${JSON.stringify(rows)}) as derived (
-      id uuid, "nameKey" text, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
+      id uuid, postcode text,
+      "nameKey" text, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
       "openMinutes" integer[], "slotMinutes" integer[], "dayMinutes" integer[], "derivedAt" timestamptz
     )
     where shops.id = derived.id`.execute(trx);
