@@ -22,9 +22,8 @@ export function OriginSheet({ onClose }: { onClose: () => void }) {
     onClose();
   }
   async function takeBestMatch() {
-    const found = await suggestions.askNow();
-    const place = found?.places[0];
-    if (place && !found.postcodesMissing) choose(place);
+    const place = (await suggestions.askNow())?.places[0];
+    if (place?.clearlyBest) choose(place);
   }
 
   return (

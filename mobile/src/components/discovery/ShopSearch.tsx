@@ -44,7 +44,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
     const [shop] = found.shops;
     const [place] = found.places;
     if (shop && meansShop(text, found)) openShop(shop);
-    else if (place && !found.postcodesMissing) goToPlace(place);
+    else if (place?.clearlyBest) goToPlace(place);
   }
 
   return (

@@ -1,11 +1,11 @@
-import type { Place, Shop, Suggestions } from '@mendlane/domain';
+import type { Place, Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/layout/LoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
-import type { Loadable } from '@/hooks/loadable';
+import type { SuggestionSource } from '@/hooks/discovery/useSuggestions';
 import { meansShop } from '@/lib/discovery/bestMatch';
 import { formatDistance } from '@/lib/discovery/distance';
 import { PlaceRows } from './PlaceRows';
@@ -15,20 +15,21 @@ const PLACES_ABOVE_SHOPS = 3;
 
 interface Props {
   text: string;
-  source: Loadable<Suggestions>;
+  source: SuggestionSource;
   onPlace: (place: Place) => void;
   /** Without it, only places are offered. */
   onShop?: (shop: Shop) => void;
 }
 
-/** The first row is the one that Enter takes. */
+/** Enter takes the first row, unless that is a place which is not clearly the best. */
 export function SuggestionList({ text, source, onPlace, onShop }: Props) {
   const { t } = useTranslation();
   const { origin } = useOrigin();
   if (!source.data) return <LoadState source={source} cards={1} />;
 
-  const { shops, places, postcodesMissing } = source.data;
+  const { shops, places, postcodeUnknown } = source.data;
   const shopsFirst = meansShop(text, source.data);
+  const mustChoose = source.submitted && places.length > 0 && !places[0]?.clearlyBest;
   const shopRows = onShop && shops.length > 0 && (
     <Menu title={t('shops.search.shops')}>
       {shops.map((shop) => (
@@ -45,7 +46,7 @@ export function SuggestionList({ text, source, onPlace, onShop }: Props) {
     </Menu>
   );
 
-  if (!shopRows && places.length === 0 && !postcodesMissing) {
+  if (!shopRows && places.length === 0 && !postcodeUnknown) {
     return (
       <EmptyState
         icon="search-outline"
@@ -56,13 +57,20 @@ export function SuggestionList({ text, source, onPlace, onShop }: Props) {
   }
   return (
     <>
-      {postcodesMissing && (
+      {postcodeUnknown && (
         <Notice
           role="status"
           tone="amber"
           icon="information-circle-outline"
-          title={t('shops.search.noPostcodes')}
-          text={t('shops.search.noPostcodesHint')}
+          title={t('shops.search.unknownPostcode')}
+          text={t('shops.search.unknownPostcodeHint')}
+        />
+      )}
+      {mustChoose && !postcodeUnknown && (
+        <Notice
+          role="status"
+          icon="help-circle-outline"
+          title={t('shops.search.whichPlace', { count: places.length })}
         />
       )}
       {shopsFirst && shopRows}

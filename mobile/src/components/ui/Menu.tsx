@@ -29,9 +29,11 @@ interface RowProps {
   busy?: boolean;
   /** Without it the row only informs. */
   onPress?: () => void;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
-export function MenuRow({ icon, tone, title, subtitle, busy, onPress }: RowProps) {
+export function MenuRow({ icon, tone, title, subtitle, busy, onPress, children }: RowProps) {
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       <IconTile icon={icon} tone={tone} />
@@ -42,6 +44,7 @@ export function MenuRow({ icon, tone, title, subtitle, busy, onPress }: RowProps
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
       {busy && <ActivityIndicator aria-hidden />}
       {onPress && !busy && <Icon name="chevron-forward" size={16} color="muted" />}
