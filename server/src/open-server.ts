@@ -7,6 +7,7 @@ import { BRIEF_LOCK_WAITS, createPool } from './db/pool';
 import { untilDatabaseSilent } from './db/probe';
 import { withSetupLock } from './db/setup-lock';
 import { loadPlaces } from './features/discovery/places/load';
+import { applyZoneChanges } from './features/system/zone-changes';
 import { readCertificate } from './http/certificate';
 import { GRACE_MS } from './http/drain';
 import { followRenewals } from './http/renewal';
@@ -83,6 +84,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     try {
       await migrate(patient);
       await loadPlaces(patient, options.dataDir);
+      await applyZoneChanges({ ...services, db: patient });
       await queueUpkeep({ ...services, db: patient });
     } finally {
       await patient.destroy();

@@ -15,18 +15,21 @@ import { readRepair } from './queries';
 export type IndexedRecord = SearchedRecord &
   Pick<Repair, 'id' | 'customerId' | 'shopId' | 'status' | 'closedAt' | 'warrantyUntil'>;
 
+export const shopTimeColumns = (closedAt: Date, warrantyUntil: string | null, zone: string) => ({
+  warrantyEndsAt: warrantyUntil
+    ? instantInZone(addDaysToDate(warrantyUntil, 1), 0, zone)
+    : new Date(0),
+  year: Number(dateInZone(closedAt, zone).slice(0, 4)),
+});
+
 /** None for a repair that is still open. */
 export function indexRows(record: IndexedRecord): Tables['recordIndex'][] {
   if (record.closedAt === null) return [];
-  const { warrantyUntil, shop } = record;
   const closedAt = new Date(record.closedAt);
   const forBothSides = {
     closedAt,
     repairId: record.id,
-    warrantyEndsAt: warrantyUntil
-      ? instantInZone(addDaysToDate(warrantyUntil, 1), 0, shop.timezone)
-      : new Date(0),
-    year: Number(dateInZone(closedAt, shop.timezone).slice(0, 4)),
+    ...shopTimeColumns(closedAt, record.warrantyUntil, record.shop.timezone),
     status: record.status,
     kind: record.device.kind,
   };
