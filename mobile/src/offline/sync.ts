@@ -1,11 +1,14 @@
 import { LIMITS, type Feed } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
+import { isRefusal } from '@/api/ApiError';
 import { reportFailure } from '@/api/reportFailure';
 import { backoffMs, sleep } from './backoff';
 import type { Replica } from './replica';
 
 // A server that is shutting down answers held calls at once, and must not be asked in a spin.
 const SHORTEST_HOLD_MS = 1000;
+// With too many tabs open the server holds no more calls, and the others ask now and then instead.
+const UNHELD_PAUSE_MS = 10_000;
 // Most catching up is done by then, and a bar should not flash for it.
 const GRACE_MS = 3000;
 
@@ -74,7 +77,12 @@ export function createSync(replica: Replica, fetchFeed: FetchFeed) {
         failures = 0;
         if (caughtUp) onSettled();
       } catch (error) {
+        const holdRefused = caughtUp && isRefusal(error, 'rate_limited');
         caughtUp = false;
+        if (holdRefused) {
+          await sleep(UNHELD_PAUSE_MS, signal);
+          continue;
+        }
         failures += 1;
         onSettled();
         await backOff(error, failures, signal);

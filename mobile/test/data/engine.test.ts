@@ -1,6 +1,7 @@
 import { sendingWith } from '@context/sending';
 import type { Feed, Repair, User } from '@mendlane/domain';
 import { setImmediate as settle } from 'node:timers/promises';
+import { refusal } from '@/api/failures';
 import { openAccountData } from '@/offline/accountData';
 import { createDatabase } from '@/offline/database';
 import { openSqlite } from '@/platform/sqlite';
@@ -110,6 +111,20 @@ test('a server that holds no call is asked once a second', async () => {
   await jest.advanceTimersByTimeAsync(3500);
   close();
   expect(fetchFeed.mock.calls.map(([{ wait }]) => wait)).toEqual([0, 25, 25, 25, 25]);
+});
+
+test('a tab whose call the server will not hold asks every ten seconds, and shows no trouble', async () => {
+  const { fetchFeed, refresh, close, syncStatus } = await start();
+  jest.useFakeTimers();
+  fetchFeed.mockImplementation(async ({ wait }) => {
+    if (wait) throw refusal('rate_limited');
+    return aFeedPage([]);
+  });
+  await refresh();
+  await jest.advanceTimersByTimeAsync(25_000);
+  expect(syncStatus.getState().error).toBeNull();
+  close();
+  expect(fetchFeed.mock.calls.map(([{ wait }]) => wait)).toEqual([0, 25, 0, 25, 0, 25]);
 });
 
 test('staff keep a closed repair only while its addendum is unread', async () => {
