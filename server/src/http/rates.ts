@@ -16,7 +16,7 @@ declare module 'fastify' {
   }
 }
 
-const LONGEST_PAUSE_MS = 250;
+const LONGEST_PAUSE_MS = 500;
 
 export const usualRate = ({ method }: Request): Rate =>
   method === 'GET' || method === 'HEAD' ? 'reads' : 'writes';

@@ -5,9 +5,9 @@ import type { Db } from '../../db/database';
 import { CSV_COLUMNS } from './csv-columns';
 import { findRecordFacts, NEWEST, type Cursor } from './queries';
 
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 100;
 /** Other requests get their turn after each few rows. */
-const ROWS_A_TURN = 10;
+const ROWS_A_TURN = 2;
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
