@@ -87,7 +87,7 @@ program
   .description('manage the towns and postcodes that search and geocoding use')
   .command('import')
   .description('add or update postcodes, all or nothing; running servers use them at once')
-  .argument('<file>', 'an unpacked file from https://download.geonames.org/export/zip/')
+  .argument('<file>', 'a .zip from https://download.geonames.org/export/zip/, or its .txt')
   .addHelpText('after', '\nIt needs only DATABASE_URL from the environment.')
   .action(importPlaces);
 

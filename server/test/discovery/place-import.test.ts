@@ -66,6 +66,11 @@ test('quotation marks inside a name are kept', async () => {
   expect(await stored()).toMatchObject([{ name: '"Old" Town' }, { name: 'The "Bay"' }]);
 });
 
+test('a name that is garbled at GeoNames does not stop the import', async () => {
+  await run(row('GB', 'W1', 'Soho\uFFFD\u0096', 51.5, -0.1));
+  expect(await stored()).toMatchObject([{ name: 'Soho' }]);
+});
+
 test('a whole code wins over its area, and a later file keeps the earlier one’s rows', async () => {
   await run(W10);
   await run(row('GB', 'W10 5QB', 'London', 51.521, -0.208));

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream';
 import { latField, lngField } from '@mendlane/domain';
 import { parse, type Info } from 'csv-parse';
@@ -7,8 +8,8 @@ import { currencyOf } from './countries';
 
 const COLUMNS = 12;
 const LONGEST_ROW = 4096;
-// What Windows' dashes and quotation marks turn into in a source that was once misread.
-const STRAY_CONTROLS = /[\u0080-\u009F]/g;
+// GeoNames has a few names that were garbled before they reached it.
+const GARBLED = /[\u0080-\u009F\uFFFD]/g;
 
 const degrees = (name: string, field: z.ZodType<number, number>) =>
   z
@@ -44,10 +45,14 @@ export type Locality = z.infer<typeof localitySchema> & { line: number; bytesRea
 export const badLine = (line: number, problem: string): Error =>
   new Error(`line ${line}: ${problem}`);
 
-function readLocality(cells: string[], { lines: line, bytes }: Info): Locality {
-  if (cells.some((cell) => cell.includes('\uFFFD'))) {
+/** The parser decodes cells itself only after a byte order mark. */
+type Cell = Buffer | string;
+
+function readLocality(record: Cell[], { lines: line, bytes }: Info): Locality {
+  if (!record.every((cell) => typeof cell === 'string' || isUtf8(cell))) {
     throw badLine(line, 'This is not UTF-8 text. Give GeoNames’ .zip, or save the file as UTF-8.');
   }
+  const cells = record.map((cell) => cell.toString().normalize('NFKC').replace(GARBLED, '').trim());
   const broken = cells.findIndex((cell) => /\p{Cc}/u.test(cell));
   if (broken >= 0) {
     throw badLine(line, `Column ${broken + 1} holds a tab, line break or control character.`);
@@ -72,6 +77,7 @@ function readLocality(cells: string[], { lines: line, bytes }: Info): Locality {
 export async function* readPostalFile(file: NodeJS.ReadableStream): AsyncGenerator<Locality> {
   const parser = parse({
     bom: true,
+    encoding: null,
     delimiter: '\t',
     record_delimiter: ['\r\n', '\n', '\r'],
     info: true,
@@ -82,15 +88,10 @@ export async function* readPostalFile(file: NodeJS.ReadableStream): AsyncGenerat
     skip_records_with_empty_values: true,
   });
   // A failure of either stream comes out of the loop below.
-  const rows: AsyncIterable<{ record: string[]; info: Info }> = pipeline(
+  const rows: AsyncIterable<{ record: Cell[]; info: Info }> = pipeline(
     file,
     parser,
     () => undefined,
   );
-  for await (const { record, info } of rows) {
-    yield readLocality(
-      record.map((cell) => cell.normalize('NFKC').replace(STRAY_CONTROLS, '').trim()),
-      info,
-    );
-  }
+  for await (const { record, info } of rows) yield readLocality(record, info);
 }
