@@ -13,8 +13,6 @@ export const shops = {
     centreOf: 'Only the centre of {{town}}',
     whichPlace_one: 'Is this the place you mean?',
     whichPlace_other: 'Which place do you mean?',
-    noPostcodes: 'We don’t have postcodes for your country yet',
-    noPostcodesHint: 'Type the name of your town instead.',
   },
   origin: {
     title: 'Where should we look?',
