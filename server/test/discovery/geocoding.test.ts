@@ -17,6 +17,7 @@ test.each([
   ['US', '5 Calle Luna, San Juan, PR 00901', 18.466, -66.106],
   ['CA', '1 Baseline Rd, Ottawa ON K2C 3P4', 45.359, -75.752],
   ['AU', '3000 George Street, Sydney NSW 2000', -33.871, 151.207],
+  ['AU', 'Epping Plaza, 571 High Street, Epping, VIC', -37.65, 145.033],
   ['IN', '12 MG Road, Bangalore, Karnataka 560 001', 12.972, 77.594],
   ['GB', '221B Baker Street London NW1 6XE', 51.509, -0.126],
   ['GB', '5 Oxford Road, Reading, Berkshire RG1 2AA', 51.456, -0.971],

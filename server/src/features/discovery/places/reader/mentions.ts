@@ -36,15 +36,20 @@ const couldNameTown = (text: Text, phrase: Phrase) =>
   lengthOf(phrase) === text.words.length ||
   (isUnspaced(phrase.key) ? lengthOf(phrase) > 1 : phrase.key.length > 2);
 
+export const isAbbreviation = (key: string): boolean => /^[a-z]{1,3}$/.test(key);
+
 /** Every town, region and county that is named in full. */
 export async function findNames(db: Db, text: Text): Promise<Mention[]> {
   const names = text.phrases.filter(({ key }) => /\D/.test(key));
+  if (names.length === 0) return [];
+  // An abbreviation only says where something else is.
+  const ofAreas = names.filter(({ key }) => text.words.length > 1 || !isAbbreviation(key));
   const ofTowns = names.filter((phrase) => couldNameTown(text, phrase));
   const [towns, areas] = await Promise.all([
     townsNamed(db, { keys: ofTowns.map(({ key }) => key) }),
-    areasNamed(db, { keys: names.map(({ key }) => key) }),
+    ofAreas.length > 0 ? areasNamed(db, { keys: ofAreas.map(({ key }) => key) }) : [],
   ]);
-  return [...matching(ofTowns, towns), ...matching(names, areas)];
+  return [...matching(ofTowns, towns), ...matching(ofAreas, areas)];
 }
 
 /** The likeliest towns whose names start as the text ends. */
@@ -59,6 +64,7 @@ export async function findBegunTowns(db: Db, text: Text, home: string | null): P
 
 /** Any country by its English name, and those of the places found in the other ways too. */
 export function findCountries(text: Text, found: Mention[]): Mention[] {
+  if (text.words.length === 1) return [];
   const countries = [...new Set(found.map(({ place }) => place.country))];
   return text.phrases.flatMap((phrase) => {
     const own = countries.filter((country) => countryKeys(country).includes(phrase.key));

@@ -18,6 +18,8 @@ export type Ranked = Reading & { score: number };
 const POINTS = {
   /** More than any difference in size, so that what is written outweighs what is usual. */
   name: 8,
+  /** A little more than the name gains, so that "Epping Plaza, Epping" is read by its second. */
+  openEdge: -8.2,
   contradicted: -1.5,
   atHome: Math.log10(50),
   nearby: 1,
@@ -53,7 +55,8 @@ export function sizePoints({ place, alias, match }: Mention): number {
 function scoreOf(reading: Reading, setting: Setting): number {
   const { subject, qualifiers, explained, contradicted } = reading;
   return (
-    POINTS.name * (explained - countOpen(reading)) +
+    POINTS.name * explained +
+    POINTS.openEdge * countOpen(reading) +
     sizePoints(subject) +
     MATCH_POINTS[subject.match] +
     // "ME" is Maine before it is the start of "Mexico".

@@ -3,7 +3,7 @@ import type { Postcode, Town } from '../known';
 import { writesCodeFirst } from '../postcode-formats';
 import { agrees, liesInTown } from './agreement';
 import { countOpen, edgesOf, standsApart, type Edges } from './edges';
-import type { Mention } from './mentions';
+import { isAbbreviation, type Mention } from './mentions';
 import { statedPostcode } from './postcode-mentions';
 import {
   covers,
@@ -106,8 +106,7 @@ function couldBeSubject(mention: Mention, mentions: Mention[]): boolean {
     other.match === 'exact' &&
     other.place.kind === 'town' &&
     agrees(other.place, place);
-  const abbreviated = /^[a-z]{1,3}$/.test(key);
-  return !!place.largestTown && !abbreviated && !mentions.some(holdsNamesake);
+  return !!place.largestTown && !isAbbreviation(key) && !mentions.some(holdsNamesake);
 }
 
 /** Every way to understand the text that its mentions allow. */
