@@ -17,8 +17,9 @@ interface Props extends Omit<PressableProps, 'onPress'> {
 
 /** The base of every control: a role, press feedback and an optional haptic. */
 export function Tappable({ onPress, haptic, role = 'button', className = '', ...rest }: Props) {
-  const press = (tap?: GestureResponderEvent) => {
-    noteTap(tap?.nativeEvent.pageX, tap?.nativeEvent.pageY);
+  // For the Enter key, react-native-web passes the browser's own event.
+  const press = (tap?: Partial<GestureResponderEvent>) => {
+    noteTap(tap?.nativeEvent?.pageX, tap?.nativeEvent?.pageY);
     if (haptic) haptics[haptic]();
     onPress();
   };
