@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { useIsCovered } from '@/components/ui/Overlay';
@@ -33,6 +34,8 @@ export function UnseenSign({ repair, side }: { repair: Repair; side: Role }) {
   const views = use(ReadableViews);
   const animated = !useReducedMotion();
   const lookedAt = useIsLookedAt();
+  // A keyboard that goes uncovers content with no scroll or layout.
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const { unseen, see } = useReadMark(repair, side);
   const [missed, setMissed] = useState<Update>();
   const [liesAbove, setLiesAbove] = useState(false);
@@ -65,7 +68,7 @@ export function UnseenSign({ repair, side }: { repair: Repair; side: Role }) {
     if (!lookedAt || unseen.length === 0) return undefined;
     void look();
     return viewport?.watch(() => void look());
-  }, [lookedAt, unseen, viewport]);
+  }, [lookedAt, typing, unseen, viewport]);
 
   const alike = unseen.filter(({ list }) => list === missed?.list);
   return (
