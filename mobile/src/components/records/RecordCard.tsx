@@ -32,7 +32,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
         <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {summaryOf(record, side)}
       </Text>
       {(coveredUntil !== null || totalMinor !== null) && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-hairline pt-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t border-hairline pt-2.5">
           {coveredUntil ? (
             <IconLine
               icon="shield-checkmark-outline"
