@@ -44,6 +44,7 @@ test('a profile keeps what another device saves, however the server behaves', as
   await field(page, 'Name').fill('Maya Ito');
   await maya.patch('/me', { name: 'Maya Chen-Ito' });
   await page.reload();
+  await expect(shown(page, /They aren’t saved yet/)).toBeVisible();
   await button(page, 'Save').click();
   await expect(question(page)).toContainText('Maya Chen-Ito');
   expect(await maya.get('/me')).toMatchObject({ name: 'Maya Chen-Ito' });

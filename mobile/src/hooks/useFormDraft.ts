@@ -1,5 +1,5 @@
 import { useServices } from '@context/ServicesContext';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 import { differences, isEqual, pick, type Parts } from '@/lib/edits';
@@ -46,7 +46,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
   { readTyped, base }: Extras = {},
 ) {
   const { settings, session } = useServices();
-  const [draft, store] = useStoredForm(name);
+  const [draft, store, loaded] = useStoredForm(name);
+  const [resumed] = useState(draft !== undefined);
   const { subscribe, getValues, reset } = form;
 
   const restore = useEffectEvent(() => {
@@ -64,6 +65,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   });
 
   useEffect(() => {
+    if (!loaded) return undefined;
     restore();
     settings.unsaved.setState({ [formDraftKey(name)]: 'open' });
     const stop = subscribe({
@@ -75,11 +77,13 @@ export function useFormDraft<Values extends FieldValues, Output>(
       stop();
       settings.unsaved.setState({ [formDraftKey(name)]: undefined });
     };
-  }, [name, settings, subscribe]);
+  }, [loaded, name, settings, subscribe]);
 
   const drop = () => store(undefined);
   return {
     id: draft?.id,
+    /** The form opened with changes from an earlier visit, and still has some. */
+    resumed: resumed && draft !== undefined,
     drop,
     /** For a sheet, whose draft goes whenever its writer closes it. */
     closing: (onClose: () => void) => () => {

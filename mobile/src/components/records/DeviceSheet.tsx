@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
+import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
 import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
@@ -23,7 +24,8 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
   const [defaultValues] = useState(() => base ?? blankDevice());
   const form = useForm({ resolver: zodResolver(deviceFormSchema), defaultValues });
   const edited = useHasEdits(form.control);
-  const close = useFormDraft(draftName, form, { base }).closing(onClose);
+  const draft = useFormDraft(draftName, form, { base });
+  const close = draft.closing(onClose);
   const finish = toastThen(t('common.saved'), close);
   const add = useSaveDevice();
   const edit = useEditDevice(defaultValues.id, { onSaved: finish, onError: haptics.failure });
@@ -41,6 +43,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
       onConfirm={save}
       onClose={close}
     >
+      {draft.resumed && <ResumedNotice />}
       <DeviceFields form={form} />
       {edit.conflict && <ConflictSheet {...edit.conflict} />}
     </ConfirmSheet>

@@ -5,12 +5,14 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
+import { useQueuedBookings } from '@/hooks/useOutbox';
 
 function ClaimButton({ record }: { record: Repair }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
-  const claim = useRepairs().data?.find(
+  const unsent = useQueuedBookings().map(({ booking }) => booking);
+  const claim = [...(useRepairs().data ?? []), ...unsent].find(
     ({ follows }) => follows?.repairId === record.id && follows.reason === 'warranty',
   );
   return (

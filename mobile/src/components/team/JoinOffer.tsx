@@ -11,8 +11,10 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useAcceptInvite, useDeclineInvite } from '@/hooks/team/useInvites';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { isRefusal } from '@/lib/problems';
 import { toastSuccess } from '@/lib/toast';
+import { haptics } from '@/platform/haptics';
 import { TeamHero } from './TeamHero';
 
 interface Props {
@@ -31,7 +33,10 @@ export function JoinOffer({ invite, onPass }: Props) {
     resolver: zodResolver(userChangeSchema),
     defaultValues: user.name ? {} : { name: '' },
   });
-  const submit = form.handleSubmit(({ name }) => accept.mutate(name));
+  const draft = useFormDraft('own-name', form);
+  const submit = form.handleSubmit(({ name }) =>
+    accept.mutateAsync(user.name ? undefined : name).then(draft.drop, haptics.failure),
+  );
   const obstacle = isRefusal(accept.error, 'not_found') ? 'withdrawn' : invite.obstacle;
 
   return (

@@ -14,6 +14,7 @@ export const drafts = {
   message: 'You didn’t send this message',
   noMessages: 'This repair takes no more messages. Copy it if you still need it.',
   asAddendum: 'This repair has closed. You can add these words to its record, or copy them.',
+  resumed: 'These are your changes from earlier. They aren’t saved yet.',
   unfinished: 'Unfinished: {{task}}',
   overtaken: 'The repair has moved on since. Copy this if you still need it.',
   addToRecord: 'Add to record',

@@ -9,6 +9,7 @@ import { DataAndAbout } from '@/components/account/DataAndAbout';
 import { NameField } from '@/components/account/NameField';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
+import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
@@ -81,6 +82,7 @@ export function ProfileScreen() {
       </Card>
       <Section title={t('profile.details')}>
         <Card className="gap-3.5">
+          {draft.resumed && <ResumedNotice />}
           <NameField control={form.control} onSubmit={save} />
           <FormField
             control={form.control}

@@ -12,6 +12,8 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useChangeUser, useSignOut } from '@/hooks/account/useAccount';
+import { useFormDraft } from '@/hooks/useFormDraft';
+import { haptics } from '@/platform/haptics';
 import { ROLE_ICONS } from '@/theme/icons';
 
 export function RoleScreen() {
@@ -20,7 +22,10 @@ export function RoleScreen() {
   const signOut = useSignOut();
   const [chosen, setChosen] = useState<Role>('customer');
   const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: { name: '' } });
-  const submit = form.handleSubmit(({ name }) => change.mutate({ name, role: chosen }));
+  const draft = useFormDraft('own-name', form);
+  const submit = form.handleSubmit(({ name }) =>
+    change.mutateAsync({ name, role: chosen }).then(draft.drop, haptics.failure),
+  );
 
   return (
     <Screen
