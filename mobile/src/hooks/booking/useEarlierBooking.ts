@@ -14,7 +14,7 @@ export function useEarlierBooking() {
   const all: EarlierBooking[] = [...(useRepairs().data ?? []), ...useQueuedBookings()];
   return {
     /** Another booking of the same device: one that stands, if there is one. */
-    duplicateOf({ id, device }: Booking) {
+    duplicateOf: ({ id, device }: Booking) => {
       const same = all.filter(
         (each) => each.id !== id && isSameDevice(requestOf(each).device, device),
       );
