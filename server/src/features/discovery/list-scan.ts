@@ -1,15 +1,17 @@
-import { EARTH_RADIUS_KM, haversineKm, toRadians, type Point, type Shop } from '@mendlane/domain';
+import { EARTH_RADIUS_KM, haversineKm, type Point, type Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import type { JsonText } from '../../db/json';
 import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
 import type { Directory } from './directory';
-import type { Entry } from './entry';
+import { GLOBE_RADIUS, toGlobe, type Entry } from './entry';
 import type { Listed } from './list-queries';
 import { shopJson } from './shop-sql';
 
 /** Keeps a cursor short, since folding can make a name many times longer. */
 const ORDERING_CHARS = 40;
+/** More than rounding both ends can add to a chord. */
+const GLOBE_ROUNDING = 4;
 
 /** A list whose matches may be few and far apart, so that an index would walk every shop. */
 export interface Scan {
@@ -65,10 +67,16 @@ async function scan<Key>(
 }
 
 export function scanNearest(list: Scan, origin: Point, after: Keyed<number>, count: number) {
+  const { globeX, globeY, globeZ } = toGlobe(origin);
   const order: Order<number> = {
     keyOf: (entry) => chordOf(haversineKm(origin, entry)),
-    // No chord is shorter than 2/π of its arc.
-    isPast: ({ lat }, chord) => toRadians(Math.abs(lat - origin.lat)) > (chord * Math.PI) / 2,
+    isPast(entry, chord) {
+      const x = entry.globeX - globeX;
+      const y = entry.globeY - globeY;
+      const z = entry.globeZ - globeZ;
+      const most = chord * GLOBE_RADIUS + GLOBE_ROUNDING;
+      return x * x + y * y + z * z > most * most;
+    },
     sortKeyOf: ({ key, id }) => [0, key, id],
   };
   return scan(list, order, after, count);
@@ -76,6 +84,7 @@ export function scanNearest(list: Scan, origin: Point, after: Keyed<number>, cou
 
 const BY_NAME: Order<string> = {
   keyOf: ({ nameKey }) => nameKey.slice(0, ORDERING_CHARS),
+  isPast: ({ initial }, key) => initial > key.charCodeAt(0),
   sortKeyOf: ({ key, id }) => [key, id],
 };
 

@@ -3,7 +3,6 @@ import {
   idField,
   LIMITS,
   MINUTE_MS,
-  shopMatcher,
   wordsOfName,
   type Band,
   type ShopQuery,
@@ -16,7 +15,7 @@ import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shop/listing/columns';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
 import type { Directory } from './directory';
-import { entryFactsAt } from './entry';
+import { entryMatcher } from './entry';
 import { SHOPS_BY, shopsByName, type Listed } from './list-queries';
 import { chordOf, scanByName, scanNearest, type Scan } from './list-scan';
 
@@ -97,7 +96,7 @@ async function readOutwards(list: List): Promise<Listed[]> {
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
 export async function listShops(db: Db, directory: Directory, query: ShopQuery, now: Date) {
   const minute = minuteOfList(query, now);
-  const list = { db, directory, query, minute, matches: shopMatcher(query, entryFactsAt(minute)) };
+  const list = { db, directory, query, minute, matches: entryMatcher(query, minute) };
   const placed = query.lat !== undefined;
   const rows = await (placed ? readOutwards(list) : readByName(list));
   const nearby = placed && !query.cursor ? (rows[0]?.nearby ?? 0) : undefined;

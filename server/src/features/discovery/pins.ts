@@ -1,11 +1,11 @@
-import { clusterShops, shopMatcher, type Pin, type PinQuery } from '@mendlane/domain';
+import { clusterShops, type Pin, type PinQuery } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { SHOP_COLUMNS } from '../shop/listing/columns';
 import { minuteOf } from '../shop/listing/timetable';
 import type { Directory } from './directory';
-import { entryFactsAt } from './entry';
+import { entryMatcher } from './entry';
 
 const approvedShops = prepare((db, { ids }: Placeholders<{ ids: string[] }>) =>
   db
@@ -21,7 +21,7 @@ export async function findPins(
   query: PinQuery,
   now: Date,
 ): Promise<Pin[]> {
-  const matches = shopMatcher(query, entryFactsAt(minuteOf(now)));
+  const matches = entryMatcher(query, minuteOf(now));
   const clusters = clusterShops(await directory.read(), query, matches);
   const ids = clusters.filter(({ pin }) => pin.count === 1).map(({ shopId }) => shopId);
   const shops = ids.length > 0 ? await approvedShops(db, { ids }) : [];
