@@ -23,7 +23,7 @@ async function setUp(details: object) {
     });
   const { body } = await post();
   const change = async (to: object) => (await owner.patch(`/shops/${body.id}`, to)).body;
-  return { body, post, change };
+  return { body, owner, post, change };
 }
 
 test.each([
@@ -56,6 +56,20 @@ test('a move drops the door, unless the pin is sent with it', async () => {
     lat: body.lat,
     pinPrecision: 'town',
   });
+});
+
+test('a move within a postcode that was learnt from the shop itself drops its door', async () => {
+  const door = { country: 'GB', lat: 51.51534, lng: -0.13621 };
+  const { body, owner, change } = await setUp({
+    addressText: '61 Berwick St, London W1F 8SU',
+    ...door,
+  });
+  await server.db.updateTable('shops').set({ approved: true }).where('id', '=', body.id).execute();
+
+  const addressText = '9 Noel St, London W1F 8SU';
+  const { found } = (await owner.get(`/geocode?country=GB&addressText=${addressText}`)).body;
+  const moved = await change({ addressText, lat: found.lat, lng: found.lng });
+  expect(moved.pinPrecision).toBe('postcode');
 });
 
 test('an open repair follows the pin, and a record keeps what it had', async () => {

@@ -12,12 +12,12 @@ const fromTable = (wanted: Condition, limit: RawBuilder<unknown>) => sql`(
   from postcodes where ${wanted(sql`key`)} order by key limit ${limit})`;
 
 // Read from the shops as they are now, so nothing is left to forget when one moves or is suspended.
-// The median keeps one misplaced shop from moving a code.
+// The median keeps one misplaced shop from moving a code. Rounding keeps it off any one door.
 const fromShops =
   (key: RawBuilder<unknown>, code: RawBuilder<unknown>): typeof fromTable =>
   (wanted, limit) => sql`(
     select key, doors.country, doors.code, coalesce(towns.name, ''), coalesce(regions.name, ''),
-      doors.lat, doors.lng, false, true
+      round(doors.lat::numeric, 3)::float8, round(doors.lng::numeric, 3)::float8, false, true
     from (
       select ${key} as key, country, min(${code}) as code,
         mode() within group (order by town_id) as town_id,
