@@ -26,7 +26,6 @@ export const BENGALURU: City = {
       name: 'SP Road Board Doctors',
       owner: 'Imran Shariff',
       address: '88 Sadar Patrappa Road, Bengaluru 560002',
-      at: [12.9647, 77.5822],
       hours: 'mon-sat 10:30-14:00 15:00-20:30',
       kinds: ['laptop', 'desktop', 'console', 'macbook', 'other'],
       turnaround: [3],

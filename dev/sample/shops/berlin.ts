@@ -68,7 +68,6 @@ export const BERLIN: City = {
       name: 'Kabel & Kant',
       owner: 'Minh Trần',
       address: 'Kantstraße 106, 10627 Berlin',
-      at: [52.5066, 13.3057],
       phone: '+49 30 23125 781',
       hours: 'mon-sat 10:00-20:00',
       kinds: ['smartphone', 'tablet', 'laptop', 'smartwatch', 'macbook'],

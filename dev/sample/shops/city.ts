@@ -5,7 +5,8 @@ interface SampleShop {
   name: string;
   owner: string;
   address: string;
-  at: [lat: number, lng: number];
+  /** Its door, unless the owner has left the pin where the address put it. */
+  at?: [lat: number, lng: number];
   /** Only where the country sets numbers aside for fiction. */
   phone?: string;
   hours: string;

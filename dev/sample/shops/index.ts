@@ -16,14 +16,14 @@ export const HOME_SHOP = 'Copper Trace Repair';
 export const UNAPPROVED_SHOP = 'Gramercy Gadget Care';
 
 export const SHOPS: { owner: string; details: NewShop }[] = CITIES.flatMap(({ shops, ...city }) =>
-  shops.map(({ name, owner, address, at: [lat, lng], phone, hours, kinds, turnaround }) => ({
+  shops.map(({ name, owner, address, at, phone, hours, kinds, turnaround }) => ({
     owner,
     details: {
       ...city,
       name,
       addressText: address,
-      lat,
-      lng,
+      lat: at?.[0],
+      lng: at?.[1],
       phone,
       hours: readHours(hours),
       deviceKinds: kinds,

@@ -78,7 +78,6 @@ export const LONDON: City = {
       name: 'Meridian Computer Care',
       owner: 'Alan Whitlock',
       address: '118 Trafalgar Road, London SE10 9UW',
-      at: [51.4847, 0.0027],
       phone: '+44 20 7946 0765',
       hours: 'mon-fri 09:00-17:00; sat 09:00-13:00',
       kinds: ['laptop', 'desktop'],

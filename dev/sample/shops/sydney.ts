@@ -8,7 +8,6 @@ export const SYDNEY: City = {
       name: 'Harbour Bench Repairs',
       owner: 'Tess Gallagher',
       address: '412 George St, Sydney NSW 2000',
-      at: [-33.8693, 151.2072],
       phone: '+61 2 5550 1180',
       hours: 'mon-fri 08:00-18:00; sat 10:00-16:00',
       kinds: ['smartphone', 'tablet', 'laptop', 'smartwatch', 'macbook'],
