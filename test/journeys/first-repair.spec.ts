@@ -20,6 +20,7 @@ test('a new shop and a new customer take a repair from sign-up to its record', a
     await button(staff, 'Every day').click();
     await button(staff, 'Next').click();
     await field(staff, 'Address').fill('82 E 10th St, New York, NY 10003');
+    await button(staff, 'Next').click();
     await button(staff, 'Create shop').click();
     await expect(shown(staff, 'Pending approval')).toBeVisible();
     await stack.sql('update shops set approved = true');

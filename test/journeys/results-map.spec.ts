@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import type { Stack } from '../support/stack';
 import { button, control } from '../support/steps';
 
 const geolocation = { latitude: 40.728, longitude: -73.986 };
@@ -8,6 +9,14 @@ const pin = (page: Page, name: string) =>
   control(page, 'group', 'Map of repair shops').getByRole('button', { name, exact: true });
 const card = (page: Page, name: string) => button(page, new RegExp(`${name} .*Open`));
 const expectLeading = (shop: Locator) => expect(shop).toBeInViewport({ ratio: 0.95 });
+
+const COPIED = `name, name_key, address_text, country, lng, pin_precision, hours, timezone, currency,
+  device_kinds, approved, open_minutes, slot_minutes, day_minutes, derived_at`;
+
+/** Gives each shop neighbours up its street, more quickly than owners could sign up. */
+const copyShops = (stack: Stack, copies: number) =>
+  stack.sql(`insert into shops (lat, ${COPIED})
+    select lat + copy / 1000.0, ${COPIED} from shops, generate_series(1, ${copies}) as copy`);
 
 test('a pin selects its shop, a cluster zooms in and one spot offers a choice', async ({
   given,
@@ -83,4 +92,53 @@ test('without an origin the map fits the approved shops', async ({ given, open }
   await expect(pin(page, 'Boston Fix')).toBeInViewport();
   await expect(pin(page, 'Village Fix')).toBeInViewport();
   await expect(page.getByText('Waiting Fix')).toHaveCount(0);
+});
+
+async function zoomOutTo(page: Page, name: string) {
+  const answer = page.waitForResponse(/shops\/map/);
+  await page.locator('.shop-map:visible').press('-');
+  if (!(await (await answer).text()).includes(name)) await zoomOutTo(page, name);
+}
+
+test('a pin in another city selects its own shop, and a filter leaves the map there', async ({
+  given,
+  open,
+  stack,
+}) => {
+  await given.shop({ name: 'Village Fix' });
+  await copyShops(stack, 25);
+  await given.shop({ name: 'Easton Fix', lat: 40.6911, lng: -75.2092, deviceKinds: ['laptop'] });
+  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  await expectLeading(card(page, 'Village Fix').first());
+  await zoomOutTo(page, 'Easton Fix');
+  await pin(page, 'Easton Fix').click();
+  await expectLeading(card(page, 'Easton Fix'));
+
+  const filtered = page.waitForResponse(/shops\/map\?.*openNow=true/);
+  await control(page, 'checkbox', 'Open now').click();
+  await filtered;
+  await expectLeading(card(page, 'Easton Fix'));
+  await expect(pin(page, 'Easton Fix')).toHaveAttribute('aria-current', 'true');
+  const place = await pin(page, 'Easton Fix').boundingBox();
+
+  await control(page, 'checkbox', 'Tablet').click();
+  await expect(pin(page, 'Easton Fix')).toBeHidden();
+  await expect(card(page, 'Easton Fix')).toBeHidden();
+  await control(page, 'checkbox', 'Tablet').click();
+  await expect(pin(page, 'Easton Fix')).toBeVisible();
+  expect(await pin(page, 'Easton Fix').boundingBox()).toEqual(place);
+});
+
+test('a pin far along the row of cards stays selected', async ({ given, open, stack }) => {
+  await given.shop({ name: 'Village Fix' });
+  await copyShops(stack, 17);
+  await given.shop({ name: 'Easton Fix', lat: 40.6911, lng: -75.2092 });
+  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  await expectLeading(card(page, 'Village Fix').first());
+  await zoomOutTo(page, 'Easton Fix');
+  await pin(page, 'Easton Fix').click();
+
+  await expectLeading(card(page, 'Easton Fix'));
+  await expect(button(page, 'Next shop')).toBeDisabled();
+  await expect(pin(page, 'Easton Fix')).toHaveAttribute('aria-current', 'true');
 });

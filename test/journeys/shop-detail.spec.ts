@@ -1,4 +1,5 @@
 import { addDaysToDate, dateInZone } from '@mendlane/domain';
+import { readHours } from '../../dev/sample/shops/hours';
 import { expect, test } from '../support/fixtures';
 import { button, chooseRole, control, shown, signIn } from '../support/steps';
 
@@ -58,4 +59,21 @@ test('Share copies a link that opens the shop for someone new', async ({ given, 
   await chooseRole(friend, 'customer', 'Ada Okafor');
   await expect(control(friend, 'heading', 'Copper Trace Repair')).toBeVisible();
   await expect(button(friend, 'Book repair')).toBeVisible();
+});
+
+test('shows the next drop-off and the week with its closures, in the shop’s time', async ({
+  given,
+  open,
+}) => {
+  const shop = await given.shop({
+    hours: readHours('mon-sun 09:00-17:00'),
+    closures: [{ from: inDays(-1), to: inDays(2), reason: 'Refit' }],
+  });
+  const path = `shops/${shop.id}`;
+  const page = await open(await given.customer(), { path, timezoneId: 'Europe/Berlin' });
+  await expect(shown(page, 'Closed · Refit')).toHaveCount(3);
+  await expect(shown(page, /^9\sAM – 5\sPM$/)).toHaveCount(4);
+  await expect(shown(page, /^Opens \w+ 9\sAM shop time$/)).toBeVisible();
+  await expect(shown(page, /^Next drop-off/).locator('..')).toContainText(/9:00\sAM shop time/);
+  await expect(shown(page, /^Shop time \(New York\)/)).toBeVisible();
 });

@@ -59,6 +59,8 @@ test('setup asks which town is meant, shows it, and takes the owner’s exact po
   await control(page, 'radio', /Illinois/).click();
   await expect(control(page, 'group', 'Where customers will see your shop')).toBeVisible();
   await expect(button(page, 'Time zone: Chicago')).toBeVisible();
+  await button(page, 'Next').click();
+  await expect(control(page, 'heading', 'Put the pin on your door')).toBeVisible();
   await button(page, 'Use my position').click();
   await expect(shown(page, 'Pinned at 39.80123, -89.64357')).toBeVisible();
   await button(page, 'Create shop').click();
@@ -73,7 +75,7 @@ test('setup asks which town is meant, shows it, and takes the owner’s exact po
   });
 });
 
-test('corrections outlast a small edit of the address, but not a move', async ({ given, open }) => {
+test('corrections outlast a mended address, but not a move', async ({ given, open }) => {
   const { id, owner } = await given.shop();
   const page = await open(owner, { path: 'shop' });
   const paste = async (text: string) => {
@@ -93,22 +95,27 @@ test('corrections outlast a small edit of the address, but not a move', async ({
   await choose(page, /^Currency/, 'EUR · Euro');
   await save(page);
 
-  const readdress = async (addressText: string) => {
+  const readdress = async (addressText: string, answer: string) => {
     await button(page, /Address and phone/).click();
     await field(page, 'Address').fill(addressText);
+    await button(page, answer).click();
     await save(page);
     return owner.get<Shop>(`/shops/${id}`);
   };
-  expect(await readdress('214 E 9th St, Suite 4, New York, NY 10003')).toMatchObject({
+  expect(
+    await readdress('214 E 9th St, Suite 4, New York, NY 10003', 'No, same door'),
+  ).toMatchObject({
     lat: 40.7301,
     lng: -73.9899,
     timezone: 'America/Detroit',
     currency: 'EUR',
   });
-  expect(await readdress('1 Market St, San Francisco, CA 94105')).toMatchObject({
-    lng: expect.closeTo(-122.4, 1),
-    timezone: 'America/Los_Angeles',
-  });
+  expect(await readdress('1 Market St, San Francisco, CA 94105', 'Yes, we’ve moved')).toMatchObject(
+    {
+      lng: expect.closeTo(-122.4, 1),
+      timezone: 'America/Los_Angeles',
+    },
+  );
 });
 
 test('setup keeps the pin, time zone and currency through a step back and a reload', async ({
@@ -124,8 +131,10 @@ test('setup keeps the pin, time zone and currency through a step back and a relo
   await button(page, 'Always open').click();
   await button(page, 'Next').click();
   await field(page, 'Address').fill('214 E 9th St, New York, NY 10003');
+  await button(page, 'Next').click();
   await button(page, 'Use my position').click();
   await expect(shown(page, /^Pinned at/)).toBeVisible();
+  await button(page, 'Back').click();
   await choose(page, /^Time zone/, 'Chicago');
   await choose(page, /^Currency/, 'EUR · Euro');
 
@@ -133,6 +142,7 @@ test('setup keeps the pin, time zone and currency through a step back and a relo
   await button(page, 'Next').click();
   await expect(button(page, 'Time zone: Chicago')).toBeVisible();
   await page.reload();
+  await button(page, 'Next').click();
   await button(page, 'Create shop').click();
   await expect(shown(page, 'Pending approval')).toBeVisible();
 

@@ -6,6 +6,9 @@ export const homeShop =
   ({ cast }: World) =>
     `shops/${String(cast.owner.user.shopId)}${rest}`;
 
+export const unpinnedShop = async (world: World) =>
+  `shops/${await world.idOf(`select id from shops where pin_precision = 'postcode' order by lng`)}`;
+
 const LATEST = `from repairs where device->>'model' = $1 and status = $2 order by created_at desc`;
 
 export const repair = (model: string, status: Status) => async (world: World) =>

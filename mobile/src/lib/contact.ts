@@ -1,5 +1,6 @@
 import { formatPhone } from '@mendlane/domain';
 import { t } from 'i18next';
+import { isAtDoor, type ShopPin } from '@/lib/discovery/pinArea';
 import { composeMail, dial, openDirections, openSite } from '@/platform/links';
 import { toastFailure } from './toast';
 
@@ -7,8 +8,12 @@ export function call(phone: string): void {
   dial(phone).catch(() => toastFailure(t('failure.noDialler', { phone: formatPhone(phone) })));
 }
 
-export function showDirections({ addressText }: { addressText: string }): void {
-  openDirections(addressText).catch(() => toastFailure(t('failure.noMaps')));
+/** A maps app places an address better than the centre of its postcode or town does. */
+export function showDirections(shop: ShopPin & { addressText: string }): void {
+  const door = `${shop.lat.toFixed(6)},${shop.lng.toFixed(6)}`;
+  openDirections(isAtDoor(shop) ? door : shop.addressText).catch(() =>
+    toastFailure(t('failure.noMaps')),
+  );
 }
 
 export function visit(url: string): void {

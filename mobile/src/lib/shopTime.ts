@@ -16,10 +16,13 @@ export const differsFromOwnTime = (instant: Date, zone: string): boolean =>
 export const formatShopClock = (instant: Date, zone: string): string =>
   formatClock(timeInZone(instant, zone));
 
+/** Says so when a time is told by a clock that differs from the reader's. */
+export const withZone = (time: string, instant: Date, zone: string): string =>
+  differsFromOwnTime(instant, zone) ? t('slots.inShopTime', { time }) : time;
+
 export function formatSlot(slot: string | null, zone: string): string {
   if (slot === null) return t('slots.anyTime');
-  const time = formatInstant(slot, 'appointment', zone);
-  return differsFromOwnTime(new Date(slot), zone) ? t('slots.inShopTime', { time }) : time;
+  return withZone(formatInstant(slot, 'appointment', zone), new Date(slot), zone);
 }
 
 export const formatDropOff = ({ confirmedSlot, shop }: Repair): string =>

@@ -2,9 +2,9 @@ import { Linking, Platform } from 'react-native';
 
 export const dial = (e164: string): Promise<unknown> => Linking.openURL(`tel:${e164}`);
 
-/** By address, which the maps app places at the door; our own pin may be a postcode's centre. */
-export function openDirections(address: string): Promise<unknown> {
-  const destination = encodeURIComponent(address);
+/** To an address, or to "latitude,longitude". */
+export function openDirections(place: string): Promise<unknown> {
+  const destination = encodeURIComponent(place);
   return Linking.openURL(
     Platform.select({
       ios: `https://maps.apple.com/?daddr=${destination}`,

@@ -5,6 +5,9 @@ import { withTimeout } from './withTimeout';
 const PATIENCE_MS = 8000;
 const GOOD_ENOUGH = { maxAge: 5 * MINUTE_MS, requiredAccuracy: 500 };
 
+/** In a browser, expo-location otherwise takes a cached position of any age. */
+export const UNCACHED = { maximumAge: 0 };
+
 type Access = 'granted' | 'unasked' | 'denied' | 'blocked';
 
 interface Fix {
@@ -27,11 +30,12 @@ export const readLocationAccess = (): Promise<Access> =>
 export const askForLocation = (): Promise<Access> =>
   Location.requestForegroundPermissionsAsync().then(toAccess, () => 'denied');
 
-async function readFix(): Promise<Fix> {
+async function readFix(fresh: boolean): Promise<Fix> {
   if (!(await Location.hasServicesEnabledAsync())) return { state: 'off', position: null };
   const { coords } =
-    (await Location.getLastKnownPositionAsync(GOOD_ENOUGH)) ??
+    (fresh ? null : await Location.getLastKnownPositionAsync(GOOD_ENOUGH)) ??
     (await Location.getCurrentPositionAsync({
+      ...UNCACHED,
       accuracy: Location.Accuracy.Balanced,
       mayShowUserSettingsDialog: false,
     }));
@@ -42,4 +46,5 @@ async function readFix(): Promise<Fix> {
 }
 
 /** The exact position never leaves this module. Indoors a fix may never come, hence the limit. */
-export const locate = (): Promise<Fix> => withTimeout(PATIENCE_MS, readFix()).catch(() => NO_FIX);
+export const locate = ({ fresh = false } = {}): Promise<Fix> =>
+  withTimeout(PATIENCE_MS, readFix(fresh)).catch(() => NO_FIX);

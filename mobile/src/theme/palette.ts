@@ -21,6 +21,7 @@ const light = {
   'map-border': '#b9b4a8',
   'map-ring': '#3b82f680',
   'map-reach': '#3b82f607',
+  'map-area': '#3b82f61f',
   'grey-fill': '#f3f4f6',
   'grey-line': '#e5e7eb',
   'grey-dot': '#6b7280',

@@ -40,6 +40,7 @@ test('shops load a page at a time', async () => {
   expect(server.calls('GET /shops')[1]?.query).toEqual({
     ...origin,
     sort: 'nearest',
+    anyDistance: true,
     cursor: 'more',
   });
 });

@@ -46,7 +46,12 @@ test('a shop that lost its approval is not called pending', async () => {
 });
 
 test('the setup card counts what is missing, and leads to it', async () => {
-  await open('shop', { ...POSTCODE_CENTRE, approved: false, phone: null, turnaroundDays: null });
+  await open('shop', {
+    pinPrecision: 'postcode',
+    approved: false,
+    phone: null,
+    turnaroundDays: null,
+  });
   expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
   await press('Say how long repairs take');
   expect(await screen.findByLabelText('Turnaround note')).toBeOnTheScreen();

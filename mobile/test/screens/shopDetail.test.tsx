@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import { aShop, aUser } from '../support/fixtures';
+import { layOutMap } from '../support/mapSteps';
 import { renderApp } from '../support/renderApp';
 import { press } from '../support/steps';
 
 const shop = aShop({ name: 'Flux & Fuse', phone: '+12125550142', addressText: '1 A St, Troy' });
-const openShop = () => renderApp({ user: aUser(), shops: [shop], path: `shops/${shop.id}` });
+const openShop = (changes = {}) =>
+  renderApp({ user: aUser(), shops: [{ ...shop, ...changes }], path: `shops/${shop.id}` });
 
 test('Share hands the sheet an https link in the field that the system reads', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -28,5 +30,20 @@ test('Call and Directions open the system’s apps', async () => {
   await press('Call');
   expect(openURL).toHaveBeenLastCalledWith('tel:+12125550142');
   await press('Directions');
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('=40.741500%2C-73.990300'));
+});
+
+test.each([
+  ['postcode', 1200],
+  ['town', 5000],
+  ['county', 5000],
+])('a pin at the %s is an area, and Directions go to the address', async (pinPrecision, radius) => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openShop({ pinPrecision });
+  await press('Directions');
   expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('=1%20A%20St%2C%20Troy'));
+
+  layOutMap('Map of Flux & Fuse');
+  expect(screen.getByTestId('ring').props).toMatchObject({ radius });
+  expect(screen.queryByTestId('marker')).toBeNull();
 });

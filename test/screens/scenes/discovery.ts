@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { control } from '../../support/steps';
-import { homeShop } from '../addresses';
+import { button, control } from '../../support/steps';
+import { homeShop, unpinnedShop } from '../addresses';
 import type { Scene } from '../scene';
 import { EAST_VILLAGE, THE_LOOP } from '../world';
 
@@ -35,6 +35,17 @@ export const DISCOVERY: Scene[] = [
     fleeting: true,
   },
   {
+    name: 'shops-within',
+    ...nearby,
+    path: 'shops',
+    async steps(page) {
+      await button(page, 'Filters').click();
+      await control(page, 'checkbox', '1 mi').click();
+      await button(page, /^Show \d+ shops/).click();
+    },
+    shows: 'Within 1 mi',
+  },
+  {
     name: 'map',
     ...nearby,
     path: 'map',
@@ -58,4 +69,5 @@ export const DISCOVERY: Scene[] = [
     shows: 'Book repair',
     fetches: true,
   },
+  { name: 'shop-unpinned', ...nearby, path: unpinnedShop, shows: 'Book repair' },
 ];

@@ -7,6 +7,7 @@ const SETUP_ANSWERS = [
   (page: Page) => control(page, 'checkbox', 'Laptops').click(),
   (page: Page) => button(page, 'With a lunch break').click(),
   (page: Page) => field(page, 'Address').fill('12 Main St, Springfield'),
+  (page: Page) => control(page, 'radio', /Illinois/).click(),
 ];
 
 const setUp = (questions: number) => ({
@@ -37,4 +38,5 @@ export const ENTRY: Scene[] = [
   { name: 'set-up-kinds', ...setUp(2), shows: 'What do you repair?' },
   { name: 'set-up-hours', ...setUp(3), shows: 'When are you open?' },
   { name: 'set-up-address', ...setUp(4), shows: 'Which place do you mean?' },
+  { name: 'set-up-pin', ...setUp(5), shows: /^Until you pin your door/ },
 ];

@@ -50,6 +50,16 @@ export const OWN_SHOP: Scene[] = [
     ],
   },
   {
+    ...setting('address', 'Address and phone'),
+    name: 'setting-address-changed',
+    steps: (page) => field(page, 'Address').fill('90 E 10th St, New York, NY 10003'),
+    shows: 'Has the shop moved?',
+    from: undefined,
+    fleeting: true,
+    sheets: [{ name: 'moved', opener: 'Save' }],
+  },
+  setting('pin', 'Pin on the map'),
+  {
     ...setting('closures', 'Closures'),
     who: 'troubledOwner',
     empty: { who: 'newOwner', shows: 'No closures planned' },

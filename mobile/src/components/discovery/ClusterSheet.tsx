@@ -6,6 +6,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useShopsAt } from '@/hooks/discovery/usePins';
 import { useNow } from '@/hooks/useNow';
+import { isAtDoor } from '@/lib/discovery/pinArea';
 import { ShopCard } from './ShopCard';
 
 interface Props {
@@ -18,8 +19,12 @@ export function ClusterSheet({ pin, onChoose, onClose }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const shops = useShopsAt(pin);
+  const isRough = shops.data?.some((shop) => !isAtDoor(shop));
   return (
-    <Sheet title={t('explore.onOneSpot', { count: pin.count })} onClose={onClose}>
+    <Sheet
+      title={t(isRough ? 'explore.inOneArea' : 'explore.onOneSpot', { count: pin.count })}
+      onClose={onClose}
+    >
       {shops.data?.map((shop) => (
         <ShopCard
           key={shop.id}
@@ -32,7 +37,11 @@ export function ClusterSheet({ pin, onChoose, onClose }: Props) {
           }}
         />
       ))}
-      {shops.data ? <FailureNotice error={shops.error} /> : <LoadState cards={2} source={shops} />}
+      {shops.data ? (
+        <FailureNotice error={shops.moreError} />
+      ) : (
+        <LoadState cards={2} source={shops} />
+      )}
       {shops.hasMore && (
         <Button look="secondary" label={t('explore.more')} onPress={shops.loadMore} />
       )}

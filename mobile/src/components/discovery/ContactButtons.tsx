@@ -1,10 +1,10 @@
-import type { Shop } from '@mendlane/domain';
+import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { call, showDirections } from '@/lib/contact';
 
-export function ContactButtons({ shop }: { shop: Pick<Shop, 'addressText' | 'phone'> }) {
+export function ContactButtons({ shop }: { shop: Repair['shop'] }) {
   const { t } = useTranslation();
   const { phone } = shop;
   return (

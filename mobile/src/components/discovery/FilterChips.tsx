@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { describeFilter } from '@/lib/discovery/shopChoices';
 import { KIND_ICONS } from '@/theme/icons';
+import { ReachChip } from './ReachChip';
 
 const HOURS_ICONS = { openNow: 'time-outline', openWeekends: 'calendar-outline' } as const;
 
@@ -42,16 +43,18 @@ export function FilterChips({ neverWraps }: { neverWraps?: boolean }) {
   const [remembered] = useState(filters.kind);
   return (
     <ChipRow neverWraps={neverWraps}>
-      <HoursChip name="openNow" />
-      {filters.openWeekends && <HoursChip name="openWeekends" />}
-      {filters.withinKm !== undefined && (
+      {filters.name !== undefined && (
         <Chip
           selected
-          icon="navigate-outline"
-          label={describeFilter('withinKm', filters)}
-          onPress={() => change({ withinKm: undefined })}
+          icon="search-outline"
+          trailingIcon="close"
+          label={describeFilter('name', filters)}
+          onPress={() => change({ name: undefined })}
         />
       )}
+      <ReachChip />
+      <HoursChip name="openNow" />
+      {filters.openWeekends && <HoursChip name="openWeekends" />}
       <KindChips first={remembered} />
     </ChipRow>
   );

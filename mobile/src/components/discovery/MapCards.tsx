@@ -1,4 +1,4 @@
-import type { Shop } from '@mendlane/domain';
+import { shopFactsAt, shopMatcher, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +50,7 @@ export function MapCards({ controls }: { controls: ReactNode }) {
   const { origin } = useOrigin();
   const { data: listed = [], loadMore } = useShopResults();
   const { selected, select } = useSelectedShop();
+  const matches = shopMatcher(useShopFilters().filters, shopFactsAt(now));
 
   // A pin's shop may lie past the loaded pages. Its card leads the row, and stays once swiped from.
   const [unlisted, setUnlisted] = useState<Shop>();
@@ -57,7 +58,8 @@ export function MapCards({ controls }: { controls: ReactNode }) {
   if (selected ? isUnlisted(selected) && selected.id !== unlisted?.id : unlisted) {
     setUnlisted(selected ?? undefined);
   }
-  const shops = unlisted && isUnlisted(unlisted) ? [unlisted, ...listed] : listed;
+  const shops =
+    unlisted && isUnlisted(unlisted) && matches(unlisted) ? [unlisted, ...listed] : listed;
   const index = Math.max(
     0,
     shops.findIndex(({ id }) => id === selected?.id),

@@ -2,18 +2,18 @@ import { LIMITS, type Place } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Menu, MenuRow } from '@/components/ui/Menu';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useSuggestions } from '@/hooks/discovery/useSuggestions';
+import { MyLocationRow } from './MyLocationRow';
 import { PlaceRows } from './PlaceRows';
 import { SuggestionList } from './SuggestionList';
 import { TownChips } from './TownChips';
 
 export function OriginSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { origin, recentPlaces, choosePlace, chooseMyPosition } = useOrigin();
+  const { origin, recentPlaces, choosePlace } = useOrigin();
   const [text, setText] = useState('');
   const suggestions = useSuggestions(text);
 
@@ -39,17 +39,7 @@ export function OriginSheet({ onClose }: { onClose: () => void }) {
       <View className="min-h-[320px] gap-3">
         {text.trim() === '' ? (
           <>
-            <Menu>
-              <MenuRow
-                icon="navigate"
-                title={t('shops.location.use')}
-                subtitle={t('shops.location.useHint')}
-                onPress={() => {
-                  chooseMyPosition();
-                  onClose();
-                }}
-              />
-            </Menu>
+            <MyLocationRow onChosen={onClose} />
             <TownChips near={origin} onChoose={choose} />
             <PlaceRows
               title={t('shops.origin.recent')}

@@ -6,14 +6,12 @@ import { Notice } from '@/components/ui/Notice';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import type { ShopResults } from '@/hooks/discovery/useShopResults';
 import { useNow } from '@/hooks/useNow';
-import { useRefresh } from '@/hooks/useRefresh';
 import { formatAge } from '@/lib/relativeTime';
 
 export function SavedShopsNote({ results, savedAt }: { results: ShopResults; savedAt: Date }) {
   const { t } = useTranslation();
   const now = useNow();
   const { active, clear } = useShopFilters();
-  const [retrying, retry] = useRefresh(results);
 
   // That none are saved does not show that there are none.
   if (results.data?.length === 0) {
@@ -26,14 +24,24 @@ export function SavedShopsNote({ results, savedAt }: { results: ShopResults; sav
         text={t('shops.none.savedHint')}
       >
         {active.length > 0 && <Button label={t('shops.filters.clear')} onPress={clear} />}
-        <Button look="secondary" label={t('common.tryAgain')} busy={retrying} onPress={retry} />
+        <Button
+          look="secondary"
+          label={t('common.tryAgain')}
+          busy={results.asking}
+          onPress={results.refresh}
+        />
       </Notice>
     );
   }
   return (
     <View className="flex-row items-center justify-between rounded-control bg-well pl-3.5">
       <IconLine icon="time-outline" text={t('shops.saved', { age: formatAge(savedAt, now) })} />
-      <Button look="plain" label={t('common.tryAgain')} busy={retrying} onPress={retry} />
+      <Button
+        look="plain"
+        label={t('common.tryAgain')}
+        busy={results.asking}
+        onPress={results.refresh}
+      />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Monogram } from '@/components/ui/Monogram';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatDistance } from '@/lib/discovery/distance';
+import { formatShopDistance } from '@/lib/discovery/distance';
 import { describeNextSlot, describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
 
@@ -30,7 +30,11 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
             <Text variant="rowTitle" numberOfLines={3} className="flex-1">
               {shop.name}
             </Text>
-            {origin && <Text variant="strong">{formatDistance(origin, shop)}</Text>}
+            {origin && (
+              <Text variant="strong" className="max-w-[45%] text-right">
+                {formatShopDistance(origin, shop)}
+              </Text>
+            )}
           </View>
           <Text variant="meta" numberOfLines={1}>
             {shop.addressText}

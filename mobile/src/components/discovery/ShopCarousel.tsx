@@ -9,6 +9,9 @@ const WIDEST_CARD = 400;
 const PEEK = 32;
 const AT_REST_MS = 120;
 
+const isAt = (wanted: number, offset: number) => Math.abs(offset - wanted) < 2;
+const isNear = (index: number, other: number) => Math.abs(index - Math.round(other)) <= 1;
+
 interface Props {
   shops: Shop[];
   index: number;
@@ -19,7 +22,7 @@ interface Props {
   onEndReached: () => void;
 }
 
-export function ShopCarousel(props: Props) {
+function CardRow(props: Props) {
   const { shops, index, origin, now, onSwipeTo, onOpen, onEndReached } = props;
   const { width } = useWindowDimensions();
   const stride = Math.min(Math.round(width) - PEEK, WIDEST_CARD);
@@ -27,23 +30,31 @@ export function ShopCarousel(props: Props) {
   const [firstIndex] = useState(index);
   const list = useRef<FlatList<Shop>>(null);
   const scrolled = useRef(0);
+  // Until the row has reached the card that it was sent to, where it rests is nobody's choice.
+  const arrived = useRef(false);
   const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
-    const isNeighbour = Math.abs(index - Math.round(scrolled.current)) <= 1;
-    list.current?.scrollToOffset({ offset: index * stride, animated: isNeighbour && !still });
+    arrived.current = isAt(index * stride, scrolled.current);
+    list.current?.scrollToOffset({
+      offset: index * stride,
+      animated: !still && isNear(index, scrolled.current / stride),
+    });
     return () => clearTimeout(rest.current);
   }, [index, stride, still]);
 
   // Browsers report no end of a swipe, so it ends once the row has rested on a card.
   const follow = (offset: number) => {
-    scrolled.current = offset / stride;
-    const nearest = Math.round(offset / stride);
-    const shop = shops[nearest];
+    scrolled.current = offset;
+    if (isAt(index * stride, offset)) arrived.current = true;
     clearTimeout(rest.current);
-    if (shop && nearest !== index && Math.abs(offset - nearest * stride) < 2) {
-      rest.current = setTimeout(() => onSwipeTo(shop), AT_REST_MS);
-    }
+    rest.current = setTimeout(() => {
+      const nearest = Math.round(offset / stride);
+      const shop = shops[nearest];
+      if (!arrived.current)
+        list.current?.scrollToOffset({ offset: index * stride, animated: false });
+      else if (shop && nearest !== index && isAt(nearest * stride, offset)) onSwipeTo(shop);
+    }, AT_REST_MS);
   };
 
   return (
@@ -63,6 +74,9 @@ export function ShopCarousel(props: Props) {
       getItemLayout={(_, at) => ({ index: at, length: stride, offset: at * stride })}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+      onScrollBeginDrag={() => {
+        arrived.current = true;
+      }}
       onEndReached={onEndReached}
       renderItem={({ item, index: at }) => (
         <View className="grow justify-end py-1 pl-4" style={{ width: stride }}>
@@ -77,4 +91,13 @@ export function ShopCarousel(props: Props) {
       )}
     />
   );
+}
+
+/** A browser snaps only to cards that are drawn, so a far jump or a new first card starts a new row. */
+export function ShopCarousel(props: Props) {
+  const { shops, index } = props;
+  const [last, setLast] = useState({ index, jumps: 0 });
+  if (index !== last.index)
+    setLast({ index, jumps: last.jumps + Number(!isNear(index, last.index)) });
+  return <CardRow key={[shops[0]?.id, last.jumps].join()} {...props} />;
 }

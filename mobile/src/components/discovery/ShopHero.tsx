@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill, type Figure } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { formatDistance } from '@/lib/discovery/distance';
+import { formatShopDistance } from '@/lib/discovery/distance';
 import { region } from '@/platform/region';
 
 interface Props {
@@ -17,7 +17,7 @@ export function ShopHero({ shop, badge, origin }: Props) {
   const figures: Figure[] = [];
   if (origin) {
     figures.push({
-      value: formatDistance(origin, shop),
+      value: formatShopDistance(origin, shop),
       label: t('shop.fromPlace', { place: origin.name }),
     });
   }

@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { groupShops } from '@/lib/discovery/shopGroups';
 import { LocationPrompt } from './LocationPrompt';
 import { NothingNearby } from './NothingNearby';
+import { ReachEnd } from './ReachEnd';
 import { ResultsBar } from './ResultsBar';
 import { ResultsMap } from './ResultsMap';
 import { SavedShopsNote } from './SavedShopsNote';
@@ -29,11 +30,18 @@ export function ShopList({ withMap }: { withMap: boolean }) {
   return (
     <CardList
       source={results}
-      groups={shops ? groupShops(shops, { origin, withinKm: filters.withinKm, selected }) : []}
+      groups={
+        shops ? groupShops(shops, { origin, withinKm: filters.withinKm, sort, selected }) : []
+      }
       subject={hashKey([filters, sort])}
       revealedId={selected?.id}
       onEndReached={results.moreError ? undefined : results.loadMore}
-      footer={<NextPage of="shops" results={results} />}
+      footer={
+        <>
+          <NextPage of="shops" results={results} />
+          {Boolean(shops?.length) && !results.hasMore && <ReachEnd />}
+        </>
+      }
       renderCard={(shop) => (
         <ShopCard
           shop={shop}

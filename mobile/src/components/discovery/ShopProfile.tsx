@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
-import { IconLine } from '@/components/ui/IconLine';
 import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +11,9 @@ import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
-import { LocationMap } from './LocationMap';
+import { NextDropOff } from './NextDropOff';
 import { ShopHero } from './ShopHero';
+import { ShopLocation } from './ShopLocation';
 import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
 
@@ -31,6 +31,7 @@ export function ShopProfile({ shop, origin }: Props) {
     <>
       <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
+      <NextDropOff shop={shop} now={now} />
       <Section title={t('shop.repairs')}>
         <Card>
           <Grid columns={kinds.length === 5 ? 5 : 4}>
@@ -48,10 +49,7 @@ export function ShopProfile({ shop, origin }: Props) {
       </Section>
       <ComingClosures shop={shop} now={now} />
       <Turnaround shop={shop} />
-      <Section title={t('shop.location')}>
-        <LocationMap spot={shop} label={t('shop.mapOf', { name: shop.name })} />
-        <IconLine icon="location-outline" text={shop.addressText} />
-      </Section>
+      <ShopLocation shop={shop} />
     </>
   );
 }

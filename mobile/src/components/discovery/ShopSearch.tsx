@@ -11,7 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useSuggestions } from '@/hooks/discovery/useSuggestions';
-import { meansShop } from '@/lib/discovery/bestMatch';
+import { countNamed, meansShop } from '@/lib/discovery/bestMatch';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { SuggestionList } from './SuggestionList';
@@ -22,7 +22,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { choosePlace } = useOrigin();
-  const { active } = useShopFilters();
+  const { active, change } = useShopFilters();
   const [text, setText] = useState('');
   const suggestions = useSuggestions(text);
 
@@ -38,13 +38,19 @@ export function ShopSearch({ children }: { children: ReactNode }) {
     finish();
     navigation.navigate('ShopDetail', { shopId: shop.id });
   }
+  function narrowToName() {
+    finish();
+    change({ name: text.trim() });
+  }
   async function takeBestMatch() {
     const found = await suggestions.askNow();
     if (!found) return;
     const [shop] = found.shops;
     const [place] = found.places;
-    if (shop && meansShop(text, found)) openShop(shop);
-    else if (place?.clearlyBest) goToPlace(place);
+    if (shop && meansShop(text, found)) {
+      if (countNamed(text, found) > 1) narrowToName();
+      else openShop(shop);
+    } else if (place?.clearlyBest) goToPlace(place);
   }
 
   return (
@@ -81,6 +87,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
               source={suggestions}
               onPlace={goToPlace}
               onShop={openShop}
+              onName={narrowToName}
             />
           </Column>
         </KeyboardAwareScrollView>

@@ -6,8 +6,10 @@ import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import type { SuggestionSource } from '@/hooks/discovery/useSuggestions';
-import { meansShop } from '@/lib/discovery/bestMatch';
-import { formatDistance } from '@/lib/discovery/distance';
+import { useIsOffline } from '@/hooks/useConnection';
+import { countNamed, meansShop } from '@/lib/discovery/bestMatch';
+import { formatShopDistance } from '@/lib/discovery/distance';
+import { NamedShopsRow } from './NamedShopsRow';
 import { PlaceRows } from './PlaceRows';
 
 /** Any more would push the shops under the keyboard. */
@@ -17,32 +19,46 @@ interface Props {
   text: string;
   source: SuggestionSource;
   onPlace: (place: Place) => void;
-  /** Without it, only places are offered. */
+  /** Without these two, only places are offered. */
   onShop?: (shop: Shop) => void;
+  onName?: () => void;
 }
 
 /** Enter takes the first row, unless that is a place which is not clearly the best. */
-export function SuggestionList({ text, source, onPlace, onShop }: Props) {
+export function SuggestionList({ text, source, onPlace, onShop, onName }: Props) {
   const { t } = useTranslation();
   const { origin } = useOrigin();
-  if (!source.data) return <LoadState source={source} cards={1} />;
+  const offline = useIsOffline();
+  const nameRow = onName && <NamedShopsRow text={text} onPress={onName} />;
+  if (!source.data) {
+    // Saved shops can be narrowed without the server.
+    return (
+      <>
+        {nameRow && (offline || source.error) && <Menu>{nameRow}</Menu>}
+        <LoadState source={source} cards={1} />
+      </>
+    );
+  }
 
   const { shops, places, postcodeUnknown } = source.data;
   const shopsFirst = meansShop(text, source.data);
   const mustChoose = source.submitted && places.length > 0 && !places[0]?.clearlyBest;
+  const named = countNamed(text, source.data);
   const shopRows = onShop && shops.length > 0 && (
     <Menu title={t('shops.search.shops')}>
+      {named > 1 && nameRow}
       {shops.map((shop) => (
         <MenuRow
           key={shop.id}
           icon="storefront-outline"
           title={shop.name}
           subtitle={
-            origin ? `${formatDistance(origin, shop)} · ${shop.addressText}` : shop.addressText
+            origin ? `${formatShopDistance(origin, shop)} · ${shop.addressText}` : shop.addressText
           }
           onPress={() => onShop(shop)}
         />
       ))}
+      {named === 1 && nameRow}
     </Menu>
   );
 

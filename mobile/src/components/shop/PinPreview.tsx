@@ -1,38 +1,41 @@
-import type { Point } from '@mendlane/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LocationMap } from '@/components/discovery/LocationMap';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
 import { formatDistance } from '@/lib/discovery/distance';
+import { precisionOf, type ShopPin } from '@/lib/discovery/pinArea';
 import { isSameSpot, strayedFrom, type Placement } from '@/lib/shop/placement';
 
 interface Props {
   placement: Placement;
-  spot: Point;
+  spot: ShopPin;
   onReset: () => void;
+  /** The map. */
+  children: ReactNode;
 }
 
-export function PinPreview({ placement, spot, onReset }: Props) {
+export function PinPreview({ placement, spot, onReset, children }: Props) {
   const { t } = useTranslation();
   const { pin, choices } = placement;
   const chosen = choices.find((choice) => isSameSpot(choice, pin));
   const address = strayedFrom(placement);
+  const precision = precisionOf(spot);
   return (
-    <FieldFrame label={t('shopForm.pin.title')} aside={chosen?.label}>
-      <LocationMap spot={spot} label={t('shopForm.pin.map')} />
-      {pin && !chosen ? (
+    <FieldFrame label={t('shopForm.pin.onMap')} aside={chosen?.label}>
+      {children}
+      {precision === 'door' ? (
         <IconLine
           icon="location"
           color="link"
           text={t('shopForm.pin.exact', {
-            latitude: pin.lat.toFixed(5),
-            longitude: pin.lng.toFixed(5),
+            latitude: spot.lat.toFixed(5),
+            longitude: spot.lng.toFixed(5),
           })}
         />
       ) : (
-        <IconLine icon="information-circle-outline" text={t('shopForm.pin.approximate')} />
+        <IconLine icon="information-circle-outline" text={t(`shopForm.pin.roughly.${precision}`)} />
       )}
       {chosen && <Button look="plain" label={t('shopForm.address.another')} onPress={onReset} />}
       {address && (

@@ -5,6 +5,7 @@ import { BasicsFields } from './BasicsFields';
 import { ClosuresFields } from './ClosuresFields';
 import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
+import { PinFields } from './PinFields';
 import { RegionFields } from './RegionFields';
 import { WarrantyDaysField } from './WarrantyDaysField';
 
@@ -17,6 +18,7 @@ const FIELDS = {
   kinds: KindsFields,
   hours: HoursFields,
   address: AddressFields,
+  pin: PinFields,
   closures: ClosuresFields,
   warranty: WarrantyFields,
   region: RegionFields,

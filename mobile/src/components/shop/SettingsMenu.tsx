@@ -5,6 +5,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
+import { precisionOf } from '@/lib/discovery/pinArea';
 import { shownKinds } from '@/lib/discovery/shopFacts';
 import { comingClosures } from '@/lib/shop/hoursEditing';
 import { zoneName } from '@/lib/shop/placement';
@@ -13,6 +14,7 @@ import type { ShopSection } from '@/lib/shop/shopForm';
 const LOOKS = {
   basics: { icon: 'storefront-outline' },
   address: { icon: 'location-outline', tone: 'emerald' },
+  pin: { icon: 'map-outline' },
   hours: { icon: 'time-outline', tone: 'amber' },
   closures: { icon: 'calendar-outline', tone: 'rose' },
   kinds: { icon: 'hardware-chip-outline', tone: 'violet' },
@@ -43,6 +45,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
       <Menu>
         {row('basics', shop.name, turnaround)}
         {row('address', phone && formatPhone(phone), shop.addressText)}
+        {row('pin', t(`shopForm.pin.at.${precisionOf(shop)}`))}
         {row('hours', t('ownShop.openDays', { count: openDays }))}
         {row('closures', t('shopForm.closures.planned', { count: closures.length }))}
         {row('kinds', kinds.join(', '))}

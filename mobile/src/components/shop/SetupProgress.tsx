@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
-import { useSetupSteps } from '@/hooks/shop/useSetupSteps';
 import { useStoredFlag } from '@/hooks/useStoredSetting';
+import { setupStepsOf } from '@/lib/shop/setupSteps';
 import { SetupStepRow } from './SetupStepRow';
 
 export function SetupProgress({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
-  const steps = useSetupSteps(shop) ?? [];
+  const steps = setupStepsOf(shop);
   const [hidden, setHidden, loaded] = useStoredFlag('setup-hidden');
   const progress = { filled: steps.filter(({ done }) => done).length, total: steps.length };
   if (hidden || !loaded || progress.filled === progress.total) return null;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { SetupStep } from '@/hooks/shop/useSetupSteps';
+import type { SetupStep } from '@/lib/shop/setupSteps';
 
 export function SetupStepRow({ step: { name, done, section } }: { step: SetupStep }) {
   const { t } = useTranslation();

@@ -12,9 +12,11 @@ interface Props {
   /** Left out for a chip that acts rather than toggles. */
   selected?: boolean;
   icon?: IconName;
+  /** Shows what a press does, where that is not just to toggle. */
+  trailingIcon?: IconName;
 }
 
-export function Chip({ label, onPress, selected, icon }: Props) {
+export function Chip({ label, onPress, selected, icon, trailingIcon }: Props) {
   const color = selected ? 'card' : 'ink';
   return (
     <Tappable
@@ -33,6 +35,7 @@ export function Chip({ label, onPress, selected, icon }: Props) {
         <Text variant="label" color={color} numberOfLines={2} className="shrink">
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Tappable>
   );

@@ -49,10 +49,12 @@ export function useOrigin() {
       setArea(null);
       store({ chosen: place, recent: [place, ...others].slice(0, RECENT_PLACES) });
     },
-    chooseMyPosition: () => {
-      setArea(null);
-      store({ chosen: null, recent });
-      if (!position) request();
-    },
+    /** The place that was chosen stays until there is a new position to replace it. */
+    chooseMyPosition: (onChosen?: () => void) =>
+      request(() => {
+        setArea(null);
+        store({ chosen: null, recent });
+        onChosen?.();
+      }),
   };
 }

@@ -1,34 +1,43 @@
-import type { Bounds, Pin, Shop } from '@mendlane/domain';
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useAccountData } from '@context/SessionContext';
+import { shopFactsAt, shopMatcher, type Bounds, type Pin } from '@mendlane/domain';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { fetchPins } from '@/api/shops';
-import { pagingOf } from '@/hooks/loadable';
-import { useShopPages } from '@/hooks/useShops';
-import { diagonalKm, pinAt } from '@/lib/discovery/mapFraming';
+import { useNow } from '@/hooks/useNow';
+import { diagonalKm, holds, pinsOf } from '@/lib/discovery/mapFraming';
 import { useShopFilters } from './useShopFilters';
+import { useShopSearch, type FoundShops } from './useShopSearch';
 
-const MOST_LISTED_PINS = 50;
 const SLACK_KM = 0.002;
 
 /** The pins of a view under the shared filters. Without the server, those of the listed shops. */
-export function usePins(view: { bounds: Bounds; zoom: number } | undefined, listed: Shop[]): Pin[] {
+export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list: FoundShops) {
+  const account = useAccountData();
+  const now = useNow();
   const { filters } = useShopFilters();
   const query = view && { ...filters, ...view.bounds, zoom: view.zoom };
-  const { data, error } = useQuery({
+  const { data, error, isPlaceholderData } = useQuery({
     queryKey: ['pins', query],
-    queryFn: query ? ({ signal }) => fetchPins(query, signal) : skipToken,
+    queryFn: query
+      ? async ({ signal }) => {
+          const pins = await fetchPins(query, signal);
+          void account.shops.save(pins.flatMap(({ shop }) => shop ?? []));
+          return pins;
+        }
+      : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  if (data || !error) return data ?? [];
-  return listed.slice(0, MOST_LISTED_PINS).map((shop) => ({ ...pinAt(shop), shop }));
+  if (!query) return [];
+  if (list.savedAt || (error && (!data || isPlaceholderData)))
+    return pinsOf(list.data ?? [], query);
+  // The pins in hand may be those of the last filters, or of the last minute.
+  const matches = shopMatcher(filters, shopFactsAt(now));
+  return data?.filter(({ shop }) => !shop || matches(shop)) ?? [];
 }
 
 /** The shops behind a cluster that no zoom can part. */
-export function useShopsAt({ lat, lng, bounds }: Pin) {
-  const search = { ...useShopFilters().filters, lat, lng, withinKm: diagonalKm(bounds) + SLACK_KM };
-  const query = useInfiniteQuery({
-    ...useShopPages(search),
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
-  return { ...pagingOf(query), data: query.data, loadMore: () => query.fetchNextPage() };
+export function useShopsAt({ lat, lng, bounds }: Pin): FoundShops {
+  const { filters } = useShopFilters();
+  const found = useShopSearch({ ...filters, lat, lng, withinKm: diagonalKm(bounds) + SLACK_KM });
+  return { ...found, data: found.data?.filter((shop) => holds(bounds, shop)) };
 }

@@ -5,11 +5,11 @@ import { askForLocation, locate, readLocationAccess } from '@/platform/location'
 const ACCESS_KEY = ['location', 'access'];
 const FIX_KEY = ['location', 'fix'];
 
-interface Position {
+export interface Position {
   state: 'checking' | 'unasked' | 'locating' | 'found' | 'denied' | 'blocked' | 'off' | 'timedOut';
   position: Point | null;
-  /** Asks for permission if need be, then looks again. */
-  request: () => void;
+  /** Asks for permission if need be, then for a new fix. A caller that has gone by then is not told. */
+  request: (onFound?: () => void) => void;
 }
 
 /** Prompts for nothing and reads no position, so it can be known before Shops is opened. */
@@ -22,19 +22,25 @@ export function usePosition(): Position {
   const { data: access } = useLocationAccess();
   const { data: fix } = useQuery({
     queryKey: FIX_KEY,
-    queryFn: locate,
+    queryFn: () => locate(),
     enabled: access === 'granted',
     refetchOnWindowFocus: ({ state }) => (state.data?.position ? true : 'always'),
   });
-  const { mutate } = useMutation({
-    mutationFn: askForLocation,
-    onSuccess: (answer) => {
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      const answer = await askForLocation();
+      // A look that is under way may settle for an old position, so this one takes its place.
+      await queryClient.cancelQueries({ queryKey: FIX_KEY });
       queryClient.setQueryData(ACCESS_KEY, answer);
-      void queryClient.resetQueries({ queryKey: FIX_KEY });
+      if (answer !== 'granted') return null;
+      const queryFn = () => locate({ fresh: true });
+      return (await queryClient.query({ queryKey: FIX_KEY, queryFn, staleTime: 0 })).position;
     },
   });
-  const request = () => mutate();
+  const request = (onFound?: () => void) =>
+    mutate(undefined, { onSuccess: (found) => found && onFound?.() });
 
   if (access !== 'granted') return { state: access ?? 'checking', position: null, request };
-  return fix ? { ...fix, request } : { state: 'locating', position: null, request };
+  const state = fix && !isPending ? fix.state : 'locating';
+  return { state, position: fix?.position ?? null, request };
 }

@@ -12,28 +12,48 @@ import { useShopResults } from './useShopResults';
 
 const ONE_SPOT_KM = 0.03;
 
-/** At full screen the map follows its cards, and stays put when its own area is searched. */
+/** What the map has last followed. */
+interface Shown {
+  subject?: string;
+  search?: string;
+  /** Saved shops may lie anywhere, so their frame gives way to that of the server's. */
+  wereSaved?: boolean;
+  shopId?: string;
+}
+
+/**
+ * A new origin or name frames the map afresh, and a filter leaves it where it was taken. At full
+ * screen it follows its cards, and stays put when its own area is searched.
+ */
 export function useResultsMap({ fullScreen = false } = {}) {
   const { origin } = useOrigin();
-  const { data: shops, error } = useShopResults();
+  const results = useShopResults();
+  const { data: shops, error, savedAt } = results;
   const { selected, select } = useSelectedShop();
   const { filters } = useShopFilters();
   const [frame, setFrame] = useState<Frame>();
   const [view, setView] = useState<MapViewChange>();
   const [moved, setMoved] = useState(false);
   const [crowded, setCrowded] = useState<Pin | null>(null);
-  const [shown, setShown] = useState<{ search?: string; shopId?: string }>({});
-  const pins = usePins(view, shops ?? []);
+  const [shown, setShown] = useState<Shown>({});
+  const pins = usePins(view, results);
 
   const showFirstView = () => {
     setFrame(firstView(origin, shops ?? []));
     setMoved(false);
   };
 
-  const search = hashKey([filters, origin?.kind]);
+  const subject = hashKey([origin, filters.name]);
+  const search = hashKey([subject, filters, savedAt === null]);
   if (search !== shown.search && (shops ?? error)) {
-    setShown({ search });
-    if (fullScreen && frame && origin?.kind === 'area') setMoved(false);
+    const isRefined = subject === shown.subject;
+    const shopId = isRefined ? shown.shopId : frame && selected?.id;
+    setShown({ subject, search, wereSaved: savedAt !== null, shopId });
+    if (isRefined) {
+      const showsNone = view && shops?.every((shop) => !holds(view.bounds, shop));
+      const isUntouched = !moved && !shown.shopId && origin?.kind !== 'area';
+      if (isUntouched && (showsNone || (shown.wereSaved && !savedAt))) showFirstView();
+    } else if (fullScreen && frame && origin?.kind === 'area') setMoved(false);
     else showFirstView();
   } else if (view && selected && selected.id !== shown.shopId) {
     setShown({ ...shown, shopId: selected.id });
@@ -58,9 +78,19 @@ export function useResultsMap({ fullScreen = false } = {}) {
     if (change.byUser) setMoved(true);
   }
 
+  const reach = origin && filters.withinKm ? { ...origin, km: filters.withinKm } : undefined;
+
   return {
     /** Undefined until there is something to look at. */
-    map: frame && { frame, pins, origin, selectedShop: selected, onPressPin, onViewChange },
+    map: frame && {
+      frame,
+      pins,
+      origin,
+      area: reach,
+      selectedShop: selected,
+      onPressPin,
+      onViewChange,
+    },
     /** Where the user has taken the map since the last search. */
     movedTo: moved ? view?.centre : undefined,
     showFirstView,

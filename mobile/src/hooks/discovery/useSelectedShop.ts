@@ -1,14 +1,22 @@
-import type { Shop } from '@mendlane/domain';
-import { hashKey } from '@tanstack/react-query';
+import { shopFactsAt, shopMatcher, type Shop } from '@mendlane/domain';
+import { isRefusal } from '@/api/ApiError';
+import { useNow } from '@/hooks/useNow';
 import { useSessionValue } from '@/hooks/useSessionValue';
+import { useShop } from '@/hooks/useShops';
 import { useShopFilters } from './useShopFilters';
 
-/** The one selection of list and map. It holds only for the origin and filters it was made under. */
+/** The one selection of list and map. It holds for its origin, while the shop is still a result. */
 export function useSelectedShop() {
-  const search = hashKey([useShopFilters().filters]);
-  const [selection, setSelection] = useSessionValue<{ shop: Shop; search: string }>('selectedShop');
+  const now = useNow();
+  const { filters } = useShopFilters();
+  const origin = [filters.lat, filters.lng].join();
+  const [selection, setSelection] = useSessionValue<{ shop: Shop; origin: string }>('selectedShop');
+  const chosen = selection?.origin === origin ? selection.shop : null;
+  const { data: shop = chosen, error } = useShop(chosen?.id ?? null);
+  const isResult =
+    shop && !isRefusal(error, 'not_found') && shopMatcher(filters, shopFactsAt(now))(shop);
   return {
-    selected: selection?.search === search ? selection.shop : null,
-    select: (shop: Shop | null) => setSelection(shop && { shop, search }),
+    selected: isResult ? shop : null,
+    select: (next: Shop | null) => setSelection(next && { shop: next, origin }),
   };
 }

@@ -1,3 +1,4 @@
+import { useSessionValue } from '@/hooks/useSessionValue';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
   activeFilters,
@@ -12,8 +13,15 @@ const NO_CHOICES = {};
 /** The one set of filters behind the list and the map. */
 export function useShopFilters() {
   const { origin, settled } = useOrigin();
-  const [choices, store] = useStoredSetting('shopFilters', shopChoicesSchema, NO_CHOICES);
+  const [stored, store] = useStoredSetting('shopFilters', shopChoicesSchema, NO_CHOICES);
+  const [typedName, setName] = useSessionValue<string>('shopName');
+  const choices: ShopChoices = { ...stored, name: typedName ?? undefined };
   const filters = toFilters(choices, origin);
+
+  function choose({ name, ...lasting }: ShopChoices) {
+    setName(name ?? null);
+    store(lasting);
+  }
 
   return {
     filters,
@@ -21,7 +29,7 @@ export function useShopFilters() {
     sort: origin ? (choices.sort ?? 'nearest') : undefined,
     active: activeFilters(filters),
     settled,
-    change: (changes: ShopChoices) => store({ ...choices, ...changes }),
-    clear: () => store({ sort: choices.sort }),
+    change: (changes: ShopChoices) => choose({ ...choices, ...changes }),
+    clear: () => choose({ sort: choices.sort }),
   };
 }

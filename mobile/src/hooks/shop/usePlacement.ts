@@ -19,7 +19,14 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { fetchGeocoding } from '@/api/shops';
 import { loadable } from '@/hooks/loadable';
-import { correctionsOf, placeShop, type Address, type Corrections } from '@/lib/shop/placement';
+import type { ShopPin } from '@/lib/discovery/pinArea';
+import {
+  correctionsOf,
+  placeShop,
+  spotOf,
+  type Address,
+  type Corrections,
+} from '@/lib/shop/placement';
 import type { TypedShop } from '@/lib/shop/shopForm';
 
 const TYPING_PAUSE_MS = 400;
@@ -29,11 +36,19 @@ type Form = Pick<UseFormReturn<TypedShop, unknown, NewShop>, 'control' | 'clearE
 interface Start {
   /** The shop being edited. */
   saved?: Shop;
-  /** Corrections made earlier in its setup. */
-  drafted?: Corrections;
+  /** Where a new shop's corrections are kept, so that its steps share them. */
+  draft?: [Corrections, (corrections: Corrections) => void];
 }
 
-export const geocodingOf = (query: GeocodeQuery) =>
+interface Settling {
+  typed: Address;
+  save: (placed: ShopChange) => void;
+  answer?: Corrections;
+}
+
+const doorAt = ({ lat, lng }: Point): ShopPin => ({ lat, lng, pinPrecision: 'door' });
+
+const geocodingOf = (query: GeocodeQuery) =>
   queryOptions({
     queryKey: ['geocoding', query],
     queryFn: () => fetchGeocoding(query),
@@ -42,10 +57,11 @@ export const geocodingOf = (query: GeocodeQuery) =>
 
 /** Where the form's address puts the shop, with the owner's corrections. */
 export function usePlacement({ control, clearErrors }: Form, enabled: boolean, start: Start) {
-  const { saved, drafted = {} } = start;
+  const { saved, draft } = start;
   const queryClient = useQueryClient();
   const [addressText, country] = useWatch({ control, name: ['addressText', 'country'] });
-  const [changes, setChanges] = useState(drafted);
+  const unsaved = useState<Corrections>({});
+  const [changes, setChanges] = draft ?? unsaved;
   const corrections = { ...(saved && correctionsOf(saved)), ...changes };
   const [paused] = useDebounce(addressText, TYPING_PAUSE_MS);
   const address = geocodeQuerySchema.safeParse({ addressText: paused, country }).data;
@@ -56,34 +72,56 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
     queryFn: enabled && address ? () => placeShop(lookUp, address, corrections) : skipToken,
     placeholderData: keepPreviousData,
   });
+  const correct = (change: Corrections) => setChanges({ ...changes, ...change });
+
   const last = useMutation({
-    mutationFn: async (typed: Address) => {
-      const { pin, found, timezone, currency } = await placeShop(
-        lookUp,
-        { addressText: typed.addressText, country: typed.country },
-        corrections,
-      );
-      return { ...(pin ?? found), timezone: timezone ?? undefined, currency };
-    },
+    mutationFn: ({ typed, answer }: Settling) =>
+      placeShop(lookUp, typed, { ...corrections, ...answer }),
   });
-  const correct = (change: Corrections) => setChanges((earlier) => ({ ...earlier, ...change }));
+  const settle = (settling: Settling) =>
+    last.mutate(settling, {
+      onSuccess: (placed) => {
+        if (placed.formerDoor) return;
+        const { timezone, currency } = placed;
+        const spot = spotOf(placed);
+        const position = spot && { lat: spot.lat, lng: spot.lng };
+        settling.save({ ...position, timezone: timezone ?? undefined, currency });
+      },
+    });
+
+  function answerFor(typed: Address, door: Point | null) {
+    const answer = { pin: door ? { value: doorAt(door), address: typed } : undefined };
+    correct(answer);
+    return answer;
+  }
+  function movePin(value: ShopPin | null) {
+    correct({ pin: value && address ? { value, address } : undefined });
+    clearErrors('addressText');
+  }
 
   return {
     hasAddress: address !== undefined,
+    isNewShop: saved === undefined,
     ...loadable(placement),
-    changes,
     changed: Object.keys(changes).length > 0,
     /** Gives the fields to save for the address as typed, which the map may not show yet. */
-    settle: (typed: Address, save: (placed: ShopChange) => void) =>
-      enabled ? last.mutate(typed, { onSuccess: save }) : save({}),
+    settle: ({ addressText, country }: Address, save: Settling['save']) =>
+      enabled ? settle({ typed: { addressText, country }, save }) : save({}),
     settling: last.isPending,
     settleError: last.error,
-    movePin: (point: Point | null) => {
-      correct({ pin: point && address ? { value: point, address } : undefined });
-      clearErrors('addressText');
+    /** Set while a save waits to hear whether the shop has moved from its door. */
+    question: last.data?.formerDoor && {
+      formerDoor: last.data.formerDoor,
+      onAnswer: (door: Point | null) =>
+        settle({ ...last.variables, answer: answerFor(last.variables.typed, door) }),
+      onClose: last.reset,
     },
-    chooseTimezone: (value: string) =>
-      correct({ timezone: address && { value, at: { ...address, ...placement.data?.pin } } }),
+    movePin,
+    pinDoor: (door: Point | null) => movePin(door && doorAt(door)),
+    chooseTimezone: (value: string) => {
+      const { lat, lng } = placement.data?.pin ?? {};
+      correct({ timezone: address && { value, at: { ...address, lat, lng } } });
+    },
     chooseCurrency: (value: string) => correct({ currency: { value, country } }),
   };
 }

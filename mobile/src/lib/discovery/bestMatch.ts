@@ -1,4 +1,4 @@
-import { foldText, type Suggestions } from '@mendlane/domain';
+import { foldText, searchShops, type Suggestions } from '@mendlane/domain';
 
 /** Whether the text more likely means the first shop than the first place. */
 export function meansShop(text: string, { shops: [shop], places: [place] }: Suggestions): boolean {
@@ -8,3 +8,7 @@ export function meansShop(text: string, { shops: [shop], places: [place] }: Sugg
   // A place that does not begin with the text may be only a guess at a typo.
   return name === typed || (name.startsWith(typed) && !foldText(place.label).startsWith(typed));
 }
+
+/** How many of the suggested shops the name filter would keep. Suggestions also cross scripts. */
+export const countNamed = (name: string, { shops }: Suggestions): number =>
+  searchShops(shops, { name }, new Date()).length;

@@ -1,4 +1,14 @@
-import { haversineKm, LIMITS, type Bounds, type Pin, type Point } from '@mendlane/domain';
+import {
+  clusterShops,
+  haversineKm,
+  LIMITS,
+  toWorld,
+  type Bounds,
+  type Pin,
+  type PinQuery,
+  type Point,
+  type Shop,
+} from '@mendlane/domain';
 import { boundsAround } from './mapBounds';
 import type { Frame } from './mapCamera';
 
@@ -27,6 +37,15 @@ export const centredOn = (point: Point, zoom: number): Frame => ({
 
 export const diagonalKm = ({ west, south, east, north }: Bounds): number =>
   haversineKm({ lat: south, lng: west }, { lat: north, lng: east });
+
+/** The pins that the server would give, had it only these shops. */
+export const pinsOf = (shops: Shop[], view: PinQuery): Pin[] =>
+  clusterShops(
+    shops.map(({ id, lat, lng }) => ({ id, lat, lng, ...toWorld({ lat, lng }) })),
+    view,
+  ).map(({ pin, shopId }) =>
+    pin.count > 1 ? pin : { ...pin, shop: shops.find(({ id }) => id === shopId) },
+  );
 
 export const pinAt = ({ lat, lng }: Point): Pin => ({
   lat,

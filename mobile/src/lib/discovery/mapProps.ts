@@ -1,6 +1,7 @@
 import type { Bounds, Pin, Point, Shop } from '@mendlane/domain';
 import type { Size } from '@/lib/size';
 import type { Frame } from './mapCamera';
+import type { Area } from './pinArea';
 
 export type MapInsets = Record<'top' | 'right' | 'bottom' | 'left', number>;
 
@@ -18,6 +19,8 @@ export interface ShopMapProps {
   pins: Pin[];
   /** Drawn as a blue dot inside distance rings. */
   origin?: Point | null;
+  /** Drawn as a shaded circle: where a shop may be, or how far a search reaches. */
+  area?: Area;
   /** Its pin or cluster is drawn dark and on top. If it has neither, it gets a pin. */
   selectedShop?: Shop | null;
   interactive?: boolean;

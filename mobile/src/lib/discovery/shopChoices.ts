@@ -17,25 +17,29 @@ export const shopChoicesSchema = z.object({
   withinKm: z.number().positive().max(LIMITS.searchKm).optional(),
   sort: z.enum(SHOP_SORTS).optional(),
 });
-export type ShopChoices = z.infer<typeof shopChoicesSchema>;
+
+/** A name is a passing search, so it is not stored with the rest. */
+export type ShopChoices = z.infer<typeof shopChoicesSchema> & Pick<ShopFilters, 'name'>;
 
 /** In the order that people would rather give them up. */
-const FILTER_NAMES = ['openNow', 'openWeekends', 'withinKm', 'kind'] as const;
+const FILTER_NAMES = ['openNow', 'openWeekends', 'withinKm', 'name', 'kind'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
 
 /** A distance means nothing without an origin, so it waits for one. */
 export function toFilters(choices: ShopChoices, origin: Point | null): ShopFilters {
-  const { kind, openNow, openWeekends, withinKm } = choices;
-  const anywhere = { kind, openNow, openWeekends };
+  const { name, kind, openNow, openWeekends, withinKm } = choices;
+  const anywhere = { name, kind, openNow, openWeekends };
   return origin ? { ...anywhere, lat: origin.lat, lng: origin.lng, withinKm } : anywhere;
 }
 
 export const activeFilters = (filters: ShopFilters): FilterName[] =>
   FILTER_NAMES.filter((name) => filters[name] !== undefined);
 
-export function describeFilter(name: FilterName, { kind, withinKm }: ShopFilters): string {
-  if (name === 'kind') return t(kind ? `deviceKinds.${kind}` : 'shops.filters.anyKind');
-  if (name !== 'withinKm') return t(`shops.filters.${name}`);
+export function describeFilter(filter: FilterName, filters: ShopFilters): string {
+  const { name = '', kind, withinKm } = filters;
+  if (filter === 'name') return name;
+  if (filter === 'kind') return t(kind ? `deviceKinds.${kind}` : 'shops.filters.anyKind');
+  if (filter !== 'withinKm') return t(`shops.filters.${filter}`);
   return withinKm
     ? t('shops.filters.within', { distance: formatRadius(withinKm) })
     : t('shops.filters.anyDistance');

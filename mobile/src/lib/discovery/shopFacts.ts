@@ -11,7 +11,7 @@ import {
 import { t } from 'i18next';
 import { formatClock, formatDate, formatInstant } from '@/lib/dates';
 import { daysAhead, formatDay } from '@/lib/relativeTime';
-import { formatShopClock } from '@/lib/shopTime';
+import { formatShopClock, withZone } from '@/lib/shopTime';
 import type { Tone } from '@/theme/palette';
 
 const CLOSING_SOON_MINUTES = 60;
@@ -27,7 +27,8 @@ export function describeOpening(shop: Schedule, now: Date): { label: string; ton
   }
   const time = formatShopClock(changesAt, shop.timezone);
   const dayIsObvious = open ? minutes < 24 * 60 : daysAhead(changesAt, now, shop.timezone) === 0;
-  const when = dayIsObvious ? time : `${formatDay(changesAt, now, shop.timezone)} ${time}`;
+  const told = dayIsObvious ? time : `${formatDay(changesAt, now, shop.timezone)} ${time}`;
+  const when = withZone(told, changesAt, shop.timezone);
   return { tone, label: t(open ? 'shop.openUntil' : 'shop.opens', { when }) };
 }
 
@@ -37,7 +38,7 @@ export function describeNextSlot(shop: Schedule, now: Date): string {
   const isToday = daysAhead(slot, now, shop.timezone) === 0;
   return t('shop.nextSlot', {
     when: isToday
-      ? formatInstant(slot, 'time', shop.timezone)
+      ? withZone(formatInstant(slot, 'time', shop.timezone), slot, shop.timezone)
       : formatDay(slot, now, shop.timezone),
   });
 }

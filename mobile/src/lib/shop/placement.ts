@@ -7,19 +7,23 @@ import {
   type Shop,
 } from '@mendlane/domain';
 import * as z from 'zod';
+import { precisionOf, type ShopPin } from '@/lib/discovery/pinArea';
 
 /** An address can land this far from its door, when it is placed by a large city's centre. */
 const PLAUSIBLE_KM = 25;
 
 export type Address = Pick<GeocodeQuery, 'addressText' | 'country'>;
+type LookUp = (query: GeocodeQuery) => Promise<Geocoding>;
+type Centre = NonNullable<Geocoding['found']>;
 
 const pointSchema = shopSchema.pick({ lat: true, lng: true });
+const pinSchema = pointSchema.extend({ pinPrecision: shopSchema.shape.pinPrecision.optional() });
 const addressSchema = shopSchema.pick({ addressText: true, country: true });
 
 /** What an owner has set by hand, each with what it was set for. */
 export const correctionsSchema = z
   .object({
-    pin: z.object({ value: pointSchema, address: addressSchema }),
+    pin: z.object({ value: pinSchema, address: addressSchema }),
     timezone: z.object({
       value: z.string(),
       at: addressSchema.extend(pointSchema.partial().shape),
@@ -33,14 +37,19 @@ export const zoneName = (zone: string): string =>
   zone.replaceAll('_', ' ').split('/').slice(1).reverse().join(', ') || zone;
 
 export interface Placement extends Geocoding {
-  /** The owner's own, which stands in for `found`. */
-  pin: Point | null;
+  /** The owner's own, or the one that is saved. It stands in for `found`. */
+  pin: ShopPin | null;
+  /** A door that was pinned for another address. Only the owner knows whether it still holds. */
+  formerDoor: Corrections['pin'];
 }
 
 export function correctionsOf(shop: Shop): Corrections {
   const { addressText, country, lat, lng } = shop;
   return {
-    pin: { value: { lat, lng }, address: { addressText, country } },
+    pin: {
+      value: { lat, lng, pinPrecision: shop.pinPrecision },
+      address: { addressText, country },
+    },
     timezone: { value: shop.timezone, at: { addressText, country, lat, lng } },
     currency: { value: shop.currency, country },
   };
@@ -49,27 +58,44 @@ export function correctionsOf(shop: Shop): Corrections {
 export const isSameSpot = (a: Point | null, b: Point | null): boolean =>
   a !== null && a.lat === b?.lat && a.lng === b.lng;
 
-const likeliest = ({ found, choices }: Geocoding): Point | null => found ?? choices[0] ?? null;
+export const centreOf = ({ lat, lng, precision }: Centre): ShopPin => ({
+  lat,
+  lng,
+  pinPrecision: precisionOf({ lat, lng, pinPrecision: precision }),
+});
 
-/**
- * A correction lasts while what it corrected is unchanged: mending a typo in the street keeps the
- * pin, and moving to another postcode drops it.
- */
+/** Where the shop would be saved. */
+export const spotOf = ({ pin, found }: Placement): ShopPin | null =>
+  pin ?? (found && centreOf(found));
+
+/** A pin holds for its own address. A town that was chosen holds while the address can mean it. */
+async function checkPin(lookUp: LookUp, address: Address, pin: Corrections['pin']) {
+  if (!pin) return { pin: null, formerDoor: undefined };
+  const chosenFor = async (typed: Address) =>
+    (await lookUp(typed)).choices.find((choice) => isSameSpot(choice, pin.value));
+
+  // A draft of 0.1.0 does not say whether its pin is a door.
+  const pinPrecision = pin.value.pinPrecision ?? ((await chosenFor(pin.address)) ? 'town' : 'door');
+  const isOwnAddress =
+    pin.address.addressText === address.addressText && pin.address.country === address.country;
+  if (!isOwnAddress && pinPrecision === 'door') return { pin: null, formerDoor: pin };
+  const holds = isOwnAddress || (await chosenFor(address));
+  return { pin: holds ? { ...pin.value, pinPrecision } : null, formerDoor: undefined };
+}
+
+/** A correction lasts while what it corrected is unchanged. */
 export async function placeShop(
-  lookUp: (query: GeocodeQuery) => Promise<Geocoding>,
+  lookUp: LookUp,
   address: Address,
-  { pin, timezone, currency }: Corrections,
+  { timezone, currency, ...corrections }: Corrections,
 ): Promise<Placement> {
-  const pinned = await lookUp({ ...address, ...pin?.value });
-  const pinHolds =
-    pin?.address.country === address.country &&
-    (pin.address.addressText === address.addressText ||
-      isSameSpot(likeliest(pinned), likeliest(await lookUp({ ...pin.address, ...pin.value }))));
-  const here = pinHolds ? pinned : await lookUp(address);
+  const { pin, formerDoor } = await checkPin(lookUp, address, corrections.pin);
+  const here = await lookUp({ ...address, lat: pin?.lat, lng: pin?.lng });
   const zoneHolds = timezone && (await lookUp(timezone.at)).timezone === here.timezone;
   return {
     ...here,
-    pin: pinHolds && !isSameSpot(pin.value, here.found) ? pin.value : null,
+    pin,
+    formerDoor,
     timezone: zoneHolds ? timezone.value : here.timezone,
     currency: currency?.country === address.country ? currency.value : here.currency,
   };

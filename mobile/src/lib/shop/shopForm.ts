@@ -8,8 +8,8 @@ export interface ShopSectionProps {
   control: Control<TypedShop, unknown, NewShop>;
 }
 
-/** In setup's order. The address is last, since only the server can find fault with it. */
-export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address'] as const;
+/** In setup's order. The address and its pin are last, since only the server can fault them. */
+export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address', 'pin'] as const;
 export type SetupSection = (typeof SETUP_SECTIONS)[number];
 
 export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty', 'region'] as const;
@@ -22,9 +22,13 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   address: ['country', 'addressText', 'phone'],
   closures: ['closures'],
   warranty: ['warrantyDays'],
-  // The time zone and currency belong to the placement, as the pin does.
+  // The pin, time zone and currency belong to the placement.
+  pin: [],
   region: [],
 };
+
+export const placesShop = (section: ShopSection): boolean =>
+  ['address', 'pin', 'region'].includes(section);
 
 export const valuesOfSection = <Values extends TypedShop>(section: ShopSection, values: Values) =>
   Object.fromEntries(

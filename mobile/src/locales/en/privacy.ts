@@ -28,7 +28,7 @@ export const privacy = {
   },
   maps: {
     title: 'The map provider',
-    text: 'On a phone, Apple or Google draws the map and sees the area on screen, which may be where you are. In a browser the map is our own. Directions pass a shop’s address to your maps app.',
+    text: 'On a phone, Apple or Google draws the map and sees the area on screen, which may be where you are. In a browser the map is our own. Directions pass a shop’s address or pin to your maps app.',
   },
   crashes: {
     title: 'Crash reports',

@@ -24,6 +24,10 @@ export const shop = {
   closesIn: 'Closes in {{count}} min',
   nextSlot: 'Next slot {{when}}',
   noSlots: 'No slots for now',
+  nextDropOff: 'Next drop-off {{day}}',
+  noDropOff: 'No drop-off times in the next {{days}} days',
+  noDropOffHelp: 'You can still send a request for any time.',
+  aboutDistance: 'about {{distance}}',
   turnaround_zero: 'Same day',
   turnaround_one: '{{count}} day',
   turnaround_other: '{{count}} days',
@@ -43,6 +47,10 @@ export const shop = {
   closures: 'Coming closures',
   location: 'Location',
   mapOf: 'Map of {{name}}',
+  roughly: {
+    postcode: 'The map shows only its postcode’s area. Directions go to the address.',
+    town: 'The map shows only its town. Directions go to the address.',
+  },
   share: {
     action: 'Share',
     title: '{{name}} on Mendlane',
@@ -54,6 +62,8 @@ export const shop = {
   repairs: 'Repairs',
   hours: 'Opening hours',
   todayIs: '{{weekday}} · today',
+  closedFor: 'Closed · {{reason}}',
+  zone: 'Shop time ({{zone}}), where it’s {{time}} now',
   book: 'Book repair',
 };
 
@@ -67,6 +77,14 @@ export const explore = {
   next: 'Next shop',
   near: 'Shops near {{place}}',
   onOneSpot: '{{count}} shops at this spot',
+  inOneArea: '{{count}} shops in this area',
+  furthest: 'Over {{distance}} away, nearest first',
+  named: { title: 'All shops named “{{text}}”', help: 'Show them in the list and on the map' },
+  reach: {
+    end: 'That’s every match within {{distance}}.',
+    widen: 'Widen to {{distance}}',
+    lift: 'Look at any distance',
+  },
   more: 'Show more',
   none: 'No shops match here',
   noneHelp: 'Move the map and search again, or relax a filter.',

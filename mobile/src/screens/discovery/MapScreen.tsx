@@ -10,6 +10,7 @@ import { ShopMap } from '@/components/discovery/map/ShopMap';
 import { Column } from '@/components/layout/Column';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useFreshResults } from '@/hooks/discovery/useFreshResults';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useResultsMap } from '@/hooks/discovery/useResultsMap';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
@@ -24,6 +25,7 @@ export function MapScreen() {
   const firstShop = useShopResults().data?.[0];
   const { map, movedTo, showFirstView, chooser } = useResultsMap({ fullScreen: true });
   const [covered, setCovered] = useState(USUAL_CARDS_HEIGHT + bottom);
+  useFreshResults();
 
   return (
     <ScreenFrame title={origin ? t('explore.near', { place: origin.name }) : t('explore.title')}>

@@ -22,7 +22,7 @@ import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
 import { useOwnShop, useSaveShop } from '@/hooks/useShops';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { wholeWeek } from '@/lib/shop/hoursEditing';
-import { SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
+import { placesShop, SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
 import { storedPhone } from '@/lib/storedPhone';
 import { toastThen } from '@/lib/toast';
 import { tolerant } from '@/lib/tolerant';
@@ -47,7 +47,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
   });
   const draft = useFormDraft(draftName, form, { base });
   const { isDirty } = useFormState({ control: form.control });
-  const placement = usePlacement(form, section === 'address' || section === 'region', {
+  const placement = usePlacement(form, placesShop(section), {
     saved: base,
   });
   const { check, question, strands } = useDisruptionCheck(shop);

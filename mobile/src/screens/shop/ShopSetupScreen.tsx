@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { shopFieldsSchema } from '@mendlane/domain';
-import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -15,7 +14,7 @@ import { useShopDraft } from '@/hooks/shop/useShopDraft';
 import { useFormChanges } from '@/hooks/useFormChanges';
 import { useCreateShop } from '@/hooks/useShops';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
-import { SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shop/shopForm';
+import { placesShop, SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shop/shopForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
@@ -29,12 +28,9 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
     mode: 'onChange',
   });
   useFormChanges(form.subscribe, (values) => update(valuesOfSection(section, values)));
-  const places = section === 'address';
-  const placement = usePlacement(form, places, { drafted: corrections });
-  const keepCorrections = useEffectEvent(setCorrections);
-  useEffect(() => {
-    if (places) keepCorrections(placement.changes);
-  }, [places, placement.changes]);
+  const placement = usePlacement(form, placesShop(section), {
+    draft: [corrections, setCorrections],
+  });
 
   const fields = SECTION_FIELDS[section];
   const step = SETUP_SECTIONS.indexOf(section) + 1;
@@ -79,6 +75,17 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
           <FailureNotice
             error={placement.settleError ?? failureBeyondFields(create.error, fields)}
           />
+          {create.error && !failureBeyondFields(create.error, SECTION_FIELDS.address) && (
+            <Button
+              look="secondary"
+              label={t('shopForm.address.correct')}
+              onPress={() =>
+                navigation.canGoBack()
+                  ? navigation.goBack()
+                  : navigation.replace('ShopSetup', { section: 'address' })
+              }
+            />
+          )}
           <Button
             label={t(following ? 'common.next' : 'shopForm.create')}
             icon={following ? 'arrow-forward' : 'checkmark'}

@@ -1,16 +1,18 @@
 import { useRef } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { Circle } from 'react-native-maps';
 import { usePhoneCamera } from '@/hooks/discovery/usePhoneCamera';
 import { marksFor } from '@/lib/discovery/mapMarks';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
+import { usePalette } from '@/theme/usePalette';
 import { LAYERS, PinFace } from './MarkerFaces';
 import { PhoneMarker } from './PhoneMarker';
 import { PhoneOrigin } from './PhoneOrigin';
 
 export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
-  const { pins, origin, selectedShop, interactive = true, onPressPin } = props;
+  const { pins, origin, area, selectedShop, interactive = true, onPressPin } = props;
+  const palette = usePalette();
   const insets = allInsets(props.insets);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
@@ -42,6 +44,15 @@ export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
         showsPointsOfInterests={false}
         {...steering}
       >
+        {area && (
+          <Circle
+            center={{ latitude: area.lat, longitude: area.lng }}
+            radius={area.km * 1000}
+            strokeWidth={2}
+            strokeColor={palette['map-ring']}
+            fillColor={palette['map-area']}
+          />
+        )}
         {origin && <PhoneOrigin origin={origin} pins={pins} camera={camera} />}
         {marksFor(pins, selectedShop, camera.centre).map((mark) => (
           <PhoneMarker

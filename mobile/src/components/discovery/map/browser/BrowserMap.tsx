@@ -12,6 +12,7 @@ import { marksFor, type Mark } from '@/lib/discovery/mapMarks';
 import { allInsets, type ShopMapProps } from '@/lib/discovery/mapProps';
 import { ringsAround, scaleBar } from '@/lib/discovery/mapRings';
 import { BaseTiles } from './BaseTiles';
+import { BrowserCircle } from './BrowserCircle';
 import { BrowserMarker } from './BrowserMarker';
 import { BrowserRing } from './BrowserRing';
 import { PlaceLabels } from './PlaceLabels';
@@ -43,7 +44,7 @@ function BrowserPin({ mark, onPress }: { mark: Mark; onPress: ShopMapProps['onPr
   );
 }
 
-function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps) {
+function Layers({ pins, origin, area, selectedShop, insets, onPressPin }: ShopMapProps) {
   const { t } = useTranslation();
   const { camera } = useLeafletView();
   const marks = marksFor(pins, selectedShop, camera.centre);
@@ -56,10 +57,11 @@ function Layers({ pins, origin, selectedShop, insets, onPressPin }: ShopMapProps
     <>
       <BaseTiles />
       <PlaceLabels isClear={clearOf([...marked, ...ringLabels], camera, covered)} />
+      {area && <BrowserCircle look="area" centre={area} metres={area.km * 1000} />}
       {origin && (
         <>
           {rings.map((ring) => (
-            <BrowserRing key={ring.label} origin={nearestCopy(origin, camera)} ring={ring} />
+            <BrowserRing key={ring.label} origin={origin} ring={ring} />
           ))}
           <BrowserMarker at={origin} layer={LAYERS.origin}>
             <OriginFace />
