@@ -19,10 +19,10 @@ test('a slot is shown in shop time, and named so when the phone’s time differs
 });
 
 test.each([
-  ['2027-01-07T13:00Z', 'Opens 9 AM'],
-  ['2027-01-07T15:00Z', 'Open until 5 PM'],
+  ['2027-01-07T13:00Z', 'Opens 9 AM shop time'],
+  ['2027-01-07T15:00Z', 'Open until 5 PM shop time'],
   ['2027-01-07T21:20Z', 'Closes in 40 min'],
-  ['2027-01-07T22:00Z', 'Opens tomorrow 9 AM'],
+  ['2027-01-07T22:00Z', 'Opens tomorrow 9 AM shop time'],
 ])('at %s a nine-to-five shop in New York says “%s”', (now, label) => {
   expect(plain(describeOpening(aShop(), new Date(now)).label)).toBe(label);
 });

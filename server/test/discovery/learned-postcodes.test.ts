@@ -1,4 +1,4 @@
-import type { Shop } from '@mendlane/domain';
+import type { Shop, roundPosition } from '@mendlane/domain';
 import { expect, test } from 'vitest';
 import { geocode } from '../../src/features/discovery/places/geocode';
 import { postcodeOf } from '../../src/features/discovery/places/shop-postcode';
@@ -64,12 +64,13 @@ test('a postcode and its area are known for as long as an approved shop is there
   expect(await search('W1F 8SU', 'GB')).toEqual([]);
 
   await approve(true);
-  const place = (code: string) => ({ ...SOHO, label: `${code} London, England, United Kingdom` });
+  const centre = roundPosition(SOHO);
+  const place = (code: string) => ({ ...centre, label: `${code} London, England, United Kingdom` });
   expect(await search('w1f8su', 'GB')).toMatchObject([{ ...place('W1F 8SU'), clearlyBest: true }]);
   expect(await search('W1F 0AA', 'GB')).toMatchObject([place('W1F')]);
   expect(await search('W1', 'GB')).toMatchObject([place('W1F'), place('W1F 8SU')]);
   expect(await geocode(server.db, '1 Noel St, W1F 8GB', 'GB')).toEqual({
-    position: SOHO,
+    position: centre,
     precision: 'postcode',
   });
 
@@ -80,5 +81,5 @@ test('a postcode and its area are known for as long as an approved shop is there
   const moved = { addressText: '5 The Broadway, W5 2NH', lat: 51.5135, lng: -0.3031 };
   await owner.patch(`/shops/${shop.id}`, moved);
   expect(await search('W1F', 'GB')).toEqual([]);
-  expect(await search('W5 2NH', 'GB')).toMatchObject([{ lng: moved.lng }]);
+  expect(await search('W5 2NH', 'GB')).toMatchObject([{ lng: roundPosition(moved).lng }]);
 });

@@ -71,11 +71,20 @@ export function useLeaflet(
       keyboard: interactive,
     });
     mapRef.current = map;
-    map.on('moveend', () => report(map));
+    const listening = new AbortController();
+    // Leaflet ends an animated zoom on a timer, which throws if the map has been removed by then.
+    let zooming = false;
+    map.on('zoomanim', () => (zooming = true));
+    map.on('zoomend', () => {
+      zooming = false;
+      if (listening.signal.aborted) setTimeout(() => map.remove());
+    });
+    map.on('moveend', () => {
+      if (!listening.signal.aborted) report(map);
+    });
     const noteTouch = ({ target }: Event) => {
       touched.current = target instanceof Element && target.closest('.map-pin') ? 'pin' : 'map';
     };
-    const listening = new AbortController();
     for (const gesture of GESTURES) {
       element.addEventListener(gesture, noteTouch, {
         capture: true,
@@ -85,7 +94,7 @@ export function useLeaflet(
     }
     return () => {
       listening.abort();
-      map.remove();
+      if (!zooming) map.remove();
     };
   }, [elementRef, interactive]);
 
