@@ -1,5 +1,5 @@
 import { dirname } from 'node:path';
-import { dateInZone, type Status } from '@mendlane/domain';
+import { dateInZone, type Status, type User } from '@mendlane/domain';
 import { signIn, type Person } from '../../dev/accounts';
 import { clockArguments } from '../../dev/clock-shift';
 import { TEST_LOGINS } from '../../dev/sample/people';
@@ -38,6 +38,15 @@ async function addTroubles(stack: Stack, given: Given) {
   return { customer, shop: { ...shop, closures } };
 }
 
+/** Someone who has just been handed a shop, and whom a technician has since joined. */
+async function addHeir(given: Given) {
+  const shop = await given.shop({ name: 'Okafor Repair', phone: '+12125550142', approved: false });
+  const heir = await given.technician(shop);
+  await shop.owner.post(`/shops/${shop.id}/owner`, { userId: heir.user.id });
+  await given.technician({ ...shop, owner: heir }, { name: 'Lee Varga' });
+  return { ...heir, user: await heir.get<User>('/me') };
+}
+
 /** Fills an empty stack with the sample data, and signs in everyone whom a scene may need. */
 export async function createWorld(stack: Stack) {
   // Its jobs would otherwise act on the sample's past while that is being played.
@@ -62,6 +71,7 @@ export async function createWorld(stack: Stack) {
     newCustomer: await given.customer({ name: 'Noor Haddad' }),
     newBusiness: await given.staff(),
     newOwner: (await given.shop({ ...ARCADE, name: 'Second Boot' })).owner,
+    heir: await addHeir(given),
     troubledCustomer: troubled.customer,
     troubledOwner: troubled.shop.owner,
     suspendedCustomer: await given.customer({ name: 'Lee Varga' }),

@@ -22,7 +22,13 @@ test('a first sync has all of a customer’s repairs, and a shop’s active ones
   const first = await sync(staff);
   expect(first).toMatchObject({ items: [{ id: active.id }], reset: true, next: null });
   const { since } = first;
-  expect(await sync(staff, { since })).toEqual({ items: [], reset: false, next: null, since });
+  expect(await sync(staff, { since })).toEqual({
+    teamVersion: 0,
+    items: [],
+    reset: false,
+    next: null,
+    since,
+  });
 
   await move(customer, active, 'cancelled');
   expect((await sync(staff, { since })).items).toMatchObject([

@@ -28,6 +28,7 @@ export const TEAM: Scene[] = [
     shows: 'Daniel Okafor',
     sheets: [{ name: 'leave', opener: 'Leave shop', confirm: 'Leave' }],
   },
+  { name: 'team-news', who: 'heir', path: 'shop', shows: 'Check the shop’s name and phone' },
   {
     name: 'invite',
     who: 'invited',
