@@ -5,7 +5,7 @@ import { button, confirmDeletion, field, shown } from '../support/steps';
 const CHANGED = 'Something has just changed';
 const DELETING = /^POST \/me\/deletion/;
 
-test.beforeEach(({ browserErrors }) => browserErrors.allow(/status of (401|422)/));
+test.beforeEach(({ browserErrors }) => browserErrors.allow(/status of 40[19]/));
 
 async function reachLastStep(page: Page) {
   await button(page, 'Continue').click();

@@ -29,6 +29,7 @@ export const REFUSALS = {
   estimate_approved: [409],
   estimate_lapsed: [409],
   no_recorded_decision: [409],
+  deletion_changed: [409],
   too_large: [413, { kilobytes: LIMITS.jsonBodyBytes / 1024 }],
   unsupported_type: [415],
   photo_too_large: [

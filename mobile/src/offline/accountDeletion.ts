@@ -28,7 +28,7 @@ export function createAccountDeletion({ requestDeletion, signOut, endSession }: 
     request = 'sent';
     const farewell = await requestDeletion(version).catch((error: unknown) => {
       if (isRefusal(error, 'signed_out')) return 'unconfirmed' as const;
-      request = isRefusal(error, 'invalid') ? 'none' : 'unanswered';
+      request = isRefusal(error, 'deletion_changed') ? 'none' : 'unanswered';
       throw error;
     });
     await leave(farewell);

@@ -59,7 +59,7 @@ describe('a customer', () => {
       await move(staff, repair, to);
       return customer.post(`/me/deletion?version=${version}`);
     }
-    expect(await confirmAfter('checked_in')).toMatchObject(refusal(422, 'invalid'));
+    expect(await confirmAfter('checked_in')).toMatchObject(refusal(409, 'deletion_changed'));
     expect(await requestOf(customer)).toBeUndefined();
     expect(await confirmAfter('diagnosing')).toMatchObject({ status: 202 });
   });

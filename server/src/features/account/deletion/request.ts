@@ -87,7 +87,7 @@ export async function requestDeletion(
       const now = services.clock();
       const deletion = describeConsequences(consequences, now);
       if (agreedVersion !== undefined && agreedVersion !== deletion.version) {
-        throw new Refusal('invalid', { problem: 'deletion_changed' });
+        throw new Refusal('deletion_changed');
       }
       await lockAccount(trx, consequences, now);
       await leaveShop(trx, consequences, now);
