@@ -7,7 +7,7 @@ export const privacy = {
   collected: 'What we collect',
   account: {
     title: 'Your account',
-    text: 'Your name, e-mail address and, if you give it, phone number. Also the name of each device you’re signed in on, and when it was last used.',
+    text: 'Your name, e-mail address and, if you give it, phone number. Earlier ones are kept only so that deleting your data finds them. Also the name of each device you’re signed in on, and when it was last used.',
   },
   repairs: {
     title: 'Your repairs',
