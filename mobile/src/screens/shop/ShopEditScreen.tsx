@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
+import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { DisruptionSheet } from '@/components/shop/DisruptionSheet';
@@ -91,6 +92,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
       }
     >
       <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
+      {draft.resumed && <ResumedNotice />}
       <SectionFields section={section} control={form.control} placement={placement} />
       {change.conflict && <ConflictSheet {...change.conflict} />}
       {question && <DisruptionSheet {...question} />}
