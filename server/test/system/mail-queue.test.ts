@@ -29,6 +29,17 @@ test('a mail server that takes 17 seconds to acknowledge is sent one code', asyn
   expect((await server.anonymous.post('/auth/verify', { email, code })).status).toBe(200);
 }, 90_000);
 
+test('a mail server that never acknowledges does not keep the service from stopping', async () => {
+  const email = 'stuck@example.com';
+  const never = new Promise((resolve) => onTestFinished(resolve));
+  server.mail.intercept({ acknowledgement: () => never });
+  const other = await server.startAnother();
+  await other.app.inject({ method: 'POST', url: '/auth/code', body: { email } });
+  const code = await server.mail.nextCode(email);
+  await other.close();
+  expect((await server.anonymous.post('/auth/verify', { email, code })).status).toBe(200);
+}, 90_000);
+
 test('a code that arrives but is never acknowledged goes again as the same mail', async () => {
   const email = 'unsure@example.com';
   server.mail.intercept({ acknowledgement: () => Promise.reject(new Error('Lost')) });
