@@ -67,8 +67,10 @@ export const shopForm = {
   disruption: {
     title_one: 'You’d be closed for {{count}} drop-off',
     title_other: 'You’d be closed for {{count}} drop-offs',
-    help_one: 'It stays booked, and the customer isn’t told. You can reschedule it next.',
-    help_other: 'They stay booked, and customers aren’t told. You can reschedule them next.',
+    help_one:
+      'It stays booked, and the customer is asked to choose a new time. You can also move it yourself.',
+    help_other:
+      'They stay booked, and customers are asked to choose a new time. You can also move them yourself.',
     zoneTitle: 'Change the time zone?',
     retimed_one:
       '{{count}} confirmed drop-off will show at a different time of day than its customer was told.',
@@ -165,7 +167,7 @@ export const ownShop = {
     title: 'Drop-offs to move',
     count_one: '{{count}} drop-off while you’re closed',
     count_other: '{{count}} drop-offs while you’re closed',
-    help: 'Customers still expect the time you confirmed.',
+    help: 'They stay booked until you or the customer choose a new time.',
     review: 'Review drop-offs',
     listHelp: 'You’re closed at these times. Choose a new one, and the customer is told.',
     offline: 'You’re closed at these times. Rescheduling needs a connection.',
