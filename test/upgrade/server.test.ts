@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { photoIdOf, STATUSES } from '@mendlane/domain';
 import { describe, expect, test } from 'vitest';
+import { runSql } from '../../dev/sql';
 import { refusal } from '../../server/test/support/client';
 import { readPdf } from '../../server/test/support/pdf';
 import { photoForm } from '../../server/test/support/photos';
@@ -15,10 +16,21 @@ const lasting = (body: object) =>
     ['version', 'since'].includes(key) ? undefined : value,
   );
 
+// The dumps leave the place tables out.
+const IMPORTED_POSTCODE = `
+  insert into public.postcodes (key, country, code, name, region, lat, lng, imported)
+  values ('10119', 'DE', '10119', 'Berlin', 'Berlin', 52.5305, 13.4053, true)`;
+
 // A release's tests run in order on one database, and its clock only goes forward.
 describe.each(RELEASES)('on the database of $version', (release) => {
   const { facts, answers, phone } = release;
-  const server = useUpgradedServer(release);
+  const server = useUpgradedServer({
+    ...release,
+    async restoreInto(url) {
+      await release.restoreInto(url);
+      await runSql(url, IMPORTED_POSTCODE);
+    },
+  });
   const [customer, owner, anonymous] = [
     server.as('customer'),
     server.as('owner'),
@@ -44,6 +56,15 @@ describe.each(RELEASES)('on the database of $version', (release) => {
 
   test.each<any>(answers)('$by reads $url as before', async ({ by, url, body }) => {
     expect(await server.as(by).get(url)).toMatchObject({ status: 200, body: lasting(body) });
+  });
+
+  test('a postcode that the operator imported is still found', async () => {
+    const { items } = (await customer.get('/places?q=10119&country=DE')).body;
+    expect(items[0]).toMatchObject({
+      label: '10119 Berlin, Germany',
+      lat: 52.5305,
+      clearlyBest: true,
+    });
   });
 
   test('there is a repair in every status', async () => {
