@@ -6,6 +6,7 @@ import type { Locality } from './postal-file';
 import { areaOf, CODES_ON_A_ROUGH_POINT, storedKey } from './postcode-formats';
 
 const SAME_PLACE_DEGREES = 0.1;
+const CENTRAL_DEGREES = 0.1;
 
 /** A code's rows can lie anywhere in a file, so they gather in Postgres rather than in memory. */
 export async function openStage(trx: PlainTrx): Promise<void> {
@@ -70,8 +71,8 @@ export async function sliceStaged(trx: PlainTrx) {
 }
 
 /**
- * Gives each code one of its localities: the largest known town, else the one nearest their median,
- * so that a stray row cannot move it. A rough code keeps the correction that it was bundled with.
+ * Gives each code one of its localities: the largest known town near their median, else the one
+ * nearest it, so that a stray row cannot move it. A rough code keeps its bundled correction.
  */
 export async function storeSlice(trx: PlainTrx, initial: string): Promise<void> {
   await sql`
@@ -89,7 +90,7 @@ export async function storeSlice(trx: PlainTrx, initial: string): Promise<void> 
     left join rough_points using (country, lat, lng)
     where left(key, 1) = ${initial}
     order by key, country,
-      case when sharing > 1 then (
+      case when sharing > 1 and point(lng, lat) <-> median < ${CENTRAL_DEGREES} then (
         select max(towns.population) from town_names join towns on towns.id = town_id
         where town_names.key = name_key
           and point(towns.lng, towns.lat) <-> point(localities.lng, localities.lat)
