@@ -40,6 +40,6 @@ test('a postcode that is placed only at its town says so, and distances are from
 test('an unknown postcode asks for the town, and its foreign twin is marked and not taken', async () => {
   const places = [aPlace('10119 New York, United States', { foreignPostcode: true })];
   await searchAndSubmit('10119', { places, postcodeUnknown: true });
-  await screen.findByText('We don’t know that postcode');
+  await screen.findByText('We don’t know that postcode in your country');
   expect(screen.getByText('Postcode in another country')).toBeOnTheScreen();
 });

@@ -46,6 +46,14 @@ export const DISCOVERY: Scene[] = [
     shows: 'Within 1 mi',
   },
   {
+    name: 'shops-search-foreign-postcode',
+    ...nearby,
+    path: 'shops',
+    steps: search('560066'),
+    shows: 'Postcode in another country',
+    fleeting: true,
+  },
+  {
     name: 'map',
     ...nearby,
     path: 'map',

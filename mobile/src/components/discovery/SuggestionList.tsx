@@ -78,7 +78,9 @@ export function SuggestionList({ text, source, onPlace, onShop, onName }: Props)
           role="status"
           tone="amber"
           icon="information-circle-outline"
-          title={t('shops.search.unknownPostcode')}
+          title={t(
+            places.length > 0 ? 'shops.search.unknownAtHome' : 'shops.search.unknownPostcode',
+          )}
           text={t('shops.search.unknownPostcodeHint')}
         />
       )}

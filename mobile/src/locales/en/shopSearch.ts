@@ -8,6 +8,7 @@ export const shops = {
     nothing: 'Nothing found for “{{text}}”',
     nothingHint: 'Check the spelling, or try the nearest town.',
     unknownPostcode: 'We don’t know that postcode',
+    unknownAtHome: 'We don’t know that postcode in your country',
     unknownPostcodeHint: 'Try the town instead.',
     foreignPostcode: 'Postcode in another country',
     centreOf: 'Only the centre of {{town}}',
