@@ -1,5 +1,4 @@
 import { group } from 'd3-array';
-import { keyOf } from '../../src/features/discovery/places/fold';
 import { countyPath, readAreaNames, regionPath, type SourceTown } from './geonames';
 import { japaneseNames } from './japanese';
 import { distinctNames, shortened, withoutUmlauts } from './names';
