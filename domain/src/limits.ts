@@ -86,6 +86,8 @@ export const SIGN_IN = {
   codeMinutes: 10,
   codeTries: 5,
   resendSeconds: 30,
+  repeatMinutes: 5,
+  endedSessionDays: 90,
   idleSessionDays: 30,
   sessions: 50,
 } as const;

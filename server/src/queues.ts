@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@mendlane/domain';
 import { addHours } from 'date-fns/addHours';
 import { sweepRateCounts } from './db/rate-counter';
 import { transact } from './db/transact';
+import { sweepEndedSessions } from './features/account/auth/ended-sessions';
 import { codeQueue, sweepCodes } from './features/account/auth/send-code';
 import { deletionMailQueue } from './features/account/deletion/send-mail';
 import { erasureQueue } from './features/account/erasure/queue';
@@ -19,6 +20,7 @@ import type { Services } from './services';
 /** Each runs as a server starts, and then every hour, unless it returns another time. */
 const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   codes: sweepCodes,
+  'ended-sessions': sweepEndedSessions,
   'failed-jobs': sweepFailedJobs,
   feeds: pruneFeeds,
   invites: sweepInvites,

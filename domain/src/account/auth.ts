@@ -15,10 +15,13 @@ export const codeRequestSchema = z.object({
   attemptId: idField
     .optional()
     .describe('A random id that ties the code to you. Without one, it is tied to your network'),
+  id: idField
+    .optional()
+    .describe('A random id for this request. A repeat leaves its code as it is'),
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-export const codeCheckSchema = codeRequestSchema.extend({
+export const codeCheckSchema = codeRequestSchema.omit({ id: true }).extend({
   deviceName: typedText({ max: LIMITS.nameChars }).optional(),
   code: z
     .string(CODE_PROBLEM)

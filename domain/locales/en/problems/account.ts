@@ -1,6 +1,11 @@
 export const account = {
   signed_out: 'Sign in to continue.',
   wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  code_used_up: 'That code has had too many wrong tries, and no longer works. Ask for a new one.',
+  session_ended_elsewhere: 'This device was signed out from another of your devices.',
+  session_lapsed: 'This device was signed out after {{days}} days without use.',
+  session_displaced: 'This device was signed out because you have used {{limit}} others since.',
+  account_deleted: 'This device was signed out because the account was deleted.',
   role_fixed: 'Your role can’t change once you have a repair or a shop.',
   code_format: 'Enter the {{count}} digits from the e-mail.',
   name_needed: 'Enter your name.',

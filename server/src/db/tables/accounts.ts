@@ -36,6 +36,12 @@ export interface AccountTables {
     createdAt: Date;
     lastUsedAt: Date;
   };
+  /** Names nobody. Only the device that holds the token can learn the cause. */
+  endedSessions: {
+    tokenHash: Buffer;
+    cause: 'elsewhere' | 'lapsed' | 'displaced' | 'deleted';
+    endedAt: Date;
+  };
   signInCodes: {
     /** Of the address and whoever asked for its code. */
     askerHash: Buffer;
@@ -44,6 +50,9 @@ export interface AccountTables {
     requestedAt: Date;
     /** Null until the code is made, which happens as its e-mail is sent. */
     codeHash: Buffer | null;
+    /** The id that the client gave its request. */
+    askedAs: string | null;
+    usedAt: Date | null;
     /** Wrong guesses at this code. */
     tries: number;
   };

@@ -1,7 +1,8 @@
 import type { Session } from '@mendlane/domain';
 import { partyOf, type Caller } from '../../../http/session';
 import type { Services } from '../../../services';
-import { hashToken, idleCutoff } from './sessions';
+import { closeSessions, idleCutoff } from './ended-sessions';
+import { hashToken } from './sessions';
 
 /** This device first, then the most recently used. */
 export async function listSessions(
@@ -26,24 +27,29 @@ export async function listSessions(
   }));
 }
 
-type Which = { id: string } | { token: string } | { exceptToken: string };
+/** The session's held calls are woken, and find themselves signed out. */
+export async function signOut({ db, changes }: Services, caller: Caller, token: string) {
+  await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+  changes.announce([partyOf(caller)]);
+}
 
-/** Returns those that it ended. Their held calls are woken, and find themselves signed out. */
+/** The same for other devices, which are told why. Returns how many it ended. */
 export async function endSessions(
-  { db, changes }: Services,
+  { db, changes, clock }: Services,
   caller: Caller,
-  which: Which,
-): Promise<{ id: string }[]> {
-  const ended = await db
-    .deleteFrom('sessions')
-    .where('userId', '=', caller.id)
-    .where((eb) => {
-      if ('id' in which) return eb('id', '=', which.id);
-      if ('token' in which) return eb('tokenHash', '=', hashToken(which.token));
-      return eb('tokenHash', '<>', hashToken(which.exceptToken));
-    })
-    .returning('id')
-    .execute();
-  if (ended.length > 0) changes.announce([partyOf(caller)]);
+  which: { id: string } | { exceptToken: string },
+): Promise<number> {
+  const ended = await closeSessions(
+    db,
+    (eb) =>
+      eb('userId', '=', caller.id).and(
+        'id' in which
+          ? eb('id', '=', which.id)
+          : eb('tokenHash', '<>', hashToken(which.exceptToken)),
+      ),
+    'elsewhere',
+    clock(),
+  );
+  if (ended > 0) changes.announce([partyOf(caller)]);
   return ended;
 }

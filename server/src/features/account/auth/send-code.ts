@@ -24,6 +24,7 @@ export const codeQueue: Queue<{ requestId: string }> = {
       .set({ codeHash: hashCode(settings.AUTH_SECRET, requestId, code) })
       .where('requestId', '=', requestId)
       .where('requestedAt', '>', codeCutoff(clock()))
+      .where('usedAt', 'is', null)
       .returning('email')
       .executeTakeFirst();
     if (!stillWanted) return null;

@@ -1,9 +1,9 @@
 import { sessionListSchema } from '@mendlane/domain';
-import { found } from '../../../http/refusal';
+import { Refusal } from '../../../http/refusal';
 import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import { bearerToken } from '../../../http/session';
 import type { Routes } from '../../../http/types';
-import { endSessions, listSessions } from './own-sessions';
+import { endSessions, listSessions, signOut } from './own-sessions';
 
 const operation = operationsUnder('Sessions');
 
@@ -30,7 +30,7 @@ export const sessionRoutes: Routes = (app, services) => {
     '/me/sessions/:id',
     operation('End one of your sessions', { params: idParams, response: noContent }),
     async ({ caller, params }, reply) => {
-      found(await endSessions(services, caller, params));
+      if ((await endSessions(services, caller, params)) === 0) throw new Refusal('not_found');
       return reply.code(204).send(null);
     },
   );
@@ -39,7 +39,7 @@ export const sessionRoutes: Routes = (app, services) => {
     '/auth/sign-out',
     operation('End this session', { response: noContent }),
     async (request, reply) => {
-      await endSessions(services, request.caller, { token: bearerToken(request) });
+      await signOut(services, request.caller, bearerToken(request));
       return reply.code(204).send(null);
     },
   );

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, SIGN_IN } from '@mendlane/domain';
+import { MINUTE_MS, SIGN_IN } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
 import { prepareLookup } from '../../../db/lookup';
 import type { Placeholders } from '../../../db/prepare';
@@ -7,6 +7,7 @@ import { Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import type { SessionDevice } from './device';
+import { closeSessions, findWhyEnded, idleCutoff, WHY_ENDED } from './ended-sessions';
 import { isLocked } from './users';
 
 const TOKEN_BYTES = 32;
@@ -14,7 +15,9 @@ const TOKEN_BYTES = 32;
 const NOTE_USE_EVERY_MS = 5 * MINUTE_MS;
 
 export const hashToken = (token: string) => createHash('sha256').update(token).digest();
-export const idleCutoff = (now: Date) => new Date(now.getTime() - SIGN_IN.idleSessionDays * DAY_MS);
+
+export const tokenFor = (userId: string, secret: Buffer = randomBytes(TOKEN_BYTES)) =>
+  `${userId}.${secret.toString('base64url')}`;
 
 const findSession = prepareLookup(
   { tokenHash: 'bytea' },
@@ -34,6 +37,7 @@ export async function openSession(
   userId: string,
   device: SessionDevice,
   now: Date,
+  token = tokenFor(userId),
 ): Promise<string> {
   const kept = trx
     .selectFrom('sessions')
@@ -42,12 +46,12 @@ export async function openSession(
     .where('lastUsedAt', '>', idleCutoff(now))
     .orderBy('lastUsedAt', 'desc')
     .limit(SIGN_IN.sessions - 1);
-  await trx
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .where('id', 'not in', kept)
-    .execute();
-  const token = `${userId}.${randomBytes(TOKEN_BYTES).toString('base64url')}`;
+  await closeSessions(
+    trx,
+    (eb) => eb('userId', '=', userId).and('id', 'not in', kept),
+    'displaced',
+    now,
+  );
   await trx
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), userId, ...device, createdAt: now, lastUsedAt: now })
@@ -55,12 +59,20 @@ export async function openSession(
   return token;
 }
 
+export async function isOpen(trx: Trx, token: string): Promise<boolean> {
+  const session = trx.selectFrom('sessions').select('id').where('tokenHash', '=', hashToken(token));
+  return (await session.execute()).length > 0;
+}
+
 /** Asks the database every time, so that a sign-out or a removal from a shop holds at once. */
 export async function identify({ db, clock }: Services, token: string): Promise<Caller> {
   const now = clock();
   const tokenHash = hashToken(token);
   const [session] = await findSession(db, { tokenHash });
-  if (!session || session.lastUsedAt <= idleCutoff(now)) throw new Refusal('signed_out');
+  if (!session || session.lastUsedAt <= idleCutoff(now)) {
+    const problem = session ? WHY_ENDED.lapsed : await findWhyEnded(db, tokenHash);
+    throw new Refusal('signed_out', { problem });
+  }
 
   const { lastUsedAt, ...caller } = session;
   if (now.getTime() - lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {

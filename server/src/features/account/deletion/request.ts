@@ -7,6 +7,7 @@ import { Refusal } from '../../../http/refusal';
 import { partyOf } from '../../../http/session';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
+import { closeSessions } from '../auth/ended-sessions';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
 import { addShopEvent } from '../../repairs/shop-events';
@@ -38,7 +39,7 @@ async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): P
     .set({ notifyEnabled: false, pushToken: null })
     .where('id', '=', userId)
     .execute();
-  await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await closeSessions(trx, (eb) => eb('userId', '=', userId), 'deleted', now);
   announce(trx, [partyOf(user)]);
 }
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 import type { Services } from '../../../services';
-import { idleCutoff } from '../../account/auth/sessions';
+import { idleCutoff } from '../../account/auth/ended-sessions';
 
 /**
  * No new cursor names a sequence once its repair has moved on. It is kept for as long again as a
