@@ -1,6 +1,7 @@
 import type { User } from '@mendlane/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '@/api/ApiError';
 import { fetchUser, requestDeletion } from '@/api/account';
 import { callAs } from '@/api/client';
@@ -54,11 +55,14 @@ export function createServices() {
     onDiscard: (path) => void queryClient.invalidateQueries({ queryKey: ['photo', path] }),
   });
 
+  const endedSession = createStore<{ email: string; why: string } | null>(() => null);
+
   const session = createSession({
     vault,
     fetchUser,
     authorize: (token) => callAs(token ? { token, onRefusal } : null),
     openData: (user) => {
+      endedSession.setState(null);
       void settings.resumeDrafts(user.id);
       const data = openAccountData(user, {
         database,
@@ -101,9 +105,13 @@ export function createServices() {
       .clear()
       .catch(() => undefined);
 
-  function onRefusal({ status, code, repair }: ApiError): void {
+  function onRefusal({ status, code, message, repair }: ApiError): void {
     // A 401 from something in between reads as `unavailable`, and says nothing of the session.
-    if (status === 401 && code !== 'unavailable') accountDeletion.onSessionRefused();
+    if (status === 401 && code !== 'unavailable') {
+      const { user } = session.store.getState();
+      endedSession.setState(user && { email: user.email, why: message });
+      accountDeletion.onSessionRefused();
+    }
     if (code === 'left_shop') void session.leaveShop();
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
@@ -117,6 +125,7 @@ export function createServices() {
   /** Unlike a session that the server ends, this takes the account's unsent items with it. */
   async function signOut(): Promise<void> {
     const { user } = session.store.getState();
+    endedSession.setState(null);
     await Promise.all([user && clearOutbox(user), session.end()]);
   }
 
@@ -127,6 +136,7 @@ export function createServices() {
     seenPhotos,
     settings,
     session,
+    endedSession,
     signOut,
     accountDeletion,
   };

@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useLinkingURL } from 'expo-linking';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -7,7 +6,8 @@ import { useSession } from '@context/SessionContext';
 import { ClearAndSignOut } from '@/components/account/ClearAndSignOut';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
-import { useFarewell, useSigningInToDelete } from '@/hooks/account/useDeletion';
+import { raiseTapShield } from '@/components/ui/TapShield';
+import { useFarewell } from '@/hooks/account/useDeletion';
 import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
 import { usePalette } from '@/theme/usePalette';
@@ -17,7 +17,8 @@ import { DepartedNavigator, SignedOutNavigator } from './SignedOutNavigator';
 import { StaffNavigator } from './StaffNavigator';
 import { audienceOf, type Audience } from './audience';
 import { navigationRef, noteFrontScreen } from './frontScreen';
-import { DELETION_LINK, isPublicLink, linkingFor, stateForLink } from './linking';
+import { linkingFor } from './linking';
+import { useEntry } from './useEntry';
 
 const NAVIGATORS: Record<Audience, ComponentType> = {
   signedOut: SignedOutNavigator,
@@ -28,63 +29,71 @@ const NAVIGATORS: Record<Audience, ComponentType> = {
   staff: StaffNavigator,
 };
 
-export function AppNavigation() {
+interface Props {
+  audience: Audience;
+  entry: ReturnType<typeof useEntry>;
+}
+
+function AudienceNavigation({ audience, entry }: Props) {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const audience = audienceOf(user, useFarewell().farewell !== null);
   const Navigator = NAVIGATORS[audience];
   const zoneChanges = useZoneChanges();
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  // Always given, or the container would reread the launch link or the last audience's address.
+  const [initialState] = useState(entry.initialState);
 
-  // A link waits through sign-in until an audience can follow it, and is followed once.
-  const link = useLinkingURL();
-  const [followedLink, setFollowedLink] = useState<string | null>(null);
-  const [signingInToDelete, setSigningInToDelete] = useSigningInToDelete();
-  const resumed = user && signingInToDelete ? DELETION_LINK : null;
-  const linkedState = stateForLink(resumed ?? (link === followedLink ? null : link), audience);
   const noteScreen = () => {
+    raiseTapShield();
     noteFrontScreen();
-    if (linkedState) setFollowedLink(link);
-    if (resumed) setSigningInToDelete(false);
+    entry.noteLinkedScreen();
   };
 
-  // The way back from a crash must not follow the link that led to it.
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linkingFor(audience)}
+      initialState={initialState}
+      onReady={() => {
+        noteScreen();
+        entry.spendLinks();
+      }}
+      onStateChange={noteScreen}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{
+        ...base,
+        colors: {
+          ...base.colors,
+          primary: palette.brand,
+          background: palette.page,
+          card: palette.card,
+        },
+      }}
+    >
+      <Navigator key={zoneChanges} />
+    </NavigationContainer>
+  );
+}
+
+export function AppNavigation() {
+  const { user } = useSession();
+  const audience = audienceOf(user, useFarewell().farewell !== null);
+  const entry = useEntry(audience);
+
   const [crashes, setCrashes] = useState(0);
   const noteCrash = () => {
     setCrashes((count) => count + 1);
-    setFollowedLink(link);
+    entry.spendLinks();
     resetAddressBar();
   };
   const crashScreen = (retry: () => void) => (
     <CrashScreen onRestart={retry}>{crashes > 1 && user && <ClearAndSignOut />}</CrashScreen>
   );
 
-  // A phone rereads its launch link at each sign-in and sign-out, which would reopen a public
-  // page, or replace the one that is being resumed.
-  const skipsLaunchLink = crashes > 0 || isPublicLink(resumed ?? link);
-
+  if (!entry.loaded) return null;
   return (
     <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
-      <NavigationContainer
-        ref={navigationRef}
-        linking={{ ...linkingFor(audience), ...(skipsLaunchLink && { getInitialURL: () => null }) }}
-        initialState={linkedState}
-        onReady={noteScreen}
-        onStateChange={noteScreen}
-        documentTitle={{ formatter: () => t('common.appName') }}
-        theme={{
-          ...base,
-          colors: {
-            ...base.colors,
-            primary: palette.brand,
-            background: palette.page,
-            card: palette.card,
-          },
-        }}
-      >
-        <Navigator key={zoneChanges} />
-      </NavigationContainer>
+      <AudienceNavigation audience={audience} entry={entry} />
     </ErrorBoundary>
   );
 }

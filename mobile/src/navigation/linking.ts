@@ -5,26 +5,28 @@ import { apiOrigin } from '@/platform/apiOrigin';
 import type { Audience } from './audience';
 import type { Routes } from './routes';
 
-type Config = NonNullable<LinkingOptions<Routes>['config']>;
+type Config = NonNullable<LinkingOptions<Routes>['config']> & { initialRouteName: keyof Routes };
 
 const PREFIXES = [`${String(Constants.expoConfig?.scheme)}://`, apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const PUBLIC = { Privacy: 'privacy', DeleteData: 'delete-my-data', Credits: 'credits' };
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in', ...PUBLIC };
+const CODE = 'sign-in/code';
 const INVITE = 'invites/:inviteId';
 const SIGNED_IN = { Repair: 'repairs/:repairId', Invite: INVITE, Updates: 'updates', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', Email: 'sign-in', Code: 'sign-in/code', ...PUBLIC },
+    screens: { Welcome: 'welcome', Email: 'sign-in', Code: CODE, ...PUBLIC },
   },
-  departed: { screens: { Farewell: 'goodbye' } },
+  departed: { initialRouteName: 'Farewell', screens: { Farewell: 'goodbye' } },
   newcomer: {
     initialRouteName: 'Role',
     screens: { Role: { path: 'start', alias: [INVITE] }, ...PUBLIC },
   },
   newBusiness: {
+    initialRouteName: 'ShopSetup',
     screens: {
       ShopSetup: { path: `set-up/${sectionOf(SETUP_SECTIONS)}`, alias: [INVITE] },
       Invite: `profile/${INVITE}`,
@@ -64,15 +66,19 @@ export const linkingFor = (audience: Audience): LinkingOptions<Routes> => ({
   config: { path: 'app', ...CONFIGS[audience] },
 });
 
-export const DELETION_LINK = `${apiOrigin}/app/${PUBLIC.DeleteData}`;
+export const DELETION_PATH = `/app/${PUBLIC.DeleteData}`;
+export const CODE_PATH = `/app/${CODE}`;
 
-export const isPublicLink = (url: string | null): boolean =>
-  stateForLink(url, 'signedOut')?.routes.some(({ name }) => name in PUBLIC) ?? false;
-
-/** Where a link leads for this audience, if anywhere. */
-export function stateForLink(url: string | null, audience: Audience) {
+/** Undefined for a link that is not ours. */
+export function pathOf(url: string | null): string | undefined {
   const prefix = PREFIXES.find((candidate) => url?.startsWith(candidate));
-  return url && prefix
-    ? getStateFromPath(url.slice(prefix.length), linkingFor(audience).config)
-    : undefined;
+  return prefix && url?.slice(prefix.length);
 }
+
+/** Where a path leads for this audience, if anywhere. */
+export const stateForPath = (path: string | undefined, audience: Audience) =>
+  path ? getStateFromPath(path, linkingFor(audience).config) : undefined;
+
+export const firstScreenOf = (audience: Audience) => ({
+  routes: [{ name: CONFIGS[audience].initialRouteName }],
+});

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { device } from '../support/device';
-import { aUser } from '../support/fixtures';
+import { aRepair, aUser } from '../support/fixtures';
+import { signedInAs } from '../support/given';
 import { renderApp } from '../support/renderApp';
 import { aPage, refuse, server } from '../support/server';
 import { press, type } from '../support/steps';
@@ -51,9 +52,31 @@ test('the code screen counts a wait down, and keeps the digits', async () => {
   expect(await button(/Try again in 0:0\d/)).toBeDisabled();
   wait(10);
   await press('Sign in');
-  const sent = { ...server.calls('POST /auth/code')[0]?.body, code: '012345' };
+  const { email, attemptId } = server.calls('POST /auth/code')[0].body;
+  const sent = { email, attemptId, code: '012345' };
   expect(sent.attemptId).toHaveLength(36);
   expect(server.calls('POST /auth/verify')).toMatchObject([{ body: sent }, { body: sent }]);
+});
+
+test('the link that launched the app opens after sign-in, and not after the next', async () => {
+  const repair = aRepair();
+  server.on('POST /auth/verify', signedInAs(aUser()));
+  await renderApp({
+    repairs: [repair],
+    path: `repairs/${repair.id}`,
+  });
+  async function signIn() {
+    await press('Get started');
+    await type('E-mail address', 'ada@example.com');
+    await press('Send code');
+    await type('One-time code', '012345');
+  }
+  await signIn();
+  await screen.findByText(repair.issue);
+  for (const step of ['Back', 'Profile', 'Sign out', 'Sign out']) await press(step);
+  await signIn();
+  expect(await screen.findByRole('tab', { name: 'Shops' })).toBeOnTheScreen();
+  expect(screen.queryByText(repair.issue)).toBeNull();
 });
 
 test('Profile leads to the devices, where one or all of the others are signed out', async () => {

@@ -2,6 +2,7 @@ import type { Place, Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/layout/LoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useTapShield } from '@/components/ui/TapShield';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
@@ -27,6 +28,7 @@ interface Props {
 /** Enter takes the first row, unless that is a place which is not clearly the best. */
 export function SuggestionList({ text, source, onPlace, onShop, onName }: Props) {
   const { t } = useTranslation();
+  useTapShield();
   const { origin } = useOrigin();
   const offline = useIsOffline();
   const nameRow = onName && <NamedShopsRow text={text} onPress={onName} />;

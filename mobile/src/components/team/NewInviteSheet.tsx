@@ -19,6 +19,7 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
   const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
   const close = useFormDraft('invite', form).closing(onClose);
   const submit = form.handleSubmit(({ email }) => {
+    if (send.isPending) return;
     if (invites.some((invite) => invite.email === email && new Date(invite.expiresAt) > now)) {
       form.setError('email', { message: t('invite.already') });
       return;

@@ -1,11 +1,24 @@
 import { useServices } from '@context/ServicesContext';
 import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { changeUser, revokeToken, verifyCode } from '@/api/account';
+import { useSignInAttempt } from './useSignInCode';
 
 export function useVerifyCode() {
   const { session } = useServices();
-  return useMutation({ mutationFn: verifyCode, onSuccess: session.begin });
+  const { setSent, setAsked } = useSignInAttempt();
+  return useMutation({
+    mutationFn: verifyCode,
+    onSuccess: async (signedIn) => {
+      await session.begin(signedIn);
+      setSent(null);
+      setAsked(null);
+    },
+  });
 }
+
+/** Set from when the server ends a session until someone signs in. */
+export const useEndedSession = () => useStore(useServices().endedSession);
 
 export function useChangeUser() {
   const { session } = useServices();

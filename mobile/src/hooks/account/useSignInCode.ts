@@ -1,40 +1,61 @@
-import { SIGN_IN } from '@mendlane/domain';
-import { useMutation } from '@tanstack/react-query';
+import { MINUTE_MS, SIGN_IN } from '@mendlane/domain';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
 import { requestCode } from '@/api/account';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { newId } from '@/platform/ids';
 
-const sentSchema = z
-  .object({ email: z.string(), attemptId: z.string(), resendAt: z.number() })
+const RESEND_MS = SIGN_IN.resendSeconds * 1000;
+const mutationKey = ['signInCode'];
+
+const attemptSchema = z.object({ email: z.string(), attemptId: z.string() });
+const askedSchema = attemptSchema.extend({ id: z.string() }).nullable();
+const sentSchema = attemptSchema
+  .extend({ resendAt: z.number(), usedUp: z.boolean().optional() })
   .nullable();
 
-/** Where the last code went. Stored, so that it survives a reload yet stays out of the URL. */
-export function useSignInCode() {
+/** The sign-in under way. Stored, so that it outlasts the app yet stays out of the URL. */
+export function useSignInAttempt() {
   const [sent, setSent, loaded] = useStoredSetting('code-sent', sentSchema, null);
-  const request = useMutation({ mutationFn: requestCode });
+  // A request with no answer, which the server may have acted on all the same.
+  const [asked, setAsked] = useStoredSetting('code-asked', askedSchema, null);
+  const hasGoodCode = () =>
+    sent !== null &&
+    !sent.usedUp &&
+    Date.now() < sent.resendAt - RESEND_MS + SIGN_IN.codeMinutes * MINUTE_MS;
+  return { sent, setSent, asked, setAsked, loaded, hasGoodCode };
+}
 
-  const send = (email: string, onSent: () => void) => {
-    // The code from a moment ago is still good, and the server would refuse another.
-    if (sent?.email === email && Date.now() < sent.resendAt) {
-      onSent();
-      return;
-    }
-    const attemptId = sent?.email === email ? sent.attemptId : newId();
-    request.mutate(
-      { email, attemptId },
-      {
-        onSuccess: () => {
-          setSent({ email, attemptId, resendAt: Date.now() + SIGN_IN.resendSeconds * 1000 });
-          onSent();
-        },
-      },
-    );
-  };
+export function useSignInCode() {
+  const queryClient = useQueryClient();
+  const { sent, setSent, asked, setAsked, loaded, hasGoodCode } = useSignInAttempt();
+  const request = useMutation({
+    mutationKey,
+    mutationFn: (asking: NonNullable<typeof asked>) => requestCode(asking),
+    onSuccess: (_, { email, attemptId }) => {
+      setSent({ email, attemptId, resendAt: Date.now() + RESEND_MS });
+      setAsked(null);
+    },
+  });
+
+  function sendNew(email: string, onSent: () => void) {
+    if (queryClient.isMutating({ mutationKey })) return;
+    const attemptId = (asked ?? sent)?.attemptId ?? newId();
+    const asking = asked?.email === email ? asked : { email, attemptId, id: newId() };
+    setAsked(asking);
+    request.mutate(asking, { onSuccess: onSent });
+  }
+
   return {
     sent,
     loaded,
-    send,
+    sendNew,
+    /** A new code would void the one that is already in that inbox. */
+    sendIfNeeded(email: string, onSent: () => void) {
+      if (sent?.email === email && hasGoodCode()) onSent();
+      else sendNew(email, onSent);
+    },
+    noteUsedUp: () => setSent(sent && { ...sent, usedUp: true }),
     sending: request.isPending,
     error: request.error,
     askedFor: request.variables?.email,

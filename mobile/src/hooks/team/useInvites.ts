@@ -4,7 +4,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { changeUser } from '@/api/account';
 import { acceptInvite, declineInvite, fetchReceivedInvites } from '@/api/team';
 import { loadable, type Loadable } from '@/hooks/loadable';
-import { useSessionValue } from '@/hooks/useSessionValue';
 
 const queryKey = ['receivedInvites'];
 
@@ -13,20 +12,15 @@ export function useReceivedInvites(): Loadable<ReceivedInvite[]> & { asked: bool
   return { ...loadable(query), asked: query.isFetched };
 }
 
-/** The id of the invite that was last accepted here, whose link has nothing more to show. */
-export const useAcceptedInvite = () => useSessionValue<string>('acceptedInvite');
-
 export function useAcceptInvite(id: string, onJoined: () => void) {
   const { session } = useServices();
   const queryClient = useQueryClient();
-  const [, setAccepted] = useAcceptedInvite();
   return useMutation({
     mutationFn: async (name?: string) => {
       if (name) await changeUser({ name });
       return acceptInvite(id);
     },
     onSuccess: (user) => {
-      setAccepted(id);
       onJoined();
       return session.setUser(user);
     },

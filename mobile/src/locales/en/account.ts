@@ -38,6 +38,11 @@ export const signIn = {
   resendIn: 'Send a new code in {{time}}',
   resent: 'A new code is on its way',
   retryIn: 'Try again in {{time}}',
+  usedUp: {
+    title: 'That code’s tries are used up',
+    text: 'It stopped working after {{tries}} wrong tries. Send a new one to sign in.',
+  },
+  ended: 'Your session has ended',
   paused: {
     title: 'Please wait a little',
     send: 'Codes were asked for too often. You can get another when the timer ends.',

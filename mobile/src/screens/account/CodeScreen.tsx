@@ -1,4 +1,4 @@
-import { formatEmail, SIGN_IN } from '@mendlane/domain';
+import { formatEmail, readProblem, SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeCells } from '@/components/account/CodeCells';
@@ -6,6 +6,7 @@ import { SignInFailure } from '@/components/account/SignInFailure';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
 import { useVerifyCode } from '@/hooks/account/useAccount';
 import { useCountdown } from '@/hooks/account/useCountdown';
@@ -35,6 +36,9 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const onError = (error: Error) => {
     haptics.failure();
     if (isRefusal(error, 'wrong_code')) setDigits('');
+    if (readProblem(error.message)?.code !== 'code_used_up') return;
+    resend.noteUsedUp();
+    verify.reset();
   };
   const check = (code: string) => verify.mutate({ email, attemptId, code }, { onError });
   const type = (typed: string) => {
@@ -45,24 +49,38 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const sendAgain = () => {
     if (!verifying.timeLeft) verify.reset();
     setDigits('');
-    resend.send(email, () => toastSuccess(t('signIn.resent')));
+    resend.sendNew(email, () => toastSuccess(t('signIn.resent')));
   };
+  const needsNewCode = sent.usedUp && digits === '';
+  const resendButton = (
+    <Button
+      look={needsNewCode ? 'primary' : 'plain'}
+      label={timeToResend ? t('signIn.resendIn', { time: timeToResend }) : t('signIn.resend')}
+      disabled={timeToResend !== null}
+      busy={resend.sending}
+      onPress={sendAgain}
+    />
+  );
 
   return (
     <Screen
       title={t('signIn.title')}
       footer={
-        <Button
-          label={
-            verifying.timeLeft
-              ? t('signIn.retryIn', { time: verifying.timeLeft })
-              : t('signIn.verify')
-          }
-          icon="arrow-forward"
-          busy={verify.isPending}
-          disabled={digits.length < SIGN_IN.codeDigits || verifying.timeLeft !== null}
-          onPress={() => check(digits)}
-        />
+        needsNewCode ? (
+          resendButton
+        ) : (
+          <Button
+            label={
+              verifying.timeLeft
+                ? t('signIn.retryIn', { time: verifying.timeLeft })
+                : t('signIn.verify')
+            }
+            icon="arrow-forward"
+            busy={verify.isPending}
+            disabled={digits.length < SIGN_IN.codeDigits || verifying.timeLeft !== null}
+            onPress={() => check(digits)}
+          />
+        )
       }
     >
       <IconTile icon="mail-unread-outline" />
@@ -71,15 +89,18 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
         text={t('signIn.codeHelp', { email: formatEmail(email), minutes: SIGN_IN.codeMinutes })}
       />
       <CodeCells value={digits} onChange={type} invalid={verify.isError && digits === ''} />
+      {needsNewCode && (
+        <Notice
+          role="alert"
+          tone="rose"
+          icon="alert-circle-outline"
+          title={t('signIn.usedUp.title')}
+          text={t('signIn.usedUp.text', { tries: SIGN_IN.codeTries })}
+        />
+      )}
       <SignInFailure error={verifying.error} step="verify" />
       <SignInFailure error={resending.error} step="send" />
-      <Button
-        look="plain"
-        label={timeToResend ? t('signIn.resendIn', { time: timeToResend }) : t('signIn.resend')}
-        disabled={timeToResend !== null}
-        busy={resend.sending}
-        onPress={sendAgain}
-      />
+      {!needsNewCode && resendButton}
     </Screen>
   );
 }

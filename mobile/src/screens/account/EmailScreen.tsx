@@ -22,7 +22,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   // Another address may have no wait.
   const { timeLeft, error } = useRetryWait(typed === code.askedFor ? code.error : null);
   const submit = form.handleSubmit(({ email }) => {
-    if (!timeLeft) code.send(email, () => navigation.navigate('Code'));
+    if (!timeLeft) code.sendIfNeeded(email, () => navigation.navigate('Code'));
   });
 
   return (

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { EndedSessionNotice } from '@/components/account/EndedSessionNotice';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { SLIDES, WelcomeSlide } from '@/components/account/WelcomeSlide';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <View className="items-center py-7">
             <Wordmark />
           </View>
+          <EndedSessionNotice />
           <ScrollView
             ref={pager}
             horizontal

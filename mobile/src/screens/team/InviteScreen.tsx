@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { InviteGone } from '@/components/team/InviteGone';
 import { JoinOffer } from '@/components/team/JoinOffer';
-import { useAcceptedInvite, useReceivedInvites } from '@/hooks/team/useInvites';
+import { useReceivedInvites } from '@/hooks/team/useInvites';
 import type { ScreenProps } from '@/navigation/routes';
 
 /** Where an invite's link leads someone whose account is already set up. */
@@ -11,14 +10,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
   const { t } = useTranslation();
   const { inviteId } = route.params;
   const invites = useReceivedInvites();
-  const accepted = useAcceptedInvite()[0] === inviteId;
 
-  // Joining starts the staff's navigator, which opens on the same link.
-  useEffect(() => {
-    if (accepted) navigation.goBack();
-  }, [accepted, navigation]);
-
-  if (accepted) return null;
   if (!invites.data) return <LoadingScreen title={t('join.title')} source={invites} />;
   const invite = invites.data.find(({ id }) => id === inviteId);
   const back = () => navigation.goBack();
