@@ -35,7 +35,7 @@ export const LIMITS = {
   streamsPerConnection: 100,
   heldCallsPerSession: 20,
   readyByDays: 365,
-  amountMinor: 2_000_000_000,
+  amountMinor: 10_000_000_000_000,
   jsonBodyBytes: 64 * 1024,
   pageSize: 100,
   feedWaitSeconds: 25,

@@ -16,6 +16,8 @@ test.each([
   ['EUR', '49.90', 4990],
   ['EUR', '1.543,00', 154300],
   ['EUR', '1 543,00 eur', 154300],
+  ['IDR', '99.999.999.999,99', 10 ** 13 - 1],
+  ['VND', '10.000.000.000.000 ₫', 10 ** 13],
   ['CHF', '1’543.00', 154300],
   ['INR', '₹1,00,000', 10000000],
   ['INR', '₹१,२९९.५०', 129950],
@@ -49,15 +51,16 @@ test.each([
   ['KWD', '12,345', 'thousands or a fraction'],
   ['USD', '0.999', '2 decimal places'],
   ['JPY', '10.5', 'no decimal places'],
-  ['USD', '20000000.01', 'too large'],
+  ['IDR', '100000000000.01', 'too large'],
+  ['VND', '10000000000001', 'too large'],
 ])('%s "%s" is refused: %s', (currency, text, cause) => {
   expect(inEnglish(parseMoney(text, currency).problem)).toContain(cause);
 });
 
 test('saving an amount again changes nothing', () => {
   const roundTrips = fc.property(
-    fc.nat(LIMITS.amountMinor),
-    fc.nat(9),
+    fc.integer({ min: 0, max: LIMITS.amountMinor }),
+    fc.nat(13),
     fc.constantFrom('JPY', 'EUR', 'KWD'),
     fc.constantFrom(...MARKS),
     (large, shift, currency, mark) => {
