@@ -54,8 +54,10 @@ const team = /* sql */ `
 
 const progress = /* sql */ `
   drop function erasure_reaches;
-  alter table deletion_requests drop shop_ids, add identifiers jsonb,
-    add stale_shop_ids uuid[] not null default '{}';
+  alter table deletion_requests drop shop_ids, add identifiers jsonb, add stale_shop_ids uuid[];
+  -- In steps, since newer Postgres adds no column with a default to a row type that a function uses.
+  update deletion_requests set stale_shop_ids = '{}';
+  alter table deletion_requests alter stale_shop_ids set default '{}', alter stale_shop_ids set not null;
   alter table repair_sides add erased_version integer;
 `;
 
