@@ -14,6 +14,7 @@ import { addSecurityHeaders, baseHeaders } from './http/headers';
 import { acceptJsonOnly } from './http/json-body';
 import { createListener } from './http/listener';
 import { serveOpenApi } from './http/openapi';
+import { paceBursts } from './http/pace';
 import { createRates } from './http/rates';
 import { Refusal } from './http/refusal';
 import { admitCallers } from './http/session';
@@ -40,7 +41,7 @@ export async function buildApp(
   const app = fastify({
     http2: true,
     https: {},
-    serverFactory: (handler) => createListener(certificate, handler),
+    serverFactory: (handler) => createListener(certificate, paceBursts(handler)),
     clientErrorHandler: answerUnreadable,
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),

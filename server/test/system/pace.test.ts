@@ -1,0 +1,25 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { paceBursts } from '../../src/http/pace';
+
+test('another client passes a burst, whose calls all start in order unless abandoned', async () => {
+  const started = [];
+  const paced = paceBursts(({ url }) => started.push(url));
+  function call(authorization, url) {
+    const socket = { destroyed: false };
+    paced({ url, socket, headers: { authorization } } as any, {} as any);
+    return socket;
+  }
+
+  const numbers = Array.from({ length: 200 }, (_, number) => number);
+  const sockets = numbers.map((number) => call('busy', number));
+  sockets[199].destroyed = true;
+  await nextTurn();
+  call('bystander', 'passes');
+  expect(started).toEqual([...numbers.slice(0, 51), 'passes']);
+
+  for (const _ of numbers) await nextTurn(_);
+  expect(started.slice(52)).toEqual(numbers.slice(51, 199));
+  call('busy', 'later');
+  expect(started.at(-1)).toBe('later');
+});
