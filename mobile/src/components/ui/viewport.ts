@@ -77,9 +77,10 @@ export function createViewport(covered = () => 0) {
       },
     },
 
-    /** Calls back whenever what is in view may have changed. Returns how to stop. */
+    /** Calls back now, and whenever what is in view may have changed. Returns how to stop. */
     watch(listener: () => void): () => void {
       listeners.add(listener);
+      listener();
       return () => listeners.delete(listener);
     },
 

@@ -66,7 +66,6 @@ export function UnseenSign({ repair, side }: { repair: Repair; side: Role }) {
   });
   useEffect(() => {
     if (!lookedAt || unseen.length === 0) return undefined;
-    void look();
     return viewport?.watch(() => void look());
   }, [lookedAt, typing, unseen, viewport]);
 
