@@ -29,7 +29,7 @@ test('a new shop and a new customer take a repair from sign-up to its record', a
   await test.step('a customer signs up and finds it', async () => {
     await signIn(customer, stack, ' Ada@Example.com ');
     await chooseRole(customer, 'customer', 'Ada Okafor');
-    await button(customer, /Solder & Sons 0\.\d mi/).click();
+    await button(customer, /Solder & Sons about 0\.\d mi/).click();
   });
 
   await takeRepairToPickup({ customer, staff });
