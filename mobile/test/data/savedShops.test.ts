@@ -1,5 +1,5 @@
 import { listOf, searchShops, SHOP_SORTS, type Shop } from '@mendlane/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { openCache } from '@/offline/cache';
 import { createDatabase } from '@/offline/database';
 import { savedShops } from '@/offline/savedShops';

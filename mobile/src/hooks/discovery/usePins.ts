@@ -15,7 +15,7 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
   const now = useNow();
   const { filters } = useShopFilters();
   const query = view && { ...filters, ...view.bounds, zoom: view.zoom };
-  const { data, error, isPlaceholderData } = useQuery({
+  const { data, error } = useQuery({
     queryKey: ['pins', query],
     queryFn: query
       ? async ({ signal }) => {
@@ -28,8 +28,7 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
     gcTime: 0,
   });
   if (!query) return [];
-  if (list.savedAt || (error && (!data || isPlaceholderData)))
-    return pinsOf(list.data ?? [], query);
+  if (list.savedAt || (error && !data)) return pinsOf(list.data ?? [], query);
   // The pins in hand may be those of the last filters, or of the last minute.
   const matches = shopMatcher(filters, shopFactsAt(now));
   return data?.filter(({ shop }) => !shop || matches(shop)) ?? [];
