@@ -39,6 +39,8 @@ describe.each(RELEASES)('on the database of $version', (release) => {
 
   const sentMail = () =>
     server.mail.mails
+      // This one is not owed, but caused by accepting the invite below.
+      .filter(({ subject }) => !subject.includes('has joined'))
       .map(({ to, subject, code }) => `${to}: ${code ? subject.replace(code, 'CODE') : subject}`)
       .sort();
   const mailOwedBy = (time: string) =>
