@@ -26,6 +26,8 @@ async function refuseAt(step: string, responseCode: number, words: string) {
 test.each([
   ['recipient', 550, 'No such user ada@example.com'],
   ['recipient', 550, '5.1.1 User unknown'],
+  ['recipient', 550, '5.7.1 Recipient address rejected: Access denied'],
+  ['acknowledgement', 554, '5.7.1 Spam message rejected'],
   ['acknowledgement', 550, 'Mailbox unavailable'],
   ['acknowledgement', 552, '5.2.2 Mailbox full'],
 ])('a mail refused at the %s with "%i %s" is given up at once', async (step, code, words) => {
