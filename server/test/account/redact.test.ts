@@ -50,6 +50,13 @@ test('any e-mail address goes', () => {
   check({}, '連絡先は«bo@163.com»です。«用户@例子.中国» 2@49.99, 4K@60Hz');
 });
 
+test('an owner’s address leaves their shop’s page with its domain in either form', () => {
+  const { onShopPage } = redactorsFor({ ...NOBODY, email: 'chef@xn--mller-kva.example' });
+  expect(onShopPage('Chef@Müller.example, chef@xn--mller-kva.example, laden@müller.example')).toBe(
+    '[removed], [removed], laden@müller.example',
+  );
+});
+
 test('a serial goes in any spelling, and a non-serial stays', () => {
   check({ serials: ['C02-XK1 JGH5'] }, 'SN«c02xk1jgh5» is «C02X K1JG H5»');
   check({ serials: ['n/a', 'unknown', 'not sure', '1'] }, 'Cause unknown, not sure, n/a, 1 screw');

@@ -1,4 +1,4 @@
-import { foldText, parsePhone } from '@mendlane/domain';
+import { foldText, formatEmail, parsePhone } from '@mendlane/domain';
 import type { Target } from './redact';
 
 /** A local number, without its area code. */
@@ -65,8 +65,10 @@ export const ANY_EMAIL: Target = {
 
 const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 
-/** Whatever stands for its @. */
+/** With its domain in either form, and whatever stands for its @. */
 export function thisEmail(email: string): Target {
-  const source = foldText(email).split('@').map(escaped).join('.{1,6}');
-  return { pattern: new RegExp(`(?<!${LOCAL})${source}`, 'gu') };
+  const sources = [email, formatEmail(email)].map((spelling) =>
+    foldText(spelling).split('@').map(escaped).join('.{1,6}'),
+  );
+  return { pattern: new RegExp(`(?<!${LOCAL})(?:${sources.join('|')})`, 'gu') };
 }
