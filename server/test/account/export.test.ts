@@ -91,6 +91,13 @@ test('an owner gets all that they gave their shop, and a technician only its nam
   expect(technician.json('account.json').shop).not.toHaveProperty('hours');
 });
 
+test('a suspended customer gets the reason that is kept about them', async () => {
+  const customer = await server.signUp('customer');
+  const suspension = { suspensionReason: 'You booked many times without coming.' };
+  await server.db.updateTable('users').set(suspension).where('id', '=', customer.user.id).execute();
+  expect((await download(customer)).json('account.json').profile).toMatchObject(suspension);
+});
+
 test('a thread of several pages comes whole and in order', async () => {
   const { customer, repairIn } = await openShop(server);
   const repair = await repairIn('submitted');

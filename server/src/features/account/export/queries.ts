@@ -21,7 +21,7 @@ export async function readAccount(db: Db, userId: string) {
   const profile = await db
     .selectFrom('users')
     .select(['id', 'name', 'email', 'phone', 'role', 'notifyEnabled', 'pushToken', 'createdAt'])
-    .select(['earlierNames', 'earlierPhones'])
+    .select(['earlierNames', 'earlierPhones', 'suspensionReason'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const signedInDevices = await db
