@@ -1,4 +1,4 @@
-import type { Shop, roundPosition } from '@mendlane/domain';
+import { roundPosition, type Shop } from '@mendlane/domain';
 import { expect, test } from 'vitest';
 import { geocode } from '../../src/features/discovery/places/geocode';
 import { postcodeOf } from '../../src/features/discovery/places/shop-postcode';
