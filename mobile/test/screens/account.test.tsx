@@ -3,7 +3,7 @@ import { device } from '../support/device';
 import { aRepair, aUser } from '../support/fixtures';
 import { signedInAs } from '../support/given';
 import { renderApp } from '../support/renderApp';
-import { aPage, refuse, server } from '../support/server';
+import { aPage, refuse, Reply, server } from '../support/server';
 import { press, type } from '../support/steps';
 
 const aSession = (deviceName: string | null, current = false) => {
@@ -43,6 +43,24 @@ test('the e-mail screen counts a wait down, for that address only', async () => 
   wait(10);
   expect(await button('Send code')).toBeEnabled();
   expect(screen.queryByText('Please wait a little')).toBeNull();
+});
+
+test('once a code is used up, a request that had no answer is not repeated', async () => {
+  const problem = { code: 'code_used_up', params: {} };
+  const error = { code: 'wrong_code', message: 'Used up', problem };
+  server.on('POST /auth/verify', new Reply(refuse('wrong_code').status, { error }));
+  await askForCode();
+  await screen.findByLabelText('One-time code');
+  server.on('POST /auth/code', new Reply(500, ''));
+  wait(30);
+  await press('Send a new code');
+  await waitFor(async () => expect(await button('Send a new code')).toBeEnabled());
+  await type('One-time code', '012345');
+  await screen.findByText('That code’s tries are used up');
+  await press('Send a new code');
+
+  const ids = () => new Set(server.calls('POST /auth/code').map(({ body }) => body.id));
+  await waitFor(() => expect(ids().size).toBe(3));
 });
 
 test('the code screen counts a wait down, and keeps the digits', async () => {

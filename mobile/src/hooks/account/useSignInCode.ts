@@ -55,7 +55,11 @@ export function useSignInCode() {
       if (sent?.email === email && hasGoodCode()) onSent();
       else sendNew(email, onSent);
     },
-    noteUsedUp: () => setSent(sent && { ...sent, usedUp: true }),
+    noteUsedUp() {
+      setSent(sent && { ...sent, usedUp: true });
+      // Repeating a request that had no answer would leave this very code in place.
+      setAsked(null);
+    },
     sending: request.isPending,
     error: request.error,
     askedFor: request.variables?.email,
