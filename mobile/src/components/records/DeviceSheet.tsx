@@ -15,16 +15,20 @@ import { haptics } from '@/platform/haptics';
 import { DeviceFields } from './DeviceFields';
 
 const baseSchema = deviceSchema.optional();
+const idSchema = deviceSchema.pick({ id: true });
 
 /** Edits the device, or adds one. */
 export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {
   const { t } = useTranslation();
   const draftName = `device.${device?.id ?? 'new'}`;
   const [base] = useState(useDraftBase(draftName, baseSchema, device));
-  const [defaultValues] = useState(() => base ?? blankDevice());
+  // A new device's draft keeps its id, so a try whose answer was lost is not added twice.
+  const [blank] = useState(blankDevice);
+  const [{ id }] = useState(useDraftBase(draftName, idSchema, blank));
+  const defaultValues = base ?? { ...blank, id };
   const form = useForm({ resolver: zodResolver(deviceFormSchema), defaultValues });
   const edited = useHasEdits(form.control);
-  const draft = useFormDraft(draftName, form, { base });
+  const draft = useFormDraft(draftName, form, { base: base ?? { id } });
   const close = draft.closing(onClose);
   const finish = toastThen(t('common.saved'), close);
   const add = useSaveDevice();
