@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { FormLock } from '@/components/ui/FormLock';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useAcceptInvite, useDeclineInvite } from '@/hooks/team/useInvites';
@@ -78,7 +79,9 @@ export function JoinOffer({ invite, onPass }: Props) {
         />
       )}
       {!obstacle && !user.name && (
-        <NameField control={form.control} hint={t('join.nameHint')} onSubmit={submit} />
+        <FormLock locked={accept.isPending}>
+          <NameField control={form.control} hint={t('join.nameHint')} onSubmit={submit} />
+        </FormLock>
       )}
       {!obstacle && user.role === 'customer' && (
         <Notice icon="swap-horizontal" text={t('join.becomesBusiness')} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { FailureNotice } from './FailureNotice';
+import { FormLock } from './FormLock';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface Props extends Omit<SheetProps, 'actions'> {
@@ -11,9 +12,11 @@ interface Props extends Omit<SheetProps, 'actions'> {
   destructive?: boolean;
   /** The call that confirming makes. */
   request?: { isPending: boolean; error?: Error | null };
+  /** Left out, the fields are locked while the request is pending. */
+  locked?: boolean;
 }
 
-export function ConfirmSheet(props: Props) {
+export function ConfirmSheet({ locked, children, ...props }: Props) {
   const { confirmLabel, keepLabel, onConfirm, destructive, request, ...sheet } = props;
   const { t } = useTranslation();
   return (
@@ -33,6 +36,8 @@ export function ConfirmSheet(props: Props) {
           </ButtonRow>
         </>
       )}
-    />
+    >
+      <FormLock locked={locked ?? request?.isPending}>{children}</FormLock>
+    </Sheet>
   );
 }

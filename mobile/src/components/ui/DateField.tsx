@@ -7,6 +7,7 @@ import { formatDate } from '@/lib/dates';
 import { usePalette } from '@/theme/usePalette';
 import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
+import { useIsLocked } from './FormLock';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ import { Text } from './Text';
 /** Opens the system's calendar: a dialog on Android, and beneath the field on iOS. */
 export function DateField({ value, onChange, earliest, latest, ...frame }: DateFieldProps) {
   const palette = usePalette();
+  const locked = useIsLocked();
   const [open, setOpen] = useState(false);
   const text = formatDate(value, 'date');
   // The picker deals in instants, which it shows in the device's zone.
@@ -41,7 +43,14 @@ export function DateField({ value, onChange, earliest, latest, ...frame }: DateF
         <Text className="flex-1">{text}</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="muted" />
       </Tappable>
-      {open && <DateTimePicker {...calendar} display="inline" accentColor={palette.link} />}
+      {open && (
+        <DateTimePicker
+          {...calendar}
+          display="inline"
+          disabled={locked}
+          accentColor={palette.link}
+        />
+      )}
     </FieldFrame>
   );
 }

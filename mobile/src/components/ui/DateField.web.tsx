@@ -1,12 +1,14 @@
 import { useColorScheme } from 'react-native';
 import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame } from './FieldFrame';
+import { useIsLocked } from './FormLock';
 
 // Without a last date, Chromium lets a year run to six digits.
 const LAST_DATE = '9999-12-31';
 
 export function DateField({ value, onChange, earliest, latest, ...frame }: DateFieldProps) {
   const colorScheme = useColorScheme();
+  const locked = useIsLocked();
   return (
     <FieldFrame {...frame}>
       <input
@@ -14,6 +16,7 @@ export function DateField({ value, onChange, earliest, latest, ...frame }: DateF
         aria-label={frame.label}
         aria-invalid={Boolean(frame.problem)}
         value={value}
+        readOnly={locked}
         min={earliest}
         max={latest ?? LAST_DATE}
         onChange={({ target }) => onChange(target.value)}

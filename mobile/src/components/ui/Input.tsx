@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
+import { useIsLocked } from './FormLock';
 import { Icon } from './Icon';
 
 export interface InputProps extends TextInputProps {
@@ -14,11 +15,12 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: InputProps) {
   const palette = usePalette();
+  const locked = useIsLocked();
   const [focused, setFocused] = useState(false);
   const calmBorder = focused ? 'border-brand' : 'border-outline';
   return (
     <View
-      className={`flex-row items-center gap-2.5 rounded-control border bg-card pl-3.5 ${invalid ? 'border-rose-dot' : calmBorder}`}
+      className={`flex-row items-center gap-2.5 rounded-control border pl-3.5 ${locked ? 'bg-well' : 'bg-card'} ${invalid ? 'border-rose-dot' : calmBorder}`}
     >
       {icon && <Icon name={icon} color={focused ? 'link' : 'muted'} />}
       <TextInput
@@ -39,6 +41,7 @@ export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: Inp
           onBlur?.(event);
         }}
         {...rest}
+        {...(locked && { readOnly: true, onSubmitEditing: undefined })}
       />
       {trailing}
     </View>

@@ -7,6 +7,7 @@ import {
   type View,
 } from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { useIsLocked } from './FormLock';
 import { noteTap } from './TapShield';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
@@ -17,6 +18,7 @@ interface Props extends Omit<PressableProps, 'onPress'> {
 
 /** The base of every control: a role, press feedback and an optional haptic. */
 export function Tappable({ onPress, haptic, role = 'button', className = '', ...rest }: Props) {
+  const locked = useIsLocked();
   // For the Enter key, react-native-web passes the browser's own event.
   const press = (tap?: Partial<GestureResponderEvent>) => {
     noteTap(tap?.nativeEvent?.pageX, tap?.nativeEvent?.pageY);
@@ -36,6 +38,7 @@ export function Tappable({ onPress, haptic, role = 'button', className = '', ...
       onPress={press}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       {...rest}
+      {...(locked && { disabled: true })}
     />
   );
 }

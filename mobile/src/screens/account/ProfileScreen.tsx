@@ -15,6 +15,7 @@ import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/Field';
+import { FormLock } from '@/components/ui/FormLock';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Monogram } from '@/components/ui/Monogram';
 import { Pill } from '@/components/ui/Pill';
@@ -83,18 +84,20 @@ export function ProfileScreen() {
       <Section title={t('profile.details')}>
         <Card className="gap-3.5">
           {draft.resumed && <ResumedNotice />}
-          <NameField control={form.control} onSubmit={save} />
-          <FormField
-            control={form.control}
-            name="phone"
-            label={t('profile.phone')}
-            optional
-            hint={user.role === 'customer' ? t('profile.phoneHint') : undefined}
-            icon="call-outline"
-            inputMode="tel"
-            autoComplete="tel"
-            onSubmitEditing={() => void save()}
-          />
+          <FormLock locked={change.isPending}>
+            <NameField control={form.control} onSubmit={save} />
+            <FormField
+              control={form.control}
+              name="phone"
+              label={t('profile.phone')}
+              optional
+              hint={user.role === 'customer' ? t('profile.phoneHint') : undefined}
+              icon="call-outline"
+              inputMode="tel"
+              autoComplete="tel"
+              onSubmitEditing={() => void save()}
+            />
+          </FormLock>
         </Card>
       </Section>
       {user.role === 'customer' && (

@@ -9,6 +9,7 @@ import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { FormLock } from '@/components/ui/FormLock';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useChangeUser, useSignOut } from '@/hooks/account/useAccount';
@@ -48,20 +49,22 @@ export function RoleScreen() {
       }
     >
       <Question title={t('role.question')} text={t('role.help')} />
-      <View role="radiogroup" aria-label={t('role.question')} className="gap-2.5">
-        {ROLES.map((role) => (
-          <ChoiceCard
-            key={role}
-            icon={ROLE_ICONS[role]}
-            tone={role === 'customer' ? 'emerald' : 'violet'}
-            title={t(`role.${role}.title`)}
-            text={t(`role.${role}.text`)}
-            selected={role === chosen}
-            onPress={() => setChosen(role)}
-          />
-        ))}
-      </View>
-      <NameField control={form.control} hint={t('role.nameHint')} onSubmit={submit} />
+      <FormLock locked={change.isPending}>
+        <View role="radiogroup" aria-label={t('role.question')} className="gap-2.5">
+          {ROLES.map((role) => (
+            <ChoiceCard
+              key={role}
+              icon={ROLE_ICONS[role]}
+              tone={role === 'customer' ? 'emerald' : 'violet'}
+              title={t(`role.${role}.title`)}
+              text={t(`role.${role}.text`)}
+              selected={role === chosen}
+              onPress={() => setChosen(role)}
+            />
+          ))}
+        </View>
+        <NameField control={form.control} hint={t('role.nameHint')} onSubmit={submit} />
+      </FormLock>
       <PrivacyLink />
     </Screen>
   );

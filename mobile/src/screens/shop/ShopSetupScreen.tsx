@@ -7,6 +7,7 @@ import { SectionFields } from '@/components/shop/SectionFields';
 import { WeekProblem } from '@/components/shop/WeekProblem';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormLock } from '@/components/ui/FormLock';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { usePlacement } from '@/hooks/shop/usePlacement';
@@ -32,6 +33,7 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
     draft: [corrections, setCorrections],
   });
 
+  const saving = placement.settling || create.isPending;
   const fields = SECTION_FIELDS[section];
   const step = SETUP_SECTIONS.indexOf(section) + 1;
   const following = SETUP_SECTIONS[step];
@@ -89,7 +91,7 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
           <Button
             label={t(following ? 'common.next' : 'shopForm.create')}
             icon={following ? 'arrow-forward' : 'checkmark'}
-            busy={placement.settling || create.isPending}
+            busy={saving}
             onPress={advance}
           />
         </>
@@ -100,7 +102,9 @@ function SetupStep({ navigation, route }: ScreenProps<'ShopSetup'>) {
         text={t(`shopForm.${section}.help`)}
         progress={{ step, total: SETUP_SECTIONS.length }}
       />
-      <SectionFields section={section} control={form.control} placement={placement} />
+      <FormLock locked={saving}>
+        <SectionFields section={section} control={form.control} placement={placement} />
+      </FormLock>
     </Screen>
   );
 }
