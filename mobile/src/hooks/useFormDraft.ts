@@ -45,7 +45,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   { readTyped, base }: Extras = {},
 ) {
-  const { settings, session } = useServices();
+  const { settings } = useServices();
   const [draft, store, loaded] = useStoredForm(name);
   const [resumed] = useState(draft !== undefined);
   const { subscribe, getValues, reset } = form;
@@ -54,7 +54,6 @@ export function useFormDraft<Values extends FieldValues, Output>(
     if (draft) reset({ ...getValues(), ...draft.values }, { keepDefaultValues: true });
   });
   const keep = useEffectEvent((typed: Parts, defaults: Parts) => {
-    if (!session.store.getState().user) return;
     const changed = differences(typed, defaults).filter(
       (field) => typed[field] !== undefined && (typed[field] ?? '') !== (defaults[field] ?? ''),
     );
@@ -90,6 +89,22 @@ export function useFormDraft<Values extends FieldValues, Output>(
       drop();
       onClose();
     },
+  };
+}
+
+/** The same for choices that no form field holds. */
+export function useChoicesDraft<Values extends Parts>(
+  name: string,
+  schema: z.ZodType<Values>,
+  base: unknown,
+) {
+  const [draft, store] = useStoredForm(name);
+  const [resumed] = useState(draft !== undefined);
+  return {
+    values: schema.safeParse(draft?.values).data,
+    resumed: resumed && draft !== undefined,
+    set: (values: Values) => store({ id: newId(), values, base }),
+    drop: () => store(undefined),
   };
 }
 

@@ -31,6 +31,8 @@ const factoryFresh = () => ({
     /** What the person chooses at the camera's prompt. */
     answer: 'granted' as Permission,
     chosen: [{ format: 'heic', width: 3024, height: 4032 }] as Picture[],
+    /** The picker stays open until this settles. */
+    picking: Promise.resolve(),
   },
   location: {
     permission: 'undetermined' as Permission,

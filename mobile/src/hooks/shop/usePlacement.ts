@@ -14,7 +14,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { fetchGeocoding } from '@/api/shops';
@@ -36,8 +35,8 @@ type Form = Pick<UseFormReturn<TypedShop, unknown, NewShop>, 'control' | 'clearE
 interface Start {
   /** The shop being edited. */
   saved?: Shop;
-  /** Where a new shop's corrections are kept, so that its steps share them. */
-  draft?: [Corrections, (corrections: Corrections) => void];
+  /** Where the corrections are kept until they are saved. */
+  draft: [Corrections, (corrections: Corrections) => void];
 }
 
 interface Settling {
@@ -60,8 +59,7 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
   const { saved, draft } = start;
   const queryClient = useQueryClient();
   const [addressText, country] = useWatch({ control, name: ['addressText', 'country'] });
-  const unsaved = useState<Corrections>({});
-  const [changes, setChanges] = draft ?? unsaved;
+  const [changes, setChanges] = draft;
   const corrections = { ...(saved && correctionsOf(saved)), ...changes };
   const [paused] = useDebounce(addressText, TYPING_PAUSE_MS);
   const address = geocodeQuerySchema.safeParse({ addressText: paused, country }).data;
@@ -90,12 +88,12 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
     });
 
   function answerFor(typed: Address, door: Point | null) {
-    const answer = { pin: door ? { value: doorAt(door), address: typed } : undefined };
+    const answer = { pin: door ? { value: doorAt(door), address: typed } : null };
     correct(answer);
     return answer;
   }
   function movePin(value: ShopPin | null) {
-    correct({ pin: value && address ? { value, address } : undefined });
+    correct({ pin: value && address ? { value, address } : null });
     clearErrors('addressText');
   }
 

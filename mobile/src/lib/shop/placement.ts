@@ -23,7 +23,8 @@ const addressSchema = shopSchema.pick({ addressText: true, country: true });
 /** What an owner has set by hand, each with what it was set for. */
 export const correctionsSchema = z
   .object({
-    pin: z.object({ value: pinSchema, address: addressSchema }),
+    /** Null gives up the pin that is saved. */
+    pin: z.object({ value: pinSchema, address: addressSchema }).nullable(),
     timezone: z.object({
       value: z.string(),
       at: addressSchema.extend(pointSchema.partial().shape),

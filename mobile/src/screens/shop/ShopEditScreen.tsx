@@ -16,13 +16,15 @@ import { SectionFields } from '@/components/shop/SectionFields';
 import { WeekProblem } from '@/components/shop/WeekProblem';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FormLock } from '@/components/ui/FormLock';
 import { Text } from '@/components/ui/Text';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
-import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { useChoicesDraft, useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
 import { useOwnShop, useSaveShop } from '@/hooks/useShops';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { wholeWeek } from '@/lib/shop/hoursEditing';
+import { correctionsSchema } from '@/lib/shop/placement';
 import { placesShop, SECTION_FIELDS, valuesOfSection, type ShopSection } from '@/lib/shop/shopForm';
 import { storedPhone } from '@/lib/storedPhone';
 import { toastThen } from '@/lib/toast';
@@ -37,7 +39,9 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftName = `shop.${section}`;
-  const [base] = useState(useDraftBase(draftName, shopSchema, shop));
+  const placementName = `${draftName}.placement`;
+  const placedFrom = useDraftBase(placementName, shopSchema, shop);
+  const [base] = useState(useDraftBase(draftName, shopSchema, placedFrom));
   const form = useForm({
     resolver: zodResolver(editSchema),
     defaultValues: {
@@ -47,16 +51,23 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     },
   });
   const draft = useFormDraft(draftName, form, { base });
+  const corrections = useChoicesDraft(placementName, correctionsSchema, base);
+  const dropDrafts = () => {
+    draft.drop();
+    corrections.drop();
+  };
   const { isDirty } = useFormState({ control: form.control });
   const placement = usePlacement(form, placesShop(section), {
     saved: base,
+    draft: [corrections.values ?? {}, corrections.set],
   });
   const { check, question, strands } = useDisruptionCheck(shop);
   const fields = SECTION_FIELDS[section];
   const change = useSaveShop(shop.id, {
-    onSaved: toastThen(t('common.saved'), draft.drop),
+    onSaved: toastThen(t('common.saved'), dropDrafts),
     onError: (error) => showFieldProblems(error, fields, form.setError),
   });
+  const saving = placement.settling || change.isPending;
 
   // After the render that lifts the guard below, which would otherwise stop this.
   useEffect(() => {
@@ -82,23 +93,20 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
           <FailureNotice
             error={placement.settleError ?? failureBeyondFields(change.error, fields)}
           />
-          <Button
-            label={t('common.save')}
-            icon="checkmark"
-            busy={placement.settling || change.isPending}
-            onPress={save}
-          />
+          <Button label={t('common.save')} icon="checkmark" busy={saving} onPress={save} />
         </>
       }
     >
       <Text color="muted">{t(`shopForm.${section}.help`)}</Text>
-      {draft.resumed && <ResumedNotice />}
-      <SectionFields section={section} control={form.control} placement={placement} />
+      {(draft.resumed || corrections.resumed) && <ResumedNotice />}
+      <FormLock locked={saving}>
+        <SectionFields section={section} control={form.control} placement={placement} />
+      </FormLock>
       {change.conflict && <ConflictSheet {...change.conflict} />}
       {question && <DisruptionSheet {...question} />}
       <UnsavedGuard
         unsaved={(isDirty || placement.changed) && !change.isSaved}
-        onDiscard={draft.drop}
+        onDiscard={dropDrafts}
       />
     </Screen>
   );

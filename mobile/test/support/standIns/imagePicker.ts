@@ -18,6 +18,7 @@ export async function requestCameraPermissionsAsync() {
 
 /** Like the real picker, copies each choice to the cache folder. A picture here is its JSON. */
 export async function launchImageLibraryAsync() {
+  await device.photos.picking;
   const assets = device.photos.chosen.map((picture) => {
     const file = new File(Paths.cache, `${crypto.randomUUID()}.${picture.format}`);
     file.write(JSON.stringify(picture));

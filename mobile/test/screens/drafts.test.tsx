@@ -1,0 +1,127 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { device } from '../support/device';
+import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
+import { attachPhoto } from '../support/photoSteps';
+import { renderApp } from '../support/renderApp';
+import { settle } from '../support/renderData';
+import { refuse, server } from '../support/server';
+import { press, type } from '../support/steps';
+
+async function choose(name: string | RegExp) {
+  const choice = await screen.findByRole('radio', { name });
+  await act(async () => fireEvent.press(choice));
+}
+
+async function restart(world: Parameters<typeof renderApp>[0]) {
+  await settle();
+  screen.unmount();
+  await renderApp(world);
+}
+
+const isLocked = (label: string) => Boolean(screen.getByLabelText(label).props.readOnly);
+
+test('a photo that comes after the session has ended leaves the next account no draft', async () => {
+  const [user, shop] = [aUser(), aShop({ deviceKinds: ['laptop'] })];
+  await renderApp({ user, shops: [shop], path: `shops/${shop.id}/book/issue` });
+  await type('Describe the problem', 'It will not charge.');
+  let closePicker: () => void;
+  device.photos.picking = new Promise((resolve) => (closePicker = resolve));
+  await attachPhoto();
+
+  server.on('GET /me', refuse('signed_out'));
+  await device.setAppState('active');
+  await screen.findByRole('button', { name: 'Get started' });
+  await act(async () => closePicker());
+  await settle();
+
+  const stored = JSON.parse((await AsyncStorage.getItem('mendlane.settings')) ?? '');
+  expect(stored).toEqual({
+    [`drafts-of.${user.id}`]: {
+      'booking-draft': expect.objectContaining({ issue: 'It will not charge.' }),
+    },
+  });
+});
+
+test('a screen takes no typing while it is saved, and does again if that fails', async () => {
+  const answer = server.hold('PATCH /me');
+  await renderApp({ user: aUser(), path: 'profile' });
+  await type('Name', 'Ada King');
+  await press('Save');
+  await waitFor(() => expect(isLocked('Name')).toBe(true));
+
+  answer(refuse('not_allowed'));
+  await waitFor(() => expect(isLocked('Name')).toBe(false));
+  expect(screen.getByDisplayValue('Ada King')).toBeOnTheScreen();
+});
+
+test('a new device is held still while it is saved, and a restart does not double it', async () => {
+  const SAVE = 'PUT /devices/:id';
+  const world = { user: aUser(), path: 'devices' };
+  server.hold(SAVE);
+  await renderApp(world);
+  await press('Add a device');
+  await choose('Laptop');
+  await type('Brand', 'Dell');
+  await type('Model', 'XPS 13');
+  await press('Save');
+  await waitFor(() => expect(server.calls(SAVE)).toHaveLength(1));
+  expect(isLocked('Model')).toBe(true);
+  expect(screen.getByRole('radio', { name: 'Phone' })).toBeDisabled();
+
+  await restart(world);
+  await press('Add a device');
+  await press('Save');
+  await waitFor(() => expect(server.calls(SAVE)).toHaveLength(2));
+  const [first, second] = server.calls(SAVE);
+  expect(second).toEqual(first);
+});
+
+describe('a shop’s choices outlast a restart', () => {
+  const SAVE = 'PATCH /shops/:id';
+  const CENTRE = { lat: 40.739, lng: -73.982 };
+  const owner = anOwner();
+  const at = (section: string, changes = {}) => ({
+    user: owner,
+    shops: [aShop(changes)],
+    path: `shop/${section}`,
+  });
+
+  beforeEach(() => {
+    const { timezone } = aShop();
+    server.on(SAVE, aShop());
+    server.on('GET /geocode', {
+      found: { ...CENTRE, precision: 'postcode' },
+      choices: [],
+      timezone,
+      timezones: [timezone],
+      currency: 'USD',
+      currencies: ['USD', 'CAD'],
+    });
+  });
+
+  async function expectResumedAndSaved(body: object) {
+    await screen.findByText(/They aren’t saved yet/);
+    await press('Save');
+    await waitFor(() => expect(server.calls(SAVE)).toMatchObject([{ body }]));
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('mendlane.settings')).not.toContain('form-draft'),
+    );
+  }
+
+  test('a currency, with the one that it was chosen in place of', async () => {
+    await renderApp(at('region'));
+    await press(/^Currency/);
+    await choose(/^CAD/);
+    await restart(at('region', { currency: 'EUR' }));
+    await expectResumedAndSaved({ currency: 'CAD', expected: { currency: 'USD' } });
+  });
+
+  test('a pin that was put back at the address', async () => {
+    const world = at('pin', { lat: 42, lng: -75 });
+    await renderApp(world);
+    await press('Put it back at the address');
+    await restart(world);
+    await expectResumedAndSaved(CENTRE);
+  });
+});
