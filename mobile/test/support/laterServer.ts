@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as domain from '@mendlane/domain';
 import * as z from 'zod';
 import { server } from './server';
@@ -31,7 +32,13 @@ export function grown(value: unknown, field = ''): unknown {
   return { ...Object.fromEntries(fields), addedLater: LATER };
 }
 
-/** Grows every answer but the user's own, whose roles decide which screens there are. */
+/** Grows all but the user's own roles, which decide which screens there are. */
 export function answerAsLaterServer() {
-  server.rewrite = (body, url) => (url === '/me' ? body : grown(body));
+  server.rewrite = (body: any, url) => {
+    if (url === '/me') return body;
+    const later: any = grown(body);
+    if (!body?.members) return later;
+    const colleagues = later.members.map((member) => ({ ...member, id: randomUUID() }));
+    return { ...later, members: [...body.members, ...colleagues] };
+  };
 }
