@@ -1,4 +1,4 @@
-import type { User } from '@mendlane/domain';
+import { readProblem, type User } from '@mendlane/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
@@ -116,10 +116,12 @@ export function createServices() {
     if (repair) session.store.getState().data?.replica.accept({ repairs: [repair] });
   }
 
-  /** What was typed waits, as the outbox does, for that account to sign in again. */
+  /** What was typed waits, as the outbox does, for that account to sign in again, if it can. */
   async function endSession(): Promise<void> {
     const { user } = session.store.getState();
-    await Promise.all([user && settings.setDraftsAside(user.id), session.end()]);
+    const deleted = readProblem(endedSession.getState()?.why ?? '')?.code === 'account_deleted';
+    const unsent = user && (deleted ? clearOutbox(user) : settings.setDraftsAside(user.id));
+    await Promise.all([unsent, session.end()]);
   }
 
   /** Unlike a session that the server ends, this takes the account's unsent items with it. */

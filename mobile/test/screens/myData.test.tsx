@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { openSqlite } from '@/platform/sqlite';
@@ -6,7 +7,7 @@ import { aRepair, aUser } from '../support/fixtures';
 import { signedInAs } from '../support/given';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/renderData';
-import { DROPPED, refuse, server } from '../support/server';
+import { DROPPED, refuse, Reply, server } from '../support/server';
 import { press, type } from '../support/steps';
 
 const DELETE = 'POST /me/deletion';
@@ -95,6 +96,23 @@ test('a session that had already ended is not passed off as a deletion', async (
   server.on(DELETE, refuse('signed_out'));
   await deleteWithUnsentMessage();
   expect(await screen.findByText('We couldn’t confirm the deletion')).toBeOnTheScreen();
+});
+
+test('a deletion on another device leaves no draft or unsent message on this one', async () => {
+  server.on('POST /repairs/:id/messages', refuse('unavailable'));
+  await renderApp({ user: aUser(), repairs: [repair], path: `repairs/${repair.id}` });
+  await type('Message the shop', 'Any news?');
+  await press('Send');
+  await waitFor(async () => expect(await queued()).toHaveLength(1));
+  await type('Message the shop', 'Half written');
+
+  const problem = { code: 'account_deleted', params: {} };
+  server.on('GET /me', new Reply(401, { error: { code: 'signed_out', message: 'Gone', problem } }));
+  await device.setAppState('active');
+  await screen.findByText(/because the account was deleted/);
+  await settle();
+  await expectWiped();
+  expect(String(await AsyncStorage.getItem('mendlane.settings'))).not.toContain('Half written');
 });
 
 test('signing in from the deletion link comes back to it, with what closing a shop does', async () => {
