@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { anOwner, aShop } from '../support/fixtures';
 import { dragMap, layOutMap } from '../support/mapSteps';
 import { renderApp } from '../support/renderApp';
@@ -8,7 +8,7 @@ import { press, type } from '../support/steps';
 const SAVE = 'PATCH /shops/:id';
 const CENTRE = { lat: 40.739, lng: -73.982 };
 
-async function edit(section: string, changes = {}) {
+async function edit(section: string, changes = {}, geocoding = {}) {
   const shop = aShop(changes);
   server.on(SAVE, shop);
   server.on('GET /geocode', {
@@ -18,6 +18,7 @@ async function edit(section: string, changes = {}) {
     timezones: [shop.timezone],
     currency: 'USD',
     currencies: ['USD'],
+    ...geocoding,
   });
   await renderApp({ user: anOwner(), shops: [shop], path: `shop/${section}` });
 }
@@ -54,4 +55,30 @@ test.each([
 
   await press(answer);
   await expectSaved({ addressText, ...position });
+});
+
+const TOWN = { lat: 39.802, lng: -89.644 };
+const SPRINGFIELD = { ...TOWN, label: 'Springfield, Illinois', country: 'US', precision: 'town' };
+
+test('a move to a doubtful address waits for its town, and keeps no old door', async () => {
+  await edit('address', {}, { found: null, choices: [SPRINGFIELD] });
+  await type('Address', '12 Main St, Springfield');
+  await press('Save');
+  await screen.findByLabelText('Has the shop moved?');
+  await press('Yes, we’ve moved');
+  await screen.findByText(/could be in more than one place/);
+  expect(server.calls(SAVE)).toEqual([]);
+
+  fireEvent.press(await screen.findByRole('radio', { name: SPRINGFIELD.label }));
+  await waitFor(() => expect(screen.queryByText(/could be in more than one place/)).toBeNull());
+  await press('Save');
+  await expectSaved(TOWN);
+});
+
+test('an address that cannot be placed is not saved at the old centre', async () => {
+  await edit('address', { ...CENTRE, pinPrecision: 'postcode' }, { found: null });
+  await type('Address', 'By the market');
+  await press('Save');
+  await screen.findByText(/We couldn’t place that address/);
+  expect(server.calls(SAVE)).toEqual([]);
 });

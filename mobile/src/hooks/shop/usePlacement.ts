@@ -22,6 +22,7 @@ import type { ShopPin } from '@/lib/discovery/pinArea';
 import {
   correctionsOf,
   placeShop,
+  problemOf,
   spotOf,
   type Address,
   type Corrections,
@@ -79,7 +80,8 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
   const settle = (settling: Settling) =>
     last.mutate(settling, {
       onSuccess: (placed) => {
-        if (placed.formerDoor) return;
+        // An edit with no spot of its own would be sent with the old one.
+        if (placed.formerDoor || (saved && problemOf(placed))) return;
         const { timezone, currency } = placed;
         const spot = spotOf(placed);
         const position = spot && { lat: spot.lat, lng: spot.lng };
@@ -107,6 +109,8 @@ export function usePlacement({ control, clearErrors }: Form, enabled: boolean, s
       enabled ? settle({ typed: { addressText, country }, save }) : save({}),
     settling: last.isPending,
     settleError: last.error,
+    /** Why a save was held back, until that is put right. */
+    problem: last.data && placement.data && problemOf(placement.data),
     /** Set while a save waits to hear whether the shop has moved from its door. */
     question: last.data?.formerDoor && {
       formerDoor: last.data.formerDoor,

@@ -1,5 +1,6 @@
 import {
   haversineKm,
+  problem,
   shopSchema,
   type GeocodeQuery,
   type Geocoding,
@@ -68,6 +69,12 @@ export const centreOf = ({ lat, lng, precision }: Centre): ShopPin => ({
 /** Where the shop would be saved. */
 export const spotOf = ({ pin, found }: Placement): ShopPin | null =>
   pin ?? (found && centreOf(found));
+
+/** What the owner must settle, when the address gives the shop no spot. */
+export function problemOf(placement: Placement): string | undefined {
+  if (spotOf(placement) || placement.formerDoor) return undefined;
+  return problem(placement.choices.length > 0 ? 'address_ambiguous' : 'address_not_found');
+}
 
 /** A pin holds for its own address. A town that was chosen holds while the address can mean it. */
 async function checkPin(lookUp: LookUp, address: Address, pin: Corrections['pin']) {

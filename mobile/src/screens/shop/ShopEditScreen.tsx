@@ -16,6 +16,7 @@ import { SectionFields } from '@/components/shop/SectionFields';
 import { WeekProblem } from '@/components/shop/WeekProblem';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FieldProblem } from '@/components/ui/FieldFrame';
 import { FormLock } from '@/components/ui/FormLock';
 import { Text } from '@/components/ui/Text';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
@@ -90,6 +91,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
       footer={
         <>
           {section === 'hours' && <WeekProblem control={form.control} />}
+          <FieldProblem problem={placement.problem} />
           <FailureNotice
             error={placement.settleError ?? failureBeyondFields(change.error, fields)}
           />
