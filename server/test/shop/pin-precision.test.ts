@@ -47,6 +47,13 @@ test('a town that is chosen for an address is no door', async () => {
   expect((await setUp({ addressText: 'By the market', lat, lng })).body.pinPrecision).toBe('town');
 });
 
+test('a postcode that is looked up apart from the address is no door', async () => {
+  const { owner, change } = await setUp({ addressText: IN_TOWN });
+  const [{ lat, lng }] = (await owner.get('/places?q=60603')).body.items;
+  expect((await change({ lat, lng })).pinPrecision).toBe('postcode');
+  expect((await change({ lat: 41.8817, lng: -87.6259 })).pinPrecision).toBe('door');
+});
+
 test('a move drops the door, unless the pin is sent with it', async () => {
   const { body, change } = await setUp({ addressText: IN_TOWN });
   expect(await change(DOOR)).toMatchObject({ ...DOOR, pinPrecision: 'door' });

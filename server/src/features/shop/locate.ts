@@ -1,4 +1,4 @@
-import type { NewShop, Point, Shop } from '@mendlane/domain';
+import type { NewShop, PinPrecision, Point, Shop } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { refuseField } from '../../http/refusal';
 import { geocode } from '../discovery/places/geocode';
@@ -8,12 +8,26 @@ import { cityAround } from './city';
 type Whereabouts = Pick<NewShop, 'addressText' | 'country' | 'lat' | 'lng'>;
 type ShopPin = Pick<Shop, 'lat' | 'lng' | 'pinPrecision'>;
 
-const townCentredOn = (db: Db, { lat, lng }: Point, country: string) =>
-  db
+/** GeoNames gives a postcode no more. */
+const POSTCODE_DECIMALS = 4;
+
+async function precisionAt(db: Db, { lat, lng }: Point, country: string): Promise<PinPrecision> {
+  const town = await db
     .selectFrom('towns')
     .select('id')
     .where((eb) => eb.and({ country, lat, lng }))
     .executeTakeFirst();
+  if (town) return 'town';
+  // Spares most doors a scan, as postcodes have no index by position.
+  if (Number(lat.toFixed(POSTCODE_DECIMALS)) !== lat) return 'door';
+  const postcode = await db
+    .selectFrom('postcodes')
+    .select('rough')
+    .where((eb) => eb.and({ country, lat, lng }))
+    .executeTakeFirst();
+  if (!postcode) return 'door';
+  return postcode.rough ? 'town' : 'postcode';
+}
 
 async function pinOf(db: Db, { addressText, country, lat, lng }: Whereabouts): Promise<ShopPin> {
   const found = await geocode(db, addressText, country);
@@ -27,8 +41,7 @@ async function pinOf(db: Db, { addressText, country, lat, lng }: Whereabouts): P
   const offered = 'position' in found ? [{ ...found, ...found.position }] : found.choices;
   const centre = offered.find((place) => place.lat === lat && place.lng === lng);
   if (centre) return { lat, lng, pinPrecision: centre.precision };
-  const town = await townCentredOn(db, { lat, lng }, country);
-  return { lat, lng, pinPrecision: town ? 'town' : 'door' };
+  return { lat, lng, pinPrecision: await precisionAt(db, { lat, lng }, country) };
 }
 
 /** A shop's pin, as given or else from its address, with the town and time zone there. */
