@@ -34,6 +34,7 @@ test.each([
   ['ES', 'C/ Alcalá 5, 28014 Madrid', 40.417, -3.703],
   ['JP', '東京都府中市宮町1-100', 35.675, 139.482],
   ['JP', '千葉県市川市八幡1-1-1', 35.734, 139.906],
+  ['JP', '札幌市中央区北1条西2丁目', 43.067, 141.35],
   ['JP', '神奈川県横浜市中区1-2', 35.433, 139.65],
 ])('%s: %s is placed', async (country, address, lat, lng) => {
   const found = await geocode(server.db, address, country);

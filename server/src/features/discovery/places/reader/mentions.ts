@@ -3,7 +3,7 @@ import { countriesNamed, countryKeys } from '../countries';
 import { hasDigit, isUnspaced, keyOf } from '../fold';
 import type { Area, Found, Known, Town } from '../known';
 import { areasNamed, townsNamed, townsStarting } from '../queries';
-import { isBreak, lengthOf, wordBefore, type Phrase, type Text } from './text';
+import { isBreak, lengthOf, wordAfter, wordBefore, type Phrase, type Text } from './text';
 
 /** A place that some words of the text could name. */
 export interface Mention extends Phrase {
@@ -38,12 +38,17 @@ const couldNameTown = (text: Text, phrase: Phrase) =>
 
 export const isAbbreviation = (key: string): boolean => /^[a-z]{1,3}$/.test(key);
 
+/** An abbreviation only says where something else is. The 北 of 北1条 is not the ward 北区. */
+const couldNameArea = (text: Text, phrase: Phrase) =>
+  isUnspaced(phrase.key)
+    ? lengthOf(phrase) > 1 || !wordBefore(text, phrase) || !wordAfter(text, phrase)
+    : text.words.length > 1 || !isAbbreviation(phrase.key);
+
 /** Every town, region and county that is named in full. */
 export async function findNames(db: Db, text: Text): Promise<Mention[]> {
   const names = text.phrases.filter(({ key }) => /\D/.test(key));
   if (names.length === 0) return [];
-  // An abbreviation only says where something else is.
-  const ofAreas = names.filter(({ key }) => text.words.length > 1 || !isAbbreviation(key));
+  const ofAreas = names.filter((phrase) => couldNameArea(text, phrase));
   const ofTowns = names.filter((phrase) => couldNameTown(text, phrase));
   const [towns, areas] = await Promise.all([
     townsNamed(db, { keys: ofTowns.map(({ key }) => key) }),
