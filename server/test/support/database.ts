@@ -6,6 +6,9 @@ import { testDatabaseKind } from '../../../test/support/postgres';
 
 export const DATA_DIR = fileURLToPath(new URL('../../data', import.meta.url));
 
+/** Large, and written only from files. */
+export const PLACE_TABLES = ['regions', 'region_names', 'towns', 'town_names', 'postcodes'];
+
 /** The embedded database runs one statement at a time, so it can show no race. */
 export const isEmbedded = testDatabaseKind() === 'embedded';
 

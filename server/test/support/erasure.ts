@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { DAY_MS, foldText } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { beforeEach, expect } from 'vitest';
-import { isEmbedded } from './database';
+import { isEmbedded, PLACE_TABLES } from './database';
 import { useUpdateMail } from './update-mail';
 import type { Person, TestServer } from './server';
 
@@ -14,11 +14,13 @@ export const add = (who: Person, { id }: { id: string }, what: 'notes' | 'addend
 async function dumpOf(server: TestServer): Promise<string> {
   if (!isEmbedded) {
     const url = server.environment().DATABASE_URL;
-    return (await promisify(execFile)('pg_dump', [url], { maxBuffer: 2 ** 28 })).stdout;
+    const skipped = PLACE_TABLES.map((table) => `--exclude-table-data=${table}`);
+    return (await promisify(execFile)('pg_dump', [...skipped, url], { maxBuffer: 2 ** 28 })).stdout;
   }
   const { rows: tables } = await sql<{ name: string }>`
     select schemaname || '.' || tablename as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`.execute(server.db);
+    where schemaname not in ('pg_catalog', 'information_schema')
+      and tablename <> all(${PLACE_TABLES})`.execute(server.db);
   const texts = tables.map(
     ({ name }) => sql`select string_agg(t::text, E'\n') as text from ${sql.raw(name)} t`,
   );

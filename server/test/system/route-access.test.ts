@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
+import { PLACE_TABLES } from '../support/database';
 import { rightfulToken, useEveryRoute } from '../support/every-route';
 import { openShop } from '../support/repairs';
 import { ROUTE_CASES } from '../support/route-cases';
@@ -18,7 +19,7 @@ beforeAll(async () => {
 async function readRows() {
   const { rows: tables } = await sql<{ name: string }>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not in ('regions', 'towns', 'town_names', 'postcodes', 'place_bundle', 'jobs')`.execute(
+    where schemaname = 'public' and tablename <> all(${[...PLACE_TABLES, 'jobs']})`.execute(
     server.db,
   );
   const selects = tables.map(
