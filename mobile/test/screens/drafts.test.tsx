@@ -125,3 +125,23 @@ describe('a shop’s choices outlast a restart', () => {
     await expectResumedAndSaved(CENTRE);
   });
 });
+
+test('an overtaken message joins the record only once a begun addendum is out of the way', async () => {
+  const repair = aRepair({ status: 'collected' });
+  const body = 'Claim number 42.';
+  await AsyncStorage.setItem(
+    'mendlane.settings',
+    JSON.stringify({
+      [`message-draft.${repair.id}`]: { id: 'message', body: 'Is the charger with it?' },
+      [`form-draft.repair.${repair.id}.addendum`]: {
+        id: 'addendum',
+        values: { body },
+        words: [body],
+      },
+    }),
+  );
+  await renderApp({ user: aUser(), repairs: [repair], path: `repairs/${repair.id}` });
+  await screen.findByText('Is the charger with it?');
+  expect(screen.getByText(body)).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Add to record' })).toBeNull();
+});

@@ -46,7 +46,7 @@ function describeTask(task: string, repair: Repair) {
 
 type Addendum = Pick<ComponentProps<typeof AddendumSheet>, 'unsent'>;
 
-function MessageDraft({ repair, onAdd }: { repair: Repair; onAdd: (addendum: Addendum) => void }) {
+function MessageDraft({ repair, onAdd }: { repair: Repair; onAdd?: (addendum: Addendum) => void }) {
   const { t } = useTranslation();
   const { draft, change } = useMessageDraft(repair.id);
   const discardPhotos = useDiscardPhotos();
@@ -54,14 +54,14 @@ function MessageDraft({ repair, onAdd }: { repair: Repair; onAdd: (addendum: Add
   if (text === '' && photos.length === 0) return null;
 
   const addable = isClosed(repair.status) && text !== '';
-  const onPress = () => onAdd({ unsent: { text, drop: () => change({ body: '' }) } });
+  const onPress = () => onAdd?.({ unsent: { text, drop: () => change({ body: '' }) } });
   return (
     <DraftNotice
       title={t('drafts.message')}
       help={t(addable ? 'drafts.asAddendum' : 'drafts.noMessages')}
       text={text}
       photos={photos}
-      action={addable ? { label: t('drafts.addToRecord'), onPress } : undefined}
+      action={addable && onAdd ? { label: t('drafts.addToRecord'), onPress } : undefined}
       onDiscard={() => {
         change({ body: '', ...withPhotos([]) });
         void discardPhotos(photos);
@@ -81,10 +81,12 @@ export function UnsentDrafts({ repair, side, onContinue }: Props) {
   const { t } = useTranslation();
   const drafts = useTaskDrafts(repair.id);
   const [addendum, setAddendum] = useState<Addendum>();
+  // The sheet would open on that draft, in place of the message.
+  const addendumBegun = drafts.some(({ task }) => task === 'addendum');
   return (
     <>
       {(isClosed(repair.status) || repair.otherSideGone) && (
-        <MessageDraft repair={repair} onAdd={setAddendum} />
+        <MessageDraft repair={repair} onAdd={addendumBegun ? undefined : setAddendum} />
       )}
       {drafts.map(({ task, text, drop }) => {
         const [title, possible] = describeTask(task, repair);
