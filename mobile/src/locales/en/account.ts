@@ -72,7 +72,8 @@ export const profile = {
   switchHint: 'Possible until you have a repair or a shop',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
-  signOutHelp: 'Saved repairs are removed from this device. They’ll be back when you sign in.',
+  signOutHelp:
+    'Saved repairs are removed from this device. They’ll be back when you sign in, but unfinished drafts won’t.',
 };
 
 export const sessions = {
