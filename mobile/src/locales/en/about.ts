@@ -26,6 +26,8 @@ export const credits = {
   naturalEarth: { name: 'Natural Earth', use: 'Borders. Public domain' },
   aggData: { name: 'AggData', use: 'Canadian postcodes' },
   proctor: { name: 'Matthew Proctor and contributors', use: 'Australian postcodes' },
+  esosedi: { name: 'esosedi', use: 'Regions’ local names. MIT License' },
+  japanPost: { name: 'Japan Post', use: 'Japanese place names' },
   look: 'Type and icons',
   jakarta: { name: 'Plus Jakarta Sans', use: 'By Tokotype. SIL Open Font License' },
   noto: { name: 'Noto Sans', use: 'In PDFs. SIL Open Font License' },

@@ -17,6 +17,8 @@ const GROUPS = [
       ['naturalEarth', 'earth-outline', 'https://www.naturalearthdata.com'],
       ['aggData', 'mail-outline', 'https://www.aggdata.com'],
       ['proctor', 'mail-outline', 'https://github.com/matthewproctor/australianpostcodes'],
+      ['esosedi', 'earth-outline', 'https://github.com/esosedi/3166'],
+      ['japanPost', 'mail-outline', 'https://www.post.japanpost.jp'],
     ],
   },
   {
