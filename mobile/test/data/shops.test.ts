@@ -4,7 +4,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
-import { useChangeShop, useCreateShop, useOwnShop, useShop } from '@/hooks/useShops';
+import { useCreateShop, useOwnShop, useSaveShop, useShop } from '@/hooks/useShops';
 import { device } from '../support/device';
 import { anOwner, aShop, aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';
@@ -86,7 +86,7 @@ test('creating a shop makes its owner and starts its queue, and an edit shows at
       own: useOwnShop(),
       queue: useRepairs(),
       create: useCreateShop(),
-      change: useChangeShop(),
+      change: useSaveShop(shop.id, { onSaved: jest.fn() }),
     }),
     { user: anOwner({ shopId: null, shopRole: null }), shops: [shop] },
   );
@@ -94,6 +94,6 @@ test('creating a shop makes its owner and starts its queue, and an edit shows at
   await waitFor(() => expect(result.current.queue.data).toEqual([]));
   expect(result.current).toMatchObject({ user: anOwner(), own: { data: shop } });
 
-  await act(() => result.current.change.mutateAsync({ name: 'Renamed' }));
-  expect(result.current.own.data?.name).toBe('Renamed');
+  await act(async () => result.current.change.save(shop, { name: 'Renamed' }));
+  await waitFor(() => expect(result.current.own.data?.name).toBe('Renamed'));
 });
