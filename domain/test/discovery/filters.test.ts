@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { opensAtWeekends, typedHoursSchema, typicalTurnaroundDays } from '../../src';
+import { bandsOf, opensAtWeekends, typedHoursSchema, typicalTurnaroundDays } from '../../src';
 
 test.each([
   [null, null, null],
@@ -21,4 +21,15 @@ test.each([
   ['sun', true],
 ])('a late night on %s is weekend opening: %s', (day, expected) => {
   expect(opensAtWeekends(typedHoursSchema.parse({ [day]: [['22:00', '02:00']] }))).toBe(expected);
+});
+
+test.each([
+  [{ lat: 0 }, Infinity],
+  [{ lat: 0, openNow: true }, 50],
+  [{ lat: 0, sort: 'soonest' }, 50],
+  [{ lat: 0, sort: 'soonest', anyDistance: true }, Infinity],
+  [{ lat: 0, sort: 'quickest', withinKm: 5 }, 5],
+  [{ openNow: true, withinKm: 5 }, Infinity],
+] as const)('%j reaches %s km', (query, km) => {
+  expect(bandsOf(query).at(-1)?.toKm).toBe(km);
 });
