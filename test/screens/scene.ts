@@ -40,6 +40,8 @@ export interface Scene extends Visit {
   empty?: Partial<Visit> & { shows: Name };
   /** It waits for the server, so it has a loading and an error state. */
   fetches?: true;
+  /** Its sheets leave an edit, which outlasts a reload and is asked about on leaving. */
+  keepsDraft?: true;
   /** A passing state, which a reload does not bring back. */
   fleeting?: true;
   /** The console errors that reaching it must cause. */

@@ -49,7 +49,7 @@ async function arrive(page: Page, world: World, scene: Scene) {
   await expectText(page, scene.shows);
 }
 
-async function expectReloadAndBack(page: Page, { shows }: Scene) {
+async function expectReloadAndBack(page: Page, { shows, keepsDraft }: Scene) {
   const address = page.url();
   await page.reload();
   await expectText(page, shows);
@@ -57,6 +57,7 @@ async function expectReloadAndBack(page: Page, { shows }: Scene) {
 
   if (!(await button(page, 'Back').isVisible())) return;
   await button(page, 'Back').click();
+  if (keepsDraft) await button(page, 'Discard').click();
   await expect(page).not.toHaveURL(address);
   await expect(control(page, 'heading', /./).first()).toBeVisible();
 }

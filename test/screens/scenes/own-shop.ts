@@ -30,6 +30,7 @@ export const OWN_SHOP: Scene[] = [
   },
   {
     ...setting('basics', 'Name and turnaround'),
+    keepsDraft: true,
     fetches: true,
     sheets: [
       { name: 'turnaround', opener: /^Typical turnaround/ },
@@ -68,6 +69,7 @@ export const OWN_SHOP: Scene[] = [
   setting('warranty', 'Warranty'),
   {
     ...setting('region', 'Time zone and currency'),
+    keepsDraft: true,
     who: 'troubledOwner',
     sheets: [
       { name: 'currency', opener: /^Currency/ },
