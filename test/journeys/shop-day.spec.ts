@@ -137,7 +137,7 @@ test('an owner and an invited technician run the day', async ({
     const session = await tech.evaluate<string>('localStorage["mendlane.session"]');
     const asTech = createApiClient(stack, JSON.parse(session).token);
     await owner.goto('team');
-    await button(owner, `Manage ${TECHNICIAN.name}`).click();
+    await button(owner, new RegExp(`^${TECHNICIAN.name}`)).click();
     await button(owner, /^Remove from team/).click();
     const { since } = await asTech.get<Feed>('/repairs');
     const held = asTech.send('GET', `/repairs?since=${since}&wait=25`);

@@ -35,7 +35,7 @@ test('someone new joins from the e-mail and takes over, and the founder leaves',
   await button(priya, JOIN).click();
   await expect(priya.getByRole('tab', { name: 'Queue' })).toBeVisible();
 
-  await button(founder, 'Manage Priya Nair').click();
+  await button(founder, /^Priya Nair/).click();
   await button(founder, /Make owner/).click();
   await confirmSheet(founder, 'Hand over');
   await button(founder, 'Leave shop').click();
@@ -57,14 +57,14 @@ test('a revoked link is dead, and a customer joins by a resent one', async ({
   const owner = await open(shop.owner, { path: 'team' });
   await invite(owner, email);
   const path = await mailedPath(stack, email);
-  await button(owner, `Manage ${email}`).click();
+  await button(owner, new RegExp(`^${email}`)).click();
   await confirmSheet(owner, 'Revoke invite');
   const maya = await open(customer, { path });
   await expect(shown(maya, 'This invite isn’t open')).toBeVisible();
 
   await invite(owner, email);
   await mailedPath(stack, email);
-  await button(owner, `Manage ${email}`).click();
+  await button(owner, new RegExp(`^${email}`)).click();
   await confirmSheet(owner, 'Resend invite');
   await maya.goto(`./${await mailedPath(stack, email)}`);
   await button(maya, JOIN).click();
@@ -85,7 +85,7 @@ test('a removed technician is told at once, and can be invited back', async ({
   await expect(button(priya, 'Accept')).toBeVisible();
 
   const owner = await open(shop.owner, { path: 'team' });
-  await button(owner, 'Manage Priya Nair').click();
+  await button(owner, /^Priya Nair/).click();
   await button(owner, /Remove from team/).click();
   await confirmSheet(owner, 'Remove');
   await expect(shown(priya, 'You’re no longer on the team')).toBeVisible();

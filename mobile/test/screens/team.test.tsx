@@ -43,7 +43,7 @@ test('a refused invite keeps the address, and a sent one shows in the list', asy
   server.on('POST /shops/:id/invites', invite);
   server.on('GET /shops/:id/team', { members, invites: [invite], news: [], version: 0 });
   await press('Send invite');
-  expect(await screen.findByRole('button', { name: 'Manage bo@example.com' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /bo@example.com/ })).toBeOnTheScreen();
   expect(server.calls('POST /shops/:id/invites')[1]?.body).toEqual({ email: 'bo@example.com' });
 });
 

@@ -2,7 +2,7 @@ import { TEST_LOGINS } from '../../../dev/sample/people';
 import { openInvite } from '../addresses';
 import type { Scene } from '../scene';
 
-const opener = 'Manage Priya Nair';
+const opener = /^Priya Nair/;
 
 export const TEAM: Scene[] = [
   {
@@ -15,7 +15,11 @@ export const TEAM: Scene[] = [
     empty: { who: 'newOwner', shows: 'Just you, so far' },
     sheets: [
       { name: 'invite', opener: 'Invite a technician', confirm: 'Send invite' },
-      { name: 'sent-invite', opener: `Manage ${TEST_LOGINS.invited}`, confirm: 'Resend invite' },
+      {
+        name: 'sent-invite',
+        opener: new RegExp(`^${TEST_LOGINS.invited}`),
+        confirm: 'Resend invite',
+      },
       { name: 'member', opener },
       { name: 'remove', opener, onward: /^Remove from team/, confirm: 'Remove' },
       { name: 'hand-over', opener, onward: /^Make owner/, confirm: 'Hand over' },

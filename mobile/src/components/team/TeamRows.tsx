@@ -29,7 +29,6 @@ interface RowProps {
 }
 
 function PersonRow({ picture, name, email, pill, when, onPress }: RowProps) {
-  const { t } = useTranslation();
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       {picture}
@@ -44,12 +43,7 @@ function PersonRow({ picture, name, email, pill, when, onPress }: RowProps) {
       {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
     </View>
   );
-  if (!onPress) return content;
-  return (
-    <Tappable aria-label={t('team.manage', { name })} onPress={onPress}>
-      {content}
-    </Tappable>
-  );
+  return onPress ? <Tappable onPress={onPress}>{content}</Tappable> : content;
 }
 
 type Shared = Pick<RowProps, 'onPress'> & { now: Date };

@@ -11,7 +11,6 @@ export const team = {
   role: { owner: 'Owner', tech: 'Technician', unknown: 'Team member' },
   you: '{{name}} (you)',
   joined: 'Joined {{day}}',
-  manage: 'Manage {{name}}',
   ownerStays: 'To leave the shop, first make someone else its owner.',
   news: {
     title: 'Team news',
