@@ -30,7 +30,7 @@ export async function closeSessions(
     .insertInto('endedSessions')
     .columns(['tokenHash', 'cause', 'endedAt'])
     .expression(sql`select token_hash, ${causeUnlessLapsed}, ${now} from ended`)
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) => conflict.column('tokenHash').doUpdateSet({ cause, endedAt: now }))
     .returning('cause')
     .execute();
   return closed.length;
