@@ -53,3 +53,7 @@ export const deviceKinds = {
   other: 'Other',
   unknown: 'Another kind',
 } as const;
+
+export const services = {
+  screen: 'Screen', battery: 'Battery', charging: 'Charging', power: 'Power', liquid: 'Liquid damage', camera: 'Camera', sound: 'Sound', keyboard: 'Keyboard', heat: 'Overheating', slow: 'Tune-up', picture: 'Video output', controller: 'Controller', games: 'Game reader', buttons: 'Buttons', data_recovery: 'Data recovery', diagnosis: 'Diagnosis', other: 'Other', unknown: 'Another service',
+} as const;

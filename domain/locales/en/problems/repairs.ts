@@ -3,6 +3,7 @@ export const repairs = {
   repair_closed: 'This repair is closed, so its record can’t be changed.',
   estimate_changed: 'That isn’t the current estimate. Check the amount, then answer again.',
   estimate_approved: 'This estimate is already approved. Send a message if plans have changed.',
+  service_needed: 'Choose a service.',
   photo_too_large: 'A photo is at most {{megabytes}} MB and {{megapixels}} megapixels.',
   photo_not_jpeg: 'A photo must be a JPEG.',
   photo_damaged: 'That photo is damaged or incomplete. Choose another.',

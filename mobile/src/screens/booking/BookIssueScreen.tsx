@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useNow } from '@/hooks/useNow';
-import { toggleFault } from '@/lib/booking/faults';
+import { toggleFault, usualServices } from '@/lib/booking/faults';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
 
 function IssueStep({ shop }: { shop: Shop }) {
@@ -50,7 +50,7 @@ function IssueStep({ shop }: { shop: Shop }) {
           onChangeText={(text) => update({ issue: text })}
         />
         <ChipRow>
-          {t(`faults.${kind}`, { returnObjects: true }).map(({ label, sentence }) => (
+          {usualServices(kind).map((service) => t(`faults.${service}`, { returnObjects: true })).map(({ label, sentence }) => (
             <Chip
               key={label}
               label={label}
