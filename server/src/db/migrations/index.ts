@@ -23,6 +23,18 @@ import { erasure } from './0022-erasure';
 import { signIn } from './0023-sign-in';
 import { pinPrecision } from './0024-pin-precision';
 import { placeReader } from './0025-places';
+import { eventKinds } from './0026-event-kinds';
+import { prices } from './0027-prices';
+import { reviews } from './0028-reviews';
+import { shopPage } from './0029-shop-page';
+import { needs } from './0030-needs';
+import { bills } from './0031-bills';
+import { deviceHistory } from './0032-device-history';
+import { bench } from './0033-bench';
+import { walkIns } from './0034-walk-ins';
+import { recordSearch } from './0035-record-search';
+import { reports } from './0036-reports';
+import { emailChange } from './0037-email-change';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -51,4 +63,16 @@ export const MIGRATIONS: Record<string, string> = {
   '0023-sign-in': signIn,
   '0024-pin-precision': pinPrecision,
   '0025-places': placeReader,
+  '0026-event-kinds': eventKinds,
+  '0027-prices': prices,
+  '0028-reviews': reviews,
+  '0029-shop-page': shopPage,
+  '0030-needs': needs,
+  '0031-bills': bills,
+  '0032-device-history': deviceHistory,
+  '0033-bench': bench,
+  '0034-walk-ins': walkIns,
+  '0035-record-search': recordSearch,
+  '0036-reports': reports,
+  '0037-email-change': emailChange,
 };

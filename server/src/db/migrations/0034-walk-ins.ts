@@ -1,0 +1,1 @@
+export const walkIns = /* sql */ `select`;

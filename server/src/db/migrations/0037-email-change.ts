@@ -1,0 +1,1 @@
+export const emailChange = /* sql */ `select`;
