@@ -55,5 +55,22 @@ export const deviceKinds = {
 } as const;
 
 export const services = {
-  screen: 'Screen', battery: 'Battery', charging: 'Charging', power: 'Power', liquid: 'Liquid damage', camera: 'Camera', sound: 'Sound', keyboard: 'Keyboard', heat: 'Overheating', slow: 'Tune-up', picture: 'Video output', controller: 'Controller', games: 'Game reader', buttons: 'Buttons', data_recovery: 'Data recovery', diagnosis: 'Diagnosis', other: 'Other', unknown: 'Another service',
+  screen: 'Screen',
+  battery: 'Battery',
+  charging: 'Charging',
+  power: 'Power',
+  liquid: 'Liquid damage',
+  camera: 'Camera',
+  sound: 'Sound',
+  keyboard: 'Keyboard',
+  heat: 'Overheating',
+  slow: 'Tune-up',
+  picture: 'Video output',
+  controller: 'Controller',
+  games: 'Game reader',
+  buttons: 'Buttons',
+  data_recovery: 'Data recovery',
+  diagnosis: 'Diagnosis',
+  other: 'Other',
+  unknown: 'Another service',
 } as const;

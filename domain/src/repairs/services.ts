@@ -3,11 +3,38 @@ import { problem } from '../problem';
 import type { DeviceKind } from '../records/device-kinds';
 
 /** The one list that search, prices, bookings and records share. */
-export const SERVICES = ['screen','battery','charging','power','liquid','camera','sound','keyboard','heat','slow','picture','controller','games','buttons','data_recovery','diagnosis','other'] as const;
+export const SERVICES = [
+  'screen',
+  'battery',
+  'charging',
+  'power',
+  'liquid',
+  'camera',
+  'sound',
+  'keyboard',
+  'heat',
+  'slow',
+  'picture',
+  'controller',
+  'games',
+  'buttons',
+  'data_recovery',
+  'diagnosis',
+  'other',
+] as const;
 export type Service = (typeof SERVICES)[number];
 export const serviceField = z.enum(SERVICES, problem('service_needed'));
 
-const PORTABLE = ['screen', 'battery', 'charging', 'power', 'keyboard', 'liquid', 'heat', 'slow'] as const;
+const PORTABLE = [
+  'screen',
+  'battery',
+  'charging',
+  'power',
+  'keyboard',
+  'liquid',
+  'heat',
+  'slow',
+] as const;
 
 /** What each kind of device most often needs, to be offered first. Any service goes with any kind. */
 export const USUAL_SERVICES = {

@@ -31,7 +31,7 @@ async function readRows() {
   return rows.map(({ text }) => text).sort();
 }
 
-test('every route has an entry in support/route-cases.ts', () => {
+test('every route has an entry in support/route-cases/', () => {
   expect(Object.keys(ROUTE_CASES).sort()).toEqual([...routes].sort());
 });
 

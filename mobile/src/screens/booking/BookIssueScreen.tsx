@@ -50,14 +50,16 @@ function IssueStep({ shop }: { shop: Shop }) {
           onChangeText={(text) => update({ issue: text })}
         />
         <ChipRow>
-          {usualServices(kind).map((service) => t(`faults.${service}`, { returnObjects: true })).map(({ label, sentence }) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={issue.includes(sentence)}
-              onPress={() => update({ issue: toggleFault(issue, sentence) })}
-            />
-          ))}
+          {usualServices(kind)
+            .map((service) => t(`faults.${service}`, { returnObjects: true }))
+            .map(({ label, sentence }) => (
+              <Chip
+                key={label}
+                label={label}
+                selected={issue.includes(sentence)}
+                onPress={() => update({ issue: toggleFault(issue, sentence) })}
+              />
+            ))}
         </ChipRow>
       </View>
       <PhotoTray paths={draft.photoPaths ?? []} onChange={(photoPaths) => update({ photoPaths })} />

@@ -1,0 +1,26 @@
+import { accountCases } from './account';
+import { deviceCases } from './devices';
+import { discoveryCases } from './discovery';
+import { recordCases } from './records';
+import { removalCases } from './removals';
+import { repairCases } from './repairs';
+import { shopCases } from './shop';
+import { systemCases } from './system';
+import { teamCases } from './team';
+import type { RouteCases } from './case';
+
+export type { RouteCase } from './case';
+
+/** One entry for each route. The access and log tests fail on a route that has none. */
+export const ROUTE_CASES: RouteCases = {
+  ...systemCases,
+  ...accountCases,
+  ...discoveryCases,
+  ...shopCases,
+  ...teamCases,
+  ...deviceCases,
+  ...repairCases,
+  ...recordCases,
+  // Cases run in order on one scene, so those that take something away come last.
+  ...removalCases,
+};
