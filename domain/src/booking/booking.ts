@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { idField, instantField, typedText } from '../api/fields';
+import { amountField, currencyField, idField, instantField, typedText } from '../api/fields';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
 import { typedDeviceSchema } from '../records/device';
 import { recordLinkSchema } from '../records/record';
 import { photoPathsField } from '../repairs/photo';
+import { serviceField } from '../repairs/services';
 
 export const bookingSchema = z.object({
   id: idField,
@@ -16,6 +17,13 @@ export const bookingSchema = z.object({
     tooShort: problem('issue_too_short', { count: LIMITS.issueMinChars }),
     multiline: true,
   }),
+  service: serviceField.nullish(),
+  shownPrice: z
+    .object({ fromMinor: amountField, currency: currencyField })
+    .nullish()
+    .describe(
+      'What the customer saw, or null for no price. It is kept only if the shop listed it for this device and service. Left out, today’s price is kept',
+    ),
   follows: recordLinkSchema.nullish(),
   photoPaths: photoPathsField.optional(),
   preferredSlot: instantField.nullish(),

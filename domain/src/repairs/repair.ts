@@ -7,6 +7,7 @@ import { addendumSchema, recordLinkSchema } from '../records/record';
 import { shopSchema } from '../shop/shop';
 import { ENDING_CAUSES } from './ending';
 import { estimateDecisionField } from './estimate';
+import { serviceField } from './services';
 
 export const statusEventSchema = z.object({
   id: idField,
@@ -70,6 +71,15 @@ export const repairSchema = z.object({
     }),
   device: deviceSchema,
   issue: z.string(),
+  service: serviceField.nullish().describe('What the customer asked for'),
+  shownPrice: z
+    .object({
+      fromMinor: z.int(),
+      model: z.string().nullable().describe('Null for the price of any model'),
+      plusTax: z.boolean().describe('Tax was to be added on top'),
+    })
+    .nullish()
+    .describe('The “from” price that the customer saw when booking. It binds nobody'),
   photoPaths: z.array(z.string()),
   preferredSlot: instantField.nullable().describe('Null means any time'),
   confirmedSlot: instantField.nullable(),

@@ -1,1 +1,3 @@
-export const needs = /* sql */ `select`;
+export const needs = /* sql */ `
+  alter table repairs add column service text, add column shown_price jsonb;
+`;

@@ -6,6 +6,7 @@ import type {
   RecordLink,
   Repair,
   Role,
+  Service,
   StaffNote,
   Status,
   StatusEvent,
@@ -24,6 +25,8 @@ export interface RepairTables {
     shopId: string;
     deviceId: string;
     issue: string;
+    service: Service | null;
+    shownPrice: NonNullable<Repair['shownPrice']> | null;
     photoPaths: Generated<string[]>;
     preferredSlot: Date | null;
     confirmedSlot: Date | null;

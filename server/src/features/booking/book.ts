@@ -54,6 +54,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     deviceId: device.id,
     device,
     issue,
+    service: booking.service,
     photoPaths: photos.paths,
     preferredSlot,
     currency: shop.currency,

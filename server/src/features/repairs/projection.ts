@@ -84,6 +84,8 @@ const facts = {
   shop: 'repairs.shop',
   device: 'repairs.device',
   issue: 'repairs.issue',
+  service: 'repairs.service',
+  shownPrice: 'repairs.shownPrice',
   photoPaths: 'repairs.photoPaths',
   preferredSlot: isoInstant('repairs.preferredSlot'),
   confirmedSlot: isoInstant('repairs.confirmedSlot'),
