@@ -20,6 +20,8 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     caller: Caller;
+    /** For a public route: looks the session up now. One that has ended counts as none. */
+    callerIfAny: () => Promise<Caller | null>;
   }
 }
 
@@ -39,6 +41,14 @@ export function admitCallers(
   identify: (token: string) => Promise<Caller>,
 ): void {
   app.decorateRequest('caller');
+  app.decorateRequest('callerIfAny', async function () {
+    try {
+      return await identify(bearerToken(this));
+    } catch (error) {
+      if (error instanceof Refusal) return null;
+      throw error;
+    }
+  });
   app.addHook('onRequest', async (request) => {
     const { public: isPublic = request.is404, rate = usualRate(request) } =
       request.routeOptions.config;

@@ -20,7 +20,7 @@ import { findPins } from './pins';
 import { suggest } from './suggest';
 import { findServedTowns } from './towns';
 
-const operation = operationsUnder('Discovery');
+const publicOperation = operationsUnder('Discovery', { public: true });
 
 export const discoveryRoutes: Routes = (app, services) => {
   const { db, clock } = services;
@@ -29,10 +29,13 @@ export const discoveryRoutes: Routes = (app, services) => {
 
   app.get(
     '/shops',
-    operation('List approved shops, nearest first by default, or by name without a position', {
-      querystring: shopQuerySchema,
-      response: answers({ 200: shopPageSchema }),
-    }),
+    publicOperation(
+      'List approved shops, nearest first by default, or by name without a position',
+      {
+        querystring: shopQuerySchema,
+        response: answers({ 200: shopPageSchema }),
+      },
+    ),
     async ({ query }, reply) => {
       if (readsTimetables(query) || query.name) await currentTimetables();
       return sendJson(reply, await listShops(db, directory, query, clock()));
@@ -41,7 +44,7 @@ export const discoveryRoutes: Routes = (app, services) => {
 
   app.get(
     '/shops/map',
-    operation('List the pins of a map view: single shops, and clusters with their counts', {
+    publicOperation('List the pins of a map view: single shops, and clusters with their counts', {
       querystring: pinQuerySchema,
       response: answers({ 200: pageOf(pinSchema) }),
     }),
@@ -53,7 +56,7 @@ export const discoveryRoutes: Routes = (app, services) => {
 
   app.get(
     '/suggestions',
-    operation('Suggest shops, towns and postcodes for typed text', {
+    publicOperation('Suggest shops, towns and postcodes for typed text', {
       querystring: suggestionQuerySchema,
       response: answers({ 200: suggestionsSchema }),
     }),
@@ -62,7 +65,7 @@ export const discoveryRoutes: Routes = (app, services) => {
 
   app.get(
     '/towns',
-    operation('List a few towns that have shops: the nearest, or else the best served', {
+    publicOperation('List a few towns that have shops: the nearest, or else the best served', {
       querystring: servedTownQuerySchema,
       response: answers({ 200: pageOf(servedTownSchema) }),
     }),

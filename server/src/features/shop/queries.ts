@@ -4,6 +4,7 @@ import type { Db, Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { found } from '../../http/refusal';
+import type { Request } from '../../http/types';
 import { SHOP_COLUMNS } from './listing/columns';
 
 const visibleShops = prepare(
@@ -22,6 +23,16 @@ export async function readVisibleShop(
   viewer: { shopId: string | null },
 ): Promise<Shop> {
   return found(await visibleShops(db, { id, ownId: viewer.shopId }));
+}
+
+/** For a public route. Only a shop that is not approved costs a look at the session. */
+export async function readPublicShop(
+  db: Db,
+  id: string,
+  request: Pick<Request, 'callerIfAny'>,
+): Promise<Shop> {
+  const [approved] = await visibleShops(db, { id, ownId: null });
+  return approved ?? readVisibleShop(db, id, (await request.callerIfAny()) ?? { shopId: null });
 }
 
 export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise<Shop> =>

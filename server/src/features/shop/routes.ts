@@ -4,15 +4,19 @@ import type { Routes } from '../../http/types';
 import { changeShop } from './change';
 import { createShop } from './create';
 import { readShopOfRepair } from './of-repair';
-import { readVisibleShop } from './queries';
+import { readPublicShop } from './queries';
 
 const operation = operationsUnder('Shops');
+const publicOperation = operationsUnder('Shops', { public: true });
 
 export const shopRoutes: Routes = (app, services) => {
   app.get(
     '/shops/:id',
-    operation('Read a shop', { params: idParams, response: answers({ 200: shopSchema }) }),
-    ({ params, caller }) => readVisibleShop(services.db, params.id, caller),
+    publicOperation('Read an approved shop, or your own', {
+      params: idParams,
+      response: answers({ 200: shopSchema }),
+    }),
+    (request) => readPublicShop(services.db, request.params.id, request),
   );
 
   app.get(

@@ -1,15 +1,17 @@
-import { at, lookUp, shop, type RouteCases } from './case';
+import { at, lookUp, shop, type RouteCase, type RouteCases } from './case';
+
+const browse = (url: string): RouteCase => ({ ...lookUp(url), by: 'anyone' });
 
 export const discoveryCases: RouteCases = {
-  'GET /places': lookUp('/places?q=Brooklyn'),
+  'GET /places': browse('/places?q=Brooklyn'),
   'GET /geocode': {
     by: 'staff',
     call: () => [`/geocode?addressText=200 Canal St 10013&country=US&${at}`],
     others: [403, 200],
   },
-  'GET /suggestions': lookUp(`/suggestions?q=Canal&${at}`),
-  'GET /towns': lookUp(`/towns?${at}`),
-  'GET /shops': lookUp(`/shops?${at}`),
-  'GET /shops/map': lookUp(`/shops/map?west=-75&south=40&east=-73&north=41&zoom=8&${at}`),
-  'GET /shops/:id': { by: 'customer', call: shop(), others: 200 },
+  'GET /suggestions': browse(`/suggestions?q=Canal&${at}`),
+  'GET /towns': browse(`/towns?${at}`),
+  'GET /shops': browse(`/shops?${at}`),
+  'GET /shops/map': browse(`/shops/map?west=-75&south=40&east=-73&north=41&zoom=8&${at}`),
+  'GET /shops/:id': { by: 'anyone', call: shop(), others: 200 },
 };

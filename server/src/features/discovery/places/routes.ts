@@ -12,11 +12,12 @@ import { previewAddress } from './preview-address';
 import { suggestPlaces } from './suggest';
 
 const operation = operationsUnder('Places');
+const publicOperation = operationsUnder('Places', { public: true });
 
 export const placeRoutes: Routes = (app, { db }) => {
   app.get(
     '/places',
-    operation('Suggest towns and postcodes for typed text, best first', {
+    publicOperation('Suggest towns and postcodes for typed text, best first', {
       querystring: placeQuerySchema,
       response: answers({ 200: pageOf(placeSchema) }),
     }),
