@@ -8,6 +8,8 @@ export const shop = {
   address_needed: 'Enter the shop’s address.',
   kinds_needed: 'Choose at least one kind of device.',
   turnaround_range: 'Use 0 to {{count}} days.',
+  minutes_range: 'Use 1 to {{count}} whole minutes.',
+  model_unreadable: 'A model needs a letter or a digit. Leave it empty for any model.',
   closure_limit: 'A shop has at most {{count}} closures.',
   closure_reversed: 'The last day can’t be before the first.',
   time_format: 'Use a time like 09:30.',

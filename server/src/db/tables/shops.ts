@@ -1,4 +1,4 @@
-import type { Closure, DeviceKind, Hours, PinPrecision, ShopRole } from '@mendlane/domain';
+import type { Closure, DeviceKind, Hours, PinPrecision, Service, ShopRole } from '@mendlane/domain';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface ShopTables {
@@ -40,6 +40,19 @@ export interface ShopTables {
     /** Likewise the start of each of the shop's days. */
     dayMinutes: Generated<number[]>;
     derivedAt: Generated<Date>;
+  };
+  shopPrices: {
+    shopId: string;
+    /** Its place in the shop's list, which also settles equal prices. */
+    position: number;
+    kind: DeviceKind;
+    service: Service;
+    model: string | null;
+    modelKey: string;
+    brandKey: string;
+    fromMinor: number;
+    minutes: number | null;
+    currency: string;
   };
   shopStaff: {
     shopId: string;

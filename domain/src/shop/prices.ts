@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { amountField, deviceKindField, optionalText, wholeNumber } from '../api/fields';
+import { LIMITS } from '../limits';
+import { problem } from '../problem';
+import type { DeviceKind } from '../records/device-kinds';
+import { deviceName } from '../records/device-name';
+import { serviceField, type Service } from '../repairs/services';
+import { brandKey, brandsAgree, modelKey } from './model-key';
+
+export const priceSchema = z.object({
+  kind: deviceKindField,
+  service: serviceField,
+  model: z.string().nullable().describe('Null for any model that has no price of its own'),
+  fromMinor: z.int().describe('The least that it costs'),
+  minutes: z.int().nullable().describe('How long it usually takes'),
+});
+export type Price = z.infer<typeof priceSchema>;
+
+export const typedPriceSchema = z.object({
+  kind: deviceKindField,
+  service: serviceField,
+  model: optionalText({ max: LIMITS.deviceFieldChars })
+    .refine((model) => !model || modelKey(model) !== '', problem('model_unreadable'))
+    .default(null),
+  fromMinor: amountField,
+  minutes: wholeNumber(
+    1,
+    LIMITS.priceMinutes,
+    problem('minutes_range', { count: LIMITS.priceMinutes }),
+  )
+    .nullable()
+    .default(null),
+});
+
+export interface PriceQuestion {
+  kind?: DeviceKind;
+  service: Service;
+  /** Where it is known apart from the model, as on a booking. */
+  brand?: string | null;
+  model?: string | null;
+}
+
+function modelMatcher(brand: string | null | undefined, model: string) {
+  const whole = brand && !brandKey(model) ? deviceName({ brand, model }) : model;
+  const keys = [modelKey(model), modelKey(whole)];
+  const maker = brandKey(whole);
+  return (other: string | null) =>
+    keys.includes(modelKey(other)) && brandsAgree(maker, brandKey(other));
+}
+
+/** Of equals, the first in the list. */
+const lowest = <Row extends Price>(rows: readonly Row[]): Row | null =>
+  rows.reduce<Row | null>((low, row) => (low && low.fromMinor <= row.fromMinor ? low : row), null);
+
+/** The model's own price, or else the one for any model. Asked with no model, the lowest. */
+export function priceFor<Row extends Price>(
+  prices: readonly Row[],
+  { kind, service, brand, model }: PriceQuestion,
+): Row | null {
+  const offered = prices.filter((row) => row.service === service && (!kind || row.kind === kind));
+  if (!model || modelKey(model) === '') return lowest(offered);
+  const isTheirs = modelMatcher(brand, model);
+  return (
+    lowest(offered.filter((row) => isTheirs(row.model))) ??
+    lowest(offered.filter((row) => row.model === null))
+  );
+}
