@@ -19,6 +19,7 @@ export * from './discovery/filters';
 export * from './discovery/geocode';
 export * from './discovery/mercator';
 export * from './discovery/place';
+export * from './discovery/rating';
 export * from './discovery/search';
 export * from './email';
 export * from './limits';

@@ -14,6 +14,7 @@ import {
   wholeNumber,
 } from '../api/fields';
 import { warrantyDaysField } from '../bench/work';
+import { ratingSchema } from '../discovery/rating';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
 import { DEVICE_KINDS } from '../records/device-kinds';
@@ -52,6 +53,7 @@ export const shopSchema = z.object({
       `The median from check-in to ready; null under ${LIMITS.measuredRepairsMin} collected repairs`,
     ),
   warrantyDays: z.int().describe('The default for a repaired device; 0 is none'),
+  rating: ratingSchema,
   approved: z.boolean(),
   suspended: z.boolean().describe('It was approved, and no longer is'),
 });

@@ -60,6 +60,7 @@ export const aShop = (changes: Partial<Shop> = {}): Shop => ({
   collectedCount: 0,
   measuredTurnaroundHours: null,
   warrantyDays: 90,
+  rating: { average: null, count: 0 },
   approved: true,
   suspended: false,
   ...changes,

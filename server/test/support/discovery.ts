@@ -33,6 +33,7 @@ const USUAL: Omit<Shop, 'id'> = {
   warrantyDays: 90,
   collectedCount: 0,
   measuredTurnaroundHours: null,
+  rating: { average: null, count: 0 },
   approved: true,
   suspended: false,
 };

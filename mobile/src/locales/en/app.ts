@@ -13,6 +13,7 @@ export * from './plans';
 export * from './photos';
 export * from './privacy';
 export * from './repairs';
+export * from './reviews';
 export * from './shops';
 export * from './shopSearch';
 export * from './shopSettings';

@@ -3,6 +3,7 @@ import type { Job } from './jobs';
 import type { PlaceTables } from './places';
 import type { RecordTables } from './records';
 import type { RepairTables } from './repairs';
+import type { ReviewTables } from './reviews';
 import type { ShopTables } from './shops';
 import type { TeamTables } from './team';
 
@@ -10,5 +11,6 @@ export type Tables = AccountTables &
   PlaceTables &
   RecordTables &
   RepairTables &
+  ReviewTables &
   ShopTables &
   TeamTables & { jobs: Job };

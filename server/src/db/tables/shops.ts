@@ -1,5 +1,13 @@
-import type { Closure, DeviceKind, Hours, PinPrecision, Service, ShopRole } from '@mendlane/domain';
-import type { Generated, JSONColumnType } from 'kysely';
+import type {
+  Closure,
+  DeviceKind,
+  Hours,
+  PinPrecision,
+  Service,
+  Rating,
+  ShopRole,
+} from '@mendlane/domain';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface ShopTables {
   shops: {
@@ -22,6 +30,11 @@ export interface ShopTables {
     warrantyDays: Generated<number>;
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
+    /** Kept by a trigger on `reviews`, with the counts of one to five stars. */
+    rating: Generated<Rating>;
+    ratingSpread: Generated<number[]>;
+    ratingAverage: GeneratedAlways<number | null>;
+    ratingScore: GeneratedAlways<number>;
     approved: Generated<boolean>;
     /** Kept by a trigger on `approved`. */
     suspended: Generated<boolean>;
