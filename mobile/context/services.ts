@@ -17,6 +17,8 @@ import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
 import { createSeenPhotos } from '@/offline/seenPhotos';
 import { createSession } from '@/offline/session';
 import { createSettings, LEFT_SHOP } from '@/offline/settings';
+import { SIGN_IN_PURPOSE } from '@/offline/signInPurpose';
+import { openVisitorData } from '@/offline/visitorData';
 import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
 import { openPhotoStorage } from '@/platform/photoStorage';
@@ -63,7 +65,7 @@ export function createServices() {
     authorize: (token) => callAs(token ? { token, onRefusal } : null),
     openData: (user) => {
       endedSession.setState(null);
-      void settings.resumeDrafts(user.id);
+      void settings.openFor(user.id);
       const data = openAccountData(user, {
         database,
         fetchFeed,
@@ -75,6 +77,9 @@ export function createServices() {
       if (isInForeground()) void data.refresh();
       return data;
     },
+    openVisitorData: () => openVisitorData(database),
+    lastAccount: settings.lastAccount,
+    setDraftsAside: settings.setDraftsAside,
     wipe,
     forgetShop: (user) => {
       void Promise.allSettled([clearOutbox(user), wipe({ [LEFT_SHOP]: true })]);
@@ -83,7 +88,10 @@ export function createServices() {
 
   const accountDeletion = createAccountDeletion({
     requestDeletion,
-    signOut,
+    // Not even a booking from before the sign-in stays.
+    signOut: async () => {
+      await Promise.all([settings.set(SIGN_IN_PURPOSE, null), signOut()]);
+    },
     endSession,
   });
 

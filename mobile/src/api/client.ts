@@ -85,7 +85,8 @@ async function fetchBody(call: Call): Promise<unknown> {
   const response = await send(call, caller?.token);
   // First, so that no shop or repair is shown or saved without the rules for its time.
   await followZoneRules(response.headers[ZONE_RULES_HEADER], fetchZoneRules);
-  if (caller !== currentCaller) throw refusal('signed_out');
+  // What a visitor asked for is public, so it may arrive after they have signed in.
+  if (caller && caller !== currentCaller) throw refusal('signed_out');
 
   if (response.status >= 400) {
     const error = readRefusal(response);

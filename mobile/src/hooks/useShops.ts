@@ -1,5 +1,5 @@
 import { useServices } from '@context/ServicesContext';
-import { useAccountData, useUser } from '@context/SessionContext';
+import { useSavedShops, useUser } from '@context/SessionContext';
 import type { Shop, ShopPage, ShopQuery } from '@mendlane/domain';
 import {
   infiniteQueryOptions,
@@ -28,19 +28,19 @@ const shopKey = (id: string | null) => ['shop', id];
 /** Shops that have been seen open at once, and read offline. */
 export function useRememberShops() {
   const queryClient = useQueryClient();
-  const account = useAccountData();
+  const saved = useSavedShops();
   return (shops: Shop[]) => {
     for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
-    void account.shops.save(shops);
+    void saved.save(shops);
   };
 }
 
 /** A shop that the server no longer shows leaves the lists at once, and the pins as they reload. */
 function useForgetShop() {
   const queryClient = useQueryClient();
-  const account = useAccountData();
+  const saved = useSavedShops();
   return (id: string) => {
-    void account.shops.remove(id);
+    void saved.remove(id);
     const without = (page: ShopPage) => ({
       ...page,
       items: page.items.filter((shop) => shop.id !== id),
@@ -69,7 +69,7 @@ export function useShopPages(search: Partial<ShopQuery>) {
 
 /** Only its own staff can see an unapproved shop, and they are waiting for that to change. */
 export function useShop(id: string | null, checkEveryMs?: number): Loadable<Shop> {
-  const { shops } = useAccountData();
+  const shops = useSavedShops();
   const forget = useForgetShop();
 
   async function load(shopId: string) {

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { tolerant } from '@/lib/tolerant';
 import { scopeOf, type AccountData } from './accountData';
 import { readStored } from './readStored';
+import type { VisitorData } from './visitorData';
 
 const KEY = 'mendlane.session';
 
@@ -12,6 +13,8 @@ export interface SessionState {
   ready: boolean;
   user: User | null;
   data: AccountData | null;
+  /** In place of `data`, while nobody is signed in. */
+  visitorData: VisitorData | null;
 }
 
 interface Parts {
@@ -23,24 +26,43 @@ interface Parts {
   fetchUser: () => Promise<User>;
   authorize: (token: string | null) => void;
   openData: (user: User) => AccountData;
+  openVisitorData: () => VisitorData;
+  /** The account that the device's settings belong to, if any. */
+  lastAccount: () => Promise<string | undefined>;
+  setDraftsAside: (userId: string) => Promise<void>;
   /** Removes everything else that the account left on the device. */
   wipe: () => Promise<unknown>;
   /** Removes what the device holds of the shop that this person is no longer part of. */
   forgetShop: (user: User) => void;
 }
 
-export function createSession({ vault, fetchUser, authorize, openData, wipe, forgetShop }: Parts) {
-  const store = createStore<SessionState>(() => ({ ready: false, user: null, data: null }));
+export function createSession(parts: Parts) {
+  const { vault, fetchUser, authorize, openData, openVisitorData, wipe, forgetShop } = parts;
+  const store = createStore<SessionState>(() => ({
+    ready: false,
+    user: null,
+    data: null,
+    visitorData: null,
+  }));
   let token: string | null = null;
 
+  function closeData() {
+    const { data, visitorData } = store.getState();
+    (data ?? visitorData)?.close();
+  }
+
+  function showVisitor() {
+    store.setState({ ready: true, user: null, data: null, visitorData: openVisitorData() });
+  }
+
   function show(user: User) {
-    const { user: shown, data } = store.getState();
+    const shown = store.getState().user;
     if (shown && scopeOf(shown) === scopeOf(user)) {
       store.setState({ user });
     } else {
-      data?.close();
+      closeData();
       if (shown?.shopId) forgetShop(shown);
-      store.setState({ ready: true, user, data: openData(user) });
+      store.setState({ ready: true, user, data: openData(user), visitorData: null });
     }
   }
 
@@ -55,12 +77,18 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe, for
     enter(signedIn);
   }
 
+  /** A session can be lost with no sign-out, and what it left must not reach a visitor. */
+  async function clearLostSession() {
+    const userId = await parts.lastAccount();
+    if (userId) await Promise.allSettled([parts.setDraftsAside(userId), wipe()]);
+  }
+
   async function restore(): Promise<void> {
     // A keychain that cannot be read, as after a change of screen lock, means signing in again.
     const text = await vault.getItem(KEY).catch(() => null);
     const saved = readStored(text, tolerant(signedInSchema));
     if (saved) enter(saved);
-    else store.setState({ ready: true });
+    else await clearLostSession().then(showVisitor);
   }
 
   async function setUser(user: User): Promise<void> {
@@ -86,14 +114,16 @@ export function createSession({ vault, fetchUser, authorize, openData, wipe, for
   async function end(): Promise<void> {
     token = null;
     authorize(null);
-    store.getState().data?.close();
-    store.setState({ user: null, data: null });
-    await Promise.all([vault.removeItem(KEY), wipe()]);
+    closeData();
+    // Begun first, or it would take the visitor's new cache with it.
+    const wiping = wipe();
+    showVisitor();
+    await Promise.all([vault.removeItem(KEY), wiping]);
   }
 
   /** Stops all work for the account, which stays saved for `restore`. */
   function close(): void {
-    store.getState().data?.close();
+    closeData();
     store.setState(store.getInitialState());
   }
 

@@ -3,9 +3,11 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { isDraftKey } from './drafts';
 import { readStored } from './readStored';
+import { visitorsBooking, withResumed } from './signInPurpose';
 
 const KEY = 'mendlane.settings';
 const SET_ASIDE = 'drafts-of.';
+const ACCOUNT = 'account';
 const valuesSchema = z.record(z.string(), z.unknown());
 
 /** Set from when someone's place at a shop ends until they have read that it has. */
@@ -45,24 +47,34 @@ export function createSettings(storage: AsyncStorageStatic) {
     if (drafts.length > 0) await set(SET_ASIDE + userId, Object.fromEntries(drafts));
   }
 
-  async function resumeDrafts(userId: string): Promise<void> {
+  /** Makes the settings this account's, and gives it back the drafts that it had set aside. */
+  async function openFor(userId: string): Promise<void> {
     await loading;
     const drafts = valuesSchema.safeParse(store.getState().values[SET_ASIDE + userId]).data;
-    if (!drafts) return;
-    store.setState(({ values }) => ({ values: { ...values, ...drafts } }));
-    await set(SET_ASIDE + userId, undefined);
+    if (drafts) {
+      const resumed = { ...drafts, [SET_ASIDE + userId]: undefined };
+      store.setState(({ values }) => ({ values: withResumed(values, resumed) }));
+    }
+    await set(ACCOUNT, userId);
   }
 
-  /** Leaves nothing but the given values, and any drafts that were set aside. */
+  const lastAccount = () =>
+    loading.then(() => z.string().safeParse(store.getState().values[ACCOUNT]).data);
+
+  /** Leaves nothing but the given values, drafts that were set aside, and a visitor's booking. */
   async function wipe(values?: Record<string, unknown>): Promise<void> {
     unsaved.setState({}, true);
     await loading;
     const setAside = valuesWhere((key) => key.startsWith(SET_ASIDE));
-    const left = { ...Object.fromEntries(setAside), ...values };
+    const left = {
+      ...Object.fromEntries(setAside),
+      ...visitorsBooking(store.getState().values),
+      ...values,
+    };
     store.setState({ values: left });
     if (Object.keys(left).length > 0) await storage.setItem(KEY, JSON.stringify(left));
     else await storage.removeItem(KEY);
   }
 
-  return { store, unsaved, set, setDraftsAside, resumeDrafts, wipe };
+  return { store, unsaved, set, setDraftsAside, openFor, lastAccount, wipe };
 }

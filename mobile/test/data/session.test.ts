@@ -152,7 +152,9 @@ test('a session value is shared, never saved, and dropped at sign-out', async ()
   await act(async () => result.current.map[1]('Near home'));
   await act(async () => result.current.town[1]('Tromsø'));
   expect(result.current.list[0]).toBe('Near home');
-  expect(await AsyncStorage.getItem('mendlane.settings')).toBe('{"town":"Tromsø"}');
+  expect(await AsyncStorage.getItem('mendlane.settings')).toBe(
+    JSON.stringify({ account: aUser().id, town: 'Tromsø' }),
+  );
 
   await act(() => result.current.signOut.mutateAsync());
   expect(result.current.list[0]).toBeNull();

@@ -1,4 +1,4 @@
-import { useAccountData } from '@context/SessionContext';
+import { useSavedShops } from '@context/SessionContext';
 import { listOf, MINUTE_MS } from '@mendlane/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
@@ -30,7 +30,7 @@ export function useFreshResults(): void {
     );
   }, [queryClient, isShown, minute]);
 
-  const { shops: saved } = useAccountData();
+  const saved = useSavedShops();
   const { filters, sort } = useShopFilters();
   const search = listOf(filters, sort);
   const { data: list, dataUpdatedAt } = useInfiniteQuery({

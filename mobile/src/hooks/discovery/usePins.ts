@@ -1,4 +1,4 @@
-import { useAccountData } from '@context/SessionContext';
+import { useSavedShops } from '@context/SessionContext';
 import { shopFactsAt, shopMatcher, type Bounds, type Pin } from '@mendlane/domain';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { fetchPins } from '@/api/shops';
@@ -11,7 +11,7 @@ const SLACK_KM = 0.002;
 
 /** The pins of a view under the shared filters. Without the server, those of the listed shops. */
 export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list: FoundShops) {
-  const account = useAccountData();
+  const savedShops = useSavedShops();
   const now = useNow();
   const { filters } = useShopFilters();
   const query = view && { ...filters, ...view.bounds, zoom: view.zoom };
@@ -20,7 +20,7 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
     queryFn: query
       ? async ({ signal }) => {
           const pins = await fetchPins(query, signal);
-          void account.shops.save(pins.flatMap(({ shop }) => shop ?? []));
+          void savedShops.save(pins.flatMap(({ shop }) => shop ?? []));
           return pins;
         }
       : skipToken,

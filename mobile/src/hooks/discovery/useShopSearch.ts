@@ -1,4 +1,4 @@
-import { useAccountData } from '@context/SessionContext';
+import { useSavedShops } from '@context/SessionContext';
 import { openState, type Shop, type ShopPage, type ShopSearch } from '@mendlane/domain';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -32,7 +32,7 @@ export function joinPages({ pages }: { pages: ShopPage[] }) {
 
 /** The server's shops for a search, or the saved ones while it fails or keeps us waiting. */
 export function useShopSearch(search: ShopSearch, enabled = true): FoundShops {
-  const account = useAccountData();
+  const savedShops = useSavedShops();
   const now = useNow();
   const offline = useIsOffline();
   const query = useInfiniteQuery({ ...useShopPages(search), select: joinPages, enabled });
@@ -44,7 +44,7 @@ export function useShopSearch(search: ShopSearch, enabled = true): FoundShops {
 
   const { data: kept } = useQuery({
     queryKey: ['savedShops', search],
-    queryFn: () => account.shops.search(search, new Date()),
+    queryFn: () => savedShops.search(search, new Date()),
     enabled: unanswered,
     staleTime: 0,
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { useServices } from '@context/ServicesContext';
-import { useAccountData } from '@context/SessionContext';
+import { SessionContext } from '@context/SessionContext';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useStore } from 'zustand';
 import type { PhotoSize } from '@/api/photos';
 
@@ -27,4 +27,7 @@ export const useUploadProgress = (path: string): number | undefined =>
   useStore(useServices().keptPhotos.progress, (shares) => shares[path]);
 
 /** Spares any that the outbox has still to send, as while a pending booking is edited. */
-export const useDiscardPhotos = () => useAccountData().outbox.discardPhotos;
+export function useDiscardPhotos() {
+  const { keptPhotos } = useServices();
+  return use(SessionContext).data?.outbox.discardPhotos ?? keptPhotos.discard;
+}

@@ -1,0 +1,11 @@
+import { openCache } from './cache';
+import type { Database } from './database';
+import { savedShops } from './savedShops';
+
+export type VisitorData = ReturnType<typeof openVisitorData>;
+
+/** What the device holds while nobody is signed in. Its own scope keeps any account's rows out. */
+export function openVisitorData(database: Database) {
+  const cache = openCache(database, 'visitor');
+  return { shops: savedShops(cache), close: cache.close };
+}
