@@ -1,5 +1,6 @@
 import { foldText } from '../text';
 import type { TypedDevice } from './device';
+import { isSameSerial, serialsDiffer } from './serial';
 
 /** "Apple iPhone 14", without doubling a brand that was typed into the model as well. */
 export const deviceName = ({ brand, model }: { brand: string; model: string }): string =>
@@ -7,9 +8,11 @@ export const deviceName = ({ brand, model }: { brand: string; model: string }): 
 
 const plain = (text: string) => foldText(text).replace(/[\s-]/g, '');
 
+export const isSameModel = (a: TypedDevice, b: TypedDevice): boolean =>
+  a.kind === b.kind && plain(deviceName(a)) === plain(deviceName(b));
+
 /** Whether two bookings may be for one device, though it was typed in again for the second. */
 export function isSameDevice(a: TypedDevice, b: TypedDevice): boolean {
-  if (a.id === b.id) return true;
-  if (a.serial && b.serial) return plain(a.serial) === plain(b.serial);
-  return a.kind === b.kind && plain(deviceName(a)) === plain(deviceName(b));
+  if (a.id === b.id || isSameSerial(a.serial, b.serial)) return true;
+  return !serialsDiffer(a.serial, b.serial) && isSameModel(a, b);
 }

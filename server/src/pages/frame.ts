@@ -7,6 +7,12 @@ export interface Page {
   /** A small line above the heading. */
   eyebrow?: string;
   heading: string;
+  /** A small line under the heading. */
+  subheading?: string;
+  /** At the foot of the hero, side by side. */
+  figures?: { value: string; label: string }[];
+  /** Opposite the wordmark. */
+  badge?: Html;
   /** Blocks with the classes in styles.ts, which are stacked under the heading. */
   content: Html;
 }
@@ -32,7 +38,13 @@ const MARK = html`<svg
 // Exactly these bytes, since the content policy names their hash.
 const STYLE: Html = { markup: `<style>${STYLES}</style>` };
 
-export const framed = (t: TFunction, { eyebrow, heading, content }: Page): string =>
+const figure = ({ value, label }: Record<'value' | 'label', string>) =>
+  html`<p class="meta"><b>${value}</b> ${label}</p>`;
+
+export const framed = (
+  t: TFunction,
+  { eyebrow, heading, subheading, figures = [], badge, content }: Page,
+): string =>
   html`<!doctype html>
     <html lang="${t('language')}">
       <head>
@@ -44,11 +56,13 @@ export const framed = (t: TFunction, { eyebrow, heading, content }: Page): strin
         ${STYLE}
       </head>
       <body>
-        <header><p>${MARK} Mendlane</p></header>
+        <header><p>${MARK} Mendlane ${badge}</p></header>
         <main>
           <div class="hero">
             ${eyebrow && html`<p class="meta">${eyebrow}</p>`}
-            <h1>${heading}</h1>
+            <h1 dir="auto">${heading}</h1>
+            ${subheading && html`<p class="meta">${subheading}</p>`}
+            ${figures.length > 0 && html`<div class="figures">${figures.map(figure)}</div>`}
           </div>
           ${content}
         </main>

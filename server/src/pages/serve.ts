@@ -24,6 +24,8 @@ const HEADERS = {
   ].join(';'),
 };
 
+const FORM = 'application/x-www-form-urlencoded';
+
 export const sendPage = (reply: Reply, t: TFunction, page: Page) =>
   reply.headers(HEADERS).send(framed(t, page));
 
@@ -33,9 +35,12 @@ export const pageOptions = <Schema extends FastifySchema>(schema: Schema) => ({
   schema: { hide: true, ...schema },
 });
 
-/** Routes added here fail with a page, not with JSON. They take a form's POST, and ignore its fields. */
+/** Routes added here fail with a page, not with JSON. A form's fields are their body; any other is ignored. */
 export function addPages(app: App, addRoutes: (pages: App) => void): void {
   void app.register((pages: App, _options, registered) => {
+    pages.addContentTypeParser(FORM, { parseAs: 'string' }, (_request, body: string, done) => {
+      done(null, Object.fromEntries(new URLSearchParams(body)));
+    });
     pages.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => {
       done(null);
     });

@@ -6,14 +6,22 @@ const fontFaces = Object.keys(PAGE_FONTS).map(
   src: url(${fontPath(weight)}) }`,
 );
 
+const tones = ['grey', 'amber', 'emerald', 'rose'].map(
+  (tone) => `.${tone} { background: var(--${tone}-fill); color: var(--${tone}-text) }`,
+);
+
 /** The colours have the names and values of the app's, in mobile/src/theme/palette.ts. */
 export const STYLES = /* css */ `${fontFaces.join('')}
 :root { color-scheme: light dark;
   --page: #f9fafb; --card: #ffffff; --hairline: #eceef2; --outline: #dde1e7;
-  --ink: #111827; --muted: #5b6472; --brand: #2563eb; --link: #1d4ed8; --frost: #eef4ff }
+  --ink: #111827; --muted: #5b6472; --brand: #2563eb; --link: #1d4ed8; --frost: #eef4ff;
+  --grey-fill: #f3f4f6; --grey-text: #374151; --amber-fill: #fffbeb; --amber-text: #b45309;
+  --emerald-fill: #ecfdf5; --emerald-text: #047857; --rose-fill: #fff1f2; --rose-text: #be123c }
 @media (prefers-color-scheme: dark) { :root {
   --page: #0b1019; --card: #151c28; --hairline: #232d3d; --outline: #344054;
-  --ink: #f3f5f8; --muted: #a3adbd; --link: #8db4ff } }
+  --ink: #f3f5f8; --muted: #a3adbd; --link: #8db4ff;
+  --grey-fill: #232c3b; --grey-text: #d3d9e2; --amber-fill: #30240e; --amber-text: #fcd34d;
+  --emerald-fill: #0c2d25; --emerald-text: #6ee7b7; --rose-fill: #381622; --rose-text: #fda4af } }
 
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--page); color: var(--ink); overflow-wrap: anywhere;
@@ -23,7 +31,8 @@ a { color: var(--link) }
 
 header { background: var(--card); border-bottom: 1px solid var(--hairline) }
 header p, main { max-width: 35rem; margin: 0 auto; padding: 12px 16px }
-header p { display: flex; align-items: center; gap: 10px;
+header .pill { margin-inline-start: auto; letter-spacing: 0 }
+header p { display: flex; flex-wrap: wrap; align-items: center; gap: 10px;
   font-size: 1.375rem; font-weight: 800; letter-spacing: -0.02em }
 main { display: grid; gap: 12px; padding-bottom: 40px }
 
@@ -32,6 +41,20 @@ main { display: grid; gap: 12px; padding-bottom: 40px }
     linear-gradient(135deg, #2f6ae0, #1f56c4, #143b8f) #1f56c4 }
 .hero .meta { color: var(--frost) }
 h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -0.02em }
+.figures { display: flex; flex-wrap: wrap; gap: 8px 12px; margin-top: 14px; padding-top: 14px;
+  border-top: 1px solid #ffffff33 }
+.figures p { flex: 1 0 7rem }
+.figures b { display: block; font-size: 1.125rem; color: #ffffff }
+b, h2, h3 { font-size: inherit; font-weight: 800 }
+h2 { margin-top: 6px; font-size: 0.75rem; letter-spacing: 0.08em; text-transform: uppercase;
+  color: var(--muted) }
+.row { display: flex; flex-wrap: wrap; align-items: center; gap: 6px 8px }
+.row h3 { flex: 1 1 9rem }
+.pill { display: inline-flex; align-items: center; gap: 4px; padding: 3px 10px; border-radius: 1rem;
+  font-size: 0.75rem; font-weight: 800 }
+svg { flex: none }
+.notice { display: grid; gap: 2px; padding: 10px 14px; border-radius: 14px; font-size: 0.875rem }
+${tones.join('')}
 .card { display: grid; gap: 8px; padding: 16px; border-radius: 16px;
   background: var(--card); border: 1px solid var(--hairline) }
 .meta { font-size: 0.8125rem; color: var(--muted) }
@@ -43,4 +66,13 @@ h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -
 .button.secondary { background: var(--card); border-color: var(--outline); color: var(--ink);
   box-shadow: none }
 .button:active { opacity: 0.8 }
+.row .button { flex: 1 0; width: auto; overflow-wrap: normal }
+.field { display: flex; flex: 99 1 11rem; align-items: center; gap: 10px; min-width: 0;
+  padding-inline-start: 14px; border: 1px solid var(--outline); border-radius: 14px;
+  background: var(--card); color: var(--muted) }
+.field:focus-within { border-color: var(--link); box-shadow: 0 0 0 1px var(--link) }
+.field input { width: 100%; min-height: 46px; border: 0; outline: 0; background: none;
+  color: var(--ink); font: inherit; font-size: 1rem; text-overflow: ellipsis }
+::placeholder { color: var(--muted) }
+.typed { white-space: pre-line }
 `;

@@ -1,6 +1,30 @@
-import type { DeviceKind, Status } from '@mendlane/domain';
+import type { DeviceKind, Service, Status } from '@mendlane/domain';
+import type { ColumnType } from 'kysely';
 
 export interface RecordTables {
+  /** The serials that devices had before they were edited or removed. */
+  earlierSerials: { ownerId: string; deviceId: string; serial: string };
+  /** Links to a device's history. Revoking one makes it expire at once. */
+  deviceShares: {
+    id: string;
+    ownerId: string;
+    deviceId: string;
+    token: string;
+    notesOf: string[];
+    createdAt: Date;
+    expiresAt: Date;
+  };
+  /** Repairs made elsewhere, as their owner tells them. */
+  addedRepairs: {
+    id: string;
+    ownerId: string;
+    deviceId: string;
+    date: ColumnType<Date, string, string>;
+    services: Service[];
+    shopName: string | null;
+    summary: string | null;
+    photoPaths: string[];
+  };
   /** Two rows a closed repair: what its customer and its shop each find it by. */
   recordIndex: {
     partyId: string;

@@ -79,6 +79,8 @@ export interface RepairTables {
     id: string;
     /** Null until the photo is attached. */
     repairId: string | null;
+    /** Set instead for the receipt of a repair made elsewhere. */
+    addedRepairId: string | null;
     uploaderId: string;
     digest: Buffer;
     uploadedAt: Date;
@@ -101,6 +103,8 @@ export interface RepairTables {
     /** Stored, so that an index can find the closed repairs that still need attention. */
     unreadAddenda: Generated<number>;
     otherSideGone: Generated<boolean>;
+    /** The customer's saved device, where that is no longer the one that was booked. */
+    filedUnder: string | null;
   };
   /** Every sequence number that each feed has stood at. */
   feedSequences: { partyId: string; sequence: string; outdatedAt: Date | null };

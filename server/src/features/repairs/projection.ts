@@ -73,13 +73,16 @@ const follows = sql`(
   where earlier.id = repairs.follows_id
     and side.party_id in (earlier.customer_id, earlier.shop_id))`;
 
+/** The saved device that the repair belongs to. A shop knows only the one that it was booked with. */
+export const filedDeviceId = sql<string>`coalesce(side.filed_under, repairs.device_id)`;
+
 const facts = {
   id: 'repairs.id',
   reference: 'repairs.reference',
   status: 'repairs.status',
   customerId: 'repairs.customerId',
   shopId: 'repairs.shopId',
-  deviceId: 'repairs.deviceId',
+  deviceId: filedDeviceId,
   customer: 'repairs.customer',
   shop: 'repairs.shop',
   device: 'repairs.device',

@@ -9,5 +9,6 @@ export const deviceCases: RouteCases = {
     others: [404, 403],
   },
   'PATCH /devices/:id': only('customer', device('', { serial: 'PF3ZK81D' })),
+  'POST /devices/:id/merge': only('customer', device('/merge')),
   'GET /devices/:id/history.pdf': only('customer', device('/history.pdf')),
 };

@@ -2,9 +2,9 @@ import type { DeviceChange } from '@mendlane/domain';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
 import { checkExpected } from '../../../http/check-expected';
-import { Refusal } from '../../../http/refusal';
 import type { Services } from '../../../services';
-import { findDevice, saveDevice } from './queries';
+import { readDevice } from './queries';
+import { saveDevice } from './save';
 
 export const changeDevice = (
   services: Services,
@@ -14,9 +14,8 @@ export const changeDevice = (
 ) =>
   transact(services, async (trx) => {
     await lockRows(trx, { users: [ownerId] });
-    const stored = await findDevice(trx, id);
-    if (stored?.ownerId !== ownerId) throw new Refusal('not_found');
-    checkExpected(stored.device, expected, change);
-    const changed = { ...stored.device, ...change };
+    const stored = await readDevice(trx, ownerId, id);
+    checkExpected(stored, expected, change);
+    const changed = { ...stored, ...change };
     return (await saveDevice(trx, ownerId, changed, services.clock())).device;
   });

@@ -4,7 +4,7 @@ import { transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
-import { saveDevice } from './queries';
+import { saveDevice } from './save';
 
 export const putDevice = (services: Services, ownerId: string, typed: TypedDevice) =>
   transact(services, async (trx) => {
@@ -15,6 +15,6 @@ export const putDevice = (services: Services, ownerId: string, typed: TypedDevic
     }
     const { result, device } = await saveDevice(trx, ownerId, typed, services.clock());
     if (result === 'not_theirs') throw new Refusal('not_found');
-    if (result === 'no_room') throw new Refusal('device_limit');
+    if (result === 'not_saved') throw new Refusal('device_limit');
     return { created: result === 'added', device };
   });

@@ -1,40 +1,25 @@
-import {
-  idField,
-  LIMITS,
-  type Device,
-  type Page,
-  type PageQuery,
-  type TypedDevice,
-} from '@mendlane/domain';
+import { idField, type Device, type Page, type PageQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db, Trx } from '../../../db/database';
+import { prepare, type Placeholders } from '../../../db/prepare';
 import { decodeCursor, toPage } from '../../../http/cursor';
+import { found } from '../../../http/refusal';
 
 const COLUMNS = ['id', 'kind', 'brand', 'model', 'serial'] as const;
 const cursorSchema = z.tuple([z.int().min(0).pipe(z.coerce.date()), idField]);
 
-interface Saving {
-  result: 'added' | 'changed' | 'no_room' | 'not_theirs';
-  device: Device;
-}
-
-/** Adds the device, or updates the owner's device of that id. The caller holds the owner's lock. */
-export async function saveDevice(
-  trx: Trx,
-  ownerId: string,
-  typed: TypedDevice,
-  now: Date,
-): Promise<Saving> {
-  const device = { ...typed, serial: typed.serial ?? null };
-  const { id, ...details } = { ...device, savedAt: now };
-  const owned = await trx
+/** Last saved first. */
+export const devicesOf = prepare((db, { ownerId }: Placeholders<{ ownerId: string }>) =>
+  db
     .selectFrom('devices')
-    .select('id')
+    .select(COLUMNS)
     .where('ownerId', '=', ownerId)
-    .execute();
-  const isNew = !owned.some((other) => other.id === id);
-  if (isNew && owned.length >= LIMITS.savedDevices) return { result: 'no_room', device };
+    .orderBy('savedAt', 'desc'),
+);
 
+/** False when the id is someone else's. */
+export async function writeDevice(trx: Trx, ownerId: string, device: Device, now: Date) {
+  const { id, ...details } = { ...device, savedAt: now };
   const stored = await trx
     .insertInto('devices')
     .values({ id, ownerId, ...details })
@@ -43,23 +28,12 @@ export async function saveDevice(
     )
     .returning('id')
     .executeTakeFirst();
-  if (!stored) return { result: 'not_theirs', device };
-  return { result: isNew ? 'added' : 'changed', device };
+  return stored !== undefined;
 }
 
-export async function findDevice(db: Db, id: string) {
-  const row = await db
-    .selectFrom('devices')
-    .select([...COLUMNS, 'ownerId'])
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!row) return undefined;
-  const { ownerId, ...device } = row;
-  return { ownerId, device };
-}
-
-export const removeDevice = (db: Db, ownerId: string, id: string) =>
-  db.deleteFrom('devices').where('id', '=', id).where('ownerId', '=', ownerId).execute();
+/** The owner's saved device, or a 404. */
+export const readDevice = async (db: Db, ownerId: string, id: string): Promise<Device> =>
+  found((await devicesOf(db, { ownerId })).filter((device) => device.id === id));
 
 export async function listDevices(
   db: Db,

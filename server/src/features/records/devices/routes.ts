@@ -8,8 +8,10 @@ import {
 import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { changeDevice } from './change';
+import { mergeDoubles } from './merge';
 import { putDevice } from './put';
-import { listDevices, removeDevice } from './queries';
+import { listDevices } from './queries';
+import { removeDevice } from './remove';
 
 const operation = operationsUnder('Devices');
 
@@ -27,7 +29,7 @@ export const deviceRoutes: Routes = (app, services) => {
 
   app.put(
     '/devices/:id',
-    operation('Add or edit a saved device', {
+    operation('Add or edit a saved device; a new one with a known serial gives that device', {
       params: idParams,
       body: typedDeviceSchema.omit({ id: true }),
       response: answers({ 200: deviceSchema, 201: deviceSchema }),
@@ -48,11 +50,20 @@ export const deviceRoutes: Routes = (app, services) => {
     ({ caller, params, body }) => changeDevice(services, caller.id, params.id, body),
   );
 
+  app.post(
+    '/devices/:id/merge',
+    operation('Merge your other saved devices with the same serial into this one', {
+      params: idParams,
+      response: answers({ 200: deviceSchema }),
+    }),
+    ({ caller, params }) => mergeDoubles(services, caller.id, params.id),
+  );
+
   app.delete(
     '/devices/:id',
     operation('Remove a saved device; its repairs stay', { params: idParams, response: noContent }),
     async ({ caller, params }, reply) => {
-      await removeDevice(db, caller.id, params.id);
+      await removeDevice(services, caller.id, params.id);
       return reply.code(204).send(null);
     },
   );
