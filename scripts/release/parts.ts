@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../../package.json' with { type: 'json' };
-import { PAGE_FONTS } from '../../server/src/pages/font-files';
 import { FONT_FILES } from '../../server/src/pdf/font-files';
 import { FONT_PACKAGES, inRoot, ROOT } from '../paths';
 import { expoExport } from './expo-export';
@@ -50,10 +49,10 @@ export const PARTS: Part[] = [
   },
   {
     name: 'fonts',
-    label: 'Copying the fonts for PDFs and pages',
-    inputs: ['server/src/{pdf,pages}/font-files.ts', 'package-lock.json'],
+    label: 'Copying the fonts for PDFs',
+    inputs: ['server/src/pdf/font-files.ts', 'package-lock.json'],
     async write(outDir) {
-      const fonts = Object.values({ ...FONT_FILES, ...PAGE_FONTS });
+      const fonts = Object.values(FONT_FILES);
       const licences = fonts.map((font) => join(font, '../../LICENSE_FONT'));
       for (const file of [...fonts, ...licences]) {
         await cp(join(FONT_PACKAGES, file), join(outDir, file));

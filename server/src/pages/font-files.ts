@@ -1,7 +1,7 @@
-/** By weight, within the fonts folder. */
-export const PAGE_FONTS = {
-  500: 'plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf',
-  800: 'plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf',
-};
+export const PAGE_FONT_WEIGHTS = [500, 800];
 
-export const fontPath = (weight: string): string => `/fonts/plus-jakarta-sans-${weight}.ttf`;
+/** Latin letters alone, at 12 kB a weight. Other scripts take the system's typeface. */
+export const fontModule = (weight: number): string =>
+  `@fontsource/plus-jakarta-sans/files/plus-jakarta-sans-latin-${weight}-normal.woff2`;
+
+export const fontPath = (weight: number): string => `/fonts/plus-jakarta-sans-${weight}.woff2`;

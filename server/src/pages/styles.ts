@@ -1,6 +1,6 @@
-import { fontPath, PAGE_FONTS } from './font-files';
+import { fontPath, PAGE_FONT_WEIGHTS } from './font-files';
 
-const fontFaces = Object.keys(PAGE_FONTS).map(
+const fontFaces = PAGE_FONT_WEIGHTS.map(
   (weight) => /* css */ `
 @font-face { font-family: 'Plus Jakarta Sans'; font-weight: ${weight}; font-display: swap;
   src: url(${fontPath(weight)}) }`,
