@@ -30,8 +30,11 @@ export async function makeMove(page: Page, label: string, fields: Record<string,
   await confirmSheet(page, label);
 }
 
+export const expectSignedOut = (page: Page) => expect(button(page, 'For businesses')).toBeVisible();
+
+/** From Shops, or from a link that needs an account and so has asked for the address already. */
 export async function signIn(page: Page, stack: Stack, email: string) {
-  await button(page, 'Get started').click();
+  await button(page, 'Sign in').or(field(page, 'E-mail address')).click();
   await enterEmailAndCode(page, stack, email);
 }
 

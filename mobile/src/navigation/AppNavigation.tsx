@@ -8,11 +8,12 @@ import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { raiseTapShield } from '@/components/ui/TapShield';
 import { useFarewell } from '@/hooks/account/useDeletion';
+import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
 import { usePalette } from '@/theme/usePalette';
 import { CustomerNavigator } from './CustomerNavigator';
-import { NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
+import { CannotBookNavigator, NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
 import { DepartedNavigator, SignedOutNavigator } from './SignedOutNavigator';
 import { StaffNavigator } from './StaffNavigator';
 import { audienceOf, type Audience } from './audience';
@@ -25,6 +26,7 @@ const NAVIGATORS: Record<Audience, ComponentType> = {
   departed: DepartedNavigator,
   newcomer: NewcomerNavigator,
   newBusiness: NewBusinessNavigator,
+  cannotBook: CannotBookNavigator,
   customer: CustomerNavigator,
   staff: StaffNavigator,
 };
@@ -46,7 +48,7 @@ function AudienceNavigation({ audience, entry }: Props) {
   const noteScreen = () => {
     raiseTapShield();
     noteFrontScreen();
-    entry.noteLinkedScreen();
+    entry.noteScreen();
   };
 
   return (
@@ -77,7 +79,11 @@ function AudienceNavigation({ audience, entry }: Props) {
 
 export function AppNavigation() {
   const { user } = useSession();
-  const audience = audienceOf(user, useFarewell().farewell !== null);
+  const [purpose] = useSignInPurpose();
+  const audience = audienceOf(user, {
+    justDeleted: useFarewell().farewell !== null,
+    isBooking: purpose?.kind === 'booking',
+  });
   const entry = useEntry(audience);
 
   const [crashes, setCrashes] = useState(0);

@@ -3,11 +3,6 @@ import { useLocationAccess } from '@/hooks/discovery/usePosition';
 import { useKeepDevices } from '@/hooks/records/useDevices';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { countUnread } from '@/lib/repairs/repairGroups';
-import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
-import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
-import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
-import { MapScreen } from '@/screens/discovery/MapScreen';
-import { ShopDetailScreen } from '@/screens/discovery/ShopDetailScreen';
 import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
 import { DeviceScreen } from '@/screens/records/DeviceScreen';
 import { DevicesScreen } from '@/screens/records/DevicesScreen';
@@ -17,7 +12,7 @@ import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
 import { HomeTabs, Tab } from './HomeTabs';
 import { Stack } from './Stack';
-import { accountScreens } from './sharedScreens';
+import { accountScreens, discoveryScreens } from './sharedScreens';
 
 function CustomerHome() {
   const { t } = useTranslation();
@@ -49,16 +44,7 @@ export function CustomerNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
-      {/* iOS would otherwise take a drag of the map for a swipe back. */}
-      <Stack.Screen
-        name="ShopsMap"
-        component={MapScreen}
-        options={{ fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
-      <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
-      <Stack.Screen name="BookIssue" component={BookIssueScreen} />
-      <Stack.Screen name="BookReview" component={BookReviewScreen} />
+      {discoveryScreens}
       <Stack.Screen name="Repair" component={RepairScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />

@@ -4,12 +4,15 @@ import { Platform } from 'react-native';
 import { HomeBar } from './HomeBar';
 import type { CustomerTabRoutes, StaffTabRoutes } from './routes';
 import { TabPage } from './TabPage';
+import { VisitorBar } from './VisitorBar';
 
 const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes & StaffTabRoutes>();
 
 export const Tab = Tabs.Screen;
 
-interface Props extends Pick<ComponentProps<typeof HomeBar>, 'unread'> {
+interface Props {
+  /** Left out for a visitor, who has one tab and so no row of them. */
+  unread?: ComponentProps<typeof HomeBar>['unread'];
   children: ReactNode;
 }
 
@@ -18,7 +21,7 @@ export function HomeTabs({ unread, children }: Props) {
     <Tabs.Navigator
       // A browser's Back retraces every address. Android's goes to the first tab, then leaves.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={(bar) => <HomeBar {...bar} unread={unread} />}
+      tabBar={(bar) => (unread ? <HomeBar {...bar} unread={unread} /> : <VisitorBar />)}
       screenLayout={(screen) => <TabPage>{screen.children}</TabPage>}
       screenOptions={{ lazy: true }}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TeamNewsGate } from '@/components/team/TeamNewsGate';
 import { RoleScreen } from '@/screens/account/RoleScreen';
+import { CannotBookScreen } from '@/screens/booking/CannotBookScreen';
 import { ShopSetupScreen } from '@/screens/shop/ShopSetupScreen';
 import { Stack } from './Stack';
 import { accountScreens, publicScreens } from './sharedScreens';
@@ -15,6 +16,14 @@ export function NewcomerNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Role" component={RoleScreen} layout={teamNewsFirst} />
       {publicScreens}
+    </Stack.Navigator>
+  );
+}
+
+export function CannotBookNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="CannotBook" component={CannotBookScreen} />
     </Stack.Navigator>
   );
 }

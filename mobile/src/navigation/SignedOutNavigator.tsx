@@ -1,9 +1,12 @@
+import { useReconnect } from '@/hooks/useReconnect';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EmailScreen } from '@/screens/account/EmailScreen';
 import { FarewellScreen } from '@/screens/account/FarewellScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
+import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
+import { HomeTabs, Tab } from './HomeTabs';
 import { Stack } from './Stack';
-import { publicScreens } from './sharedScreens';
+import { discoveryScreens, publicScreens } from './sharedScreens';
 
 export function DepartedNavigator() {
   return (
@@ -13,9 +16,20 @@ export function DepartedNavigator() {
   );
 }
 
+function VisitorHome() {
+  return (
+    <HomeTabs>
+      <Tab name="Shops" component={ShopsScreen} options={{ swipeEnabled: false }} />
+    </HomeTabs>
+  );
+}
+
 export function SignedOutNavigator() {
+  useReconnect();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="CustomerHome" component={VisitorHome} />
+      {discoveryScreens}
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />

@@ -11,14 +11,27 @@ const PREFIXES = [`${String(Constants.expoConfig?.scheme)}://`, apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const PUBLIC = { Privacy: 'privacy', DeleteData: 'delete-my-data', Credits: 'credits' };
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in', ...PUBLIC };
-const CODE = 'sign-in/code';
+const DISCOVERY = {
+  ShopsMap: 'map',
+  ShopDetail: 'shops/:shopId',
+  BookDevice: 'shops/:shopId/book',
+  BookIssue: 'shops/:shopId/book/issue',
+  BookReview: 'shops/:shopId/book/review',
+};
 const INVITE = 'invites/:inviteId';
 const SIGNED_IN = { Repair: 'repairs/:repairId', Invite: INVITE, Updates: 'updates', ...ACCOUNT };
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
-    initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', Email: 'sign-in', Code: CODE, ...PUBLIC },
+    initialRouteName: 'CustomerHome',
+    screens: {
+      CustomerHome: { screens: { Shops: 'shops' } },
+      ...DISCOVERY,
+      Welcome: 'welcome',
+      Email: 'sign-in',
+      Code: 'sign-in/code',
+      ...PUBLIC,
+    },
   },
   departed: { initialRouteName: 'Farewell', screens: { Farewell: 'goodbye' } },
   newcomer: {
@@ -33,15 +46,12 @@ const CONFIGS: Record<Audience, Config> = {
       ...ACCOUNT,
     },
   },
+  cannotBook: { initialRouteName: 'CannotBook', screens: { CannotBook: 'cannot-book' } },
   customer: {
     initialRouteName: 'CustomerHome',
     screens: {
       CustomerHome: { screens: { Shops: 'shops', Repairs: 'repairs', History: 'history' } },
-      ShopsMap: 'map',
-      ShopDetail: 'shops/:shopId',
-      BookDevice: 'shops/:shopId/book',
-      BookIssue: 'shops/:shopId/book/issue',
-      BookReview: 'shops/:shopId/book/review',
+      ...DISCOVERY,
       Devices: 'devices',
       Device: 'devices/:deviceId',
       ...SIGNED_IN,
@@ -67,7 +77,6 @@ export const linkingFor = (audience: Audience): LinkingOptions<Routes> => ({
 });
 
 export const DELETION_PATH = `/app/${PUBLIC.DeleteData}`;
-export const CODE_PATH = `/app/${CODE}`;
 
 /** Undefined for a link that is not ours. */
 export function pathOf(url: string | null): string | undefined {
@@ -78,6 +87,9 @@ export function pathOf(url: string | null): string | undefined {
 /** Where a path leads for this audience, if anywhere. */
 export const stateForPath = (path: string | undefined, audience: Audience) =>
   path ? getStateFromPath(path, linkingFor(audience).config) : undefined;
+
+export const screenForPath = (path: string | undefined, audience: Audience) =>
+  stateForPath(path, audience)?.routes.at(-1)?.name;
 
 export const firstScreenOf = (audience: Audience) => ({
   routes: [{ name: CONFIGS[audience].initialRouteName }],

@@ -30,6 +30,7 @@ export type Routes = {
   BookDevice: BookingParams;
   BookIssue: BookingParams;
   BookReview: BookingParams;
+  CannotBook: undefined;
   Devices: undefined;
   Device: { deviceId: string };
 

@@ -3,6 +3,11 @@ import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { SessionsScreen } from '@/screens/account/SessionsScreen';
+import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
+import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
+import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
+import { MapScreen } from '@/screens/discovery/MapScreen';
+import { ShopDetailScreen } from '@/screens/discovery/ShopDetailScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
 import { Stack } from './Stack';
 
@@ -12,6 +17,22 @@ export const publicScreens = (
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
+  </Stack.Group>
+);
+
+/** For customers, and for visitors, so none of them may need an account. */
+export const discoveryScreens = (
+  <Stack.Group>
+    {/* iOS would otherwise take a drag of the map for a swipe back. */}
+    <Stack.Screen
+      name="ShopsMap"
+      component={MapScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
+    <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
+    <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
+    <Stack.Screen name="BookIssue" component={BookIssueScreen} />
+    <Stack.Screen name="BookReview" component={BookReviewScreen} />
   </Stack.Group>
 );
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
 import { useEndedSession } from '@/hooks/account/useAccount';
 import { translateProblem } from '@/lib/problems';
@@ -9,7 +9,7 @@ export function EndedSessionNotice() {
   const ended = useEndedSession();
   if (!ended) return null;
   return (
-    <View className="px-6 pb-5">
+    <Column className="pt-3.5">
       <Notice
         role="alert"
         tone="amber"
@@ -17,6 +17,6 @@ export function EndedSessionNotice() {
         title={t('signIn.ended')}
         text={translateProblem(ended.why)}
       />
-    </View>
+    </Column>
   );
 }

@@ -48,7 +48,7 @@ export function WelcomeSlide({ slide, width }: { slide: (typeof SLIDES)[number];
   const palette = usePalette();
   const height = Math.min(330, Math.max(180, useWindowDimensions().height - REST_OF_SCREEN));
   return (
-    <View className="gap-3 px-6" style={{ width }}>
+    <View className="gap-3 px-1" style={{ width }}>
       <View aria-hidden className="mb-2 overflow-hidden rounded-sheet" style={{ height }}>
         <LinearGradient
           colors={[palette['blue-line'], palette['violet-line']]}
@@ -90,7 +90,7 @@ export function WelcomeSlide({ slide, width }: { slide: (typeof SLIDES)[number];
           className="bottom-[8%] right-3"
         />
       </View>
-      <Text variant={width < 380 ? 'title' : 'display'} headingLevel={2} className="text-center">
+      <Text variant={width < 348 ? 'title' : 'display'} headingLevel={2} className="text-center">
         {t(`welcome.${name}.title`)}
       </Text>
       <Text variant="lead" color="muted" className="text-center">

@@ -1,12 +1,14 @@
 import { isAtRepairLimit, LIMITS, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@context/SessionContext';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useHoldSubmittedDraft } from '@/hooks/booking/useSubmittedDraft';
 import { useSuspension } from '@/hooks/booking/useSuspension';
 import { useDevices } from '@/hooks/records/useDevices';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
@@ -17,35 +19,25 @@ import { isRefusal } from '@/lib/problems';
 import { ShopGone } from './ShopGone';
 import { Suspended } from './Suspended';
 
-/** Shows a booking step once its shop is known, unless the customer is suspended or at the limit. */
-export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }> }) {
+function AccountGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft, loaded, params } = useBookingDraft();
-  const shop = useShop(params.shopId);
+  const { draft } = useBookingDraft();
   const pending = useQueuedBookings().filter(({ state }) => state === 'pending');
   const active = useRepairs().data ?? [];
-  const others = [...active, ...pending].filter(({ id }) => id !== draft.id);
-  const devices = useDevices();
-  const link = linkOf(draft);
+  const atLimit = isAtRepairLimit([...active, ...pending].filter(({ id }) => id !== draft.id));
   const suspension = useSuspension();
+  useHoldSubmittedDraft(atLimit || suspension !== null);
 
   if (suspension) return <Suspended reason={suspension} />;
-  if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
-  if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
-  if (link) {
-    // The record has the device as it was then; only the saved list knows it as it is now.
-    if (!devices.data) return <LoadingScreen title={t('booking.title')} source={devices} />;
-    const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
-    if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
-  }
-  if (!isAtRepairLimit(others)) return <Step shop={shop.data} />;
+  if (!atLimit) return children;
   return (
     <Screen title={t('booking.title')}>
       <EmptyState
         tone="amber"
         icon="file-tray-full-outline"
         title={t('problems.repair_limit', { count: LIMITS.activeRepairs })}
+        text={draft.issue ? t('booking.limitKept') : undefined}
       >
         <Button
           label={t('booking.limitAction')}
@@ -55,4 +47,25 @@ export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }
       </EmptyState>
     </Screen>
   );
+}
+
+/** Shows a booking step once its shop is known, unless the customer is suspended or at the limit. */
+export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }> }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const { draft, loaded, params } = useBookingDraft();
+  const shop = useShop(params.shopId);
+  const devices = useDevices();
+  const link = linkOf(draft);
+
+  if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
+  if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
+  if (link) {
+    // The record has the device as it was then; only the saved list knows it as it is now.
+    if (!devices.data) return <LoadingScreen title={t('booking.title')} source={devices} />;
+    const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
+    if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
+  }
+  const step = <Step shop={shop.data} />;
+  return user ? <AccountGate>{step}</AccountGate> : step;
 }

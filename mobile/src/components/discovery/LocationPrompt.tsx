@@ -1,3 +1,4 @@
+import { TourRow } from '@/components/account/TourRow';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { LocationNotice } from './LocationNotice';
 import { TownChips } from './TownChips';
@@ -10,6 +11,7 @@ export function LocationPrompt() {
     <>
       <LocationNotice state={state} onLocate={() => chooseMyPosition()} />
       <TownChips near={null} onChoose={choosePlace} />
+      <TourRow />
     </>
   );
 }

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useServices } from '@context/ServicesContext';
 import { previewDeletion } from '@/api/account';
 import { loadable, type Loadable } from '@/hooks/loadable';
-import { useStoredFlag } from '@/hooks/useStoredSetting';
 
 const queryKey = ['deletion'];
 const WATCH_MS = 5000;
@@ -41,6 +40,3 @@ export function useFarewell() {
   const { accountDeletion } = useServices();
   return { farewell: useStore(accountDeletion.store).farewell, dismiss: accountDeletion.forget };
 }
-
-/** Whether the sign-in under way began at "Delete my data", and so leads back there. */
-export const useSigningInToDelete = () => useStoredFlag('sign-in-to-delete');

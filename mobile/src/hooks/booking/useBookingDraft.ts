@@ -1,3 +1,4 @@
+import { useSession } from '@context/SessionContext';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
@@ -36,8 +37,10 @@ export function useStoredDraft(kind: keyof typeof KEYS) {
 /** The draft of the booking step on screen, with the params that lead to its other steps. */
 export function useBookingDraft() {
   const { params } = useRoute<ScreenProps<'BookDevice'>['route']>();
+  // A visitor has no record or unsent booking, whatever an old address says.
+  const from = useSession().user ? params.from : undefined;
   return {
-    ...useStoredDraft(params.from === 'unsent' || params.from === 'record' ? params.from : 'plain'),
+    ...useStoredDraft(from === 'unsent' || from === 'record' ? from : 'plain'),
     params,
   };
 }

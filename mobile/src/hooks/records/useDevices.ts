@@ -1,3 +1,4 @@
+import { useSession } from '@context/SessionContext';
 import { deviceSchema, type Device } from '@mendlane/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -23,11 +24,13 @@ export function useKeepDevices(): void {
   }, [data]);
 }
 
+/** A visitor has none. */
 export function useDevices(): Loadable<Device[]> {
+  const enabled = useSession().user !== null;
   // Always asked afresh, since a booking sends the device as this list has it.
-  const { data, error, refetch } = useQuery({ ...DEVICES_QUERY, staleTime: 0 });
+  const { data, error, refetch } = useQuery({ ...DEVICES_QUERY, staleTime: 0, enabled });
   const [kept] = useKeptDevices();
-  return { data: data ?? kept, error, refresh: () => refetch() };
+  return { data: enabled ? (data ?? kept) : [], error, refresh: () => refetch() };
 }
 
 function useChangeList() {

@@ -18,8 +18,7 @@ export const welcome = {
     second: 'Kept for you',
   },
   slide: 'Slide {{step}} of {{total}}. Show the next',
-  start: 'Get started',
-  returning: 'I already have an account',
+  start: 'Find a shop',
 };
 
 export const signIn = {
@@ -36,6 +35,7 @@ export const signIn = {
   verify: 'Sign in',
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{time}}',
+  otherAddress: 'Use another e-mail address',
   resent: 'A new code is on its way',
   retryIn: 'Try again in {{time}}',
   usedUp: {

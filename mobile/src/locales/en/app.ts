@@ -21,4 +21,5 @@ export * from './staff';
 export * from './team';
 export * from './thread';
 export * from './updates';
+export * from './visitor';
 export * from './work';

@@ -15,6 +15,7 @@ export const slots = {
 
 export const booking = {
   title: 'Book a repair',
+  limitKept: 'This request hasn’t been sent. What you filled in is kept for later.',
   limitAction: 'See my repairs',
   suspended: {
     title: 'Your account can’t make new bookings',
@@ -66,6 +67,7 @@ export const booking = {
     device: 'Device',
     issue: 'Issue',
     next: 'The shop will confirm a drop-off time. Booking is free, and you can cancel until you hand the device over.',
+    signInNext: 'After Submit, you confirm your e-mail with a one-time code.',
     submit: 'Submit',
   },
 };

@@ -1,8 +1,10 @@
 import { formatEmail, readProblem, SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CodeCells } from '@/components/account/CodeCells';
 import { SignInFailure } from '@/components/account/SignInFailure';
+import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
@@ -28,7 +30,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const [digits, setDigits] = useState('');
 
   useEffect(() => {
-    if (loaded && !sent) navigation.replace('Email');
+    if (loaded && !sent) navigation.popTo('Email');
   }, [loaded, sent, navigation]);
   if (!sent) return null;
 
@@ -100,7 +102,15 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
       )}
       <SignInFailure error={verifying.error} step="verify" />
       <SignInFailure error={resending.error} step="send" />
-      {!needsNewCode && resendButton}
+      <View>
+        {!needsNewCode && resendButton}
+        <Button
+          look="plain"
+          label={t('signIn.otherAddress')}
+          onPress={() => navigation.popTo('Email')}
+        />
+      </View>
+      <WaitingBookingNotice />
     </Screen>
   );
 }

@@ -8,15 +8,15 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Menu';
 import { Question } from '@/components/ui/Question';
-import { useSigningInToDelete } from '@/hooks/account/useDeletion';
+import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const [, setSigningIn] = useSigningInToDelete();
+  const [, setPurpose] = useSignInPurpose();
   const signIn = () => {
-    setSigningIn(true);
+    setPurpose({ kind: 'deletion' });
     navigation.navigate('Email');
   };
   const leave = () => {

@@ -5,18 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/account/EmailField';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { SignInFailure } from '@/components/account/SignInFailure';
+import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Explanation } from '@/components/ui/Explanation';
 import { IconTile } from '@/components/ui/IconTile';
+import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
 import { useRetryWait } from '@/hooks/account/useRetryWait';
 import { useSignInCode } from '@/hooks/account/useSignInCode';
+import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation();
   const code = useSignInCode();
+  const [purpose] = useSignInPurpose();
+  const forBusiness = purpose?.kind === 'business';
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
   const typed = codeRequestSchema.safeParse(useWatch({ control: form.control })).data?.email;
   // Another address may have no wait.
@@ -41,10 +47,31 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
         </>
       }
     >
-      <IconTile icon="mail-outline" />
-      <Question title={t('signIn.emailQuestion')} text={t('signIn.emailHelp')} />
+      <IconTile icon={forBusiness ? 'storefront-outline' : 'mail-outline'} />
+      <Question
+        title={t(forBusiness ? 'signInFor.business.question' : 'signIn.emailQuestion')}
+        text={t(forBusiness ? 'signInFor.business.help' : 'signIn.emailHelp')}
+      />
       <EmailField control={form.control} autoComplete="email" onSubmit={submit} />
-      <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
+      <WaitingBookingNotice />
+      {purpose?.kind === 'link' && (
+        <Notice tone="emerald" icon="link-outline" text={t('signInFor.link')} />
+      )}
+      {forBusiness ? (
+        <Menu>
+          <Explanation
+            icon="location-outline"
+            {...t('signInFor.business.found', { returnObjects: true })}
+          />
+          <Explanation
+            icon="build-outline"
+            tone="violet"
+            {...t('signInFor.business.queue', { returnObjects: true })}
+          />
+        </Menu>
+      ) : (
+        <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
+      )}
       <PrivacyLink />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NameField } from '@/components/account/NameField';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
+import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
@@ -13,6 +14,7 @@ import { FormLock } from '@/components/ui/FormLock';
 import { IconButton } from '@/components/ui/IconButton';
 import { Question } from '@/components/ui/Question';
 import { useChangeUser, useSignOut } from '@/hooks/account/useAccount';
+import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { haptics } from '@/platform/haptics';
 import { ROLE_ICONS } from '@/theme/icons';
@@ -21,7 +23,8 @@ export function RoleScreen() {
   const { t } = useTranslation();
   const change = useChangeUser();
   const signOut = useSignOut();
-  const [chosen, setChosen] = useState<Role>('customer');
+  const [purpose] = useSignInPurpose();
+  const [chosen, setChosen] = useState<Role>(purpose?.kind === 'business' ? 'staff' : 'customer');
   const form = useForm({ resolver: zodResolver(userChangeSchema), defaultValues: { name: '' } });
   const draft = useFormDraft('own-name', form);
   const submit = form.handleSubmit(({ name }) =>
@@ -65,6 +68,7 @@ export function RoleScreen() {
         </View>
         <NameField control={form.control} hint={t('role.nameHint')} onSubmit={submit} />
       </FormLock>
+      {chosen === 'customer' && <WaitingBookingNotice />}
       <PrivacyLink />
     </Screen>
   );
