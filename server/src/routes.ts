@@ -11,6 +11,7 @@ import { discoveryRoutes } from './features/discovery/routes';
 import { deviceRoutes } from './features/records/devices/routes';
 import { pdfRoutes } from './features/records/pdf/routes';
 import { recordRoutes } from './features/records/routes';
+import { billRoutes } from './features/repairs/bill/routes';
 import { messageRoutes } from './features/repairs/messages/routes';
 import { photoRoutes } from './features/repairs/photos/routes';
 import { repairRoutes } from './features/repairs/routes';
@@ -42,6 +43,7 @@ export const ROUTES: Routes[] = [
   bookingRoutes,
   repairRoutes,
   staffNoteRoutes,
+  billRoutes,
   feedRoutes,
   readMarkRoutes,
   unsubscribeRoutes,

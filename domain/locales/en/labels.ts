@@ -30,6 +30,11 @@ export const eventKinds = {
   drop_off_stranded: 'Drop-off needs a new time',
   drop_off_restored: 'Drop-off stands after all',
   shop_closed: 'The shop has closed',
+  payment: 'Payment noted',
+  refund: 'Refund noted',
+  payment_removed: 'Payment entry removed',
+  intake_corrected: 'Check-in corrected',
+  work_corrected: 'Work or bill corrected',
   unknown: 'Repair updated',
 } as const;
 

@@ -1,7 +1,9 @@
+import * as billWords from './bill';
 import { endings } from './endings';
 import * as labels from './labels';
 import { account } from './problems/account';
 import { bench } from './problems/bench';
+import { bill } from './problems/bill';
 import { booking } from './problems/booking';
 import { discovery } from './problems/discovery';
 import { general } from './problems/general';
@@ -14,10 +16,12 @@ import { team } from './problems/team';
 /** What both the app and the server say. */
 export const shared = {
   ...labels,
+  ...billWords,
   endings,
   problems: {
     ...account,
     ...bench,
+    ...bill,
     ...booking,
     ...discovery,
     ...general,

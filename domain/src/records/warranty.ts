@@ -1,8 +1,21 @@
-import { addDaysToDate, dateInZone, DAY_MS } from '../time/zones';
+import { addDaysToDate, addMonthsToDate, dateInZone, DAY_MS } from '../time/zones';
+
+/** A shop's default or a repair's own. Months count where there are any. */
+export interface WarrantyLength {
+  warrantyDays?: number | null;
+  warrantyMonths?: number | null;
+}
 
 /** The last day of a warranty, which runs from collection by the shop's calendar. */
-export const warrantyEnd = (collectedAt: Date, days: number | null, zone: string): string | null =>
-  days ? addDaysToDate(dateInZone(collectedAt, zone), days) : null;
+export function warrantyEnd(
+  collectedAt: Date,
+  { warrantyDays, warrantyMonths }: WarrantyLength,
+  zone: string,
+): string | null {
+  const collectedOn = dateInZone(collectedAt, zone);
+  if (warrantyMonths) return addMonthsToDate(collectedOn, warrantyMonths);
+  return warrantyDays ? addDaysToDate(collectedOn, warrantyDays) : null;
+}
 
 interface Warranted {
   warrantyUntil: string | null;

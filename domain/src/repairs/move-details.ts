@@ -1,3 +1,4 @@
+import { typedWorkSchema } from '../bench/work';
 import { problem, type Problem } from '../problem';
 import type { Move } from './move';
 import type { Role, Status } from './statuses';
@@ -22,10 +23,8 @@ const OWN_DETAILS: [field: keyof Move, to: Status][] = [
   ['confirmedSlot', 'accepted'],
   ['declineReason', 'declined'],
   ['intake', 'checked_in'],
-  ['outcome', 'ready'],
-  ['workDone', 'ready'],
-  ['lines', 'ready'],
-  ['warrantyDays', 'ready'],
+  ...typedWorkSchema.keyof().options.map((field): [keyof Move, Status] => [field, 'ready']),
+  ['dueMinor', 'collected'],
   ['pickupCode', 'collected'],
 ];
 

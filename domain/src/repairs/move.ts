@@ -1,11 +1,7 @@
 import * as z from 'zod';
 import { amountField, instantField, optionalText, statusField } from '../api/fields';
-import {
-  outcomeField,
-  typedIntakeSchema,
-  typedLinesSchema,
-  warrantyDaysField,
-} from '../bench/work';
+import { newPaymentSchema } from '../bench/payment';
+import { typedIntakeSchema, typedWorkSchema } from '../bench/work';
 import { LIMITS } from '../limits';
 
 export const PICKUP_CODE_DIGITS = 4;
@@ -19,12 +15,12 @@ export const moveSchema = z.object({
   declineReason: optionalText({ max: LIMITS.noteChars, multiline: true }),
   estimateMinor: amountField.nullish(),
   intake: typedIntakeSchema.optional().describe('With checked_in'),
-  outcome: outcomeField.nullish().describe('With ready, as are workDone, lines and warrantyDays'),
-  workDone: optionalText({ max: LIMITS.messageChars, multiline: true }),
-  lines: typedLinesSchema.optional(),
-  warrantyDays: warrantyDaysField
-    .optional()
-    .describe('Left out, a repaired device gets the shop’s default'),
+  ...typedWorkSchema.shape,
   pickupCode: optionalText({ max: 5 * PICKUP_CODE_DIGITS }).describe('Checked at collection'),
+  dueMinor: z
+    .int()
+    .nullish()
+    .describe('With collected: what you last read as due. If that has changed, nothing is saved'),
+  payment: newPaymentSchema.optional().describe('Noted with the move: both are saved, or neither'),
 });
 export type Move = z.infer<typeof moveSchema>;

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { dateField, idField, instantField, roleField, statusField } from '../api/fields';
+import { paymentSchema } from '../bench/payment';
 import { staffNoteSchema } from '../bench/staff-note';
 import { chargeLineSchema, intakeSchema, outcomeField } from '../bench/work';
 import { deviceSchema } from '../records/device';
 import { addendumSchema, recordLinkSchema } from '../records/record';
 import { shopSchema } from '../shop/shop';
+import { taxSchema } from '../shop/tax';
 import { ENDING_CAUSES } from './ending';
 import { estimateDecisionField } from './estimate';
+import { eventDetailSchema } from './event-detail';
 import { serviceField } from './services';
 
 export const statusEventSchema = z.object({
@@ -25,6 +28,11 @@ export const statusEventSchema = z.object({
       'drop_off_stranded',
       'drop_off_restored',
       'shop_closed',
+      'payment',
+      'refund',
+      'payment_removed',
+      'intake_corrected',
+      'work_corrected',
     ])
     .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
@@ -42,6 +50,7 @@ export const statusEventSchema = z.object({
   readyBy: dateField
     .nullable()
     .describe('The date that a ready_by event set, or that a reschedule withdrew'),
+  detail: eventDetailSchema.nullish().describe('Of a payment or a correction'),
   byUserId: idField,
   byName: z.string(),
   byRole: roleField,
@@ -89,10 +98,21 @@ export const repairSchema = z.object({
   currency: z.string(),
   intake: intakeSchema.nullable(),
   outcome: outcomeField.nullable(),
+  services: z.array(serviceField).describe('What the shop did'),
   workDone: z.string().nullable(),
+  summary: z.string().nullable().describe('What the shop wrote for future owners'),
   lines: z.array(chargeLineSchema),
-  totalMinor: z.int().nullable().describe('Null when the shop recorded no lines'),
+  discountMinor: z.int(),
+  tax: taxSchema.nullable().describe('The shop’s setting when the bill was made'),
+  taxMinor: z.int(),
+  totalMinor: z.int().nullable().describe('Null when the shop made no bill; 0 for no charge'),
+  payments: z.array(paymentSchema).describe('Oldest first'),
+  paidMinor: z.int().describe('Payments less refunds'),
+  dueMinor: z.int().nullable().describe('The total less what is paid. Below 0, the shop owes it'),
+  receiptNumber: z.int().nullable().describe('Given at collection to a repair with a total'),
+  taxNumber: z.string().nullable().describe('The shop’s, when the receipt was numbered'),
   warrantyDays: z.int().nullable(),
+  warrantyMonths: z.int().nullable().describe('In place of warrantyDays'),
   warrantyUntil: dateField.nullable().describe('Its last day in shop time, set at collection'),
   follows: recordLinkSchema.extend({ reference: z.string() }).nullable(),
   addenda: z.array(addendumSchema).describe('Oldest first'),

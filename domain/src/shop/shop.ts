@@ -13,7 +13,7 @@ import {
   wholePosition,
   wholeNumber,
 } from '../api/fields';
-import { warrantyDaysField } from '../bench/work';
+import { warrantyDaysField, warrantyMonthsField } from '../bench/work';
 import { ratingSchema } from '../discovery/rating';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
@@ -25,6 +25,7 @@ import {
   typedClosureSchema,
   typedHoursSchema,
 } from './schedule';
+import { taxSchema, typedTaxSchema } from './tax';
 
 const pinPrecisionField = z.enum(['door', 'postcode', 'town']);
 export type PinPrecision = z.infer<typeof pinPrecisionField>;
@@ -54,6 +55,12 @@ export const shopSchema = z.object({
     ),
   warrantyDays: z.int().describe('The default for a repaired device; 0 is none'),
   rating: ratingSchema,
+  warrantyMonths: z
+    .int()
+    .nullish()
+    .describe('If set, it is the default, and warrantyDays is near it'),
+  tax: taxSchema.nullish(),
+  taxNumber: z.string().nullish().describe('For its own staff alone. Receipts bear it'),
   approved: z.boolean(),
   suspended: z.boolean().describe('It was approved, and no longer is'),
 });
@@ -82,6 +89,9 @@ export const shopFieldsSchema = z.object({
     .optional(),
   turnaroundDays: wholeNumber(0, LIMITS.turnaroundDays, TURNAROUND_PROBLEM).nullish(),
   warrantyDays: warrantyDaysField.optional(),
+  warrantyMonths: warrantyMonthsField.nullish(),
+  tax: typedTaxSchema.nullish(),
+  taxNumber: optionalText({ max: LIMITS.taxNumberChars }),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
 });
 

@@ -21,6 +21,14 @@ export const timeInZone = (instant: Date, zone: string): string =>
 export const addDaysToDate = (date: string, days: number): string =>
   toDateText(new Date(Date.parse(date) + days * DAY_MS));
 
+/** A day that the later month lacks becomes its last. */
+export function addMonthsToDate(date: string, months: number): string {
+  const from = new Date(date);
+  const [year, month] = [from.getUTCFullYear(), from.getUTCMonth() + months];
+  const lastDay = Date.UTC(year, month + 1, 0);
+  return toDateText(new Date(Math.min(Date.UTC(year, month, from.getUTCDate()), lastDay)));
+}
+
 /**
  * The instant at which a zone's clocks show `minutes` past a date's midnight. A time that happens
  * twice is its first; one that clocks skip moves forward with them.

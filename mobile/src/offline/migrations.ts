@@ -21,6 +21,11 @@ const MIGRATIONS = [
      created_at integer not null,
      refusal text
    );`,
+  `update repairs set body = json_insert(body,
+     '$.services', json('[]'), '$.summary', null, '$.warrantyMonths', null,
+     '$.discountMinor', 0, '$.tax', null, '$.taxMinor', 0,
+     '$.payments', json('[]'), '$.paidMinor', 0, '$.dueMinor', body ->> 'totalMinor',
+     '$.receiptNumber', null, '$.taxNumber', null);`,
 ];
 
 export async function migrate(sqlite: SQLiteDatabase): Promise<void> {

@@ -31,6 +31,8 @@ const USUAL: Omit<Shop, 'id'> = {
   turnaroundDays: null,
   turnaroundNote: null,
   warrantyDays: 90,
+  warrantyMonths: null,
+  tax: null,
   collectedCount: 0,
   measuredTurnaroundHours: null,
   rating: { average: null, count: 0 },

@@ -100,6 +100,18 @@ export const eventMail = {
     heading: 'Your drop-off stands after all',
     body: '{{shop}} has changed its hours again, and is open at the time booked for your {{device}}.',
   },
+  payment_removed: {
+    heading: 'Payment entry removed',
+    body: '{{shop}} had noted a payment or refund for your {{device}} by mistake, and has removed it.',
+  },
+  intake_corrected: {
+    heading: 'Check-in corrected',
+    body: '{{shop}} has corrected what it noted when it took in your {{device}}.',
+  },
+  work_corrected: {
+    heading: 'Work or bill corrected',
+    body: '{{shop}} has corrected the details of its work on your {{device}}.',
+  },
   addendum: {
     heading: 'A note was added',
     body: '{{other}} has added a note beside the service record of the {{device}}. The record itself is unchanged.',

@@ -20,6 +20,11 @@ const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>('grey
   estimate_approved: ESTIMATE_LOOKS.approved.tone,
   estimate_declined: ESTIMATE_LOOKS.declined.tone,
   decision_withdrawn: 'amber',
+  payment: 'emerald',
+  refund: 'blue',
+  payment_removed: 'amber',
+  intake_corrected: 'amber',
+  work_corrected: 'amber',
 });
 
 const describeDate = (readyBy: string | null): string =>

@@ -34,6 +34,11 @@ const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconNam
     estimate_approved: 'thumbs-up-outline',
     estimate_declined: 'thumbs-down-outline',
     decision_withdrawn: 'arrow-undo-outline',
+    payment: 'cash-outline',
+    refund: 'cash-outline',
+    payment_removed: 'arrow-undo-outline',
+    intake_corrected: 'create-outline',
+    work_corrected: 'create-outline',
   },
 );
 

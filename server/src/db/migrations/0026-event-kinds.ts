@@ -3,5 +3,6 @@ export const eventKinds = /* sql */ `
     add constraint status_events_kind_check check (kind in (
       'move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined',
       'decision_withdrawn', 'ready_by', 'address_changed', 'drop_off_stranded',
-      'drop_off_restored', 'shop_closed'));
+      'drop_off_restored', 'shop_closed',
+      'payment', 'refund', 'payment_removed', 'intake_corrected', 'work_corrected'));
 `;

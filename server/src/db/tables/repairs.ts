@@ -3,6 +3,7 @@ import type {
   ChargeLine,
   Device,
   Message,
+  Payment,
   RecordLink,
   Repair,
   Role,
@@ -39,8 +40,18 @@ export interface RepairTables {
     outcome: Repair['outcome'];
     workDone: string | null;
     lines: JSONColumnType<ChargeLine[], string | undefined>;
+    services: Generated<Repair['services']>;
+    summary: string | null;
+    discountMinor: Generated<number>;
+    tax: Repair['tax'];
+    taxMinor: Generated<number>;
     totalMinor: number | null;
+    payments: JSONColumnType<Payment[], string | undefined>;
+    paidMinor: Generated<number>;
+    receiptNumber: number | null;
+    taxNumber: string | null;
     warrantyDays: number | null;
+    warrantyMonths: number | null;
     warrantyUntil: DateColumn;
     readyBy: DateColumn;
     followsId: string | null;
@@ -74,6 +85,18 @@ export interface RepairTables {
     position: number;
     byUserId: string;
     at: Date;
+  };
+  /** What `repairs.payments` lists, for sums over many repairs. */
+  payments: Pick<Payment, 'id' | 'method'> & {
+    repairId: string;
+    shopId: string;
+    /** By the shop's calendar. */
+    day: ColumnType<Date, string, never>;
+    currency: string;
+    /** Below 0 for a refund. */
+    netMinor: number;
+    /** It was noted by mistake, and counts for nothing. */
+    removed: Generated<boolean>;
   };
   photos: {
     id: string;

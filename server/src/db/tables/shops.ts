@@ -6,6 +6,7 @@ import type {
   Service,
   Rating,
   ShopRole,
+  Tax,
 } from '@mendlane/domain';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
@@ -28,6 +29,9 @@ export interface ShopTables {
     turnaroundDays: number | null;
     turnaroundNote: string | null;
     warrantyDays: Generated<number>;
+    warrantyMonths: number | null;
+    tax: Tax | null;
+    taxNumber: string | null;
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
     /** Kept by a trigger on `reviews`, with the counts of one to five stars. */

@@ -15,6 +15,7 @@ const NO_DETAILS = {
   confirmedSlot: null,
   estimateMinor: null,
   readyBy: null,
+  detail: null,
 };
 
 type NewEvent = Pick<EventRow, 'kind'> & Partial<Pick<EventRow, 'to' | keyof typeof NO_DETAILS>>;
@@ -25,8 +26,8 @@ export type Effects = Updateable<Tables['repairs']>;
 // The update reads the insert, so the event is in before its repair can close.
 const appendEvent = prepare((db, event: Placeholders<EventRow & { closedAt: Date | null }>) => {
   const { repairId, position, kind, from, to, byUserId, byName, byRole, at, closedAt } = event;
-  const { note, cause, confirmedSlot, estimateMinor, readyBy } = event;
-  const details = { note, cause, confirmedSlot, estimateMinor, readyBy };
+  const { note, cause, confirmedSlot, estimateMinor, readyBy, detail } = event;
+  const details = { note, cause, confirmedSlot, estimateMinor, readyBy, detail };
   return db
     .with('added', (creator) =>
       creator
@@ -40,12 +41,15 @@ const appendEvent = prepare((db, event: Placeholders<EventRow & { closedAt: Date
     .whereRef('repairs.id', '=', 'added.repairId');
 });
 
-/** Appends to the timeline and tells both sides. It may close the repair, so it is the last write. */
+/**
+ * Appends to the timeline and tells both sides. Nothing can be written after an event that closes
+ * the repair. Another event of the same write must be added to what this gives.
+ */
 export async function addEvent(
   locked: LockedRepair,
   { to = locked.repair.status, ...event }: NewEvent,
   effects: Effects,
-): Promise<void> {
+): Promise<LockedRepair> {
   const { trx, repair, actor, now, publish } = locked;
   await requireRoomForEvent(locked, { kind: event.kind, to });
   if (Object.keys(effects).length > 0) {
@@ -71,4 +75,5 @@ export async function addEvent(
   if (closedAt) await indexRecord(trx, repair);
   await queueEventMail(locked, { ...event, position, to });
   await publish();
+  return { ...locked, repair: { ...repair, status: to, eventCount: position } };
 }

@@ -10,6 +10,7 @@ import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
+import { dueMinor } from './due-sql';
 import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
@@ -22,7 +23,10 @@ const findParties = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<Repai
 export const findState = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
     .select(['id', 'customerId', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
-    .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'warrantyDays'])
+    .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'intake', 'pickupCode'])
+    .select(['outcome', 'services', 'workDone', 'summary', 'warrantyDays', 'warrantyMonths'])
+    .select(['currency', 'lines', 'discountMinor', 'tax', 'taxMinor', 'totalMinor', 'payments'])
+    .select(dueMinor.as('dueMinor'))
     .select(['confirmedSlot', readyBy.as('readyBy')])
     .select(addendumCount.as('addendumCount'))
     .select(['partyId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']),

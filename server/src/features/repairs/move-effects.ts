@@ -1,15 +1,9 @@
-import {
-  misplacedDetail,
-  PICKUP_CODE_DIGITS,
-  requiredDetail,
-  tidyCode,
-  totalOf,
-  warrantyEnd,
-  type Move,
-} from '@mendlane/domain';
+import { misplacedDetail, PICKUP_CODE_DIGITS, requiredDetail, type Move } from '@mendlane/domain';
 import { found, invalidField, refuseField } from '../../http/refusal';
 import { randomDigits } from '../../random';
-import { attachPhotos } from './attach-photos';
+import { handOver } from './bill/hand-over';
+import { intakeEffects } from './bill/intake-effects';
+import { workAfter, workEffects } from './bill/work-effects';
 import type { Effects } from './add-event';
 import type { LockedRepair } from './locked-repair';
 import { findShopTerms, offeredSlot } from './shop-terms';
@@ -22,50 +16,16 @@ async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise
   };
 }
 
-async function checkIn(locked: LockedRepair, intake: Move['intake'] = {}): Promise<Effects> {
-  const { device } = locked.repair;
-  const { serial = null, condition = null, accessories = null } = intake;
-  const photoPaths = await attachPhotos(locked, 'intake.photoPaths', intake.photoPaths);
-  if (!serial && !condition && !accessories && photoPaths.length === 0) return {};
-  return {
-    intake: { serial, condition, accessories, photoPaths },
-    device: { ...device, serial: serial ?? device.serial },
-  };
-}
-
 async function finishWork({ trx, repair }: LockedRepair, move: Move): Promise<Effects> {
-  const { outcome, workDone, lines = [] } = move;
-  const shop = found(await findShopTerms(trx, repair));
-  return {
-    outcome,
-    workDone,
-    lines: JSON.stringify(lines),
-    totalMinor: lines.length > 0 ? totalOf(lines) : null,
-    warrantyDays: move.warrantyDays ?? (outcome === 'repaired' ? shop.warrantyDays : null),
-  };
-}
-
-async function handOver(locked: LockedRepair, code: Move['pickupCode']): Promise<Effects> {
-  const { trx, repair, now } = locked;
-  if (code) {
-    await trx
-      .selectFrom('repairs')
-      .select('id')
-      .where('id', '=', repair.id)
-      .where('pickupCode', '=', tidyCode(code))
-      .executeTakeFirstOrThrow(() => refuseField('wrong_pickup_code', 'pickupCode'));
-  }
-  return {
-    pickupCodeChecked: Boolean(code),
-    warrantyUntil: warrantyEnd(now, repair.warrantyDays, repair.shop.timezone),
-  };
+  return workEffects(workAfter(repair, move, found(await findShopTerms(trx, repair))));
 }
 
 async function particularEffects(locked: LockedRepair, move: Move): Promise<Effects> {
   if (move.to === 'accepted' && move.confirmedSlot) return accept(locked, move.confirmedSlot);
-  if (move.to === 'checked_in') return checkIn(locked, move.intake);
+  if (move.to === 'checked_in')
+    return intakeEffects(locked, move.intake ?? {}, 'intake.photoPaths');
   if (move.to === 'ready') return finishWork(locked, move);
-  if (move.to === 'collected') return handOver(locked, move.pickupCode);
+  if (move.to === 'collected') return handOver(locked, move);
   return move.to === 'declined' ? { declineReason: move.declineReason } : {};
 }
 

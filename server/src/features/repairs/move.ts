@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { moveRefusal, type Move } from '@mendlane/domain';
+import { invalidField } from '../../http/refusal';
+import { notePayment } from './bill/payments';
 import { countCollected } from '../shop/listing/turnaround';
 import { addEvent } from './add-event';
 import { addMessage } from './add-message';
@@ -8,6 +10,15 @@ import { moveEffects } from './move-effects';
 import { conflict } from './queries';
 import { repairChange } from './repair-action';
 import { markRequestRead } from './request-read';
+
+/** The move that follows publishes both events. */
+async function withPayment(locked: LockedRepair, { payment }: Move): Promise<LockedRepair> {
+  if (!payment) return locked;
+  if (locked.actor.role !== 'staff') throw invalidField('payment', 'only_shop_notes_payments');
+  const unpublished = { ...locked, publish: () => Promise.resolve() };
+  const { repair } = await notePayment(unpublished, payment, 'payment.');
+  return { ...locked, repair };
+}
 
 async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   const { trx, repair, actor, now } = locked;
@@ -22,7 +33,8 @@ async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   }
   const { declineReason, confirmedSlot, estimateMinor } = effects;
   const words = [...new Set([declineReason, note])].filter(Boolean).join('\n') || null;
-  await addEvent(locked, { kind: 'move', to, note: words, confirmedSlot, estimateMinor }, effects);
+  const paid = await withPayment(locked, move);
+  await addEvent(paid, { kind: 'move', to, note: words, confirmedSlot, estimateMinor }, effects);
   if (to === 'collected') await countCollected(trx, repair.shopId, now);
 }
 

@@ -3,6 +3,7 @@ import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 import { isUnreadMessage } from '../updates/mail/unread-sql';
+import { dueMinor } from './due-sql';
 
 /** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
 const causeInEnglish = sql`case event.cause ${sql.join(
@@ -23,6 +24,7 @@ const event = jsonObject<StatusEvent>({
   confirmedSlot: isoInstant('event.confirmedSlot'),
   estimateMinor: 'event.estimateMinor',
   readyBy: 'event.readyBy',
+  detail: 'event.detail',
   byUserId: 'event.byUserId',
   byName: 'event.byName',
   byRole: 'event.byRole',
@@ -98,10 +100,21 @@ const facts = {
   currency: 'repairs.currency',
   intake: 'repairs.intake',
   outcome: 'repairs.outcome',
+  services: 'repairs.services',
   workDone: 'repairs.workDone',
+  summary: 'repairs.summary',
   lines: 'repairs.lines',
+  discountMinor: 'repairs.discountMinor',
+  tax: 'repairs.tax',
+  taxMinor: 'repairs.taxMinor',
   totalMinor: 'repairs.totalMinor',
+  payments: 'repairs.payments',
+  paidMinor: 'repairs.paidMinor',
+  dueMinor,
+  receiptNumber: 'repairs.receiptNumber',
+  taxNumber: 'repairs.taxNumber',
   warrantyDays: 'repairs.warrantyDays',
+  warrantyMonths: 'repairs.warrantyMonths',
   warrantyUntil: 'repairs.warrantyUntil',
   follows,
   addenda,

@@ -26,7 +26,7 @@ export async function requireRoomForMessage(locked: LockedRepair): Promise<void>
 const leadsOn = ({ kind, to }: Pick<StatusEvent, 'kind' | 'to'>) =>
   kind === 'move'
     ? to !== 'info_needed'
-    : kind === 'estimate_approved' || kind === 'estimate_declined';
+    : ['estimate_approved', 'estimate_declined', 'payment', 'refund'].includes(kind);
 
 export async function requireRoomForEvent(
   locked: LockedRepair,

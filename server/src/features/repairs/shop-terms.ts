@@ -7,7 +7,8 @@ export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: str
   db
     .selectFrom('shops')
     .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'currency'])
-    .select(['name', 'addressText', 'phone', 'lat', 'lng', 'pinPrecision', 'warrantyDays'])
+    .select(['name', 'addressText', 'phone', 'lat', 'lng', 'pinPrecision'])
+    .select(['warrantyDays', 'warrantyMonths', 'tax'])
     .where('id', '=', shopId),
 );
 

@@ -12,6 +12,7 @@ import { rowsAround } from '../repairs/parties';
 import { activeRepairsOf } from '../repairs/queries';
 import { shareShop } from '../repairs/share-shop';
 import { tellOfShopChange } from '../repairs/shop-events';
+import { defaultWarranty } from './default-warranty';
 import { saveSearchColumns } from './listing/search-columns';
 import { locateShop } from './locate';
 import { requireOwner } from './membership';
@@ -48,6 +49,7 @@ async function saveChange(
   return updateShop(trx, id, {
     ...change,
     ...location,
+    ...defaultWarranty(change),
     currency,
     phone,
     timezone: change.timezone ?? location?.timezone,

@@ -9,6 +9,7 @@ import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { checkedCurrency } from '../discovery/places/currency';
 import { approvalMailQueue } from './approval/send';
+import { defaultWarranty } from './default-warranty';
 import { saveSearchColumns } from './listing/search-columns';
 import { locateShop } from './locate';
 import { addOwner, insertShop } from './queries';
@@ -31,6 +32,7 @@ export const createShop = (services: Services, userId: string, typed: NewShop): 
     const shop = await insertShop(trx, {
       ...typed,
       ...location,
+      ...defaultWarranty(typed),
       currency,
       phone,
       timezone: typed.timezone ?? location.timezone,

@@ -12,6 +12,7 @@ const visibleShops = prepare(
     db
       .selectFrom('shops')
       .select(SHOP_COLUMNS)
+      .select('taxNumber')
       .where('id', '=', id)
       .where((eb) => eb('approved', '=', true).or('id', '=', ownId)),
 );
@@ -22,7 +23,8 @@ export async function readVisibleShop(
   id: string,
   viewer: { shopId: string | null },
 ): Promise<Shop> {
-  return found(await visibleShops(db, { id, ownId: viewer.shopId }));
+  const { taxNumber, ...shop } = found(await visibleShops(db, { id, ownId: viewer.shopId }));
+  return viewer?.shopId === id ? { ...shop, taxNumber } : shop;
 }
 
 /** For a public route. Only a shop that is not approved costs a look at the session. */
@@ -36,7 +38,12 @@ export async function readPublicShop(
 }
 
 export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise<Shop> =>
-  trx.insertInto('shops').values(shop).returning(SHOP_COLUMNS).executeTakeFirstOrThrow();
+  trx
+    .insertInto('shops')
+    .values(shop)
+    .returning(SHOP_COLUMNS)
+    .returning('taxNumber')
+    .executeTakeFirstOrThrow();
 
 export const updateShop = (
   trx: Trx,
@@ -48,6 +55,7 @@ export const updateShop = (
     .set(change)
     .where('id', '=', id)
     .returning(SHOP_COLUMNS)
+    .returning('taxNumber')
     .executeTakeFirstOrThrow();
 
 export const addOwner = (trx: Trx, member: { shopId: string; userId: string; joinedAt: Date }) =>

@@ -1,4 +1,5 @@
 import { accountCases } from './account';
+import { billCases } from './bill';
 import { deviceCases } from './devices';
 import { discoveryCases } from './discovery';
 import { recordCases } from './records';
@@ -20,6 +21,7 @@ export const ROUTE_CASES: RouteCases = {
   ...teamCases,
   ...deviceCases,
   ...repairCases,
+  ...billCases,
   ...recordCases,
   // Cases run in order on one scene, so those that take something away come last.
   ...removalCases,

@@ -12,7 +12,7 @@ const KEPT_ENTRIES = [
 
 /** Every field of a repair that holds typed text must be dealt with here. */
 function withoutCustomer(repair: RepairFacts, redact: (text: string) => string): RepairFacts {
-  const { device, intake, workDone, declineReason, lines } = repair;
+  const { device, intake, workDone, summary, declineReason, lines } = repair;
   return {
     ...repair,
     customer: { name: ERASED_NAME, phone: null },
@@ -27,6 +27,7 @@ function withoutCustomer(repair: RepairFacts, redact: (text: string) => string):
       accessories: intake.accessories && redact(intake.accessories),
     },
     workDone: workDone && redact(workDone),
+    summary: summary && redact(summary),
     declineReason: declineReason && redact(declineReason),
     lines: lines.map((line) => ({ ...line, description: redact(line.description) })),
     messageCount: 0,
@@ -48,9 +49,9 @@ async function redactRepairs(trx: Trx, { redact }: Subject, ids: string[]): Prom
     update repairs set
       customer = kept.customer, device = kept.device, intake = kept.intake, issue = kept.issue,
       lines = kept.lines, work_done = kept."workDone", decline_reason = kept."declineReason",
-      photo_paths = kept."photoPaths", message_count = kept."messageCount"
+      summary = kept.summary, photo_paths = kept."photoPaths", message_count = kept."messageCount"
     from json_to_recordset(${JSON.stringify(kept)}) as kept (
-      id uuid, customer json, device json, intake json, issue text, lines json,
+      id uuid, customer json, device json, intake json, issue text, lines json, summary text,
       "workDone" text, "declineReason" text, "photoPaths" text[], "messageCount" integer)
     where repairs.id = kept.id`.execute(trx);
   await indexRecords(trx, kept);

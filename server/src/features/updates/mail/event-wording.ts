@@ -4,6 +4,7 @@ import { formatDate } from '../../../format';
 import type { AddressedRepair, NoticedEvent } from './queries';
 import {
   about,
+  billFacts,
   dropOffFacts,
   formatAmount,
   formatSlot,
@@ -20,13 +21,18 @@ function wordsKey({ side }: AddressedRepair, { kind, to, byRole, readyBy }: Noti
     return `eventMail.${kind}` as const;
   }
   if (kind === 'shop_closed') throw new Error('A closing is mailed with the deletion.');
+  if (kind === 'payment' || kind === 'refund') throw new Error('A payment is not mailed.');
+  if (kind === 'payment_removed' || kind === 'intake_corrected' || kind === 'work_corrected') {
+    return `eventMail.${kind}` as const;
+  }
   if (kind === 'ready_by') return readyBy ? 'eventMail.ready_by' : 'eventMail.ready_by_withdrawn';
   if (kind === 'decision_withdrawn') return 'eventMail.decision_withdrawn';
   return kind === 'estimate' ? 'eventMail.estimate' : (`eventMail.${kind}.${byRole}` as const);
 }
 
 function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent): Partial<Wording> {
-  const { outcome, workDone, totalMinor, warrantyUntil } = repair;
+  const { outcome, workDone, warrantyUntil } = repair;
+  const corrected = event.detail?.corrected?.map((part) => t(`correctedParts.${part}`)).join(' · ');
   switch (event.kind === 'move' ? event.to : event.kind) {
     case 'submitted':
       return requestParts(t, repair);
@@ -46,8 +52,13 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
     case 'collected': {
       const date = warrantyUntil && formatDate(t, warrantyUntil, 'day');
       const warranty = date && t('repairMail.until', { date });
-      return { facts: { total: formatAmount(t, repair, totalMinor), warranty } };
+      return { facts: { ...billFacts(t, repair), warranty } };
     }
+    case 'intake_corrected':
+      return { facts: { corrected } };
+    case 'work_corrected':
+    case 'payment_removed':
+      return { facts: { corrected, ...billFacts(t, repair) } };
     default:
       return {};
   }

@@ -2,6 +2,7 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
+import { dueMinor } from '../../repairs/due-sql';
 import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */
@@ -58,6 +59,8 @@ export const findAddressedRepair = prepare(
         'outcome',
         'workDone',
         'totalMinor',
+        'paidMinor',
+        dueMinor.as('dueMinor'),
         'awaitingReply',
       ])
       .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
@@ -74,7 +77,7 @@ export const findEvent = prepare((db, { repairId, position }: Placeholders<Origi
   db
     .selectFrom('statusEvents')
     .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
-    .select(['cause', 'byName', 'byRole', 'at'])
+    .select(['cause', 'detail', 'byName', 'byRole', 'at'])
     .select(sql<string | null>`to_char(ready_by, 'YYYY-MM-DD')`.as('readyBy'))
     .where('repairId', '=', repairId)
     .where('position', '=', position),

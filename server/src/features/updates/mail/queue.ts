@@ -9,6 +9,7 @@ import {
   type Role,
   type Schedule,
   type Status,
+  type StatusEvent,
 } from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Trx } from '../../../db/database';
@@ -58,10 +59,17 @@ export async function queueRequestMail(
   await queue(cause, { kind: 'unanswered', position: 1, sides: ROLES, dueAt });
 }
 
+type AddedEvent = Pick<StatusEvent, 'kind' | 'to'> & {
+  position: number;
+  confirmedSlot?: Date | null;
+};
+
 export async function queueEventMail(
   cause: Cause,
-  { position, to, confirmedSlot }: { position: number; to: Status; confirmedSlot?: Date | null },
+  { kind, position, to, confirmedSlot }: AddedEvent,
 ): Promise<void> {
+  // The customer was there when the money changed hands.
+  if (kind === 'payment' || kind === 'refund') return;
   const { repair, now } = cause;
   // Their own doing or not, the customer needs the file that corrects their calendar.
   const movesCalendar =
@@ -69,8 +77,8 @@ export async function queueEventMail(
   const sides: Role[] = movesCalendar ? [otherSide(cause), 'customer'] : [otherSide(cause)];
   await queue(cause, { kind: 'event', position, sides });
 
-  const remind = (kind: UpdateMail['kind'], dueAt: Date) =>
-    queue(cause, { kind, position, sides: ['customer'], dueAt });
+  const remind = (reminder: UpdateMail['kind'], dueAt: Date) =>
+    queue(cause, { kind: reminder, position, sides: ['customer'], dueAt });
   if (confirmedSlot) {
     const dueAt = DROP_OFF_WARNINGS_MS.map((warning) =>
       addMilliseconds(confirmedSlot, -warning),

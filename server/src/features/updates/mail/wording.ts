@@ -44,7 +44,18 @@ export function requestParts(t: TFunction, repair: AddressedRepair): Partial<Wor
   };
 }
 
+export function billFacts(t: TFunction, repair: AddressedRepair): Facts {
+  const due = repair.dueMinor ?? 0;
+  const ifAny = (minor: number) => formatAmount(t, repair, minor > 0 ? minor : null);
+  return {
+    total: formatAmount(t, repair, repair.totalMinor),
+    paid: ifAny(repair.paidMinor),
+    toPay: ifAny(due),
+    toRefund: ifAny(-due),
+  };
+}
+
 export const pickupParts = (t: TFunction, repair: AddressedRepair): Partial<Wording> => ({
   code: repair.pickupCode ?? undefined,
-  facts: { total: formatAmount(t, repair, repair.totalMinor), ...visitFacts(repair) },
+  facts: { ...billFacts(t, repair), ...visitFacts(repair) },
 });

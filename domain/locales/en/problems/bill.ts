@@ -1,0 +1,16 @@
+export const bill = {
+  bill_changed: 'What is due has changed. Check the new amount, then try again.',
+  discount_too_large: 'A discount can’t be more than the charges.',
+  no_charge_with_lines: 'A repair with no charge can’t have lines.',
+  origin_of_labour: 'Only a part has an origin.',
+  warranty_months_range: 'A warranty runs for 0 to {{count}} months.',
+  warranty_twice: 'Give the warranty in days or in months, not both.',
+  tax_label_needed: 'Name the tax, such as VAT or Sales tax.',
+  tax_percent_range: 'Enter a rate from 0 to 100, with at most {{count}} decimals.',
+  method_needed: 'Choose how it was paid.',
+  amount_zero: 'Enter an amount above zero.',
+  refund_too_large: 'Refunds can’t be more than what was paid.',
+  payment_limit: 'A repair can have at most {{count}} payments and refunds.',
+  only_shop_notes_payments: 'Only the shop can note a payment.',
+  nothing_to_correct: 'That step hasn’t been taken yet, so there’s nothing to correct.',
+} as const;

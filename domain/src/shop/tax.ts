@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { requiredLine } from '../api/fields';
+import { LIMITS } from '../limits';
+import { problem } from '../problem';
+
+export const TAX_SCOPES = ['all', 'parts'] as const;
+
+export const taxSchema = z.object({
+  label: z.string(),
+  percent: z.number(),
+  included: z.boolean().describe('Whether prices hold it already. If not, it is added on top'),
+  appliesTo: z.enum(TAX_SCOPES),
+});
+export type Tax = z.infer<typeof taxSchema>;
+
+const PERCENT_PROBLEM = problem('tax_percent_range', { count: LIMITS.taxDecimals });
+
+export const typedTaxSchema = taxSchema.extend({
+  label: requiredLine(LIMITS.taxLabelChars, 'tax_label_needed'),
+  percent: z
+    .number(PERCENT_PROBLEM)
+    .min(0, PERCENT_PROBLEM)
+    .max(100, PERCENT_PROBLEM)
+    .refine((percent) => Number(percent.toFixed(LIMITS.taxDecimals)) === percent, PERCENT_PROBLEM),
+  appliesTo: taxSchema.shape.appliesTo.default('all'),
+});
