@@ -1,0 +1,119 @@
+import { isUtf8 } from 'node:buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { isBlank, LIMITS, problem, type Problem } from '@mendlane/domain';
+import { CsvError, parse } from 'csv-parse/sync';
+import { Refusal } from '../../../../http/refusal';
+import { isCurrency } from '../../../discovery/places/countries';
+import { columnNamed, type Column } from './names';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** How far into a file its headings are looked for. */
+const OPENING_CHARS = 4000;
+// As in "Price (USD)", "Price €" or "Time [h]".
+const UNIT = /[([（](.{1,30})[)\]）]$|(\b[A-Z]{3}|\p{Sc})$/u;
+
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+export interface Heading {
+  text: string;
+  index: number;
+  column: Column | undefined;
+  unit: string;
+}
+
+export const refuseFile = (cause: Problem) => new Refusal('invalid', { problem: cause });
+
+export const refuseLines = (faults: [line: number, cause: Problem][]) =>
+  new Refusal('invalid', {
+    problem: problem('price_file_line', { line: faults[0]?.[0] ?? 1 }),
+    fields: Object.fromEntries(
+      faults.slice(0, LIMITS.priceFaultsNamed).map(([line, cause]) => [`line.${line}`, cause]),
+    ),
+  });
+
+/** The rows that hold anything, and the line of a quotation mark that was left open. */
+function splitRows(text: string, delimiter: string): { rows: Row[]; unclosedAt?: number } {
+  const rows: Row[] = [];
+  let line = 1;
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: '\n',
+      relax_column_count: true,
+      // For inches, as in: iPad Pro 11"
+      relax_quotes: true,
+      ltrim: delimiter !== '\t',
+      on_record(cells, { lines }) {
+        if (!cells.every(isBlank)) rows.push({ line, cells: cells.map((cell) => cell.trim()) });
+        line = lines + 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (error instanceof CsvError) return { rows, unclosedAt: line };
+    throw error;
+  }
+  return { rows };
+}
+
+function readHeading(text: string, index: number): Heading {
+  const match = UNIT.exec(text);
+  const [, bracketed, bare = ''] = match ?? [];
+  const unit = bracketed ?? (bare.length < 3 || isCurrency(bare) ? bare : '');
+  const column = columnNamed(unit ? text.slice(0, match?.index) : text);
+  return { text, index, column, unit };
+}
+
+/** The row that names the most columns, under whichever delimiter shows them. */
+function findHeadings(text: string) {
+  const [best] = DELIMITERS.flatMap((delimiter) =>
+    splitRows(text.slice(0, OPENING_CHARS), delimiter).rows.map(({ line, cells }) => {
+      const headings = cells.map(readHeading);
+      const named = new Set(headings.flatMap(({ column }) => column ?? []));
+      return { delimiter, line, headings, named };
+    }),
+  ).sort((a, b) => b.named.size - a.named.size);
+  if (!best) throw refuseFile('price_file_empty');
+
+  const { line, named } = best;
+  const hasAmount = named.has('price') !== named.has('fromMinor');
+  if (!named.has('kind') || !named.has('service') || !hasAmount) {
+    throw refuseLines([[line, 'price_file_headings']]);
+  }
+  return best;
+}
+
+export interface Table {
+  columns: Partial<Record<Column, Heading>>;
+  headings: Heading[];
+  rows: Row[];
+}
+
+export function readTable(file: Buffer, codePage: string): Table {
+  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : codePage).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) throw refuseFile('price_file_binary');
+  if (text.trimEnd().split('\n', LIMITS.priceFileLines + 1).length > LIMITS.priceFileLines) {
+    throw refuseFile(problem('price_file_long', { count: LIMITS.priceFileLines }));
+  }
+
+  const { delimiter, line, headings } = findHeadings(text);
+  const columns: Table['columns'] = {};
+  for (const heading of headings) {
+    if (!heading.column) continue;
+    const first = columns[heading.column]?.text;
+    if (first !== undefined) {
+      const twice = problem('price_file_heading_twice', { first, second: heading.text });
+      throw refuseLines([[line, twice]]);
+    }
+    columns[heading.column] = heading;
+  }
+
+  const { rows, unclosedAt } = splitRows(text, delimiter);
+  if (unclosedAt) throw refuseLines([[unclosedAt, 'price_file_quote']]);
+  const repeatsHeadings = ({ cells }: Row) =>
+    headings.every((heading) => cells[heading.index] === heading.text);
+  return { columns, headings, rows: rows.filter((row) => row.line > line && !repeatsHeadings(row)) };
+}

@@ -1,0 +1,29 @@
+import { editableMoney, type Price, type Shop } from '@mendlane/domain';
+import { stringify } from 'csv-stringify/sync';
+import type { TFunction } from 'i18next';
+import { guardFormula } from './formulas';
+import { regionOf } from './region';
+
+/** With the marks that a spreadsheet in the shop's country expects, so that it opens in columns. */
+export function writePriceFile(
+  t: TFunction,
+  prices: Price[],
+  { country, currency }: Pick<Shop, 'country' | 'currency'>,
+): string {
+  const { mark } = regionOf(country);
+  const { kind, service, model, minutes } = t('priceFile.columns', { returnObjects: true });
+  const price = t('priceFile.priceHeading', { currency });
+  const rows = prices.map((row) => [
+    t(`deviceKinds.${row.kind}`),
+    t(`services.${row.service}`),
+    guardFormula(row.model ?? ''),
+    editableMoney(row.fromMinor, currency, mark),
+    row.minutes,
+  ]);
+  return stringify([[kind[0], service[0], model[0], price, minutes[0]], ...rows], {
+    bom: true,
+    record_delimiter: 'windows',
+    delimiter: mark === ',' ? ';' : ',',
+    quoted_match: /;|,(?!\d+$)/,
+  });
+}
