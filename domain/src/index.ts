@@ -55,6 +55,8 @@ export * from './repairs/unanswered';
 export * from './shop/hours';
 export * from './shop/model-key';
 export * from './shop/open-ranges';
+export * from './shop/page';
+export * from './shop/price-list';
 export * from './shop/prices';
 export * from './shop/schedule';
 export * from './shop/shop';

@@ -8,9 +8,12 @@ declare module 'i18next' {
   }
 }
 
+const resources = { en: { translation: en } };
+export const LANGUAGES = Object.keys(resources);
+
 const i18n = createInstance();
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources,
   fallbackLng: 'en',
   initAsync: false,
   // Whatever writes HTML escapes whole sentences.

@@ -15,6 +15,8 @@ import { billRoutes } from './features/repairs/bill/routes';
 import { messageRoutes } from './features/repairs/messages/routes';
 import { photoRoutes } from './features/repairs/photos/routes';
 import { repairRoutes } from './features/repairs/routes';
+import { shopPhotoRoutes } from './features/shop/photos/routes';
+import { priceRoutes } from './features/shop/prices/routes';
 import { shopRoutes } from './features/shop/routes';
 import { appLinkRoutes } from './features/system/app-links-routes';
 import { fontRoutes } from './features/system/font-routes';
@@ -36,6 +38,8 @@ export const ROUTES: Routes[] = [
   placeRoutes,
   baseMapRoutes,
   shopRoutes,
+  shopPhotoRoutes,
+  priceRoutes,
   teamRoutes,
   inviteRoutes,
   discoveryRoutes,

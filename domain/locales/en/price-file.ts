@@ -12,9 +12,13 @@ export const priceFile = {
   priceHeading: 'Price ({{currency}})',
   // Besides their labels.
   kinds: {
-    smartphone: ['Smartphones', 'Mobile phone'],
-    desktop: ['Desktop computer', 'Desktop computers'],
-    smartwatch: ['Smartwatches'],
-    console: ['Game console', 'Game consoles'],
+    smartphone: ['Phones', 'Smartphones', 'Mobile phone'],
+    tablet: ['Tablets'],
+    laptop: ['Laptops'],
+    desktop: ['Desktops', 'Desktop computer', 'Desktop computers'],
+    smartwatch: ['Watches', 'Smartwatches'],
+    console: ['Consoles', 'Game console', 'Game consoles'],
+    macbook: ['MacBooks'],
+    other: ['Others', 'Other devices'],
   },
 } as const;

@@ -6,6 +6,7 @@ import * as shop from './mail/shop';
 import * as team from './mail/team';
 import * as pages from './pages';
 import * as pdf from './pdf';
+import { priceFile } from './price-file';
 import { shared } from './shared';
 
 export const server = {
@@ -18,6 +19,7 @@ export const server = {
   ...pdf,
   dataGuide,
   facts,
+  priceFile,
   language: 'en',
   // Months are named, so that a reader in any country reads them the same way.
   date: '{{date, datetime(day: numeric)}} {{date, datetime(month: short; year: numeric)}}',

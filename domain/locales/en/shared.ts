@@ -7,6 +7,7 @@ import { bill } from './problems/bill';
 import { booking } from './problems/booking';
 import { discovery } from './problems/discovery';
 import { general } from './problems/general';
+import { prices } from './problems/prices';
 import { rates } from './problems/rates';
 import { records } from './problems/records';
 import { repairs } from './problems/repairs';
@@ -25,6 +26,7 @@ export const shared = {
     ...booking,
     ...discovery,
     ...general,
+    ...prices,
     ...rates,
     ...records,
     ...repairs,

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { problem } from '../problem';
 
 export const photoPathOf = (id: string): string => `/photos/${id}`;
-export const photoIdOf = (path: string): string => path.slice(photoPathOf('').length);
+export const photoIdOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 export const photoPathField = z
   .string()

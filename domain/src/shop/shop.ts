@@ -18,6 +18,7 @@ import { ratingSchema } from '../discovery/rating';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
 import { DEVICE_KINDS } from '../records/device-kinds';
+import { pageFields, typedPageFields } from './page';
 import {
   closureSchema,
   hoursSchema,
@@ -61,6 +62,7 @@ export const shopSchema = z.object({
     .describe('If set, it is the default, and warrantyDays is near it'),
   tax: taxSchema.nullish(),
   taxNumber: z.string().nullish().describe('For its own staff alone. Receipts bear it'),
+  ...pageFields,
   approved: z.boolean(),
   suspended: z.boolean().describe('It was approved, and no longer is'),
 });
@@ -93,6 +95,7 @@ export const shopFieldsSchema = z.object({
   tax: typedTaxSchema.nullish(),
   taxNumber: optionalText({ max: LIMITS.taxNumberChars }),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
+  ...typedPageFields,
 });
 
 export const newShopSchema = shopFieldsSchema.check(wholePosition);

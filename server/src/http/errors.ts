@@ -1,4 +1,4 @@
-import type { Problem, RefusalCode } from '@mendlane/domain';
+import { problem, type Problem, type RefusalCode } from '@mendlane/domain';
 import type { FastifyError } from 'fastify';
 import { isDatabaseOutage } from '../db/outage';
 import { translator } from '../i18n';
@@ -15,7 +15,7 @@ const CODES_BY_STATUS: Partial<Record<number, RefusalCode>> = {
 /** More than any form has. A small body with a long, faulty list must not earn a large answer. */
 const FAULTS_NAMED = 200;
 
-function toRefusal(error: FastifyError | Refusal): Refusal {
+function toRefusal(error: FastifyError | Refusal, request: Request): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return new Refusal('not_found');
   if (error.validation) {
@@ -25,6 +25,10 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
     }
     return new Refusal('invalid', { fields });
   }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    return new Refusal('too_large', { problem: problem('too_large', { kilobytes }) });
+  }
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(CODES_BY_STATUS[error.statusCode] ?? 'bad_request');
   }
@@ -33,7 +37,7 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
 
 /** Does all but send the body, which it returns. */
 export function startErrorAnswer(error: FastifyError | Refusal, request: Request, reply: Reply) {
-  const { status, body, retryAfterSeconds } = toRefusal(error).answer(translator());
+  const { status, body, retryAfterSeconds } = toRefusal(error, request).answer(translator());
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   discardUnreadBody(request, reply);

@@ -28,7 +28,10 @@ export function useEveryRoute() {
   function send(route: string, { call }: RouteCase, scene: Scene, token?: string) {
     const [method, path] = route.split(' ') as ['GET', string];
     const [url, body] = call?.(scene) ?? [path];
-    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(Buffer.isBuffer(body) && { 'content-type': 'text/csv' }),
+    };
     return server.app.inject({ method, url, body, headers, remoteAddress: newNetwork() });
   }
 

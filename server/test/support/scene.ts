@@ -56,6 +56,8 @@ export async function setScene(server: TestServer) {
 
   const { name, addressText, country, hours, deviceKinds } = (await staff.get(`/shops/${shopId}`))
     .body;
+  const logo = { logoPath: await uploaded(staff) };
+  const logoPath: string = (await staff.patch(`/shops/${shopId}`, logo)).body.logoPath;
   const people = [customer, staff].flatMap(({ user }) => [user.id, user.email]);
   return {
     ...shop,
@@ -65,6 +67,7 @@ export async function setScene(server: TestServer) {
     expected,
     quoted,
     photoPath,
+    logoPath,
     sessionId,
     founder: await server.signUp('staff'),
     newShop: { name, addressText, country, hours, deviceKinds },

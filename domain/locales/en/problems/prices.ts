@@ -10,7 +10,8 @@ export const prices = {
   price_file_empty: 'That file has no prices in it.',
   price_file_long: 'A price file has at most {{count}} lines.',
   price_file_line: 'Line {{line}} needs another look, so nothing was imported.',
-  price_file_headings: 'Put a row of headings above the prices: Kind, Service, Model, Price, Minutes.',
+  price_file_headings:
+    'Put a row of headings above the prices: Kind, Service, Model, Price, Minutes.',
   price_file_heading_twice: 'The columns “{{first}}” and “{{second}}” mean the same. Keep one.',
   price_file_quote: 'A quotation mark opens here and never closes.',
   price_file_cells:

@@ -28,6 +28,10 @@ export interface ShopTables {
     deviceKinds: DeviceKind[];
     turnaroundDays: number | null;
     turnaroundNote: string | null;
+    about: string | null;
+    website: string | null;
+    logoPath: string | null;
+    photoPaths: Generated<string[]>;
     warrantyDays: Generated<number>;
     warrantyMonths: number | null;
     tax: Tax | null;
@@ -58,6 +62,7 @@ export interface ShopTables {
     dayMinutes: Generated<number[]>;
     derivedAt: Generated<Date>;
   };
+  shopPhotos: { id: string; shopId: string; image: Buffer; thumbnail: Buffer };
   shopPrices: {
     shopId: string;
     /** Its place in the shop's list, which also settles equal prices. */

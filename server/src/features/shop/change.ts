@@ -16,6 +16,7 @@ import { defaultWarranty } from './default-warranty';
 import { saveSearchColumns } from './listing/search-columns';
 import { locateShop } from './locate';
 import { requireOwner } from './membership';
+import { picturesOf, storePictures } from './photos/store';
 import { readVisibleShop, updateShop } from './queries';
 
 /** Saving an unchanged address keeps a position or a time zone that the owner has corrected. */
@@ -44,12 +45,14 @@ async function saveChange(
   const keptCurrency = country === shop.country ? shop.currency : undefined;
   const currency = checkedCurrency(country, change.currency ?? keptCurrency);
   const phone = checkedPhone(change.phone, country);
-  checkExpected(shop, expected, { ...change, phone });
+  const pictures = picturesOf(change);
+  checkExpected(shop, expected, { ...change, ...pictures, phone });
   const location = await relocate(trx, shop, change);
   return updateShop(trx, id, {
     ...change,
     ...location,
     ...defaultWarranty(change),
+    ...pictures,
     currency,
     phone,
     timezone: change.timezone ?? location?.timezone,
@@ -73,6 +76,7 @@ export async function changeShop(
       const actor = await readUser(trx, caller.id);
       requireOwner(actor, id);
       const saved = await saveChange(trx, id, change);
+      await storePictures(trx, saved, actor.id);
       await saveSearchColumns(trx, [saved], services.clock());
       await tellOfShopChange({ trx, actor, now: services.clock() }, saved, open);
       await shareShop(trx, saved, open);

@@ -12,6 +12,7 @@ import { approvalMailQueue } from './approval/send';
 import { defaultWarranty } from './default-warranty';
 import { saveSearchColumns } from './listing/search-columns';
 import { locateShop } from './locate';
+import { picturesOf, storePictures } from './photos/store';
 import { addOwner, insertShop } from './queries';
 
 async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
@@ -33,12 +34,14 @@ export const createShop = (services: Services, userId: string, typed: NewShop): 
       ...typed,
       ...location,
       ...defaultWarranty(typed),
+      ...picturesOf(typed),
       currency,
       phone,
       timezone: typed.timezone ?? location.timezone,
       hours: JSON.stringify(typed.hours),
       closures: JSON.stringify(typed.closures ?? []),
     });
+    await storePictures(trx, shop, userId);
     await saveSearchColumns(trx, [shop], services.clock());
     await addOwner(trx, { shopId: shop.id, userId, joinedAt: services.clock() });
     await addJob(trx, approvalMailQueue, { kind: 'review', shopId: shop.id }, services.clock());

@@ -2,6 +2,7 @@ import { accountCases } from './account';
 import { billCases } from './bill';
 import { deviceCases } from './devices';
 import { discoveryCases } from './discovery';
+import { priceCases } from './prices';
 import { recordCases } from './records';
 import { removalCases } from './removals';
 import { repairCases } from './repairs';
@@ -18,6 +19,7 @@ export const ROUTE_CASES: RouteCases = {
   ...accountCases,
   ...discoveryCases,
   ...shopCases,
+  ...priceCases,
   ...teamCases,
   ...deviceCases,
   ...repairCases,

@@ -5,10 +5,19 @@ import type { Consequences } from './consequences';
 async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
   await trx
     .updateTable('shops')
-    .set({ approved: false, closedAt: now })
+    .set({
+      approved: false,
+      closedAt: now,
+      about: null,
+      website: null,
+      logoPath: null,
+      photoPaths: [],
+    })
     .where('id', '=', id)
     .execute();
-  await trx.deleteFrom('invites').where('shopId', '=', id).execute();
+  for (const table of ['invites', 'shopPhotos', 'shopPrices'] as const) {
+    await trx.deleteFrom(table).where('shopId', '=', id).execute();
+  }
 }
 
 /** A shop always has an owner or is closed. */

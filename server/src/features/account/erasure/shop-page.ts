@@ -17,13 +17,14 @@ export async function eraseFromShopPages(services: Transactor, subject: Subject)
   for (const { shopId } of await owned.execute()) {
     await transact(services, async (trx) => {
       await lockRows(trx, { shops: [shopId] });
-      const { phone, turnaroundNote, closures, unchecked } = await trx
+      const { phone, about, turnaroundNote, closures, unchecked } = await trx
         .selectFrom('shops')
-        .select(['phone', 'turnaroundNote', 'closures', isUnchecked.as('unchecked')])
+        .select(['phone', 'about', 'turnaroundNote', 'closures', isUnchecked.as('unchecked')])
         .where('id', '=', shopId)
         .executeTakeFirstOrThrow();
       const kept = {
         phone: unchecked && known.phones.includes(phone ?? '') ? null : phone,
+        about: about && redact.onShopPage(about),
         turnaroundNote: turnaroundNote && redact.onShopPage(turnaroundNote),
         closures: JSON.stringify(
           closures.map(({ reason, ...days }) => ({

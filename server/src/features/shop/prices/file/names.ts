@@ -1,4 +1,4 @@
-import { DEVICE_KINDS, SERVICES, squashModel, type DeviceKind } from '@mendlane/domain';
+import { DEVICE_KINDS, SERVICES, squashModel } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { LANGUAGES, translator } from '../../../../i18n';
 
@@ -15,12 +15,10 @@ function finder<Code extends string>(
   return (name: string): Code | undefined => byName.get(squashModel(name));
 }
 
-export const kindNamed = finder(DEVICE_KINDS, (kind, t) => {
-  const others: Partial<Record<DeviceKind, readonly string[]>> = t('priceFile.kinds', {
-    returnObjects: true,
-  });
-  return [t(`deviceKinds.${kind}`), t(`deviceKindPlurals.${kind}`), ...(others[kind] ?? [])];
-});
+export const kindNamed = finder(DEVICE_KINDS, (kind, t) => [
+  t(`deviceKinds.${kind}`),
+  ...t('priceFile.kinds', { returnObjects: true })[kind],
+]);
 
 export const serviceNamed = finder(SERVICES, (service, t) => [t(`services.${service}`)]);
 

@@ -115,5 +115,9 @@ export function readTable(file: Buffer, codePage: string): Table {
   if (unclosedAt) throw refuseLines([[unclosedAt, 'price_file_quote']]);
   const repeatsHeadings = ({ cells }: Row) =>
     headings.every((heading) => cells[heading.index] === heading.text);
-  return { columns, headings, rows: rows.filter((row) => row.line > line && !repeatsHeadings(row)) };
+  return {
+    columns,
+    headings,
+    rows: rows.filter((row) => row.line > line && !repeatsHeadings(row)),
+  };
 }
