@@ -29,6 +29,7 @@ export * from './limits';
 export * from './money';
 export * from './phone';
 export * from './problem';
+export * from './qr-code';
 export * from './records/device';
 export * from './records/device-kinds';
 export * from './records/device-name';
