@@ -28,6 +28,7 @@ export const LIMITS = {
   nearbyKm: 50,
   nearbyCount: 100,
   searchKm: 200,
+  sitemapShops: 10_000,
   lines: 30,
   warrantyDays: 3650,
   warrantyMonths: 120,

@@ -7,6 +7,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { identify } from './features/account/auth/sessions';
+import { shopHead } from './features/discovery/previews/head';
 import type { Certificate } from './http/certificate';
 import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';
@@ -74,7 +75,9 @@ export async function buildApp(
   acceptJsonOnly(app);
   addSecurityHeaders(app);
   admitCallers(app, createRates(services), (token) => identify(services, token));
-  if (webDir) await app.register(webApp, { root: webDir });
+  if (webDir) {
+    await app.register(webApp, { root: webDir, shopHead: (id) => shopHead(services, id) });
+  }
 
   await app.register(compress, {
     encodings: ['gzip'],

@@ -7,6 +7,8 @@ import { staffNoteRoutes } from './features/bench/routes';
 import { bookingRoutes } from './features/booking/routes';
 import { baseMapRoutes } from './features/discovery/base-map/routes';
 import { placeRoutes } from './features/discovery/places/routes';
+import { previewRoutes } from './features/discovery/previews/routes';
+import { sitemapRoutes } from './features/discovery/previews/sitemap-routes';
 import { discoveryRoutes } from './features/discovery/routes';
 import { deviceRoutes } from './features/records/devices/routes';
 import { pdfRoutes } from './features/records/pdf/routes';
@@ -43,6 +45,8 @@ export const ROUTES: Routes[] = [
   teamRoutes,
   inviteRoutes,
   discoveryRoutes,
+  previewRoutes,
+  sitemapRoutes,
   deviceRoutes,
   bookingRoutes,
   repairRoutes,

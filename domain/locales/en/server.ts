@@ -7,6 +7,7 @@ import * as team from './mail/team';
 import * as pages from './pages';
 import * as pdf from './pdf';
 import { priceFile } from './price-file';
+import { preview } from './preview';
 import { shared } from './shared';
 
 export const server = {
@@ -19,6 +20,7 @@ export const server = {
   ...pdf,
   dataGuide,
   facts,
+  preview,
   priceFile,
   language: 'en',
   // Months are named, so that a reader in any country reads them the same way.

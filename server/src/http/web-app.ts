@@ -1,4 +1,5 @@
-import { extname } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { extname, join } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import * as z from 'zod';
@@ -6,6 +7,9 @@ import type { App } from './types';
 
 const HOME = '/app/';
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
+
+const TITLE = /<title>.*?<\/title>/s;
+const DESCRIPTION = /<meta name="description"[^>]*>/;
 
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
@@ -22,8 +26,14 @@ const CONTENT_POLICY = {
   imgSrc: ["'self'", 'data:', 'blob:'],
 };
 
+interface Options {
+  root: string;
+  /** The markup that stands in for the page's title and description at a listed shop's link. */
+  shopHead: (id: string) => Promise<string | null>;
+}
+
 /** A plugin, so that only the app's files pay for the headers that a page needs. */
-export async function webApp(app: App, { root }: { root: string }): Promise<void> {
+export async function webApp(app: App, { root, shopHead }: Options): Promise<void> {
   app.addHook('onRequest', (_request, reply, done) => {
     // The API's policy, which allows nothing, would outrank the one below.
     reply.removeHeader('content-security-policy');
@@ -43,6 +53,23 @@ export async function webApp(app: App, { root }: { root: string }): Promise<void
   for (const path of ['/', '/app']) {
     app.get(path, { config, schema: { hide: true } }, (_request, reply) => reply.redirect(HOME));
   }
+
+  app.get(
+    `${HOME}shops/:id`,
+    { config, schema: { hide: true, params: z.object({ id: z.string() }) } },
+    async ({ params, log }, reply) => {
+      const page = await readFile(join(root, 'index.html'), 'utf8');
+      // The app opens without the database, and says for itself what is wrong.
+      const head = await shopHead(params.id).catch((error: unknown) => {
+        log.warn({ err: error }, 'no preview');
+        return undefined;
+      });
+      if (head === null) reply.header('x-robots-tag', 'noindex');
+      reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0');
+      // Given as a function, or a "$" in the shop's words would be read as a pattern.
+      return head ? page.replace(DESCRIPTION, '').replace(TITLE, () => head) : page;
+    },
+  );
 
   app.get(
     `${HOME}*`,

@@ -4,6 +4,8 @@ import { createClient, refusal } from '../support/client';
 import { openShop } from '../support/repairs';
 import { newNetwork, useServer } from '../support/server';
 
+const TAX_NUMBER = '12-3456789';
+
 const server = useServer();
 let listed: Awaited<ReturnType<typeof openShop>>;
 let pending: typeof listed;
@@ -13,6 +15,7 @@ beforeAll(async () => {
   listed = await openShop(server, { name: 'Copper Listed' });
   pending = await openShop(server, { name: 'Copper Pending' });
   await pending.approve(false);
+  await listed.staff.patch(`/shops/${listed.shopId}`, { taxNumber: TAX_NUMBER });
   const leaver = await server.signIn(pending.staff.user.email);
   await leaver.post('/auth/sign-out');
   staleToken = leaver.token;
@@ -37,8 +40,13 @@ test('a visitor, with or without a stale token, gets what a customer gets', asyn
     }
     expect(JSON.stringify(body), path).not.toContain(pending.shopId);
     expect(JSON.stringify(body), path).not.toContain(listed.staff.user.email);
+    expect(JSON.stringify(body), path).not.toContain(TAX_NUMBER);
   }
   expect((await server.visitor().get('/shops')).body.items).toMatchObject([{ id: listed.shopId }]);
+});
+
+test('a shop’s own staff read its tax number too', async () => {
+  expect((await listed.staff.get(`/shops/${listed.shopId}`)).body.taxNumber).toBe(TAX_NUMBER);
 });
 
 test('a shop that is not approved exists only for its own staff', async () => {

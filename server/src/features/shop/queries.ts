@@ -3,7 +3,8 @@ import type { Insertable, Updateable } from 'kysely';
 import type { Db, Trx } from '../../db/database';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
-import { found } from '../../http/refusal';
+import { Refusal } from '../../http/refusal';
+import type { Caller } from '../../http/session';
 import type { Request } from '../../http/types';
 import { SHOP_COLUMNS } from './listing/columns';
 
@@ -17,24 +18,33 @@ const visibleShops = prepare(
       .where((eb) => eb('approved', '=', true).or('id', '=', ownId)),
 );
 
-/** An unapproved shop exists only for its own staff. */
-export async function readVisibleShop(
+type Viewer = Pick<Caller, 'shopId'>;
+
+export const VISITOR: Viewer = { shopId: null };
+
+/** An unapproved shop exists only for its own staff, and so does any shop's tax number. */
+export async function findVisibleShop(
   db: Db,
   id: string,
-  viewer: { shopId: string | null },
-): Promise<Shop> {
-  const { taxNumber, ...shop } = found(await visibleShops(db, { id, ownId: viewer.shopId }));
-  return viewer?.shopId === id ? { ...shop, taxNumber } : shop;
+  viewer: Viewer,
+): Promise<Shop | undefined> {
+  const [row] = await visibleShops(db, { id, ownId: viewer.shopId });
+  return row && (viewer.shopId === id ? row : { ...row, taxNumber: undefined });
 }
 
-/** For a public route. Only a shop that is not approved costs a look at the session. */
+export async function readVisibleShop(db: Db, id: string, viewer: Viewer): Promise<Shop> {
+  const shop = await findVisibleShop(db, id, viewer);
+  if (!shop) throw new Refusal('not_found');
+  return shop;
+}
+
+/** For a public route. */
 export async function readPublicShop(
   db: Db,
   id: string,
   request: Pick<Request, 'callerIfAny'>,
 ): Promise<Shop> {
-  const [approved] = await visibleShops(db, { id, ownId: null });
-  return approved ?? readVisibleShop(db, id, (await request.callerIfAny()) ?? { shopId: null });
+  return readVisibleShop(db, id, (await request.callerIfAny()) ?? VISITOR);
 }
 
 export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise<Shop> =>

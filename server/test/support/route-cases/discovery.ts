@@ -13,5 +13,14 @@ export const discoveryCases: RouteCases = {
   'GET /towns': browse(`/towns?${at}`),
   'GET /shops': browse(`/shops?${at}`),
   'GET /shops/map': browse(`/shops/map?west=-75&south=40&east=-73&north=41&zoom=8&${at}`),
+  'GET /app/shops/:id': { by: 'anyone', call: (s) => [`/app/shops/${s.shopId}`], others: 200 },
+  'GET /shops/:id/preview.jpg': {
+    by: 'anyone',
+    call: (s) => [`/shops/${s.shopId}/preview.jpg`],
+    others: 200,
+  },
+  'GET /robots.txt': browse('/robots.txt'),
+  'GET /sitemap.xml': browse('/sitemap.xml'),
+  'GET /sitemap-:part.xml': browse('/sitemap-1.xml'),
   'GET /shops/:id': { by: 'anyone', call: shop(), others: 200 },
 };

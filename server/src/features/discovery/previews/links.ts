@@ -1,0 +1,1 @@
+export const shopsUrl = (publicUrl: string): string => new URL('/app/shops', publicUrl).href;

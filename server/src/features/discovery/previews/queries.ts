@@ -1,0 +1,25 @@
+import { basename } from 'node:path/posix';
+import { LIMITS } from '@mendlane/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../../db/database';
+import { prepare, type Placeholders } from '../../../db/prepare';
+
+export const countApprovedShops = prepare(
+  () => sql<{ count: number }>`select count(*)::integer from shops where approved`,
+);
+
+// One row, since ten thousand would take the event loop far longer to read.
+export const approvedIdsFrom = prepare(
+  (_, { offset }: Placeholders<{ offset: number }>) => sql<{ ids: string[] | null }>`
+    select json_agg(id) as ids
+    from (
+      select id from shops where approved
+      order by id limit ${sql.lit(LIMITS.sitemapShops)} offset ${offset}
+    ) as part`,
+);
+
+export async function findPicture(db: Db, path?: string | null): Promise<Buffer | undefined> {
+  if (!path) return undefined;
+  const pictures = db.selectFrom('shopPhotos').select('image').where('id', '=', basename(path));
+  return (await pictures.executeTakeFirst())?.image;
+}

@@ -1,0 +1,50 @@
+import { LRUCache } from 'lru-cache';
+import { idParams } from '../../../http/schemas';
+import type { Routes } from '../../../http/types';
+import { translator } from '../../../i18n';
+import { openThreadPool } from '../../../thread-pool';
+import { readVisibleShop, VISITOR } from '../../shop/queries';
+import { CARD, cardOf, versionOf, type Card } from './card';
+import type { CardTask } from './draw-card';
+import { findPicture } from './queries';
+
+const CACHE_BYTES = 16 * 1024 * 1024;
+const HEADERS = {
+  'content-type': CARD.type,
+  'cache-control': 'public, max-age=3600',
+  'cross-origin-resource-policy': 'cross-origin',
+};
+
+export const previewRoutes: Routes = (app, { db, fontsDir }) => {
+  const draw = openThreadPool<CardTask, Uint8Array>(app, {
+    name: 'preview',
+    threads: 1,
+    waiting: 100,
+  });
+
+  async function taskFor(card: Card): Promise<CardTask> {
+    const [logo, photo] = await Promise.all(
+      [card.logoPath, card.photoPath].map((path) => findPicture(db, path)),
+    );
+    return { card, logo, photo, fontsDir };
+  }
+
+  const pictures = new LRUCache<string, Buffer, Card>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (jpeg) => jpeg.length,
+    // A picture that is pushed out while it is drawn is still owed to those who asked.
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context }) =>
+      Buffer.from(await draw(() => taskFor(context))),
+  });
+
+  app.get(
+    '/shops/:id/preview.jpg',
+    { config: { public: true, rate: 'exports' }, schema: { hide: true, params: idParams } },
+    async ({ params }, reply) => {
+      const card = cardOf(translator(), await readVisibleShop(db, params.id, VISITOR));
+      const picture = await pictures.forceFetch(versionOf(card), { context: card });
+      return reply.headers(HEADERS).send(picture);
+    },
+  );
+};
