@@ -26,6 +26,8 @@ interface Call extends Pick<
   url: string;
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   params?: object;
+  /** Of a body that is neither JSON nor a form. */
+  contentType?: string;
   /** Whether arriving twice is harmless, as it is for a read or a write that carries its id. */
   repeatable?: boolean;
 }
@@ -53,7 +55,7 @@ export function callAs(caller: Caller | null): void {
 }
 
 async function send(
-  { url, method = 'GET', repeatable = method === 'GET', ...call }: Call,
+  { url, method = 'GET', repeatable = method === 'GET', contentType, ...call }: Call,
   token?: string,
 ) {
   const { uri, headers } = withCredentials(url, token);
@@ -63,7 +65,7 @@ async function send(
       url: uri.slice(apiOrigin.length),
       method,
       // Set here and not by an interceptor, which would give a retry the next account's token.
-      headers,
+      headers: { ...headers, ...(contentType && { 'Content-Type': contentType }) },
       'axios-retry': { retries: repeatable ? RETRIES : 0 },
     });
     // Each platform follows a redirect elsewhere without the token. What comes back is not ours.

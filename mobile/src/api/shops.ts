@@ -19,7 +19,7 @@ import { request } from './client';
 
 const townsSchema = pageOf(servedTownSchema);
 const pinsSchema = pageOf(pinSchema).pick({ items: true });
-const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
+export const shopUrl = (id: string) => `/shops/${encodeURIComponent(id)}`;
 
 const withCountry = (params: object) => ({ ...params, country: region.country });
 

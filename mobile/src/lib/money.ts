@@ -2,8 +2,7 @@ import { currencyDecimals, toMajorUnits } from '@mendlane/domain';
 import { t } from 'i18next';
 import { region } from '@/platform/region';
 
-export function formatMoney(minor: number, currency: string): string {
-  const decimals = currencyDecimals(currency);
+function withDecimals(decimals: number, minor: number, currency: string): string {
   return t('units.money', {
     value: toMajorUnits(minor, currency),
     formatParams: {
@@ -16,3 +15,12 @@ export function formatMoney(minor: number, currency: string): string {
     },
   });
 }
+
+export const formatMoney = (minor: number, currency: string): string =>
+  withDecimals(currencyDecimals(currency), minor, currency);
+
+/** As on a price tag: "$119", but "$119.50". */
+export const formatPrice = (minor: number, currency: string): string =>
+  Number.isInteger(toMajorUnits(minor, currency))
+    ? withDecimals(0, minor, currency)
+    : formatMoney(minor, currency);

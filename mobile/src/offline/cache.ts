@@ -4,7 +4,9 @@ import type { Database, Work } from './database';
 export type Cache = ReturnType<typeof openCache>;
 
 const empty = (sqlite: SQLiteDatabase) =>
-  sqlite.execAsync('delete from feed; delete from repairs; delete from shops');
+  sqlite.execAsync(
+    'delete from feed; delete from repairs; delete from shops; delete from seen_answers',
+  );
 
 /** If this fails the rows stay, but `openCache` shows them to no other account. */
 export const wipeCache = (database: Database): Promise<void> =>

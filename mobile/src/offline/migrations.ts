@@ -26,6 +26,7 @@ const MIGRATIONS = [
      '$.discountMinor', 0, '$.tax', null, '$.taxMinor', 0,
      '$.payments', json('[]'), '$.paidMinor', 0, '$.dueMinor', body ->> 'totalMinor',
      '$.receiptNumber', null, '$.taxNumber', null);`,
+  'create table seen_answers (name text primary key, seen_at integer not null, body text not null);',
 ];
 
 export async function migrate(sqlite: SQLiteDatabase): Promise<void> {

@@ -1,5 +1,6 @@
 import { searchShops, type Shop, type ShopSearch } from '@mendlane/domain';
 import type { Cache } from './cache';
+import { seenAnswers } from './seenAnswers';
 
 const MOST_SHOPS_KEPT = 1000;
 
@@ -46,6 +47,7 @@ export function savedShops(cache: Cache) {
       }),
 
     remove,
+    answers: seenAnswers(cache),
 
     /** A shop that the server's list has passed over has gone, or has changed since it was saved. */
     async removeUnlisted(search: ShopSearch, list: { shops: Shop[]; hasMore: boolean }, now: Date) {

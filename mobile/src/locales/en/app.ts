@@ -11,6 +11,7 @@ export * from './history';
 export * from './mapView';
 export * from './plans';
 export * from './photos';
+export * from './prices';
 export * from './privacy';
 export * from './repairs';
 export * from './reviews';
