@@ -9,6 +9,7 @@ export * from './bench/bill';
 export * from './bench/correction';
 export * from './bench/payment';
 export * from './bench/staff-note';
+export * from './bench/walk-in';
 export * from './bench/work';
 export * from './booking/booking';
 export * from './booking/repair-limit';

@@ -100,6 +100,17 @@ export const TEAM = {
   mailsPerAddress: 3,
 } as const;
 
+export const WALK_IN = {
+  /** A shop's entries in a day. */
+  perDay: 500,
+  /** A shop's update e-mails to one typed address in a day. Its links have the limits of invites. */
+  updatesPerAddress: 10,
+  /** Past customers in one answer, and the devices of each. */
+  matches: 5,
+  devices: 12,
+  offers: 20,
+} as const;
+
 /** Days from a deletion to its erasure: usually, and while a device is still at a shop. */
 export const ERASURE = { days: 7, latestDays: 28 } as const;
 

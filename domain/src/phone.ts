@@ -19,3 +19,17 @@ export function parsePhone(text: string, country?: string | null): Parsed<string
 
 export const formatPhone = (e164: string): string =>
   parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+
+const ENDING_DIGITS = 4;
+
+/** What a stored number must contain to match a whole or partly typed one. Null for a name. */
+export function phoneSearchDigits(text: string, country: string): string | null {
+  const typed = tidyNumber(text);
+  const digits = typed.replace(/\D/g, '');
+  if (!digits || /\p{L}/u.test(typed)) return null;
+  if (digits.length <= ENDING_DIGITS) return digits;
+  const whole = parsePhone(typed, country);
+  const national = whole.ok && parsePhoneNumberFromString(whole.value)?.nationalNumber;
+  // A dialling prefix is no part of the stored number.
+  return national || digits.replace(/^0+(?=\d{3})/, '');
+}

@@ -4,6 +4,9 @@ import { deletionRoutes } from './features/account/deletion/routes';
 import { exportRoutes } from './features/account/export/routes';
 import { profileRoutes } from './features/account/routes';
 import { staffNoteRoutes } from './features/bench/routes';
+import { claimRoutes } from './features/bench/walk-ins/claim-routes';
+import { walkInRoutes } from './features/bench/walk-ins/routes';
+import { trackingRoutes } from './features/bench/walk-ins/tracking-routes';
 import { bookingRoutes } from './features/booking/routes';
 import { baseMapRoutes } from './features/discovery/base-map/routes';
 import { placeRoutes } from './features/discovery/places/routes';
@@ -51,6 +54,9 @@ export const ROUTES: Routes[] = [
   bookingRoutes,
   repairRoutes,
   staffNoteRoutes,
+  walkInRoutes,
+  claimRoutes,
+  trackingRoutes,
   billRoutes,
   feedRoutes,
   readMarkRoutes,

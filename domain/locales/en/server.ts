@@ -9,6 +9,7 @@ import * as pdf from './pdf';
 import { priceFile } from './price-file';
 import { preview } from './preview';
 import { shared } from './shared';
+import * as walkIns from './walk-ins';
 
 export const server = {
   ...shared,
@@ -16,6 +17,7 @@ export const server = {
   ...repairs,
   ...shop,
   ...team,
+  ...walkIns,
   ...pages,
   ...pdf,
   dataGuide,

@@ -13,6 +13,7 @@ import { records } from './problems/records';
 import { repairs } from './problems/repairs';
 import { shop } from './problems/shop';
 import { team } from './problems/team';
+import { walkIns } from './problems/walk-ins';
 
 /** What both the app and the server say. */
 export const shared = {
@@ -32,6 +33,7 @@ export const shared = {
     ...repairs,
     ...shop,
     ...team,
+    ...walkIns,
   },
   retry: 'Try again in $t(durations.{{unit}}).',
   durations: {

@@ -32,6 +32,7 @@ export const REFUSALS = {
   bill_changed: [409],
   nothing_to_correct: [409],
   deletion_changed: [409],
+  no_contact: [409],
   too_large: [413, { kilobytes: LIMITS.jsonBodyBytes / 1024 }],
   unsupported_type: [415],
   photo_too_large: [

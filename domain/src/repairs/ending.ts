@@ -1,12 +1,12 @@
 import { canMove, isClosed, type Role, type Status } from './statuses';
 
 /** Why a repair ended without anyone writing a reason. */
-export const ENDING_CAUSES = ['account_deleted', 'shop_closed'] as const;
+export const ENDING_CAUSES = ['account_deleted', 'shop_closed', 'entered_by_mistake'] as const;
 type EndingCause = (typeof ENDING_CAUSES)[number];
 
 /**
- * The move that ends a repair for a side that leaves for good, or null if it has ended. It is the
- * one way to cancel after check-in, since nobody is left to hand the device back.
+ * The move that ends a repair for a side that leaves for good, or null if it has ended. It may
+ * cancel after check-in, since nobody is left to hand the device back.
  */
 export function endingMove(from: Status, leaver: Role) {
   if (isClosed(from)) return null;

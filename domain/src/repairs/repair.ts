@@ -122,6 +122,8 @@ export const repairSchema = z.object({
   otherSideGone: z
     .boolean()
     .describe('The customer has deleted their account, or for a customer, the shop has closed'),
+  walkIn: z.boolean().optional().describe('Staff entered it. That stays so after a claim'),
+  awaitingClaim: z.boolean().optional().describe('A walk-in that is in no account yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
   pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
   staffNotes: z.array(staffNoteSchema).optional().describe('For staff alone, oldest first'),

@@ -31,7 +31,7 @@ export class RateCounter {
   ) {}
 
   /** Counts one use. Past the quota, returns when its window ends. */
-  async count(quota: Quota): Promise<Date | null> {
+  async count(quota: Omit<Quota, 'cause'>): Promise<Date | null> {
     const windowEnd = addSeconds(this.now, quota.seconds);
     const addressHash = quota.address ? this.keyOf({ of: [quota.address] }) : null;
     const open = sql`rate_counts.ends_at > ${this.now}`;

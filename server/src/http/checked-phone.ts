@@ -1,9 +1,9 @@
 import { parsePhone } from '@mendlane/domain';
 import { invalidField } from './refusal';
 
-export function checkedPhone(typed: string | null | undefined, country?: string) {
+export function checkedPhone(typed: string | null | undefined, country?: string, field = 'phone') {
   if (!typed) return typed;
   const phone = parsePhone(typed, country);
-  if (!phone.ok) throw invalidField('phone', phone.problem);
+  if (!phone.ok) throw invalidField(field, phone.problem);
   return phone.value;
 }

@@ -26,11 +26,15 @@ export function isUndeliverable({ log }: Services, { id, queue }: Job, error: un
 /** `compose` looks at how things stand now. It gives a mail, a time to ask again, or nothing. */
 export const mailQueue = <Data extends JobData>(
   worker: Pick<Queue, 'name' | 'jobsAtOnce'>,
-  compose: (services: Services, data: Data) => Promise<Mail | Date | null | undefined>,
+  compose: (
+    services: Services,
+    data: Data,
+    tries: number,
+  ) => Promise<Mail | Date | null | undefined>,
 ): Queue<Data> => ({
   ...worker,
   async run(services, job) {
-    const mail = await compose(services, job.data);
+    const mail = await compose(services, job.data, job.tries);
     if (mail instanceof Date) return mail;
     if (mail) await sendForJob(services, job, mail);
     return null;

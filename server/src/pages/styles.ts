@@ -74,5 +74,12 @@ ${tones.join('')}
 .field input { width: 100%; min-height: 46px; border: 0; outline: 0; background: none;
   color: var(--ink); font: inherit; font-size: 1rem; text-overflow: ellipsis }
 ::placeholder { color: var(--muted) }
+.steps { display: flex; flex-wrap: wrap; gap: 6px; padding: 0 0 4px; list-style: none;
+  font-size: 0.75rem; color: var(--muted) }
+.steps li { flex: 1 1 3.25rem }
+.steps li::before { content: ''; display: block; height: 6px; margin-bottom: 6px; border-radius: 3px;
+  background: var(--outline) }
+.steps .reached { color: var(--ink); font-weight: 800 }
+.steps .reached::before { background: var(--link) }
 .typed { white-space: pre-line }
 `;

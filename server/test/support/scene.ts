@@ -3,6 +3,7 @@ import { collectedRepair } from './pdf';
 import { uploaded } from './photos';
 import { move, openShop, say } from './repairs';
 import type { TestServer } from './server';
+import { walkInBody } from './walk-ins';
 
 export const POSITION = { lat: 40.71937, lng: -73.99852 };
 
@@ -45,6 +46,10 @@ export async function setScene(server: TestServer) {
   const quoted = { decision: 'approved', amountMinor: 4500 };
   await staff.post(`/repairs/${expected.id}/estimate`, { estimateMinor: quoted.amountMinor });
   await staff.post(`/repairs/${expected.id}/estimate/answer`, quoted);
+  const enter = async (email?: string) =>
+    (await staff.post(`/shops/${shopId}/repairs`, walkInBody({ contact: { name: words, email } })))
+      .body;
+  const [walkIn, offered] = [await enter(), await enter(customer.user.email)];
   const otherDevice = await server.signIn(customer.user.email);
   const sessionId: string = (await otherDevice.get('/me/sessions')).body.items[0].id;
 
@@ -66,6 +71,8 @@ export async function setScene(server: TestServer) {
     repair,
     expected,
     quoted,
+    walkIn,
+    offered,
     photoPath,
     logoPath,
     sessionId,
@@ -81,6 +88,8 @@ export async function setScene(server: TestServer) {
       record.device.id,
       repair.id,
       expected.id,
+      walkIn.id,
+      offered.id,
       repair.device.id,
     ],
   };

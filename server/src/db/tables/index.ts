@@ -6,6 +6,7 @@ import type { RepairTables } from './repairs';
 import type { ReviewTables } from './reviews';
 import type { ShopTables } from './shops';
 import type { TeamTables } from './team';
+import type { WalkInTables } from './walk-ins';
 
 export type Tables = AccountTables &
   PlaceTables &
@@ -13,4 +14,5 @@ export type Tables = AccountTables &
   RepairTables &
   ReviewTables &
   ShopTables &
-  TeamTables & { jobs: Job };
+  TeamTables &
+  WalkInTables & { jobs: Job };

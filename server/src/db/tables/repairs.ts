@@ -22,7 +22,9 @@ export interface RepairTables {
   repairs: Pick<Repair, 'customer' | 'shop' | 'device'> & {
     id: string;
     reference: string;
+    /** Who booked it, or a walk-in's contact for good. `holderId` gives whose it is now. */
     customerId: string;
+    walkIn: Generated<boolean>;
     shopId: string;
     deviceId: string;
     issue: string;
@@ -126,6 +128,8 @@ export interface RepairTables {
     /** Stored, so that an index can find the closed repairs that still need attention. */
     unreadAddenda: Generated<number>;
     otherSideGone: Generated<boolean>;
+    /** On both sides of a walk-in: the account that has claimed it. */
+    claimedBy: string | null;
     /** The customer's saved device, where that is no longer the one that was booked. */
     filedUnder: string | null;
   };

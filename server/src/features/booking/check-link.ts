@@ -4,15 +4,15 @@ import type { Trx } from '../../db/database';
 import { invalidField, refuseField } from '../../http/refusal';
 import { visibleRepairs } from '../repairs/access';
 
-/** A booking follows only from the customer's own record, and claims only a running warranty. */
+/** A booking follows only from the party's own record, and claims only a running warranty. */
 export async function checkLink(
   trx: Trx,
-  customerId: string,
-  { follows, shopId }: Booking,
+  partyId: string,
+  { follows, shopId }: Pick<Booking, 'follows' | 'shopId'>,
   now: Date,
 ): Promise<void> {
   if (!follows) return;
-  const record = await visibleRepairs(trx, customerId)
+  const record = await visibleRepairs(trx, partyId)
     .select(['shopId', 'shop'])
     .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
     .where('side.repairId', '=', follows.repairId)

@@ -38,7 +38,13 @@ async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> 
 }
 
 /** Stores a submitted repair, with its first event and its two sides. */
-export async function insertRepair(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
+export async function insertRepair(
+  trx: Trx,
+  repair: NewRepair,
+  now: Date,
+  /** The member of staff who entered a walk-in. */
+  enteredBy?: { id: string; name: string },
+): Promise<void> {
   const { id: repairId, customerId, shopId } = repair;
   await insertRow(trx, repair, now);
   await trx
@@ -48,9 +54,9 @@ export async function insertRepair(trx: Trx, repair: NewRepair, now: Date): Prom
       position: 1,
       kind: 'move',
       to: 'submitted',
-      byUserId: customerId,
-      byName: repair.customer.name,
-      byRole: 'customer',
+      byUserId: enteredBy?.id ?? customerId,
+      byName: (enteredBy ?? repair.customer).name,
+      byRole: enteredBy ? 'staff' : 'customer',
       at: now,
     })
     .execute();

@@ -1,4 +1,4 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Placeholders } from '../../db/prepare';
 import { partyOf, type Caller } from '../../http/session';
@@ -9,6 +9,11 @@ export const visibleRepairs = (db: Db, partyId: string | Expression<string>) =>
     .selectFrom('repairSides as side')
     .innerJoin('repairs', 'repairs.id', 'side.repairId')
     .where('side.partyId', '=', partyId);
+
+/** Of such a row: the party on its customer's side. A claim changes that, and not the record. */
+export const holderId = sql<string>`coalesce(side.claimed_by, repairs.customer_id)`;
+
+export const awaitingClaim = sql<boolean>`(repairs.walk_in and side.claimed_by is null)`;
 
 /** A repair as someone asks for it. It finds nothing unless the repair is theirs. */
 export interface RepairKey {

@@ -9,7 +9,14 @@ import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import { REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
+import {
+  awaitingClaim,
+  holderId,
+  REPAIR_KEY_TYPES,
+  repairKey,
+  visibleRepair,
+  type RepairKey,
+} from './access';
 import { dueMinor } from './due-sql';
 import { publishRepair, publishSide } from './publish';
 
@@ -17,15 +24,16 @@ const addendumCount = sql<number>`(select count(*)::int from addenda where repai
 const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
 
 const findParties = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
-  visibleRepair(db, key).select(['customerId', 'shopId']),
+  visibleRepair(db, key).select([holderId.as('customerId'), 'shopId']),
 );
 
 export const findState = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
-    .select(['id', 'customerId', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
+    .select(['id', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
     .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'intake', 'pickupCode'])
     .select(['outcome', 'services', 'workDone', 'summary', 'warrantyDays', 'warrantyMonths'])
     .select(['currency', 'lines', 'discountMinor', 'tax', 'taxMinor', 'totalMinor', 'payments'])
+    .select([holderId.as('customerId'), 'walkIn', awaitingClaim.as('awaitingClaim')])
     .select(dueMinor.as('dueMinor'))
     .select(['confirmedSlot', readyBy.as('readyBy')])
     .select(addendumCount.as('addendumCount'))
@@ -44,6 +52,18 @@ export interface LockedRepair {
   publishToOwnSide: () => Promise<void>;
 }
 
+/** A repair as it stands now, for a person to act on. The caller holds its locks. */
+export async function underHeldLocks(
+  { trx, now }: Pick<LockedRepair, 'trx' | 'now'>,
+  person: { id: string; name: string },
+  key: RepairKey,
+): Promise<LockedRepair> {
+  const repair = found(await findState(trx, key));
+  const actor = { id: person.id, name: person.name, role: repair.role };
+  const publish = () => publishRepair(trx, key);
+  return { trx, repair, actor, now, publish, publishToOwnSide: () => publishSide(trx, key) };
+}
+
 /** The transaction of every write to an existing repair: check access, lock, then act. */
 export async function withLockedRepair<Result>(
   services: Services,
@@ -57,11 +77,9 @@ export async function withLockedRepair<Result>(
     await lockRows(trx, { users: [customerId], shops: [shopId], repairs: [id] });
     // Read again, since the repair or the caller's place at the shop may have changed meanwhile.
     const user = await readUser(trx, caller.id);
-    const repair = found(await findState(trx, repairKey(user, id)));
-    const actor = { id: user.id, name: user.name, role: repair.role };
-
-    const publish = () => publishRepair(trx, { id });
-    const publishToOwnSide = () => publishSide(trx, repair);
-    return act({ trx, repair, actor, now: services.clock(), publish, publishToOwnSide });
+    const locked = await underHeldLocks({ trx, now: services.clock() }, user, repairKey(user, id));
+    const claimedMeanwhile = locked.repair.customerId !== customerId;
+    if (claimedMeanwhile) await lockRows(trx, { users: [locked.repair.customerId] });
+    return act(locked);
   });
 }

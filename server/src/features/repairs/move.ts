@@ -20,7 +20,7 @@ async function withPayment(locked: LockedRepair, { payment }: Move): Promise<Loc
   return { ...locked, repair };
 }
 
-async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
+export async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
   const { trx, repair, actor, now } = locked;
   const { to, note } = move;
   const refusal = moveRefusal(repair, to, actor.role);

@@ -3,6 +3,7 @@ import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 import { isUnreadMessage } from '../updates/mail/unread-sql';
+import { awaitingClaim, holderId } from './access';
 import { dueMinor } from './due-sql';
 
 /** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
@@ -73,7 +74,7 @@ const link = jsonObject<NonNullable<Repair['follows']>>({
 const follows = sql`(
   select ${link} from repairs as earlier
   where earlier.id = repairs.follows_id
-    and side.party_id in (earlier.customer_id, earlier.shop_id))`;
+    and exists (select from repair_sides where repair_id = earlier.id and party_id = side.party_id))`;
 
 /** The saved device that the repair belongs to. A shop knows only the one that it was booked with. */
 export const filedDeviceId = sql<string>`coalesce(side.filed_under, repairs.device_id)`;
@@ -82,7 +83,9 @@ const facts = {
   id: 'repairs.id',
   reference: 'repairs.reference',
   status: 'repairs.status',
-  customerId: 'repairs.customerId',
+  customerId: holderId,
+  walkIn: 'repairs.walkIn',
+  awaitingClaim,
   shopId: 'repairs.shopId',
   deviceId: filedDeviceId,
   customer: 'repairs.customer',

@@ -4,7 +4,13 @@ import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { found, Refusal } from '../../http/refusal';
 import { partyOf, type Caller } from '../../http/session';
-import { REPAIR_KEY_TYPES, visibleRepair, visibleRepairs, type RepairKey } from './access';
+import {
+  holderId,
+  REPAIR_KEY_TYPES,
+  visibleRepair,
+  visibleRepairs,
+  type RepairKey,
+} from './access';
 import { repairJson } from './projection';
 
 export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
@@ -28,6 +34,6 @@ export async function hasRepairs(db: Db, caller: Caller): Promise<boolean> {
 
 export const activeRepairsOf = prepare((db, { partyId }: Placeholders<{ partyId: string }>) =>
   visibleRepairs(db, partyId)
-    .select(['repairs.id', 'repairs.customerId', 'repairs.shopId', 'side.otherSideGone'])
+    .select(['repairs.id', holderId.as('customerId'), 'repairs.shopId', 'side.otherSideGone'])
     .where((eb) => eb.ref('side.active')),
 );

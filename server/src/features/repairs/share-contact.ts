@@ -19,6 +19,8 @@ export async function shareContact(trx: Trx, { id, name, phone }: User): Promise
     .updateTable('repairs')
     .set({ customer: { name, phone } })
     .where('id', 'in', repairs)
+    // A profile with no number must not wipe out the one that was given at the counter.
+    .$if(phone === null, (update) => update.where('walkIn', '=', false))
     .execute();
   await publishRepairs(trx, { ids: repairs });
 }

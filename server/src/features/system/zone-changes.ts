@@ -28,7 +28,7 @@ async function outdateTimetables(trx: Trx, former: ZoneRules): Promise<void> {
 async function redateRecordIndex(trx: Trx, now: Date): Promise<void> {
   await sql`
     declare dated cursor for
-    select id, array[customer_id, shop_id] as parties, closed_at,
+    select id, array[holder_of(id), shop_id] as parties, closed_at,
       to_char(warranty_until, 'YYYY-MM-DD') as warranty_until, shop ->> 'timezone' as zone
     from repairs
     where closed_at is not null and (warranty_until > ${now}::timestamptz - interval '3 days'

@@ -9,6 +9,7 @@ import { repairCases } from './repairs';
 import { shopCases } from './shop';
 import { systemCases } from './system';
 import { teamCases } from './team';
+import { walkInCases } from './walk-ins';
 import type { RouteCases } from './case';
 
 export type { RouteCase } from './case';
@@ -25,6 +26,7 @@ export const ROUTE_CASES: RouteCases = {
   ...repairCases,
   ...billCases,
   ...recordCases,
+  ...walkInCases,
   // Cases run in order on one scene, so those that take something away come last.
   ...removalCases,
 };

@@ -10,7 +10,7 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
-import { visibleRepairs } from '../../repairs/access';
+import { awaitingClaim, holderId, visibleRepairs } from '../../repairs/access';
 import { readVisibleShop } from '../../shop/queries';
 import { membersOf } from '../../team/queries';
 import { readUser } from '../auth/users';
@@ -20,7 +20,8 @@ export const isUnstarted = ({ status }: { status: Status }): boolean =>
 
 export const openRepairsOf = (db: Db, partyId: string) =>
   visibleRepairs(db, partyId)
-    .select(['id', 'reference', 'status', 'device', 'shop', 'pickupCode', 'customerId', 'shopId'])
+    .select(['id', 'reference', 'status', 'device', 'shop', 'pickupCode', 'shopId'])
+    .select([holderId.as('customerId'), awaitingClaim.as('awaitingClaim')])
     .where((eb) => eb.ref('side.active'))
     .orderBy('createdAt')
     .orderBy('id')

@@ -3,6 +3,7 @@ import { translator } from '../../../i18n';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { supportAddress } from '../../../mail/support';
 import type { Services } from '../../../services';
+import { findMailedContact } from '../../updates/mail/contacts';
 import { findUser } from '../auth/users';
 import { openRepairsOf } from './consequences';
 import { confirmationMail, strandedMail } from './mail-wording';
@@ -17,6 +18,7 @@ async function toLeaver({ db, settings }: Services, userId: string) {
     .select(['email as to', sql<boolean>`erasure_due_at(request) > erase_from`.as('waits')])
     .where('userId', '=', userId)
     .where('state', '=', 'pending')
+    .where(sql<boolean>`not exists (select from contacts where id = users.id)`)
     .executeTakeFirst();
   const atShop = await openRepairsOf(db, userId);
   return (
@@ -25,9 +27,13 @@ async function toLeaver({ db, settings }: Services, userId: string) {
 }
 
 async function toStranded({ db, settings }: Services, { userId, repairId }: Stranded) {
-  const [user] = await findUser(db, { id: userId });
   const repair = (await openRepairsOf(db, userId)).find(({ id }) => id === repairId);
-  return user && repair && strandedMail(translator(), user.email, repair, supportAddress(settings));
+  if (!repair) return null;
+  const [reader] = repair.awaitingClaim
+    ? [await findMailedContact(db, userId)]
+    : await findUser(db, { id: userId });
+  const to = reader?.email;
+  return to ? strandedMail(translator(), to, repair, supportAddress(settings)) : null;
 }
 
 /** These concern an account or someone's property, so they go even with e-mail updates off. */

@@ -32,13 +32,14 @@ const givesTheirPhone = ({ userId, known }: Subject) => sql`
 
 // Any write raises the version of the shop's side, so the repair is then gone through again.
 const ownUnerased = ({ userId }: Subject) => sql`
-  select id from repairs join repair_sides on repair_id = id and party_id = shop_id
-  where customer_id = ${userId} and erased_version is distinct from version`;
+  select repair_id from repair_sides as own join repair_sides as shops using (repair_id)
+  where own.party_id = ${userId} and shops.role = 'staff'
+    and shops.erased_version is distinct from shops.version`;
 
 async function findRepairs(db: Db, ids: ReturnType<typeof ownUnerased>): Promise<Unerased[]> {
   const { rows } = await sql<Unerased>`
-    select id, customer_id, shop_id, 1 + event_count + message_count as size
-    from repairs where id in (${ids}) order by customer_id, created_at`.execute(db);
+    select id, holder_of(id) as customer_id, shop_id, 1 + event_count + message_count as size
+    from repairs where id in (${ids}) order by 2, created_at`.execute(db);
   return rows;
 }
 

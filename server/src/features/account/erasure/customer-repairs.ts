@@ -77,7 +77,7 @@ async function redactEntries(trx: Trx, { redact }: Subject, ids: string[]): Prom
 }
 
 async function deletePrivateParts(trx: Trx, ids: string[]): Promise<void> {
-  for (const table of ['messages', 'staffNotes', 'photos'] as const) {
+  for (const table of ['messages', 'staffNotes', 'photos', 'contacts', 'customerIndex'] as const) {
     await trx.deleteFrom(table).where('repairId', 'in', ids).execute();
   }
   await trx

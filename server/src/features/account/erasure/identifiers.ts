@@ -7,7 +7,7 @@ import { redact } from './redact';
 
 /** Records from before `earlier_names` was kept still hold the names and numbers of their day. */
 export function readIdentifiers(db: Db, userId: string): Promise<Identifiers> {
-  const own = sql`repairs where customer_id = ${userId}`;
+  const own = sql`repairs join repair_sides on repair_id = repairs.id where party_id = ${userId}`;
   const written = sql`select by_name from repair_entries where by_user_id = ${userId}`;
   const all = (values: RawBuilder<unknown>) =>
     sql<string[]>`array(select value from (${values}) as known (value) where value <> '')`;

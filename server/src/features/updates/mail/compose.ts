@@ -8,6 +8,7 @@ import type { Services } from '../../../services';
 import type { Settings } from '../../../settings';
 import { unsubscribeUrl } from '../unsubscribe/link';
 import { calendarFile } from './calendar';
+import { addressToContact, hasRoomForUpdate } from './contacts';
 import { eventWording } from './event-wording';
 import { stillNews } from './outdated';
 import {
@@ -26,7 +27,7 @@ import {
   uncollectedWording,
   unreadWording,
 } from './reminder-wording';
-import { about, type Wording } from './wording';
+import { about, dropOffFacts, visitFacts, type Wording } from './wording';
 
 interface Due {
   t: TFunction;
@@ -61,6 +62,20 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
     return { ...eventWording(t, repair, news), icalEvent };
   },
+
+  async link({ t, db, settings, update, repair, now }) {
+    if (!repair.trackingUrl) return null;
+    const words = t('walkInMail.link', about(t, repair));
+    if (repair.status !== 'accepted') return { ...words, facts: visitFacts(repair) };
+    const events = await findLaterEvents(db, update);
+    const position = events.findLastIndex(({ confirmedSlot }) => confirmedSlot) + 1;
+    const [booked] = await findEvent(db, { repairId: repair.id, position });
+    const icalEvent =
+      booked && calendarFile(t, repair, { ...booked, at: now }, senderAddress(settings));
+    return { ...words, facts: dropOffFacts(t, repair), icalEvent };
+  },
+
+  offer: ({ t, repair }) => (repair.trackingUrl ? t('walkInMail.offer', about(t, repair)) : null),
 
   async addendum({ t, db, update, repair }) {
     const addendum = await findAddendum(db, update);
@@ -100,7 +115,7 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
 function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wording: Wording): Mail {
   const { facts, button = t('repairMail.button.view'), icalEvent, ...words } = wording;
   const { shop, device, other } = about(t, repair);
-  const { id, reference, side } = repair;
+  const { id, reference, side, trackingUrl } = repair;
   const mail = composeMail(t, {
     ...words,
     to: repair.email,
@@ -108,21 +123,29 @@ function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wordi
     eyebrow: other,
     facts: [{ ...facts, device, reference }],
     button,
-    url: new URL(`/app/repairs/${id}`, settings.PUBLIC_URL).href,
-    footnote: t(`repairMail.footnote.${side}`, { shop }),
+    url: trackingUrl ?? new URL(`/app/repairs/${id}`, settings.PUBLIC_URL).href,
+    footnote: t(trackingUrl ? 'walkInMail.footnote' : `repairMail.footnote.${side}`, { shop }),
     unsubscribeUrl: unsubscribeUrl(settings, repair.userId),
   });
   return { ...mail, icalEvent };
 }
 
 export async function composeUpdateMail(
-  { db, clock, settings }: Services,
+  services: Services,
   update: UpdateMail,
+  tries: number,
 ): Promise<Mail | Date | null> {
-  const [repair] = await findAddressedRepair(db, update);
+  const { db, clock, settings } = services;
+  const [found] = await findAddressedRepair(db, update);
+  const toContact = found?.awaitingClaim && found.side === 'customer';
+  const repair = toContact ? await addressToContact(services, update, found) : found;
   if (!repair) return null;
   const t = translator();
   const wording = await WORDINGS[update.kind]({ t, db, settings, update, repair, now: clock() });
-  if (wording instanceof Date) return wording;
-  return wording && toMail(t, settings, repair, wording);
+  if (!wording || wording instanceof Date) return wording;
+  // A link was counted as it was queued, and a pickup code is mailed at most twice a repair.
+  const counts =
+    toContact && tries === 1 && !['link', 'offer'].includes(update.kind) && !wording.code;
+  if (counts && !(await hasRoomForUpdate(services, repair))) return null;
+  return toMail(t, settings, repair, wording);
 }

@@ -14,7 +14,11 @@ import {
   type Wording,
 } from './wording';
 
-function wordsKey({ side }: AddressedRepair, { kind, to, byRole, readyBy }: NoticedEvent) {
+function wordsKey(
+  { side, trackingUrl }: AddressedRepair,
+  { kind, to, byRole, readyBy }: NoticedEvent,
+) {
+  if (kind === 'move' && to === 'collected' && trackingUrl) return 'walkInMail.collected';
   if (kind === 'move') return `moveMail.${to}` as const;
   if (kind === 'reschedule') return `eventMail.reschedule.${side}` as const;
   if (kind === 'address_changed' || kind === 'drop_off_stranded' || kind === 'drop_off_restored') {

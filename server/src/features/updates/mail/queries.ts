@@ -2,12 +2,22 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
+import { awaitingClaim } from '../../repairs/access';
 import { dueMinor } from '../../repairs/due-sql';
 import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */
 export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
-  kind: 'event' | 'addendum' | 'unread' | 'unanswered' | 'drop_off' | 'missed' | 'uncollected';
+  kind:
+    | 'event'
+    | 'link'
+    | 'offer'
+    | 'addendum'
+    | 'unread'
+    | 'unanswered'
+    | 'drop_off'
+    | 'missed'
+    | 'uncollected';
   /** Of the event or addendum that caused it. Unread messages share position 0. */
   position: number;
 };
@@ -30,9 +40,22 @@ export const addUpdateMails = prepare(
 /** The same for many repairs at once: the latest event of each, to its customer. */
 export const addCustomerMails = (db: Db, repairIds: string[], dueAt: Date) =>
   sql`
-    select count(add_job('update-mail', jsonb_build_object('repairId', id, 'userId', customer_id,
+    select count(add_job('update-mail', jsonb_build_object('repairId', id, 'userId', holder_of(id),
       'shopId', shop_id, 'kind', 'event', 'position', event_count), ${dueAt}))
     from repairs where id = any(${repairIds})`.execute(db);
+
+/** What a contact was still owed, such as reminders, goes to the account that claims the repair. */
+export const passMailsOn = (
+  db: Db,
+  from: Pick<UpdateMail, 'repairId' | 'userId'>,
+  userId: string,
+) =>
+  sql`
+    with owed as (
+      delete from jobs where series = job_series('update-mail', ${from})
+      returning data, first_due_at, added)
+    select count(add_job('update-mail', data || ${{ userId }}::jsonb, first_due_at))
+    from (select * from owed order by added) as in_order`.execute(db);
 
 /** Nothing, unless the person still wants mail and still has the repair. */
 export const findAddressedRepair = prepare(
@@ -62,6 +85,7 @@ export const findAddressedRepair = prepare(
         'paidMinor',
         dueMinor.as('dueMinor'),
         'awaitingReply',
+        awaitingClaim.as('awaitingClaim'),
       ])
       .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
       .select(
@@ -71,7 +95,10 @@ export const findAddressedRepair = prepare(
       .where('users.notifyEnabled', '=', true)
       .where('side.repairId', '=', repairId),
 );
-export type AddressedRepair = Awaited<ReturnType<typeof findAddressedRepair>>[number];
+export type AddressedRepair = Awaited<ReturnType<typeof findAddressedRepair>>[number] & {
+  /** For a reader who has no account on it. */
+  trackingUrl?: string;
+};
 
 export const findEvent = prepare((db, { repairId, position }: Placeholders<Origin>) =>
   db

@@ -116,6 +116,11 @@ export async function queueMessageMail(
   });
 }
 
+/** Sends a walk-in's tracking link: to the typed address, or as an offer to their account. */
+export async function queueLinkMail(cause: Cause, kind: 'link' | 'offer'): Promise<void> {
+  await queue(cause, { kind, position: 0, sides: ['customer'] });
+}
+
 export async function queueAddendumMail(cause: Cause, position: number): Promise<void> {
   await queue(cause, { kind: 'addendum', position, sides: [otherSide(cause)] });
 }

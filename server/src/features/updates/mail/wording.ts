@@ -9,7 +9,11 @@ import type { AddressedRepair } from './queries';
 export type Wording = Pick<MailContent, 'heading' | 'body' | 'quotes' | 'code' | 'button'> &
   Pick<Mail, 'icalEvent'> & { facts?: Facts };
 
-export function formatSlot(t: TFunction, { shop: { timezone } }: AddressedRepair, slot: Date) {
+export function formatSlot(
+  t: TFunction,
+  { shop: { timezone } }: Pick<AddressedRepair, 'shop'>,
+  slot: Date,
+) {
   const date = formatDate(t, dateInZone(slot, timezone), 'day');
   return t('repairMail.slot', { date, time: timeInZone(slot, timezone) });
 }

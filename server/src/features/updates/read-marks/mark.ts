@@ -22,6 +22,8 @@ export async function markRead(
     await lockRows(trx, { users, shops });
     const hasLeftShop = partyOf(await readUser(trx, caller.id)) !== claim.partyId;
     const rows = hasLeftShop ? [] : await advanceMarks(trx, { ...claim, now: services.clock() });
+    const claimers = rows.map((row) => row.customerId).filter((id) => !users.includes(id));
+    if (claimers.length > 0) await lockRows(trx, { users: claimers });
     await publishRepairs(trx, { ids: rows.map(({ id }) => id) });
   });
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
-import { visibleRepair } from '../../repairs/access';
+import { holderId, visibleRepair } from '../../repairs/access';
 
 interface Claim {
   partyId: string;
@@ -13,7 +13,7 @@ interface Claim {
 const claimed = (db: Db, claim: Placeholders<Claim>) => sql`
   json_to_recordset(${claim.marks}) as mark ("repairId" uuid, events int, messages int, addenda int),
   lateral ${visibleRepair(db, { id: sql`mark."repairId"`, partyId: claim.partyId })
-    .select(['id', 'customerId', 'shopId', 'eventCount', 'messageCount'])
+    .select(['id', holderId.as('customerId'), 'shopId', 'eventCount', 'messageCount'])
     .select(['partyId', 'seenEvents', 'seenMessages', 'seenAddenda'])
     .limit(sql.lit(1))} as repair`;
 
@@ -25,9 +25,9 @@ export const findMarkedRepairs = prepare(
 
 /** A mark never moves back, nor past what there is to read. Gives the repairs whose mark moved. */
 export const advanceMarks = prepare(
-  (db, claim: Placeholders<Claim & { now: Date }>) => sql<{ id: string }>`
+  (db, claim: Placeholders<Claim & { now: Date }>) => sql<{ id: string; customerId: string }>`
     with advanced as materialized (
-      select id, party_id, seen_messages as messages_before,
+      select id, customer_id, party_id, seen_messages as messages_before,
         greatest(seen_events, least(events, event_count)) as events,
         greatest(seen_messages, least(messages, message_count)) as messages,
         case when mark.addenda > seen_addenda
@@ -41,7 +41,7 @@ export const advanceMarks = prepare(
       from advanced
       where (side.repair_id, side.party_id) = (advanced.id, advanced.party_id)
         and (seen_events, seen_messages, seen_addenda) <> (events, messages, addenda)
-      returning id, role, messages_before, seen_messages
+      returning id, customer_id, role, messages_before, seen_messages
     ), receipts as (
       insert into message_reads (message_id, read_at)
       select unnest(array(
@@ -50,5 +50,5 @@ export const advanceMarks = prepare(
           and position > messages_before and position <= seen_messages
       )), ${claim.now} from moved
     )
-    select id from moved`,
+    select id, customer_id from moved`,
 );

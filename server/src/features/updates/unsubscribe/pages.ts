@@ -2,8 +2,16 @@ import type { TFunction } from 'i18next';
 import type { Page } from '../../../pages/frame';
 import { html } from '../../../pages/html';
 
-export function unsubscribePage(t: TFunction, state: 'on' | 'off' | 'unknown'): Page {
-  const { heading, body, note } = t(`unsubscribe.${state}`, { returnObjects: true });
+export function unsubscribePage(
+  t: TFunction,
+  state: 'on' | 'off' | 'unknown',
+  /** A walk-in's contact has no app and no Profile. */
+  forContact = false,
+): Page {
+  const { heading, body, note } = t(
+    forContact && state !== 'unknown' ? `contactUnsubscribe.${state}` : `unsubscribe.${state}`,
+    { returnObjects: true },
+  );
   const form = html`<form method="post">
     <button class="button" name="List-Unsubscribe" value="One-Click">
       ${t('unsubscribe.action')}
@@ -17,6 +25,6 @@ export function unsubscribePage(t: TFunction, state: 'on' | 'off' | 'unknown'): 
         <p class="meta">${note}</p>
       </section>
       ${state === 'on' && form}
-      <a class="button secondary" href="/app/profile">${t('unsubscribe.profile')}</a>`,
+      ${!forContact && html`<a class="button secondary" href="/app/profile">${t('unsubscribe.profile')}</a>`}`,
   };
 }

@@ -12,3 +12,6 @@ export const stopUpdates = (db: Db, id: string) =>
     .where('id', '=', id)
     .where('notifyEnabled', '=', true)
     .execute();
+
+export const isContact = async (db: Db, id: string): Promise<boolean> =>
+  (await db.selectFrom('contacts').select('id').where('id', '=', id).execute()).length > 0;

@@ -4,7 +4,7 @@ import { translator } from '../../../i18n';
 import { addPages, pageOptions, sendPage } from '../../../pages/serve';
 import { userOfToken } from './link';
 import { unsubscribePage } from './pages';
-import { stopUpdates, wantsUpdates } from './queries';
+import { isContact, stopUpdates, wantsUpdates } from './queries';
 
 const PATH = '/unsubscribe/:token';
 const options = pageOptions({ params: z.object({ token: z.string() }) });
@@ -16,11 +16,8 @@ export const unsubscribeRoutes: Routes = (app, { db, settings }) => {
       const t = translator();
       const userId = userOfToken(settings.AUTH_SECRET, params.token);
       if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
-      return sendPage(
-        reply,
-        t,
-        unsubscribePage(t, (await wantsUpdates(db, userId)) ? 'on' : 'off'),
-      );
+      const state = (await wantsUpdates(db, userId)) ? 'on' : 'off';
+      return sendPage(reply, t, unsubscribePage(t, state, await isContact(db, userId)));
     });
 
     // For both the page's button and a mail program's own. RFC 8058 allows no redirect.
@@ -29,7 +26,7 @@ export const unsubscribeRoutes: Routes = (app, { db, settings }) => {
       const userId = userOfToken(settings.AUTH_SECRET, params.token);
       if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
       await stopUpdates(db, userId);
-      return sendPage(reply, t, unsubscribePage(t, 'off'));
+      return sendPage(reply, t, unsubscribePage(t, 'off', await isContact(db, userId)));
     });
   });
 };
