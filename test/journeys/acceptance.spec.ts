@@ -147,7 +147,7 @@ test('11. Data deletion', async ({ given, open, stack, browserErrors }) => {
   expect((await customer.send('GET', '/me')).status).toBe(401);
 
   await button(page, 'Done').click();
-  await button(page, 'Get started').click();
+  await button(page, 'Sign in').click();
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Send code').click();
   const notice = await stack.mail.next(email, ({ subject }) => subject.includes('can’t be opened'));

@@ -1,5 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, shown, signIn } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  expectSignedOut,
+  field,
+  shown,
+  signIn,
+} from '../support/steps';
 
 test('a wrong code is explained, and a pasted one signs in', async ({
   open,
@@ -59,6 +67,6 @@ test('signing out ends the session', async ({ given, open }) => {
   await button(page, 'Sign out').click();
   await confirmSheet(page, 'Sign out');
 
-  await expect(button(page, 'Get started')).toBeVisible();
+  await expectSignedOut(page);
   await expect.poll(async () => (await customer.send('GET', '/me')).status).toBe(401);
 });

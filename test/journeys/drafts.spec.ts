@@ -10,6 +10,7 @@ import {
   confirmSheet,
   control,
   enterEmailAndCode,
+  expectSignedOut,
   field,
   shown,
 } from '../support/steps';
@@ -27,7 +28,7 @@ const returnToApp = (page: Page) =>
 async function expireAndSignIn(page: Page, stack: Stack, email: string) {
   await stack.sql('truncate sessions, rate_counts, sign_in_codes');
   await returnToApp(page);
-  await expect(page).toHaveURL(/welcome|sign-in/);
+  await expectSignedOut(page);
   await page.goto('./sign-in');
   await enterEmailAndCode(page, stack, email);
   await expect(page).not.toHaveURL(/sign-in/);

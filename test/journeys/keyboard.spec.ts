@@ -2,7 +2,7 @@ import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { activate, confirmByKeys, openByKeys, pressButton, typeInto } from '../support/keyboard';
-import { button, control, field, shown, type Name } from '../support/steps';
+import { button, control, expectSignedOut, field, shown, type Name } from '../support/steps';
 
 const choose = (page: Page, name: Name) => activate(control(page, 'radio', name), 'Space');
 
@@ -24,7 +24,7 @@ test('by keyboard, someone new signs in, finds a shop and books', async ({
 }) => {
   const shop = await given.shop();
   const page = await open();
-  await pressButton(page, 'Get started');
+  await pressButton(page, 'Sign in');
   await typeInto(field(page, 'E-mail address'), 'ada@example.com\n');
   await typeInto(field(page, 'One-time code'), await stack.nextCode('ada@example.com'));
   await choose(page, /I’m a customer/);
@@ -152,6 +152,6 @@ test('by keyboard, an account is deleted', async ({ given, open, stack, browserE
   await confirmByKeys(page, 'Delete my data', { 'Type DELETE to confirm': 'DELETE' });
   await pressButton(page, 'Done');
 
-  await expect(button(page, 'Get started')).toBeVisible();
+  await expectSignedOut(page);
   expect(await stack.sql('select state from deletion_requests')).toEqual([{ state: 'pending' }]);
 });

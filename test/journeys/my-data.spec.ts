@@ -1,7 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from '../support/fixtures';
-import { button, confirmDeletion, enterEmailAndCode, shown, signIn } from '../support/steps';
+import {
+  button,
+  confirmDeletion,
+  enterEmailAndCode,
+  expectSignedOut,
+  shown,
+  signIn,
+} from '../support/steps';
 
 test.beforeEach(({ browserErrors }) => browserErrors.allow(/status of 401/));
 
@@ -53,7 +60,7 @@ test('the deletion address signs in, comes back and names what is at stake', asy
   await expect(shown(page, /Pickup code \w+/)).toBeVisible();
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain('@');
   await page.reload();
-  await expect(button(page, 'Get started')).toBeVisible();
+  await expectSignedOut(page);
 });
 
 test('an owner is told whom the shop passes to', async ({ given, open }) => {
@@ -80,7 +87,7 @@ test('changing one’s mind leads into the app as usual', async ({ given, open, 
 
   const page = await open(null, { path: 'delete-my-data' });
   await button(page, 'Sign in to continue').click();
-  await page.goto('./welcome');
+  await page.goto('./shops');
   await signIn(page, stack, (await given.customer()).user.email);
   await expect(page).toHaveURL(/shops$/);
 });

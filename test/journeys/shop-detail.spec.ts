@@ -1,7 +1,7 @@
 import { addDaysToDate, dateInZone } from '@mendlane/domain';
 import { readHours } from '../../dev/sample/shops/hours';
 import { expect, test } from '../support/fixtures';
-import { button, chooseRole, control, shown, signIn } from '../support/steps';
+import { button, control, shown } from '../support/steps';
 
 const inDays = (days: number) => addDaysToDate(dateInZone(new Date(), 'America/New_York'), days);
 
@@ -55,8 +55,6 @@ test('Share copies a link that opens the shop for someone new', async ({ given, 
   expect(link).toBe(`${stack.origin}/app/shops/${shop.id}`);
 
   const friend = await open(null, { path: link.replace(`${stack.origin}/app/`, '') });
-  await signIn(friend, stack, 'friend@example.com');
-  await chooseRole(friend, 'customer', 'Ada Okafor');
   await expect(control(friend, 'heading', 'Copper Trace Repair')).toBeVisible();
   await expect(button(friend, 'Book repair')).toBeVisible();
 });

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, shown, signIn } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  expectSignedOut,
+  field,
+  shown,
+  signIn,
+} from '../support/steps';
 
 const EMAIL = 'ada@example.com';
 const ROLE_QUESTION = 'What brings you here?';
@@ -80,7 +88,7 @@ test('a link and a code outlast the app, and the link is not followed for the ne
   const [customer, shop] = [await given.customer({ email: EMAIL }), await given.shop()];
   const repair = await given.repair({ customer, shop });
   const first = await open(null, { path: `repairs/${repair.id}` });
-  await button(first, 'Get started').click();
+  await expect(shown(first, 'That link opens once you’re signed in.')).toBeVisible();
   await field(first, 'E-mail address').fill(EMAIL);
   await button(first, 'Send code').click();
   await expect(shown(first, 'Check your e-mail')).toBeVisible();
@@ -93,7 +101,7 @@ test('a link and a code outlast the app, and the link is not followed for the ne
   await button(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await confirmSheet(page, 'Sign out');
-  await expect(button(page, 'Get started')).toBeVisible();
+  await expectSignedOut(page);
   await expect(page.getByRole('alert')).toHaveCount(0);
   await signIn(page, stack, shop.owner.user.email);
   await expect(page).toHaveURL(/queue$/);

@@ -8,9 +8,11 @@ import { HISTORY } from './scenes/history';
 import { OWN_SHOP } from './scenes/own-shop';
 import { REPAIRS } from './scenes/repairs';
 import { TEAM } from './scenes/team';
+import { VISITOR } from './scenes/visitor';
 
 /** Every screen of the app, each with its sheets. */
 export const SCENES: Scene[] = [
+  ...VISITOR,
   ...ENTRY,
   ...DISCOVERY,
   ...BOOKING,

@@ -92,6 +92,6 @@ for (const scene of SCENES) {
 test('text that outgrows its box is noticed', async ({ world, pageFor }) => {
   const page = await pageFor({ path: 'welcome' });
   await page.goto(await urlOf(world, 'welcome'));
-  await shown(page, 'Get started').evaluate((text) => (text.style.minWidth = '500px'));
-  expect(await findSpills(page)).toContain('Get started');
+  await shown(page, 'Find a shop').evaluate((text) => (text.style.minWidth = '500px'));
+  expect(await findSpills(page)).toContain('Find a shop');
 });

@@ -61,7 +61,10 @@ function AudienceNavigation({ audience, entry }: Props) {
         entry.spendLinks();
       }}
       onStateChange={noteScreen}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{
+        formatter: (options?: { title?: string }) =>
+          options?.title ? t('common.pageTitle', { title: options.title }) : t('common.appName'),
+      }}
       theme={{
         ...base,
         colors: {

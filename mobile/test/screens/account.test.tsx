@@ -26,7 +26,7 @@ afterEach(() => jest.useRealTimers());
 
 async function askForCode() {
   await renderApp({ signedOut: true });
-  await press('Get started');
+  await press('Sign in');
   await type('E-mail address', 'ada@example.com');
   await press('Send code');
 }
@@ -84,14 +84,13 @@ test('the link that launched the app opens after sign-in, and not after the next
     path: `repairs/${repair.id}`,
   });
   async function signIn() {
-    await press('Get started');
     await type('E-mail address', 'ada@example.com');
     await press('Send code');
     await type('One-time code', '012345');
   }
   await signIn();
   await screen.findByText(repair.issue);
-  for (const step of ['Back', 'Profile', 'Sign out', 'Sign out']) await press(step);
+  for (const step of ['Back', 'Profile', 'Sign out', 'Sign out', 'Sign in']) await press(step);
   await signIn();
   expect(await screen.findByRole('tab', { name: 'Shops' })).toBeOnTheScreen();
   expect(screen.queryByText(repair.issue)).toBeNull();

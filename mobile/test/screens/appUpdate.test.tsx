@@ -74,7 +74,7 @@ test.each([
   await renderApp();
   await waitFor(() => expect(server.calls('GET /about')).toHaveLength(1));
   await settle();
-  expect(screen.getByText(en.welcome.start)).toBeTruthy();
+  expect(screen.getByText(en.visitor.forBusinesses)).toBeTruthy();
 });
 
 const unheardOf = { error: { code: 'thread_paused', message: 'This thread is paused.' } };
@@ -86,7 +86,7 @@ test.each([
   [503, refuse('invalid').data, 'Pending'],
   [408, '', 'Pending'],
   [401, '<h1>Proxy sign-in</h1>', 'Pending'],
-  [401, unheardOf, en.welcome.start],
+  [401, unheardOf, en.visitor.forBusinesses],
 ])('the status decides: a %i with %j shows “%s”', async (status, body, shows) => {
   await sendMessage(new Reply(status, body));
   expect(await screen.findByText(shows)).toBeTruthy();

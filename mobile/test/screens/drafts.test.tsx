@@ -31,7 +31,7 @@ test('a photo that comes after the session has ended leaves the next account no 
 
   server.on('GET /me', refuse('signed_out'));
   await device.setAppState('active');
-  await screen.findByRole('button', { name: 'Get started' });
+  await screen.findByRole('button', { name: 'For businesses' });
   await act(async () => closePicker());
   await settle();
 

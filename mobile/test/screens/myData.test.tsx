@@ -69,7 +69,7 @@ test('nothing is deleted until the word is typed, in any case and spacing', asyn
   expect(screen.getByText(/erased by .*29/)).toBeOnTheScreen();
   await press('Done');
   await settle();
-  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'For businesses' })).toBeOnTheScreen();
   expect(screen.queryByText('Sign in to continue')).toBeNull();
 });
 

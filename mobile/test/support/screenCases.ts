@@ -102,6 +102,13 @@ const PUBLIC = [
   at('DeleteData', 'delete-my-data', en.deletion.terms.locked.title),
   at('Credits', 'credits', en.credits.geoNames.name),
 ];
+const DISCOVERY = [
+  at('Shops', 'shops', shop.name),
+  at('ShopsMap', 'map', shop.name),
+  at('ShopDetail', `shops/${shop.id}`, '1,250'),
+  at('BookIssue', `shops/${shop.id}/book/issue`, en.slots.anyTime),
+  at('BookReview', `shops/${shop.id}/book/review`, 'It will not charge.'),
+];
 const ACCOUNT = [
   at('Profile', 'profile', '@example.com'),
   at('Sessions', 'profile/signed-in', session.deviceName),
@@ -114,13 +121,15 @@ const BOTH_SIDES = [
   ...ACCOUNT,
 ];
 
-/** The farewell is left out, since no link leads to it. */
+/** Two are left out, since no link leads to their one screen. */
 export const AUDIENCES: Record<
-  Exclude<Audience, 'departed'>,
+  Exclude<Audience, 'departed' | 'cannotBook'>,
   { user?: User; cases: ScreenCase[] }
 > = {
   signedOut: {
     cases: [
+      ...DISCOVERY,
+      at('BookDevice', `shops/${shop.id}/book`, en.booking.device.kind),
       at('Welcome', 'welcome', en.welcome.find.title),
       at('Email', 'sign-in', en.signIn.emailQuestion),
       at('Code', 'sign-in/code', en.signIn.codeQuestion),
@@ -144,14 +153,10 @@ export const AUDIENCES: Record<
   customer: {
     user: aUser(),
     cases: [
-      at('Shops', 'shops', shop.name),
+      ...DISCOVERY,
       at('Repairs', 'repairs', device.model),
       at('History', 'history', WORK.workDone),
-      at('ShopsMap', 'map', shop.name),
-      at('ShopDetail', `shops/${shop.id}`, '1,250'),
       at('BookDevice', `shops/${shop.id}/book`, device.model),
-      at('BookIssue', `shops/${shop.id}/book/issue`, en.slots.anyTime),
-      at('BookReview', `shops/${shop.id}/book/review`, 'It will not charge.'),
       at('Devices', 'devices', device.model),
       at('Device', `devices/${device.id}`, WORK.workDone),
       ...BOTH_SIDES,

@@ -108,7 +108,9 @@ test('the picture takes in a new logo and photo, at a new address', async () => 
   const before = og(await pageOf(shopId), 'image');
   await pictureOf(shopId);
   const [logoPath, photoPath] = await Promise.all(
-    ['red', 'lime'].map(async (color) => uploaded(staff, await canvas(64, 48, color).jpeg().toBuffer())),
+    ['red', 'lime'].map(async (color) =>
+      uploaded(staff, await canvas(64, 48, color).jpeg().toBuffer()),
+    ),
   );
   const { body } = await staff.patch(`/shops/${shopId}`, { logoPath, photoPaths: [photoPath] });
 
@@ -136,7 +138,9 @@ test('robots.txt leads to every approved shop once, in parts when there are many
   const shops = await stock([{}, {}, { approved: false }, {}, {}, {}]);
   const { body: index } = await get(sitemap);
   expect(index).toContain('<sitemapindex');
-  const parts = await Promise.all(locations(index).map(async (url) => locations((await get(url)).body)));
+  const parts = await Promise.all(
+    locations(index).map(async (url) => locations((await get(url)).body)),
+  );
   expect(parts.map(({ length }) => length)).toEqual([3, 2, 1]);
   expect(parts.flat().slice(1)).toEqual(
     shops.filter(({ approved }) => approved).map(({ id }) => `${ORIGIN}/app/shops/${id}`),

@@ -134,8 +134,8 @@ export const passes = (shop: Shop, filters: ShopFilters, now: Date) =>
   shop.approved && shopMatcher(filters, shopFactsAt(now))(shop);
 
 /** A server, a customer who searches it, and a quick way to replace its shops. */
-export function useDiscovery() {
-  const server = useServer();
+export function useDiscovery(...options: Parameters<typeof useServer>) {
+  const server = useServer(...options);
   let customer: Person;
   beforeAll(async () => {
     customer = await server.signUp('customer');

@@ -22,8 +22,13 @@ const setUp = (questions: number) => ({
 });
 
 export const ENTRY: Scene[] = [
-  { name: 'welcome', path: 'welcome', shows: 'Get started' },
-  { name: 'sign-in', path: 'sign-in', from: ['welcome', 'Get started'], shows: 'Send code' },
+  {
+    name: 'welcome',
+    path: 'welcome',
+    from: ['shops', /^How Mendlane works/],
+    shows: 'Find a shop',
+  },
+  { name: 'sign-in', path: 'sign-in', from: ['shops', 'Sign in'], shows: 'Send code' },
   {
     name: 'sign-in-code',
     path: 'sign-in',

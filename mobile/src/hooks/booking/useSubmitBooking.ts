@@ -41,7 +41,9 @@ export function useSubmitBooking(shop: Shop) {
   const submitted = submittedId === draft.id ? booking : undefined;
   const due = accountKnown ? submitted : undefined;
   const first = duplicate ?? (due && duplicateOf(due));
-  const alike = (devices.data ?? []).filter((saved) => due && isSameDevice(saved, due.device));
+  const alike = (devices.data ?? []).filter(
+    (saved) => saved.kind === due?.device.kind && isSameDevice(saved, due.device),
+  );
 
   function show(repairId: string) {
     setFreshBooking(repairId);
@@ -62,7 +64,7 @@ export function useSubmitBooking(shop: Shop) {
   }
 
   function send(sent: Booking) {
-    dismiss();
+    setSubmittedId(null);
     book.mutate(
       { booking: sent, shop, edited: sent.id !== draft.id },
       { onSuccess: () => show(sent.id) },
@@ -78,7 +80,7 @@ export function useSubmitBooking(shop: Shop) {
   const slotGone = Boolean(due?.preferredSlot) && !stillOffered(due?.preferredSlot, shop, now);
   const canGoOn = due !== undefined && (slotGone || (!first && alike.length === 0));
   const goOn = useEffectEvent(() => {
-    dismiss();
+    setSubmittedId(null);
     if (slotGone) navigation.popTo('BookIssue', params);
     else if (due) send(due);
   });

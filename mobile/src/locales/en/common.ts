@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Mendlane',
+  pageTitle: '{{title}} · Mendlane',
   back: 'Back',
   close: 'Close',
   next: 'Next',

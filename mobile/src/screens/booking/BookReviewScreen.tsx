@@ -12,12 +12,11 @@ import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { isRefused } from '@/hooks/booking/useEarlierBooking';
 import { useReviewedBooking } from '@/hooks/booking/useReviewedBooking';
 import { useSubmitBooking } from '@/hooks/booking/useSubmitBooking';
-import { deviceFormSchema } from '@/lib/records/deviceForm';
 
 /** A serial that was typed is kept, where the saved device has none. */
 const withSavedDevice = (booking: Booking, saved: Device): Booking => ({
   ...booking,
-  device: { ...deviceFormSchema.parse(saved), serial: saved.serial ?? booking.device.serial },
+  device: { ...saved, serial: saved.serial ?? booking.device.serial },
   saveDevice: 'never',
 });
 

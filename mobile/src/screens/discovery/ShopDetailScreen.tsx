@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '@/components/discovery/ShareButton';
 import { ShopProfile } from '@/components/discovery/ShopProfile';
@@ -13,6 +14,8 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
   const { origin } = useOrigin();
   const source = useShop(route.params.shopId);
   const shop = source.data;
+  // For a browser's tab, and for search engines, which read the title after the app has run.
+  useEffect(() => navigation.setOptions({ title: shop?.name }), [navigation, shop?.name]);
   if (!shop) return <LoadingScreen title={t('shop.title')} source={source} />;
 
   return (

@@ -1,5 +1,4 @@
 import { basename } from 'node:path/posix';
-import { LIMITS } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
@@ -10,11 +9,13 @@ export const countApprovedShops = prepare(
 
 // One row, since ten thousand would take the event loop far longer to read.
 export const approvedIdsFrom = prepare(
-  (_, { offset }: Placeholders<{ offset: number }>) => sql<{ ids: string[] | null }>`
+  (_, { limit, offset }: Placeholders<{ limit: number; offset: number }>) => sql<{
+    ids: string[] | null;
+  }>`
     select json_agg(id) as ids
     from (
       select id from shops where approved
-      order by id limit ${sql.lit(LIMITS.sitemapShops)} offset ${offset}
+      order by id limit ${limit} offset ${offset}
     ) as part`,
 );
 

@@ -38,7 +38,8 @@ export const sitemapRoutes: Routes = (app, { db, settings }) => {
   });
 
   async function sendPart(reply: Reply, part: number) {
-    const [found] = await approvedIdsFrom(db, { offset: (part - 1) * LIMITS.sitemapShops });
+    const limit = LIMITS.sitemapShops;
+    const [found] = await approvedIdsFrom(db, { limit, offset: (part - 1) * limit });
     const urls = (found?.ids ?? []).map((id) => `${shops}/${id}`);
     if (part > 1 && urls.length === 0) throw new Refusal('not_found');
     return sendList(reply, 'urlset', part === 1 ? [shops, ...urls] : urls);
