@@ -22,6 +22,7 @@ export * from './discovery/distance';
 export * from './discovery/filters';
 export * from './discovery/geocode';
 export * from './discovery/mercator';
+export * from './discovery/need';
 export * from './discovery/place';
 export * from './discovery/rating';
 export * from './discovery/search';

@@ -25,6 +25,8 @@ export const LIMITS = {
   websiteChars: 200,
   measuredRepairsMin: 5,
   measuredRepairs: 50,
+  replacedPriceDays: 7,
+  replacedPriceLists: 100,
   nearbyKm: 50,
   nearbyCount: 100,
   searchKm: 200,

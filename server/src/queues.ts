@@ -7,6 +7,7 @@ import { codeQueue, sweepCodes } from './features/account/auth/send-code';
 import { deletionMailQueue } from './features/account/deletion/send-mail';
 import { erasureQueue } from './features/account/erasure/queue';
 import { suspensionMailQueue } from './features/account/suspension-mail';
+import { sweepUnlistedModels } from './features/discovery/needs/queries';
 import { sweepLoosePhotos } from './features/repairs/photos/sweep';
 import { approvalMailQueue } from './features/shop/approval/send';
 import { renewTimetables } from './features/shop/listing/renew';
@@ -24,6 +25,7 @@ const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   'failed-jobs': sweepFailedJobs,
   feeds: pruneFeeds,
   invites: sweepInvites,
+  models: sweepUnlistedModels,
   photos: sweepLoosePhotos,
   'rate-counts': ({ db, clock }) => sweepRateCounts(db, clock()),
   timetables: renewTimetables,

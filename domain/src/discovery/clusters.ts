@@ -1,13 +1,29 @@
 import type { Point } from './distance';
 import { across, isInView, viewOf, type View } from './map-view';
-import { fromWorld, type WorldPoint } from './mercator';
+import { fromWorld, toWorld, type WorldPoint } from './mercator';
 import type { Bounds, Pin, PinQuery } from './search';
 
 // Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.
 const MARGIN_CELLS = 6;
 
-interface Mapped extends Point, WorldPoint {
+interface Spot extends Point {
   id: string;
+}
+
+/** Shops with their positions in columns, which a scan reads several times faster than objects. */
+export interface Mapped<Shop> extends Record<keyof (Point & WorldPoint), Float64Array> {
+  shops: Shop[];
+}
+
+export function mapShops<Shop extends Spot>(shops: Shop[]): Mapped<Shop> {
+  const points = shops.map(toWorld);
+  return {
+    shops,
+    lat: new Float64Array(shops.map(({ lat }) => lat)),
+    lng: new Float64Array(shops.map(({ lng }) => lng)),
+    x: new Float64Array(points.map(({ x }) => x)),
+    y: new Float64Array(points.map(({ y }) => y)),
+  };
 }
 
 interface Cluster extends WorldPoint, Bounds {
@@ -19,17 +35,17 @@ interface Cluster extends WorldPoint, Bounds {
 }
 
 /** A cluster for each grid cell that has shops, at their mean position. */
-function clusterByCell<Entry extends Mapped>(
-  entries: readonly Entry[],
-  view: View,
-  matches: (entry: Entry) => boolean,
-) {
+function clusterByCell(mapped: Mapped<Spot>, view: View, matches: (at: number) => boolean) {
+  const { shops, x: xs, y: ys, lat: lats, lng: lngs } = mapped;
   const { columns } = view;
   const margin = MARGIN_CELLS / columns;
   const cells = new Map<number, Cluster>();
-  for (const entry of entries) {
-    if (!isInView(view, entry, margin) || !matches(entry)) continue;
-    const { x, y, lat, lng } = entry;
+  for (let at = 0; at < shops.length; at++) {
+    const x = xs[at] ?? 0;
+    const y = ys[at] ?? 0;
+    if (!isInView(view, x, y, margin) || !matches(at)) continue;
+    const lat = lats[at] ?? 0;
+    const lng = lngs[at] ?? 0;
     const key = Math.floor(y * columns) * (columns + 1) + Math.floor(x * columns);
     let cell = cells.get(key);
     if (!cell) {
@@ -41,7 +57,7 @@ function clusterByCell<Entry extends Mapped>(
         east: lng,
         north: lat,
         count: 0,
-        shopId: entry.id,
+        shopId: shops[at]?.id ?? '',
         inView: false,
       };
       cells.set(key, cell);
@@ -53,7 +69,7 @@ function clusterByCell<Entry extends Mapped>(
     if (lng > cell.east) cell.east = lng;
     if (lat < cell.south) cell.south = lat;
     if (lat > cell.north) cell.north = lat;
-    cell.inView ||= isInView(view, entry);
+    cell.inView ||= isInView(view, x, y);
   }
   return [...cells.values()];
 }
@@ -78,13 +94,13 @@ function toPin(cluster: Cluster) {
 }
 
 /** Pins that hold each matching shop in view once and do not touch, each with one of its shops. */
-export function clusterShops<Entry extends Mapped>(
-  entries: readonly Entry[],
+export function clusterShops(
+  mapped: Mapped<Spot>,
   area: PinQuery,
-  matches: (entry: Entry) => boolean = () => true,
+  matches: (at: number) => boolean = () => true,
 ): { pin: Pin; shopId: string }[] {
   const view = viewOf(area);
-  const cells = clusterByCell(entries, view, matches).sort(
+  const cells = clusterByCell(mapped, view, matches).sort(
     (a, b) => b.count - a.count || (a.shopId < b.shopId ? -1 : 1),
   );
   const clusters: Cluster[] = [];

@@ -6,6 +6,8 @@ import { openState } from '../shop/open-ranges';
 import type { Shop } from '../shop/shop';
 import { foldText } from '../text';
 import { EARTH_RADIUS_KM, haversineKm, toRadians, type Point } from './distance';
+import type { FoundShop } from './need';
+import { ratingOf, ratingScore } from './rating';
 import type { ShopFilters, ShopQuery, ShopSort } from './search';
 
 export type ShopSearch = Omit<ShopQuery, 'cursor' | 'limit'>;
@@ -70,49 +72,87 @@ const holdsAll = (key: string, words: string[]) => words.every((word) => key.inc
 
 /** What the filters ask about a shop, in whatever form it is held. */
 export interface ShopFacts<Held> {
+  position: (shop: Held) => Point;
   nameKey: (shop: Held) => string;
+  /** 0 with no reviews. */
+  averageRating: (shop: Held) => number;
   repairs: (shop: Held, kind: DeviceKind) => boolean;
   opensAtWeekends: (shop: Held) => boolean;
   isOpen: (shop: Held) => boolean;
 }
 
 export const shopFactsAt = (now: Date): ShopFacts<Shop> => ({
+  position: (shop) => shop,
   nameKey: (shop) => nameKeyOf(shop.name),
+  averageRating: (shop) => ratingOf(shop).average ?? 0,
   repairs: (shop, kind) => shop.deviceKinds.includes(kind),
   opensAtWeekends: (shop) => opensAtWeekends(shop.hours),
   isOpen: (shop) => openState(shop, now).open,
 });
 
-export function shopMatcher<Held extends Point>(filters: ShopFilters, facts: ShopFacts<Held>) {
-  const { name = '', kind, openNow, openWeekends, withinKm } = filters;
+export function shopMatcher<Held>(filters: ShopFilters, facts: ShopFacts<Held>) {
+  const { name = '', kind, minRating, openNow, openWeekends, withinKm } = filters;
   const words = wordsOfName(name);
   const origin = originOf(filters);
   return (shop: Held): boolean =>
     (!kind || facts.repairs(shop, kind)) &&
     (!openWeekends || facts.opensAtWeekends(shop)) &&
-    (!origin || !withinKm || isWithin(withinKm, origin, shop)) &&
+    (!minRating || facts.averageRating(shop) >= minRating) &&
+    (!origin || !withinKm || isWithin(withinKm, origin, facts.position(shop))) &&
     (!openNow || facts.isOpen(shop)) &&
     (words.length === 0 || holdsAll(facts.nameKey(shop), words));
 }
 
-const RANKS: Record<ShopSort, (shop: Shop, now: Date) => number | null | undefined> = {
+const RANKS: Record<ShopSort, (shop: FoundShop, now: Date) => number | null | undefined> = {
   nearest: () => 0,
+  cheapest: (shop) => shop.price?.fromMinor,
+  rating: (shop) => -ratingScore(ratingOf(shop)),
   soonest: (shop, now) => listSlots(shop, now)[0]?.getTime(),
   quickest: typicalTurnaroundDays,
 };
 
-/** The list of shops, which the server repeats in SQL. Without a position, the given order stands. */
-export function searchShops(shops: Shop[], search: ShopSearch, now: Date): Shop[] {
-  const origin = originOf(search);
-  const bands = bandsOf(search);
-  return shops
-    .filter(shopMatcher({ ...search, withinKm: reachKm(search) }, shopFactsAt(now)))
-    .map((shop) => {
-      const km = origin ? haversineKm(origin, shop) : 0;
-      const band = bands.findIndex(({ toKm }) => km <= toKm);
-      const rank = RANKS[bands[band]?.sort ?? 'nearest'](shop, now) ?? Number.MAX_SAFE_INTEGER;
-      return { shop, band, rank, km };
-    })
-    .sort((a, b) => a.band - b.band || a.rank - b.rank || a.km - b.km)
+/** Cheapest takes a band's priced shops a currency at a time, from that of the nearest outwards. */
+export function currenciesOutwards(priced: { currency: string; distance: number }[]): string[] {
+  const nearest = new Map<string, number>();
+  for (const { currency, distance } of priced) {
+    if (distance < (nearest.get(currency) ?? Infinity)) nearest.set(currency, distance);
+  }
+  return [...nearest]
+    .sort(([a, toA], [b, toB]) => toA - toB || (a < b ? -1 : 1))
+    .map(([currency]) => currency);
+}
+
+function inOrder(band: { shop: FoundShop; distance: number }[], sort: ShopSort, now: Date) {
+  const currencies = currenciesOutwards(
+    band.flatMap(({ shop: { price, currency }, distance }) =>
+      price ? { currency, distance } : [],
+    ),
+  );
+  const groupOf = ({ price, currency }: FoundShop) =>
+    price ? currencies.indexOf(currency) : currencies.length;
+  return band
+    .map(({ shop, distance }) => ({
+      shop,
+      group: sort === 'cheapest' ? groupOf(shop) : 0,
+      rank: RANKS[sort](shop, now) ?? Number.MAX_SAFE_INTEGER,
+      distance,
+    }))
+    .sort((a, b) => a.group - b.group || a.rank - b.rank || a.distance - b.distance)
     .map(({ shop }) => shop);
+}
+
+/**
+ * The list of shops, which the server repeats. Each comes with its price for the search's need.
+ * Without a position, the given order stands.
+ */
+export function searchShops(shops: FoundShop[], search: ShopSearch, now: Date): FoundShop[] {
+  const origin = originOf(search);
+  const found = shops
+    .filter(shopMatcher({ ...search, withinKm: reachKm(search) }, shopFactsAt(now)))
+    .map((shop) => ({ shop, distance: origin ? haversineKm(origin, shop) : 0 }));
+  return bandsOf(search).flatMap(({ toKm, sort }, at, bands) => {
+    const fromKm = bands[at - 1]?.toKm ?? -1;
+    const band = found.filter(({ distance }) => distance > fromKm && distance <= toKm);
+    return inOrder(band, sort, now);
+  });
 }

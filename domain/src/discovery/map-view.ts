@@ -44,5 +44,5 @@ export function across(fromX: number, toX: number): number {
 // Far less than a metre: rounding must not drop a shop that lies on the view's very edge.
 const ROUNDING = 1e-12;
 
-export const isInView = (view: View, { x, y }: WorldPoint, margin = ROUNDING): boolean =>
+export const isInView = (view: View, x: number, y: number, margin = ROUNDING): boolean =>
   across(view.x, x) <= view.width / 2 + margin && Math.abs(view.y - y) <= view.height / 2 + margin;

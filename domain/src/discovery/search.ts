@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import {
   countryField,
-  deviceKindField,
   latField,
   lngField,
   queryNumber,
@@ -13,24 +12,31 @@ import { pageOf, pageQuerySchema } from '../api/paging';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
 import { shopSchema } from '../shop/shop';
+import { foundShopSchema, needSchema, suggestedNeedSchema } from './need';
 import { placeQuerySchema, placeSchema } from './place';
 
-export const SHOP_SORTS = ['nearest', 'soonest', 'quickest'] as const;
+export const SHOP_SORTS = ['nearest', 'cheapest', 'rating', 'soonest', 'quickest'] as const;
 export type ShopSort = (typeof SHOP_SORTS)[number];
 
 const WITHIN_PROBLEM = problem('distance_range', { count: LIMITS.searchKm });
+const RATING_PROBLEM = problem('min_rating_range');
 
 const shopFiltersSchema = z.object({
   ...queryPosition,
   name: typedText({ max: LIMITS.searchChars }).optional().describe('Words that its name holds'),
-  kind: deviceKindField.optional(),
+  ...needSchema.shape,
+  minRating: queryNumber(z.number(RATING_PROBLEM).min(1, RATING_PROBLEM).max(5, RATING_PROBLEM))
+    .optional()
+    .describe('The least average. It leaves out shops with no reviews'),
   openNow: z.stringbool().optional(),
   openWeekends: z.stringbool().optional(),
   withinKm: queryNumber(
     z.number(WITHIN_PROBLEM).positive(WITHIN_PROBLEM).max(LIMITS.searchKm, WITHIN_PROBLEM),
   )
     .optional()
-    .describe(`From lat and lng. ${LIMITS.nearbyKm} by default for openNow, soonest and quickest`),
+    .describe(
+      `From lat and lng. ${LIMITS.nearbyKm} by default for openNow and any sort but nearest`,
+    ),
 });
 export type ShopFilters = z.infer<typeof shopFiltersSchema>;
 
@@ -44,10 +50,14 @@ export const shopQuerySchema = pageQuerySchema
   .refine(({ lat, sort = 'nearest' }) => lat !== undefined || sort === 'nearest', {
     path: ['sort'],
     error: problem('place_needed'),
+  })
+  .refine(({ service, sort }) => service !== undefined || sort !== 'cheapest', {
+    path: ['service'],
+    error: problem('service_needed'),
   });
 export type ShopQuery = z.infer<typeof shopQuerySchema>;
 
-export const shopPageSchema = pageOf(shopSchema).extend({
+export const shopPageSchema = pageOf(foundShopSchema).extend({
   nearby: z
     .int()
     .optional()
@@ -82,14 +92,20 @@ export const pinSchema = z.object({
   lng: lngField,
   count: z.int(),
   bounds: boundsSchema.describe('Holds all of its shops; a point when they share one spot'),
-  shop: shopSchema.optional().describe('When count is 1'),
+  shop: foundShopSchema.optional().describe('When count is 1'),
 });
 export type Pin = z.infer<typeof pinSchema>;
 
-export const suggestionQuerySchema = placeQuerySchema.extend(queryPosition).check(wholePosition);
+export const suggestionQuerySchema = placeQuerySchema
+  .extend({
+    ...queryPosition,
+    language: z.string().max(35).optional().describe('Services and kinds are read in this one'),
+  })
+  .check(wholePosition);
 export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 
 export const suggestionsSchema = z.object({
+  needs: z.array(suggestedNeedSchema).optional().describe('Models and services, best first'),
   shops: z.array(shopSchema),
   places: z.array(placeSchema),
   postcodeUnknown: z.boolean().optional().describe('It reads as a postcode that we do not know'),

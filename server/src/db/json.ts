@@ -25,6 +25,16 @@ export function objectJson<Fields extends object, Items extends object>(
   return json as JsonText<Fields & Lists<Items>>;
 }
 
+/** An object of plain `fields`, which may not be empty, and one member that is JSON text already. */
+export const withMember = <Fields extends object, Key extends string, Value>(
+  fields: Fields,
+  key: Key,
+  member: JsonText<Value>,
+) =>
+  `${JSON.stringify(fields).slice(0, -1)},"${key}":${member}}` as JsonText<
+    Fields & Record<Key, Value>
+  >;
+
 /** An object with exactly the keys of `Shape`. A string value names a column. */
 export function jsonObject<Shape>(
   fields: Record<keyof Shape, string | Expression<unknown>>,

@@ -49,7 +49,7 @@ test('list, pins and saved results hold the same shops, for any filter and sort'
   await fc.assert(
     fc.asyncProperty(fc.option(pointInFiji), anyFilters, fc.nat(96), async (origin, chosen, at) => {
       const now = server.clock.set(new Date(start + at * 30 * MINUTE_MS));
-      const filters = { ...chosen, ...origin };
+      const filters = { ...chosen, ...origin, service: 'screen' };
       const pinned = await shopsOnMap(filters);
       sizes.add(pinned.length);
 

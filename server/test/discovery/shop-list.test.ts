@@ -70,7 +70,7 @@ test.each(SHOP_SORTS)(
         fc.nat(4 * 48),
         async (origin, filters, quarters) => {
           const now = server.clock.set(new Date(savedAt + quarters * 15 * MINUTE_MS));
-          const query = { ...origin, ...filters, sort, limit: 17 };
+          const query = { ...origin, ...filters, sort, service: 'screen', limit: 17 };
           const expected = searchShops(shops, query, now).filter(({ approved }) => approved);
 
           const listed = await allPages(query);

@@ -1,4 +1,6 @@
 import {
+  brandKey,
+  modelKey,
   shopFactsAt,
   shopMatcher,
   typedHoursSchema,
@@ -110,6 +112,15 @@ const anyDetails = fc.record({
   deviceKinds: fc.subarray(['tablet', 'laptop', 'other'], { minLength: 1 }),
   turnaroundDays: fc.constantFrom(null, 0, 1, 3),
   measuredTurnaroundHours: fc.constantFrom(null, null, 2.5, 12, 60),
+  rating: fc.constantFrom(
+    { average: null, count: 0 },
+    { average: 5, count: 1 },
+    { average: 4.8, count: 40 },
+    { average: 4.5, count: 2 },
+    { average: 4, count: 300 },
+    { average: 3.99, count: 90 },
+    { average: 1, count: 3 },
+  ),
   approved: fc.constantFrom(true, true, true, false),
 }) as fc.Arbitrary<Partial<Shop>>;
 
@@ -117,6 +128,7 @@ export const anyFilters: fc.Arbitrary<ShopFilters> = fc.record(
   {
     name: fc.constantFrom(...TYPED_NAMES),
     kind: fc.constantFrom('tablet', 'other'),
+    minRating: fc.constantFrom(1, 4, 4.5),
     openNow: fc.boolean(),
     openWeekends: fc.boolean(),
     withinKm: fc.constantFrom(30, 200),
@@ -156,6 +168,19 @@ export function useDiscovery(...options: Parameters<typeof useServer>) {
     return shops;
   }
 
+  const stockPrices = (rows: { model: string | null }[]) =>
+    server.db
+      .insertInto('shopPrices')
+      .values(
+        rows.map((row, position) => ({
+          ...row,
+          position,
+          modelKey: modelKey(row.model),
+          brandKey: brandKey(row.model),
+        })),
+      )
+      .execute();
+
   const ask = (path: string, query: object = {}) =>
     customer.get(`${path}?${new URLSearchParams({ ...query })}`);
 
@@ -164,5 +189,5 @@ export function useDiscovery(...options: Parameters<typeof useServer>) {
     return next ? [...items, ...(await allPages({ ...query, cursor: next }))] : items;
   }
 
-  return { server, stock, ask, allPages };
+  return { server, stock, stockPrices, ask, allPages };
 }

@@ -2,7 +2,7 @@ import {
   clusterShops,
   haversineKm,
   LIMITS,
-  toWorld,
+  mapShops,
   type Bounds,
   type Pin,
   type PinQuery,
@@ -40,10 +40,7 @@ export const diagonalKm = ({ west, south, east, north }: Bounds): number =>
 
 /** The pins that the server would give, had it only these shops. */
 export const pinsOf = (shops: Shop[], view: PinQuery): Pin[] =>
-  clusterShops(
-    shops.map(({ id, lat, lng }) => ({ id, lat, lng, ...toWorld({ lat, lng }) })),
-    view,
-  ).map(({ pin, shopId }) =>
+  clusterShops(mapShops(shops), view).map(({ pin, shopId }) =>
     pin.count > 1 ? pin : { ...pin, shop: shops.find(({ id }) => id === shopId) },
   );
 

@@ -73,8 +73,20 @@ export const shops = {
   sort: {
     title: 'Sort by',
     change: 'Sort by: {{sort}}',
-    short: { nearest: 'Nearest', soonest: 'Soonest', quickest: 'Quickest' },
-    long: { nearest: 'Nearest', soonest: 'Soonest drop-off', quickest: 'Quickest turnaround' },
+    short: {
+      nearest: 'Nearest',
+      cheapest: 'Cheapest',
+      rating: 'Best rated',
+      soonest: 'Soonest',
+      quickest: 'Quickest',
+    },
+    long: {
+      nearest: 'Nearest',
+      cheapest: 'Cheapest',
+      rating: 'Best rated',
+      soonest: 'Soonest drop-off',
+      quickest: 'Quickest turnaround',
+    },
   },
   count: {
     near_zero: 'No shops near',

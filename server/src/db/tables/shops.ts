@@ -3,6 +3,7 @@ import type {
   DeviceKind,
   Hours,
   PinPrecision,
+  Price,
   Service,
   Rating,
   ShopRole,
@@ -75,6 +76,13 @@ export interface ShopTables {
     fromMinor: number;
     minutes: number | null;
     currency: string;
+  };
+  /** The rows, as they were, of each kind and service that a change to a list touched. */
+  replacedPrices: {
+    shopId: string;
+    position: Generated<string>;
+    replacedAt: Date;
+    items: JSONColumnType<(Price & { currency: string })[]>;
   };
   shopStaff: {
     shopId: string;

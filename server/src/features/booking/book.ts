@@ -17,6 +17,7 @@ import { queueRequestMail } from '../updates/mail/queue';
 import { checkNotBooked, saveBookedDevice } from './booked-device';
 import { checkLink } from './check-link';
 import { insertRepair } from './insert-repair';
+import { findShownPrice } from './shown-price';
 
 async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
   const { id, shopId, issue, follows } = booking;
@@ -55,6 +56,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     device,
     issue,
     service: booking.service,
+    shownPrice: await findShownPrice(trx, shop, booking, now),
     photoPaths: photos.paths,
     preferredSlot,
     currency: shop.currency,

@@ -12,6 +12,10 @@ export interface DirectoryRow extends Point {
   kindBits: number;
   openWeekends: boolean;
   openMinutes: number[];
+  typicalDays: number | null;
+  ratingAverage: number | null;
+  ratingScore: number;
+  currency: string;
 }
 
 const kindBits = sql.join(
@@ -22,7 +26,8 @@ const kindBits = sql.join(
 );
 
 const columns = sql`approved, lat, lng, town_id, name_key, ${kindBits} as kind_bits,
-  open_weekends, to_json(open_minutes) as open_minutes`;
+  open_weekends, to_json(open_minutes) as open_minutes, typical_days,
+  rating_average, rating_score, currency`;
 
 export interface Moment {
   /** Which transactions had committed. */

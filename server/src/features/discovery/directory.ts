@@ -7,23 +7,22 @@ import {
   type DirectoryRow,
   type Moment,
 } from './directory-queries';
-import { toEntry, type Entry } from './entry';
+import { ShopTable } from './shop-table';
 
 /**
  * The approved shops, held in memory because a wide map counts all of them, which Postgres is
  * several times too slow for. Each read first asks what has changed, so none is ever out of date.
  */
 export class Directory {
-  private byId = new Map<string, Entry>();
-  private entries: readonly Entry[] = [];
+  private table = new ShopTable([]);
   private moment: Moment | undefined;
   private running: Promise<unknown> = Promise.resolve();
-  private waiting: Promise<readonly Entry[]> | undefined;
+  private waiting: Promise<ShopTable> | undefined;
 
   constructor(private readonly db: Db) {}
 
-  /** The same array until a shop comes, goes or moves. */
-  read(): Promise<readonly Entry[]> {
+  /** The same table until a shop comes, goes or moves. */
+  read(): Promise<ShopTable> {
     // A catch-up that is under way may predate the caller's change, so callers share the next.
     if (!this.waiting) {
       this.waiting = this.running.then(() => {
@@ -35,28 +34,23 @@ export class Directory {
     return this.waiting;
   }
 
-  private async catchUp(): Promise<readonly Entry[]> {
+  private async catchUp(): Promise<ShopTable> {
     const [moment] = await readMoment(this.db, {});
-    if (this.moment && this.moment.era === moment?.era) await this.applyChanges(this.moment);
-    else await this.load();
+    if (!this.moment || this.moment.era !== moment?.era) await this.load();
+    else if (this.moment.snapshot !== moment.snapshot) await this.applyChanges(this.moment);
     this.moment = moment;
-    return this.entries;
+    return this.table;
   }
 
   private async applyChanges(since: Moment): Promise<void> {
-    let rearranged = false;
+    const rearranged = new Map<string, DirectoryRow>();
     for (const row of await shopsChangedSince(this.db, since)) {
-      const known = this.byId.get(row.id);
-      if (!row.approved) {
-        rearranged = this.byId.delete(row.id) || rearranged;
-      } else if (known?.lat === row.lat && known.lng === row.lng && known.townId === row.townId) {
-        Object.assign(known, toEntry(row));
-      } else {
-        this.byId.set(row.id, toEntry(row));
-        rearranged = true;
-      }
+      if (!this.table.update(row)) rearranged.set(row.id, row);
     }
-    if (rearranged) this.entries = [...this.byId.values()];
+    if (rearranged.size === 0) return;
+    const others = this.table.shops.filter(({ id }) => !rearranged.has(id));
+    const arrived = [...rearranged.values()].filter(({ approved }) => approved);
+    this.table = new ShopTable([...others, ...arrived]);
   }
 
   private async load(): Promise<void> {
@@ -66,7 +60,6 @@ export class Directory {
       rows.push(...batch);
       id = batch.at(-1)?.id;
     }
-    this.entries = rows.map(toEntry);
-    this.byId = new Map(this.entries.map((entry) => [entry.id, entry]));
+    this.table = new ShopTable(rows);
   }
 }

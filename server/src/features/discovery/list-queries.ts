@@ -1,16 +1,18 @@
-import { LIMITS, type Point, type Shop, type ShopFilters } from '@mendlane/domain';
+import { LIMITS, type FoundShop, type Point, type ShopFilters } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import type { JsonText } from '../../db/json';
 import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
-import { chordFrom, shopJson } from './shop-sql';
+import { foundShopJson, type PriceKeys, type Pricing } from './found-shops';
+import { chordFrom } from './shop-sql';
 
 /** Which conditions a statement has. */
 type Shape = Pick<ShopFilters, 'kind' | 'openNow' | 'openWeekends'> &
-  Record<'named' | 'bounded', boolean>;
+  Record<'named' | 'rated' | 'bounded', boolean> & { pricing: Pricing };
 
 /** The values of those conditions. */
-interface Search extends Point {
+interface Search extends Point, PriceKeys {
+  minRating: number;
   chord: number;
   minute: number;
   /** A `like` pattern for each word of the name. */
@@ -29,12 +31,13 @@ type AfterRank = Search & After & { rank: number; distance: number; beyond: numb
 
 /** The domain's `shopMatcher`, in SQL. */
 function conditions(shape: Shape, search: Placeholders<Search>) {
-  const { kind, openNow, openWeekends, named, bounded } = shape;
+  const { kind, openNow, openWeekends, named, rated, bounded } = shape;
   const { lat, lng, chord, minute, patterns } = search;
   const all = [sql`approved`];
   // Only a literal lets Postgres choose that kind's index.
   if (kind) all.push(sql`${sql.lit(kind)} = any(device_kinds)`);
   if (openWeekends) all.push(sql`open_weekends`);
+  if (rated) all.push(sql`rating_average >= (select ${search.minRating}::float8)`);
   if (openNow) all.push(sql`width_bucket(${minute}::integer, open_minutes) % 2 <> 0`);
   if (named) all.push(sql`name_key like all (${opaqueList(patterns, 'text')})`);
   if (bounded) {
@@ -59,7 +62,7 @@ export interface Listed {
   /** What the list is ordered by, from which the next page goes on. */
   sortKey: unknown;
   /** Missing if the shop went while the list was being read. */
-  json?: JsonText<Shop>;
+  json?: JsonText<FoundShop>;
   nearby: number | null;
 }
 
@@ -71,7 +74,8 @@ function prepareByShape<Params extends Search>(
 ) {
   const prepareFor = (shape: Shape) =>
     prepare<Params, Listed>((_, values) => {
-      const columns = sql`${shopJson} as json, ${nearbyCount(shape, values)} as nearby`;
+      const json = foundShopJson(shape.pricing, values);
+      const columns = sql`${json} as json, ${nearbyCount(shape, values)} as nearby`;
       return build({ matches: conditions(shape, values), columns }, values);
     });
   const statements = new Map<string, ReturnType<typeof prepareFor>>();
@@ -92,7 +96,7 @@ export const shopsByName = prepareByShape<AfterName>(
 
 // The index orders by distance alone, so the inner query takes whole ties for the outer to cut.
 // A limit that it could see would make Postgres plan each call anew, which takes longer than the call.
-const nearest = prepareByShape<AfterRank>(
+export const nearestShops = prepareByShape<AfterRank>(
   ({ matches, columns }, after) => sql`
     select json_build_array(0, distance, id) as sort_key, ${columns}
     from (
@@ -102,25 +106,6 @@ const nearest = prepareByShape<AfterRank>(
     ) as shops
     order by distance, id limit (select ${after.count}::integer)`,
 );
-
-const UNKNOWN_RANK = sql.lit(2 ** 31 - 1);
-
-const rankedBy = (rankOf: (search: Placeholders<Search>) => RawBuilder<unknown>) =>
-  prepareByShape<AfterRank>(
-    ({ matches, columns }, after) => sql`
-      select json_build_array(rank, distance, id) as sort_key, ${columns}
-      from (
-        select * from (
-          select coalesce(${rankOf(after)}, ${UNKNOWN_RANK}) as rank, ${chordFrom(after)} as distance, id
-          from shops where ${matches}
-        ) as matching
-        where distance > ${after.beyond}
-          and (rank, distance, id) > (${after.rank}, ${after.distance}, ${after.id})
-        order by rank, distance, id limit ${after.count}
-      ) as page
-      join shops using (id)
-      order by rank, distance, id`,
-  );
 
 /** Between two runs of slots it is the later one's first; within a run, its next step. */
 function nextSlot({ minute }: Placeholders<Search>) {
@@ -136,8 +121,21 @@ function nextSlot({ minute }: Placeholders<Search>) {
   end`;
 }
 
-export const SHOPS_BY = {
-  nearest,
-  soonest: rankedBy(nextSlot),
-  quickest: rankedBy(() => sql`typical_days`),
-};
+export const UNKNOWN_RANK = 2 ** 31 - 1;
+
+export const soonestShops = prepareByShape<AfterRank>(
+  ({ matches, columns }, after) => sql`
+    select json_build_array(rank, distance, id) as sort_key, ${columns}
+    from (
+      select * from (
+        select coalesce(${nextSlot(after)}, ${sql.lit(UNKNOWN_RANK)}) as rank,
+          ${chordFrom(after)} as distance, id
+        from shops where ${matches}
+      ) as matching
+      where distance > ${after.beyond}
+        and (rank, distance, id) > (${after.rank}::bigint, ${after.distance}, ${after.id})
+      order by rank, distance, id limit ${after.count}
+    ) as page
+    join shops using (id)
+    order by rank, distance, id`,
+);

@@ -1,92 +1,162 @@
-import { EARTH_RADIUS_KM, haversineKm, type Point, type Shop } from '@mendlane/domain';
-import { sql } from 'kysely';
+import {
+  currenciesOutwards,
+  LIMITS,
+  type Point,
+  type ShopQuery,
+  type ShopSort,
+} from '@mendlane/domain';
 import type { Db } from '../../db/database';
-import type { JsonText } from '../../db/json';
-import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
 import type { Directory } from './directory';
-import { GLOBE_RADIUS, toGlobe, type Entry } from './entry';
-import type { Listed } from './list-queries';
-import { shopJson } from './shop-sql';
+import type { DirectoryRow } from './directory-queries';
+import { priceKeysOf, readFoundShops } from './found-shops';
+import { UNKNOWN_RANK, type Listed } from './list-queries';
+import type { PriceBook } from './price-book';
+import { initialsOf, type ShopTable } from './shop-table';
 
 /** Keeps a cursor short, since folding can make a name many times longer. */
 const ORDERING_CHARS = 40;
-/** More than rounding both ends can add to a chord. */
-const GLOBE_ROUNDING = 4;
 
-/** A list whose matches may be few and far apart, so that an index would walk every shop. */
-export interface Scan {
+/** Where a band begins. */
+export const LOWEST_RANK = Number.MIN_SAFE_INTEGER;
+
+export interface Sources {
   db: Db;
   directory: Directory;
-  matches: (entry: Entry) => boolean;
+  prices: PriceBook;
 }
 
-interface Keyed<Key> {
-  key: Key;
-  id: string;
+export interface List extends Sources {
+  query: ShopQuery;
+  minute: number;
+  /** The directory, read once for all bands. */
+  table: () => Promise<ShopTable>;
 }
 
-interface Order<Key> {
-  keyOf: (entry: Entry) => Key;
-  /** A cheap way to tell that an entry's key is above this one. */
-  isPast?: (entry: Entry, key: Key) => boolean;
-  sortKeyOf: (found: Keyed<Key>) => unknown;
-}
-
-export const chordOf = (km: number): number => 2 * Math.sin(km / EARTH_RADIUS_KM / 2);
-
-const isBefore = <Key>(a: Keyed<Key>, b: Keyed<Key>) =>
-  a.key < b.key || (a.key === b.key && a.id < b.id);
-
-const approvedShops = prepare(
-  (_, { ids }: Placeholders<{ ids: string[] }>) => sql<{ id: string; json: JsonText<Shop> }>`
-    select id, ${shopJson} as json from shops where approved and id = any(${opaqueList(ids, 'uuid')})`,
-);
-
-async function scan<Key>(
-  { db, directory, matches }: Scan,
-  { keyOf, isPast, sortKeyOf }: Order<Key>,
-  after: Keyed<Key>,
-  count: number,
-): Promise<Listed[]> {
-  const first: Keyed<Key>[] = [];
-  let last: Keyed<Key> | undefined;
-  for (const entry of await directory.read()) {
-    if ((last && isPast?.(entry, last.key)) || !matches(entry)) continue;
-    const found = { key: keyOf(entry), id: entry.id };
-    if (!isBefore(after, found) || (last && isBefore(last, found))) continue;
-    first.splice(first.findLastIndex((other) => isBefore(other, found)) + 1, 0, found);
-    first.splice(count);
-    last = first[count - 1];
-  }
-  const shops = await approvedShops(db, { ids: first.map(({ id }) => id) });
-  return first.map((found) => ({
-    sortKey: sortKeyOf(found),
-    json: shops.find(({ id }) => id === found.id)?.json,
-    nearby: null,
-  }));
-}
-
-export function scanNearest(list: Scan, origin: Point, after: Keyed<number>, count: number) {
-  const { globeX, globeY, globeZ } = toGlobe(origin);
-  const order: Order<number> = {
-    keyOf: (entry) => chordOf(haversineKm(origin, entry)),
-    isPast(entry, chord) {
-      const x = entry.globeX - globeX;
-      const y = entry.globeY - globeY;
-      const z = entry.globeZ - globeZ;
-      const most = chord * GLOBE_RADIUS + GLOBE_ROUNDING;
-      return x * x + y * y + z * z > most * most;
+/** The first few keys past `after`, of any number that are offered. */
+function firstFew<Key>(count: number, after: Key, compare: (a: Key, b: Key) => number) {
+  const keys: Key[] = [];
+  return {
+    keys,
+    /** Answers with the last one kept, once there are enough. */
+    offer(key: Key): Key | undefined {
+      const last = keys[count - 1];
+      if (compare(after, key) >= 0 || (last && compare(last, key) < 0)) return last;
+      keys.splice(keys.findLastIndex((other) => compare(other, key) < 0) + 1, 0, key);
+      keys.splice(count);
+      return keys[count - 1];
     },
-    sortKeyOf: ({ key, id }) => [0, key, id],
   };
-  return scan(list, order, after, count);
 }
 
-const BY_NAME: Order<string> = {
-  keyOf: ({ nameKey }) => nameKey.slice(0, ORDERING_CHARS),
-  isPast: ({ initial }, key) => initial > key.charCodeAt(0),
-  sortKeyOf: ({ key, id }) => [key, id],
-};
+const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-export const scanByName = (list: Scan, after: Keyed<string>, count: number) =>
-  scan(list, BY_NAME, after, count);
+async function toListed<Key extends { id: string }>(
+  { db, query }: List,
+  keys: Key[],
+  sortKeyOf: (key: Key) => unknown,
+  nearby: number | null = null,
+): Promise<Listed[]> {
+  const ids = keys.map(({ id }) => id);
+  const shops = await readFoundShops(db, ids, query);
+  return keys.map((key) => ({ sortKey: sortKeyOf(key), json: shops.get(key.id), nearby }));
+}
+
+export async function scanByName(list: List, after: { name: string; id: string }, count: number) {
+  const table = await list.table();
+  const { shops, initials } = table;
+  const matches = table.matcher(list.query, list.minute);
+  const page = firstFew(
+    count,
+    after,
+    (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
+  );
+  const least = initialsOf(after.name);
+  let most = Infinity;
+  for (let at = 0; at < shops.length; at++) {
+    const initial = initials[at] ?? 0;
+    const shop = initial >= least && initial <= most && matches(at) && shops[at];
+    if (!shop) continue;
+    const last = page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id });
+    if (last) most = initialsOf(last.name);
+  }
+  return toListed(list, page.keys, ({ name, id }) => [name, id]);
+}
+
+interface Ranked {
+  rank: number;
+  distance: number;
+  id: string;
+  /** In Cheapest, of a shop that has a price. */
+  currency?: string;
+}
+
+/** A band's shops past a cursor. Its distances are chords. */
+interface BandPage extends Point, Ranked {
+  sort: ShopSort;
+  beyond: number;
+  /** How far matches are counted, and if it is `bounded`, where the band ends. */
+  chord: number;
+  bounded: boolean;
+  counted: boolean;
+  count: number;
+}
+
+interface Match {
+  shop: DirectoryRow;
+  distance: number;
+}
+
+const compareRanks = (a: Ranked, b: Ranked) =>
+  a.rank - b.rank || a.distance - b.distance || compareText(a.id, b.id);
+
+async function firstByPrice(list: List, table: ShopTable, band: Match[], after: BandPage) {
+  const shops = band.map(({ shop }) => shop);
+  const amounts = await list.prices.amounts(shops, priceKeysOf(list.query), table.shops);
+  const ranked = band.map(({ shop: { id, currency }, distance }, at) => {
+    const amount = amounts[at];
+    return { rank: amount ?? 0, distance, id, currency: amount === undefined ? '' : currency };
+  });
+  const currencies = currenciesOutwards(ranked.filter(({ currency }) => currency));
+  function groupOf({ rank, currency }: Ranked) {
+    if (rank === LOWEST_RANK) return -1;
+    return currency ? currencies.indexOf(currency) : currencies.length;
+  }
+  const compare = (a: Ranked, b: Ranked) => groupOf(a) - groupOf(b) || compareRanks(a, b);
+  const page = firstFew<Ranked>(after.count, after, compare);
+  for (const key of ranked) page.offer(key);
+  return page.keys;
+}
+
+function rankOf(shop: DirectoryRow, sort: ShopSort): number {
+  if (sort === 'rating') return -shop.ratingScore;
+  return sort === 'quickest' ? (shop.typicalDays ?? UNKNOWN_RANK) : 0;
+}
+
+export async function scanBand(list: List, after: BandPage): Promise<Listed[]> {
+  const { sort, beyond, chord, bounded, counted } = after;
+  const table = await list.table();
+  const matches = table.matcher({ ...list.query, withinKm: undefined }, list.minute);
+  const page = firstFew<Ranked>(after.count, after, compareRanks);
+  const toPrice: Match[] = [];
+  let nearby = 0;
+  let reach = bounded ? chord : Infinity;
+  table.globe.visit(after, reach, (at, distance) => {
+    const shop = distance > beyond && matches(at) && table.shops[at];
+    if (!shop) return reach;
+    if (distance <= chord) nearby += 1;
+    if (sort === 'cheapest') toPrice.push({ shop, distance });
+    else {
+      const last = page.offer({ rank: rankOf(shop, sort), distance, id: shop.id });
+      // A band with no end goes by distance alone.
+      if (last && !bounded) reach = Math.max(chord, last.distance);
+    }
+    return reach;
+  });
+
+  return toListed(
+    list,
+    sort === 'cheapest' ? await firstByPrice(list, table, toPrice, after) : page.keys,
+    ({ rank, distance, id, currency }) => [rank, distance, id, ...(currency ? [currency] : [])],
+    counted ? Math.min(nearby, LIMITS.nearbyCount) : null,
+  );
+}

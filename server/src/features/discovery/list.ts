@@ -4,32 +4,25 @@ import {
   LIMITS,
   MINUTE_MS,
   wordsOfName,
-  type Band,
+  type ShopSort,
   type ShopQuery,
 } from '@mendlane/domain';
 import * as z from 'zod';
-import type { Db } from '../../db/database';
 import { objectJson } from '../../db/json';
 import { decodeCursor, toPage } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shop/listing/columns';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
-import type { Directory } from './directory';
-import { entryMatcher } from './entry';
-import { SHOPS_BY, shopsByName, type Listed } from './list-queries';
-import { chordOf, scanByName, scanNearest, type Scan } from './list-scan';
-
-const NEARBY: Band = { toKm: LIMITS.nearbyKm, sort: 'nearest' };
-
-interface List extends Scan {
-  query: ShopQuery;
-  minute: number;
-}
+import { priceKeysOf, pricingOf } from './found-shops';
+import { chordOf } from './globe';
+import { nearestShops, shopsByName, soonestShops, type Listed } from './list-queries';
+import { LOWEST_RANK, scanBand, scanByName, type List, type Sources } from './list-scan';
+import type { ShopTable } from './shop-table';
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
 const cursorAt = <Key extends z.ZodType>(sortKey: Key) => z.tuple([z.int32().positive(), sortKey]);
 const anyCursor = cursorAt(z.unknown());
-const rankCursor = cursorAt(z.tuple([z.int32(), z.number(), idField]));
+const rankCursor = cursorAt(z.tuple([z.int(), z.number(), idField, z.string().optional()]));
 const nameCursor = cursorAt(z.tuple([z.string().refine((name) => !name.includes('\0')), idField]));
 
 function minuteOfList(query: ShopQuery, now: Date): number {
@@ -42,26 +35,35 @@ function minuteOfList(query: ShopQuery, now: Date): number {
 }
 
 /** Filters that no index covers, and that hardly any shop may pass. */
-const mayBeRare = ({ name, openNow }: ShopQuery): boolean => Boolean(name) || openNow === true;
+const mayBeRare = ({ name, openNow, minRating }: ShopQuery): boolean =>
+  Boolean(name) || openNow === true || minRating !== undefined;
+
+/** Undefined for a band that is quicker to order in memory. */
+function statementFor(sort: ShopSort, query: ShopQuery) {
+  if (sort === 'soonest') return soonestShops;
+  return sort === 'nearest' && !mayBeRare(query) ? nearestShops : undefined;
+}
 
 /** The list's conditions and their values, for a statement that looks as far as `toKm`. */
 function conditionsOf({ query, minute }: List, toKm: number) {
-  const { name = '', kind, openNow, openWeekends, lat = 0, lng = 0 } = query;
+  const { name = '', kind, openNow, openWeekends, minRating = 0, lat = 0, lng = 0 } = query;
   // Those words hold only letters and digits, so none can be read as a wildcard.
   const patterns = wordsOfName(name).map((word) => `%${word}%`);
   const bounded = toKm < Infinity;
   const chord = chordOf(bounded ? toKm : LIMITS.nearbyKm);
+  const keys = priceKeysOf(query);
+  const has = { named: patterns.length > 0, rated: minRating > 0, bounded };
   return {
-    shape: { kind, openNow, openWeekends, named: patterns.length > 0, bounded },
-    search: { lat, lng, chord, minute, patterns },
+    shape: { kind, openNow, openWeekends, ...has, pricing: pricingOf(keys) },
+    search: { lat, lng, chord, minute, patterns, minRating, ...keys },
   };
 }
 
 function readByName(list: List): Promise<Listed[]> {
-  const { cursor, limit } = list.query;
+  const { cursor, limit, minRating } = list.query;
   const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
   const count = limit + 1;
-  if (list.query.name) return scanByName(list, { key: name, id }, count);
+  if (list.query.name || minRating) return scanByName(list, { name, id }, count);
   const { shape, search } = conditionsOf(list, Infinity);
   return shopsByName(list.db, shape, { ...search, name, id, count, counted: false });
 }
@@ -71,8 +73,6 @@ async function readOutwards(list: List): Promise<Listed[]> {
   const { db, query } = list;
   const cursor = query.cursor ? decodeCursor(rankCursor, query.cursor)[1] : undefined;
   const bands = bandsOf(query);
-  // Most such pages fill up nearby, where an index is still quicker than a scan.
-  if (mayBeRare(query) && bands[0]?.toKm === Infinity) bands.unshift(NEARBY);
 
   const rows: Listed[] = [];
   for (const [at, { toKm, sort }] of bands.entries()) {
@@ -82,21 +82,22 @@ async function readOutwards(list: List): Promise<Listed[]> {
 
     const inner = bands[at - 1];
     const beyond = inner ? chordOf(inner.toKm) : -1;
-    const [rank, distance, id] = cursor && cursor[1] > beyond ? cursor : [-1, beyond, LOWEST_ID];
+    const [rank, distance, id, currency] =
+      cursor && cursor[1] > beyond ? cursor : [LOWEST_RANK, beyond, LOWEST_ID];
     const page = { rank, distance, id, beyond, count, counted: !cursor && !inner };
     const found =
-      mayBeRare(query) && !shape.bounded
-        ? scanNearest(list, search, { key: distance, id }, count)
-        : SHOPS_BY[sort](db, shape, { ...search, ...page });
+      statementFor(sort, query)?.(db, shape, { ...search, ...page }) ??
+      scanBand(list, { ...search, ...page, sort, currency, bounded: shape.bounded });
     rows.push(...(await found));
   }
   return rows;
 }
 
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
-export async function listShops(db: Db, directory: Directory, query: ShopQuery, now: Date) {
+export async function listShops(sources: Sources, query: ShopQuery, now: Date) {
   const minute = minuteOfList(query, now);
-  const list = { db, directory, query, minute, matches: entryMatcher(query, minute) };
+  let table: Promise<ShopTable> | undefined;
+  const list = { ...sources, query, minute, table: () => (table ??= sources.directory.read()) };
   const placed = query.lat !== undefined;
   const rows = await (placed ? readOutwards(list) : readByName(list));
   const nearby = placed && !query.cursor ? (rows[0]?.nearby ?? 0) : undefined;

@@ -1,4 +1,6 @@
 import {
+  listedModelSchema,
+  modelQuerySchema,
   pageOf,
   pinQuerySchema,
   pinSchema,
@@ -16,7 +18,9 @@ import { awaitingTimetables } from '../shop/listing/renew';
 import { readsTimetables } from '../shop/listing/timetable';
 import { Directory } from './directory';
 import { listShops } from './list';
+import { findModelsNear } from './needs/queries';
 import { findPins } from './pins';
+import { PriceBook } from './price-book';
 import { suggest } from './suggest';
 import { findServedTowns } from './towns';
 
@@ -25,6 +29,7 @@ const publicOperation = operationsUnder('Discovery', { public: true });
 export const discoveryRoutes: Routes = (app, services) => {
   const { db, clock } = services;
   const directory = new Directory(db);
+  const sources = { db, directory, prices: new PriceBook(services) };
   const currentTimetables = awaitingTimetables(app, services);
 
   app.get(
@@ -38,7 +43,7 @@ export const discoveryRoutes: Routes = (app, services) => {
     ),
     async ({ query }, reply) => {
       if (readsTimetables(query) || query.name) await currentTimetables();
-      return sendJson(reply, await listShops(db, directory, query, clock()));
+      return sendJson(reply, await listShops(sources, query, clock()));
     },
   );
 
@@ -48,19 +53,28 @@ export const discoveryRoutes: Routes = (app, services) => {
       querystring: pinQuerySchema,
       response: answers({ 200: pageOf(pinSchema) }),
     }),
-    async ({ query }) => {
+    async ({ query }, reply) => {
       if (readsTimetables(query) || query.name) await currentTimetables();
-      return { items: await findPins(db, directory, query, clock()), next: null };
+      return sendJson(reply, await findPins(db, directory, query, clock()));
     },
   );
 
   app.get(
     '/suggestions',
-    publicOperation('Suggest shops, towns and postcodes for typed text', {
+    publicOperation('Suggest models, services, shops, towns and postcodes for typed text', {
       querystring: suggestionQuerySchema,
       response: answers({ 200: suggestionsSchema }),
     }),
     async ({ query }, reply) => sendJson(reply, await suggest(db, query)),
+  );
+
+  app.get(
+    '/models',
+    publicOperation('List the models of a kind that the nearest shops have prices for', {
+      querystring: modelQuerySchema,
+      response: answers({ 200: pageOf(listedModelSchema) }),
+    }),
+    async ({ query }) => ({ items: await findModelsNear(db, query), next: null }),
   );
 
   app.get(

@@ -5,7 +5,8 @@ import type { Placeholders } from '../../db/prepare';
 import { SHOP_COLUMNS } from '../shop/listing/columns';
 
 const columns = Object.fromEntries(SHOP_COLUMNS.map((column) => [column, `shops.${column}`]));
-export const shopJson = jsonText(jsonObject<Shop>(columns as Record<keyof Shop, string>));
+export const shopObject = jsonObject<Shop>(columns as Record<keyof Shop, string>);
+export const shopJson = jsonText(shopObject);
 
 /** The straight line to a shop through a globe of radius 1. */
 export const chordFrom = ({ lat, lng }: Placeholders<Point>): RawBuilder<number> =>

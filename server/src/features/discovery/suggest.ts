@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { objectJson, type JsonText } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
+import { suggestNeeds } from './needs/suggest';
 import { foldWords } from './places/fold';
 import { anyPostcodeOf } from './places/postcode-queries';
 import { suggestPlaces } from './places/suggest';
@@ -62,15 +63,16 @@ async function suggestShops(db: Db, starts: string[], origin: Point | undefined)
 const lacksPostcodes = async (db: Db, country: string | undefined) =>
   country !== undefined && (await anyPostcodeOf(db, { country })).length === 0;
 
-/** The shops and places that typed text could mean, as JSON text. */
+/** The needs, shops and places that typed text could mean, as JSON text. */
 export async function suggest(db: Db, query: SuggestionQuery) {
-  const [shops, { places, postcodeUnknown }] = await Promise.all([
+  const [needs, shops, { places, postcodeUnknown }] = await Promise.all([
+    suggestNeeds(db, query),
     suggestShops(db, foldWords(query.q), originOf(query)),
     suggestPlaces(db, query),
   ]);
   const postcodesMissing = postcodeUnknown && (await lacksPostcodes(db, query.country));
   return objectJson(
-    { places, postcodeUnknown, postcodesMissing },
+    { needs, places, postcodeUnknown, postcodesMissing },
     { shops: shops.map(({ json }) => json) },
   );
 }

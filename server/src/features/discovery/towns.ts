@@ -8,10 +8,11 @@ import {
 } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import type { Directory } from './directory';
-import type { Entry } from './entry';
+import type { DirectoryRow } from './directory-queries';
 import type { Town } from './places/known';
 import { toPlace } from './places/labels';
 import { townsById } from './places/queries';
+import type { ShopTable } from './shop-table';
 
 const MOST_TOWNS = 8;
 
@@ -27,13 +28,13 @@ function vantageOf(town: Point, shops: Point[]): Point {
 }
 
 /** Every town with a shop, the best served first. */
-async function tally(db: Db, entries: readonly Entry[]): Promise<Served[]> {
-  const shopsByTown = new Map<number, Entry[]>();
-  for (const entry of entries) {
-    if (entry.townId === null) continue;
-    const shops = shopsByTown.get(entry.townId) ?? [];
-    shops.push(entry);
-    shopsByTown.set(entry.townId, shops);
+async function tally(db: Db, table: ShopTable): Promise<Served[]> {
+  const shopsByTown = new Map<number, DirectoryRow[]>();
+  for (const shop of table.shops) {
+    if (shop.townId === null) continue;
+    const shops = shopsByTown.get(shop.townId) ?? [];
+    shops.push(shop);
+    shopsByTown.set(shop.townId, shops);
   }
   const towns = await townsById(db, { ids: [...shopsByTown.keys()] });
   return towns
@@ -45,7 +46,7 @@ async function tally(db: Db, entries: readonly Entry[]): Promise<Served[]> {
     .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
 }
 
-const tallies = new WeakMap<readonly Entry[], Served[]>();
+const tallies = new WeakMap<ShopTable, Served[]>();
 
 /** The few with the lowest rank, without sorting them all. Ties keep their order. */
 function firstBy(towns: Served[], rankOf: (town: Served) => number): Served[] {
@@ -63,9 +64,9 @@ export async function findServedTowns(
   directory: Directory,
   query: ServedTownQuery,
 ): Promise<ServedTown[]> {
-  const entries = await directory.read();
-  const served = tallies.get(entries) ?? (await tally(db, entries));
-  tallies.set(entries, served);
+  const table = await directory.read();
+  const served = tallies.get(table) ?? (await tally(db, table));
+  tallies.set(table, served);
 
   const origin = originOf(query);
   const rankOf = (one: Served) =>

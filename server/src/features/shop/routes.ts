@@ -1,6 +1,13 @@
-import { newShopSchema, shopChangeSchema, shopSchema } from '@mendlane/domain';
+import {
+  foundShopSchema,
+  needSchema,
+  newShopSchema,
+  shopChangeSchema,
+  shopSchema,
+} from '@mendlane/domain';
 import { answers, idParams, operationsUnder } from '../../http/schemas';
 import type { Routes } from '../../http/types';
+import { withPrice } from '../discovery/priced-shop';
 import { changeShop } from './change';
 import { createShop } from './create';
 import { readShopOfRepair } from './of-repair';
@@ -14,9 +21,13 @@ export const shopRoutes: Routes = (app, services) => {
     '/shops/:id',
     publicOperation('Read an approved shop, or your own', {
       params: idParams,
-      response: answers({ 200: shopSchema }),
+      querystring: needSchema,
+      response: answers({ 200: foundShopSchema }),
     }),
-    (request) => readPublicShop(services.db, request.params.id, request),
+    async (request) => {
+      const shop = await readPublicShop(services.db, request.params.id, request);
+      return withPrice(services.db, shop, request.query);
+    },
   );
 
   app.get(

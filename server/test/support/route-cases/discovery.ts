@@ -10,6 +10,7 @@ export const discoveryCases: RouteCases = {
     others: [403, 200],
   },
   'GET /suggestions': browse(`/suggestions?q=Canal&${at}`),
+  'GET /models': browse(`/models?kind=laptop&${at}`),
   'GET /towns': browse(`/towns?${at}`),
   'GET /shops': browse(`/shops?${at}`),
   'GET /shops/map': browse(`/shops/map?west=-75&south=40&east=-73&north=41&zoom=8&${at}`),

@@ -15,6 +15,7 @@ import { invalidField, Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
+import { keepReplacedPrices } from '../../booking/shown-price';
 import { requireOwner } from '../membership';
 import { readVisibleShop } from '../queries';
 import { findStoredPrices, inCurrencyOf } from './queries';
@@ -49,6 +50,7 @@ const rewriteList = (
       });
     }
     const items = rewrite(inCurrencyOf(shop, stored));
+    await keepReplacedPrices(trx, id, { stored, wanted: items }, services.clock());
     await storePrices(trx, shop, stored, items);
     return { items, currency: shop.currency };
   });

@@ -1,0 +1,88 @@
+import {
+  brandKey,
+  modelKey,
+  type DeviceKind,
+  type FoundShop,
+  type Need,
+  type NeedPrice,
+  type Service,
+} from '@mendlane/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/database';
+import { jsonObject, mergedJsonText, type JsonText } from '../../db/json';
+import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
+import { shopJson, shopObject } from './shop-sql';
+
+/** A need, as prices are stored. */
+export interface PriceKeys {
+  service: Service | null;
+  kind: DeviceKind | null;
+  modelKey: string;
+  brandKey: string;
+}
+
+export const priceKeysOf = ({ service, kind, model }: Need): PriceKeys => ({
+  service: service ?? null,
+  kind: kind ?? null,
+  modelKey: modelKey(model),
+  brandKey: brandKey(model),
+});
+
+/** Each has a statement of its own, so that a model's price is found by the index alone. */
+export type Pricing = 'none' | 'lowest' | 'model';
+
+export function pricingOf(keys: PriceKeys): Pricing {
+  if (!keys.service) return 'none';
+  return keys.modelKey === '' ? 'lowest' : 'model';
+}
+
+const priceObject = jsonObject<NeedPrice>({
+  fromMinor: 'price.fromMinor',
+  model: 'price.model',
+  kind: 'price.kind',
+  minutes: 'price.minutes',
+});
+
+/** The domain's `priceFor`, in SQL. */
+function priceOf(ofModel: boolean, keys: Placeholders<PriceKeys>) {
+  const fitsModel = sql`model_key in (${keys.modelKey}, '')
+    and (brand_key in (${keys.brandKey}, '') or ${keys.brandKey} = '')`;
+  return sql`(
+    select ${priceObject} from (
+      select * from shop_prices
+      where shop_id = shops.id and service = (select ${keys.service}::text)
+        and currency = shops.currency and array_position(shops.device_kinds, kind) > 0
+        and (kind = (select ${keys.kind}::text)) is not false and ${ofModel ? fitsModel : sql`true`}
+      order by ${ofModel ? sql`model_key = '',` : sql``} from_minor, position limit 1
+    ) as price)`;
+}
+
+export function foundShopJson(
+  pricing: Pricing,
+  keys: Placeholders<PriceKeys>,
+): RawBuilder<JsonText<FoundShop>> {
+  if (pricing === 'none') return shopJson;
+  const price = priceOf(pricing === 'model', keys);
+  return mergedJsonText(jsonObject<Pick<FoundShop, 'price'>>({ price }), shopObject);
+}
+
+const prepareById = (pricing: Pricing) =>
+  prepare(
+    (_, params: Placeholders<PriceKeys & { ids: string[] }>) =>
+      sql<{ id: string; json: JsonText<FoundShop> }>`
+        select id, ${foundShopJson(pricing, params)} as json from shops
+        where approved and id = any(${opaqueList(params.ids, 'uuid')})`,
+  );
+
+const BY_ID = {
+  none: prepareById('none'),
+  lowest: prepareById('lowest'),
+  model: prepareById('model'),
+};
+
+/** Those of the shops that are still approved, each with its price for the need. */
+export async function readFoundShops(db: Db, ids: string[], need: Need) {
+  const keys = priceKeysOf(need);
+  const rows = ids.length > 0 ? await BY_ID[pricingOf(keys)](db, { ids, ...keys }) : [];
+  return new Map(rows.map(({ id, json }) => [id, json]));
+}

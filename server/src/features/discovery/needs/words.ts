@@ -1,0 +1,63 @@
+import { brandKey, brandsAgree, modelKey, squashModel } from '@mendlane/domain';
+import type { ListedModel } from './queries';
+
+const MOST_WORDS = 12;
+/** A shorter start of a name could be that of almost anything. */
+const TELLING_CHARS = 3;
+
+// Also where a script without spaces meets a model's name, as in "iPhone13画面".
+const BETWEEN_WORDS = /[^\p{L}\p{M}\p{N}+]+|(?<=[a-z\d])(?=\p{Lo})|(?<=\p{Lo})(?=[a-z\d])/iu;
+const WITHIN_WORDS = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\p{N})|(?<=\p{N})(?=\p{L})|(?=\+)/gu;
+
+export const wordsOf = (text: string): string[] =>
+  text.split(BETWEEN_WORDS).map(squashModel).filter(Boolean).slice(0, MOST_WORDS);
+
+export const isBrand = (word: string): boolean => brandKey(`${word} 1`) === word;
+
+/** The key of every run of neighbouring words. A bare number names a model only beside a brand. */
+export function keysIn(words: string[]): string[] {
+  const runs = words.flatMap((_, from) =>
+    words.slice(from).map((_word, more) => modelKey(words.slice(from, from + more + 1).join(''))),
+  );
+  return [...new Set(runs)].filter((key) => /\D/.test(key) || words.some(isBrand));
+}
+
+/** Whether a typed word is the model's brand, or reads on from where any part of its name begins. */
+export function partOf(listed: ListedModel): (word: string) => boolean {
+  const parts = wordsOf(listed.model.replace(WITHIN_WORDS, ' '));
+  const endings = parts.map((_, from) => parts.slice(from).join(''));
+  return (word) =>
+    endings.some((ending) => ending.startsWith(word)) ||
+    (isBrand(word) && brandsAgree(word, listed.brandKey));
+}
+
+export interface Naming<Value> {
+  /** Those that the most words name. */
+  values: Value[];
+  /** The words that name the first of them. */
+  used: string[];
+  rest: string[];
+}
+
+/** Finds values by their labels, as far as those have been typed. */
+export function labelReader<Value>(values: readonly Value[], labelOf: (value: Value) => string) {
+  const labels = values.map((value) => ({ value, parts: wordsOf(labelOf(value)) }));
+  return (words: string[], leastChars = TELLING_CHARS): Naming<Value> => {
+    const named = labels.map(({ value, parts }) => {
+      const whole = parts.join('');
+      const names = (word: string) =>
+        word.startsWith(whole) ||
+        (word.length >= leastChars && [whole, ...parts].some((part) => part.startsWith(word)));
+      const isNamed = words.some(names);
+      return {
+        value,
+        used: words.filter((word) => names(word) || (isNamed && parts.includes(word))),
+      };
+    });
+    const most = Math.max(1, ...named.map(({ used }) => used.length));
+    const best = named.filter(({ used }) => used.length === most);
+    const used = best[0]?.used ?? [];
+    const rest = words.filter((word) => !used.includes(word));
+    return { values: best.map(({ value }) => value), used, rest };
+  };
+}

@@ -1,0 +1,14 @@
+import { priceFor, type FoundShop, type Need, type Shop } from '@mendlane/domain';
+import type { Db } from '../../db/database';
+import { findStoredPrices } from '../shop/prices/queries';
+
+export async function withPrice(db: Db, shop: Shop, need: Need): Promise<FoundShop> {
+  if (!need.service) return shop;
+  const shown = (await findStoredPrices(db, shop)).filter(
+    ({ currency, kind }) => currency === shop.currency && shop.deviceKinds.includes(kind),
+  );
+  const row = priceFor(shown, { ...need, service: need.service });
+  if (!row) return { ...shop, price: null };
+  const { fromMinor, model, kind, minutes } = row;
+  return { ...shop, price: { fromMinor, model, kind, minutes } };
+}
