@@ -20,7 +20,8 @@ const refuse = () => new Refusal('unavailable', { problem: 'server_busy', retryA
 
 /**
  * Runs work that would stall other requests in threads, which start on demand. A task's input is
- * made only in its turn, so one that waits holds no memory. An abort ends it, also midway.
+ * made only in its turn, so one that waits holds no memory. An abort drops a task that has
+ * not begun. One that has keeps its turn, since native code runs on in a thread that is told to end.
  */
 export function openThreadPool<Input, Output>(app: App, { name, threads, waiting }: PoolOptions) {
   const pool = new Piscina<Input, Output>({
@@ -37,12 +38,6 @@ export function openThreadPool<Input, Output>(app: App, { name, threads, waiting
 
   // Piscina's own bound on its queue leaves out tasks that can be aborted.
   const turns = new Turns({ atOnce: threads, overflow: { after: waiting, refuse } });
-  return async (makeInput: () => Input | Promise<Input>, signal?: AbortSignal): Promise<Output> => {
-    try {
-      return await turns.run(name, async () => pool.run(await makeInput(), { signal }), signal);
-    } catch (error) {
-      signal?.throwIfAborted();
-      throw error;
-    }
-  };
+  return (makeInput: () => Input | Promise<Input>, signal?: AbortSignal): Promise<Output> =>
+    turns.run(name, async () => pool.run(await makeInput()), signal);
 }

@@ -5,11 +5,13 @@ export type Text = [style: keyof typeof STYLES, words: string | null | undefined
 
 export interface Cell {
   texts: Text[];
-  /** A JPEG, in place of the texts. */
+  /** A JPEG, above the texts. */
   photo?: Uint8Array;
+  /** What a QR code holds. It stands above the texts, as wide as the cell. */
+  qr?: string;
   /** In points. Cells without one share what is left. */
   width?: number;
-  align?: 'right';
+  align?: 'center' | 'right';
 }
 
 /** Cells side by side, which flow on to the next page together. */
@@ -28,12 +30,27 @@ export interface Section {
   rows: Row[];
 }
 
-/** What a document says, in the few shapes that the typesetter knows. */
-export interface PdfContent {
+export type SheetSize = 'A4' | 'LETTER';
+
+interface Titled {
   kind: string;
   /** Tells it from others of its kind, on every page. */
   label: string;
-  size: 'A4' | 'LETTER';
+  /** The shop's, which tells whose forms Han characters take when the text does not. */
+  timeZone?: string;
+}
+
+/** What a document says, in the few shapes that the templates know. */
+export interface PdfContent extends Titled {
+  /** A roll is 80 mm wide, as long as it needs, and all black. */
+  size: SheetSize | 'ROLL';
   sections: Section[];
   smallPrint: string;
+}
+
+/** One page, whose template has a place for each cell. */
+export interface FixedPage extends Titled {
+  template: 'poster' | 'tag';
+  size?: SheetSize;
+  cells: Record<string, Cell>;
 }

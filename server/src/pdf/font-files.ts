@@ -1,10 +1,48 @@
-/** Within the fonts folder, which is laid out like the packages that they come from. */
-export const FONT_FILES = {
-  display: 'plus-jakarta-sans/800ExtraBold/PlusJakartaSans_800ExtraBold.ttf',
-  regular: 'noto-sans/400Regular/NotoSans_400Regular.ttf',
-  bold: 'noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
-  han: 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
-  hangul: 'noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+const DISPLAY = 'Plus Jakarta Sans';
+const TEXT = 'Noto Sans';
+
+const NOTO_SCRIPTS = [
+  ...['Armenian', 'Georgian', 'Ethiopic', 'Lao', 'Myanmar', 'Sinhala'],
+  ...['Gurmukhi', 'Gujarati', 'Oriya', 'Tamil', 'Telugu', 'Kannada', 'Malayalam'],
+];
+
+/** By Unicode's name for the script. */
+export const FAMILY_OF_SCRIPT = {
+  Latin: TEXT,
+  Greek: TEXT,
+  Cyrillic: TEXT,
+  Devanagari: TEXT,
+  Hebrew: `${TEXT} Hebrew`,
+  // Noto builds these scripts' letters from raised parts, and Typst's PDFs copy a letter once for each.
+  Arabic: 'Vazirmatn',
+  Bengali: 'Hind Siliguri',
+  Khmer: 'Kantumruy Pro',
+  Thai: 'Sarabun',
+  ...Object.fromEntries(NOTO_SCRIPTS.map((script) => [script, `${TEXT} ${script}`])),
 };
 
-export type FontName = keyof typeof FONT_FILES;
+export const FAMILIES = {
+  display: DISPLAY,
+  text: [...new Set(Object.values(FAMILY_OF_SCRIPT))],
+  emoji: 'Noto Emoji',
+  /** These share their characters, but each draws them in its own way. */
+  han: {
+    simplified: `${TEXT} SC`,
+    traditional: `${TEXT} TC`,
+    japanese: `${TEXT} JP`,
+    korean: `${TEXT} KR`,
+  },
+};
+
+const fileOf = (weight: string) => (family: string) =>
+  `${family.toLowerCase().replaceAll(' ', '-')}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`;
+
+/**
+ * Within the fonts folder, which is laid out like the packages that they come from. The Han fonts
+ * have no bold, which would add 30 MB.
+ */
+export const FONT_FILES = [
+  fileOf('800ExtraBold')(DISPLAY),
+  ...[...FAMILIES.text, FAMILIES.emoji, ...Object.values(FAMILIES.han)].map(fileOf('400Regular')),
+  ...FAMILIES.text.map(fileOf('600SemiBold')),
+];

@@ -1,5 +1,5 @@
 import { intlZoneName } from '@mendlane/domain';
-import type { PdfContent } from './content';
+import type { SheetSize } from './content';
 
 // From CLDR's paper sizes.
 const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
@@ -18,5 +18,5 @@ const LETTER_ZONES = new Set(
 );
 
 /** By time zone, which a record keeps for good, while a shop's country can be edited. */
-export const paperSizeIn = (timeZone: string): PdfContent['size'] =>
+export const paperSizeIn = (timeZone: string): SheetSize =>
   LETTER_ZONES.has(intlZoneName(timeZone)) ? 'LETTER' : 'A4';

@@ -1,26 +1,90 @@
+import { qrSvg } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
-import type { PdfContent } from './content';
-import { flowSections } from './flow';
-import type { Fonts } from './fonts';
-import { drawFooters, drawLetterhead, UNDER_LETTERHEAD } from './letterhead';
-import { Typesetter } from './typesetter';
+import type { Cell, FixedPage, PdfContent, Row, Section, Text } from './content';
+import { isPrintable, paragraphsOf, PLACEHOLDER, usualHanForms } from './paragraphs';
+import { POSTER } from './templates/poster';
+import { ROLL, SHEETS } from './templates/sections';
+import { TAG } from './templates/tag';
+import type { Typst } from './typst';
 
-export async function renderPdf(t: TFunction, content: PdfContent, fonts: Fonts, now: Date) {
-  const pdf = new PDFDocument({
-    size: content.size,
-    pdfVersion: '1.7',
-    lang: t('language'),
-    bufferPages: true,
-    displayTitle: true,
-    info: { Title: `${content.kind} · ${content.label}`, Creator: 'Mendlane', CreationDate: now },
+const TEMPLATES = { A4: SHEETS, LETTER: SHEETS, ROLL, poster: POSTER, tag: TAG };
+
+/** A row with no cell beyond these moves to the next page whole. */
+const UNBROKEN = { characters: 400, paragraphs: 6 };
+
+const cellOf = (...texts: Text[]): Cell => ({ texts });
+const wordsIn = (cells: Cell[]) =>
+  cells.flatMap(({ texts }) => texts.flatMap(([, words]) => words ?? [])).join('\n');
+
+function isLong(cell: Cell) {
+  const words = wordsIn([cell]);
+  return words.length > UNBROKEN.characters || words.split('\n').length > UNBROKEN.paragraphs;
+}
+
+const headingRow = (words: string): Row => ({
+  look: 'ruled',
+  keepWithNext: true,
+  cells: [cellOf(['heading', words])],
+});
+
+export function renderPdf(
+  t: TFunction,
+  content: PdfContent | FixedPage,
+  typst: Typst,
+  now: Date,
+): Buffer {
+  const { kind, label, size, timeZone, template, cells, sections, smallPrint } =
+    'template' in content
+      ? { ...content, sections: [], smallPrint: null }
+      : { ...content, template: content.size, cells: {} };
+  const title = `${kind} · ${label}`;
+  const allWords = wordsIn([
+    ...Object.values<Cell>(cells),
+    ...sections.flatMap(({ rows }) => rows.flatMap((row) => row.cells)),
+  ]);
+  const hanForms = usualHanForms(allWords, timeZone);
+  const files = new Map<string, Uint8Array>();
+
+  function fileOf(photo: Uint8Array) {
+    const name = `/photo-${files.size}.jpg`;
+    files.set(name, photo);
+    return name;
+  }
+  const cellData = ({ texts, photo, qr, ...cell }: Cell) => ({
+    ...cell,
+    paragraphs: texts.flatMap((text) => paragraphsOf(text, hanForms)),
+    photo: photo && fileOf(photo),
+    qr: qr ? { value: qr, svg: qrSvg(qr) } : undefined,
   });
-  const typesetter = new Typesetter(pdf, fonts);
+  const rowData = (row: Row) => ({
+    ...row,
+    cells: row.cells.map(cellData),
+    long: row.cells.some(isLong),
+  });
+  const sectionData = ({ heading, header, rows }: Section) => ({
+    heading: heading ? rowData(headingRow(heading)) : undefined,
+    header: header && rowData(header),
+    rows: rows.map(rowData),
+  });
 
-  drawLetterhead(pdf, typesetter, content);
-  flowSections(pdf, typesetter, content.sections, UNDER_LETTERHEAD);
-  drawFooters(t, pdf, typesetter, content);
-  pdf.end();
-  return buffer(pdf);
+  const namedCells = Object.entries({
+    wordmark: cellOf(['wordmark', 'Mendlane']),
+    kind: cellOf(['kind', kind]),
+    title: cellOf(['caption', title]),
+    // Only the template knows the numbers.
+    pageNumber: cellOf(['caption', t('pdf.page', { page: '{page}', pages: '{pages}' })]),
+    smallPrint: cellOf(
+      ['caption', smallPrint],
+      ['caption', isPrintable(allWords) ? null : t('pdf.unprintable', { mark: PLACEHOLDER })],
+    ),
+    ...cells,
+  });
+  const data = {
+    title,
+    size,
+    language: new Intl.Locale(t('language')).language,
+    cells: Object.fromEntries(namedCells.map(([name, cell]) => [name, cellData(cell)])),
+    sections: sections.filter(({ rows }) => rows.length > 0).map(sectionData),
+  };
+  return typst.pdf({ template: TEMPLATES[template], data, files }, now);
 }

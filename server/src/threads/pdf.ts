@@ -1,12 +1,12 @@
 import { wordPdf } from '../features/records/pdf/documents';
 import type { PdfTask } from '../features/records/pdf/send';
 import { translator } from '../i18n';
-import { openFonts, type Fonts } from '../pdf/fonts';
 import { renderPdf } from '../pdf/render';
+import { openTypst, type Typst } from '../pdf/typst';
 
-let fonts: Fonts | undefined;
+let typst: Typst | undefined;
 
-export default ({ source, fontsDir, now }: PdfTask): Promise<Uint8Array> => {
+export default ({ source, fontsDir, now }: PdfTask): Uint8Array => {
   const t = translator();
-  return renderPdf(t, wordPdf(t, source), (fonts ??= openFonts(fontsDir)), now);
+  return renderPdf(t, wordPdf(t, source), (typst ??= openTypst(fontsDir)), now);
 };

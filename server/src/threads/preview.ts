@@ -1,7 +1,7 @@
 import { drawCard, type CardTask } from '../features/discovery/previews/draw-card';
-import { openFonts, type Fonts } from '../pdf/fonts';
+import { openTypst, type Typst } from '../pdf/typst';
 
-let fonts: Fonts | undefined;
+let typst: Typst | undefined;
 
 export default (task: CardTask): Promise<Uint8Array> =>
-  drawCard(task, (fonts ??= openFonts(task.fontsDir)));
+  drawCard(task, (typst ??= openTypst(task.fontsDir)));

@@ -56,3 +56,15 @@ export function photoRows(album: Album, label: string, paths: string[] = []): Ro
 
 export const factRows = (t: TFunction, facts: Facts): Row[] =>
   knownFacts(t, facts).map(({ label, value }) => labelledRow(label, ['body', value]));
+
+const QR_WIDTH = 96;
+
+/** A link as a QR code, and in writing for those who cannot scan it. */
+export function qrSection(url: string, heading: string, words: string): Section {
+  const texts: Text[] = [
+    ['figure', heading],
+    ['body', words],
+    ['caption', url],
+  ];
+  return { rows: [{ look: 'panel', cells: [{ texts: [], qr: url, width: QR_WIDTH }, { texts }] }] };
+}
