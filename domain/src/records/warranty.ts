@@ -6,6 +6,8 @@ export interface WarrantyLength {
   warrantyMonths?: number | null;
 }
 
+export const nearestDays = (months: number): number => Math.floor((months * 365) / 12);
+
 /** The last day of a warranty, which runs from collection by the shop's calendar. */
 export function warrantyEnd(
   collectedAt: Date,

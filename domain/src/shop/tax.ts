@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { requiredLine } from '../api/fields';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
+import { tidyNumber } from '../text';
 
 export const TAX_SCOPES = ['all', 'parts'] as const;
 
@@ -24,3 +25,12 @@ export const typedTaxSchema = taxSchema.extend({
     .refine((percent) => Number(percent.toFixed(LIMITS.taxDecimals)) === percent, PERCENT_PROBLEM),
   appliesTo: taxSchema.shape.appliesTo.default('all'),
 });
+
+/** A rate as it is typed, with any decimal mark, or NaN. No rate is large enough to group its digits. */
+export function readPercent(text: string): number {
+  const rate = tidyNumber(text)
+    .replace(/^[%\u066a]|[%\u066a]$/, '')
+    .trim()
+    .replace(/[,\u066b]/, '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(rate) ? Number(rate) : NaN;
+}

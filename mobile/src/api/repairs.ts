@@ -4,14 +4,17 @@ import {
   repairSchema,
   type Booking,
   type EstimateAnswer,
+  type IntakeCorrection,
   type Move,
   type NewAddendum,
   type NewEstimate,
+  type NewPayment,
   type NewStaffNote,
   type ReadMark,
   type ReadMarks,
   type ReadyBy,
   type Reschedule,
+  type WorkCorrection,
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { request, TIMEOUT_MS } from './client';
@@ -31,17 +34,28 @@ export const fetchRepair = (id: string) => request(repairSchema, { url: repairUr
 export const bookRepair = (data: Booking, signal: AbortSignal) =>
   request(repairSchema, { method: 'POST', url: '/repairs', data, signal });
 
+type Sending = Pick<Parameters<typeof request>[1], 'method' | 'repeatable'>;
+
 /** A change whose answer is the repair as it then stands. */
 const change =
-  <Body>(path: string, { repeatable = false } = {}) =>
+  <Body>(path: string, { repeatable = false, method = 'POST' }: Sending = {}) =>
   (id: string, data: Body) =>
-    request(repairSchema, { method: 'POST', url: `${repairUrl(id)}/${path}`, data, repeatable });
+    request(repairSchema, { method, url: `${repairUrl(id)}/${path}`, data, repeatable });
 
 export const moveRepair = change<Move>('status');
 export const answerEstimate = change<EstimateAnswer>('estimate/answer');
 export const withdrawDecision = change<EstimateAnswer>('estimate/answer/withdraw');
 export const addStaffNote = change<NewStaffNote>('notes', { repeatable: true });
 export const addAddendum = change<NewAddendum>('addenda', { repeatable: true });
+
+export const correctIntake = change<IntakeCorrection>('intake', {
+  method: 'PATCH',
+  repeatable: true,
+});
+export const correctWork = change<WorkCorrection>('work', { method: 'PATCH', repeatable: true });
+export const notePayment = change<NewPayment>('payments', { repeatable: true });
+export const removePayment = (id: string, paymentId: string) =>
+  change(`payments/${paymentId}`, { method: 'DELETE', repeatable: true })(id, undefined);
 
 export interface PlanChanges {
   reschedule: Reschedule;

@@ -5,6 +5,7 @@ import { Photos } from '@/components/repairs/photos/Photos';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { describeIntake } from '@/lib/records/recordFacts';
+import { describeServices } from '@/lib/repairs/services';
 
 interface PassageProps {
   title: string;
@@ -39,7 +40,9 @@ export function RecordNotes({ record }: { record: Repair }) {
         text={describeIntake(record)}
         photoPaths={record.intake?.photoPaths}
       />
+      <Passage title={t('bill.services')} text={describeServices(record)} />
       <Passage title={t('record.done')} text={record.workDone} />
+      <Passage title={t('bill.summary')} text={record.summary} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { unansweredEstimate } from '@/lib/repairs/estimates';
+import { BalanceRow } from './BillRows';
 
 /** What the customer has to do now, when there is something. */
 export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: () => void }) {
@@ -34,6 +35,7 @@ export function CustomerBanner({ repair, onReply }: { repair: Repair; onReply: (
             {repair.pickupCode?.split('').join(' ')}
           </Text>
         </View>
+        <BalanceRow repair={repair} when="open" />
       </Notice>
     );
   }

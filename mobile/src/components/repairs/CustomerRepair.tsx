@@ -18,6 +18,7 @@ import { Confetti } from './Confetti';
 import { CustomerBanner } from './CustomerBanner';
 import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
+import { MoneyCard } from './MoneyCard';
 import { RepairDetails } from './RepairDetails';
 import { RepairFrame } from './RepairFrame';
 import { RepairHero } from './RepairHero';
@@ -82,6 +83,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <VisitNotices repair={repair} now={now} onReschedule={() => setSheet('reschedule')} />
         {!repair.otherSideGone && <EstimateCard repair={repair} />}
         <WorkSummary repair={repair} />
+        <MoneyCard repair={repair} />
         {celebrating && preparations}
         {visitIsNext && visit}
         {!celebrating && preparations}

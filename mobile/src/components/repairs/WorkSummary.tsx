@@ -2,42 +2,37 @@ import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { IconLine } from '@/components/ui/IconLine';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { formatMoney } from '@/lib/money';
-import { ChargeTotal } from './ChargeTotal';
+import { describeServices } from '@/lib/repairs/services';
 
 /** What the shop recorded when it marked the device ready. */
 export function WorkSummary({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
-  const { outcome, workDone, lines, totalMinor, warrantyDays, currency } = repair;
-  if (!outcome && !workDone && !warrantyDays && totalMinor === null) return null;
+  const { outcome, workDone, summary, warrantyDays, warrantyMonths } = repair;
+  const services = describeServices(repair);
+  const count = warrantyMonths ?? warrantyDays;
+  if (!outcome && !services && !workDone && !summary && !count) return null;
   return (
     <Section title={t('work.outcome')}>
       <Card className="gap-2.5">
         {outcome && <Text variant="rowTitle">{t(`outcomes.${outcome}`)}</Text>}
+        {services ? <Text variant="meta">{services}</Text> : null}
         {workDone ? <Text selectable>{workDone}</Text> : null}
-        {warrantyDays ? (
+        {summary ? (
+          <View accessible className="gap-0.5">
+            <Text variant="meta">{t('bill.summary')}</Text>
+            <Text selectable>{summary}</Text>
+          </View>
+        ) : null}
+        {count ? (
           <IconLine
             icon="shield-checkmark-outline"
             color="emerald-text"
-            text={t('work.warranty.fromPickup', { days: warrantyDays })}
+            text={t(`work.warranty.fromPickup.${warrantyMonths ? 'months' : 'days'}`, { count })}
           />
         ) : null}
-        {lines.map(({ kind, description, amountMinor }, index) => (
-          <DetailRow
-            key={index}
-            label={`${t(`chargeKinds.${kind}`)} · ${description}`}
-            value={formatMoney(amountMinor, currency)}
-          />
-        ))}
-        {totalMinor !== null && (
-          <View className="border-t border-hairline pt-2.5">
-            <ChargeTotal repair={repair} label={t('work.toPay')} totalMinor={totalMinor} />
-          </View>
-        )}
       </Card>
     </Section>
   );

@@ -7,10 +7,11 @@ import { HoursFields } from './HoursFields';
 import { KindsFields } from './KindsFields';
 import { PinFields } from './PinFields';
 import { RegionFields } from './RegionFields';
-import { WarrantyDaysField } from './WarrantyDaysField';
+import { TaxFields } from './TaxFields';
+import { WarrantyField } from './WarrantyField';
 
 function WarrantyFields({ control }: ShopSectionProps) {
-  return <WarrantyDaysField control={control} name="warrantyDays" />;
+  return <WarrantyField control={control} days="warrantyDays" months="warrantyMonths" />;
 }
 
 const FIELDS = {
@@ -21,6 +22,7 @@ const FIELDS = {
   pin: PinFields,
   closures: ClosuresFields,
   warranty: WarrantyFields,
+  tax: TaxFields,
   region: RegionFields,
 };
 

@@ -7,6 +7,8 @@ import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
 import { precisionOf } from '@/lib/discovery/pinArea';
 import { shownKinds } from '@/lib/discovery/shopFacts';
+import { describeWarranty } from '@/lib/records/warrantyLength';
+import { describeTax } from '@/lib/repairs/bill';
 import { comingClosures } from '@/lib/shop/hoursEditing';
 import { zoneName } from '@/lib/shop/placement';
 import type { ShopSection } from '@/lib/shop/shopForm';
@@ -19,6 +21,7 @@ const LOOKS = {
   closures: { icon: 'calendar-outline', tone: 'rose' },
   kinds: { icon: 'hardware-chip-outline', tone: 'violet' },
   warranty: { icon: 'shield-checkmark-outline', tone: 'emerald' },
+  tax: { icon: 'receipt-outline', tone: 'violet' },
   region: { icon: 'globe-outline' },
 } as const;
 
@@ -49,7 +52,12 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
         {row('hours', t('ownShop.openDays', { count: openDays }))}
         {row('closures', t('shopForm.closures.planned', { count: closures.length }))}
         {row('kinds', kinds.join(', '))}
-        {row('warranty', t('work.warranty.days', { count: shop.warrantyDays }))}
+        {row('warranty', describeWarranty(shop))}
+        {row(
+          'tax',
+          shop.tax ? describeTax(shop.tax) : t('taxForm.none.title'),
+          shop.taxNumber ?? null,
+        )}
         {row('region', zoneName(shop.timezone), shop.currency)}
       </Menu>
     </Section>

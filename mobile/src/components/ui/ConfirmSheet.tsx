@@ -9,6 +9,8 @@ interface Props extends Omit<SheetProps, 'actions'> {
   confirmLabel: string;
   keepLabel?: string;
   onConfirm: () => unknown;
+  /** A second way to confirm, in the place of the button that closes the sheet. */
+  otherAction?: { label: string; onPress: () => unknown };
   destructive?: boolean;
   /** The call that confirming makes. */
   request?: { isPending: boolean; error?: Error | null };
@@ -16,7 +18,7 @@ interface Props extends Omit<SheetProps, 'actions'> {
   locked?: boolean;
 }
 
-export function ConfirmSheet({ locked, children, ...props }: Props) {
+export function ConfirmSheet({ locked, otherAction, children, ...props }: Props) {
   const { confirmLabel, keepLabel, onConfirm, destructive, request, ...sheet } = props;
   const { t } = useTranslation();
   return (
@@ -26,7 +28,11 @@ export function ConfirmSheet({ locked, children, ...props }: Props) {
         <>
           <FailureNotice error={request?.error} />
           <ButtonRow>
-            <Button look="secondary" label={keepLabel ?? t('common.notNow')} onPress={dismiss} />
+            {otherAction ? (
+              <Button look="secondary" disabled={request?.isPending} {...otherAction} />
+            ) : (
+              <Button look="secondary" label={keepLabel ?? t('common.notNow')} onPress={dismiss} />
+            )}
             <Button
               look={destructive ? 'danger' : 'primary'}
               label={confirmLabel}

@@ -1,8 +1,9 @@
 import { useServices } from '@context/ServicesContext';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { formDraftSchema, useFormDraft } from '@/hooks/useFormDraft';
+import { formDraftSchema, useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
 import { joinTyped, type ReadTyped } from '@/lib/repairs/typedWords';
 import { formDraftKey } from '@/offline/drafts';
 
@@ -14,7 +15,15 @@ export const useTaskDraft = <Values extends FieldValues, Output>(
   task: string,
   form: UseFormReturn<Values, unknown, Output>,
   readTyped: ReadTyped,
-) => useFormDraft(nameOf(repairId, task), form, { readTyped });
+  base?: unknown,
+) => useFormDraft(nameOf(repairId, task), form, { readTyped, base });
+
+export const useTaskDraftBase = <Saved>(
+  repairId: string,
+  task: string,
+  schema: z.ZodType<Saved, Saved>,
+  now: Saved,
+) => useDraftBase(nameOf(repairId, task), schema, now);
 
 /** What was typed into a repair's sheets that were taken away before they were sent. */
 export function useTaskDrafts(repairId: string) {

@@ -6,6 +6,7 @@ import { formatMoment } from '@/lib/relativeTime';
 import { formatSlot } from '@/lib/shopTime';
 import { withNeutral } from '@/lib/tolerant';
 import type { Tone } from '@/theme/palette';
+import { describeDetail } from './bill';
 import { ESTIMATE_LOOKS } from './estimates';
 import { STATUS_LOOKS } from './repairStages';
 
@@ -51,6 +52,7 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
       t('visit.readyByPassed', { day: formatDate(event.readyBy, 'date') }),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
     kind === 'decision_withdrawn' && t('estimate.withdrawn'),
+    ...describeDetail(event.detail ?? {}, repair.currency),
     noteOf(event, t),
   ]
     .filter(Boolean)

@@ -3,12 +3,17 @@ import { t } from 'i18next';
 import { formatDate } from '@/lib/dates';
 import { formatClosure, formatSpans } from '@/lib/discovery/shopFacts';
 import type { EditRules, Parts } from '@/lib/edits';
+import { describeWarranty } from '@/lib/records/warrantyLength';
+import { describeTax } from '@/lib/repairs/bill';
 import { zoneName } from './placement';
 
 const PLACE = ['addressText', 'country', 'lat', 'lng'];
+const WARRANTY = ['warrantyDays', 'warrantyMonths'];
 
-function split({ addressText, country, lat, lng, hours, closures, deviceKinds, ...rest }: Shop) {
+function split({ addressText, country, lat, lng, hours, closures, deviceKinds, ...shop }: Shop) {
+  const { warrantyDays, warrantyMonths, ...rest } = shop;
   const parts: Parts = { ...rest, place: { addressText, country, lat, lng } };
+  parts.warranty = { warrantyDays, warrantyMonths };
   for (const [day, spans] of Object.entries(hours)) parts[`hours.${day}`] = spans;
   for (const kind of deviceKinds) parts[`deviceKinds.${kind}`] = kind;
   for (const { from } of closures) {
@@ -17,9 +22,9 @@ function split({ addressText, country, lat, lng, hours, closures, deviceKinds, .
   return parts;
 }
 
-function join({ place, ...parts }: Parts): Shop {
+function join({ place, warranty, ...parts }: Parts): Shop {
   const lists: Record<string, Parts> = { hours: {}, closures: {}, deviceKinds: {} };
-  const fields = { ...(place as Parts) };
+  const fields = { ...(place as Parts), ...(warranty as Parts) };
   for (const part of Object.keys(parts).sort()) {
     const [field = '', key = ''] = part.split('.');
     const list = lists[field];
@@ -58,11 +63,15 @@ function describe(part: string, shop: Shop) {
       return row(t('shopForm.address.timezone'), zoneName(shop.timezone));
     case 'currency':
       return row(t('shopForm.address.currency'), shop.currency);
-    case 'warrantyDays':
+    case 'warranty':
+      return row(t('shopForm.warranty.title'), describeWarranty(shop));
+    case 'tax':
       return row(
-        t('shopForm.warranty.title'),
-        t('work.warranty.days', { count: shop.warrantyDays }),
+        t('shopForm.tax.title'),
+        shop.tax ? describeTax(shop.tax) : t('taxForm.none.title'),
       );
+    case 'taxNumber':
+      return row(t('taxForm.number'), shop.taxNumber ?? null);
     case 'turnaroundDays': {
       const count = shop.turnaroundDays;
       const days = count === null ? null : t('shop.turnaround', { count });
@@ -78,7 +87,10 @@ function describe(part: string, shop: Shop) {
 /** Each weekday, closure and kind of device is a part of its own. The address and its pin are one. */
 export const SHOP_EDITS: EditRules<Shop> = {
   parts: { split, join },
-  // The server would work out anew whichever of these did not come with a new place.
-  sentWith: (field) => (PLACE.includes(field) ? [...PLACE, 'timezone', 'currency'] : []),
+  sentWith(field) {
+    // The server would work out anew whichever of these did not come with a new place.
+    if (PLACE.includes(field)) return [...PLACE, 'timezone', 'currency'];
+    return WARRANTY.includes(field) ? WARRANTY : [];
+  },
   describe,
 };

@@ -12,7 +12,7 @@ export interface ShopSectionProps {
 export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address', 'pin'] as const;
 export type SetupSection = (typeof SETUP_SECTIONS)[number];
 
-export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty', 'region'] as const;
+export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty', 'tax', 'region'] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 
 export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
@@ -21,7 +21,8 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   hours: ['hours'],
   address: ['country', 'addressText', 'phone'],
   closures: ['closures'],
-  warranty: ['warrantyDays'],
+  warranty: ['warrantyDays', 'warrantyMonths'],
+  tax: ['tax', 'taxNumber'],
   // The pin, time zone and currency belong to the placement.
   pin: [],
   region: [],

@@ -84,4 +84,5 @@ export const units = {
   km: '{{value, number}} km',
   mi: '{{value, number}} mi',
   money: '{{value, currency}}',
+  percent: '{{value, number(style: percent)}}',
 };

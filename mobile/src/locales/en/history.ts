@@ -81,13 +81,13 @@ export const record = {
   done: 'Done',
   charges: {
     title: 'Charged',
+    estimated: 'Estimated',
     approved: { customer: 'Estimate you approved', staff: 'Approved estimate' },
     declined: 'Estimate declined',
     unanswered: 'Estimate, not answered',
     unknown: 'Estimate',
-    total: 'Total',
-    none: 'No charge recorded',
-    over: '{{amount}} more than the approved estimate',
+    none: 'No bill recorded',
+    receipt: 'Receipt no. {{number}}',
   },
   shopTime: 'Dates and times are in shop time.',
   addenda: {

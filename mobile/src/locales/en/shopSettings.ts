@@ -16,6 +16,10 @@ export const shopForm = {
     question: 'What do you repair?',
     help: 'Customers can book only the kinds you choose.',
   },
+  tax: {
+    title: 'Tax',
+    help: 'Used for each bill from now on. Bills that are already made keep their tax.',
+  },
   warranty: {
     title: 'Warranty',
     help: 'Filled in whenever you mark a device repaired. You can change it for each repair.',

@@ -112,6 +112,12 @@ export const moves = {
     ready: 'Mark ready',
     collected: 'Mark collected',
   },
+  checkInAndDiagnose: 'Check in and diagnose',
+  withNote: {
+    diagnosing: 'Diagnose, with a note',
+    repairing: 'Start repair, with a note',
+    help: 'Send a note or an estimate with the update.',
+  },
   done: 'Now: {{status}}',
   closes: 'This closes the repair. Its record can’t be changed afterwards.',
   needsConnection: 'Status changes need a connection.',
@@ -125,7 +131,6 @@ export const moves = {
   question: 'Your question',
   reason: 'Reason',
   estimate: 'Price estimate ({{currency}})',
-  toPay: '{{amount}} to pay',
   giveBack: 'Give back: {{accessories}}',
   pickupCode: 'Pickup code',
   pickupHint:

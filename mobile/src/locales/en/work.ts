@@ -18,17 +18,24 @@ export const work = {
   lineDescription: 'Line {{line}} description',
   lineAmount: 'Line {{line}} amount',
   removeLine: 'Remove line {{line}}',
-  total: 'Total',
-  toPay: 'To pay at pickup',
   approved: 'Approved estimate',
   excess: '{{amount}} more than was approved',
   warranty: {
-    label: 'Warranty days',
+    label: { days: 'Warranty days', months: 'Warranty months' },
+    use: { days: 'Use days', months: 'Use months' },
     starts: 'From pickup',
     days_zero: 'None',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    fromPickup: '{{days}}-day warranty from pickup',
+    months_zero: 'None',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    fromPickup: {
+      days_one: '{{count}}-day warranty from pickup',
+      days_other: '{{count}}-day warranty from pickup',
+      months_one: '{{count}}-month warranty from pickup',
+      months_other: '{{count}}-month warranty from pickup',
+    },
   },
 };
 

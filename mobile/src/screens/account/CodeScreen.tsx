@@ -2,11 +2,11 @@ import { formatEmail, readProblem, SIGN_IN } from '@mendlane/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CodeCells } from '@/components/account/CodeCells';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { CodeCells } from '@/components/ui/CodeCells';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
@@ -90,7 +90,15 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
         title={t('signIn.codeQuestion')}
         text={t('signIn.codeHelp', { email: formatEmail(email), minutes: SIGN_IN.codeMinutes })}
       />
-      <CodeCells value={digits} onChange={type} invalid={verify.isError && digits === ''} />
+      <CodeCells
+        autoFocus
+        aria-label={t('signIn.code')}
+        autoComplete="one-time-code"
+        digits={SIGN_IN.codeDigits}
+        value={digits}
+        onChange={type}
+        invalid={verify.isError && digits === ''}
+      />
       {needsNewCode && (
         <Notice
           role="alert"

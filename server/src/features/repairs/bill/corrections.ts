@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   canCorrectIntake,
   canCorrectWork,
+  NO_INTAKE,
   type CorrectedPart,
   type IntakeCorrection,
   type Status,
@@ -15,7 +16,7 @@ import { conflict, readRepair } from '../queries';
 import { repairChange } from '../repair-action';
 import { findShopTerms } from '../shop-terms';
 import { requireOpen, requireStaff } from './guards';
-import { intakeEffects, NO_INTAKE } from './intake-effects';
+import { intakeEffects } from './intake-effects';
 import { workAfter, workEffects, type Work } from './work-effects';
 
 type Parts = Partial<Record<CorrectedPart, unknown>>;

@@ -1,13 +1,6 @@
-import type { Move, Repair } from '@mendlane/domain';
+import { NO_INTAKE, type Move, type Repair } from '@mendlane/domain';
 import { attachPhotos } from '../attach-photos';
 import type { LockedRepair } from '../locked-repair';
-
-export const NO_INTAKE: NonNullable<Repair['intake']> = {
-  serial: null,
-  condition: null,
-  accessories: null,
-  photoPaths: [],
-};
 
 /** What a check-in sets, or a correction of one. A field that is left out stays as it is. */
 export async function intakeEffects(

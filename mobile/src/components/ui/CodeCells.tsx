@@ -1,26 +1,28 @@
-import { SIGN_IN, tidyNumber } from '@mendlane/domain';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { tidyNumber } from '@mendlane/domain';
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useIsLocked } from './FormLock';
+import { Text } from './Text';
 
-interface Props {
+interface Props extends Pick<TextInputProps, 'aria-label' | 'autoComplete' | 'autoFocus'> {
+  ref?: Ref<TextInput>;
+  digits: number;
   value: string;
   onChange: (digits: string) => void;
   invalid: boolean;
 }
 
 /** One real field lies over the cells, so pasting and autofill deliver every digit. */
-export function CodeCells({ value, onChange, invalid }: Props) {
-  const { t } = useTranslation();
+export function CodeCells({ digits, value, onChange, invalid, ...input }: Props) {
+  const locked = useIsLocked();
   const [focused, setFocused] = useState(false);
-  const cursor = Math.min(value.length, SIGN_IN.codeDigits - 1);
+  const cursor = Math.min(value.length, digits - 1);
   const restingBorder = invalid ? 'border-rose-dot' : 'border-outline';
 
   return (
     <View>
       <View aria-hidden className="flex-row gap-[8px]">
-        {Array.from({ length: SIGN_IN.codeDigits }, (_, index) => (
+        {Array.from({ length: digits }, (_, index) => (
           <View
             key={index}
             className={`min-h-[60px] flex-1 items-center justify-center rounded-control bg-card ${
@@ -32,16 +34,13 @@ export function CodeCells({ value, onChange, invalid }: Props) {
         ))}
       </View>
       <TextInput
-        aria-label={t('signIn.code')}
+        {...input}
+        readOnly={locked}
         value={value}
-        onChangeText={(text) =>
-          onChange(tidyNumber(text).replace(/\D/g, '').slice(-SIGN_IN.codeDigits))
-        }
+        onChangeText={(text) => onChange(tidyNumber(text).replace(/\D/g, '').slice(-digits))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
         caretHidden
         // iOS gives no touches to a view that is fully transparent.
         style={[StyleSheet.absoluteFill, { opacity: 0.02, color: 'transparent', fontSize: 16 }]}
