@@ -33,6 +33,7 @@ export const LIMITS = {
   sitemapShops: 10_000,
   lines: 30,
   warrantyDays: 3650,
+  warrantyReminderDays: 7,
   warrantyMonths: 120,
   payments: 20,
   taxDecimals: 4,
@@ -90,6 +91,13 @@ export const RATES = {
 
 /** Many people can be signed out behind one address, so a network has this many times as much. */
 export const NETWORK_RATE_FACTOR = 2;
+
+export const REVIEWS = {
+  chars: 1000,
+  /** After collection: how long one can be written, and how long the app asks for it. */
+  days: 90,
+  requestDays: 14,
+} as const;
 
 export const TEAM = {
   /** Members and invites together. */

@@ -8,6 +8,9 @@ import { deletionMailQueue } from './features/account/deletion/send-mail';
 import { erasureQueue } from './features/account/erasure/queue';
 import { suspensionMailQueue } from './features/account/suspension-mail';
 import { sweepUnlistedModels } from './features/discovery/needs/queries';
+import { reviewMailQueue } from './features/discovery/reviews/mail';
+import { warrantyMailQueue } from './features/records/warranty-mail';
+import { queueWarrantyReminders } from './features/records/warranty-reminders';
 import { sweepLoosePhotos } from './features/repairs/photos/sweep';
 import { approvalMailQueue } from './features/shop/approval/send';
 import { renewTimetables } from './features/shop/listing/renew';
@@ -29,6 +32,7 @@ const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   photos: sweepLoosePhotos,
   'rate-counts': ({ db, clock }) => sweepRateCounts(db, clock()),
   timetables: renewTimetables,
+  warranties: queueWarrantyReminders,
 };
 
 const upkeepQueue: Queue<{ kind: string }> = {
@@ -50,6 +54,8 @@ export const queueUpkeep = (services: Services): Promise<void> =>
 export const QUEUES: Queue[] = [
   codeQueue,
   updateMailQueue,
+  reviewMailQueue,
+  warrantyMailQueue,
   approvalMailQueue,
   teamMailQueue,
   deletionMailQueue,

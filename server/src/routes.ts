@@ -12,6 +12,7 @@ import { baseMapRoutes } from './features/discovery/base-map/routes';
 import { placeRoutes } from './features/discovery/places/routes';
 import { previewRoutes } from './features/discovery/previews/routes';
 import { sitemapRoutes } from './features/discovery/previews/sitemap-routes';
+import { reviewRoutes } from './features/discovery/reviews/routes';
 import { discoveryRoutes } from './features/discovery/routes';
 import { deviceRoutes } from './features/records/devices/routes';
 import { pdfRoutes } from './features/records/pdf/routes';
@@ -48,6 +49,7 @@ export const ROUTES: Routes[] = [
   teamRoutes,
   inviteRoutes,
   discoveryRoutes,
+  reviewRoutes,
   previewRoutes,
   sitemapRoutes,
   deviceRoutes,

@@ -7,6 +7,7 @@ repairs/        A folder for each repair that you booked, named by its reference
   messages.json   the conversation, if there was one;
   photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
 photos/         Photos that you uploaded and have not sent yet.
+reviews.json    The reviews that you have written, with the shops’ replies.
 work.json       If you have worked at a shop: how many entries bear your name each day.
                 What they say belongs to the shop and its customers.
 

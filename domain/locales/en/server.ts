@@ -2,8 +2,10 @@ import { dataGuide } from './data-guide';
 import { facts } from './facts';
 import * as account from './mail/account';
 import * as repairs from './mail/repairs';
+import * as reviews from './mail/reviews';
 import * as shop from './mail/shop';
 import * as team from './mail/team';
+import * as warranty from './mail/warranty';
 import * as pages from './pages';
 import * as pdf from './pdf';
 import { priceFile } from './price-file';
@@ -15,8 +17,10 @@ export const server = {
   ...shared,
   ...account,
   ...repairs,
+  ...reviews,
   ...shop,
   ...team,
+  ...warranty,
   ...walkIns,
   ...pages,
   ...pdf,

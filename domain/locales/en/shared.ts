@@ -11,6 +11,7 @@ import { prices } from './problems/prices';
 import { rates } from './problems/rates';
 import { records } from './problems/records';
 import { repairs } from './problems/repairs';
+import { reviews } from './problems/reviews';
 import { shop } from './problems/shop';
 import { team } from './problems/team';
 import { walkIns } from './problems/walk-ins';
@@ -31,6 +32,7 @@ export const shared = {
     ...rates,
     ...records,
     ...repairs,
+    ...reviews,
     ...shop,
     ...team,
     ...walkIns,

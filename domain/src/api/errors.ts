@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { placeSchema } from '../discovery/place';
-import { LIMITS, TEAM } from '../limits';
+import { LIMITS, REVIEWS, TEAM } from '../limits';
 import {
   problemSchema,
   writeProblem,
@@ -17,6 +17,7 @@ export const REFUSALS = {
   not_allowed: [403],
   left_shop: [403],
   account_suspended: [403],
+  team_cannot_review: [403],
   not_found: [404],
   move_not_allowed: [409],
   reply_needed: [409],
@@ -32,6 +33,9 @@ export const REFUSALS = {
   bill_changed: [409],
   nothing_to_correct: [409],
   deletion_changed: [409],
+  not_collected: [409],
+  already_replied: [409],
+  report_settled: [409],
   no_contact: [409],
   too_large: [413, { kilobytes: LIMITS.jsonBodyBytes / 1024 }],
   unsupported_type: [415],
@@ -63,6 +67,7 @@ export const REFUSALS = {
   note_limit: [422, { count: LIMITS.staffNotes }],
   payment_limit: [422, { count: LIMITS.payments }],
   not_in_warranty: [422],
+  review_too_late: [422, { count: REVIEWS.days }],
   address_not_found: [422],
   address_ambiguous: [422],
   rate_limited: [429],

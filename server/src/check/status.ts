@@ -81,6 +81,18 @@ async function shops(source: Source) {
   );
 }
 
+async function reviews(source: Source) {
+  const [first] = await select<{ count: number; since: Date }>(
+    source,
+    'select count(*) over ()::int, reported_at as since from reported_reviews order by since limit 1',
+  );
+  if (!first) return 'none reported';
+  return judged(
+    `${first.count} reported, for up to ${formatDistanceStrict(first.since, source.now)}`,
+    first.since <= ago(source, DAY_MS),
+  );
+}
+
 async function storage(source: Source) {
   const rows = await select<{ name: string; size: string }>(
     source,
@@ -107,6 +119,7 @@ export function readStatus(environment: Environment, now = new Date()): Promise<
     Mail: () => mail(source),
     Erasures: () => erasures(source),
     Shops: () => shops(source),
+    Reviews: () => reviews(source),
     Storage: () => storage(source),
     TLS: () => tls(source),
   };

@@ -7,7 +7,7 @@ import { mailHtml } from './html';
 /** One wording, as both HTML and plain text. */
 export function composeMail(t: TFunction, content: MailContent): Mail {
   const { to, subject, heading, body, code, quotes = [], facts = [], button, url } = content;
-  const { unsubscribeUrl } = content;
+  const { invitation, unsubscribeUrl } = content;
   const paragraphs = [
     heading,
     body,
@@ -17,6 +17,7 @@ export function composeMail(t: TFunction, content: MailContent): Mail {
       .map(({ label, value }) => `${label}: ${value}`)
       .join('\n'),
     button && url && `${button}: ${url}`,
+    invitation && `${invitation.text}\n${invitation.label}: ${invitation.url}`,
     content.footnote,
     unsubscribeUrl && `${t('unsubscribe.action')}: ${unsubscribeUrl}`,
   ];

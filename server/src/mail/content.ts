@@ -14,6 +14,8 @@ export interface MailContent {
   facts?: Facts[];
   button?: string;
   url?: string;
+  /** A second thing to do, under the button. */
+  invitation?: { text: string; label: string; url: string };
   footnote: string;
   /** For any mail that "E-mail updates" turns off. */
   unsubscribeUrl?: string;

@@ -45,6 +45,11 @@ const buttonBlock = (label: string, url: string) =>
 <a href="${escapeHtml(url)}" style="display:block;padding:15px;font-size:16px;font-weight:700;color:#ffffff;text-decoration:none">${escapeHtml(label)}</a>
 </td></tr></table>`;
 
+const invitationBlock = ({ text, label, url }: Parts['invitation']) =>
+  `<div class="tint" style="margin-top:16px;padding:16px 16px 4px;background:#eff6ff;border-radius:16px;text-align:center">${escapeHtml(text)}<br>
+<a class="brand" href="${escapeHtml(url)}" style="font-weight:700;line-height:44px;color:#1d4ed8">${escapeHtml(label)}</a>
+</div>`;
+
 const eyebrowLine = (eyebrow: string) =>
   `<p style="margin:0 0 6px;font-size:13px;line-height:18px;font-weight:600;color:#dbeafe">${escapeHtml(eyebrow)}</p>`;
 
@@ -75,6 +80,7 @@ ${code ? codeBlock(code) : ''}
 ${quotes.map(quoteBlock).join('')}
 ${facts ? factsBlock(t, facts) : ''}
 ${button && content.url ? buttonBlock(button, content.url) : ''}
+${content.invitation ? invitationBlock(content.invitation) : ''}
 </td></tr>
 <tr><td class="muted" style="padding:16px 4px 0;font-size:13px;line-height:19px;color:#5b6472">${escapeHtml(footnote)}${content.unsubscribeUrl ? unsubscribeLine(t, content.unsubscribeUrl) : ''}</td></tr>
 </table>

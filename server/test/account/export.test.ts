@@ -98,6 +98,21 @@ test('a suspended customer gets the reason that is kept about them', async () =>
   expect((await download(customer)).json('account.json').profile).toMatchObject(suspension);
 });
 
+test('a customer gets their reviews with the replies, and a former member their old shops', async () => {
+  const { staff, customer, shopId, repairIn, hire } = await openShop(server);
+  const { id, reference } = await repairIn('collected');
+  await customer.put(`/repairs/${id}/review`, { stars: 2, body: 'Slow.' });
+  await staff.put(`/repairs/${id}/review/reply`, { body: 'Sorry.' });
+  await staff.put(`/repairs/${id}/review/report`, { reason: 'other', note: 'Between us' });
+  const { json, text } = await download(customer);
+  expect(json('reviews.json')).toMatchObject([{ reference, stars: 2, body: 'Slow.', reply: 'Sorry.' }]);
+  expect(text).not.toContain('Between us');
+
+  const leaver = await hire('Lee Varga');
+  await leaver.delete(`/shops/${shopId}/staff/${leaver.user.id}`);
+  expect((await download(leaver)).json('account.json').formerShops).toMatchObject([{ id: shopId }]);
+});
+
 test('a thread of several pages comes whole and in order', async () => {
   const { customer, repairIn } = await openShop(server);
   const repair = await repairIn('submitted');

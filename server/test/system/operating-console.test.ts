@@ -21,7 +21,7 @@ const asAdmin = (statement: string) =>
   });
 
 const run = (title: string, value = '') =>
-  asAdmin(printed(title).replace(/SHOP_ID|USER_ID|PART_OF_NAME|REFERENCE/g, value));
+  asAdmin(printed(title).replace(/SHOP_ID|REVIEW_ID|USER_ID|PART_OF_NAME|REFERENCE/g, value));
 
 async function applyAs(name: string) {
   const owner = await server.signUp('staff');
@@ -114,6 +114,23 @@ test('a suspension needs a reason, which erasure removes', async () => {
   expect(await user.execute()).toEqual([{ suspensionReason: null }]);
 });
 
+test('a reported review waits until it is hidden or let stand, and the rating follows', async () => {
+  const { staff, customer, shopId, repairIn } = await openShop(server);
+  const url = `/repairs/${(await repairIn('collected')).id}/review`;
+  const { id } = (await customer.put(url, { stars: 1, body: 'Sam lives at 4 Elm St.' })).body;
+  const rating = async () => (await customer.get(`/shops/${shopId}`)).body.rating;
+  expect(await run('List reported reviews')).toEqual([]);
+  await staff.put(`${url}/report`, { reason: 'personal_details' });
+  expect(await run('List reported reviews')).toMatchObject([{ id, shop: 'Canal Street Repairs', report_reason: 'personal_details' }]);
+
+  await run('Hide a review', id);
+  expect(await rating()).toEqual({ average: null, count: 0 });
+  expect(await run("List a shop's reviews", shopId)).toMatchObject([{ id, hidden: true }]);
+  await run('Let a review stand, or show it again', id);
+  expect(await rating()).toEqual({ average: 1, count: 1 });
+  expect(await run('List reported reviews')).toEqual([]);
+});
+
 test('mail that was given up can be sent again', async () => {
   const { staff, book } = await openShop(server);
   const refusal = Object.assign(new Error('Unverified identity'), { responseCode: 550 });
@@ -158,6 +175,7 @@ test.each([
   'select from repairs',
   'select from messages',
   'select from photos',
+  'update shop_reviews set stars = 5',
   "update shops set name = 'Renamed'",
   "update customer_accounts set email = 'admin@example.com'",
 ])('the admin’s role may not %s', async (statement) => {

@@ -37,6 +37,7 @@ test('a quiet service needs no attention', async () => {
       Mail: /^0 to be tried again; 0 given up/,
       Erasures: /^0 to come, 0 late$/,
       Shops: /^none/,
+      Reviews: /^none/,
       Storage: /^\d+ MB in all, \d+ [kM]B in \w+, /,
       TLS: /expires on \d{4}-\d\d-\d\d$/,
     }).map(([name, detail]) => ({ name, ok: true, detail: expect.stringMatching(detail) })),
@@ -75,6 +76,15 @@ test('a shop and an erasure need attention once they have waited for a day', asy
   expect(await line('Shops', DAY_MS)).toBe('FAIL 1 awaiting approval, for up to 1 day');
   expect(await line('Erasures', 7 * DAY_MS)).toBe('ok 1 to come, 0 late');
   expect(await line('Erasures', 8 * DAY_MS)).toBe('FAIL 1 to come, 1 late');
+});
+
+test('a reported review needs attention after a day', async () => {
+  const { staff, customer, repairIn } = await openShop(server);
+  const { id } = await repairIn('collected');
+  await customer.put(`/repairs/${id}/review`, { stars: 1 });
+  await staff.put(`/repairs/${id}/review/report`, { reason: 'off_topic' });
+  expect(await line('Reviews')).toContain('ok 1 reported');
+  expect(await line('Reviews', DAY_MS)).toBe('FAIL 1 reported, for up to 1 day');
 });
 
 test('the command exits with 1 for a certificate near its end', async () => {

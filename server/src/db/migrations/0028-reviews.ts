@@ -8,7 +8,6 @@ const tables = /* sql */ `
     customer_id uuid not null references users,
     stars smallint not null check (stars between 1 and 5),
     body text,
-    first_name text not null,
     device_kind text not null,
     service text,
     created_at timestamptz not null,
@@ -117,16 +116,24 @@ const formerMembers = /* sql */ `
 
 const consoleViews = /* sql */ `
   create view shop_reviews as
-    select id, shop_id, customer_id, stars, body, first_name, created_at, edited_at, reply,
+    select id, shop_id, customer_id, stars, body, created_at, edited_at, reply,
       report_reason, report_note, reported_at, report_settled, hidden
     from reviews;
 
   create view reported_reviews as
     select reviews.id, shops.name as shop, report_reason, report_note, reported_at,
-      stars, body, first_name, edited_at, reply, customer_id
+      stars, body, edited_at, reply, customer_id
     from reviews join shops on shops.id = shop_id
     where reported_at is not null and not report_settled and not hidden
     order by reported_at, position;
 `;
 
-export const reviews = tables + ratings + formerMembers + consoleViews;
+const warrantyReminders = /* sql */ `
+  create table warranty_reminders (
+    repair_id uuid primary key references repairs on delete cascade,
+    last_day date not null
+  );
+  create index on repairs (warranty_until) where warranty_until is not null;
+`;
+
+export const reviews = tables + ratings + formerMembers + consoleViews + warrantyReminders;

@@ -25,6 +25,8 @@ export interface RecordTables {
     summary: string | null;
     photoPaths: string[];
   };
+  /** Warranties whose one reminder has been queued. A row goes once its warranty has ended. */
+  warrantyReminders: { repairId: string; lastDay: string };
   /** Two rows a closed repair: what its customer and its shop each find it by. */
   recordIndex: {
     partyId: string;

@@ -1,4 +1,4 @@
-import type { DeviceKind, Service } from '@mendlane/domain';
+import type { DeviceKind, ReviewReport, Service } from '@mendlane/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface ReviewTables {
@@ -11,14 +11,13 @@ export interface ReviewTables {
     customerId: string;
     stars: number;
     body: string | null;
-    firstName: string;
     deviceKind: DeviceKind;
     service: Service | null;
     createdAt: Date;
     editedAt: Date | null;
     reply: string | null;
     repliedAt: Date | null;
-    reportReason: string | null;
+    reportReason: ReviewReport['reason'] | null;
     reportNote: string | null;
     reportedAt: Date | null;
     /** The admin has read the report and left the review up. */

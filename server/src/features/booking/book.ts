@@ -27,7 +27,10 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   }
   const [shop] = await findShopTerms(trx, { shopId });
   if (!shop?.approved) throw new Refusal('shop_unavailable');
-  if (!shop.deviceKinds.includes(booking.device.kind)) {
+  // A shop stands behind its work, also on a kind of device that it has stopped taking.
+  const covered = await checkLink(trx, customer.id, booking, now);
+  const isClaim = covered?.id === booking.device.id || covered?.kind === booking.device.kind;
+  if (!isClaim && !shop.deviceKinds.includes(booking.device.kind)) {
     throw refuseField('kind_not_repaired', 'device.kind');
   }
   const preferredSlot = booking.preferredSlot
@@ -36,7 +39,6 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   const active = await activeRepairsOf(trx, { partyId: customer.id });
   if (isAtRepairLimit(active)) throw new Refusal('repair_limit');
   if (booking.unlessBooked) await checkNotBooked(trx, customer.id, booking);
-  await checkLink(trx, customer.id, booking, now);
   const attachment = {
     repairId: id,
     userId: customer.id,

@@ -1,19 +1,23 @@
-import { warrantyDaysLeft, type Booking } from '@mendlane/domain';
+import { warrantyDaysLeft, type Booking, type Device } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { invalidField, refuseField } from '../../http/refusal';
 import { visibleRepairs } from '../repairs/access';
+import { filedDeviceId } from '../repairs/projection';
 
-/** A booking follows only from the party's own record, and claims only a running warranty. */
+/**
+ * A booking follows only from the party's own record, and claims only a running warranty.
+ * For a claim, it gives the device that the warranty is on.
+ */
 export async function checkLink(
   trx: Trx,
   partyId: string,
   { follows, shopId }: Pick<Booking, 'follows' | 'shopId'>,
   now: Date,
-): Promise<void> {
-  if (!follows) return;
+): Promise<Pick<Device, 'id' | 'kind'> | null> {
+  if (!follows) return null;
   const record = await visibleRepairs(trx, partyId)
-    .select(['shopId', 'shop'])
+    .select(['shopId', 'shop', 'device', filedDeviceId.as('deviceId')])
     .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
     .where('side.repairId', '=', follows.repairId)
     .where('repairs.closedAt', 'is not', null)
@@ -22,4 +26,5 @@ export async function checkLink(
   if (follows.reason === 'warranty' && !covered) {
     throw refuseField('not_in_warranty', 'follows.reason');
   }
+  return follows.reason === 'warranty' ? { id: record.deviceId, kind: record.device.kind } : null;
 }

@@ -1,13 +1,15 @@
-import { newAddendumSchema, pageOf, recordQuerySchema, repairSchema } from '@mendlane/domain';
-import { answers, fileAnswers, operationsUnder } from '../../http/schemas';
+import { newAddendumSchema, pageOf, recordQuerySchema, repairSchema , shopContactSchema } from '@mendlane/domain';
+import { answers, fileAnswers, idParams, operationsUnder } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';
 import { partyOf } from '../../http/session';
 import type { Routes } from '../../http/types';
+import { repairKey } from '../repairs/access';
 import { oneRepair, repairOperation } from '../repairs/routes';
 import { addAddendum } from './add-addendum';
 import { streamRecordsCsv } from './csv';
 import { searchRecordsJson } from './search';
+import { readShopContact } from './shop-contact';
 
 const operation = operationsUnder('Records');
 const exportOperation = operationsUnder('Records', { rate: 'exports' });
@@ -49,5 +51,14 @@ export const recordRoutes: Routes = (app, services) => {
       const { created, json } = await addAddendum(services, caller, params.id, body);
       return sendJson(reply.code(created ? 201 : 200), json);
     },
+  );
+
+  app.get(
+    '/repairs/:id/shop-contact',
+    operation('Read how the shop of your record can be reached today, listed or not', {
+      params: idParams,
+      response: answers({ 200: shopContactSchema }),
+    }),
+    ({ params, caller }) => readShopContact(services.db, repairKey(caller, params.id)),
   );
 };

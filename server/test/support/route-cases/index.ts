@@ -6,6 +6,7 @@ import { priceCases } from './prices';
 import { recordCases } from './records';
 import { removalCases } from './removals';
 import { repairCases } from './repairs';
+import { reviewCases } from './reviews';
 import { shopCases } from './shop';
 import { systemCases } from './system';
 import { teamCases } from './team';
@@ -26,6 +27,7 @@ export const ROUTE_CASES: RouteCases = {
   ...repairCases,
   ...billCases,
   ...recordCases,
+  ...reviewCases,
   ...walkInCases,
   // Cases run in order on one scene, so those that take something away come last.
   ...removalCases,

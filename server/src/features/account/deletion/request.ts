@@ -7,6 +7,7 @@ import { Refusal } from '../../../http/refusal';
 import { partyOf } from '../../../http/session';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
+import { forgetReviewer } from '../../discovery/reviews/personal-data';
 import { closeSessions } from '../auth/ended-sessions';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
@@ -92,6 +93,7 @@ export async function requestDeletion(
       }
       await lockAccount(trx, consequences, now);
       await leaveShop(trx, consequences, now);
+      await forgetReviewer(trx, userId);
       await leaveRepairs(trx, consequences, now);
       await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
       return deletion;

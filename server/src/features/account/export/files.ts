@@ -1,6 +1,7 @@
 import { LIMITS, type Message, type Page } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { translator } from '../../../i18n';
+import { findWrittenReviews } from '../../discovery/reviews/personal-data';
 import type { RepairKey } from '../../repairs/access';
 import { listMessagesJson } from '../../repairs/messages/queries';
 import { findPhoto } from '../../repairs/photos/queries';
@@ -31,6 +32,8 @@ export async function* personalFiles(db: Db, userId: string) {
 
   yield { name: 'README.txt', input: translator()('dataGuide') };
   yield { name: 'account.json', input: readable(await readAccount(db, userId)) };
+  const reviews = await findWrittenReviews(db, userId);
+  if (reviews.length > 0) yield { name: 'reviews.json', input: readable(reviews) };
   const workDays = await findWorkDays(db, userId);
   if (workDays.length > 0) yield { name: 'work.json', input: readable(workDays) };
   yield* photos('', await findLoosePhotoIds(db, userId));

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
+import { findFormerShops } from '../../discovery/reviews/personal-data';
 import { visibleRepairs } from '../../repairs/access';
 import { readVisibleShop } from '../../shop/queries';
 
@@ -37,6 +38,7 @@ export async function readAccount(db: Db, userId: string) {
     .orderBy('savedAt')
     .execute();
   const shop = await readShop(db, userId);
+  const formerShops = await findFormerShops(db, userId);
   const invites = await db
     .selectFrom('invites')
     .innerJoin('shops', 'shops.id', 'invites.shopId')
@@ -44,7 +46,7 @@ export async function readAccount(db: Db, userId: string) {
     .where('email', '=', profile.email)
     .orderBy('sentAt')
     .execute();
-  return { profile, signedInDevices, savedDevices, shop, invites };
+  return { profile, signedInDevices, savedDevices, shop, formerShops, invites };
 }
 
 export const findBookedRepairs = (db: Db, userId: string) =>

@@ -27,6 +27,7 @@ import {
   uncollectedWording,
   unreadWording,
 } from './reminder-wording';
+import { reviewInvitation } from './review-invitation';
 import { about, dropOffFacts, visitFacts, type Wording } from './wording';
 
 interface Due {
@@ -60,7 +61,9 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
     if (!news) return null;
     const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
-    return { ...eventWording(t, repair, news), icalEvent };
+    const invitation =
+      news.to === 'collected' ? await reviewInvitation({ db, settings }, t, repair) : undefined;
+    return { ...eventWording(t, repair, news), icalEvent, invitation };
   },
 
   async link({ t, db, settings, update, repair, now }) {
@@ -112,7 +115,7 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     repair.status === 'ready' ? uncollectedWording(t, repair) : null,
 };
 
-function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wording: Wording): Mail {
+export function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wording: Wording): Mail {
   const { facts, button = t('repairMail.button.view'), icalEvent, ...words } = wording;
   const { shop, device, other } = about(t, repair);
   const { id, reference, side, trackingUrl } = repair;
