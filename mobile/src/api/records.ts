@@ -1,4 +1,4 @@
-import { pageOf, repairSchema } from '@mendlane/domain';
+import { pageOf, repairSchema, shopContactSchema } from '@mendlane/domain';
 import type { RecordFilters } from '@/lib/records/recordFilters';
 import { request } from './client';
 
@@ -9,3 +9,6 @@ export const fetchRecords = (
   signal: AbortSignal,
 ) =>
   request(recordPageSchema, { url: '/records', params: { ...query, kind: device?.value }, signal });
+
+export const fetchShopContact = (recordId: string) =>
+  request(shopContactSchema, { url: `/repairs/${recordId}/shop-contact` });

@@ -4,6 +4,7 @@ import { useKeepDevices } from '@/hooks/records/useDevices';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { countUnread } from '@/lib/repairs/repairGroups';
 import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
+import { WriteReviewScreen } from '@/screens/discovery/WriteReviewScreen';
 import { DeviceScreen } from '@/screens/records/DeviceScreen';
 import { DevicesScreen } from '@/screens/records/DevicesScreen';
 import { HistoryScreen } from '@/screens/records/HistoryScreen';
@@ -46,6 +47,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
       {discoveryScreens}
       <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />

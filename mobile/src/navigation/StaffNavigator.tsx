@@ -5,9 +5,11 @@ import { hasUnreadAddendum } from '@/lib/records/recordFacts';
 import { countUnread } from '@/lib/repairs/repairGroups';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
+import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { OwnShopScreen } from '@/screens/shop/OwnShopScreen';
+import { ReceivedReviewsScreen } from '@/screens/shop/ReceivedReviewsScreen';
 import { ShopEditScreen } from '@/screens/shop/ShopEditScreen';
 import { ShopPreviewScreen } from '@/screens/shop/ShopPreviewScreen';
 import { StrandedScreen } from '@/screens/shop/StrandedScreen';
@@ -44,6 +46,8 @@ export function StaffNavigator() {
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
       <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
+      <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
+      <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
       <Stack.Screen name="Stranded" component={StrandedScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />

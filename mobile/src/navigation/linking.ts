@@ -11,9 +11,11 @@ const PREFIXES = [`${String(Constants.expoConfig?.scheme)}://`, apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const PUBLIC = { Privacy: 'privacy', DeleteData: 'delete-my-data', Credits: 'credits' };
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in', ...PUBLIC };
+const SHOP_REVIEWS = 'shops/:shopId/reviews';
 const DISCOVERY = {
   ShopsMap: 'map',
   ShopDetail: 'shops/:shopId',
+  ShopReviews: SHOP_REVIEWS,
   BookDevice: 'shops/:shopId/book',
   BookIssue: 'shops/:shopId/book/issue',
   BookReview: 'shops/:shopId/book/review',
@@ -52,6 +54,7 @@ const CONFIGS: Record<Audience, Config> = {
     screens: {
       CustomerHome: { screens: { Shops: 'shops', Repairs: 'repairs', History: 'history' } },
       ...DISCOVERY,
+      WriteReview: 'repairs/:repairId/review',
       Devices: 'devices',
       Device: 'devices/:deviceId',
       ...SIGNED_IN,
@@ -65,6 +68,8 @@ const CONFIGS: Record<Audience, Config> = {
       Team: 'team',
       ShopPreview: 'shop/preview',
       Stranded: 'shop/drop-offs',
+      ReceivedReviews: 'shop/reviews',
+      ShopReviews: SHOP_REVIEWS,
       ShopEdit: `shop/${sectionOf(SHOP_SECTIONS)}`,
       ...SIGNED_IN,
     },

@@ -26,6 +26,8 @@ export type Routes = {
 
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopsMap: undefined;
+  ShopReviews: { shopId: string };
+  WriteReview: { repairId: string; stars?: number };
   ShopDetail: { shopId: string };
   BookDevice: BookingParams;
   BookIssue: BookingParams;
@@ -39,6 +41,7 @@ export type Routes = {
   ShopEdit: { section: ShopSection };
   ShopPreview: undefined;
   Stranded: undefined;
+  ReceivedReviews: undefined;
   Records: undefined;
   Team: undefined;
 };

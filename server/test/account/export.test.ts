@@ -105,7 +105,9 @@ test('a customer gets their reviews with the replies, and a former member their 
   await staff.put(`/repairs/${id}/review/reply`, { body: 'Sorry.' });
   await staff.put(`/repairs/${id}/review/report`, { reason: 'other', note: 'Between us' });
   const { json, text } = await download(customer);
-  expect(json('reviews.json')).toMatchObject([{ reference, stars: 2, body: 'Slow.', reply: 'Sorry.' }]);
+  expect(json('reviews.json')).toMatchObject([
+    { reference, stars: 2, body: 'Slow.', reply: 'Sorry.' },
+  ]);
   expect(text).not.toContain('Between us');
 
   const leaver = await hire('Lee Varga');

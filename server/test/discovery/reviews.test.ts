@@ -15,12 +15,14 @@ async function reviewedShop() {
   /** Gives the address of the review of a repair that has just been collected. */
   async function collect(who = shop.customer, booking = {}, work = {}) {
     const { body } = await who.post('/repairs', shop.booking(booking));
-    for (const to of ['accepted', 'checked_in', 'diagnosing'] as const) await move(shop.staff, body, to);
+    for (const to of ['accepted', 'checked_in', 'diagnosing'] as const)
+      await move(shop.staff, body, to);
     await move(shop.staff, body, 'ready', work);
     await move(shop.staff, body, 'collected');
     return { id: body.id, url: `/repairs/${body.id}/review` };
   }
-  const listed = async (query = '') => (await server.anonymous.get(`/shops/${shop.shopId}/reviews?${query}`)).body;
+  const listed = async (query = '') =>
+    (await server.anonymous.get(`/shops/${shop.shopId}/reviews?${query}`)).body;
   const rating = async () => (await server.anonymous.get(`/shops/${shop.shopId}`)).body.rating;
   return { ...shop, collect, listed, rating };
 }
@@ -56,7 +58,9 @@ test('the public sees only what the form promised, and the record does not chang
   });
   await customer.put(repair.url, { stars: 2 });
   await customer.patch('/me', { name: 'Augusta King' });
-  expect((await listed()).items).toMatchObject([{ stars: 2, body: null, edited: true, firstName: 'Augusta' }]);
+  expect((await listed()).items).toMatchObject([
+    { stars: 2, body: null, edited: true, firstName: 'Augusta' },
+  ]);
   expect(await reread(customer, repair)).toEqual(record);
 
   expect((await customer.delete(repair.url)).status).toBe(204);
@@ -68,13 +72,19 @@ test('a review needs whole stars, at most 1,000 characters, and a collection wit
   const { customer, collect, repairIn } = await reviewedShop();
   const [first, second] = [await collect(), await collect()];
   for (const stars of [0, 6, 4.5, '5', undefined]) {
-    expect(await customer.put(first.url, { stars })).toMatchObject(refusal(422, 'invalid', 'stars'));
+    expect(await customer.put(first.url, { stars })).toMatchObject(
+      refusal(422, 'invalid', 'stars'),
+    );
   }
   const body = '👍'.repeat(REVIEWS.chars);
-  expect(await customer.put(first.url, { stars: 5, body: `${body}!` })).toMatchObject(refusal(422, 'invalid', 'body'));
+  expect(await customer.put(first.url, { stars: 5, body: `${body}!` })).toMatchObject(
+    refusal(422, 'invalid', 'body'),
+  );
   for (const status of ['ready', 'cancelled', 'declined'] as const) {
     const { id } = await repairIn(status);
-    expect(await customer.put(`/repairs/${id}/review`, { stars: 1 })).toMatchObject(refusal(409, 'not_collected'));
+    expect(await customer.put(`/repairs/${id}/review`, { stars: 1 })).toMatchObject(
+      refusal(409, 'not_collected'),
+    );
   }
 
   server.clock.advance(REVIEWS.days * DAY_MS);
@@ -96,7 +106,9 @@ test('nobody who is or was on the team can review it, or is asked to', async () 
   await leaver.patch('/me', { role: 'customer' });
   expect(await leaver.put((await collect(leaver)).url, { stars: 5 })).toMatchObject(refused);
   expect((await leaver.get('/me/review-requests')).body.items).toEqual([]);
-  const mail = await server.mail.next(leaver.user.email, ({ subject }) => subject.startsWith('Collected'));
+  const mail = await server.mail.next(leaver.user.email, ({ subject }) =>
+    subject.startsWith('Collected'),
+  );
   expect(mail.text).not.toContain('/review');
 
   const elsewhere = await reviewedShop();
@@ -105,9 +117,12 @@ test('nobody who is or was on the team can review it, or is asked to', async () 
 
 test('the customer is asked in the collection mail, and in the app until they answer', async () => {
   const { customer, collect } = await reviewedShop();
-  const asked = async () => (await customer.get('/me/review-requests')).body.items.map(({ repairId }) => repairId);
+  const asked = async () =>
+    (await customer.get('/me/review-requests')).body.items.map(({ repairId }) => repairId);
   const written = await collect();
-  const mail = await server.mail.next(customer.user.email, ({ subject }) => subject.startsWith('Collected'));
+  const mail = await server.mail.next(customer.user.email, ({ subject }) =>
+    subject.startsWith('Collected'),
+  );
   for (const form of [mail.text, mail.html]) expect(form).toContain(`/app${written.url}`);
   const [declined, ignored] = [await collect(), await collect()];
   expect(await asked()).toHaveLength(3);
@@ -129,20 +144,30 @@ test('a shop has one reply, which a colleague replaces only after reading it', a
   async function told({ user }, heading: string) {
     server.clock.advance(HOUR_MS);
     await server.dueJobsDone('review-mail');
-    return server.mail.mails.filter(({ to, subject }) => to === user.email && subject.startsWith(heading));
+    return server.mail.mails.filter(
+      ({ to, subject }) => to === user.email && subject.startsWith(heading),
+    );
   }
   expect((await staff.put(reply, { body: 'Thanks' })).status).toBe(404);
   await customer.put(url, { stars: 2, body: 'Slwo.' });
   await customer.put(url, { stars: 2, body: 'Slow.' });
-  expect(await told(staff, 'New review')).toMatchObject([{ text: expect.stringContaining('Slow.') }]);
+  expect(await told(staff, 'New review')).toMatchObject([
+    { text: expect.stringContaining('Slow.') },
+  ]);
 
   expect((await tech.put(reply, { body: 'Sory.' })).status).toBe(200);
   expect((await tech.put(reply, { body: 'Sory.' })).status).toBe(200);
   expect(await staff.put(reply, { body: 'Sorry.' })).toMatchObject(refusal(409, 'already_replied'));
   await staff.put(reply, { body: 'Sorry.', replaces: 'Sory.' });
-  expect(await told(customer, 'A reply')).toMatchObject([{ text: expect.stringContaining('Sorry.') }]);
+  expect(await told(customer, 'A reply')).toMatchObject([
+    { text: expect.stringContaining('Sorry.') },
+  ]);
 
-  for (const refused of [staff.delete(url), customer.put(reply, { body: 'Me' }), customer.delete(reply)]) {
+  for (const refused of [
+    staff.delete(url),
+    customer.put(reply, { body: 'Me' }),
+    customer.delete(reply),
+  ]) {
     expect((await refused).status).toBe(403);
   }
   await customer.put(url, { stars: 3 });
@@ -170,13 +195,16 @@ test('a report hides nothing and is not shown to the writer, and writing anew un
   await customer.delete(`/me/review-requests/${id}`);
   expect((await customer.put(url, { stars: 1 })).body.hidden).toBe(true);
   expect(await listed()).toMatchObject({ items: [], rating: { count: 0 } });
-  expect((await staff.get(`/shops/${shopId}/received-reviews`)).body.items).toMatchObject([{ repairId: id, hidden: true }]);
+  expect((await staff.get(`/shops/${shopId}/received-reviews`)).body.items).toMatchObject([
+    { repairId: id, hidden: true },
+  ]);
 });
 
 test('deleting an account removes its reviews at once, at every shop', async () => {
   const [one, other] = [await reviewedShop(), await reviewedShop()];
   const { customer } = one;
-  for (const shop of [one, other]) await customer.put((await shop.collect(customer)).url, { stars: 1 });
+  for (const shop of [one, other])
+    await customer.put((await shop.collect(customer)).url, { stars: 1 });
   await other.customer.put((await other.collect()).url, { stars: 4 });
   expect(await other.rating()).toEqual({ average: 2.5, count: 2 });
 
@@ -189,10 +217,14 @@ test('after any writing, removing and hiding, the rating and pages match a plain
   const { customer, shopId, collect, listed } = await reviewedShop();
   const people = [customer, await server.signUp('customer'), await server.signUp('customer')];
   const repairs = [];
-  for (const who of [...people, ...people]) repairs.push({ ...(await collect(who)), who, hidden: false, stars: 0 });
+  for (const who of [...people, ...people])
+    repairs.push({ ...(await collect(who)), who, hidden: false, stars: 0 });
   let newestFirst = [];
 
-  const change = fc.tuple(fc.constantFrom(...repairs.keys()), fc.constantFrom(...STARS, 'remove', 'hide'));
+  const change = fc.tuple(
+    fc.constantFrom(...repairs.keys()),
+    fc.constantFrom(...STARS, 'remove', 'hide'),
+  );
   await fc.assert(
     fc.asyncProperty(change, async ([index, action]) => {
       const repair = repairs[index];
@@ -208,16 +240,25 @@ test('after any writing, removing and hiding, the rating and pages match a plain
       }
 
       const shown = newestFirst.filter(({ hidden }) => !hidden);
-      const counted = people.flatMap((person) => shown.find(({ who }) => who === person)?.stars ?? []);
+      const counted = people.flatMap(
+        (person) => shown.find(({ who }) => who === person)?.stars ?? [],
+      );
       const sum = counted.reduce((total, stars) => total + stars, 0);
       const count = counted.length;
       const rating = { average: count ? Math.round((100 * sum) / count) / 100 : null, count };
       const pages = [await listed('limit=2')];
       while (pages.at(-1).next) pages.push(await listed(`limit=2&cursor=${pages.at(-1).next}`));
 
-      expect(pages.flatMap(({ items }) => items.map(({ stars }) => stars))).toEqual(shown.map(({ stars }) => stars));
-      expect(pages[0]).toMatchObject({ rating, spread: STARS.map((each) => counted.filter((stars) => stars === each).length) });
-      expect((await listed('stars=5')).items).toHaveLength(shown.filter(({ stars }) => stars === 5).length);
+      expect(pages.flatMap(({ items }) => items.map(({ stars }) => stars))).toEqual(
+        shown.map(({ stars }) => stars),
+      );
+      expect(pages[0]).toMatchObject({
+        rating,
+        spread: STARS.map((each) => counted.filter((stars) => stars === each).length),
+      });
+      expect((await listed('stars=5')).items).toHaveLength(
+        shown.filter(({ stars }) => stars === 5).length,
+      );
       const stored = server.db.selectFrom('shops').select('ratingScore').where('id', '=', shopId);
       expect(await stored.execute()).toEqual([{ ratingScore: ratingScore(rating) }]);
     }),
@@ -230,7 +271,11 @@ test('Postgres scores a rating as the app does, and many good reviews outrank on
   const count = fc.oneof(fc.integer({ min: 1, max: 50 }), fc.integer({ min: 1, max: 1e6 }));
   const ratings = fc.sample(fc.record({ average, count }), { seed: 17, numRuns: 2000 });
   const { rows } = await sql`select rating_score(average, count) as score
-    from json_to_recordset(${JSON.stringify(ratings)}) as given (average numeric, count bigint)`.execute(server.db);
+    from json_to_recordset(${JSON.stringify(ratings)}) as given (average numeric, count bigint)`.execute(
+    server.db,
+  );
   expect(rows.map(({ score }) => score)).toEqual(ratings.map(ratingScore));
-  expect(ratingScore({ average: 4.8, count: 40 })).toBeGreaterThan(ratingScore({ average: 5, count: 1 }));
+  expect(ratingScore({ average: 4.8, count: 40 })).toBeGreaterThan(
+    ratingScore({ average: 5, count: 1 }),
+  );
 });

@@ -13,17 +13,24 @@ async function repaired(warrantyDays = 20) {
   const record = await shop.repairIn('repairing');
   await move(shop.staff, record, 'ready', { outcome: 'repaired', warrantyDays });
   await move(shop.staff, record, 'collected');
-  const claim = (rest = {}) => shop.book({ follows: { repairId: record.id, reason: 'warranty' }, ...rest });
+  const claim = (rest = {}) =>
+    shop.book({ follows: { repairId: record.id, reason: 'warranty' }, ...rest });
   const contact = async () => (await shop.customer.get(`/repairs/${record.id}/shop-contact`)).body;
   const change = (details: object) => shop.staff.patch(`/shops/${shop.shopId}`, details);
   const reminders = () =>
-    server.mail.mails.filter(({ to, subject }) => to === shop.customer.user.email && subject.startsWith('Your warranty'));
+    server.mail.mails.filter(
+      ({ to, subject }) => to === shop.customer.user.email && subject.startsWith('Your warranty'),
+    );
   return { ...shop, record, claim, contact, change, reminders };
 }
 
 async function comeTo(time: string | Date) {
   server.clock.set(time);
-  await server.db.updateTable('jobs').set({ dueAt: server.clock.now() }).where('data', '=', { kind: 'warranties' }).execute();
+  await server.db
+    .updateTable('jobs')
+    .set({ dueAt: server.clock.now() })
+    .where('data', '=', { kind: 'warranties' })
+    .execute();
   await server.runUpkeep();
   await server.dueJobsDone('warranty-mail');
 }
@@ -38,7 +45,11 @@ test('a record stays as it was, and today’s details are beside it whatever bec
 
   await approve(false);
   expect(await contact()).toMatchObject({ ...today, standing: 'unlisted' });
-  const write = () => customer.post(`/repairs/${record.id}/addenda`, { id: crypto.randomUUID(), body: 'It flickers again.' });
+  const write = () =>
+    customer.post(`/repairs/${record.id}/addenda`, {
+      id: crypto.randomUUID(),
+      body: 'It flickers again.',
+    });
   await write();
   await server.mail.next(staff.user.email, ({ text }) => text.includes('It flickers again.'));
 
@@ -49,7 +60,10 @@ test('a record stays as it was, and today’s details are beside it whatever bec
 
 test('a shop that has dropped a kind of device, or is shut for weeks, still gets claims on its work', async () => {
   const { record, book, claim, change } = await repaired();
-  await change({ deviceKinds: ['smartphone'], closures: [{ from: '2027-03-01', to: '2027-04-30' }] });
+  await change({
+    deviceKinds: ['smartphone'],
+    closures: [{ from: '2027-03-01', to: '2027-04-30' }],
+  });
   const dropped = refusal(422, 'kind_not_repaired');
   expect(await book()).toMatchObject(dropped);
   expect(await book({ follows: { repairId: record.id, reason: 'again' } })).toMatchObject(dropped);
@@ -65,13 +79,17 @@ test('one reminder comes on the morning a week before the last day, with today�
   await comeTo('2027-03-14T08:59-04:00');
   expect(reminders()).toEqual([]);
   await comeTo('2027-03-14T09:00-04:00');
-  expect(reminders()).toMatchObject([{ text: expect.stringMatching(/Sun 21 Mar 2027.*555.0199/s) }]);
+  expect(reminders()).toMatchObject([
+    { text: expect.stringMatching(/Sun 21 Mar 2027.*555.0199/s) },
+  ]);
   for (const day of [15, 21, 22, 23]) await comeTo(`2027-03-${day}T23:00-04:00`);
   expect(reminders()).toHaveLength(1);
 });
 
 test('a warranty found in its last week is recalled, unless that would be of no use', async () => {
-  const [late, short, off, deleted, claimed, closed] = await Promise.all([20, 7, 20, 20, 20, 20].map(repaired));
+  const [late, short, off, deleted, claimed, closed] = await Promise.all(
+    [20, 7, 20, 20, 20, 20].map(repaired),
+  );
   await off.customer.patch('/me', { notifyEnabled: false });
   await deleted.customer.post('/me/deletion');
   await claimed.claim();
@@ -81,5 +99,7 @@ test('a warranty found in its last week is recalled, unless that would be of no 
   await comeTo('2027-03-02T15:00Z');
   await comeTo('2027-03-17T15:00Z');
   expect(late.reminders()).toHaveLength(1);
-  expect([short, off, deleted, claimed, closed, over].flatMap(({ reminders }) => reminders())).toEqual([]);
+  expect(
+    [short, off, deleted, claimed, closed, over].flatMap(({ reminders }) => reminders()),
+  ).toEqual([]);
 });

@@ -121,7 +121,9 @@ test('a reported review waits until it is hidden or let stand, and the rating fo
   const rating = async () => (await customer.get(`/shops/${shopId}`)).body.rating;
   expect(await run('List reported reviews')).toEqual([]);
   await staff.put(`${url}/report`, { reason: 'personal_details' });
-  expect(await run('List reported reviews')).toMatchObject([{ id, shop: 'Canal Street Repairs', report_reason: 'personal_details' }]);
+  expect(await run('List reported reviews')).toMatchObject([
+    { id, shop: 'Canal Street Repairs', report_reason: 'personal_details' },
+  ]);
 
   await run('Hide a review', id);
   expect(await rating()).toEqual({ average: null, count: 0 });

@@ -60,12 +60,16 @@ export function BookingGate({ step: Step }: { step: ComponentType<{ shop: Shop }
 
   if (loaded && isRefusal(shop.error, 'not_found')) return <ShopGone />;
   if (!shop.data || !loaded) return <LoadingScreen title={t('booking.title')} source={shop} />;
+  let { deviceKinds } = shop.data;
   if (link) {
     // The record has the device as it was then; only the saved list knows it as it is now.
     if (!devices.data) return <LoadingScreen title={t('booking.title')} source={devices} />;
     const kind = devices.data.find(({ id }) => id === link.deviceId)?.kind ?? draft.device?.kind;
-    if (kind && !shop.data.deviceKinds.includes(kind)) return <ShopGone />;
+    if (kind && !deviceKinds.includes(kind)) {
+      if (link.reason !== 'warranty') return <ShopGone />;
+      deviceKinds = [...deviceKinds, kind];
+    }
   }
-  const step = <Step shop={shop.data} />;
+  const step = <Step shop={{ ...shop.data, deviceKinds }} />;
   return user ? <AccountGate>{step}</AccountGate> : step;
 }

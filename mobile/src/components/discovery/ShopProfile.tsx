@@ -12,6 +12,7 @@ import { KIND_ICONS } from '@/theme/icons';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
 import { NextDropOff } from './NextDropOff';
+import { ShopReviews } from './reviews/ShopReviews';
 import { ShopHero } from './ShopHero';
 import { ShopLocation } from './ShopLocation';
 import { Turnaround } from './Turnaround';
@@ -32,6 +33,7 @@ export function ShopProfile({ shop, origin }: Props) {
       <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
       <NextDropOff shop={shop} now={now} />
+      <ShopReviews shop={shop} />
       <Section title={t('shop.repairs')}>
         <Card>
           <Grid columns={kinds.length === 5 ? 5 : 4}>

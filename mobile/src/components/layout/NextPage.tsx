@@ -11,7 +11,7 @@ export function NextPage({
   of,
 }: {
   results: Paged<unknown>;
-  of: 'shops' | 'shopRecords';
+  of: 'shops' | 'reviews' | 'shopRecords';
 }) {
   const { t } = useTranslation();
   const { hasMore, moreError, loadMore } = results;

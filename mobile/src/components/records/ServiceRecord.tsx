@@ -2,6 +2,7 @@ import type { Repair, Role } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StaffNotes } from '@/components/bench/StaffNotes';
+import { RecordReview } from '@/components/discovery/reviews/RecordReview';
 import { CallButton } from '@/components/repairs/CallButton';
 import { FollowsRow } from '@/components/repairs/FollowsRow';
 import { RepairFrame } from '@/components/repairs/RepairFrame';
@@ -20,13 +21,13 @@ import { RecordActions } from './RecordActions';
 import { RecordCharges } from './RecordCharges';
 import { RecordNotes } from './RecordNotes';
 import { RecordSummary } from './RecordSummary';
+import { CallShopButton, ShopToday } from './ShopToday';
 import { WarrantyNotice } from './WarrantyNotice';
 
 export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) {
   const { t } = useTranslation();
   const now = useNow();
   const ending = earlyEnding(repair, side);
-  const otherSide = side === 'customer' ? repair.shop : repair.customer;
   // A new addendum is what the record was opened for.
   const [addendaFirst] = useState(hasUnreadAddendum(repair));
   const addenda = <Addenda record={repair} side={side} />;
@@ -36,7 +37,13 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       repair={repair}
       side={side}
       title={t('record.title')}
-      titleAction={<CallButton phone={otherSide.phone} label={t(`record.call.${side}`)} />}
+      titleAction={
+        side === 'customer' ? (
+          <CallShopButton record={repair} />
+        ) : (
+          <CallButton phone={repair.customer.phone} label={t('record.call.staff')} />
+        )
+      }
       footer={<RecordActions record={repair} side={side} />}
     >
       <UnsentDrafts repair={repair} side={side} />
@@ -56,6 +63,8 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       <RecordNotes record={repair} />
       <RecordCharges record={repair} side={side} />
       <WarrantyNotice record={repair} side={side} now={now} />
+      {side === 'customer' && <ShopToday record={repair} />}
+      <RecordReview record={repair} side={side} />
       {!addendaFirst && addenda}
       {side === 'staff' && <StaffNotes repair={repair} />}
       <Timeline repair={repair} now={now} />

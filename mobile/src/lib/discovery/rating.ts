@@ -10,7 +10,9 @@ const inRegion = (value: number, digits: number) => ({
 });
 
 /** "4.8" */
-export const formatAverage = (average: number): string => t('rating.average', inRegion(average, 1));
+export const formatAverage = (average: number): string => t('rating.number', inRegion(average, 1));
+
+export const formatCount = (count: number): string => t('rating.number', inRegion(count, 0));
 
 /** "(126)" */
 export const formatRatingCount = (count: number): string => t('rating.count', inRegion(count, 0));

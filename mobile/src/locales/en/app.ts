@@ -24,4 +24,5 @@ export * from './team';
 export * from './thread';
 export * from './updates';
 export * from './visitor';
+export * from './warrantyClaims';
 export * from './work';

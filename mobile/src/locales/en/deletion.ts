@@ -11,7 +11,7 @@ export const deletion = {
   terms: {
     locked: {
       title: 'Your account locks at once',
-      text: 'You’re signed out everywhere and can’t sign in again. Bookings not yet dropped off are cancelled, and anything unsent is discarded.',
+      text: 'You’re signed out everywhere and can’t sign in again. Bookings not yet dropped off are cancelled, your reviews are removed, and anything unsent is discarded.',
     },
     erased: {
       title: 'Your data is erased after {{days}} days',

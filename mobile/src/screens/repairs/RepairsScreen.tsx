@@ -1,10 +1,12 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { ReviewRequest } from '@/components/discovery/reviews/ReviewRequest';
 import { CardList } from '@/components/layout/CardList';
 import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { QueuedCard } from '@/components/repairs/QueuedCard';
 import { RepairCard } from '@/components/repairs/RepairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useReviewRequest } from '@/hooks/discovery/useReview';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useUnanswered } from '@/hooks/repairs/useUnanswered';
@@ -22,9 +24,11 @@ export function RepairsScreen() {
   const open = useOpenRepair();
   const repairs = useRepairs();
   const queued = useQueuedBookings();
+  const toReview = useReviewRequest();
   return (
     <CardList<Repair | QueuedBooking>
       source={repairs}
+      header={toReview && <ReviewRequest key={toReview.id} record={toReview} />}
       groups={groupForCustomer(repairs.data ?? [], queued, now)}
       renderCard={(item) =>
         'booking' in item ? (

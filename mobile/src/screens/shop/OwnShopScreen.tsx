@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@context/SessionContext';
+import { ReviewsMenuRow } from '@/components/discovery/reviews/ReviewsMenuRow';
 import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
 import { LoadState } from '@/components/layout/LoadState';
@@ -35,6 +36,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
           subtitle={t('ownShop.recordsHelp')}
           onPress={() => navigation.navigate('Records')}
         />
+        <ReviewsMenuRow shop={shop} />
         <TeamMenuRow />
         <MenuRow
           icon="eye-outline"

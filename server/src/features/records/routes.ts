@@ -1,4 +1,10 @@
-import { newAddendumSchema, pageOf, recordQuerySchema, repairSchema , shopContactSchema } from '@mendlane/domain';
+import {
+  newAddendumSchema,
+  pageOf,
+  recordQuerySchema,
+  repairSchema,
+  shopContactSchema,
+} from '@mendlane/domain';
 import { answers, fileAnswers, idParams, operationsUnder } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';

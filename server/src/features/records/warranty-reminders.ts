@@ -51,7 +51,7 @@ export async function queueWarrantyReminders(services: Services): Promise<void> 
   const from = addDaysToDate(dateInZone(clock(), 'UTC'), -1);
   const to = addDaysToDate(from, LIMITS.warrantyReminderDays + 2);
   await db.deleteFrom('warrantyReminders').where('lastDay', '<', from).execute();
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const batch = await findEnding(db, from, to);
     await transact(services, async (trx) => {
       for (const ending of batch) await queueOnce(trx, ending, clock());

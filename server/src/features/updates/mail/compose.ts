@@ -115,7 +115,12 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     repair.status === 'ready' ? uncollectedWording(t, repair) : null,
 };
 
-export function toMail(t: TFunction, settings: Settings, repair: AddressedRepair, wording: Wording): Mail {
+export function toMail(
+  t: TFunction,
+  settings: Settings,
+  repair: AddressedRepair,
+  wording: Wording,
+): Mail {
   const { facts, button = t('repairMail.button.view'), icalEvent, ...words } = wording;
   const { shop, device, other } = about(t, repair);
   const { id, reference, side, trackingUrl } = repair;

@@ -6,7 +6,10 @@ import type { Mail } from '../../../mail/delivery';
 import type { AddressedRepair } from './queries';
 
 /** What is particular to one e-mail about a repair. */
-export type Wording = Pick<MailContent, 'heading' | 'body' | 'quotes' | 'code' | 'button' | 'invitation'> &
+export type Wording = Pick<
+  MailContent,
+  'heading' | 'body' | 'quotes' | 'code' | 'button' | 'invitation'
+> &
   Pick<Mail, 'icalEvent'> & { facts?: Facts };
 
 export function formatSlot(

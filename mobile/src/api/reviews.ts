@@ -1,0 +1,47 @@
+import {
+  receivedReviewPageSchema,
+  repairReviewSchema,
+  reviewPageSchema,
+  reviewRequestsSchema,
+  reviewSchema,
+  type ReviewQuery,
+  type ReviewReply,
+  type ReviewReport,
+  type TypedReview,
+} from '@mendlane/domain';
+import { removeIfPresent, request } from './client';
+
+const reviewUrl = (repairId: string) => `/repairs/${encodeURIComponent(repairId)}/review`;
+
+export const fetchShopReviews = (shopId: string, params: Partial<ReviewQuery>) =>
+  request(reviewPageSchema, { url: `/shops/${encodeURIComponent(shopId)}/reviews`, params });
+
+export const fetchReceivedReviews = (shopId: string, params: Partial<ReviewQuery>) =>
+  request(receivedReviewPageSchema, { url: `/shops/${shopId}/received-reviews`, params });
+
+export const fetchRepairReview = (repairId: string) =>
+  request(repairReviewSchema, { url: reviewUrl(repairId) });
+
+/** With no data, it takes that part away. */
+const change = (url: string, data?: object) =>
+  request(reviewSchema, { method: data ? 'PUT' : 'DELETE', url, data, repeatable: true });
+
+export const saveReview = (repairId: string, data: TypedReview) =>
+  change(reviewUrl(repairId), data);
+
+export const removeReview = (repairId: string) =>
+  removeIfPresent('DELETE', reviewUrl(repairId)).then(() => null);
+
+export const changeReply = (repairId: string, data?: ReviewReply) =>
+  change(`${reviewUrl(repairId)}/reply`, data);
+
+export const changeReport = (repairId: string, data?: ReviewReport) =>
+  change(`${reviewUrl(repairId)}/report`, data);
+
+export async function fetchReviewRequests(): Promise<string[]> {
+  const { items } = await request(reviewRequestsSchema, { url: '/me/review-requests' });
+  return items.map(({ repairId }) => repairId);
+}
+
+export const declineReviewRequest = (repairId: string) =>
+  removeIfPresent('DELETE', `/me/review-requests/${repairId}`);
