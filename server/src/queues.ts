@@ -11,6 +11,7 @@ import { sweepUnlistedModels } from './features/discovery/needs/queries';
 import { reviewMailQueue } from './features/discovery/reviews/mail';
 import { warrantyMailQueue } from './features/records/warranty-mail';
 import { queueWarrantyReminders } from './features/records/warranty-reminders';
+import { sweepShares } from './features/records/history/shares';
 import { sweepLoosePhotos } from './features/repairs/photos/sweep';
 import { approvalMailQueue } from './features/shop/approval/send';
 import { renewTimetables } from './features/shop/listing/renew';
@@ -31,6 +32,7 @@ const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   models: sweepUnlistedModels,
   photos: sweepLoosePhotos,
   'rate-counts': ({ db, clock }) => sweepRateCounts(db, clock()),
+  shares: sweepShares,
   timetables: renewTimetables,
   warranties: queueWarrantyReminders,
 };

@@ -14,7 +14,10 @@ import { previewRoutes } from './features/discovery/previews/routes';
 import { sitemapRoutes } from './features/discovery/previews/sitemap-routes';
 import { reviewRoutes } from './features/discovery/reviews/routes';
 import { discoveryRoutes } from './features/discovery/routes';
+import { addedRepairRoutes } from './features/records/added-repairs/routes';
 import { deviceRoutes } from './features/records/devices/routes';
+import { historyPageRoutes } from './features/records/history/page-routes';
+import { historyRoutes } from './features/records/history/routes';
 import { pdfRoutes } from './features/records/pdf/routes';
 import { recordRoutes } from './features/records/routes';
 import { billRoutes } from './features/repairs/bill/routes';
@@ -53,6 +56,9 @@ export const ROUTES: Routes[] = [
   previewRoutes,
   sitemapRoutes,
   deviceRoutes,
+  addedRepairRoutes,
+  historyRoutes,
+  historyPageRoutes,
   bookingRoutes,
   repairRoutes,
   staffNoteRoutes,

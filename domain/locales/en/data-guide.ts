@@ -1,12 +1,14 @@
 export const dataGuide = `Your Mendlane data
 
 account.json    Your profile, signed-in devices, saved devices, shop and invites.
+                For your devices: earlier serials, links to their history and the
+                repairs that you added.
                 If you own the shop: all its details, hours and settings.
 repairs/        A folder for each repair that you booked, named by its reference:
   repair.json     the device, the shop, every step, the work and its price;
   messages.json   the conversation, if there was one;
   photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
-photos/         Photos that you uploaded and have not sent yet.
+photos/         Receipts of the repairs that you added, and photos not sent yet.
 reviews.json    The reviews that you have written, with the shops’ replies.
 work.json       If you have worked at a shop: how many entries bear your name each day.
                 What they say belongs to the shop and its customers.

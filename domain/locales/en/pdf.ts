@@ -24,11 +24,3 @@ export const recordPdf = {
   smallPrint:
     'Entered by the shop and the owner, and closed to edits on {{date}}. Anything added later is a dated addendum. An estimate is not a charge, and this record is not a receipt for payment. Times are the shop’s ({{zone}}).',
 } as const;
-
-export const historyPdf = {
-  title: 'Service history',
-  serial: 'Serial ending {{ending}}',
-  noVisits: 'None',
-  smallPrint:
-    'Lists this device’s collected repairs that its owner booked through Mendlane, newest first. Work done elsewhere is not shown. Personal details and prices are left out, and {{mark}} marks text from the shop that might have held them.',
-} as const;

@@ -11,6 +11,7 @@ import * as pdf from './pdf';
 import { priceFile } from './price-file';
 import { preview } from './preview';
 import { shared } from './shared';
+import * as sharedHistory from './shared-history';
 import * as walkIns from './walk-ins';
 
 export const server = {
@@ -24,6 +25,7 @@ export const server = {
   ...walkIns,
   ...pages,
   ...pdf,
+  ...sharedHistory,
   dataGuide,
   facts,
   preview,

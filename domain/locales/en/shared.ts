@@ -1,4 +1,5 @@
 import * as billWords from './bill';
+import { deviceHistory } from './device-history';
 import { endings } from './endings';
 import * as labels from './labels';
 import { account } from './problems/account';
@@ -20,6 +21,7 @@ import { walkIns } from './problems/walk-ins';
 export const shared = {
   ...labels,
   ...billWords,
+  deviceHistory,
   endings,
   problems: {
     ...account,

@@ -61,6 +61,8 @@ export const REFUSALS = {
   slot_unavailable: [422],
   repair_limit: [422, { count: LIMITS.activeRepairs }],
   device_limit: [422, { count: LIMITS.savedDevices }],
+  share_limit: [422, { count: LIMITS.shares }],
+  added_repair_limit: [422, { count: LIMITS.addedRepairs }],
   addendum_limit: [422, { count: LIMITS.addendaPerSide }],
   message_limit: [422, { count: LIMITS.messagesPerSide }],
   event_limit: [422, { count: LIMITS.eventsPerSide }],

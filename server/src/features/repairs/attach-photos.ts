@@ -24,14 +24,15 @@ interface Claim {
 async function claimPhoto(trx: Trx, attachment: Attachment, path: string) {
   const { repairId, userId, field } = attachment;
   const photo = await visiblePhotos(trx, attachment)
-    .select(['id', 'repairId'])
+    .select(['id', 'repairId', 'addedRepairId'])
     .where('id', '=', photoIdOf(path))
     .where('uploaderId', '=', userId)
     // The sweep passes over a locked photo.
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => refuseField('photo_missing', field));
 
-  if (photo.repairId === null || photo.repairId === repairId) {
+  const isLoose = photo.repairId === null && photo.addedRepairId === null;
+  if (isLoose || photo.repairId === repairId) {
     return { path, write: trx.updateTable('photos').set({ repairId }).where('id', '=', photo.id) };
   }
   // A photo from another repair gets a new id for the same bytes, so that two shops share no path.

@@ -40,6 +40,7 @@ async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): P
     .set({ notifyEnabled: false, pushToken: null })
     .where('id', '=', userId)
     .execute();
+  await trx.deleteFrom('deviceShares').where('ownerId', '=', userId).execute();
   await closeSessions(trx, (eb) => eb('userId', '=', userId), 'deleted', now);
   announce(trx, [partyOf(user)]);
 }

@@ -10,7 +10,9 @@ export async function eraseAccount(
   trx: Trx,
   { userId, email }: { userId: string; email: string },
 ): Promise<void> {
+  // Their links and the repairs that they added go with the devices.
   await trx.deleteFrom('devices').where('ownerId', '=', userId).execute();
+  await trx.deleteFrom('earlierSerials').where('ownerId', '=', userId).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await trx.deleteFrom('formerOwners').where('userId', '=', userId).execute();
   await trx.deleteFrom('recordIndex').where('partyId', '=', userId).execute();

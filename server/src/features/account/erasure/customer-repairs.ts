@@ -22,6 +22,7 @@ function withoutCustomer(repair: RepairFacts, redact: (text: string) => string):
     intake: intake && {
       ...intake,
       serial: null,
+      bookedSerial: undefined,
       photoPaths: [],
       condition: intake.condition && redact(intake.condition),
       accessories: intake.accessories && redact(intake.accessories),

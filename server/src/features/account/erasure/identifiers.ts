@@ -24,6 +24,8 @@ export function readIdentifiers(db: Db, userId: string): Promise<Identifiers> {
         union select customer ->> 'phone' from ${own}`).as('phones'),
       all(sql`
         select serial from devices where owner_id = users.id
+        union select serial from earlier_serials where owner_id = users.id
+        union select intake ->> 'bookedSerial' from ${own}
         union select device ->> 'serial' from ${own}`).as('serials'),
     ])
     .where('id', '=', userId)

@@ -3,6 +3,7 @@ import type { Db } from '../../../db/database';
 import { findFormerShops } from '../../discovery/reviews/personal-data';
 import { visibleRepairs } from '../../repairs/access';
 import { readVisibleShop } from '../../shop/queries';
+import { readDevices } from './devices';
 
 /** An owner gets all its details and settings, which are theirs to give. */
 async function readShop(db: Db, userId: string) {
@@ -31,12 +32,6 @@ export async function readAccount(db: Db, userId: string) {
     .where('userId', '=', userId)
     .orderBy('createdAt')
     .execute();
-  const savedDevices = await db
-    .selectFrom('devices')
-    .select(['id', 'kind', 'brand', 'model', 'serial', 'savedAt'])
-    .where('ownerId', '=', userId)
-    .orderBy('savedAt')
-    .execute();
   const shop = await readShop(db, userId);
   const formerShops = await findFormerShops(db, userId);
   const invites = await db
@@ -46,7 +41,14 @@ export async function readAccount(db: Db, userId: string) {
     .where('email', '=', profile.email)
     .orderBy('sentAt')
     .execute();
-  return { profile, signedInDevices, savedDevices, shop, formerShops, invites };
+  return {
+    profile,
+    signedInDevices,
+    ...(await readDevices(db, userId)),
+    shop,
+    formerShops,
+    invites,
+  };
 }
 
 export const findBookedRepairs = (db: Db, userId: string) =>

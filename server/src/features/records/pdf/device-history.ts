@@ -1,70 +1,67 @@
-import type { Device, Repair } from '@mendlane/domain';
+import { dateInZone, type DeviceHistory, type Share, type WordedEntry } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import type { PdfContent } from '../../../pdf/content';
+import { formatDate } from '../../../format';
+import type { Cell, PdfContent, Row, Section, Text } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
-import { closingDay, dotted, warrantyTerms } from './format';
-import { factRows, panelSection, titleSection } from './layout';
-import { privacyFilterFor, type PrivacyFilter } from './privacy-filter';
+import { historyWords } from '../history/wording';
+import { dotted } from './format';
+import { labelledRow, qrSection, titleSection } from './layout';
 
-const SERIAL_ENDING = 4;
-const WITHHELD = '[…]';
-
-/** Enough for a buyer to match the device in their hand. */
-const serialEnding = (t: TFunction, serial: string | null) =>
-  serial && t('historyPdf.serial', { ending: Array.from(serial).slice(-SERIAL_ENDING).join('') });
-
-const withGaps = (parts: (string | null)[], separator: string) =>
-  parts
-    .filter((part, index) => part !== null || parts[index - 1] !== null)
-    .map((part) => part ?? WITHHELD)
-    .join(separator);
-
-function repairSection(t: TFunction, repair: Repair, subject: Device, filter: PrivacyFilter) {
-  const { outcome, workDone, lines } = repair;
-  const identify = (device: Device) =>
-    dotted(filter.nameOf(device), serialEnding(t, device.serial));
-  const recordedAs = identify(repair.device);
-  const parts = lines
-    .filter(({ kind }) => kind === 'part')
-    .map(({ description }) => filter.itemOf(description));
-  return {
-    heading: dotted(closingDay(t, repair), outcome && t(`outcomes.${outcome}`)),
-    rows: factRows(t, {
-      shop: repair.shop.name,
-      // Editing a saved device must not pass one device's repairs off as another's.
-      recordedAs: recordedAs === identify(subject) ? null : recordedAs,
-      workDone: workDone && withGaps(filter.sentencesOf(workDone), ' '),
-      parts: withGaps(parts, '\n'),
-      warranty: warrantyTerms(t, repair),
-      reference: repair.reference,
-    }),
-  };
+export interface HistorySource {
+  history: DeviceHistory;
+  /** That of the newest record's shop. */
+  timeZone: string;
+  share: Share | undefined;
 }
 
-/** `repairs` come newest first. The device is named as the newest has it, or else as saved. */
-export function deviceHistoryPdf(
-  t: TFunction,
-  saved: Device,
-  ownerName: string,
-  repairs: Repair[],
-): PdfContent {
-  const [latest] = repairs;
-  const device = latest?.device ?? saved;
-  const filter = privacyFilterFor(device, ownerName, repairs);
-  const kind = t(`deviceKinds.${device.kind}`);
-  const name = filter.nameOf(device) || kind;
+function entrySection(t: TFunction, entry: WordedEntry): Section {
+  const { title, source, facts, summary, tags, notes, marks } = entry;
+  const rows: Row[] = [
+    labelledRow(
+      source,
+      ['strong', dotted(...facts)],
+      ['body', summary],
+      ['quiet', dotted(...tags.map(({ label }) => label))],
+    ),
+    ...notes.map(({ label, text }) => labelledRow(label, ['body', text])),
+  ];
+  if (marks.length > 0) {
+    rows.push(labelledRow(t('historyPdf.marks'), ...marks.map((mark): Text => ['strong', mark])));
+  }
+  return { heading: title, rows };
+}
+
+const paragraph = (words: string): Section => ({
+  rows: [{ cells: [{ texts: [['body', words]] }] }],
+});
+
+function checkSection(t: TFunction, { share, timeZone }: HistorySource): Section {
+  if (!share) return paragraph(t('historyPdf.noLink'));
+  const date = formatDate(t, dateInZone(new Date(share.expiresAt), timeZone));
+  return qrSection(share.url, t('historyPdf.check'), t('historyPdf.scan', { date }));
+}
+
+export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfContent {
+  const { history, timeZone } = source;
+  const { eyebrow, heading, subheading, figures, entries } = historyWords(t, history);
+  const cells = figures.map(({ value, label }): Cell => ({
+    texts: [
+      ['figure', value],
+      ['caption', label],
+    ],
+  }));
+  const repairs = entries.map((entry) => entrySection(t, entry));
   return {
-    kind: t('historyPdf.title'),
-    label: name,
-    size: paperSizeIn(latest?.shop.timezone ?? 'UTC'),
-    smallPrint: t('historyPdf.smallPrint', { mark: WITHHELD }),
+    kind: eyebrow,
+    label: heading,
+    size: paperSizeIn(timeZone),
+    timeZone,
+    smallPrint: t('deviceHistory.promise'),
     sections: [
-      titleSection(name, dotted(kind, serialEnding(t, device.serial))),
-      panelSection(t, {
-        visits: latest ? String(repairs.length) : t('historyPdf.noVisits'),
-        latest: latest && closingDay(t, latest),
-      }),
-      ...repairs.map((repair) => repairSection(t, repair, device, filter)),
+      titleSection(heading, subheading),
+      { rows: [{ look: 'panel', cells }] },
+      checkSection(t, source),
+      ...(repairs.length > 0 ? repairs : [paragraph(t('deviceHistory.empty'))]),
     ],
   };
 }

@@ -2,11 +2,13 @@ import { isClosed, photoPathOf } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { found, Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
-import { readUser } from '../../account/auth/users';
+import type { Services } from '../../../services';
 import { repairKey } from '../../repairs/access';
 import { readRepair } from '../../repairs/queries';
+import { readHistory } from '../history/facts';
+import { liveShares, type OwnDevice } from '../history/shares';
 import type { PdfSource } from './documents';
-import { collectedRepairs, savedDevice, thumbnails, wholeThread } from './queries';
+import { thumbnails, wholeThread } from './queries';
 
 export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<PdfSource> {
   const key = repairKey(caller, id);
@@ -18,9 +20,15 @@ export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<
   return { document: 'record', repair, messages: await wholeThread(db, key), album };
 }
 
-export async function gatherDeviceHistory(db: Db, caller: Caller, id: string): Promise<PdfSource> {
-  const repairs = await collectedRepairs(db, caller.id, id);
-  const device = repairs[0]?.device ?? found(await savedDevice(db, { id, ownerId: caller.id }));
-  const owner = await readUser(db, caller.id);
-  return { document: 'history', device, ownerName: owner.name, repairs };
+/** It says what one link shows: the named one, or else the newest. Without a link it has no notes. */
+export async function gatherDeviceHistory(
+  services: Services,
+  device: OwnDevice,
+  shareId?: string,
+): Promise<PdfSource> {
+  const shares = await liveShares(services, device);
+  const share = shareId ? found(shares.filter(({ id }) => id === shareId)) : shares[0];
+  const subject = { ...device, notesOf: share?.notesOf ?? [] };
+  const { history, timeZone } = await readHistory(services.db, subject, services.clock());
+  return { document: 'history', history, timeZone, share };
 }

@@ -1,8 +1,5 @@
-import { repairSchema, type Repair } from '@mendlane/domain';
-import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
-import { visibleRepair, visibleRepairs, type RepairKey } from '../../repairs/access';
-import { repairJson } from '../../repairs/projection';
+import { visibleRepair, type RepairKey } from '../../repairs/access';
 
 export const wholeThread = prepare((db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
@@ -24,29 +21,4 @@ export const thumbnails = prepare((db, key: Placeholders<RepairKey>) =>
     .innerJoin('photos', 'photos.repairId', 'repairs.id')
     .innerJoin('photoBytes', 'photoBytes.digest', 'photos.digest')
     .select(['photos.id', 'photoBytes.thumbnail']),
-);
-
-/** Newest first. A person's own id finds only the repairs that they booked, never their shop's. */
-export async function collectedRepairs(
-  db: Db,
-  userId: string,
-  deviceId: string,
-): Promise<Repair[]> {
-  const rows = await visibleRepairs(db, userId)
-    .where('repairs.deviceId', '=', deviceId)
-    .where('repairs.status', '=', 'collected')
-    .orderBy('repairs.closedAt', 'desc')
-    .orderBy('repairs.id', 'desc')
-    .select(repairJson.as('json'))
-    .execute();
-  return rows.map(({ json }) => repairSchema.parse(JSON.parse(json)));
-}
-
-export const savedDevice = prepare(
-  (db, { id, ownerId }: Placeholders<{ id: string; ownerId: string }>) =>
-    db
-      .selectFrom('devices')
-      .select(['id', 'kind', 'brand', 'model', 'serial'])
-      .where('id', '=', id)
-      .where('ownerId', '=', ownerId),
 );

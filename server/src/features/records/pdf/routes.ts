@@ -1,3 +1,4 @@
+import { historyPdfQuerySchema } from '@mendlane/domain';
 import { fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { gatherDeviceHistory, gatherRecord } from './gather';
@@ -18,7 +19,13 @@ export const pdfRoutes: Routes = (app, services) => {
 
   app.get(
     '/devices/:id/history.pdf',
-    operation('Export your device’s history as a PDF, without personal details or prices', onePdf),
-    ({ caller, params }, reply) => sendPdf(reply, () => gatherDeviceHistory(db, caller, params.id)),
+    operation('Export your device’s history as a PDF, without personal details or prices', {
+      ...onePdf,
+      querystring: historyPdfQuerySchema,
+    }),
+    ({ caller, params, query }, reply) => {
+      const device = { ownerId: caller.id, deviceId: params.id };
+      return sendPdf(reply, () => gatherDeviceHistory(services, device, query.shareId));
+    },
   );
 };

@@ -19,9 +19,10 @@ export async function intakeEffects(
   const photoPaths = [...kept, ...(await attachPhotos(locked, photoField, added))];
 
   const isEmpty = !serial && !condition && !accessories && photoPaths.length === 0;
-  const ownSerial = device.serial === was.serial ? null : device.serial;
+  const bookedSerial = was.serial ? (was.bookedSerial ?? null) : device.serial;
+  const serials = serial && bookedSerial ? { serial, bookedSerial } : { serial };
   return {
-    intake: isEmpty ? null : { serial, condition, accessories, photoPaths },
-    device: { ...device, serial: serial ?? ownSerial },
+    intake: isEmpty ? null : { ...serials, condition, accessories, photoPaths },
+    device: { ...device, serial: serial ?? bookedSerial },
   };
 }

@@ -10,6 +10,7 @@ export async function sweepLoosePhotos({ db, clock }: Services): Promise<void> {
     .selectFrom('photos')
     .select('id')
     .where('repairId', 'is', null)
+    .where('addedRepairId', 'is', null)
     .where('uploadedAt', '<=', staleBefore(clock()))
     .forUpdate()
     .skipLocked();

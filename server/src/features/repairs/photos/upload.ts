@@ -28,6 +28,7 @@ async function checkRoom(db: Db, uploaderId: string, now: Date): Promise<void> {
     .select('uploadedAt')
     .where('uploaderId', '=', uploaderId)
     .where('repairId', 'is', null)
+    .where('addedRepairId', 'is', null)
     .where('uploadedAt', '>', staleBefore(now))
     .orderBy('uploadedAt', 'desc')
     .offset(LIMITS.loosePhotos - 1)

@@ -1,0 +1,9 @@
+import { wordHistory, type DeviceHistory } from '@mendlane/domain';
+import type { TFunction } from 'i18next';
+import { formatDate } from '../../../format';
+
+export const historyWords = (t: TFunction, history: DeviceHistory) =>
+  wordHistory(history, {
+    t: (key, values) => t(key, { ...values }),
+    formatDate: (date) => formatDate(t, date),
+  });
