@@ -1,0 +1,31 @@
+import type { Shop } from '@mendlane/domain';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { Monogram } from '@/components/ui/Monogram';
+import { usePhoto } from '@/hooks/repairs/usePhoto';
+
+function Logo({ name, path }: { name: string; path: string }) {
+  const { uri, onError } = usePhoto(path, 'thumbnail');
+  if (!uri) return <Monogram name={name} />;
+  return (
+    <View
+      aria-hidden
+      className="h-[44px] w-[44px] overflow-hidden rounded-tile border border-hairline bg-white"
+    >
+      <Image
+        accessibilityLabel=""
+        source={{ uri }}
+        recyclingKey={path}
+        cachePolicy="none"
+        contentFit="contain"
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+/** Its initials stand in until the logo has come, and where there is none. */
+export function ShopLogo({ shop: { name, logoPath } }: { shop: Pick<Shop, 'name' | 'logoPath'> }) {
+  return logoPath ? <Logo name={name} path={logoPath} /> : <Monogram name={name} />;
+}

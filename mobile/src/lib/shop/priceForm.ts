@@ -1,0 +1,44 @@
+import {
+  editableMoney,
+  LIMITS,
+  parseMoney,
+  problem,
+  repeatedPrices,
+  typedPriceSchema,
+  type Parsed,
+  type Price,
+} from '@mendlane/domain';
+import * as z from 'zod';
+import { region } from '@/platform/region';
+import { parseMinutes } from './priceDraft';
+
+const typedAs = <Value>(parse: (text: string) => Parsed<Value>) =>
+  z.string().transform((text, context) => {
+    const read = parse(text);
+    if (read.ok) return read.value;
+    context.addIssue(read.problem);
+    return z.NEVER;
+  });
+
+/** One price, which must fit in beside the list's `others`. */
+export const priceFormSchema = (currency: string, others: Price[]) =>
+  typedPriceSchema
+    .extend({
+      fromMinor: typedAs((text) => parseMoney(text, currency, region.decimalMark)),
+      minutes: typedAs(parseMinutes),
+    })
+    .refine((price) => !repeatedPrices([...others, price]).some(({ row }) => row === price), {
+      path: ['model'],
+      error: problem('price_repeated'),
+    })
+    .refine(() => others.length < LIMITS.prices, {
+      path: ['model'],
+      error: problem('price_limit', { count: LIMITS.prices }),
+    });
+
+export const typedPrice = (price: Price, currency: string) => ({
+  ...price,
+  model: price.model ?? '',
+  fromMinor: editableMoney(price.fromMinor, currency, region.decimalMark),
+  minutes: String(price.minutes ?? ''),
+});
