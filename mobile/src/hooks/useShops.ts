@@ -124,6 +124,7 @@ export function useCreateShop() {
 }
 
 export function useSaveShop(id: string, handlers: SaveHandlers<Shop>) {
+  const { keptPhotos } = useServices();
   const queryClient = useQueryClient();
   const remember = useRememberShops();
   async function keep(shop: Shop) {
@@ -133,7 +134,13 @@ export function useSaveShop(id: string, handlers: SaveHandlers<Shop>) {
   }
   return useSaveEdit({
     rules: SHOP_EDITS,
-    send: (change) => changeShop(id, change).then(keep),
+    send: async (change) => {
+      const pictures = [change.logoPath ?? [], change.photoPaths ?? []].flat();
+      for (const path of pictures) await keptPhotos.upload(path);
+      const saved = await changeShop(id, change);
+      if (pictures.length > 0) void keptPhotos.discard(pictures);
+      return keep(saved);
+    },
     read: () => fetchShop(id).then(keep),
     ...handlers,
   });

@@ -5,10 +5,12 @@ import { hasUnreadAddendum } from '@/lib/records/recordFacts';
 import { countUnread } from '@/lib/repairs/repairGroups';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
+import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { OwnShopScreen } from '@/screens/shop/OwnShopScreen';
+import { PriceListScreen } from '@/screens/shop/PriceListScreen';
 import { ReceivedReviewsScreen } from '@/screens/shop/ReceivedReviewsScreen';
 import { ShopEditScreen } from '@/screens/shop/ShopEditScreen';
 import { ShopPreviewScreen } from '@/screens/shop/ShopPreviewScreen';
@@ -46,6 +48,8 @@ export function StaffNavigator() {
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
       <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
+      <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
       <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
       <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
       <Stack.Screen name="Stranded" component={StrandedScreen} />

@@ -11,10 +11,12 @@ const PREFIXES = [`${String(Constants.expoConfig?.scheme)}://`, apiOrigin];
 const sectionOf = (sections: readonly string[]) => `:section(${sections.join('|')})`;
 const PUBLIC = { Privacy: 'privacy', DeleteData: 'delete-my-data', Credits: 'credits' };
 const ACCOUNT = { Profile: 'profile', Sessions: 'profile/signed-in', ...PUBLIC };
+const SHOP_PRICES = 'shops/:shopId/prices';
 const SHOP_REVIEWS = 'shops/:shopId/reviews';
 const DISCOVERY = {
   ShopsMap: 'map',
   ShopDetail: 'shops/:shopId',
+  ShopPrices: SHOP_PRICES,
   ShopReviews: SHOP_REVIEWS,
   BookDevice: 'shops/:shopId/book',
   BookIssue: 'shops/:shopId/book/issue',
@@ -67,8 +69,10 @@ const CONFIGS: Record<Audience, Config> = {
       Records: 'records',
       Team: 'team',
       ShopPreview: 'shop/preview',
+      PriceList: 'shop/prices',
       Stranded: 'shop/drop-offs',
       ReceivedReviews: 'shop/reviews',
+      ShopPrices: SHOP_PRICES,
       ShopReviews: SHOP_REVIEWS,
       ShopEdit: `shop/${sectionOf(SHOP_SECTIONS)}`,
       ...SIGNED_IN,

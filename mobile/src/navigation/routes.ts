@@ -26,6 +26,7 @@ export type Routes = {
 
   CustomerHome: NavigatorScreenParams<CustomerTabRoutes> | undefined;
   ShopsMap: undefined;
+  ShopPrices: { shopId: string; kind?: string };
   ShopReviews: { shopId: string };
   WriteReview: { repairId: string; stars?: number };
   ShopDetail: { shopId: string };
@@ -40,6 +41,7 @@ export type Routes = {
   ShopSetup: { section: SetupSection; inviteId?: string };
   ShopEdit: { section: ShopSection };
   ShopPreview: undefined;
+  PriceList: undefined;
   Stranded: undefined;
   ReceivedReviews: undefined;
   Records: undefined;

@@ -8,6 +8,7 @@ import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
 import { MapScreen } from '@/screens/discovery/MapScreen';
 import { ShopDetailScreen } from '@/screens/discovery/ShopDetailScreen';
+import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
 import { Stack } from './Stack';
@@ -31,6 +32,7 @@ export const discoveryScreens = (
       options={{ fullScreenGestureEnabled: false }}
     />
     <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
+    <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
     <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
     <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
     <Stack.Screen name="BookIssue" component={BookIssueScreen} />

@@ -6,3 +6,5 @@ export function fileTypeOf(fileName: string) {
   if (fileName.endsWith('.zip')) return ZIP;
   return fileName.endsWith('.csv') ? CSV : PDF;
 }
+
+export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;

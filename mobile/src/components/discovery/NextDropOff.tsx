@@ -1,29 +1,36 @@
 import { LIMITS, listSlots, type Schedule } from '@mendlane/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Menu, MenuRow } from '@/components/ui/Menu';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useNow';
+import { formatInstant } from '@/lib/dates';
 import { formatDay } from '@/lib/relativeTime';
-import { formatSlot } from '@/lib/shopTime';
+import { withZone } from '@/lib/shopTime';
+import { useTextRoom } from '@/theme/useTextRoom';
 
-export function NextDropOff({ shop, now }: { shop: Schedule; now: Date }) {
+/** The foot of a shop's page: its first free time, beside the button that books. */
+export function NextDropOff({ shop, children }: { shop: Schedule; children?: ReactNode }) {
   const { t } = useTranslation();
+  const now = useNow();
+  const room = useTextRoom(135);
+  const { timezone } = shop;
   const [slot] = listSlots(shop, now);
   return (
-    <Menu>
-      {slot ? (
-        <MenuRow
-          icon="calendar-outline"
-          tone="emerald"
-          title={t('shop.nextDropOff', { day: formatDay(slot, now, shop.timezone) })}
-          subtitle={formatSlot(slot.toISOString(), shop.timezone)}
-        />
-      ) : (
-        <MenuRow
-          icon="calendar-outline"
-          tone="grey"
-          title={t('shop.noDropOff', { days: LIMITS.bookingDays })}
-          subtitle={t('shop.noDropOffHelp')}
-        />
-      )}
-    </Menu>
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View accessible style={room}>
+        <Text variant="meta" growth="slight">
+          {slot
+            ? t('shop.nextDropOff', { day: formatDay(slot, now, timezone) })
+            : t('shop.noDropOff', { days: LIMITS.bookingDays })}
+        </Text>
+        <Text variant="rowTitle" growth="slight">
+          {slot
+            ? withZone(formatInstant(slot, 'time', timezone), slot, timezone)
+            : t('shop.noDropOffHelp')}
+        </Text>
+      </View>
+      {children ? <View style={room}>{children}</View> : null}
+    </View>
   );
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Monogram } from '@/components/ui/Monogram';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatShopDistance } from '@/lib/discovery/distance';
 import { describeNextSlot, describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
+import { ShopLogo } from './ShopLogo';
 
 interface Props {
   shop: Shop;
@@ -24,7 +24,7 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
   return (
     <Card onPress={onPress} highlighted={highlighted} className="gap-2.5">
       <View className="flex-row items-center gap-2.5">
-        <Monogram name={shop.name} />
+        <ShopLogo shop={shop} />
         <View className="flex-1">
           <View className="flex-row items-baseline gap-2">
             <Text variant="rowTitle" numberOfLines={3} className="flex-1">

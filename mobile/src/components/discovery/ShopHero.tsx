@@ -1,10 +1,12 @@
-import { typicalTurnaroundDays, type Point, type Shop } from '@mendlane/domain';
+import { ratingOf, typicalTurnaroundDays, type Point, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill, type Figure } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 import { formatShopDistance } from '@/lib/discovery/distance';
-import { region } from '@/platform/region';
+import { formatAverage } from '@/lib/discovery/rating';
+import { describeWarranty } from '@/lib/records/warrantyLength';
+import { ShopLogo } from './ShopLogo';
 
 interface Props {
   shop: Shop;
@@ -15,10 +17,12 @@ interface Props {
 export function ShopHero({ shop, badge, origin }: Props) {
   const { t } = useTranslation();
   const figures: Figure[] = [];
-  if (origin) {
+  const { average, count } = ratingOf(shop);
+  if (average !== null) {
     figures.push({
-      value: formatShopDistance(origin, shop),
-      label: t('shop.fromPlace', { place: origin.name }),
+      starred: true,
+      value: formatAverage(average),
+      label: t('rating.reviews', { count }),
     });
   }
   const days = typicalTurnaroundDays(shop);
@@ -30,15 +34,17 @@ export function ShopHero({ shop, badge, origin }: Props) {
       ),
     });
   }
-  if (shop.collectedCount > 0) {
-    figures.push({
-      value: shop.collectedCount.toLocaleString(region.locale),
-      label: t('shop.completed'),
-    });
+  if (shop.warrantyDays > 0) {
+    figures.push({ value: describeWarranty(shop), label: t('shop.warranty') });
   }
   return (
     <Hero figures={figures}>
-      <HeroPill label={badge} />
+      <View className="flex-row flex-wrap items-center gap-2.5">
+        {shop.logoPath ? <ShopLogo shop={shop} /> : null}
+        <View className="max-w-full">
+          <HeroPill label={badge} />
+        </View>
+      </View>
       <View className="gap-1">
         <Text variant="title" color="white" headingLevel={2}>
           {shop.name}
@@ -46,6 +52,14 @@ export function ShopHero({ shop, badge, origin }: Props) {
         <Text selectable variant="meta" color="frost">
           {shop.addressText}
         </Text>
+        {origin && (
+          <Text variant="meta" weight="semibold" color="frost">
+            {t('shop.fromPlace', {
+              distance: formatShopDistance(origin, shop),
+              place: origin.name,
+            })}
+          </Text>
+        )}
       </View>
     </Hero>
   );

@@ -1,4 +1,5 @@
-import type { Point, Shop } from '@mendlane/domain';
+import type { Point } from '@mendlane/domain';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -9,22 +10,22 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
+import { AboutShop, ShopPhotos } from './AboutShop';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
-import { NextDropOff } from './NextDropOff';
+import { ShopPrices } from './prices/ShopPrices';
 import { ShopReviews } from './reviews/ShopReviews';
 import { ShopHero } from './ShopHero';
 import { ShopLocation } from './ShopLocation';
 import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
 
-interface Props {
-  shop: Shop;
+interface Props extends ComponentProps<typeof ShopPrices> {
   origin?: (Point & { name: string }) | null;
 }
 
 /** All that customers are shown of a shop. */
-export function ShopProfile({ shop, origin }: Props) {
+export function ShopProfile({ shop, origin, sought, onBook }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const kinds = shownKinds(shop.deviceKinds);
@@ -32,8 +33,10 @@ export function ShopProfile({ shop, origin }: Props) {
     <>
       <ShopHero shop={shop} origin={origin} badge={describeOpening(shop, now).label} />
       <ContactButtons shop={shop} />
-      <NextDropOff shop={shop} now={now} />
+      <AboutShop shop={shop} />
+      <ShopPrices shop={shop} sought={sought} onBook={onBook} />
       <ShopReviews shop={shop} />
+      <ShopPhotos shop={shop} />
       <Section title={t('shop.repairs')}>
         <Card>
           <Grid columns={kinds.length === 5 ? 5 : 4}>

@@ -1,5 +1,6 @@
 import { typicalTurnaroundDays, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/ui/IconLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -7,7 +8,8 @@ import { Section } from '@/components/ui/Section';
 export function Turnaround({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
   const count = typicalTurnaroundDays(shop);
-  if (count === null && shop.turnaroundNote === null) return null;
+  const completed = shop.collectedCount;
+  if (count === null && shop.turnaroundNote === null && completed === 0) return null;
 
   const measured = shop.measuredTurnaroundHours !== null;
   return (
@@ -23,6 +25,9 @@ export function Turnaround({ shop }: { shop: Shop }) {
         </Menu>
       )}
       {shop.turnaroundNote !== null && <Notice icon="time-outline" text={shop.turnaroundNote} />}
+      {completed > 0 && (
+        <IconLine icon="construct-outline" text={t('shop.completed', { count: completed })} />
+      )}
     </Section>
   );
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -10,6 +9,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormBody, FormFoot } from '@/components/ui/FormParts';
 import { createViewport } from '@/components/ui/viewport';
 import { Column } from './Column';
+import { Footer } from './Footer';
 import { ScreenFrame } from './ScreenFrame';
 
 const FIELD_CLEARANCE = 40;
@@ -69,17 +69,10 @@ export function Screen({
         </KeyboardStickyView>
       ) : null}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
-            <Column
-              className="gap-2.5 py-3"
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            >
-              <FailureNotice error={error} />
-              <FormFoot viewport={viewport}>{footer}</FormFoot>
-            </Column>
-          </View>
-        </KeyboardStickyView>
+        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <FailureNotice error={error} />
+          <FormFoot viewport={viewport}>{footer}</FormFoot>
+        </Footer>
       ) : null}
     </ScreenFrame>
   );

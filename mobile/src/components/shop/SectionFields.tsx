@@ -1,5 +1,6 @@
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';
 import type { ShopSection, ShopSectionProps } from '@/lib/shop/shopForm';
+import { AboutFields } from './AboutFields';
 import { AddressFields } from './AddressFields';
 import { BasicsFields } from './BasicsFields';
 import { ClosuresFields } from './ClosuresFields';
@@ -16,6 +17,7 @@ function WarrantyFields({ control }: ShopSectionProps) {
 
 const FIELDS = {
   basics: BasicsFields,
+  about: AboutFields,
   kinds: KindsFields,
   hours: HoursFields,
   address: AddressFields,

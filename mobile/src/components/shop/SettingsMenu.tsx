@@ -15,6 +15,7 @@ import type { ShopSection } from '@/lib/shop/shopForm';
 
 const LOOKS = {
   basics: { icon: 'storefront-outline' },
+  about: { icon: 'images-outline', tone: 'violet' },
   address: { icon: 'location-outline', tone: 'emerald' },
   pin: { icon: 'map-outline' },
   hours: { icon: 'time-outline', tone: 'amber' },
@@ -47,6 +48,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
       {!editable && <IconLine icon="lock-closed-outline" text={t('ownShop.ownerOnly')} />}
       <Menu>
         {row('basics', shop.name, turnaround)}
+        {row('about', shop.about ?? t('shopForm.about.empty'))}
         {row('address', phone && formatPhone(phone), shop.addressText)}
         {row('pin', t(`shopForm.pin.at.${precisionOf(shop)}`))}
         {row('hours', t('ownShop.openDays', { count: openDays }))}

@@ -9,14 +9,16 @@ import { Text } from './Text';
 export interface Figure {
   value: string;
   label: string;
+  starred?: boolean;
   /** Leads to what the figure counts. */
   onPress?: () => void;
 }
 
-function HeroFigure({ value, label, onPress }: Figure) {
+function HeroFigure({ value, label, starred, onPress }: Figure) {
   const content = (
     <>
       <View className="flex-row items-center gap-1">
+        {starred && <Icon name="star" size={18} color="amber-dot" />}
         <Text variant="heading" color="white" className="shrink">
           {value}
         </Text>

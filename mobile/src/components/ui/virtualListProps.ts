@@ -9,6 +9,8 @@ export interface VirtualListProps<Row> {
   renderItem: (info: { item: Row }) => ReactElement;
   /** A guess, for rows that are not yet drawn. */
   rowHeight: number;
+  /** On a phone, keeps the row that is being typed in clear of the keyboard and a footer. */
+  holdsFields?: boolean;
   refreshing?: boolean;
   onRefresh?: () => void;
   onEndReached?: () => void;

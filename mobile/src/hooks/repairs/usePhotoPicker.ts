@@ -14,13 +14,15 @@ type Problem = 'tooMany' | 'tooLarge' | 'unreadable' | 'notSaved';
 interface Options {
   /** How many more photos fit. */
   room: number;
+  /** How many fit in all. */
+  most?: number;
   onPicked: (paths: string[]) => void;
   onProblem: (sentence: string) => void;
 }
 
 const SOURCES: PhotoSource[] = ['camera', 'library'];
 const PREPARING = { mutationKey: ['preparePhotos'] };
-const STATED_LIMITS = { most: LIMITS.photos, megabytes: LIMITS.photoBytes / 2 ** 20 };
+const MEGABYTES = LIMITS.photoBytes / 2 ** 20;
 
 /** One at a time, as a decoded photo is large. One that fails does not cost the others. */
 async function keepEach(uris: string[], room: number, keptPhotos: KeptPhotos) {
@@ -42,7 +44,7 @@ async function keepEach(uris: string[], room: number, keptPhotos: KeptPhotos) {
 /** A form that is sent meanwhile would go without the photos that were just picked. */
 export const usePreparingPhotos = (): boolean => useIsMutating(PREPARING) > 0;
 
-export function usePhotoPicker({ room, onPicked, onProblem }: Options) {
+export function usePhotoPicker({ room, most = LIMITS.photos, onPicked, onProblem }: Options) {
   const { t } = useTranslation();
   const { keptPhotos } = useServices();
   const [choosing, setChoosing] = useState(false);
@@ -55,7 +57,7 @@ export function usePhotoPicker({ room, onPicked, onProblem }: Options) {
     mutationFn: (uris: string[]) => keepEach(uris, room, keptPhotos),
     onSuccess: ({ paths, problem }) => {
       if (paths.length > 0) onPicked(paths);
-      if (problem) onProblem(t(`photos.problem.${problem}`, STATED_LIMITS));
+      if (problem) onProblem(t(`photos.problem.${problem}`, { most, megabytes: MEGABYTES }));
     },
   });
 

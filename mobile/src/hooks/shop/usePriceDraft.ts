@@ -73,7 +73,8 @@ export function usePriceDraft(shop: Shop, list: PriceList) {
       }),
       onSettle: (givenUp) => {
         const rebased = { ...draft };
-        for (const [key, entry] of clashes) rebased[key] = { ...entry, from: saved.get(key) ?? null };
+        for (const [key, entry] of clashes)
+          rebased[key] = { ...entry, from: saved.get(key) ?? null };
         const entries = Object.fromEntries(
           Object.entries(rebased).filter(([key]) => !givenUp.includes(key)),
         );

@@ -2,7 +2,6 @@ import {
   currencyDecimals,
   isSamePrice,
   LIMITS,
-  parseMoney,
   priceKey,
   pricesByKey,
   priceSchema,
@@ -17,8 +16,8 @@ import {
   type Problem,
 } from '@mendlane/domain';
 import * as z from 'zod';
+import { readMoney } from '@/lib/money';
 import { tolerant } from '@/lib/tolerant';
-import { region } from '@/platform/region';
 import { inListOrder, toPriceRow, type PriceRow } from './priceRows';
 
 const entrySchema = z.object({
@@ -62,7 +61,7 @@ export function parseMinutes(text: string): Parsed<number | null> {
 }
 
 const parseCell = (cell: Cell, text: string, currency: string) =>
-  cell === 'minutes' ? parseMinutes(text) : parseMoney(text, currency, region.decimalMark);
+  cell === 'minutes' ? parseMinutes(text) : readMoney(text, currency);
 
 function problemOf({ typed }: Entry, currency: string) {
   for (const cell of ['fromMinor', 'minutes'] as const) {
@@ -72,7 +71,7 @@ function problemOf({ typed }: Entry, currency: string) {
   return undefined;
 }
 
-export function stateOf({ from, to }: PriceChange) {
+export function stateOf({ from, to }: PriceChange): 'added' | 'changed' | 'removed' | undefined {
   if (isSamePrice(from, to)) return undefined;
   return from ? (to ? 'changed' : 'removed') : 'added';
 }

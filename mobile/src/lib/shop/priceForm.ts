@@ -1,7 +1,5 @@
 import {
-  editableMoney,
   LIMITS,
-  parseMoney,
   problem,
   repeatedPrices,
   typedPriceSchema,
@@ -9,7 +7,7 @@ import {
   type Price,
 } from '@mendlane/domain';
 import * as z from 'zod';
-import { region } from '@/platform/region';
+import { readMoney, typedMoney } from '@/lib/money';
 import { parseMinutes } from './priceDraft';
 
 const typedAs = <Value>(parse: (text: string) => Parsed<Value>) =>
@@ -24,7 +22,7 @@ const typedAs = <Value>(parse: (text: string) => Parsed<Value>) =>
 export const priceFormSchema = (currency: string, others: Price[]) =>
   typedPriceSchema
     .extend({
-      fromMinor: typedAs((text) => parseMoney(text, currency, region.decimalMark)),
+      fromMinor: typedAs((text) => readMoney(text, currency)),
       minutes: typedAs(parseMinutes),
     })
     .refine((price) => !repeatedPrices([...others, price]).some(({ row }) => row === price), {
@@ -39,6 +37,6 @@ export const priceFormSchema = (currency: string, others: Price[]) =>
 export const typedPrice = (price: Price, currency: string) => ({
   ...price,
   model: price.model ?? '',
-  fromMinor: editableMoney(price.fromMinor, currency, region.decimalMark),
+  fromMinor: typedMoney(price.fromMinor, currency),
   minutes: String(price.minutes ?? ''),
 });

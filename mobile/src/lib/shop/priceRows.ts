@@ -29,10 +29,11 @@ export function toPriceRow(price: Price): PriceRow {
   return {
     id: priceKey(price),
     price,
-    order: `${DEVICE_KINDS.indexOf(kind)}\n${foldText(model)}\n${SERVICES.indexOf(service)}`.replace(
-      /\d+/g,
-      (digits) => digits.padStart(6, '0'),
-    ),
+    order:
+      `${DEVICE_KINDS.indexOf(kind)}\n${foldText(model)}\n${SERVICES.indexOf(service)}`.replace(
+        /\d+/g,
+        (digits) => digits.padStart(6, '0'),
+      ),
     words: `${squashModel(model)} ${squashModel(t(`services.${service}`))}`,
   };
 }

@@ -1,5 +1,6 @@
 import { DAY_MINUTES, type Price, type Shop } from '@mendlane/domain';
 import { t } from 'i18next';
+import { formatPrice } from '@/lib/money';
 
 /** "45 min", "1 h 30 min" or "2 days". */
 export function formatMinutes(total: number): string {
@@ -30,3 +31,11 @@ export const priceName = ({ kind, service, model }: Price): string =>
     service: t(`services.${service}`),
     device: model ?? t(`deviceKinds.${kind}`),
   });
+
+/** "$119 · 45 min" */
+export function describeOffer({ fromMinor, minutes }: Price, currency: string): string {
+  const price = formatPrice(fromMinor, currency);
+  return minutes === null
+    ? price
+    : t('prices.priceAndTime', { price, time: formatMinutes(minutes) });
+}

@@ -1,4 +1,4 @@
-import { formatPhone, type Shop, type Weekday } from '@mendlane/domain';
+import { formatPhone, photoIdOf, type Shop, type Weekday } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatDate } from '@/lib/dates';
 import { formatClosure, formatSpans } from '@/lib/discovery/shopFacts';
@@ -11,11 +11,12 @@ const PLACE = ['addressText', 'country', 'lat', 'lng'];
 const WARRANTY = ['warrantyDays', 'warrantyMonths'];
 
 function split({ addressText, country, lat, lng, hours, closures, deviceKinds, ...shop }: Shop) {
-  const { warrantyDays, warrantyMonths, ...rest } = shop;
+  const { warrantyDays, warrantyMonths, photoPaths = [], ...rest } = shop;
   const parts: Parts = { ...rest, place: { addressText, country, lat, lng } };
   parts.warranty = { warrantyDays, warrantyMonths };
   for (const [day, spans] of Object.entries(hours)) parts[`hours.${day}`] = spans;
   for (const kind of deviceKinds) parts[`deviceKinds.${kind}`] = kind;
+  for (const path of photoPaths) parts[`photoPaths.${photoIdOf(path)}`] = path;
   for (const { from } of closures) {
     parts[`closures.${from}`] = closures.filter((closure) => closure.from === from);
   }
@@ -23,7 +24,7 @@ function split({ addressText, country, lat, lng, hours, closures, deviceKinds, .
 }
 
 function join({ place, warranty, ...parts }: Parts): Shop {
-  const lists: Record<string, Parts> = { hours: {}, closures: {}, deviceKinds: {} };
+  const lists: Record<string, Parts> = { hours: {}, closures: {}, deviceKinds: {}, photoPaths: {} };
   const fields = { ...(place as Parts), ...(warranty as Parts) };
   for (const part of Object.keys(parts).sort()) {
     const [field = '', key = ''] = part.split('.');
@@ -37,6 +38,10 @@ function join({ place, warranty, ...parts }: Parts): Shop {
     hours,
     closures: Object.values(closures).flat(),
     deviceKinds: Object.values(deviceKinds),
+    // Unsorted, so that photos stay in the order that they were added.
+    photoPaths: Object.entries(parts).flatMap(([part, path]) =>
+      part.startsWith('photoPaths.') && path ? [path] : [],
+    ),
   } as Shop;
 }
 
@@ -77,6 +82,15 @@ function describe(part: string, shop: Shop) {
       const days = count === null ? null : t('shop.turnaround', { count });
       return row(t('shopForm.basics.turnaround'), days);
     }
+    case 'about':
+      return row(t('shopForm.about.text'), shop.about ?? null);
+    case 'website':
+      return row(t('shop.website'), shop.website ?? null);
+    case 'logoPath':
+      return row(
+        t('logo.title'),
+        t(shop.logoPath ? 'shopForm.about.newLogo' : 'editConflict.removed'),
+      );
     case 'turnaroundNote':
       return row(t('shopForm.basics.note'), shop.turnaroundNote);
     default:
@@ -84,7 +98,7 @@ function describe(part: string, shop: Shop) {
   }
 }
 
-/** Each weekday, closure and kind of device is a part of its own. The address and its pin are one. */
+/** Each weekday, closure, photo and kind of device is a part of its own. The address and its pin are one. */
 export const SHOP_EDITS: EditRules<Shop> = {
   parts: { split, join },
   sentWith(field) {

@@ -12,7 +12,14 @@ export interface ShopSectionProps {
 export const SETUP_SECTIONS = ['basics', 'kinds', 'hours', 'address', 'pin'] as const;
 export type SetupSection = (typeof SETUP_SECTIONS)[number];
 
-export const SHOP_SECTIONS = [...SETUP_SECTIONS, 'closures', 'warranty', 'tax', 'region'] as const;
+export const SHOP_SECTIONS = [
+  ...SETUP_SECTIONS,
+  'about',
+  'closures',
+  'warranty',
+  'tax',
+  'region',
+] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
 
 export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
@@ -20,6 +27,7 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   kinds: ['deviceKinds'],
   hours: ['hours'],
   address: ['country', 'addressText', 'phone'],
+  about: ['about', 'website', 'logoPath', 'photoPaths'],
   closures: ['closures'],
   warranty: ['warrantyDays', 'warrantyMonths'],
   tax: ['tax', 'taxNumber'],

@@ -32,3 +32,10 @@ export const photos = {
     noCamera: 'The camera didn’t open. Try again, or choose from your library.',
   },
 };
+
+export const logo = {
+  title: 'Logo',
+  name: 'Your logo',
+  add: 'Add a logo',
+  remove: 'Remove the logo',
+};

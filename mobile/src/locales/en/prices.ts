@@ -3,6 +3,7 @@ export const prices = {
   from: 'from <amount>{{price}}</amount>',
   anyModel: 'Any model',
   modelAndTime: '{{model}} · {{time}}',
+  priceAndTime: '{{price}} · {{time}}',
   name: '{{service}}, {{device}}',
   time: { minutes: '{{minutes}} min', hours: '{{hours}} h', both: '{{hours}} h {{minutes}} min' },
   beforeTax: 'Before {{label}}',
@@ -18,6 +19,7 @@ export const prices = {
   noMatch: 'No price matches that',
   showAll: 'Show all prices',
   unloaded: 'The prices didn’t load',
+  reload: 'Load them again',
 };
 
 export const priceEditor = {
@@ -106,28 +108,5 @@ export const priceEditor = {
     apply_other: 'Apply {{count}} changes',
     done: 'The file was imported.',
     undo: 'Undo',
-  },
-};
-
-export const shopPage = {
-  website: 'Website',
-  warranty: 'warranty',
-  addressAndDistance: '{{address}} · {{distance}}',
-  completed_one: '{{count}} repair completed',
-  completed_other: '{{count, number}} repairs completed',
-  completedHelp: 'Booked and collected through Mendlane',
-  form: {
-    title: 'About and photos',
-    help: 'Show customers who will be working on their device.',
-    empty: 'A few lines, a logo, photos and your website',
-    about: 'About the shop',
-    aboutExample: 'What you’re good at, and how long you’ve been doing it.',
-    websiteExample: 'example.com',
-    logo: 'Logo',
-    addLogo: 'Add a logo',
-    removeLogo: 'Remove the logo',
-    logoHint: 'A square picture on a plain ground looks best. It also shows in search results.',
-    photosHint:
-      'Your shopfront helps people find the door. Anyone can see these once you’re approved.',
   },
 };

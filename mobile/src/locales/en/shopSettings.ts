@@ -11,6 +11,18 @@ export const shopForm = {
     note: 'Turnaround note',
     noteExample: 'Screens and batteries are usually done the same day.',
   },
+  about: {
+    title: 'About and photos',
+    help: 'Show customers who will be working on their device.',
+    empty: 'A few lines, a logo, photos and your website',
+    text: 'About the shop',
+    textExample: 'What you’re good at, and how long you’ve been doing it.',
+    websiteExample: 'example.com',
+    newLogo: 'A new logo',
+    logoHint: 'A square picture on a plain ground looks best. It also shows in search results.',
+    photosHint:
+      'Your shopfront helps people find the door. Anyone who can see your page sees these.',
+  },
   kinds: {
     title: 'Device kinds',
     question: 'What do you repair?',
@@ -66,7 +78,7 @@ export const shopForm = {
   },
   region: {
     title: 'Time zone and currency',
-    help: 'Your hours and drop-offs follow this time zone. A new currency applies to new bookings; repairs already booked keep theirs.',
+    help: 'Your hours and drop-offs follow this time zone. A new currency applies to new bookings; repairs already booked keep theirs. It also hides your prices until you review them.',
   },
   disruption: {
     title_one: 'You’d be closed for {{count}} drop-off',

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextDropOff } from '@/components/discovery/NextDropOff';
 import { ShareButton } from '@/components/discovery/ShareButton';
 import { ShopProfile } from '@/components/discovery/ShopProfile';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
@@ -23,14 +24,20 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
       title={t('shop.title')}
       titleAction={<ShareButton shop={shop} />}
       footer={
-        <Button
-          label={t('shop.book')}
-          icon="arrow-forward"
-          onPress={() => navigation.navigate('BookDevice', { shopId: shop.id })}
-        />
+        <NextDropOff shop={shop}>
+          <Button
+            label={t('shop.book')}
+            icon="arrow-forward"
+            onPress={() => navigation.navigate('BookDevice', { shopId: shop.id })}
+          />
+        </NextDropOff>
       }
     >
-      <ShopProfile shop={shop} origin={origin} />
+      <ShopProfile
+        shop={shop}
+        origin={origin}
+        onBook={() => navigation.navigate('BookDevice', { shopId: shop.id })}
+      />
     </Screen>
   );
 }

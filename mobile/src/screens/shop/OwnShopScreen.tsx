@@ -9,6 +9,7 @@ import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
 import { LoadState } from '@/components/layout/LoadState';
 import { PendingApproval } from '@/components/shop/PendingApproval';
+import { PriceReviewNotice, PricesMenuRow } from '@/components/shop/prices/PricesMenuRow';
 import { SettingsMenu } from '@/components/shop/SettingsMenu';
 import { SetupProgress } from '@/components/shop/SetupProgress';
 import { StrandedNotice } from '@/components/shop/StrandedNotice';
@@ -27,9 +28,11 @@ function ShopOverview({ shop }: { shop: Shop }) {
       <ShopHero shop={shop} badge={t(shop.approved ? 'ownShop.live' : 'ownShop.hidden')} />
       {!shop.approved && <PendingApproval />}
       <StrandedNotice />
+      {isOwner && <PriceReviewNotice shop={shop} />}
       {isOwner && <TeamNews shop={shop} />}
       {isOwner && !shop.suspended && <SetupProgress shop={shop} />}
       <Menu>
+        <PricesMenuRow shop={shop} editable={isOwner} />
         <MenuRow
           icon="file-tray-full-outline"
           title={t('ownShop.records')}

@@ -19,6 +19,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { FormLock } from '@/components/ui/FormLock';
 import { Text } from '@/components/ui/Text';
+import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useChoicesDraft, useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
@@ -69,6 +70,7 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
     onError: (error) => showFieldProblems(error, fields, form.setError),
   });
   const saving = placement.settling || change.isPending;
+  const preparing = usePreparingPhotos();
 
   // After the render that lifts the guard below, which would otherwise stop this.
   useEffect(() => {
@@ -95,7 +97,12 @@ function SectionEditor({ shop, section }: { shop: Shop; section: ShopSection }) 
           <FailureNotice
             error={placement.settleError ?? failureBeyondFields(change.error, fields)}
           />
-          <Button label={t('common.save')} icon="checkmark" busy={saving} onPress={save} />
+          <Button
+            label={t('common.save')}
+            icon="checkmark"
+            busy={saving || preparing}
+            onPress={save}
+          />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NextDropOff } from '@/components/discovery/NextDropOff';
 import { ShareButton } from '@/components/discovery/ShareButton';
 import { ShopProfile } from '@/components/discovery/ShopProfile';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
@@ -16,6 +17,7 @@ export function ShopPreviewScreen() {
     <Screen
       title={t('ownShop.preview.title')}
       titleAction={shop.approved && <ShareButton shop={shop} />}
+      footer={<NextDropOff shop={shop} />}
     >
       <Notice
         icon="eye-outline"

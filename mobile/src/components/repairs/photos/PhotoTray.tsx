@@ -16,17 +16,22 @@ interface Props {
   paths: readonly string[];
   onChange: (paths: string[]) => void;
   hint?: string;
+  problem?: string;
+  subject?: 'photos' | 'logo';
+  most?: number;
   /** While the photos are being sent. */
   locked?: boolean;
 }
 
-export function PhotoTray({ paths, onChange, hint, locked = false }: Props) {
+export function PhotoTray(props: Props) {
+  const { paths, onChange, hint, locked = false, subject = 'photos', most = LIMITS.photos } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const [problem, setProblem] = useState<string>();
-  const room = LIMITS.photos - paths.length;
+  const room = most - paths.length;
   const { denied, preparing, start, sourceSheet } = usePhotoPicker({
     room,
+    most,
     onPicked: (picked) => onChange([...paths, ...picked]),
     onProblem: setProblem,
   });
@@ -42,15 +47,16 @@ export function PhotoTray({ paths, onChange, hint, locked = false }: Props) {
 
   return (
     <FieldFrame
-      label={t('photos.title')}
-      aside={t('photos.tally', { number: paths.length, total: LIMITS.photos })}
+      label={t(`${subject}.title`)}
+      aside={t('photos.tally', { number: paths.length, total: most })}
+      optional={most === 1}
       hint={hint}
-      problem={problem}
+      problem={problem ?? props.problem}
     >
-      <Photos paths={paths} onRemove={locked ? undefined : remove}>
+      <Photos paths={paths} subject={subject} onRemove={locked ? undefined : remove}>
         {room > 0 && !denied && (
           <Tappable
-            aria-label={t('photos.add')}
+            aria-label={t(`${subject}.add`)}
             aria-busy={preparing}
             disabled={preparing || locked}
             onPress={add}

@@ -12,13 +12,14 @@ export const TILE_SIZE = 72;
 interface Props {
   paths: readonly string[];
   size?: number;
+  subject?: 'photos' | 'logo';
   /** Gives each photo a remove button, which also discards this device's copy. */
   onRemove?: (path: string) => void;
   /** Follows the last photo in its row. */
   children?: ReactNode;
 }
 
-export function Photos({ paths, size = TILE_SIZE, onRemove, children }: Props) {
+export function Photos({ paths, size = TILE_SIZE, subject = 'photos', onRemove, children }: Props) {
   const { t } = useTranslation();
   const discard = useDiscardPhotos();
   const [shown, setShown] = useState<string>();
@@ -31,13 +32,14 @@ export function Photos({ paths, size = TILE_SIZE, onRemove, children }: Props) {
           <Thumbnail
             path={path}
             size={size}
+            subject={subject}
             number={index + 1}
             total={paths.length}
             onOpen={() => setShown(path)}
           />
           {onRemove && (
             <Tappable
-              aria-label={t('photos.remove', { number: index + 1 })}
+              aria-label={t(`${subject}.remove`, { number: index + 1 })}
               onPress={() => {
                 onRemove(path);
                 void discard([path]);

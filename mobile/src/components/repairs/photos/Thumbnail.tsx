@@ -9,6 +9,7 @@ import { usePhoto, useUploadProgress } from '@/hooks/repairs/usePhoto';
 interface Props {
   path: string;
   size: number;
+  subject?: 'photos' | 'logo';
   number: number;
   total: number;
   onOpen: () => void;
@@ -36,7 +37,7 @@ function UploadProgress({ path }: { path: string }) {
   );
 }
 
-export function Thumbnail({ path, size, number, total, onOpen }: Props) {
+export function Thumbnail({ path, size, subject = 'photos', number, total, onOpen }: Props) {
   const { t } = useTranslation();
   const { uri, failed, onError, retry } = usePhoto(path, 'thumbnail');
   return (
@@ -45,7 +46,9 @@ export function Thumbnail({ path, size, number, total, onOpen }: Props) {
       style={{ width: size, height: size }}
     >
       <Tappable
-        aria-label={failed ? t('photos.reload', { number }) : t('photos.name', { number, total })}
+        aria-label={
+          failed ? t('photos.reload', { number }) : t(`${subject}.name`, { number, total })
+        }
         aria-busy={!uri && !failed}
         onPress={failed ? retry : onOpen}
         className="flex-1 items-center justify-center gap-0.5"

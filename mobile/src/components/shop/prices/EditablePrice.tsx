@@ -1,4 +1,3 @@
-import { editableMoney } from '@mendlane/domain';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -7,9 +6,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { typedMoney } from '@/lib/money';
 import type { Cell, EditedRow } from '@/lib/shop/priceDraft';
 import { describeModelAndTime, modelName, priceName } from '@/lib/shop/priceWords';
-import { region } from '@/platform/region';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { useWideScreen } from '@/theme/useWideScreen';
 import { ChangePill } from './ChangePill';
@@ -38,7 +37,7 @@ export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props
   const { t } = useTranslation();
   const wide = useWideScreen();
   const { price, entry, state, fault } = row;
-  const amount = editableMoney(price.fromMinor, currency, region.decimalMark);
+  const amount = typedMoney(price.fromMinor, currency);
   const nameRoom = useTextRoom(110);
   const amountRoom = useTextRoom(60 + 10 * Math.max(7, amount.length));
   const minutesRoom = useTextRoom(100);

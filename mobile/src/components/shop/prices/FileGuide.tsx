@@ -28,7 +28,12 @@ function FileFaults({ error }: { error: Error }) {
   const lines = Object.entries(refusalOf(error)?.fields ?? {});
   if (lines.length === 0) return <FailureNotice error={error} />;
   return (
-    <Notice role="status" tone="rose" icon="alert-circle-outline" title={translateProblem(error.message)}>
+    <Notice
+      role="status"
+      tone="rose"
+      icon="alert-circle-outline"
+      title={translateProblem(error.message)}
+    >
       {lines.map(([field, cause]) => (
         <View accessible key={field}>
           <Text variant="strong" color="rose-text">

@@ -16,6 +16,7 @@ import { usePriceFile } from '@/hooks/shop/usePriceFile';
 import { changesFromFile, ownPrices, stateOf } from '@/lib/shop/priceDraft';
 import { ChangeList } from './ChangeList';
 import { ChangePill } from './ChangePill';
+import { FileGuide } from './FileGuide';
 
 interface Props {
   shop: Shop;

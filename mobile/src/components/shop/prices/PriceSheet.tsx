@@ -44,7 +44,11 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
   const { dirtyFields } = useFormState({ control });
   const kind = useController({ control, name: 'kind' });
   const service = useController({ control, name: 'service' });
-  const services = [...(price ? [price.service] : []), ...FIRST_SERVICES[kind.field.value], ...SERVICES];
+  const services = [
+    ...(price ? [price.service] : []),
+    ...FIRST_SERVICES[kind.field.value],
+    ...SERVICES,
+  ];
 
   const done = handleSubmit((typed) => {
     onPut(typed);

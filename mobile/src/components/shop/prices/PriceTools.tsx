@@ -45,7 +45,12 @@ export function PriceTools({ shop, list, unsaved, imported, onUndone, onOpen }: 
         />
       )}
       {imported && (
-        <Notice role="status" tone="emerald" icon="checkmark-circle" text={t('priceEditor.file.done')}>
+        <Notice
+          role="status"
+          tone="emerald"
+          icon="checkmark-circle"
+          text={t('priceEditor.file.done')}
+        >
           <Button
             look="secondary"
             leadingIcon="arrow-undo-outline"
