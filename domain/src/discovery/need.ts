@@ -15,6 +15,13 @@ export const needSchema = z.object({
 /** What a customer wants fixed, as far as they have said. */
 export type Need = z.infer<typeof needSchema>;
 
+export const deviceNeedSchema = needSchema.extend({
+  brand: typedText({ max: LIMITS.deviceFieldChars })
+    .optional()
+    .describe('Where it is known apart from the model, as in a booking'),
+});
+export type DeviceNeed = z.infer<typeof deviceNeedSchema>;
+
 export const suggestedNeedSchema = z.object({
   kind: deviceKindField.optional(),
   service: serviceField.optional(),

@@ -1,6 +1,6 @@
 import { useServices } from '@context/ServicesContext';
 import { useSavedShops, useUser } from '@context/SessionContext';
-import type { Shop, ShopPage, ShopQuery } from '@mendlane/domain';
+import type { FoundShop, Need, Shop, ShopPage, ShopQuery } from '@mendlane/domain';
 import {
   infiniteQueryOptions,
   skipToken,
@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
 import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
+import { useKeepFoundShops } from '@/hooks/discovery/useNeedPrice';
 import { useShopDraft } from '@/hooks/shop/useShopDraft';
 import { SHOP_EDITS } from '@/lib/shop/shopEdits';
 import type { Loadable } from './loadable';
@@ -28,10 +29,12 @@ const shopKey = (id: string | null) => ['shop', id];
 /** Shops that have been seen open at once, and read offline. */
 export function useRememberShops() {
   const queryClient = useQueryClient();
-  const saved = useSavedShops();
-  return (shops: Shop[]) => {
-    for (const shop of shops) queryClient.setQueryData(shopKey(shop.id), shop);
-    void saved.save(shops);
+  const keep = useKeepFoundShops();
+  return (shops: FoundShop[], need?: Need) => {
+    for (const shop of shops) {
+      queryClient.setQueryData(shopKey(shop.id), { ...shop, price: undefined });
+    }
+    keep(shops, need);
   };
 }
 
@@ -59,7 +62,7 @@ export function useShopPages(search: Partial<ShopQuery>) {
     queryKey: ['shops', search],
     queryFn: async ({ pageParam: cursor, signal }) => {
       const page = await fetchShops({ ...search, cursor }, signal);
-      remember(page.items);
+      remember(page.items, search);
       return page;
     },
     initialPageParam: undefined as string | undefined,

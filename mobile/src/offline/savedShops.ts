@@ -1,4 +1,13 @@
-import { searchShops, type Shop, type ShopSearch } from '@mendlane/domain';
+import {
+  priceFor,
+  searchShops,
+  type DeviceNeed,
+  type FoundShop,
+  type NeedPrice,
+  type Shop,
+  type ShopSearch,
+} from '@mendlane/domain';
+import { needKey } from '@/lib/discovery/need';
 import type { Cache } from './cache';
 import { seenAnswers } from './seenAnswers';
 
@@ -9,12 +18,36 @@ const APPROVED = `
   order by body ->> 'name' collate nocase`;
 
 const SAVE = `
-  replace into shops (id, seen_at, body) select value ->> 'id', ?, value from json_each(?)`;
+  insert into shops (id, seen_at, body) select value ->> 'id', ?, value from json_each(?) where true
+  on conflict (id) do update set seen_at = excluded.seen_at,
+    body = json_set(excluded.body, '$.seenPrices', json_patch(
+      iif(body ->> 'currency' = excluded.body ->> 'currency', ifnull(body -> 'seenPrices', '{}'), '{}'),
+      excluded.body -> 'seenPrices'))`;
 
 const TRIM = `
   delete from shops where id in (select id from shops order by seen_at desc limit -1 offset ?)`;
 
 const REMOVE = 'delete from shops where id in (select value from json_each(?))';
+
+interface SavedShop extends Shop {
+  /** By need. Each is in a list, which a merge replaces whole, and which is empty for no price. */
+  seenPrices?: Record<string, NeedPrice[] | undefined>;
+}
+
+const toSaved = ({ price, ...shop }: FoundShop, need: DeviceNeed): SavedShop => ({
+  ...shop,
+  seenPrices: price === undefined ? {} : { [needKey(need)]: price ? [price] : [] },
+});
+
+function toFound({ seenPrices = {}, ...shop }: SavedShop, need: DeviceNeed): FoundShop {
+  const { service } = need;
+  // A search may have named the model without its brand.
+  const seen =
+    service && (seenPrices[needKey(need)] ?? seenPrices[needKey({ ...need, brand: undefined })]);
+  if (!seen) return shop;
+  const rows = seen.map((price) => ({ ...price, service }));
+  return { ...shop, price: priceFor(rows, { ...need, service }) };
+}
 
 export function savedShops(cache: Cache) {
   const remove = (...ids: string[]) =>
@@ -22,11 +55,14 @@ export function savedShops(cache: Cache) {
 
   return {
     /** Null when nothing is saved. `seenAt` is that of the oldest match. */
-    async search(search: ShopSearch, now: Date): Promise<{ shops: Shop[]; seenAt: Date } | null> {
+    async search(
+      search: ShopSearch,
+      now: Date,
+    ): Promise<{ shops: FoundShop[]; seenAt: Date } | null> {
       const rows = await cache.rows<{ id: string; seen_at: number; body: string }>(APPROVED);
       if (rows.length === 0) return null;
       const shops = searchShops(
-        rows.map(({ body }) => JSON.parse(body) as Shop),
+        rows.map(({ body }) => toFound(JSON.parse(body) as SavedShop, search)),
         search,
         now,
       );
@@ -35,14 +71,15 @@ export function savedShops(cache: Cache) {
       return { shops, seenAt: new Date(Math.min(now.getTime(), ...times)) };
     },
 
-    async find(id: string): Promise<Shop | null> {
-      const [shop] = await cache.bodies<Shop>('select body from shops where id = ?', id);
-      return shop ?? null;
+    async find(id: string, need: DeviceNeed = {}): Promise<FoundShop | null> {
+      const [shop] = await cache.bodies<SavedShop>('select body from shops where id = ?', id);
+      return shop ? toFound(shop, need) : null;
     },
 
-    save: (shops: Shop[]) =>
+    save: (shops: FoundShop[], need: DeviceNeed = {}) =>
       cache.write(async (sqlite) => {
-        await sqlite.runAsync(SAVE, [Date.now(), JSON.stringify(shops)]);
+        const saved = shops.map((shop) => toSaved(shop, need));
+        await sqlite.runAsync(SAVE, [Date.now(), JSON.stringify(saved)]);
         await sqlite.runAsync(TRIM, [MOST_SHOPS_KEPT]);
       }),
 
@@ -54,6 +91,8 @@ export function savedShops(cache: Cache) {
       const { shops: listed, hasMore } = list;
       // Postgres and SQLite order names differently, so how far such a list has come is not known.
       if (hasMore && search.lat === undefined) return;
+      // Nor is it by price, since a saved shop's may never have been seen.
+      if (hasMore && search.sort === 'cheapest') return;
       const ids = new Set(listed.map(({ id }) => id));
       const others = (await cache.bodies<Shop>(APPROVED)).filter(({ id }) => !ids.has(id));
       const ordered = searchShops([...listed, ...others], search, now).map(({ id }) => id);

@@ -6,7 +6,9 @@ import { Photos } from '@/components/repairs/photos/Photos';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
+import { useDraftPrice } from '@/hooks/booking/useDraftPrice';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
+import { describeShopPrice } from '@/lib/discovery/need';
 import { formatSlot } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
 import { KIND_ICONS } from '@/theme/icons';
@@ -28,6 +30,7 @@ export function BookingReview({ shop, booking, busy = false, error, onSubmit, ch
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
   const { params } = useBookingDraft();
   const preparingPhotos = usePreparingPhotos();
+  const { service, price } = useDraftPrice(shop);
   const editIssue = () => navigation.popTo('BookIssue', params);
 
   return (
@@ -64,6 +67,14 @@ export function BookingReview({ shop, booking, busy = false, error, onSubmit, ch
         >
           {booking.photoPaths?.length ? <Photos paths={booking.photoPaths} size={48} /> : null}
         </ReviewRow>
+        {service && (
+          <ReviewRow
+            icon="pricetag-outline"
+            label={t(`services.${service}`)}
+            value={price ? describeShopPrice(price, shop) : t('prices.ask')}
+            detail={t(price ? 'need.notBinding' : 'need.unpriced')}
+          />
+        )}
         <ReviewRow
           icon="calendar-outline"
           label={t('booking.issue.slot')}

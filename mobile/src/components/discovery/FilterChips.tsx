@@ -1,10 +1,10 @@
-import { DEVICE_KINDS, type DeviceKind } from '@mendlane/domain';
-import { useState } from 'react';
+import { DEVICE_KINDS } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
-import { describeFilter } from '@/lib/discovery/shopChoices';
+import { describeFilter, MIN_RATINGS } from '@/lib/discovery/shopChoices';
 import { KIND_ICONS } from '@/theme/icons';
+import { NeedChips } from './NeedChips';
 import { ReachChip } from './ReachChip';
 
 const HOURS_ICONS = { openNow: 'time-outline', openWeekends: 'calendar-outline' } as const;
@@ -21,11 +21,23 @@ export function HoursChip({ name }: { name: keyof typeof HOURS_ICONS }) {
   );
 }
 
-export function KindChips({ first }: { first?: DeviceKind }) {
+export function RatingChip({ minRating }: { minRating: number | undefined }) {
+  const { filters, change } = useShopFilters();
+  const selected = minRating === filters.minRating;
+  return (
+    <Chip
+      icon="star"
+      label={describeFilter('minRating', { minRating })}
+      selected={selected}
+      onPress={() => change({ minRating: selected ? undefined : minRating })}
+    />
+  );
+}
+
+export function KindChips() {
   const { t } = useTranslation();
   const { filters, change } = useShopFilters();
-  const kinds = first ? [...new Set([first, ...DEVICE_KINDS])] : DEVICE_KINDS;
-  return kinds.map((kind) => (
+  return DEVICE_KINDS.map((kind) => (
     <Chip
       key={kind}
       icon={KIND_ICONS[kind]}
@@ -37,12 +49,10 @@ export function KindChips({ first }: { first?: DeviceKind }) {
 }
 
 /** Filters that are on come early, so that a remembered one is not hidden past the edge. */
-export function FilterChips({ neverWraps }: { neverWraps?: boolean }) {
+export function FilterChips({ underSearch }: { underSearch?: boolean }) {
   const { filters, change } = useShopFilters();
-  // Read once, so that chips do not change places under a finger.
-  const [remembered] = useState(filters.kind);
   return (
-    <ChipRow neverWraps={neverWraps}>
+    <ChipRow>
       {filters.name !== undefined && (
         <Chip
           selected
@@ -53,9 +63,10 @@ export function FilterChips({ neverWraps }: { neverWraps?: boolean }) {
         />
       )}
       <ReachChip />
+      <NeedChips underSearch={underSearch} />
       <HoursChip name="openNow" />
       {filters.openWeekends && <HoursChip name="openWeekends" />}
-      <KindChips first={remembered} />
+      <RatingChip minRating={filters.minRating ?? MIN_RATINGS[0]} />
     </ChipRow>
   );
 }

@@ -10,7 +10,8 @@ import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { formatRadius, listRadii } from '@/lib/discovery/distance';
-import { HoursChip, KindChips } from './FilterChips';
+import { MIN_RATINGS } from '@/lib/discovery/shopChoices';
+import { HoursChip, KindChips, RatingChip } from './FilterChips';
 
 function DistanceChoice() {
   const { t } = useTranslation();
@@ -80,6 +81,13 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
         <ChipWrap>
           <HoursChip name="openNow" />
           <HoursChip name="openWeekends" />
+        </ChipWrap>
+      </Section>
+      <Section title={t('need.rating')}>
+        <ChipWrap>
+          {MIN_RATINGS.map((minRating) => (
+            <RatingChip key={minRating} minRating={minRating} />
+          ))}
         </ChipWrap>
       </Section>
       <DistanceChoice />

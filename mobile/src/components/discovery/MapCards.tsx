@@ -7,9 +7,10 @@ import { Column } from '@/components/layout/Column';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useNeedPrice } from '@/hooks/discovery/useNeedPrice';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useSelectedShop } from '@/hooks/discovery/useSelectedShop';
-import { useShopFilters } from '@/hooks/discovery/useShopFilters';
+import { useNeed, useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
 import { useNow } from '@/hooks/useNow';
 import { describeFailure } from '@/lib/problems';
@@ -58,8 +59,11 @@ export function MapCards({ controls }: { controls: ReactNode }) {
   if (selected ? isUnlisted(selected) && selected.id !== unlisted?.id : unlisted) {
     setUnlisted(selected ?? undefined);
   }
+  const price = useNeedPrice(unlisted?.id, useNeed().need);
   const shops =
-    unlisted && isUnlisted(unlisted) && matches(unlisted) ? [unlisted, ...listed] : listed;
+    unlisted && isUnlisted(unlisted) && matches(unlisted)
+      ? [{ ...unlisted, price }, ...listed]
+      : listed;
   const index = Math.max(
     0,
     shops.findIndex(({ id }) => id === selected?.id),

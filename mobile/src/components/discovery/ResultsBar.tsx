@@ -1,13 +1,15 @@
-import { LIMITS, SHOP_SORTS } from '@mendlane/domain';
+import { LIMITS, SHOP_SORTS, type ShopSort } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SheetSeries } from '@/components/ui/Overlay';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
+import { ServiceSheet } from './NeedSheets';
 import { OriginSheet } from './OriginSheet';
 
 interface MenuLinkProps {
@@ -35,11 +37,39 @@ function MenuLink({ label, lead, value, onPress }: MenuLinkProps) {
   );
 }
 
+/** Cheapest compares one service's prices, so with none chosen it goes on to ask for one. */
+function SortSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { filters, sort, change } = useShopFilters();
+  const [asksService, setAsksService] = useState(false);
+  function choose(value: ShopSort) {
+    change({ sort: value });
+    if (value === 'cheapest' && !filters.service) setAsksService(true);
+    else onClose();
+  }
+  return (
+    <SheetSeries>
+      {asksService ? (
+        <ServiceSheet onClose={onClose} />
+      ) : (
+        <OptionSheet
+          staysOpen
+          title={t('shops.sort.title')}
+          options={SHOP_SORTS.map((value) => ({ value, label: t(`shops.sort.long.${value}`) }))}
+          value={sort}
+          onChange={choose}
+          onClose={onClose}
+        />
+      )}
+    </SheetSeries>
+  );
+}
+
 /** "10 shops near Berlin", with the controls for the origin and the order. */
 export function ResultsBar({ nearby }: { nearby: number | undefined }) {
   const { t } = useTranslation();
   const { origin } = useOrigin();
-  const { sort, change } = useShopFilters();
+  const { sort } = useShopFilters();
   const [sheet, setSheet] = useState<'origin' | 'sort'>();
   const close = () => setSheet(undefined);
 
@@ -71,15 +101,7 @@ export function ResultsBar({ nearby }: { nearby: number | undefined }) {
         />
       )}
       {sheet === 'origin' && <OriginSheet onClose={close} />}
-      {sheet === 'sort' && (
-        <OptionSheet
-          title={t('shops.sort.title')}
-          options={SHOP_SORTS.map((value) => ({ value, label: t(`shops.sort.long.${value}`) }))}
-          value={sort}
-          onChange={(value) => change({ sort: value })}
-          onClose={close}
-        />
-      )}
+      {sheet === 'sort' && <SortSheet onClose={close} />}
     </View>
   );
 }

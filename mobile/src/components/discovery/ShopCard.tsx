@@ -1,4 +1,4 @@
-import { typicalTurnaroundDays, type Point, type Shop } from '@mendlane/domain';
+import { ratingOf, typicalTurnaroundDays, type FoundShop, type Point } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -8,54 +8,79 @@ import { Text } from '@/components/ui/Text';
 import { formatShopDistance } from '@/lib/discovery/distance';
 import { describeNextSlot, describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
+import { PriceTag } from './PriceTag';
+import { RatingLine } from './reviews/RatingLine';
 import { ShopLogo } from './ShopLogo';
 
 interface Props {
-  shop: Shop;
+  shop: FoundShop;
   origin: Point | null;
   now: Date;
   highlighted?: boolean;
   onPress: () => void;
 }
 
-export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
+function Overview({ shop, distance }: { shop: FoundShop; distance: string | null }) {
   const { t } = useTranslation();
   const days = typicalTurnaroundDays(shop);
+  const kinds = shownKinds(shop.deviceKinds);
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-baseline gap-2">
+        <Text variant="rowTitle" numberOfLines={3} className="flex-1">
+          {shop.name}
+        </Text>
+        {distance !== null && (
+          <Text variant="strong" className="max-w-[45%] text-right">
+            {distance}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <RatingLine rating={ratingOf(shop)} />
+        <Text variant="meta" numberOfLines={1} className="shrink grow basis-24">
+          {shop.addressText}
+        </Text>
+      </View>
+      <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
+        <View
+          role="img"
+          aria-label={kinds.map((kind) => t(`kinds.many.${kind}`)).join(', ')}
+          className="flex-row gap-[5px]"
+        >
+          {kinds.map((kind) => (
+            <Icon key={kind} name={KIND_ICONS[kind]} size={15} color="muted" />
+          ))}
+        </View>
+        {days !== null && <Text variant="meta">{t('shop.aboutTurnaround', { count: days })}</Text>}
+      </View>
+    </View>
+  );
+}
+
+/** Once a service is chosen, its price takes the place of the address and the kinds. */
+export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
+  const distance = origin && formatShopDistance(origin, shop);
   return (
     <Card onPress={onPress} highlighted={highlighted} className="gap-2.5">
       <View className="flex-row items-center gap-2.5">
         <ShopLogo shop={shop} />
-        <View className="flex-1">
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="rowTitle" numberOfLines={3} className="flex-1">
-              {shop.name}
-            </Text>
-            {origin && (
-              <Text variant="strong" className="max-w-[45%] text-right">
-                {formatShopDistance(origin, shop)}
+        {shop.price === undefined ? (
+          <Overview shop={shop} distance={distance} />
+        ) : (
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <View className="shrink grow basis-28">
+              <Text variant="rowTitle" numberOfLines={3}>
+                {shop.name}
               </Text>
-            )}
-          </View>
-          <Text variant="meta" numberOfLines={1}>
-            {shop.addressText}
-          </Text>
-          <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
-            <View
-              role="img"
-              aria-label={shownKinds(shop.deviceKinds)
-                .map((kind) => t(`kinds.many.${kind}`))
-                .join(', ')}
-              className="flex-row gap-[5px]"
-            >
-              {shownKinds(shop.deviceKinds).map((kind) => (
-                <Icon key={kind} name={KIND_ICONS[kind]} size={15} color="muted" />
-              ))}
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <RatingLine rating={ratingOf(shop)} />
+                {distance !== null && <Text variant="meta">{distance}</Text>}
+              </View>
             </View>
-            {days !== null && (
-              <Text variant="meta">{t('shop.aboutTurnaround', { count: days })}</Text>
-            )}
+            <PriceTag shop={shop} price={shop.price} />
           </View>
-        </View>
+        )}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Pill {...describeOpening(shop, now)} />

@@ -1,4 +1,4 @@
-import { LIMITS, type Place, type Shop } from '@mendlane/domain';
+import { LIMITS, type Need, type Place, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +11,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useSuggestions } from '@/hooks/discovery/useSuggestions';
-import { countNamed, meansShop } from '@/lib/discovery/bestMatch';
+import { countNamed, meansNeed, meansShop } from '@/lib/discovery/bestMatch';
+import { describeNeed } from '@/lib/discovery/need';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { ServiceSheet } from './NeedSheets';
 import { SuggestionList } from './SuggestionList';
 
 /** The search field and filters above the results, which give way to suggestions while typing. */
@@ -22,13 +24,26 @@ export function ShopSearch({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { choosePlace } = useOrigin();
-  const { active, change } = useShopFilters();
+  const { filters, active, change } = useShopFilters();
   const [text, setText] = useState('');
+  const [asksService, setAsksService] = useState(false);
   const suggestions = useSuggestions(text);
 
+  // With nothing typed the field shows the need, so emptying it lets the need go.
+  const shownNeed = text === '' && filters.model ? describeNeed(filters) : undefined;
+  function type(typed: string) {
+    setText(typed);
+    if (typed === '' && filters.model)
+      change({ kind: undefined, service: undefined, model: undefined });
+  }
   function finish() {
     Keyboard.dismiss();
     setText('');
+  }
+  function chooseNeed({ kind = filters.kind, model, service }: Need) {
+    finish();
+    change({ kind, model, service });
+    setAsksService(!service);
   }
   function goToPlace(place: Place) {
     finish();
@@ -47,7 +62,10 @@ export function ShopSearch({ children }: { children: ReactNode }) {
     if (!found) return;
     const [shop] = found.shops;
     const [place] = found.places;
-    if (shop && meansShop(text, found)) {
+    const [need] = found.needs ?? [];
+    if (meansNeed(text, found)) {
+      if (need?.clearlyBest) chooseNeed(need);
+    } else if (shop && meansShop(text, found)) {
       if (countNamed(text, found) > 1) narrowToName();
       else openShop(shop);
     } else if (place?.clearlyBest) goToPlace(place);
@@ -59,9 +77,10 @@ export function ShopSearch({ children }: { children: ReactNode }) {
         <View className="flex-1">
           <SearchField
             label={t('shops.search.label')}
-            value={text}
+            value={shownNeed ?? text}
+            selectTextOnFocus={shownNeed !== undefined}
             maxLength={LIMITS.searchChars}
-            onChangeText={setText}
+            onChangeText={type}
             onSubmitEditing={() => void takeBestMatch()}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setText('')}
           />
@@ -75,7 +94,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
       {text.trim() === '' ? (
         <>
           <Column className="pb-1">
-            <FilterChips neverWraps />
+            <FilterChips underSearch />
           </Column>
           {children}
         </>
@@ -85,6 +104,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
             <SuggestionList
               text={text}
               source={suggestions}
+              onNeed={chooseNeed}
               onPlace={goToPlace}
               onShop={openShop}
               onName={narrowToName}
@@ -92,6 +112,7 @@ export function ShopSearch({ children }: { children: ReactNode }) {
           </Column>
         </KeyboardAwareScrollView>
       )}
+      {asksService && <ServiceSheet onClose={() => setAsksService(false)} />}
     </>
   );
 }

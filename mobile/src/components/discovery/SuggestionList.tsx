@@ -1,4 +1,4 @@
-import type { Place, Shop } from '@mendlane/domain';
+import type { Need, Place, Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '@/components/layout/LoadState';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,9 +8,10 @@ import { Notice } from '@/components/ui/Notice';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import type { SuggestionSource } from '@/hooks/discovery/useSuggestions';
 import { useIsOffline } from '@/hooks/useConnection';
-import { countNamed, meansShop } from '@/lib/discovery/bestMatch';
+import { countNamed, meansNeed, meansShop } from '@/lib/discovery/bestMatch';
 import { formatShopDistance } from '@/lib/discovery/distance';
 import { NamedShopsRow } from './NamedShopsRow';
+import { NeedRows } from './NeedRows';
 import { PlaceRows } from './PlaceRows';
 
 /** Any more would push the shops under the keyboard. */
@@ -20,13 +21,14 @@ interface Props {
   text: string;
   source: SuggestionSource;
   onPlace: (place: Place) => void;
-  /** Without these two, only places are offered. */
+  /** Without these three, only places are offered. */
+  onNeed?: (need: Need) => void;
   onShop?: (shop: Shop) => void;
   onName?: () => void;
 }
 
-/** Enter takes the first row, unless that is a place which is not clearly the best. */
-export function SuggestionList({ text, source, onPlace, onShop, onName }: Props) {
+/** Enter takes the first row, unless that is a need or place which is not clearly the best. */
+export function SuggestionList({ text, source, onPlace, onNeed, onShop, onName }: Props) {
   const { t } = useTranslation();
   useTapShield();
   const { origin } = useOrigin();
@@ -42,9 +44,14 @@ export function SuggestionList({ text, source, onPlace, onShop, onName }: Props)
     );
   }
 
-  const { shops, places, postcodeUnknown } = source.data;
+  const { needs = [], shops, places } = source.data;
+  const needRows = onNeed && needs.length > 0 && <NeedRows needs={needs} onChoose={onNeed} />;
+  const needsFirst = Boolean(needRows) && meansNeed(text, source.data);
+  // "S23" also reads as a postcode.
+  const postcodeUnknown = source.data.postcodeUnknown && !needsFirst;
   const shopsFirst = meansShop(text, source.data);
-  const mustChoose = source.submitted && places.length > 0 && !places[0]?.clearlyBest;
+  const mustChoose =
+    source.submitted && !needsFirst && places.length > 0 && !places[0]?.clearlyBest;
   const named = countNamed(text, source.data);
   const shopRows = onShop && shops.length > 0 && (
     <Menu title={t('shops.search.shops')}>
@@ -64,7 +71,7 @@ export function SuggestionList({ text, source, onPlace, onShop, onName }: Props)
     </Menu>
   );
 
-  if (!shopRows && places.length === 0 && !postcodeUnknown) {
+  if (!needRows && !shopRows && places.length === 0 && !postcodeUnknown) {
     return (
       <EmptyState
         icon="search-outline"
@@ -93,6 +100,7 @@ export function SuggestionList({ text, source, onPlace, onShop, onName }: Props)
           title={t('shops.search.whichPlace', { count: places.length })}
         />
       )}
+      {needsFirst && needRows}
       {shopsFirst && shopRows}
       <PlaceRows
         title={t('shops.search.places')}
@@ -101,6 +109,7 @@ export function SuggestionList({ text, source, onPlace, onShop, onName }: Props)
         onChoose={onPlace}
       />
       {!shopsFirst && shopRows}
+      {!needsFirst && needRows}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatSlot } from '@/lib/shopTime';
+import { ShownPriceRows } from './ShownPriceRows';
 
 export function RepairDetails({ repair }: { repair: Repair }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function RepairDetails({ repair }: { repair: Repair }) {
             value={serial}
           />
         )}
+        <ShownPriceRows repair={repair} />
         <DetailRow
           label={t(confirmedSlot ? 'repair.confirmedSlot' : 'repair.preferredSlot')}
           value={formatSlot(confirmedSlot ?? preferredSlot, repair.shop.timezone)}

@@ -1,5 +1,5 @@
 import { foldText } from '@mendlane/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Icon } from './Icon';
@@ -33,8 +33,16 @@ function focusInBrowser(row: View | null) {
   if (Platform.OS === 'web') row?.focus();
 }
 
-export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => void }) {
-  const { title, options, value, onChange, searchable, onClose } = props;
+interface Props<Value> extends OptionProps<Value> {
+  /** A choice leaves the closing to `onChange`. */
+  staysOpen?: boolean;
+  onClose: () => void;
+  /** Shown beneath the options, as while more of them load. */
+  children?: ReactNode;
+}
+
+export function OptionSheet<Value>(props: Props<Value>) {
+  const { title, options, value, onChange, searchable, staysOpen, onClose, children } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const isChosen = (option: Option<Value>) => option.value === value;
@@ -77,7 +85,7 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
                 haptic="select"
                 onPress={() => {
                   onChange(item.value);
-                  onClose();
+                  if (!staysOpen) onClose();
                 }}
                 className={`min-h-12 flex-row items-center gap-3 rounded-tile px-3 web:!-outline-offset-2 ${chosen ? 'bg-blue-fill' : 'bg-card'}`}
               >
@@ -94,6 +102,7 @@ export function OptionSheet<Value>(props: OptionProps<Value> & { onClose: () => 
           }}
         />
       </View>
+      {children ? <View className="px-4 pt-2">{children}</View> : null}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { isSameDevice, type Booking, type Shop } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useNeed } from '@/hooks/discovery/useShopFilters';
 import { useDevices } from '@/hooks/records/useDevices';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
@@ -12,7 +13,7 @@ import { useBookingDraft, useStoredDraft } from './useBookingDraft';
 import { useFreshBooking } from './useCelebration';
 import { useEarlierBooking, type EarlierBooking } from './useEarlierBooking';
 import { useReviewedBooking } from './useReviewedBooking';
-import { useSubmittedDraft } from './useSubmittedDraft';
+import { useSubmittedDraft, useSubmittedPrice } from './useSubmittedDraft';
 
 /**
  * Sends a customer's reviewed booking, unless there is something to ask first. One that was
@@ -28,14 +29,17 @@ export function useSubmitBooking(shop: Shop) {
   const [, setFreshBooking] = useFreshBooking();
   const { duplicateOf, canReplace } = useEarlierBooking();
   const [duplicate, setDuplicate] = useState<EarlierBooking>();
+  const need = useNeed();
+  const [submittedId, setSubmittedId] = useSubmittedDraft();
+  const [submittedPrice] = useSubmittedPrice();
   const reviewed = useReviewedBooking(shop, !book.isIdle);
   const booking = reviewed && {
     ...reviewed,
+    shownPrice: submittedId === draft.id ? submittedPrice : reviewed.shownPrice,
     // An edit keeps its booking's id, so that the two versions can never both exist.
     id: draft.replaces && canReplace(draft.replaces, shop.id) ? draft.replaces : reviewed.id,
   };
 
-  const [submittedId, setSubmittedId] = useSubmittedDraft();
   const devices = useDevices();
   const accountKnown = [useRepairs(), devices].every(({ data, error }) => data ?? error);
   const submitted = submittedId === draft.id ? booking : undefined;
@@ -56,6 +60,7 @@ export function useSubmitBooking(shop: Shop) {
     });
     edits.replace(withoutEditOf(repairId, edits.draft));
     finish();
+    need.forget();
   }
 
   function dismiss() {

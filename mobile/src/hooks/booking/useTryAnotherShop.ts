@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
-import { draftForAnotherShop, type BookingDraft } from '@/lib/booking/bookingDraft';
+import { draftForAnotherShop, servicesOf, type BookingDraft } from '@/lib/booking/bookingDraft';
 import { toastFailure, toastSuccess } from '@/lib/toast';
 import { useStoredDraft } from './useBookingDraft';
 
@@ -15,7 +15,9 @@ export function useFindShopFor(): (draft: BookingDraft) => void {
   const filters = useShopFilters();
   return (request) => {
     replace(draftForAnotherShop(request, draft));
-    if (request.device?.kind) filters.change({ kind: request.device.kind });
+    const { kind, model } = request.device ?? {};
+    const service = request.services?.[0];
+    if (kind) filters.change({ kind, service, model: service && model });
     navigation.navigate('CustomerHome', { screen: 'Shops' }, { pop: true });
   };
 }
@@ -26,8 +28,9 @@ export function useTryAnotherShop() {
   const findShopFor = useFindShopFor();
   return useMutation({
     mutationFn: (repair: Repair) => keptPhotos.copy(repair.photoPaths),
-    onSuccess: (copies, { device, issue, photoPaths }) => {
-      findShopFor({ device, issue, photoPaths: copies });
+    onSuccess: (copies, repair) => {
+      const { device, issue, photoPaths } = repair;
+      findShopFor({ device, issue, services: servicesOf(repair), photoPaths: copies });
       if (copies.length < photoPaths.length) toastFailure(t('repair.elsewhere.photosLeft'));
       else toastSuccess(t('repair.elsewhere.ready'));
     },

@@ -9,7 +9,7 @@ import { useShopFilters } from './useShopFilters';
 import { joinPages } from './useShopSearch';
 
 /** With the selected shop, which need not be on a loaded page. */
-const RENEWED: unknown[] = [...RESULT_QUERIES, 'shop'];
+const RENEWED: unknown[] = [...RESULT_QUERIES, 'shop', 'price'];
 
 /**
  * For a screen that shows results. Shops open, close and lose their approval while it is looked at,

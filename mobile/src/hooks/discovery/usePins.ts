@@ -1,9 +1,10 @@
-import { useSavedShops } from '@context/SessionContext';
 import { shopFactsAt, shopMatcher, type Bounds, type Pin } from '@mendlane/domain';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { fetchPins } from '@/api/shops';
 import { useNow } from '@/hooks/useNow';
 import { diagonalKm, holds, pinsOf } from '@/lib/discovery/mapFraming';
+import { needKey } from '@/lib/discovery/need';
+import { useKeepFoundShops } from './useNeedPrice';
 import { useShopFilters } from './useShopFilters';
 import { useShopSearch, type FoundShops } from './useShopSearch';
 
@@ -11,7 +12,7 @@ const SLACK_KM = 0.002;
 
 /** The pins of a view under the shared filters. Without the server, those of the listed shops. */
 export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list: FoundShops) {
-  const savedShops = useSavedShops();
+  const keep = useKeepFoundShops();
   const now = useNow();
   const { filters } = useShopFilters();
   const query = view && { ...filters, ...view.bounds, zoom: view.zoom };
@@ -20,8 +21,11 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
     queryFn: query
       ? async ({ signal }) => {
           const pins = await fetchPins(query, signal);
-          void savedShops.save(pins.flatMap(({ shop }) => shop ?? []));
-          return pins;
+          keep(
+            pins.flatMap(({ shop }) => shop ?? []),
+            query,
+          );
+          return { pins, need: needKey(query) };
         }
       : skipToken,
     placeholderData: keepPreviousData,
@@ -31,7 +35,9 @@ export function usePins(view: { bounds: Bounds; zoom: number } | undefined, list
   if (list.savedAt || (error && !data)) return pinsOf(list.data ?? [], query);
   // The pins in hand may be those of the last filters, or of the last minute.
   const matches = shopMatcher(filters, shopFactsAt(now));
-  return data?.filter(({ shop }) => !shop || matches(shop)) ?? [];
+  const pins = data?.pins.filter(({ shop }) => !shop || matches(shop)) ?? [];
+  if (data?.need === needKey(filters)) return pins;
+  return pins.map((pin) => ({ ...pin, shop: pin.shop && { ...pin.shop, price: undefined } }));
 }
 
 /** The shops behind a cluster that no zoom can part. */

@@ -3,7 +3,8 @@ import { isRefusal } from '@/api/ApiError';
 import { useNow } from '@/hooks/useNow';
 import { useSessionValue } from '@/hooks/useSessionValue';
 import { useShop } from '@/hooks/useShops';
-import { useShopFilters } from './useShopFilters';
+import { useNeedPrice } from './useNeedPrice';
+import { useNeed, useShopFilters } from './useShopFilters';
 
 /** The one selection of list and map. It holds for its origin, while the shop is still a result. */
 export function useSelectedShop() {
@@ -13,10 +14,11 @@ export function useSelectedShop() {
   const [selection, setSelection] = useSessionValue<{ shop: Shop; origin: string }>('selectedShop');
   const chosen = selection?.origin === origin ? selection.shop : null;
   const { data: shop = chosen, error } = useShop(chosen?.id ?? null);
+  const price = useNeedPrice(chosen?.id, useNeed().need);
   const isResult =
     shop && !isRefusal(error, 'not_found') && shopMatcher(filters, shopFactsAt(now))(shop);
   return {
-    selected: isResult ? shop : null,
+    selected: isResult ? { ...shop, price } : null,
     select: (next: Shop | null) => setSelection(next && { shop: next, origin }),
   };
 }

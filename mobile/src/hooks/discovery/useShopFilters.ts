@@ -1,3 +1,4 @@
+import type { Need } from '@mendlane/domain';
 import { useSessionValue } from '@/hooks/useSessionValue';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
@@ -10,10 +11,24 @@ import { useOrigin } from './useOrigin';
 
 const NO_CHOICES = {};
 
+const useStoredChoices = () => useStoredSetting('shopFilters', shopChoicesSchema, NO_CHOICES);
+
+/** The part of the filters that a shop's page and a booking take on. */
+export function useNeed() {
+  const [stored, store] = useStoredChoices();
+  const { kind, service, model } = stored;
+  const need: Need = { kind, service, model };
+  return {
+    need,
+    /** Once it is booked, it should not fill in the next booking. */
+    forget: () => store({ ...stored, service: undefined, model: undefined }),
+  };
+}
+
 /** The one set of filters behind the list and the map. */
 export function useShopFilters() {
   const { origin, settled } = useOrigin();
-  const [stored, store] = useStoredSetting('shopFilters', shopChoicesSchema, NO_CHOICES);
+  const [stored, store] = useStoredChoices();
   const [typedName, setName] = useSessionValue<string>('shopName');
   const choices: ShopChoices = { ...stored, name: typedName ?? undefined };
   const filters = toFilters(choices, origin);
@@ -23,13 +38,20 @@ export function useShopFilters() {
     store(lasting);
   }
 
+  function change(changes: ShopChoices) {
+    const { kind } = { ...choices, ...changes };
+    choose({ ...choices, model: kind === choices.kind ? choices.model : undefined, ...changes });
+  }
+
+  const { sort = 'nearest', service } = choices;
+  const possibleSort = sort === 'cheapest' && !service ? 'nearest' : sort;
   return {
     filters,
     /** Without an origin, shops go by name. */
-    sort: origin ? (choices.sort ?? 'nearest') : undefined,
+    sort: origin ? possibleSort : undefined,
     active: activeFilters(filters),
     settled,
-    change: (changes: ShopChoices) => choose({ ...choices, ...changes }),
+    change,
     clear: () => choose({ sort: choices.sort }),
   };
 }

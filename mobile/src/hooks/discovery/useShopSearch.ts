@@ -1,5 +1,5 @@
 import { useSavedShops } from '@context/SessionContext';
-import { openState, type Shop, type ShopPage, type ShopSearch } from '@mendlane/domain';
+import { openState, type FoundShop, type ShopPage, type ShopSearch } from '@mendlane/domain';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { pagingOf, type Paged } from '@/hooks/loadable';
@@ -11,7 +11,7 @@ import { useHasLasted } from './useHasLasted';
 /** A server that answers at all mostly does by then, so saved shops do not flash up before it. */
 const ANSWER_GRACE_MS = 400;
 
-export interface FoundShops extends Paged<Shop> {
+export interface FoundShops extends Paged<FoundShop> {
   /** How many match around the origin. Unknown without one, and for saved shops. */
   nearby: number | undefined;
   /** When the oldest was seen, if these are saved shops that stand in for the server's. */

@@ -1,6 +1,7 @@
 import {
   deviceSchema,
   recordLinkSchema,
+  serviceField,
   type Booking,
   type RecordLink,
   type Repair,
@@ -14,6 +15,10 @@ const formSchema = z.object({
   /** What was typed as a different device, while a saved one is chosen. */
   typedDevice: tolerant(deviceSchema.partial()).optional(),
   issue: z.string().optional(),
+  /** The faults that were chosen. The first is the booking's service. */
+  services: z.array(tolerant(serviceField)).optional(),
+  /** The key of the need that last filled it in. */
+  need: z.string().optional(),
   photoPaths: z.array(z.string()).optional(),
   preferredSlot: z.string().nullish(),
   link: recordLinkSchema.extend({ reference: z.string(), deviceId: z.string() }).optional(),
@@ -28,6 +33,9 @@ export const draftSchema = formSchema.extend({
   setAside: z.array(formSchema).optional(),
 });
 export type BookingDraft = z.infer<typeof draftSchema>;
+
+export const servicesOf = ({ service }: Pick<Booking, 'service'>) =>
+  service ? [service] : undefined;
 
 const originOf = ({ replaces, origin, link }: BookingDraft) =>
   replaces ?? origin ?? (link && `${link.reason} ${link.repairId}`);
@@ -45,12 +53,13 @@ function resume(fresh: BookingDraft, { setAside = [], ...typed }: BookingDraft):
 
 /** Prefills a booking from a record. A claim and a second booking each keep what was typed. */
 export function draftFromRecord(
-  { id, reference, deviceId, device, issue }: Repair,
+  record: Repair,
   reason: RecordLink['reason'],
   earlier: BookingDraft,
 ): BookingDraft {
+  const { id, reference, deviceId, device, issue } = record;
   const link = { repairId: id, reason, reference, deviceId };
-  return { ...resume({ issue, link }, earlier), device, link };
+  return { ...resume({ issue, services: servicesOf(record), link }, earlier), device, link };
 }
 
 export function draftFromUnsent(
@@ -61,16 +70,20 @@ export function draftFromUnsent(
   const { id, device, issue, photoPaths, preferredSlot, follows } = booking;
   const record = records.find((candidate) => candidate.id === follows?.repairId);
   const link = follows && record ? draftFromRecord(record, follows.reason, {}).link : undefined;
-  return resume({ device, issue, photoPaths, preferredSlot, link, replaces: id }, earlier);
+  const services = servicesOf(booking);
+  return resume(
+    { device, issue, services, photoPaths, preferredSlot, link, replaces: id },
+    earlier,
+  );
 }
 
 /** Takes a request to another shop. What was being typed about something else waits its turn. */
 export function draftForAnotherShop(
-  { device, issue, photoPaths, replaces }: BookingDraft,
+  { device, issue, services, photoPaths, replaces }: BookingDraft,
   { setAside = [], ...typed }: BookingDraft,
 ): BookingDraft {
   const others = [typed, ...setAside].filter((other) => other.issue && other.issue !== issue);
-  return { device, issue, photoPaths, replaces, setAside: others };
+  return { device, issue, services, photoPaths, replaces, setAside: others };
 }
 
 export function draftAfter({ setAside: [next, ...setAside] = [] }: BookingDraft): BookingDraft {

@@ -1,7 +1,7 @@
-import { USUAL_SERVICES, type DeviceKind } from '@mendlane/domain';
+import { DEVICE_KINDS, USUAL_SERVICES, type DeviceKind } from '@mendlane/domain';
 
 export const usualServices = (kind: DeviceKind | 'unknown') =>
-  USUAL_SERVICES[kind === 'unknown' ? 'other' : kind];
+  USUAL_SERVICES[DEVICE_KINDS.find((known) => known === kind) ?? 'other'];
 
 /** Adds a fault's sentence after what has been typed, or takes it out and leaves the rest. */
 export function toggleFault(issue: string, sentence: string): string {

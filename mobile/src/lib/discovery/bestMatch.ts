@@ -1,5 +1,14 @@
 import { foldText, searchShops, type Suggestions } from '@mendlane/domain';
 
+/** Whether the text more likely means the first need than any shop or place. */
+export function meansNeed(text: string, { needs = [], shops, places }: Suggestions): boolean {
+  const [need] = needs;
+  if (!need || shops.some(({ name }) => foldText(name) === foldText(text))) return false;
+  return (
+    need.clearlyBest ?? (Boolean(need.model && need.service) || shops.length + places.length === 0)
+  );
+}
+
 /** Whether the text more likely means the first shop than the first place. */
 export function meansShop(text: string, { shops: [shop], places: [place] }: Suggestions): boolean {
   if (!shop || !place) return shop !== undefined;

@@ -1,7 +1,9 @@
-import { haversineKm, type Pin, type Point, type Shop } from '@mendlane/domain';
+import { addsTax, haversineKm, type FoundShop, type Pin, type Point } from '@mendlane/domain';
 import { t } from 'i18next';
+import { formatPrice } from '@/lib/money';
 import { boundsAround } from './mapBounds';
 import { holds } from './mapFraming';
+import { describeShopPrice } from './need';
 
 const MOST_MARKS = 150;
 
@@ -11,20 +13,27 @@ export interface Mark {
   label: string;
   pin: Pin;
   selected: boolean;
+  price?: { amount: string; plusTax: boolean };
 }
 
-const toMark = (pin: Pin, selected: boolean): Mark => ({
-  key: pin.shop?.id ?? `${pin.lat},${pin.lng},${pin.count}`,
-  label:
-    pin.count > 1
-      ? t('mapView.cluster', { count: pin.count })
-      : (pin.shop?.name ?? t('mapView.shop')),
-  pin,
-  selected,
-});
+function toMark(pin: Pin, selected: boolean): Mark {
+  const { shop, count } = pin;
+  const mark = {
+    key: shop?.id ?? `${pin.lat},${pin.lng},${count}`,
+    label: count > 1 ? t('mapView.cluster', { count }) : (shop?.name ?? t('mapView.shop')),
+    pin,
+    selected,
+  };
+  if (!shop?.price) return mark;
+  return {
+    ...mark,
+    label: t('need.pin', { name: shop.name, price: describeShopPrice(shop.price, shop) }),
+    price: { amount: formatPrice(shop.price.fromMinor, shop.currency), plusTax: addsTax(shop) },
+  };
+}
 
 /** The pins to mount: the most central if there are too many, and always the selected shop. */
-export function marksFor(pins: Pin[], shop: Shop | null | undefined, centre: Point): Mark[] {
+export function marksFor(pins: Pin[], shop: FoundShop | null | undefined, centre: Point): Mark[] {
   const central =
     pins.length > MOST_MARKS
       ? [...pins]

@@ -1,4 +1,4 @@
-import type { Bounds, Pin, Point, Shop } from '@mendlane/domain';
+import type { Bounds, FoundShop, Pin, Point } from '@mendlane/domain';
 import type { Size } from '@/lib/size';
 import type { Frame } from './mapCamera';
 import type { Area } from './pinArea';
@@ -22,7 +22,7 @@ export interface ShopMapProps {
   /** Drawn as a shaded circle: where a shop may be, or how far a search reaches. */
   area?: Area;
   /** Its pin or cluster is drawn dark and on top. If it has neither, it gets a pin. */
-  selectedShop?: Shop | null;
+  selectedShop?: FoundShop | null;
   interactive?: boolean;
   /** The edges that the screen covers with controls of its own. */
   insets?: Partial<MapInsets>;

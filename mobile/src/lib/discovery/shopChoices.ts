@@ -1,6 +1,7 @@
 import {
   deviceKindField,
   LIMITS,
+  serviceField,
   SHOP_SORTS,
   type Point,
   type ShopFilters,
@@ -9,9 +10,15 @@ import { t } from 'i18next';
 import * as z from 'zod';
 import { tolerant } from '@/lib/tolerant';
 import { formatRadius } from './distance';
+import { formatAverage } from './rating';
+
+export const MIN_RATINGS = [4.5, 4, 3];
 
 export const shopChoicesSchema = z.object({
   kind: tolerant(deviceKindField).optional(),
+  service: tolerant(serviceField).optional(),
+  model: z.string().optional(),
+  minRating: z.number().optional(),
   openNow: z.literal(true).optional(),
   openWeekends: z.literal(true).optional(),
   withinKm: z.number().positive().max(LIMITS.searchKm).optional(),
@@ -22,13 +29,13 @@ export const shopChoicesSchema = z.object({
 export type ShopChoices = z.infer<typeof shopChoicesSchema> & Pick<ShopFilters, 'name'>;
 
 /** In the order that people would rather give them up. */
-const FILTER_NAMES = ['openNow', 'openWeekends', 'withinKm', 'name', 'kind'] as const;
+const FILTER_NAMES = ['openNow', 'openWeekends', 'minRating', 'withinKm', 'name', 'kind'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
 
 /** A distance means nothing without an origin, so it waits for one. */
 export function toFilters(choices: ShopChoices, origin: Point | null): ShopFilters {
-  const { name, kind, openNow, openWeekends, withinKm } = choices;
-  const anywhere = { name, kind, openNow, openWeekends };
+  const { name, kind, service, model, minRating, openNow, openWeekends, withinKm } = choices;
+  const anywhere = { name, kind, service, model, minRating, openNow, openWeekends };
   return origin ? { ...anywhere, lat: origin.lat, lng: origin.lng, withinKm } : anywhere;
 }
 
@@ -36,9 +43,14 @@ export const activeFilters = (filters: ShopFilters): FilterName[] =>
   FILTER_NAMES.filter((name) => filters[name] !== undefined);
 
 export function describeFilter(filter: FilterName, filters: ShopFilters): string {
-  const { name = '', kind, withinKm } = filters;
+  const { name = '', kind, minRating, withinKm } = filters;
   if (filter === 'name') return name;
   if (filter === 'kind') return t(kind ? `deviceKinds.${kind}` : 'shops.filters.anyKind');
+  if (filter === 'minRating') {
+    return minRating
+      ? t('need.minRating', { average: formatAverage(minRating) })
+      : t('need.anyRating');
+  }
   if (filter !== 'withinKm') return t(`shops.filters.${filter}`);
   return withinKm
     ? t('shops.filters.within', { distance: formatRadius(withinKm) })

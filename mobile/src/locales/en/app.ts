@@ -10,6 +10,7 @@ export * from './editing';
 export * from './faults';
 export * from './history';
 export * from './mapView';
+export * from './need';
 export * from './plans';
 export * from './photos';
 export * from './prices';

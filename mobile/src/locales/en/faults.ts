@@ -13,4 +13,8 @@ export const faults = {
   controller: { label: 'Stick drift', sentence: 'A control stick drifts.' },
   games: { label: 'Won’t read games', sentence: 'It won’t read discs or game cards.' },
   buttons: { label: 'Buttons', sentence: 'A button is stuck or doesn’t respond.' },
+  data_recovery: { label: 'Lost data', sentence: 'I need its data recovered.' },
+  diagnosis: { label: 'Not sure', sentence: 'Please find out what is wrong.' },
+  other: { label: 'Something else', sentence: '' },
+  unknown: { label: 'Another service', sentence: '' },
 } as const;

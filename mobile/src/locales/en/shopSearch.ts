@@ -1,7 +1,7 @@
 export const shops = {
   tab: 'Shops',
   search: {
-    label: 'Shop, city or postcode',
+    label: 'Repair, shop, city or postcode',
     placeLabel: 'City or postcode',
     places: 'Places',
     shops: 'Shops',

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookingGate } from '@/components/booking/BookingGate';
 import { BookingStep } from '@/components/booking/BookingStep';
+import { FaultChips } from '@/components/booking/FaultChips';
 import { LinkNotice } from '@/components/booking/LinkNotice';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useNow } from '@/hooks/useNow';
-import { toggleFault, usualServices } from '@/lib/booking/faults';
 import { formatSlot, stillOffered } from '@/lib/shopTime';
 
 function IssueStep({ shop }: { shop: Shop }) {
@@ -23,7 +22,6 @@ function IssueStep({ shop }: { shop: Shop }) {
   const { draft, update, params } = useBookingDraft();
   const preparingPhotos = usePreparingPhotos();
   const issue = draft.issue ?? '';
-  const kind = draft.device?.kind ?? 'other';
   const problem = bookingSchema.shape.issue.safeParse(issue).error?.issues[0]?.message;
   const preferredSlot = stillOffered(draft.preferredSlot, shop, now);
 
@@ -49,18 +47,7 @@ function IssueStep({ shop }: { shop: Shop }) {
           value={issue}
           onChangeText={(text) => update({ issue: text })}
         />
-        <ChipRow>
-          {usualServices(kind)
-            .map((service) => t(`faults.${service}`, { returnObjects: true }))
-            .map(({ label, sentence }) => (
-              <Chip
-                key={label}
-                label={label}
-                selected={issue.includes(sentence)}
-                onPress={() => update({ issue: toggleFault(issue, sentence) })}
-              />
-            ))}
-        </ChipRow>
+        <FaultChips shop={shop} />
       </View>
       <PhotoTray paths={draft.photoPaths ?? []} onChange={(photoPaths) => update({ photoPaths })} />
       {draft.preferredSlot && !preferredSlot ? (

@@ -12,6 +12,7 @@ import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { isRefused } from '@/hooks/booking/useEarlierBooking';
 import { useReviewedBooking } from '@/hooks/booking/useReviewedBooking';
 import { useSubmitBooking } from '@/hooks/booking/useSubmitBooking';
+import { useSubmittedPrice } from '@/hooks/booking/useSubmittedDraft';
 
 /** A serial that was typed is kept, where the saved device has none. */
 const withSavedDevice = (booking: Booking, saved: Device): Booking => ({
@@ -25,10 +26,12 @@ function VisitorReview({ shop }: { shop: Shop }) {
   const navigation = useNavigation();
   const { draft } = useBookingDraft();
   const [, setPurpose] = useSignInPurpose();
+  const [, setSubmittedPrice] = useSubmittedPrice();
   const booking = useReviewedBooking(shop);
   if (!booking) return null;
 
   const signIn = () => {
+    setSubmittedPrice(booking.shownPrice);
     setPurpose({ kind: 'booking', shopId: shop.id, shopName: shop.name, draft });
     navigation.navigate('Email');
   };

@@ -1,8 +1,8 @@
-import { priceFor, type FoundShop, type Need, type Shop } from '@mendlane/domain';
+import { priceFor, type DeviceNeed, type FoundShop, type Shop } from '@mendlane/domain';
 import type { Db } from '../../db/database';
 import { findStoredPrices } from '../shop/prices/queries';
 
-export async function withPrice(db: Db, shop: Shop, need: Need): Promise<FoundShop> {
+export async function withPrice(db: Db, shop: Shop, need: DeviceNeed): Promise<FoundShop> {
   if (!need.service) return shop;
   const shown = (await findStoredPrices(db, shop)).filter(
     ({ currency, kind }) => currency === shop.currency && shop.deviceKinds.includes(kind),

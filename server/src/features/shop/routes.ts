@@ -1,6 +1,6 @@
 import {
+  deviceNeedSchema,
   foundShopSchema,
-  needSchema,
   newShopSchema,
   shopChangeSchema,
   shopSchema,
@@ -21,7 +21,7 @@ export const shopRoutes: Routes = (app, services) => {
     '/shops/:id',
     publicOperation('Read an approved shop, or your own', {
       params: idParams,
-      querystring: needSchema,
+      querystring: deviceNeedSchema,
       response: answers({ 200: foundShopSchema }),
     }),
     async (request) => {

@@ -8,8 +8,37 @@ import { SHADOWS } from '@/theme/palette';
 /** What lies over what. */
 export const LAYERS = { label: 0, origin: 1, pin: 2, selected: 3 };
 
-export function PinFace({ mark: { pin, selected } }: { mark: Mark }) {
+function PriceFace({ price, selected }: Pick<Required<Mark>, 'price' | 'selected'>) {
   const { t } = useTranslation();
+  const color = selected ? 'card' : 'ink';
+  return (
+    <View collapsable={false} className="h-[44px] min-w-[44px] items-center justify-center px-0.5">
+      <View
+        style={SHADOWS.pin}
+        className={`min-h-[28px] items-center justify-center rounded-[14px] border px-[7px] ${selected ? 'border-ink bg-ink' : 'border-outline bg-card'}`}
+      >
+        <Text variant="meta" weight="extrabold" color={color} growth="none" numberOfLines={1}>
+          {price.amount}
+        </Text>
+        {price.plusTax && (
+          <Text
+            variant="caption"
+            color={color}
+            growth="none"
+            numberOfLines={1}
+            className="-mt-[4px] mb-[2px]"
+          >
+            {t('need.pinPlusTax')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function PinFace({ mark: { pin, selected, price } }: { mark: Mark }) {
+  const { t } = useTranslation();
+  if (price) return <PriceFace price={price} selected={selected} />;
   const isCluster = pin.count > 1;
   const size = selected || isCluster ? 'h-[35px] min-w-[35px]' : 'h-[30px] w-[30px]';
   const surface = selected ? 'border-card bg-ink' : 'border-white bg-brand';

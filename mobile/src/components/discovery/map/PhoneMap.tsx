@@ -56,7 +56,7 @@ export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
         {origin && <PhoneOrigin origin={origin} pins={pins} camera={camera} />}
         {marksFor(pins, selectedShop, camera.centre).map((mark) => (
           <PhoneMarker
-            key={mark.selected ? `selected ${mark.key}` : mark.key}
+            key={[mark.key, mark.selected, mark.label].join()}
             at={mark.pin}
             layer={mark.selected ? LAYERS.selected : LAYERS.pin}
             label={mark.label}
