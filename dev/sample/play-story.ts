@@ -3,6 +3,7 @@ import {
   addDaysToDate,
   dateInZone,
   listSlots,
+  withTax,
   type Booking,
   type ReadMark,
   type Repair,
@@ -49,10 +50,13 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
     } satisfies Booking);
   }
 
-  async function take(person: Person, { by, after, photo, ...body }: Step) {
+  async function take(person: Person, { by, after, photo, paidBy = 'card', ...body }: Step) {
     const photoPaths = await uploadPhotos(person, photo && [photo]);
+    const paymentOf = (amountMinor: number) => ({ id: randomUUID(), amountMinor, method: paidBy });
     if ('addendum' in body) {
       await person.post(`${path}/addenda`, { id: randomUUID(), body: body.addendum });
+    } else if ('depositMinor' in body) {
+      await person.post(`${path}/payments`, paymentOf(body.depositMinor));
     } else if ('readyInDays' in body) {
       const readyBy = addDaysToDate(dateInZone(now, shop.timezone), body.readyInDays);
       await person.post(`${path}/ready-by`, { readyBy });
@@ -60,7 +64,8 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
       const [confirmedSlot] = listSlots(shop, addHours(dropOff, body.postponeHours));
       await person.post(`${path}/reschedule`, { confirmedSlot, note: body.note });
     } else if ('decision' in body) {
-      await person.post(`${path}/estimate/answer`, body);
+      const amountMinor = withTax(body.amountMinor, shop.tax);
+      await person.post(`${path}/estimate/answer`, { ...body, amountMinor });
     } else if ('body' in body) {
       await person.post(`${path}/messages`, {
         ...body,
@@ -68,12 +73,14 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
         photoPath: photoPaths[0],
       });
     } else if (body.to === 'collected') {
-      const { pickupCode } = await (await cast.customer()).get<Repair>(path);
-      await person.post(`${path}/status`, { ...body, pickupCode });
+      const { pickupCode, dueMinor } = await (await cast.customer()).get<Repair>(path);
+      const payment = dueMinor ? paymentOf(dueMinor) : undefined;
+      await person.post(`${path}/status`, { ...body, pickupCode, payment });
     } else {
       const confirmedSlot = body.to === 'accepted' ? dropOff : undefined;
       const intake = body.intake && { ...body.intake, photoPaths };
-      await person.post(`${path}/status`, { ...body, confirmedSlot, intake });
+      const estimateMinor = body.estimateMinor && withTax(body.estimateMinor, shop.tax);
+      await person.post(`${path}/status`, { ...body, confirmedSlot, intake, estimateMinor });
     }
   }
 

@@ -7,6 +7,7 @@ import { NEW_YORK } from './new-york';
 import { SAN_FRANCISCO } from './san-francisco';
 import { SAO_PAULO } from './sao-paulo';
 import { SYDNEY } from './sydney';
+import { TAXES } from './taxes';
 import { TOKYO } from './tokyo';
 
 const CITIES = [NEW_YORK, SAN_FRANCISCO, SAO_PAULO, LONDON, BERLIN, BENGALURU, TOKYO, SYDNEY];
@@ -20,6 +21,8 @@ export const SHOPS: { owner: string; details: NewShop }[] = CITIES.flatMap(({ sh
     owner,
     details: {
       ...city,
+      ...TAXES[city.timezone],
+      warrantyMonths: name === HOME_SHOP ? 6 : null,
       name,
       addressText: address,
       lat: at?.[0],

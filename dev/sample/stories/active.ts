@@ -61,6 +61,7 @@ export const ACTIVE: Story[] = [
         intake: { serial: DEVICES.phone.serial, condition: 'Front glass shattered. Back intact.' },
       },
       ...agreedAt(24900, 'The frame is straight, so it only needs a display.'),
+      { depositMinor: 5000, after: 0.5 },
       { by: 'customer', body: 'Will Face ID still work afterwards?', after: 0.5 },
       { body: 'Yes. We move your own sensor over to the new display.', after: 0.5 },
       {
@@ -68,7 +69,9 @@ export const ACTIVE: Story[] = [
         after: 2,
         outcome: 'repaired',
         workDone: 'New display fitted and sealed. Touch and Face ID both tested.',
-        lines: [part('OLED display', 18900), labour('Fitting and sealing', 6000)],
+        services: ['screen'],
+        summary: 'Screen replaced. Face ID and the seal tested.',
+        lines: [part('OLED display', 18900, 'aftermarket'), labour('Fitting and sealing', 6000)],
       },
     ],
   },

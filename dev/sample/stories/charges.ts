@@ -1,9 +1,14 @@
-import type { ChargeLine } from '@mendlane/domain';
+import type { ChargeLine, PartOrigin } from '@mendlane/domain';
 import type { Step } from './story';
 
 const line =
   (kind: ChargeLine['kind']) =>
-  (description: string, amountMinor: number): ChargeLine => ({ kind, description, amountMinor });
+  (description: string, amountMinor: number, origin?: PartOrigin): ChargeLine => ({
+    kind,
+    description,
+    amountMinor,
+    origin,
+  });
 
 export const part = line('part');
 export const labour = line('labour');

@@ -35,8 +35,10 @@ export const NEW_FAN: Story = {
       outcome: 'repaired',
       workDone:
         'Replaced the fan, cleared the heat sink and renewed the thermal paste. It ran 18 °C cooler through an hour under full load.',
+      services: ['heat'],
+      summary: 'Fan replaced and thermal paste renewed.',
       lines: [
-        part('Lenovo fan assembly', 5800),
+        part('Lenovo fan assembly', 5800, 'original'),
         part('Thermal paste', 600),
         labour('Fitting and load test', 6500),
       ],
@@ -72,7 +74,12 @@ export const HISTORY: Story[] = [
         after: 10,
         outcome: 'repaired',
         workDone: 'Replaced the left inner microphone and cleaned both ear pads.',
-        lines: [part('Feedback microphone', 1400), labour('Soldering and listening test', 4500)],
+        services: ['sound'],
+        summary: 'Left inner microphone replaced.',
+        lines: [
+          part('Feedback microphone', 1400, 'used'),
+          labour('Soldering and listening test', 4500),
+        ],
         warrantyDays: 30,
       },
       { to: 'collected', after: 5 },
@@ -116,6 +123,8 @@ export const HISTORY: Story[] = [
         outcome: 'estimate_declined',
         workDone:
           'Traced the fault to the motherboard and put it back together. The rear ports all work.',
+        services: ['diagnosis'],
+        summary: 'The front USB ports do not work, and were left as they are.',
         lines: [labour('Diagnosis', 3500)],
       },
       { to: 'collected', after: 7 },
@@ -137,6 +146,8 @@ export const HISTORY: Story[] = [
         after: 0.5,
         outcome: 'no_fault_found',
         workDone: 'Only pocket lint. We cleaned the port, and it charges at full speed.',
+        services: ['charging'],
+        summary: 'Charging port cleaned.',
         lines: [labour('Port cleaning', 0)],
       },
       { to: 'collected', after: 0.5 },

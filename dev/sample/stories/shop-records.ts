@@ -1,4 +1,4 @@
-import { totalOf, type ChargeLine } from '@mendlane/domain';
+import { totalOf, type ChargeLine, type Service } from '@mendlane/domain';
 import { HOME_SHOP } from '../shops';
 import { agreedAt, labour, part } from './charges';
 import type { Story } from './story';
@@ -7,6 +7,8 @@ interface Job extends Pick<Story, 'customer' | 'device' | 'issue' | 'daysAgo'> {
   condition: string;
   benchHours: number;
   workDone: string;
+  services: Service[];
+  summary: string;
   lines: ChargeLine[];
 }
 
@@ -19,7 +21,9 @@ const jobs: Job[] = [
     condition: 'Scuffed on the top right corner.',
     benchHours: 4,
     workDone: 'Soldered in a new switch and straightened its bracket.',
-    lines: [part('Bumper switch', 500), labour('Soldering', 5000)],
+    services: ['buttons'],
+    summary: 'Right bumper switch replaced.',
+    lines: [part('Bumper switch', 500, 'aftermarket'), labour('Soldering', 5000)],
   },
   {
     customer: 'keisha',
@@ -29,7 +33,12 @@ const jobs: Job[] = [
     condition: 'Cracked glass, and the lower left corner is bent.',
     benchHours: 9,
     workDone: 'Straightened the corner and replaced the display.',
-    lines: [part('Display assembly', 13900), labour('Frame repair and fitting', 7000)],
+    services: ['screen'],
+    summary: 'Display replaced and frame straightened.',
+    lines: [
+      part('Display assembly', 13900, 'refurbished'),
+      labour('Frame repair and fitting', 7000),
+    ],
   },
   {
     customer: 'andre',
@@ -39,7 +48,9 @@ const jobs: Job[] = [
     condition: 'Fine scratches on the screen.',
     benchHours: 2,
     workDone: 'Replaced the battery, which held 68% of its capacity, and resealed the back.',
-    lines: [part('Battery', 3900), labour('Fitting', 4500)],
+    services: ['battery'],
+    summary: 'Battery replaced.',
+    lines: [part('Battery', 3900, 'original'), labour('Fitting', 4500)],
   },
   {
     customer: 'fatima',
@@ -49,8 +60,10 @@ const jobs: Job[] = [
     condition: 'Stickers on the lid. No damage.',
     benchHours: 14,
     workDone: 'Replaced the USB-C board and its controller. Both ports charge and carry video.',
+    services: ['charging'],
+    summary: 'USB-C board replaced.',
     lines: [
-      part('USB-C board', 2900),
+      part('USB-C board', 2900, 'used'),
       part('Port controller', 1600),
       labour('Microsoldering', 14000),
     ],
@@ -59,15 +72,15 @@ const jobs: Job[] = [
 
 /** Finished work, enough of it for the staff test login's shop to have a measured turnaround. */
 export const SHOP_RECORDS: Story[] = jobs.map(
-  ({ condition, benchHours, workDone, lines, ...story }) => ({
+  ({ condition, benchHours, workDone, services, summary, lines, ...story }, index) => ({
     ...story,
     shop: HOME_SHOP,
     steps: [
       { to: 'accepted' },
       { to: 'checked_in', after: 8, intake: { serial: story.device.serial, condition } },
       ...agreedAt(totalOf(lines)),
-      { to: 'ready', after: benchHours, outcome: 'repaired', workDone, lines },
-      { to: 'collected', after: 7 },
+      { to: 'ready', after: benchHours, outcome: 'repaired', workDone, services, summary, lines },
+      { to: 'collected', after: 7, paidBy: index % 2 === 0 ? 'cash' : 'card' },
     ],
   }),
 );

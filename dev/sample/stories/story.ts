@@ -2,6 +2,7 @@ import type {
   EstimateAnswer,
   Move,
   NewMessage,
+  PaymentMethod,
   RecordLink,
   Role,
   TypedDevice,
@@ -11,11 +12,13 @@ import type { SamplePhoto } from '../photos/upload';
 
 export type SampleDevice = Omit<TypedDevice, 'id'>;
 
+/** Estimates are given before tax, which is added where the shop adds it. */
 type Action =
   | Move
   | Omit<NewMessage, 'id'>
   | EstimateAnswer
   | { addendum: string }
+  | { depositMinor: number }
   /** Counted from today. */
   | { readyInDays: number }
   /** Moves the drop-off to the first slot that is at least this much later. */
@@ -24,6 +27,8 @@ type Action =
 export type Step = Action & {
   /** Goes with a message or a check-in. */
   photo?: SamplePhoto;
+  /** For a deposit or a collection. A card, unless it says otherwise. */
+  paidBy?: PaymentMethod;
   /** Staff, unless it says otherwise. */
   by?: Role;
   /** Opening hours since the step before. One, unless it says otherwise. */

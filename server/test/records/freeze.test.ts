@@ -3,6 +3,7 @@ import { CLOSED_STATUSES } from '@mendlane/domain';
 import { CompiledQuery, sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Db } from '../../src/db/database';
+import { aPayment } from '../support/bills';
 import { isEmbedded } from '../support/database';
 import { move, openShop, reread, say } from '../support/repairs';
 import { useServer } from '../support/server';
@@ -18,6 +19,7 @@ const NEW_NOTE = `insert into staff_notes (id, repair_id, position, body, by_use
   select gen_random_uuid(), id, 99, 'Bin 4', customer_id, 'Sam', now() from repairs where id = $1`;
 
 const ERASURE = [
+  `update repairs set summary = '' where id = $1`,
   `update repairs set customer = '{"name":"","phone":null}', message_count = 0 where id = $1`,
   `update repairs set lines = replace(lines::text, 'Ada', '')::json where id = $1`,
   `update status_events set by_name = '', note = null where repair_id = $1`,
@@ -30,6 +32,13 @@ const ERASURE = [
 ];
 
 const NEVER = [
+  `update repairs set payments = '[]' where id = $1`,
+  'update repairs set receipt_number = 99 where id = $1',
+  'update repairs set discount_minor = 1 where id = $1',
+  'update payments set removed = true where repair_id = $1',
+  'delete from payments where repair_id = $1',
+  `insert into payments select gen_random_uuid(), id, shop_id, 'today', 'USD', 'cash', 1 from repairs where id = $1`,
+  `update status_events set detail = '{}' where repair_id = $1`,
   `update repairs set status = 'ready', closed_at = null where id = $1`,
   `update repairs set closed_at = 'epoch' where id = $1`,
   `update repairs set warranty_until = '2099-01-01' where id = $1`,
@@ -59,7 +68,7 @@ async function closeRepair() {
   await say(customer, repair, 'Thank you');
   await staff.post(`/repairs/${repair.id}/notes`, { id: randomUUID(), body: 'Ada is in a hurry' });
   await move(staff, repair, 'ready', { outcome: 'repaired', lines });
-  await move(staff, repair, 'collected');
+  await move(staff, repair, 'collected', { payment: aPayment(4500) });
   await customer.post(`/repairs/${repair.id}/addenda`, { id: randomUUID(), body: 'All good' });
   return { ...shop, record: await reread(customer, repair) };
 }
@@ -115,14 +124,19 @@ describe('direct SQL against a record', () => {
     await expect(run(server.db, statement, closed.record)).rejects.toThrow(FROZEN);
   });
 
-  test.each(['repairs', 'status_events', 'messages', 'addenda', 'staff_notes', 'users'])(
-    'cannot truncate %s',
-    async (table) => {
-      await expect(sql`truncate ${sql.table(table)} cascade`.execute(server.db)).rejects.toThrow(
-        FROZEN,
-      );
-    },
-  );
+  test.each([
+    'repairs',
+    'status_events',
+    'messages',
+    'addenda',
+    'staff_notes',
+    'payments',
+    'users',
+  ])('cannot truncate %s', async (table) => {
+    await expect(sql`truncate ${sql.table(table)} cascade`.execute(server.db)).rejects.toThrow(
+      FROZEN,
+    );
+  });
 
   test('cannot bring in an open repair’s event', async () => {
     const open = await closed.repairIn('submitted');

@@ -1,5 +1,7 @@
+import type { StatusEvent } from '@mendlane/domain';
 import type { Insertable } from 'kysely';
 import type { Trx } from '../../db/database';
+import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { refuseField } from '../../http/refusal';
 import { randomText } from '../../random';
@@ -37,6 +39,33 @@ async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> 
   await insertRow(trx, repair, now);
 }
 
+type Opening = Pick<StatusEvent, 'repairId' | 'byUserId' | 'byName' | 'byRole'> &
+  Pick<NewRepair, 'customerId' | 'shopId'> & { at: Date };
+
+const insertEventAndSides = prepare((db, opening: Placeholders<Opening>) => {
+  const { repairId, customerId, shopId, byUserId, byName, byRole, at } = opening;
+  return db
+    .with('event', (creator) =>
+      creator
+        .insertInto('statusEvents')
+        .values({
+          repairId,
+          position: 1,
+          kind: 'move',
+          to: 'submitted',
+          byUserId,
+          byName,
+          byRole,
+          at,
+        }),
+    )
+    .insertInto('repairSides')
+    .values([
+      { repairId, role: 'customer', partyId: customerId },
+      { repairId, role: 'staff', partyId: shopId },
+    ]);
+});
+
 /** Stores a submitted repair, with its first event and its two sides. */
 export async function insertRepair(
   trx: Trx,
@@ -47,24 +76,13 @@ export async function insertRepair(
 ): Promise<void> {
   const { id: repairId, customerId, shopId } = repair;
   await insertRow(trx, repair, now);
-  await trx
-    .insertInto('statusEvents')
-    .values({
-      repairId,
-      position: 1,
-      kind: 'move',
-      to: 'submitted',
-      byUserId: enteredBy?.id ?? customerId,
-      byName: (enteredBy ?? repair.customer).name,
-      byRole: enteredBy ? 'staff' : 'customer',
-      at: now,
-    })
-    .execute();
-  await trx
-    .insertInto('repairSides')
-    .values([
-      { repairId, role: 'customer', partyId: customerId },
-      { repairId, role: 'staff', partyId: shopId },
-    ])
-    .execute();
+  await insertEventAndSides(trx, {
+    repairId,
+    customerId,
+    shopId,
+    byUserId: enteredBy?.id ?? customerId,
+    byName: (enteredBy ?? repair.customer).name,
+    byRole: enteredBy ? 'staff' : 'customer',
+    at: now,
+  });
 }

@@ -2,10 +2,12 @@ import {
   dateInZone,
   editableMoney,
   noteOf,
+  paymentKind,
   timeInZone,
   totalOf,
   type ChargeLine,
 } from '@mendlane/domain';
+import { partOrigins, paymentKinds, paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import { translator } from '../../i18n';
 import type { RepairFacts } from '../repairs/projection';
@@ -27,6 +29,13 @@ const subtotal = (kind: ChargeLine['kind']) => (record: RepairFacts) =>
   record.totalMinor === null
     ? null
     : amount(record, totalOf(record.lines.filter((line) => line.kind === kind)));
+
+/**
+ * What one side owes the other. Each has a column, since a minus sign would be guarded as a formula.
+ * A record from before receipts says nothing of whether it was paid.
+ */
+const owed = (sign: 1 | -1) => (record: RepairFacts) =>
+  record.receiptNumber && amount(record, Math.max(0, sign * (record.dueMinor ?? 0)));
 
 const LOOKS_NUMERIC = /^[\d(.][\d\s().,:/e%+-]*$/i;
 
@@ -74,4 +83,33 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
     record.addenda
       .map(({ at, byName, body }) => `${shopTime(record, at)} ${byName}: ${body}`)
       .join('\n'),
+  'Receipt number': ({ receiptNumber }) => receiptNumber,
+  Services: ({ services }) => services.map((service) => labels.services[service]).join(', '),
+  Summary: ({ summary }) => summary,
+  'Part origins': ({ lines }) =>
+    lines
+      .flatMap(({ description, origin }) =>
+        origin ? `${description}: ${partOrigins[origin]}` : [],
+      )
+      .join('\n'),
+  Discount: (record) => (record.totalMinor === null ? null : amount(record, record.discountMinor)),
+  Tax: (record) =>
+    record.tax && record.totalMinor !== null ? amount(record, record.taxMinor) : null,
+  'Tax name': ({ tax }) => tax && keptAsText(tax.label),
+  'Tax percent': ({ tax }) => tax?.percent,
+  'Tax included': ({ tax }) => tax && (tax.included ? 'Yes' : 'No'),
+  'Tax on': ({ tax }) => tax && (tax.appliesTo === 'parts' ? 'Parts' : 'Everything'),
+  'Tax number': ({ taxNumber }) => keptAsText(taxNumber),
+  Paid: (record) =>
+    record.receiptNumber || record.payments.length > 0 ? amount(record, record.paidMinor) : null,
+  Due: owed(1),
+  'To refund': owed(-1),
+  Payments: (record) =>
+    record.payments
+      .map((payment) => {
+        const how = `${paymentKinds[paymentKind(payment)]}, ${paymentMethods[payment.method]}`;
+        return `${shopTime(record, payment.at)} ${how}: ${amount(record, payment.amountMinor)}`;
+      })
+      .join('\n'),
+  'Warranty months': ({ warrantyMonths }) => warrantyMonths,
 };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { moveRefusal, type Move } from '@mendlane/domain';
 import { invalidField } from '../../http/refusal';
-import { notePayment } from './bill/payments';
 import { countCollected } from '../shop/listing/turnaround';
 import { addEvent } from './add-event';
 import { addMessage } from './add-message';
+import { notePayment } from './bill/payments';
 import type { LockedRepair } from './locked-repair';
 import { moveEffects } from './move-effects';
 import { conflict } from './queries';
@@ -21,7 +21,7 @@ async function withPayment(locked: LockedRepair, { payment }: Move): Promise<Loc
 }
 
 export async function applyMove(locked: LockedRepair, move: Move): Promise<void> {
-  const { trx, repair, actor, now } = locked;
+  const { trx, repair, actor } = locked;
   const { to, note } = move;
   const refusal = moveRefusal(repair, to, actor.role);
   if (refusal) throw await conflict(trx, repair, refusal);
@@ -35,7 +35,7 @@ export async function applyMove(locked: LockedRepair, move: Move): Promise<void>
   const words = [...new Set([declineReason, note])].filter(Boolean).join('\n') || null;
   const paid = await withPayment(locked, move);
   await addEvent(paid, { kind: 'move', to, note: words, confirmedSlot, estimateMinor }, effects);
-  if (to === 'collected') await countCollected(trx, repair.shopId, now);
+  if (to === 'collected') await countCollected(trx, repair.shopId);
 }
 
 export const moveRepair = repairChange(applyMove);

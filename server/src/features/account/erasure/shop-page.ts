@@ -23,6 +23,7 @@ export async function eraseFromShopPages(services: Transactor, subject: Subject)
         .where('id', '=', shopId)
         .executeTakeFirstOrThrow();
       const kept = {
+        taxNumber: sql<string | null>`case when closed_at is null then tax_number end`,
         phone: unchecked && known.phones.includes(phone ?? '') ? null : phone,
         about: about && redact.onShopPage(about),
         turnaroundNote: turnaroundNote && redact.onShopPage(turnaroundNote),

@@ -1,10 +1,9 @@
-import { LIMITS } from '@mendlane/domain';
-import { sql } from 'kysely';
+import { LIMITS, typicalTurnaroundDays } from '@mendlane/domain';
+import { sql, type Expression } from 'kysely';
 import type { Trx } from '../../../db/database';
-import { SHOP_COLUMNS } from './columns';
-import { saveSearchColumns } from './search-columns';
+import { prepare, type Placeholders } from '../../../db/prepare';
 
-const medianHours = (shopId: string) => sql<number | null>`(
+const medianHours = (shopId: Expression<string>) => sql<number | null>`(
   select round(percentile_cont(0.5) within group (
     order by extract(epoch from ready.at - checked_in.at) / 3600
   )::numeric, 1)
@@ -18,16 +17,19 @@ const medianHours = (shopId: string) => sql<number | null>`(
   having count(*) >= ${LIMITS.measuredRepairsMin}
 )`;
 
-/** Call once a repair is stored as collected, under its shop's lock. */
-export async function countCollected(trx: Trx, shopId: string, now: Date): Promise<void> {
-  const shops = await trx
+const addCollected = prepare((db, { shopId }: Placeholders<{ shopId: string }>) =>
+  db
     .updateTable('shops')
-    .set((eb) => ({
-      collectedCount: eb('collectedCount', '+', 1),
-      measuredTurnaroundHours: medianHours(shopId),
-    }))
+    .set({ collectedCount: sql`collected_count + 1`, measuredTurnaroundHours: medianHours(shopId) })
     .where('id', '=', shopId)
-    .returning(SHOP_COLUMNS)
-    .execute();
-  await saveSearchColumns(trx, shops, now);
+    .returning(['measuredTurnaroundHours', 'turnaroundDays', 'typicalDays']),
+);
+
+/** Call once a repair is stored as collected, under its shop's lock. */
+export async function countCollected(trx: Trx, shopId: string): Promise<void> {
+  for (const shop of await addCollected(trx, { shopId })) {
+    const typicalDays = typicalTurnaroundDays(shop);
+    if (typicalDays === shop.typicalDays) continue;
+    await trx.updateTable('shops').set({ typicalDays }).where('id', '=', shopId).execute();
+  }
 }
