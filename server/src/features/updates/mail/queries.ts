@@ -22,20 +22,24 @@ export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
   position: number;
 };
 type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
-type NewMails = Omit<UpdateMail, 'userId' | 'shopId'> & { dueAt: Date; sides: readonly Role[] };
+export type NewMail = Pick<UpdateMail, 'kind' | 'position'> & { dueAt: Date; sides: readonly Role[] };
 
-/** A job for each person on the given sides, so that each one's mail succeeds or fails alone. */
-export const addUpdateMails = prepare(
-  (_, { repairId, kind, position, dueAt, sides }: Placeholders<NewMails>) => sql`
+const addJobs = prepare(
+  (_, { repairId, mails }: Placeholders<Record<'repairId' | 'mails', string>>) => sql`
     select count(add_job('update-mail', jsonb_build_object(
       'repairId', side.repair_id, 'userId', coalesce(staff.user_id, side.party_id),
       'shopId', (select shop_id from repairs where id = side.repair_id),
-      'kind', ${kind}::text, 'position', ${position}::int), ${dueAt}))
-    from repair_sides as side
+      'kind', mail.kind, 'position', mail.position), mail."dueAt"))
+    from json_to_recordset(${mails})
+      as mail (kind text, position int, "dueAt" timestamptz, sides text[])
+    join repair_sides as side on side.repair_id = ${repairId} and side.role = any(mail.sides)
     left join shop_staff as staff on staff.shop_id = side.party_id
-    where side.repair_id = ${repairId} and side.role = any(${sides}::text[])
-      and (side.role = 'customer' or staff.user_id is not null)`,
+    where side.role = 'customer' or staff.user_id is not null`,
 );
+
+/** A job for each person on a mail's sides, so that each one's mail succeeds or fails alone. */
+export const addUpdateMails = (db: Db, repairId: string, mails: NewMail[]) =>
+  addJobs(db, { repairId, mails: JSON.stringify(mails) });
 
 /** The same for many repairs at once: the latest event of each, to its customer. */
 export const addCustomerMails = (db: Db, repairIds: string[], dueAt: Date) =>

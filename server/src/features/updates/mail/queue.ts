@@ -16,7 +16,7 @@ import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { wakeWorker } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import { addCustomerMails, addUpdateMails, findRecentUnread, type UpdateMail } from './queries';
+import { addCustomerMails, addUpdateMails, findRecentUnread, type NewMail, type UpdateMail } from './queries';
 
 // Few at once, so that a backlog leaves most of the process and the pool to requests.
 export const updateMailQueue = mailQueue({ name: 'update-mail', jobsAtOnce: 4 }, composeUpdateMail);
@@ -39,12 +39,15 @@ const DROP_OFF_WARNINGS_MS = [DAY_MS, 2 * HOUR_MS];
 
 const otherSide = ({ actor }: Cause): Role => (actor.role === 'staff' ? 'customer' : 'staff');
 
+/** Without a time, it is due at once. */
+type Owed = Omit<NewMail, 'dueAt'> & { dueAt?: Date };
+
 async function queue(
   { trx, repair, now }: Pick<Cause, 'trx' | 'now'> & { repair: { id: string } },
-  mail: Pick<UpdateMail, 'kind' | 'position'> & { sides: readonly Role[]; dueAt?: Date },
+  ...mails: Owed[]
 ) {
-  await addUpdateMails(trx, { repairId: repair.id, dueAt: now, ...mail });
-  if (!mail.dueAt) wakeWorker(trx, updateMailQueue);
+  await addUpdateMails(trx, repair.id, mails.map(({ dueAt = now, ...mail }) => ({ ...mail, dueAt })));
+  if (mails.some(({ dueAt }) => !dueAt)) wakeWorker(trx, updateMailQueue);
 }
 
 export async function queueRequestMail(
@@ -54,9 +57,11 @@ export async function queueRequestMail(
   now: Date,
 ): Promise<void> {
   const cause = { trx, repair: { id: repairId }, now };
-  await queue(cause, { kind: 'event', position: 1, sides: ['staff'] });
-  const dueAt = unansweredAt(shop, now);
-  await queue(cause, { kind: 'unanswered', position: 1, sides: ROLES, dueAt });
+  await queue(
+    cause,
+    { kind: 'event', position: 1, sides: ['staff'] },
+    { kind: 'unanswered', position: 1, sides: ROLES, dueAt: unansweredAt(shop, now) },
+  );
 }
 
 type AddedEvent = Pick<StatusEvent, 'kind' | 'to'> & {
@@ -75,20 +80,21 @@ export async function queueEventMail(
   const movesCalendar =
     Boolean(confirmedSlot) || (repair.status === 'accepted' && to === 'cancelled');
   const sides: Role[] = movesCalendar ? [otherSide(cause), 'customer'] : [otherSide(cause)];
-  await queue(cause, { kind: 'event', position, sides });
+  const mails: Owed[] = [{ kind: 'event', position, sides }];
 
   const remind = (reminder: UpdateMail['kind'], dueAt: Date) =>
-    queue(cause, { kind: reminder, position, sides: ['customer'], dueAt });
+    mails.push({ kind: reminder, position, sides: ['customer'], dueAt });
   if (confirmedSlot) {
     const dueAt = DROP_OFF_WARNINGS_MS.map((warning) =>
       addMilliseconds(confirmedSlot, -warning),
     ).find((time) => time >= addMilliseconds(now, HOUR_MS));
-    if (dueAt) await remind('drop_off', dueAt);
-    await remind('missed', addMilliseconds(confirmedSlot, MISSED_MS));
+    if (dueAt) remind('drop_off', dueAt);
+    remind('missed', addMilliseconds(confirmedSlot, MISSED_MS));
   }
   if (to === 'ready' && repair.status !== 'ready') {
-    await remind('uncollected', addMilliseconds(now, UNCOLLECTED_MS));
+    remind('uncollected', addMilliseconds(now, UNCOLLECTED_MS));
   }
+  await queue(cause, ...mails);
 }
 
 export async function queueShopEventMail(trx: Trx, repairIds: string[], now: Date): Promise<void> {
