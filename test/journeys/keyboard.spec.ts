@@ -87,8 +87,9 @@ test('by keyboard, staff take a request through to collected', async ({ given, o
   await activate(control(page, 'tab', /^In progress/));
   await pressButton(page, /ML-/);
   await move(page, 'Check in', { Condition: 'Dented' });
-  await move(page, 'Diagnose');
-  await move(page, 'Start repair');
+  await pressButton(page, 'Diagnose');
+  await pressButton(page, 'Start repair');
+  await expect(button(page, 'Start repair')).toBeHidden();
   await openByKeys(page, 'Mark ready');
   await choose(page, 'Repaired');
   await confirmByKeys(page, 'Mark ready', { 'Work done': 'New cable' });

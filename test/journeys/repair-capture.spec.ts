@@ -9,9 +9,9 @@ test('what staff note at check-in and at ready reaches the customer', async ({ g
   const customer = await open(maya, { path: `repairs/${id}` });
 
   await button(staff, /Warranty/).click();
-  await control(staff, 'checkbox', '180 days').click();
+  await control(staff, 'checkbox', '6 months').click();
   await button(staff, 'Save').click();
-  await expect(button(staff, /Warranty 180 days/)).toBeVisible();
+  await expect(button(staff, /Warranty 6 months/)).toBeVisible();
 
   await openTab(staff, 'In progress');
   await button(staff, /ThinkPad/).click();
@@ -34,6 +34,7 @@ test('what staff note at check-in and at ready reaches the customer', async ({ g
   await button(staff, 'Mark ready').click();
   await control(staff, 'radio', 'Repaired').click();
   await field(staff, 'Work done').fill('Replaced the display cable.');
+  await button(staff, 'Remove line 1').click();
   await button(staff, 'Add a part').click();
   await field(staff, 'Line 1 description').fill('Display cable');
   await field(staff, 'Line 1 amount').fill('49.90');
@@ -44,7 +45,7 @@ test('what staff note at check-in and at ready reaches the customer', async ({ g
   await confirmSheet(staff, 'Mark ready');
 
   await expect(customer.getByRole('main')).toContainText(/To pay at pickup\s*\$94\.90/);
-  await expect(shown(customer, '180-day warranty from pickup')).toBeVisible();
+  await expect(shown(customer, '6-month warranty from pickup')).toBeVisible();
 });
 
 test('each new estimate needs a new answer', async ({ given, open }) => {

@@ -109,7 +109,7 @@ test('an owner and an invited technician run the day', async ({
     await expect(customer.getByRole('main')).toContainText(pickupCode.split('').join(' '));
     await openJob(owner, tooDear);
     await makeMove(owner, 'Mark collected', { 'Pickup code': pickupCode });
-    await expect(shown(customer, 'No charge recorded')).toBeVisible();
+    await expect(shown(customer, 'No bill recorded')).toBeVisible();
     expect(await asMayaSees(tooDear)).toMatchObject({
       status: 'collected',
       outcome: 'estimate_declined',

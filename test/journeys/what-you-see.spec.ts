@@ -117,6 +117,7 @@ test('a double tap reaches neither the next screen nor a sheet', async ({
   const staff = await open(shop.owner, { path: `repairs/${id}`, hasTouch: true });
   await staff.clock.install({ time: Date.now() });
   await doubleTap(button(staff, 'Diagnose'));
+  await doubleTap(button(staff, 'Ask for info'));
   await confirmSheet(staff, 'Not now');
-  expect(await customer.get(`/repairs/${id}`)).toMatchObject({ status: 'checked_in' });
+  expect(await customer.get(`/repairs/${id}`)).toMatchObject({ status: 'diagnosing' });
 });

@@ -25,7 +25,15 @@ export async function confirmSheet(page: Page, label: string) {
 
 /** Makes a staff move, filling its sheet's fields by their labels. */
 export async function makeMove(page: Page, label: string, fields: Record<string, string> = {}) {
-  await button(page, label).click();
+  const move = button(page, label);
+  const withNote = button(page, new RegExp(`^${label}, with a note`));
+  await expect(move).toBeEnabled();
+  const isOneTap = await withNote.isVisible();
+  if (isOneTap && Object.keys(fields).length === 0) {
+    await move.click();
+    return expect(move).toBeHidden();
+  }
+  await (isOneTap ? withNote : move).click();
   for (const [name, value] of Object.entries(fields)) await field(page, name).fill(value);
   await confirmSheet(page, label);
 }

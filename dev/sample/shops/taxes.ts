@@ -1,6 +1,8 @@
 import type { NewShop } from '@mendlane/domain';
 
-const included = (label: string, percent: number) => ({ tax: { label, percent, included: true, appliesTo: 'all' as const } });
+const included = (label: string, percent: number) => ({
+  tax: { label, percent, included: true, appliesTo: 'all' as const },
+});
 
 /** By a city's time zone. The tax numbers are all zeros, which no office gives out. */
 export const TAXES: Partial<Record<string, Pick<NewShop, 'tax' | 'taxNumber'>>> = {

@@ -97,9 +97,7 @@ test('a lost race names the colleague', async () => {
   const moved = byColleague(repair, {}, { status: 'diagnosing' });
   server.on(MOVE, refuse('move_not_allowed', { repair: moved }));
   await press('Diagnose');
-  await press('Diagnose');
   expect(await screen.findByText('Priya Nair got there first')).toBeVisible();
-  await press('Got it');
   expect(await screen.findByRole('button', { name: 'Start repair' })).toBeEnabled();
 });
 
@@ -109,15 +107,52 @@ test('what was typed outlives a repair that a colleague closes', async () => {
   await press('Accept');
   await type('Note for the customer', 'Bring the charger.');
   const declined = byColleague(repair, { note: 'No parts.' }, { status: 'declined' });
+  const modal = screen.getAllByLabelText('Accept').find(({ type }) => type === 'Modal');
   await act(async () => server.publish([declined]));
   expect(await screen.findByText('Priya Nair got there first')).toBeVisible();
   expect(screen.getByText('Bring the charger.')).toBeVisible();
+  // iOS would not present a second one while the first is being dismissed.
+  expect(screen.getByLabelText('Priya Nair got there first') === modal).toBe(true);
+});
+
+test('work that a colleague overtakes is added to theirs, with no line twice', async () => {
+  const repair = aRepair({ status: 'repairing', estimateMinor: 8900 });
+  await openAsStaff(repair);
+  await press('Mark ready');
+  await type('Line 1 amount', '40');
+  await press('Add a part');
+  await type('Line 2 description', 'Cable');
+  await type('Line 2 amount', '9');
+  const lines = [{ kind: 'labour', description: 'Repair', amountMinor: 4000 }];
+  const work = { outcome: 'repaired', workDone: 'Resoldered.', lines, warrantyDays: 30 };
+  const ready = byColleague(repair, {}, { status: 'ready', totalMinor: 4000, ...work });
+  await act(async () => server.publish([ready]));
+  server.on('PATCH /repairs/:id/work', ready);
+
+  await press('Add mine');
+  await press('Save correction');
+  const both = { ...work, lines: [...lines, { description: 'Cable', amountMinor: 900 }] };
+  expect(server.calls('PATCH /repairs/:id/work')).toMatchObject([
+    { body: { ...both, expected: work } },
+  ]);
+});
+
+test.each([
+  ['Cash', -1100, { amountMinor: 1100, method: 'cash', refund: true, id: expect.any(String) }],
+  ['Not paid yet', 3900, undefined],
+])('handing back by “%s” with %i due notes what changed hands', async (chip, dueMinor, payment) => {
+  await openAsStaff(aRepair({ status: 'ready', totalMinor: 3900, dueMinor }));
+  await press('Mark collected');
+  await choose('checkbox', chip);
+  await press('Mark collected');
+  const [{ body }] = server.calls(MOVE);
+  expect([body.dueMinor, body.payment]).toEqual([dueMinor, payment]);
 });
 
 test('a move does not undo an estimate that a colleague revised meanwhile', async () => {
   const repair = aRepair({ status: 'checked_in', estimateMinor: 5000 });
   await openAsStaff(repair);
-  await press('Diagnose');
+  await press(/^Diagnose, with a note/);
   const estimateMinor = 9000;
   const revised = byColleague(repair, { kind: 'estimate', estimateMinor }, { estimateMinor });
   await act(async () => server.publish([revised]));
@@ -141,7 +176,7 @@ test('an approved estimate asks nothing until its price is changed', async () =>
   await openAsStaff(
     aRepair({ status: 'diagnosing', estimateMinor: 8900, estimateDecision: 'approved' }),
   );
-  await press('Start repair');
+  await press(/^Start repair, with a note/);
   expect(screen.queryByText('Start without approval?')).toBeNull();
   await type('Price estimate (USD)', '120');
   expect(await screen.findByText('Ada Okafor hasn’t seen this new estimate.')).toBeVisible();

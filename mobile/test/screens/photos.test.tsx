@@ -96,7 +96,7 @@ describe('at check-in', () => {
     await attachPhoto();
     const answer = server.hold(UPLOAD);
     await press('Check in');
-    await press('Not now');
+    await press('Close');
     await press('Discard');
     answer({ path: photoPathOf(server.calls(UPLOAD)[0].body.id) });
     await settle();

@@ -6,11 +6,11 @@ import { press, type } from '../support/steps';
 
 const MOVE = 'POST /repairs/:id/status';
 
-const choose = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+const choose = (name: string, role = 'radio') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
-beforeEach(async () => {
-  const repair = aRepair({ status: 'repairing', currency: 'EUR' });
+async function openReady(changes = {}) {
+  const repair = aRepair({ status: 'diagnosing', currency: 'EUR', ...changes });
   await renderApp({
     user: anOwner(),
     shops: [aShop({ warrantyDays: 90 })],
@@ -19,9 +19,10 @@ beforeEach(async () => {
   });
   server.on(MOVE, ({ id, body }) => aRepair({ id, status: body.to }));
   await press('Mark ready');
-});
+}
 
 test('the outcome is asked for, and only a repaired device gets a warranty', async () => {
+  await openReady();
   await press('Mark ready');
   expect(await screen.findByText('Choose an outcome.')).toBeVisible();
 
@@ -33,7 +34,24 @@ test('the outcome is asked for, and only a repaired device gets a warranty', asy
   expect(server.calls(MOVE)[0].body).not.toHaveProperty('warrantyDays');
 });
 
+test('the bill starts from the price that was shown, and dropping it takes a choice', async () => {
+  const shownPrice = { fromMinor: 11900, model: null, plusTax: false };
+  await openReady({ status: 'repairing', service: 'screen', shownPrice });
+  expect(await screen.findByLabelText('Line 1 description')).toHaveDisplayValue('Screen');
+  expect(screen.getByLabelText('Line 1 amount')).toHaveDisplayValue('119.00');
+
+  await choose('No fault found');
+  await press('Mark ready');
+  expect(await screen.findByText('Add a charge, or choose No charge.')).toBeVisible();
+  await choose('No charge', 'checkbox');
+  await press('Mark ready');
+  expect(server.calls(MOVE)).toMatchObject([
+    { body: { noCharge: true, lines: [], services: ['screen'] } },
+  ]);
+});
+
 test('faulty lines are explained together, and empty ones are left out', async () => {
+  await openReady();
   await choose('Repaired');
   await press('Add labour');
   await press('Add a part');

@@ -67,6 +67,7 @@ export const OWN_SHOP: Scene[] = [
     sheets: [{ name: 'add', opener: 'Add a closure' }],
   },
   setting('warranty', 'Warranty'),
+  setting('tax', 'Tax'),
   {
     ...setting('region', 'Time zone and currency'),
     keepsDraft: true,

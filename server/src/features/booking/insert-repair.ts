@@ -46,18 +46,16 @@ const insertEventAndSides = prepare((db, opening: Placeholders<Opening>) => {
   const { repairId, customerId, shopId, byUserId, byName, byRole, at } = opening;
   return db
     .with('event', (creator) =>
-      creator
-        .insertInto('statusEvents')
-        .values({
-          repairId,
-          position: 1,
-          kind: 'move',
-          to: 'submitted',
-          byUserId,
-          byName,
-          byRole,
-          at,
-        }),
+      creator.insertInto('statusEvents').values({
+        repairId,
+        position: 1,
+        kind: 'move',
+        to: 'submitted',
+        byUserId,
+        byName,
+        byRole,
+        at,
+      }),
     )
     .insertInto('repairSides')
     .values([

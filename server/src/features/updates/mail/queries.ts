@@ -22,7 +22,10 @@ export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
   position: number;
 };
 type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
-export type NewMail = Pick<UpdateMail, 'kind' | 'position'> & { dueAt: Date; sides: readonly Role[] };
+export type NewMail = Pick<UpdateMail, 'kind' | 'position'> & {
+  dueAt: Date;
+  sides: readonly Role[];
+};
 
 const addJobs = prepare(
   (_, { repairId, mails }: Placeholders<Record<'repairId' | 'mails', string>>) => sql`

@@ -16,7 +16,13 @@ import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { wakeWorker } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import { addCustomerMails, addUpdateMails, findRecentUnread, type NewMail, type UpdateMail } from './queries';
+import {
+  addCustomerMails,
+  addUpdateMails,
+  findRecentUnread,
+  type NewMail,
+  type UpdateMail,
+} from './queries';
 
 // Few at once, so that a backlog leaves most of the process and the pool to requests.
 export const updateMailQueue = mailQueue({ name: 'update-mail', jobsAtOnce: 4 }, composeUpdateMail);
@@ -46,7 +52,11 @@ async function queue(
   { trx, repair, now }: Pick<Cause, 'trx' | 'now'> & { repair: { id: string } },
   ...mails: Owed[]
 ) {
-  await addUpdateMails(trx, repair.id, mails.map(({ dueAt = now, ...mail }) => ({ ...mail, dueAt })));
+  await addUpdateMails(
+    trx,
+    repair.id,
+    mails.map(({ dueAt = now, ...mail }) => ({ ...mail, dueAt })),
+  );
   if (mails.some(({ dueAt }) => !dueAt)) wakeWorker(trx, updateMailQueue);
 }
 
