@@ -30,3 +30,12 @@ export const serialsDiffer = (a: string | null | undefined, b: string | null | u
 /** Enough for a buyer to know the device in their hand. */
 export const serialEnding = (serial: string | null): string | null =>
   serialKey(serial)?.slice(-ENDING_LENGTH).toUpperCase() ?? null;
+
+interface CheckedIn {
+  device: { serial: string | null };
+  intake: { serial: string | null; bookedSerial?: string } | null;
+}
+
+/** What the customer gave. Once staff have read a serial, the repair's device has theirs. */
+export const bookedSerialOf = ({ device, intake }: CheckedIn): string | null =>
+  intake?.serial ? (intake.bookedSerial ?? null) : device.serial;

@@ -6,7 +6,7 @@ export const DEVICES_KEY = ['devices'];
 
 const devicePageSchema = pageOf(deviceSchema);
 
-const deviceUrl = (id: string) => `/devices/${encodeURIComponent(id)}`;
+export const deviceUrl = (id: string) => `/devices/${encodeURIComponent(id)}`;
 
 export const fetchDevices = () => requestAll(devicePageSchema, { url: '/devices' });
 
@@ -15,6 +15,9 @@ export const saveDevice = ({ id, ...data }: TypedDevice) =>
 
 export const changeDevice = (id: string, data: DeviceChange) =>
   request(deviceSchema, { method: 'PATCH', url: deviceUrl(id), data, repeatable: true });
+
+export const mergeDevices = (id: string) =>
+  request(deviceSchema, { method: 'POST', url: `${deviceUrl(id)}/merge`, repeatable: true });
 
 export const removeDevice = (id: string) =>
   request(z.unknown(), { method: 'DELETE', url: deviceUrl(id), repeatable: true });

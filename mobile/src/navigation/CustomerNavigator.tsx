@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLocationAccess } from '@/hooks/discovery/usePosition';
+import { useKeepAddedRepairs } from '@/hooks/records/useAddedRepairs';
 import { useKeepDevices } from '@/hooks/records/useDevices';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { countUnread } from '@/lib/repairs/repairGroups';
@@ -8,6 +9,7 @@ import { WriteReviewScreen } from '@/screens/discovery/WriteReviewScreen';
 import { DeviceScreen } from '@/screens/records/DeviceScreen';
 import { DevicesScreen } from '@/screens/records/DevicesScreen';
 import { HistoryScreen } from '@/screens/records/HistoryScreen';
+import { ShareHistoryScreen } from '@/screens/records/ShareHistoryScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
@@ -41,6 +43,7 @@ function CustomerHome() {
 
 export function CustomerNavigator() {
   useKeepDevices();
+  useKeepAddedRepairs();
   useLocationAccess();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -50,6 +53,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />
+      <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
       <Stack.Screen name="Updates" component={UpdatesScreen} />
       {accountScreens}
     </Stack.Navigator>

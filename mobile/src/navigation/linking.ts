@@ -59,6 +59,7 @@ const CONFIGS: Record<Audience, Config> = {
       WriteReview: 'repairs/:repairId/review',
       Devices: 'devices',
       Device: 'devices/:deviceId',
+      ShareHistory: 'devices/:deviceId/share',
       ...SIGNED_IN,
     },
   },

@@ -36,6 +36,7 @@ export type Routes = {
   CannotBook: undefined;
   Devices: undefined;
   Device: { deviceId: string };
+  ShareHistory: { deviceId: string };
 
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   ShopSetup: { section: SetupSection; inviteId?: string };

@@ -49,12 +49,27 @@ const invite = {
   byName: 'Uma Patel',
   obstacle: null,
 };
+const elsewhere = {
+  id: randomUUID(),
+  date: '2025-06-14',
+  services: ['battery'],
+  shopName: 'A shop in Lisbon',
+  summary: 'Battery replaced.',
+};
 const session = { id: randomUUID(), kind: 'app', deviceName: 'Pixel 8', current: true };
 
 export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight], messages };
 
 export const REPLIES = {
   'GET /devices': aPage([device]),
+  'GET /added-repairs': aPage([{ ...elsewhere, deviceId: device.id, photoPaths: [] }]),
+  'GET /devices/:id/shares': { items: [] },
+  'GET /devices/:id/history': {
+    device,
+    serialEnding: '9XQ7',
+    serialRead: true,
+    entries: [{ ...elsewhere, record: null }],
+  },
   'GET /records': aPage(repairs.filter(({ closedAt }) => closedAt)),
   'GET /me/sessions': aPage([{ ...session, signedInAt: AT, lastUsedAt: AT }]),
   'GET /me/invites': aPage([]),
@@ -159,6 +174,7 @@ export const AUDIENCES: Record<
       at('BookDevice', `shops/${shop.id}/book`, device.model),
       at('Devices', 'devices', device.model),
       at('Device', `devices/${device.id}`, WORK.workDone),
+      at('ShareHistory', `devices/${device.id}/share`, elsewhere.summary),
       ...BOTH_SIDES,
     ],
   },

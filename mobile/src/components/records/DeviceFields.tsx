@@ -1,4 +1,11 @@
-import { DEVICE_KINDS, type Shop, type TypedDevice } from '@mendlane/domain';
+import {
+  DEVICE_KINDS,
+  deviceName,
+  isSameSerial,
+  type Device,
+  type Shop,
+  type TypedDevice,
+} from '@mendlane/domain';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +15,14 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { suggestBrands } from '@/lib/booking/brands';
 import { KindTiles } from './KindTiles';
 
-export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>; shop?: Shop }) {
+interface Props {
+  form: UseFormReturn<TypedDevice>;
+  shop?: Shop;
+  /** The owner's devices, one of which may have the serial that is typed. */
+  saved?: Device[];
+}
+
+export function DeviceFields({ form, shop, saved }: Props) {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const kind = useController({ control, name: 'kind' });
@@ -17,6 +31,8 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
     setValue('brand', brand, { shouldDirty: true, shouldValidate: true });
     setFocus('model');
   };
+  const [id, serial] = useWatch({ control, name: ['id', 'serial'] });
+  const known = saved?.find((other) => other.id !== id && isSameSerial(other.serial, serial));
   const takesAll = !shop || DEVICE_KINDS.every((each) => shop.deviceKinds.includes(each));
   return (
     <>
@@ -64,7 +80,11 @@ export function DeviceFields({ form, shop }: { form: UseFormReturn<TypedDevice>;
         name="serial"
         label={t('booking.device.serial')}
         optional
-        hint={t('booking.device.serialHint')}
+        hint={
+          known
+            ? t('devices.knownSerial', { device: deviceName(known) })
+            : t('booking.device.serialHint')
+        }
         icon="barcode-outline"
         autoCapitalize="characters"
         autoCorrect={false}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
+import { useDevices, useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
 import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
@@ -20,6 +20,7 @@ const idSchema = deviceSchema.pick({ id: true });
 /** Edits the device, or adds one. */
 export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {
   const { t } = useTranslation();
+  const devices = useDevices();
   const draftName = `device.${device?.id ?? 'new'}`;
   const [base] = useState(useDraftBase(draftName, baseSchema, device));
   // A new device's draft keeps its id, so a try whose answer was lost is not added twice.
@@ -31,10 +32,15 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
   const draft = useFormDraft(draftName, form, { base: base ?? { id } });
   const close = draft.closing(onClose);
   const finish = toastThen(t('common.saved'), close);
+  const finishKnown = toastThen(t('devices.alreadySaved'), close);
   const add = useSaveDevice();
   const edit = useEditDevice(defaultValues.id, { onSaved: finish, onError: haptics.failure });
   const save = form.handleSubmit((typed) =>
-    base ? edit.save(base, typed) : add.mutateAsync(typed).then(finish, haptics.failure),
+    base
+      ? edit.save(base, typed)
+      : add
+          .mutateAsync(typed)
+          .then((saved) => (saved.id === typed.id ? finish() : finishKnown()), haptics.failure),
   );
 
   return (
@@ -48,7 +54,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
       onClose={close}
     >
       {draft.resumed && <ResumedNotice />}
-      <DeviceFields form={form} />
+      <DeviceFields form={form} saved={devices.data} />
       {edit.conflict && <ConflictSheet {...edit.conflict} />}
     </ConfirmSheet>
   );

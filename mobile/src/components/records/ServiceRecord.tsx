@@ -6,6 +6,7 @@ import { RecordReview } from '@/components/discovery/reviews/RecordReview';
 import { CallButton } from '@/components/repairs/CallButton';
 import { FollowsRow } from '@/components/repairs/FollowsRow';
 import { RepairFrame } from '@/components/repairs/RepairFrame';
+import { SerialNotice } from '@/components/repairs/SerialNotice';
 import { Timeline } from '@/components/repairs/Timeline';
 import { UnsentDrafts } from '@/components/repairs/UnsentDrafts';
 import { Thread } from '@/components/repairs/thread/Thread';
@@ -61,6 +62,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       )}
       <FollowsRow repair={repair} />
       <RecordNotes record={repair} />
+      <SerialNotice repair={repair} side={side} />
       <RecordCharges record={repair} side={side} />
       <WarrantyNotice record={repair} side={side} now={now} />
       {side === 'customer' && <ShopToday record={repair} />}

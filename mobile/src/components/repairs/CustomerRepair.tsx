@@ -23,6 +23,7 @@ import { RepairDetails } from './RepairDetails';
 import { RepairFrame } from './RepairFrame';
 import { RepairHero } from './RepairHero';
 import { RescheduleSheet } from './RescheduleSheet';
+import { SerialNotice } from './SerialNotice';
 import { Timeline } from './Timeline';
 import { UnansweredNotice } from './UnansweredNotice';
 import { UnsentDrafts } from './UnsentDrafts';
@@ -80,6 +81,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         )}
         <UnsentDrafts repair={repair} side="customer" onContinue={() => setSheet('reschedule')} />
         <CustomerBanner repair={repair} onReply={() => composer.current?.focus()} />
+        <SerialNotice repair={repair} side="customer" />
         <VisitNotices repair={repair} now={now} onReschedule={() => setSheet('reschedule')} />
         {!repair.otherSideGone && <EstimateCard repair={repair} />}
         <WorkSummary repair={repair} />

@@ -59,7 +59,11 @@ export function draftFromRecord(
 ): BookingDraft {
   const { id, reference, deviceId, device, issue } = record;
   const link = { repairId: id, reason, reference, deviceId };
-  return { ...resume({ issue, services: servicesOf(record), link }, earlier), device, link };
+  return {
+    ...resume({ issue, services: servicesOf(record), link }, earlier),
+    device: { ...device, id: deviceId },
+    link,
+  };
 }
 
 export function draftFromUnsent(

@@ -17,6 +17,7 @@ export * from './prices';
 export * from './privacy';
 export * from './repairs';
 export * from './reviews';
+export * from './sharing';
 export * from './shops';
 export * from './shopSearch';
 export * from './shopSettings';

@@ -55,7 +55,7 @@ function DeviceStep({ shop }: { shop: Shop }) {
           onChoose={choose}
         />
       )}
-      {!chosen && <DeviceFields form={form} shop={shop} />}
+      {!chosen && <DeviceFields form={form} shop={shop} saved={saved} />}
     </BookingStep>
   );
 }

@@ -1,19 +1,23 @@
 import type { Device } from '@mendlane/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyClaim } from '@/components/layout/EmptyClaim';
 import { LoadState } from '@/components/layout/LoadState';
-import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
+import { AddedRepairs } from '@/components/records/AddedRepairs';
 import { DeviceActions } from '@/components/records/DeviceActions';
 import { DeviceCard } from '@/components/records/DeviceCard';
+import { DeviceGate } from '@/components/records/DeviceGate';
+import { MergeOffer } from '@/components/records/MergeOffer';
 import { RecordCard } from '@/components/records/RecordCard';
-import { ResaleExport } from '@/components/records/ResaleExport';
 import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { RepairCard } from '@/components/repairs/RepairCard';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useAddedRepairs } from '@/hooks/records/useAddedRepairs';
 import { useDeviceRepairs } from '@/hooks/records/useDeviceRepairs';
-import { useDevices } from '@/hooks/records/useDevices';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useNow } from '@/hooks/useNow';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
@@ -21,18 +25,33 @@ import type { ScreenProps } from '@/navigation/routes';
 
 function SavedDevice({ device }: { device: Device }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow();
   const show = useOpenRepair();
-  const { source, repairsOf } = useDeviceRepairs();
+  const { source, repairsOf, doublesOf } = useDeviceRepairs();
   const { open, records } = repairsOf(device.id);
   const serviced = records.some(({ status }) => status === 'collected');
+  const hasAdded = useAddedRepairs().data?.some(({ deviceId }) => deviceId === device.id);
+  const share = (
+    <>
+      <Text variant="meta" className="text-center">
+        {t('sharing.actionHelp')}
+      </Text>
+      <Button
+        label={t('sharing.action')}
+        icon="share-outline"
+        onPress={() => navigation.navigate('ShareHistory', { deviceId: device.id })}
+      />
+    </>
+  );
   return (
-    <Screen title={t('devices.one')} footer={serviced && <ResaleExport device={device} />}>
+    <Screen title={t('devices.one')} footer={(serviced || hasAdded) && share}>
       <DeviceCard device={device}>
         <DeviceActions device={device} />
       </DeviceCard>
+      <MergeOffer device={device} doubles={doublesOf(device)} />
       {!source.data && <LoadState source={source} cards={2} />}
-      {source.data && open.length + records.length === 0 && (
+      {source.data && !hasAdded && open.length + records.length === 0 && (
         <EmptyClaim source={source}>
           <EmptyState
             icon="document-text-outline"
@@ -57,26 +76,14 @@ function SavedDevice({ device }: { device: Device }) {
           ))}
         </Section>
       ))}
+      <AddedRepairs device={device} />
     </Screen>
   );
 }
 
 export function DeviceScreen({ route }: ScreenProps<'Device'>) {
   const { t } = useTranslation();
-  const devices = useDevices();
-  if (!devices.data) return <LoadingScreen title={t('devices.one')} source={devices} />;
-  const device = devices.data.find(({ id }) => id === route.params.deviceId);
-  if (device) return <SavedDevice device={device} />;
   return (
-    <Screen title={t('devices.one')}>
-      <EmptyClaim source={devices}>
-        <EmptyState
-          tone="grey"
-          icon="hardware-chip-outline"
-          title={t('devices.gone')}
-          text={t('devices.goneHelp')}
-        />
-      </EmptyClaim>
-    </Screen>
+    <DeviceGate title={t('devices.one')} deviceId={route.params.deviceId} screen={SavedDevice} />
   );
 }

@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/repairs/StatusPill';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconLine } from '@/components/ui/IconLine';
+import { Pill } from '@/components/ui/Pill';
 import { useDeviceRepairs } from '@/hooks/records/useDeviceRepairs';
 import { useDevices } from '@/hooks/records/useDevices';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,7 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const { t } = useTranslation();
   const devices = useDevices();
-  const { source: repairs, repairsOf } = useDeviceRepairs();
+  const { source: repairs, repairsOf, doublesOf } = useDeviceRepairs();
   const [adding, setAdding] = useState(false);
 
   const renderDevice = (device: Device) => {
@@ -35,6 +36,9 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
               icon="document-text-outline"
               text={t('devices.records', { count: records.length })}
             />
+            {doublesOf(device).length > 0 && (
+              <Pill tone="amber" icon="copy-outline" label={t('devices.merge.title')} />
+            )}
             {open[0] && <StatusPill status={open[0].status} />}
           </View>
         )}

@@ -1,4 +1,4 @@
-import { NO_INTAKE, type Move, type Repair } from '@mendlane/domain';
+import { bookedSerialOf, NO_INTAKE, type Move, type Repair } from '@mendlane/domain';
 import { attachPhotos } from '../attach-photos';
 import type { LockedRepair } from '../locked-repair';
 
@@ -19,7 +19,7 @@ export async function intakeEffects(
   const photoPaths = [...kept, ...(await attachPhotos(locked, photoField, added))];
 
   const isEmpty = !serial && !condition && !accessories && photoPaths.length === 0;
-  const bookedSerial = was.serial ? (was.bookedSerial ?? null) : device.serial;
+  const bookedSerial = bookedSerialOf(locked.repair);
   const serials = serial && bookedSerial ? { serial, bookedSerial } : { serial };
   return {
     intake: isEmpty ? null : { ...serials, condition, accessories, photoPaths },

@@ -1,0 +1,18 @@
+import type { AddedRepair, AddedRepairDetails } from '@mendlane/domain';
+import { t } from 'i18next';
+import { formatDate } from '@/lib/dates';
+import type { EditRules } from '@/lib/edits';
+
+export const ADDED_REPAIR_EDITS: EditRules<AddedRepair> = {
+  describe(part, { date, services, shopName, summary, photoPaths }) {
+    const field = part as keyof AddedRepairDetails;
+    const values = {
+      date: formatDate(date, 'date'),
+      services: services.map((service) => t(`services.${service}`)).join(' · '),
+      shopName,
+      summary,
+      photoPaths: t('addedRepair.photos', { count: photoPaths.length }),
+    };
+    return { label: t(`addedRepair.fields.${field}`), value: values[field] };
+  },
+};
