@@ -66,6 +66,8 @@ export function createServices() {
     openData: (user) => {
       endedSession.setState(null);
       void settings.openFor(user.id);
+      // What was read as a visitor is not in this account's cache, and lacks what only staff see.
+      void queryClient.invalidateQueries({ refetchType: 'none' });
       const data = openAccountData(user, {
         database,
         fetchFeed,

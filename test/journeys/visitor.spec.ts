@@ -50,7 +50,7 @@ test('a visitor’s booking lasts through reloads and wrong addresses, and is se
   await enterEmailAndCode(page, stack, 'ada@example.com');
   await expect(page).toHaveURL(/start$/);
   await page.reload();
-  await expect(shown(page, 'Your request to Copper Trace Repair is ready')).toBeVisible();
+  await expect(shown(page, 'Your request to Copper Trace Repair is ready to send')).toBeVisible();
   await chooseRole(page, 'customer', 'Ada Okafor');
   await expect(control(page, 'list', 'Timeline')).toContainText('Submitted');
   expect(await stack.sql('select issue, cardinality(photo_paths) as photos from repairs')).toEqual([
@@ -78,8 +78,9 @@ test('a shop’s link opens on a lapsed session, and stays readable while the se
   browserErrors.allow(/status of 401/);
   const name = '</script> Bits & "Bobs"';
   const [customer, shop] = [await given.customer(), await given.shop({ name })];
+  const page = await open(customer, { path: '../robots.txt' });
   await stack.sql('delete from sessions');
-  const page = await open(customer, { path: `shops/${shop.id}` });
+  await page.goto(`./shops/${shop.id}`);
   await expect(page.getByText('Your session has ended')).toBeAttached();
   await expect(control(page, 'heading', name)).toBeVisible();
   await expect(page).toHaveTitle(`${name} · Mendlane`);

@@ -21,6 +21,8 @@ export function HomeTabs({ unread, children }: Props) {
     <Tabs.Navigator
       // A browser's Back retraces every address. Android's goes to the first tab, then leaves.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      // Else it takes the keyboard as it mounts, from a sign-in that has reopened over it.
+      keyboardDismissMode={unread ? 'auto' : 'none'}
       tabBar={(bar) => (unread ? <HomeBar {...bar} unread={unread} /> : <VisitorBar />)}
       screenLayout={(screen) => <TabPage>{screen.children}</TabPage>}
       screenOptions={{ lazy: true }}

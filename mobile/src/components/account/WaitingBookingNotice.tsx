@@ -10,7 +10,7 @@ export function WaitingBookingNotice() {
   return (
     <Notice
       tone="emerald"
-      icon="checkmark-circle-outline"
+      icon="paper-plane-outline"
       title={t('signInFor.booking.title', { shop: purpose.shopName })}
       text={t('signInFor.booking.text')}
     />

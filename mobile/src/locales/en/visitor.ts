@@ -7,8 +7,8 @@ export const visitor = {
 
 export const signInFor = {
   booking: {
-    title: 'Your request to {{shop}} is ready',
-    text: 'It’s sent once you’re signed in, so the shop can answer you.',
+    title: 'Your request to {{shop}} is ready to send',
+    text: 'It goes once you’re signed in, so the shop can answer you.',
   },
   link: 'That link opens once you’re signed in.',
   business: {
