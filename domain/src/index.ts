@@ -8,6 +8,7 @@ export * from './api/paging';
 export * from './bench/bill';
 export * from './bench/correction';
 export * from './bench/payment';
+export * from './bench/print';
 export * from './bench/staff-note';
 export * from './bench/walk-in';
 export * from './bench/work';

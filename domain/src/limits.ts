@@ -74,6 +74,7 @@ export const LIMITS = {
   summaryChars: 300,
   taxLabelChars: 30,
   taxNumberChars: 40,
+  termsChars: 2000,
   noteChars: 500,
   messageChars: 2000,
   searchChars: 100,

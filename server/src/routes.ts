@@ -3,6 +3,7 @@ import { sessionRoutes } from './features/account/auth/session-routes';
 import { deletionRoutes } from './features/account/deletion/routes';
 import { exportRoutes } from './features/account/export/routes';
 import { profileRoutes } from './features/account/routes';
+import { printRoutes } from './features/bench/print/routes';
 import { staffNoteRoutes } from './features/bench/routes';
 import { claimRoutes } from './features/bench/walk-ins/claim-routes';
 import { walkInRoutes } from './features/bench/walk-ins/routes';
@@ -73,6 +74,7 @@ export const ROUTES: Routes[] = [
   photoRoutes,
   recordRoutes,
   pdfRoutes,
+  printRoutes,
   serviceRoutes,
   zoneRoutes,
   appLinkRoutes,

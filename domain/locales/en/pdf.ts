@@ -4,6 +4,8 @@ export const pdf = {
     '{{mark}} stands for a character that this document cannot print. The Mendlane app shows the full text.',
   warranty_one: '{{count}} day from collection, until {{date}}',
   warranty_other: '{{count}} days from collection, until {{date}}',
+  warrantyMonths_one: '{{count}} month from collection, until {{date}}',
+  warrantyMonths_other: '{{count}} months from collection, until {{date}}',
 } as const;
 
 export const recordPdf = {

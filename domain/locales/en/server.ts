@@ -10,6 +10,7 @@ import * as pages from './pages';
 import * as pdf from './pdf';
 import { priceFile } from './price-file';
 import { preview } from './preview';
+import * as print from './print';
 import { shared } from './shared';
 import * as sharedHistory from './shared-history';
 import * as walkIns from './walk-ins';
@@ -25,6 +26,7 @@ export const server = {
   ...walkIns,
   ...pages,
   ...pdf,
+  ...print,
   ...sharedHistory,
   dataGuide,
   facts,

@@ -24,6 +24,7 @@ export const REFUSALS = {
   no_open_question: [409],
   repair_closed: [409],
   repair_open: [409],
+  no_receipt: [409],
   already_booked: [409],
   edit_conflict: [409],
   estimate_changed: [409],

@@ -62,6 +62,7 @@ export const shopSchema = z.object({
     .describe('If set, it is the default, and warrantyDays is near it'),
   tax: taxSchema.nullish(),
   taxNumber: z.string().nullish().describe('For its own staff alone. Receipts bear it'),
+  terms: z.string().nullish().describe('For its own staff alone. Claim slips bear them'),
   ...pageFields,
   approved: z.boolean(),
   suspended: z.boolean().describe('It was approved, and no longer is'),
@@ -95,6 +96,7 @@ export const shopFieldsSchema = z.object({
   tax: typedTaxSchema.nullish(),
   taxNumber: optionalText({ max: LIMITS.taxNumberChars }),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
+  terms: optionalText({ max: LIMITS.termsChars, multiline: true }),
   ...typedPageFields,
 });
 

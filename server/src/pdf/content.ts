@@ -9,6 +9,8 @@ export interface Cell {
   photo?: Uint8Array;
   /** What a QR code holds. It stands above the texts, as wide as the cell. */
   qr?: string;
+  /** Leaves room and a line to sign on, above the texts. */
+  signed?: true;
   /** In points. Cells without one share what is left. */
   width?: number;
   align?: 'center' | 'right';

@@ -45,14 +45,14 @@ test('a record tells the whole repair in shop time, alike for both sides', async
   expect((await recordOf(shop.staff, repair)).text).toBe(text);
 });
 
-test('an estimate never stands in for a total', async () => {
+test('a record with only an estimate shows it as one', async () => {
   const shop = await openShop(server);
   const { text } = await recordOf(
     shop.customer,
     await collectedRepair(shop, { work: { lines: [] } }),
   );
-  expect(text).toContain('Approved estimate USD 200.00');
-  expect(text).toContain('Total charged Not recorded');
+  expect(text).toContain('Approved estimate USD 200.00 Warranty until');
+  expect(text).not.toMatch(/Total|Still due|Receipt/);
 });
 
 test.each([

@@ -16,4 +16,6 @@ export const records = {
   addendum_needed: 'Write your addendum.',
   only_customers_save: 'Only a customer account can save a device.',
   no_record_yet: 'This repair is still open. Its record can be exported once it has closed.',
+  no_receipt_yet: 'The receipt is ready once the device has been collected.',
+  no_receipt: 'No receipt was issued for this repair.',
 } as const;

@@ -37,6 +37,7 @@ export interface ShopTables {
     warrantyMonths: number | null;
     tax: Tax | null;
     taxNumber: string | null;
+    terms: string | null;
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
     /** Kept by a trigger on `reviews`, with the counts of one to five stars. */

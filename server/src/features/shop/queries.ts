@@ -8,12 +8,14 @@ import type { Caller } from '../../http/session';
 import type { Request } from '../../http/types';
 import { SHOP_COLUMNS } from './listing/columns';
 
+const STAFF_COLUMNS = ['taxNumber', 'terms'] as const;
+
 const visibleShops = prepare(
   (db, { id, ownId }: Placeholders<{ id: string; ownId: string | null }>) =>
     db
       .selectFrom('shops')
       .select(SHOP_COLUMNS)
-      .select('taxNumber')
+      .select(STAFF_COLUMNS)
       .where('id', '=', id)
       .where((eb) => eb('approved', '=', true).or('id', '=', ownId)),
 );
@@ -22,14 +24,14 @@ type Viewer = Pick<Caller, 'shopId'>;
 
 export const VISITOR: Viewer = { shopId: null };
 
-/** An unapproved shop exists only for its own staff, and so does any shop's tax number. */
+/** An unapproved shop exists only for its own staff, and so do any shop's tax number and terms. */
 export async function findVisibleShop(
   db: Db,
   id: string,
   viewer: Viewer,
 ): Promise<Shop | undefined> {
   const [row] = await visibleShops(db, { id, ownId: viewer.shopId });
-  return row && (viewer.shopId === id ? row : { ...row, taxNumber: undefined });
+  return row && (viewer.shopId === id ? row : { ...row, taxNumber: undefined, terms: undefined });
 }
 
 export async function readVisibleShop(db: Db, id: string, viewer: Viewer): Promise<Shop> {
@@ -52,7 +54,7 @@ export const insertShop = (trx: Trx, shop: Insertable<Tables['shops']>): Promise
     .insertInto('shops')
     .values(shop)
     .returning(SHOP_COLUMNS)
-    .returning('taxNumber')
+    .returning(STAFF_COLUMNS)
     .executeTakeFirstOrThrow();
 
 export const updateShop = (
@@ -65,7 +67,7 @@ export const updateShop = (
     .set(change)
     .where('id', '=', id)
     .returning(SHOP_COLUMNS)
-    .returning('taxNumber')
+    .returning(STAFF_COLUMNS)
     .executeTakeFirstOrThrow();
 
 export const addOwner = (trx: Trx, member: { shopId: string; userId: string; joinedAt: Date }) =>

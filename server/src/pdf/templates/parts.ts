@@ -79,6 +79,7 @@ export const PARTS = /* typst */ String.raw`
     image(it.photo, width: side, height: side, fit: "contain")
   }
   if "qr" in it { image(bytes(it.qr.svg), format: "svg", width: 100%, alt: it.qr.value) }
+  if "signed" in it { v(28pt) + line(length: 100%, stroke: 0.5pt) + v(2pt) }
   for each in it.paragraphs { paragraph(each, ..look) }
 }
 

@@ -17,15 +17,23 @@ export async function eraseFromShopPages(services: Transactor, subject: Subject)
   for (const { shopId } of await owned.execute()) {
     await transact(services, async (trx) => {
       await lockRows(trx, { shops: [shopId] });
-      const { phone, about, turnaroundNote, closures, unchecked } = await trx
+      const { phone, about, terms, turnaroundNote, closures, unchecked } = await trx
         .selectFrom('shops')
-        .select(['phone', 'about', 'turnaroundNote', 'closures', isUnchecked.as('unchecked')])
+        .select([
+          'phone',
+          'about',
+          'terms',
+          'turnaroundNote',
+          'closures',
+          isUnchecked.as('unchecked'),
+        ])
         .where('id', '=', shopId)
         .executeTakeFirstOrThrow();
       const kept = {
         taxNumber: sql<string | null>`case when closed_at is null then tax_number end`,
         phone: unchecked && known.phones.includes(phone ?? '') ? null : phone,
         about: about && redact.onShopPage(about),
+        terms: terms && redact.onShopPage(terms),
         turnaroundNote: turnaroundNote && redact.onShopPage(turnaroundNote),
         closures: JSON.stringify(
           closures.map(({ reason, ...days }) => ({

@@ -1,22 +1,42 @@
-import type { Repair } from '@mendlane/domain';
+import type { Repair, Shop } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import type { PdfContent } from '../../../pdf/content';
+import type { FixedPage, PdfContent } from '../../../pdf/content';
 import { deviceHistoryPdf, type HistorySource } from './device-history';
 import type { Album } from './layout';
+import { posterPdf } from './poster';
 import type { PrintedMessage } from './queries';
+import { receiptPdf } from './receipt';
 import { recordPdf } from './record';
+import { slipPdf, type Slip } from './slip';
+import { tagPdf } from './tag';
 
 /** The facts that a document is made from. A thread words them, which takes long for a large one. */
 export type PdfSource =
+  | ({ document: 'slip' } & Slip)
+  | { document: 'tag'; repair: Repair; url: string }
+  | { document: 'poster'; shop: Shop; url: string }
+  | { document: 'receipt'; repair: Repair; number: number }
   | { document: 'record'; repair: Repair; messages: PrintedMessage[]; album: Album }
   | ({ document: 'history' } & HistorySource);
 
-export const wordPdf = (t: TFunction, source: PdfSource): PdfContent =>
-  source.document === 'record'
-    ? recordPdf(t, source.repair, source.messages, source.album)
-    : deviceHistoryPdf(t, source);
+export function wordPdf(t: TFunction, source: PdfSource): PdfContent | FixedPage {
+  switch (source.document) {
+    case 'slip':
+      return slipPdf(t, source);
+    case 'tag':
+      return tagPdf(t, source.repair, source.url);
+    case 'poster':
+      return posterPdf(t, source.shop, source.url);
+    case 'receipt':
+      return receiptPdf(t, source.repair, source.number);
+    case 'record':
+      return recordPdf(t, source.repair, source.messages, source.album);
+    case 'history':
+      return deviceHistoryPdf(t, source);
+  }
+}
 
-export const pdfFileName = (source: PdfSource): string =>
-  source.document === 'record'
-    ? `mendlane-record-${source.repair.reference}.pdf`
-    : 'mendlane-service-history.pdf';
+export function pdfFileName(source: PdfSource): string {
+  if ('repair' in source) return `mendlane-${source.document}-${source.repair.reference}.pdf`;
+  return source.document === 'poster' ? 'mendlane-poster.pdf' : 'mendlane-service-history.pdf';
+}

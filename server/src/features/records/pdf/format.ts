@@ -10,8 +10,15 @@ export function formatMoment(t: TFunction, instant: string, zone: string): strin
 export const closingDay = (t: TFunction, { closedAt, updatedAt, shop }: Repair): string =>
   formatDate(t, dateInZone(new Date(closedAt ?? updatedAt), shop.timezone));
 
-export const warrantyTerms = (t: TFunction, { warrantyDays: count, warrantyUntil }: Repair) =>
-  count && warrantyUntil ? t('pdf.warranty', { count, date: formatDate(t, warrantyUntil) }) : null;
+export function warrantyTerms(
+  t: TFunction,
+  { warrantyDays, warrantyMonths, warrantyUntil }: Repair,
+) {
+  if (!warrantyUntil) return null;
+  const date = formatDate(t, warrantyUntil);
+  if (warrantyMonths) return t('pdf.warrantyMonths', { count: warrantyMonths, date });
+  return warrantyDays ? t('pdf.warranty', { count: warrantyDays, date }) : null;
+}
 
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

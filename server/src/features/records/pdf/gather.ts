@@ -10,6 +10,14 @@ import { liveShares, type OwnDevice } from '../history/shares';
 import type { PdfSource } from './documents';
 import { thumbnails, wholeThread } from './queries';
 
+export async function gatherReceipt(db: Db, caller: Caller, id: string): Promise<PdfSource> {
+  const repair = await readRepair(db, repairKey(caller, id));
+  const { receiptNumber: number } = repair;
+  if (number !== null) return { document: 'receipt', repair, number };
+  if (isClosed(repair.status)) throw new Refusal('no_receipt', { repair });
+  throw new Refusal('repair_open', { repair, problem: 'no_receipt_yet' });
+}
+
 export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<PdfSource> {
   const key = repairKey(caller, id);
   const repair = await readRepair(db, key);

@@ -23,11 +23,11 @@ const widthForFigure = (value: string) =>
     : undefined;
 
 /** The few facts that a reader looks for first. */
-export const panelSection = (t: TFunction, facts: Facts): Section => ({
+export const figuresSection = (figures: { label: string; value: string }[]): Section => ({
   rows: [
     {
       look: 'panel',
-      cells: knownFacts(t, facts).map(({ label, value }) => ({
+      cells: figures.map(({ label, value }) => ({
         width: widthForFigure(value),
         texts: [
           ['caption', label],
@@ -37,6 +37,9 @@ export const panelSection = (t: TFunction, facts: Facts): Section => ({
     },
   ],
 });
+
+export const panelSection = (t: TFunction, facts: Facts): Section =>
+  figuresSection(knownFacts(t, facts));
 
 const labelCell = (label: string): Cell => ({ texts: [['quiet', label]], width: LABEL_WIDTH });
 

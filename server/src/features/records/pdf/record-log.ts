@@ -1,4 +1,4 @@
-import { noteOf, type Repair, type Role } from '@mendlane/domain';
+import { noteOf, type EventDetail, type Repair, type Role } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
@@ -15,6 +15,21 @@ const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]):
   look: 'spaced',
 });
 
+function describeDetail(
+  t: TFunction,
+  { payment, corrected = [], total }: EventDetail,
+  money: (minor: number) => string,
+) {
+  const amount = (minor: number | null) => (minor === null ? t('billRows.noBill') : money(minor));
+  return dotted(
+    payment && money(payment.amountMinor),
+    payment && t(`paymentMethods.${payment.method}`),
+    ...corrected.map((part) => t(`correctedParts.${part}`)),
+    total &&
+      t('billRows.totalChanged', { from: amount(total.fromMinor), to: amount(total.toMinor) }),
+  );
+}
+
 export function timelineSection(t: TFunction, repair: Repair): Section {
   const money = moneyIn(t, repair.currency);
   const rows = repair.events.map((event): Row => {
@@ -29,6 +44,7 @@ export function timelineSection(t: TFunction, repair: Repair): Section {
       estimateMinor === null
         ? null
         : t('recordPdf.event.estimate', { amount: money(estimateMinor) }),
+      event.detail && describeDetail(t, event.detail, money),
       kind === 'ready_by' ? promise : null,
       isAnswer && byRole === 'staff' ? t('messageKinds.recorded_answer') : null,
     );

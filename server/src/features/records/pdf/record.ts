@@ -1,39 +1,27 @@
-import { deviceName, endingReason, formatPhone, type Repair } from '@mendlane/domain';
+import { deviceName, endingReason, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { formatDate, moneyIn, type Facts } from '../../../format';
-import type { Cell, PdfContent, Section, Text } from '../../../pdf/content';
+import { formatDate, type Facts } from '../../../format';
+import type { PdfContent } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
+import { chargesSection, paymentsSection } from './bill';
 import { closingDay, dotted, formatMoment, warrantyTerms } from './format';
 import { factRows, panelSection, photoRows, titleSection, type Album } from './layout';
+import { customerCell, deviceCell, shopCell } from './parties';
 import type { PrintedMessage } from './queries';
 import { addendaSection, threadSection, timelineSection } from './record-log';
-import { agreedSection, chargesSection } from './record-money';
+import { agreedSection, mainAmount } from './record-money';
 
 function keyFacts(t: TFunction, repair: Repair): Facts {
-  const { status, totalMinor, warrantyDays, warrantyUntil } = repair;
+  const { status, warrantyDays, warrantyMonths, warrantyUntil } = repair;
   const always = { reference: repair.reference, [status]: closingDay(t, repair) };
   if (status !== 'collected') return always;
-  const unknown = t('recordPdf.notRecorded');
-  const warranty = warrantyDays === null ? unknown : t('recordPdf.noWarranty');
+  const unknown = warrantyDays === null && warrantyMonths === null;
+  const warranty = t(unknown ? 'recordPdf.notRecorded' : 'recordPdf.noWarranty');
   return {
     ...always,
-    totalCharged: totalMinor === null ? unknown : moneyIn(t, repair.currency)(totalMinor),
+    ...mainAmount(t, repair),
     ...(warrantyUntil ? { warrantyUntil: formatDate(t, warrantyUntil) } : { warranty }),
   };
-}
-
-const party = (role: string, name: string, ...details: Text[1][]): Cell => ({
-  texts: [['caption', role], ['strong', name], ...details.map((words): Text => ['body', words])],
-});
-
-function partiesSection(t: TFunction, { shop, customer, device }: Repair): Section {
-  const serial = device.serial && t('recordPdf.serial', { serial: device.serial });
-  const cells = [
-    party(t('facts.shop'), shop.name, shop.addressText, shop.phone && formatPhone(shop.phone)),
-    party(t('facts.owner'), customer.name, customer.phone && formatPhone(customer.phone)),
-    party(t('facts.device'), deviceName(device), t(`deviceKinds.${device.kind}`), serial),
-  ];
-  return { rows: [{ cells }] };
 }
 
 function receivedFacts(t: TFunction, { events, intake, shop }: Repair): Facts {
@@ -46,13 +34,22 @@ function receivedFacts(t: TFunction, { events, intake, shop }: Repair): Facts {
   };
 }
 
+const workFacts = (t: TFunction, { outcome, services, workDone, summary }: Repair): Facts => ({
+  outcome: outcome && t(`outcomes.${outcome}`),
+  workDone,
+  services: dotted(...services.map((service) => t(`services.${service}`))),
+  summary,
+});
+
 function closingFacts(t: TFunction, repair: Repair): Facts {
   if (repair.status !== 'collected') {
     return { reason: endingReason(repair, t) ?? t('recordPdf.noReason') };
   }
+  const { receiptNumber: number } = repair;
   return {
     pickupCode: t(`recordPdf.pickupCode.${repair.pickupCodeChecked ? 'checked' : 'unchecked'}`),
     warranty: warrantyTerms(t, repair),
+    receipt: number === null ? null : t('receiptPdf.number', { number }),
   };
 }
 
@@ -73,22 +70,25 @@ export function recordPdf(
     heading: t(`recordPdf.stages.${name}`),
     rows: [...factRows(t, facts), ...photoRows(album, t('facts.photos'), photoPaths)],
   });
+  const owner = customerCell(t('facts.owner'), repair);
   const link = follows?.reason === 'warranty' ? 'claimOn' : 'follows';
   const zone = shop.timezone.replaceAll('_', ' ');
   return {
     kind: t('recordPdf.title'),
     label: repair.reference,
     size: paperSizeIn(shop.timezone),
+    timeZone: shop.timezone,
     smallPrint: t('recordPdf.smallPrint', { date: closingDay(t, repair), zone }),
     sections: [
       titleSection(deviceName(repair.device), subtitle),
       panelSection(t, keyFacts(t, repair)),
-      partiesSection(t, repair),
+      { rows: [{ cells: [shopCell(t, repair), owner, deviceCell(t, repair)] }] },
       stage('reported', { fault: repair.issue, [link]: follows?.reference }, repair.photoPaths),
       stage('received', receivedFacts(t, repair), repair.intake?.photoPaths),
       agreedSection(t, repair),
-      stage('done', { outcome: outcome && t(`outcomes.${outcome}`), workDone }),
+      stage('done', workFacts(t, repair)),
       chargesSection(t, repair),
+      paymentsSection(t, repair),
       { heading: t(`status.${status}`), rows: factRows(t, closingFacts(t, repair)) },
       timelineSection(t, repair),
       threadSection(t, repair, messages, album),

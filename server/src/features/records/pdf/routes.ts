@@ -1,20 +1,26 @@
 import { historyPdfQuerySchema } from '@mendlane/domain';
 import { fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
-import { gatherDeviceHistory, gatherRecord } from './gather';
-import { createPdfSender } from './send';
+import { gatherDeviceHistory, gatherReceipt, gatherRecord } from './gather';
+import { pdfSenderOf } from './send';
 
 const operation = operationsUnder('Records', { rate: 'exports' });
 const onePdf = { params: idParams, response: fileAnswers('application/pdf', 'A PDF') };
 
 export const pdfRoutes: Routes = (app, services) => {
   const { db } = services;
-  const sendPdf = createPdfSender(app, services);
+  const sendPdf = pdfSenderOf(app, services);
 
   app.get(
     '/repairs/:id/record.pdf',
     operation('Export a closed repair’s service record as a PDF', onePdf),
     ({ caller, params }, reply) => sendPdf(reply, () => gatherRecord(db, caller, params.id)),
+  );
+
+  app.get(
+    '/repairs/:id/receipt.pdf',
+    operation('Export a collected repair’s numbered receipt as a PDF', onePdf),
+    ({ caller, params }, reply) => sendPdf(reply, () => gatherReceipt(db, caller, params.id)),
   );
 
   app.get(

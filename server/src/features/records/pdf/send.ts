@@ -12,8 +12,8 @@ export interface PdfTask {
   now: Date;
 }
 
-/** Gives the way to answer with a PDF. One person's are drawn in turn, which leaves a thread for others. */
-export function createPdfSender(app: App, { clock, fontsDir }: Services) {
+/** One person's are drawn in turn, which leaves a thread for others. */
+function createPdfSender(app: App, { clock, fontsDir }: Services) {
   const draw = openThreadPool<PdfTask, Uint8Array>(app, { name: 'pdf', threads: 2, waiting: 32 });
   const turns = clientTurns('exports_under_way', { atOnce: 1, inAll: LIMITS.pdfsAtOnce });
 
@@ -31,4 +31,13 @@ export function createPdfSender(app: App, { clock, fontsDir }: Services) {
       .header('content-disposition', `attachment; filename="${fileName}"`)
       .send(file);
   };
+}
+
+const senders = new WeakMap<App, ReturnType<typeof createPdfSender>>();
+
+/** The way to answer with a PDF. All of an app's routes share its threads and its limits. */
+export function pdfSenderOf(app: App, services: Services) {
+  const sender = senders.get(app) ?? createPdfSender(app, services);
+  senders.set(app, sender);
+  return sender;
 }
