@@ -2,6 +2,8 @@ import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUser } from '@context/SessionContext';
+import { NewRepairButton } from '@/components/bench/walk-in/NewRepairButton';
 import { Column } from '@/components/layout/Column';
 import { ConnectionBar } from '@/components/layout/ConnectionBar';
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -21,6 +23,7 @@ interface Props extends MaterialTopTabBarProps {
 export function HomeBar({ state, descriptors, navigation, unread }: Props) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { shopId } = useUser();
   const unreadUpdates = useUnreadCount();
   return (
     <View role="banner">
@@ -28,6 +31,7 @@ export function HomeBar({ state, descriptors, navigation, unread }: Props) {
         <Column className="flex-row items-center justify-between pb-1 pt-3">
           <Wordmark />
           <View className="flex-row gap-2">
+            {shopId !== null && <NewRepairButton />}
             <Bell unread={unreadUpdates} onPress={() => navigation.navigate('Updates')} />
             <IconButton
               icon="person-outline"

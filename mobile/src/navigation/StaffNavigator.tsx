@@ -4,9 +4,11 @@ import { useLiveTeamNews } from '@/hooks/team/useTeamNews';
 import { hasUnreadAddendum } from '@/lib/records/recordFacts';
 import { countUnread } from '@/lib/repairs/repairGroups';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
+import { NewRepairScreen } from '@/screens/bench/NewRepairScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
 import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
+import { WalkInScreen } from '@/screens/bench/WalkInScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { OwnShopScreen } from '@/screens/shop/OwnShopScreen';
@@ -45,6 +47,8 @@ export function StaffNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="StaffHome" component={StaffHome} />
       <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="NewRepair" component={NewRepairScreen} />
+      <Stack.Screen name="WalkIn" component={WalkInScreen} />
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
       <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />

@@ -23,7 +23,14 @@ const DISCOVERY = {
   BookReview: 'shops/:shopId/book/review',
 };
 const INVITE = 'invites/:inviteId';
-const SIGNED_IN = { Repair: 'repairs/:repairId', Invite: INVITE, Updates: 'updates', ...ACCOUNT };
+const CLAIM = 'claim/:token';
+const SIGNED_IN = {
+  Claim: CLAIM,
+  Repair: 'repairs/:repairId',
+  Invite: INVITE,
+  Updates: 'updates',
+  ...ACCOUNT,
+};
 
 const CONFIGS: Record<Audience, Config> = {
   signedOut: {
@@ -47,6 +54,7 @@ const CONFIGS: Record<Audience, Config> = {
     screens: {
       ShopSetup: { path: `set-up/${sectionOf(SETUP_SECTIONS)}`, alias: [INVITE] },
       Invite: `profile/${INVITE}`,
+      Claim: CLAIM,
       ...ACCOUNT,
     },
   },
@@ -67,6 +75,8 @@ const CONFIGS: Record<Audience, Config> = {
     initialRouteName: 'StaffHome',
     screens: {
       StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
+      NewRepair: 'new-repair',
+      WalkIn: 'repairs/:repairId/contact',
       Records: 'records',
       Team: 'team',
       ShopPreview: 'shop/preview',

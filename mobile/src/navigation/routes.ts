@@ -21,6 +21,7 @@ export type Routes = {
   Farewell: undefined;
 
   Repair: { repairId: string };
+  Claim: { token: string };
   Updates: undefined;
   Invite: { inviteId: string };
 
@@ -41,6 +42,8 @@ export type Routes = {
   StaffHome: NavigatorScreenParams<StaffTabRoutes> | undefined;
   ShopSetup: { section: SetupSection; inviteId?: string };
   ShopEdit: { section: ShopSection };
+  NewRepair: undefined;
+  WalkIn: { repairId: string };
   ShopPreview: undefined;
   PriceList: undefined;
   Stranded: undefined;

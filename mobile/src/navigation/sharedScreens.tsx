@@ -10,6 +10,7 @@ import { MapScreen } from '@/screens/discovery/MapScreen';
 import { ShopDetailScreen } from '@/screens/discovery/ShopDetailScreen';
 import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
+import { ClaimScreen } from '@/screens/repairs/ClaimScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
 import { Stack } from './Stack';
 
@@ -43,6 +44,7 @@ export const discoveryScreens = (
 /** For everyone who has chosen a role. */
 export const accountScreens = (
   <Stack.Group>
+    <Stack.Screen name="Claim" component={ClaimScreen} getId={({ params }) => params.token} />
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="Sessions" component={SessionsScreen} />

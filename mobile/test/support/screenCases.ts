@@ -38,6 +38,7 @@ const droppedOffAtNight = aRepair({
   confirmedSlot: '2999-01-01T08:00:00.000Z',
   customer: { name: 'Nell Owl', phone: null },
 });
+const walkIn = aRepair({ status: 'checked_in', walkIn: true, awaitingClaim: true });
 const invite = {
   id: randomUUID(),
   shopId: shop.id,
@@ -58,7 +59,7 @@ const elsewhere = {
 };
 const session = { id: randomUUID(), kind: 'app', deviceName: 'Pixel 8', current: true };
 
-export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight], messages };
+export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight, walkIn], messages };
 
 export const REPLIES = {
   'GET /devices': aPage([device]),
@@ -73,6 +74,20 @@ export const REPLIES = {
   'GET /records': aPage(repairs.filter(({ closedAt }) => closedAt)),
   'GET /me/sessions': aPage([{ ...session, signedInAt: AT, lastUsedAt: AT }]),
   'GET /me/invites': aPage([]),
+  'GET /repairs/:id/contact': {
+    ...walkIn.customer,
+    email: null,
+    getsMail: false,
+    trackingUrl: 'https://mendlane.example/track/a',
+  },
+  'POST /repairs/claim/preview': {
+    token: 'a',
+    reference: walkIn.reference,
+    status: walkIn.status,
+    createdAt: AT,
+    shopName: shop.name,
+    device,
+  },
   'GET /me/deletion': {
     cancelled: [],
     atShop: [],
@@ -125,6 +140,7 @@ const DISCOVERY = [
   at('BookReview', `shops/${shop.id}/book/review`, 'It will not charge.'),
 ];
 const ACCOUNT = [
+  at('Claim', 'claim/a', en.claim.help),
   at('Profile', 'profile', '@example.com'),
   at('Sessions', 'profile/signed-in', session.deviceName),
   ...PUBLIC,
@@ -183,6 +199,8 @@ export const AUDIENCES: Record<
     cases: [
       at('Queue', 'queue', device.model),
       at('InProgress', 'in-progress', device.model),
+      at('NewRepair', 'new-repair', en.newRepair.more),
+      at('WalkIn', `repairs/${walkIn.id}/contact`, en.walkIn.link.help),
       at('OwnShop', 'shop', shop.name),
       at('Records', 'records', WORK.workDone),
       at('Team', 'team', invite.email),

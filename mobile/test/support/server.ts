@@ -137,6 +137,7 @@ export const server = {
     server.on('POST /photos', ({ body }) => ({ path: `/photos/${body.id}` }));
     server.on('GET /photos/:id', ({ query }) => `a ${query.size} photo`);
     server.on('GET /devices', aPage([]));
+    server.on('GET /me/claim-offers', aPage([]));
     server.on('GET /added-repairs', aPage([]));
     server.on('GET /shops', aPage([]));
     server.on('GET /repairs', ({ query }) => feed.read(query));

@@ -18,11 +18,12 @@ import { KindTiles } from './KindTiles';
 interface Props {
   form: UseFormReturn<TypedDevice>;
   shop?: Shop;
+  asksSerial?: boolean;
   /** The owner's devices, one of which may have the serial that is typed. */
   saved?: Device[];
 }
 
-export function DeviceFields({ form, shop, saved }: Props) {
+export function DeviceFields({ form, shop, saved, asksSerial = true }: Props) {
   const { t } = useTranslation();
   const { control, setFocus, setValue } = form;
   const kind = useController({ control, name: 'kind' });
@@ -72,23 +73,25 @@ export function DeviceFields({ form, shop, saved }: Props) {
         label={t('booking.device.model')}
         icon="cube-outline"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('serial')}
+        enterKeyHint={asksSerial ? 'next' : 'done'}
+        onSubmitEditing={asksSerial ? () => setFocus('serial') : undefined}
       />
-      <FormField
-        control={control}
-        name="serial"
-        label={t('booking.device.serial')}
-        optional
-        hint={
-          known
-            ? t('devices.knownSerial', { device: deviceName(known) })
-            : t('booking.device.serialHint')
-        }
-        icon="barcode-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      {asksSerial && (
+        <FormField
+          control={control}
+          name="serial"
+          label={t('booking.device.serial')}
+          optional
+          hint={
+            known
+              ? t('devices.knownSerial', { device: deviceName(known) })
+              : t('booking.device.serialHint')
+          }
+          icon="barcode-outline"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StaffNotes } from '@/components/bench/StaffNotes';
 import { RecordReview } from '@/components/discovery/reviews/RecordReview';
+import { WalkInRow } from '@/components/bench/walk-in/WalkInRow';
 import { CallButton } from '@/components/repairs/CallButton';
 import { FollowsRow } from '@/components/repairs/FollowsRow';
 import { RepairFrame } from '@/components/repairs/RepairFrame';
@@ -68,6 +69,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       {side === 'customer' && <ShopToday record={repair} />}
       <RecordReview record={repair} side={side} />
       {!addendaFirst && addenda}
+      <WalkInRow repair={repair} />
       {side === 'staff' && <StaffNotes repair={repair} />}
       <Timeline repair={repair} now={now} />
       <Thread repair={repair} side={side} now={now} />

@@ -27,10 +27,13 @@ export function RepairDetails({ repair }: { repair: Repair }) {
           />
         )}
         <ShownPriceRows repair={repair} />
-        <DetailRow
-          label={t(confirmedSlot ? 'repair.confirmedSlot' : 'repair.preferredSlot')}
-          value={formatSlot(confirmedSlot ?? preferredSlot, repair.shop.timezone)}
-        />
+        {repair.walkIn && <DetailRow label={t('walkIn.origin')} value={t('walkIn.atCounter')} />}
+        {(confirmedSlot !== null || !repair.walkIn) && (
+          <DetailRow
+            label={t(confirmedSlot ? 'repair.confirmedSlot' : 'repair.preferredSlot')}
+            value={formatSlot(confirmedSlot ?? preferredSlot, repair.shop.timezone)}
+          />
+        )}
         {intake?.condition ? (
           <DetailRow label={t('intake.condition')} value={intake.condition} />
         ) : null}

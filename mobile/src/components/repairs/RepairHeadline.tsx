@@ -22,7 +22,7 @@ interface Props {
 }
 
 interface DeviceProps extends Props {
-  device: TypedDevice;
+  device: Omit<TypedDevice, 'id'>;
   unread?: number;
   /** Its pill. */
   children: ReactNode;

@@ -27,7 +27,7 @@ export function RepairHero({ repair, subtitle, now }: Props) {
 }
 
 interface DeviceProps {
-  device: TypedDevice;
+  device: Omit<TypedDevice, 'id'>;
   subtitle: string;
   status: string;
   stage: number;

@@ -11,18 +11,22 @@ interface Props {
   tone?: Tone;
   title: string;
   text: string;
+  textLines?: number;
+  role?: 'radio' | 'checkbox';
   selected: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
-export function ChoiceCard({ icon, tone, title, text, ...choice }: Props) {
+export function ChoiceCard({ icon, tone, title, text, textLines, ...choice }: Props) {
   return (
     <Choice className="flex-row items-center gap-3 p-3" {...choice}>
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="meta">{text}</Text>
+        <Text variant="meta" numberOfLines={textLines}>
+          {text}
+        </Text>
       </View>
       <Icon
         name={choice.selected ? 'checkmark-circle' : 'ellipse-outline'}

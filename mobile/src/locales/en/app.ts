@@ -27,4 +27,5 @@ export * from './thread';
 export * from './updates';
 export * from './visitor';
 export * from './warrantyClaims';
+export * from './walkIns';
 export * from './work';

@@ -2,6 +2,7 @@ import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ReviewRequest } from '@/components/discovery/reviews/ReviewRequest';
 import { CardList } from '@/components/layout/CardList';
+import { ClaimOffers } from '@/components/repairs/ClaimOffers';
 import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { QueuedCard } from '@/components/repairs/QueuedCard';
 import { RepairCard } from '@/components/repairs/RepairCard';
@@ -28,7 +29,12 @@ export function RepairsScreen() {
   return (
     <CardList<Repair | QueuedBooking>
       source={repairs}
-      header={toReview && <ReviewRequest key={toReview.id} record={toReview} />}
+      header={
+        <>
+          <ClaimOffers now={now} />
+          {toReview && <ReviewRequest key={toReview.id} record={toReview} />}
+        </>
+      }
       groups={groupForCustomer(repairs.data ?? [], queued, now)}
       renderCard={(item) =>
         'booking' in item ? (

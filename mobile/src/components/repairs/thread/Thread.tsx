@@ -38,6 +38,7 @@ export function Thread({ repair, side, now }: Props) {
   }, [unsent.length, viewport]);
 
   const closed = isClosed(repair.status);
+  const unattended = Boolean(repair.awaitingClaim) && !closed && !repair.otherSideGone;
   if (closed && repair.messageCount + unsent.length === 0) return null;
   return (
     <Section title={t('thread.title')}>
@@ -50,7 +51,8 @@ export function Thread({ repair, side, now }: Props) {
           onPress={() => setHidden(hidden - PAGE_LENGTH)}
         />
       )}
-      {thread.data?.length === 0 && unsent.length === 0 ? (
+      {unattended && <Notice tone="grey" icon="eye-off-outline" text={t('walkIn.thread')} />}
+      {!unattended && thread.data?.length === 0 && unsent.length === 0 ? (
         <Notice
           tone="grey"
           icon="chatbubbles-outline"
