@@ -132,7 +132,7 @@ test('10. Location denied', async ({ given, open }) => {
   const page = await open(await given.customer(), { permissions: [] });
 
   await expect(shown(page, 'Location isn’t shared')).toBeVisible();
-  await expect(control(page, 'searchbox', 'Shop, city or postcode')).toBeEditable();
+  await expect(control(page, 'searchbox', 'Repair, shop, city or postcode')).toBeEditable();
   await expect(button(page, /Copper Trace Repair.*Next slot/)).not.toContainText(/\d\.\d mi/);
 });
 

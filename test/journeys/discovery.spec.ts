@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, control, shown } from '../support/steps';
+import { button, chooseFromChip, control, shown } from '../support/steps';
 
 const geolocation = { latitude: 40.7282, longitude: -73.9857 };
 const UPTOWN = { name: 'Uptown Fix', lat: 40.8, lng: -73.96 };
 
 const cards = (page: Page) => button(page, /Next slot/);
-const searchField = (page: Page) => control(page, 'searchbox', 'Shop, city or postcode');
+const searchField = (page: Page) => control(page, 'searchbox', 'Repair, shop, city or postcode');
 
 /** By position, since the list recycles its rows and their order in the page says nothing. */
 async function expectAbove(page: Page, upper: string, lower: string) {
@@ -67,7 +67,7 @@ test('sort and filters last, and an empty result names the filter', async ({ giv
   await expectAbove(page, 'Uptown Fix', 'Copper Trace');
 
   await control(page, 'checkbox', 'Open now').click();
-  await control(page, 'checkbox', 'Tablet').click();
+  await chooseFromChip(page, 'Device', 'Tablet');
   await expect(button(page, 'Remove “Tablet”')).toBeVisible();
   await page.reload();
   await button(page, 'Remove “Tablet”').click();
@@ -87,7 +87,7 @@ test('offline, shops already seen can still be filtered', async ({
   await expect(button(page, /2 shops near you/)).toBeVisible();
   await expect(button(page, 'Uptown Fix')).toBeVisible();
   await page.context().setOffline(true);
-  await control(page, 'checkbox', 'Tablet').click();
+  await chooseFromChip(page, 'Device', 'Tablet');
 
   await expect(cards(page)).toHaveText([/Uptown Fix/]);
   await expect(shown(page, /Shops saved/)).toBeVisible();

@@ -30,7 +30,7 @@ test('by keyboard, someone new signs in, finds a shop and books', async ({
   await choose(page, /I’m a customer/);
   await typeInto(field(page, 'Name'), 'Ada\n');
 
-  await typeInto(control(page, 'searchbox', 'Shop, city or postcode'), '10003\n');
+  await typeInto(control(page, 'searchbox', 'Repair, shop, city or postcode'), '10003\n');
   await expect(button(page, /1 shop near 10003/)).toBeVisible();
   await openByKeys(page, 'Filters');
   await activate(page.getByRole('dialog').getByRole('checkbox', { name: 'Open now' }), 'Space');

@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { button, control, shown } from '../support/steps';
 
 async function search(page: Page, text: string) {
-  const field = control(page, 'searchbox', 'Shop, city or postcode');
+  const field = control(page, 'searchbox', 'Repair, shop, city or postcode');
   await field.fill(text);
   await field.press('Enter');
 }

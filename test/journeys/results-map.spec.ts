@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import type { Stack } from '../support/stack';
-import { button, control } from '../support/steps';
+import { button, chooseFromChip, control } from '../support/steps';
 
 const geolocation = { latitude: 40.728, longitude: -73.986 };
 
@@ -121,10 +121,10 @@ test('a pin in another city selects its own shop, and a filter leaves the map th
   await expect(pin(page, 'Easton Fix')).toHaveAttribute('aria-current', 'true');
   const place = await pin(page, 'Easton Fix').boundingBox();
 
-  await control(page, 'checkbox', 'Tablet').click();
+  await chooseFromChip(page, 'Device', 'Tablet');
   await expect(pin(page, 'Easton Fix')).toBeHidden();
   await expect(card(page, 'Easton Fix')).toBeHidden();
-  await control(page, 'checkbox', 'Tablet').click();
+  await chooseFromChip(page, 'Tablet', 'Any device');
   await expect(pin(page, 'Easton Fix')).toBeVisible();
   expect(await pin(page, 'Easton Fix').boundingBox()).toEqual(place);
 });

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, timeInZone } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { readHours } from '../../dev/sample/shops/hours';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, shown } from '../support/steps';
+import { button, chooseFromChip, confirmSheet, control, shown } from '../support/steps';
 
 const VILLAGE = { latitude: 40.7282, longitude: -73.9857 };
 const STAMFORD = { latitude: 41.0534, longitude: -73.5387 };
@@ -10,7 +10,7 @@ const UPTOWN = { name: 'Uptown Fix', lat: 40.8, lng: -73.96 };
 
 const pins = (page: Page) => control(page, 'group', 'Map of repair shops').getByRole('button');
 const cards = (page: Page) => button(page, /Next slot/);
-const searchField = (page: Page) => control(page, 'searchbox', 'Shop, city or postcode');
+const searchField = (page: Page) => control(page, 'searchbox', 'Repair, shop, city or postcode');
 
 async function expectResults(page: Page, ...names: string[]) {
   for (const results of [cards(page), pins(page)]) {
@@ -118,7 +118,7 @@ test('saved shops show while the server keeps silent', async ({ given, open }) =
   let answer = () => {};
   const answered = new Promise<void>((resolve) => (answer = resolve));
   await page.route(/\/shops(\/map)?\?/, (route) => answered.then(() => route.continue()));
-  await control(page, 'checkbox', 'Tablet').click();
+  await chooseFromChip(page, 'Device', 'Tablet');
   await expectResults(page, 'Uptown Fix');
   await expect(button(page, 'Try again')).toHaveAttribute('aria-busy', 'true');
 

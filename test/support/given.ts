@@ -52,7 +52,7 @@ const REACHED_FROM: Record<Exclude<Status, 'submitted'>, Status> = {
   declined: 'submitted',
 };
 
-function usualMove(to: Status, shop: Shop): Move {
+export function usualMove(to: Status, shop: Shop): Move {
   if (to === 'declined') return { to, declineReason: 'We can’t get the part.' };
   if (to === 'info_needed') return { to, note: 'Has it been near any liquid?' };
   if (to !== 'accepted') return { to };

@@ -18,6 +18,12 @@ export const shown = (page: Page, text: Name) =>
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+/** Opens a filter chip's sheet, and takes one of its options. */
+export async function chooseFromChip(page: Page, chip: string, option: string) {
+  await control(page, 'checkbox', chip).click();
+  await control(page, 'radio', option).click();
+}
+
 export async function confirmSheet(page: Page, label: string) {
   await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

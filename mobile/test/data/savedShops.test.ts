@@ -33,13 +33,16 @@ const anySearch = fc
 
 const ids = (list: Shop[] = []) => list.map(({ id }) => id);
 
-test('saved results equal the list for any search, and lose what its pages pass over', async () => {
-  const saved = savedShops(
+const openSaved = () =>
+  savedShops(
     openCache(
       createDatabase(() => openSqlite()),
       'customer',
     ),
   );
+
+test('saved results equal the list for any search, and lose what its pages pass over', async () => {
+  const saved = openSaved();
 
   await fc.assert(
     fc.asyncProperty(anySearch, fc.subarray(shops), async (search, approved) => {
@@ -58,4 +61,24 @@ test('saved results equal the list for any search, and lose what its pages pass 
     }),
     { seed: 6, numRuns: 40 },
   );
+});
+
+test('a price that was seen stays, for its own need and while the currency does', async () => {
+  const saved = openSaved();
+  const [shop] = shops;
+  const need = { kind: 'smartphone', service: 'screen', model: 'A54' };
+  const price = { fromMinor: 8900, model: 'Oppo A54', kind: 'smartphone', minutes: null };
+  const priceOf = async (asked: object) => (await saved.find(shop.id, { ...need, ...asked })).price;
+
+  await saved.save([{ ...shop, price }], need);
+  await saved.save([{ ...shop, price: null }], { ...need, service: 'battery' });
+  await saved.save([shop]);
+  expect((await saved.search({ ...need, kind: undefined }, now)).shops).toEqual([shop]);
+  expect(await priceOf({ brand: 'OPPO', model: 'a 54' })).toMatchObject(price);
+  expect(await priceOf({ brand: 'Samsung' })).toBeNull();
+  expect(await priceOf({ service: 'battery' })).toBeNull();
+  expect(await priceOf({ model: 'A55' })).toBeUndefined();
+
+  await saved.save([{ ...shop, currency: 'JPY' }]);
+  expect(await priceOf({})).toBeUndefined();
 });

@@ -4,7 +4,7 @@ import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
 import { press, type } from '../support/steps';
 
-const SEARCH = 'Shop, city or postcode';
+const SEARCH = 'Repair, shop, city or postcode';
 const aPlace = (label: string, more?: object) => ({
   label,
   lat: 1,

@@ -24,6 +24,11 @@ const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const choose = (name: string) =>
   act(async () => fireEvent.press(screen.getByRole('checkbox', { name })));
 
+async function chooseLaptop() {
+  await choose('Device');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Laptop' })));
+}
+
 const markers = () => screen.queryAllByTestId('marker').map(({ props }) => props);
 const pins = () => markers().flatMap(({ accessibilityLabel }) => accessibilityLabel ?? []);
 const selected = () =>
@@ -74,12 +79,32 @@ test('a pin in another city stays selected, and a filter leaves the map there', 
   expect(selected()).toBe('Uptown Fix');
 
   dragMap(BOSTON);
-  await choose('Laptop');
+  await chooseLaptop();
   await pass(500);
   expect(server.calls('GET /shops/map').at(-1)?.query).toMatchObject({
     kind: 'laptop',
     west: expect.closeTo(-71.11),
   });
+});
+
+test('a pin shows the price of the chosen service, and never that of the last one', async () => {
+  const price = { fromMinor: 11_900, model: null, kind: 'laptop', minutes: 45 };
+  const tax = { label: 'Sales tax', percent: 8, included: false, appliesTo: 'all' };
+  await open('shops', [home]);
+  listed = [{ ...home, price, tax }];
+  await choose('Service');
+  fireEvent.press(screen.getByRole('radio', { name: 'Screen' }));
+  await waitFor(() => expect(pins()).toEqual(['Home Fix, from $119 + tax']));
+  await screen.findByText('from $119 + tax');
+
+  server.hold('GET /shops');
+  server.hold('GET /shops/map');
+  await choose('Screen');
+  fireEvent.press(screen.getByRole('radio', { name: 'Battery' }));
+  expect(pins()).toEqual(['Home Fix']);
+  await pass(500);
+  await expectResults('Home Fix');
+  expect(screen.queryByText(/\$119/)).toBeNull();
 });
 
 test('Open now follows the clock, both ways', async () => {
@@ -100,7 +125,7 @@ test('a withdrawn shop leaves the results and the saved shops, which show at onc
 
   server.hold('GET /shops');
   server.hold('GET /shops/map');
-  await choose('Laptop');
+  await chooseLaptop();
   await pass(500);
   await screen.findByText(/^Shops saved/);
   await expectResults('Home Fix');

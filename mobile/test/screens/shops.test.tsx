@@ -8,7 +8,7 @@ import { settle } from '../support/renderData';
 import { aPage, refuse, server } from '../support/server';
 import { press, type } from '../support/steps';
 
-const SEARCH = 'Shop, city or postcode';
+const SEARCH = 'Repair, shop, city or postcode';
 const berlin = { label: 'Berlin, Germany', lat: 52.52, lng: 13.41, country: 'DE' };
 const bern = { label: 'Bern, Switzerland', lat: 46.95, lng: 7.45, country: 'CH' };
 const suggest = (found: object) => ({ shops: [], places: [], postcodesMissing: false, ...found });
@@ -24,6 +24,7 @@ test('location is explained before it is asked for, and is never stored', async 
   await press('Use my location');
   await screen.findByText('0.1 mi');
 
+  fireEvent.press(screen.getByText('Device'));
   await act(async () => fireEvent.press(screen.getByText('Laptop')));
   await settle();
   const stored = await AsyncStorage.getItem('mendlane.settings');
@@ -65,6 +66,24 @@ test('a late answer to earlier text is neither shown nor taken', async () => {
 
   await submit();
   expect(await screen.findByRole('button', { name: /near Bern/ })).toBeOnTheScreen();
+});
+
+test('Enter takes a model that is clearly meant, and asks what needs fixing', async () => {
+  const need = { kind: 'laptop', model: 'XPS 13' };
+  await openShops();
+  server.on('GET /suggestions', suggest({ needs: [need] }));
+  await type(SEARCH, 'xps');
+  await submit();
+  await screen.findByText('XPS 13');
+  expect(screen.queryByText('What needs fixing?')).toBeNull();
+
+  server.on('GET /suggestions', suggest({ needs: [{ ...need, clearlyBest: true }] }));
+  await type(SEARCH, 'xps 13');
+  await submit();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Battery' }));
+  await screen.findByDisplayValue('XPS 13 · Battery');
+  await settle();
+  expect(server.calls('GET /shops').at(-1)?.query).toMatchObject({ ...need, service: 'battery' });
 });
 
 test('a page that fails is tried again, and repeats no shop', async () => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, control } from '../../support/steps';
+import { button, chooseFromChip, control } from '../../support/steps';
 import { homeShop, unpinnedShop } from '../addresses';
 import type { Scene } from '../scene';
 import { EAST_VILLAGE, THE_LOOP } from '../world';
@@ -8,7 +8,7 @@ const BOSTON = { latitude: 42.3601, longitude: -71.0589 };
 const nearby = { who: 'customer', near: EAST_VILLAGE } as const;
 
 const search = (text: string) => (page: Page) =>
-  control(page, 'searchbox', 'Shop, city or postcode').fill(text);
+  control(page, 'searchbox', 'Repair, shop, city or postcode').fill(text);
 
 export const DISCOVERY: Scene[] = [
   {
@@ -32,6 +32,46 @@ export const DISCOVERY: Scene[] = [
     path: 'shops',
     steps: search('be'),
     shows: 'Places',
+    fleeting: true,
+  },
+  {
+    name: 'shops-search-need',
+    ...nearby,
+    path: 'shops',
+    steps: search('iphone 13'),
+    shows: 'iPhone 13 · Screen',
+    fleeting: true,
+  },
+  {
+    name: 'shops-priced',
+    ...nearby,
+    path: 'shops',
+    async steps(page) {
+      await search('iphone 13 screen')(page);
+      await button(page, /^iPhone 13 · Screen/).click();
+      await button(page, /^Sort by/).click();
+      await control(page, 'radio', 'Cheapest').click();
+    },
+    shows: /^about \d+ min/,
+  },
+  {
+    name: 'shops-service',
+    ...nearby,
+    path: 'shops',
+    steps: (page) => control(page, 'checkbox', 'Service').click(),
+    shows: 'What needs fixing?',
+    fleeting: true,
+  },
+  {
+    name: 'shops-model',
+    ...nearby,
+    path: 'shops',
+    async steps(page) {
+      await chooseFromChip(page, 'Device', 'Phone');
+      await chooseFromChip(page, 'Service', 'Screen');
+      await control(page, 'checkbox', 'Model').click();
+    },
+    shows: 'iPhone 13',
     fleeting: true,
   },
   {

@@ -42,8 +42,8 @@ export function Chip({ label, onPress, selected, icon, trailingIcon }: Props) {
 }
 
 /** Scrolls sideways past the gutter. A mouse cannot, so on a wide screen it wraps. */
-export function ChipRow({ children, neverWraps }: { children: ReactNode; neverWraps?: boolean }) {
-  if (useWideScreen() && !neverWraps) return <ChipWrap>{children}</ChipWrap>;
+export function ChipRow({ children }: { children: ReactNode }) {
+  if (useWideScreen()) return <ChipWrap>{children}</ChipWrap>;
   return (
     <ScrollView
       horizontal

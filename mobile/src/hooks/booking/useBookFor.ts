@@ -1,18 +1,25 @@
-import type { Need } from '@mendlane/domain';
+import type { Need, Price } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useNeed } from '@/hooks/discovery/useShopFilters';
 import { useDevices } from '@/hooks/records/useDevices';
 import { draftWithNeed } from '@/lib/booking/draftNeed';
 import { useStoredDraft } from './useBookingDraft';
 
-/** Opens a booking that is filled in with a need: the given one, or else the one searched for. */
-export function useBookFor(): (shopId: string, need?: Need) => void {
+/** A price for any model leaves the model as it was searched for. */
+const needOf = ({ kind, service, model }: Price, searched: Need): Need => ({
+  kind,
+  service,
+  model: model ?? (kind === searched.kind ? searched.model : undefined),
+});
+
+/** Opens a booking that is filled in from a tapped price, or else from the need searched for. */
+export function useBookFor(shopId: string): (price?: Price) => void {
   const navigation = useNavigation();
   const { draft, replace } = useStoredDraft('plain');
-  const searched = useNeed().need;
+  const { need } = useNeed();
   const devices = useDevices().data ?? [];
-  return (shopId, need = searched) => {
-    const filled = draftWithNeed(draft, need, devices);
+  return (price) => {
+    const filled = draftWithNeed(draft, price ? needOf(price, need) : need, devices);
     if (filled !== draft) replace(filled);
     navigation.navigate('BookDevice', { shopId });
   };

@@ -6,13 +6,17 @@ import { ShopProfile } from '@/components/discovery/ShopProfile';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { useBookFor } from '@/hooks/booking/useBookFor';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
+import { useNeed } from '@/hooks/discovery/useShopFilters';
 import { useShop } from '@/hooks/useShops';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'>) {
   const { t } = useTranslation();
   const { origin } = useOrigin();
+  const { need } = useNeed();
+  const book = useBookFor(route.params.shopId);
   const source = useShop(route.params.shopId);
   const shop = source.data;
   // For a browser's tab, and for search engines, which read the title after the app has run.
@@ -25,19 +29,11 @@ export function ShopDetailScreen({ navigation, route }: ScreenProps<'ShopDetail'
       titleAction={<ShareButton shop={shop} />}
       footer={
         <NextDropOff shop={shop}>
-          <Button
-            label={t('shop.book')}
-            icon="arrow-forward"
-            onPress={() => navigation.navigate('BookDevice', { shopId: shop.id })}
-          />
+          <Button label={t('shop.book')} icon="arrow-forward" onPress={() => book()} />
         </NextDropOff>
       }
     >
-      <ShopProfile
-        shop={shop}
-        origin={origin}
-        onBook={() => navigation.navigate('BookDevice', { shopId: shop.id })}
-      />
+      <ShopProfile shop={shop} origin={origin} sought={need} onBook={book} />
     </Screen>
   );
 }

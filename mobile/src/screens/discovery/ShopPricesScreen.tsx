@@ -9,6 +9,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
+import { useBookFor } from '@/hooks/booking/useBookFor';
 import { useShownPrices } from '@/hooks/shop/usePrices';
 import { useShop } from '@/hooks/useShops';
 import { filterPriceRows, toPriceRows, type PriceFilter } from '@/lib/shop/priceRows';
@@ -58,10 +59,11 @@ function AllPrices({ shop, kind, onBook }: Props) {
   );
 }
 
-export function ShopPricesScreen({ navigation, route }: ScreenProps<'ShopPrices'>) {
+export function ShopPricesScreen({ route }: ScreenProps<'ShopPrices'>) {
   const { t } = useTranslation();
   const { shopId, kind } = route.params;
   const source = useShop(shopId);
+  const book = useBookFor(shopId);
   const isStaff = useSession().user?.role === 'staff';
   const shop = source.data;
   if (!shop) return <LoadingScreen title={t('prices.title')} source={source} hero={false} />;
@@ -69,7 +71,7 @@ export function ShopPricesScreen({ navigation, route }: ScreenProps<'ShopPrices'
     <AllPrices
       shop={shop}
       kind={shop.deviceKinds.find((repaired) => repaired === kind) ?? null}
-      onBook={isStaff ? undefined : () => navigation.navigate('BookDevice', { shopId })}
+      onBook={isStaff ? undefined : book}
     />
   );
 }
