@@ -83,15 +83,12 @@ test('a thread longer than a page of the API is printed whole and in order', asy
   expect((await recordOf(customer, repair)).text.match(/Note#\d+\./g)).toEqual(bodies);
 });
 
-test('later edits to the shop, the owner and the device change neither PDF', async () => {
+test('later edits to the shop, the owner and the device do not change its PDF', async () => {
   const shop = await openShop(server);
   const { customer, staff } = shop;
   const repair = await collectedRepair(shop);
   const device = `/devices/${repair.deviceId}`;
-  const texts = async () => [
-    (await recordOf(customer, repair)).text,
-    (await fetchPdf(server, customer, `${device}/history.pdf`)).text,
-  ];
+  const texts = async () => [(await recordOf(customer, repair)).text];
   const before = await texts();
 
   for (const edit of [

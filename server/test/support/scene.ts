@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { madeElsewhere, share } from './history';
 import { collectedRepair } from './pdf';
 import { uploaded } from './photos';
 import { move, openShop, say } from './repairs';
@@ -37,6 +38,8 @@ export async function setScene(server: TestServer) {
   await customer.patch('/me', { name: words });
 
   const record = await collectedRepair(shop, { booking: { issue: words } });
+  const addedRepairPath = `/added-repairs/${randomUUID()}`;
+  await customer.put(addedRepairPath, madeElsewhere(record.deviceId));
   const repair = await shop.repairIn('checked_in');
   await move(staff, repair, 'diagnosing', { estimateMinor: 9000 });
   await say(staff, repair, words);
@@ -68,6 +71,8 @@ export async function setScene(server: TestServer) {
     ...shop,
     ...(await setTeam(server, shop)),
     record,
+    addedRepairPath,
+    share: await share(customer, record.deviceId),
     repair,
     expected,
     quoted,

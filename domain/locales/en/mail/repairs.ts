@@ -158,6 +158,7 @@ export const reminderMail = {
 export const repairMail = {
   subject: '{{heading}}: {{device}} · {{reference}}',
   unnamedCustomer: 'The customer',
+  otherSerial: 'It’s not the one that you gave. Open the repair to compare them.',
   unsignedNote: 'Note',
   slot: '{{date}}, {{time}} shop time',
   anyTime: 'Any time',

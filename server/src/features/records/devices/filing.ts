@@ -60,26 +60,22 @@ export async function adoptRepairs(trx: Trx, owned: Owned, device: Device): Prom
   await fileUnder(trx, { ownerId: owned.ownerId, deviceId: device.id }, left);
 }
 
-function isWorthKeeping(owned: Owned, device: Device, serial: string): boolean {
-  const { certain } = repairsOfDevice(device, owned);
-  const onOwnRepair = certain.some(
-    (repair) => repair.deviceId === device.id && isSameSerial(repair.device.serial, serial),
-  );
-  // Another saved device's serial, which no repair of this one bears out, was a slip.
-  return onOwnRepair || (certain.length > 0 && devicesWithSerial(serial, owned).length === 1);
-}
+/** Another saved device's serial, which no repair of this one bears out, was typed by mistake. */
+const wasSlip = (owned: Owned, { id }: Device, serial: string) =>
+  devicesWithSerial(serial, owned).length > 1 &&
+  !owned.repairs.some((one) => one.deviceId === id && isSameSerial(one.device.serial, serial));
 
 /** Call before a device is edited, or removed (no `next`), so that its history loses nothing. */
 export async function keepHistory(trx: Trx, owned: Owned, device: Device, next?: Device) {
   const place = { ownerId: owned.ownerId, deviceId: device.id };
-  if (next && !isSameModel(device, next)) {
-    await fileUnder(trx, place, repairsOfDevice(device, owned).likely);
-  }
+  const { certain, likely } = repairsOfDevice(device, owned);
+  if (next && !isSameModel(device, next)) await fileUnder(trx, place, likely);
 
   const serial = serialOf(device, owned.repairs);
   const earlier = owned.earlierSerials.filter(({ deviceId }) => deviceId === device.id);
   const isKept = [next, ...earlier].some((other) => isSameSerial(other?.serial, serial));
-  if (!serial || isKept || !isWorthKeeping(owned, device, serial)) return;
+  if (!serial || isKept || certain.length === 0) return;
+  if (next && wasSlip(owned, device, serial)) return;
   if (next && earlier.length >= LIMITS.serialChanges) {
     throw invalidField('serial', problem('serial_change_limit', { count: LIMITS.serialChanges }));
   }

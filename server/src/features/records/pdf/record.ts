@@ -1,4 +1,4 @@
-import { deviceName, endingReason, type Repair } from '@mendlane/domain';
+import { deviceName, endingReason, serialsDiffer, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, type Facts } from '../../../format';
 import type { PdfContent } from '../../../pdf/content';
@@ -29,6 +29,9 @@ function receivedFacts(t: TFunction, { events, intake, shop }: Repair): Facts {
   return {
     checked_in: checkIn && formatMoment(t, checkIn.at, shop.timezone),
     serialOnDevice: intake?.serial,
+    serialAsBooked: serialsDiffer(intake?.serial, intake?.bookedSerial)
+      ? intake?.bookedSerial
+      : null,
     condition: intake?.condition,
     accessories: intake?.accessories,
   };

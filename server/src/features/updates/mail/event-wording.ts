@@ -1,4 +1,4 @@
-import { noteOf } from '@mendlane/domain';
+import { noteOf, serialsDiffer } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
 import type { AddressedRepair, NoticedEvent } from './queries';
@@ -58,8 +58,11 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
       const warranty = date && t('repairMail.until', { date });
       return { facts: { ...billFacts(t, repair), warranty } };
     }
-    case 'intake_corrected':
-      return { facts: { corrected } };
+    case 'checked_in':
+    case 'intake_corrected': {
+      const differs = serialsDiffer(repair.intake?.serial, repair.intake?.bookedSerial);
+      return { facts: { corrected, serialOnDevice: differs ? t('repairMail.otherSerial') : null } };
+    }
     case 'work_corrected':
     case 'payment_removed':
       return { facts: { corrected, ...billFacts(t, repair) } };

@@ -82,7 +82,7 @@ export const findAddressedRepair = prepare(
         'repairs.shopId',
         'repairs.createdAt',
       ])
-      .select(['reference', 'status', 'customer', 'shop', 'device', 'issue', 'currency'])
+      .select(['reference', 'status', 'customer', 'shop', 'device', 'intake', 'issue', 'currency'])
       .select([
         'preferredSlot',
         'confirmedSlot',
