@@ -14,11 +14,13 @@ export interface ApiClient {
   send: (method: string, path: string, body?: object) => Promise<{ status: number; body: unknown }>;
   get: <Answer>(path: string) => Promise<Answer>;
   post: <Answer>(path: string, body?: object) => Promise<Answer>;
+  put: <Answer>(path: string, body: object) => Promise<Answer>;
   patch: <Answer>(path: string, body: object) => Promise<Answer>;
 }
 
 export async function encodeBody(body: object) {
-  const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
+  const encoded =
+    body instanceof FormData || body instanceof Blob ? new Response(body) : Response.json(body);
   const type = encoded.headers.get('content-type') ?? '';
   return { type, bytes: Buffer.from(await encoded.arrayBuffer()) };
 }
@@ -48,5 +50,11 @@ export function createApiClient({ origin, ca }: Endpoint, token?: string): ApiCl
       throw new Error(`${method} ${path} answered ${answer.status} ${JSON.stringify(answer.body)}`);
     };
 
-  return { send, get: succeed('GET'), post: succeed('POST'), patch: succeed('PATCH') };
+  return {
+    send,
+    get: succeed('GET'),
+    post: succeed('POST'),
+    put: succeed('PUT'),
+    patch: succeed('PATCH'),
+  };
 }

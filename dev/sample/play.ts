@@ -4,6 +4,7 @@ import { signUp, type Person, type Profile, type Service } from '../accounts';
 import { approveShop } from '../approval';
 import { CUSTOMERS, ownerProfile } from './people';
 import { storyScenes } from './play-story';
+import { fillShopPage } from './shop-page';
 import { HOME_SHOP, SHOPS, UNAPPROVED_SHOP } from './shops';
 import { STORIES } from './stories';
 import { teamScenes } from './team';
@@ -37,6 +38,7 @@ export async function playSample(stage: Stage): Promise<void> {
     clock.now = addHours(clock.now, 2);
     const owner = ownerProfile(name, details.name);
     const shop = await (await signedIn(owner)).post<Shop>('/shops', details);
+    await fillShopPage(await signedIn(owner), shop, opened.size);
     if (shop.name !== UNAPPROVED_SHOP) await approveShop(stage.databaseUrl, shop.id);
     opened.set(shop.name, { shop, owner });
   }

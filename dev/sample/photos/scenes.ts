@@ -1,10 +1,10 @@
 // Close-ups of damaged devices, as SVG on a canvas of 1200 by 900.
 
-const times = (count: number, draw: (index: number) => string) =>
+export const times = (count: number, draw: (index: number) => string) =>
   Array.from({ length: count }, (_, index) => draw(index)).join('');
 
 /** From 0 to 1 with no pattern to the eye, and the same on every run. */
-const scatter = (seed: number) => Math.abs(Math.sin(seed * 91.7) * 4375.5) % 1;
+export const scatter = (seed: number) => Math.abs(Math.sin(seed * 91.7) * 4375.5) % 1;
 
 const around = (x: number, y: number, turn: number, reach: number) =>
   `${x + reach * Math.cos(turn * 2 * Math.PI)},${y + reach * Math.sin(turn * 2 * Math.PI)} `;

@@ -26,10 +26,12 @@ const bricks = times(
   <path d="M${(row % 2) * 40} ${row * 30 + 15}h1200" stroke="#000" opacity=".12" stroke-width="30" stroke-dasharray="3 77"/>`,
 );
 
-const shelf = (y: number) => `<rect x="250" y="${y}" width="400" height="9" fill="#8a6240"/>${times(
-  7,
-  (at) => `<rect x="${268 + at * 54}" y="${y - 66}" width="36" height="66" rx="7" fill="url(#glass)"/>`,
-)}`;
+const shelf = (y: number) =>
+  `<rect x="250" y="${y}" width="400" height="9" fill="#8a6240"/>${times(
+    7,
+    (at) =>
+      `<rect x="${268 + at * 54}" y="${y - 66}" width="36" height="66" rx="7" fill="url(#glass)"/>`,
+  )}`;
 
 /** A scene for `drawScene`. */
 export const shopfront = (seed: number): string => `

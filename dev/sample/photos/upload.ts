@@ -15,10 +15,9 @@ const framed = (scene: string) => `
     <rect width="1200" height="900" fill="url(#lens)"/>
   </svg>`;
 
-export const drawPhoto = (name: SamplePhoto): Promise<Buffer> =>
-  sharp(Buffer.from(framed(SCENES[name])))
-    .jpeg()
-    .toBuffer();
+export const drawSvg = (svg: string): Promise<Buffer> => sharp(Buffer.from(svg)).jpeg().toBuffer();
+export const drawScene = (scene: string): Promise<Buffer> => drawSvg(framed(scene));
+export const drawPhoto = (name: SamplePhoto): Promise<Buffer> => drawScene(SCENES[name]);
 
 export function photoForm(jpeg: Buffer): FormData {
   const form = new FormData();
@@ -27,9 +26,9 @@ export function photoForm(jpeg: Buffer): FormData {
   return form;
 }
 
-async function upload(person: Person, name: SamplePhoto): Promise<string> {
-  return (await person.post<{ path: string }>('/photos', photoForm(await drawPhoto(name)))).path;
+export async function uploadJpeg(person: Person, jpeg: Promise<Buffer>): Promise<string> {
+  return (await person.post<{ path: string }>('/photos', photoForm(await jpeg))).path;
 }
 
 export const uploadPhotos = (person: Person, names: SamplePhoto[] = []): Promise<string[]> =>
-  Promise.all(names.map((name) => upload(person, name)));
+  Promise.all(names.map((name) => uploadJpeg(person, drawPhoto(name))));

@@ -1,4 +1,10 @@
-import { currencyDecimals, type DeviceKind, type Price, type Service, type Shop } from '@mendlane/domain';
+import {
+  currencyDecimals,
+  type DeviceKind,
+  type Price,
+  type Service,
+  type Shop,
+} from '@mendlane/domain';
 import { scatter } from '../photos/scenes';
 
 const DAY = 24 * 60;
@@ -77,7 +83,8 @@ export function samplePrices({ currency, deviceKinds }: Shop, seed: number): Pri
       Object.entries(offers).map(([service, [dollars, minutes = null]]) => {
         const level = seed === 0 ? 1 : 0.82 + 0.36 * scatter(seed) + 0.06 * scatter(seed + dollars);
         const round = Math.round((dollars * rate * level) / step) * step;
-        const fromMinor = (currency === 'JPY' ? round : round - 1) * 10 ** currencyDecimals(currency);
+        const fromMinor =
+          (currency === 'JPY' ? round : round - 1) * 10 ** currencyDecimals(currency);
         return { kind, service: service as Service, model: model || null, fromMinor, minutes };
       }),
     ),

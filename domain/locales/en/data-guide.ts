@@ -3,7 +3,8 @@ export const dataGuide = `Your Mendlane data
 account.json    Your profile, signed-in devices, saved devices, shop and invites.
                 For your devices: earlier serials, links to their history and the
                 repairs that you added.
-                If you own the shop: all its details, hours and settings.
+                If you own the shop: all its details, hours, prices and settings.
+shop-photos/    If you own the shop: its logo and photos.
 repairs/        A folder for each repair that you booked, named by its reference:
   repair.json     the device, the shop, every step, the work and its price;
   messages.json   the conversation, if there was one;

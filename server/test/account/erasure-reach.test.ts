@@ -101,6 +101,7 @@ async function handedOver() {
   const shop = await openTeam(server, {
     name: 'Okafor Repairs',
     phone: PHONE,
+    about: 'Founded by Sam Okafor.',
     turnaroundNote,
     closures,
   });
@@ -129,6 +130,7 @@ test('a former owner’s name and number leave the shop’s page, and repairs th
     page: {
       name: 'Okafor Repairs',
       phone: null,
+      about: 'Founded by [removed].',
       closures: [{ reason: '[removed]’s wedding' }],
       turnaroundNote: 'Ask for [removed] on [removed], or ring the desk on 212-555-0100.',
     },

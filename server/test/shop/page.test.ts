@@ -57,7 +57,10 @@ test('a save whose reply was lost can be sent again, and a removed picture is go
 });
 
 test('a shop can show only its owner’s own uploads, and none from a repair', async () => {
-  const [{ change, staff, customer, repairIn, photoPath }, other] = [await openPage(), await openPage()];
+  const [{ change, staff, customer, repairIn, photoPath }, other] = [
+    await openPage(),
+    await openPage(),
+  ];
   const onRepair = await uploaded(staff);
   await say(staff, await repairIn('accepted'), '', { photoPath: onRepair });
   for (const path of [onRepair, await uploaded(customer), other.photoPath]) {

@@ -123,12 +123,31 @@ test('a body of another type is told what to be', async () => {
   );
 });
 
-const PIECES = ['=', '+', '-', '@', '＝', "'", '"', ',', ';', '|', ' ', '1', 'a', 'é', '電', 'Apple'];
+const PIECES = [
+  '=',
+  '+',
+  '-',
+  '@',
+  '＝',
+  "'",
+  '"',
+  ',',
+  ';',
+  '|',
+  ' ',
+  '1',
+  'a',
+  'é',
+  '電',
+  'Apple',
+];
 const anyList = fc.uniqueArray(
   fc.record({
     kind: fc.constantFrom(...DEVICE_KINDS),
     service: fc.constantFrom(...SERVICES),
-    model: fc.option(fc.string({ unit: fc.constantFrom(...PIECES) }).filter((text) => !!modelKey(text))),
+    model: fc.option(
+      fc.string({ unit: fc.constantFrom(...PIECES) }).filter((text) => !!modelKey(text)),
+    ),
     fromMinor: fc.oneof(fc.nat(2000), fc.integer({ min: 0, max: LIMITS.amountMinor })),
     minutes: fc.option(fc.integer({ min: 1, max: LIMITS.priceMinutes })),
   }),
@@ -141,14 +160,27 @@ test.each([
   ['JP', 'JPY'],
   ['TN', 'TND'],
   ['KW', 'KWD'],
-])('an export in %s starts no formula, and reads back as the same list', async (country, currency) => {
-  const shop = await openPricedShop(server, { country, currency, lat: 0, lng: 0, timezone: 'UTC' });
-  const property = fc.asyncProperty(anyList, async (list) => {
-    const { items } = (await shop.put(list)).body;
-    const file = await shop.exported();
-    expect((await shop.preview(file)).body).toEqual({ items });
-    const cells = parse(file, { bom: true, delimiter: [',', ';'], relax_column_count: true }).flat();
-    expect(cells.filter((cell) => /^[=+\-@＝]/.test(cell))).toEqual([]);
-  });
-  await fc.assert(property, { seed: 17, numRuns: 12 });
-});
+])(
+  'an export in %s starts no formula, and reads back as the same list',
+  async (country, currency) => {
+    const shop = await openPricedShop(server, {
+      country,
+      currency,
+      lat: 0,
+      lng: 0,
+      timezone: 'UTC',
+    });
+    const property = fc.asyncProperty(anyList, async (list) => {
+      const { items } = (await shop.put(list)).body;
+      const file = await shop.exported();
+      expect((await shop.preview(file)).body).toEqual({ items });
+      const cells = parse(file, {
+        bom: true,
+        delimiter: [',', ';'],
+        relax_column_count: true,
+      }).flat();
+      expect(cells.filter((cell) => /^[=+\-@＝]/.test(cell))).toEqual([]);
+    });
+    await fc.assert(property, { seed: 17, numRuns: 12 });
+  },
+);

@@ -21,7 +21,12 @@ export async function openPricedShop(server: TestServer, details: object = {}) {
     put: (items: unknown[]) => staff.put(url, { items }),
     shown: async () => (await server.anonymous.get(url)).body.items,
     preview: (body: string | Buffer, type = 'text/csv') =>
-      staff.send({ method: 'POST', url: `${url}/preview`, body, headers: { 'content-type': type } }),
+      staff.send({
+        method: 'POST',
+        url: `${url}/preview`,
+        body,
+        headers: { 'content-type': type },
+      }),
     exported: async () =>
       (await server.app.inject({ url: `${url}.csv`, headers: { authorization } })).rawPayload,
   };

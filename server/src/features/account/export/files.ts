@@ -6,6 +6,8 @@ import type { RepairKey } from '../../repairs/access';
 import { listMessagesJson } from '../../repairs/messages/queries';
 import { findPhoto } from '../../repairs/photos/queries';
 import { readRepairJson } from '../../repairs/queries';
+import { findShopPhoto } from '../../shop/photos/queries';
+import { pictureIdsOf } from '../../shop/photos/store';
 import { findBookedRepairs, findLoosePhotoIds, findWorkDays, readAccount } from './queries';
 
 const readable = (value: unknown) => JSON.stringify(value, null, 2);
@@ -31,7 +33,12 @@ export async function* personalFiles(db: Db, userId: string) {
   }
 
   yield { name: 'README.txt', input: translator()('dataGuide') };
-  yield { name: 'account.json', input: readable(await readAccount(db, userId)) };
+  const account = await readAccount(db, userId);
+  yield { name: 'account.json', input: readable(account) };
+  for (const id of account.shop && 'photoPaths' in account.shop ? pictureIdsOf(account.shop) : []) {
+    const [photo] = await findShopPhoto.full(db, { id });
+    if (photo) yield { name: `shop-photos/${id}.jpg`, input: photo.jpeg };
+  }
   const reviews = await findWrittenReviews(db, userId);
   if (reviews.length > 0) yield { name: 'reviews.json', input: readable(reviews) };
   const workDays = await findWorkDays(db, userId);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { findFormerShops } from '../../discovery/reviews/personal-data';
 import { visibleRepairs } from '../../repairs/access';
+import { readOwnPrices } from '../../shop/prices/queries';
 import { readVisibleShop } from '../../shop/queries';
 import { readDevices } from './devices';
 
@@ -16,7 +17,8 @@ async function readShop(db: Db, userId: string) {
   const { shopId, ...membership } = place;
   const shop = await readVisibleShop(db, shopId, place);
   const { id, name, addressText, phone } = shop;
-  return { ...(place.role === 'owner' ? shop : { id, name, addressText, phone }), ...membership };
+  if (place.role !== 'owner') return { id, name, addressText, phone, ...membership };
+  return { ...shop, ...membership, prices: await readOwnPrices(db, shop) };
 }
 
 export async function readAccount(db: Db, userId: string) {

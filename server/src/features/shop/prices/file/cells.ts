@@ -11,6 +11,7 @@ import { isCurrency } from '../../../discovery/places/countries';
 import { currencyNames, timeUnitNamed, UNIT_MINUTES } from './names';
 
 const SIGNED_AMOUNT = /^([\p{L}\p{Sc}][\p{L}\p{Sc} ]*)?(.*?)([\p{L}\p{Sc}][\p{L}\p{Sc} .]*)?$/u;
+const SHIFT_JIS_YEN = /^\\/;
 // As in "89,-".
 const NO_CENTS = /[.,][-–]+$/;
 
@@ -29,7 +30,8 @@ export function moneyReader(currency: string, locale: string, mark: DecimalMark)
 
   /** `labels` are what a heading or another cell says of the amount. */
   return (cell: string, labels: string[]): Parsed<number> => {
-    const [, before = '', figure = '', after = ''] = SIGNED_AMOUNT.exec(cell) ?? [];
+    const [, before = '', figure = '', after = ''] =
+      SIGNED_AMOUNT.exec(cell.replace(SHIFT_JIS_YEN, '¥')) ?? [];
     const foreign = [before, after].some(isForeign) ? cell : labels.find(isForeign);
     if (foreign) return unparsed(problem('price_file_currency', { value: foreign, currency }));
     const amount = isOurs(before) && isOurs(after) ? figure.trim().replace(NO_CENTS, '') : cell;
@@ -50,7 +52,10 @@ export function readMinutes(cell: string, headingUnit: string): Parsed<number | 
     const unit = name ? timeUnitNamed(name) : parts.length === 1 && usual;
     return unit ? sum + Number(count.replace(',', '.')) * UNIT_MINUTES[unit] : NaN;
   }, 0);
-  return parts.map(([part]) => part).join('') === text && Number.isFinite(minutes)
+  // A bare "1.5" is more likely hours than minutes.
+  const isClear =
+    usual === 'minute' && !/\p{L}/u.test(text) ? Number.isInteger(minutes) : minutes >= 0;
+  return parts.map(([part]) => part).join('') === text && isClear
     ? { ok: true, value: Math.round(minutes) }
     : unparsed(problem('price_file_time', { value: cell }));
 }

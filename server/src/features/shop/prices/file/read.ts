@@ -27,9 +27,18 @@ function cellOf({ columns }: Table, { cells }: Row, column: Column): string {
   return isBlank(cell) || DASH.test(cell) ? '' : cell;
 }
 
+/** An unquoted "89,50" adds a cell, and would read as 89 that takes 50 minutes. */
+function overflows({ delimiter, headings, columns }: Table, { cells }: Row): boolean {
+  const spare = cells.slice(headings.length);
+  const afterPrice = columns.price && cells[columns.price.index + 1];
+  const maybeSplit = delimiter === ',' && /^\d/.test(afterPrice ?? '');
+  return spare.length > 0 && (maybeSplit || !spare.every(isBlank));
+}
+
 function readRow(table: Table, row: Row, readMoney: ReturnType<typeof moneyReader>): Parsed<Price> {
   const { columns } = table;
   const cell = (column: Column) => cellOf(table, row, column);
+  if (overflows(table, row)) return unparsed('price_file_cells');
   if (table.headings.some(({ column }) => column && cell(column).length > CELL_UNITS)) {
     return unparsed(problem('too_long', { count: LIMITS.deviceFieldChars }));
   }
@@ -86,15 +95,11 @@ export function readPriceFile(
 
   const mark = decimalMarkOf(rows.map((row) => cellOf(table, row, 'price'))) ?? region.mark;
   const readMoney = moneyReader(currency, region.locale, mark);
-  // An unquoted "89,50" adds a cell. Spare empty ones are harmless only where every row has them.
-  const width = Math.max(headings.length, Math.min(...rows.map(({ cells }) => cells.length)));
-  const overflows = ({ cells }: Row) =>
-    cells.length > width || !cells.slice(headings.length).every(isBlank);
 
   const lines = new Map<Price, number>();
   const faults: [number, Problem][] = [];
   for (const row of rows) {
-    const read = overflows(row) ? unparsed('price_file_cells') : readRow(table, row, readMoney);
+    const read = readRow(table, row, readMoney);
     if (read.ok) lines.set(read.value, row.line);
     else faults.push([row.line, read.problem]);
   }

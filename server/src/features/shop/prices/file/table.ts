@@ -87,6 +87,7 @@ function findHeadings(text: string) {
 }
 
 export interface Table {
+  delimiter: string;
   columns: Partial<Record<Column, Heading>>;
   headings: Heading[];
   rows: Row[];
@@ -116,6 +117,7 @@ export function readTable(file: Buffer, codePage: string): Table {
   const repeatsHeadings = ({ cells }: Row) =>
     headings.every((heading) => cells[heading.index] === heading.text);
   return {
+    delimiter,
     columns,
     headings,
     rows: rows.filter((row) => row.line > line && !repeatsHeadings(row)),
