@@ -8,6 +8,7 @@ import { fillShopPage } from './shop-page';
 import { HOME_SHOP, SHOPS, UNAPPROVED_SHOP } from './shops';
 import { STORIES } from './stories';
 import { teamScenes } from './team';
+import { walkInScenes } from './walk-ins';
 
 interface Stage extends Service {
   databaseUrl: string;
@@ -53,7 +54,8 @@ export async function playSample(stage: Stage): Promise<void> {
     return storyScenes(story, business.shop, cast, today);
   });
   const home = opened.get(HOME_SHOP);
-  if (home) scenes.push(...teamScenes(home, signedIn, today));
+  if (home)
+    scenes.push(...teamScenes(home, signedIn, today), ...walkInScenes(home, signedIn, today));
   for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
     clock.now = at;
     await play();

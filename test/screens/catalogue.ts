@@ -9,6 +9,7 @@ import { OWN_SHOP } from './scenes/own-shop';
 import { REPAIRS } from './scenes/repairs';
 import { TEAM } from './scenes/team';
 import { VISITOR } from './scenes/visitor';
+import { WALK_INS } from './scenes/walk-ins';
 
 /** Every screen of the app, each with its sheets. */
 export const SCENES: Scene[] = [
@@ -19,6 +20,7 @@ export const SCENES: Scene[] = [
   ...REPAIRS,
   ...HISTORY,
   ...BENCH,
+  ...WALK_INS,
   ...OWN_SHOP,
   ...TEAM,
   ...ACCOUNT,

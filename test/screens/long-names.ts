@@ -17,6 +17,9 @@ const NAMES = `select * from (
   select name as text, 'person' as kind from users
   union select email, 'email' from users
   union select email, 'email' from invites
+  union select customer->>'name', 'person' from repairs
+  union select email, 'email' from contacts
+  union select device->>'model', 'model' from repairs where walk_in
   union select name, 'shop' from shops
   union select address_text, 'address' from shops
   union select model, 'model' from devices

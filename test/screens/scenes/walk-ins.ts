@@ -1,0 +1,96 @@
+import { button, control, field } from '../../support/steps';
+import { repair } from '../addresses';
+import type { Scene } from '../scene';
+import type { World } from '../world';
+
+const who = 'owner';
+const checkedIn = repair('Edge 40', 'checked_in');
+
+const linkOf = (folder: string, model: string) => async (world: World) =>
+  `${folder}/${await world.idOf(
+    `select token as id from contacts join repairs on repairs.id = repair_id where device->>'model' = $1`,
+    model,
+  )}`;
+
+export const WALK_INS: Scene[] = [
+  {
+    name: 'new-repair',
+    who,
+    path: 'new-repair',
+    from: ['queue', 'New repair'],
+    shows: 'Phone or name',
+    fetches: true,
+  },
+  {
+    name: 'new-repair-returning',
+    who,
+    path: 'new-repair',
+    async steps(page) {
+      await field(page, 'Phone or name').fill('646 555 0114');
+      await control(page, 'radio', /Inês Duarte/).click();
+      await control(page, 'checkbox', 'Cracked screen').click();
+    },
+    shows: 'Back under warranty',
+    keepsDraft: true,
+  },
+  {
+    name: 'new-repair-problems',
+    who,
+    path: 'new-repair',
+    async steps(page) {
+      await field(page, 'Phone or name').fill('212 55');
+      await control(page, 'radio', /New customer/).click();
+      await field(page, 'Deposit taken').fill('20');
+      await button(page, 'Serial, condition and photos').click();
+      await button(page, 'Check in and print').click();
+    },
+    shows: 'Enter the customer’s name.',
+    fleeting: true,
+  },
+  {
+    name: 'new-repair-unapproved',
+    who: 'pendingOwner',
+    path: 'new-repair',
+    shows: 'Your shop isn’t approved',
+  },
+  { name: 'job-walk-in', who, path: checkedIn, shows: 'At the counter' },
+  {
+    name: 'walk-in',
+    who,
+    path: async (world) => `${await checkedIn(world)}/contact`,
+    from: [checkedIn, /Walk-in, with no account/],
+    shows: 'Tracking link',
+    fetches: true,
+    sheets: [
+      { name: 'correct', opener: 'Correct details' },
+      { name: 'replace-link', opener: 'Replace link', confirm: 'Replace link' },
+      { name: 'void', opener: /Void entry/, confirm: 'Void entry' },
+      { name: 'erase', opener: /Erase customer/, confirm: 'Erase customer' },
+    ],
+  },
+  {
+    name: 'tracking',
+    path: linkOf('../track', 'Envy 14'),
+    shows: 'Your device is ready to collect.',
+  },
+  {
+    name: 'tracking-ended',
+    path: '../track/gone',
+    shows: 'This link no longer works',
+    provokes: /404/,
+  },
+  {
+    name: 'claim',
+    who: 'customer',
+    path: linkOf('claim', 'Envy 14'),
+    shows: 'Add to my account',
+    fetches: true,
+  },
+  {
+    name: 'claim-ended',
+    who: 'customer',
+    path: 'claim/gone',
+    shows: 'This link no longer works',
+    provokes: /404/,
+  },
+];
