@@ -26,7 +26,7 @@ test('shows distance, today, coming closures and a turnaround measured from five
     path: `shops/${shop.id}`,
     geolocation: { latitude: 40.7282, longitude: -73.9857 },
   });
-  await expect(shown(page, 'from you').locator('..')).toContainText('0.2 mi');
+  await expect(shown(page, '0.2 mi from you')).toBeVisible();
   await expect(shown(page, /· today$/)).toHaveCount(1);
   await expect(shown(page, 'Stocktaking')).toBeVisible();
   await expect(shown(page, 'Flooded')).toBeHidden();
@@ -38,7 +38,7 @@ test('shows distance, today, coming closures and a turnaround measured from five
   await collect();
   await page.reload();
   await expect(shown(page, 'typical, measured').locator('..')).toContainText('Same day');
-  await expect(shown(page, 'completed').locator('..')).toContainText('5');
+  await expect(shown(page, '5 repairs completed through Mendlane')).toBeVisible();
 });
 
 test('Share copies a link that opens the shop for someone new', async ({ given, open, stack }) => {

@@ -6,6 +6,7 @@ import { DISCOVERY } from './scenes/discovery';
 import { ENTRY } from './scenes/entry';
 import { HISTORY } from './scenes/history';
 import { OWN_SHOP } from './scenes/own-shop';
+import { PRICES } from './scenes/prices';
 import { REPAIRS } from './scenes/repairs';
 import { TEAM } from './scenes/team';
 import { VISITOR } from './scenes/visitor';
@@ -22,6 +23,7 @@ export const SCENES: Scene[] = [
   ...BENCH,
   ...WALK_INS,
   ...OWN_SHOP,
+  ...PRICES,
   ...TEAM,
   ...ACCOUNT,
 ];

@@ -1,10 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { device } from '../support/device';
 import { anOwner, aRepair, aShop } from '../support/fixtures';
+import { attachPhoto } from '../support/photoSteps';
 import { renderApp } from '../support/renderApp';
-import { server } from '../support/server';
+import { refuse, server } from '../support/server';
 import { press } from '../support/steps';
 
 async function edit(section: string) {
@@ -75,4 +77,43 @@ test('a save during the first sync still warns of a drop-off that it strands', a
   );
   expect(await screen.findByText('Save anyway')).toBeOnTheScreen();
   expect(server.calls('PATCH /shops/:id')).toEqual([]);
+});
+
+test('a photo is uploaded before it is saved, beside one that another device added meanwhile', async () => {
+  await edit('about');
+  await attachPhoto();
+  const theirs = '/shop-photos/00000000-0000-4000-8000-000000000001';
+  server.on('GET /shops/:id', aShop({ photoPaths: [theirs] }));
+  server.on('PATCH /shops/:id', ({ body }) =>
+    body.expected.photoPaths?.includes(theirs) ? aShop() : refuse('edit_conflict'),
+  );
+  await press('Save');
+  await waitFor(() => expect(server.calls('PATCH /shops/:id')).toHaveLength(2));
+  const mine = `/photos/${server.calls('POST /photos')[0].body.id}`;
+  expect(server.calls('PATCH /shops/:id')[1].body.photoPaths).toEqual([theirs, mine]);
+});
+
+test('a price file from the system’s picker is sent as its own bytes, and saved after a preview', async () => {
+  const bytes = Uint8Array.from([0xff, 0xfe, 0x4b, 0x00]);
+  const file = new File(Paths.cache, 'prices.csv');
+  file.write(bytes);
+  const pick = jest.spyOn(File, 'pickFileAsync');
+  const price = { kind: 'laptop', service: 'screen', model: null, fromMinor: 9900, minutes: null };
+  server.on('POST /shops/:id/prices/preview', { items: [price] });
+  server.on('PATCH /shops/:id/prices', { items: [price], currency: 'USD' });
+  await edit('prices');
+  await press('Import a CSV file');
+
+  pick.mockResolvedValue({ canceled: true, result: null });
+  await press('Choose a file');
+  pick.mockResolvedValue({ canceled: false, result: file });
+  await press('Choose a file');
+  await press('Apply 1 change');
+
+  const previews = server.calls('POST /shops/:id/prices/preview');
+  expect(previews.map(({ body }) => [...new Uint8Array(body)])).toEqual([[...bytes]]);
+  expect(await screen.findByLabelText('Price of Screen, Laptop')).toHaveDisplayValue('99.00');
+  expect(server.calls('PATCH /shops/:id/prices')).toMatchObject([
+    { body: { changes: [{ from: null, to: price }] } },
+  ]);
 });

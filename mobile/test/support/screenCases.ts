@@ -62,6 +62,10 @@ const session = { id: randomUUID(), kind: 'app', deviceName: 'Pixel 8', current:
 export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight, walkIn], messages };
 
 export const REPLIES = {
+  'GET /shops/:id/prices': {
+    currency: 'USD',
+    items: [{ kind: 'laptop', service: 'screen', model: 'XPS 13', fromMinor: 18_900, minutes: 90 }],
+  },
   'GET /devices': aPage([device]),
   'GET /added-repairs': aPage([{ ...elsewhere, deviceId: device.id, photoPaths: [] }]),
   'GET /devices/:id/shares': { items: [] },
@@ -136,6 +140,7 @@ const DISCOVERY = [
   at('Shops', 'shops', shop.name),
   at('ShopsMap', 'map', shop.name),
   at('ShopDetail', `shops/${shop.id}`, '1,250'),
+  at('ShopPrices', `shops/${shop.id}/prices`, 'XPS 13'),
   at('BookIssue', `shops/${shop.id}/book/issue`, en.slots.anyTime),
   at('BookReview', `shops/${shop.id}/book/review`, 'It will not charge.'),
 ];
@@ -205,6 +210,8 @@ export const AUDIENCES: Record<
       at('Records', 'records', WORK.workDone),
       at('Team', 'team', invite.email),
       at('ShopPreview', 'shop/preview', '1,250'),
+      at('ShopPrices', `shops/${shop.id}/prices`, 'XPS 13'),
+      at('PriceList', 'shop/prices', 'XPS 13'),
       at('Stranded', 'shop/drop-offs', droppedOffAtNight.customer.name),
       ...SHOP_SECTIONS.map((name) => at('ShopEdit', `shop/${name}`, en.shopForm[name].help)),
       ...BOTH_SIDES,

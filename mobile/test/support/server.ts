@@ -60,13 +60,18 @@ const photoFields = (form: FormData) => ({
   photo: form.getAll('photo')[0],
 });
 
+function bodyOf(data: Config['data']) {
+  if (data instanceof FormData) return photoFields(data);
+  return typeof data === 'string' ? JSON.parse(data) : data;
+}
+
 async function answer(config: Config) {
   const { method = '', url = '', data, params, headers } = config;
   const call = {
     route: `${method.toUpperCase()} ${url.replace(ID, ':id')}`,
     origin: new URL(axios.getUri(config)).origin,
     id: ID.exec(url)?.[0] ?? '',
-    body: data instanceof FormData ? photoFields(data) : data && JSON.parse(data),
+    body: bodyOf(data),
     query: params,
     token: headers.get('Authorization')?.toString().replace('Bearer ', ''),
   };
@@ -140,6 +145,8 @@ export const server = {
     server.on('GET /me/claim-offers', aPage([]));
     server.on('GET /added-repairs', aPage([]));
     server.on('GET /shops', aPage([]));
+    server.on('GET /shops/:id/prices', { items: [], currency: 'USD' });
+    server.on('GET /shop-photos/:id', ({ query }) => `a ${query.size} photo`);
     server.on('GET /repairs', ({ query }) => feed.read(query));
     server.on('GET /repairs/:id', ({ id }) => feed.find(id) ?? refuse('not_found'));
     server.on('GET /repairs/:id/messages', ({ id, query }) => {

@@ -41,6 +41,7 @@ export const OWN_SHOP: Scene[] = [
       },
     ],
   },
+  setting('about', 'About and photos'),
   setting('kinds', 'Device kinds'),
   { ...setting('hours', 'Opening hours'), sheets: [{ name: 'time', opener: /^Monday opens/ }] },
   {
