@@ -27,7 +27,7 @@ const toCredentials = (certificate: x509.X509Certificate, keys: CryptoKeyPair): 
   key: KeyObject.from(keys.privateKey).export({ type: 'pkcs8', format: 'pem' }).toString(),
 });
 
-export async function createAuthority(name = 'Mendlane local CA'): Promise<Credentials> {
+export async function createAuthority(name = 'Mendlane test CA', constraints: x509.Extension[] = []): Promise<Credentials> {
   const keys = await newKeys();
   const certificate = await x509.X509CertificateGenerator.createSelfSigned({
     name: [{ CN: [name] }],
@@ -38,6 +38,8 @@ export async function createAuthority(name = 'Mendlane local CA'): Promise<Crede
     extensions: [
       new x509.BasicConstraintsExtension(true, 0, true),
       new x509.KeyUsagesExtension(x509.KeyUsageFlags.keyCertSign, true),
+      new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
+      ...constraints,
       await x509.SubjectKeyIdentifierExtension.create(keys.publicKey),
     ],
   });

@@ -37,6 +37,20 @@ Press Ctrl+C to stop. Your data is kept.
 `);
 }
 
+export function printReplacedAuthority(): void {
+  console.log(`
+${bold('The local certificate authority is being replaced')}, because the old one could vouch for any site.
+Wherever you trusted “Mendlane local CA”, remove it:
+
+  macOS          security delete-certificate -t -c "Mendlane local CA"
+  Chrome         chrome://certificate-manager
+  Firefox        Settings, Privacy & Security, View Certificates, Authorities
+  iPhone         Settings, General, VPN & Device Management, then remove its profile
+  iOS simulator  xcrun simctl keychain booted reset
+  Android        Search Settings for “Trusted credentials”, then User
+`);
+}
+
 export function printMail({ to, subject, code }: CaughtMail): void {
   console.log(code ? `Sign-in code for ${to}: ${bold(code)}` : `Mail for ${to}: ${subject}`);
 }

@@ -4,12 +4,12 @@ import { program } from 'commander';
 import { buildRelease } from '../scripts/release/build-release';
 import { Problem, runCommand, withProgress } from '../scripts/terminal';
 import { chooseAddress } from './address';
-import { printMail, printServerTrouble, printWelcome } from './console-output';
+import { printMail, printReplacedAuthority, printServerTrouble, printWelcome } from './console-output';
 import { announce, DATA_DIR, DATABASE_DIR, ensureAuthSecret, holdDataFolder } from './data-folder';
 import { startEmbeddedPostgres } from './embedded-postgres';
 import { startMailCatcher } from './mail-catcher';
 import { startServerProcess } from './server-process';
-import { ensureTlsFiles } from './tls-files';
+import { ensureTlsFiles, holdsUnlimitedAuthority } from './tls-files';
 
 const { lan, build } = program
   .name('npm start --')
@@ -29,6 +29,7 @@ await runCommand(async () => {
   await holdDataFolder();
   const { otherHosts, ...address } = await chooseAddress(lan);
   if (build) await buildRelease();
+  if (await holdsUnlimitedAuthority(DATA_DIR)) printReplacedAuthority();
   const tls = await ensureTlsFiles(DATA_DIR, otherHosts);
   const authSecret = ensureAuthSecret();
   if (!existsSync(DATABASE_DIR)) {

@@ -10,6 +10,7 @@ import {
   LOOPBACK_HOSTS,
   type Credentials,
 } from './certificates';
+import { limitsNames, localNamesOnly } from './local-names';
 
 export interface TlsFiles {
   ca: string;
@@ -24,7 +25,7 @@ const RENEWAL_DAYS = 30;
 async function keepOrMake(
   base: string,
   make: () => Promise<Credentials>,
-  suits: (certificate: X509Certificate) => boolean = () => true,
+  suits: (certificate: X509Certificate) => boolean,
 ) {
   const files = { certFile: `${base}.pem`, keyFile: `${base}-key.pem` };
   if (existsSync(files.certFile) && existsSync(files.keyFile)) {
@@ -42,10 +43,16 @@ async function keepOrMake(
   return { ...files, cert, key };
 }
 
+/** Whether the folder's authority could vouch for any site. `ensureTlsFiles` replaces such a one. */
+export async function holdsUnlimitedAuthority(folder: string): Promise<boolean> {
+  const file = join(folder, 'ca.pem');
+  return existsSync(file) && !limitsNames(await readFile(file, 'utf8'));
+}
+
 /** A folder's authority and server certificate. Both are kept, so that trust given once holds. */
 export async function ensureTlsFiles(folder: string, otherHosts: string[] = []): Promise<TlsFiles> {
   const hosts = [...LOOPBACK_HOSTS, ...otherHosts];
-  const authority = await keepOrMake(join(folder, 'ca'), createAuthority);
+  const authority = await keepOrMake(join(folder, 'ca'), () => createAuthority('Mendlane private-network CA', [localNamesOnly()]), (kept) => limitsNames(kept.toString()));
   const { certFile, keyFile, ...server } = await keepOrMake(
     join(folder, 'server'),
     () => issueCertificate(authority, { hosts }),
