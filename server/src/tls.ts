@@ -15,6 +15,15 @@ const SUITES = [
 ];
 const NO_SHORT_KEYS_OR_SHA1 = '@SECLEVEL=2';
 
+export const POST_QUANTUM_GROUP = 'X25519MLKEM768';
+/** Node 24 has this OpenSSL. An older one refuses a whole list that names the group. */
+export const HAS_POST_QUANTUM =
+  process.versions.openssl.localeCompare('3.5', 'en', { numeric: true }) >= 0;
+
+/** What stands before the slash wins whenever both sides have it. A client sends the starred keys. */
+const groupsWith = (curves: string) =>
+  HAS_POST_QUANTUM ? `*${POST_QUANTUM_GROUP}/*${curves}` : curves;
+
 /** For every hop. Whatever were left to a default, a Node flag or OpenSSL's config could change. */
 const STRONG_TLS = {
   minVersion: 'TLSv1.2',
@@ -25,7 +34,7 @@ const STRONG_TLS = {
 
 export const LISTENER_TLS = {
   ...STRONG_TLS,
-  ecdhCurve: 'X25519:P-256:P-384',
+  ecdhCurve: groupsWith('X25519:P-256:P-384'),
   // Every suite is strong, and only a phone knows which one its chip runs fastest.
   honorCipherOrder: false,
 } as const satisfies SecureContextOptions;
@@ -33,6 +42,7 @@ export const LISTENER_TLS = {
 /** For outgoing hops. Spelt out, so that NODE_TLS_REJECT_UNAUTHORIZED cannot turn checking off. */
 export const VERIFIED_TLS = {
   ...STRONG_TLS,
+  ecdhCurve: groupsWith('X25519:P-256:P-384:P-521:X448'),
   rejectUnauthorized: true,
 } as const satisfies ConnectionOptions;
 

@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import type { AddressInfo, Server } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { connect, type ConnectionOptions } from 'node:tls';
+import { connect, createSecureContext, type ConnectionOptions } from 'node:tls';
 import { onTestFinished } from 'vitest';
 import {
   createAuthority,
@@ -15,6 +15,15 @@ import {
 
 const offering = (ciphers: string, maxVersion: ConnectionOptions['maxVersion'] = 'TLSv1.2') =>
   ({ minVersion: 'TLSv1', maxVersion, ciphers: `${ciphers}:@SECLEVEL=0` }) as const;
+
+/** Asked of the runtime itself, so that a server which wrongly goes without is found out. */
+export const runtimeHasPostQuantum = (() => {
+  try {
+    return Boolean(createSecureContext({ ecdhCurve: 'X25519MLKEM768' }));
+  } catch {
+    return false;
+  }
+})();
 
 export const WEAK_CLIENTS: Record<string, ConnectionOptions> = {
   'TLS 1.0': offering('ALL', 'TLSv1'),

@@ -9,11 +9,13 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { createAuthority, issueCertificate } from '../../../dev/certificates';
 import { runChecks } from '../../src/check/run';
+import { runtimeHasPostQuantum } from '../support/handshakes';
 import { listenOnLoopback, startMailServer } from '../support/hops';
 import { useServer } from '../support/server';
 
 const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
-const TLS = String.raw`TLSv1\.3, TLS_\w+, CN=Mendlane local server, expires \d{4}-\d\d-\d\d`;
+const EXCHANGE = runtimeHasPostQuantum ? /on \(X25519MLKEM768\)/ : /off \(it needs Node 24\)/;
+const TLS = String.raw`TLSv1\.3, TLS_\w+, post-quantum ${EXCHANGE.source}, CN=Mendlane local server, expires \d{4}-\d\d-\d\d`;
 
 const server = useServer();
 const environment = (changes: Record<string, string>) => ({
@@ -51,6 +53,17 @@ test('a sound setup gets a line a hop, beside a live server, and no mail is sent
   ]);
   expect(code).toBe(0);
   expect(heard).toEqual(['mail@mendlane hunter/2']);
+});
+
+test.runIf(runtimeHasPostQuantum).each([
+  ['X25519MLKEM768', 'on (X25519MLKEM768)'],
+  ['X25519', 'off (that server chose X25519)'],
+  ['P-521', 'off (that server chose secp521r1)'],
+  ['X448', 'off (that server chose X448)'],
+])('with a mail server that has only %s, post-quantum is %s', async (ecdhCurve, state) => {
+  const { url } = await startMailServer({ ecdhCurve, secure: true });
+  const [, , , mail] = await runChecks(environment({ SMTP_URL: url }));
+  expect(mail).toMatchObject({ ok: true, detail: expect.stringContaining(`post-quantum ${state}`) });
 });
 
 test('every hop is tried, whatever else fails', async () => {

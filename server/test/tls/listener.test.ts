@@ -4,11 +4,13 @@ import { createConnection } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { createServer } from 'node:tls';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { describeTls } from '../../src/check/describe-tls';
 import {
   exchange,
   handshake,
   issueRsa,
   listenOnLoopback,
+  runtimeHasPostQuantum,
   saveCertificate,
   serves,
   WEAK_CLIENTS,
@@ -31,6 +33,20 @@ describe('handshakes', () => {
   test('a TLS 1.2 client that has only P-256 connects', async () => {
     const socket = await handshake(server.port, { maxVersion: 'TLSv1.2', ecdhCurve: 'P-256' });
     expect(socket.getCipher().name).toMatch(/^ECDHE-.*(GCM|CHACHA20)/);
+  });
+
+  test.each(['X25519', 'prime256v1'])('a TLS 1.3 client that has only %s connects', async (name) => {
+    const socket = await handshake(server.port, { minVersion: 'TLSv1.3', ecdhCurve: name });
+    expect(socket.getEphemeralKeyInfo()).toMatchObject({ name });
+  });
+
+  test.runIf(runtimeHasPostQuantum)('the post-quantum exchange wins whenever a client has it, also after a reload', async () => {
+    const { port, close, reloadCertificate } = await server.startAnother();
+    onTestFinished(close);
+    for (const ecdhCurve of ['X25519MLKEM768', 'X25519:P-256:X25519MLKEM768']) {
+      expect(describeTls(await handshake(port, { ecdhCurve }))).toContain('post-quantum on');
+      await reloadCertificate();
+    }
   });
 
   test('every weak client gets into a server that allows it', async () => {
