@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,7 +11,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { Person } from '../../dev/accounts';
 import { createApiClient, type Endpoint } from '../../dev/api-client';
 import { runSql } from '../../dev/sql';
-import { inRoot } from '../../scripts/paths';
+import { printed } from '../../server/test/support/manual';
 import { createGiven } from '../support/given';
 import { findPostgresPrograms } from '../support/installed-postgres';
 import { startTestPostgres, testDatabaseKind, type TestPostgres } from '../support/postgres';
@@ -20,15 +20,12 @@ import { persistentClient } from './support/deployment';
 import { openWire } from './support/wire';
 import { playRepair, type Acknowledged } from './support/write-load';
 
-async function runAsPrinted(program: string, database: TestPostgres, cwd: string) {
-  const manual = await readFile(inRoot('docs/operating.md'), 'utf8');
-  const command = manual.split('\n').find((line) => line.startsWith(`${program} `));
-  expect(command, `${program} in the manual`).toBeDefined();
+async function runAsPrinted(title: string, database: TestPostgres, cwd: string) {
   const env = {
     PATH: [findPostgresPrograms(), process.env.PATH].join(delimiter),
     DATABASE_URL: database.url,
   };
-  await promisify(execFile)('/bin/sh', ['-c', String(command)], { cwd, env });
+  await promisify(execFile)('/bin/sh', ['-ec', printed(title)], { cwd, env });
 }
 
 async function download(server: Endpoint, { token }: Person, url: string) {
@@ -65,10 +62,10 @@ describe.skipIf(testDatabaseKind() === 'embedded')('a dump restored into a new c
     cursors.atDump = (await shop.owner.get<Feed>('/repairs')).since;
 
     const folder = await mkdtemp(join(tmpdir(), 'mendlane-dump-'));
-    await runAsPrinted('pg_dump', stack.database, folder);
+    await runAsPrinted('Back up', stack.database, folder);
     await given.repair({ customer: await given.customer(), shop });
     cursors.newer = (await shop.owner.get<Feed>('/repairs')).since;
-    await runAsPrinted('pg_restore', empty, folder);
+    await runAsPrinted('Restore', empty, folder);
     await rm(folder, { recursive: true });
     restored = await stack.addServer({ databaseUrl: empty.url });
   }, 400_000);

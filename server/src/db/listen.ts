@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { Client } from './client';
 import { connectionOptions } from './connection';
 
 const RECONNECT_MS = 1000;
@@ -16,12 +17,12 @@ export async function listen(
   channel: string,
   { onMessage, onListening, onLost }: Listener,
 ): Promise<() => Promise<void>> {
-  let client: pg.Client;
+  let client: Client;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
 
   async function connect() {
-    const attempt = (client = new pg.Client(connectionOptions(url)));
+    const attempt = (client = new Client(connectionOptions(url)));
     attempt.on('error', onLost);
     attempt.on('notification', ({ payload = '' }) => {
       onMessage(payload);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Settings } from '../settings';
+import { Client } from './client';
 import { connectionOptions } from './connection';
 
 export type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>;
@@ -17,6 +18,7 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     ...connectionOptions(settings.DATABASE_URL),
+    Client,
     max: settings.DATABASE_POOL_SIZE,
     // A connection that stays keeps its prepared statements.
     idleTimeoutMillis: 0,

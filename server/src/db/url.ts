@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import type { ConnectionOptions } from 'node:tls';
-import type pg from 'pg';
 import { parse } from 'pg-connection-string';
 import { refuseOthers, splitUrl, UNREADABLE_URL, type AllowedParameters } from '../hops/url-rules';
 import { VERIFIED_TLS } from '../tls';
+import type { ClientOptions } from './client';
 
 /** Hosted databases print `require`. It is verified like `verify-full`. */
 export const SSL_MODES = ['verify-full', 'require'] as const;
@@ -25,8 +25,7 @@ const TLS_PARAMETERS: AllowedParameters = {
   sslcert: 'any',
   sslkey: 'any',
   sslnegotiation: NEGOTIATIONS,
-  // The driver binds when the server offers to, and cannot insist.
-  channel_binding: ['prefer'],
+  channel_binding: ['prefer', 'require'],
 };
 
 function parseAddress(address: string) {
@@ -60,7 +59,7 @@ function tlsOverSocket(parameters: URLSearchParams): false {
 }
 
 /** The driver never sees the parameters, since it would let them override our TLS options. */
-export function parseDatabaseUrl(url: string): pg.ClientConfig {
+export function parseDatabaseUrl(url: string): ClientOptions {
   const { address, parameters } = splitUrl(url);
   const given = parseAddress(address);
   const host = parameters.get('host') ?? given.host;
@@ -78,5 +77,6 @@ export function parseDatabaseUrl(url: string): pg.ClientConfig {
     ssl: host.startsWith('/') ? tlsOverSocket(parameters) : tlsOverTcp(parameters),
     sslnegotiation: NEGOTIATIONS.find((each) => each === parameters.get('sslnegotiation')),
     enableChannelBinding: parameters.has('channel_binding'),
+    requireChannelBinding: parameters.has('channel_binding', 'require'),
   };
 }

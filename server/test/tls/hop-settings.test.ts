@@ -33,7 +33,7 @@ test.each([
   'uselibpqcompat=true&sslmode=require',
   'ssl_min_protocol_version=TLSv1',
   'sslrootcert=missing.pem',
-  'channel_binding=require',
+  'channel_binding=disable',
   'SSLMODE=disable',
   'statement_timeout=5',
   'constructor=1',
@@ -43,7 +43,7 @@ test.each([
   );
 });
 
-test.each(['', '?sslmode=require', '?sslmode=verify-full&sslrootcert=system', '?ssl=true'])(
+test.each(['', '?sslmode=require', '?sslmode=verify-full&sslrootcert=system', '?ssl=true', '?sslmode=require&channel_binding=require'])(
   'DATABASE_URL%s is accepted and verified',
   (query) => {
     expect(refusalOf({ DATABASE_URL: ` ${DATABASE_URL}${query}\n` })).toBe('accepted');
