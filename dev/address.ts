@@ -20,8 +20,13 @@ const VIRTUAL_INTERFACE = /^(br-|bridge|docker|tailscale|tun|utun|vbox|veth|virb
 function lanAddress() {
   const found = Object.entries(networkInterfaces())
     .flatMap(([name, addresses = []]) => (VIRTUAL_INTERFACE.test(name) ? [] : addresses))
-    .find(({ address, family, internal }) => family === 'IPv4' && !internal && isLocalAddress(address));
-  if (!found) throw new Problem('--lan needs this computer to be on a private network, such as 192.168.x.x, and it is on none.');
+    .find(
+      ({ address, family, internal }) => family === 'IPv4' && !internal && isLocalAddress(address),
+    );
+  if (!found)
+    throw new Problem(
+      '--lan needs this computer to be on a private network, such as 192.168.x.x, and it is on none.',
+    );
   return found.address;
 }
 

@@ -27,7 +27,10 @@ const toCredentials = (certificate: x509.X509Certificate, keys: CryptoKeyPair): 
   key: KeyObject.from(keys.privateKey).export({ type: 'pkcs8', format: 'pem' }).toString(),
 });
 
-export async function createAuthority(name = 'Mendlane test CA', constraints: x509.Extension[] = []): Promise<Credentials> {
+export async function createAuthority(
+  name = 'Mendlane test CA',
+  constraints: x509.Extension[] = [],
+): Promise<Credentials> {
   const keys = await newKeys();
   const certificate = await x509.X509CertificateGenerator.createSelfSigned({
     name: [{ CN: [name] }],

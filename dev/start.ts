@@ -4,7 +4,12 @@ import { program } from 'commander';
 import { buildRelease } from '../scripts/release/build-release';
 import { Problem, runCommand, withProgress } from '../scripts/terminal';
 import { chooseAddress } from './address';
-import { printMail, printReplacedAuthority, printServerTrouble, printWelcome } from './console-output';
+import {
+  printMail,
+  printReplacedAuthority,
+  printServerTrouble,
+  printWelcome,
+} from './console-output';
 import { announce, DATA_DIR, DATABASE_DIR, ensureAuthSecret, holdDataFolder } from './data-folder';
 import { startEmbeddedPostgres } from './embedded-postgres';
 import { startMailCatcher } from './mail-catcher';

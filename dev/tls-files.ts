@@ -52,7 +52,11 @@ export async function holdsUnlimitedAuthority(folder: string): Promise<boolean> 
 /** A folder's authority and server certificate. Both are kept, so that trust given once holds. */
 export async function ensureTlsFiles(folder: string, otherHosts: string[] = []): Promise<TlsFiles> {
   const hosts = [...LOOPBACK_HOSTS, ...otherHosts];
-  const authority = await keepOrMake(join(folder, 'ca'), () => createAuthority('Mendlane private-network CA', [localNamesOnly()]), (kept) => limitsNames(kept.toString()));
+  const authority = await keepOrMake(
+    join(folder, 'ca'),
+    () => createAuthority('Mendlane private-network CA', [localNamesOnly()]),
+    (kept) => limitsNames(kept.toString()),
+  );
   const { certFile, keyFile, ...server } = await keepOrMake(
     join(folder, 'server'),
     () => issueCertificate(authority, { hosts }),

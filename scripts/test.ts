@@ -3,17 +3,18 @@ import { Argument, program } from 'commander';
 import pLimit from 'p-limit';
 import { findChange, stepsFor } from './checks/changed';
 import { runStep, type StepResult } from './checks/run-step';
-import { STEPS, type StepName } from './checks/steps';
+import { NEWEST, STEPS, type StepName } from './checks/steps';
 import { addTallies, formatTally } from './checks/tally';
 import { runCommand } from './terminal';
 
 const STEP_NAMES = Object.keys(STEPS) as StepName[];
+const USUAL_STEPS = STEP_NAMES.filter((name) => name !== 'newest' || NEWEST);
 
 // Most steps use one core for long stretches, or wait on a server.
 const inTurn = pLimit(availableParallelism() < 4 ? 2 : 3);
 
 async function runSteps(choice: StepName | 'changed' | undefined, extra: string[]) {
-  if (!choice) return inTurn.map(STEP_NAMES, (name) => runStep(name));
+  if (!choice) return inTurn.map(USUAL_STEPS, (name) => runStep(name));
   if (choice !== 'changed') return [await runStep(choice, { extra, live: true })];
   const wanted = stepsFor(findChange(extra[0]));
   return inTurn.map(

@@ -59,7 +59,10 @@ async function verdictOn(host: string) {
   const key = await readFile(join(folder, 'ca-key.pem'), 'utf8');
   const server = createServer(await issueCertificate({ cert: ca, key }, { hosts: [host] }));
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const socket = connect(server.address().port, '127.0.0.1', { ca, checkServerIdentity: () => undefined });
+  const socket = connect(server.address().port, '127.0.0.1', {
+    ca,
+    checkServerIdentity: () => undefined,
+  });
   const verdict = await once(socket, 'secureConnect').then(() => 'trusted', String);
   socket.destroy();
   server.close();
@@ -82,7 +85,10 @@ test.each(['bank.example', 'localhost.example', '203.0.113.7', '172.32.0.9', '20
 
 test('an authority that could vouch for any site is replaced, with its key and certificate', async () => {
   const old = await createAuthority('Mendlane local CA');
-  for (const [name, { cert, key }] of Object.entries({ ca: old, server: await issueCertificate(old) })) {
+  for (const [name, { cert, key }] of Object.entries({
+    ca: old,
+    server: await issueCertificate(old),
+  })) {
     await writeFile(join(folder, `${name}.pem`), cert);
     await writeFile(join(folder, `${name}-key.pem`), key);
   }

@@ -1,7 +1,8 @@
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { ensureChromium } from '../chromium';
 import { inRoot } from '../paths';
 import { exportPhones } from '../release/expo-export';
+import { Problem } from '../terminal';
 import { refuseDevTraces } from './dev-traces';
 
 interface StepContext {
@@ -19,6 +20,12 @@ type Step = (context: StepContext) => Promise<void>;
 // TypeScript 7, which is many times quicker. The linters need 6, whose command has the same name.
 const TSC = inRoot('node_modules/@typescript/native/bin/tsc');
 const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile', 'mobile/plugins'];
+
+/** A folder with the programs of a newer Node and PostgreSQL. */
+export const NEWEST = process.env.MENDLANE_TEST_NEWEST;
+
+const buildServer = ({ run }: StepContext) =>
+  run('npm', ['run', '--silent', 'build', '--', 'server', 'data', 'fonts']);
 
 const vitest =
   (...projects: string[]): Step =>
@@ -53,8 +60,15 @@ export const STEPS = {
   components: ({ run, extra, report }) =>
     run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
   async faults(context): Promise<void> {
-    await context.run('npm', ['run', '--silent', 'build', '--', 'server', 'data', 'fonts']);
+    await buildServer(context);
     await vitest('faults')(context);
+  },
+  async newest(context): Promise<void> {
+    if (!NEWEST) throw new Problem('Name the folder of its programs in MENDLANE_TEST_NEWEST.');
+    await buildServer(context);
+    const PATH = [NEWEST, inRoot('node_modules/.bin'), process.env.PATH].join(delimiter);
+    const run: StepContext['run'] = (program, args) => context.run(program, args, { PATH });
+    await vitest('server', 'faults')({ ...context, run });
   },
   async local(context): Promise<void> {
     await STEPS.build(context);

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -31,13 +31,17 @@ async function bundleProgram() {
 
 async function fingerprint() {
   const places = await glob('server/data/*.tsv.gz', { cwd: ROOT, absolute: true });
-  const programs = findPostgresPrograms();
-  const engine = programs ? [join(programs, 'postgres')] : [];
-  const hash = createHash('sha256').update(await bundleProgram());
-  for (const file of [inRoot('package-lock.json'), ...places.sort(), ...engine]) {
-    hash.update(await readFile(file));
+  const inputs = createHash('sha256').update(await bundleProgram());
+  for (const file of [inRoot('package-lock.json'), ...places.sort()]) {
+    inputs.update(await readFile(file));
   }
-  return hash.digest('hex');
+  return inputs.digest('hex');
+}
+
+/** Files suit only the build of PostgreSQL that wrote them. */
+async function engineName(kind: TestPostgres['kind']) {
+  const programs = kind === 'postgres' && findPostgresPrograms();
+  return programs ? hash('sha256', await readFile(join(programs, 'postgres'))) : kind;
 }
 
 /**
@@ -46,7 +50,7 @@ async function fingerprint() {
  */
 export async function startMigratedPostgres(): Promise<TestPostgres> {
   const kind = testDatabaseKind();
-  const folder = join(BUILD_CACHE, `${kind}-database`, await fingerprint());
+  const folder = join(BUILD_CACHE, 'databases', await engineName(kind), await fingerprint());
   if (!existsSync(folder)) await runProgram('tsx', [PROGRAM, folder]);
   return startTestPostgres(kind, folder);
 }

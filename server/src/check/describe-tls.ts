@@ -15,5 +15,11 @@ export function describeTls(socket: TLSSocket): string {
   const expiry = new Date(validTo).toISOString().slice(0, 10);
   // A certificate may leave its subject empty and give alternative names alone.
   const holder = subject || subjectAltName;
-  return [socket.getProtocol(), socket.getCipher().name, describeKeyExchange(socket), holder, `expires ${expiry}`].join(', ');
+  return [
+    socket.getProtocol(),
+    socket.getCipher().name,
+    describeKeyExchange(socket),
+    holder,
+    `expires ${expiry}`,
+  ].join(', ');
 }

@@ -32,7 +32,10 @@ export async function withConnection<Result>(
     client.connection.stream.destroy();
     throw hopFault(`The database at ${client.host}:${client.port} (DATABASE_URL)`, cause, [
       [/does not support SSL/, 'offers no TLS. Set ssl = on in PostgreSQL, or use a Unix socket.'],
-      [/without channel binding/, 'offers no channel binding. Have it ask for a scram-sha-256 password, or set channel_binding=prefer.'],
+      [
+        /without channel binding/,
+        'offers no channel binding. Have it ask for a scram-sha-256 password, or set channel_binding=prefer.',
+      ],
       [/^28P01|password must be a/, 'refused the login. Check the user and password.'],
       [/^3D000/, 'has no database of that name. Create it, or correct the name.'],
     ]);

@@ -63,7 +63,10 @@ test.runIf(runtimeHasPostQuantum).each([
 ])('with a mail server that has only %s, post-quantum is %s', async (ecdhCurve, state) => {
   const { url } = await startMailServer({ ecdhCurve, secure: true });
   const [, , , mail] = await runChecks(environment({ SMTP_URL: url }));
-  expect(mail).toMatchObject({ ok: true, detail: expect.stringContaining(`post-quantum ${state}`) });
+  expect(mail).toMatchObject({
+    ok: true,
+    detail: expect.stringContaining(`post-quantum ${state}`),
+  });
 });
 
 test('every hop is tried, whatever else fails', async () => {

@@ -96,7 +96,9 @@ describe.skipIf(isEmbedded)('PostgreSQL over TCP', () => {
     await expect(checkDatabase({ DATABASE_URL: byAddress })).rejects.toThrow('another host');
     expect(
       await checkDatabase({ DATABASE_URL: byAddress.replace('127.0.0.1', 'localhost') }),
-    ).toMatch(/^localhost:\d+, TLSv1\.3, TLS_\w+, post-quantum .+, CN=Mendlane local server, expires \d{4}-/);
+    ).toMatch(
+      /^localhost:\d+, TLSv1\.3, TLS_\w+, post-quantum .+, CN=Mendlane local server, expires \d{4}-/,
+    );
   });
 
   test('a password logs in, and a wrong password or database is named as the cause', async () => {
@@ -128,16 +130,24 @@ describe.skipIf(isEmbedded)('PostgreSQL over TCP', () => {
       return [pooled, listener.onListening.mock.calls.length];
     }
     expect(await tryPoolAndListen(bound)).toEqual([[{ current_user: 'bo' }], 1]);
-    expect(await tryPoolAndListen(DATABASE_URL)).toEqual([expect.stringContaining('without channel binding'), 0]);
+    expect(await tryPoolAndListen(DATABASE_URL)).toEqual([
+      expect.stringContaining('without channel binding'),
+      0,
+    ]);
     await expect(checkDatabase({ DATABASE_URL })).rejects.toThrow('offers no channel binding');
-    await expect(checkDatabase({ DATABASE_URL: bound.replace('hunter2', 'hunter3') })).rejects.toThrow('refused the login');
+    await expect(
+      checkDatabase({ DATABASE_URL: bound.replace('hunter2', 'hunter3') }),
+    ).rejects.toThrow('refused the login');
   });
 
   describe('the manual’s backup and restore', () => {
     const PATH = [findPostgresPrograms(), process.env.PATH].join(delimiter);
     const { NODE_EXTRA_CA_CERTS } = process.env;
     const run = (title: string, DATABASE_URL: string, cwd: string) =>
-      promisify(execFile)('sh', ['-c', printed(title)], { cwd, env: { PATH, DATABASE_URL, NODE_EXTRA_CA_CERTS } });
+      promisify(execFile)('sh', ['-c', printed(title)], {
+        cwd,
+        env: { PATH, DATABASE_URL, NODE_EXTRA_CA_CERTS },
+      });
 
     test('work as printed, and refuse each bad certificate whatever the URL asks', async () => {
       const folder = dirname(await save(''));
@@ -155,7 +165,9 @@ describe.skipIf(isEmbedded)('PostgreSQL over TCP', () => {
         const bad = await start(credentials);
         for (const query of ['', '?sslmode=require', '?ssl=true']) {
           await expect(run('Back up', bad + query, elsewhere)).rejects.toThrow(refusal);
-          await expect(run('Restore', bad + query, folder)).rejects.toThrow(new RegExp(`pg_restore: error.*(${refusal.source})`));
+          await expect(run('Restore', bad + query, folder)).rejects.toThrow(
+            new RegExp(`pg_restore: error.*(${refusal.source})`),
+          );
         }
         await cluster.stop();
       }
@@ -167,17 +179,35 @@ test.each([
   ['in the clear', [3], ''],
   ['as MD5', [5], 'salt'],
   ['by SCRAM alone', [10], 'SCRAM-SHA-256\0\0'],
-])('channel_binding=require sends nothing to a server that asks for the password %s', async (_way, code, rest) => {
-  const request = Buffer.from([0x52, 0, 0, 0, 8 + rest.length, 0, 0, 0, ...code, ...Buffer.from(rest)]);
-  const postgres = createServer({ ...inject('credentials'), ALPNProtocols: ['postgresql'] });
-  const heard = new Promise((resolve) => {
-    postgres.on('secureConnection', (socket) => {
-      socket.once('data', () => {
-        socket.on('data', resolve).on('close', () => resolve('nothing')).on('error', () => undefined).write(request);
+])(
+  'channel_binding=require sends nothing to a server that asks for the password %s',
+  async (_way, code, rest) => {
+    const request = Buffer.from([
+      0x52,
+      0,
+      0,
+      0,
+      8 + rest.length,
+      0,
+      0,
+      0,
+      ...code,
+      ...Buffer.from(rest),
+    ]);
+    const postgres = createServer({ ...inject('credentials'), ALPNProtocols: ['postgresql'] });
+    const heard = new Promise((resolve) => {
+      postgres.on('secureConnection', (socket) => {
+        socket.once('data', () => {
+          socket
+            .on('data', resolve)
+            .on('close', () => resolve('nothing'))
+            .on('error', () => undefined)
+            .write(request);
+        });
       });
     });
-  });
-  const DATABASE_URL = `postgres://bo:hunter2@${await listenOnLoopback(postgres)}/db?sslnegotiation=direct&channel_binding=require`;
-  await expect(checkDatabase({ DATABASE_URL })).rejects.toThrow('offers no channel binding');
-  expect(await heard).toBe('nothing');
-});
+    const DATABASE_URL = `postgres://bo:hunter2@${await listenOnLoopback(postgres)}/db?sslnegotiation=direct&channel_binding=require`;
+    await expect(checkDatabase({ DATABASE_URL })).rejects.toThrow('offers no channel binding');
+    expect(await heard).toBe('nothing');
+  },
+);

@@ -43,13 +43,16 @@ test.each([
   );
 });
 
-test.each(['', '?sslmode=require', '?sslmode=verify-full&sslrootcert=system', '?ssl=true', '?sslmode=require&channel_binding=require'])(
-  'DATABASE_URL%s is accepted and verified',
-  (query) => {
-    expect(refusalOf({ DATABASE_URL: ` ${DATABASE_URL}${query}\n` })).toBe('accepted');
-    expect(parseDatabaseUrl(DATABASE_URL + query).ssl).toMatchObject({ rejectUnauthorized: true });
-  },
-);
+test.each([
+  '',
+  '?sslmode=require',
+  '?sslmode=verify-full&sslrootcert=system',
+  '?ssl=true',
+  '?sslmode=require&channel_binding=require',
+])('DATABASE_URL%s is accepted and verified', (query) => {
+  expect(refusalOf({ DATABASE_URL: ` ${DATABASE_URL}${query}\n` })).toBe('accepted');
+  expect(parseDatabaseUrl(DATABASE_URL + query).ssl).toMatchObject({ rejectUnauthorized: true });
+});
 
 test('only a Unix socket goes without TLS', () => {
   expect(parseDatabaseUrl('postgres://ada@/db?host=/run/pg&sslmode=disable').ssl).toBe(false);

@@ -35,19 +35,25 @@ describe('handshakes', () => {
     expect(socket.getCipher().name).toMatch(/^ECDHE-.*(GCM|CHACHA20)/);
   });
 
-  test.each(['X25519', 'prime256v1'])('a TLS 1.3 client that has only %s connects', async (name) => {
-    const socket = await handshake(server.port, { minVersion: 'TLSv1.3', ecdhCurve: name });
-    expect(socket.getEphemeralKeyInfo()).toMatchObject({ name });
-  });
+  test.each(['X25519', 'prime256v1'])(
+    'a TLS 1.3 client that has only %s connects',
+    async (name) => {
+      const socket = await handshake(server.port, { minVersion: 'TLSv1.3', ecdhCurve: name });
+      expect(socket.getEphemeralKeyInfo()).toMatchObject({ name });
+    },
+  );
 
-  test.runIf(runtimeHasPostQuantum)('the post-quantum exchange wins whenever a client has it, also after a reload', async () => {
-    const { port, close, reloadCertificate } = await server.startAnother();
-    onTestFinished(close);
-    for (const ecdhCurve of ['X25519MLKEM768', 'X25519:P-256:X25519MLKEM768']) {
-      expect(describeTls(await handshake(port, { ecdhCurve }))).toContain('post-quantum on');
-      await reloadCertificate();
-    }
-  });
+  test.runIf(runtimeHasPostQuantum)(
+    'the post-quantum exchange wins whenever a client has it, also after a reload',
+    async () => {
+      const { port, close, reloadCertificate } = await server.startAnother();
+      onTestFinished(close);
+      for (const ecdhCurve of ['X25519MLKEM768', 'X25519:P-256:X25519MLKEM768']) {
+        expect(describeTls(await handshake(port, { ecdhCurve }))).toContain('post-quantum on');
+        await reloadCertificate();
+      }
+    },
+  );
 
   test('every weak client gets into a server that allows it', async () => {
     const lax = { minVersion: 'TLSv1', ciphers: 'ALL:eNULL:!aNULL:@SECLEVEL=0' } as const;
