@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { move, newDevice, openShop, reread } from '../support/repairs';
 import { useServer } from '../support/server';
+import { claim as claimWalkIn, openCounter } from '../support/walk-ins';
 
 const server = useServer();
 const START = server.clock.now();
@@ -102,4 +103,14 @@ test('a warranty found in its last week is recalled, unless that would be of no 
   expect(
     [short, off, deleted, claimed, closed, over].flatMap(({ reminders }) => reminders()),
   ).toEqual([]);
+});
+
+test('a walk-in that joins an account in its warranty’s last week is recalled then', async () => {
+  const { customer, enter, finish } = await openCounter(server);
+  const repair = await finish(await enter(), { warrantyDays: 20 });
+  await comeTo('2027-03-16T15:00Z');
+  await claimWalkIn(customer, repair);
+  await comeTo('2027-03-16T16:00Z');
+  const reminders = server.mail.mails.filter(({ subject }) => subject.startsWith('Your warranty') && subject.endsWith(repair.reference));
+  expect(reminders).toMatchObject([{ to: customer.user.email }]);
 });
