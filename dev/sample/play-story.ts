@@ -57,6 +57,10 @@ export function storyScenes(story: Story, shop: Shop, cast: Cast, now: Date): Sc
       await person.post(`${path}/addenda`, { id: randomUUID(), body: body.addendum });
     } else if ('depositMinor' in body) {
       await person.post(`${path}/payments`, paymentOf(body.depositMinor));
+    } else if ('review' in body) {
+      await person.put(`${path}/review`, body.review);
+    } else if ('reviewReply' in body) {
+      await person.put(`${path}/review/reply`, { body: body.reviewReply });
     } else if ('readyInDays' in body) {
       const readyBy = addDaysToDate(dateInZone(now, shop.timezone), body.readyInDays);
       await person.post(`${path}/ready-by`, { readyBy });

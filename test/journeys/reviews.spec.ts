@@ -1,7 +1,11 @@
 import { expect, test } from '../support/fixtures';
 import { button, confirmSheet, control, field, openTab, shown } from '../support/steps';
 
-test('a review is asked for once, answered by the shop, read by a visitor and removed', async ({ given, open, browserErrors }) => {
+test('a review is asked for once, answered by the shop, read by a visitor and removed', async ({
+  given,
+  open,
+  browserErrors,
+}) => {
   const [customer, shop] = [await given.customer({ name: 'Maya Chen' }), await given.shop()];
   await given.repair({ customer, shop, status: 'collected', device: { model: 'Yoga 7' } });
   const { id } = await given.repair({ customer, shop, status: 'ready' });
@@ -45,7 +49,10 @@ test('a review is asked for once, answered by the shop, read by a visitor and re
   await control(visitor, 'checkbox', '5 stars').click();
   await expect(shown(visitor, 'No review gives 5 stars')).toBeVisible();
   browserErrors.allow(/ERR_FAILED/);
-  await visitor.route((url) => url.pathname.startsWith('/shops'), (route) => route.abort());
+  await visitor.route(
+    (url) => url.pathname.startsWith('/shops'),
+    (route) => route.abort(),
+  );
   await visitor.reload();
   await expect(shown(visitor, 'Thank you, Maya.')).toBeVisible();
   await expect(shown(visitor, /Chen/)).toHaveCount(0);
@@ -62,7 +69,11 @@ test('a review is asked for once, answered by the shop, read by a visitor and re
   await expect(button(page, /^Write a review/)).toBeVisible();
 });
 
-test('a warranty is claimed at a shop that has dropped the kind, and at one that is unlisted', async ({ given, open, stack }) => {
+test('a warranty is claimed at a shop that has dropped the kind, and at one that is unlisted', async ({
+  given,
+  open,
+  stack,
+}) => {
   const customer = await given.customer();
   async function repaired(name: string, model: string) {
     const shop = await given.shop({ name, phone: '+12125550142' });

@@ -8,6 +8,7 @@ import { HISTORY } from './scenes/history';
 import { OWN_SHOP } from './scenes/own-shop';
 import { PRICES } from './scenes/prices';
 import { REPAIRS } from './scenes/repairs';
+import { REVIEWS } from './scenes/reviews';
 import { TEAM } from './scenes/team';
 import { VISITOR } from './scenes/visitor';
 import { WALK_INS } from './scenes/walk-ins';
@@ -20,6 +21,7 @@ export const SCENES: Scene[] = [
   ...BOOKING,
   ...REPAIRS,
   ...HISTORY,
+  ...REVIEWS,
   ...BENCH,
   ...WALK_INS,
   ...OWN_SHOP,

@@ -6,6 +6,7 @@ import { TEST_LOGINS } from '../../dev/sample/people';
 import { runProgram } from '../../scripts/run-program';
 import { createGiven } from '../support/given';
 import type { Stack } from '../support/stack';
+import { addUnlistedShop } from './unlisted-shop';
 
 export const EAST_VILLAGE = { latitude: 40.7282, longitude: -73.9857 };
 export const THE_LOOP = { latitude: 41.8796, longitude: -87.6305 };
@@ -74,6 +75,7 @@ export async function createWorld(stack: Stack) {
     heir: await addHeir(given),
     troubledCustomer: troubled.customer,
     troubledOwner: troubled.shop.owner,
+    unlistedOwner: await addUnlistedShop(stack, given, troubled.customer),
     suspendedCustomer: await given.customer({ name: 'Lee Varga' }),
   };
   await stack.sql('update customer_accounts set suspension_reason = $2 where id = $1', [

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { photoIdOf, STATUSES } from '@mendlane/domain';
+import { photoIdOf, STATUSES, warrantyReminderAt } from '@mendlane/domain';
 import { describe, expect, test } from 'vitest';
 import { runSql } from '../../dev/sql';
 import { refusal } from '../../server/test/support/client';
@@ -150,5 +150,12 @@ describe.each(RELEASES)('on the database of $version', (release) => {
     await server.restart();
     const owed = mailOwedBy(facts.erasure.dueAt);
     expect(sentMail().filter((mail) => owed.includes(mail))).toEqual(owed);
+  });
+
+  test('a warranty that was already running is recalled a week before it ends', async () => {
+    const { reference, warrantyUntil, shop } = (await owner.get(`/repairs/${facts.recordId}`)).body;
+    server.setClock(warrantyReminderAt(warrantyUntil, shop.timezone));
+    const reminders = () => sentMail().filter((mail) => mail.includes('Your warranty ends soon'));
+    await expect.poll(reminders).toEqual([expect.stringContaining(reference)]);
   });
 });

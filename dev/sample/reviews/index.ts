@@ -5,7 +5,15 @@ import { JOBS } from './jobs';
 import { REVIEWS_BY_SHOP, type SampleReview } from './texts';
 
 // Not the customer test login, who is left a repair to review.
-const REVIEWERS = ['bea', 'carlos', 'tom', 'jonah', 'keisha', 'andre', 'fatima'] as const satisfies (keyof typeof CUSTOMERS)[];
+const REVIEWERS = [
+  'bea',
+  'carlos',
+  'tom',
+  'jonah',
+  'keisha',
+  'andre',
+  'fatima',
+] as const satisfies (keyof typeof CUSTOMERS)[];
 
 function stepsTo([job, stars, body, reply]: SampleReview): Story['steps'] {
   const { service, amountMinor, workDone } = JOBS[job];

@@ -6,6 +6,7 @@ import type {
   RecordLink,
   Role,
   TypedDevice,
+  TypedReview,
 } from '@mendlane/domain';
 import type { CUSTOMERS } from '../people';
 import type { SamplePhoto } from '../photos/upload';
@@ -18,6 +19,8 @@ type Action =
   | Omit<NewMessage, 'id'>
   | EstimateAnswer
   | { addendum: string }
+  | { review: TypedReview }
+  | { reviewReply: string }
   | { depositMinor: number }
   /** Counted from today. */
   | { readyInDays: number }

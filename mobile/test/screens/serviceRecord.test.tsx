@@ -1,7 +1,9 @@
 import type { Repair } from '@mendlane/domain';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { aRepair, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
+import { server } from '../support/server';
 import { press } from '../support/steps';
 
 async function openRecord(changes: Partial<Repair>) {
@@ -40,4 +42,23 @@ test('a claim that is under way is opened, not made again', async () => {
   await renderApp({ user: aUser(), repairs: [record, claim], path: `repairs/${record.id}` });
   await press('See your open claim');
   expect(await screen.findByText(claim.issue)).toBeTruthy();
+});
+
+test('the shop is called on today’s number, while the record keeps its old address', async () => {
+  const { shop } = aRepair();
+  const today = { addressText: '9 New St', phone: '+12125550199', standing: 'listed' };
+  server.on('GET /repairs/:id/shop-contact', { ...shop, ...today });
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openRecord({});
+  await screen.findByText(/9 New St/);
+  expect(screen.getByText(shop.addressText)).toBeTruthy();
+  await press('Call the shop');
+  expect(dial).toHaveBeenCalledWith('tel:+12125550199');
+});
+
+test('a warranty from a shop that has closed can still be put in writing', async () => {
+  await openRecord({ warrantyUntil: '9999-01-01', otherSideGone: true });
+  await press('Report a problem');
+  expect(await screen.findByText('The shop has left Mendlane')).toBeTruthy();
+  expect(await screen.findByText('Ask Mendlane')).toBeTruthy();
 });

@@ -6,7 +6,11 @@ import type { Audience } from '@/navigation/audience';
 import { aMessage, anOwner, aRepair, aShop, aUser } from './fixtures';
 import { aPage } from './server';
 
-const shop = aShop({ collectedCount: 1250, measuredTurnaroundHours: 30 });
+const shop = aShop({
+  collectedCount: 1250,
+  rating: { average: 4, count: 1 },
+  measuredTurnaroundHours: 30,
+});
 const owner = anOwner();
 const AT = owner.createdAt;
 const { device } = aRepair();
@@ -59,9 +63,29 @@ const elsewhere = {
 };
 const session = { id: randomUUID(), kind: 'app', deviceName: 'Pixel 8', current: true };
 
+const review = {
+  id: randomUUID(),
+  repairId: repairs.find(({ status }) => status === 'collected')?.id,
+  stars: 4,
+  body: 'Quick, and fairly priced.',
+  firstName: 'Ada',
+  month: '2027-01',
+  deviceKind: 'laptop',
+  service: 'screen',
+  edited: true,
+  reply: 'Thank you.',
+  hidden: false,
+  report: 'waiting',
+};
+const reviewPage = { ...aPage([review]), rating: shop.rating, spread: [0, 0, 0, 1, 0] };
+
 export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight, walkIn], messages };
 
 export const REPLIES = {
+  'GET /shops/:id/reviews': reviewPage,
+  'GET /shops/:id/received-reviews': reviewPage,
+  'GET /repairs/:id/review': { review, obstacle: null },
+  'GET /repairs/:id/shop-contact': { ...droppedOffAtNight.shop, standing: 'unlisted' },
   'GET /shops/:id/prices': {
     currency: 'USD',
     items: [{ kind: 'laptop', service: 'screen', model: 'XPS 13', fromMinor: 18_900, minutes: 90 }],
@@ -139,6 +163,7 @@ const PUBLIC = [
 const DISCOVERY = [
   at('Shops', 'shops', shop.name),
   at('ShopsMap', 'map', shop.name),
+  at('ShopReviews', `shops/${shop.id}/reviews`, review.body),
   at('ShopDetail', `shops/${shop.id}`, '1,250'),
   at('ShopPrices', `shops/${shop.id}/prices`, 'XPS 13'),
   at('BookIssue', `shops/${shop.id}/book/issue`, en.slots.anyTime),
@@ -193,6 +218,7 @@ export const AUDIENCES: Record<
       at('Repairs', 'repairs', device.model),
       at('History', 'history', WORK.workDone),
       at('BookDevice', `shops/${shop.id}/book`, device.model),
+      at('WriteReview', `repairs/${review.repairId}/review`, en.reviewForm.public.title),
       at('Devices', 'devices', device.model),
       at('Device', `devices/${device.id}`, WORK.workDone),
       at('ShareHistory', `devices/${device.id}/share`, elsewhere.summary),
@@ -208,6 +234,8 @@ export const AUDIENCES: Record<
       at('WalkIn', `repairs/${walkIn.id}/contact`, en.walkIn.link.help),
       at('OwnShop', 'shop', shop.name),
       at('Records', 'records', WORK.workDone),
+      at('ShopReviews', `shops/${shop.id}/reviews`, review.body),
+      at('ReceivedReviews', 'shop/reviews', review.body),
       at('Team', 'team', invite.email),
       at('ShopPreview', 'shop/preview', '1,250'),
       at('ShopPrices', `shops/${shop.id}/prices`, 'XPS 13'),

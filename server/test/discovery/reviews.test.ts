@@ -153,7 +153,9 @@ test('a walk-in is asked for a review, and can write one, only once it is in an 
   await maya.patch('/me', { role: 'customer', name: 'Maya Chen' });
   await claim(maya, repair);
   expect((await maya.get('/me/review-requests')).body.items).toEqual([{ repairId: repair.id }]);
-  expect((await maya.put(`/repairs/${repair.id}/review`, { stars: 5 })).body.firstName).toBe('Maya');
+  expect((await maya.put(`/repairs/${repair.id}/review`, { stars: 5 })).body.firstName).toBe(
+    'Maya',
+  );
 });
 
 test('a shop has one reply, which a colleague replaces only after reading it', async () => {

@@ -111,6 +111,8 @@ test('a walk-in that joins an account in its warranty’s last week is recalled 
   await comeTo('2027-03-16T15:00Z');
   await claimWalkIn(customer, repair);
   await comeTo('2027-03-16T16:00Z');
-  const reminders = server.mail.mails.filter(({ subject }) => subject.startsWith('Your warranty') && subject.endsWith(repair.reference));
+  const reminders = server.mail.mails.filter(
+    ({ subject }) => subject.startsWith('Your warranty') && subject.endsWith(repair.reference),
+  );
   expect(reminders).toMatchObject([{ to: customer.user.email }]);
 });

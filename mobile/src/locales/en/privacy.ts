@@ -26,6 +26,10 @@ export const privacy = {
     title: 'Shops you book with',
     text: 'Their team sees your name, your phone number and that repair, and can keep its own notes on it. They don’t see your e-mail address, your location or repairs at other shops.',
   },
+  reviews: {
+    title: 'Anyone, if you write a review',
+    text: 'It shows your stars, your words, your first name, the month, the kind of device and the service. You can edit or remove it at any time.',
+  },
   maps: {
     title: 'The map provider',
     text: 'On a phone, Apple or Google draws the map and sees the area on screen, which may be where you are. In a browser the map is our own. Directions pass a shop’s address or pin to your maps app.',

@@ -25,6 +25,7 @@ const GROUPS = [
     tone: 'violet',
     points: [
       ['shops', 'storefront-outline'],
+      ['reviews', 'star-outline'],
       ['maps', 'map-outline'],
       ['crashes', 'bug-outline'],
       ['mail', 'mail-outline'],
