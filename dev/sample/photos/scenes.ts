@@ -74,7 +74,20 @@ const corrodedBoard = `<rect width="1200" height="900" fill="#12352b"/>
   <ellipse cx="330" cy="440" rx="130" ry="100" fill="#8fd3bd" opacity=".45" filter="url(#soft)"/>
   ${times(320, (speck) => `<circle transform="translate(${around(330, 440, scatter(speck), 135 * scatter(speck + 500))})" r="${2 + 7 * scatter(speck + 900)}" fill="${speck % 3 ? '#6cc5ad' : '#e6f2ea'}" opacity=".65"/>`)}`;
 
+const tillReceipt = `${table}
+  <g transform="translate(600 450) rotate(-7)">
+    <rect x="-205" y="-370" width="430" height="770" opacity=".4" filter="url(#soft)"/>
+    <rect x="-215" y="-385" width="430" height="770" fill="#f7f4ec"/>
+    <g fill="#4a4d55">
+      <rect x="-120" y="-330" width="240" height="26"/>
+      ${times(9, (row) => `<path d="M-175 ${row * 44 - 240}h${110 + 130 * scatter(row + 1)}v12H-175zM115 ${row * 44 - 240}h60v12h-60z"/>`)}
+      <path d="M-175 170h350v3h-350zM-175 195h110v24h-110zM85 195h90v24H85z"/>
+      ${times(32, (bar) => `<rect x="${bar * 9 - 144}" y="270" width="${2 + 5 * scatter(bar)}" height="64"/>`)}
+    </g>
+  </g>`;
+
 export const SCENES = {
+  tillReceipt,
   phoneAtHome: shatteredPhone(table, 14),
   phoneOnBench: shatteredPhone(benchMat, -82),
   dentedLid,

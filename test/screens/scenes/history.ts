@@ -1,9 +1,12 @@
-import { control } from '../../support/steps';
+import { control, field } from '../../support/steps';
 import { device, repair } from '../addresses';
-import type { Scene } from '../scene';
+import type { Address, Scene } from '../scene';
 
 const who = 'customer';
 const newFan = repair('ThinkPad X1 Carbon', 'collected');
+const phone = device('iPhone 15 Pro', 'ready');
+const sharedLink: Address = async (world) =>
+  `../history/${await world.idOf('select token as id from device_shares')}`;
 
 export const HISTORY: Scene[] = [
   {
@@ -49,15 +52,44 @@ export const HISTORY: Scene[] = [
   {
     name: 'device',
     who,
-    path: device('iPhone 15 Pro', 'ready'),
+    path: phone,
     from: ['devices', /iPhone 15 Pro/],
-    shows: 'Save history as PDF',
+    shows: 'Added by the owner',
     fetches: true,
     empty: { who: 'troubledCustomer', path: device('Yoga 7', 'accepted'), shows: 'In progress' },
     sheets: [
       { name: 'edit', opener: 'Edit', confirm: 'Save' },
       { name: 'remove', opener: 'Remove', confirm: 'Remove' },
+      { name: 'add-repair', opener: 'Add a repair made elsewhere' },
+      { name: 'edit-repair', opener: 'Edit repair' },
+      { name: 'remove-repair', opener: 'Remove repair', confirm: 'Remove repair' },
     ],
+  },
+  {
+    name: 'share-history',
+    who,
+    path: async (world) => `${await phone(world)}/share`,
+    from: [phone, 'Share history'],
+    shows: 'This is what a buyer will see',
+    fetches: true,
+    sheets: [{ name: 'link', opener: /^Works until/ }],
+  },
+  { name: 'shared-history', path: sharedLink, shows: 'Added by the owner' },
+  {
+    name: 'shared-history-checked',
+    path: sharedLink,
+    async steps(page) {
+      await field(page, 'Type the device’s serial').fill('G7KQ2M4XP1');
+      await page.keyboard.press('Enter');
+    },
+    shows: 'The serial doesn’t match',
+    fleeting: true,
+  },
+  {
+    name: 'shared-history-ended',
+    path: '../history/gone',
+    shows: 'This link has ended',
+    provokes: /404/,
   },
   {
     name: 'shop-records',
