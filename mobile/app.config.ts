@@ -50,6 +50,9 @@ if (storeBuild && !(firebaseDir && androidGoogleMapsApiKey)) {
 }
 const buildNumber = Number(storeBuild) || 1;
 
+const cameraPermission =
+  'Mendlane uses the camera to add photos of a device to its repair, and to scan its tag.';
+
 const config: ExpoConfig = {
   name: development ? 'Mendlane Dev' : 'Mendlane',
   slug: 'mendlane',
@@ -125,10 +128,11 @@ const config: ExpoConfig = {
     'expo-sqlite',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Mendlane uses the camera to add photos of a device to its repair.',
+        cameraPermission,
         photosPermission: 'Mendlane adds the photos you choose to a repair.',
         microphonePermission: false,
       },

@@ -75,3 +75,6 @@ export async function markManyRead(marks: ReadMarks): Promise<void> {
     await request(z.unknown(), { method: 'POST', url: '/repairs/read', data, repeatable: true });
   }
 }
+
+export const findScannedRepair = (code: string) =>
+  request(repairSchema, { method: 'POST', url: '/repairs/scan', data: { code }, repeatable: true });

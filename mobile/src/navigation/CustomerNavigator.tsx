@@ -4,6 +4,7 @@ import { useKeepAddedRepairs } from '@/hooks/records/useAddedRepairs';
 import { useKeepDevices } from '@/hooks/records/useDevices';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { countUnread } from '@/lib/repairs/repairGroups';
+import { TagScreen } from '@/screens/bench/TagScreen';
 import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
 import { WriteReviewScreen } from '@/screens/discovery/WriteReviewScreen';
 import { DeviceScreen } from '@/screens/records/DeviceScreen';
@@ -50,6 +51,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
       {discoveryScreens}
       <Stack.Screen name="Repair" component={RepairScreen} />
+      <Stack.Screen name="Tag" component={TagScreen} />
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Device" component={DeviceScreen} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { KeyboardScanner } from '@/components/bench/print/KeyboardScanner';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useLiveTeamNews } from '@/hooks/team/useTeamNews';
 import { hasUnreadAddendum } from '@/lib/records/recordFacts';
@@ -6,6 +7,8 @@ import { countUnread } from '@/lib/repairs/repairGroups';
 import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { NewRepairScreen } from '@/screens/bench/NewRepairScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
+import { ScanScreen } from '@/screens/bench/ScanScreen';
+import { TagScreen } from '@/screens/bench/TagScreen';
 import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { WalkInScreen } from '@/screens/bench/WalkInScreen';
@@ -44,22 +47,27 @@ function StaffHome() {
 
 export function StaffNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="StaffHome" component={StaffHome} />
-      <Stack.Screen name="Repair" component={RepairScreen} />
-      <Stack.Screen name="NewRepair" component={NewRepairScreen} />
-      <Stack.Screen name="WalkIn" component={WalkInScreen} />
-      <Stack.Screen name="Records" component={RecordsScreen} />
-      <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
-      <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
-      <Stack.Screen name="PriceList" component={PriceListScreen} />
-      <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
-      <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
-      <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
-      <Stack.Screen name="Stranded" component={StrandedScreen} />
-      <Stack.Screen name="Team" component={TeamScreen} />
-      <Stack.Screen name="Updates" component={UpdatesScreen} />
-      {accountScreens}
-    </Stack.Navigator>
+    <>
+      <KeyboardScanner />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="StaffHome" component={StaffHome} />
+        <Stack.Screen name="Repair" component={RepairScreen} />
+        <Stack.Screen name="Tag" component={TagScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="NewRepair" component={NewRepairScreen} />
+        <Stack.Screen name="WalkIn" component={WalkInScreen} />
+        <Stack.Screen name="Records" component={RecordsScreen} />
+        <Stack.Screen name="ShopEdit" component={ShopEditScreen} />
+        <Stack.Screen name="ShopPreview" component={ShopPreviewScreen} />
+        <Stack.Screen name="PriceList" component={PriceListScreen} />
+        <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
+        <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
+        <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
+        <Stack.Screen name="Stranded" component={StrandedScreen} />
+        <Stack.Screen name="Team" component={TeamScreen} />
+        <Stack.Screen name="Updates" component={UpdatesScreen} />
+        {accountScreens}
+      </Stack.Navigator>
+    </>
   );
 }

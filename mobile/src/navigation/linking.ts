@@ -27,6 +27,7 @@ const CLAIM = 'claim/:token';
 const SIGNED_IN = {
   Claim: CLAIM,
   Repair: 'repairs/:repairId',
+  Tag: 'tags/:reference',
   Invite: INVITE,
   Updates: 'updates',
   ...ACCOUNT,
@@ -77,6 +78,7 @@ const CONFIGS: Record<Audience, Config> = {
       StaffHome: { screens: { Queue: 'queue', InProgress: 'in-progress', OwnShop: 'shop' } },
       NewRepair: 'new-repair',
       WalkIn: 'repairs/:repairId/contact',
+      Scan: 'scan',
       Records: 'records',
       Team: 'team',
       ShopPreview: 'shop/preview',

@@ -21,6 +21,7 @@ export type Routes = {
   Farewell: undefined;
 
   Repair: { repairId: string };
+  Tag: { reference: string };
   Claim: { token: string };
   Updates: undefined;
   Invite: { inviteId: string };
@@ -46,6 +47,7 @@ export type Routes = {
   WalkIn: { repairId: string };
   ShopPreview: undefined;
   PriceList: undefined;
+  Scan: undefined;
   Stranded: undefined;
   ReceivedReviews: undefined;
   Records: undefined;

@@ -13,6 +13,9 @@ const valuesSchema = z.record(z.string(), z.unknown());
 /** Set from when someone's place at a shop ends until they have read that it has. */
 export const LEFT_SHOP = 'leftShop';
 
+/** Starts the key of a choice about the device, such as its printer's paper, which outlasts a sign-out. */
+export const OF_DEVICE = 'this-device.';
+
 interface SettingsState {
   loaded: boolean;
   values: Record<string, unknown>;
@@ -61,13 +64,13 @@ export function createSettings(storage: AsyncStorageStatic) {
   const lastAccount = () =>
     loading.then(() => z.string().safeParse(store.getState().values[ACCOUNT]).data);
 
-  /** Leaves nothing but the given values, drafts that were set aside, and a visitor's booking. */
+  /** Leaves nothing but the given values, the device's, drafts that were set aside, and a visitor's booking. */
   async function wipe(values?: Record<string, unknown>): Promise<void> {
     unsaved.setState({}, true);
     await loading;
-    const setAside = valuesWhere((key) => key.startsWith(SET_ASIDE));
+    const lasting = valuesWhere((key) => key.startsWith(SET_ASIDE) || key.startsWith(OF_DEVICE));
     const left = {
-      ...Object.fromEntries(setAside),
+      ...Object.fromEntries(lasting),
       ...visitorsBooking(store.getState().values),
       ...values,
     };

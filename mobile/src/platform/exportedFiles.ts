@@ -4,14 +4,19 @@ import { fileTypeOf } from './fileTypes';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
-/** Opens the share sheet. The file stays, as the chosen app may read it after the sheet closes. */
-export async function offerFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+/** Gives its address. The file stays, as another app or a printer may read it after its dialog closes. */
+export function keepFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): string {
   const folder = exportFolder();
   folder.create({ idempotent: true });
   const file = new File(folder, fileName);
   file.create({ overwrite: true });
   file.write(bytes);
-  await shareAsync(file.uri, fileTypeOf(fileName));
+  return file.uri;
+}
+
+/** Opens the share sheet. */
+export async function offerFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  await shareAsync(keepFile(fileName, bytes), fileTypeOf(fileName));
 }
 
 export function wipeExports(): Promise<void> {

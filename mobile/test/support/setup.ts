@@ -41,6 +41,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  CameraView: jest.fn(() => null),
+}));
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-confetti-cannon', () => () => null);
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -24,6 +24,8 @@ const CONTENT_POLICY = {
   styleSrc: ["'self'", "'unsafe-inline'"],
   fontSrc: ["'self'"],
   imgSrc: ["'self'", 'data:', 'blob:'],
+  // A PDF is printed from a hidden frame.
+  frameSrc: ['blob:'],
 };
 
 interface Options {

@@ -19,6 +19,7 @@ import { closingOf, earlyEnding, hasUnreadAddendum } from '@/lib/records/recordF
 import { STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { differsFromOwnTime } from '@/lib/shopTime';
 import { Addenda } from './Addenda';
+import { ReceiptMenu } from './ReceiptMenu';
 import { RecordActions } from './RecordActions';
 import { RecordCharges } from './RecordCharges';
 import { RecordNotes } from './RecordNotes';
@@ -65,6 +66,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       <RecordNotes record={repair} />
       <SerialNotice repair={repair} side={side} />
       <RecordCharges record={repair} side={side} />
+      <ReceiptMenu record={repair} />
       <WarrantyNotice record={repair} side={side} now={now} />
       {side === 'customer' && <ShopToday record={repair} />}
       <RecordReview record={repair} side={side} />

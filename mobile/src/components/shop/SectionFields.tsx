@@ -9,6 +9,7 @@ import { KindsFields } from './KindsFields';
 import { PinFields } from './PinFields';
 import { RegionFields } from './RegionFields';
 import { TaxFields } from './TaxFields';
+import { TermsFields } from './TermsFields';
 import { WarrantyField } from './WarrantyField';
 
 function WarrantyFields({ control }: ShopSectionProps) {
@@ -25,6 +26,7 @@ const FIELDS = {
   closures: ClosuresFields,
   warranty: WarrantyFields,
   tax: TaxFields,
+  terms: TermsFields,
   region: RegionFields,
 };
 

@@ -23,6 +23,7 @@ const LOOKS = {
   kinds: { icon: 'hardware-chip-outline', tone: 'violet' },
   warranty: { icon: 'shield-checkmark-outline', tone: 'emerald' },
   tax: { icon: 'receipt-outline', tone: 'violet' },
+  terms: { icon: 'document-text-outline', tone: 'amber' },
   region: { icon: 'globe-outline' },
 } as const;
 
@@ -60,6 +61,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
           shop.tax ? describeTax(shop.tax) : t('taxForm.none.title'),
           shop.taxNumber ?? null,
         )}
+        {row('terms', shop.terms ?? t('shopForm.terms.empty'))}
         {row('region', zoneName(shop.timezone), shop.currency)}
       </Menu>
     </Section>

@@ -18,6 +18,7 @@ export const SHOP_SECTIONS = [
   'closures',
   'warranty',
   'tax',
+  'terms',
   'region',
 ] as const;
 export type ShopSection = (typeof SHOP_SECTIONS)[number];
@@ -31,6 +32,7 @@ export const SECTION_FIELDS: Record<ShopSection, (keyof TypedShop)[]> = {
   closures: ['closures'],
   warranty: ['warrantyDays', 'warrantyMonths'],
   tax: ['tax', 'taxNumber'],
+  terms: ['terms'],
   // The pin, time zone and currency belong to the placement.
   pin: [],
   region: [],

@@ -14,6 +14,7 @@ export * from './need';
 export * from './plans';
 export * from './photos';
 export * from './prices';
+export * from './print';
 export * from './privacy';
 export * from './repairs';
 export * from './reviews';

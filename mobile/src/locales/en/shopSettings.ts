@@ -36,6 +36,13 @@ export const shopForm = {
     title: 'Warranty',
     help: 'Filled in whenever you mark a device repaired. You can change it for each repair.',
   },
+  terms: {
+    title: 'Terms',
+    help: 'Printed on every claim slip, above a line for the customer to sign.',
+    label: 'Your terms',
+    example: 'Back up your data before a repair. Devices left for 90 days may be recycled.',
+    empty: 'Add terms to your claim slips',
+  },
   hours: {
     title: 'Opening hours',
     question: 'When are you open?',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@context/SessionContext';
+import { PrintingMenu } from '@/components/bench/print/PrintingMenu';
 import { ReviewsMenuRow } from '@/components/discovery/reviews/ReviewsMenuRow';
 import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
@@ -49,6 +50,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
           onPress={() => navigation.navigate('ShopPreview')}
         />
       </Menu>
+      <PrintingMenu shop={shop} />
       <SettingsMenu shop={shop} editable={isOwner} />
     </>
   );
