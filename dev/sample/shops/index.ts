@@ -16,6 +16,9 @@ const CITIES = [NEW_YORK, SAN_FRANCISCO, SAO_PAULO, LONDON, BERLIN, BENGALURU, T
 export const HOME_SHOP = 'Copper Trace Repair';
 export const UNAPPROVED_SHOP = 'Gramercy Gadget Care';
 
+const TERMS = `Back up your data before a repair. We ask before doing work above the estimate.
+Liquid damage carries no warranty. Devices left for 90 days after we tell you that they are ready may be recycled.`;
+
 export const SHOPS: { owner: string; details: NewShop }[] = CITIES.flatMap(({ shops, ...city }) =>
   shops.map(({ name, owner, address, at, phone, hours, kinds, turnaround }) => ({
     owner,
@@ -23,6 +26,7 @@ export const SHOPS: { owner: string; details: NewShop }[] = CITIES.flatMap(({ sh
       ...city,
       ...TAXES[city.timezone],
       warrantyMonths: name === HOME_SHOP ? 6 : null,
+      terms: name === HOME_SHOP ? TERMS : null,
       name,
       addressText: address,
       lat: at?.[0],

@@ -13,6 +13,7 @@ export const receiptPdf = {
 export const billPdf = {
   subtotal: 'Subtotal',
   payments: 'Payments',
+  noPayments: 'None noted',
   balance: { due: 'Still due', owed: 'Owed to the customer' },
   settled: 'Paid in full',
 } as const;

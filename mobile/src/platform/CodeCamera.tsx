@@ -1,18 +1,16 @@
-import { Camera, CameraView } from 'expo-camera';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CodeCameraProps } from './scannerTypes';
 
 /** Fills its parent, and has the camera on while it is mounted. */
 export function CodeCamera({ onCode, onFault }: CodeCameraProps) {
-  const [allowed, setAllowed] = useState(false);
+  const [permission] = useCameraPermissions({ request: true });
+  const allowed = permission?.granted;
   const fail = useEffectEvent(onFault);
   useEffect(() => {
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => (granted ? setAllowed(true) : fail('denied')),
-      () => fail('unavailable'),
-    );
-  }, []);
+    if (allowed === false) fail('denied');
+  }, [allowed]);
 
   return (
     allowed && (

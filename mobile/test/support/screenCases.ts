@@ -4,7 +4,7 @@ import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shop/shopForm';
 import { en } from '@/locales/en';
 import type { Audience } from '@/navigation/audience';
 import { aMessage, anOwner, aRepair, aShop, aUser } from './fixtures';
-import { aPage } from './server';
+import { aPage, refuse } from './server';
 
 const shop = aShop({
   collectedCount: 1250,
@@ -116,6 +116,7 @@ export const REPLIES = {
     shopName: shop.name,
     device,
   },
+  'POST /repairs/scan': refuse('not_found'),
   'GET /me/deletion': {
     cancelled: [],
     atShop: [],
@@ -177,6 +178,7 @@ const ACCOUNT = [
 ];
 const BOTH_SIDES = [
   ...messages.map(({ repairId, body }) => at('Repair', `repairs/${repairId}`, body)),
+  at('Tag', 'tags/ML-AAAA-AA', en.scan.notFound),
   at('Updates', 'updates', device.model),
   invited(),
   ...ACCOUNT,
@@ -232,6 +234,7 @@ export const AUDIENCES: Record<
       at('InProgress', 'in-progress', device.model),
       at('NewRepair', 'new-repair', en.newRepair.more),
       at('WalkIn', `repairs/${walkIn.id}/contact`, en.walkIn.link.help),
+      at('Scan', 'scan', en.scan.help),
       at('OwnShop', 'shop', shop.name),
       at('Records', 'records', WORK.workDone),
       at('ShopReviews', `shops/${shop.id}/reviews`, review.body),

@@ -42,7 +42,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  useCameraPermissions: jest.fn(() => [{ granted: true }]),
   CameraView: jest.fn(() => null),
 }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));

@@ -101,8 +101,8 @@ for (const { name, source, global, skip } of INSTALLS) {
       );
       const photoPaths = [(await customer.post('/photos', form)).path];
 
-      // One word for each bundled font.
-      const issue = 'Flickers 屏幕 화면';
+      // Each word needs another of the bundled fonts.
+      const issue = 'Flickers 屏幕 화면 จอแตก شاشة';
       const { id } = await given.repair({ customer, shop, issue, photoPaths, status: 'collected' });
       const { body } = await get(`/repairs/${id}/record.pdf`, customer.token);
       expect((await readPdf(body)).text).toContain(issue);

@@ -20,7 +20,7 @@ export interface Page {
 const attributes = (shape: Record<string, number>) =>
   Object.entries(shape).map(([name, value]) => html` ${name}="${value}"`);
 
-export const MARK = html`<svg
+const MARK = html`<svg
   xmlns="http://www.w3.org/2000/svg"
   aria-hidden="true"
   width="32"

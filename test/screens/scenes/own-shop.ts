@@ -68,6 +68,7 @@ export const OWN_SHOP: Scene[] = [
     sheets: [{ name: 'add', opener: 'Add a closure' }],
   },
   setting('warranty', 'Warranty'),
+  setting('terms', 'Terms'),
   setting('tax', 'Tax'),
   {
     ...setting('region', 'Time zone and currency'),

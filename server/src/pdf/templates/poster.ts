@@ -48,6 +48,6 @@ export const POSTER = /* typst */ `${PARTS}
   columns: (1fr, auto, auto),
   column-gutter: (24pt, 8pt),
   align: left + horizon,
-  cell(cells.contact), mark(28pt), cell(cells.wordmark),
+  fitted(cells.contact, 40pt), mark(28pt), cell(cells.wordmark),
 ))
 `;

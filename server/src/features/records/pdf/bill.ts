@@ -92,8 +92,12 @@ export function paymentsSection(t: TFunction, repair: Repair): Section {
     );
   });
   const balance = balanceOf(t, repair);
+  if (balance) {
+    if (rows.length === 0) rows.push(sumRow('quiet', t('billPdf.noPayments'), ''));
+    rows.push(sumRow('figure', balance.label, balance.value));
+  }
   return {
-    heading: rows.length > 0 ? t('billPdf.payments') : undefined,
-    rows: [...rows, ...(balance ? [sumRow('figure', balance.label, balance.value)] : [])],
+    heading: t('billPdf.payments'),
+    rows: rows.map((row, index) => ({ ...row, keepWithNext: index === rows.length - 2 })),
   };
 }

@@ -23,7 +23,7 @@ export function posterPdf(t: TFunction, shop: Shop, url: string): FixedPage {
       headline: cell(['headline', t('posterPdf.headline')]),
       lead: cell(['body', t('posterPdf.lead')]),
       code: { texts: [], qr: url },
-      action: cell(['headline', t('posterPdf.action')], ['caption', url]),
+      action: cell(['headline', t('posterPdf.action')]),
       step1: step('book'),
       step2: step('follow'),
       step3: step('keep'),
