@@ -28,6 +28,7 @@ test('Download my data saves a ZIP with the person’s repairs', async ({ given,
 
 test('the privacy page and the credits need no account', async ({ open }) => {
   const page = await open();
+  await button(page, 'Sign in').click();
   await button(page, 'Privacy and your data').click();
   await expect(page).toHaveURL(/\/app\/privacy$/);
   await page.reload();

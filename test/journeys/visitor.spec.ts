@@ -89,6 +89,11 @@ test('a shop’s link opens on a lapsed session, and stays readable while the se
   expect(JSON.parse(data ?? '')).toMatchObject({ name });
 
   const server = await breakServer(page, 'absent');
+  await button(page, 'Back').click();
+  await shown(page, 'Open now').click();
+  await expect(shown(page, /isn’t answering/).first()).toBeVisible();
+  await shown(page, name).click();
+  await expect(page).toHaveURL(new RegExp(shop.id));
   await page.reload();
   await expect(control(page, 'heading', name)).toBeVisible();
   await expect(shown(page, /isn’t answering/).first()).toBeVisible();
