@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, listSlots, type Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, shown } from '../support/steps';
+import { button, confirmSheet, control, countTaps, field, shown } from '../support/steps';
 
 const sheetOf = (page: Page) => page.getByRole('dialog');
 const inSheet = (page: Page, name: string) =>
@@ -23,9 +23,7 @@ test('accept to collected and paid takes nine taps, through every status', async
   await shop.owner.post(`${path}/estimate`, { estimateMinor: 8900 });
   await customer.post(`${path}/estimate/answer`, { decision: 'approved', amountMinor: 8900 });
   const page = await open(shop.owner, { path });
-  let taps = 0;
-  await page.exposeFunction('countTap', () => taps++);
-  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
+  const taps = await countTaps(page);
 
   await button(page, 'Accept').click();
   await confirmSheet(page, 'Accept');
@@ -39,7 +37,7 @@ test('accept to collected and paid takes nine taps, through every status', async
   await confirmSheet(page, 'Mark collected');
 
   await expect(shown(page, 'Paid in full')).toBeVisible();
-  expect(taps).toBe(9);
+  expect(taps()).toBe(9);
   const { events, ...record } = await customer.get<Repair>(path);
   expect(record).toMatchObject({
     outcome: 'repaired',

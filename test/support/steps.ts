@@ -97,3 +97,11 @@ export async function attachPhoto(page: Page) {
   await (await chooser).setFiles({ name: 'hinge.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Remove photo 1')).toBeVisible();
 }
+
+/** Gives a way to read how many times the page has been tapped from now on. */
+export async function countTaps(page: Page): Promise<() => number> {
+  let taps = 0;
+  await page.exposeFunction('countTap', () => taps++);
+  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
+  return () => taps;
+}

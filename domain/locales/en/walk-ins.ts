@@ -26,7 +26,7 @@ export const tracking = {
   estimate: 'Estimate',
   due: 'Amount due',
   progress: 'Progress',
-  stages: { accepted: 'Booked', checked_in: 'At the shop', repairing: 'Repair', ready: 'Ready' },
+  stages: { accepted: 'Booked', checked_in: 'Checked in', repairing: 'Repair', ready: 'Ready' },
   now: {
     submitted: 'The shop has your request.',
     accepted: 'The shop is expecting your device. Back it up before you go.',

@@ -22,6 +22,7 @@ export interface WalkInTables {
     /** Shared by one customer's repairs at the shop: their account's id, or their first contact's. */
     personId: string;
     createdAt: Date;
+    /** Empty for a voided entry. */
     words: string;
   };
 }
