@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
+import { device } from '../support/device';
 import { aShop, aUser } from '../support/fixtures';
 import { layOutMap } from '../support/mapSteps';
 import { renderApp } from '../support/renderApp';
+import { REPLIES } from '../support/screenCases';
+import { server } from '../support/server';
 import { press } from '../support/steps';
 
 const shop = aShop({ name: 'Flux & Fuse', phone: '+12125550142', addressText: '1 A St, Troy' });
@@ -46,4 +49,21 @@ test.each([
   layOutMap('Map of Flux & Fuse');
   expect(screen.getByTestId('ring').props).toMatchObject({ radius });
   expect(screen.queryByTestId('marker')).toBeNull();
+});
+
+test('the rating and reviews that were seen are there after a restart with no network', async () => {
+  const page = REPLIES['GET /shops/:id/reviews'];
+  const {
+    rating,
+    items: [{ body }],
+  } = page;
+  server.on('GET /shops/:id/reviews', page);
+  const first = await openShop({ rating });
+  await screen.findByText(body);
+  first.unmount();
+
+  await device.setOnline(false);
+  await openShop();
+  expect(await screen.findByText(body)).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 review gives 4 out of 5')).toBeOnTheScreen();
 });

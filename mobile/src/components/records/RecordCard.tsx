@@ -1,4 +1,4 @@
-import { warrantyDaysLeft, type Repair, type Role } from '@mendlane/domain';
+import { isWarrantyEnding, warrantyDaysLeft, type Repair, type Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RepairHeadline } from '@/components/repairs/RepairHeadline';
@@ -36,7 +36,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
           {coveredUntil ? (
             <IconLine
               icon="shield-checkmark-outline"
-              color="emerald-text"
+              color={isWarrantyEnding(record, now) ? 'amber-text' : 'emerald-text'}
               text={t('record.warranty.runsUntil', { date: formatDate(coveredUntil, 'date') })}
             />
           ) : (

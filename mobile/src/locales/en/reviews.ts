@@ -52,7 +52,7 @@ export const reviewForm = {
     stars5: 'Excellent',
   },
   own: 'Your review',
-  example: 'How were the work, the price and the wait?',
+  example: 'The work, the price, the wait…',
   hint: 'You can edit or remove it later, from the service record.',
   post: 'Post review',
   posted: 'Thanks for your review',

@@ -31,8 +31,8 @@ export function RepairsScreen() {
       source={repairs}
       header={
         <>
-          <ClaimOffers now={now} />
           {toReview && <ReviewRequest key={toReview.id} record={toReview} />}
+          <ClaimOffers now={now} />
         </>
       }
       groups={groupForCustomer(repairs.data ?? [], queued, now)}

@@ -29,7 +29,6 @@ export function ReceivedReview({ review, onRespond, onOpenRecord }: Props) {
       <ChipWrap className="-my-1">
         {!hidden && (
           <Chip
-            icon={reply ? 'create-outline' : 'arrow-undo-outline'}
             label={t(reply ? 'reviewReply.edit' : 'reviewReply.open')}
             onPress={open('reply')}
           />
