@@ -18,7 +18,7 @@ export const LIMITS = {
   priceMinutes: 60 * 24 * 60,
   priceListBytes: 2 * 1024 * 1024,
   priceFileBytes: 1024 * 1024,
-  priceFileLines: 10_000,
+  priceFileLines: 5000,
   priceFaultsNamed: 50,
   shopPhotos: 6,
   aboutChars: 600,

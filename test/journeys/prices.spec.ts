@@ -5,7 +5,7 @@ import { logo } from '../../dev/sample/photos/shops';
 import { drawSvg } from '../../dev/sample/photos/upload';
 import { expect, test } from '../support/fixtures';
 import { FAULT_LOGS } from '../support/server-faults';
-import { button, confirmSheet, control, field, shown } from '../support/steps';
+import { button, confirmSheet, control, field, openTab, shown } from '../support/steps';
 
 const screenOf = (model: string, fromMinor: number, minutes: number | null = null) => ({
   kind: 'smartphone',
@@ -100,6 +100,8 @@ test('an owner builds a price list by hand and from a file, beside a second devi
   await test.step('a new currency hides the prices until they are reviewed', async () => {
     await owner.patch(`/shops/${id}`, { currency: 'JPY' });
     await button(page, 'Back').click();
+    await openTab(page, 'Shop');
+    await expect(page).toHaveURL(/\/shop$/);
     await page.reload();
     await button(page, 'Review prices').click();
     await button(page, 'Adjust').click();
@@ -127,7 +129,8 @@ test('a visitor sees the page that an owner wrote, books from a price, and keeps
   const items = [screenOf('iPhone 13', 11_900, 45), screenOf('Pixel 8', 17_900), notRepaired];
   await owner.put(`/shops/${id}/prices`, { items });
 
-  const editor = await open(owner, { path: 'shop/about' });
+  const editor = await open(owner, { path: 'shop' });
+  await button(editor, /^About and photos/).click();
   await field(editor, 'About the shop').fill('Board-level repairs since 2014.');
   await field(editor, 'Website').fill('coppertrace.example');
   await choose(editor, 'Add a logo', 'image/jpeg', await drawSvg(logo(0)));

@@ -3,7 +3,7 @@ import { currencyField } from '../api/fields';
 import { LIMITS } from '../limits';
 import { currencyDecimals } from '../money';
 import { problem } from '../problem';
-import { brandKey, brandsAgree, modelKey } from './model-key';
+import { brandKey, brandsAgree, modelKey, squashModel } from './model-key';
 import { priceSchema, typedPriceSchema, type Price } from './prices';
 
 type Subject = Pick<Price, 'kind' | 'service' | 'model'>;
@@ -11,7 +11,8 @@ type Subject = Pick<Price, 'kind' | 'service' | 'model'>;
 const subjectOf = ({ kind, service, model }: Subject) => `${kind} ${service} ${modelKey(model)}`;
 
 /** What a price is for. No two rows of a list share one. */
-export const priceKey = (row: Subject): string => `${subjectOf(row)} ${brandKey(row.model)}`;
+export const priceKey = ({ kind, service, model }: Subject): string =>
+  `${kind} ${service} ${squashModel(model ?? '')}`;
 
 /** The rows that price what an earlier row does, so that a customer could be shown either. */
 export function repeatedPrices<Row extends Subject>(rows: readonly Row[]) {

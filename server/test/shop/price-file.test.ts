@@ -35,6 +35,7 @@ test.each<[string, string | Buffer]>([
   ['codes for names', CLEAN.replace('Phone', 'smartphone').replace('Liquid damage', 'liquid')],
   ['spaces and dashes', CLEAN.replace(',,', ',-,').replaceAll(',', ' , ')],
   ['empty columns on both sides', CLEAN.replace(/^.+$/gm, ',$&,,')],
+  ['a sheet’s worth of empty rows after it', CLEAN + ',,,,\n'.repeat(65_536)],
   ['its headings again', CLEAN.replace('Laptop', `${HEAD}\nLaptop`)],
   [
     'another order, case and unit',
@@ -110,7 +111,7 @@ test.each([
   ['price_file_currency', 'Kind,Service,Price,Currency\nPhone,Screen,89,eur'],
   ['price_file_cells', `${HEAD}\nPhone,Screen,,89,50,`],
   ['price_limit', HEAD + '\nPhone,Screen,,1,'.repeat(LIMITS.prices + 1)],
-  ['price_file_long', CLEAN + ',\n'.repeat(LIMITS.priceFileLines)],
+  ['price_file_long', ',\n'.repeat(LIMITS.priceFileLines) + CLEAN],
   ['too_large', CLEAN.padEnd(LIMITS.priceFileBytes + 1)],
 ])('a whole file is refused as %s', async (code, file) => {
   const { problem, fieldProblems = {} } = (await shops.US.preview(file)).body.error;

@@ -93,13 +93,20 @@ export interface Table {
   rows: Row[];
 }
 
-export function readTable(file: Buffer, codePage: string): Table {
-  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : codePage).replace(/\r\n?/g, '\n');
+/** Without the empty rows at its end, of which a spreadsheet can write thousands. */
+function readText(file: Buffer, codePage: string): string {
+  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : codePage);
   if (text.includes('\0')) throw refuseFile('price_file_binary');
-  if (text.trimEnd().split('\n', LIMITS.priceFileLines + 1).length > LIMITS.priceFileLines) {
+  const lines = text.split(/\r\n|\r|\n/);
+  const count = lines.findLastIndex((line) => /[^\s,;|]/.test(line)) + 1;
+  if (count > LIMITS.priceFileLines) {
     throw refuseFile(problem('price_file_long', { count: LIMITS.priceFileLines }));
   }
+  return lines.slice(0, count).join('\n');
+}
 
+export function readTable(file: Buffer, codePage: string): Table {
+  const text = readText(file, codePage);
   const { delimiter, line, headings } = findHeadings(text);
   const columns: Table['columns'] = {};
   for (const heading of headings) {
