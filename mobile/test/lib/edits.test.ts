@@ -1,4 +1,6 @@
 import { changeOf, conflictsOf, rebase } from '@/lib/edits';
+import { changesOf, draftIn, editedRows, typedInto } from '@/lib/shop/priceDraft';
+import { toPriceRows } from '@/lib/shop/priceRows';
 import { SHOP_EDITS } from '@/lib/shop/shopEdits';
 import { aShop } from '../support/fixtures';
 
@@ -40,4 +42,24 @@ test('kinds that each added or removed are all kept so', () => {
     'laptop',
     'tablet',
   ]);
+});
+
+describe('a draft of prices', () => {
+  const at = (fromMinor: number) =>
+    ({ kind: 'laptop', service: 'screen', model: null, fromMinor, minutes: null }) as const;
+  const [row] = toPriceRows([at(9900)]);
+
+  test('shows another device’s price once its own change is taken back', () => {
+    const shown = (typed: string) =>
+      editedRows(toPriceRows([at(12_000)]), typedInto(row, 'fromMinor', typed, 'USD'), 'USD');
+    expect(shown('98')).toMatchObject([{ price: at(9800), state: 'changed' }]);
+    expect(shown('99')).toMatchObject([{ price: at(12_000) }]);
+  });
+
+  test('keeps its figures when the currency is changed elsewhere', () => {
+    const entries = typedInto(row, 'fromMinor', '120', 'USD');
+    expect(changesOf(draftIn('JPY', { currency: 'USD', entries }))).toEqual([
+      { from: at(99), to: at(120) },
+    ]);
+  });
 });

@@ -84,12 +84,15 @@ export interface EditedRow extends PriceRow {
 
 /** The saved rows as the draft leaves them. A removed row stays, so that it can be brought back. */
 export function editedRows(saved: PriceRow[], draft: PriceDraft, currency: string): EditedRow[] {
-  const edited = Object.values(draft).flatMap((entry) => {
+  const rows = new Map<string, EditedRow>(saved.map((row) => [row.id, row]));
+  for (const [id, entry] of Object.entries(draft)) {
     const price = entry.to ?? entry.from;
     const [state, fault] = [stateOf(entry), problemOf(entry, currency)];
-    return price ? { ...toPriceRow(price), entry, state, fault } : [];
-  });
-  return inListOrder([...saved.filter(({ id }) => !(id in draft)), ...edited]);
+    // A change that was taken back must not hide what another device has saved since.
+    const applies = state ?? fault ?? isSamePrice(price, rows.get(id)?.price);
+    if (price && applies) rows.set(id, { ...toPriceRow(price), entry, state, fault });
+  }
+  return inListOrder([...rows.values()]);
 }
 
 const savedOf = ({ entry, price }: EditedRow) => (entry ? entry.from : price);

@@ -40,7 +40,7 @@ export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props
   const amount = typedMoney(price.fromMinor, currency);
   const nameRoom = useTextRoom(110);
   const amountRoom = useTextRoom(60 + 10 * Math.max(7, amount.length));
-  const minutesRoom = useTextRoom(100);
+  const minutesRoom = useTextRoom(112);
   const name = priceName(price);
   const removed = state === 'removed';
   const cell = (which: Cell, saved: string) => ({

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SERVICES, USUAL_SERVICES, type DeviceKind, type Price } from '@mendlane/domain';
 import { useState } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,8 +11,9 @@ import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { parseMinutes } from '@/lib/shop/priceDraft';
 import { priceFormSchema, typedPrice } from '@/lib/shop/priceForm';
-import { priceName } from '@/lib/shop/priceWords';
+import { formatMinutes, priceName } from '@/lib/shop/priceWords';
 import { withNeutral } from '@/lib/tolerant';
 import { useTextRoom } from '@/theme/useTextRoom';
 
@@ -42,6 +43,7 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
       : { ...blank, kind: kinds[0], service: FIRST_SERVICES[kinds[0]][0] ?? 'other' },
   });
   const { dirtyFields } = useFormState({ control });
+  const time = parseMinutes(useWatch({ control, name: 'minutes' }));
   const kind = useController({ control, name: 'kind' });
   const service = useController({ control, name: 'service' });
   const services = [
@@ -134,6 +136,7 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
             name="minutes"
             label={t('priceEditor.form.minutes')}
             optional
+            hint={time.ok && time.value && time.value >= 60 ? formatMinutes(time.value) : undefined}
             inputMode="numeric"
             onSubmitEditing={() => void done()}
           />
