@@ -5,7 +5,7 @@ import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { attachPhoto } from '../support/photoSteps';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/renderData';
-import { refuse, server } from '../support/server';
+import { aPage, refuse, server } from '../support/server';
 import { press, type } from '../support/steps';
 
 async function choose(name: string | RegExp) {
@@ -74,6 +74,29 @@ test('a new device is held still while it is saved, and a restart does not doubl
   await press('Save');
   await waitFor(() => expect(server.calls(SAVE)).toHaveLength(2));
   const [first, second] = server.calls(SAVE);
+  expect(second).toEqual(first);
+});
+
+test('a repair made elsewhere keeps its id and receipt through a lost answer and a restart', async () => {
+  const SAVE = 'PUT /added-repairs/:id';
+  const { device: laptop } = aRepair();
+  const world = { user: aUser(), path: `devices/${laptop.id}` };
+  server.on('GET /devices', aPage([laptop]));
+  server.on('POST /photos', { path: `/photos/${laptop.id}` });
+  server.hold(SAVE);
+  await renderApp(world);
+  await press('Add a repair made elsewhere');
+  await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Battery' })));
+  await attachPhoto();
+  await press('Save');
+  await waitFor(() => expect(server.calls(SAVE)).toHaveLength(1));
+
+  await restart(world);
+  await press('Add a repair made elsewhere');
+  await press('Save');
+  await waitFor(() => expect(server.calls(SAVE)).toHaveLength(2));
+  const [first, second] = server.calls(SAVE);
+  expect(first.body).toMatchObject({ services: ['battery'], photoPaths: [expect.any(String)] });
   expect(second).toEqual(first);
 });
 

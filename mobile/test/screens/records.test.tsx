@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { anOwner, aRepair, aShop } from '../support/fixtures';
+import { Share } from 'react-native';
+import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
-import { aPage, server } from '../support/server';
+import { aPage, refuse, server } from '../support/server';
+import { press } from '../support/steps';
 
 test('a repair that a colleague closes joins the records on screen', async () => {
   const repair = aRepair({ status: 'ready' });
@@ -14,4 +16,31 @@ test('a repair that a colleague closes joins the records on screen', async () =>
   server.on('GET /records', aPage([record]));
   server.publish([record]);
   expect(await screen.findByRole('button', { name: /ThinkPad/ })).toBeVisible();
+});
+
+test('trying again makes no second link, and the link goes to the share sheet', async () => {
+  const MAKE = 'POST /devices/:id/shares';
+  const { device, createdAt } = aRepair();
+  const url = 'https://mendlane.example/history/abc';
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  server.on('GET /devices', aPage([device]));
+  server.on('GET /devices/:id/shares', { items: [] });
+  server.on('GET /devices/:id/history', {
+    device,
+    serialEnding: null,
+    serialRead: false,
+    entries: [],
+  });
+  server.on(MAKE, refuse('share_limit'));
+  await renderApp({ user: aUser(), path: `devices/${device.id}/share` });
+  await press('Make a link');
+  await screen.findByText(/at most 10 links/);
+
+  server.on(MAKE, ({ body }) => ({ ...body, url, createdAt, expiresAt: createdAt }));
+  await press('Make a link');
+  await screen.findByLabelText('QR code of the link');
+  await press('Share link');
+  const [first, second] = server.calls(MAKE);
+  expect(second).toEqual(first);
+  expect(JSON.stringify(share.mock.calls)).toContain(url);
 });

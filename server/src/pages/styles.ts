@@ -25,6 +25,7 @@ export const STYLES = /* css */ `${fontFaces.join('')}
 
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--page); color: var(--ink); overflow-wrap: anywhere;
+  text-rendering: geometricPrecision; word-spacing: 0.04em;
   font: 500 0.9375rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif }
 a { color: var(--link) }
 :focus-visible { outline: 2px solid var(--link); outline-offset: 2px }

@@ -145,6 +145,7 @@ describe('the owner cannot leave a record out', () => {
     const bad = await serviced(shop, newDevice({ model: 'X1' }));
     await customer.patch(`/devices/${bad.deviceId}`, { serial });
     await customer.delete(`/devices/${bad.deviceId}`);
+    expect((await customer.get(`/repairs/${bad.id}`)).body.deviceId).toBe(device.id);
     expect(await listed(customer, device.id)).toEqual([record.reference, bad.reference].sort());
   });
 

@@ -58,7 +58,7 @@ export const HISTORY: Scene[] = [
     fetches: true,
     empty: { who: 'troubledCustomer', path: device('Yoga 7', 'accepted'), shows: 'In progress' },
     sheets: [
-      { name: 'edit', opener: 'Edit', confirm: 'Save' },
+      { name: 'edit', opener: 'Edit' },
       { name: 'remove', opener: 'Remove', confirm: 'Remove' },
       { name: 'add-repair', opener: 'Add a repair made elsewhere' },
       { name: 'edit-repair', opener: 'Edit repair' },

@@ -23,7 +23,7 @@ export const devices = {
       '{{count}} more of your devices have the same serial. Merge them to keep one history.',
     action: 'Merge devices',
     question: 'Merge into {{device}}?',
-    help: 'It takes over the repairs and links of these, and they leave My devices. No record changes.',
+    help: 'What’s listed below leaves My devices, and its repairs and links move here. No record changes.',
     done: 'Devices merged',
   },
   gone: 'This device isn’t saved any more',

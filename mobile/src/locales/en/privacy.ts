@@ -11,7 +11,7 @@ export const privacy = {
   },
   repairs: {
     title: 'Your repairs',
-    text: 'Your devices and their serial numbers, the faults you describe, your photos and messages, and each step and price. A copy stays on this device until you sign out.',
+    text: 'Your devices and their serial numbers, earlier ones too, the repairs you add, the faults you describe, your photos and messages, and each step and price. A copy stays on this device until you sign out.',
   },
   business: {
     title: 'Your shop, if you work at one',
@@ -29,6 +29,10 @@ export const privacy = {
   reviews: {
     title: 'Anyone, if you write a review',
     text: 'It shows your stars, your words, your first name, the month, the kind of device and the service. You can edit or remove it at any time.',
+  },
+  buyers: {
+    title: 'Anyone with a link that you share',
+    text: 'They see that device’s repairs and the end of its serial number, but not your name, prices, messages or photos. You can revoke a link at any time.',
   },
   maps: {
     title: 'The map provider',

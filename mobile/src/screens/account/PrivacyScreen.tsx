@@ -26,6 +26,7 @@ const GROUPS = [
     points: [
       ['shops', 'storefront-outline'],
       ['reviews', 'star-outline'],
+      ['buyers', 'qr-code-outline'],
       ['maps', 'map-outline'],
       ['crashes', 'bug-outline'],
       ['mail', 'mail-outline'],

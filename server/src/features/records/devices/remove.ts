@@ -1,9 +1,10 @@
+import { devicesWithSerial, serialOf } from '@mendlane/domain';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
-import { keepHistory, readOwned } from './filing';
+import { adoptRepairs, keepHistory, readOwned } from './filing';
 
-/** Its links and the repairs that its owner added go with it. */
+/** Its links and the repairs that its owner added go with it. A double takes over the rest. */
 export const removeDevice = (services: Services, ownerId: string, id: string) =>
   transact(services, async (trx) => {
     await lockRows(trx, { users: [ownerId] });
@@ -12,4 +13,8 @@ export const removeDevice = (services: Services, ownerId: string, id: string) =>
     if (!device) return;
     await keepHistory(trx, owned, device);
     await trx.deleteFrom('devices').where('id', '=', id).execute();
+
+    const rest = { ...owned, devices: owned.devices.filter((one) => one !== device) };
+    const [double] = devicesWithSerial(serialOf(device, owned.repairs), rest);
+    if (double) await adoptRepairs(trx, await readOwned(trx, ownerId), double);
   });

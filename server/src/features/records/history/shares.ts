@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { DAY_MS, LIMITS, type NewShare, type Share } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { lockRows } from '../../../db/lock';
@@ -6,13 +5,16 @@ import { prepare, type Placeholders } from '../../../db/prepare';
 import type { Tables } from '../../../db/tables';
 import { transact } from '../../../db/transact';
 import { invalidField, Refusal, refuseField } from '../../../http/refusal';
+import { randomText } from '../../../random';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
 import { readDevice } from '../devices/queries';
 import { readHistory } from './facts';
 
-const TOKEN_BYTES = 18;
-export const TOKEN_FORMAT = /^[\w-]{24}$/;
+// No dash or underscore, which chat apps drop from the end of a link.
+const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+const TOKEN_LENGTH = 24;
+export const TOKEN_FORMAT = /^[a-z\d]+$/i;
 
 export interface OwnDevice {
   ownerId: string;
@@ -75,7 +77,7 @@ export const createShare = (services: Services, device: OwnDevice, { id, notesOf
       .values({
         id,
         ...device,
-        token: randomBytes(TOKEN_BYTES).toString('base64url'),
+        token: randomText(TOKEN_ALPHABET, TOKEN_LENGTH),
         notesOf: [...new Set(notesOf)],
         createdAt: now,
         expiresAt: new Date(now.getTime() + LIMITS.shareDays * DAY_MS),
