@@ -68,7 +68,7 @@ ${tones.join('')}
   box-shadow: none }
 .button:active { opacity: 0.8 }
 .row .button { flex: 1 0; width: auto; overflow-wrap: normal }
-.field { display: flex; flex: 99 1 11rem; align-items: center; gap: 10px; min-width: 0;
+.field { display: flex; flex: 99 1 14.5rem; align-items: center; gap: 10px; min-width: 0;
   padding-inline-start: 14px; border: 1px solid var(--outline); border-radius: 14px;
   background: var(--card); color: var(--muted) }
 .field:focus-within { border-color: var(--link); box-shadow: 0 0 0 1px var(--link) }
