@@ -6,7 +6,7 @@ account.json    Your profile, signed-in devices, saved devices, shop and invites
                 If you own the shop: all its details, hours, prices and settings.
 shop-photos/    If you own the shop: its logo and photos.
 repairs/        A folder for each repair that you booked, named by its reference:
-  repair.json     the device, the shop, every step, the work and its price;
+  repair.json     the device, the shop, every step, the work, its bill and payments;
   messages.json   the conversation, if there was one;
   photos/         its photos. "/photos/ID" in those files is photos/ID.jpg.
 photos/         Receipts of the repairs that you added, and photos not sent yet.

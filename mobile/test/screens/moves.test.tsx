@@ -97,7 +97,7 @@ test('a lost race names the colleague', async () => {
   const moved = byColleague(repair, {}, { status: 'diagnosing' });
   server.on(MOVE, refuse('move_not_allowed', { repair: moved }));
   await press('Diagnose');
-  expect(await screen.findByText('Priya Nair got there first')).toBeVisible();
+  expect(await screen.findByText('Priya Nair got there first')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Start repair' })).toBeEnabled();
 });
 

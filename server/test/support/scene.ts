@@ -75,6 +75,7 @@ export async function setScene(server: TestServer) {
     share: await share(customer, record.deviceId),
     repair,
     expected,
+    finished: await shop.repairIn('ready'),
     quoted,
     walkIn,
     offered,

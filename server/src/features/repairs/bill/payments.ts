@@ -12,7 +12,7 @@ import type { Tables } from '../../../db/tables';
 import { invalidField, Refusal, refuseField } from '../../../http/refusal';
 import { addEvent, type Effects } from '../add-event';
 import type { LockedRepair } from '../locked-repair';
-import { repairChange } from '../repair-action';
+import { repairAddition, repairChange } from '../repair-action';
 import { requireOpen, requireStaff } from './guards';
 
 type PaymentRow = Omit<Insertable<Tables['payments']>, 'removed'>;
@@ -67,12 +67,13 @@ export async function notePayment(
   );
 }
 
-export const addPayment = repairChange(async (locked, payment: NewPayment) => {
+export const addPayment = repairAddition(async (locked, payment: NewPayment) => {
   requireStaff(locked);
   const [earlier] = await findPayment(locked.trx, { id: payment.id, repairId: locked.repair.id });
-  if (earlier?.method === payment.method && earlier.netMinor === paidOf([payment])) return;
+  if (earlier?.method === payment.method && earlier.netMinor === paidOf([payment])) return false;
   await requireOpen(locked);
   await notePayment(locked, payment);
+  return true;
 });
 
 /** Its row stays, so that a late repeat of the payment cannot bring it back. */

@@ -2,9 +2,10 @@ import {
   idField,
   intakeCorrectionSchema,
   newPaymentSchema,
+  repairSchema,
   workCorrectionSchema,
 } from '@mendlane/domain';
-import { idParams } from '../../../http/schemas';
+import { answers, idParams } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
 import type { Routes } from '../../../http/types';
 import { oneRepair, repairOperation } from '../routes';
@@ -34,9 +35,15 @@ export const billRoutes: Routes = (app, services) => {
 
   app.post(
     '/repairs/:id/payments',
-    repairOperation('Note a payment, deposit or refund', { ...oneRepair, body: newPaymentSchema }),
-    async ({ caller, params, body }, reply) =>
-      sendJson(reply, await addPayment(services, caller, params.id, body)),
+    repairOperation('Note a payment, deposit or refund', {
+      ...oneRepair,
+      body: newPaymentSchema,
+      response: answers({ 200: repairSchema, 201: repairSchema }),
+    }),
+    async ({ caller, params, body }, reply) => {
+      const { created, json } = await addPayment(services, caller, params.id, body);
+      return sendJson(reply.code(created ? 201 : 200), json);
+    },
   );
 
   app.delete(
