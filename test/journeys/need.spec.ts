@@ -99,6 +99,7 @@ test('a visitor types their need, books the cheapest open shop, and reviews it',
     await field(page, /^Your review/).fill('Done over lunch, for the price they showed.');
     await button(page, 'Post review').click();
     await openTab(page, 'Shops');
+    await expect(searchField(page)).toBeInViewport({ ratio: 1 });
     await expect(searchField(page)).toBeEmpty();
     await button(page, 'Sort by: Nearest').click();
     await control(page, 'radio', 'Best rated').click();

@@ -40,6 +40,9 @@ function clusterByCell(mapped: Mapped<Spot>, view: View, matches: (at: number) =
   const { columns } = view;
   const margin = MARGIN_CELLS / columns;
   const cells = new Map<number, Cluster>();
+  // Shops that are listed side by side mostly share a cell.
+  let lastKey = NaN;
+  let cell: Cluster | undefined;
   for (let at = 0; at < shops.length; at++) {
     const x = xs[at] ?? 0;
     const y = ys[at] ?? 0;
@@ -47,11 +50,12 @@ function clusterByCell(mapped: Mapped<Spot>, view: View, matches: (at: number) =
     const lat = lats[at] ?? 0;
     const lng = lngs[at] ?? 0;
     const key = Math.floor(y * columns) * (columns + 1) + Math.floor(x * columns);
-    let cell = cells.get(key);
+    if (key !== lastKey) cell = cells.get(key);
+    lastKey = key;
     if (!cell) {
       cell = {
-        x,
-        y,
+        x: 0,
+        y: 0,
         west: lng,
         south: lat,
         east: lng,
@@ -63,15 +67,15 @@ function clusterByCell(mapped: Mapped<Spot>, view: View, matches: (at: number) =
       cells.set(key, cell);
     }
     cell.count += 1;
-    cell.x += (x - cell.x) / cell.count;
-    cell.y += (y - cell.y) / cell.count;
+    cell.x += x;
+    cell.y += y;
     if (lng < cell.west) cell.west = lng;
     if (lng > cell.east) cell.east = lng;
     if (lat < cell.south) cell.south = lat;
     if (lat > cell.north) cell.north = lat;
     cell.inView ||= isInView(view, x, y);
   }
-  return [...cells.values()];
+  return [...cells.values()].map((sum) => ({ ...sum, x: sum.x / sum.count, y: sum.y / sum.count }));
 }
 
 /** The larger cluster stays where it is, so that it comes no closer to any other. */

@@ -21,7 +21,7 @@ export class Directory {
 
   constructor(private readonly db: Db) {}
 
-  /** The same table until a shop comes, goes or moves. */
+  /** The same table until a shop comes or goes. */
   read(): Promise<ShopTable> {
     // A catch-up that is under way may predate the caller's change, so callers share the next.
     if (!this.waiting) {

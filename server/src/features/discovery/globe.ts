@@ -15,7 +15,11 @@ export class Globe {
 
   constructor(points: Point[]) {
     this.vectors = new Float64Array(points.length * 3);
-    for (const [at, point] of points.entries()) this.vectors.set(toVector(point), at * 3);
+    for (const [at, point] of points.entries()) this.place(at, point);
+  }
+
+  place(at: number, point: Point): void {
+    this.vectors.set(toVector(point), at * 3);
   }
 
   /** Visits each point within the chord. A visit answers how far to look from then on. */

@@ -2,6 +2,7 @@ import {
   DEVICE_KINDS,
   mapShops,
   shopMatcher,
+  toWorld,
   wordsOfName,
   type Mapped,
   type ShopFilters,
@@ -27,6 +28,9 @@ export const initialsOf = (text: string): number =>
  * the processor's cache, where one of objects waits for memory at each shop.
  */
 export class ShopTable {
+  /** Another object whenever a shop moves. */
+  layout = {};
+  readonly shops: DirectoryRow[];
   readonly mapped: Mapped<DirectoryRow>;
   readonly globe: Globe;
   readonly initials: Float64Array;
@@ -41,8 +45,11 @@ export class ShopTable {
   private readonly nameKeys: string[] = [];
   private readonly indexes = new Map<string, number>();
 
-  constructor(readonly shops: DirectoryRow[]) {
+  constructor(rows: DirectoryRow[]) {
+    // Neighbours pass and fail alike, which the processor foresees. Nothing relies on the order.
+    const shops = rows.toSorted((a, b) => Math.floor(a.lat) - Math.floor(b.lat) || a.lng - b.lng);
     const { length } = shops;
+    this.shops = shops;
     this.mapped = mapShops(shops);
     this.globe = new Globe(shops);
     this.initials = new Float64Array(length);
@@ -54,16 +61,19 @@ export class ShopTable {
     this.since = new Int32Array(length);
     this.until = new Int32Array(length);
     for (const [at, shop] of shops.entries()) this.write(at, shop);
+    // The copies lie in memory in the order that they are read.
+    this.nameKeys = structuredClone(this.nameKeys);
   }
 
-  /** False for a shop that has come, gone or moved, which takes a new table. */
+  /** False for a shop that has come or gone, which takes a new table. */
   update(shop: DirectoryRow): boolean {
     const at = this.indexes.get(shop.id);
     if (at === undefined) return !shop.approved;
+    if (!shop.approved) return false;
     const { lat, lng, townId } = this.shops[at] ?? {};
-    const stays = shop.approved && shop.lat === lat && shop.lng === lng && shop.townId === townId;
-    if (stays) this.write(at, shop);
-    return stays === true;
+    if (shop.lat !== lat || shop.lng !== lng || shop.townId !== townId) this.move(at, shop);
+    this.write(at, shop);
+    return true;
   }
 
   /** Whether the shop at an index passes the filters. */
@@ -80,6 +90,13 @@ export class ShopTable {
     });
     const bits = wordsOfName(filters.name ?? '').reduce((all, word) => all | pairBits(word), 0);
     return (at) => ((nameBits[at] ?? 0) & bits) === bits && matches(at);
+  }
+
+  private move(at: number, shop: DirectoryRow): void {
+    const position = { ...shop, ...toWorld(shop) };
+    for (const axis of ['lat', 'lng', 'x', 'y'] as const) this.mapped[axis][at] = position[axis];
+    this.globe.place(at, shop);
+    this.layout = {};
   }
 
   private write(at: number, shop: DirectoryRow): void {

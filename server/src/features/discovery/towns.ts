@@ -46,7 +46,7 @@ async function tally(db: Db, table: ShopTable): Promise<Served[]> {
     .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
 }
 
-const tallies = new WeakMap<ShopTable, Served[]>();
+const tallies = new WeakMap<ShopTable['layout'], Served[]>();
 
 /** The few with the lowest rank, without sorting them all. Ties keep their order. */
 function firstBy(towns: Served[], rankOf: (town: Served) => number): Served[] {
@@ -65,8 +65,9 @@ export async function findServedTowns(
   query: ServedTownQuery,
 ): Promise<ServedTown[]> {
   const table = await directory.read();
-  const served = tallies.get(table) ?? (await tally(db, table));
-  tallies.set(table, served);
+  const { layout } = table;
+  const served = tallies.get(layout) ?? (await tally(db, table));
+  tallies.set(layout, served);
 
   const origin = originOf(query);
   const rankOf = (one: Served) =>
