@@ -52,6 +52,8 @@ export function createSession(parts: Parts) {
   }
 
   function showVisitor() {
+    token = null;
+    authorize(null);
     store.setState({ ready: true, user: null, data: null, visitorData: openVisitorData() });
   }
 
@@ -112,8 +114,6 @@ export function createSession(parts: Parts) {
   }
 
   async function end(): Promise<void> {
-    token = null;
-    authorize(null);
     closeData();
     // Begun first, or it would take the visitor's new cache with it.
     const wiping = wipe();

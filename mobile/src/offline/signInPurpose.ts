@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { draftSchema } from '@/lib/booking/bookingDraft';
 
 export const SIGN_IN_PURPOSE = 'sign-in-purpose';
+export const SUBMITTED_PRICE = 'submitted-price';
 const BOOKING_DRAFT = 'booking-draft';
 
 /** What a sign-in was begun for. A booking has the draft as the visitor submitted it. */
@@ -24,7 +25,11 @@ type Settings = Record<string, unknown>;
 export function visitorsBooking(settings: Settings): Settings {
   const purpose = purposeSchema.safeParse(settings[SIGN_IN_PURPOSE]).data;
   if (purpose?.kind !== 'booking') return {};
-  return { [SIGN_IN_PURPOSE]: purpose, [BOOKING_DRAFT]: purpose.draft };
+  return {
+    [SIGN_IN_PURPOSE]: purpose,
+    [BOOKING_DRAFT]: purpose.draft,
+    [SUBMITTED_PRICE]: settings[SUBMITTED_PRICE],
+  };
 }
 
 /** A problem that was described before signing in stays in front of the account's older draft. */

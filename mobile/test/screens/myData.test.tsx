@@ -128,6 +128,7 @@ test('signing in from the deletion link comes back to it, with what closing a sh
   server.on('GET /me/deletion', { ...deletion, atShop: [], shop });
   server.on('POST /auth/verify', signedInAs(aUser({ role: 'staff' })));
   await renderApp();
+  await press('Sign in');
   await press('Privacy and your data');
   await press(/Delete my data/);
   await press('Sign in to continue');
