@@ -53,6 +53,8 @@ export const LIMITS = {
   dataDownloadsPerHour: 5,
   downloadsAtOnce: 2,
   pdfsAtOnce: 8,
+  pdfThreadChars: 2_000_000,
+  pdfLines: 8000,
   newTilesAtOnce: 200,
   streamsPerConnection: 100,
   heldCallsPerSession: 20,

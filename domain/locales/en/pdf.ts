@@ -18,6 +18,10 @@ export const recordPdf = {
   estimate: { approved: 'Agreed', unapproved: 'Estimated' },
   lastEstimate: { declined: '{{amount}} (declined)', open: '{{amount}} (no answer recorded)' },
   charges: { title: 'Charges', kind: 'Type', description: 'Description', amount: 'Amount' },
+  moreMessages_one:
+    'The thread is too long to print. The Mendlane app shows {{count}} more message.',
+  moreMessages_other:
+    'The thread is too long to print. The Mendlane app shows {{count}} more messages.',
   noReason: 'None given',
   pickupCode: { checked: 'Checked at handover', unchecked: 'Handed over without the code' },
   logs: { events: 'Timeline', messages: 'Messages', addenda: 'Addenda' },

@@ -42,6 +42,19 @@ export const usualHanForms = (allWords: string, timeZone = 'UTC'): HanForms =>
 
 export const isPrintable = (words: string): boolean => words.search(UNPRINTABLE) < 0;
 
+export const countLines = (words: string): number => words.split(LINE_END).length;
+
+const COSTLY = /\S{14,}|\P{ASCII}/gu;
+const COSTLY_FACTOR = 7;
+
+/** In characters of plain English. Long words and other scripts can take Typst far more memory. */
+export function settingCost(words: string): number {
+  const plain = words.replace(COSTLY, '').length;
+  return plain + (words.length - plain) * COSTLY_FACTOR;
+}
+
+export const onOneLine = ([style, words]: Text): Text => [style, words?.split(LINE_END).join(' ')];
+
 /** Typst shapes and orders the letters, once told each paragraph's direction and fonts. */
 export const paragraphsOf = ([style, words]: Text, usualForms: HanForms) =>
   (words ? words.split(LINE_END) : []).map((line) => ({

@@ -1,7 +1,14 @@
-import { qrSvg } from '@mendlane/domain';
+import { LIMITS, qrSvg } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import type { Cell, FixedPage, PdfContent, Row, Section, Text } from './content';
-import { isPrintable, paragraphsOf, PLACEHOLDER, usualHanForms } from './paragraphs';
+import {
+  countLines,
+  isPrintable,
+  onOneLine,
+  paragraphsOf,
+  PLACEHOLDER,
+  usualHanForms,
+} from './paragraphs';
 import { POSTER } from './templates/poster';
 import { ROLL, SHEETS } from './templates/sections';
 import { TAG } from './templates/tag';
@@ -18,7 +25,7 @@ const wordsIn = (cells: Cell[]) =>
 
 function isLong(cell: Cell) {
   const words = wordsIn([cell]);
-  return words.length > UNBROKEN.characters || words.split('\n').length > UNBROKEN.paragraphs;
+  return words.length > UNBROKEN.characters || countLines(words) > UNBROKEN.paragraphs;
 }
 
 const headingRow = (words: string): Row => ({
@@ -43,6 +50,8 @@ export function renderPdf(
     ...sections.flatMap(({ rows }) => rows.flatMap((row) => row.cells)),
   ]);
   const hanForms = usualHanForms(allWords, timeZone);
+  // Each line is a block to Typst, whose memory no limit on a thread's heap bounds.
+  const keepsLines = countLines(allWords) <= LIMITS.pdfLines;
   const files = new Map<string, Uint8Array>();
 
   function fileOf(photo: Uint8Array) {
@@ -52,7 +61,9 @@ export function renderPdf(
   }
   const cellData = ({ texts, photo, qr, ...cell }: Cell) => ({
     ...cell,
-    paragraphs: texts.flatMap((text) => paragraphsOf(text, hanForms)),
+    paragraphs: texts.flatMap((text) =>
+      paragraphsOf(keepsLines ? text : onOneLine(text), hanForms),
+    ),
     photo: photo && fileOf(photo),
     qr: qr ? { value: qr, svg: qrSvg(qr) } : undefined,
   });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { LIMITS } from '@mendlane/domain';
+import { Piscina } from 'piscina';
+import { expect, test, vi } from 'vitest';
+import { wordPdf } from '../../src/features/records/pdf/documents';
+import { translator } from '../../src/i18n';
 import { refusal } from '../support/client';
 import { collectedRepair, fetchPdf } from '../support/pdf';
+import { uploaded } from '../support/photos';
 import { move, openShop, say } from '../support/repairs';
 import { useServer, type Person } from '../support/server';
 
@@ -81,6 +86,21 @@ test('a thread longer than a page of the API is printed whole and in order', asy
   for (const body of bodies) await say(customer, repair, body);
   await move(customer, repair, 'cancelled');
   expect((await recordOf(customer, repair)).text.match(/Note#\d+\./g)).toEqual(bodies);
+});
+
+test('past its limit, a thread is cut between messages, and says how many are left', async () => {
+  const { customer, repairIn } = await openShop(server);
+  const repair = await repairIn('submitted');
+  await say(customer, repair, 'It fell.', { photoPath: await uploaded(customer) });
+  for (const body of ['屏'.repeat(20), 'Thanks.']) await say(customer, repair, body);
+  const { body: record } = await move(customer, repair, 'cancelled');
+  const draws = vi.spyOn(Piscina.prototype, 'run');
+  expect((await recordOf(customer, record)).text).toContain('Thanks.');
+
+  vi.spyOn(LIMITS, 'pdfThreadChars', 'get').mockReturnValue(100);
+  const words = JSON.stringify(wordPdf(translator(), draws.mock.lastCall[0].source));
+  expect(words).toMatch(/It fell\..*shows 2 more messages/);
+  expect(words).not.toMatch(/屏|Thanks/);
 });
 
 test('later edits to the shop, the owner and the device do not change its PDF', async () => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '@mendlane/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FONT_PACKAGES } from '../../../scripts/paths';
@@ -126,6 +127,12 @@ test.each([
     expect(item.transform[4] + item.width).toBeLessThan(width - MARGINS.side + 1);
     expect(item.transform[5]).toBeGreaterThan(MARGINS.bottom);
   }
+});
+
+test('too many lines are run together, and none is lost', async () => {
+  const { pages, text } = await print('q\n'.repeat(LIMITS.pdfLines));
+  expect(text.match(/q/g)).toHaveLength(2 * LIMITS.pdfLines);
+  expect(pages.length).toBeLessThan(10);
 });
 
 test('any text at all can be set', async () => {

@@ -38,7 +38,7 @@ export const receipt = {
 
 export const scan = {
   title: 'Scan a tag',
-  help: 'Point the camera at the QR code on a tag or a claim slip.',
+  help: 'Point the camera at a tag or a claim slip.',
   reference: 'Or type the reference',
   referenceHint: 'A USB or Bluetooth scanner can type here too.',
   open: 'Open repair',

@@ -1,7 +1,8 @@
-import { noteOf, type EventDetail, type Repair, type Role } from '@mendlane/domain';
+import { LIMITS, noteOf, type EventDetail, type Repair, type Role } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
+import { settingCost } from '../../../pdf/paragraphs';
 import { dotted, formatMoment } from './format';
 import { labelledRow, photoRows, type Album } from './layout';
 import type { PrintedMessage } from './queries';
@@ -55,14 +56,17 @@ export function timelineSection(t: TFunction, repair: Repair): Section {
   return { heading: t('recordPdf.logs.events'), rows };
 }
 
-export const threadSection = (
+export function threadSection(
   t: TFunction,
   repair: Repair,
   messages: PrintedMessage[],
   album: Album,
-): Section => ({
-  heading: t('recordPdf.logs.messages'),
-  rows: messages.flatMap(({ at, kind, senderName, senderRole, body, photoPath }) => {
+): Section {
+  let cost = 0;
+  const printed = messages.filter(
+    ({ body }) => (cost += settingCost(body)) <= LIMITS.pdfThreadChars,
+  );
+  const rows = printed.flatMap(({ at, kind, senderName, senderRole, body, photoPath }) => {
     const from = dotted(
       author(t, senderName, senderRole),
       kind === 'text' ? null : t(`messageKinds.${kind}`),
@@ -70,8 +74,12 @@ export const threadSection = (
     const words = datedRow(t, repair, at.toISOString(), ['strong', from], ['body', body]);
     const photo = photoRows(album, '', photoPath ? [photoPath] : []);
     return [{ ...words, keepWithNext: photo.length > 0 }, ...photo];
-  }),
-});
+  });
+  const count = messages.length - printed.length;
+  const rest =
+    count > 0 ? [labelledRow('', ['strong', t('recordPdf.moreMessages', { count })])] : [];
+  return { heading: t('recordPdf.logs.messages'), rows: [...rows, ...rest] };
+}
 
 export const addendaSection = (t: TFunction, repair: Repair): Section => ({
   heading: t('recordPdf.logs.addenda'),
