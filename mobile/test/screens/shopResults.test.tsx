@@ -53,12 +53,14 @@ async function open(path: string, shops: Shop[]) {
   layOutMap('Map of repair shops', { height: 600 });
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  // It stands in for the FlashList beneath, which can scroll to a row that is not laid out.
+  jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
+});
 afterEach(() => jest.useRealTimers());
 
 test('a pin in another city stays selected, and a filter leaves the map there', async () => {
-  // It stands in for the FlashList beneath, which can scroll to a row that is not laid out.
-  jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
   await open('map', [home, uptown, boston]);
   dragMap(BOSTON);
   const pin = await screen.findByLabelText('Boston Fix');

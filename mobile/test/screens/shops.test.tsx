@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { FlatList, Linking } from 'react-native';
 import { device } from '../support/device';
 import { aShop, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
@@ -15,6 +15,10 @@ const suggest = (found: object) => ({ shops: [], places: [], postcodesMissing: f
 const openShops = () => renderApp({ user: aUser(), shops: [aShop()] });
 const submit = () => act(async () => fireEvent(screen.getByLabelText(SEARCH), 'submitEditing'));
 
+beforeEach(() => {
+  // It stands in for the FlashList beneath, which can scroll to a row that is not laid out.
+  jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
+});
 afterEach(() => jest.useRealTimers());
 
 test('location is explained before it is asked for, and is never stored', async () => {

@@ -75,7 +75,11 @@ export function ShopCard({ shop, origin, now, highlighted, onPress }: Props) {
               </Text>
               <View className="flex-row flex-wrap items-center gap-x-2">
                 <RatingLine rating={ratingOf(shop)} />
-                {distance !== null && <Text variant="meta">{distance}</Text>}
+                {distance !== null && (
+                  <Text variant="meta" weight="semibold" color="ink">
+                    {distance}
+                  </Text>
+                )}
               </View>
             </View>
             <PriceTag shop={shop} price={shop.price} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { describeShownPrice } from '@/lib/discovery/need';
 import { describeIntake } from '@/lib/records/recordFacts';
 import { describeServices } from '@/lib/repairs/services';
 
@@ -35,6 +36,12 @@ export function RecordNotes({ record }: { record: Repair }) {
   return (
     <Card className="gap-3.5">
       <Passage title={t('record.reported')} text={record.issue} photoPaths={record.photoPaths} />
+      {record.shownPrice && (
+        <Passage
+          title={t('need.shownPrice')}
+          text={describeShownPrice(record.shownPrice, record.currency)}
+        />
+      )}
       <Passage
         title={t('record.received')}
         text={describeIntake(record)}

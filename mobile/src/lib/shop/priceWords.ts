@@ -1,4 +1,4 @@
-import { DAY_MINUTES, type Price, type Shop } from '@mendlane/domain';
+import { addsTax, DAY_MINUTES, type Price, type Shop } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatPrice } from '@/lib/money';
 
@@ -12,7 +12,7 @@ export function formatMinutes(total: number): string {
 
 /** What goes beside a shop's prices where tax is added on top. */
 export function describeAddedTax({ tax }: Pick<Shop, 'tax'>): string | undefined {
-  if (!tax || tax.included || tax.percent === 0) return undefined;
+  if (!tax || !addsTax({ tax })) return undefined;
   const { label } = tax;
   return t(tax.appliesTo === 'parts' ? 'prices.beforeTaxOnParts' : 'prices.beforeTax', { label });
 }
