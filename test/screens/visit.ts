@@ -47,6 +47,16 @@ export async function openSheet(page: Page, world: World, sheet: Sheet): Promise
   await expect(page.getByRole('dialog')).toBeVisible();
 }
 
+/** A sheet whose payment has failed asks before it closes. */
+export async function abandonSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  const discard = page.getByRole('dialog').getByRole('button', { name: 'Discard', exact: true });
+  await expect(async () => {
+    if (await discard.isVisible()) await discard.click();
+    await expect(page.getByRole('dialog')).toBeHidden({ timeout: 500 });
+  }).toPass();
+}
+
 export async function closeSheet(page: Page): Promise<void> {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();

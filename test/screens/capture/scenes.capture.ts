@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { SCENES } from '../catalogue';
 import { test } from '../fixtures';
 import { finishLoading, settle, skeletons } from '../settle';
-import { closeSheet, enterScene, expectText, openSheet, urlOf } from '../visit';
+import { abandonSheet, enterScene, expectText, openSheet, urlOf } from '../visit';
 import { shoot, shootEveryLook } from './camera';
 import { stallApi } from './stall-api';
 
@@ -35,7 +35,7 @@ for (const scene of SCENES) {
       await openSheet(page, world, sheet);
       await shootEveryLook(page, world, sheetName);
       if (sheet.confirm) await shootFailedSheet(page, sheetName, sheet.confirm);
-      await closeSheet(page);
+      await abandonSheet(page);
     }
 
     if (scene.who && !scene.fleeting) {
