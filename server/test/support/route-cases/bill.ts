@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import type { Scene } from '../scene';
 import { only, open, type RouteCases } from './case';
 
-const deposit = { id: randomUUID(), amountMinor: 5000, method: 'card' };
+const depositId = (s: Scene) => s.finished.device.id;
 
 export const billCases: RouteCases = {
   'PATCH /repairs/:id/intake': only('staff', open('/intake', { condition: 'Scuffed lid' })),
@@ -9,6 +9,10 @@ export const billCases: RouteCases = {
     `/repairs/${s.finished.id}/work`,
     { summary: 'Cable replaced.' },
   ]),
-  'POST /repairs/:id/payments': only('staff', open('/payments', deposit)),
-  'DELETE /repairs/:id/payments/:paymentId': only('staff', open(`/payments/${deposit.id}`)),
+  'POST /repairs/:id/payments': only('staff', (s) =>
+    open('/payments', { id: depositId(s), amountMinor: 5000, method: 'card' })(s),
+  ),
+  'DELETE /repairs/:id/payments/:paymentId': only('staff', (s) =>
+    open(`/payments/${depositId(s)}`)(s),
+  ),
 };
