@@ -11,7 +11,7 @@ export const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
-export const NO_RATING: Rating = { average: null, count: 0 };
+const NO_RATING: Rating = { average: null, count: 0 };
 
 /** Shops that 0.1.0 saved have no rating. */
 export const ratingOf = (shop: { rating?: Rating }): Rating => shop.rating ?? NO_RATING;
