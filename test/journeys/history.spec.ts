@@ -74,7 +74,8 @@ test('a record is read-only, saves as a PDF and starts a claim', async ({ given,
   const { id, reference } = await collected(given, { customer, shop, device: PHONE });
   const page = await open(customer, { path: `repairs/${id}` });
 
-  for (const text of ['Repaired', 'Replaced the display.', 'OLED display', '$179.00']) {
+  await expect(page.getByRole('main').last()).toContainText(/Total\s*\$179\.00/);
+  for (const text of ['Repaired', 'Replaced the display.', 'OLED display']) {
     await expect(shown(page, text)).toBeVisible();
   }
   await expect(page.getByRole('textbox')).toHaveCount(0);
