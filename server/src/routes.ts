@@ -4,7 +4,7 @@ import { deletionRoutes } from './features/account/deletion/routes';
 import { exportRoutes } from './features/account/export/routes';
 import { profileRoutes } from './features/account/routes';
 import { printRoutes } from './features/bench/print/routes';
-import { staffNoteRoutes } from './features/bench/routes';
+import { benchRoutes } from './features/bench/routes';
 import { claimRoutes } from './features/bench/walk-ins/claim-routes';
 import { walkInRoutes } from './features/bench/walk-ins/routes';
 import { trackingRoutes } from './features/bench/walk-ins/tracking-routes';
@@ -62,7 +62,7 @@ export const ROUTES: Routes[] = [
   historyPageRoutes,
   bookingRoutes,
   repairRoutes,
-  staffNoteRoutes,
+  benchRoutes,
   walkInRoutes,
   claimRoutes,
   trackingRoutes,

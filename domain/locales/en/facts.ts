@@ -21,6 +21,7 @@ export const facts = {
   outcome: 'Outcome',
   owner: 'Owner',
   paid: 'Paid',
+  partsDue: 'Parts expected',
   phone: 'Phone',
   photos: 'Photos',
   pickupCode: 'Pickup code',

@@ -35,6 +35,8 @@ export const eventKinds = {
   payment_removed: 'Payment entry removed',
   intake_corrected: 'Check-in corrected',
   work_corrected: 'Work or bill corrected',
+  parts_awaited: 'Waiting for parts',
+  parts_wait_ended: 'No longer waiting for parts',
   unknown: 'Repair updated',
 } as const;
 

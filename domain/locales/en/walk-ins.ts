@@ -23,6 +23,8 @@ export const tracking = {
   status: 'Status',
   dropOff: 'Drop-off',
   readyBy: 'Ready by',
+  partsDue: 'Parts expected',
+  waitingForParts: 'The shop is waiting for parts for your device.',
   estimate: 'Estimate',
   due: 'Amount due',
   progress: 'Progress',

@@ -38,6 +38,7 @@ export const REFUSALS = {
   already_replied: [409],
   report_settled: [409],
   no_contact: [409],
+  assignee_changed: [409],
   too_large: [413, { kilobytes: LIMITS.jsonBodyBytes / 1024 }],
   unsupported_type: [415],
   photo_too_large: [
@@ -68,6 +69,7 @@ export const REFUSALS = {
   message_limit: [422, { count: LIMITS.messagesPerSide }],
   event_limit: [422, { count: LIMITS.eventsPerSide }],
   note_limit: [422, { count: LIMITS.staffNotes }],
+  saved_reply_limit: [422, { count: LIMITS.savedReplies }],
   payment_limit: [422, { count: LIMITS.payments }],
   not_in_warranty: [422],
   review_too_late: [422, { count: REVIEWS.days }],

@@ -5,6 +5,7 @@ import { problem } from '../problem';
 import { typedDeviceSchema } from '../records/device';
 import { recordLinkSchema } from '../records/record';
 import { photoPathsField } from '../repairs/photo';
+import { reachPhoneField } from '../repairs/reach-phone';
 import { serviceField } from '../repairs/services';
 
 export const bookingSchema = z.object({
@@ -27,6 +28,7 @@ export const bookingSchema = z.object({
   follows: recordLinkSchema.nullish(),
   photoPaths: photoPathsField.optional(),
   preferredSlot: instantField.nullish(),
+  reachPhone: reachPhoneField,
   saveDevice: z
     .enum(['always', 'if_new', 'never'])
     .optional()

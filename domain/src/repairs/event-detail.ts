@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { dateField } from '../api/fields';
 import { paymentSchema } from '../bench/payment';
 
 const correctedPartField = z.enum([
@@ -21,6 +22,7 @@ export type CorrectedPart = z.infer<typeof correctedPartField>;
 export const eventDetailSchema = z.object({
   payment: paymentSchema.optional().describe('The one that was noted or removed'),
   corrected: z.array(correctedPartField).optional(),
+  partsDue: dateField.optional(),
   total: z
     .object({ fromMinor: z.int().nullable(), toMinor: z.int().nullable() })
     .optional()

@@ -24,10 +24,18 @@ export const canSetEstimate = (status: Status, role: Role): boolean =>
 export const canSetReadyBy = (status: Status, role: Role): boolean =>
   role === 'staff' && !isClosed(status) && status !== 'submitted' && status !== 'ready';
 
-/** The dates that a shop may promise, in its own time. None is before the drop-off. */
-export function readyByRange(repair: Booked & { shop: { timezone: string } }, now: Date) {
+export const canWaitForParts = (status: Status): boolean => canSetReadyBy(status, 'staff');
+
+interface Planned extends Booked {
+  shop: { timezone: string };
+  partsDue?: string | null;
+}
+
+/** The dates that a shop may promise, in its own time. None is before the drop-off or the parts. */
+export function readyByRange({ partsDue, ...repair }: Planned, now: Date) {
   const { timezone } = repair.shop;
   const today = dateInZone(now, timezone);
-  const first = dateInZone(new Date(Math.max(dropOffAt(repair) ?? 0, now.getTime())), timezone);
+  const arrival = dateInZone(new Date(Math.max(dropOffAt(repair) ?? 0, now.getTime())), timezone);
+  const first = partsDue && partsDue > arrival ? partsDue : arrival;
   return { today, first, last: addDaysToDate(today, LIMITS.readyByDays) };
 }

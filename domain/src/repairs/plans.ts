@@ -14,3 +14,9 @@ export type NewEstimate = z.infer<typeof newEstimateSchema>;
 
 export const readyBySchema = z.object({ readyBy: dateField.nullable(), note });
 export type ReadyBy = z.infer<typeof readyBySchema>;
+
+export const partsWaitSchema = z.object({
+  partsDue: dateField.nullable().describe('Null ends the wait'),
+  note,
+});
+export type PartsWait = z.infer<typeof partsWaitSchema>;

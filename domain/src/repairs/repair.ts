@@ -33,6 +33,8 @@ export const statusEventSchema = z.object({
       'payment_removed',
       'intake_corrected',
       'work_corrected',
+      'parts_awaited',
+      'parts_wait_ended',
     ])
     .describe('Any kind but a move leaves the status as it was'),
   from: statusField.nullable().describe('Null for the booking itself'),
@@ -49,8 +51,8 @@ export const statusEventSchema = z.object({
   estimateMinor: z.int().nullable().describe('The estimate that was set or answered'),
   readyBy: dateField
     .nullable()
-    .describe('The date that a ready_by event set, or that a reschedule withdrew'),
-  detail: eventDetailSchema.nullish().describe('Of a payment or a correction'),
+    .describe('The date that a ready_by event set, or that a later drop-off or parts withdrew'),
+  detail: eventDetailSchema.nullish().describe('Of a payment, a correction or a wait for parts'),
   byUserId: idField,
   byName: z.string(),
   byRole: roleField,
@@ -66,6 +68,7 @@ export const repairSchema = z.object({
   shopId: idField,
   deviceId: idField,
   customer: z.object({ name: z.string(), phone: z.string().nullable() }),
+  reachPhone: z.string().nullish().describe('Another number for this repair, to be called first'),
   shop: shopSchema
     .pick({
       name: true,
@@ -117,6 +120,7 @@ export const repairSchema = z.object({
   follows: recordLinkSchema.extend({ reference: z.string() }).nullable(),
   addenda: z.array(addendumSchema).describe('Oldest first'),
   readyBy: dateField.nullable().describe('When the shop expects to finish, in shop time'),
+  partsDue: dateField.nullish().describe('While it waits for parts: when they are expected'),
   declineReason: z.string().nullable(),
   awaitingReply: z.boolean().describe('The shop’s latest question has no answer yet'),
   otherSideGone: z
@@ -126,6 +130,7 @@ export const repairSchema = z.object({
   awaitingClaim: z.boolean().optional().describe('A walk-in that is in no account yet'),
   pickupCode: z.string().optional().describe('For the customer alone, from acceptance on'),
   pickupCodeChecked: z.boolean().nullish().describe('Once collected: whether the code was shown'),
+  assigneeId: idField.nullish().describe('For staff alone: the colleague who has it'),
   staffNotes: z.array(staffNoteSchema).optional().describe('For staff alone, oldest first'),
   events: z.array(statusEventSchema).describe('Oldest first'),
   messageCount: z.int(),

@@ -38,7 +38,7 @@ export const teamSchema = z.object({
   members: z.array(memberSchema).describe('The owner, then the longest serving'),
   invites: z.array(inviteSchema).describe('Empty for all but the owner'),
   news: z.array(teamNewsSchema).describe('What the owner has yet to dismiss; empty for others'),
-  version: z.int().describe('Rises when a role or the news changes'),
+  version: z.int().describe('Rises when a role, the news or a saved reply changes'),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -87,6 +87,14 @@ export const eventMail = {
     heading: 'Ready-by date withdrawn',
     body: '{{shop}} can’t yet say when your {{device}} will be ready.',
   },
+  parts_awaited: {
+    heading: 'Waiting for parts',
+    body: '{{shop}} is waiting for parts for your {{device}}. You don’t need to do anything.',
+  },
+  parts_wait_ended: {
+    heading: 'No longer waiting for parts',
+    body: '{{shop}} is no longer waiting for parts for your {{device}}.',
+  },
   address_changed: {
     heading: 'The shop has a new address',
     body: '{{shop}} has changed its address. Use the one below when you next go there about your {{device}}.',

@@ -26,6 +26,8 @@ const KIND_TONES = withNeutral<Exclude<StatusEvent['kind'], 'move'>, Tone>('grey
   payment_removed: 'amber',
   intake_corrected: 'amber',
   work_corrected: 'amber',
+  parts_awaited: 'amber',
+  parts_wait_ended: 'blue',
 });
 
 const describeDate = (readyBy: string | null): string =>
@@ -43,11 +45,13 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
   const amount = estimateMinor === null ? '' : formatMoney(estimateMinor, repair.currency);
   const slot = confirmedSlot && (recorded(confirmedSlot) ?? formatSlot(confirmedSlot, zone));
   const answersEstimate = kind === 'estimate_approved' || kind === 'estimate_declined';
+  const partsDue = event.detail?.partsDue;
   const details = [
     slot && t('repair.eventSlot', { slot }),
     amount && kind === 'move' ? t('repair.eventEstimate', { amount }) : amount,
     kind === 'ready_by' && describeDate(event.readyBy),
-    kind === 'reschedule' &&
+    partsDue && t('parts.expected', { day: formatDate(partsDue, 'date') }),
+    (kind === 'reschedule' || kind === 'parts_awaited') &&
       event.readyBy &&
       t('visit.readyByPassed', { day: formatDate(event.readyBy, 'date') }),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),

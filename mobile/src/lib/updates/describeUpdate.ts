@@ -39,6 +39,8 @@ const ICONS = withNeutral<Status | Exclude<StatusEvent['kind'], 'move'>, IconNam
     payment_removed: 'arrow-undo-outline',
     intake_corrected: 'create-outline',
     work_corrected: 'create-outline',
+    parts_awaited: 'cube-outline',
+    parts_wait_ended: 'cube-outline',
   },
 );
 

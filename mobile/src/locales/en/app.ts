@@ -1,5 +1,6 @@
 export * from './about';
 export * from './account';
+export * from './benchTools';
 export * from './bill';
 export * from './booking';
 export * from './common';

@@ -4,5 +4,6 @@ export const eventKinds = /* sql */ `
       'move', 'reschedule', 'estimate', 'estimate_approved', 'estimate_declined',
       'decision_withdrawn', 'ready_by', 'address_changed', 'drop_off_stranded',
       'drop_off_restored', 'shop_closed',
-      'payment', 'refund', 'payment_removed', 'intake_corrected', 'work_corrected'));
+      'payment', 'refund', 'payment_removed', 'intake_corrected', 'work_corrected',
+      'parts_awaited', 'parts_wait_ended'));
 `;

@@ -36,13 +36,4 @@ export const bills = /* sql */ `
   create trigger keep_record before insert or update or delete on payments
     for each row execute function guard_record_part('', '{}', 'false');
   create trigger keep_records before truncate on payments execute function guard_truncate();
-
-  create or replace function lasting_facts(repair jsonb) returns jsonb language sql immutable
-    return jsonb_build_array(
-      (repair #- '{shop,phone}') - array[
-        'customer', 'device', 'issue', 'photo_paths', 'intake', 'work_done', 'summary', 'lines',
-        'decline_reason', 'pickup_code', 'message_count'
-      ],
-      array(select line - 'description' from jsonb_array_elements(repair -> 'lines') as line)
-    );
 `;

@@ -56,6 +56,9 @@ export interface RepairTables {
     warrantyMonths: number | null;
     warrantyUntil: DateColumn;
     readyBy: DateColumn;
+    partsDue: DateColumn;
+    assigneeId: string | null;
+    reachPhone: string | null;
     followsId: string | null;
     followsReason: RecordLink['reason'] | null;
     declineReason: string | null;

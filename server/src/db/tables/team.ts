@@ -1,4 +1,4 @@
-import type { TeamNews } from '@mendlane/domain';
+import type { SavedReply, TeamNews } from '@mendlane/domain';
 import type { Generated } from 'kysely';
 
 export interface TeamTables {
@@ -13,6 +13,7 @@ export interface TeamTables {
   };
   /** Who has owned a shop before, and so may have left their own details on it. */
   formerOwners: { userId: string; shopId: string };
+  savedReplies: SavedReply & { shopId: string; position: Generated<string> };
   /** None until the team first changes. */
   teamVersions: { shopId: string; version: number };
   /** What the shop's owner has yet to dismiss. */

@@ -3,6 +3,7 @@ import { spendDailyQuota } from '../../db/daily-quota';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { transact } from '../../db/transact';
+import { checkedPhone } from '../../http/checked-phone';
 import { Refusal, refuseField } from '../../http/refusal';
 import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
@@ -36,6 +37,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   const preferredSlot = booking.preferredSlot
     ? offeredSlot(shop, 'preferredSlot', booking.preferredSlot, now)
     : null;
+  const reachPhone = checkedPhone(booking.reachPhone, shop.country, 'reachPhone');
   const active = await activeRepairsOf(trx, { partyId: customer.id });
   if (isAtRepairLimit(active)) throw new Refusal('repair_limit');
   if (booking.unlessBooked) await checkNotBooked(trx, customer.id, booking);
@@ -52,6 +54,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     id,
     customerId: customer.id,
     customer: { name: customer.name, phone: customer.phone },
+    reachPhone,
     shopId,
     shop: shopCopy(shop),
     deviceId: device.id,

@@ -1,4 +1,4 @@
-import { isClosed } from '@mendlane/domain';
+import { canWaitForParts, isClosed } from '@mendlane/domain';
 import type { Insertable, Updateable } from 'kysely';
 import { prepare, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
@@ -52,8 +52,9 @@ export async function addEvent(
 ): Promise<LockedRepair> {
   const { trx, repair, actor, now, publish } = locked;
   await requireRoomForEvent(locked, { kind: event.kind, to });
-  if (Object.keys(effects).length > 0) {
-    const changes = { ...effects, updatedAt: now };
+  const endsWait = repair.partsDue !== null && !canWaitForParts(to);
+  if (endsWait || Object.keys(effects).length > 0) {
+    const changes = { ...effects, ...(endsWait && { partsDue: null }), updatedAt: now };
     await trx.updateTable('repairs').set(changes).where('id', '=', repair.id).execute();
   }
 

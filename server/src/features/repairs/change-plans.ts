@@ -2,11 +2,13 @@ import {
   canReschedule,
   canSetEstimate,
   canSetReadyBy,
+  canWaitForParts,
   isClosed,
   LIMITS,
   readyByRange,
   problem,
   type NewEstimate,
+  type PartsWait,
   type ReadyBy,
   type Reschedule,
 } from '@mendlane/domain';
@@ -72,6 +74,13 @@ export const setEstimate = onOpenRepair<NewEstimate>(async (locked, { estimateMi
   await addEvent(locked, { kind: 'estimate', estimateMinor, note }, effects);
 });
 
+function requireComingDay({ repair, now }: LockedRepair, field: string, day: string | null) {
+  const { today, last } = readyByRange(repair, now);
+  if (day && (day < today || day > last)) {
+    throw invalidField(field, problem('ready_by_range', { count: LIMITS.readyByDays }));
+  }
+}
+
 export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }) => {
   const { trx, repair, actor, now } = locked;
   if (actor.role !== 'staff') throw new Refusal('not_allowed');
@@ -80,10 +89,30 @@ export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }
   }
   if (readyBy === repair.readyBy && (await saysNothingNew(locked, note))) return;
 
-  const { today, first, last } = readyByRange(repair, now);
-  if (readyBy && (readyBy < today || readyBy > last)) {
-    throw invalidField('readyBy', problem('ready_by_range', { count: LIMITS.readyByDays }));
+  requireComingDay(locked, 'readyBy', readyBy);
+  const { first } = readyByRange(repair, now);
+  if (readyBy && readyBy < first) {
+    const cause = first === repair.partsDue ? 'ready_before_parts' : 'ready_before_drop_off';
+    throw invalidField('readyBy', cause);
   }
-  if (readyBy && readyBy < first) throw invalidField('readyBy', 'ready_before_drop_off');
   await addEvent(locked, { kind: 'ready_by', readyBy, note }, { readyBy });
+});
+
+export const waitForParts = onOpenRepair<PartsWait>(async (locked, { partsDue, note }) => {
+  const { trx, repair, actor } = locked;
+  if (actor.role !== 'staff') throw new Refusal('not_allowed');
+  if (!canWaitForParts(repair.status)) throw await conflict(trx, repair, 'move_not_allowed');
+  if (partsDue === repair.partsDue && (await saysNothingNew(locked, note))) return;
+  if (partsDue === null) {
+    await addEvent(locked, { kind: 'parts_wait_ended', note }, { partsDue });
+    return;
+  }
+
+  requireComingDay(locked, 'partsDue', partsDue);
+  const passed = repair.readyBy && repair.readyBy < partsDue ? repair.readyBy : null;
+  await addEvent(
+    locked,
+    { kind: 'parts_awaited', detail: { partsDue }, note, readyBy: passed },
+    { partsDue, readyBy: passed ? null : repair.readyBy },
+  );
 });

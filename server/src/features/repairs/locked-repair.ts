@@ -22,6 +22,7 @@ import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
 const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
+const partsDue = sql<string | null>`to_char(repairs.parts_due, 'YYYY-MM-DD')`;
 
 const findParties = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key).select([holderId.as('customerId'), 'shopId']),
@@ -35,7 +36,8 @@ export const findState = prepare((db, key: Placeholders<RepairKey>) =>
     .select(['currency', 'lines', 'discountMinor', 'tax', 'taxMinor', 'totalMinor', 'payments'])
     .select([holderId.as('customerId'), 'walkIn', awaitingClaim.as('awaitingClaim')])
     .select(dueMinor.as('dueMinor'))
-    .select(['confirmedSlot', readyBy.as('readyBy')])
+    .select(['confirmedSlot', readyBy.as('readyBy'), partsDue.as('partsDue')])
+    .select(['assigneeId', 'reachPhone', 'otherSideGone'])
     .select(addendumCount.as('addendumCount'))
     .select(['partyId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']),
 );

@@ -89,6 +89,7 @@ const facts = {
   shopId: 'repairs.shopId',
   deviceId: filedDeviceId,
   customer: 'repairs.customer',
+  reachPhone: 'repairs.reachPhone',
   shop: 'repairs.shop',
   device: 'repairs.device',
   issue: 'repairs.issue',
@@ -122,6 +123,7 @@ const facts = {
   follows,
   addenda,
   readyBy: 'repairs.readyBy',
+  partsDue: 'repairs.partsDue',
   declineReason: 'repairs.declineReason',
   awaitingReply: 'repairs.awaitingReply',
   otherSideGone: 'side.otherSideGone',
@@ -139,7 +141,7 @@ const seen = jsonObject<Repair['seen']>({
   addenda: 'side.seenAddenda',
 });
 
-const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes'>>({
+const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes' | 'assigneeId'>>({
   ...facts,
   declineReason: sql`coalesce(repairs.decline_reason, timeline.decline_cause)`,
   seen,
@@ -147,8 +149,13 @@ const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes'>>({
   unread: 'timeline.unread',
 });
 
+const forStaff = jsonObject<Pick<Repair, 'staffNotes' | 'assigneeId'>>({
+  staffNotes,
+  assigneeId: 'repairs.assigneeId',
+});
+
 const forOneSide = sql`case
-  when side.role = 'staff' then ${jsonObject<Pick<Repair, 'staffNotes'>>({ staffNotes })}
+  when side.role = 'staff' then ${forStaff}
   when repairs.pickup_code is not null
   then ${jsonObject<Pick<Repair, 'pickupCode'>>({ pickupCode: 'repairs.pickupCode' })}
 end`;

@@ -45,11 +45,15 @@ export const publishRepair = publisher<{ id: string }>(({ id }) =>
 );
 
 /** Each takes its turn, so that no two of one party's land on the same sequence. */
+const turnAmong = (ids: Expression<string[]>) =>
+  sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`;
+
 export const publishRepairs = publisher<{ ids: string[] }>(({ ids }) =>
-  moveToHead(
-    sql`side.repair_id = any(${ids})`,
-    sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
-  ),
+  moveToHead(sql`side.repair_id = any(${ids})`, turnAmong(ids)),
+);
+
+export const publishSides = publisher<{ ids: string[]; partyId: string }>(({ ids, partyId }) =>
+  moveToHead(sql`side.repair_id = any(${ids}) and side.party_id = ${partyId}`, turnAmong(ids)),
 );
 
 export const publishSide = publisher<RepairKey>(({ id, partyId }) =>

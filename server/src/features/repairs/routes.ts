@@ -2,6 +2,8 @@ import {
   estimateAnswerSchema,
   moveSchema,
   newEstimateSchema,
+  partsWaitSchema,
+  reachPhoneSchema,
   readyBySchema,
   repairSchema,
   rescheduleSchema,
@@ -12,9 +14,10 @@ import { sendJson } from '../../http/send-json';
 import type { Routes } from '../../http/types';
 import { repairKey } from './access';
 import { answerEstimate, withdrawDecision } from './answer-estimate';
-import { reschedule, setEstimate, setReadyBy } from './change-plans';
+import { reschedule, setEstimate, setReadyBy, waitForParts } from './change-plans';
 import { moveRepair } from './move';
 import { readRepairJson } from './queries';
+import { setReachPhone } from './reach-phone';
 import type { repairChange } from './repair-action';
 
 export const repairOperation = operationsUnder('Repairs');
@@ -67,4 +70,16 @@ export const repairRoutes: Routes = (app, services) => {
   post('/repairs/:id/reschedule', 'Move the confirmed drop-off', rescheduleSchema, reschedule);
   post('/repairs/:id/estimate', 'Set or revise the estimate', newEstimateSchema, setEstimate);
   post('/repairs/:id/ready-by', 'Set or clear the ready-by date', readyBySchema, setReadyBy);
+  post(
+    '/repairs/:id/parts',
+    'Begin, redate or end a wait for parts',
+    partsWaitSchema,
+    waitForParts,
+  );
+  post(
+    '/repairs/:id/reach-phone',
+    'Set or clear the number to call first',
+    reachPhoneSchema,
+    setReachPhone,
+  );
 };

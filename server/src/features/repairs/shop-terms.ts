@@ -6,7 +6,7 @@ import { refuseField } from '../../http/refusal';
 export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: string }>) =>
   db
     .selectFrom('shops')
-    .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'currency'])
+    .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'country', 'currency'])
     .select(['name', 'addressText', 'phone', 'lat', 'lng', 'pinPrecision'])
     .select(['warrantyDays', 'warrantyMonths', 'tax'])
     .where('id', '=', shopId),

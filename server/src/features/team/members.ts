@@ -6,6 +6,7 @@ import type { Caller } from '../../http/session';
 import { addJob } from '../../jobs/queue';
 import type { Services } from '../../services';
 import { beginOwnership, endOwnership, forgetNewsOf, tellOwner, type MemberKey } from './changes';
+import { endMembership } from './end-membership';
 import { withLockedTeam } from './locked-team';
 import { publishTeam } from './news';
 import { membersOf, readTeam } from './queries';
@@ -23,7 +24,7 @@ export async function removeMember(
   const leaving = member.userId === caller.id;
   await withLockedTeam(services, caller, { ...member, anyMember: leaving }, async (trx) => {
     if ((await readMember(trx, member)).role === 'owner') throw new Refusal('owner_needed');
-    await trx.deleteFrom('shopStaff').where('userId', '=', member.userId).execute();
+    await endMembership(trx, member);
     const now = services.clock();
     if (leaving) return tellOwner(trx, 'left', member, now);
     if ((await forgetNewsOf(trx, member)).length > 0) await publishTeam(trx, member.shopId);

@@ -1,4 +1,5 @@
 import { accountCases } from './account';
+import { benchCases } from './bench';
 import { billCases } from './bill';
 import { deviceCases } from './devices';
 import { discoveryCases } from './discovery';
@@ -26,6 +27,7 @@ export const ROUTE_CASES: RouteCases = {
   ...deviceCases,
   ...repairCases,
   ...billCases,
+  ...benchCases,
   ...recordCases,
   ...reviewCases,
   ...walkInCases,

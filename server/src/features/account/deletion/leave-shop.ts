@@ -1,5 +1,6 @@
 import type { Trx } from '../../../db/database';
 import { beginOwnership, endOwnership, tellOwner } from '../../team/changes';
+import { endMembership } from '../../team/end-membership';
 import type { Consequences } from './consequences';
 
 async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
@@ -15,7 +16,7 @@ async function closeShop(trx: Trx, id: string, now: Date): Promise<void> {
     })
     .where('id', '=', id)
     .execute();
-  for (const table of ['invites', 'shopPhotos', 'shopPrices'] as const) {
+  for (const table of ['invites', 'shopPhotos', 'shopPrices', 'savedReplies'] as const) {
     await trx.deleteFrom(table).where('shopId', '=', id).execute();
   }
 }
@@ -26,7 +27,7 @@ export async function leaveShop(trx: Trx, { user, shop }: Consequences, now: Dat
   const member = { shopId: shop.id, userId: user.id };
   if (shop.outcome === 'stays') await tellOwner(trx, 'left', member, now);
   else await endOwnership(trx, member);
-  await trx.deleteFrom('shopStaff').where('userId', '=', user.id).execute();
+  await endMembership(trx, member);
   if (shop.outcome === 'closes') await closeShop(trx, shop.id, now);
   if (shop.outcome === 'passes') {
     await beginOwnership(trx, { shopId: shop.id, userId: shop.heir.id }, now);

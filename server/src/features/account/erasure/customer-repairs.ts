@@ -16,6 +16,7 @@ function withoutCustomer(repair: RepairFacts, redact: (text: string) => string):
   return {
     ...repair,
     customer: { name: ERASED_NAME, phone: null },
+    reachPhone: null,
     device: { ...device, brand: redact(device.brand), model: redact(device.model), serial: null },
     issue: REDACTED,
     photoPaths: [],
@@ -48,6 +49,7 @@ async function redactRepairs(trx: Trx, { redact }: Subject, ids: string[]): Prom
   );
   await sql`
     update repairs set
+      reach_phone = null,
       customer = kept.customer, device = kept.device, intake = kept.intake, issue = kept.issue,
       lines = kept.lines, work_done = kept."workDone", decline_reason = kept."declineReason",
       summary = kept.summary, photo_paths = kept."photoPaths", message_count = kept."messageCount"

@@ -21,7 +21,8 @@ export function readIdentifiers(db: Db, userId: string): Promise<Identifiers> {
         union ${written} and by_role = 'staff'`).as('names'),
       all(sql`
         select unnest(users.phone || earlier_phones)
-        union select customer ->> 'phone' from ${own}`).as('phones'),
+        union select customer ->> 'phone' from ${own}
+        union select reach_phone from ${own}`).as('phones'),
       all(sql`
         select serial from devices where owner_id = users.id
         union select serial from earlier_serials where owner_id = users.id

@@ -18,13 +18,14 @@ const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]):
 
 function describeDetail(
   t: TFunction,
-  { payment, corrected = [], total }: EventDetail,
+  { payment, corrected = [], total, partsDue }: EventDetail,
   money: (minor: number) => string,
 ) {
   const amount = (minor: number | null) => (minor === null ? t('billRows.noBill') : money(minor));
   return dotted(
     payment && money(payment.amountMinor),
     payment && t(`paymentMethods.${payment.method}`),
+    partsDue && formatDate(t, partsDue),
     ...corrected.map((part) => t(`correctedParts.${part}`)),
     total &&
       t('billRows.totalChanged', { from: amount(total.fromMinor), to: amount(total.toMinor) }),

@@ -29,6 +29,7 @@ function wordsKey(
   if (kind === 'payment_removed' || kind === 'intake_corrected' || kind === 'work_corrected') {
     return `eventMail.${kind}` as const;
   }
+  if (kind === 'parts_awaited' || kind === 'parts_wait_ended') return `eventMail.${kind}` as const;
   if (kind === 'ready_by') return readyBy ? 'eventMail.ready_by' : 'eventMail.ready_by_withdrawn';
   if (kind === 'decision_withdrawn') return 'eventMail.decision_withdrawn';
   return kind === 'estimate' ? 'eventMail.estimate' : (`eventMail.${kind}.${byRole}` as const);
@@ -45,6 +46,11 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
       return { facts: visitFacts(repair) };
     case 'reschedule':
       return { facts: { readyBy: event.readyBy && t('repairMail.noDate'), ...visitFacts(repair) } };
+    case 'parts_awaited': {
+      const due = event.detail?.partsDue;
+      const partsDue = due && formatDate(t, due, 'day');
+      return { facts: { partsDue, readyBy: event.readyBy && t('repairMail.noDate') } };
+    }
     case 'drop_off_stranded':
     case 'drop_off_restored':
       return { facts: dropOffFacts(t, repair) };

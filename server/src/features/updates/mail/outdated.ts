@@ -33,6 +33,9 @@ export function stillNews(
       return unless(finished || estimateMovedOn);
     case 'ready_by':
       return unless(finished || followedBy('ready_by') || later.some(({ readyBy }) => readyBy));
+    case 'parts_awaited':
+    case 'parts_wait_ended':
+      return unless(finished || followedBy('parts_awaited', 'parts_wait_ended'));
     default:
       return unless(event.estimateMinor !== null && estimateMovedOn);
   }
