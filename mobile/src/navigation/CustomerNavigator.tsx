@@ -14,18 +14,32 @@ import { ShareHistoryScreen } from '@/screens/records/ShareHistoryScreen';
 import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { RepairsScreen } from '@/screens/repairs/RepairsScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
+import { HomeBar } from './HomeBar';
 import { HomeTabs, Tab } from './HomeTabs';
+import type { BarProps } from './routes';
 import { Stack } from './Stack';
 import { accountScreens, discoveryScreens } from './sharedScreens';
 
+function CustomerBar(bar: BarProps) {
+  const { t } = useTranslation();
+  const repairs = useRepairs().data ?? [];
+  const history = useHistory().data ?? [];
+  return (
+    <HomeBar
+      {...bar}
+      tabs={[
+        { name: 'Shops', title: t('shops.tab') },
+        { name: 'Repairs', title: t('repairs.tab'), unread: countUnread(repairs) },
+        { name: 'History', title: t('history.tab'), unread: countUnread(history) },
+      ]}
+    />
+  );
+}
+
 function CustomerHome() {
   const { t } = useTranslation();
-  const unread = {
-    Repairs: countUnread(useRepairs().data ?? []),
-    History: countUnread(useHistory().data ?? []),
-  };
   return (
-    <HomeTabs unread={unread}>
+    <HomeTabs Bar={CustomerBar}>
       {/* The pager would otherwise take sideways drags from the chips. */}
       <Tab
         name="Shops"
@@ -47,7 +61,7 @@ export function CustomerNavigator() {
   useKeepAddedRepairs();
   useLocationAccess();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator Bar={CustomerBar} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
       {discoveryScreens}
       <Stack.Screen name="Repair" component={RepairScreen} />

@@ -7,6 +7,7 @@ import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
 import { HomeTabs, Tab } from './HomeTabs';
 import { Stack } from './Stack';
 import { discoveryScreens, publicScreens } from './sharedScreens';
+import { VisitorBar } from './VisitorBar';
 
 export function DepartedNavigator() {
   return (
@@ -18,7 +19,7 @@ export function DepartedNavigator() {
 
 function VisitorHome() {
   return (
-    <HomeTabs>
+    <HomeTabs Bar={VisitorBar}>
       <Tab name="Shops" component={ShopsScreen} options={{ swipeEnabled: false }} />
     </HomeTabs>
   );
@@ -27,7 +28,7 @@ function VisitorHome() {
 export function SignedOutNavigator() {
   useReconnect();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator Bar={VisitorBar} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={VisitorHome} />
       {discoveryScreens}
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

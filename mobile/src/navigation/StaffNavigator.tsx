@@ -22,22 +22,38 @@ import { ShopPreviewScreen } from '@/screens/shop/ShopPreviewScreen';
 import { StrandedScreen } from '@/screens/shop/StrandedScreen';
 import { TeamScreen } from '@/screens/team/TeamScreen';
 import { UpdatesScreen } from '@/screens/updates/UpdatesScreen';
+import { HomeBar } from './HomeBar';
 import { HomeTabs, Tab } from './HomeTabs';
+import type { BarProps } from './routes';
 import { Stack } from './Stack';
 import { accountScreens } from './sharedScreens';
 
-function StaffHome() {
+function StaffBar(bar: BarProps) {
   const { t } = useTranslation();
   const repairs = useRepairs().data ?? [];
   const inProgress = repairs.filter(({ status }) => status !== 'submitted');
   const amended = (useHistory().data ?? []).filter(hasUnreadAddendum);
-  const unread = {
-    Queue: repairs.length - inProgress.length,
-    InProgress: countUnread(inProgress) + amended.length,
-    OwnShop: useLiveTeamNews(),
-  };
+  const teamNews = useLiveTeamNews();
   return (
-    <HomeTabs unread={unread}>
+    <HomeBar
+      {...bar}
+      tabs={[
+        { name: 'Queue', title: t('queue.tab'), unread: repairs.length - inProgress.length },
+        {
+          name: 'InProgress',
+          title: t('bench.tab'),
+          unread: countUnread(inProgress) + amended.length,
+        },
+        { name: 'OwnShop', title: t('ownShop.tab'), unread: teamNews },
+      ]}
+    />
+  );
+}
+
+function StaffHome() {
+  const { t } = useTranslation();
+  return (
+    <HomeTabs Bar={StaffBar}>
       <Tab name="Queue" component={QueueScreen} options={{ title: t('queue.tab') }} />
       <Tab name="InProgress" component={InProgressScreen} options={{ title: t('bench.tab') }} />
       <Tab name="OwnShop" component={OwnShopScreen} options={{ title: t('ownShop.tab') }} />
@@ -49,7 +65,7 @@ export function StaffNavigator() {
   return (
     <>
       <KeyboardScanner />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator Bar={StaffBar} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="StaffHome" component={StaffHome} />
         <Stack.Screen name="Repair" component={RepairScreen} />
         <Stack.Screen name="Tag" component={TagScreen} />

@@ -10,6 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
+import { useWideScreen } from '@/theme/useWideScreen';
 
 const WORDED_FROM_WIDTH = 360;
 
@@ -19,6 +20,7 @@ export function VisitorBar() {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const worded = useWindowDimensions().width >= WORDED_FROM_WIDTH;
+  const wide = useWideScreen();
   const [, setPurpose] = useSignInPurpose();
   const signInAsBusiness = () => {
     setPurpose({ kind: 'business' });
@@ -28,7 +30,7 @@ export function VisitorBar() {
   return (
     <View role="banner">
       <View className="border-b border-hairline bg-card" style={{ paddingTop: top }}>
-        <Column className="flex-row items-center gap-2 py-2.5">
+        <Column full={wide} className="flex-row items-center gap-2 py-2.5">
           <Wordmark />
           <View className="flex-1 flex-row justify-end">
             {worded ? (

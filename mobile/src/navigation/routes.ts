@@ -4,6 +4,13 @@ import type { SetupSection, ShopSection } from '@/lib/shop/shopForm';
 
 export type CustomerTabRoutes = { Shops: undefined; Repairs: undefined; History: undefined };
 export type StaffTabRoutes = { Queue: undefined; InProgress: undefined; OwnShop: undefined };
+export type TabName = keyof (CustomerTabRoutes & StaffTabRoutes);
+
+export interface BarProps {
+  /** The tab that is showing, if any. */
+  current?: string;
+  onSelect: (tab: TabName) => void;
+}
 
 type BookingParams = { shopId: string; from?: 'record' | 'unsent' };
 

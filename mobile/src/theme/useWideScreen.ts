@@ -1,5 +1,36 @@
-import { useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Dimensions, Platform, useWindowDimensions } from 'react-native';
 
-const WIDE_FROM = 900;
+const [WIDE_FROM, THREAD_FROM, THREE_FROM] = [900, 1024, 1200];
+const THREAD_FROM_HEIGHT = 560;
+const TABLET_FROM = 600;
 
-export const useWideScreen = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+function watchScreen(onChange: () => void) {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function canBeWide() {
+  const { width, height } = Dimensions.get('screen');
+  return Platform.OS === 'web' || Math.min(width, height) >= TABLET_FROM;
+}
+
+/** A tablet or a browser. A large phone on its side has the width for panes, but not the height. */
+export const useCanBeWide = (): boolean => useSyncExternalStore(watchScreen, canBeWide);
+
+export function useWideScreen(): boolean {
+  const { width } = useWindowDimensions();
+  return useCanBeWide() && width >= WIDE_FROM;
+}
+
+/** How a wide window is shared out. */
+export function usePaneWidths() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    list: width >= THREE_FROM ? 430 : 360,
+    /** The list of shops, a shop and the map. */
+    fitsThree: width >= THREE_FROM,
+    /** Beside a repair's facts, and under a head that does not scroll. */
+    fitsThread: width >= THREAD_FROM && height >= THREAD_FROM_HEIGHT * fontScale,
+  };
+}

@@ -4,11 +4,15 @@ import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tan
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { Directory, Paths } from 'expo-file-system';
+import { Dimensions } from 'react-native';
 import { connection } from '@/api/connection';
 import { device } from './device';
 import { server } from './server';
 
 axios.defaults.adapter = server.adapter;
+
+// The preset gives a phone's size in pixels, which as points would be a tablet's.
+const PHONE = { window: Dimensions.get('window'), screen: { width: 375, height: 667 } };
 
 jest.mock('../../global.css', () => ({}));
 jest.mock('expo-constants', () => ({
@@ -79,6 +83,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  Dimensions.set(PHONE);
   device.reset();
   server.reset();
   for (const root of [Paths.document, Paths.cache]) {

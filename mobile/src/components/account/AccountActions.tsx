@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { FailureNotice } from '@/components/ui/FailureNotice';
@@ -7,10 +6,11 @@ import { Section } from '@/components/ui/Section';
 import { useChangeUser } from '@/hooks/account/useAccount';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useReceivedInvites } from '@/hooks/team/useInvites';
+import { useOpensScreen } from '@/hooks/usePane';
 
 export function AccountActions() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   const user = useUser();
   const change = useChangeUser();
   const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
@@ -27,7 +27,7 @@ export function AccountActions() {
             tone="amber"
             title={t('join.row', { shop: shopName })}
             subtitle={t('join.rowHelp')}
-            onPress={() => navigation.navigate('Invite', { inviteId: id })}
+            {...opens('Invite', { inviteId: id })}
           />
         ))}
         <MenuRow
@@ -35,7 +35,7 @@ export function AccountActions() {
           tone="emerald"
           title={t('sessions.title')}
           subtitle={t('sessions.help')}
-          onPress={() => navigation.navigate('Sessions')}
+          {...opens('Sessions')}
         />
         {hasNoRepairs && !user.shopId && (
           <MenuRow

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { MenuRow } from '@/components/ui/Menu';
 import { useAbout } from '@/hooks/useAbout';
 import { useExport } from '@/hooks/useExport';
+import { useOpensScreen } from '@/hooks/usePane';
 import { writeTo } from '@/lib/contact';
 
 // Years of photos take a while on a slow network.
@@ -33,28 +33,28 @@ export function DownloadRow({ subtitle }: { subtitle: string }) {
 
 export function PrivacyRow() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   return (
     <MenuRow
       icon="eye-off-outline"
       tone="violet"
       title={t('privacy.title')}
       subtitle={t('privacy.help')}
-      onPress={() => navigation.navigate('Privacy', undefined, { pop: true })}
+      {...opens('Privacy')}
     />
   );
 }
 
 export function DeleteRow() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   return (
     <MenuRow
       icon="trash-outline"
       tone="rose"
       title={t('deletion.title')}
       subtitle={t('deletion.help')}
-      onPress={() => navigation.navigate('DeleteData', undefined, { pop: true })}
+      {...opens('DeleteData')}
     />
   );
 }

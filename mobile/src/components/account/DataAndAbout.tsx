@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
+import { useOpensScreen } from '@/hooks/usePane';
 import { appVersion } from '@/platform/appVersion';
 import { DeleteRow, DownloadRow, PrivacyRow, SupportRow } from './AccountRows';
 
 export function DataAndAbout() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   return (
     <>
       <Menu title={t('myData.title')}>
@@ -21,7 +21,7 @@ export function DataAndAbout() {
           tone="grey"
           title={t('credits.title')}
           subtitle={t('about.version', { version: appVersion })}
-          onPress={() => navigation.navigate('Credits')}
+          {...opens('Credits')}
         />
       </Menu>
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
 import { useResultsMap } from '@/hooks/discovery/useResultsMap';
+import { useOpenId } from '@/hooks/usePane';
 import { ClusterSheet } from './ClusterSheet';
 import { MapButton } from './MapButton';
 
@@ -10,7 +11,11 @@ import { MapButton } from './MapButton';
 export function ResultsMap({ className }: { className: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { map, chooser } = useResultsMap();
+  const openId = useOpenId();
+  const { map, chooser } = useResultsMap({
+    openId,
+    onSelect: ({ id }) => openId && navigation.navigate('ShopDetail', { shopId: id }),
+  });
   return (
     <View className={`overflow-hidden rounded-hero border border-hairline bg-well ${className}`}>
       {map && <ShopMap {...map} label={t('explore.label')} />}

@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Section } from '@/components/ui/Section';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Loadable } from '@/hooks/loadable';
+import { useListPane } from '@/hooks/usePane';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
 import { EmptyClaim } from './EmptyClaim';
+import { ListRow } from './ListRow';
 import { LoadState } from './LoadState';
 
 const CARD_HEIGHT = 140;
@@ -16,6 +18,8 @@ interface Props<Item> {
   source: Loadable<unknown>;
   groups: Group<Item>[];
   renderCard: (item: Item) => ReactElement;
+  /** The id of what a card opens, if not its own. */
+  opens?: (item: Item) => string;
   header?: ReactNode;
   empty?: ReactNode;
   footer?: ReactNode;
@@ -30,6 +34,7 @@ interface Props<Item> {
 export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const { source, groups, renderCard, header, empty, footer, onEndReached, subject, revealedId } =
     props;
+  const dense = useListPane() !== undefined;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, refresh] = useRefresh(source);
   const rows = groups.flatMap(({ title, items }) =>
@@ -45,8 +50,12 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
         rowHeight={CARD_HEIGHT}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         renderItem={({ item: row }) => (
-          <Column className="pb-2.5">
-            {typeof row === 'string' ? <Section title={row} /> : renderCard(row)}
+          <Column className={dense ? 'pb-1.5' : 'pb-2.5'}>
+            {typeof row === 'string' ? (
+              <Section title={row} />
+            ) : (
+              <ListRow opens={props.opens?.(row) ?? row.id}>{renderCard(row)}</ListRow>
+            )}
           </Column>
         )}
         refreshing={refreshing}

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -27,35 +28,36 @@ interface Props {
   error?: Error | null;
   /** Lies over the content, just above the footer. */
   floating?: ReactNode;
+  /** Fills a wide pane: `head` in place of the title bar, and `aside` as a second column. */
+  spread?: { head: ReactNode; aside: ReactNode };
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  titleAction,
-  footer,
-  error,
-  floating,
-
-  children,
-}: Props) {
+export function Screen({ title, titleAction, footer, error, floating, spread, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewport] = useState(() => createViewport(keyboardHeight));
   return (
-    <ScreenFrame title={title} action={titleAction}>
-      <KeyboardAwareScrollView
-        {...viewport.scrollerProps}
-        tabIndex={0}
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
-      >
-        <Column className="gap-3.5 pb-6 pt-3.5">
-          <FormBody viewport={viewport}>{children}</FormBody>
-        </Column>
-      </KeyboardAwareScrollView>
+    <ScreenFrame title={title} action={titleAction} head={spread?.head}>
+      <View className="flex-1 flex-row">
+        <KeyboardAwareScrollView
+          {...viewport.scrollerProps}
+          tabIndex={0}
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+        >
+          <Column className="gap-3.5 pb-6 pt-3.5">
+            <FormBody viewport={viewport}>{children}</FormBody>
+          </Column>
+        </KeyboardAwareScrollView>
+        {spread && (
+          <View className="flex-1" style={{ paddingBottom: footer ? 0 : bottom }}>
+            {spread.aside}
+          </View>
+        )}
+      </View>
       {floating ? (
         <KeyboardStickyView
           offset={{ opened: bottom }}
@@ -69,7 +71,10 @@ export function Screen({
         </KeyboardStickyView>
       ) : null}
       {footer ? (
-        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <Footer
+          atEnd={spread !== undefined}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
           <FailureNotice error={error} />
           <FormFoot viewport={viewport}>{footer}</FormFoot>
         </Footer>

@@ -1,33 +1,23 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsInPane } from '@/hooks/usePane';
+import { BackButton } from './BackButton';
 import { Column } from './Column';
 
 export function TitleBar({ title, action }: { title: string; action?: ReactNode }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const route = useRoute();
-  const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const inPane = useIsInPane();
   const { top } = useSafeAreaInsets();
   return (
     <View
-      role="banner"
+      role={inPane ? undefined : 'banner'}
       className="z-10 border-b border-hairline bg-card"
-      style={{ paddingTop: top }}
+      style={{ paddingTop: inPane ? 0 : top }}
     >
-      <Column className="flex-row items-center gap-2 py-2.5">
+      <Column full={inPane} className="flex-row items-center gap-2 py-2.5">
         <View className="min-h-[44px] w-[44px]">
-          {!isFirst && (
-            <IconButton
-              icon="arrow-back"
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
+          <BackButton />
         </View>
         <Text
           variant="lead"

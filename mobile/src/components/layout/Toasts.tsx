@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { frontScreen } from '@/navigation/frontScreen';
 import { SHADOWS } from '@/theme/palette';
+import { useWideScreen } from '@/theme/useWideScreen';
 import { Column } from './Column';
 
 type Props = ToastConfigParams<unknown>;
@@ -47,17 +48,22 @@ function News({ text1, text2, onPress }: Props) {
   );
 }
 
-/** Lies over the bar's title, clear of its buttons: two on the right at home, else one each side. */
+/**
+ * Lies over the bar's title, clear of its buttons: two on the right at home, else one each side.
+ * A wide window's bar has no such gap, so there it lies at the foot of the list.
+ */
 function ToastFrame(props: Props) {
   const atHome = useStore(
     frontScreen,
     ({ name }) => name === 'CustomerHome' || name === 'StaffHome',
   );
+  const wide = useWideScreen();
+  const inBar = atHome ? '-ml-1 mr-[104px]' : 'mx-[52px]';
   return (
-    <Column pointerEvents="box-none">
+    <Column full={wide} pointerEvents="box-none">
       <View
         role="alert"
-        className={`rounded-card bg-ink ${atHome ? '-ml-1 mr-[104px]' : 'mx-[52px]'}`}
+        className={`rounded-card bg-ink ${wide ? 'w-[328px]' : inBar}`}
         style={SHADOWS.raised}
       >
         {props.type === 'news' ? <News {...props} /> : <Outcome {...props} />}
@@ -71,5 +77,9 @@ const renderToast = (props: Props) => props.isVisible && <ToastFrame {...props} 
 const CONFIG: ToastConfig = { success: renderToast, error: renderToast, news: renderToast };
 
 export function Toasts() {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 10} />;
+  const { top, bottom } = useSafeAreaInsets();
+  const position = useWideScreen() ? 'bottom' : 'top';
+  return (
+    <Toast config={CONFIG} position={position} topOffset={top + 10} bottomOffset={bottom + 16} />
+  );
 }

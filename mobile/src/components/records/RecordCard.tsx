@@ -2,9 +2,11 @@ import { isWarrantyEnding, warrantyDaysLeft, type Repair, type Role } from '@men
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RepairHeadline } from '@/components/repairs/RepairHeadline';
+import { RepairRow } from '@/components/repairs/RepairRow';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
+import { useListPane } from '@/hooks/usePane';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { formatClosing, summaryOf } from '@/lib/records/recordFacts';
@@ -21,13 +23,14 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
   const { status, totalMinor, currency } = record;
   const otherSide = side === 'customer' ? record.shop : record.customer;
   const coveredUntil = warrantyDaysLeft(record, now) === null ? null : record.warrantyUntil;
+  const tone = status === 'collected' ? 'blue' : 'grey';
+  if (useListPane()) {
+    const subtitle = `${formatClosing(record, 'dayMonth')} · ${otherSide.name}`;
+    return <RepairRow repair={record} subtitle={subtitle} tone={tone} onPress={onPress} />;
+  }
   return (
     <Card onPress={onPress} className="gap-2.5">
-      <RepairHeadline
-        repair={record}
-        tone={status === 'collected' ? 'blue' : 'grey'}
-        subtitle={otherSide.name}
-      />
+      <RepairHeadline repair={record} tone={tone} subtitle={otherSide.name} />
       <Text variant="note" numberOfLines={1}>
         <Text variant="label">{formatClosing(record, 'dayMonth')}</Text> · {summaryOf(record, side)}
       </Text>

@@ -3,16 +3,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Composer } from '@/components/repairs/thread/Composer';
-import { Thread } from '@/components/repairs/thread/Thread';
 import { Notice } from '@/components/ui/Notice';
 import { NotificationOffer } from '@/components/updates/NotificationOffer';
-import { Readable } from '@/components/updates/Readable';
 import { useCelebration } from '@/hooks/booking/useCelebration';
 import { useNow } from '@/hooks/useNow';
 import { isUpcoming } from '@/lib/repairs/repairGroups';
+import { ActiveRepairFrame } from './ActiveRepairFrame';
 import { BeforeYouGo } from './BeforeYouGo';
 import { BookingActions } from './BookingActions';
-import { CallButton } from './CallButton';
 import { CancelSheet } from './CancelSheet';
 import { Confetti } from './Confetti';
 import { CustomerBanner } from './CustomerBanner';
@@ -20,8 +18,6 @@ import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
 import { MoneyCard } from './MoneyCard';
 import { RepairDetails } from './RepairDetails';
-import { RepairFrame } from './RepairFrame';
-import { RepairHero } from './RepairHero';
 import { RescheduleSheet } from './RescheduleSheet';
 import { SerialNotice } from './SerialNotice';
 import { Timeline } from './Timeline';
@@ -53,21 +49,14 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
   );
   return (
     <>
-      <RepairFrame
+      <ActiveRepairFrame
         repair={repair}
         side="customer"
-        title={repair.reference}
-        titleAction={<CallButton phone={repair.shop.phone} label={t('record.call.customer')} />}
-
-        footer={
-          repair.otherSideGone ? undefined : (
-            <Composer ref={composer} repairId={repair.id} side="customer" />
-          )
+        now={now}
+        composer={
+          !repair.otherSideGone && <Composer ref={composer} repairId={repair.id} side="customer" />
         }
       >
-        <Readable list="events">
-          <RepairHero repair={repair} subtitle={repair.shop.name} now={now} />
-        </Readable>
         {celebrating ? (
           <Notice
             role="status"
@@ -93,8 +82,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <Timeline repair={repair} now={now} />
         <RepairDetails repair={repair} />
         {!visitIsNext && visit}
-        <Thread repair={repair} side="customer" now={now} />
-      </RepairFrame>
+      </ActiveRepairFrame>
       {sheet === 'reschedule' && (
         <RescheduleSheet repair={repair} side="customer" onClose={close} />
       )}

@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useWhyBehind } from '@/hooks/useConnection';
 import type { QueuedBooking } from '@/hooks/useOutbox';
+import { useListBeside } from '@/hooks/usePane';
 import { describeQueued } from '@/lib/booking/queuedBooking';
 import { formatSlot } from '@/lib/shopTime';
 import { AlreadyBooked } from './AlreadyBooked';
@@ -18,6 +19,7 @@ import { DeviceHero } from './RepairHero';
 /** A booking that the server doesn't have, at the address that its repair will take. */
 export function QueuedRepair({ queued }: { queued: QueuedBooking }) {
   const { t } = useTranslation();
+  useListBeside(['Repairs']);
   const { booking, shop, reason } = queued;
   const { tone, label, icon, text } = describeQueued(reason, useWhyBehind());
   return (

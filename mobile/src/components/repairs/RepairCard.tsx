@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { useIsInPane } from '@/hooks/usePane';
 import { formatAge } from '@/lib/relativeTime';
 import { unansweredEstimate } from '@/lib/repairs/estimates';
 import { describeReadyBy } from '@/lib/repairs/readyBy';
@@ -13,6 +14,7 @@ import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { dropOffTrouble } from '@/lib/repairs/visit';
 import { formatDropOff } from '@/lib/shopTime';
 import { RepairHeadline, type RepairCardProps } from './RepairHeadline';
+import { RepairRow } from './RepairRow';
 
 function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (repair.otherSideGone) return t('repair.shopClosed.title');
@@ -33,6 +35,17 @@ export function RepairCard({ repair, now, unanswered = false, onPress }: Props) 
   const { t } = useTranslation();
   const { tone, stage } = STATUS_LOOKS[repair.status];
   const needsYou = needsAnswer(repair) || dropOffTrouble(repair, now) !== null;
+  const next = unanswered ? t('repair.elsewhere.action') : whatIsNext(repair, now, t);
+  if (useIsInPane()) {
+    return (
+      <RepairRow
+        repair={repair}
+        subtitle={next ?? repair.shop.name}
+        tone={needsYou ? 'amber' : tone}
+        onPress={onPress}
+      />
+    );
+  }
   return (
     <Card onPress={onPress} highlighted={needsYou} className="gap-3">
       <RepairHeadline repair={repair} subtitle={repair.shop.name} tone={tone} />
@@ -46,7 +59,7 @@ export function RepairCard({ repair, now, unanswered = false, onPress }: Props) 
           {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
         </Text>
         <Text variant="strong" color={unanswered || needsYou ? 'link' : 'ink'}>
-          {unanswered ? t('repair.elsewhere.action') : whatIsNext(repair, now, t)}
+          {next}
         </Text>
       </View>
     </Card>

@@ -12,7 +12,7 @@ export function RepairFrame({ repair, side, ...screen }: Props) {
   const [views] = useState(() => new Map<string, View | null>());
   return (
     <ReadableViews value={views}>
-      <Screen {...screen} floating={<UnseenSign repair={repair} side={side} />} />
+      <Screen {...screen} floating={!screen.spread && <UnseenSign repair={repair} side={side} />} />
     </ReadableViews>
   );
 }

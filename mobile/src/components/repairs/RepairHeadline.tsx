@@ -19,6 +19,8 @@ export interface RepairCardProps {
 interface Props {
   subtitle: string;
   tone?: Tone;
+  /** The most that the name may take, and the subtitle. */
+  lines?: number;
 }
 
 interface DeviceProps extends Props {
@@ -37,7 +39,14 @@ export function RepairHeadline({ repair, ...rest }: Props & { repair: Repair }) 
   );
 }
 
-export function DeviceHeadline({ device, unread = 0, subtitle, tone, children }: DeviceProps) {
+export function DeviceHeadline({
+  device,
+  unread = 0,
+  subtitle,
+  tone,
+  lines = 2,
+  children,
+}: DeviceProps) {
   const { t } = useTranslation();
   const room = useTextRoom(96);
   return (
@@ -50,10 +59,10 @@ export function DeviceHeadline({ device, unread = 0, subtitle, tone, children }:
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View style={room}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={lines}>
             {deviceName(device)}
           </Text>
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={lines}>
             {subtitle}
           </Text>
         </View>

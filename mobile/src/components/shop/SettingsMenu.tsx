@@ -1,10 +1,10 @@
 import { dateInZone, formatPhone, WEEKDAYS, type Shop } from '@mendlane/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
+import { useOpensScreen } from '@/hooks/usePane';
 import { precisionOf } from '@/lib/discovery/pinArea';
 import { shownKinds } from '@/lib/discovery/shopFacts';
 import { describeWarranty } from '@/lib/records/warrantyLength';
@@ -29,13 +29,13 @@ const LOOKS = {
 
 export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   const row = (section: ShopSection, ...facts: (string | null)[]) => (
     <MenuRow
       {...LOOKS[section]}
       title={t(`shopForm.${section}.title`)}
       subtitle={facts.filter(Boolean).join(' · ')}
-      onPress={editable ? () => navigation.navigate('ShopEdit', { section }) : undefined}
+      {...(editable && opens('ShopEdit', { section }))}
     />
   );
   const openDays = WEEKDAYS.filter((day) => shop.hours[day].length > 0).length;

@@ -5,6 +5,7 @@ import type { Tone } from '@/theme/palette';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { announceOpen } from './openMark';
 import { Section } from './Section';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -27,13 +28,15 @@ interface RowProps {
   title: string;
   subtitle?: string;
   busy?: boolean;
+  /** Whether its screen is the one open beside the menu. */
+  open?: boolean;
   /** Without it the row only informs. */
   onPress?: () => void;
   /** Shown under the subtitle. */
   children?: ReactNode;
 }
 
-export function MenuRow({ icon, tone, title, subtitle, busy, onPress, children }: RowProps) {
+export function MenuRow({ icon, tone, title, subtitle, busy, open, onPress, children }: RowProps) {
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       <IconTile icon={icon} tone={tone} />
@@ -51,7 +54,13 @@ export function MenuRow({ icon, tone, title, subtitle, busy, onPress, children }
     </View>
   );
   return onPress ? (
-    <Tappable aria-busy={busy} disabled={busy} onPress={onPress}>
+    <Tappable
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      className={open ? 'bg-blue-fill' : ''}
+      {...announceOpen(open)}
+    >
       {content}
     </Tappable>
   ) : (

@@ -62,7 +62,7 @@ export function createViewport(covered = () => 0) {
   return {
     locate,
     reveal,
-    scrollToEnd: () => scroller?.scrollToEnd(),
+    scrollToEnd: (how?: { animated: boolean }) => scroller?.scrollToEnd(how),
 
     scrollerProps: {
       ref: (view: ScrollView | null) => {

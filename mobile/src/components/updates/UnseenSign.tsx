@@ -27,8 +27,15 @@ function useIsLookedAt(): boolean {
   return useIsFocused() && inForeground && !covered;
 }
 
+interface Props {
+  repair: Repair;
+  side: Role;
+  /** The head, which stands for the events, is always in view. */
+  headPinned?: boolean;
+}
+
 /** Marks a repair's updates read as they come into view, and points to the first that has not. */
-export function UnseenSign({ repair, side }: { repair: Repair; side: Role }) {
+export function UnseenSign({ repair, side, headPinned }: Props) {
   const { t } = useTranslation();
   const viewport = use(ViewportContext);
   const views = use(ReadableViews);
@@ -51,6 +58,7 @@ export function UnseenSign({ repair, side }: { repair: Repair; side: Role }) {
       }),
     );
     const places = located.flat();
+    if (headPinned) unseen.filter(({ list }) => list === 'events').forEach(see);
     for (const { update } of places.filter(isInView)) see(update);
     const first = places.find((place) => !isInView(place));
     setMissed(first?.update);

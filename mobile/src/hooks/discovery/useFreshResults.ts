@@ -1,9 +1,9 @@
 import { useSavedShops } from '@context/SessionContext';
 import { listOf, MINUTE_MS } from '@mendlane/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '@/hooks/useNow';
+import { useIsInView } from '@/hooks/usePane';
 import { RESULT_QUERIES, useShopPages } from '@/hooks/useShops';
 import { useShopFilters } from './useShopFilters';
 import { joinPages } from './useShopSearch';
@@ -17,7 +17,7 @@ const RENEWED: unknown[] = [...RESULT_QUERIES, 'shop', 'price'];
  */
 export function useFreshResults(): void {
   const queryClient = useQueryClient();
-  const isShown = useIsFocused();
+  const isShown = useIsInView();
   const minute = Math.floor(useNow().getTime() / MINUTE_MS);
   useEffect(() => {
     if (!isShown || !focusManager.isFocused()) return;

@@ -1,4 +1,4 @@
-import type { Pin } from '@mendlane/domain';
+import type { Pin, Shop } from '@mendlane/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Frame } from '@/lib/discovery/mapCamera';
@@ -21,15 +21,24 @@ interface Shown {
   shopId?: string;
 }
 
+interface Options {
+  fullScreen?: boolean;
+  /** A shop that is open beside the map, which shows it in place of the selected one. */
+  openId?: string;
+  onSelect?: (shop: Shop) => void;
+}
+
 /**
  * A new origin or name frames the map afresh, and a filter leaves it where it was taken. At full
  * screen it follows its cards, and stays put when its own area is searched.
  */
-export function useResultsMap({ fullScreen = false } = {}) {
+export function useResultsMap({ fullScreen = false, openId, onSelect }: Options = {}) {
   const { origin } = useOrigin();
   const results = useShopResults();
   const { data: shops, error, savedAt } = results;
-  const { selected, select } = useSelectedShop();
+  const selection = useSelectedShop();
+  const opened = shops?.find(({ id }) => id === openId);
+  const selected = opened ?? selection.selected;
   const { filters } = useShopFilters();
   const [frame, setFrame] = useState<Frame>();
   const [view, setView] = useState<MapViewChange>();
@@ -57,7 +66,13 @@ export function useResultsMap({ fullScreen = false } = {}) {
     else showFirstView();
   } else if (view && selected && selected.id !== shown.shopId) {
     setShown({ ...shown, shopId: selected.id });
-    if (fullScreen || !holds(view.bounds, selected)) setFrame(centredOn(selected, view.zoom));
+    if (fullScreen || opened || !holds(view.bounds, selected))
+      setFrame(centredOn(selected, view.zoom));
+  }
+
+  function select(shop: Shop) {
+    selection.select(shop);
+    onSelect?.(shop);
   }
 
   function onPressPin(pin: Pin) {

@@ -1,8 +1,8 @@
 import { useAccountData } from '@context/SessionContext';
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { claimRepair, declineClaim, fetchClaimOffers, previewClaim } from '@/api/walkIns';
 import { loadable } from '@/hooks/loadable';
+import { useIsInView } from '@/hooks/usePane';
 
 const OFFERS = 'claimOffers';
 /** An offer is in nobody's feed until it is claimed. */
@@ -12,7 +12,7 @@ export const useClaimOffers = () =>
   useQuery({
     queryKey: [OFFERS],
     queryFn: fetchClaimOffers,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     staleTime: 0,
     refetchInterval: OFFER_CHECK_MS,
   }).data ?? [];

@@ -12,6 +12,7 @@ export * from './faults';
 export * from './history';
 export * from './mapView';
 export * from './need';
+export * from './panes';
 export * from './plans';
 export * from './photos';
 export * from './prices';

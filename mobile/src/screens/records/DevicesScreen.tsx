@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyClaim } from '@/components/layout/EmptyClaim';
+import { ListPane } from '@/components/layout/ListPane';
+import { ListRow } from '@/components/layout/ListRow';
 import { LoadState } from '@/components/layout/LoadState';
 import { Screen } from '@/components/layout/Screen';
 import { DeviceCard } from '@/components/records/DeviceCard';
@@ -25,43 +27,46 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const renderDevice = (device: Device) => {
     const { open, records } = repairsOf(device.id);
     return (
-      <DeviceCard
-        key={device.id}
-        device={device}
-        onPress={() => navigation.navigate('Device', { deviceId: device.id })}
-      >
-        {repairs.data && (
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <IconLine
-              icon="document-text-outline"
-              text={t('devices.records', { count: records.length })}
-            />
-            {doublesOf(device).length > 0 && (
-              <Pill tone="amber" icon="copy-outline" label={t('devices.merge.title')} />
-            )}
-            {open[0] && <StatusPill status={open[0].status} />}
-          </View>
-        )}
-      </DeviceCard>
+      <ListRow key={device.id} opens={device.id}>
+        <DeviceCard
+          device={device}
+          onPress={() => navigation.navigate('Device', { deviceId: device.id })}
+        >
+          {repairs.data && (
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+              <IconLine
+                icon="document-text-outline"
+                text={t('devices.records', { count: records.length })}
+              />
+              {doublesOf(device).length > 0 && (
+                <Pill tone="amber" icon="copy-outline" label={t('devices.merge.title')} />
+              )}
+              {open[0] && <StatusPill status={open[0].status} />}
+            </View>
+          )}
+        </DeviceCard>
+      </ListRow>
     );
   };
 
   return (
-    <Screen
-      title={t('devices.title')}
-      footer={<Button label={t('devices.add')} icon="add" onPress={() => setAdding(true)} />}
-    >
-      {devices.data ? devices.data.map(renderDevice) : <LoadState source={devices} />}
-      {devices.data?.length === 0 && (
-        <EmptyClaim source={devices}>
-          <EmptyState
-            icon="hardware-chip-outline"
-            title={t('devices.empty')}
-            text={t('devices.emptyHelp')}
-          />
-        </EmptyClaim>
-      )}
-      {adding && <DeviceSheet onClose={() => setAdding(false)} />}
-    </Screen>
+    <ListPane of="devices">
+      <Screen
+        title={t('devices.title')}
+        footer={<Button label={t('devices.add')} icon="add" onPress={() => setAdding(true)} />}
+      >
+        {devices.data ? devices.data.map(renderDevice) : <LoadState source={devices} />}
+        {devices.data?.length === 0 && (
+          <EmptyClaim source={devices}>
+            <EmptyState
+              icon="hardware-chip-outline"
+              title={t('devices.empty')}
+              text={t('devices.emptyHelp')}
+            />
+          </EmptyClaim>
+        )}
+        {adding && <DeviceSheet onClose={() => setAdding(false)} />}
+      </Screen>
+    </ListPane>
   );
 }

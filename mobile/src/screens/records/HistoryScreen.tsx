@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
+import { ListPane } from '@/components/layout/ListPane';
 import { HistoryHero } from '@/components/records/HistoryHero';
 import { DevicesButton, ExportRow } from '@/components/records/HistoryTools';
 import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
+import { useIsInPane } from '@/hooks/usePane';
 import { choicesIn, filterRecords, type RecordFilters } from '@/lib/records/recordFilters';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
 
@@ -28,9 +29,11 @@ export function HistoryScreen() {
   const records = history.data ?? [];
   const found = filterRecords(records, applied, now);
   const hasRecords = records.length > 0;
+  const inPane = useIsInPane();
+  const hero = hasRecords && <HistoryHero records={found} now={now} />;
 
   return (
-    <View className="flex-1 bg-page">
+    <ListPane of="history" summary={hero}>
       {hasRecords && (
         <RecordSearch
           {...filtering}
@@ -49,7 +52,7 @@ export function HistoryScreen() {
         header={
           hasRecords && (
             <>
-              <HistoryHero records={found} now={now} />
+              {!inPane && hero}
               {!applied.q && (
                 <ExportRow>
                   <DevicesButton />
@@ -74,6 +77,6 @@ export function HistoryScreen() {
           )
         }
       />
-    </View>
+    </ListPane>
   );
 }

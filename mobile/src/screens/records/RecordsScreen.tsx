@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountData } from '@context/SessionContext';
 import { CardList } from '@/components/layout/CardList';
+import { ListPane } from '@/components/layout/ListPane';
 import { NextPage } from '@/components/layout/NextPage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ExportRow } from '@/components/records/HistoryTools';
@@ -39,37 +40,39 @@ export function RecordsScreen() {
   };
 
   return (
-    <ScreenFrame title={t('shopRecords.title')}>
-      {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
-      <CardList
-        source={records}
-        subject={JSON.stringify(filters)}
-        groups={groupByClosingMonth(records.data ?? [])}
-        renderCard={(record) => (
-          <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
-        )}
-        onEndReached={records.loadMore}
-        header={
-          !hasNone && (
-            <>
-              {!filters.q && <ExportRow />}
-              <StatusChips {...filtering} />
-            </>
-          )
-        }
-        footer={<NextPage of="shopRecords" results={records} />}
-        empty={
-          hasNone ? (
-            <EmptyState
-              icon="documents-outline"
-              title={t('shopRecords.empty')}
-              text={t('history.emptyHelp')}
-            />
-          ) : (
-            <NoMatchingRecords {...filtering} />
-          )
-        }
-      />
-    </ScreenFrame>
+    <ListPane of="records">
+      <ScreenFrame title={t('shopRecords.title')}>
+        {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
+        <CardList
+          source={records}
+          subject={JSON.stringify(filters)}
+          groups={groupByClosingMonth(records.data ?? [])}
+          renderCard={(record) => (
+            <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
+          )}
+          onEndReached={records.loadMore}
+          header={
+            !hasNone && (
+              <>
+                {!filters.q && <ExportRow />}
+                <StatusChips {...filtering} />
+              </>
+            )
+          }
+          footer={<NextPage of="shopRecords" results={records} />}
+          empty={
+            hasNone ? (
+              <EmptyState
+                icon="documents-outline"
+                title={t('shopRecords.empty')}
+                text={t('history.emptyHelp')}
+              />
+            ) : (
+              <NoMatchingRecords {...filtering} />
+            )
+          }
+        />
+      </ScreenFrame>
+    </ListPane>
   );
 }

@@ -1,4 +1,4 @@
-import { isClosed, type Repair } from '@mendlane/domain';
+import { isClosed, type Repair, type Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { StaffRepair } from '@/components/bench/StaffRepair';
@@ -8,10 +8,21 @@ import { CustomerRepair } from '@/components/repairs/CustomerRepair';
 import { QueuedRepair } from '@/components/repairs/QueuedRepair';
 import { useRepair } from '@/hooks/repairs/useRepairs';
 import { useQueuedBooking } from '@/hooks/useOutbox';
+import { useListBeside } from '@/hooks/usePane';
+import type { ListName } from '@/navigation/panes';
 import type { ScreenProps } from '@/navigation/routes';
+
+/** The lists that can hold a repair, its own first. The search of In progress finds any. */
+function listsOf({ status }: Repair, side: Role): ListName[] {
+  if (side === 'customer') return [isClosed(status) ? 'History' : 'Repairs', 'Updates'];
+  if (isClosed(status)) return ['Records', 'InProgress', 'Updates'];
+  const others: ListName[] = ['InProgress', 'Stranded', 'Updates'];
+  return status === 'submitted' ? ['Queue', ...others] : others;
+}
 
 function LoadedRepair({ repair }: { repair: Repair }) {
   const side = useUser().id === repair.customerId ? 'customer' : 'staff';
+  useListBeside(listsOf(repair, side));
   if (side === 'staff') return <StaffRepair repair={repair} />;
   if (isClosed(repair.status)) return <ServiceRecord repair={repair} side={side} />;
   return <CustomerRepair repair={repair} />;

@@ -1,5 +1,4 @@
 import type { Shop } from '@mendlane/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { PrintingMenu } from '@/components/bench/print/PrintingMenu';
 import { ReviewsMenuRow } from '@/components/discovery/reviews/ReviewsMenuRow';
 import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
+import { ListPane } from '@/components/layout/ListPane';
 import { LoadState } from '@/components/layout/LoadState';
 import { PendingApproval } from '@/components/shop/PendingApproval';
 import { PriceReviewNotice, PricesMenuRow } from '@/components/shop/prices/PricesMenuRow';
@@ -17,11 +17,12 @@ import { StrandedNotice } from '@/components/shop/StrandedNotice';
 import { TeamMenuRow } from '@/components/team/TeamMenuRow';
 import { TeamNews } from '@/components/team/TeamNews';
 import { Menu, MenuRow } from '@/components/ui/Menu';
+import { useOpensScreen } from '@/hooks/usePane';
 import { useOwnShop } from '@/hooks/useShops';
 
 function ShopOverview({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   const isOwner = useUser().shopRole === 'owner';
 
   return (
@@ -38,7 +39,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
           icon="file-tray-full-outline"
           title={t('ownShop.records')}
           subtitle={t('ownShop.recordsHelp')}
-          onPress={() => navigation.navigate('Records')}
+          {...opens('Records')}
         />
         <ReviewsMenuRow shop={shop} />
         <TeamMenuRow />
@@ -47,7 +48,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
           tone="emerald"
           title={t('ownShop.preview.title')}
           subtitle={t('ownShop.preview.help')}
-          onPress={() => navigation.navigate('ShopPreview')}
+          {...opens('ShopPreview')}
         />
       </Menu>
       <PrintingMenu shop={shop} />
@@ -60,10 +61,12 @@ export function OwnShopScreen() {
   const shop = useOwnShop();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView className="flex-1 bg-page">
-      <Column className="gap-3.5 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
-        {shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}
-      </Column>
-    </ScrollView>
+    <ListPane of="ownShop">
+      <ScrollView className="flex-1 bg-page">
+        <Column className="gap-3.5 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
+          {shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}
+        </Column>
+      </ScrollView>
+    </ListPane>
   );
 }

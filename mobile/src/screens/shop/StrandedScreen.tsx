@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyClaim } from '@/components/layout/EmptyClaim';
+import { ListPane } from '@/components/layout/ListPane';
+import { ListRow } from '@/components/layout/ListRow';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { RescheduleSheet } from '@/components/repairs/RescheduleSheet';
@@ -14,7 +16,7 @@ import { useIsOffline } from '@/hooks/useConnection';
 import { DROP_OFFS_LISTED } from '@/lib/shop/hoursEditing';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function StrandedScreen({ navigation }: ScreenProps<'Stranded'>) {
+function StrandedList({ navigation }: ScreenProps<'Stranded'>) {
   const { t } = useTranslation();
   const stranded = useStranded();
   const online = !useIsOffline();
@@ -40,16 +42,25 @@ export function StrandedScreen({ navigation }: ScreenProps<'Stranded'>) {
         </EmptyClaim>
       )}
       {stranded.data.slice(0, DROP_OFFS_LISTED).map((repair) => (
-        <StrandedCard
-          key={repair.id}
-          repair={repair}
-          online={online}
-          onPress={() => navigation.navigate('Repair', { repairId: repair.id })}
-          onReschedule={() => setMovingId(repair.id)}
-        />
+        <ListRow key={repair.id} opens={repair.id}>
+          <StrandedCard
+            repair={repair}
+            online={online}
+            onPress={() => navigation.navigate('Repair', { repairId: repair.id })}
+            onReschedule={() => setMovingId(repair.id)}
+          />
+        </ListRow>
       ))}
       {later > 0 && <Text variant="meta">{t('ownShop.stranded.later', { count: later })}</Text>}
       {moving && <RescheduleSheet repair={moving} side="staff" onClose={() => setMovingId(null)} />}
     </Screen>
+  );
+}
+
+export function StrandedScreen(props: ScreenProps<'Stranded'>) {
+  return (
+    <ListPane of="stranded">
+      <StrandedList {...props} />
+    </ListPane>
   );
 }

@@ -21,7 +21,7 @@ interface Props {
   now: Date;
 }
 
-export function Thread({ repair, side, now }: Props) {
+export function ThreadMessages({ repair, side, now }: Props) {
   const { t } = useTranslation();
   const thread = useThread(repair);
   const unsent = useQueuedMessages(repair.id);
@@ -39,9 +39,8 @@ export function Thread({ repair, side, now }: Props) {
 
   const closed = isClosed(repair.status);
   const unattended = Boolean(repair.awaitingClaim) && !closed && !repair.otherSideGone;
-  if (closed && repair.messageCount + unsent.length === 0) return null;
   return (
-    <Section title={t('thread.title')}>
+    <>
       {!thread.data && <LoadState source={thread} cards={1} />}
       {thread.data && hidden > 0 && (
         <Button
@@ -71,6 +70,18 @@ export function Thread({ repair, side, now }: Props) {
           ))}
         </View>
       )}
+    </>
+  );
+}
+
+export function Thread(props: Props) {
+  const { t } = useTranslation();
+  const { id, status, messageCount } = props.repair;
+  const unsent = useQueuedMessages(id);
+  if (isClosed(status) && messageCount + unsent.length === 0) return null;
+  return (
+    <Section title={t('thread.title')}>
+      <ThreadMessages {...props} />
     </Section>
   );
 }

@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { usePrices } from '@/hooks/shop/usePrices';
+import { useOpensScreen } from '@/hooks/usePane';
 import { ownPrices } from '@/lib/shop/priceDraft';
 
 /** A technician gets the list as customers do. */
 export function PricesMenuRow({ shop, editable }: { shop: Shop; editable: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const opens = useOpensScreen();
   const list = usePrices(shop).data;
   return (
     <MenuRow
@@ -18,11 +19,7 @@ export function PricesMenuRow({ shop, editable }: { shop: Shop; editable: boolea
       tone="amber"
       title={t('priceEditor.title')}
       subtitle={list && t('priceEditor.count', { count: ownPrices(list).length })}
-      onPress={() =>
-        editable
-          ? navigation.navigate('PriceList')
-          : navigation.navigate('ShopPrices', { shopId: shop.id })
-      }
+      {...(editable ? opens('PriceList') : opens('ShopPrices', { shopId: shop.id }))}
     />
   );
 }
