@@ -51,7 +51,7 @@ if (storeBuild && !(firebaseDir && androidGoogleMapsApiKey)) {
 const buildNumber = Number(storeBuild) || 1;
 
 const cameraPermission =
-  'Mendlane uses the camera to add photos of a device to its repair, and to scan its tag.';
+  'Mendlane uses the camera to photograph a device, a receipt or your shop, and to scan a repair’s tag.';
 
 const config: ExpoConfig = {
   name: development ? 'Mendlane Dev' : 'Mendlane',
@@ -83,6 +83,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -114,12 +115,19 @@ const config: ExpoConfig = {
       { apiHost: api?.hostname, tlsPins: process.env.TLS_PINS, development },
     ],
     ...(development ? [] : ['./plugins/withoutMetroDiscovery']),
+    ...(storeBuild ? ['./plugins/withoutDebugKey'] : []),
+    './plugins/withoutBackups',
+    './plugins/withOptionalHardware',
     './plugins/withoutRemotePush',
     './plugins/withSourceMap',
     ['expo-dev-client', { addGeneratedScheme: development }],
     [
       'expo-build-properties',
-      { android: { usesCleartextTraffic: false }, ...(firebaseDir && { ios: FIREBASE_PODS }) },
+      {
+        android: { usesCleartextTraffic: false },
+        // Built with Xcode 27, an app without the scene lifecycle stops at launch.
+        ios: { enableSceneSupport: true, ...(firebaseDir && FIREBASE_PODS) },
+      },
     ],
     ...(firebaseDir ? CRASHLYTICS_PLUGINS : []),
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
@@ -133,7 +141,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'Mendlane adds the photos you choose to a repair.',
+        photosPermission:
+          'Mendlane adds the photos you choose to a repair, a message or your shop’s page.',
         microphonePermission: false,
       },
     ],
@@ -144,7 +153,8 @@ const config: ExpoConfig = {
           'Mendlane uses your location to list the nearest repair shops, or to put your own shop on the map.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links CoreMotion regardless, and the App Store then insists on a sentence.
+        motionUsagePermission: 'Mendlane does not read your motion or fitness activity.',
       },
     ],
     [

@@ -1,8 +1,9 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import { version } from '../../package.json';
+import { inRoot } from '../paths';
 import { prebuild } from './prebuild';
 
 type Projects = Awaited<ReturnType<typeof prebuild>>;
@@ -46,6 +47,7 @@ test('the app asks only for what it uses, in its own words', () => {
   expect(asked.sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'CAMERA',
     'INTERNET',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
@@ -56,6 +58,7 @@ test('the app asks only for what it uses, in its own words', () => {
   expect(prompts.sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of prompts) expect(store.info[key]).toMatch(/^Mendlane .+\.$/);
@@ -77,6 +80,48 @@ test('Crashlytics starts with the app, with no push registration, analytics or a
     'android:name': 'com.google.android.gms.permission.AD_ID',
     'tools:node': 'remove',
   });
+});
+
+test('iOS starts the app in a scene, and still hands it links', () => {
+  const { UISceneConfigurations } = store.info.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  expect(store.appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+  expect(store.appDelegate).not.toMatch(/startReactNative|UIWindow\(frame/);
+  expect(store.appDelegate).toContain('RCTLinkingManager.application(app, open: url');
+  expect(store.appDelegate).toContain('RCTLinkingManager.application(application, continue:');
+});
+
+test('iOS keeps saved repairs and photos out of backups from the launch on', () => {
+  expect(store.appDelegate).toMatch(
+    /didFinishLaunching[^}]+\.documentDirectory[^}]+isExcludedFromBackup = true[^}]+setResourceValues/,
+  );
+});
+
+test('an Android store build has no debug key to fall back on, and says so', () => {
+  expect(store.gradle.match(/signingConfig signingConfigs\.debug/g)).toHaveLength(1);
+  expect(store.gradle).toMatch(/debug \{\s+signingConfig signingConfigs\.debug/);
+  expect(store.gradle).toMatch(/'androiddebugkey'.+\s+throw new GradleException\('A store build/);
+});
+
+test('Play offers the app to a tablet with no camera or location', () => {
+  expect(attributesOf(store.manifest['uses-feature'])).toEqual(
+    ['camera', 'camera.autofocus', 'location'].map((name) => ({
+      'android:name': `android.hardware.${name}`,
+      'android:required': 'false',
+    })),
+  );
+});
+
+// `expo install --fix` would go back to a version that does neither.
+test('Android’s map inserts a marker among the others, and sets no padding before it is ready', async () => {
+  const source = await readFile(
+    inRoot('node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java'),
+    'utf8',
+  );
+  expect(source).toContain('features.add(index, mapFeature)');
+  expect(source).toContain('if (map == null || super.getHeight() <= 0');
 });
 
 test('an iOS release writes its source map', () => {
