@@ -30,13 +30,13 @@ export const PRICES: Scene[] = [
     empty: { who: 'newOwner', shows: 'No prices yet' },
     sheets: [
       { name: 'add', opener: 'Add a price' },
-      { name: 'edit', opener: /^Edit Battery/ },
+      { name: 'edit', opener: /^Battery/ },
       { name: 'adjust', opener: 'Adjust' },
       { name: 'import', opener: 'Import' },
       {
         name: 'discard',
         before: (page) => field(page, 'Price of Battery, Phone').fill('75'),
-        opener: 'Discard',
+        opener: 'Discard all',
       },
     ],
   },

@@ -54,7 +54,7 @@ export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props
     <View className="gap-1 py-2 pl-3.5 pr-2">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Tappable
-          aria-label={t('common.editNamed', { name })}
+          accessibilityHint={t('priceEditor.form.edit')}
           disabled={removed}
           onPress={on.onOpen}
           className="min-h-12 justify-center"

@@ -32,7 +32,7 @@ function FileFaults({ error }: { error: Error }) {
       role="status"
       tone="rose"
       icon="alert-circle-outline"
-      title={translateProblem(error.message)}
+      title={t('priceEditor.file.refused')}
     >
       {lines.map(([field, cause]) => (
         <View accessible key={field}>

@@ -151,7 +151,7 @@ export function PriceEditor({ shop, list, source }: Props) {
                   button={{ look: 'secondary', label: t('priceEditor.discard') }}
                   title={t('priceEditor.discardQuestion')}
                   keepLabel={t('common.unsaved.stay')}
-                  confirmLabel={t('priceEditor.discard')}
+                  confirmLabel={t('common.unsaved.leave')}
                   onConfirm={discard}
                 />
               )}

@@ -17,7 +17,7 @@ export interface Row {
   cells: string[];
 }
 
-export interface Heading {
+interface Heading {
   text: string;
   index: number;
   column: Column | undefined;
