@@ -13,6 +13,7 @@ import { useSession } from '@context/SessionContext';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { OtherTabScreen } from '@/components/layout/OtherTabScreen';
+import { SafeSides } from '@/components/layout/SafeSides';
 import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
 import { TapShield } from '@/components/ui/TapShield';
@@ -58,7 +59,9 @@ export default function App(props: Props) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <DataProvider>
-              <LoadedApp {...props} />
+              <SafeSides>
+                <LoadedApp {...props} />
+              </SafeSides>
             </DataProvider>
             <Toasts />
             <TapShield />

@@ -3,6 +3,7 @@ import { connection } from '@/api/connection';
 import { restoreZoneRules } from '@/offline/zoneRules';
 import { keepAppShell } from '@/platform/appShell';
 import { crashReports } from '@/platform/crashReports';
+import { isFirstLaunch } from '@/platform/firstLaunch';
 import { isInForeground, watchForeground } from '@/platform/foreground';
 import { watchNetwork } from '@/platform/network';
 import type { Services } from './services';
@@ -16,9 +17,14 @@ export function startServices({ database, session }: Services): () => void {
     void session.refreshUser();
   }
 
-  database.warmUp();
+  async function openStorage() {
+    if (isFirstLaunch()) await session.dropSaved();
+    database.warmUp();
+    await restoreZoneRules();
+  }
+
   keepAppShell();
-  void restoreZoneRules().then(session.restore).then(session.refreshUser);
+  void openStorage().then(session.restore).then(session.refreshUser);
 
   const stops = [
     session.store.subscribe(({ user }) => crashReports.identify(user?.id ?? null)),

@@ -6,6 +6,7 @@ const NEWS_MS = 6000;
 
 export function toastSuccess(text: string): void {
   haptics.success();
+  AccessibilityInfo.announceForAccessibility(text);
   Toast.show({ type: 'success', text1: text });
 }
 
@@ -17,6 +18,7 @@ export const toastThen = (text: string, close: () => void) => (): void => {
 
 export function toastFailure(text: string): void {
   haptics.failure();
+  AccessibilityInfo.announceForAccessibility(text);
   Toast.show({ type: 'error', text1: text });
 }
 

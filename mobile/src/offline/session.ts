@@ -85,6 +85,9 @@ export function createSession(parts: Parts) {
     if (userId) await Promise.allSettled([parts.setDraftsAside(userId), wipe()]);
   }
 
+  /** For a session that a deleted copy of the app left in the keychain. */
+  const dropSaved = () => vault.removeItem(KEY).catch(() => undefined);
+
   async function restore(): Promise<void> {
     // A keychain that cannot be read, as after a change of screen lock, means signing in again.
     const text = await vault.getItem(KEY).catch(() => null);
@@ -127,5 +130,5 @@ export function createSession(parts: Parts) {
     store.setState(store.getInitialState());
   }
 
-  return { store, restore, begin, setUser, refreshUser, leaveShop, end, close };
+  return { store, dropSaved, restore, begin, setUser, refreshUser, leaveShop, end, close };
 }

@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 
 export type NotificationPermission = 'undecided' | 'granted' | 'denied' | 'unsupported';
@@ -14,24 +13,17 @@ export interface NotificationCenter {
 
 function read(answer: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (answer.granted) return 'granted';
-  // Android reports "denied" before it has ever asked.
   return answer.canAskAgain ? 'undecided' : 'denied';
 }
 
-async function ask(): Promise<NotificationPermission> {
-  // Android shows no prompt until the app has a channel.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('updates', {
-      name: t('updates.title'),
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-  }
-  return read(await Notifications.requestPermissionsAsync());
-}
+// Android's launchers mark an icon only for a posted notification, and the app posts none. The few
+// that take a count would keep it for good, since expo-notifications never tells them of zero.
+const hasBadge = Platform.OS === 'ios';
 
 export const notifications: NotificationCenter = {
-  permission: () => Notifications.getPermissionsAsync().then(read),
-  ask,
+  permission: async () =>
+    hasBadge ? read(await Notifications.getPermissionsAsync()) : 'unsupported',
+  ask: () => Notifications.requestPermissionsAsync().then(read),
   setBadge: (count) => Notifications.setBadgeCountAsync(count),
   openSettings: () => Linking.openSettings(),
 };

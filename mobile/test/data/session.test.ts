@@ -2,6 +2,7 @@ import '@/lib/i18n';
 import { useSession } from '@context/SessionContext';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import * as z from 'zod';
 import { useChangeUser, useSignOut, useVerifyCode } from '@/hooks/account/useAccount';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
@@ -158,4 +159,28 @@ test('a session value is shared, never saved, and dropped at sign-out', async ()
 
   await act(() => result.current.signOut.mutateAsync());
   expect(result.current.list[0]).toBeNull();
+});
+
+test('a reinstalled app starts signed out, though the keychain outlived the old one', async () => {
+  new Directory(Paths.document, 'SQLite').delete();
+  const reinstalled = await renderData(useSession, { user: aUser(), signedOut: true });
+  expect(reinstalled.result.current.user).toBeNull();
+  expect(device.keychain.has('mendlane.session')).toBe(false);
+  expect(server.calls('GET /me')).toEqual([]);
+  reinstalled.unmount();
+
+  const signedInSince = await renderData(useSession, { user: aUser(), signedOut: true });
+  expect(signedInSince.result.current.user).not.toBeNull();
+});
+
+test('the sync starts anew on another network, and not when the same one is reported again', async () => {
+  await renderData(useSession, { user: aUser() });
+  async function callsAfter(type: string) {
+    await device.setOnline(true, type);
+    await settle();
+    return server.calls('GET /repairs').length + server.calls('GET /me').length;
+  }
+  const before = await callsAfter('WIFI');
+  expect(await callsAfter('WIFI')).toBe(before);
+  expect(await callsAfter('CELLULAR')).toBeGreaterThan(before);
 });

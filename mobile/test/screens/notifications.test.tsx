@@ -7,7 +7,20 @@ import { settle } from '../support/renderData';
 import { refuse, server } from '../support/server';
 import { press } from '../support/steps';
 
-test.each([
+const onIos = Platform.OS === 'ios' ? test : test.skip;
+
+test('the icon’s badge is offered only where it can be shown', async () => {
+  const offers = Platform.OS === 'ios' ? 1 : 0;
+  await renderApp({ user: anOwner(), shops: [aShop()] });
+  await screen.findByText('Flatiron Fix');
+  await settle();
+  expect(screen.queryAllByText('See unread updates at a glance')).toHaveLength(offers);
+  await press('Profile');
+  await screen.findByLabelText('E-mail updates');
+  expect(screen.queryAllByText('Badge on the app icon')).toHaveLength(offers);
+});
+
+onIos.each([
   ['Allow', 1],
   ['Not now', 0],
 ])('a shop is offered notifications once: %s', async (answer, prompts) => {
@@ -25,7 +38,7 @@ test.each([
   expect(device.notifications.prompts).toBe(prompts);
 });
 
-test('the app icon counts unread updates once Settings allows it, until sign-out', async () => {
+onIos('the app icon counts unread updates once Settings allows it, until sign-out', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   device.notifications.permission = 'blocked';
   await renderApp({ user: aUser(), repairs: [aRepair({ unread: 2 }), aRepair({ unread: 1 })] });

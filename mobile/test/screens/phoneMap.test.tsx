@@ -1,6 +1,6 @@
 import type { Pin, Point, Shop } from '@mendlane/domain';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
 import type { ShopMapProps } from '@/lib/discovery/mapProps';
 import '@/lib/i18n';
@@ -31,6 +31,15 @@ test('names its pins and reports the one pressed', async () => {
   fireEvent.press(screen.getByRole('button', { name: '1,234 shops' }));
   expect(onPressPin).toHaveBeenCalledWith(cluster);
   expect(screen.getAllByRole('button', { name: shop.name })).toHaveLength(1);
+});
+
+test.each([
+  [true, shop.name],
+  [false, undefined],
+])('with a screen reader on (%s), a pin has the title that maps read out', async (isOn, title) => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isOn);
+  await show({ pins: [{ ...pinAt(here), shop }] });
+  expect(screen.getByTestId('marker').props.title).toBe(title);
 });
 
 test('leaves the cluster of the selected shop uncovered', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { device } from '../support/device';
 import { aShop, aUser } from '../support/fixtures';
 import { layOutMap } from '../support/mapSteps';
@@ -66,4 +67,16 @@ test('the rating and reviews that were seen are there after a restart with no ne
   await openShop();
   expect(await screen.findByText(body)).toBeOnTheScreen();
   expect(screen.getByLabelText('1 review gives 4 out of 5')).toBeOnTheScreen();
+});
+
+test('held sideways, the screen stays clear of the notch', async () => {
+  await jest.mocked(useSafeAreaInsets).withImplementation(
+    () => ({ top: 0, right: 48, bottom: 21, left: 59 }),
+    async () => {
+      await renderApp({ shops: [aShop()], path: `shops/${aShop().id}` });
+      let frame = await screen.findByRole('button', { name: 'Book repair' });
+      while (frame && frame.props.style?.paddingLeft !== 59) frame = frame.parent;
+      expect(frame?.props.style).toEqual({ paddingLeft: 59, paddingRight: 48 });
+    },
+  );
 });

@@ -54,9 +54,9 @@ export const device = {
     return { remove: () => void events.off(event, listener) };
   },
 
-  async setOnline(online: boolean) {
+  async setOnline(online: boolean, type = online ? 'WIFI' : 'NONE') {
     device.online = online;
-    await act(async () => void events.emit('network', { isConnected: online }));
+    await act(async () => void events.emit('network', { isConnected: online, type }));
   },
 
   async setAppState(state: 'active' | 'background') {

@@ -90,6 +90,8 @@ beforeEach(async () => {
     const photos = new Directory(root, 'photos');
     if (photos.exists) photos.delete();
   }
+  // The app has run on this phone before.
+  new Directory(Paths.document, 'SQLite').create({ idempotent: true });
   connection.setState('online');
   onlineManager.setOnline(true);
   focusManager.setFocused(true);

@@ -36,7 +36,7 @@ export function NotificationSettings() {
             onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
           />
         </View>
-        {permission && (
+        {permission && permission !== 'unsupported' && (
           <View>
             <MenuRow
               icon="notifications-outline"

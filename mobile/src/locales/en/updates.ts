@@ -19,7 +19,6 @@ export const notifications = {
     undecided: 'Off until you allow notifications',
     granted: 'On. It counts your unread updates.',
     denied: 'Blocked. The bell still shows what’s new.',
-    unsupported: 'Not available in this browser',
   },
   blockedInBrowser:
     'To turn it on, allow notifications in this site’s settings, beside the address bar.',

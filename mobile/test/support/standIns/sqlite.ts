@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import { device } from '../device';
 
@@ -35,6 +36,7 @@ export async function createDatabase(file?: Uint8Array) {
 }
 
 export async function openDatabaseAsync(name: string) {
+  new Directory(Paths.document, 'SQLite').create({ idempotent: true });
   if (!device.databases.has(name)) device.databases.set(name, createDatabase());
   return device.databases.get(name);
 }

@@ -5,6 +5,7 @@ import { usePhoneCamera } from '@/hooks/discovery/usePhoneCamera';
 import { marksFor } from '@/lib/discovery/mapMarks';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
+import { useScreenReader } from '@/platform/useScreenReader';
 import { usePalette } from '@/theme/usePalette';
 import { LAYERS, PinFace } from './MarkerFaces';
 import { PhoneMarker } from './PhoneMarker';
@@ -13,6 +14,7 @@ import { PhoneOrigin } from './PhoneOrigin';
 export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
   const { pins, origin, area, selectedShop, interactive = true, onPressPin } = props;
   const palette = usePalette();
+  const isSpoken = useScreenReader();
   const insets = allInsets(props.insets);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const mapRef = useRef<MapView>(null);
@@ -60,6 +62,7 @@ export function PhoneMap({ size, ...props }: ShopMapProps & { size: Size }) {
             at={mark.pin}
             layer={mark.selected ? LAYERS.selected : LAYERS.pin}
             label={mark.label}
+            titled={isSpoken}
             onPress={onPressPin && (() => onPressPin(mark.pin))}
           >
             <PinFace mark={mark} />

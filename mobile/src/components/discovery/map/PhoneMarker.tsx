@@ -1,5 +1,6 @@
 import type { Point } from '@mendlane/domain';
 import { useEffect, useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { wrapLongitude } from '@/lib/discovery/mapBounds';
 
@@ -10,11 +11,13 @@ interface Props extends PropsWithChildren {
   at: Point;
   layer: number;
   label?: string;
+  /** Makes the label its title, which the maps read aloud, but also show in a bubble. */
+  titled?: boolean;
   onPress?: () => void;
 }
 
 /** Android redraws a tracked marker on every frame, so a new look needs a new key. */
-export function PhoneMarker({ at, layer, label, onPress, children }: Props) {
+export function PhoneMarker({ at, layer, label, titled, onPress, children }: Props) {
   const [drawn, setDrawn] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setDrawn(true), DRAWING_MS);
@@ -27,12 +30,18 @@ export function PhoneMarker({ at, layer, label, onPress, children }: Props) {
       anchor={MIDDLE}
       zIndex={layer}
       tracksViewChanges={!drawn}
-      accessible={Boolean(label)}
-      accessibilityLabel={label}
-      accessibilityRole={onPress && 'button'}
+      title={titled ? label : undefined}
       onPress={onPress}
     >
-      {children}
+      <View
+        collapsable={false}
+        accessible={Boolean(label)}
+        aria-label={label}
+        role={onPress && 'button'}
+        onAccessibilityTap={onPress}
+      >
+        {children}
+      </View>
     </Marker>
   );
 }
