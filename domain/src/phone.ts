@@ -20,6 +20,10 @@ export function parsePhone(text: string, country?: string | null): Parsed<string
 export const formatPhone = (e164: string): string =>
   parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 
+/** As it is dialled in its own country. */
+export const nationalDigits = (e164: string): string =>
+  (parsePhoneNumberFromString(e164)?.formatNational() ?? e164).replace(/\D/g, '');
+
 const ENDING_DIGITS = 4;
 
 /** What a stored number must contain to match a whole or partly typed one. Null for a name. */

@@ -9,6 +9,7 @@ import { erasureQueue } from './features/account/erasure/queue';
 import { suspensionMailQueue } from './features/account/suspension-mail';
 import { sweepUnlistedModels } from './features/discovery/needs/queries';
 import { reviewMailQueue } from './features/discovery/reviews/mail';
+import { reindexListedRecords } from './features/records/reindex';
 import { warrantyMailQueue } from './features/records/warranty-mail';
 import { queueWarrantyReminders } from './features/records/warranty-reminders';
 import { sweepShares } from './features/records/history/shares';
@@ -32,6 +33,7 @@ const UPKEEP: Record<string, (services: Services) => Promise<unknown>> = {
   models: sweepUnlistedModels,
   photos: sweepLoosePhotos,
   'rate-counts': ({ db, clock }) => sweepRateCounts(db, clock()),
+  'record-index': reindexListedRecords,
   shares: sweepShares,
   timetables: renewTimetables,
   warranties: queueWarrantyReminders,

@@ -56,6 +56,15 @@ describe.each(RELEASES)('on the database of $version', (release) => {
     expect(breakingChanges(release.openapi, openapi)).toEqual([]);
   });
 
+  test.each([
+    ['customer', '5C10V28089'],
+    ['customer', '$189.50'],
+    ['owner', '(212) 555-0142'],
+  ] as const)('the %s finds an old record by %s', async (by, q) => {
+    const find = () => server.as(by).get(`/records?status=collected&q=${encodeURIComponent(q)}`);
+    await expect.poll(find).toMatchObject({ body: { items: [{ totalMinor: 18950 }] } });
+  });
+
   test.each<any>(answers)('$by reads $url as before', async ({ by, url, body }) => {
     expect(await server.as(by).get(url)).toMatchObject({ status: 200, body: lasting(body) });
   });

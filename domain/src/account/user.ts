@@ -13,6 +13,12 @@ import { LIMITS } from '../limits';
 export const SHOP_ROLES = ['owner', 'tech'] as const;
 export type ShopRole = (typeof SHOP_ROLES)[number];
 
+export const NOTIFY_LEVELS = ['all', 'needed'] as const;
+const notifyLevel = z
+  .enum(NOTIFY_LEVELS)
+  .optional()
+  .describe('While notifyEnabled: every update, or only those that need the reader');
+
 export const userSchema = z.object({
   id: idField,
   role: roleField.nullable(),
@@ -20,6 +26,7 @@ export const userSchema = z.object({
   email: z.string(),
   phone: z.string().nullable(),
   notifyEnabled: z.boolean(),
+  notifyLevel,
   suspensionReason: z.string().nullish().describe('Why the admin has stopped them from booking'),
   shopId: idField.nullable(),
   shopRole: z.enum(SHOP_ROLES).nullable(),
@@ -32,6 +39,7 @@ const changeable = {
   name: requiredLine(LIMITS.nameChars, 'name_needed').optional(),
   phone: phoneField,
   notifyEnabled: z.boolean().optional(),
+  notifyLevel,
 };
 
 export const userChangeSchema = z.object({

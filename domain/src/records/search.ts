@@ -1,11 +1,18 @@
+import { currencyDecimals, editableMoney } from '../money';
+import { nationalDigits } from '../phone';
 import type { Repair } from '../repairs/repair';
 import type { Role } from '../repairs/statuses';
 import { foldText } from '../text';
 
 const PUNCTUATION = /[^\p{L}\p{N}\p{M}]+/gu;
-const BETWEEN_WORDS = /[\s,;、。]+/;
-const SPACED_NUMBER = /^(?:\d[ ./-]*){8,}$/;
+// A comma between digits is part of an amount.
+const BETWEEN_WORDS = /[\s;、。]+|(?<!\d),|,(?!\d)/;
 const SHORT_WORD = /^[a-z\d]{1,2}$/;
+const CURRENCY_SIGN = /^[a-z]{1,3}\$|[$¢-¥\u20a0-\u20bf]/g;
+const AMOUNT = /^(\d+|\d{1,3}(?:[.,']\d{2,3})*[.,']\d{3})(?:[.,](\d{0,2}))?$/;
+const LONG_NUMBER = /^\d{8,}$/;
+/** What is dialled before a country code or an area code, and is no part of the number. */
+const DIALLING_PREFIX = /^(?:0011|01[01]|810|0+)(?=\d{8})/;
 
 const runTogether = (text: string): string => text.replace(PUNCTUATION, '');
 
@@ -21,13 +28,37 @@ function searchableWords(...texts: (string | null)[]): string {
 
 export type SearchedRecord = Pick<
   Repair,
-  'reference' | 'customer' | 'shop' | 'device' | 'issue' | 'workDone' | 'lines'
+  | ('reference' | 'customer' | 'reachPhone' | 'shop' | 'device' | 'issue' | 'workDone' | 'addenda')
+  | ('currency' | 'lines' | 'estimateMinor' | 'totalMinor' | 'payments')
 >;
+
+// Amounts and phone numbers follow a sign, not a space, so "iPhone 13" is not found by a $139 bill.
+
+function amountsOf({ currency, totalMinor, estimateMinor, lines, payments }: SearchedRecord) {
+  const parts = [...lines, ...payments].map(({ amountMinor }) => amountMinor);
+  return [totalMinor ?? estimateMinor, ...parts].flatMap((minor) => {
+    if (minor === null) return [];
+    const decimals = currencyDecimals(currency);
+    return [
+      ` ${currency.toLowerCase()}`,
+      decimals > 0 ? `=${editableMoney(minor, currency)}` : '',
+      // Three typed decimals read as thousands.
+      decimals === 2 ? '' : `=${minor}.`,
+    ];
+  });
+}
+
+const phonesOf = ({ customer, reachPhone }: SearchedRecord) =>
+  [customer.phone, reachPhone].flatMap((phone) => {
+    if (!phone) return [];
+    const national = nationalDigits(phone);
+    return phone.endsWith(national) ? [phone] : [phone, `+${national}`];
+  });
 
 /** What a side finds a record by, which leaves out its own name. Make it once a record. */
 export function recordSearchText(record: SearchedRecord, side: Role): string {
   const { device } = record;
-  return searchableWords(
+  const words = searchableWords(
     record.reference,
     (side === 'staff' ? record.customer : record.shop).name,
     device.kind === 'other' ? null : device.kind,
@@ -36,21 +67,54 @@ export function recordSearchText(record: SearchedRecord, side: Role): string {
     record.issue,
     record.workDone,
     ...record.lines.map((line) => line.description),
+    ...record.addenda.map((addendum) => addendum.body),
   );
+  const figures = new Set([...amountsOf(record), ...(side === 'staff' ? phonesOf(record) : [])]);
+  return [words, ...figures].join('');
 }
+
+function asAmount(figure: string): string[] {
+  const [, whole, fraction = ''] = AMOUNT.exec(figure) ?? [];
+  return whole ? [`=${runTogether(whole).replace(/^0+(?=\d)/, '')}.${fraction}`] : [];
+}
+
+const withoutSign = (word: string): string => word.replace(CURRENCY_SIGN, '');
 
 /**
- * The pieces that a record's text must all contain. A word matches anywhere, which finds the end
- * of a serial and scripts without spaces; one or two Latin characters must start a word, or
- * "iPhone 13" would find every iPhone with a 13 inside its serial.
+ * A word matches anywhere, which finds the end of a serial and scripts without spaces. One or two
+ * Latin characters must start a word, or "iPhone 13" would find every iPhone with a 13 inside its
+ * serial. So must what is written as an amount.
  */
-export function searchTerms(typed: string): string[] {
-  const folded = foldText(typed);
-  const words = SPACED_NUMBER.test(folded) ? [folded] : folded.split(BETWEEN_WORDS);
-  return [...new Set(words.map(runTogether))]
-    .filter(Boolean)
-    .map((word) => (SHORT_WORD.test(word) ? ` ${word}` : word));
+function spellingsOf(word: string): string[] {
+  const [text, amount] = [runTogether(withoutSign(word)), asAmount(withoutSign(word))];
+  const startsWord = SHORT_WORD.test(text) || (amount.length > 0 && word !== text);
+  return [startsWord ? ` ${text}` : text, ...amount];
 }
 
-export const matchesSearch = (text: string, terms: string[]): boolean =>
-  terms.every((term) => text.includes(term));
+/** A spelling that contains another can find nothing more. */
+const shortest = (spellings: string[]): string[] =>
+  [...new Set(spellings)].filter(
+    (spelling) => !spellings.some((other) => other !== spelling && spelling.includes(other)),
+  );
+
+/** The spellings of one typed word, the plainest first. Any of them will do. */
+export type SearchTerm = string[];
+
+/** The terms that a record's text must all contain. */
+export function searchTerms(typed: string): SearchTerm[] {
+  const words = foldText(typed)
+    .replace('(0)', '')
+    .split(BETWEEN_WORDS)
+    .filter((word) => runTogether(withoutSign(word)));
+  // A serial, an amount or a phone number may be typed with spaces.
+  const whole = words.map(withoutSign).join('');
+  const run = runTogether(whole);
+  if (LONG_NUMBER.test(run)) {
+    return [shortest([run.replace(DIALLING_PREFIX, ''), ...asAmount(whole)])];
+  }
+  const unspaced = words.length > 1 && /\d/.test(run) ? [run, ...asAmount(whole)] : [];
+  return [...new Set(words)].map((word) => shortest([...spellingsOf(word), ...unspaced]));
+}
+
+export const matchesSearch = (text: string, terms: SearchTerm[]): boolean =>
+  terms.every((term) => term.some((spelling) => text.includes(spelling)));

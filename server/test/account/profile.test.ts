@@ -16,6 +16,7 @@ test('a change is tidied, and leaves the other fields alone', async () => {
     name: 'Zoë Ng',
     phone: '+12125550142',
     notifyEnabled: false,
+    notifyLevel: 'all',
   });
   expect((await ada.patch('/me', { phone: ' ' })).body.phone).toBeNull();
 });

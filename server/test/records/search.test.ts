@@ -7,9 +7,9 @@ import {
 } from '@mendlane/domain';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
-import { indexRecord } from '../../src/features/repairs/index-record';
 import { encodeCursor } from '../../src/http/cursor';
 import { refusal, type Client } from '../support/client';
+import { add } from '../support/erasure';
 import { move, newDevice, openShop, reread } from '../support/repairs';
 import { useServer } from '../support/server';
 
@@ -70,7 +70,7 @@ test('the server finds what the app finds offline', async () => {
   const shop = await openShop(server);
   const records: Repair[] = [];
   for (const booking of [
-    { issue: 'Écran cassé, 100% noir' },
+    { issue: 'Écran cassé, 100% noir', reachPhone: '+44 20 7946 0958' },
     { issue: 'No Wi-Fi. 画面が割れました', device: newDevice({ serial: '035 691 303' }) },
     { issue: LONG_FAULT },
   ]) {
@@ -80,7 +80,16 @@ test('the server finds what the app finds offline', async () => {
   expect(await found(shop.staff, { q: 'ECRAN byron' })).toEqual(idsOf(records.slice(2)));
   expect(await found(shop.staff, { q: LONG_FAULT.slice(-2) })).toEqual(idsOf(records.slice(0, 1)));
 
+  server.clock.advance(MINUTE_MS);
+  const mended = await shop.repairIn('repairing');
+  await move(shop.staff, mended, 'ready', {
+    lines: [{ kind: 'part', description: 'Hinge', amountMinor: 7950 }],
+  });
+  records.unshift((await move(shop.staff, mended, 'collected')).body);
+  expect(await found(shop.customer, { q: '79,50 $' })).toEqual([mended.id]);
+
   const words = fc.constantFrom(
+    ...'79 $79.50 020 7946 58 035 691'.split(' '),
     ...`écran wifi 画面 一 x1 no 13 035691303 canal ada % n_ir \\ ' " { NULL`.split(' '),
     ...records.map(({ reference }) => reference),
   );
@@ -124,19 +133,14 @@ test('a record’s year is the shop’s', async () => {
   expect(await found(customer, { year: '2028' })).toEqual([]);
 });
 
-test('indexing a record again rewrites its words', async () => {
-  const { shopId, customer, repairIn } = await openShop(server);
-  const { id } = await repairIn('cancelled');
-  await server.db.transaction().execute(async (trx) => {
-    await trx
-      .updateTable('recordIndex')
-      .set({ words: ' gone' })
-      .where('repairId', '=', id)
-      .execute();
-    await indexRecord(trx, { id, partyId: shopId });
-  });
-  expect(await found(customer, { q: 'gone' })).toEqual([]);
-  expect(await found(customer, { q: 'lenovo' })).toEqual([id]);
+test('an addendum is found by both sides as soon as it is added', async () => {
+  const { staff, customer, repairIn } = await openShop(server);
+  const record = await repairIn('cancelled');
+  await add(staff, record, 'addenda', 'The gasket was recalled.');
+  await add(customer, record, 'addenda', LONG_FAULT);
+  for (const who of [staff, customer]) {
+    expect(await found(who, { q: `lenovo gasket ${LONG_FAULT.slice(-2)}` })).toEqual([record.id]);
+  }
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { Role, Session } from '@mendlane/domain';
+import type { Role, Session, User } from '@mendlane/domain';
 import type { Generated } from 'kysely';
 
 /** All that a person has been known by. */
@@ -23,6 +23,7 @@ export interface AccountTables {
     email: string;
     pushToken: string | null;
     notifyEnabled: Generated<boolean>;
+    notifyLevel: Generated<NonNullable<User['notifyLevel']>>;
     /** Set by the admin. While there is one, the person cannot book. */
     suspensionReason: string | null;
     createdAt: Date;

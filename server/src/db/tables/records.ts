@@ -27,6 +27,8 @@ export interface RecordTables {
   };
   /** Warranties whose one reminder has been queued. A row goes once its warranty has ended. */
   warrantyReminders: { repairId: string; lastDay: string };
+  /** Those whose words an earlier release wrote. */
+  recordsToReindex: { repairId: string };
   /** Two rows a closed repair: what its customer and its shop each find it by. */
   recordIndex: {
     partyId: string;

@@ -25,12 +25,13 @@ export async function changeProfile(
       name = was.name,
       phone = was.phone,
       notifyEnabled = was.notifyEnabled,
+      notifyLevel = was.notifyLevel,
     } = wanted;
     if (role !== was.role && (was.shopId || (await hasRepairs(trx, was)))) {
       throw refuseField('role_fixed', 'role');
     }
 
-    const profile = { role, name, phone, notifyEnabled };
+    const profile = { role, name, phone, notifyEnabled, notifyLevel };
     await trx.updateTable('users').set(profile).where('id', '=', id).execute();
     const user = { ...was, ...profile };
     if (name !== was.name || phone !== was.phone) await shareContact(trx, user);

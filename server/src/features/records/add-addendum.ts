@@ -1,7 +1,8 @@
 import { isClosed, LIMITS, type NewAddendum } from '@mendlane/domain';
 import { Refusal, refuseField } from '../../http/refusal';
+import { reindexRecords } from '../repairs/index-record';
 import type { LockedRepair } from '../repairs/locked-repair';
-import { conflict } from '../repairs/queries';
+import { conflict, readRepair } from '../repairs/queries';
 import { repairAddition } from '../repairs/repair-action';
 import { queueAddendumMail } from '../updates/mail/queue';
 
@@ -34,6 +35,7 @@ async function append(locked: LockedRepair, { id, body }: NewAddendum): Promise<
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => refuseField('id_taken', 'id'));
+  await reindexRecords(trx, [await readRepair(trx, repair)]);
   await queueAddendumMail(locked, repair.addendumCount + 1);
   await locked.publish();
   return true;

@@ -1,4 +1,4 @@
-import type { Repair } from '@mendlane/domain';
+import type { Repair, SearchTerm } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import { isoInstant } from '../../db/json';
@@ -20,7 +20,6 @@ interface Range extends Cursor {
 }
 
 interface Search extends Range {
-  terms: string[];
   status: Repair['status'] | null;
   kind: Repair['device']['kind'] | null;
   year: number | null;
@@ -56,10 +55,14 @@ function readEntries<Value>(
 const equalsIfGiven = (actual: Expression<unknown>, wanted: Expression<unknown>) =>
   sql<boolean>`((${actual}) = ${wanted}) is not false`;
 
-const prepareSearch = (termCount: number) =>
-  prepare((db, search: Placeholders<Search>) => {
-    const hasTerm = (column: string, index: number) =>
-      sql<boolean>`strpos(${sql.ref(column)}, (${search.terms}::text[])[${sql.lit(index + 1)}]) > 0`;
+/** `spellings` has `width` places for each term, with null in those that it does not need. */
+const prepareSearch = (termCount: number, width: number) =>
+  prepare((db, search: Placeholders<Search & { spellings: (string | null)[] }>) => {
+    function hasTerm(column: string, index: number) {
+      const hasSpelling = (_: unknown, place: number) =>
+        sql`strpos(${sql.ref(column)}, (${search.spellings}::text[])[${sql.lit(index * width + place + 1)}]) > 0`;
+      return sql<boolean>`(${sql.join(Array.from({ length: width }, hasSpelling), sql` or `)})`;
+    }
     const matching = (column: 'words' | 'longWords') =>
       olderEntries(db, search)
         .where((eb) =>
@@ -77,16 +80,22 @@ const prepareSearch = (termCount: number) =>
   });
 
 // A statement for each number of terms: looping over them for every row is slower.
-const searches: ReturnType<typeof prepareSearch>[] = [];
+const searches: Record<string, ReturnType<typeof prepareSearch>> = {};
 
-export const findRecordsJson = (db: Db, search: Search) =>
-  (searches[search.terms.length] ??= prepareSearch(search.terms.length))(db, search);
+export function findRecordsJson(db: Db, terms: SearchTerm[], search: Search) {
+  const width = Math.max(1, ...terms.map(({ length }) => length));
+  const spellings = terms.flatMap((term) =>
+    Array.from({ length: width }, (_, at) => term[at] ?? null),
+  );
+  const find = (searches[`${terms.length} ${width}`] ??= prepareSearch(terms.length, width));
+  return find(db, { ...search, spellings });
+}
 
 /** Judged by a range of the party's records. */
 export const findRarestFirst = prepare(
-  (db, search: Placeholders<Range & { terms: string[] }>) => sql<{ term: string }>`
+  (db, search: Placeholders<Range & { terms: string[] }>) => sql<{ place: number }>`
     with sample as materialized ${olderEntries(db, search).select('words')}
-    select term from unnest(${search.terms}::text[]) as term
+    select place::int from unnest(${search.terms}::text[]) with ordinality as terms (term, place)
     order by (select count(*) from sample where strpos(words, term) > 0)`,
 );
 

@@ -1,4 +1,4 @@
-import { idField, searchTerms, type RecordQuery } from '@mendlane/domain';
+import { idField, searchTerms, type RecordQuery, type SearchTerm } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
 import { objectJson } from '../../db/json';
@@ -12,10 +12,12 @@ const cursorSchema = z.object({ closedAt: z.iso.datetime().regex(/^[1-9]/), id: 
 const SAMPLED_RECORDS = 300;
 
 /** So that the first term rules out most records, and the others are seldom tried. */
-async function rarestFirst(db: Db, partyId: string, terms: string[]): Promise<string[]> {
+async function rarestFirst(db: Db, partyId: string, terms: SearchTerm[]): Promise<SearchTerm[]> {
   if (terms.length < 2) return terms;
-  const ranked = await findRarestFirst(db, { partyId, ...NEWEST, limit: SAMPLED_RECORDS, terms });
-  return ranked.map(({ term }) => term);
+  const range = { partyId, ...NEWEST, limit: SAMPLED_RECORDS };
+  const plainest = terms.flatMap((spellings) => spellings.slice(0, 1));
+  const ranked = await findRarestFirst(db, { ...range, terms: plainest });
+  return ranked.flatMap(({ place }) => terms.slice(place - 1, place));
 }
 
 export async function searchRecordsJson(
@@ -23,11 +25,11 @@ export async function searchRecordsJson(
   partyId: string,
   { q = '', cursor, limit, ...filters }: RecordQuery,
 ) {
-  const rows = await findRecordsJson(db, {
+  const terms = await rarestFirst(db, partyId, searchTerms(q));
+  const rows = await findRecordsJson(db, terms, {
     partyId,
     ...(cursor ? decodeCursor(cursorSchema, cursor) : NEWEST),
     limit: limit + 1,
-    terms: await rarestFirst(db, partyId, searchTerms(q)),
     status: filters.status ?? null,
     kind: filters.kind ?? null,
     year: filters.year ?? null,

@@ -23,6 +23,7 @@ const findEnding = (db: Db, from: string, to: string) =>
     )
     .where('users.role', '=', 'customer')
     .where('users.notifyEnabled', '=', true)
+    .where('users.notifyLevel', '=', 'all')
     .limit(BATCH)
     .execute();
 

@@ -7,6 +7,7 @@ import {
   type Repair,
   type SearchedRecord,
 } from '@mendlane/domain';
+import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { RepairKey } from './access';
@@ -48,22 +49,17 @@ const wordColumns = (text: string) =>
     ? { words: text, longWords: null }
     : { words: '', longWords: text };
 
+/** Lists a repair that has just closed among both sides' records. */
 export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
-  await indexRecords(trx, [await readRepair(trx, key)]);
+  const rows = indexRows(await readRepair(trx, key));
+  await trx.insertInto('recordIndex').values(rows).execute();
 }
 
-/** Lists closed repairs among both sides' records. Called again, it rewrites their words. */
-export async function indexRecords(trx: Trx, records: IndexedRecord[]): Promise<void> {
-  const rows = records.flatMap(indexRows);
-  if (rows.length === 0) return;
-  await trx
-    .insertInto('recordIndex')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.constraint('record_index_pkey').doUpdateSet((eb) => ({
-        words: eb.ref('excluded.words'),
-        longWords: eb.ref('excluded.longWords'),
-      })),
-    )
-    .execute();
+/** Rewrites what records are found by. It adds no row, so an erased customer's stays gone. */
+export async function reindexRecords(trx: Trx, records: IndexedRecord[]): Promise<void> {
+  await sql`
+    update record_index set (words, long_words) = (entry.words, "longWords")
+    from json_to_recordset(${JSON.stringify(records.flatMap(indexRows))}) as entry (
+      "partyId" uuid, "closedAt" timestamptz, "repairId" uuid, words text, "longWords" text)
+    where (party_id, closed_at, repair_id) = ("partyId", "closedAt", "repairId")`.execute(trx);
 }

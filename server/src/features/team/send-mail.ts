@@ -50,10 +50,14 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
 }
 
 async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: OwnerMail) {
-  const members = await membersOf(db, shopId).select('notifyEnabled').execute();
+  const members = await membersOf(db, shopId)
+    .select('notifyLevel')
+    .select('notifyEnabled')
+    .execute();
   const owner = members.find(({ role }) => role === 'owner');
   const stands = members.some(({ id }) => id === memberId) === (kind === 'joined');
   if (!stands || !owner?.notifyEnabled || owner.id === memberId) return undefined;
+  if (owner.notifyLevel !== 'all') return undefined;
   const member = await db
     .selectFrom('users')
     .select(['name', 'email'])

@@ -28,6 +28,7 @@ export const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
       'email',
       'phone',
       'notifyEnabled',
+      'notifyLevel',
       'suspensionReason',
       'users.createdAt',
     ])

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
-import { indexRecords } from '../../repairs/index-record';
+import { reindexRecords } from '../../repairs/index-record';
 import { repairFacts, type RepairFacts } from '../../repairs/projection';
 import type { Subject } from './identifiers';
 import { ERASED_NAME, REDACTED } from './redact';
@@ -57,7 +57,7 @@ async function redactRepairs(trx: Trx, { redact }: Subject, ids: string[]): Prom
       id uuid, customer json, device json, intake json, issue text, lines json, summary text,
       "workDone" text, "declineReason" text, "photoPaths" text[], "messageCount" integer)
     where repairs.id = kept.id`.execute(trx);
-  await indexRecords(trx, kept);
+  await reindexRecords(trx, kept);
 }
 
 /** The customer's own words go whole. The shop's may correct its work or price, so they stay. */

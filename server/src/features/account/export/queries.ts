@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
+import { readSavedReplies } from '../../bench/saved-replies';
 import { findFormerShops } from '../../discovery/reviews/personal-data';
 import { visibleRepairs } from '../../repairs/access';
 import { readOwnPrices } from '../../shop/prices/queries';
@@ -18,14 +19,15 @@ async function readShop(db: Db, userId: string) {
   const shop = await readVisibleShop(db, shopId, place);
   const { id, name, addressText, phone } = shop;
   if (place.role !== 'owner') return { id, name, addressText, phone, ...membership };
-  return { ...shop, ...membership, prices: await readOwnPrices(db, shop) };
+  const { items: savedReplies } = await readSavedReplies(db, id);
+  return { ...shop, ...membership, prices: await readOwnPrices(db, shop), savedReplies };
 }
 
 export async function readAccount(db: Db, userId: string) {
   const profile = await db
     .selectFrom('users')
     .select(['id', 'name', 'email', 'phone', 'role', 'notifyEnabled', 'pushToken', 'createdAt'])
-    .select(['earlierNames', 'earlierPhones', 'suspensionReason'])
+    .select(['notifyLevel', 'earlierNames', 'earlierPhones', 'suspensionReason'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const signedInDevices = await db

@@ -29,7 +29,7 @@ export const reviewMailQueue = mailQueue<Record<'repairId' | 'userId' | 'shopId'
   async ({ db, settings }, data) => {
     const [repair] = await findAddressedRepair(db, data);
     const review = await findReview(db, data.repairId);
-    if (!repair || !review || review.hidden) return null;
+    if (repair?.notifyLevel !== 'all' || !review || review.hidden) return null;
     const t = translator();
     const wording = reviewWording(t, repair, review);
     return wording && toMail(t, settings, repair, wording);

@@ -10,6 +10,7 @@ import { unsubscribeUrl } from '../unsubscribe/link';
 import { calendarFile } from './calendar';
 import { addressToContact, hasRoomForUpdate } from './contacts';
 import { eventWording } from './event-wording';
+import { isWanted, subjectOf } from './needed';
 import { stillNews } from './outdated';
 import {
   findAddendum,
@@ -59,7 +60,7 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     if (!event) return null;
     const heldUp = now.getTime() - event.at.getTime() >= HELD_UP_MS;
     const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
-    if (!news) return null;
+    if (!news || !isWanted(repair, subjectOf(news))) return null;
     const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
     const invitation =
       news.to === 'collected' ? await reviewInvitation({ db, settings }, t, repair) : undefined;
@@ -147,7 +148,7 @@ export async function composeUpdateMail(
   const [found] = await findAddressedRepair(db, update);
   const toContact = found?.awaitingClaim && found.side === 'customer';
   const repair = toContact ? await addressToContact(services, update, found) : found;
-  if (!repair) return null;
+  if (!repair || (update.kind !== 'event' && !isWanted(repair, update.kind))) return null;
   const t = translator();
   const wording = await WORDINGS[update.kind]({ t, db, settings, update, repair, now: clock() });
   if (!wording || wording instanceof Date) return wording;

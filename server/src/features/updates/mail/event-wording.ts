@@ -1,6 +1,7 @@
 import { noteOf, serialsDiffer } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
+import { asksApproval } from './needed';
 import type { AddressedRepair, NoticedEvent } from './queries';
 import {
   about,
@@ -83,10 +84,8 @@ export function eventWording(t: TFunction, repair: AddressedRepair, event: Notic
   const note = kind === 'address_changed' ? null : noteOf(event, t);
   const { quotes = [], facts, ...parts } = extraParts(t, repair, event);
   const date = event.readyBy ? formatDate(t, event.readyBy, 'day') : '';
-  const asksApproval =
-    estimateMinor !== null && (kind === 'move' ? event.to !== 'ready' : kind === 'estimate');
   return {
-    button: asksApproval ? t('repairMail.button.review') : undefined,
+    button: asksApproval(event) ? t('repairMail.button.review') : undefined,
     ...t(wordsKey(repair, event), { ...about(t, repair), date }),
     ...parts,
     quotes: note ? [...quotes, { by: byName || t('repairMail.unsignedNote'), text: note }] : quotes,
