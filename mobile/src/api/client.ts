@@ -8,7 +8,7 @@ import { apiOrigin } from '@/platform/apiOrigin';
 import { ApiError, isRefusal } from './ApiError';
 import { connection } from './connection';
 import { ownUrl, withCredentials } from './credentials';
-import { explainNoAnswer, readRefusal, refusal } from './failures';
+import { explainNoAnswer, jsonOf, readRefusal, refusal } from './failures';
 
 export const TIMEOUT_MS = 15_000;
 export const FILE_TIMEOUT_MS = 120_000;
@@ -54,6 +54,8 @@ export function callAs(caller: Caller | null): void {
   currentCaller = caller;
 }
 
+export const whoIsCalling = (): Caller | null => currentCaller;
+
 async function send(
   { url, method = 'GET', repeatable = method === 'GET', contentType, ...call }: Call,
   token?: string,
@@ -91,7 +93,7 @@ async function fetchBody(call: Call): Promise<unknown> {
   if (caller && caller !== currentCaller) throw refusal('signed_out');
 
   if (response.status >= 400) {
-    const error = readRefusal(response);
+    const error = readRefusal(response.status, jsonOf(response), response.headers['retry-after']);
     caller?.onRefusal(error);
     throw error;
   }

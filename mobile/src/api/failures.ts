@@ -18,7 +18,7 @@ export const refusal = (code: RefusalCode): ApiError =>
   new ApiError({ kind: 'refused', status: REFUSALS[code][0], code, message: usualProblem(code) });
 
 /** A call for a file gets bytes back even when it is refused. */
-function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
+export function jsonOf({ data, config }: AxiosResponse<unknown>): unknown {
   if (config.responseType !== 'arraybuffer') return data;
   try {
     return JSON.parse(new TextDecoder().decode(new Uint8Array(data as ArrayBuffer)));
@@ -34,11 +34,10 @@ const NOT_OURS: ErrorBody = { error: { code: 'unavailable', message: 'unavailabl
 const problemOr = (sentence: string, parts?: ProblemParts) =>
   parts && exists(problemKey(parts)) ? writeProblem(parts) : sentence;
 
-export function readRefusal(response: AxiosResponse<unknown>): ApiError {
-  const body = tolerant(errorBodySchema).safeParse(jsonOf(response)).data;
+export function readRefusal(status: number, json: unknown, retryAfter: unknown): ApiError {
+  const body = tolerant(errorBodySchema).safeParse(json).data;
   const { error, repair } = body ?? NOT_OURS;
-  const { status, headers } = response;
-  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+  const retryAfterSeconds = Number(retryAfter) || undefined;
   const fields: Record<string, string> = {};
   for (const [path, sentence] of Object.entries(error.fields ?? {})) {
     fields[path] = problemOr(sentence, error.fieldProblems?.[path]);

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { requestFile } from '@/api/client';
+import { t } from 'i18next';
+import { streamFile } from '@/api/streamFile';
 import { safeFileName } from '@/lib/fileName';
+import { toastSuccess } from '@/lib/toast';
 import { offerFile } from '@/platform/exportedFiles';
 
 interface Export {
@@ -11,9 +13,12 @@ interface Export {
   timeout?: number;
 }
 
-/** Fetches a file, then opens the share sheet or, in a browser, downloads it. */
+/** Fetches a file, then offers to save or share it or, in a browser, downloads it. */
 export const useExport = () =>
   useMutation({
-    mutationFn: async ({ path, fileName, timeout }: Export) =>
-      offerFile(safeFileName(fileName), await requestFile(path, undefined, timeout)),
+    mutationFn: ({ path, fileName, timeout }: Export) =>
+      offerFile(safeFileName(fileName), (write) => streamFile(path, write, timeout)),
+    onSuccess: (saved) => {
+      if (saved) toastSuccess(t('common.saved'));
+    },
   });

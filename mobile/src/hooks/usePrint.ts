@@ -6,9 +6,8 @@ import { toastSuccess } from '@/lib/toast';
 import { printPdf } from '@/platform/print';
 
 export interface Printout {
-  /** The PDF's path in the API. */
+  /** The PDF's path in the API, with any query. */
   path: string;
-  query?: object;
   fileName: string;
 }
 
@@ -16,8 +15,8 @@ export interface Printout {
 export function usePrint(onError?: () => void) {
   const { t } = useTranslation();
   return useMutation({
-    mutationFn: async ({ path, query, fileName }: Printout) =>
-      printPdf(safeFileName(fileName), await requestFile(path, query, TIMEOUT_MS)),
+    mutationFn: async ({ path, fileName }: Printout) =>
+      printPdf(safeFileName(fileName), await requestFile(path, undefined, TIMEOUT_MS)),
     onSuccess: (outcome) => {
       if (outcome === 'saved') toastSuccess(t('print.saved'));
     },

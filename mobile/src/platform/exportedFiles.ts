@@ -1,22 +1,61 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fileTypeOf } from './fileTypes';
+import { t } from 'i18next';
+import { Alert } from 'react-native';
+import { fileTypeOf, type FillFile } from './fileTypes';
+import { newId } from './ids';
+import { saveFile } from './saveFile';
 
 const exportFolder = () => new Directory(Paths.cache, 'exports');
 
-/** Gives its address. The file stays, as another app or a printer may read it after its dialog closes. */
-export function keepFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): string {
-  const folder = exportFolder();
-  folder.create({ idempotent: true });
-  const file = new File(folder, fileName);
-  file.create({ overwrite: true });
-  file.write(bytes);
-  return file.uri;
+function discard({ parentDirectory }: File) {
+  if (parentDirectory.exists) parentDirectory.delete();
 }
 
-/** Opens the share sheet. */
-export async function offerFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  await shareAsync(keepFile(fileName, bytes), fileTypeOf(fileName));
+/** In a folder of its own, as another app or a printer may still be reading one of the same name. */
+export async function keepFile(fileName: string, fill: FillFile): Promise<File> {
+  const file = new File(exportFolder(), newId(), fileName);
+  file.parentDirectory.create({ intermediates: true });
+  file.create();
+  const handle = file.open();
+  try {
+    await fill((bytes) => handle.writeBytes(bytes));
+    return file;
+  } catch (error) {
+    discard(file);
+    throw error;
+  } finally {
+    handle.close();
+  }
+}
+
+const askWhatFor = (fileName: string) =>
+  new Promise<'save' | 'share' | null>((resolve) =>
+    Alert.alert(
+      t('files.ready'),
+      fileName,
+      [
+        { text: t('files.cancel'), style: 'cancel', onPress: () => resolve(null) },
+        { text: t('files.share'), onPress: () => resolve('share') },
+        { text: t('common.save'), isPreferred: true, onPress: () => resolve('save') },
+      ],
+      { onDismiss: () => resolve(null) },
+    ),
+  );
+
+/** Offers to save or share a file. True if it was saved, which the system does not say itself. */
+export async function offerFile(fileName: string, fill: FillFile): Promise<boolean> {
+  const file = await keepFile(fileName, fill);
+  const choice = await askWhatFor(fileName);
+  if (choice === 'share') {
+    await shareAsync(file.uri, fileTypeOf(fileName));
+    return false;
+  }
+  try {
+    return choice === 'save' && (await saveFile(file));
+  } finally {
+    discard(file);
+  }
 }
 
 export function wipeExports(): Promise<void> {

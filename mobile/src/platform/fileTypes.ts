@@ -8,3 +8,8 @@ export function fileTypeOf(fileName: string) {
 }
 
 export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;
+
+export type WriteBytes = (bytes: Uint8Array<ArrayBuffer>) => void;
+
+/** Writes a file's content, in as many pieces as it likes. */
+export type FillFile = (write: WriteBytes) => Promise<void> | void;

@@ -1,19 +1,18 @@
 import { printAsync } from 'expo-print';
 import { keepFile } from './exportedFiles';
-
-// How iOS says that its dialog was closed.
-const wasDismissed = (error: unknown) =>
-  error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+import { hasCode } from './hasCode';
 
 /** Opens the system's print dialog. Only a browser, which may not show PDFs, saves the file instead. */
 export async function printPdf(
   fileName: string,
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<'offered' | 'saved'> {
+  const { uri } = await keepFile(fileName, (write) => write(bytes));
   try {
-    await printAsync({ uri: keepFile(fileName, bytes) });
+    await printAsync({ uri });
   } catch (error) {
-    if (!wasDismissed(error)) throw error;
+    // How iOS says that its dialog was closed.
+    if (!hasCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
   }
   return 'offered';
 }

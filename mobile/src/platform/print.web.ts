@@ -35,6 +35,6 @@ export async function printPdf(
       () => false,
     ));
   if (offered) return 'offered';
-  await offerFile(fileName, bytes);
+  await offerFile(fileName, (write) => write(bytes));
   return 'saved';
 }

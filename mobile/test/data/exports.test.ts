@@ -1,8 +1,11 @@
+import '@/lib/i18n';
 import { act, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { useSignOut } from '@/hooks/account/useAccount';
 import { useExport } from '@/hooks/useExport';
+import { wipeExports } from '@/platform/exportedFiles';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';
 import { renderData } from '../support/renderData';
@@ -13,6 +16,15 @@ const RECORD = { path: `/repairs/${crypto.randomUUID()}/record.pdf`, fileName: '
 
 const share = jest.mocked(shareAsync);
 const lastShared = () => new File(share.mock.lastCall?.[0] ?? '');
+
+const exportFolder = () => new Directory(Paths.cache, 'exports');
+const keptFiles = () =>
+  exportFolder()
+    .list()
+    .flatMap((folder) => folder.list());
+const coded = (code: string) => Object.assign(new Error(code), { code });
+
+beforeEach(wipeExports);
 
 async function renderExport() {
   share.mockClear();
@@ -45,11 +57,54 @@ test('a file is fetched with the session and handed to the share sheet, again an
   expect(await lastShared().text()).toBe('%PDF');
 });
 
+test('each piece is on disk before the next comes, and half a file is never offered', async () => {
+  const { save } = await renderExport();
+  const onDisk: number[] = [];
+  device.files.beforePiece = (received) => {
+    onDisk.push(keptFiles()[0].size);
+    if (received === 6) throw new Error('The connection was lost');
+  };
+  expect(await save()).toMatchObject({ kind: 'unreachable' });
+  expect(onDisk).toEqual([0, 3, 6]);
+  expect(keptFiles()).toEqual([]);
+  expect(share).not.toHaveBeenCalled();
+
+  server.hold(ROUTE);
+  expect(await save({ ...RECORD, timeout: 1 })).toMatchObject({ kind: 'timeout' });
+});
+
+test('Save puts the file in the picked folder, beside one of the same name', async () => {
+  const { save } = await renderExport();
+  const folder = new Directory(Paths.document, 'Receipts');
+  folder.create();
+  const pick = jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+  device.files.answer = 'Save';
+  expect(await save()).toBeUndefined();
+  if (Platform.OS === 'android') {
+    jest
+      .spyOn(File.prototype, 'copy')
+      .mockRejectedValueOnce(coded('ERR_DESTINATION_ALREADY_EXISTS'));
+  }
+  server.on(ROUTE, () => '%PDF');
+  expect(await save()).toBeUndefined();
+
+  pick.mockRejectedValue(
+    coded(Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED'),
+  );
+  expect(await save()).toBeUndefined();
+  expect(folder.list().map((file) => [file.name, file.textSync()])).toEqual([
+    ['ML-7K42-Q9.pdf', '%PDF é'],
+    ['ML-7K42-Q9 (2).pdf', '%PDF'],
+  ]);
+  expect(keptFiles()).toEqual([]);
+  expect(share).not.toHaveBeenCalled();
+});
+
 test('typed text in a name cannot lead out of the folder', async () => {
   const { save } = await renderExport();
   server.on('GET /records.csv', () => 'a,b');
   await save({ path: '/records.csv', fileName: '../iPad 10.2" A/B.csv' });
-  expect(decodeURI(lastShared().uri)).toMatch(/\/exports\/iPad 10\.2 A B\.csv$/);
+  expect(decodeURI(lastShared().uri)).toMatch(/\/exports\/[\da-f-]+\/iPad 10\.2 A B\.csv$/);
   expect(share.mock.lastCall?.[1]).toMatchObject({ mimeType: 'text/csv' });
 });
 

@@ -1,7 +1,7 @@
 import type { Point } from '@mendlane/domain';
 import { act } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
-import { AppState } from 'react-native';
+import { Alert, AppState } from 'react-native';
 
 type Permission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
@@ -33,6 +33,12 @@ const factoryFresh = () => ({
     chosen: [{ format: 'heic', width: 3024, height: 4032 }] as Picture[],
     /** The picker stays open until this settles. */
     picking: Promise.resolve(),
+  },
+  files: {
+    /** What the person chooses once a file is ready. */
+    answer: 'Share',
+    /** Runs before each piece of a download, with the bytes so far. Throwing cuts it off. */
+    beforePiece: (() => undefined) as (received: number) => void,
   },
   location: {
     permission: 'undetermined' as Permission,
@@ -69,5 +75,10 @@ export const device = {
     events.removeAllListeners().setMaxListeners(0);
     AppState.currentState = 'active';
     jest.spyOn(AppState, 'addEventListener').mockImplementation(device.listen);
+    jest
+      .spyOn(Alert, 'alert')
+      .mockImplementation((_, __, buttons) =>
+        buttons?.find(({ text }) => text === device.files.answer)?.onPress?.(),
+      );
   },
 };

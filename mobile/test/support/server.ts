@@ -66,13 +66,14 @@ function bodyOf(data: Config['data']) {
 }
 
 async function answer(config: Config) {
-  const { method = '', url = '', data, params, headers } = config;
+  const { method = '', data, params, headers } = config;
+  const [url = '', search] = config.url?.split('?') ?? [];
   const call = {
     route: `${method.toUpperCase()} ${url.replace(ID, ':id')}`,
     origin: new URL(axios.getUri(config)).origin,
     id: ID.exec(url)?.[0] ?? '',
     body: bodyOf(data),
-    query: params,
+    query: search ? Object.fromEntries(new URLSearchParams(search)) : params,
     token: headers.get('Authorization')?.toString().replace('Bearer ', ''),
   };
   log.push(call);

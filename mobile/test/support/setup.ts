@@ -26,6 +26,7 @@ jest.mock('expo-constants', () => ({
     },
   },
 }));
+jest.mock('expo/fetch', () => jest.requireActual('./standIns/fetch'));
 jest.mock('expo-sqlite', () => jest.requireActual('./standIns/sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./standIns/secureStore'));
 jest.mock('expo-network', () => jest.requireActual('./standIns/network'));

@@ -9,6 +9,7 @@ export * from './deletion';
 export * from './devices';
 export * from './editing';
 export * from './faults';
+export * from './files';
 export * from './history';
 export * from './mapView';
 export * from './need';
