@@ -20,8 +20,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// i18next remembers every code that it is asked for, and a request can name any.
+const closestTo = (language: string): string =>
+  [language, ...language.split('-', 1)].find((code) => Object.hasOwn(resources, code)) ?? 'en';
+
 /** The server has no language of its own: a route or a mail job takes its reader's, and passes it on. */
-export const translator = (language = 'en'): TFunction => i18n.getFixedT(language);
+export const translator = (language = 'en'): TFunction => i18n.getFixedT(closestTo(language));
 
 /** Operators read English, also where a shared rule finds the fault. */
 export function inEnglish(fault: string): string {

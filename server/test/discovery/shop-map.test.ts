@@ -14,6 +14,7 @@ import {
   WORLD,
   wrapLng,
 } from '../support/discovery';
+import { openShop } from '../support/repairs';
 
 const { server, stock, ask } = useDiscovery();
 const FIJI = { lat: -16.8, lng: 180 };
@@ -122,4 +123,18 @@ test.each([
   expect(await ask('/shops/map', { ...WORLD, ...fault })).toMatchObject(
     refusal(422, 'invalid', field),
   );
+});
+
+test('a shop that moves is at once on the map, in scanned lists and in its new town', async () => {
+  await stock([{}]);
+  const { shopId, staff } = await openShop(server);
+  const boston = { lat: 42.36, lng: -71.06 };
+  const inBoston = async () => [
+    total(await pinsOf({ west: -72, south: 42, east: -70, north: 43, zoom: 8 })),
+    (await ask('/shops', { ...boston, sort: 'rating' })).body.items.length,
+    (await ask('/towns', boston)).body.items.filter(({ name }) => name === 'Boston').length,
+  ];
+  expect(await inBoston()).toEqual([0, 0, 0]);
+  await staff.patch(`/shops/${shopId}`, { addressText: '1 State St, Boston, MA 02109', ...boston });
+  expect(await inBoston()).toEqual([1, 1, 1]);
 });
