@@ -1,46 +1,26 @@
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
-import { TapShield, useTapShield } from './TapShield';
+import { OverlayFrame } from './OverlayFrame';
+import type { Dialog, OverlayFrameProps } from './overlayProps';
+import { useTapShield } from './TapShield';
 
 const openCount = createStore(() => 0);
 
 export const useIsCovered = (): boolean => useStore(openCount, (count) => count > 0);
 
-interface Dialog {
-  label: string;
-  onRequestClose: () => void;
-}
-
-function Frame({ label, onRequestClose, children }: Partial<Dialog> & { children: ReactNode }) {
+function Frame(props: OverlayFrameProps) {
   useEffect(() => {
     openCount.setState((count) => count + 1);
     return () => openCount.setState((count) => count - 1);
   }, []);
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onRequestClose}
-    >
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        {children}
-        <TapShield />
-      </GestureHandlerRootView>
-    </Modal>
-  );
+  return <OverlayFrame {...props} />;
 }
 
 const SeriesContext = createContext<((dialog: Dialog) => void) | null>(null);
 
 /**
- * One Modal for sheets that take each other's place, since iOS presents no Modal while another is
- * being dismissed. It must always hold exactly one sheet.
+ * One frame for sheets that take each other's place, so that the screen does not show between
+ * them. It must always hold exactly one sheet.
  */
 export function SheetSeries({ children }: { children: ReactNode }) {
   const [shown, show] = useState<Dialog>();
