@@ -6,7 +6,6 @@ const UNTRANSPILED = [
   'nativewind',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
 ];
 
 // A Friday, late in New York's morning, in the week that the fixtures are dated.

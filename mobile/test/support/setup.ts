@@ -69,9 +69,15 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => true,
 }));
 // Nothing is laid out here, and FlashList draws no row until it has been measured.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setScheduler(queueMicrotask);
