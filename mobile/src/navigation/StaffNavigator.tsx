@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { InterruptedIntake } from '@/components/bench/InterruptedIntake';
 import { KeyboardScanner } from '@/components/bench/print/KeyboardScanner';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useLiveTeamNews } from '@/hooks/team/useTeamNews';
@@ -84,6 +85,7 @@ export function StaffNavigator() {
         <Stack.Screen name="Updates" component={UpdatesScreen} />
         {accountScreens}
       </Stack.Navigator>
+      <InterruptedIntake />
     </>
   );
 }

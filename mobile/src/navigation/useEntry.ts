@@ -8,6 +8,7 @@ import { useEndedSession } from '@/hooks/account/useAccount';
 import { useSignInAttempt } from '@/hooks/account/useSignInCode';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import { useSubmittedDraft } from '@/hooks/booking/useSubmittedDraft';
+import { usePhotoTrip } from '@/hooks/repairs/usePhotoTrip';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import type { Audience } from './audience';
 import { navigationRef } from './frontScreen';
@@ -37,6 +38,7 @@ export function useEntry(audience: Audience) {
   const [purpose, setPurpose] = useSignInPurpose();
   const [, setSubmittedDraft] = useSubmittedDraft();
   const { sent, hasGoodCode } = useSignInAttempt();
+  const photoTrip = usePhotoTrip();
   const signingIn = SIGNING_IN.includes(audience);
 
   const mustWait = (path?: string): path is string =>
@@ -95,8 +97,11 @@ export function useEntry(audience: Audience) {
     return paths.map((path) => stateForPath(path, audience)).find(Boolean);
   }
 
+  // The camera comes first, since Android starts an app that it ended with its first link again.
   const initialState = () =>
-    (audience === 'signedOut' ? visitorsState() : accountsState()) ?? firstScreenOf(audience);
+    photoTrip.read()?.screens ??
+    (audience === 'signedOut' ? visitorsState() : accountsState()) ??
+    firstScreenOf(audience);
 
   /** For when the navigator has opened, or has crashed and must not open there again. */
   function spendLinks() {
@@ -106,6 +111,7 @@ export function useEntry(audience: Audience) {
     }
     if (user && waiting && (!signingIn || stateForPath(waiting.path, audience))) setWaiting(null);
     if (mustWait(launchPath)) keepForLater(launchPath);
+    photoTrip.spendScreens();
     setLaunchPath(undefined);
     clearInitialURL();
   }

@@ -1,14 +1,14 @@
 import { LIMITS, photoPathOf } from '@mendlane/domain';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Linking, Modal } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { device } from '../support/device';
 import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { attachPhoto } from '../support/photoSteps';
 import { renderApp } from '../support/renderApp';
 import { settle } from '../support/renderData';
-import { refuse, server } from '../support/server';
-import { press } from '../support/steps';
+import { aPage, refuse, server } from '../support/server';
+import { press, type } from '../support/steps';
 
 const MOVE = 'POST /repairs/:id/status';
 const UPLOAD = 'POST /photos';
@@ -126,4 +126,78 @@ test('a record’s photo can be retried, viewed and zoomed, and Back closes the 
 
   await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
   expect(screen.queryByText('Photo 2 of 2')).toBeNull();
+});
+
+const onAndroid = Platform.OS === 'android' ? describe : describe.skip;
+
+onAndroid('when the app is ended behind the camera', () => {
+  const [shop, repair] = [aShop(), aRepair({ status: 'accepted' })];
+  const saved = { ...repair.device, id: crypto.randomUUID() };
+  const booking = { path: `shops/${shop.id}/book/issue`, field: 'Describe the problem' };
+  const about = { user: anOwner(), path: 'shop/about', field: 'About the shop' };
+
+  async function leaveForCamera({ user, path, opener, field, add = 'Add a photo' }) {
+    server.on('GET /devices', aPage([saved]));
+    await renderApp({ user, path, shops: [shop], repairs: [repair] });
+    if (opener) await press(opener);
+    await type(field, 'TYPED BEFORE');
+    device.photos.picking = new Promise(() => undefined);
+    await press(add);
+    await press('Take a photo');
+    await settle();
+    screen.unmount();
+    device.photos.picking = Promise.resolve();
+  }
+
+  test.each([
+    ['a booking', { ...booking, user: aUser() }],
+    ['a visitor’s booking', booking],
+    ['a message', { user: aUser(), path: `repairs/${repair.id}`, field: 'Message the shop' }],
+    [
+      'a check-in',
+      {
+        user: anOwner(),
+        path: `repairs/${repair.id}`,
+        opener: 'Check in',
+        field: /^Serial number/,
+      },
+    ],
+    [
+      'a new repair',
+      {
+        user: anOwner(),
+        path: 'new-repair',
+        opener: /condition and photos/,
+        field: /^Serial number/,
+      },
+    ],
+    [
+      'an added repair',
+      {
+        user: aUser(),
+        path: `devices/${saved.id}`,
+        opener: /made elsewhere/,
+        field: /^Who repaired it/,
+      },
+    ],
+    ['the logo', { ...about, add: 'Add a logo', remove: 'Remove the logo' }],
+    ['the shop’s photos', about],
+  ])('%s comes back with its words and the photo', async (_, form) => {
+    await leaveForCamera(form);
+    device.photos.pending = true;
+    await renderApp();
+    await screen.findByRole('button', { name: form.remove ?? 'Remove photo 1' });
+    expect(screen.getByDisplayValue('TYPED BEFORE')).toBeVisible();
+    expect(keptPictures()).toHaveLength(1);
+  });
+
+  test('with no photo taken the form still comes back, and only once', async () => {
+    await leaveForCamera(about);
+    await renderApp();
+    await screen.findByDisplayValue('TYPED BEFORE');
+    screen.unmount();
+    await renderApp();
+    await screen.findByRole('button', { name: 'Profile' });
+    expect(screen.queryByDisplayValue('TYPED BEFORE')).toBeNull();
+  });
 });

@@ -33,6 +33,8 @@ const factoryFresh = () => ({
     chosen: [{ format: 'heic', width: 3024, height: 4032 }] as Picture[],
     /** The picker stays open until this settles. */
     picking: Promise.resolve(),
+    /** The app was ended while the picker was open, and the choice waits for it. */
+    pending: false,
   },
   files: {
     /** What the person chooses once a file is ready. */

@@ -123,6 +123,7 @@ export function AddedRepairSheet({ device, repair, onClose }: Props) {
         multiline
       />
       <PhotoTray
+        place={{ form: 'addedRepair', id: repair?.id ?? device.id }}
         paths={photos.field.value ?? []}
         onChange={photos.field.onChange}
         hint={t('addedRepair.receiptHint')}

@@ -7,6 +7,7 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Section } from '@/components/ui/Section';
 import { SheetButton } from '@/components/ui/SheetButton';
 import { useAddedRepairs, useRemoveAddedRepair } from '@/hooks/records/useAddedRepairs';
+import { useWasInterrupted } from '@/hooks/repairs/usePhotoTrip';
 import { historyReader } from '@/lib/records/historyReader';
 import { toastSuccess } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
@@ -16,6 +17,7 @@ import { HistoryEntryCard } from './HistoryEntryCard';
 function AddedRepairCard({ device, repair }: { device: Device; repair: AddedRepair }) {
   const { t } = useTranslation();
   const remove = useRemoveAddedRepair();
+  const interrupted = useWasInterrupted({ form: 'addedRepair', id: repair.id });
   const sayRemoved = () => toastSuccess(t('addedRepair.remove.done'));
   return (
     <HistoryEntryCard entry={wordEntry(addedEntry(repair), historyReader(t))}>
@@ -32,6 +34,7 @@ function AddedRepairCard({ device, repair }: { device: Device; repair: AddedRepa
           onConfirm={() => remove.mutateAsync(repair.id).then(sayRemoved, haptics.failure)}
         />
         <SheetButton
+          startsOpen={interrupted}
           look="secondary"
           label={t('addedRepair.edit')}
           renderSheet={(close) => (
@@ -46,6 +49,7 @@ function AddedRepairCard({ device, repair }: { device: Device; repair: AddedRepa
 export function AddedRepairs({ device }: { device: Device }) {
   const { t } = useTranslation();
   const source = useAddedRepairs();
+  const interrupted = useWasInterrupted({ form: 'addedRepair', id: device.id });
   const repairs = source.data
     ?.filter(({ deviceId }) => deviceId === device.id)
     .sort((a, b) => b.date.localeCompare(a.date));
@@ -56,6 +60,7 @@ export function AddedRepairs({ device }: { device: Device }) {
         <AddedRepairCard key={repair.id} device={device} repair={repair} />
       ))}
       <SheetButton
+        startsOpen={interrupted}
         look="secondary"
         leadingIcon="add"
         label={t('addedRepair.add')}

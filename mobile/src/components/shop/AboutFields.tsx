@@ -33,6 +33,7 @@ export function AboutFields({ control }: ShopSectionProps) {
         autoCorrect={false}
       />
       <PhotoTray
+        place={{ form: 'logo' }}
         subject="logo"
         most={1}
         paths={logo.field.value ? [logo.field.value] : []}
@@ -41,6 +42,7 @@ export function AboutFields({ control }: ShopSectionProps) {
         problem={logo.fieldState.error?.message}
       />
       <PhotoTray
+        place={{ form: 'shop' }}
         most={LIMITS.shopPhotos}
         paths={photos.field.value ?? []}
         onChange={photos.field.onChange}

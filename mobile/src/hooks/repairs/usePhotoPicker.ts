@@ -1,17 +1,24 @@
 import { useServices } from '@context/ServicesContext';
 import { LIMITS } from '@mendlane/domain';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheetIOS, Platform } from 'react-native';
 import { PhotoTooLarge } from '@/lib/photoSize';
 import type { KeptPhotos } from '@/offline/keptPhotos';
 import { encodePhoto } from '@/platform/photoEncoder';
-import { pickPhotos, readPhotoAccess, type PhotoSource } from '@/platform/photoPicker';
+import {
+  pickPhotos,
+  readPhotoAccess,
+  recoverPhotos,
+  type PhotoSource,
+} from '@/platform/photoPicker';
+import { usePhotoTrip, useWasInterrupted, type PhotoPlace } from './usePhotoTrip';
 
 type Problem = 'tooMany' | 'tooLarge' | 'unreadable' | 'notSaved';
 
 interface Options {
+  place: PhotoPlace;
   /** How many more photos fit. */
   room: number;
   /** How many fit in all. */
@@ -44,9 +51,16 @@ async function keepEach(uris: string[], room: number, keptPhotos: KeptPhotos) {
 /** A form that is sent meanwhile would go without the photos that were just picked. */
 export const usePreparingPhotos = (): boolean => useIsMutating(PREPARING) > 0;
 
-export function usePhotoPicker({ room, most = LIMITS.photos, onPicked, onProblem }: Options) {
+export function usePhotoPicker({
+  place,
+  room,
+  most = LIMITS.photos,
+  onPicked,
+  onProblem,
+}: Options) {
   const { t } = useTranslation();
   const { keptPhotos } = useServices();
+  const trip = usePhotoTrip();
   const [choosing, setChoosing] = useState(false);
   const [refused, setRefused] = useState(false);
   // Never fresh, so that it is read again on the way back from the phone's settings.
@@ -62,7 +76,7 @@ export function usePhotoPicker({ room, most = LIMITS.photos, onPicked, onProblem
   });
 
   const pick = useMutation({
-    mutationFn: (source: PhotoSource) => pickPhotos(source, room),
+    mutationFn: (source: PhotoSource) => trip.during(place, () => pickPhotos(source, room)),
     onSuccess: async (picked) => {
       setRefused(picked === 'denied');
       if (picked === 'denied') await access.refetch();
@@ -72,6 +86,17 @@ export function usePhotoPicker({ room, most = LIMITS.photos, onPicked, onProblem
       onProblem(t(source === 'camera' ? 'photos.problem.noCamera' : 'photos.problem.unreadable')),
   });
 
+  const interrupted = useWasInterrupted(place);
+  const { mutate: recover } = useMutation({
+    onMutate: trip.end,
+    mutationFn: recoverPhotos,
+    onSuccess: (picked) => keep.mutate(picked),
+    onError: () => onProblem(t('photos.problem.unreadable')),
+  });
+  useEffect(() => {
+    if (interrupted) recover();
+  }, [interrupted, recover]);
+
   const onClose = () => setChoosing(false);
   const onChoose = (source: PhotoSource) => {
     onClose();
@@ -80,7 +105,6 @@ export function usePhotoPicker({ room, most = LIMITS.photos, onPicked, onProblem
 
   const start = Platform.select({
     android: () => setChoosing(true),
-    // The system's own sheet, as iOS cannot present the picker while one of ours is closing.
     ios: () =>
       ActionSheetIOS.showActionSheetWithOptions(
         {

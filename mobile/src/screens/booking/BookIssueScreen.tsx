@@ -49,7 +49,11 @@ function IssueStep({ shop }: { shop: Shop }) {
         />
         <FaultChips shop={shop} />
       </View>
-      <PhotoTray paths={draft.photoPaths ?? []} onChange={(photoPaths) => update({ photoPaths })} />
+      <PhotoTray
+        place={{ form: 'booking' }}
+        paths={draft.photoPaths ?? []}
+        onChange={(photoPaths) => update({ photoPaths })}
+      />
       {draft.preferredSlot && !preferredSlot ? (
         <Notice
           role="status"

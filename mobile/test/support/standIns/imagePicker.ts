@@ -31,3 +31,9 @@ export async function launchCameraAsync() {
   if (device.photos.camera !== 'granted') throw new Error('Missing camera permission');
   return launchImageLibraryAsync();
 }
+
+export async function getPendingResultAsync() {
+  const { pending } = device.photos;
+  device.photos.pending = false;
+  return pending ? launchImageLibraryAsync() : null;
+}

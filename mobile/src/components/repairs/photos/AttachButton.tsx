@@ -10,15 +10,18 @@ import { usePalette } from '@/theme/usePalette';
 import { SourceSheet } from './SourceSheet';
 
 export function AttachButton({
+  repairId,
   full,
   onPicked,
 }: {
+  repairId: string;
   full: boolean;
   onPicked: (path: string) => void;
 }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { denied, preparing, start, sourceSheet } = usePhotoPicker({
+    place: { form: 'message', id: repairId },
     room: 1,
     onPicked: (paths) => paths.forEach((path) => onPicked(path)),
     onProblem: toastFailure,

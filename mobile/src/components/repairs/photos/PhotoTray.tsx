@@ -8,11 +8,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePhotoPicker } from '@/hooks/repairs/usePhotoPicker';
+import type { PhotoPlace } from '@/hooks/repairs/usePhotoTrip';
 import { usePalette } from '@/theme/usePalette';
 import { Photos, TILE_SIZE } from './Photos';
 import { SourceSheet } from './SourceSheet';
 
 interface Props {
+  /** Names this tray, so that a photo finds it again after a restart. */
+  place: PhotoPlace;
   paths: readonly string[];
   onChange: (paths: string[]) => void;
   hint?: string;
@@ -30,6 +33,7 @@ export function PhotoTray(props: Props) {
   const [problem, setProblem] = useState<string>();
   const room = most - paths.length;
   const { denied, preparing, start, sourceSheet } = usePhotoPicker({
+    place: props.place,
     room,
     most,
     onPicked: (picked) => onChange([...paths, ...picked]),

@@ -34,7 +34,11 @@ export function Composer({ repairId, side, ref }: Props) {
         onRemove={(removed) => change(withPhotos(photos.filter((path) => path !== removed)))}
       />
       <View className="flex-row items-end gap-2">
-        <AttachButton full={photos.length >= LIMITS.photos} onPicked={addPhoto} />
+        <AttachButton
+          repairId={repairId}
+          full={photos.length >= LIMITS.photos}
+          onPicked={addPhoto}
+        />
         <TextInput
           ref={ref}
           multiline
