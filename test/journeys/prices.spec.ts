@@ -152,8 +152,15 @@ test('a visitor sees the page that an owner wrote, books from a price, and keeps
   await button(page, 'See all 2 prices').click();
   const pixel = button(page, /^Screen.*Pixel 8.*from \$179/);
   await expect(pixel).toBeVisible();
+  const address = page.url();
   await breakServer(page, 'absent');
-  await page.reload();
+  // Saved shops are read after all earlier writes, so the reload below cuts none of them short.
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, 'Book repair')).toBeVisible();
+  await button(page, 'Back').press('Enter');
+  await control(page, 'checkbox', 'Open now').press('Space');
+  await expect(shown(page, /Shops saved/)).toBeVisible();
+  await page.goto(address);
   await pixel.click();
   await expect(field(page, 'Model')).toHaveValue('Pixel 8');
 });
