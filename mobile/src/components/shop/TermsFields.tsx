@@ -10,6 +10,7 @@ export function TermsFields({ control }: ShopSectionProps) {
   return (
     <FormField
       multiline
+      style={{ minHeight: 240 }}
       control={control}
       name="terms"
       label={t('shopForm.terms.label')}
