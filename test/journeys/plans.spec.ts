@@ -60,7 +60,7 @@ test('the shop gives a ready-by date, and can take it back', async ({ given, ope
   await confirmSheet(staff, 'Save');
   await expect(shown(page, /^Copper Trace Repair · Ready by/)).toBeVisible();
 
-  await button(staff, /Change the ready-by date/).click();
+  await button(staff, /^Ready by/).click();
   await confirmSheet(staff, 'Remove the date');
   await expect(shown(page, 'No date for now')).toBeVisible();
   await expect(shown(page, /· Ready by/)).toBeHidden();

@@ -2,6 +2,7 @@ import {
   feedSchema,
   LIMITS,
   repairSchema,
+  type Assignment,
   type Booking,
   type EstimateAnswer,
   type IntakeCorrection,
@@ -10,6 +11,8 @@ import {
   type NewEstimate,
   type NewPayment,
   type NewStaffNote,
+  type PartsWait,
+  type ReachPhone,
   type ReadMark,
   type ReadMarks,
   type ReadyBy,
@@ -45,6 +48,8 @@ const change =
 export const moveRepair = change<Move>('status');
 export const answerEstimate = change<EstimateAnswer>('estimate/answer');
 export const withdrawDecision = change<EstimateAnswer>('estimate/answer/withdraw');
+export const assignRepair = change<Assignment>('assignee', { method: 'PUT', repeatable: true });
+export const setReachPhone = change<ReachPhone>('reach-phone', { repeatable: true });
 export const addStaffNote = change<NewStaffNote>('notes', { repeatable: true });
 export const addAddendum = change<NewAddendum>('addenda', { repeatable: true });
 
@@ -61,6 +66,7 @@ export interface PlanChanges {
   reschedule: Reschedule;
   estimate: NewEstimate;
   'ready-by': ReadyBy;
+  parts: PartsWait;
 }
 
 export const changePlan = <Plan extends keyof PlanChanges>(plan: Plan) =>

@@ -147,6 +147,7 @@ export const server = {
     server.on('GET /added-repairs', aPage([]));
     server.on('GET /shops', aPage([]));
     server.on('GET /shops/:id/prices', { items: [], currency: 'USD' });
+    server.on('GET /shops/:id/replies', { items: [] });
     server.on('GET /shop-photos/:id', ({ query }) => `a ${query.size} photo`);
     server.on('GET /repairs', ({ query }) => feed.read(query));
     server.on('GET /repairs/:id', ({ id }) => feed.find(id) ?? refuse('not_found'));

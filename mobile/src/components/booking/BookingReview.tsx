@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Photos } from '@/components/repairs/photos/Photos';
+import { ReachPhoneRow } from '@/components/repairs/ReachPhoneRow';
+import { DraftReachPhoneSheet } from '@/components/repairs/ReachPhoneSheet';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useBookingDraft } from '@/hooks/booking/useBookingDraft';
@@ -28,7 +30,7 @@ interface Props {
 export function BookingReview({ shop, booking, busy = false, error, onSubmit, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
-  const { params } = useBookingDraft();
+  const { params, update } = useBookingDraft();
   const preparingPhotos = usePreparingPhotos();
   const { service, price } = useDraftPrice(shop);
   const editIssue = () => navigation.popTo('BookIssue', params);
@@ -82,6 +84,17 @@ export function BookingReview({ shop, booking, busy = false, error, onSubmit, ch
           onEdit={editIssue}
         />
       </Menu>
+      <ReachPhoneRow
+        phone={booking.reachPhone}
+        renderSheet={(onClose) => (
+          <DraftReachPhoneSheet
+            saved={booking.reachPhone}
+            country={shop.country}
+            onChange={(reachPhone) => update({ reachPhone })}
+            onClose={onClose}
+          />
+        )}
+      />
       <Notice icon="information-circle-outline" text={t('booking.review.next')} />
       {children}
     </BookingStep>

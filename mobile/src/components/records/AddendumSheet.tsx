@@ -1,7 +1,7 @@
 import { type Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
+import { ReplyField } from '@/components/bench/replies/ReplyField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormField } from '@/components/ui/Field';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import { toastThen } from '@/lib/toast';
 
@@ -31,7 +31,7 @@ export function AddendumSheet({ repairId, side, unsent, onClose }: Props) {
       confirmLabel={t('record.addenda.confirm')}
       {...sheet}
     >
-      <FormField label={t('record.addenda.field')} {...field} />
+      <ReplyField label={t('record.addenda.field')} {...field} />
     </ConfirmSheet>
   );
 }

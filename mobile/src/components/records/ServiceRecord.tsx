@@ -44,7 +44,10 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
         side === 'customer' ? (
           <CallShopButton record={repair} />
         ) : (
-          <CallButton phone={repair.customer.phone} label={t('record.call.staff')} />
+          <CallButton
+            phone={repair.customer.phone ?? repair.reachPhone ?? null}
+            label={t('record.call.staff')}
+          />
         )
       }
       footer={<RecordActions record={repair} side={side} />}

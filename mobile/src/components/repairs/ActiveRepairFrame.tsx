@@ -1,4 +1,4 @@
-import type { Repair, Role } from '@mendlane/domain';
+import { phoneToCall, type Repair, type Role } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function ActiveRepairFrame({ repair, side, now, chips, moves, composer, c
   const { t } = useTranslation();
   const { fitsThread } = usePaneWidths();
   const twoColumns = useIsInPane() && fitsThread;
-  const other = side === 'staff' ? repair.customer : repair.shop;
+  const other = side === 'staff' ? { ...repair.customer, phone: phoneToCall(repair) } : repair.shop;
   const call = <CallButton phone={other.phone} label={t(`record.call.${side}`)} />;
   const head = (
     <View className="gap-2.5 px-4 pt-3.5">

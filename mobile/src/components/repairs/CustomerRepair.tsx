@@ -17,6 +17,9 @@ import { CustomerBanner } from './CustomerBanner';
 import { EstimateCard } from './EstimateCard';
 import { FollowsRow } from './FollowsRow';
 import { MoneyCard } from './MoneyCard';
+import { PartsNotice } from './PartsNotice';
+import { ReachPhoneRow } from './ReachPhoneRow';
+import { CorrectReachPhoneSheet } from './ReachPhoneSheet';
 import { RepairDetails } from './RepairDetails';
 import { RescheduleSheet } from './RescheduleSheet';
 import { SerialNotice } from './SerialNotice';
@@ -73,6 +76,7 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <SerialNotice repair={repair} side="customer" />
         <VisitNotices repair={repair} now={now} onReschedule={() => setSheet('reschedule')} />
         {!repair.otherSideGone && <EstimateCard repair={repair} />}
+        <PartsNotice repair={repair} now={now} />
         <WorkSummary repair={repair} />
         <MoneyCard repair={repair} />
         {celebrating && preparations}
@@ -81,6 +85,14 @@ export function CustomerRepair({ repair }: { repair: Repair }) {
         <FollowsRow repair={repair} />
         <Timeline repair={repair} now={now} />
         <RepairDetails repair={repair} />
+        {!repair.otherSideGone && (
+          <ReachPhoneRow
+            phone={repair.reachPhone}
+            renderSheet={(onClose) => (
+              <CorrectReachPhoneSheet repair={repair} side="customer" onClose={onClose} />
+            )}
+          />
+        )}
         {!visitIsNext && visit}
       </ActiveRepairFrame>
       {sheet === 'reschedule' && (

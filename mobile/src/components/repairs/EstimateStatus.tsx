@@ -1,28 +1,24 @@
 import type { Repair } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
 import { formatMoney } from '@/lib/money';
 import { ESTIMATE_LOOKS, estimateState } from '@/lib/repairs/estimates';
 
 interface Props {
   repair: Repair;
-  brief?: boolean;
   children?: ReactNode;
 }
 
 /** Where the current estimate stands, if there is one. */
-export function EstimateStatus({ repair, brief, children }: Props) {
+export function EstimateStatus({ repair, children }: Props) {
   const { t } = useTranslation();
   if (repair.estimateMinor === null) return null;
   const state = estimateState(repair);
   const { tone, icon } = ESTIMATE_LOOKS[state];
   const amount = formatMoney(repair.estimateMinor, repair.currency);
   const text = t(`estimate.state.${state}`, { amount });
-  return brief ? (
-    <IconLine icon={icon} color={`${tone}-text`} text={text} />
-  ) : (
+  return (
     <Notice role="status" tone={tone} icon={icon} title={text}>
       {children}
     </Notice>

@@ -3,10 +3,10 @@ import { canReschedule, rescheduleSchema, type Repair, type Role } from '@mendla
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { ReplyField } from '@/components/bench/replies/ReplyField';
 import { RepairSheet } from '@/components/bench/RepairSheet';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { LoadState } from '@/components/layout/LoadState';
-import { FormField } from '@/components/ui/Field';
 import { FieldProblem } from '@/components/ui/FieldFrame';
 import { usePlanChange } from '@/hooks/repairs/usePlanChange';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
@@ -72,7 +72,7 @@ export function RescheduleSheet({ repair, side, onClose }: Props) {
       ) : (
         <LoadState source={shop} cards={1} />
       )}
-      <FormField control={control} name="note" label={t(`plans.note.${side}`)} optional />
+      <ReplyField control={control} name="note" label={t(`plans.note.${side}`)} optional />
     </RepairSheet>
   );
 }

@@ -2,6 +2,7 @@ import {
   canReschedule,
   canSetEstimate,
   canSetReadyBy,
+  canWaitForParts,
   isClosed,
   messageRefusal,
   moveRefusal,
@@ -30,6 +31,8 @@ function describeTask(task: string, repair: Repair) {
       return ['plans.estimate.set', canSetEstimate(status, 'staff')] as const;
     case 'readyBy':
       return ['plans.readyBy.set', canSetReadyBy(status, 'staff')] as const;
+    case 'parts':
+      return ['parts.waiting', canWaitForParts(status)] as const;
     case 'answer':
       return [
         'bench.awaiting.record',

@@ -1,4 +1,4 @@
-import type { Repair } from '@mendlane/domain';
+import { phoneToCall, type Repair } from '@mendlane/domain';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RepairHeadline } from '@/components/repairs/RepairHeadline';
@@ -21,7 +21,8 @@ interface Props {
 export function StrandedCard({ repair, online, onPress, onReschedule }: Props) {
   const { t } = useTranslation();
   const open = use(OpenMark);
-  const { name, phone } = repair.customer;
+  const { name } = repair.customer;
+  const phone = phoneToCall(repair);
   return (
     <Card className="gap-3">
       <Tappable onPress={onPress} {...announceOpen(open)} className="gap-2.5">

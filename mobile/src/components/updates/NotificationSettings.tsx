@@ -10,14 +10,16 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useChangeUser } from '@/hooks/account/useAccount';
 import { useNotificationPermission } from '@/hooks/updates/useNotificationPermission';
 import { useSide } from '@/hooks/updates/useUpdates';
+import { NotifyLevelChoice } from './NotifyLevelChoice';
 
 export function NotificationSettings() {
   const { t } = useTranslation();
-  const { notifyEnabled } = useUser();
+  const user = useUser();
   const side = useSide();
   const change = useChangeUser();
   const { permission, ask, asking, openSettings } = useNotificationPermission();
-  const chosen = change.isPending ? change.variables.notifyEnabled : undefined;
+  const chosen = change.isPending ? change.variables : {};
+  const { notifyEnabled, notifyLevel = 'all' } = { ...user, ...chosen };
 
   return (
     <Section title={t('notifications.title')}>
@@ -32,7 +34,7 @@ export function NotificationSettings() {
           </View>
           <Toggle
             label={t('notifications.email')}
-            value={chosen ?? notifyEnabled}
+            value={notifyEnabled}
             onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
           />
         </View>

@@ -22,7 +22,10 @@ function useWhenRepairCloses(react: () => unknown) {
 }
 
 /** A shop's records, searched and paged on the server. */
-export function useShopRecords(filters: RecordFilters): Paged<Repair> {
+export function useShopRecords(
+  filters: RecordFilters,
+  enabled = true,
+): Paged<Repair> & { outdated: boolean } {
   const { replica } = useAccountData();
   const held = useStore(replica.store, ({ repairs }) => repairs);
   const [q] = useDebounce(filters.q?.trim(), TYPING_PAUSE_MS);
@@ -35,8 +38,9 @@ export function useShopRecords(filters: RecordFilters): Paged<Repair> {
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
     staleTime: 0,
+    enabled: enabled && q === filters.q?.trim(),
   });
-  useWhenRepairCloses(query.refetch);
+  useWhenRepairCloses(() => enabled && query.refetch());
 
   // The feed brings addenda and read marks that are newer than a page.
   const records = query.data?.pages
@@ -50,9 +54,10 @@ export function useShopRecords(filters: RecordFilters): Paged<Repair> {
   return {
     // The last search's cards stay while the next one loads, but not its "nothing matches".
     data: outdated && records?.length === 0 ? undefined : records,
+    outdated,
     ...pagingOf(query),
     loadMore: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      if (enabled && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },
   };
 }

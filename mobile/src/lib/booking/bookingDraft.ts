@@ -21,6 +21,7 @@ const formSchema = z.object({
   need: z.string().optional(),
   photoPaths: z.array(z.string()).optional(),
   preferredSlot: z.string().nullish(),
+  reachPhone: z.string().nullish(),
   link: recordLinkSchema.extend({ reference: z.string(), deviceId: z.string() }).optional(),
   /** The record and reason that it was begun from, even if the link has been removed. */
   origin: z.string().optional(),
@@ -71,23 +72,23 @@ export function draftFromUnsent(
   records: Repair[],
   earlier: BookingDraft,
 ): BookingDraft {
-  const { id, device, issue, photoPaths, preferredSlot, follows } = booking;
+  const { id, device, issue, photoPaths, preferredSlot, reachPhone, follows } = booking;
   const record = records.find((candidate) => candidate.id === follows?.repairId);
   const link = follows && record ? draftFromRecord(record, follows.reason, {}).link : undefined;
   const services = servicesOf(booking);
   return resume(
-    { device, issue, services, photoPaths, preferredSlot, link, replaces: id },
+    { device, issue, services, photoPaths, preferredSlot, reachPhone, link, replaces: id },
     earlier,
   );
 }
 
 /** Takes a request to another shop. What was being typed about something else waits its turn. */
 export function draftForAnotherShop(
-  { device, issue, services, photoPaths, replaces }: BookingDraft,
+  { device, issue, services, photoPaths, reachPhone, replaces }: BookingDraft,
   { setAside = [], ...typed }: BookingDraft,
 ): BookingDraft {
   const others = [typed, ...setAside].filter((other) => other.issue && other.issue !== issue);
-  return { device, issue, services, photoPaths, replaces, setAside: others };
+  return { device, issue, services, photoPaths, reachPhone, replaces, setAside: others };
 }
 
 export function draftAfter({ setAside: [next, ...setAside] = [] }: BookingDraft): BookingDraft {

@@ -1,12 +1,18 @@
-import { deviceName, type Booking, type NewMessage, type Repair } from '@mendlane/domain';
+import {
+  deviceName,
+  formatPhone,
+  type Booking,
+  type NewMessage,
+  type Repair,
+} from '@mendlane/domain';
 import { t } from 'i18next';
 import { withMorePhotos } from '@/lib/repairs/messageDraft';
 import { formatInstant } from '@/lib/dates';
 import { newId } from '@/platform/ids';
 
-type Request = Pick<Booking, 'device' | 'issue' | 'preferredSlot'>;
+type Request = Pick<Booking, 'device' | 'issue' | 'preferredSlot' | 'reachPhone'>;
 
-const linesOf = ({ device, issue, preferredSlot }: Request, timezone: string) => [
+const linesOf = ({ device, issue, preferredSlot, reachPhone }: Request, timezone: string) => [
   t('queued.late.device', {
     device: [t(`deviceKinds.${device.kind}`), deviceName(device), device.serial]
       .filter(Boolean)
@@ -15,6 +21,9 @@ const linesOf = ({ device, issue, preferredSlot }: Request, timezone: string) =>
   t('queued.late.slot', {
     slot: preferredSlot ? formatInstant(preferredSlot, 'dateTime', timezone) : t('slots.anyTime'),
   }),
+  reachPhone
+    ? t('reachPhone.given', { phone: formatPhone(reachPhone) })
+    : t('reachPhone.takenBack'),
   issue,
 ];
 

@@ -58,9 +58,8 @@ export const savedReplies = {
 };
 
 export const reachPhone = {
-  label: 'Reach me on',
-  none: 'No number given',
-  offer: 'Leaving your phone at the shop? Give another number for this repair.',
+  given: 'Reach me on {{phone}}',
+  offer: 'So the shop can reach you while you’re without your phone.',
   first: 'The shop calls this number first.',
   title: 'Another number for this repair',
   help: {
@@ -73,6 +72,7 @@ export const reachPhone = {
   change: 'Change the other number',
   callFirst: '{{phone}} · given for this repair',
   callOwn: 'Call their own number',
+  takenBack: 'Please don’t use the other number.',
   saved: 'Number saved',
   removed: 'Number removed',
 };

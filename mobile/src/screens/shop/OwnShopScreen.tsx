@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@context/SessionContext';
 import { PrintingMenu } from '@/components/bench/print/PrintingMenu';
+import { SavedRepliesMenuRow } from '@/components/bench/replies/SavedRepliesMenuRow';
 import { ReviewsMenuRow } from '@/components/discovery/reviews/ReviewsMenuRow';
 import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
@@ -43,6 +44,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
         />
         <ReviewsMenuRow shop={shop} />
         <TeamMenuRow />
+        <SavedRepliesMenuRow shopId={shop.id} />
         <MenuRow
           icon="eye-outline"
           tone="emerald"

@@ -3,9 +3,9 @@ import { countCharacters, reviewReplySchema, REVIEWS, type Review } from '@mendl
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReplyField } from '@/components/bench/replies/ReplyField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormField } from '@/components/ui/Field';
 import { useChangeReply } from '@/hooks/discovery/useReview';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { toastThen } from '@/lib/toast';
@@ -61,7 +61,7 @@ export function ReplySheet({ review, onClose }: { review: Review; onClose: () =>
       onClose={close}
     >
       <ReviewCard review={review} />
-      <FormField
+      <ReplyField
         multiline
         control={control}
         name="body"

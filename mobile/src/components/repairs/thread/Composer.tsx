@@ -2,6 +2,7 @@ import { LIMITS, type Role } from '@mendlane/domain';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
+import { SavedRepliesButton } from '@/components/bench/replies/SavedRepliesButton';
 import { AttachButton } from '@/components/repairs/photos/AttachButton';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { FailureNotice } from '@/components/ui/FailureNotice';
@@ -38,6 +39,9 @@ export function Composer({ repairId, side, ref }: Props) {
           repairId={repairId}
           full={photos.length >= LIMITS.photos}
           onPicked={addPhoto}
+        />
+        <SavedRepliesButton
+          onPick={(text) => change({ body: `${draft.body.trimEnd()} ${text}`.trim() })}
         />
         <TextInput
           ref={ref}
