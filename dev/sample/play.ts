@@ -2,6 +2,7 @@ import { DAY_MS, SIGN_IN, type Shop } from '@mendlane/domain';
 import { addHours, subDays } from 'date-fns';
 import { signUp, type Person, type Profile, type Service } from '../accounts';
 import { approveShop } from '../approval';
+import { benchScene } from './bench';
 import { resaleScene } from './device-history';
 import { CUSTOMERS, ownerProfile } from './people';
 import { storyScenes } from './play-story';
@@ -57,6 +58,7 @@ export async function playSample(stage: Stage): Promise<void> {
   const home = opened.get(HOME_SHOP);
   if (home)
     scenes.push(...teamScenes(home, signedIn, today), ...walkInScenes(home, signedIn, today));
+  if (home) scenes.push(benchScene(home, signedIn, today));
   scenes.push(resaleScene(() => signedIn(CUSTOMERS.maya), today));
   for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
     clock.now = at;

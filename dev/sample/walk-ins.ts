@@ -33,6 +33,14 @@ const mended = (workDone: string, description: string, amountMinor: number): Mov
 
 const VISITS: Visit[] = [
   {
+    hoursAgo: 33 * 24,
+    contact: { name: 'Lena Fischer', phone: '929 555 0147' },
+    device: { kind: 'tablet', brand: 'Amazon', model: 'Fire HD 10' },
+    service: 'charging',
+    issue: 'The cable only charges at an angle.',
+    moves: mended('Replaced the charging port.', 'Charging port, fitted', 5900),
+  },
+  {
     hoursAgo: 20 * 24,
     contact: { name: 'Inês Duarte', phone: '646 555 0114', email: 'ines.duarte@mendlane.test' },
     device: { kind: 'smartphone', brand: 'Google', model: 'Pixel 6a' },

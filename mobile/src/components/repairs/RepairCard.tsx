@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsInPane } from '@/hooks/usePane';
 import { formatAge } from '@/lib/relativeTime';
 import { unansweredEstimate } from '@/lib/repairs/estimates';
+import { describeParts } from '@/lib/repairs/parts';
 import { describeReadyBy } from '@/lib/repairs/readyBy';
 import { needsAnswer } from '@/lib/repairs/repairGroups';
 import { STAGES, STATUS_LOOKS } from '@/lib/repairs/repairStages';
@@ -24,7 +25,7 @@ function whatIsNext(repair: Repair, now: Date, t: TFunction): string | null {
   if (repair.status === 'submitted') return t('repairs.awaitingShop');
   if (repair.status === 'accepted') return formatDropOff(repair);
   if (repair.status === 'ready') return t('repairs.pickupCode', { code: repair.pickupCode });
-  return describeReadyBy(repair, now);
+  return describeParts(repair, now)?.brief ?? describeReadyBy(repair, now);
 }
 
 interface Props extends RepairCardProps {

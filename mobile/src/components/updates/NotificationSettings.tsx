@@ -38,6 +38,12 @@ export function NotificationSettings() {
             onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
           />
         </View>
+        {notifyEnabled && (
+          <NotifyLevelChoice
+            value={notifyLevel}
+            onChange={(level) => change.mutate({ notifyLevel: level })}
+          />
+        )}
         {permission && permission !== 'unsupported' && (
           <View>
             <MenuRow

@@ -29,8 +29,8 @@ export function useTryAnotherShop() {
   return useMutation({
     mutationFn: (repair: Repair) => keptPhotos.copy(repair.photoPaths),
     onSuccess: (copies, repair) => {
-      const { device, issue, photoPaths } = repair;
-      findShopFor({ device, issue, services: servicesOf(repair), photoPaths: copies });
+      const { device, issue, photoPaths, reachPhone } = repair;
+      findShopFor({ device, issue, services: servicesOf(repair), photoPaths: copies, reachPhone });
       if (copies.length < photoPaths.length) toastFailure(t('repair.elsewhere.photosLeft'));
       else toastSuccess(t('repair.elsewhere.ready'));
     },
