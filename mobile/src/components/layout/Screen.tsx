@@ -40,18 +40,20 @@ export function Screen({ title, titleAction, footer, error, floating, spread, ch
   return (
     <ScreenFrame title={title} action={titleAction} head={spread?.head}>
       <View className="flex-1 flex-row">
-        <KeyboardAwareScrollView
-          {...viewport.scrollerProps}
-          tabIndex={0}
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          style={{ flex: 1 }}
-          contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
-        >
-          <Column className="gap-3.5 pb-6 pt-3.5">
-            <FormBody viewport={viewport}>{children}</FormBody>
-          </Column>
-        </KeyboardAwareScrollView>
+        <View className="flex-1">
+          <KeyboardAwareScrollView
+            {...viewport.scrollerProps}
+            tabIndex={0}
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={{ flex: 1 }}
+            contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+          >
+            <Column className="gap-3.5 pb-6 pt-3.5">
+              <FormBody viewport={viewport}>{children}</FormBody>
+            </Column>
+          </KeyboardAwareScrollView>
+        </View>
         {spread && (
           <View className="flex-1" style={{ paddingBottom: footer ? 0 : bottom }}>
             {spread.aside}

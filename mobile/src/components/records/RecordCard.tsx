@@ -25,7 +25,7 @@ export function RecordCard({ record, now, onPress, side = 'customer' }: Props) {
   const coveredUntil = warrantyDaysLeft(record, now) === null ? null : record.warrantyUntil;
   const tone = status === 'collected' ? 'blue' : 'grey';
   if (useListPane()) {
-    const subtitle = `${formatClosing(record, 'dayMonth')} · ${otherSide.name}`;
+    const subtitle = `${formatClosing(record, 'date')} · ${otherSide.name}`;
     return <RepairRow repair={record} subtitle={subtitle} tone={tone} onPress={onPress} />;
   }
   return (

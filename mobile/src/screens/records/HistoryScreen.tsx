@@ -45,7 +45,8 @@ export function HistoryScreen() {
       <CardList
         source={history}
         subject={JSON.stringify(applied)}
-        groups={groupByClosingMonth(found)}
+        // Most months hold one repair, so their headings would take a third of a pane.
+        groups={inPane ? [{ items: found }] : groupByClosingMonth(found)}
         renderCard={(record) => (
           <RecordCard record={record} now={now} onPress={() => open(record.id)} />
         )}

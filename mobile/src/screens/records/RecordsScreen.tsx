@@ -15,6 +15,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useShopRecords } from '@/hooks/records/useRecords';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useNow } from '@/hooks/useNow';
+import { useIsInPane } from '@/hooks/usePane';
 import { describeFilters, type RecordFilters } from '@/lib/records/recordFilters';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
 
@@ -24,6 +25,7 @@ export function RecordsScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const openRepair = useOpenRepair();
+  const inPane = useIsInPane();
   const { replica } = useAccountData();
   const [filters, setFilters] = useState<RecordFilters>({});
   const filtering = { filters, onChange: setFilters };
@@ -40,7 +42,7 @@ export function RecordsScreen() {
   };
 
   return (
-    <ListPane of="records">
+    <ListPane of="records" summary={!hasNone && <ExportRow />}>
       <ScreenFrame title={t('shopRecords.title')}>
         {!hasNone && <RecordSearch {...filtering} of="shopRecords" listChoices={listChoices} />}
         <CardList
@@ -54,7 +56,7 @@ export function RecordsScreen() {
           header={
             !hasNone && (
               <>
-                {!filters.q && <ExportRow />}
+                {!filters.q && !inPane && <ExportRow />}
                 <StatusChips {...filtering} />
               </>
             )

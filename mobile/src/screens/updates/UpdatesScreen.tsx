@@ -1,3 +1,5 @@
+import type { Update } from '@mendlane/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { ListPane } from '@/components/layout/ListPane';
@@ -18,6 +20,12 @@ export function UpdatesScreen() {
   const open = useOpenRepair();
   const updates = useUpdates();
   const unread = useUnreadCount();
+  // A repair has many updates, and only the one that opened it is marked.
+  const [chosenId, setChosenId] = useState<string>();
+  const choose = ({ id, repair }: Update) => {
+    setChosenId(id);
+    open(repair.id);
+  };
   return (
     <ListPane of="updates">
       <ScreenFrame title={t('updates.title')}>
@@ -25,9 +33,9 @@ export function UpdatesScreen() {
           source={updates}
           groups={groupByDay(updates.data ?? [], now)}
           header={unread > 0 && <MarkAllRead unread={unread} />}
-          opens={(update) => update.repair.id}
+          opens={({ id, repair }) => (id === chosenId ? repair.id : id)}
           renderCard={(update) => (
-            <UpdateCard update={update} side={side} onPress={() => open(update.repair.id)} />
+            <UpdateCard update={update} side={side} onPress={() => choose(update)} />
           )}
           empty={
             <EmptyState

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { Text } from '@/components/ui/Text';
 import { Readable } from '@/components/updates/Readable';
+import { useIsInPane } from '@/hooks/usePane';
 
 const PHOTO_SIZE = 176;
 
@@ -20,6 +21,8 @@ interface Props {
 export function MessageBubble({ message, own, day, children }: Props) {
   const { t } = useTranslation();
   const { body, photoPath, kind = 'text' } = message;
+  // Beside the facts, the thread itself lies on a card.
+  const fill = useIsInPane() ? 'bg-well' : 'bg-card';
   return (
     <Readable role="listitem" list="messages" position={message.position}>
       {day !== undefined && (
@@ -36,7 +39,7 @@ export function MessageBubble({ message, own, day, children }: Props) {
         {body ? (
           <View
             className={`max-w-full gap-0.5 rounded-card border px-3.5 py-2.5 ${
-              own ? 'rounded-br-md border-brand bg-brand' : 'rounded-bl-md border-hairline bg-card'
+              own ? 'rounded-br-md border-brand bg-brand' : `rounded-bl-md border-hairline ${fill}`
             }`}
           >
             {kind !== 'text' && (
