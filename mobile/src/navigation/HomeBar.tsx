@@ -56,7 +56,7 @@ export function HomeBar({ tabs, current, onSelect }: Props) {
     );
   });
   const buttons = (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-[3px] min-[340px]:gap-2">
       {shopId !== null && <NewRepairButton />}
       <Bell unread={unreadUpdates} onPress={() => navigation.navigate('Updates')} />
       <IconButton
