@@ -24,7 +24,7 @@ export async function saveFile(file: File): Promise<boolean> {
 
   const { name, extension } = file;
   for (let number = 2; !(await copyInto(folder, file)); number += 1) {
-    file.rename(`${name.slice(0, -extension.length)} (${number})${extension}`);
+    file.rename(`${name.slice(0, -extension.length)}(${number})${extension}`);
   }
   return true;
 }

@@ -94,7 +94,7 @@ test('Save puts the file in the picked folder, beside one of the same name', asy
   expect(await save()).toBeUndefined();
   expect(folder.list().map((file) => [file.name, file.textSync()])).toEqual([
     ['ML-7K42-Q9.pdf', '%PDF é'],
-    ['ML-7K42-Q9 (2).pdf', '%PDF'],
+    ['ML-7K42-Q9(2).pdf', '%PDF'],
   ]);
   expect(keptFiles()).toEqual([]);
   expect(share).not.toHaveBeenCalled();

@@ -181,7 +181,7 @@ onAndroid('when the app is ended behind the camera', () => {
       },
     ],
     ['the logo', { ...about, add: 'Add a logo', remove: 'Remove the logo' }],
-    ['the shop’s photos', about],
+    ['the shop’s page', about],
   ])('%s comes back with its words and the photo', async (_, form) => {
     await leaveForCamera(form);
     device.photos.pending = true;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
@@ -43,4 +43,12 @@ test('trying again makes no second link, and the link goes to the share sheet', 
   const [first, second] = server.calls(MAKE);
   expect(second).toEqual(first);
   expect(JSON.stringify(share.mock.calls)).toContain(url);
+});
+
+test('a long History draws only the records in and near view', async () => {
+  const repairs = Array.from({ length: 80 }, () => aRepair({ status: 'collected' }));
+  await renderApp({ user: aUser(), repairs, path: 'history' });
+  const drawn = () => screen.queryAllByText(new RegExp(repairs[0].device.model)).length;
+  await waitFor(() => expect(drawn()).toBeGreaterThan(5));
+  expect(drawn()).toBeLessThan(40);
 });

@@ -1,6 +1,6 @@
 import '@/lib/i18n';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
@@ -72,11 +72,11 @@ test('a sheet opened in a sheet shares its Modal, hides it, and is the one that 
 
 test('a sheet is presented only once the one before it has gone', async () => {
   const sheets = (...titles: string[]) => (
-    <>
+    <View>
       {titles.map((title) => (
         <Sheet key={title} title={title} onClose={jest.fn()} />
       ))}
-    </>
+    </View>
   );
   render(sheets('First'));
   await screen.findByText('First');

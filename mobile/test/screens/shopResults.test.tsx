@@ -29,10 +29,12 @@ async function chooseLaptop() {
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Laptop' })));
 }
 
-const markers = () => screen.queryAllByTestId('marker').map(({ props }) => props);
-const pins = () => markers().flatMap(({ accessibilityLabel }) => accessibilityLabel ?? []);
-const selected = () =>
-  markers().find(({ zIndex }) => zIndex === LAYERS.selected)?.accessibilityLabel;
+const markers = () =>
+  screen
+    .queryAllByTestId('marker')
+    .map(({ props }) => ({ ...props, label: props.children.props['aria-label'] }));
+const pins = () => markers().flatMap(({ label }) => label ?? []);
+const selected = () => markers().find(({ zIndex }) => zIndex === LAYERS.selected)?.label;
 const cards = () => screen.queryAllByText(/ Fix$/).map(({ children }) => children.join(''));
 
 const expectResults = (...names: string[]) =>
@@ -53,11 +55,7 @@ async function open(path: string, shops: Shop[]) {
   layOutMap('Map of repair shops', { height: 600 });
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  // It stands in for the FlashList beneath, which can scroll to a row that is not laid out.
-  jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
-});
+beforeEach(() => void jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a pin in another city stays selected, and a filter leaves the map there', async () => {

@@ -1,8 +1,5 @@
 import { device } from '../device';
 
-export const AndroidImportance = { DEFAULT: 5 };
-export const setNotificationChannelAsync = async () => null;
-
 export async function getPermissionsAsync() {
   const { permission } = device.notifications;
   return { granted: permission === 'granted', canAskAgain: permission !== 'blocked' };
