@@ -24,7 +24,8 @@ export function HomeTabs({ Bar, children }: Props) {
       // A browser's Back retraces every address. Android's goes to the first tab, then leaves.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       // Else it takes the keyboard as it mounts, from a sign-in that has reopened over it.
-      keyboardDismissMode={user && !inPane ? 'auto' : 'none'}
+      // In a browser it does so again whenever a screen covers it.
+      keyboardDismissMode={user && !inPane && Platform.OS !== 'web' ? 'auto' : 'none'}
       tabBar={({ state, navigation }) =>
         !inPane && (
           <Bar
