@@ -1,4 +1,10 @@
-import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import type { ColorName } from '@/theme/palette';
 import { GROWTH, rem, TYPE_SCALE } from '@/theme/type';
 
@@ -59,7 +65,8 @@ export function Text({
     <NativeText
       className={`${look} ${variant === 'overline' ? 'uppercase tracking-[1px]' : ''} ${className}`}
       maxFontSizeMultiplier={GROWTH[growth]}
-      style={isCapped ? [cappedInBrowser(size, GROWTH[growth]), style] : style}
+      // Not an array: NativeWind adds each render's classes to one, and the compiler would keep it.
+      style={isCapped ? StyleSheet.flatten([cappedInBrowser(size, GROWTH[growth]), style]) : style}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
     />
