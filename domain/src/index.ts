@@ -32,6 +32,7 @@ export * from './discovery/review';
 export * from './discovery/review-rules';
 export * from './discovery/search';
 export * from './email';
+export * from './languages';
 export * from './limits';
 export * from './money';
 export * from './phone';

@@ -1,34 +1,51 @@
-import { problemKey, readProblem } from '@mendlane/domain';
-import { server as en } from '@mendlane/domain/locales/en/server';
+import {
+  chooseLanguage,
+  LANGUAGES,
+  problemKey,
+  readProblem,
+  type Language,
+} from '@mendlane/domain';
+import type { server as en } from '@mendlane/domain/locales/en/server';
 import { createInstance, type TFunction } from 'i18next';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Omit<typeof en, 'otherNames'> };
   }
 }
 
-const resources = { en: { translation: en } };
-export const LANGUAGES = Object.keys(resources);
+async function wordsOf(language: Language) {
+  // The build bundles every file that this path can name.
+  const { server } = (await import(`../../domain/locales/${language}/server.ts`)) as {
+    server: object;
+  };
+  return [language, { translation: server }] as const;
+}
 
 const i18n = createInstance();
 void i18n.init({
-  resources,
+  resources: Object.fromEntries(await Promise.all(LANGUAGES.map(wordsOf))),
   fallbackLng: 'en',
   initAsync: false,
   // Whatever writes HTML escapes whole sentences.
   interpolation: { escapeValue: false },
 });
 
-// i18next remembers every code that it is asked for, and a request can name any.
-const closestTo = (language: string): string =>
-  [language, ...language.split('-', 1)].find((code) => Object.hasOwn(resources, code)) ?? 'en';
-
 /** The server has no language of its own: a route or a mail job takes its reader's, and passes it on. */
-export const translator = (language = 'en'): TFunction => i18n.getFixedT(closestTo(language));
+export const translator = (...wanted: (string | null | undefined)[]): TFunction =>
+  i18n.getFixedT(chooseLanguage(wanted));
 
 /** Operators read English, also where a shared rule finds the fault. */
 export function inEnglish(fault: string): string {
   const parts = readProblem(fault);
   return parts ? translator('en')(problemKey(parts), parts.params) : fault;
 }
+
+type OtherNames = typeof en.otherNames;
+
+/** What a language calls a device kind or a service, besides its label. */
+export const otherNames = <List extends keyof OtherNames>(
+  language: string,
+  list: List,
+  code: keyof OtherNames[List] & string,
+) => (i18n.getResource(language, 'translation', `otherNames.${list}.${code}`) ?? []) as string[];

@@ -1,4 +1,4 @@
-/** A price file may use the names of any language. An export has the first of each column's. */
+/** A price file may use the names of any language. An export has each column's first in English. */
 export const priceFile = {
   columns: {
     kind: ['Kind', 'Device', 'Device kind', 'Device type', 'Type', 'Category'],
@@ -10,15 +10,4 @@ export const priceFile = {
     currency: ['Currency'],
   },
   priceHeading: 'Price ({{currency}})',
-  // Besides their labels.
-  kinds: {
-    smartphone: ['Phones', 'Smartphones', 'Mobile phone'],
-    tablet: ['Tablets'],
-    laptop: ['Laptops'],
-    desktop: ['Desktops', 'Desktop computer', 'Desktop computers'],
-    smartwatch: ['Watches', 'Smartwatches'],
-    console: ['Consoles', 'Game console', 'Game consoles'],
-    macbook: ['MacBooks'],
-    other: ['Others', 'Other devices'],
-  },
 } as const;

@@ -6,6 +6,7 @@ import * as reviews from './mail/reviews';
 import * as shop from './mail/shop';
 import * as team from './mail/team';
 import * as warranty from './mail/warranty';
+import { otherNames } from './other-names';
 import * as pages from './pages';
 import * as pdf from './pdf';
 import { priceFile } from './price-file';
@@ -30,6 +31,7 @@ export const server = {
   ...sharedHistory,
   dataGuide,
   facts,
+  otherNames,
   preview,
   priceFile,
   language: 'en',

@@ -1,6 +1,6 @@
-import { DEVICE_KINDS, SERVICES, squashModel } from '@mendlane/domain';
+import { LANGUAGES, DEVICE_KINDS, SERVICES, squashModel } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { LANGUAGES, translator } from '../../../../i18n';
+import { otherNames, translator } from '../../../../i18n';
 
 /** Finds a code by itself or by any of its names in any language, whatever the case or spacing. */
 function finder<Code extends string>(
@@ -8,19 +8,25 @@ function finder<Code extends string>(
   namesOf: (code: Code, t: TFunction, language: string) => readonly string[],
 ) {
   const byName = new Map<string, Code>();
-  for (const code of codes) {
-    const names = LANGUAGES.flatMap((language) => namesOf(code, translator(language), language));
-    for (const name of [code, ...names]) byName.set(squashModel(name), code);
+  // Where two languages share a word, the one listed first decides what it means.
+  for (const language of LANGUAGES.toReversed()) {
+    for (const code of codes) {
+      const names = [code, ...namesOf(code, translator(language), language)];
+      for (const name of names) byName.set(squashModel(name), code);
+    }
   }
   return (name: string): Code | undefined => byName.get(squashModel(name));
 }
 
-export const kindNamed = finder(DEVICE_KINDS, (kind, t) => [
+export const kindNamed = finder(DEVICE_KINDS, (kind, t, language) => [
   t(`deviceKinds.${kind}`),
-  ...t('priceFile.kinds', { returnObjects: true })[kind],
+  ...otherNames(language, 'kinds', kind),
 ]);
 
-export const serviceNamed = finder(SERVICES, (service, t) => [t(`services.${service}`)]);
+export const serviceNamed = finder(SERVICES, (service, t, language) => [
+  t(`services.${service}`),
+  ...otherNames(language, 'services', service),
+]);
 
 const COLUMNS = ['kind', 'service', 'brand', 'model', 'price', 'currency', 'minutes'] as const;
 

@@ -1,0 +1,32 @@
+/** What a search or a price file may call a thing, besides its label. Any number of each. */
+export const otherNames = {
+  kinds: {
+    smartphone: ['Phones', 'Smartphones', 'Mobile phone'],
+    tablet: ['Tablets'],
+    laptop: ['Laptops'],
+    desktop: ['Desktops', 'Desktop computer', 'Desktop computers'],
+    smartwatch: ['Watches', 'Smartwatches'],
+    console: ['Consoles', 'Game console', 'Game consoles'],
+    macbook: ['MacBooks'],
+    other: ['Others', 'Other devices'],
+  },
+  services: {
+    screen: ['Display'],
+    battery: ['Batteries'],
+    charging: ['Charging port'],
+    power: ['Power supply'],
+    liquid: ['Water damage'],
+    camera: ['Cameras'],
+    sound: ['Speaker'],
+    keyboard: ['Keyboards'],
+    heat: ['Cooling'],
+    slow: ['Speed-up'],
+    picture: ['HDMI'],
+    controller: ['Joystick'],
+    games: ['Disc drive'],
+    buttons: ['Button'],
+    data_recovery: [],
+    diagnosis: ['Diagnostics'],
+    other: [],
+  },
+} as const;
