@@ -43,5 +43,7 @@ export interface RecordTables {
     /** Empty when they would not fit in an index entry. They are then in `longWords`. */
     words: string;
     longWords: string | null;
+    /** Of either, by `signatureOf`. */
+    signature: string;
   };
 }

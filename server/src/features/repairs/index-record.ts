@@ -9,6 +9,7 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { signatureOf } from '../../db/signature';
 import type { Tables } from '../../db/tables';
 import type { RepairKey } from './access';
 import { readRepair } from './queries';
@@ -44,10 +45,12 @@ export function indexRows(record: IndexedRecord): Tables['recordIndex'][] {
 // Postgres refuses an index entry over 2,704 bytes.
 const INDEXED_BYTES = 2500;
 
-const wordColumns = (text: string) =>
-  Buffer.byteLength(text) <= INDEXED_BYTES
+const wordColumns = (text: string) => ({
+  signature: signatureOf(text),
+  ...(Buffer.byteLength(text) <= INDEXED_BYTES
     ? { words: text, longWords: null }
-    : { words: '', longWords: text };
+    : { words: '', longWords: text }),
+});
 
 /** Lists a repair that has just closed among both sides' records. */
 export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
@@ -58,8 +61,10 @@ export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
 /** Rewrites what records are found by. It adds no row, so an erased customer's stays gone. */
 export async function reindexRecords(trx: Trx, records: IndexedRecord[]): Promise<void> {
   await sql`
-    update record_index set (words, long_words) = (entry.words, "longWords")
+    update record_index
+    set (words, long_words, signature) = (entry.words, "longWords", entry.signature)
     from json_to_recordset(${JSON.stringify(records.flatMap(indexRows))}) as entry (
-      "partyId" uuid, "closedAt" timestamptz, "repairId" uuid, words text, "longWords" text)
+      "partyId" uuid, "closedAt" timestamptz, "repairId" uuid, words text, "longWords" text,
+      signature varbit)
     where (party_id, closed_at, repair_id) = ("partyId", "closedAt", "repairId")`.execute(trx);
 }
