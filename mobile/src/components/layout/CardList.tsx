@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Section } from '@/components/ui/Section';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Loadable } from '@/hooks/loadable';
-import { useListPane } from '@/hooks/usePane';
+import { useListPane, useOpenId } from '@/hooks/usePane';
 import { useRefresh } from '@/hooks/useRefresh';
 import type { Group } from '@/lib/groups';
 import { Column } from './Column';
@@ -35,6 +35,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const { source, groups, renderCard, header, empty, footer, onEndReached, subject, revealedId } =
     props;
   const dense = useListPane() !== undefined;
+  const openId = useOpenId();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, refresh] = useRefresh(source);
   const rows = groups.flatMap(({ title, items }) =>
@@ -46,6 +47,7 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
       <VirtualList<string | Item>
         subject={subject}
         revealedKey={revealedId}
+        openKey={openId}
         data={rows}
         rowHeight={CARD_HEIGHT}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ROWS_AHEAD, type VirtualListProps } from './virtualListProps';
@@ -13,6 +13,7 @@ const renderAboveKeyboard = (props: ScrollViewProps) => (
 export function VirtualList<Row>({
   subject,
   revealedKey,
+  openKey,
   rowHeight,
   holdsFields,
   ...rest
@@ -24,10 +25,25 @@ export function VirtualList<Row>({
     if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
   }, [index, revealedKey]);
 
+  // FlashList can't say what is in view until it has drawn its rows.
+  const [drawn, setDrawn] = useState(false);
+  const opened = rest.data.findIndex((row) => rest.keyExtractor(row) === openKey);
+  const listedKey = drawn && opened >= 0 && openKey;
+  const showOpened = useEffectEvent(() => {
+    const inView = list.current?.computeVisibleIndices();
+    if (inView && (opened < inView.startIndex || opened > inView.endIndex)) {
+      void list.current?.scrollToIndex({ index: opened, viewPosition: 0.5 });
+    }
+  });
+  useEffect(() => {
+    if (listedKey) showOpened();
+  }, [listedKey]);
+
   return (
     <FlashList
       {...rest}
       ref={list}
+      onLoad={() => setDrawn(true)}
       renderScrollComponent={holdsFields ? renderAboveKeyboard : undefined}
       drawDistance={rowHeight * ROWS_AHEAD}
       getItemType={(row) => typeof row}

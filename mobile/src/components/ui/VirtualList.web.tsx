@@ -32,6 +32,15 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
     if (revealed >= 0) list.current?.scrollToIndex(revealed, { align: 'end', smooth });
   }, [revealed, revealedKey]);
 
+  const opened = entries.findIndex((row) => row !== null && keyExtractor(row) === props.openKey);
+  const listedKey = opened >= 0 && props.openKey;
+  const showOpened = useEffectEvent(() =>
+    list.current?.scrollToIndex(opened, { align: 'nearest' }),
+  );
+  useEffect(() => {
+    if (listedKey) showOpened();
+  }, [listedKey]);
+
   return (
     <div ref={scroller} className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden">
       <Virtualizer

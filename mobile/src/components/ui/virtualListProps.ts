@@ -21,4 +21,6 @@ export interface VirtualListProps<Row> {
   subject?: string;
   /** One of the first rows, to bring to the foot of the view, so that what is above it stays. */
   revealedKey?: string;
+  /** The row whose item has opened beside the list. It is scrolled to, once, if out of view. */
+  openKey?: string;
 }

@@ -30,6 +30,7 @@ export function RecordsScreen() {
   const [filters, setFilters] = useState<RecordFilters>({});
   const filtering = { filters, onChange: setFilters };
   const records = useShopRecords(filters);
+  const listed = records.data ?? [];
   const hasNone = records.data?.length === 0 && describeFilters(filters).length === 0;
 
   const listChoices = () => ({
@@ -48,7 +49,7 @@ export function RecordsScreen() {
         <CardList
           source={records}
           subject={JSON.stringify(filters)}
-          groups={groupByClosingMonth(records.data ?? [])}
+          groups={inPane ? [{ items: listed }] : groupByClosingMonth(listed)}
           renderCard={(record) => (
             <RecordCard side="staff" record={record} now={now} onPress={() => open(record)} />
           )}
