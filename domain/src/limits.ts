@@ -44,6 +44,7 @@ export const LIMITS = {
   savedReplies: 30,
   replyTitleChars: 30,
   unclaimedDays: 30,
+  reportYears: 10,
   photos: 4,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 50_000_000,

@@ -27,6 +27,7 @@ import { photoRoutes } from './features/repairs/photos/routes';
 import { repairRoutes } from './features/repairs/routes';
 import { shopPhotoRoutes } from './features/shop/photos/routes';
 import { priceRoutes } from './features/shop/prices/routes';
+import { reportRoutes } from './features/shop/reports/routes';
 import { shopRoutes } from './features/shop/routes';
 import { appLinkRoutes } from './features/system/app-links-routes';
 import { fontRoutes } from './features/system/font-routes';
@@ -50,6 +51,7 @@ export const ROUTES: Routes[] = [
   shopRoutes,
   shopPhotoRoutes,
   priceRoutes,
+  reportRoutes,
   teamRoutes,
   inviteRoutes,
   discoveryRoutes,

@@ -40,6 +40,8 @@ export const eventKinds = {
   unknown: 'Repair updated',
 } as const;
 
+export const eventDetails = { noShow: 'Marked as a no-show' } as const;
+
 export const chargeKinds = { part: 'Part', labour: 'Labour' } as const;
 
 export const messageKinds = {

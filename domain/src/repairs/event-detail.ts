@@ -23,6 +23,7 @@ export const eventDetailSchema = z.object({
   payment: paymentSchema.optional().describe('The one that was noted or removed'),
   corrected: z.array(correctedPartField).optional(),
   partsDue: dateField.optional(),
+  noShow: z.boolean().optional().describe('Staff cancelled because the customer never came'),
   total: z
     .object({ fromMinor: z.int().nullable(), toMinor: z.int().nullable() })
     .optional()

@@ -22,6 +22,7 @@ export function requiredDetail(to: Status, role: Role): RequiredDetail | null {
 const OWN_DETAILS: [field: keyof Move, to: Status][] = [
   ['confirmedSlot', 'accepted'],
   ['declineReason', 'declined'],
+  ['noShow', 'cancelled'],
   ['intake', 'checked_in'],
   ...typedWorkSchema.keyof().options.map((field): [keyof Move, Status] => [field, 'ready']),
   ['dueMinor', 'collected'],

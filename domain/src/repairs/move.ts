@@ -13,6 +13,7 @@ export const moveSchema = z.object({
   ),
   confirmedSlot: instantField.nullish(),
   declineReason: optionalText({ max: LIMITS.noteChars, multiline: true }),
+  noShow: z.boolean().optional().describe('With a cancellation by staff: the customer never came'),
   estimateMinor: amountField.nullish(),
   intake: typedIntakeSchema.optional().describe('With checked_in'),
   ...typedWorkSchema.shape,

@@ -20,6 +20,11 @@ export const shop = {
   only_business_places: 'Only a business account can place a shop.',
   only_business_sets_up: 'Only a business account can set up a shop.',
   only_owner_changes: 'Only the owner can change the shop or its team.',
+  only_owner_reports: 'Only the owner can see the shop’s reports.',
+  only_shop_marks_no_show: 'Only the shop can mark a no-show.',
+  period_year: 'Choose a year from 2000 to 2999.',
+  period_reversed: 'The last day can’t be before the first.',
+  period_too_long: 'A report covers at most {{count}} years.',
   country_unknown: '“{{country}}” isn’t a country code. Use one like US or GB.',
   currency_unknown: '“{{currency}}” isn’t a currency code. Use one like {{usual}}.',
 } as const;

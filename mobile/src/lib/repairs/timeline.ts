@@ -56,6 +56,7 @@ export function describeEvent(event: StatusEvent, repair: Repair, now: Date) {
       t('visit.readyByPassed', { day: formatDate(event.readyBy, 'date') }),
     answersEstimate && event.byRole === 'staff' && t('estimate.recorded'),
     kind === 'decision_withdrawn' && t('estimate.withdrawn'),
+    event.detail?.noShow && t('eventDetails.noShow'),
     ...describeDetail(event.detail ?? {}, repair.currency),
     noteOf(event, t),
   ]

@@ -20,6 +20,7 @@ export * from './prices';
 export * from './print';
 export * from './privacy';
 export * from './repairs';
+export * from './reports';
 export * from './reviews';
 export * from './sharing';
 export * from './shops';

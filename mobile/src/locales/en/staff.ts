@@ -154,11 +154,11 @@ export const moves = {
         sentence: 'The repair would cost more than the device is worth.',
       },
     ],
+    noShow: {
+      label: 'No-show',
+      sentence: 'We didn’t see you at your drop-off time. You’re welcome to book again.',
+    },
     cancelled: [
-      {
-        label: 'No-show',
-        sentence: 'We didn’t see you at your drop-off time. You’re welcome to book again.',
-      },
       { label: 'Customer asked', sentence: 'Cancelled as you asked.' },
       { label: 'We can’t take it', sentence: 'We’re sorry, we can no longer take this repair.' },
     ],

@@ -29,6 +29,23 @@ export interface RecordTables {
   warrantyReminders: { repairId: string; lastDay: string };
   /** Those whose words an earlier release wrote. */
   recordsToReindex: { repairId: string };
+  /** What reports count of a record. A trigger adds the row, unless the entry was voided. */
+  recordFigures: {
+    repairId: string;
+    shopId: string;
+    closedAt: Date;
+    /** The shop's at the time. */
+    zone: string;
+    ending: 'collected' | 'no_show' | 'cancelled' | 'declined';
+    technicianId: string | null;
+    turnaroundMinutes: number | null;
+    walkIn: boolean;
+    underWarranty: boolean;
+    repaired: boolean;
+    kind: DeviceKind;
+    services: Service[];
+    currency: string;
+  } & Record<'billedMinor' | 'taxMinor' | 'dueMinor' | 'leftMinor', number | null>;
   /** Two rows a closed repair: what its customer and its shop each find it by. */
   recordIndex: {
     partyId: string;

@@ -48,6 +48,9 @@ export async function moveEffects(locked: LockedRepair, move: Move): Promise<Eff
   if (required && !move[required.field]) throw invalidField(required.field, required.problem);
   const misplaced = misplacedDetail(move);
   if (misplaced) throw invalidField(misplaced.field, misplaced.problem);
+  if (move.noShow && locked.actor.role !== 'staff') {
+    throw invalidField('noShow', 'only_shop_marks_no_show');
+  }
 
   return {
     ...estimateEffects(locked, move.estimateMinor),

@@ -34,7 +34,9 @@ export async function applyMove(locked: LockedRepair, move: Move): Promise<void>
   const { declineReason, confirmedSlot, estimateMinor } = effects;
   const words = [...new Set([declineReason, note])].filter(Boolean).join('\n') || null;
   const paid = await withPayment(locked, move);
-  await addEvent(paid, { kind: 'move', to, note: words, confirmedSlot, estimateMinor }, effects);
+  const detail = move.noShow ? { noShow: true } : null;
+  const said = { note: words, confirmedSlot, estimateMinor, detail };
+  await addEvent(paid, { kind: 'move', to, ...said }, effects);
   if (to === 'collected') await countCollected(trx, repair.shopId);
 }
 

@@ -1,3 +1,4 @@
+import type { Problem } from '@mendlane/domain';
 import { Refusal } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 
@@ -7,9 +8,11 @@ export function requireMember(person: Membership, shopId: string): void {
   if (person.shopId !== shopId) throw new Refusal('not_found');
 }
 
-export function requireOwner(person: Membership, shopId: string): void {
+export function requireOwner(
+  person: Membership,
+  shopId: string,
+  problem: Problem = 'only_owner_changes',
+): void {
   requireMember(person, shopId);
-  if (person.shopRole !== 'owner') {
-    throw new Refusal('not_allowed', { problem: 'only_owner_changes' });
-  }
+  if (person.shopRole !== 'owner') throw new Refusal('not_allowed', { problem });
 }
