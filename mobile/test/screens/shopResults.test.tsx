@@ -26,7 +26,8 @@ const choose = (name: string) =>
 
 async function chooseLaptop() {
   await choose('Device');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Laptop' })));
+  const laptop = await screen.findByRole('radio', { name: 'Laptop' });
+  await act(async () => fireEvent.press(laptop));
 }
 
 const markers = () =>
@@ -93,14 +94,14 @@ test('a pin shows the price of the chosen service, and never that of the last on
   await open('shops', [home]);
   listed = [{ ...home, price, tax }];
   await choose('Service');
-  fireEvent.press(screen.getByRole('radio', { name: 'Screen' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Screen' }));
   await waitFor(() => expect(pins()).toEqual(['Home Fix, from $119 + tax']));
   await screen.findByText('from $119 + tax');
 
   server.hold('GET /shops');
   server.hold('GET /shops/map');
   await choose('Screen');
-  fireEvent.press(screen.getByRole('radio', { name: 'Battery' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Battery' }));
   expect(pins()).toEqual(['Home Fix']);
   await pass(500);
   await expectResults('Home Fix');
