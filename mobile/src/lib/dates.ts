@@ -16,6 +16,9 @@ const STYLES = {
   dateTime: { ...DAY_MONTH, year: 'numeric', ...TIME },
   appointment: { weekday: 'short', ...DAY_MONTH, ...TIME },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
+  shortMonth: { month: 'short' },
+  year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type Style = keyof typeof STYLES;

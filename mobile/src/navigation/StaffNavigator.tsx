@@ -18,6 +18,7 @@ import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { OwnShopScreen } from '@/screens/shop/OwnShopScreen';
 import { PriceListScreen } from '@/screens/shop/PriceListScreen';
 import { ReceivedReviewsScreen } from '@/screens/shop/ReceivedReviewsScreen';
+import { ReportsScreen } from '@/screens/shop/ReportsScreen';
 import { ShopEditScreen } from '@/screens/shop/ShopEditScreen';
 import { ShopPreviewScreen } from '@/screens/shop/ShopPreviewScreen';
 import { StrandedScreen } from '@/screens/shop/StrandedScreen';
@@ -80,6 +81,7 @@ export function StaffNavigator() {
         <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
         <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
         <Stack.Screen name="ReceivedReviews" component={ReceivedReviewsScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="Stranded" component={StrandedScreen} />
         <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="Updates" component={UpdatesScreen} />

@@ -84,6 +84,7 @@ const CONFIGS: Record<Audience, Config> = {
       ShopPreview: 'shop/preview',
       PriceList: 'shop/prices',
       Stranded: 'shop/drop-offs',
+      Reports: 'shop/reports',
       ReceivedReviews: 'shop/reviews',
       ShopPrices: SHOP_PRICES,
       ShopReviews: SHOP_REVIEWS,

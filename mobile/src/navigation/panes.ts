@@ -53,6 +53,7 @@ export const LISTS_OF: Partial<Record<string, ListName[]>> = {
   ShopEdit: ['OwnShop'],
   ShopPreview: ['OwnShop'],
   PriceList: ['OwnShop'],
+  Reports: ['OwnShop'],
   ReceivedReviews: ['OwnShop'],
   Team: ['OwnShop'],
 } satisfies Partial<Record<keyof Routes, ListName[]>>;

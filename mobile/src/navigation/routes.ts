@@ -57,6 +57,7 @@ export type Routes = {
   Scan: undefined;
   Stranded: undefined;
   ReceivedReviews: undefined;
+  Reports: undefined;
   Records: undefined;
   Team: undefined;
 };

@@ -16,7 +16,6 @@ export const reports = {
     lastYear: 'Last year',
   },
   other: {
-    chip: 'Other',
     title: 'Choose a period',
     from: 'First day',
     to: 'Last day',

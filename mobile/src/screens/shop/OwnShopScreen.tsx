@@ -42,6 +42,15 @@ function ShopOverview({ shop }: { shop: Shop }) {
           subtitle={t('ownShop.recordsHelp')}
           {...opens('Records')}
         />
+        {isOwner && (
+          <MenuRow
+            icon="bar-chart-outline"
+            tone="violet"
+            title={t('reports.title')}
+            subtitle={t('reports.help')}
+            {...opens('Reports')}
+          />
+        )}
         <ReviewsMenuRow shop={shop} />
         <TeamMenuRow />
         <SavedRepliesMenuRow shopId={shop.id} />

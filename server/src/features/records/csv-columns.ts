@@ -10,6 +10,7 @@ import {
 import { partOrigins, paymentKinds, paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import { translator } from '../../i18n';
+import { ERASED_NAME } from '../account/erasure/redact';
 import type { RepairFacts } from '../repairs/projection';
 
 type Cell = string | number | null | undefined;
@@ -42,6 +43,11 @@ const LOOKS_NUMERIC = /^[\d(.][\d\s().,:/e%+-]*$/i;
 /** Or a spreadsheet would show an IMEI as 3.56938E+14, drop leading zeros and make 1-2 a date. */
 const keptAsText = (text: string | null): Cell =>
   text && LOOKS_NUMERIC.test(text) ? `'${text}` : text;
+
+function source({ walkIn, lastEvent }: RepairFacts): string {
+  if (lastEvent?.cause === 'entered_by_mistake') return 'Voided';
+  return walkIn ? 'Walk-in' : 'Online';
+}
 
 export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Reference: ({ reference }) => reference,
@@ -112,4 +118,10 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
       })
       .join('\n'),
   'Warranty months': ({ warrantyMonths }) => warrantyMonths,
+  Source: source,
+  'No-show': ({ lastEvent }) => (lastEvent?.detail?.noShow ? 'Yes' : null),
+  'Under warranty': ({ follows }) => (follows?.reason === 'warranty' ? 'Yes' : null),
+  'Minutes to ready': ({ turnaroundMinutes }) => turnaroundMinutes,
+  'Marked ready by': ({ readiedBy }) => readiedBy,
+  'Assigned to': ({ assignee }) => (assignee === '' ? ERASED_NAME : assignee),
 };

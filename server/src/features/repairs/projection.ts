@@ -165,13 +165,22 @@ export const repairJson = sql<JsonText<Repair>>`(
   select ${mergedJsonText(forOneSide, forBothSides)} from (${timeline}) as timeline)`;
 
 export type RepairFacts = Pick<Repair, keyof typeof facts> & {
-  lastEvent: Pick<StatusEvent, 'note' | 'cause'> | null;
+  lastEvent: Pick<StatusEvent, 'note' | 'cause' | 'detail'> | null;
+  turnaroundMinutes: number | null;
+  readiedBy: string | null;
+  /** For staff alone. Empty once erased. */
+  assignee: string | null;
 };
 
 /** The same without its timeline, which is most of the cost. */
 export const repairFacts = jsonObject<RepairFacts>({
   ...facts,
   lastEvent: sql`(
-    select json_build_object('note', note, 'cause', cause) from status_events
+    select json_build_object('note', note, 'cause', cause, 'detail', detail) from status_events
     where repair_id = repairs.id and position = repairs.event_count)`,
+  turnaroundMinutes: sql`(select turnaround_minutes from record_figures where repair_id = repairs.id)`,
+  readiedBy: sql`(
+    select by_name from status_events where repair_id = repairs.id and kind = 'move' and "to" = 'ready'
+    order by position desc limit 1)`,
+  assignee: sql`(select name from users where id = repairs.assignee_id and side.role = 'staff')`,
 });

@@ -18,7 +18,7 @@ const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]):
 
 function describeDetail(
   t: TFunction,
-  { payment, corrected = [], total, partsDue }: EventDetail,
+  { payment, corrected = [], total, partsDue, noShow }: EventDetail,
   money: (minor: number) => string,
 ) {
   const amount = (minor: number | null) => (minor === null ? t('billRows.noBill') : money(minor));
@@ -26,6 +26,7 @@ function describeDetail(
     payment && money(payment.amountMinor),
     payment && t(`paymentMethods.${payment.method}`),
     partsDue && formatDate(t, partsDue),
+    noShow ? t('eventDetails.noShow') : null,
     ...corrected.map((part) => t(`correctedParts.${part}`)),
     total &&
       t('billRows.totalChanged', { from: amount(total.fromMinor), to: amount(total.toMinor) }),
