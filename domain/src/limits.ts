@@ -139,5 +139,7 @@ export const SIGN_IN = {
   repeatMinutes: 5,
   endedSessionDays: 90,
   idleSessionDays: 30,
+  borrowedIdleMinutes: 30,
+  borrowedHours: 4,
   sessions: 50,
 } as const;

@@ -5,6 +5,7 @@ import { transact } from './db/transact';
 import { sweepEndedSessions } from './features/account/auth/ended-sessions';
 import { codeQueue, sweepCodes } from './features/account/auth/send-code';
 import { deletionMailQueue } from './features/account/deletion/send-mail';
+import { emailNoticeQueue } from './features/account/email/notice';
 import { erasureQueue } from './features/account/erasure/queue';
 import { suspensionMailQueue } from './features/account/suspension-mail';
 import { sweepUnlistedModels } from './features/discovery/needs/queries';
@@ -64,6 +65,7 @@ export const QUEUES: Queue[] = [
   teamMailQueue,
   deletionMailQueue,
   suspensionMailQueue,
+  emailNoticeQueue,
   erasureQueue,
   upkeepQueue,
 ];

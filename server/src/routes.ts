@@ -2,6 +2,7 @@ import { authRoutes } from './features/account/auth/routes';
 import { sessionRoutes } from './features/account/auth/session-routes';
 import { deletionRoutes } from './features/account/deletion/routes';
 import { exportRoutes } from './features/account/export/routes';
+import { emailRoutes } from './features/account/email/routes';
 import { profileRoutes } from './features/account/routes';
 import { printRoutes } from './features/bench/print/routes';
 import { benchRoutes } from './features/bench/routes';
@@ -44,6 +45,7 @@ export const ROUTES: Routes[] = [
   authRoutes,
   sessionRoutes,
   profileRoutes,
+  emailRoutes,
   deletionRoutes,
   exportRoutes,
   placeRoutes,

@@ -21,12 +21,19 @@ export const codeRequestSchema = z.object({
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-export const codeCheckSchema = codeRequestSchema.omit({ id: true }).extend({
-  deviceName: typedText({ max: LIMITS.nameChars }).optional(),
+export const emailChangeSchema = codeRequestSchema.omit({ id: true }).extend({
   code: z
     .string(CODE_PROBLEM)
     .overwrite(tidyCode)
     .regex(new RegExp(`^\\d{${SIGN_IN.codeDigits}}$`), CODE_PROBLEM),
+});
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+const borrowed = z.boolean().optional().describe('On someone else’s computer, and so short-lived');
+
+export const codeCheckSchema = emailChangeSchema.extend({
+  deviceName: typedText({ max: LIMITS.nameChars }).optional(),
+  borrowed,
 });
 export type CodeCheck = z.infer<typeof codeCheckSchema>;
 
@@ -37,6 +44,7 @@ const sessionSchema = z.object({
   id: idField,
   kind: z.enum(['app', 'browser']),
   deviceName: z.string().nullable(),
+  borrowed,
   signedInAt: instantField,
   lastUsedAt: instantField.describe('To within five minutes'),
   current: z.boolean().describe('Whether this is the session that asked'),
@@ -44,3 +52,7 @@ const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 export const sessionListSchema = z.object({ items: z.array(sessionSchema), next: z.null() });
+
+export const revocationSchema = z.object({
+  tokenHash: z.hash('sha256').describe('The SHA-256 of the session’s token, in hex'),
+});

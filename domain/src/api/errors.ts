@@ -50,6 +50,7 @@ export const REFUSALS = {
   photo_missing: [422],
   invalid: [422],
   wrong_code: [422],
+  address_taken: [422],
   wrong_pickup_code: [422],
   id_taken: [422],
   role_fixed: [422],

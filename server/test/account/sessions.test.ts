@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, SIGN_IN } from '@mendlane/domain';
+import { createHash } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SIGN_IN } from '@mendlane/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Watch } from '../../src/db/watch';
 import { refusal } from '../support/client';
@@ -10,13 +11,13 @@ const { clock } = server;
 const signedOut = refusal(401, 'signed_out');
 const FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:128.0) Gecko/20100101 Firefox/128.0';
 
-async function signInOn(email: string, userAgent: string, deviceName?: string) {
+async function signInOn(email: string, userAgent: string, deviceName?: string, borrowed?: boolean) {
   await server.anonymous.post('/auth/code', { email });
   const { body } = await server.anonymous.send({
     method: 'POST',
     url: '/auth/verify',
     headers: { 'user-agent': userAgent },
-    body: { email, deviceName, code: await server.mail.nextCode(email) },
+    body: { email, deviceName, borrowed, code: await server.mail.nextCode(email) },
   });
   return server.withToken(body.token);
 }
@@ -82,4 +83,40 @@ test('at the limit, a new session ends the longest unused', async () => {
   }
   expect(await first.get('/me')).toMatchObject(signedOut);
   expect((await last.get('/me/sessions')).body.items).toHaveLength(SIGN_IN.sessions);
+});
+
+test('a token’s hash ends its session, as often as it is sent, and opens nothing', async () => {
+  const phone = await server.signIn();
+  const laptop = await server.signIn(phone.user.email);
+  const tokenHash = createHash('sha256').update(phone.token).digest('hex');
+  expect(await server.withToken(tokenHash).get('/me')).toMatchObject(signedOut);
+
+  const revoke = () => server.anonymous.post('/auth/revoke', { tokenHash });
+  expect([await revoke(), await revoke()]).toMatchObject([{ status: 204 }, { status: 204 }]);
+  expect(await phone.get('/me')).toMatchObject(signedOut);
+  expect((await laptop.get('/me')).status).toBe(200);
+});
+
+test('a borrowed computer’s session is marked, short, and cannot change the address', async () => {
+  const own = await server.signIn();
+  const borrow = () => signInOn(own.user.email, FIREFOX, undefined, true);
+  const [idle, busy] = [await borrow(), await borrow()];
+  const listed = async () =>
+    (await own.get('/me/sessions')).body.items.map(({ borrowed }) => borrowed);
+  const over = { status: 401, body: { error: { problem: { code: 'session_borrowed_over' } } } };
+  expect(await listed()).toEqual([false, true, true]);
+  expect(
+    (await busy.post('/me/email/code', { email: 'new@example.com' })).body.error.problem.code,
+  ).toBe('address_from_borrowed');
+
+  for (let minutes = 20; minutes < SIGN_IN.borrowedHours * 60; minutes += 20) {
+    clock.advance(20 * MINUTE_MS);
+    expect((await busy.get('/me')).status).toBe(200);
+    expect(await listed()).toHaveLength(minutes < SIGN_IN.borrowedIdleMinutes ? 3 : 2);
+  }
+  expect(await idle.get('/me')).toMatchObject(over);
+  clock.advance(20 * MINUTE_MS);
+  expect(await busy.get('/me')).toMatchObject(over);
+  await server.signIn(own.user.email);
+  expect(await busy.get('/me')).toMatchObject(over);
 });

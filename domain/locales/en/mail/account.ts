@@ -14,6 +14,29 @@ export const signInMail = {
   },
 } as const;
 
+export const emailChangeMail = {
+  code: {
+    subject: '{{code}} confirms your new address for Mendlane',
+    heading: 'Confirm your new address',
+    body: 'Enter this code in Mendlane to move your account to this address. It works once, for {{minutes}} minutes.',
+    footnote:
+      'If you didn’t ask for it, you can ignore this e-mail. Never share it: no repair shop needs it.',
+  },
+  taken: {
+    subject: 'This address already has a Mendlane account',
+    heading: 'This address is in use',
+    body: 'Someone asked to move another Mendlane account to this address, which already has one. Nothing has changed. Two accounts can’t be joined, and a deleted account keeps its address until its data is erased.',
+    footnote: 'If it wasn’t you, you can ignore this e-mail. They weren’t told about your account.',
+  },
+  notice: {
+    subject: 'Your Mendlane e-mail address was changed',
+    heading: 'Your address was changed',
+    body: 'Your Mendlane account now uses {{email}}. Sign-in codes and updates go there, and this address no longer opens the account.',
+    footnote:
+      'If it wasn’t you, open Profile on a device that is still signed in, sign out the others and change it back. Or write to {{support}}.',
+  },
+} as const;
+
 export const deletionMail = {
   confirmation: {
     subject: 'Your Mendlane account is deleted',

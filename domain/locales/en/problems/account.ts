@@ -5,6 +5,11 @@ export const account = {
   session_ended_elsewhere: 'This device was signed out from another of your devices.',
   session_lapsed: 'This device was signed out after {{days}} days without use.',
   session_displaced: 'This device was signed out because you have used {{limit}} others since.',
+  session_borrowed_over:
+    'On a borrowed computer, you are signed out after {{minutes}} minutes without use, or {{hours}} hours in all.',
+  same_address: 'That is already your address.',
+  address_taken: 'That address already has a Mendlane account. Use another.',
+  address_from_borrowed: 'Your address can’t be changed on a borrowed computer.',
   account_deleted: 'This device was signed out because the account was deleted.',
   role_fixed: 'Your role can’t change once you have a repair or a shop.',
   code_format: 'Enter the {{count}} digits from the e-mail.',

@@ -40,13 +40,13 @@ export const signIn = {
   retryIn: 'Try again in {{time}}',
   usedUp: {
     title: 'That code’s tries are used up',
-    text: 'It stopped working after {{tries}} wrong tries. Send a new one to sign in.',
+    text: 'It stopped working after {{tries}} wrong tries. Send a new one to carry on.',
   },
   ended: 'Your session has ended',
   paused: {
     title: 'Please wait a little',
     send: 'Codes were asked for too often. You can get another when the timer ends.',
-    verify: 'There were too many wrong codes, so signing in is paused until the timer ends.',
+    verify: 'There were too many wrong codes. You can try again when the timer ends.',
   },
 };
 

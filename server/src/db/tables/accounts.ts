@@ -4,6 +4,8 @@ import type { Generated } from 'kysely';
 /** All that a person has been known by. */
 export interface Identifiers {
   email: string;
+  /** Missing from an erasure that 0.1.0 began. */
+  earlierEmails?: string[];
   names: string[];
   phones: string[];
   serials: string[];
@@ -33,6 +35,7 @@ export interface AccountTables {
     id: Generated<string>;
     kind: Generated<Session['kind']>;
     deviceName: string | null;
+    borrowed: Generated<boolean>;
     userId: string;
     createdAt: Date;
     lastUsedAt: Date;
@@ -40,13 +43,15 @@ export interface AccountTables {
   /** Names nobody. Only the device that holds the token can learn the cause. */
   endedSessions: {
     tokenHash: Buffer;
-    cause: 'elsewhere' | 'lapsed' | 'displaced' | 'deleted';
+    cause: 'elsewhere' | 'lapsed' | 'borrowed' | 'displaced' | 'deleted';
     endedAt: Date;
   };
   signInCodes: {
     /** Of the address and whoever asked for its code. */
     askerHash: Buffer;
     email: string;
+    /** Set when the code moves this account to the address. It then signs nobody in. */
+    forUserId: string | null;
     requestId: string;
     requestedAt: Date;
     /** Null until the code is made, which happens as its e-mail is sent. */
@@ -56,6 +61,13 @@ export interface AccountTables {
     usedAt: Date | null;
     /** Wrong guesses at this code. */
     tries: number;
+  };
+  emailChanges: {
+    id: Generated<string>;
+    userId: string;
+    oldEmail: string;
+    newEmail: string;
+    changedAt: Date;
   };
   rateCounts: {
     key: Buffer;

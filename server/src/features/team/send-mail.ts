@@ -45,7 +45,7 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
     to: user.email,
     eyebrow: shop,
     url,
-    unsubscribeUrl: kind === 'removed' ? unsubscribeUrl(settings, userId) : undefined,
+    unsubscribeUrl: kind === 'removed' ? unsubscribeUrl(settings, userId, user.email) : undefined,
   });
 }
 
@@ -73,7 +73,7 @@ async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: O
     to: owner.email,
     eyebrow: shop,
     url,
-    unsubscribeUrl: unsubscribeUrl(settings, owner.id),
+    unsubscribeUrl: unsubscribeUrl(settings, owner.id, owner.email),
   });
 }
 

@@ -18,10 +18,12 @@ export const codeCutoff = (now: Date): Date => subMinutes(now, SIGN_IN.codeMinut
 export interface Asker extends CodeRequest {
   /** The network that the call came from. */
   client: string;
+  /** The account that wants this address as its new one. */
+  forUserId?: string;
 }
 
 /** A code belongs to whoever asked for it, so nobody else can replace it or use up its tries. */
-export const hashAsker = (secret: string, { email, attemptId, client }: Asker): Buffer =>
+export const hashAsker = (secret: string, { email, attemptId, client, forUserId }: Asker): Buffer =>
   createHmac('sha256', secret)
-    .update(`${email} ${attemptId ?? client}`)
+    .update([email, attemptId ?? client, forUserId].filter(Boolean).join(' '))
     .digest();

@@ -1,7 +1,7 @@
 import type { Session } from '@mendlane/domain';
 import Bowser from 'bowser';
 
-export type SessionDevice = Pick<Session, 'kind' | 'deviceName'>;
+export type SessionDevice = Pick<Session, 'kind' | 'deviceName' | 'borrowed'>;
 
 const USER_AGENT_CHARS = 300;
 

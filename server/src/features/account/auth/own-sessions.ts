@@ -1,7 +1,8 @@
 import type { Session } from '@mendlane/domain';
+import { sql } from 'kysely';
 import { partyOf, type Caller } from '../../../http/session';
 import type { Services } from '../../../services';
-import { closeSessions, idleCutoff } from './ended-sessions';
+import { closeSessions, isAlive } from './ended-sessions';
 import { hashToken } from './sessions';
 
 /** This device first, then the most recently used. */
@@ -12,10 +13,10 @@ export async function listSessions(
 ): Promise<Session[]> {
   const rows = await db
     .selectFrom('sessions')
-    .select(['id', 'kind', 'deviceName', 'createdAt', 'lastUsedAt'])
+    .select(['id', 'kind', 'deviceName', 'borrowed', 'createdAt', 'lastUsedAt'])
     .select((eb) => eb('tokenHash', '=', hashToken(token)).$castTo<boolean>().as('current'))
     .where('userId', '=', caller.id)
-    .where('lastUsedAt', '>', idleCutoff(clock()))
+    .where(isAlive(clock()))
     .orderBy('current', 'desc')
     .orderBy('lastUsedAt', 'desc')
     .orderBy('id')
@@ -28,9 +29,14 @@ export async function listSessions(
 }
 
 /** The session's held calls are woken, and find themselves signed out. */
-export async function signOut({ db, changes }: Services, caller: Caller, token: string) {
-  await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
-  changes.announce([partyOf(caller)]);
+export async function signOut({ db, changes }: Services, tokenHash: Buffer) {
+  const shopId = sql`(select shop_id from shop_staff where user_id = sessions.user_id)`;
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', tokenHash)
+    .returning(sql<string>`coalesce(${shopId}, user_id)`.as('partyId'))
+    .executeTakeFirst();
+  if (ended) changes.announce([ended.partyId]);
 }
 
 /** The same for other devices, which are told why. Returns how many it ended. */

@@ -19,6 +19,7 @@ export async function requestCode(services: Services, asker: Asker): Promise<voi
     tries: 0,
     askedAs: asker.id ?? null,
     usedAt: null,
+    forUserId: asker.forUserId ?? null,
   };
   const isRepeat = sql`sign_in_codes.asked_as = excluded.asked_as
     and sign_in_codes.requested_at > ${codeCutoff(now)}`;

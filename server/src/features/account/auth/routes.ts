@@ -29,8 +29,8 @@ export const authRoutes: Routes = (app, services) => {
       response: answers({ 200: signedInSchema }),
     }),
     (request) => {
-      const { deviceName, ...guess } = request.body;
-      const device = describeDevice(deviceName, request.headers['user-agent']);
+      const { deviceName, borrowed, ...guess } = request.body;
+      const device = { ...describeDevice(deviceName, request.headers['user-agent']), borrowed };
       return verifyCode(services, { ...guess, client: clientNetwork(request) }, device);
     },
   );

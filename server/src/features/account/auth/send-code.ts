@@ -5,7 +5,16 @@ import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
 import type { Services } from '../../../services';
 import { codeCutoff, codeOf, hashCode } from './codes';
-import { isLockedAddress } from './users';
+import { hasAccount, isLockedAddress } from './users';
+
+const PURPOSES = {
+  signIn: { isBarred: isLockedAddress, barred: 'signInMail.locked', code: 'signInMail.code' },
+  newAddress: {
+    isBarred: hasAccount,
+    barred: 'emailChangeMail.taken',
+    code: 'emailChangeMail.code',
+  },
+} as const;
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
 export const codeQueue: Queue<{ requestId: string }> = {
@@ -25,17 +34,18 @@ export const codeQueue: Queue<{ requestId: string }> = {
       .where('requestId', '=', requestId)
       .where('requestedAt', '>', codeCutoff(clock()))
       .where('usedAt', 'is', null)
-      .returning('email')
+      .returning(['email', 'forUserId'])
       .executeTakeFirst();
     if (!stillWanted) return null;
-    const { email } = stillWanted;
-    // A locked address's code is stored but never sent, so guesses at it count as at any other.
-    const locked = await isLockedAddress(db, email);
+    const { email, forUserId } = stillWanted;
+    // A barred address's code is stored but never sent, so guesses at it count as at any other.
+    const purpose = PURPOSES[forUserId ? 'newAddress' : 'signIn'];
+    const barred = await purpose.isBarred(db, email);
     const t = translator();
     const values = { ...ERASURE, minutes: SIGN_IN.codeMinutes, returnObjects: true as const };
-    const words = locked
-      ? t('signInMail.locked', values)
-      : { ...t('signInMail.code', { ...values, code }), code };
+    const words = barred
+      ? t(purpose.barred, values)
+      : { ...t(purpose.code, { ...values, code }), code };
     await sendForJob(services, job, composeMail(t, { ...words, to: email }));
     return null;
   },

@@ -1,11 +1,13 @@
-import { sessionListSchema } from '@mendlane/domain';
+import { revocationSchema, sessionListSchema } from '@mendlane/domain';
 import { Refusal } from '../../../http/refusal';
 import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import { bearerToken } from '../../../http/session';
 import type { Routes } from '../../../http/types';
 import { endSessions, listSessions, signOut } from './own-sessions';
+import { hashToken } from './sessions';
 
 const operation = operationsUnder('Sessions');
+const publicOperation = operationsUnder('Sessions', { public: true });
 
 export const sessionRoutes: Routes = (app, services) => {
   app.get(
@@ -39,7 +41,19 @@ export const sessionRoutes: Routes = (app, services) => {
     '/auth/sign-out',
     operation('End this session', { response: noContent }),
     async (request, reply) => {
-      await signOut(services, request.caller, bearerToken(request));
+      await signOut(services, hashToken(bearerToken(request)));
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.post(
+    '/auth/revoke',
+    publicOperation('End a session by the hash of its token, which can do nothing else', {
+      body: revocationSchema,
+      response: noContent,
+    }),
+    async ({ body }, reply) => {
+      await signOut(services, Buffer.from(body.tokenHash, 'hex'));
       return reply.code(204).send(null);
     },
   );

@@ -1,13 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { MINUTE_MS, SIGN_IN } from '@mendlane/domain';
-import type { Trx } from '../../../db/database';
+import type { Db, Trx } from '../../../db/database';
 import { prepareLookup } from '../../../db/lookup';
 import type { Placeholders } from '../../../db/prepare';
 import { Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import type { SessionDevice } from './device';
-import { closeSessions, findWhyEnded, idleCutoff, WHY_ENDED } from './ended-sessions';
+import { closeSessions, findWhyEnded, hasLapsed, isAlive, WHY_ENDED } from './ended-sessions';
 import { isLocked } from './users';
 
 const TOKEN_BYTES = 32;
@@ -26,7 +26,8 @@ const findSession = prepareLookup(
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
-      .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole', 'lastUsedAt'])
+      .select(['users.id', 'users.role', 'shopId', 'shopStaff.role as shopRole'])
+      .select(['borrowed', 'lastUsedAt', 'sessions.createdAt'])
       .where('tokenHash', '=', tokenHash)
       .where((eb) => eb.not(isLocked)),
 );
@@ -43,7 +44,7 @@ export async function openSession(
     .selectFrom('sessions')
     .select('id')
     .where('userId', '=', userId)
-    .where('lastUsedAt', '>', idleCutoff(now))
+    .where(isAlive(now))
     .orderBy('lastUsedAt', 'desc')
     .limit(SIGN_IN.sessions - 1);
   await closeSessions(
@@ -59,22 +60,29 @@ export async function openSession(
   return token;
 }
 
-export async function isOpen(trx: Trx, token: string): Promise<boolean> {
-  const session = trx.selectFrom('sessions').select('id').where('tokenHash', '=', hashToken(token));
-  return (await session.execute()).length > 0;
-}
+const sessionOf = (db: Db, token: string) =>
+  db
+    .selectFrom('sessions')
+    .select('borrowed')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+
+export const isOpen = async (db: Db, token: string): Promise<boolean> =>
+  (await sessionOf(db, token)) !== undefined;
+
+export const isBorrowed = async (db: Db, token: string): Promise<boolean> =>
+  (await sessionOf(db, token))?.borrowed === true;
 
 /** Asks the database every time, so that a sign-out or a removal from a shop holds at once. */
 export async function identify({ db, clock }: Services, token: string): Promise<Caller> {
   const now = clock();
   const tokenHash = hashToken(token);
   const [session] = await findSession(db, { tokenHash });
-  if (!session || session.lastUsedAt <= idleCutoff(now)) {
-    const problem = session ? WHY_ENDED.lapsed : await findWhyEnded(db, tokenHash);
-    throw new Refusal('signed_out', { problem });
-  }
+  if (!session) throw new Refusal('signed_out', { problem: await findWhyEnded(db, tokenHash) });
+  const { borrowed, lastUsedAt, createdAt, ...caller } = session;
+  if (hasLapsed({ borrowed, lastUsedAt, createdAt }, now))
+    throw new Refusal('signed_out', { problem: WHY_ENDED[borrowed ? 'borrowed' : 'lapsed'] });
 
-  const { lastUsedAt, ...caller } = session;
   if (now.getTime() - lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
     // A read must not wait for whoever has the row. The next call notes the use instead.
     const unlessLocked = db

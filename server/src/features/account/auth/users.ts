@@ -7,14 +7,17 @@ import { Refusal } from '../../../http/refusal';
 /** Of a row of `users`. An account is locked from the moment that its deletion is asked for. */
 export const isLocked = sql<boolean>`exists (select from deletion_requests where user_id = users.id)`;
 
-export async function isLockedAddress(db: Db, email: string): Promise<boolean> {
-  const locked = db
+const accountsAt = (db: Db, email: string) =>
+  db
     .selectFrom('users')
     .select('id')
-    .where('email', 'in', [email, formatEmail(email)])
-    .where(isLocked);
-  return (await locked.execute()).length > 0;
-}
+    .where('email', 'in', [email, formatEmail(email)]);
+
+export const hasAccount = async (db: Db, email: string): Promise<boolean> =>
+  (await accountsAt(db, email).execute()).length > 0;
+
+export const isLockedAddress = async (db: Db, email: string): Promise<boolean> =>
+  (await accountsAt(db, email).where(isLocked).execute()).length > 0;
 
 /** Finds no locked account. */
 export const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>

@@ -14,6 +14,7 @@ export async function eraseAccount(
   await trx.deleteFrom('devices').where('ownerId', '=', userId).execute();
   await trx.deleteFrom('earlierSerials').where('ownerId', '=', userId).execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await trx.deleteFrom('emailChanges').where('userId', '=', userId).execute();
   await trx.deleteFrom('formerOwners').where('userId', '=', userId).execute();
   await trx.deleteFrom('recordIndex').where('partyId', '=', userId).execute();
   await trx
@@ -29,7 +30,7 @@ export async function eraseAccount(
     .execute();
   const codes = await trx
     .deleteFrom('signInCodes')
-    .where('email', '=', email)
+    .where((eb) => eb('email', '=', email).or('forUserId', '=', userId))
     .returning('requestId as id')
     .execute();
   await forgetJobs(trx, [userId, ...[...invites, ...codes].map(({ id }) => id)]);

@@ -15,6 +15,7 @@ export function readIdentifiers(db: Db, userId: string): Promise<Identifiers> {
     .selectFrom('users')
     .select([
       'email',
+      all(sql`select old_email from email_changes where user_id = users.id`).as('earlierEmails'),
       all(sql`
         select unnest(users.name || earlier_names) union select customer ->> 'name' from ${own}
         union ${written} and repair_id = any(array(select id from ${own}))
@@ -33,8 +34,9 @@ export function readIdentifiers(db: Db, userId: string): Promise<Identifiers> {
     .executeTakeFirstOrThrow();
 }
 
-export function redactorsFor({ email, names, phones, serials }: Identifiers) {
-  const theirs = [...nameTargets(names), thesePhones(phones), thisEmail(email)];
+export function redactorsFor({ email, earlierEmails = [], names, phones, serials }: Identifiers) {
+  const emails = [email, ...earlierEmails].map(thisEmail);
+  const theirs = [...nameTargets(names), thesePhones(phones), ...emails];
   const serialsIn = serialTargetsFor(serials);
   return {
     /** Any number or address on a customer's repair may be a way to reach them. */

@@ -32,9 +32,15 @@ export async function readAccount(db: Db, userId: string) {
     .executeTakeFirstOrThrow();
   const signedInDevices = await db
     .selectFrom('sessions')
-    .select(['deviceName', 'kind', 'createdAt as signedInAt', 'lastUsedAt'])
+    .select(['deviceName', 'kind', 'borrowed', 'createdAt as signedInAt', 'lastUsedAt'])
     .where('userId', '=', userId)
     .orderBy('createdAt')
+    .execute();
+  const emailChanges = await db
+    .selectFrom('emailChanges')
+    .select(['oldEmail', 'newEmail', 'changedAt'])
+    .where('userId', '=', userId)
+    .orderBy('changedAt')
     .execute();
   const shop = await readShop(db, userId);
   const formerShops = await findFormerShops(db, userId);
@@ -47,6 +53,7 @@ export async function readAccount(db: Db, userId: string) {
     .execute();
   return {
     profile,
+    emailChanges,
     signedInDevices,
     ...(await readDevices(db, userId)),
     shop,

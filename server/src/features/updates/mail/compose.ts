@@ -134,7 +134,7 @@ export function toMail(
     button,
     url: trackingUrl ?? new URL(`/app/repairs/${id}`, settings.PUBLIC_URL).href,
     footnote: t(trackingUrl ? 'walkInMail.footnote' : `repairMail.footnote.${side}`, { shop }),
-    unsubscribeUrl: unsubscribeUrl(settings, repair.userId),
+    unsubscribeUrl: unsubscribeUrl(settings, repair.userId, repair.email),
   });
   return { ...mail, icalEvent };
 }

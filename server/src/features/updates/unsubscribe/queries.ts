@@ -15,3 +15,14 @@ export const stopUpdates = (db: Db, id: string) =>
 
 export const isContact = async (db: Db, id: string): Promise<boolean> =>
   (await db.selectFrom('contacts').select('id').where('id', '=', id).execute()).length > 0;
+
+/** The person's address, if they have ever changed it. */
+export async function findChangedAddress(db: Db, id: string): Promise<string | undefined> {
+  const user = db
+    .selectFrom('users')
+    .innerJoin('emailChanges', 'emailChanges.userId', 'users.id')
+    .select('email')
+    .where('users.id', '=', id)
+    .limit(1);
+  return (await user.executeTakeFirst())?.email;
+}
