@@ -25,3 +25,8 @@ export const teamScenes = (
       await invited.post(`/invites/${id}/accept`);
     },
   }));
+
+export const techniciansOn = (day: Date, today: Date): Profile[] =>
+  HIRES.flatMap(({ daysAgo, email, name }) =>
+    name && subDays(today, daysAgo) < day ? { role: 'staff', name, email } : [],
+  );

@@ -8,6 +8,7 @@ import { HISTORY } from './scenes/history';
 import { OWN_SHOP } from './scenes/own-shop';
 import { PRICES } from './scenes/prices';
 import { REPAIRS } from './scenes/repairs';
+import { REPORTS } from './scenes/reports';
 import { REVIEWS } from './scenes/reviews';
 import { TEAM } from './scenes/team';
 import { VISITOR } from './scenes/visitor';
@@ -26,6 +27,7 @@ export const SCENES: Scene[] = [
   ...WALK_INS,
   ...OWN_SHOP,
   ...PRICES,
+  ...REPORTS,
   ...TEAM,
   ...ACCOUNT,
 ];

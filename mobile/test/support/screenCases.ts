@@ -79,9 +79,32 @@ const review = {
 };
 const reviewPage = { ...aPage([review]), rating: shop.rating, spread: [0, 0, 0, 1, 0] };
 
+const WEEK = { from: '2027-01-04', to: '2027-01-10' };
+const SUMS = 'taken refunded onOpen billed tax due toRefund leftOnCancelled'.split(' ');
+const COUNTS = 'collected noShows cancelled declined online walkIns warrantyReturns'.split(' ');
+const figures = {
+  ...WEEK,
+  ...Object.fromEntries(COUNTS.map((name) => [name, 1250])),
+  money: ['USD', 'JPY'].map((currency) => ({
+    currency,
+    ...Object.fromEntries(SUMS.map((name) => [`${name}Minor`, 129_900])),
+    methods: [{ method: 'cash', takenMinor: 129_900 }],
+    takings: [
+      { from: WEEK.from, to: WEEK.from, takenMinor: 130_000 },
+      { from: WEEK.to, to: WEEK.to, takenMinor: -100 },
+    ],
+  })),
+  turnaroundMinutes: 2600,
+  services: [{ service: 'screen', count: 3 }],
+  kinds: [{ kind: 'laptop', count: 3 }],
+  technicians: [{ id: owner.id, name: '', count: 3 }],
+};
+const report = { ...figures, step: 'day', previous: figures, dueOnReady: [], madeAt: AT };
+
 export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight, walkIn], messages };
 
 export const REPLIES = {
+  'GET /shops/:id/report': report,
   'GET /shops/:id/reviews': reviewPage,
   'GET /shops/:id/received-reviews': reviewPage,
   'GET /repairs/:id/review': { review, obstacle: null },
@@ -239,6 +262,7 @@ export const AUDIENCES: Record<
       at('Records', 'records', WORK.workDone),
       at('ShopReviews', `shops/${shop.id}/reviews`, review.body),
       at('ReceivedReviews', 'shop/reviews', review.body),
+      at('Reports', 'shop/reports', '1.8 days'),
       at('Team', 'team', invite.email),
       at('ShopPreview', 'shop/preview', '1,250'),
       at('ShopPrices', `shops/${shop.id}/prices`, 'XPS 13'),
