@@ -18,6 +18,7 @@ import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
 import { TapShield } from '@/components/ui/TapShield';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
+import { useLanguageLoaded } from '@/hooks/useLanguage';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { PushGateway } from '@/platform/pushGateway';
 import { tab } from '@/platform/tabs';
@@ -32,7 +33,8 @@ interface Props {
 function LoadedApp({ pushGateway }: Props) {
   const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const [openedAt] = useState(() => new Date());
-  const loaded = useSession().ready && (fontsLoaded || fontFailure !== null);
+  const hasLanguage = useLanguageLoaded();
+  const loaded = useSession().ready && hasLanguage && (fontsLoaded || fontFailure !== null);
 
   useEffect(() => {
     if (loaded) SplashScreen.hide();

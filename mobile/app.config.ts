@@ -1,6 +1,9 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import privacyManifests from './plugins/privacyManifest.json';
+import { ios as prompts } from './src/locales/en/permissions.json';
 
 const BRAND = '#2563eb';
 const DARK_PAGE = '#0b1019';
@@ -50,8 +53,8 @@ if (storeBuild && !(firebaseDir && androidGoogleMapsApiKey)) {
 }
 const buildNumber = Number(storeBuild) || 1;
 
-const cameraPermission =
-  'Mendlane uses the camera to photograph a device, a receipt or your shop, and to scan a repair’s tag.';
+const languages = readdirSync(join(__dirname, 'src/locales')).filter((name) => !name.includes('.'));
+const cameraPermission = prompts.NSCameraUsageDescription;
 
 const config: ExpoConfig = {
   name: development ? 'Mendlane Dev' : 'Mendlane',
@@ -61,6 +64,9 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   primaryColor: BRAND,
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    languages.map((code) => [code, `./src/locales/${code}/permissions.json`]),
+  ),
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(buildNumber),
@@ -132,7 +138,7 @@ const config: ExpoConfig = {
     ...(firebaseDir ? CRASHLYTICS_PLUGINS : []),
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     'expo-sqlite',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -141,20 +147,18 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission:
-          'Mendlane adds the photos you choose to a repair, a message or your shop’s page.',
+        photosPermission: prompts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Mendlane uses your location to list the nearest repair shops, or to put your own shop on the map.',
+        locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // The library links CoreMotion regardless, and the App Store then insists on a sentence.
-        motionUsagePermission: 'Mendlane does not read your motion or fitness activity.',
+        motionUsagePermission: prompts.NSMotionUsageDescription,
       },
     ],
     [

@@ -1,5 +1,6 @@
 export * from './account/auth';
 export * from './account/deletion';
+export * from './account/erased';
 export * from './account/user';
 export * from './api/about';
 export * from './api/errors';

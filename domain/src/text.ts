@@ -55,3 +55,9 @@ export const foldText = (text: string): string =>
     .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+
+/** Names in these scripts put the family first, often with no space after it. */
+export const isFamilyNameFirst = (name: string): boolean =>
+  /^[\u3005-\u3007\u3041-\u30fa\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\u{20000}-\u{3ffff}]/u.test(
+    name,
+  ) && !name.includes('・');

@@ -59,7 +59,7 @@ export function followOutbox({ outbox, replica }: AccountData, queryClient: Quer
         kind === 'booking'
           ? payload.shop.name
           : replica.store.getState().repairs.get(payload.repairId)?.reference;
-      toastFailure(t(`unsent.refused.${kind}`, { name: name ?? t('unsent.closedRepair') }));
+      toastFailure(name ? t(`unsent.refused.${kind}`, { name }) : t('unsent.refused.closedRepair'));
     }
   });
 }

@@ -8,6 +8,8 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
     globPatterns: ['**/*.{css,html,ico,js,png,ttf,wasm}'],
+    // A language is kept only once it has been used.
+    globIgnores: ['**/translation-*.js'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     mode: 'production',
@@ -18,6 +20,11 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     // The page itself comes from the server whenever it answers, so a new release shows at once.
     directoryIndex: null,
     runtimeCaching: [
+      {
+        urlPattern: /\/translation-\w+\.js$/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'translations', expiration: { maxEntries: 5 } },
+      },
       {
         urlPattern: ({ request }) => request.mode === 'navigate',
         handler: 'NetworkOnly',

@@ -23,6 +23,7 @@ export const shared = {
   ...billWords,
   deviceHistory,
   endings,
+  erased: { name: 'Deleted account', text: '[removed]' },
   problems: {
     ...account,
     ...bench,

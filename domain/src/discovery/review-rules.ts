@@ -1,5 +1,6 @@
 import { REVIEWS } from '../limits';
 import type { Status } from '../repairs/statuses';
+import { isFamilyNameFirst } from '../text';
 import { DAY_MS } from '../time/zones';
 
 export const REVIEW_OBSTACLES = ['team_cannot_review', 'not_collected', 'review_too_late'] as const;
@@ -21,5 +22,11 @@ export function reviewObstacle({ status, closedAt, ofTeam, written }: Reviewable
   return late && !written ? 'review_too_late' : null;
 }
 
-/** All of a name that a review shows. An e-mail address typed as a name loses its domain. */
-export const firstNameOf = (name: string): string => name.trim().split(/[\s,@・]/u)[0] ?? '';
+/**
+ * All of a name that a review shows. An e-mail address typed as a name loses its domain.
+ * Nothing tells where 山田太郎 divides, so such a name gives none, rather than all of itself.
+ */
+export function firstNameOf(name: string): string {
+  const [first = '', second = ''] = name.trim().split(/[\s,@・]+/u);
+  return isFamilyNameFirst(name.trim()) && !name.includes('@') ? second : first;
+}

@@ -1,6 +1,7 @@
 import { LIMITS, ZONE_RULES_HEADER, type Page } from '@mendlane/domain';
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import retryFailures, { exponentialDelay } from 'axios-retry';
+import i18next from 'i18next';
 import type * as z from 'zod';
 import { tolerant } from '@/lib/tolerant';
 import { followZoneRules } from '@/offline/zoneRules';
@@ -67,7 +68,11 @@ async function send(
       url: uri.slice(apiOrigin.length),
       method,
       // Set here and not by an interceptor, which would give a retry the next account's token.
-      headers: { ...headers, ...(contentType && { 'Content-Type': contentType }) },
+      headers: {
+        ...headers,
+        'Accept-Language': i18next.language,
+        ...(contentType && { 'Content-Type': contentType }),
+      },
       'axios-retry': { retries: repeatable ? RETRIES : 0 },
     });
     // Each platform follows a redirect elsewhere without the token. What comes back is not ours.

@@ -1,4 +1,5 @@
 import { fetch } from 'expo/fetch';
+import i18next from 'i18next';
 import type { WriteBytes } from '@/platform/fileTypes';
 import { hasNetwork } from '@/platform/network';
 import { ApiError } from './ApiError';
@@ -17,7 +18,10 @@ async function readInto(write: WriteBytes, path: string, deadline: AbortSignal) 
 
   const caller = whoIsCalling();
   const { uri, headers } = withCredentials(path, caller?.token);
-  const response = await fetch(uri, { headers, signal: deadline }).catch(explainNoAnswer);
+  const response = await fetch(uri, {
+    headers: { ...headers, 'Accept-Language': i18next.language },
+    signal: deadline,
+  }).catch(explainNoAnswer);
   ownUrl(response.url);
   connection.setState('online');
   if (!response.ok) {

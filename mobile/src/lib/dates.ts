@@ -1,5 +1,7 @@
-import { MINUTE_MS, toMinutes, wallClock } from '@mendlane/domain';
+import { baseLanguage, MINUTE_MS, toMinutes, wallClock } from '@mendlane/domain';
+import i18next from 'i18next';
 import { region } from '@/platform/region';
+import './i18n';
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 const DAY_MONTH = { day: 'numeric', month: 'short' } as const;
@@ -24,14 +26,28 @@ const STYLES = {
 type Style = keyof typeof STYLES;
 
 // Making a formatter costs milliseconds on a phone; using one does not.
-const formatters = new Map<Style, Intl.DateTimeFormat>();
+const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Always in UTC, since the device's rules for any other zone may be old or missing. */
+const usesTwelveHours =
+  new Intl.DateTimeFormat(region.locale, TIME).resolvedOptions().hour12 === true;
+
+/** The words are the language's, and the clock is the region's. */
+function makeFormatter(style: Style, language: string): Intl.DateTimeFormat {
+  // Always in UTC, since the device's rules for any other zone may be old or missing.
+  const options = { ...STYLES[style], timeZone: 'UTC' };
+  if (language === baseLanguage(region.locale))
+    return new Intl.DateTimeFormat(region.locale, options);
+  const locale = region.country ? `${language}-${region.country}` : language;
+  return new Intl.DateTimeFormat(locale, {
+    ...options,
+    hourCycle: usesTwelveHours ? 'h12' : 'h23',
+  });
+}
+
 function formatterFor(style: Style): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(style) ??
-    new Intl.DateTimeFormat(region.locale, { ...STYLES[style], timeZone: 'UTC' });
-  formatters.set(style, formatter);
+  const key = `${i18next.language} ${style}`;
+  const formatter = formatters.get(key) ?? makeFormatter(style, baseLanguage(i18next.language));
+  formatters.set(key, formatter);
   return formatter;
 }
 
@@ -43,8 +59,6 @@ export const formatInstant = (
 
 /** For a YYYY-MM-DD date, which belongs to no zone. */
 export const formatDate = (date: string, style: Style): string => formatInstant(date, style, 'UTC');
-
-const usesTwelveHours = formatterFor('time').resolvedOptions().hour12 === true;
 
 /** For an HH:mm time: "9 AM", "9:30 AM" or "09:00". */
 export function formatClock(time: string): string {

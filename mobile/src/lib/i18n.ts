@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import i18next, { exists, t, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';
+import { region } from '@/platform/region';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -27,6 +28,11 @@ void i18next.use(initReactI18next).init({
   initAsync: false,
   parseMissingKeyHandler: neutralWords,
   resources: { en: { translation: en } },
-  // React never treats a string as markup.
-  interpolation: { escapeValue: false },
+  fallbackLng: 'en',
+  interpolation: {
+    // React never treats a string as markup.
+    escapeValue: false,
+    // Numbers in sentences follow the region.
+    defaultVariables: { locale: region.locale },
+  },
 });

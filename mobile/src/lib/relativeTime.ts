@@ -20,6 +20,13 @@ export function formatDay(instant: Date, now: Date, zone = region.timezone): str
   return formatInstant(instant, sameYear ? 'dayMonth' : 'date', zone);
 }
 
+/** The same where it stands alone: "Today". */
+export function formatDayHeading(instant: Date, now: Date): string {
+  const days = daysAhead(instant, now);
+  if (days === 0) return t('updates.today');
+  return days === -1 ? t('updates.yesterday') : formatDay(instant, now);
+}
+
 /** "just now", "5 min ago", "3 h ago", then the day. */
 export function formatAge(instant: Date | string, now: Date): string {
   const then = new Date(instant);

@@ -9,6 +9,7 @@ import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { raiseTapShield } from '@/components/ui/TapShield';
 import { useFarewell } from '@/hooks/account/useDeletion';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
 import { usePalette } from '@/theme/usePalette';
@@ -40,6 +41,7 @@ function AudienceNavigation({ audience, entry }: Props) {
   const { t } = useTranslation();
   const Navigator = NAVIGATORS[audience];
   const zoneChanges = useZoneChanges();
+  const language = useLanguage();
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   // Always given, or the container would reread the launch link or the last audience's address.
@@ -75,7 +77,7 @@ function AudienceNavigation({ audience, entry }: Props) {
         },
       }}
     >
-      <Navigator key={zoneChanges} />
+      <Navigator key={`${zoneChanges} ${language}`} />
     </NavigationContainer>
   );
 }

@@ -35,6 +35,11 @@ jest.mock('expo-notifications', () => jest.requireActual('./standIns/notificatio
 jest.mock('expo-image-picker', () => jest.requireActual('./standIns/imagePicker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/imageManipulator'));
 jest.mock('react-native-maps', () => jest.requireActual('./standIns/maps'));
+// Jest has no require.context.
+jest.mock('@/locales/load', () => ({
+  loadTranslation: async (language: string) =>
+    jest.requireActual(`@/locales/${language}/translation`).default,
+}));
 jest.mock('@/platform/canShowMap', () => ({ canShowMap: true }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

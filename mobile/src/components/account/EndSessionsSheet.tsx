@@ -2,6 +2,7 @@ import type { Session } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useEndSessions } from '@/hooks/account/useSessions';
+import { sessionName } from '@/lib/account/sessionName';
 import { toastThen } from '@/lib/toast';
 
 interface Props {
@@ -20,7 +21,7 @@ export function EndSessionsSheet({ target, onClose }: Props) {
       title={
         target === 'others'
           ? t('sessions.others.question')
-          : t('sessions.one.question', { name: target.deviceName ?? t('sessions.unknown') })
+          : t('sessions.one.question', { name: sessionName(target) })
       }
       subtitle={t(`sessions.${scope}.help`)}
       confirmLabel={t('profile.signOut')}

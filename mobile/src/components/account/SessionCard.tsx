@@ -7,6 +7,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { sessionName } from '@/lib/account/sessionName';
 import { formatAge, formatDay } from '@/lib/relativeTime';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
@@ -25,7 +26,7 @@ interface Props {
 export function SessionCard({ session, now, onSignOut }: Props) {
   const { t } = useTranslation();
   const { kind, current, signedInAt, lastUsedAt } = session;
-  const name = session.deviceName ?? t('sessions.unknown');
+  const name = sessionName(session);
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
 import { Menu, MenuRow } from '@/components/ui/Menu';
+import { LanguageChoice } from './LanguageChoice';
 
 /** Offers a visitor the welcome slides, which never stand between them and the shops. */
 export function TourRow() {
@@ -9,14 +10,17 @@ export function TourRow() {
   const navigation = useNavigation();
   if (useSession().user) return null;
   return (
-    <Menu>
-      <MenuRow
-        icon="sparkles-outline"
-        tone="violet"
-        title={t('visitor.tour')}
-        subtitle={t('visitor.tourHelp')}
-        onPress={() => navigation.navigate('Welcome')}
-      />
-    </Menu>
+    <>
+      <Menu>
+        <MenuRow
+          icon="sparkles-outline"
+          tone="violet"
+          title={t('visitor.tour')}
+          subtitle={t('visitor.tourHelp')}
+          onPress={() => navigation.navigate('Welcome')}
+        />
+      </Menu>
+      <LanguageChoice look="link" />
+    </>
   );
 }

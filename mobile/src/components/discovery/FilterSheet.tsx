@@ -25,7 +25,7 @@ function DistanceChoice() {
     );
   }
   return (
-    <Section title={t('shops.filters.distanceFrom', { origin: origin.name })}>
+    <Section title={t(`shops.filters.distanceFrom.${origin.kind}`, { place: origin.name })}>
       <ChipWrap>
         <Chip
           label={t('shops.filters.anyDistance')}

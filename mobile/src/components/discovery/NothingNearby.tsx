@@ -18,7 +18,7 @@ function Unserved({ origin }: { origin: Origin }) {
     <Notice
       role="status"
       icon="storefront-outline"
-      title={t('shops.none.unserved', { origin: origin.name })}
+      title={t(`shops.none.unserved.${origin.kind}`, { place: origin.name })}
       text={
         town &&
         t('shops.none.nearestTown', { town: town.name, distance: formatDistance(origin, town) })
@@ -56,7 +56,9 @@ export function NothingNearby() {
       role="status"
       icon="options-outline"
       title={
-        origin ? t('shops.none.filteredNear', { origin: origin.name }) : t('shops.none.filtered')
+        origin
+          ? t(`shops.none.filteredNear.${origin.kind}`, { place: origin.name })
+          : t('shops.none.filtered')
       }
       text={filter ? t('shops.none.relax', { filter }) : t('shops.none.relaxSeveral')}
     >

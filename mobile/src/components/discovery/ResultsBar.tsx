@@ -15,22 +15,24 @@ import { OriginSheet } from './OriginSheet';
 interface MenuLinkProps {
   label: string;
   lead?: string;
+  trail?: string;
   value: string;
   onPress: () => void;
 }
 
-function MenuLink({ label, lead, value, onPress }: MenuLinkProps) {
+function MenuLink({ label, lead, value, trail, onPress }: MenuLinkProps) {
   return (
     <Tappable
       aria-label={label}
       onPress={onPress}
-      className={`min-h-[44px] flex-row items-center gap-1 ${lead ? 'shrink' : 'shrink-0'}`}
+      className={`min-h-[44px] flex-row items-center gap-1 ${lead === undefined ? 'shrink-0' : 'shrink'}`}
     >
       <Text variant="meta" aria-live="polite" className="shrink">
-        {lead && `${lead} `}
+        {lead}
         <Text variant="meta" weight="bold" color="link">
           {value}
         </Text>
+        {trail}
       </Text>
       <Icon name="chevron-down" size={14} color="link" />
     </Tappable>
@@ -75,22 +77,22 @@ export function ResultsBar({ nearby }: { nearby: number | undefined }) {
 
   function describeCount() {
     if (!origin) return t('shops.count.byName');
-    if (nearby === undefined) return t('shops.count.someNear');
-    return t(nearby < LIMITS.nearbyCount ? 'shops.count.near' : 'shops.count.manyNear', {
-      count: nearby,
-    });
+    if (nearby === undefined)
+      return t(`shops.count.${origin.kind}.someNear`, { place: origin.name });
+    const form = nearby < LIMITS.nearbyCount ? 'near' : 'manyNear';
+    return t(`shops.count.${origin.kind}.${form}`, { place: origin.name, count: nearby });
   }
-  const lead = describeCount();
-  const place = origin?.name ?? t('shops.origin.choose');
+  const parts = describeCount().split(/<\/?place>/);
+  const summary = parts.join('');
+  const [lead, place = '', trail] = parts;
 
   return (
     <View className="-my-2.5 flex-row items-center justify-between gap-3">
       <MenuLink
-        label={
-          origin ? t('shops.origin.change', { summary: `${lead} ${place}` }) : `${lead} ${place}`
-        }
+        label={origin ? t('shops.origin.change', { summary }) : summary}
         lead={lead}
         value={place}
+        trail={trail}
         onPress={() => setSheet('origin')}
       />
       {sort && (

@@ -45,7 +45,7 @@ function Overview({ shop, distance }: { shop: FoundShop; distance: string | null
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
         <View
           role="img"
-          aria-label={kinds.map((kind) => t(`kinds.many.${kind}`)).join(', ')}
+          aria-label={kinds.map((kind) => t(`kinds.many.${kind}`)).join(t('common.listSeparator'))}
           className="flex-row gap-[5px]"
         >
           {kinds.map((kind) => (

@@ -54,7 +54,7 @@ export function ShopHero({ shop, badge, origin }: Props) {
         </Text>
         {origin && (
           <Text variant="meta" weight="semibold" color="frost">
-            {t('shop.fromPlace', {
+            {t(`shop.fromPlace.${origin.kind}`, {
               distance: formatShopDistance(origin, shop),
               place: origin.name,
             })}

@@ -5,6 +5,7 @@ import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Select } from '@/components/ui/Select';
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';
+import { translatedName } from '@/lib/language';
 import type { ShopSectionProps } from '@/lib/shop/shopForm';
 import { PlacementFields } from './PlacementFields';
 
@@ -12,11 +13,11 @@ export function AddressFields({
   control,
   placement,
 }: ShopSectionProps & { placement: PlacementEditor }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'country' });
-  const alphabet = new Intl.Collator('en');
+  const alphabet = new Intl.Collator(i18n.language);
   const countries = Object.entries(countryNames)
-    .map(([value, label]) => ({ value, label }))
+    .map(([value, name]) => ({ value, label: translatedName('countries', value) ?? name }))
     .sort((a, b) => alphabet.compare(a.label, b.label));
 
   return (

@@ -6,6 +6,7 @@ import { Select } from '@/components/ui/Select';
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';
 import { useNow } from '@/hooks/useNow';
 import { formatInstant } from '@/lib/dates';
+import { translatedName } from '@/lib/language';
 import { zoneName } from '@/lib/shop/placement';
 
 const CURRENCY_NAMES = new Map(
@@ -47,7 +48,9 @@ export function RegionFields({ placement }: { placement: PlacementEditor }) {
           onChange={placement.chooseCurrency}
           options={[...new Set([...currencies, currency])].map((value) => ({
             value,
-            label: [value, CURRENCY_NAMES.get(value)].filter(Boolean).join(' · '),
+            label: [value, translatedName('currencies', value) ?? CURRENCY_NAMES.get(value)]
+              .filter(Boolean)
+              .join(' · '),
           }))}
         />
       </FieldFrame>

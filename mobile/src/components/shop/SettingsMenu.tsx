@@ -54,7 +54,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
         {row('pin', t(`shopForm.pin.at.${precisionOf(shop)}`))}
         {row('hours', t('ownShop.openDays', { count: openDays }))}
         {row('closures', t('shopForm.closures.planned', { count: closures.length }))}
-        {row('kinds', kinds.join(', '))}
+        {row('kinds', kinds.join(t('common.listSeparator')))}
         {row('warranty', describeWarranty(shop))}
         {row(
           'tax',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import '@/platform/inputMethod';
 import type { IconName } from '@/theme/icons';
 import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSettledText } from '@/platform/inputMethod';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
@@ -8,8 +9,9 @@ interface Props extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...input }: Props) {
+export function SearchField({ label, value, onChangeText, ...input }: Props) {
   const { t } = useTranslation();
+  const text = useSettledText(value, onChangeText);
   return (
     <Input
       role="searchbox"
@@ -21,15 +23,16 @@ export function SearchField({ label, ...input }: Props) {
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        input.value !== '' && (
+        value !== '' && (
           <IconButton
             look="plain"
             icon="close-circle"
             label={t('common.clearSearch')}
-            onPress={() => input.onChangeText('')}
+            onPress={() => onChangeText('')}
           />
         )
       }
+      {...text}
       {...input}
     />
   );

@@ -1,3 +1,6 @@
+import { wordErased } from '@mendlane/domain';
+import { t } from 'i18next';
+import { Children, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -48,6 +51,8 @@ function cappedInBrowser(step: Size, times: number) {
   return { fontSize: capped(size), lineHeight: capped(line) } as unknown as TextStyle;
 }
 
+const worded = (child: ReactNode) => (typeof child === 'string' ? wordErased(child, t) : child);
+
 export function Text({
   variant = 'body',
   weight,
@@ -56,6 +61,7 @@ export function Text({
   growth = 'full',
   className = '',
   style,
+  children,
   ...rest
 }: Props) {
   const [size, usualWeight, usualColor] = VARIANTS[variant];
@@ -69,6 +75,8 @@ export function Text({
       style={isCapped ? StyleSheet.flatten([cappedInBrowser(size, GROWTH[growth]), style]) : style}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, worded) : worded(children)}
+    </NativeText>
   );
 }

@@ -1,5 +1,4 @@
 import { placeSchema, roundPosition, type Place, type Point } from '@mendlane/domain';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useSessionValue } from '@/hooks/useSessionValue';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
@@ -13,24 +12,23 @@ const NO_PLACES = { chosen: null, recent: [] };
 
 export interface Origin extends Point {
   kind: 'position' | 'place' | 'area';
-  /** Reads after "near" or "from": "you", "Berlin" or "this area". */
-  name: string;
+  /** Only a place has one. */
+  name?: string;
 }
 
 /** Where distances are measured from. A map area may give a home away, so only places are stored. */
 export function useOrigin() {
-  const { t } = useTranslation();
   const { state, position, request } = usePosition();
   const [area, setArea] = useSessionValue<Point>('area');
   const [{ chosen, recent }, store, loaded] = useStoredSetting('places', placesSchema, NO_PLACES);
 
   function findOrigin(): Origin | null {
-    if (area) return { ...area, kind: 'area', name: t('shops.origin.area') };
+    if (area) return { ...area, kind: 'area' };
     if (chosen) {
       const { lat, lng } = chosen;
       return { lat, lng, kind: 'place', name: splitLabel(chosen).name };
     }
-    return position && { ...position, kind: 'position', name: t('shops.origin.you') };
+    return position && { ...position, kind: 'position' };
   }
   const origin = findOrigin();
 

@@ -82,6 +82,7 @@ export const sessions = {
   thisDevice: 'This device',
   otherDevices: 'Other devices',
   unknown: 'Unknown device',
+  browserOn: '{{browser}} on {{system}}',
   kind: { app: 'Mendlane app', browser: 'Web browser' },
   inUse: 'In use now',
   signedIn: 'Signed in {{day}}',

@@ -13,6 +13,7 @@ export * from './emailChange';
 export * from './faults';
 export * from './files';
 export * from './history';
+export * from './languages';
 export * from './mapView';
 export * from './need';
 export * from './panes';

@@ -19,6 +19,7 @@ export const common = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches that.',
   step: 'Step {{step}} of {{total}}',
+  listSeparator: ', ',
   counter: '{{used}} / {{limit}}',
   unread_one: '{{count}} unread update',
   unread_other: '{{count}} unread updates',

@@ -19,8 +19,8 @@ export const unsent = {
   refused: {
     booking: 'Your booking at {{name}} wasn’t sent',
     message: 'Your message about {{name}} wasn’t sent',
+    closedRepair: 'Your message about a closed repair wasn’t sent',
   },
-  closedRepair: 'a closed repair',
   bookings_one: '{{count}} booking hasn’t been sent',
   bookings_other: '{{count}} bookings haven’t been sent',
   messages_one: '{{count}} message hasn’t been sent',

@@ -1,4 +1,5 @@
 import { shared } from '@mendlane/domain/locales/ja/shared';
 import * as app from './app';
+import regions from './regions.json';
 
-export default { ...shared, ...app };
+export default { ...shared, ...app, regions };

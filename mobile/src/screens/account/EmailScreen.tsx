@@ -3,6 +3,7 @@ import { codeRequestSchema } from '@mendlane/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/account/EmailField';
+import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { SignInFailure } from '@/components/account/SignInFailure';
 import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice';
@@ -72,6 +73,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
       ) : (
         <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
       )}
+      <LanguageChoice look="link" />
       <PrivacyLink />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { AccountActions } from '@/components/account/AccountActions';
 import { DataAndAbout } from '@/components/account/DataAndAbout';
+import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { NameField } from '@/components/account/NameField';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
@@ -113,6 +114,7 @@ export function ProfileScreen() {
           </Menu>
         )}
         <NotificationSettings />
+        <LanguageChoice look="row" />
         <AccountActions />
         <DataAndAbout />
         <SignOutButton />

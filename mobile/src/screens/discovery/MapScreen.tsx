@@ -28,7 +28,9 @@ export function MapScreen() {
   useFreshResults();
 
   return (
-    <ScreenFrame title={origin ? t('explore.near', { place: origin.name }) : t('explore.title')}>
+    <ScreenFrame
+      title={origin ? t(`explore.near.${origin.kind}`, { place: origin.name }) : t('explore.title')}
+    >
       <View className="border-b border-hairline bg-card">
         <Column className="py-1">
           <FilterChips />

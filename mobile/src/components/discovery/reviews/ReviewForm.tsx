@@ -41,7 +41,7 @@ interface Props {
 export function ReviewForm({ record, review, firstStars = 0 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = firstNameOf(useUser().name);
+  const name = firstNameOf(useUser().name) || t('reviews.unnamed');
   const save = useSaveReview(record.id);
   const remove = useRemoveReview(record.id);
   const form = useForm({

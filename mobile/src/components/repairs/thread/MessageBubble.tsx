@@ -28,7 +28,7 @@ export function MessageBubble({ message, own, day, children }: Props) {
       {day !== undefined && (
         <View className="flex-row items-center gap-3 pb-3 pt-1">
           <View className="h-px flex-1 bg-outline" />
-          <Text variant="caption" weight="semibold" className="capitalize">
+          <Text variant="caption" weight="semibold">
             {day}
           </Text>
           <View className="h-px flex-1 bg-outline" />

@@ -1,6 +1,6 @@
 import type { Message, Role } from '@mendlane/domain';
 import { formatInstant } from '@/lib/dates';
-import { formatDay } from '@/lib/relativeTime';
+import { formatDayHeading } from '@/lib/relativeTime';
 import { threadRows } from '@/lib/repairs/threadRows';
 import { region } from '@/platform/region';
 import { MessageBubble } from './MessageBubble';
@@ -17,7 +17,7 @@ interface Props {
 export function SentMessages({ messages, side, now, recordZone }: Props) {
   const zone = recordZone ?? region.timezone;
   const dayOf = (at: string) =>
-    recordZone ? formatInstant(at, 'date', zone) : formatDay(new Date(at), now);
+    recordZone ? formatInstant(at, 'date', zone) : formatDayHeading(new Date(at), now);
 
   return threadRows(messages, zone).map(({ message, opensDay, endsRun }) => {
     const own = message.senderRole === side;

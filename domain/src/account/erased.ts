@@ -1,0 +1,13 @@
+// Stored and answered as they are, whatever the language: the API documents both.
+export const REDACTED = '[removed]';
+export const ERASED_NAME = 'Deleted account';
+
+/** Words what erasure left in a text, for its reader. */
+export function wordErased(
+  text: string,
+  t: (key: 'erased.name' | 'erased.text') => string,
+): string {
+  return text
+    .replaceAll(REDACTED, () => t('erased.text'))
+    .replaceAll(ERASED_NAME, () => t('erased.name'));
+}

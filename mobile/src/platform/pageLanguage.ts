@@ -1,0 +1,2 @@
+/** Only a web page declares its language. */
+export const declareLanguage: (language: string) => void = () => undefined;
