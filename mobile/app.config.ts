@@ -1,7 +1,6 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
+import { languages } from './plugins/languages';
 import privacyManifests from './plugins/privacyManifest.json';
 import { ios as prompts } from './src/locales/en/permissions.json';
 
@@ -53,7 +52,6 @@ if (storeBuild && !(firebaseDir && androidGoogleMapsApiKey)) {
 }
 const buildNumber = Number(storeBuild) || 1;
 
-const languages = readdirSync(join(__dirname, 'src/locales')).filter((name) => !name.includes('.'));
 const cameraPermission = prompts.NSCameraUsageDescription;
 
 const config: ExpoConfig = {

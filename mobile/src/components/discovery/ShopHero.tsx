@@ -1,8 +1,9 @@
-import { ratingOf, typicalTurnaroundDays, type Point, type Shop } from '@mendlane/domain';
+import { ratingOf, typicalTurnaroundDays, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill, type Figure } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
+import type { Origin } from '@/hooks/discovery/useOrigin';
 import { formatShopDistance } from '@/lib/discovery/distance';
 import { formatAverage } from '@/lib/discovery/rating';
 import { describeWarranty } from '@/lib/records/warrantyLength';
@@ -11,7 +12,7 @@ import { ShopLogo } from './ShopLogo';
 interface Props {
   shop: Shop;
   badge: string;
-  origin?: (Point & { name: string }) | null;
+  origin?: Origin | null;
 }
 
 export function ShopHero({ shop, badge, origin }: Props) {

@@ -7,6 +7,7 @@ import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import type { Origin } from '@/hooks/discovery/useOrigin';
 import { useNow } from '@/hooks/useNow';
 import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
@@ -21,7 +22,7 @@ import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
 
 interface Props extends ComponentProps<typeof ShopPrices> {
-  origin?: (Point & { name: string }) | null;
+  origin?: Origin | null;
 }
 
 /** All that customers are shown of a shop. */
