@@ -38,6 +38,10 @@ export const privacy = {
     title: 'The map provider',
     text: 'On a phone, Apple or Google draws the map and sees the area on screen, which may be where you are. In a browser the map is our own. Directions pass a shop’s address or pin to your maps app.',
   },
+  scanner: {
+    title: 'The tag scanner on Android',
+    text: 'When shop staff scan a tag, Google’s ML Kit reads it on the phone. Google gets figures on the phone and on how the scanner performed: never the picture or the code.',
+  },
   crashes: {
     title: 'Crash reports',
     text: 'When the phone app fails, Google’s Firebase Crashlytics gets the error, the phone’s model and system, and an installation id. Of you it gets your user id only: never your name or anything you typed.',

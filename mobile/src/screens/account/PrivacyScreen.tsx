@@ -28,6 +28,7 @@ const GROUPS = [
       ['reviews', 'star-outline'],
       ['buyers', 'qr-code-outline'],
       ['maps', 'map-outline'],
+      ['scanner', 'scan-outline'],
       ['crashes', 'bug-outline'],
       ['mail', 'mail-outline'],
     ],
