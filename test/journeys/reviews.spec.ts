@@ -27,7 +27,13 @@ test('a review is asked for once, answered by the shop, read by a visitor and re
   await expect(request).toBeHidden();
 
   const counter = await open(shop.owner, { path: 'shop' });
-  await button(counter, /^Reviews.*4\.0 out of 5/).click();
+  const badge = control(counter, 'tab', /^Shop/).getByRole('img');
+  await expect(badge).toHaveText('1');
+  await button(counter, /^Reviews.*4\.0 out of 5.*1 new review/).click();
+  await expect
+    .poll(() => shop.owner.get(`/shops/${shop.id}/unread-reviews`))
+    .toMatchObject({ items: [] });
+  await expect(shown(counter, /^New$/)).toBeVisible();
   await button(counter, 'Reply').click();
   await field(counter, 'Your reply').fill('Thank you, Maya.');
   await shop.owner.put(`/repairs/${id}/review/reply`, { body: 'Cheers.' });

@@ -8,7 +8,7 @@ import {
   wholeNumber,
 } from '../api/fields';
 import { pageOf, pageQuerySchema } from '../api/paging';
-import { REVIEWS } from '../limits';
+import { LIMITS, REVIEWS } from '../limits';
 import { problem } from '../problem';
 import { serviceField } from '../repairs/services';
 import { ratingSchema } from './rating';
@@ -89,3 +89,7 @@ export type ReviewPage = z.infer<typeof reviewPageSchema>;
 export const receivedReviewPageSchema = pageOf(reviewSchema).extend(summarySchema.shape);
 
 export const reviewRequestsSchema = pageOf(z.object({ repairId: idField }));
+
+export const unreadReviewsSchema = pageOf(z.object({ id: idField }));
+
+export const readReviewsSchema = z.object({ ids: z.array(idField).min(1).max(LIMITS.pageSize) });

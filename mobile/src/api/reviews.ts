@@ -4,11 +4,13 @@ import {
   reviewPageSchema,
   reviewRequestsSchema,
   reviewSchema,
+  unreadReviewsSchema,
   type ReviewQuery,
   type ReviewReply,
   type ReviewReport,
   type TypedReview,
 } from '@mendlane/domain';
+import * as z from 'zod';
 import { removeIfPresent, request } from './client';
 
 const reviewUrl = (repairId: string) => `/repairs/${encodeURIComponent(repairId)}/review`;
@@ -18,6 +20,19 @@ export const fetchShopReviews = (shopId: string, params: Partial<ReviewQuery>) =
 
 export const fetchReceivedReviews = (shopId: string, params: Partial<ReviewQuery>) =>
   request(receivedReviewPageSchema, { url: `/shops/${shopId}/received-reviews`, params });
+
+export async function fetchUnreadReviews(shopId: string): Promise<string[]> {
+  const { items } = await request(unreadReviewsSchema, { url: `/shops/${shopId}/unread-reviews` });
+  return items.map(({ id }) => id);
+}
+
+export const markReviewsRead = (shopId: string, ids: string[]) =>
+  request(z.unknown(), {
+    method: 'POST',
+    url: `/shops/${shopId}/reviews/read`,
+    data: { ids },
+    repeatable: true,
+  });
 
 export const fetchRepairReview = (repairId: string) =>
   request(repairReviewSchema, { url: reviewUrl(repairId) });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InterruptedIntake } from '@/components/bench/InterruptedIntake';
 import { KeyboardScanner } from '@/components/bench/print/KeyboardScanner';
+import { useUnreadReviews } from '@/hooks/discovery/useUnreadReviews';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useLiveTeamNews } from '@/hooks/team/useTeamNews';
 import { hasUnreadAddendum } from '@/lib/records/recordFacts';
@@ -35,7 +36,7 @@ function StaffBar(bar: BarProps) {
   const repairs = useRepairs().data ?? [];
   const inProgress = repairs.filter(({ status }) => status !== 'submitted');
   const amended = (useHistory().data ?? []).filter(hasUnreadAddendum);
-  const teamNews = useLiveTeamNews();
+  const shopNews = useLiveTeamNews() + useUnreadReviews().length;
   return (
     <HomeBar
       {...bar}
@@ -46,7 +47,7 @@ function StaffBar(bar: BarProps) {
           title: t('bench.tab'),
           unread: countUnread(inProgress) + amended.length,
         },
-        { name: 'OwnShop', title: t('ownShop.tab'), unread: teamNews },
+        { name: 'OwnShop', title: t('ownShop.tab'), unread: shopNews },
       ]}
     />
   );

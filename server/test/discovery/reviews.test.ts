@@ -221,6 +221,25 @@ test('a report hides nothing and is not shown to the writer, and writing anew un
   ]);
 });
 
+test('a review is unread until someone at its shop reads or answers it', async () => {
+  const [{ customer, staff, shopId, collect }, other] = [
+    await reviewedShop(),
+    await reviewedShop(),
+  ];
+  const write = async () => (await customer.put((await collect()).url, { stars: 4 })).body;
+  const [first, second, third] = [await write(), await write(), await write()];
+  const unread = async () =>
+    (await staff.get(`/shops/${shopId}/unread-reviews`)).body.items.map(({ id }) => id);
+
+  await other.staff.post(`/shops/${other.shopId}/reviews/read`, { ids: [first.id] });
+  expect(await unread()).toEqual([third.id, second.id, first.id]);
+  await staff.post(`/shops/${shopId}/reviews/read`, { ids: [first.id] });
+  await staff.put(`/repairs/${second.repairId}/review/reply`, { body: 'Thank you.' });
+  expect(await unread()).toEqual([third.id]);
+  await setInConsole(third.repairId, { hidden: true });
+  expect(await unread()).toEqual([]);
+});
+
 test('deleting an account removes its reviews at once, at every shop', async () => {
   const [one, other] = [await reviewedShop(), await reviewedShop()];
   const { customer } = one;

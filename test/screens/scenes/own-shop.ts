@@ -14,7 +14,7 @@ export const OWN_SHOP: Scene[] = [
     name: 'own-shop',
     who: 'owner',
     path: 'shop',
-    from: ['queue', 'Shop'],
+    from: ['queue', /^Shop( \d|$)/],
     shows: 'Taking bookings',
     fetches: true,
   },

@@ -76,6 +76,9 @@ export const receivedReviews = {
   emptyHelp: 'Each customer is asked for one after collecting their device.',
   ofRecord: 'The customer’s review',
   record: 'Record',
+  new: 'New',
+  unread_one: '{{count, number}} new review',
+  unread_other: '{{count, number}} new reviews',
   state: {
     waiting: 'Reported. It stays up until Mendlane decides.',
     settled: 'Mendlane read your report and left this up.',

@@ -6,13 +6,16 @@ import { ResponseSheet, type Response } from '@/components/discovery/reviews/Res
 import { ReviewListView } from '@/components/discovery/reviews/ReviewListView';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useReceivedReviews } from '@/hooks/discovery/useReviewList';
+import { useReadReviews } from '@/hooks/discovery/useUnreadReviews';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 
 export function ReceivedReviewsScreen() {
   const { t } = useTranslation();
   const openRepair = useOpenRepair();
   const [stars, setStars] = useState<number>();
-  const list = useReceivedReviews(useUser().shopId ?? '', stars);
+  const shopId = useUser().shopId ?? '';
+  const list = useReceivedReviews(shopId, stars);
+  const newIds = useReadReviews(shopId, list.data);
   // Held here, since the list reuses its cards as it scrolls.
   const [response, setResponse] = useState<Response>();
   return (
@@ -25,6 +28,7 @@ export function ReceivedReviewsScreen() {
         renderCard={(review) => (
           <ReceivedReview
             review={review}
+            isNew={newIds.includes(review.id)}
             onRespond={setResponse}
             onOpenRecord={() => openRepair(review.repairId)}
           />

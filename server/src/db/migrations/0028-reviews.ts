@@ -18,9 +18,11 @@ const tables = /* sql */ `
     report_note text,
     reported_at timestamptz,
     report_settled boolean not null default false,
-    hidden boolean not null default false
+    hidden boolean not null default false,
+    unread boolean not null default true
   );
   create index reviews_of_shop on reviews (shop_id, position);
+  create index reviews_unread on reviews (shop_id, position) where unread and not hidden;
   create index reviews_counted on reviews (shop_id, customer_id, position desc) include (stars)
     where not hidden;
   create index on reviews (customer_id);

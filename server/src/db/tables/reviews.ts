@@ -23,6 +23,8 @@ export interface ReviewTables {
     /** The admin has read the report and left the review up. */
     reportSettled: Generated<boolean>;
     hidden: Generated<boolean>;
+    /** By everyone on the shop's team. */
+    unread: Generated<boolean>;
   };
   /** Repairs whose customers have written a review or said no, and are not asked again. */
   answeredReviewRequests: { repairId: string; customerId: string; wasHidden: Generated<boolean> };

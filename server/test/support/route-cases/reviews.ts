@@ -11,6 +11,11 @@ export const reviewCases: RouteCases = {
     others: 200,
   },
   'GET /shops/:id/received-reviews': only('staff', (s) => [`/shops/${s.shopId}/received-reviews`]),
+  'GET /shops/:id/unread-reviews': only('staff', (s) => [`/shops/${s.shopId}/unread-reviews`]),
+  'POST /shops/:id/reviews/read': only('staff', (s) => [
+    `/shops/${s.shopId}/reviews/read`,
+    { ids: [s.record.id] },
+  ]),
   'PUT /repairs/:id/review/reply': only('staff', closed('/review/reply', { body: 'Thank you.' })),
   'DELETE /repairs/:id/review/reply': only('staff', closed('/review/reply')),
   'PUT /repairs/:id/review/report': only(

@@ -11,10 +11,12 @@ interface Props {
   review: PublicReview;
   /** Cuts long texts short, where the whole list is a tap away. */
   lines?: number;
+  /** Beside the writer's name. */
+  mark?: ReactNode;
   children?: ReactNode;
 }
 
-export function ReviewCard({ review, lines, children }: Props) {
+export function ReviewCard({ review, lines, mark, children }: Props) {
   const { t } = useTranslation();
   const { stars, firstName, body, reply, deviceKind, service, month, edited } = review;
   const facts = [
@@ -31,6 +33,7 @@ export function ReviewCard({ review, lines, children }: Props) {
           <Text variant="rowTitle" numberOfLines={1} className="shrink">
             {firstName || t('reviews.unnamed')}
           </Text>
+          {mark}
         </View>
         <Text variant="meta">{facts.filter(Boolean).join(' · ')}</Text>
       </View>

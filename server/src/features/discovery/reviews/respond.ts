@@ -15,7 +15,7 @@ export async function putReply(locked: LockedRepair, typed: ReviewReply): Promis
   const { reply } = await readAsShop(locked);
   if (reply === typed.body) return;
   if (reply !== null && reply !== typed.replaces) throw new Refusal('already_replied');
-  await updateReview(locked, { reply: typed.body, repliedAt: locked.now });
+  await updateReview(locked, { reply: typed.body, repliedAt: locked.now, unread: false });
   if (reply === null) await queueReviewMail(locked);
 }
 

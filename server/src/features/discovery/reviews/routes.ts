@@ -1,4 +1,5 @@
 import {
+  readReviewsSchema,
   receivedReviewPageSchema,
   repairReviewSchema,
   reviewPageSchema,
@@ -8,6 +9,7 @@ import {
   reviewRequestsSchema,
   reviewSchema,
   typedReviewSchema,
+  unreadReviewsSchema,
 } from '@mendlane/domain';
 import { answers, idParams, noContent, operationsUnder } from '../../../http/schemas';
 import type { Caller } from '../../../http/session';
@@ -20,6 +22,7 @@ import { readRepairReview } from './of-repair';
 import { listReviews, toPublicReview, toReview } from './queries';
 import { declineRequest, reviewRequestsOf } from './requests';
 import { putReply, putReport, removeReply, withdrawReport } from './respond';
+import { findUnreadReviews, markReviewsRead } from './unread';
 import { putReview, readReview, removeReview } from './write';
 
 const operation = operationsUnder('Reviews');
@@ -64,6 +67,32 @@ export const reviewRoutes: Routes = (app, services) => {
       const shop = await readVisibleShop(db, params.id, caller);
       const page = await listReviews(db, shop.id, { ...query, withHidden: true });
       return { ...page, items: page.items.map((row) => toReview(row, shop.timezone, 'staff')) };
+    },
+  );
+
+  app.get(
+    '/shops/:id/unread-reviews',
+    operation('List the newest reviews that nobody on your team has read', {
+      params: idParams,
+      response: answers({ 200: unreadReviewsSchema }),
+    }),
+    async ({ params, caller }) => {
+      requireMember(caller, params.id);
+      return { items: await findUnreadReviews(db, params.id), next: null };
+    },
+  );
+
+  app.post(
+    '/shops/:id/reviews/read',
+    operation('Mark reviews as read, for your whole team', {
+      params: idParams,
+      body: readReviewsSchema,
+      response: noContent,
+    }),
+    async ({ params, body, caller }, reply) => {
+      requireMember(caller, params.id);
+      await markReviewsRead(db, params.id, body.ids);
+      return reply.code(204).send(null);
     },
   );
 
