@@ -76,7 +76,7 @@ export async function buildApp(
   addSecurityHeaders(app);
   admitCallers(app, createRates(services), (token) => identify(services, token));
   if (webDir) {
-    await app.register(webApp, { root: webDir, shopHead: (id) => shopHead(services, id) });
+    await app.register(webApp, { root: webDir, shopHead: shopHead.bind(null, services) });
   }
 
   await app.register(compress, {

@@ -3,7 +3,9 @@ import {
   LANGUAGES,
   problemKey,
   readProblem,
+  type DeviceKind,
   type Language,
+  type SERVICES,
 } from '@mendlane/domain';
 import type { server as en } from '@mendlane/domain/locales/en/server';
 import { createInstance, type TFunction } from 'i18next';
@@ -41,11 +43,16 @@ export function inEnglish(fault: string): string {
   return parts ? translator('en')(problemKey(parts), parts.params) : fault;
 }
 
-type OtherNames = typeof en.otherNames;
+const otherNames = (language: Language, path: string) =>
+  (i18n.getResource(language, 'translation', `otherNames.${path}`) ?? []) as string[];
 
-/** What a language calls a device kind or a service, besides its label. */
-export const otherNames = <List extends keyof OtherNames>(
-  language: string,
-  list: List,
-  code: keyof OtherNames[List] & string,
-) => (i18n.getResource(language, 'translation', `otherNames.${list}.${code}`) ?? []) as string[];
+/** All that a search or a price file may call a device kind in one language. */
+export const kindNames = (language: Language, kind: DeviceKind): string[] => [
+  translator(language)(`deviceKinds.${kind}`),
+  ...otherNames(language, `kinds.${kind}`),
+];
+
+export const serviceNames = (language: Language, service: (typeof SERVICES)[number]): string[] => [
+  translator(language)(`services.${service}`),
+  ...otherNames(language, `services.${service}`),
+];

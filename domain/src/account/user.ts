@@ -4,6 +4,7 @@ import {
   countryField,
   idField,
   instantField,
+  localeField,
   phoneField,
   requiredLine,
   roleField,
@@ -27,6 +28,7 @@ export const userSchema = z.object({
   phone: z.string().nullable(),
   notifyEnabled: z.boolean(),
   notifyLevel,
+  locale: z.string().nullish().describe('A BCP 47 tag, which decides the language of their mail'),
   suspensionReason: z.string().nullish().describe('Why the admin has stopped them from booking'),
   shopId: idField.nullable(),
   shopRole: z.enum(SHOP_ROLES).nullable(),
@@ -40,6 +42,7 @@ const changeable = {
   phone: phoneField,
   notifyEnabled: z.boolean().optional(),
   notifyLevel,
+  locale: localeField.nullish(),
 };
 
 export const userChangeSchema = z.object({

@@ -98,3 +98,9 @@ export const wholePosition = z.refine<{ lat?: number; lng?: number }>(
   ({ lat, lng }) => (lat === undefined) === (lng === undefined),
   { path: ['lat'], error: problem('half_position') },
 );
+
+/** Any BCP 47 tag. One in a language that we lack is kept, and reads as English. */
+export const localeField = z
+  .string()
+  .max(35)
+  .regex(/^[A-Za-z]{2,3}(-[A-Za-z\d]{1,8})*$/);

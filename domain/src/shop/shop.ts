@@ -7,11 +7,12 @@ import {
   idField,
   latField,
   lngField,
+  localeField,
   optionalText,
   phoneField,
   requiredLine,
-  wholePosition,
   wholeNumber,
+  wholePosition,
 } from '../api/fields';
 import { warrantyDaysField, warrantyMonthsField } from '../bench/work';
 import { ratingSchema } from '../discovery/rating';
@@ -63,6 +64,10 @@ export const shopSchema = z.object({
   tax: taxSchema.nullish(),
   taxNumber: z.string().nullish().describe('For its own staff alone. Receipts bear it'),
   terms: z.string().nullish().describe('For its own staff alone. Claim slips bear them'),
+  language: z
+    .string()
+    .optional()
+    .describe('For its own staff alone. That of its papers, and of mail to its walk-ins'),
   ...pageFields,
   approved: z.boolean(),
   suspended: z.boolean().describe('It was approved, and no longer is'),
@@ -97,6 +102,7 @@ export const shopFieldsSchema = z.object({
   taxNumber: optionalText({ max: LIMITS.taxNumberChars }),
   turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
   terms: optionalText({ max: LIMITS.termsChars, multiline: true }),
+  language: localeField.optional(),
   ...typedPageFields,
 });
 

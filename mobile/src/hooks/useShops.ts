@@ -148,3 +148,15 @@ export function useSaveShop(id: string, handlers: SaveHandlers<Shop>) {
     ...handlers,
   });
 }
+
+export function useChangeShopLanguage(id: string) {
+  const queryClient = useQueryClient();
+  const remember = useRememberShops();
+  return useMutation({
+    mutationFn: (language: string) => changeShop(id, { language }),
+    onSuccess: async (shop) => {
+      await queryClient.cancelQueries({ queryKey: shopKey(id) });
+      remember([shop]);
+    },
+  });
+}

@@ -7,6 +7,7 @@ import { ClearAndSignOut } from '@/components/account/ClearAndSignOut';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { raiseTapShield } from '@/components/ui/TapShield';
+import { useAccountLanguage } from '@/hooks/account/useAccountLanguage';
 import { useFarewell } from '@/hooks/account/useDeletion';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -90,6 +91,7 @@ export function AppNavigation() {
     isBooking: purpose?.kind === 'booking',
   });
   const entry = useEntry(audience);
+  useAccountLanguage();
 
   const [crashes, setCrashes] = useState(0);
   const noteCrash = () => {

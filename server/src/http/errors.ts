@@ -1,7 +1,7 @@
 import { problem, type Problem, type RefusalCode } from '@mendlane/domain';
 import type { FastifyError } from 'fastify';
 import { isDatabaseOutage } from '../db/outage';
-import { translator } from '../i18n';
+import { translatorFor } from './language';
 import { Refusal } from './refusal';
 import type { Reply, Request } from './types';
 import { discardUnreadBody } from './unread-body';
@@ -37,7 +37,9 @@ function toRefusal(error: FastifyError | Refusal, request: Request): Refusal {
 
 /** Does all but send the body, which it returns. */
 export function startErrorAnswer(error: FastifyError | Refusal, request: Request, reply: Reply) {
-  const { status, body, retryAfterSeconds } = toRefusal(error, request).answer(translator());
+  const { status, body, retryAfterSeconds } = toRefusal(error, request).answer(
+    translatorFor(reply),
+  );
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   discardUnreadBody(request, reply);

@@ -2,12 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import type { TFunction } from 'i18next';
 import * as z from 'zod';
+import { translatorFor } from './language';
 import type { App } from './types';
 
 const HOME = '/app/';
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
+const LANGUAGE = /<html lang="[^"]*"/;
 const TITLE = /<title>.*?<\/title>/s;
 const DESCRIPTION = /<meta name="description"[^>]*>/;
 
@@ -31,7 +34,7 @@ const CONTENT_POLICY = {
 interface Options {
   root: string;
   /** The markup that stands in for the page's title and description at a listed shop's link. */
-  shopHead: (id: string) => Promise<string | null>;
+  shopHead: (id: string, t: TFunction) => Promise<string | null>;
 }
 
 /** A plugin, so that only the app's files pay for the headers that a page needs. */
@@ -61,15 +64,21 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
     { config, schema: { hide: true, params: z.object({ id: z.string() }) } },
     async ({ params, log }, reply) => {
       const page = await readFile(join(root, 'index.html'), 'utf8');
+      const t = translatorFor(reply);
       // The app opens without the database, and says for itself what is wrong.
-      const head = await shopHead(params.id).catch((error: unknown) => {
+      const head = await shopHead(params.id, t).catch((error: unknown) => {
         log.warn({ err: error }, 'no preview');
         return undefined;
       });
       if (head === null) reply.header('x-robots-tag', 'noindex');
       reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0');
       // Given as a function, or a "$" in the shop's words would be read as a pattern.
-      return head ? page.replace(DESCRIPTION, '').replace(TITLE, () => head) : page;
+      return head
+        ? page
+            .replace(LANGUAGE, `<html lang="${t('language')}"`)
+            .replace(DESCRIPTION, '')
+            .replace(TITLE, () => head)
+        : page;
     },
   );
 

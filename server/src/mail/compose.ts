@@ -1,3 +1,4 @@
+import { wordErased } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { knownFacts } from '../format';
 import type { MailContent } from './content';
@@ -24,8 +25,8 @@ export function composeMail(t: TFunction, content: MailContent): Mail {
   return {
     to,
     subject,
-    text: paragraphs.filter(Boolean).join('\n\n'),
-    html: mailHtml(t, content),
+    text: wordErased(paragraphs.filter(Boolean).join('\n\n'), t),
+    html: wordErased(mailHtml(t, content), t),
     unsubscribeUrl,
   };
 }

@@ -1,9 +1,10 @@
+import { wordErased } from '@mendlane/domain';
 import { createHash } from 'node:crypto';
 import type { FastifyError, FastifySchema } from 'fastify';
 import type { TFunction } from 'i18next';
 import { startErrorAnswer } from '../http/errors';
+import { translatorFor } from '../http/language';
 import type { App, Reply } from '../http/types';
-import { translator } from '../i18n';
 import { framed, type Page } from './frame';
 import { html } from './html';
 import { STYLES } from './styles';
@@ -27,7 +28,7 @@ const HEADERS = {
 const FORM = 'application/x-www-form-urlencoded';
 
 export const sendPage = (reply: Reply, t: TFunction, page: Page) =>
-  reply.headers(HEADERS).send(framed(t, page));
+  reply.headers(HEADERS).send(wordErased(framed(t, page), t));
 
 /** A page needs no session, and is no part of the API's description. */
 export const pageOptions = <Schema extends FastifySchema>(schema: Schema) => ({
@@ -45,7 +46,7 @@ export function addPages(app: App, addRoutes: (pages: App) => void): void {
       done(null);
     });
     pages.setErrorHandler((error: FastifyError, request, reply) => {
-      const t = translator();
+      const t = translatorFor(reply);
       const { message } = startErrorAnswer(error, request, reply).error;
       const content = html`<p class="card">${message}</p>`;
       return sendPage(reply, t, { heading: t('page.failed'), content });

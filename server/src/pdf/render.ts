@@ -1,4 +1,4 @@
-import { LIMITS, qrSvg } from '@mendlane/domain';
+import { LIMITS, qrSvg, wordErased } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import type { Cell, FixedPage, PdfContent, Row, Section, Text } from './content';
 import {
@@ -49,7 +49,8 @@ export function renderPdf(
     ...Object.values<Cell>(cells),
     ...sections.flatMap(({ rows }) => rows.flatMap((row) => row.cells)),
   ]);
-  const hanForms = usualHanForms(allWords, timeZone);
+  const { language } = new Intl.Locale(t('language'));
+  const hanForms = language === 'ja' ? 'japanese' : usualHanForms(allWords, timeZone);
   // Each line is a block to Typst, whose memory no limit on a thread's heap bounds.
   const keepsLines = countLines(allWords) <= LIMITS.pdfLines;
   const files = new Map<string, Uint8Array>();
@@ -59,11 +60,12 @@ export function renderPdf(
     files.set(name, photo);
     return name;
   }
+  const worded = ([look, words]: Text): Text => [look, words && wordErased(words, t)];
   const cellData = ({ texts, photo, qr, ...cell }: Cell) => ({
     ...cell,
-    paragraphs: texts.flatMap((text) =>
-      paragraphsOf(keepsLines ? text : onOneLine(text), hanForms),
-    ),
+    paragraphs: texts
+      .map(worded)
+      .flatMap((text) => paragraphsOf(keepsLines ? text : onOneLine(text), hanForms)),
     photo: photo && fileOf(photo),
     qr: qr ? { value: qr, svg: qrSvg(qr) } : undefined,
   });
@@ -93,7 +95,7 @@ export function renderPdf(
   const data = {
     title,
     size,
-    language: new Intl.Locale(t('language')).language,
+    language,
     cells: Object.fromEntries(namedCells.map(([name, cell]) => [name, cellData(cell)])),
     sections: sections.filter(({ rows }) => rows.length > 0).map(sectionData),
   };

@@ -6,7 +6,7 @@ import { openTypst, type Typst } from '../pdf/typst';
 
 let typst: Typst | undefined;
 
-export default ({ source, fontsDir, now }: PdfTask): Uint8Array => {
-  const t = translator();
+export default ({ source, language, fontsDir, now }: PdfTask): Uint8Array => {
+  const t = translator(language);
   return renderPdf(t, wordPdf(t, source), (typst ??= openTypst(fontsDir)), now);
 };

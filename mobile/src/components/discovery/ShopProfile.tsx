@@ -1,4 +1,3 @@
-import type { Point } from '@mendlane/domain';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -12,6 +12,7 @@ import { describeTax } from '@/lib/repairs/bill';
 import { comingClosures } from '@/lib/shop/hoursEditing';
 import { zoneName } from '@/lib/shop/placement';
 import type { ShopSection } from '@/lib/shop/shopForm';
+import { ShopLanguageRow } from './ShopLanguageRow';
 
 const LOOKS = {
   basics: { icon: 'storefront-outline' },
@@ -63,6 +64,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
         )}
         {row('terms', shop.terms ?? t('shopForm.terms.empty'))}
         {row('region', zoneName(shop.timezone), shop.currency)}
+        <ShopLanguageRow shop={shop} editable={editable} />
       </Menu>
     </Section>
   );

@@ -35,6 +35,7 @@ import { walkIns } from './0034-walk-ins';
 import { recordSearch } from './0035-record-search';
 import { reports } from './0036-reports';
 import { emailChange } from './0037-email-change';
+import { languages } from './0038-languages';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -75,4 +76,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0035-record-search': recordSearch,
   '0036-reports': reports,
   '0037-email-change': emailChange,
+  '0038-languages': languages,
 };

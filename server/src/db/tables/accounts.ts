@@ -23,6 +23,8 @@ export interface AccountTables {
     earlierNames: Generated<string[]>;
     earlierPhones: Generated<string[]>;
     email: string;
+    /** A BCP 47 tag, which decides the language of their mail. */
+    locale: string | null;
     pushToken: string | null;
     notifyEnabled: Generated<boolean>;
     notifyLevel: Generated<NonNullable<User['notifyLevel']>>;

@@ -38,6 +38,7 @@ export interface ShopTables {
     tax: Tax | null;
     taxNumber: string | null;
     terms: string | null;
+    language: Generated<string>;
     collectedCount: Generated<number>;
     measuredTurnaroundHours: number | null;
     /** Kept by a trigger on `reviews`, with the counts of one to five stars. */

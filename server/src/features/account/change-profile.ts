@@ -26,12 +26,13 @@ export async function changeProfile(
       phone = was.phone,
       notifyEnabled = was.notifyEnabled,
       notifyLevel = was.notifyLevel,
+      locale = was.locale,
     } = wanted;
     if (role !== was.role && (was.shopId || (await hasRepairs(trx, was)))) {
       throw refuseField('role_fixed', 'role');
     }
 
-    const profile = { role, name, phone, notifyEnabled, notifyLevel };
+    const profile = { role, name, phone, notifyEnabled, notifyLevel, locale };
     await trx.updateTable('users').set(profile).where('id', '=', id).execute();
     const user = { ...was, ...profile };
     if (name !== was.name || phone !== was.phone) await shareContact(trx, user);

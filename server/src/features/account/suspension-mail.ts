@@ -11,7 +11,7 @@ export const suspensionMailQueue = mailQueue<{ userId: string }>(
     const [user] = await findUser(db, { id: userId });
     if (!user) return undefined;
     const { email: to, suspensionReason: reason } = user;
-    const t = translator();
+    const t = translator(user.locale);
     const values = { support: supportAddress(settings), returnObjects: true as const };
     return composeMail(t, {
       ...t(`suspensionMail.${reason ? 'imposed' : 'lifted'}`, values),

@@ -1,6 +1,7 @@
 import {
   dateInZone,
   editableMoney,
+  ERASED_NAME,
   noteOf,
   paymentKind,
   timeInZone,
@@ -10,7 +11,6 @@ import {
 import { partOrigins, paymentKinds, paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import { translator } from '../../i18n';
-import { ERASED_NAME } from '../account/erasure/redact';
 import type { RepairFacts } from '../repairs/projection';
 
 type Cell = string | number | null | undefined;

@@ -23,7 +23,7 @@ export const warrantyMailQueue = mailQueue<Record<'repairId' | 'userId' | 'shopI
     const shop = await readShopContact(db, { id: repair.id, partyId: data.userId });
     if (openClaim || shop.standing === 'closed') return null;
 
-    const t = translator();
+    const t = translator(repair.locale);
     const today = { ...repair, shop };
     const date = formatDate(t, repair.warrantyUntil, 'day');
     const words = t('warrantyMail', { ...about(t, today), date });

@@ -1,4 +1,4 @@
-import type { NewShop, Shop } from '@mendlane/domain';
+import { chooseLanguage, type NewShop, type Shop, type User } from '@mendlane/domain';
 import type { Trx } from '../../db/database';
 import { lockRows } from '../../db/lock';
 import { transact } from '../../db/transact';
@@ -15,18 +15,19 @@ import { locateShop } from './locate';
 import { picturesOf, storePictures } from './photos/store';
 import { addOwner, insertShop } from './queries';
 
-async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<void> {
+async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<User> {
   await lockRows(trx, { users: [userId] });
-  const { role, shopId } = await readUser(trx, userId);
-  if (role !== 'staff') {
+  const user = await readUser(trx, userId);
+  if (user.role !== 'staff') {
     throw new Refusal('not_allowed', { problem: 'only_business_sets_up' });
   }
-  if (shopId) throw new Refusal('already_has_shop');
+  if (user.shopId) throw new Refusal('already_has_shop');
+  return user;
 }
 
 export const createShop = (services: Services, userId: string, typed: NewShop): Promise<Shop> =>
   transact(services, async (trx) => {
-    await requireStaffWithoutShop(trx, userId);
+    const owner = await requireStaffWithoutShop(trx, userId);
     const currency = checkedCurrency(typed.country, typed.currency);
     const phone = checkedPhone(typed.phone, typed.country);
     const location = await locateShop(trx, typed);
@@ -37,6 +38,7 @@ export const createShop = (services: Services, userId: string, typed: NewShop): 
       ...picturesOf(typed),
       currency,
       phone,
+      language: typed.language ?? chooseLanguage([owner.locale]),
       timezone: typed.timezone ?? location.timezone,
       hours: JSON.stringify(typed.hours),
       closures: JSON.stringify(typed.closures ?? []),

@@ -8,7 +8,7 @@ import type { Caller } from '../../http/session';
 import type { Request } from '../../http/types';
 import { SHOP_COLUMNS } from './listing/columns';
 
-const STAFF_COLUMNS = ['taxNumber', 'terms'] as const;
+const STAFF_COLUMNS = ['taxNumber', 'terms', 'language'] as const;
 
 const visibleShops = prepare(
   (db, { id, ownId }: Placeholders<{ id: string; ownId: string | null }>) =>
@@ -24,14 +24,19 @@ type Viewer = Pick<Caller, 'shopId'>;
 
 export const VISITOR: Viewer = { shopId: null };
 
-/** An unapproved shop exists only for its own staff, and so do any shop's tax number and terms. */
+/** An unapproved shop exists only for its own staff, and so do any shop's staff columns. */
 export async function findVisibleShop(
   db: Db,
   id: string,
   viewer: Viewer,
 ): Promise<Shop | undefined> {
   const [row] = await visibleShops(db, { id, ownId: viewer.shopId });
-  return row && (viewer.shopId === id ? row : { ...row, taxNumber: undefined, terms: undefined });
+  return (
+    row &&
+    (viewer.shopId === id
+      ? row
+      : { ...row, taxNumber: undefined, terms: undefined, language: undefined })
+  );
 }
 
 export async function readVisibleShop(db: Db, id: string, viewer: Viewer): Promise<Shop> {
@@ -75,3 +80,8 @@ export const addOwner = (trx: Trx, member: { shopId: string; userId: string; joi
     .insertInto('shopStaff')
     .values({ ...member, role: 'owner' })
     .execute();
+
+export async function readShopLanguage(db: Db, id: string): Promise<string> {
+  const shop = db.selectFrom('shops').select('language').where('id', '=', id);
+  return (await shop.executeTakeFirstOrThrow()).language;
+}

@@ -4,7 +4,7 @@ import { translator } from '../../i18n';
 import { mailQueue } from '../../jobs/mail-queue';
 import { composeMail } from '../../mail/compose';
 import type { Services } from '../../services';
-import { findUser, isLockedAddress } from '../account/auth/users';
+import { findLocale, findUser, isLockedAddress } from '../account/auth/users';
 import { readVisibleShop } from '../shop/queries';
 import { unsubscribeUrl } from '../updates/unsubscribe/link';
 import { describedInvites, membersOf } from './queries';
@@ -15,11 +15,12 @@ type TeamMail = MemberMail | OwnerMail | { kind: 'invite'; inviteId: string };
 
 async function toInvited({ db, clock, settings }: Services, id: string) {
   const invite = await describedInvites(db)
+    .select('shops.language')
     .where('invites.id', '=', id)
     .where('invites.expiresAt', '>', clock())
     .executeTakeFirst();
   if (!invite || (await isLockedAddress(db, invite.email))) return undefined;
-  const t = translator();
+  const t = translator(await findLocale(db, { email: invite.email }), invite.language);
   const { email, shopName: shop, addressText: address } = invite;
   const name = invite.byName || t('teamMail.unnamedOwner');
   return composeMail(t, {
@@ -38,7 +39,7 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
   if (role !== kind || (kind === 'removed' && !user.notifyEnabled)) return undefined;
   const { name: shop } = await readVisibleShop(db, shopId, { shopId });
   const url = new URL('/app/shop', settings.PUBLIC_URL).href;
-  const t = translator();
+  const t = translator(user.locale);
   const words = t(`teamMail.${kind}`, { shop, returnObjects: true });
   return composeMail(t, {
     ...words,
@@ -51,7 +52,7 @@ async function toMember({ db, settings }: Services, { kind, userId, shopId }: Me
 
 async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: OwnerMail) {
   const members = await membersOf(db, shopId)
-    .select('notifyLevel')
+    .select(['notifyLevel', 'locale'])
     .select('notifyEnabled')
     .execute();
   const owner = members.find(({ role }) => role === 'owner');
@@ -65,7 +66,7 @@ async function toOwner({ db, settings }: Services, { kind, memberId, shopId }: O
     .executeTakeFirstOrThrow();
   const { name: shop } = await readVisibleShop(db, shopId, { shopId });
   const url = new URL('/app/team', settings.PUBLIC_URL).href;
-  const t = translator();
+  const t = translator(owner.locale);
   const name = member.name || member.email;
   const words = t(`teamMail.${kind}`, { shop, name, returnObjects: true });
   return composeMail(t, {

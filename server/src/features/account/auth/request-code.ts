@@ -9,7 +9,11 @@ import { applicable, codesForAddress, codesForClient, resendPause } from './quot
 import { codeQueue } from './send-code';
 
 /** Never looks at accounts, so neither its answer nor its timing tells who has one. */
-export async function requestCode(services: Services, asker: Asker): Promise<void> {
+export async function requestCode(
+  services: Services,
+  asker: Asker,
+  language?: string,
+): Promise<void> {
   const { clock, settings } = services;
   const now = clock();
   const request = {
@@ -41,6 +45,6 @@ export async function requestCode(services: Services, asker: Asker): Promise<voi
     const counter = new RateCounter(trx, settings.AUTH_SECRET, now);
     const forAddress = await applicable(counter, codesForAddress(asker));
     await counter.spend([resendPause(asker), ...forAddress, codesForClient(asker)]);
-    await addJob(trx, codeQueue, { requestId: request.requestId }, now);
+    await addJob(trx, codeQueue, { requestId: request.requestId, language }, now);
   });
 }

@@ -1,6 +1,7 @@
 import { codeCheckSchema, codeRequestSchema, signedInSchema } from '@mendlane/domain';
 import * as z from 'zod';
 import { clientNetwork } from '../../../http/client-network';
+import { acceptedLanguage } from '../../../http/language';
 import { answers, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { describeDevice } from './device';
@@ -17,7 +18,8 @@ export const authRoutes: Routes = (app, services) => {
       response: answers({ 202: z.object({}) }),
     }),
     async (request, reply) => {
-      await requestCode(services, { ...request.body, client: clientNetwork(request) });
+      const asker = { ...request.body, client: clientNetwork(request) };
+      await requestCode(services, asker, acceptedLanguage(request));
       return reply.code(202).send({});
     },
   );

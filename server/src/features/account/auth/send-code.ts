@@ -5,7 +5,7 @@ import type { Queue } from '../../../jobs/queue';
 import { composeMail } from '../../../mail/compose';
 import type { Services } from '../../../services';
 import { codeCutoff, codeOf, hashCode } from './codes';
-import { hasAccount, isLockedAddress } from './users';
+import { findLocale, hasAccount, isLockedAddress } from './users';
 
 const PURPOSES = {
   signIn: { isBarred: isLockedAddress, barred: 'signInMail.locked', code: 'signInMail.code' },
@@ -17,7 +17,7 @@ const PURPOSES = {
 } as const;
 
 /** The code is made here, as it is sent, so that only its hash is ever stored. */
-export const codeQueue: Queue<{ requestId: string }> = {
+export const codeQueue: Queue<{ requestId: string; language?: string }> = {
   name: 'sign-in-code',
   jobsAtOnce: 10,
   // The tries end when the request expires.
@@ -41,7 +41,9 @@ export const codeQueue: Queue<{ requestId: string }> = {
     // A barred address's code is stored but never sent, so guesses at it count as at any other.
     const purpose = PURPOSES[forUserId ? 'newAddress' : 'signIn'];
     const barred = await purpose.isBarred(db, email);
-    const t = translator();
+    // With no account yet, it goes in the language that it was asked for in.
+    const locale = await findLocale(db, forUserId && !barred ? { id: forUserId } : { email });
+    const t = translator(locale, job.data.language);
     const values = { ...ERASURE, minutes: SIGN_IN.codeMinutes, returnObjects: true as const };
     const words = barred
       ? t(purpose.barred, values)

@@ -32,6 +32,7 @@ export const findUser = prepare((db, { id }: Placeholders<{ id: string }>) =>
       'phone',
       'notifyEnabled',
       'notifyLevel',
+      'locale',
       'suspensionReason',
       'users.createdAt',
     ])
@@ -73,4 +74,12 @@ export async function ensureUser(trx: Trx, email: string, now: Date): Promise<st
     .where('email', '=', email)
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function findLocale(db: Db, account: { id: string } | { email: string }) {
+  const user = db
+    .selectFrom('users')
+    .select('locale')
+    .where((eb) => eb.and(account));
+  return (await user.executeTakeFirst())?.locale;
 }

@@ -3,8 +3,9 @@ import { translator } from '../../../i18n';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { supportAddress } from '../../../mail/support';
 import type { Services } from '../../../services';
+import { readShopLanguage } from '../../shop/queries';
 import { findMailedContact } from '../../updates/mail/contacts';
-import { findUser } from '../auth/users';
+import { findLocale, findUser } from '../auth/users';
 import { openRepairsOf } from './consequences';
 import { confirmationMail, strandedMail } from './mail-wording';
 
@@ -21,19 +22,21 @@ async function toLeaver({ db, settings }: Services, userId: string) {
     .where(sql<boolean>`not exists (select from contacts where id = users.id)`)
     .executeTakeFirst();
   const atShop = await openRepairsOf(db, userId);
-  return (
-    request && confirmationMail(translator(), { ...request, atShop }, supportAddress(settings))
-  );
+  const t = translator(await findLocale(db, { id: userId }));
+  return request && confirmationMail(t, { ...request, atShop }, supportAddress(settings));
 }
 
-async function toStranded({ db, settings }: Services, { userId, repairId }: Stranded) {
+async function toStranded({ db, settings }: Services, { userId, repairId, shopId }: Stranded) {
   const repair = (await openRepairsOf(db, userId)).find(({ id }) => id === repairId);
   if (!repair) return null;
   const [reader] = repair.awaitingClaim
     ? [await findMailedContact(db, userId)]
     : await findUser(db, { id: userId });
   const to = reader?.email;
-  return to ? strandedMail(translator(), to, repair, supportAddress(settings)) : null;
+  const t = translator(
+    await (repair.awaitingClaim ? readShopLanguage(db, shopId) : findLocale(db, { id: userId })),
+  );
+  return to ? strandedMail(t, to, repair, supportAddress(settings)) : null;
 }
 
 /** These concern an account or someone's property, so they go even with e-mail updates off. */

@@ -41,7 +41,7 @@ export async function eraseAccount(
   await trx
     .updateTable('users')
     .set({ authId: nobody, email: nobody, name: '', phone: null, suspensionReason: null })
-    .set({ earlierNames: [], earlierPhones: [] })
+    .set({ earlierNames: [], earlierPhones: [], locale: null })
     .where('id', '=', userId)
     .execute();
 }

@@ -1,9 +1,9 @@
+import { ERASED_NAME } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../../db/database';
 import { rowsAround } from '../../repairs/parties';
 import { eraseCustomerFrom } from './customer-repairs';
 import type { Subject } from './identifiers';
-import { ERASED_NAME } from './redact';
 import { restartCustomerFeeds } from './restart-feeds';
 
 /** A batch ends once it has this many repairs, events and messages. */

@@ -1,9 +1,9 @@
+import { ERASED_NAME, REDACTED } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { reindexRecords } from '../../repairs/index-record';
 import { repairFacts, type RepairFacts } from '../../repairs/projection';
 import type { Subject } from './identifiers';
-import { ERASED_NAME, REDACTED } from './redact';
 
 const KEPT_ENTRIES = [
   ['statusEvents', 'note'],

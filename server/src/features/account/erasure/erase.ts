@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@mendlane/domain';
+import { ERASED_NAME, MINUTE_MS } from '@mendlane/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '../../../db/database';
 import { lockRows } from '../../../db/lock';
@@ -12,7 +12,6 @@ import { endRepair } from '../deletion/end-repair';
 import { eraseAccount } from './account';
 import { eraseBatch, findOwnUnerased, findUnerased, inBatches } from './batches';
 import { readIdentifiers, redactorsFor, type Subject } from './identifiers';
-import { ERASED_NAME } from './redact';
 import { forgetPastSequences, restartShopFeeds } from './restart-feeds';
 import { eraseFromShopPages } from './shop-page';
 

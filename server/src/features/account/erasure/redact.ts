@@ -1,8 +1,4 @@
-import { foldText } from '@mendlane/domain';
-
-// Stored as they are, and the same in every language: the API documents both.
-export const REDACTED = '[removed]';
-export const ERASED_NAME = 'Deleted account';
+import { foldText, REDACTED } from '@mendlane/domain';
 
 type Span = [start: number, end: number];
 

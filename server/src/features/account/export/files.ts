@@ -32,8 +32,8 @@ export async function* personalFiles(db: Db, userId: string) {
     }
   }
 
-  yield { name: 'README.txt', input: translator()('dataGuide') };
   const account = await readAccount(db, userId);
+  yield { name: 'README.txt', input: translator(account.profile.locale)('dataGuide') };
   yield { name: 'account.json', input: readable(account) };
   for (const id of account.shop && 'photoPaths' in account.shop ? pictureIdsOf(account.shop) : []) {
     const [photo] = await findShopPhoto.full(db, { id });

@@ -27,7 +27,7 @@ export async function readAccount(db: Db, userId: string) {
   const profile = await db
     .selectFrom('users')
     .select(['id', 'name', 'email', 'phone', 'role', 'notifyEnabled', 'pushToken', 'createdAt'])
-    .select(['notifyLevel', 'earlierNames', 'earlierPhones', 'suspensionReason'])
+    .select(['notifyLevel', 'locale', 'earlierNames', 'earlierPhones', 'suspensionReason'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const signedInDevices = await db

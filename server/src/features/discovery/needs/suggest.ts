@@ -1,30 +1,52 @@
 import {
   brandsAgree,
+  chooseLanguage,
   DEVICE_KINDS,
+  LANGUAGES,
   SERVICES,
   type DeviceKind,
+  type Language,
   type Need,
   type SuggestedNeed,
   type SuggestionQuery,
 } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
-import { translator } from '../../../i18n';
+import { kindNames, serviceNames } from '../../../i18n';
 import { findModels, type ListedModel } from './queries';
-import { isBrand, keysIn, labelReader, partOf, wordsOf, type Naming } from './words';
+import { isBrand, keysIn, labelReader, parter, partOf, wordsOf, type Naming } from './words';
 
 const MOST_NEEDS = 5;
 const SERVICES_OF_A_MODEL = 2;
 
 const isParticular = (value: string) => value !== 'other';
 
-function readersIn(language: string | undefined) {
-  const t = translator(language);
-  return {
-    services: labelReader(SERVICES.filter(isParticular), (service) => t(`services.${service}`)),
-    kinds: labelReader(DEVICE_KINDS.filter(isParticular), (kind) => t(`deviceKinds.${kind}`)),
-  };
+/** Every language's names count, but only the reader's own before they are typed in full. */
+function readersIn(own: Language) {
+  const names = (namesIn: (language: Language) => string[]) =>
+    LANGUAGES.flatMap((language) =>
+      namesIn(language).map((name) => ({ name, byStart: language === own })),
+    );
+  const services = labelReader(SERVICES.filter(isParticular), (service) =>
+    names((language) => serviceNames(language, service)),
+  );
+  const kinds = labelReader(DEVICE_KINDS.filter(isParticular), (kind) =>
+    names((language) => kindNames(language, kind)),
+  );
+  return { services, kinds };
 }
 type Readers = ReturnType<typeof readersIn>;
+
+const READERS = Object.fromEntries(LANGUAGES.map((code) => [code, readersIn(code)])) as Record<
+  Language,
+  Readers
+>;
+
+const partAtNames = parter(
+  LANGUAGES.flatMap((language) => [
+    ...SERVICES.filter(isParticular).flatMap((service) => serviceNames(language, service)),
+    ...DEVICE_KINDS.filter(isParticular).flatMap((kind) => kindNames(language, kind)),
+  ]),
+);
 
 /** `kind.rest` is what names neither a service nor a kind. */
 async function modelsLike(db: Db, words: string[], kind: Naming<DeviceKind>) {
@@ -75,9 +97,9 @@ function readAs(listed: ListedModel, words: string[], readers: Readers) {
 
 /** The models of shops' price lists and the services that typed text names, in any order. */
 export async function suggestNeeds(db: Db, query: SuggestionQuery): Promise<SuggestedNeed[]> {
-  const words = wordsOf(query.q);
+  const words = partAtNames(wordsOf(query.q));
   if (words.join('').length < 2) return [];
-  const readers = readersIn(query.language);
+  const readers = READERS[chooseLanguage([query.language])];
   const service = readers.services(words);
   const kind = readers.kinds(service.rest);
 

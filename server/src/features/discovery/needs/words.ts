@@ -39,20 +39,47 @@ export interface Naming<Value> {
   rest: string[];
 }
 
-/** Finds values by their labels, as far as those have been typed. */
-export function labelReader<Value>(values: readonly Value[], labelOf: (value: Value) => string) {
-  const labels = values.map((value) => ({ value, parts: wordsOf(labelOf(value)) }));
+const isUnspaced = (word: string) => /^\p{Lo}/u.test(word);
+
+/** Starts a new word at each of these names in a script without spaces, as in "スマホの画面修理". */
+export function parter(names: string[]): (words: string[]) => string[] {
+  const longestFirst = names
+    .flatMap(wordsOf)
+    .filter((name) => isUnspaced(name) && name.length > 1)
+    .sort((a, b) => b.length - a.length);
+  // These hold only letters and digits, so none can be read as a pattern.
+  const anyName = new RegExp([...longestFirst, '$'].join('|'), 'gu');
+  return (words) => wordsOf(words.join(' ').replace(anyName, ' $&'));
+}
+
+interface Name {
+  name: string;
+  /** Whether the start of any of its words is enough. */
+  byStart: boolean;
+}
+
+/** Gives those of the typed words that say this name. */
+function nameReader({ name, byStart }: Name) {
+  const parts = wordsOf(name);
+  const whole = parts.join('');
+  const runsOn = byStart || isUnspaced(whole);
+  const starts = byStart ? [whole, ...parts] : [];
+  return (words: string[], leastChars: number) => {
+    const names = (word: string) =>
+      (runsOn ? word.startsWith(whole) : word === whole) ||
+      (word.length >= leastChars && starts.some((part) => part.startsWith(word)));
+    const isNamed = words.some(names) || parts.every((part) => words.includes(part));
+    return isNamed ? words.filter((word) => names(word) || parts.includes(word)) : [];
+  };
+}
+
+/** Finds values by their names, as far as those have been typed. */
+export function labelReader<Value>(values: readonly Value[], namesOf: (value: Value) => Name[]) {
+  const labels = values.map((value) => ({ value, readers: namesOf(value).map(nameReader) }));
   return (words: string[], leastChars = TELLING_CHARS): Naming<Value> => {
-    const named = labels.map(({ value, parts }) => {
-      const whole = parts.join('');
-      const names = (word: string) =>
-        word.startsWith(whole) ||
-        (word.length >= leastChars && [whole, ...parts].some((part) => part.startsWith(word)));
-      const isNamed = words.some(names);
-      return {
-        value,
-        used: words.filter((word) => names(word) || (isNamed && parts.includes(word))),
-      };
+    const named = labels.map(({ value, readers }) => {
+      const said = readers.flatMap((read) => read(words, leastChars));
+      return { value, used: words.filter((word) => said.includes(word)) };
     });
     const most = Math.max(1, ...named.map(({ used }) => used.length));
     const best = named.filter(({ used }) => used.length === most);

@@ -25,7 +25,7 @@ const ground = (width: number) => `
 
 /** As outlines, so that the picture needs no font of the machine's. */
 function lettering(typst: Typst, { name, trade, address, badge, rated }: Card, width: number) {
-  const hanForms = usualHanForms(name + address);
+  const hanForms = usualHanForms(name + address + trade + badge);
   const cell = (...text: Text) => ({ paragraphs: paragraphsOf(text, hanForms) });
   const cells = {
     wordmark: cell('wordmark', 'Mendlane'),

@@ -1,6 +1,5 @@
 import { idField, type Shop } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { translator } from '../../../i18n';
 import { html } from '../../../pages/html';
 import type { Services } from '../../../services';
 import { findVisibleShop, VISITOR } from '../../shop/queries';
@@ -19,16 +18,18 @@ const dataBlock = (data: object) => ({
 });
 
 /** What the page at a shop's link says before any script has run. Null unless the shop is approved. */
-export async function shopHead({ db, settings }: Services, typedId: string) {
+export async function shopHead({ db, settings }: Services, typedId: string, t: TFunction) {
   const id = idField.safeParse(typedId).data;
   const shop = id && (await findVisibleShop(db, id, VISITOR));
   if (!shop) return null;
 
-  const t = translator();
   const description = describe(t, shop);
   const url = `${shopsUrl(settings.PUBLIC_URL)}/${shop.id}`;
-  const picture = new URL(`/shops/${shop.id}/preview.jpg?v=${versionOf(cardOf(t, shop))}`, url)
-    .href;
+  // Whoever fetches the picture may not send the headers that the page was asked for with.
+  const code: string = t('language');
+  const language = code === 'en' ? '' : `&language=${code}`;
+  const query = `v=${versionOf(cardOf(t, shop))}${language}`;
+  const picture = new URL(`/shops/${shop.id}/preview.jpg?${query}`, url).href;
   const openGraph = {
     type: 'website',
     site_name: 'Mendlane',

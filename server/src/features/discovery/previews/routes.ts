@@ -1,4 +1,6 @@
 import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
+import { translatorFor } from '../../../http/language';
 import { idParams } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { translator } from '../../../i18n';
@@ -7,6 +9,8 @@ import { readVisibleShop, VISITOR } from '../../shop/queries';
 import { CARD, cardOf, versionOf, type Card } from './card';
 import type { CardTask } from './draw-card';
 import { findPicture } from './queries';
+
+const querystring = z.object({ language: z.string().optional() });
 
 const CACHE_BYTES = 16 * 1024 * 1024;
 const HEADERS = {
@@ -40,9 +44,13 @@ export const previewRoutes: Routes = (app, { db, fontsDir }) => {
 
   app.get(
     '/shops/:id/preview.jpg',
-    { config: { public: true, rate: 'exports' }, schema: { hide: true, params: idParams } },
-    async ({ params }, reply) => {
-      const card = cardOf(translator(), await readVisibleShop(db, params.id, VISITOR));
+    {
+      config: { public: true, rate: 'exports' },
+      schema: { hide: true, params: idParams, querystring },
+    },
+    async ({ params, query }, reply) => {
+      const t = query.language ? translator(query.language) : translatorFor(reply);
+      const card = cardOf(t, await readVisibleShop(db, params.id, VISITOR));
       const picture = await pictures.forceFetch(versionOf(card), { context: card });
       return reply.headers(HEADERS).send(picture);
     },

@@ -30,7 +30,7 @@ export const reviewMailQueue = mailQueue<Record<'repairId' | 'userId' | 'shopId'
     const [repair] = await findAddressedRepair(db, data);
     const review = await findReview(db, data.repairId);
     if (repair?.notifyLevel !== 'all' || !review || review.hidden) return null;
-    const t = translator();
+    const t = translator(repair.locale);
     const wording = reviewWording(t, repair, review);
     return wording && toMail(t, settings, repair, wording);
   },

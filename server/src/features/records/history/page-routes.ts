@@ -2,9 +2,9 @@ import { dateInZone, isBlank, LIMITS } from '@mendlane/domain';
 import * as z from 'zod';
 import { clientNetwork } from '../../../http/client-network';
 import { startErrorAnswer } from '../../../http/errors';
+import { translatorFor } from '../../../http/language';
 import { Refusal } from '../../../http/refusal';
 import type { Reply, Routes } from '../../../http/types';
-import { translator } from '../../../i18n';
 import { addPages, pageOptions, sendPage } from '../../../pages/serve';
 import type { Services } from '../../../services';
 import { readHistory } from './facts';
@@ -18,7 +18,7 @@ const body = z.object({ serial: z.string().optional() }).nullish();
 
 async function sendHistory(services: Services, reply: Reply, token: string, serial?: string) {
   const { db, clock } = services;
-  const [t, now] = [translator(), clock()];
+  const [t, now] = [translatorFor(reply), clock()];
   const [share] = TOKEN_FORMAT.test(token) ? await findLiveShare(db, { token, now }) : [];
   if (!share) return sendPage(reply.code(404), t, endedPage(t));
 

@@ -9,7 +9,7 @@ export const findOwnedShop = (db: Db, shopId: string) =>
     .innerJoin('shopStaff', 'shopStaff.shopId', 'shops.id')
     .innerJoin('users', 'users.id', 'shopStaff.userId')
     .select(['shops.id', 'shops.name', 'shops.addressText', 'shops.country', 'shops.phone'])
-    .select(['users.name as ownerName', 'users.email as ownerEmail'])
+    .select(['users.name as ownerName', 'users.email as ownerEmail', 'users.locale'])
     .where('shops.id', '=', shopId)
     .where('shopStaff.role', '=', 'owner')
     .executeTakeFirst();

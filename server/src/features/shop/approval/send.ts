@@ -11,7 +11,7 @@ export const approvalMailQueue = mailQueue<ApprovalMail>(
   async ({ db, settings }, { shopId, kind }) => {
     const shop = await findOwnedShop(db, shopId);
     if (!shop) return undefined;
-    const t = translator();
+    const t = translator(kind === 'review' ? 'en' : shop.locale);
     const { name, addressText: address, country, ownerName: owner, ownerEmail: email } = shop;
     const support = supportAddress(settings);
     const words = t(`approvalMail.${kind}`, { shop: name, shopId, support, returnObjects: true });

@@ -1,8 +1,7 @@
-import { editableMoney, type ReportFigures, type ShopReport } from '@mendlane/domain';
+import { editableMoney, ERASED_NAME, type ReportFigures, type ShopReport } from '@mendlane/domain';
 import { paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import { stringify } from 'csv-stringify/sync';
-import { ERASED_NAME } from '../../account/erasure/redact';
 import { guardFormula } from '../prices/file/formulas';
 
 const AMOUNTS = [

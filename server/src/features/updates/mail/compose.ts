@@ -149,7 +149,7 @@ export async function composeUpdateMail(
   const toContact = found?.awaitingClaim && found.side === 'customer';
   const repair = toContact ? await addressToContact(services, update, found) : found;
   if (!repair || (update.kind !== 'event' && !isWanted(repair, update.kind))) return null;
-  const t = translator();
+  const t = translator(repair.locale);
   const wording = await WORDINGS[update.kind]({ t, db, settings, update, repair, now: clock() });
   if (!wording || wording instanceof Date) return wording;
   // A link was counted as it was queued, and a pickup code is mailed at most twice a repair.

@@ -23,6 +23,7 @@ export const findMailedContact = (db: Db, id: string) =>
       join.onRef('offered.id', '=', 'offeredTo').on('offered.notifyEnabled', '=', true),
     )
     .select(['token', 'mailedAfter', 'offered.id as offeredId', 'offered.email as offeredEmail'])
+    .select(['shops.language', 'offered.locale as offeredLocale'])
     .select(
       sql<string | null>`case when mailed_after is not null then contacts.email end`.as('email'),
     )
@@ -39,9 +40,16 @@ export async function addressToContact(
   const contact = await findMailedContact(db, update.userId);
   if (!contact) return null;
   const { email, mailedAfter, offeredId, offeredEmail } = contact;
-  const linked = { ...repair, trackingUrl: trackingUrl(settings, contact.token) };
+  const linked = {
+    ...repair,
+    locale: contact.language,
+    trackingUrl: trackingUrl(settings, contact.token),
+  };
   if (update.kind === 'offer') {
-    return offeredId && offeredEmail ? { ...linked, userId: offeredId, email: offeredEmail } : null;
+    const locale = contact.offeredLocale ?? contact.language;
+    return offeredId && offeredEmail
+      ? { ...linked, userId: offeredId, email: offeredEmail, locale }
+      : null;
   }
   const toldWithLink = update.kind === 'event' && update.position <= (mailedAfter ?? 0);
   return email && !toldWithLink ? { ...linked, email } : null;

@@ -98,7 +98,7 @@ export const findAddressedRepair = prepare(
       .select(
         sql<string | null>`case when side.role = 'customer' then pickup_code end`.as('pickupCode'),
       )
-      .select(['notifyLevel', 'assigneeId'])
+      .select(['notifyLevel', 'locale', 'assigneeId'])
       .where('users.id', '=', userId)
       .where('users.notifyEnabled', '=', true)
       .where('side.repairId', '=', repairId),

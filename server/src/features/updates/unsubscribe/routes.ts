@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { translatorFor } from '../../../http/language';
 import type { Routes } from '../../../http/types';
-import { translator } from '../../../i18n';
 import { addPages, pageOptions, sendPage } from '../../../pages/serve';
 import { userOfToken } from './link';
 import { unsubscribePage } from './pages';
@@ -14,7 +14,7 @@ export const unsubscribeRoutes: Routes = (app, services) => {
   addPages(app, (pages) => {
     // Mail scanners follow links, so this one only asks.
     pages.get(PATH, options, async ({ params }, reply) => {
-      const t = translator();
+      const t = translatorFor(reply);
       const userId = await userOfToken(services, params.token);
       if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
       const state = (await wantsUpdates(db, userId)) ? 'on' : 'off';
@@ -23,7 +23,7 @@ export const unsubscribeRoutes: Routes = (app, services) => {
 
     // For both the page's button and a mail program's own. RFC 8058 allows no redirect.
     pages.post(PATH, options, async ({ params }, reply) => {
-      const t = translator();
+      const t = translatorFor(reply);
       const userId = await userOfToken(services, params.token);
       if (!userId) return sendPage(reply.code(404), t, unsubscribePage(t, 'unknown'));
       await stopUpdates(db, userId);

@@ -1,11 +1,11 @@
-import { LANGUAGES, DEVICE_KINDS, SERVICES, squashModel } from '@mendlane/domain';
+import { DEVICE_KINDS, LANGUAGES, SERVICES, squashModel, type Language } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { otherNames, translator } from '../../../../i18n';
+import { kindNames, serviceNames, translator } from '../../../../i18n';
 
 /** Finds a code by itself or by any of its names in any language, whatever the case or spacing. */
 function finder<Code extends string>(
   codes: readonly Code[],
-  namesOf: (code: Code, t: TFunction, language: string) => readonly string[],
+  namesOf: (code: Code, t: TFunction, language: Language) => readonly string[],
 ) {
   const byName = new Map<string, Code>();
   // Where two languages share a word, the one listed first decides what it means.
@@ -18,15 +18,11 @@ function finder<Code extends string>(
   return (name: string): Code | undefined => byName.get(squashModel(name));
 }
 
-export const kindNamed = finder(DEVICE_KINDS, (kind, t, language) => [
-  t(`deviceKinds.${kind}`),
-  ...otherNames(language, 'kinds', kind),
-]);
+export const kindNamed = finder(DEVICE_KINDS, (kind, _t, language) => kindNames(language, kind));
 
-export const serviceNamed = finder(SERVICES, (service, t, language) => [
-  t(`services.${service}`),
-  ...otherNames(language, 'services', service),
-]);
+export const serviceNamed = finder(SERVICES, (service, _t, language) =>
+  serviceNames(language, service),
+);
 
 const COLUMNS = ['kind', 'service', 'brand', 'model', 'price', 'currency', 'minutes'] as const;
 
