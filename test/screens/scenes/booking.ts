@@ -41,7 +41,10 @@ export const BOOKING: Scene[] = [
     ...booking,
     steps: review,
     shows: 'Does this look right?',
-    sheets: [{ name: 'duplicate', opener: 'Submit' }],
+    sheets: [
+      { name: 'other-number', opener: /^Add another number/ },
+      { name: 'duplicate', opener: 'Submit' },
+    ],
   },
   {
     name: 'book-pending',

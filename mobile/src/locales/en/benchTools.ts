@@ -26,6 +26,7 @@ export const parts = {
 export const benchCard = {
   line: '{{name}} · {{reference}}',
   due: 'Due {{day}}',
+  today: 'Today, {{time}}',
   unclaimed: 'Unclaimed',
   since: 'Since {{when}}',
   days_one: '{{count}} day',
@@ -37,6 +38,8 @@ export const benchCard = {
 export const savedReplies = {
   title: 'Saved replies',
   help: 'What you often tell customers, shared by your team',
+  /** In the message field, where their button leaves it little room. */
+  besideButton: 'Message',
   pick: 'Choose one to put it in your message.',
   empty: 'No saved replies yet',
   emptyHelp: 'Save what you often write. It is then a tap away wherever you write to a customer.',

@@ -13,6 +13,7 @@ import { draftPhotos, withPhotos } from '@/lib/repairs/messageDraft';
 import { isSendKey } from '@/platform/sendKey';
 import { GROWTH } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
+import { useWideScreen } from '@/theme/useWideScreen';
 
 interface Props {
   repairId: string;
@@ -23,6 +24,7 @@ interface Props {
 export function Composer({ repairId, side, ref }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const wide = useWideScreen();
   const { draft, change, addPhoto, problem, failure, canSend, send } = useMessageDraft(repairId);
   const photos = draftPhotos(draft);
 
@@ -40,14 +42,18 @@ export function Composer({ repairId, side, ref }: Props) {
           full={photos.length >= LIMITS.photos}
           onPicked={addPhoto}
         />
-        <SavedRepliesButton
-          onPick={(text) => change({ body: `${draft.body.trimEnd()} ${text}`.trim() })}
-        />
+        {(wide || draft.body === '') && (
+          <SavedRepliesButton
+            onPick={(text) => change({ body: `${draft.body.trimEnd()} ${text}`.trim() })}
+          />
+        )}
         <TextInput
           ref={ref}
           multiline
           aria-label={t(`thread.compose.${side}`)}
-          placeholder={t(`thread.compose.${side}`)}
+          placeholder={t(
+            side === 'staff' && !wide ? 'savedReplies.besideButton' : `thread.compose.${side}`,
+          )}
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={GROWTH.full}
           value={draft.body}
