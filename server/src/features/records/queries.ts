@@ -3,7 +3,7 @@ import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import { isoInstant } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
-import { signatureOf } from '../../db/signature';
+import { searchSignature } from '../../db/signature';
 import { visibleRepairs } from '../repairs/access';
 import { repairFacts, repairJson } from '../repairs/projection';
 
@@ -56,35 +56,39 @@ function readEntries<Value>(
 const equalsIfGiven = (actual: Expression<unknown>, wanted: Expression<unknown>) =>
   sql<boolean>`((${actual}) = ${wanted}) is not false`;
 
+interface Wanted {
+  spellings: (string | null)[];
+  signature: string;
+}
+
 /** `spellings` has `width` places for each term, with null in those that it does not need. */
 const prepareSearch = (termCount: number, width: number) =>
-  prepare(
-    (db, search: Placeholders<Search & Record<'spellings' | 'signatures', (string | null)[]>>) => {
-      function hasTerm(column: string, index: number) {
-        function hasSpelling(_: unknown, place: number) {
-          const at = sql.lit(index * width + place + 1);
-          const bits = sql`(${search.signatures}::varbit[])[${at}]`;
-          return sql`case when signature & ${bits} = ${bits}
-          then strpos(${sql.ref(column)}, (${search.spellings}::text[])[${at}]) > 0 end`;
-        }
-        return sql<boolean>`(${sql.join(Array.from({ length: width }, hasSpelling), sql` or `)})`;
-      }
-      const matching = (column: 'words' | 'longWords') =>
-        olderEntries(db, search)
-          .where((eb) =>
-            eb.and(Array.from({ length: termCount }, (_, index) => hasTerm(column, index))),
-          )
-          .where(column, '<>', sql.lit(''))
-          .where(equalsIfGiven(sql`status`, search.status))
-          .where(equalsIfGiven(sql`kind`, search.kind))
-          .where(equalsIfGiven(sql`year`, search.year))
-          .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
-      const entries = sql`
+  prepare((db, search: Placeholders<Search & Wanted>) => {
+    function hasTerm(column: string, index: number) {
+      const hasSpelling = (_: unknown, place: number) =>
+        sql`strpos(${sql.ref(column)}, (${search.spellings}::text[])[${sql.lit(index * width + place + 1)}]) > 0`;
+      return sql<boolean>`(${sql.join(Array.from({ length: width }, hasSpelling), sql` or `)})`;
+    }
+    const matching = (column: 'words' | 'longWords') =>
+      olderEntries(db, search)
+        .where((eb) =>
+          eb
+            .case()
+            .when(sql<boolean>`signature & ${search.signature} = ${search.signature}`)
+            .then(eb.and(Array.from({ length: termCount }, (_, index) => hasTerm(column, index))))
+            .else(false)
+            .end(),
+        )
+        .where(column, '<>', sql.lit(''))
+        .where(equalsIfGiven(sql`status`, search.status))
+        .where(equalsIfGiven(sql`kind`, search.kind))
+        .where(equalsIfGiven(sql`year`, search.year))
+        .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
+    const entries = sql`
       ${matching('words')} union all ${matching('longWords')}
       order by closed_at desc, repair_id desc limit ${search.limit}`;
-      return readEntries(db, search.partyId, entries, repairJson);
-    },
-  );
+    return readEntries(db, search.partyId, entries, repairJson);
+  });
 
 // A statement for each number of terms: looping over them for every row is slower.
 const searches: Record<string, ReturnType<typeof prepareSearch>> = {};
@@ -94,9 +98,8 @@ export function findRecordsJson(db: Db, terms: SearchTerm[], search: Search) {
   const spellings = terms.flatMap((term) =>
     Array.from({ length: width }, (_, at) => term[at] ?? null),
   );
-  const signatures = spellings.map((spelling) => spelling && signatureOf(spelling));
   const find = (searches[`${terms.length} ${width}`] ??= prepareSearch(terms.length, width));
-  return find(db, { ...search, spellings, signatures });
+  return find(db, { ...search, spellings, signature: searchSignature(terms) });
 }
 
 /** Judged by a range of the party's records. */
