@@ -1,6 +1,6 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ComponentType, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { useSession } from '@context/SessionContext';
 import { useIsInPane } from '@/hooks/usePane';
 import type { BarProps, CustomerTabRoutes, StaffTabRoutes } from './routes';
@@ -9,6 +9,9 @@ import { TabPage } from './TabPage';
 const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes & StaffTabRoutes>();
 
 export const Tab = Tabs.Screen;
+
+// A browser scrolls hidden overflow to a control that takes the focus while its tab slides in.
+const CLIPPED = { overflow: 'clip' } as unknown as ViewStyle;
 
 interface Props {
   /** In a wide window the stack draws it, over every pane. */
@@ -26,6 +29,7 @@ export function HomeTabs({ Bar, children }: Props) {
       // Else it takes the keyboard as it mounts, from a sign-in that has reopened over it.
       // In a browser it does so again whenever a screen covers it.
       keyboardDismissMode={user && !inPane && Platform.OS !== 'web' ? 'auto' : 'none'}
+      style={Platform.OS === 'web' && CLIPPED}
       tabBar={({ state, navigation }) =>
         !inPane && (
           <Bar

@@ -37,7 +37,9 @@ export function useKeyboardScanner(onScan: OnScan): void {
     let lastAt = 0;
 
     function listener(event: KeyboardEvent) {
-      if (!event.code || event.repeat) return;
+      // No code holds a Tab, so a person is going from field to field.
+      if (event.key === 'Tab') run = undefined;
+      if (!event.code || event.repeat || event.key === 'Tab') return;
       if (!run || event.timeStamp - lastAt > PAUSE_MS) run = startRun(event);
       lastAt = event.timeStamp;
       const { typed, us, field } = run;
