@@ -2,36 +2,45 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connection } from '@/api/connection';
 import { restoreZoneRules } from '@/offline/zoneRules';
 import { keepAppShell } from '@/platform/appShell';
+import { guardUnsent, isBorrowed } from '@/platform/borrowedTab';
 import { crashReports } from '@/platform/crashReports';
 import { isFirstLaunch } from '@/platform/firstLaunch';
 import { isInForeground, watchForeground } from '@/platform/foreground';
 import { watchNetwork } from '@/platform/network';
+import { hasUnsent } from './borrowing';
 import type { Services } from './services';
 
 /** Restores the session, and keeps it current while the app is in front. Returns how to stop. */
-export function startServices({ database, session }: Services): () => void {
+export function startServices(services: Services): () => void {
+  const { database, session, signOuts } = services;
   const accountData = () => session.store.getState().data;
 
   function catchUp() {
     void accountData()?.refresh();
     void session.refreshUser();
+    signOuts.send();
   }
 
   async function openStorage() {
     if (isFirstLaunch()) await session.dropSaved();
-    database.warmUp();
+    if (!isBorrowed()) database.warmUp();
     await restoreZoneRules();
   }
 
   keepAppShell();
   void openStorage().then(session.restore).then(session.refreshUser);
+  signOuts.send();
 
   const stops = [
+    signOuts.stop,
+    guardUnsent(() => hasUnsent(services)),
     session.store.subscribe(({ user }) => crashReports.identify(user?.id ?? null)),
     connection.subscribe((state) => {
       onlineManager.setOnline(state === 'online');
-      // Some call got through, so a feed that is backing off need wait no longer.
-      if (state === 'online') accountData()?.skipBackoff();
+      if (state !== 'online') return;
+      // Some call got through, so whatever is backing off need wait no longer.
+      accountData()?.skipBackoff();
+      signOuts.send();
     }),
     watchForeground((inForeground) => {
       focusManager.setFocused(inForeground);

@@ -1,9 +1,8 @@
 import { readProblem, type User } from '@mendlane/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '@/api/ApiError';
-import { fetchUser, requestDeletion } from '@/api/account';
+import { fetchUser, requestDeletion, revokeSession } from '@/api/account';
 import { callAs } from '@/api/client';
 import { fetchThread } from '@/api/messages';
 import { fetchFeed } from '@/api/repairs';
@@ -14,15 +13,19 @@ import { createAccountDeletion } from '@/offline/accountDeletion';
 import { textsIn } from '@/offline/drafts';
 import { createKeptPhotos } from '@/offline/keptPhotos';
 import { queuedPhotos, savedOutbox } from '@/offline/outbox/savedOutbox';
+import { photosQueuedIn, tabOutbox } from '@/offline/outbox/tabOutbox';
 import { createSeenPhotos } from '@/offline/seenPhotos';
 import { createSession } from '@/offline/session';
 import { createSettings, LEFT_SHOP } from '@/offline/settings';
 import { SIGN_IN_PURPOSE } from '@/offline/signInPurpose';
+import { createSignOuts } from '@/offline/signOuts';
 import { openVisitorData } from '@/offline/visitorData';
+import { isBorrowed, tabStorage } from '@/platform/borrowedTab';
 import { wipeExports } from '@/platform/exportedFiles';
 import { isInForeground } from '@/platform/foreground';
 import { openPhotoStorage } from '@/platform/photoStorage';
 import { openSqlite } from '@/platform/sqlite';
+import { textStorage } from '@/platform/textStorage';
 import { vault } from '@/platform/vault';
 import { followFeedRestarts } from './feedRestarts';
 import { followOutbox, sendingWith } from './sending';
@@ -49,7 +52,9 @@ const createQueryClient = () =>
 export function createServices() {
   const queryClient = createQueryClient();
   const database = createDatabase(openSqlite);
-  const settings = createSettings(AsyncStorage);
+  const ownDatabase = () => (isBorrowed() ? null : database);
+  const settings = createSettings(textStorage);
+  const signOuts = createSignOuts(vault, revokeSession);
   const seenPhotos = createSeenPhotos(openPhotoStorage('seen'));
   const keptPhotos = createKeptPhotos({
     storage: openPhotoStorage('kept'),
@@ -61,6 +66,7 @@ export function createServices() {
 
   const session = createSession({
     vault,
+    revoke: signOuts.add,
     fetchUser,
     authorize: (token) => callAs(token ? { token, onRefusal } : null),
     openData: (user) => {
@@ -69,7 +75,8 @@ export function createServices() {
       // What was read as a visitor is not in this account's cache, and lacks what only staff see.
       void queryClient.invalidateQueries({ refetchType: 'none' });
       const data = openAccountData(user, {
-        database,
+        database: ownDatabase(),
+        savedOutbox: outboxOf(user),
         fetchFeed,
         fetchThread,
         sending: sendingWith(keptPhotos),
@@ -79,7 +86,7 @@ export function createServices() {
       if (isInForeground()) void data.refresh();
       return data;
     },
-    openVisitorData: () => openVisitorData(database),
+    openVisitorData: () => openVisitorData(ownDatabase()),
     lastAccount: settings.lastAccount,
     setDraftsAside: settings.setDraftsAside,
     wipe,
@@ -99,19 +106,25 @@ export function createServices() {
 
   function wipe(settingsAfter?: Record<string, unknown>) {
     queryClient.removeQueries();
+    const inTab = tabStorage();
     return Promise.all([
-      wipeCache(database),
+      inTab ? Promise.resolve() : wipeCache(database),
       settings.wipe(settingsAfter),
       wipeExports(),
-      queuedPhotos(database).then((queued) =>
+      (inTab ? Promise.resolve(photosQueuedIn(inTab)) : queuedPhotos(database)).then((queued) =>
         keptPhotos.discardAllBut([...queued, ...textsIn(settings.store.getState().values)]),
       ),
       seenPhotos.wipe(),
     ]);
   }
 
-  const clearOutbox = ({ id }: User) =>
-    savedOutbox(database, id)
+  function outboxOf({ id }: User) {
+    const inTab = tabStorage();
+    return inTab ? tabOutbox(inTab, id) : savedOutbox(database, id);
+  }
+
+  const clearOutbox = (user: User) =>
+    outboxOf(user)
       .clear()
       .catch(() => undefined);
 
@@ -150,6 +163,7 @@ export function createServices() {
     session,
     endedSession,
     signOut,
+    signOuts,
     accountDeletion,
   };
 }

@@ -61,12 +61,32 @@ test('Profile saves where the region is no country', async ({ given, open }) => 
   await expect.poll(() => customer.get('/me')).toMatchObject({ name: 'Inés Ruiz' });
 });
 
-test('signing out ends the session', async ({ given, open }) => {
+test('an address is changed, and signing out offline ends the session later', async ({
+  given,
+  open,
+  stack,
+  browserErrors,
+}) => {
+  browserErrors.allow(/status of 422|ERR_INTERNET_DISCONNECTED/);
   const customer = await given.customer();
   const page = await open(customer, { path: 'profile' });
+  await button(page, /^Change e-mail address/).click();
+  await field(page, 'New e-mail address').fill(customer.user.email);
+  await button(page, 'Send code').click();
+  await expect(shown(page, 'That is already your address.')).toBeVisible();
+  await field(page, 'New e-mail address').fill('ada.new@example.com');
+  await button(page, 'Send code').click();
+  await expect(field(page, 'One-time code')).toBeFocused();
+  await page.keyboard.type(await stack.nextCode('ada.new@example.com'));
+  await expect(shown(page, 'E-mail address changed')).toBeVisible();
+  expect(await customer.get('/me')).toMatchObject({ email: 'ada.new@example.com' });
+
+  await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await confirmSheet(page, 'Sign out');
 
   await expectSignedOut(page);
+  expect((await customer.send('GET', '/me')).status).toBe(200);
+  await page.context().setOffline(false);
   await expect.poll(async () => (await customer.send('GET', '/me')).status).toBe(401);
 });

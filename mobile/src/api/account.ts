@@ -5,9 +5,11 @@ import {
   userSchema,
   type CodeCheck,
   type CodeRequest,
+  type EmailChange,
   type UserChange,
 } from '@mendlane/domain';
 import * as z from 'zod';
+import { isBorrowed } from '@/platform/borrowedTab';
 import { phoneName } from '@/platform/phoneName';
 import { request, removeIfPresent } from './client';
 
@@ -18,11 +20,22 @@ export const verifyCode = (data: CodeCheck) =>
   request(signedInSchema, {
     method: 'POST',
     url: '/auth/verify',
-    data: { ...data, deviceName: phoneName() },
+    data: { ...data, deviceName: phoneName(), borrowed: isBorrowed() },
   });
 
-export const revokeToken = () =>
-  request(z.unknown(), { method: 'POST', url: '/auth/sign-out', repeatable: true });
+export const revokeSession = (tokenHash: string) =>
+  request(z.unknown(), {
+    method: 'POST',
+    url: '/auth/revoke',
+    data: { tokenHash },
+    anonymous: true,
+  });
+
+export const requestEmailCode = (data: CodeRequest) =>
+  request(z.unknown(), { method: 'POST', url: '/me/email/code', data });
+
+export const changeEmail = (data: EmailChange) =>
+  request(userSchema, { method: 'POST', url: '/me/email', data });
 
 export const fetchUser = () => request(userSchema, { url: '/me' });
 

@@ -31,6 +31,8 @@ interface Call extends Pick<
   contentType?: string;
   /** Whether arriving twice is harmless, as it is for a read or a write that carries its id. */
   repeatable?: boolean;
+  /** Sent without the token of whoever is signed in. */
+  anonymous?: boolean;
 }
 
 const http = create({
@@ -89,8 +91,8 @@ async function send(
 
 const fetchZoneRules = async () => (await send({ url: '/time-zones' })).data;
 
-async function fetchBody(call: Call): Promise<unknown> {
-  const caller = currentCaller;
+async function fetchBody({ anonymous, ...call }: Call): Promise<unknown> {
+  const caller = anonymous ? null : currentCaller;
   const response = await send(call, caller?.token);
   // First, so that no shop or repair is shown or saved without the rules for its time.
   await followZoneRules(response.headers[ZONE_RULES_HEADER], fetchZoneRules);

@@ -2,7 +2,7 @@ import type { Message, User } from '@mendlane/domain';
 import { openCache } from './cache';
 import type { Database } from './database';
 import { createOutbox, type SendingParts } from './outbox/outbox';
-import { savedOutbox } from './outbox/savedOutbox';
+import type { SavedOutbox } from './outbox/savedOutbox';
 import { createReplica } from './replica';
 import { savedRepairs } from './savedRepairs';
 import { savedShops } from './savedShops';
@@ -11,7 +11,8 @@ import { createSync, type FetchFeed } from './sync';
 export type AccountData = ReturnType<typeof openAccountData>;
 
 interface Parts {
-  database: Database;
+  database: Database | null;
+  savedOutbox: SavedOutbox;
   fetchFeed: FetchFeed;
   fetchThread: (repairId: string, signal: AbortSignal) => Promise<Message[]>;
   sending: SendingParts;
@@ -21,7 +22,10 @@ interface Parts {
 export const scopeOf = ({ id, role, shopId }: User): string => [id, role, shopId].join('/');
 
 /** All that the device holds for one scope. Once closed, it neither saves nor asks for anything. */
-export function openAccountData(user: User, { database, fetchFeed, fetchThread, sending }: Parts) {
+export function openAccountData(
+  user: User,
+  { database, savedOutbox, fetchFeed, fetchThread, sending }: Parts,
+) {
   const lifetime = new AbortController();
   const cache = openCache(database, scopeOf(user));
   const replica = createReplica({
@@ -31,7 +35,7 @@ export function openAccountData(user: User, { database, fetchFeed, fetchThread, 
   const sync = createSync(replica, fetchFeed);
   const outbox = createOutbox({
     ...sending,
-    saved: savedOutbox(database, user.id),
+    saved: savedOutbox,
     accept: replica.accept,
     lifetime: lifetime.signal,
   });

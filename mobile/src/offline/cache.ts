@@ -15,18 +15,18 @@ export const wipeCache = (database: Database): Promise<void> =>
 /**
  * One account's copy of what the server holds. The app can do without it, as it must in a private
  * window or on a full disk, so the first failure closes it. That also keeps a later feed position
- * from being saved after rows that were lost.
+ * from being saved after rows that were lost. A borrowed computer has no database for it.
  */
-export function openCache(database: Database, scope: string) {
+export function openCache(database: Database | null, scope: string) {
   let open = true;
 
   const close = () => {
     open = false;
   };
 
-  const attempt = <Result>(work: Work<Result>) =>
-    database
-      .run(async (sqlite) => (open ? work(sqlite) : undefined))
+  const attempt = async <Result>(work: Work<Result>) =>
+    await database
+      ?.run(async (sqlite) => (open ? work(sqlite) : undefined))
       .catch((error: unknown) => {
         if (open) console.warn('Carrying on without the offline cache.', error);
         close();

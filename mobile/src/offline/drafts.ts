@@ -20,3 +20,9 @@ export function textsIn(value: unknown): string[] {
   if (typeof value === 'string') return [value];
   return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
 }
+
+/** Whether any draft holds more than its id. */
+export const hasDrafts = (settings: Record<string, unknown>): boolean =>
+  Object.entries(settings).some(
+    ([key, draft]) => isDraftKey(key) && textsIn({ ...(draft as object), id: '' }).some(Boolean),
+  );

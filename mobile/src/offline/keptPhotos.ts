@@ -65,7 +65,21 @@ export function createKeptPhotos({ storage, seenPhotos, onDiscard }: Parts) {
     await discard((await storage.names()).map(pathOf).filter((path) => !wanted.has(path)));
   }
 
+  /** Takes these along as `changeStorage` puts another storage behind them. */
+  async function move(paths: readonly string[], changeStorage: () => Promise<void>): Promise<void> {
+    const names = (await storage.names()).filter((name) => paths.includes(pathOf(name)));
+    const files = await Promise.all(
+      names.map(async (name) => ({ name, ...(await storage.read(name)) })),
+    );
+    await storage.remove(names);
+    await changeStorage();
+    for (const { name, jpeg } of files) {
+      if (jpeg) await storage.put(name, jpeg);
+      onDiscard(pathOf(name));
+    }
+  }
+
   const uriOf = (path: string) => storage.uriOf(nameOf(path));
 
-  return { progress, keep, copy, uriOf, upload, discard, discardAllBut };
+  return { progress, keep, copy, uriOf, upload, move, discard, discardAllBut };
 }

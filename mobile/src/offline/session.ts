@@ -2,6 +2,7 @@ import { signedInSchema, type SignedIn, type User } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { tolerant } from '@/lib/tolerant';
+import type { TextStorage } from '@/platform/textStorage';
 import { scopeOf, type AccountData } from './accountData';
 import { readStored } from './readStored';
 import type { VisitorData } from './visitorData';
@@ -18,11 +19,9 @@ export interface SessionState {
 }
 
 interface Parts {
-  vault: {
-    getItem: (key: string) => Promise<string | null>;
-    setItem: (key: string, value: string) => Promise<void>;
-    removeItem: (key: string) => Promise<void>;
-  };
+  vault: TextStorage;
+  /** Has the server end this token's session, now or at the next connection. */
+  revoke: (token: string) => Promise<void>;
   fetchUser: () => Promise<User>;
   authorize: (token: string | null) => void;
   openData: (user: User) => AccountData;
@@ -34,6 +33,11 @@ interface Parts {
   wipe: () => Promise<unknown>;
   /** Removes what the device holds of the shop that this person is no longer part of. */
   forgetShop: (user: User) => void;
+}
+
+export async function readSavedSession(vault: TextStorage): Promise<SignedIn | undefined> {
+  // A keychain that cannot be read, as after a change of screen lock, means signing in again.
+  return readStored(await vault.getItem(KEY).catch(() => null), tolerant(signedInSchema));
 }
 
 export function createSession(parts: Parts) {
@@ -86,12 +90,19 @@ export function createSession(parts: Parts) {
   }
 
   /** For a session that a deleted copy of the app left in the keychain. */
-  const dropSaved = () => vault.removeItem(KEY).catch(() => undefined);
+  async function dropSaved(): Promise<void> {
+    const saved = await readSavedSession(vault);
+    if (saved) await parts.revoke(saved.token);
+    await vault.removeItem(KEY).catch(() => undefined);
+  }
+
+  /** Comes before `end`, unless the server has ended the session itself. */
+  async function revoke(): Promise<void> {
+    if (token) await parts.revoke(token);
+  }
 
   async function restore(): Promise<void> {
-    // A keychain that cannot be read, as after a change of screen lock, means signing in again.
-    const text = await vault.getItem(KEY).catch(() => null);
-    const saved = readStored(text, tolerant(signedInSchema));
+    const saved = await readSavedSession(vault);
     if (saved) enter(saved);
     else await clearLostSession().then(showVisitor);
   }
@@ -130,5 +141,5 @@ export function createSession(parts: Parts) {
     store.setState(store.getInitialState());
   }
 
-  return { store, dropSaved, restore, begin, setUser, refreshUser, leaveShop, end, close };
+  return { store, dropSaved, restore, begin, setUser, refreshUser, leaveShop, revoke, end, close };
 }

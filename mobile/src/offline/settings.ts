@@ -1,6 +1,6 @@
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
+import type { TextStorage } from '@/platform/textStorage';
 import { isDraftKey } from './drafts';
 import { readStored } from './readStored';
 import { visitorsBooking, withResumed } from './signInPurpose';
@@ -16,13 +16,15 @@ export const LEFT_SHOP = 'leftShop';
 /** Starts the key of a choice about the device, such as its printer's paper, which outlasts a sign-out. */
 export const OF_DEVICE = 'this-device.';
 
+const isLasting = (key: string) => key.startsWith(SET_ASIDE) || key.startsWith(OF_DEVICE);
+
 interface SettingsState {
   loaded: boolean;
   values: Record<string, unknown>;
 }
 
 /** Small choices that outlast a restart, but not a sign-out. */
-export function createSettings(storage: AsyncStorageStatic) {
+export function createSettings(storage: TextStorage) {
   const store = createStore<SettingsState>(() => ({ loaded: false, values: {} }));
   const unsaved = createStore<Record<string, unknown>>(() => ({}));
 
@@ -64,20 +66,47 @@ export function createSettings(storage: AsyncStorageStatic) {
   const lastAccount = () =>
     loading.then(() => z.string().safeParse(store.getState().values[ACCOUNT]).data);
 
+  const saveOnly = (values: Record<string, unknown>) =>
+    Object.keys(values).length > 0
+      ? storage.setItem(KEY, JSON.stringify(values))
+      : storage.removeItem(KEY);
+
+  /** All but the drafts that accounts have set aside. */
+  const ofVisitor = () => Object.fromEntries(valuesWhere((key) => !key.startsWith(SET_ASIDE)));
+
+  /** Takes a visitor's settings along as `changeStorage` puts another storage behind them. */
+  async function moveVisitor(changeStorage: () => void): Promise<void> {
+    await loading;
+    await saveOnly(Object.fromEntries(valuesWhere(isLasting)));
+    changeStorage();
+    const found = readStored(await storage.getItem(KEY), valuesSchema);
+    store.setState({ values: { ...found, ...ofVisitor() } });
+    await saveOnly(store.getState().values);
+  }
+
   /** Leaves nothing but the given values, the device's, drafts that were set aside, and a visitor's booking. */
   async function wipe(values?: Record<string, unknown>): Promise<void> {
     unsaved.setState({}, true);
     await loading;
-    const lasting = valuesWhere((key) => key.startsWith(SET_ASIDE) || key.startsWith(OF_DEVICE));
+    const lasting = valuesWhere(isLasting);
     const left = {
       ...Object.fromEntries(lasting),
       ...visitorsBooking(store.getState().values),
       ...values,
     };
     store.setState({ values: left });
-    if (Object.keys(left).length > 0) await storage.setItem(KEY, JSON.stringify(left));
-    else await storage.removeItem(KEY);
+    await saveOnly(left);
   }
 
-  return { store, unsaved, set, setDraftsAside, openFor, lastAccount, wipe };
+  return {
+    store,
+    unsaved,
+    set,
+    setDraftsAside,
+    openFor,
+    lastAccount,
+    ofVisitor,
+    moveVisitor,
+    wipe,
+  };
 }

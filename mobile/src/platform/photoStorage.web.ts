@@ -1,22 +1,22 @@
+import { isBorrowed } from './borrowedTab';
+import { lastingShelf, tabShelf } from './photoShelves';
 import type { PhotoStorage, StorageName } from './photoTypes';
 
 /** A picture that began to load just before its photo was removed may finish. */
 const LOADING_GRACE_MS = 10_000;
 
-/** In the browser's Cache Storage, which holds the bytes until the app removes them. */
 export function openPhotoStorage(storage: StorageName): PhotoStorage {
-  const open = () => caches.open(`mendlane.photos.${storage}`);
-  const blobOf = async (name: string) => (await (await open()).match(`/${name}`))?.blob();
+  const [lasting, inTab] = [lastingShelf(storage), tabShelf(storage)];
+  const shelf = () => (isBorrowed() ? inTab : lasting);
   const addresses = new Map<string, string>();
 
   return {
     async put(name, jpeg) {
-      const file = new Response(jpeg, { headers: { 'content-type': 'image/jpeg' } });
-      await (await open()).put(`/${name}`, file);
+      await shelf().put(name, jpeg);
     },
 
     async uriOf(name) {
-      const blob = await blobOf(name);
+      const blob = await shelf().get(name);
       if (!blob) return null;
       const address = addresses.get(name) ?? URL.createObjectURL(blob);
       addresses.set(name, address);
@@ -24,18 +24,16 @@ export function openPhotoStorage(storage: StorageName): PhotoStorage {
     },
 
     async read(name) {
-      const blob = await blobOf(name);
+      const blob = await shelf().get(name);
       if (!blob) return null;
       const jpeg = new Uint8Array(await blob.arrayBuffer());
       return { jpeg, formPart: new File([jpeg], name, { type: blob.type }) };
     },
 
-    names: async () =>
-      (await (await open()).keys()).map(({ url }) => new URL(url).pathname.slice(1)),
+    names: async () => await shelf().names(),
 
     async remove(names) {
-      const files = await open();
-      await Promise.all(names.map((name) => files.delete(`/${name}`)));
+      await shelf().remove(names);
       for (const name of names) {
         const address = addresses.get(name);
         if (address) setTimeout(() => URL.revokeObjectURL(address), LOADING_GRACE_MS);

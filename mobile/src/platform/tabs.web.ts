@@ -1,3 +1,4 @@
+import { isBorrowed } from './borrowedTab';
 import type { Tab } from './tabs';
 
 const NAME = 'mendlane.database';
@@ -5,7 +6,8 @@ const DISPLACED = 'mendlane.displaced';
 // A tab that the browser has suspended never answers.
 const HANDOVER_MS = 3000;
 
-const displaced = sessionStorage.getItem(DISPLACED) !== null;
+// A borrowed tab carries on without the database.
+const displaced = sessionStorage.getItem(DISPLACED) !== null && !isBorrowed();
 sessionStorage.removeItem(DISPLACED);
 
 /** SQLite's worker holds its files until the page unloads, so stepping aside takes a reload. */

@@ -1,2 +1,2 @@
 // A browser has no keychain.
-export { default as vault } from '@react-native-async-storage/async-storage';
+export { textStorage as vault } from './textStorage';

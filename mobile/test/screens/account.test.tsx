@@ -3,7 +3,7 @@ import { device } from '../support/device';
 import { aRepair, aUser } from '../support/fixtures';
 import { signedInAs } from '../support/given';
 import { renderApp } from '../support/renderApp';
-import { aPage, refuse, Reply, server } from '../support/server';
+import { aPage, DROPPED, refuse, Reply, server } from '../support/server';
 import { press, type } from '../support/steps';
 
 const aSession = (deviceName: string | null, current = false) => {
@@ -120,10 +120,42 @@ test('Profile leads to the devices, where one or all of the others are signed ou
 });
 
 test('the token leaves the device without waiting for the server', async () => {
-  server.hold('POST /auth/sign-out');
+  server.hold('POST /auth/revoke');
   await renderApp({ user: aUser(), path: 'profile' });
   await press('Sign out');
   await press('Sign out');
-  await waitFor(() => expect(device.keychain.size).toBe(0));
-  expect(server.calls('POST /auth/sign-out')).toMatchObject([{ token: expect.any(String) }]);
+  await waitFor(() => expect([...device.keychain.keys()]).toEqual(['mendlane.sign-outs']));
+  expect(server.calls('POST /auth/revoke')).toHaveLength(1);
+});
+
+test('a change of address outlasts a restart, a wrong code and a lost reply', async () => {
+  const moved = aUser({ email: 'new@example.com' });
+  server.on('POST /me/email/code', {});
+  await renderApp({ user: aUser(), path: 'profile' });
+  await press(/Change e-mail address/);
+  expect(screen.queryByText('Let someone else sign in')).toBeNull();
+  await type('New e-mail address', ' New@Example.com');
+  await press('Send code');
+  await screen.findByLabelText('One-time code');
+  screen.unmount();
+
+  await renderApp({ user: aUser(), path: 'profile' });
+  await press(/Change e-mail address/);
+  server.on('POST /me/email', refuse('wrong_code'));
+  await type('One-time code', '111111');
+  await screen.findByText(/wrong or has expired/);
+  server.on('POST /me/email', DROPPED);
+  await type('One-time code', '012345');
+  await screen.findAllByText(/Try again|isn’t answering|reach/);
+  server.on('POST /me/email', moved);
+  await press('Change address');
+
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+  expect(device.keychain.get('mendlane.session')).toContain('new@example.com');
+  const [{ body: asked }] = server.calls('POST /me/email/code');
+  expect(server.calls('POST /me/email').at(-1).body).toEqual({
+    email: 'new@example.com',
+    attemptId: asked.attemptId,
+    code: '012345',
+  });
 });

@@ -137,7 +137,7 @@ export const server = {
       appStoreId: null,
     });
     server.on('POST /auth/code', {});
-    server.on('POST /auth/sign-out', {});
+    server.on('POST /auth/revoke', {});
     server.on('POST /repairs/:id/read', {});
     server.on('POST /repairs/read', {});
     server.on('POST /photos', ({ body }) => ({ path: `/photos/${body.id}` }));

@@ -50,7 +50,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-crypto', () => jest.requireActual('./standIns/crypto'));
 jest.mock('expo-camera', () => ({
   useCameraPermissions: jest.fn(() => [{ granted: true }]),
   CameraView: jest.fn(() => null),

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { readAccount } from '../../src/features/account/export/queries';
 import { refusal } from '../support/client';
 import { useErasure } from '../support/erasure';
-import { move, openShop } from '../support/repairs';
+import { openShop } from '../support/repairs';
 import type { Person } from '../support/server';
 import { accept, newAddress, openTeam } from '../support/team';
 import { claim, openCounter } from '../support/walk-ins';
@@ -117,7 +117,7 @@ test('invites and walk-ins stay with their address', async () => {
 test('updates go to the new address, and the old one’s links cannot stop them', async () => {
   const shop = await openShop(server);
   async function linkMailedTo(email: string) {
-    await move(shop.staff, await shop.book(), 'declined', { note: 'No parts.' });
+    await shop.repairIn('accepted');
     const { text } = await server.mail.next(email, (mail) => mail.text.includes('/unsubscribe/'));
     return String(/\/unsubscribe\/\S+/.exec(text));
   }

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { User } from '@mendlane/domain';
 import { outdateApp } from '../../support/later-server';
 import { button, confirmDeletion, field } from '../../support/steps';
@@ -14,7 +15,29 @@ export const ACCOUNT: Scene[] = [
     path: 'profile',
     from: ['repairs', 'Profile'],
     shows: 'Contact support',
-    sheets: [{ name: 'sign-out', opener: 'Sign out' }],
+    sheets: [
+      { name: 'sign-out', opener: 'Sign out' },
+      { name: 'change-email', opener: /^Change e-mail address/ },
+    ],
+  },
+  {
+    name: 'change-email-code',
+    who: 'newCustomer',
+    path: 'profile',
+    async steps(page) {
+      await button(page, /^Change e-mail address/).click();
+      await field(page, 'New e-mail address').fill(`ada.${randomInt(1000, 9999)}@example.com`);
+      await button(page, 'Send code').click();
+    },
+    shows: 'Check your e-mail',
+    fleeting: true,
+  },
+  {
+    name: 'sign-in-borrowed',
+    path: 'sign-in',
+    steps: (page) => page.getByRole('switch', { name: 'This isn’t my computer' }).click(),
+    shows: 'Read your e-mail in another tab',
+    fleeting: true,
   },
   {
     name: 'profile-conflict',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { FailureNotice } from '@/components/ui/FailureNotice';
@@ -7,6 +8,8 @@ import { useChangeUser } from '@/hooks/account/useAccount';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useReceivedInvites } from '@/hooks/team/useInvites';
 import { useOpensScreen } from '@/hooks/usePane';
+import { CAN_BORROW, isBorrowed, restartTab } from '@/platform/borrowedTab';
+import { EmailChangeSheet } from './EmailChangeSheet';
 
 export function AccountActions() {
   const { t } = useTranslation();
@@ -15,6 +18,7 @@ export function AccountActions() {
   const change = useChangeUser();
   const hasNoRepairs = [useRepairs(), useHistory()].every(({ data }) => !data?.length);
   const invites = useReceivedInvites().data?.filter(({ obstacle }) => !obstacle);
+  const [changingEmail, setChangingEmail] = useState(false);
   const otherRole = user.role === 'customer' ? 'staff' : 'customer';
 
   return (
@@ -30,6 +34,14 @@ export function AccountActions() {
             {...opens('Invite', { inviteId: id })}
           />
         ))}
+        {!isBorrowed() && (
+          <MenuRow
+            icon="at"
+            title={t('emailChange.title')}
+            subtitle={t('emailChange.rowHelp')}
+            onPress={() => setChangingEmail(true)}
+          />
+        )}
         <MenuRow
           icon="shield-checkmark-outline"
           tone="emerald"
@@ -37,6 +49,15 @@ export function AccountActions() {
           subtitle={t('sessions.help')}
           {...opens('Sessions')}
         />
+        {CAN_BORROW && !isBorrowed() && (
+          <MenuRow
+            icon="desktop-outline"
+            tone="amber"
+            title={t('borrowed.lend')}
+            subtitle={t('borrowed.lendHelp')}
+            onPress={() => restartTab(true)}
+          />
+        )}
         {hasNoRepairs && !user.shopId && (
           <MenuRow
             icon="swap-horizontal"
@@ -48,6 +69,7 @@ export function AccountActions() {
         )}
       </Menu>
       <FailureNotice error={change.error} />
+      {changingEmail && <EmailChangeSheet onClose={() => setChangingEmail(false)} />}
     </Section>
   );
 }

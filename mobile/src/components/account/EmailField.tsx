@@ -4,18 +4,19 @@ import { FormField } from '@/components/ui/Field';
 
 interface Props {
   control: Control<{ email: string }>;
-  /** Off for someone else's address. */
+  label?: string;
+  /** Off for someone else's address or computer. */
   autoComplete: 'email' | 'off';
   onSubmit: () => unknown;
 }
 
-export function EmailField({ control, autoComplete, onSubmit }: Props) {
+export function EmailField({ control, label, autoComplete, onSubmit }: Props) {
   const { t } = useTranslation();
   return (
     <FormField
       control={control}
       name="email"
-      label={t('signIn.email')}
+      label={label ?? t('signIn.email')}
       placeholder={t('signIn.emailExample')}
       icon="at"
       inputMode="email"

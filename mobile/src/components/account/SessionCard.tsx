@@ -30,10 +30,16 @@ export function SessionCard({ session, now, onSignOut }: Props) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={ICONS[kind]} tone={current ? 'emerald' : 'blue'} />
+        {session.borrowed ? (
+          <IconTile icon="desktop-outline" tone="amber" />
+        ) : (
+          <IconTile icon={ICONS[kind]} tone={current ? 'emerald' : 'blue'} />
+        )}
         <View className="flex-1">
           <Text variant="rowTitle">{name}</Text>
-          <Text variant="meta">{t(`sessions.kind.${kind}`)}</Text>
+          <Text variant="meta">
+            {session.borrowed ? t('borrowed.label') : t(`sessions.kind.${kind}`)}
+          </Text>
         </View>
         {!current && (
           <IconButton

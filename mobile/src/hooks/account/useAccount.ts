@@ -1,18 +1,17 @@
 import { useServices } from '@context/ServicesContext';
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { changeUser, revokeToken, verifyCode } from '@/api/account';
+import { changeUser, verifyCode } from '@/api/account';
 import { useSignInAttempt } from './useSignInCode';
 
 export function useVerifyCode() {
   const { session } = useServices();
-  const { setSent, setAsked } = useSignInAttempt();
+  const attempt = useSignInAttempt();
   return useMutation({
     mutationFn: verifyCode,
     onSuccess: async (signedIn) => {
       await session.begin(signedIn);
-      setSent(null);
-      setAsked(null);
+      attempt.forget();
     },
   });
 }
@@ -25,12 +24,12 @@ export function useChangeUser() {
   return useMutation({ mutationFn: changeUser, onSuccess: session.setUser });
 }
 
-/** The token leaves the device at once. If the server can't be told, it lapses there unused. */
+/** The token leaves the device at once, whether or not the server can be told yet. */
 export function useSignOut() {
-  const { signOut, accountDeletion } = useServices();
+  const { session, signOut, accountDeletion } = useServices();
   return useMutation({
-    mutationFn: () => {
-      revokeToken().catch(() => undefined);
+    mutationFn: async () => {
+      await session.revoke();
       accountDeletion.forget();
       return signOut();
     },
@@ -40,8 +39,5 @@ export function useSignOut() {
 /** Signs out and clears what the device has saved, but keeps the outbox for the next sign-in. */
 export function useClearAndSignOut(): () => Promise<void> {
   const { session } = useServices();
-  return () => {
-    revokeToken().catch(() => undefined);
-    return session.end();
-  };
+  return () => session.revoke().then(session.end);
 }

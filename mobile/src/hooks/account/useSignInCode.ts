@@ -1,67 +1,8 @@
-import { MINUTE_MS, SIGN_IN } from '@mendlane/domain';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import * as z from 'zod';
 import { requestCode } from '@/api/account';
-import { useStoredSetting } from '@/hooks/useStoredSetting';
-import { newId } from '@/platform/ids';
+import { useCodeAttempt, useMailedCode } from './useMailedCode';
 
-const RESEND_MS = SIGN_IN.resendSeconds * 1000;
-const mutationKey = ['signInCode'];
+const NAME = 'code';
 
-const attemptSchema = z.object({ email: z.string(), attemptId: z.string() });
-const askedSchema = attemptSchema.extend({ id: z.string() }).nullable();
-const sentSchema = attemptSchema
-  .extend({ resendAt: z.number(), usedUp: z.boolean().optional() })
-  .nullable();
+export const useSignInAttempt = () => useCodeAttempt(NAME);
 
-/** The sign-in under way. Stored, so that it outlasts the app yet stays out of the URL. */
-export function useSignInAttempt() {
-  const [sent, setSent, loaded] = useStoredSetting('code-sent', sentSchema, null);
-  // A request with no answer, which the server may have acted on all the same.
-  const [asked, setAsked] = useStoredSetting('code-asked', askedSchema, null);
-  const hasGoodCode = () =>
-    sent !== null &&
-    !sent.usedUp &&
-    Date.now() < sent.resendAt - RESEND_MS + SIGN_IN.codeMinutes * MINUTE_MS;
-  return { sent, setSent, asked, setAsked, loaded, hasGoodCode };
-}
-
-export function useSignInCode() {
-  const queryClient = useQueryClient();
-  const { sent, setSent, asked, setAsked, loaded, hasGoodCode } = useSignInAttempt();
-  const request = useMutation({
-    mutationKey,
-    mutationFn: (asking: NonNullable<typeof asked>) => requestCode(asking),
-    onSuccess: (_, { email, attemptId }) => {
-      setSent({ email, attemptId, resendAt: Date.now() + RESEND_MS });
-      setAsked(null);
-    },
-  });
-
-  function sendNew(email: string, onSent: () => void) {
-    if (queryClient.isMutating({ mutationKey })) return;
-    const attemptId = (asked ?? sent)?.attemptId ?? newId();
-    const asking = asked?.email === email ? asked : { email, attemptId, id: newId() };
-    setAsked(asking);
-    request.mutate(asking, { onSuccess: onSent });
-  }
-
-  return {
-    sent,
-    loaded,
-    sendNew,
-    /** A new code would void the one that is already in that inbox. */
-    sendIfNeeded(email: string, onSent: () => void) {
-      if (sent?.email === email && hasGoodCode()) onSent();
-      else sendNew(email, onSent);
-    },
-    noteUsedUp() {
-      setSent(sent && { ...sent, usedUp: true });
-      // Repeating a request that had no answer would leave this very code in place.
-      setAsked(null);
-    },
-    sending: request.isPending,
-    error: request.error,
-    askedFor: request.variables?.email,
-  };
-}
+export const useSignInCode = () => useMailedCode(NAME, requestCode);

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeRequestSchema } from '@mendlane/domain';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BorrowedChoice } from '@/components/account/BorrowedChoice';
 import { EmailField } from '@/components/account/EmailField';
 import { LanguageChoice } from '@/components/account/LanguageChoice';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
@@ -14,23 +12,22 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { Question } from '@/components/ui/Question';
-import { useRetryWait } from '@/hooks/account/useRetryWait';
+import { useAddressForm } from '@/hooks/account/useAddressForm';
+import { useBorrowing } from '@/hooks/account/useBorrowing';
 import { useSignInCode } from '@/hooks/account/useSignInCode';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import type { ScreenProps } from '@/navigation/routes';
+import { CAN_BORROW } from '@/platform/borrowedTab';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation();
   const code = useSignInCode();
+  const borrowing = useBorrowing();
   const [purpose] = useSignInPurpose();
   const forBusiness = purpose?.kind === 'business';
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
-  const typed = codeRequestSchema.safeParse(useWatch({ control: form.control })).data?.email;
-  // Another address may have no wait.
-  const { timeLeft, error } = useRetryWait(typed === code.askedFor ? code.error : null);
-  const submit = form.handleSubmit(({ email }) => {
-    if (!timeLeft) code.sendIfNeeded(email, () => navigation.navigate('Code'));
-  });
+  const { control, timeLeft, error, submit } = useAddressForm(code, () =>
+    navigation.navigate('Code'),
+  );
 
   return (
     <Screen
@@ -42,7 +39,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
             label={timeLeft ? t('signIn.retryIn', { time: timeLeft }) : t('signIn.sendCode')}
             disabled={timeLeft !== null}
             icon="arrow-forward"
-            busy={code.sending}
+            busy={code.sending || borrowing.moving}
             onPress={submit}
           />
         </>
@@ -53,7 +50,12 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
         title={t(forBusiness ? 'signInFor.business.question' : 'signIn.emailQuestion')}
         text={t(forBusiness ? 'signInFor.business.help' : 'signIn.emailHelp')}
       />
-      <EmailField control={form.control} autoComplete="email" onSubmit={submit} />
+      <EmailField
+        control={control}
+        autoComplete={borrowing.borrowed ? 'off' : 'email'}
+        onSubmit={submit}
+      />
+      {CAN_BORROW && <BorrowedChoice {...borrowing} />}
       <WaitingBookingNotice />
       {purpose?.kind === 'link' && (
         <Notice tone="emerald" icon="link-outline" text={t('signInFor.link')} />

@@ -19,6 +19,7 @@ import { FormField } from '@/components/ui/Field';
 import { FormLock } from '@/components/ui/FormLock';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Monogram } from '@/components/ui/Monogram';
+import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -30,6 +31,7 @@ import { typedProfile } from '@/lib/account/profileForm';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { storedPhone } from '@/lib/storedPhone';
 import { toastSuccess } from '@/lib/toast';
+import { isBorrowed } from '@/platform/borrowedTab';
 import { region } from '@/platform/region';
 import { ROLE_ICONS } from '@/theme/icons';
 
@@ -84,6 +86,14 @@ export function ProfileScreen() {
             <Pill tone="blue" icon={ROLE_ICONS[user.role]} label={t(`profile.${user.role}`)} />
           )}
         </Card>
+        {isBorrowed() && (
+          <Notice
+            tone="amber"
+            icon="desktop-outline"
+            title={t('borrowed.label')}
+            text={t('borrowed.reminder')}
+          />
+        )}
         <Section title={t('profile.details')}>
           <Card className="gap-3.5">
             {draft.resumed && <ResumedNotice />}

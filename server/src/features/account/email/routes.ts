@@ -1,10 +1,10 @@
 import { codeRequestSchema, emailChangeSchema, userSchema } from '@mendlane/domain';
 import * as z from 'zod';
 import { clientNetwork } from '../../../http/client-network';
-import { invalidField, Refusal } from '../../../http/refusal';
+import { Refusal } from '../../../http/refusal';
 import { answers, operationsUnder } from '../../../http/schemas';
-import { bearerToken, type Caller } from '../../../http/session';
-import type { Routes } from '../../../http/types';
+import { bearerToken } from '../../../http/session';
+import type { Request, Routes } from '../../../http/types';
 import { requestCode } from '../auth/request-code';
 import { isBorrowed } from '../auth/sessions';
 import { readUser } from '../auth/users';
@@ -14,11 +14,7 @@ const operation = operationsUnder('Profile');
 
 export const emailRoutes: Routes = (app, services) => {
   /** A tab that was left open on a borrowed computer must not be enough to take the account. */
-  async function whoAsks(request: {
-    caller: Caller;
-    ip: string;
-    headers: { authorization?: string };
-  }) {
+  async function whoAsks(request: Request) {
     if (await isBorrowed(services.db, bearerToken(request)))
       throw new Refusal('not_allowed', { problem: 'address_from_borrowed' });
     return { client: clientNetwork(request), forUserId: request.caller.id };
@@ -33,7 +29,11 @@ export const emailRoutes: Routes = (app, services) => {
     async (request, reply) => {
       const asker = { ...request.body, ...(await whoAsks(request)) };
       const { email } = await readUser(services.db, request.caller.id);
-      if (email === asker.email) throw invalidField('email', 'same_address');
+      if (email === asker.email)
+        throw new Refusal('invalid', {
+          problem: 'same_address',
+          fields: { email: 'same_address' },
+        });
       await requestCode(services, asker);
       return reply.code(202).send({});
     },
