@@ -10,10 +10,10 @@ const BATCH_SHOPS = 100;
 
 const pricesOfShops = prepare(
   (_, { ids }: Placeholders<{ ids: string[] }>) =>
-    sql<{ id: string; subjects: string[] | null; amounts: number[] | null }>`
+    sql<{ id: string; subjects: string | null; amounts: string | null }>`
       select id, subjects, amounts from shops, lateral (
-        select json_agg(concat_ws(' ', service, kind, brand_key, model_key)) as subjects,
-          json_agg(from_minor) as amounts
+        select string_agg(service || ' ' || kind || ' ' || brand_key || ' ' || model_key, ',') as subjects,
+          string_agg(from_minor::text, ',') as amounts
         from shop_prices
         where shop_id = shops.id and currency = shops.currency
           and array_position(shops.device_kinds, kind) > 0
@@ -30,32 +30,43 @@ interface Subject {
   modelKey: string;
 }
 
-function subjectReader(): (text: string) => Subject {
-  const known = new Map<string, Subject>();
-  return (text) => {
-    let subject = known.get(text);
-    if (!subject) {
-      const [name, kind = '', brandKey = '', modelKey = ''] = text.split(' ');
-      subject = { service: SERVICES.findIndex((one) => one === name), kind, brandKey, modelKey };
-      known.set(text, subject);
-    }
-    return subject;
-  };
+function readSubject(text: string): Subject {
+  const [name, kind = '', brandKey = '', modelKey = ''] = text.split(' ');
+  return { service: SERVICES.findIndex((one) => one === name), kind, brandKey, modelKey };
 }
 
+/** Holds each value once, so that a list needs only a small number for it. */
+function dictionary<Value>(read: (text: string) => Value) {
+  const values: Value[] = [];
+  const codes = new Map<string, number>();
+  function add(text: string) {
+    // A part of a string keeps all of it in memory, and a copy does not.
+    const copy = structuredClone(text);
+    codes.set(copy, values.length);
+    return values.push(read(copy)) - 1;
+  }
+  return { values, codeOf: (text: string) => codes.get(text) ?? add(text) };
+}
+
+const newDictionaries = () => ({ subjects: dictionary(readSubject), amounts: dictionary(Number) });
+type Dictionaries = ReturnType<typeof newDictionaries>;
+
+/** A shop's part of a batch, in which each price is its subject's code and its amount's. */
 interface Prices {
-  subjects: Subject[];
-  amounts: number[];
+  batch: Dictionaries & { codes: Uint16Array | Uint32Array };
+  from: number;
+  to: number;
 }
 
 /** The amount of the domain's `priceFor`, from keys that are worked out already. */
-function amountOf({ subjects, amounts }: Prices, service: number, keys: PriceKeys) {
+function amountOf({ batch, from, to }: Prices, service: number, keys: PriceKeys) {
+  const { codes, subjects, amounts } = batch;
   let own = Infinity;
   let general = Infinity;
-  for (let at = 0; at < subjects.length; at++) {
-    const row = subjects[at];
+  for (let at = from; at < to; at += 2) {
+    const row = subjects.values[codes[at] ?? 0];
     if (row?.service !== service || (keys.kind && row.kind !== keys.kind)) continue;
-    const amount = amounts[at] ?? Infinity;
+    const amount = amounts.values[codes[at + 1] ?? 0] ?? Infinity;
     if (keys.modelKey === '' || row.modelKey === '') general = Math.min(general, amount);
     else if (row.modelKey === keys.modelKey && brandsAgree(row.brandKey, keys.brandKey)) {
       own = Math.min(own, amount);
@@ -78,7 +89,7 @@ export class PriceBook {
   async amounts(shops: DirectoryRow[], keys: PriceKeys, all: DirectoryRow[]) {
     const missing = shops.filter((shop) => !this.held.has(shop));
     if (missing.length > 0) {
-      await this.read(missing, subjectReader());
+      await this.read(missing, newDictionaries());
       void this.readAhead(all);
     }
     const service = SERVICES.findIndex((one) => one === keys.service);
@@ -88,12 +99,23 @@ export class PriceBook {
     });
   }
 
-  private async read(shops: DirectoryRow[], subjectOf: (text: string) => Subject): Promise<void> {
+  private async read(shops: DirectoryRow[], { subjects, amounts }: Dictionaries): Promise<void> {
     const rows = await pricesOfShops(this.services.db, { ids: shops.map(({ id }) => id) });
-    const byId = new Map(rows.map((row) => [row.id, row]));
+    const codes: number[] = [];
+    const parts = new Map<string, [from: number, to: number]>();
+    for (const row of rows) {
+      const from = codes.length;
+      const figures = row.amounts?.split(',') ?? [];
+      row.subjects?.split(',').forEach((subject, at) => {
+        codes.push(subjects.codeOf(subject), amounts.codeOf(figures[at] ?? ''));
+      });
+      parts.set(row.id, [from, codes.length]);
+    }
+    const few = Math.max(subjects.values.length, amounts.values.length) <= 2 ** 16;
+    const batch = { subjects, amounts, codes: few ? new Uint16Array(codes) : new Uint32Array(codes) };
     for (const shop of shops) {
-      const { subjects, amounts } = byId.get(shop.id) ?? {};
-      this.held.set(shop, { subjects: subjects?.map(subjectOf) ?? [], amounts: amounts ?? [] });
+      const [from, to] = parts.get(shop.id) ?? [0, 0];
+      this.held.set(shop, { batch, from, to });
     }
   }
 
@@ -101,10 +123,10 @@ export class PriceBook {
     if (this.readingAhead) return;
     this.readingAhead = true;
     const missing = all.filter((shop) => !this.held.has(shop));
-    const subjectOf = subjectReader();
+    const dictionaries = newDictionaries();
     try {
       while (missing.length > 0 && !this.services.closing.aborted) {
-        await this.read(missing.splice(-BATCH_SHOPS), subjectOf);
+        await this.read(missing.splice(-BATCH_SHOPS), dictionaries);
       }
     } catch {
       // The next request that lacks a price meets the same fault, or starts this again.
