@@ -1,7 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import { DEVICE_KINDS, LIMITS, modelKey, SERVICES } from '@mendlane/domain';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { readPriceFile } from '../../src/features/shop/prices/file/read';
 import { refusal } from '../support/client';
 import { openPricedShop, price } from '../support/prices';
 import { useServer } from '../support/server';
@@ -116,6 +118,16 @@ test.each([
 ])('a whole file is refused as %s', async (code, file) => {
   const { problem, fieldProblems = {} } = (await shops.US.preview(file)).body.error;
   expect(Object.values(fieldProblems)[0] ?? problem).toMatchObject({ code });
+});
+
+test('a long file of ragged lines is read whole, and lets other work in', async () => {
+  const rows = Array.from({ length: LIMITS.prices }, (_, at) => `Phone,Screen,M${at},1,,"a\nb"`);
+  const file = Buffer.from(`Our prices\n\n${HEAD},Notes\n${rows.join('\n')}`);
+  const reading = readPriceFile(file, { country: 'US', currency: 'USD' });
+  let turns = 0;
+  while (!(await Promise.race([reading, setImmediate()]))) turns += 1;
+  expect((await reading).items).toHaveLength(LIMITS.prices);
+  expect(turns).toBeGreaterThan(20);
 });
 
 test('a body of another type is told what to be', async () => {

@@ -80,12 +80,12 @@ function readRow(table: Table, row: Row, readMoney: ReturnType<typeof moneyReade
 }
 
 /** Reads a spreadsheet's CSV whole, or refuses it and names each line that is bad or ambiguous. */
-export function readPriceFile(
+export async function readPriceFile(
   file: Buffer,
   { country, currency }: Pick<Shop, 'country' | 'currency'>,
-): PricePreview {
+): Promise<PricePreview> {
   const region = regionOf(country);
-  const table = readTable(file, region.codePage);
+  const table = await readTable(file, region.codePage);
   const { rows, headings } = table;
   if (rows.length === 0) throw refuseFile('price_file_empty');
   const surplus = rows[LIMITS.prices];

@@ -1,7 +1,9 @@
 import { isUtf8 } from 'node:buffer';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { isBlank, LIMITS, problem, type Problem } from '@mendlane/domain';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse';
 import { Refusal } from '../../../../http/refusal';
 import { isCurrency } from '../../../discovery/places/countries';
 import { columnNamed, type Column } from './names';
@@ -9,6 +11,7 @@ import { columnNamed, type Column } from './names';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into a file its headings are looked for. */
 const OPENING_CHARS = 4000;
+const LINES_AT_ONCE = 100;
 // As in "Price (USD)", "Price €" or "Time [h]".
 const UNIT = /[([（](.{1,30})[)\]）]$|(\b[A-Z]{3}|\p{Sc})$/u;
 
@@ -34,12 +37,20 @@ export const refuseLines = (faults: [line: number, cause: Problem][]) =>
     ),
   });
 
+/** csv-parse is slow on a line that is not as wide as the first, so other requests get turns. */
+async function* inTurns(text: string) {
+  const lines = text.split(/(?<=\n)/);
+  for (let from = 0; from < lines.length; from += LINES_AT_ONCE) {
+    yield lines.slice(from, from + LINES_AT_ONCE).join('');
+    await setImmediate();
+  }
+}
+
 /** The rows that hold anything, and the line of a quotation mark that was left open. */
-function splitRows(text: string, delimiter: string): { rows: Row[]; unclosedAt?: number } {
+async function splitRows(text: string, delimiter: string): Promise<{ rows: Row[]; unclosedAt?: number }> {
   const rows: Row[] = [];
   let line = 1;
-  try {
-    parse(text, {
+  const parser = parse({
       delimiter,
       record_delimiter: '\n',
       relax_column_count: true,
@@ -52,6 +63,8 @@ function splitRows(text: string, delimiter: string): { rows: Row[]; unclosedAt?:
         return null;
       },
     });
+  try {
+    await pipeline(inTurns(text), parser);
   } catch (error) {
     if (error instanceof CsvError) return { rows, unclosedAt: line };
     throw error;
@@ -68,14 +81,16 @@ function readHeading(text: string, index: number): Heading {
 }
 
 /** The row that names the most columns, under whichever delimiter shows them. */
-function findHeadings(text: string) {
-  const [best] = DELIMITERS.flatMap((delimiter) =>
-    splitRows(text.slice(0, OPENING_CHARS), delimiter).rows.map(({ line, cells }) => {
+async function findHeadings(text: string) {
+  const readings = DELIMITERS.map(async (delimiter) => {
+    const { rows } = await splitRows(text.slice(0, OPENING_CHARS), delimiter);
+    return rows.map(({ line, cells }) => {
       const headings = cells.map(readHeading);
       const named = new Set(headings.flatMap(({ column }) => column ?? []));
       return { delimiter, line, headings, named };
-    }),
-  ).sort((a, b) => b.named.size - a.named.size);
+    });
+  });
+  const [best] = (await Promise.all(readings)).flat().sort((a, b) => b.named.size - a.named.size);
   if (!best) throw refuseFile('price_file_empty');
 
   const { line, named } = best;
@@ -105,9 +120,9 @@ function readText(file: Buffer, codePage: string): string {
   return lines.slice(0, count).join('\n');
 }
 
-export function readTable(file: Buffer, codePage: string): Table {
+export async function readTable(file: Buffer, codePage: string): Promise<Table> {
   const text = readText(file, codePage);
-  const { delimiter, line, headings } = findHeadings(text);
+  const { delimiter, line, headings } = await findHeadings(text);
   const columns: Table['columns'] = {};
   for (const heading of headings) {
     if (!heading.column) continue;
@@ -119,7 +134,7 @@ export function readTable(file: Buffer, codePage: string): Table {
     columns[heading.column] = heading;
   }
 
-  const { rows, unclosedAt } = splitRows(text, delimiter);
+  const { rows, unclosedAt } = await splitRows(text, delimiter);
   if (unclosedAt) throw refuseLines([[unclosedAt, 'price_file_quote']]);
   const repeatsHeadings = ({ cells }: Row) =>
     headings.every((heading) => cells[heading.index] === heading.text);
