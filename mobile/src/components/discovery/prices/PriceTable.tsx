@@ -28,6 +28,7 @@ interface Props<Row> {
   titleOf?: (kind: DeviceKind) => string;
   header: ReactNode;
   empty: ReactNode;
+  /** Fields get all the width that there is. */
   holdsFields?: boolean;
 }
 
@@ -52,7 +53,7 @@ export function PriceTable<Row extends PriceRow>(props: Props<Row>) {
         const { kind } = row.price;
         const [first, last] = [previous?.price.kind !== kind, next?.price.kind !== kind];
         return (
-          <Column className={first ? 'gap-2.5 pt-3' : ''}>
+          <Column full={props.holdsFields} className={first ? 'gap-2.5 pt-3' : ''}>
             {first && <Section title={titleOf?.(kind) ?? t(`kinds.many.${kind}`)} />}
             <View
               className={`overflow-hidden border-x border-t border-hairline bg-card ${
@@ -65,7 +66,7 @@ export function PriceTable<Row extends PriceRow>(props: Props<Row>) {
         );
       }}
       ListHeaderComponent={
-        <Column className="gap-2.5 pt-3.5">
+        <Column full={props.holdsFields} className="gap-2.5 pt-3.5">
           {header}
           {all.length > 0 && (
             <SearchField

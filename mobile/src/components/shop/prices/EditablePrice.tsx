@@ -32,13 +32,14 @@ function Unit({ name }: { name: string }) {
   );
 }
 
-/** The amount is typed in place, and on a wide screen the time too. */
+/** The amount is typed in place. A wide screen has a column for each part, and the time too. */
 export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props) {
   const { t } = useTranslation();
   const wide = useWideScreen();
   const { price, entry, state, fault } = row;
   const amount = typedMoney(price.fromMinor, currency);
   const nameRoom = useTextRoom(110);
+  const columnRoom = useTextRoom(150);
   const amountRoom = useTextRoom(60 + 10 * Math.max(7, amount.length));
   const minutesRoom = useTextRoom(112);
   const name = priceName(price);
@@ -51,22 +52,22 @@ export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props
   });
 
   return (
-    <View className="gap-1 py-2 pl-3.5 pr-2">
+    <View className={`gap-1 pl-3.5 pr-2 ${wide ? 'py-1' : 'py-2'}`}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Tappable
           accessibilityHint={t('priceEditor.form.edit')}
           disabled={removed}
           onPress={on.onOpen}
-          className="min-h-12 justify-center"
+          className={`min-h-12 ${wide ? 'flex-row flex-wrap content-center items-center gap-x-2' : 'justify-center'}`}
           style={nameRoom}
         >
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-2" style={wide && columnRoom}>
             <Text variant="rowTitle" className={removed ? 'shrink line-through' : 'shrink'}>
               {t(`services.${price.service}`)}
             </Text>
             {state && <ChangePill state={state} />}
           </View>
-          <Text variant="meta">{wide ? modelName(price) : describeModelAndTime(price)}</Text>
+          {wide ? (<View style={columnRoom}><Text>{modelName(price)}</Text></View>) : (<Text variant="meta">{describeModelAndTime(price)}</Text>)}
         </Tappable>
         {removed ? (
           <IconButton
