@@ -18,11 +18,15 @@ const savedLaptop = { ...laptop, id: crypto.randomUUID(), serial: 'SN-1' };
 
 const storedSettings = async () => String(await AsyncStorage.getItem('mendlane.settings'));
 
-async function submit(world: World = {}, draft = {}, others = {}) {
+async function review(world: World = {}, draft = {}, others = {}) {
   const typed = { id: crypto.randomUUID(), device: laptop, issue: ISSUE, ...draft };
   const settings = JSON.stringify({ 'booking-draft': typed, ...others });
   await AsyncStorage.setItem('mendlane.settings', settings);
   await renderApp({ shops: [shop], ...world, path: `shops/${shop.id}/book/review` });
+}
+
+async function submit(...given: Parameters<typeof review>) {
+  await review(...given);
   await press('Submit');
 }
 
@@ -85,6 +89,36 @@ test('at the limit the booking is kept, and does not go by itself when there is 
   await act(async () => server.publish([{ ...repairs[0], status: 'cancelled', version: 99 }]));
   expect(await screen.findByRole('button', { name: 'Submit' })).toBeEnabled();
   expect(server.calls(BOOK)).toEqual([]);
+});
+
+test('a suspension met at Submit gives its reason, and signing out warns of the booking', async () => {
+  await submit();
+  await signInAs(aUser({ suspensionReason: 'Three missed drop-offs.' }));
+  await screen.findByText('Three missed drop-offs.');
+  expect(server.calls(BOOK)).toEqual([]);
+
+  await restart('profile');
+  await press('Sign out');
+  expect(await screen.findByText('1 booking hasn’t been sent')).toBeOnTheScreen();
+});
+
+test('the price beside Submit outlasts a wrong account, and a rise meanwhile', async () => {
+  const charge = (fromMinor: number) =>
+    server.on('GET /shops/:id', {
+      ...shop,
+      price: { fromMinor, kind: 'laptop', model: null, minutes: null },
+    });
+  await review({}, { services: ['charging'] });
+  charge(8900);
+  await restart(`shops/${shop.id}/book/review`);
+  await screen.findByText('from $89');
+  await press('Submit');
+  charge(12_900);
+
+  await signInAs(anOwner());
+  await press('Use another e-mail address');
+  await signInAs(aUser());
+  expect((await sentBooking()).body.shownPrice).toEqual({ fromMinor: 8900, currency: 'USD' });
 });
 
 test.each([

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useSignOut } from '@/hooks/account/useAccount';
+import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
 import { UnsentNotices } from './UnsentNotices';
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const { draft } = useStoredDraft('plain');
   return (
     <ConfirmButton
       button={{ label: t('profile.signOut'), leadingIcon: 'log-out-outline' }}
@@ -16,7 +18,7 @@ export function SignOutButton() {
       request={{ isPending: signOut.isPending }}
       onConfirm={() => signOut.mutate()}
     >
-      <UnsentNotices fate="lost" />
+      <UnsentNotices fate="lost" bookingHeld={Boolean(draft.issue)} />
     </ConfirmButton>
   );
 }
