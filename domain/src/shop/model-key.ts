@@ -2,13 +2,13 @@ import { foldText } from '../text';
 
 // Keys are stored with each price, so a change here needs a migration that works them out again.
 const MAKERS =
-  `acer alcatel amazfit amazon apple asus blackberry bose canon dell dji fairphone fitbit
-  fujitsu garmin gigabyte google gopro honor hp htc huawei infinix jbl lenovo lg microsoft motorola
-  msi nikon nintendo nokia nothing oneplus oppo panasonic razer realme samsung sharp sony tcl tecno
-  toshiba valve xiaomi zte`.split(/\s+/);
+  `Acer Alcatel Amazfit Amazon Apple Asus BlackBerry Bose Canon Dell DJI Fairphone Fitbit
+  Fujitsu Garmin Gigabyte Google GoPro Honor HP HTC Huawei Infinix JBL Lenovo LG Microsoft Motorola
+  MSI Nikon Nintendo Nokia Nothing OnePlus Oppo Panasonic Razer Realme Samsung Sharp Sony TCL Tecno
+  Toshiba Valve Vivo Xiaomi ZTE`.split(/\s+/);
 
 // Vivo makes neither the Vivobook nor the Vivoactive.
-const LEADING_BRAND = new RegExp(`^(?:${MAKERS.join('|')}|vivo(?![a-z]{3}))(?=.)`);
+const LEADING_BRAND = new RegExp(`^(?!vivo[a-z]{3})(?:${MAKERS.join('|').toLowerCase()})(?=.)`);
 
 /** A plus sign is part of a name: a Galaxy S23+ is not a Galaxy S23. */
 export const squashModel = (model: string): string =>
@@ -23,6 +23,10 @@ export const modelKey = (model: string | null | undefined): string =>
 /** The leading brand that `modelKey` drops, or empty. */
 export const brandKey = (model: string | null | undefined): string =>
   LEADING_BRAND.exec(squashModel(model ?? ''))?.[0] ?? '';
+
+/** A brand's key, as its maker writes it. */
+export const brandName = (key: string): string | undefined =>
+  MAKERS.find((maker) => maker.toLowerCase() === key);
 
 /** A brand may be left out, but a OnePlus 12 is not a Xiaomi 12. */
 export const brandsAgree = (a: string, b: string): boolean => a === b || a === '' || b === '';

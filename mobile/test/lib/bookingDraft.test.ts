@@ -43,3 +43,14 @@ test('a need takes the one saved device of its model, and does not choose betwee
   expect(draftWithNeed({}, need, [plus, saved]).device).toBe(saved);
   expect(draftWithNeed({}, need, [saved, { ...saved, id: 'c' }]).device.id).toBeUndefined();
 });
+
+test('the brand comes from the price list or the saved devices, unless they disagree', () => {
+  const bare = { ...need, model: 'iPhone 13' };
+  const saved = { id: 'a', kind: 'smartphone', brand: 'apple', model: 'iPhone 13' };
+  const filled = { kind: 'smartphone', brand: 'Apple', model: 'iPhone 13' };
+  expect(draftWithNeed({}, bare, [], [null, 'APPLE iphone13']).device).toEqual(filled);
+  expect(draftWithNeed({}, bare, [saved, { ...saved, id: 'b' }]).device).toEqual(filled);
+  expect(draftWithNeed({}, bare, [], ['Samsung Galaxy S23']).device.brand).toBe('');
+  const both = ['OnePlus 12', 'Xiaomi 12'];
+  expect(draftWithNeed({}, { ...need, model: '12' }, [], both).device.brand).toBe('');
+});

@@ -1,5 +1,6 @@
 import type { Need, Price } from '@mendlane/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useNeedPrice } from '@/hooks/discovery/useNeedPrice';
 import { useNeed } from '@/hooks/discovery/useShopFilters';
 import { useDevices } from '@/hooks/records/useDevices';
 import { draftWithNeed } from '@/lib/booking/draftNeed';
@@ -18,8 +19,10 @@ export function useBookFor(shopId: string): (price?: Price) => void {
   const { draft, replace } = useStoredDraft('plain');
   const { need } = useNeed();
   const devices = useDevices().data ?? [];
+  const listed = useNeedPrice(shopId, need);
   return (price) => {
-    const filled = draftWithNeed(draft, price ? needOf(price, need) : need, devices);
+    const known = [need.model, listed?.model];
+    const filled = draftWithNeed(draft, price ? needOf(price, need) : need, devices, known);
     if (filled !== draft) replace(filled);
     navigation.navigate('BookDevice', { shopId });
   };

@@ -112,7 +112,11 @@ export class PriceBook {
       parts.set(row.id, [from, codes.length]);
     }
     const few = Math.max(subjects.values.length, amounts.values.length) <= 2 ** 16;
-    const batch = { subjects, amounts, codes: few ? new Uint16Array(codes) : new Uint32Array(codes) };
+    const batch = {
+      subjects,
+      amounts,
+      codes: few ? new Uint16Array(codes) : new Uint32Array(codes),
+    };
     for (const shop of shops) {
       const [from, to] = parts.get(shop.id) ?? [0, 0];
       this.held.set(shop, { batch, from, to });

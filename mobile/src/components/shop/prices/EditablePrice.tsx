@@ -67,7 +67,13 @@ export function EditablePrice({ row, currency, amountRef, onType, ...on }: Props
             </Text>
             {state && <ChangePill state={state} />}
           </View>
-          {wide ? (<View style={columnRoom}><Text>{modelName(price)}</Text></View>) : (<Text variant="meta">{describeModelAndTime(price)}</Text>)}
+          {wide ? (
+            <View style={columnRoom}>
+              <Text>{modelName(price)}</Text>
+            </View>
+          ) : (
+            <Text variant="meta">{describeModelAndTime(price)}</Text>
+          )}
         </Tappable>
         {removed ? (
           <IconButton

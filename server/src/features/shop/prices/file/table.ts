@@ -47,22 +47,25 @@ async function* inTurns(text: string) {
 }
 
 /** The rows that hold anything, and the line of a quotation mark that was left open. */
-async function splitRows(text: string, delimiter: string): Promise<{ rows: Row[]; unclosedAt?: number }> {
+async function splitRows(
+  text: string,
+  delimiter: string,
+): Promise<{ rows: Row[]; unclosedAt?: number }> {
   const rows: Row[] = [];
   let line = 1;
   const parser = parse({
-      delimiter,
-      record_delimiter: '\n',
-      relax_column_count: true,
-      // For inches, as in: iPad Pro 11"
-      relax_quotes: true,
-      ltrim: delimiter !== '\t',
-      on_record(cells, { lines }) {
-        if (!cells.every(isBlank)) rows.push({ line, cells: cells.map((cell) => cell.trim()) });
-        line = lines + 1;
-        return null;
-      },
-    });
+    delimiter,
+    record_delimiter: '\n',
+    relax_column_count: true,
+    // For inches, as in: iPad Pro 11"
+    relax_quotes: true,
+    ltrim: delimiter !== '\t',
+    on_record(cells, { lines }) {
+      if (!cells.every(isBlank)) rows.push({ line, cells: cells.map((cell) => cell.trim()) });
+      line = lines + 1;
+      return null;
+    },
+  });
   try {
     await pipeline(inTurns(text), parser);
   } catch (error) {
