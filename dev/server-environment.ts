@@ -9,6 +9,8 @@ export interface ServerSetup {
   smtpUrl: string;
   authSecret: string;
   tls: TlsFiles;
+  /** The folder of a build other than dist/. */
+  release?: string;
   heapMegabytes?: number;
   rateLimitFactor?: number;
 }

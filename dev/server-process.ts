@@ -30,7 +30,7 @@ export async function startServerProcess(
   setup: ServerSetup,
   onLogLine: (line: string) => void,
 ): Promise<ServerProcess> {
-  const child = fork(inRoot('dist/server/cli.js'), ['serve'], {
+  const child = fork(`${setup.release ?? inRoot('dist')}/server/cli.js`, ['serve'], {
     env: { ...serverEnvironment(setup), MENDLANE_CLOCK_SHIFT_MS: String(clockShiftMs()) },
     execArgv: [
       '--expose-gc',

@@ -1,12 +1,8 @@
 import './global.css';
 import '@/lib/i18n';
 import { reloadAppAsync } from 'expo';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from '@context/DataProvider';
 import { useSession } from '@context/SessionContext';
@@ -20,25 +16,22 @@ import { TapShield } from '@/components/ui/TapShield';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { useLanguageLoaded } from '@/hooks/useLanguage';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { GestureRoot } from '@/platform/gestures';
+import { KeyboardProvider } from '@/platform/keyboard';
 import type { PushGateway } from '@/platform/pushGateway';
+import { hideSplash, holdSplash, useSplashUntil } from '@/platform/splash';
 import { tab } from '@/platform/tabs';
-import { FONTS } from '@/theme/fonts';
 
-void SplashScreen.preventAutoHideAsync();
+holdSplash();
 
 interface Props {
   pushGateway?: PushGateway;
 }
 
 function LoadedApp({ pushGateway }: Props) {
-  const [fontsLoaded, fontFailure] = useFonts(FONTS);
   const [openedAt] = useState(() => new Date());
   const hasLanguage = useLanguageLoaded();
-  const loaded = useSession().ready && hasLanguage && (fontsLoaded || fontFailure !== null);
-
-  useEffect(() => {
-    if (loaded) SplashScreen.hide();
-  }, [loaded]);
+  const loaded = useSplashUntil(useSession().ready && hasLanguage);
 
   if (tab.displaced) return <OtherTabScreen onReclaim={tab.reclaim} />;
   if (!loaded) return null;
@@ -56,8 +49,8 @@ const lastResort = () => <CrashScreen onRestart={() => reloadAppAsync()} />;
 
 export default function App(props: Props) {
   return (
-    <ErrorBoundary fallback={lastResort} onCrash={SplashScreen.hide}>
-      <GestureHandlerRootView style={{ flex: 1 }}>
+    <ErrorBoundary fallback={lastResort} onCrash={hideSplash}>
+      <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <DataProvider>
@@ -70,7 +63,7 @@ export default function App(props: Props) {
             <StatusBar style="auto" />
           </KeyboardProvider>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ErrorBoundary>
   );
 }

@@ -8,6 +8,13 @@ const config = getDefaultConfig(__dirname);
 // In a browser, expo-sqlite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// A browser runs each module when it is first used, rather than all of them at the start.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform } = await getTransformOptions(entries, options, ...rest);
+  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
+
 // These values are written into the code, but Metro's cache does not notice when they change.
 config.cacheVersion = JSON.stringify([
   version,

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { connection } from '@/api/connection';
 import { restoreZoneRules } from '@/offline/zoneRules';
-import { keepAppShell } from '@/platform/appShell';
+import { hasAppShell } from '@/platform/appShell';
 import { guardUnsent, isBorrowed } from '@/platform/borrowedTab';
 import { crashReports } from '@/platform/crashReports';
 import { isFirstLaunch } from '@/platform/firstLaunch';
@@ -23,11 +23,10 @@ export function startServices(services: Services): () => void {
 
   async function openStorage() {
     if (isFirstLaunch()) await session.dropSaved();
-    if (!isBorrowed()) database.warmUp();
+    if (hasAppShell() && !isBorrowed()) void database.warmUp();
     await restoreZoneRules();
   }
 
-  keepAppShell();
   void openStorage().then(session.restore).then(session.refreshUser);
   signOuts.send();
 

@@ -8,6 +8,7 @@ import { FONT_PACKAGES, inRoot, ROOT } from '../paths';
 import { expoExport } from './expo-export';
 import { precompress } from './precompress';
 import { writeServiceWorker } from './service-worker';
+import { finishWebPage } from './web-page';
 
 export interface Part {
   /** Its folder in dist/. */
@@ -70,6 +71,7 @@ export const PARTS: Part[] = [
     ],
     async write(outDir) {
       await expoExport({ platforms: ['web'], outDir });
+      await finishWebPage(outDir);
       await writeServiceWorker(outDir);
       await precompress(outDir);
     },

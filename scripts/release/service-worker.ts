@@ -7,7 +7,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{css,html,ico,js,png,ttf,wasm}'],
+    globPatterns: ['**/*.{css,html,ico,js,png,wasm,woff2}'],
     // A language is kept only once it has been used.
     globIgnores: ['**/translation-*.js'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
+import '@/platform/pluralRules';
 import i18next, { exists, t, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';

@@ -2,45 +2,41 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
+import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 import { ClearAndSignOut } from '@/components/account/ClearAndSignOut';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { PartFailure } from '@/components/layout/PartFailure';
+import { StartingScreen } from '@/components/layout/StartingScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { raiseTapShield } from '@/components/ui/TapShield';
 import { useAccountLanguage } from '@/hooks/account/useAccountLanguage';
 import { useFarewell } from '@/hooks/account/useDeletion';
 import { useSignInPurpose } from '@/hooks/account/useSignInPurpose';
 import { useLanguage } from '@/hooks/useLanguage';
+import { usePart } from '@/hooks/usePart';
 import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
+import { hideSplash } from '@/platform/splash';
 import { usePalette } from '@/theme/usePalette';
-import { CustomerNavigator } from './CustomerNavigator';
-import { CannotBookNavigator, NewBusinessNavigator, NewcomerNavigator } from './SetupNavigators';
-import { DepartedNavigator, SignedOutNavigator } from './SignedOutNavigator';
-import { StaffNavigator } from './StaffNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
 import { audienceOf, type Audience } from './audience';
 import { navigationRef, noteFrontScreen } from './frontScreen';
+import { laterPart } from './laterPart';
 import { linkingFor } from './linking';
+import { loadTheRest } from './loadTheRest';
 import { useEntry } from './useEntry';
-
-const NAVIGATORS: Record<Audience, ComponentType> = {
-  signedOut: SignedOutNavigator,
-  departed: DepartedNavigator,
-  newcomer: NewcomerNavigator,
-  newBusiness: NewBusinessNavigator,
-  cannotBook: CannotBookNavigator,
-  customer: CustomerNavigator,
-  staff: StaffNavigator,
-};
 
 interface Props {
   audience: Audience;
+  Navigator: ComponentType;
   entry: ReturnType<typeof useEntry>;
 }
 
-function AudienceNavigation({ audience, entry }: Props) {
+function AudienceNavigation({ audience, Navigator, entry }: Props) {
   const { t } = useTranslation();
-  const Navigator = NAVIGATORS[audience];
+  const { database } = useServices();
   const zoneChanges = useZoneChanges();
   const language = useLanguage();
   const palette = usePalette();
@@ -62,6 +58,8 @@ function AudienceNavigation({ audience, entry }: Props) {
       onReady={() => {
         noteScreen();
         entry.spendLinks();
+        hideSplash();
+        void loadTheRest(database);
       }}
       onStateChange={noteScreen}
       documentTitle={{
@@ -80,6 +78,17 @@ function AudienceNavigation({ audience, entry }: Props) {
     >
       <Navigator key={`${zoneChanges} ${language}`} />
     </NavigationContainer>
+  );
+}
+
+type LaterProps = Pick<Props, 'entry'> & { audience: Exclude<Audience, 'signedOut'> };
+
+function LaterNavigation({ audience, entry }: LaterProps) {
+  const { code, failed } = usePart(laterPart);
+  return code ? (
+    <AudienceNavigation audience={audience} Navigator={code.navigators[audience]} entry={entry} />
+  ) : (
+    <StartingScreen>{failed ? <PartFailure part={laterPart} /> : <Skeleton />}</StartingScreen>
   );
 }
 
@@ -106,7 +115,11 @@ export function AppNavigation() {
   if (!entry.loaded) return null;
   return (
     <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
-      <AudienceNavigation audience={audience} entry={entry} />
+      {audience === 'signedOut' ? (
+        <AudienceNavigation audience={audience} Navigator={SignedOutNavigator} entry={entry} />
+      ) : (
+        <LaterNavigation audience={audience} entry={entry} />
+      )}
     </ErrorBoundary>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TeamNewsGate } from '@/components/team/TeamNewsGate';
+import { FarewellScreen } from '@/screens/account/FarewellScreen';
 import { RoleScreen } from '@/screens/account/RoleScreen';
 import { CannotBookScreen } from '@/screens/booking/CannotBookScreen';
 import { ShopSetupScreen } from '@/screens/shop/ShopSetupScreen';
@@ -38,6 +39,14 @@ export function NewBusinessNavigator() {
         initialParams={{ section: 'basics' }}
       />
       {accountScreens}
+    </Stack.Navigator>
+  );
+}
+
+export function DepartedNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Farewell" component={FarewellScreen} />
     </Stack.Navigator>
   );
 }

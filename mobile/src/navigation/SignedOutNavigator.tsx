@@ -1,21 +1,12 @@
 import { useReconnect } from '@/hooks/useReconnect';
 import { CodeScreen } from '@/screens/account/CodeScreen';
 import { EmailScreen } from '@/screens/account/EmailScreen';
-import { FarewellScreen } from '@/screens/account/FarewellScreen';
-import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { ShopsScreen } from '@/screens/discovery/ShopsScreen';
+import { browsingScreens } from './browsingScreens';
 import { HomeTabs, Tab } from './HomeTabs';
+import { LaterScreen } from './LaterScreen';
 import { Stack } from './Stack';
-import { discoveryScreens, publicScreens } from './sharedScreens';
 import { VisitorBar } from './VisitorBar';
-
-export function DepartedNavigator() {
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Farewell" component={FarewellScreen} />
-    </Stack.Navigator>
-  );
-}
 
 function VisitorHome() {
   return (
@@ -30,11 +21,16 @@ export function SignedOutNavigator() {
   return (
     <Stack.Navigator Bar={VisitorBar} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={VisitorHome} />
-      {discoveryScreens}
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      {browsingScreens}
+      <Stack.Screen name="BookDevice" component={LaterScreen} />
+      <Stack.Screen name="BookIssue" component={LaterScreen} />
+      <Stack.Screen name="BookReview" component={LaterScreen} />
+      <Stack.Screen name="Welcome" component={LaterScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
-      {publicScreens}
+      <Stack.Screen name="Privacy" component={LaterScreen} />
+      <Stack.Screen name="DeleteData" component={LaterScreen} />
+      <Stack.Screen name="Credits" component={LaterScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,12 +6,9 @@ import { SessionsScreen } from '@/screens/account/SessionsScreen';
 import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
 import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
-import { MapScreen } from '@/screens/discovery/MapScreen';
-import { ShopDetailScreen } from '@/screens/discovery/ShopDetailScreen';
-import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
-import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { ClaimScreen } from '@/screens/repairs/ClaimScreen';
 import { InviteScreen } from '@/screens/team/InviteScreen';
+import { browsingScreens } from './browsingScreens';
 import { Stack } from './Stack';
 
 /** In every audience's stack, at addresses that app stores link to. */
@@ -23,18 +20,10 @@ export const publicScreens = (
   </Stack.Group>
 );
 
-/** For customers, and for visitors, so none of them may need an account. */
+/** Visitors have these too, so none of them may need an account. */
 export const discoveryScreens = (
   <Stack.Group>
-    {/* iOS would otherwise take a drag of the map for a swipe back. */}
-    <Stack.Screen
-      name="ShopsMap"
-      component={MapScreen}
-      options={{ fullScreenGestureEnabled: false }}
-    />
-    <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
-    <Stack.Screen name="ShopPrices" component={ShopPricesScreen} />
-    <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
+    {browsingScreens}
     <Stack.Screen name="BookDevice" component={BookDeviceScreen} />
     <Stack.Screen name="BookIssue" component={BookIssueScreen} />
     <Stack.Screen name="BookReview" component={BookReviewScreen} />

@@ -17,7 +17,7 @@ export const wipeCache = (database: Database): Promise<void> =>
  * window or on a full disk, so the first failure closes it. That also keeps a later feed position
  * from being saved after rows that were lost. A borrowed computer has no database for it.
  */
-export function openCache(database: Database | null, scope: string) {
+export function openCache(database: Pick<Database, 'run'> | null, scope: string) {
   let open = true;
 
   const close = () => {

@@ -16,8 +16,11 @@ export type Database = ReturnType<typeof createDatabase>;
 export function createDatabase(open: () => Promise<SQLiteDatabase>) {
   let opened: Promise<SQLiteDatabase> | undefined;
   let idle: Promise<unknown> = Promise.resolve();
+  let onOpening: (() => void) | undefined;
+  const opening = new Promise<void>((resolve) => (onOpening = resolve));
 
   async function prepare() {
+    onOpening?.();
     const sqlite = await open();
     await sqlite.execAsync(SETTINGS);
     await migrate(sqlite);
@@ -30,5 +33,10 @@ export function createDatabase(open: () => Promise<SQLiteDatabase>) {
     return result;
   }
 
-  return { run, warmUp: () => void run(() => Promise.resolve()) };
+  return {
+    run,
+    /** For work that is no reason to download SQLite: it waits until something else opens it. */
+    runLater: <Result>(work: Work<Result>) => opening.then(() => run(work)),
+    warmUp: () => run(() => Promise.resolve()).catch(() => undefined),
+  };
 }

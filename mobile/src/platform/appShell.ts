@@ -1,2 +1,4 @@
 /** A phone has the app's files already. */
 export const keepAppShell = (): void => undefined;
+
+export const hasAppShell = (): boolean => true;

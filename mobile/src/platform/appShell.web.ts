@@ -12,3 +12,6 @@ export function keepAppShell(): void {
   // Refused in some private windows, where the app still runs online.
   navigator.serviceWorker.register('/app/service-worker.js').catch(() => undefined);
 }
+
+export const hasAppShell = (): boolean =>
+  'serviceWorker' in navigator && navigator.serviceWorker.controller !== null;

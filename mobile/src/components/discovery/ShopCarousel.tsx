@@ -1,7 +1,7 @@
 import type { Point, Shop } from '@mendlane/domain';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/platform/motion';
 import { ShopCard } from './ShopCard';
 
 const WIDEST_CARD = 400;

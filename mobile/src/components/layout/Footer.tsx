@@ -1,6 +1,6 @@
 import { View, type ViewProps } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from '@/platform/keyboard';
 import { Column } from './Column';
 
 interface Props extends Pick<ViewProps, 'children' | 'onLayout'> {

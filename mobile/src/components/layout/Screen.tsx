@@ -1,23 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardController,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { FormBody, FormFoot } from '@/components/ui/FormParts';
 import { createViewport } from '@/components/ui/viewport';
+import { KeyboardAwareScrollView, keyboardHeight, KeyboardStickyView } from '@/platform/keyboard';
 import { Column } from './Column';
 import { Footer } from './Footer';
 import { ScreenFrame } from './ScreenFrame';
 
 const FIELD_CLEARANCE = 40;
 const FLOAT_GAP = 12;
-
-const keyboardHeight = () =>
-  KeyboardController.isVisible() ? KeyboardController.state().height : 0;
 
 interface Props {
   title: string;

@@ -1,5 +1,5 @@
 import { Modal, type ModalProps } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/platform/gestures';
 import type { OverlayFrameProps } from './overlayProps';
 import { TapShield } from './TapShield';
 
@@ -15,10 +15,10 @@ export function OverlayModal({ label, children, ...modal }: Props) {
       aria-label={label}
       {...modal}
     >
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         {children}
         <TapShield />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

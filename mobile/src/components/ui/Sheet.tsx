@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Point } from '@/platform/gestureTypes';
+import { DragArea, TapArea } from '@/platform/gestures';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { MovingView, useMotion } from '@/platform/motion';
 import { useDialogFocus } from '@/platform/useDialogFocus';
 import { useWideScreen } from '@/theme/useWideScreen';
 import { DiscardQuestion } from './DiscardQuestion';
@@ -16,8 +17,9 @@ import { Text } from './Text';
 import { createViewport } from './viewport';
 
 const RISE = 80;
-const SETTLE = { duration: 180 };
 const CLOSING_DRAG = 90;
+
+const lowered = (y: number) => ({ x: 0, y, scale: 1 });
 
 export interface SheetProps {
   title: string;
@@ -38,9 +40,10 @@ export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useWideScreen();
-  const offset = useSharedValue(RISE);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
+  const panel = useMotion(lowered(RISE));
+  const settle = () => panel.glide(lowered(0));
+  const rise = useEffectEvent(settle);
+  useEffect(() => rise(), []);
 
   const [asking, setAsking] = useState(false);
   if (asking && !holdsInput) setAsking(false);
@@ -53,50 +56,46 @@ export function Sheet(props: SheetProps) {
   const [viewport] = useState(createViewport);
   const body = <FormBody viewport={viewport}>{children}</FormBody>;
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > CLOSING_DRAG) dismiss();
-      if (translationY <= CLOSING_DRAG || holdsInput) offset.set(withTiming(0, SETTLE));
-    });
-  const tapOutside = Gesture.Tap()
-    .runOnJS(true)
-    .enabled(!holdsInput)
-    .onEnd(({ absoluteX, absoluteY }) => {
-      noteTap(absoluteX, absoluteY);
-      onClose();
-    });
+  function endDrag(down: number) {
+    if (down > CLOSING_DRAG) dismiss();
+    if (down <= CLOSING_DRAG || holdsInput) settle();
+  }
+
+  function tapOutside({ x, y }: Point) {
+    if (holdsInput) return;
+    noteTap(x, y);
+    onClose();
+  }
 
   return (
     <Overlay step={step} label={title} onRequestClose={asking ? stay : dismiss}>
-      <GestureDetector gesture={tapOutside}>
-        <View collapsable={false} className="bg-scrim" style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <TapArea onTap={tapOutside} className="bg-scrim" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + 24 }]}
       >
-        <Animated.View style={[styles.panel, slide]}>
+        <MovingView {...panel.viewProps} style={styles.panel}>
           <View
             className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet' : 'rounded-t-sheet'}`}
             style={{ paddingBottom: insets.bottom + 16 }}
           >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false} className="gap-1 px-4 pb-3 pt-2.5">
-                <View
-                  className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
-                />
-                <Text variant="heading" headingLevel={2} className="pr-[48px]">
-                  {title}
+            <DragArea
+              onDrag={(down) => panel.set(lowered(Math.max(0, down)))}
+              onDragEnd={endDrag}
+              className="gap-1 px-4 pb-3 pt-2.5"
+            >
+              <View
+                className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
+              />
+              <Text variant="heading" headingLevel={2} className="pr-[48px]">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text color="muted" className="pr-[40px]">
+                  {subtitle}
                 </Text>
-                {subtitle ? (
-                  <Text color="muted" className="pr-[40px]">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-            </GestureDetector>
+              ) : null}
+            </DragArea>
             <View className="absolute right-[14px] top-[22px]">
               <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
             </View>
@@ -118,7 +117,7 @@ export function Sheet(props: SheetProps) {
               </View>
             ) : null}
           </View>
-        </Animated.View>
+        </MovingView>
       </KeyboardAvoidingView>
     </Overlay>
   );

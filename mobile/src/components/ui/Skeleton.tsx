@@ -1,22 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { PulsingView } from '@/platform/motion';
 import { Card } from './Card';
 
 export function Skeleton({ cards = 3, hero }: { cards?: number; hero?: boolean }) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
-
   return (
-    <Animated.View role="progressbar" aria-label={t('common.loading')} style={pulse}>
+    <PulsingView role="progressbar" aria-label={t('common.loading')}>
       <View className="gap-3">
         {hero && <View className="h-[160px] rounded-hero bg-grey-line" />}
         {Array.from({ length: cards }, (_, index) => (
@@ -32,6 +22,6 @@ export function Skeleton({ cards = 3, hero }: { cards?: number; hero?: boolean }
           </Card>
         ))}
       </View>
-    </Animated.View>
+    </PulsingView>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
+import { TapArea } from '@/platform/gestures';
 
 // A double tap's second comes sooner and nearer than this. A tap at something just read does not.
 const DOUBLE_TAP_MS = 400;
@@ -47,19 +47,15 @@ export function TapShield() {
   if (!spot) return null;
   return (
     <View pointerEvents="box-none" className="absolute inset-0 overflow-hidden">
-      {/* On Android, gestures pass through a transparent view that has none of its own. */}
-      <GestureDetector gesture={Gesture.Tap()}>
-        <View
-          aria-hidden
-          collapsable={false}
-          style={{
-            position: 'absolute',
-            left: spot.x - REACH,
-            top: spot.y - REACH,
-            padding: REACH,
-          }}
-        />
-      </GestureDetector>
+      <TapArea
+        aria-hidden
+        style={{
+          position: 'absolute',
+          left: spot.x - REACH,
+          top: spot.y - REACH,
+          padding: REACH,
+        }}
+      />
     </View>
   );
 }

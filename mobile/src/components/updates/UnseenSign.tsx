@@ -3,8 +3,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { useIsCovered } from '@/components/ui/Overlay';
 import { Tappable } from '@/components/ui/Tappable';
@@ -12,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { ViewportContext } from '@/components/ui/viewport';
 import { useReadMark } from '@/hooks/updates/useReadMark';
 import { isInForeground, watchForeground } from '@/platform/foreground';
+import { useIsKeyboardShown } from '@/platform/keyboard';
+import { useReducedMotion } from '@/platform/motion';
 import { SHADOWS } from '@/theme/palette';
 import { placeOf, ReadableViews } from './Readable';
 
@@ -42,7 +42,7 @@ export function UnseenSign({ repair, side, headPinned }: Props) {
   const animated = !useReducedMotion();
   const lookedAt = useIsLookedAt();
   // A keyboard that goes uncovers content with no scroll or layout.
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const typing = useIsKeyboardShown();
   const { unseen, see } = useReadMark(repair, side);
   const [missed, setMissed] = useState<Update>();
   const [liesAbove, setLiesAbove] = useState(false);

@@ -1,6 +1,5 @@
 import { map as createMap, point, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import {
   boundsOf,
   cameraFor,
@@ -10,6 +9,7 @@ import {
 } from '@/lib/discovery/mapCamera';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
+import { useReducedMotion } from '@/platform/motion';
 import type { LeafletView } from './useLeafletView';
 
 const ZOOM_STEP = 0.25;

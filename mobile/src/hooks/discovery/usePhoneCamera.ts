@@ -2,11 +2,11 @@ import { fromWorld, toWorld } from '@mendlane/domain';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type MapView from 'react-native-maps';
 import type { Details, Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { wrapLongitude } from '@/lib/discovery/mapBounds';
 import { boundsOf, cameraFor, type Camera } from '@/lib/discovery/mapCamera';
 import type { ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
+import { useReducedMotion } from '@/platform/motion';
 
 const MOVE_MS = 350;
 // Google's map reads a whole turn of the world as no width at all.

@@ -1,19 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { PartFailure } from '@/components/layout/PartFailure';
+import { usePart } from '@/hooks/usePart';
 import type { ShopMapProps } from '@/lib/discovery/mapProps';
+import { lazyPart } from '@/lib/lazyPart';
 import { MapGround } from './MapGround';
 
-const loadMapCode = async () => ({ Map: (await import('./browser/BrowserMap')).BrowserMap });
+const mapPart = lazyPart(async () => (await import('./browser/BrowserMap')).BrowserMap);
 
 export function ShopMap(props: ShopMapProps) {
-  // Unlike React's `lazy`, a query survives a failed download and tries again once back online.
-  const { data: code } = useQuery({
-    queryKey: ['mapCode'],
-    queryFn: loadMapCode,
-    staleTime: Infinity,
-  });
+  const { code: BrowserMap, failed } = usePart(mapPart);
   return (
-    <MapGround label={props.label}>
-      {(size) => code && <code.Map {...props} size={size} />}
-    </MapGround>
+    <>
+      <MapGround label={props.label}>
+        {(size) => BrowserMap && <BrowserMap {...props} size={size} />}
+      </MapGround>
+      {failed && (
+        <View className="absolute inset-0 justify-center p-4">
+          <PartFailure part={mapPart} />
+        </View>
+      )}
+    </>
   );
 }

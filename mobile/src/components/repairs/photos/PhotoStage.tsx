@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { usePhoto } from '@/hooks/repairs/usePhoto';
 import type { useZoom } from '@/hooks/repairs/useZoom';
+import { ZoomArea } from '@/platform/gestures';
+import { MovingView } from '@/platform/motion';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props {
@@ -25,37 +25,31 @@ export function PhotoStage({ path, label, zoom }: Props) {
 
   return (
     <View className="flex-1 overflow-hidden">
-      <GestureDetector gesture={zoom.gesture}>
-        <View
-          collapsable={false}
-          className="flex-1 items-center justify-center"
-          onLayout={({ nativeEvent }) => zoom.setStage(nativeEvent.layout)}
-        >
-          <Animated.View style={[StyleSheet.absoluteFill, zoom.style]}>
-            {uri ? (
-              <Image
-                accessible
-                accessibilityLabel={label}
-                source={{ uri }}
-                contentFit="contain"
-                cachePolicy="none"
-                allowDownscaling={false}
-                draggable={false}
-                onLoad={({ source }) => zoom.setPhoto(source)}
-                onError={onError}
-                style={StyleSheet.absoluteFill}
-              />
-            ) : null}
-          </Animated.View>
-          {!full.uri && !full.failed && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              size="large"
-              color={palette.white}
+      <ZoomArea
+        gestures={zoom.gestures}
+        className="flex-1 items-center justify-center"
+        onLayout={({ nativeEvent }) => zoom.setStage(nativeEvent.layout)}
+      >
+        <MovingView {...zoom.viewProps} style={StyleSheet.absoluteFill}>
+          {uri ? (
+            <Image
+              accessible
+              accessibilityLabel={label}
+              source={{ uri }}
+              contentFit="contain"
+              cachePolicy="none"
+              allowDownscaling={false}
+              draggable={false}
+              onLoad={({ source }) => zoom.setPhoto(source)}
+              onError={onError}
+              style={StyleSheet.absoluteFill}
             />
-          )}
-        </View>
-      </GestureDetector>
+          ) : null}
+        </MovingView>
+        {!full.uri && !full.failed && (
+          <ActivityIndicator aria-label={t('common.loading')} size="large" color={palette.white} />
+        )}
+      </ZoomArea>
       {full.failed && (
         <View className="w-full max-w-[420px] self-center px-4 pt-3">
           <Notice

@@ -2,7 +2,6 @@ import { updatesOf, type Repair, type Role } from '@mendlane/domain';
 import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Card } from '@/components/ui/Card';
 import { FormBody } from '@/components/ui/FormParts';
 import { Section } from '@/components/ui/Section';
@@ -10,6 +9,7 @@ import { createViewport } from '@/components/ui/viewport';
 import { placeOf, ReadableViews } from '@/components/updates/Readable';
 import { UnseenSign } from '@/components/updates/UnseenSign';
 import { useThread } from '@/hooks/repairs/useThread';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { ThreadMessages } from './Thread';
 
 interface Props {

@@ -1,0 +1,7 @@
+import { ICON_SIZE, type IconProps } from './iconProps';
+
+/** The page's own styles give each name its glyph. See scripts/release/web-fonts.ts. */
+export function Icon({ name, size = ICON_SIZE, color = 'ink' }: IconProps) {
+  const style = { fontSize: size, color: `var(--color-${color})` };
+  return <span aria-hidden data-icon={name} style={style} />;
+}

@@ -1,0 +1,4 @@
+import { loadedPart } from '@/lib/lazyPart';
+import { laterCode } from './laterCode';
+
+export const laterPart = loadedPart(laterCode);

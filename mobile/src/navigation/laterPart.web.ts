@@ -1,0 +1,3 @@
+import { lazyPart } from '@/lib/lazyPart';
+
+export const laterPart = lazyPart(async () => (await import('./laterCode')).laterCode);

@@ -1,0 +1,2 @@
+// Every browser has Intl.PluralRules.
+export {};
