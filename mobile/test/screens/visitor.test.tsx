@@ -121,6 +121,23 @@ test('the price beside Submit outlasts a wrong account, and a rise meanwhile', a
   expect((await sentBooking()).body.shownPrice).toEqual({ fromMinor: 8900, currency: 'USD' });
 });
 
+test('a tapped price fills in its brand, and stays with the booking on a slow server', async () => {
+  const items = [
+    { kind: 'laptop', service: 'screen', model: 'Dell XPS 13', fromMinor: 18_900, minutes: null },
+  ];
+  server.on('GET /shops/:id/prices', { currency: 'USD', items });
+  await renderApp({ shops: [shop], path: `shops/${shop.id}` });
+  const row = await screen.findByRole('button', { name: /XPS 13/ });
+  server.hold('GET /shops/:id');
+  fireEvent.press(row);
+  for (const step of ['Next', 'Next', 'Submit']) await press(step);
+  await signInAs(aUser());
+  expect((await sentBooking()).body).toMatchObject({
+    device: { brand: 'Dell', model: 'XPS 13' },
+    shownPrice: { fromMinor: 18_900 },
+  });
+});
+
 test.each([
   [/Dell XPS 13/, savedLaptop],
   [/A different device/, laptop],
