@@ -4,7 +4,7 @@ import { Platform, type ViewStyle } from 'react-native';
 import { useSession } from '@context/SessionContext';
 import { useIsInPane } from '@/hooks/usePane';
 import type { BarProps, CustomerTabRoutes, StaffTabRoutes } from './routes';
-import { TabPage } from './TabPage';
+import { CurrentTab, TabPage } from './TabPage';
 
 const Tabs = createMaterialTopTabNavigator<CustomerTabRoutes & StaffTabRoutes>();
 
@@ -38,6 +38,9 @@ export function HomeTabs({ Bar, children }: Props) {
           />
         )
       }
+      layout={(tabs) => (
+        <CurrentTab value={tabs.state.routes[tabs.state.index]?.key}>{tabs.children}</CurrentTab>
+      )}
       screenLayout={(screen) => <TabPage>{screen.children}</TabPage>}
       screenOptions={{
         lazy: true,

@@ -21,7 +21,7 @@ import { listOf, panesOf, tabOver, type Pane } from './panes';
 import { PaneView } from './PaneView';
 import type { BarProps } from './routes';
 
-export type PanedStackProps = NativeStackNavigatorProps & {
+type PanedStackProps = NativeStackNavigatorProps & {
   /** Lies across a wide window. A stack without one shows a screen at a time. */
   Bar?: ComponentType<BarProps>;
 };

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { ScreenStack } from 'react-native-screens';
 import { aRepair, aUser } from '../support/fixtures';
@@ -23,6 +23,9 @@ test('a tablet has a native stack for the list and one for its item, and turns w
   expect(screen.getByRole('tab', { name: /Repairs/ })).toBeSelected();
   expect(screen.UNSAFE_getAllByType(ScreenStack)).toHaveLength(2);
 
+  for (const name of [/History/, /Repairs/])
+    await userEvent.press(screen.getByRole('tab', { name }));
+  expect(screen.queryByLabelText('Message the shop')).toBeNull();
   await press(/Beta/);
   expect(row(/Beta/)).toBeSelected();
   expect(row(/Alpha/)).not.toBeSelected();
