@@ -38,7 +38,12 @@ export function setBorrowed(wanted: boolean): void {
 
 export function restartTab(asBorrowed: boolean): void {
   // Not before the page goes, since the person may yet choose to stay.
-  addEventListener('pagehide', () => resetStorage(asBorrowed));
+  const reset = () => resetStorage(asBorrowed);
+  addEventListener('pagehide', reset);
+  addEventListener('beforeinput', () => removeEventListener('pagehide', reset), {
+    once: true,
+    capture: true,
+  });
   location.replace(asBorrowed ? '/app/sign-in' : '/app/');
 }
 
