@@ -30,4 +30,6 @@ export const deviceHistory = {
   notes: { workDone: 'Work note', parts: 'Parts' },
   promise:
     'Every shop record of this device in its owner’s account is listed. They can’t change or hide one.',
+  doubt:
+    'The owner can’t change these shop records. Their account also has records of a removed device of this kind, under another name, and no serial shows whether it was this one.',
 } as const;

@@ -41,6 +41,9 @@ export const deviceHistorySchema = z.object({
   device: deviceSchema.pick({ kind: true, brand: true, model: true }),
   serialEnding: z.string().nullable(),
   serialRead: z.boolean().describe('A shop read that serial off the device'),
+  mayBeIncomplete: z
+    .boolean()
+    .describe('A removed device of its kind has records, and only its name tells the two apart'),
   entries: z.array(entrySchema).describe('Newest first'),
 });
 export type DeviceHistory = z.infer<typeof deviceHistorySchema>;

@@ -29,15 +29,18 @@ export const devicesWithSerial = (
   { devices, repairs }: Pick<OwnedDevices<FiledRepair>, 'devices' | 'repairs'>,
 ): Device[] => devices.filter((device) => isSameSerial(serialOf(device, repairs), serial));
 
+type Matches<Filed> = Record<'certain' | 'likely' | 'possible', Filed[]>;
+
 /**
  * `certain` are filed under the device, or tied to a serial that it has or had. `likely` are those of
  * a removed device of the same model, where no serial tells the two apart. A history lists both, so
- * that no edit or removal takes a repair out of it.
+ * that no edit or removal takes a repair out of it. `possible` are as `likely`, but under another
+ * name. They may well be another device's, so a buyer is only told that there are some.
  */
 export function repairsOfDevice<Filed extends FiledRepair>(
   device: Device,
   { devices, repairs, earlierSerials }: OwnedDevices<Filed>,
-): Record<'certain' | 'likely', Filed[]> {
+): Matches<Filed> {
   const ownSerials = earlierSerials.filter(({ deviceId }) => deviceId === device.id);
   const keys = new Set(
     [serialOf(device, repairs), ...ownSerials.map(({ serial }) => serial)].map(serialKey),
@@ -54,13 +57,15 @@ export function repairsOfDevice<Filed extends FiledRepair>(
   const [saved, withSerial] = [idsOf(devices), idsOf(sightings)];
   const doubles = idsOf(sightings.filter(({ key }) => keys.has(key)));
 
-  const found: Record<'certain' | 'likely', Filed[]> = { certain: [], likely: [] };
+  const found: Matches<Filed> = { certain: [], likely: [], possible: [] };
   for (const { repair, key } of keyed) {
     const { deviceId } = repair;
     const toldApart = saved.has(deviceId) || (keys.size > 0 && withSerial.has(deviceId));
     if (deviceId === device.id || (key ? keys.has(key) : doubles.has(deviceId))) {
       found.certain.push(repair);
-    } else if (!toldApart && isSameModel(repair.device, device)) found.likely.push(repair);
+    } else if (!toldApart && repair.device.kind === device.kind) {
+      found[isSameModel(repair.device, device) ? 'likely' : 'possible'].push(repair);
+    }
   }
   return found;
 }

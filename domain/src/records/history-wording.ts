@@ -8,6 +8,8 @@ type Phrase =
   | 'records'
   | 'warrantyUntil'
   | 'untitled'
+  | 'promise'
+  | 'doubt'
   | `serial.${'read' | 'typed' | 'none'}`
   | `source.${'shop' | 'owner'}`
   | `origins.${PartOrigin}`
@@ -97,5 +99,6 @@ export function wordHistory(history: DeviceHistory, reader: HistoryReader) {
         .map((date) => ({ value: formatDate(date), label: t('deviceHistory.warrantyUntil') })),
     ],
     entries: entries.map((entry) => wordEntry(entry, reader)),
+    smallPrint: t(`deviceHistory.${history.mayBeIncomplete ? 'doubt' : 'promise'}`),
   };
 }

@@ -29,6 +29,7 @@ test('trying again makes no second link, and the link goes to the share sheet', 
     device,
     serialEnding: null,
     serialRead: false,
+    mayBeIncomplete: false,
     entries: [],
   });
   server.on(MAKE, refuse('share_limit'));

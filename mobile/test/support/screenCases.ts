@@ -120,6 +120,7 @@ export const REPLIES = {
     device,
     serialEnding: '9XQ7',
     serialRead: true,
+    mayBeIncomplete: false,
     entries: [{ ...elsewhere, record: null }],
   },
   'GET /records': aPage(repairs.filter(({ closedAt }) => closedAt)),

@@ -165,6 +165,42 @@ describe('the owner cannot leave a record out', () => {
     expect((await openLink(server, link)).references).toEqual([record.reference]);
   });
 
+  test('or, where only a name tells a removed device apart, the buyer is told so', async () => {
+    const shop = await openShop(server);
+    const { customer } = shop;
+    const [record, renamed] = [await serviced(shop, newDevice()), newDevice({ model: 'As new' })];
+    await customer.put(`/devices/${renamed.id}`, renamed);
+    const link = await share(customer, renamed.id);
+    expect((await openLink(server, link)).text).toContain('can’t change or hide one');
+
+    await customer.delete(`/devices/${record.deviceId}`);
+    const pdf = await fetchPdf(server, customer, `/devices/${renamed.id}/history.pdf`);
+    for (const { text } of [await openLink(server, link), pdf]) {
+      expect(text).toContain('records of a removed device of this kind');
+      expect(text).not.toMatch(new RegExp(`hide one|${record.reference}`));
+    }
+  });
+
+  test.each([null, 'ZZ99-0001'])(
+    'but a removed device’s serial, typed in place of %s, can be taken back',
+    async (own) => {
+      const { shop, customer, path, record } = await withRecord(newDevice({ model: 'X1', serial }));
+      await customer.delete(path);
+      const { deviceId, reference } = await serviced(shop, newDevice({ serial: own }));
+      await customer.patch(`/devices/${deviceId}`, { serial });
+      expect(await listed(customer, deviceId)).toHaveLength(2);
+      await customer.patch(`/devices/${deviceId}`, { serial: own });
+      expect(await listed(customer, deviceId)).toEqual([reference]);
+
+      const again = newDevice({ serial });
+      const borneOut = await serviced(shop, again);
+      await customer.patch(`/devices/${again.id}`, { serial: 'ZZ99-0002' });
+      const both = [record.reference, borneOut.reference].sort();
+      expect(await listed(customer, again.id)).toEqual(both);
+      expect((await customer.get(`/repairs/${record.id}`)).body.deviceId).toBe(again.id);
+    },
+  );
+
   test('but another device’s serial, typed by mistake, can be taken back', async () => {
     const { shop, customer } = await withRecord();
     const { deviceId, reference } = await serviced(shop, newDevice({ serial: 'ZZ99-0001' }));

@@ -18,7 +18,8 @@ interface Props {
 
 export function HistoryPreview({ history, notesOf, onChange }: Props) {
   const { t } = useTranslation();
-  const { eyebrow, heading, subheading, figures, entries } = wordHistory(history, historyReader(t));
+  const words = wordHistory(history, historyReader(t));
+  const { eyebrow, heading, subheading, figures, entries, smallPrint } = words;
   return (
     <>
       <Hero figures={figures}>
@@ -63,7 +64,7 @@ export function HistoryPreview({ history, notesOf, onChange }: Props) {
             <Text>{t('deviceHistory.empty')}</Text>
           </Card>
         )}
-        <Text variant="meta">{t('deviceHistory.promise')}</Text>
+        <Text variant="meta">{smallPrint}</Text>
       </Section>
     </>
   );

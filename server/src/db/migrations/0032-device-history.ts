@@ -1,6 +1,6 @@
 export const deviceHistory = /* sql */ `
   -- Beside the record, so that it may change after closing. Null means as booked.
-  alter table repair_sides add filed_under uuid;
+  alter table repair_sides add filed_under uuid, add filed_before uuid;
 
   create table earlier_serials (
     owner_id uuid not null references users,

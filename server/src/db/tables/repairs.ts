@@ -135,6 +135,8 @@ export interface RepairTables {
     claimedBy: string | null;
     /** The customer's saved device, where that is no longer the one that was booked. */
     filedUnder: string | null;
+    /** Where it goes back to, if the typed serial that moved it turns out to be a mistake. */
+    filedBefore: string | null;
   };
   /** Every sequence number that each feed has stood at. */
   feedSequences: { partyId: string; sequence: string; outdatedAt: Date | null };

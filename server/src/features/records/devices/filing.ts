@@ -20,7 +20,8 @@ type Owner = Placeholders<{ ownerId: string }>;
 
 const repairsOf = prepare((db, { ownerId }: Owner) =>
   visibleRepairs(db, ownerId)
-    .select(['repairs.id', 'repairs.device', filedDeviceId.as('deviceId')])
+    .select(['repairs.id', 'repairs.status', 'repairs.device'])
+    .select([filedDeviceId.as('deviceId'), 'side.filedBefore'])
     .orderBy('repairs.createdAt', 'desc'),
 );
 
@@ -36,34 +37,56 @@ export const readOwned = async (db: Db, ownerId: string) => ({
 });
 export type Owned = Awaited<ReturnType<typeof readOwned>>;
 
-/** Only the owner's side of each repair changes. The caller holds the owner's lock. */
+type OwnedRepair = Owned['repairs'][number];
+
+/** Only the owner's side of the repair changes. The caller holds the owner's lock. */
+async function file(
+  trx: Trx,
+  side: { id: string; partyId: string },
+  filedUnder: string,
+  filedBefore: string | null = null,
+) {
+  await trx
+    .updateTable('repairSides')
+    .set({ filedUnder, filedBefore })
+    .where('repairId', '=', side.id)
+    .where('partyId', '=', side.partyId)
+    .execute();
+  await publishSide(trx, side);
+}
+
+/** For good: no later edit of the device gives them back. */
 export async function fileUnder(
   trx: Trx,
   { ownerId, deviceId }: { ownerId: string; deviceId: string },
   repairs: { id: string }[],
 ): Promise<void> {
-  for (const { id } of repairs) {
-    await trx
-      .updateTable('repairSides')
-      .set({ filedUnder: deviceId })
-      .where('repairId', '=', id)
-      .where('partyId', '=', ownerId)
-      .execute();
-    await publishSide(trx, { id, partyId: ownerId });
+  for (const { id } of repairs) await file(trx, { id, partyId: ownerId }, deviceId);
+}
+
+/** The repairs that were left behind when a device with this one's serial was removed. */
+export function leftBehind(owned: Owned, device: Device): OwnedRepair[] {
+  const saved = new Set([device, ...owned.devices].map(({ id }) => id));
+  return repairsOfDevice(device, owned).certain.filter((one) => !saved.has(one.deviceId));
+}
+
+/** Gives them to a device whose serial has just been typed, until that is taken back. */
+export async function adoptRepairs(trx: Trx, owned: Owned, device: Device): Promise<void> {
+  for (const { id, deviceId } of leftBehind(owned, device)) {
+    await file(trx, { id, partyId: owned.ownerId }, device.id, deviceId);
   }
 }
 
-/** Gives a device the repairs that were left behind when one with its serial was removed. */
-export async function adoptRepairs(trx: Trx, owned: Owned, device: Device): Promise<void> {
-  const saved = new Set([device, ...owned.devices].map(({ id }) => id));
-  const left = repairsOfDevice(device, owned).certain.filter((one) => !saved.has(one.deviceId));
-  await fileUnder(trx, { ownerId: owned.ownerId, deviceId: device.id }, left);
+async function giveBack(trx: Trx, partyId: string, adopted: OwnedRepair[]) {
+  for (const { id, filedBefore } of adopted) {
+    if (filedBefore) await file(trx, { id, partyId }, filedBefore);
+  }
 }
 
-/** Another saved device's serial, which no repair of this one bears out, was typed by mistake. */
-const wasSlip = (owned: Owned, { id }: Device, serial: string) =>
-  devicesWithSerial(serial, owned).length > 1 &&
-  !owned.repairs.some((one) => one.deviceId === id && isSameSerial(one.device.serial, serial));
+/** Another device's serial, which none of this one's own repairs bears out, was typed by mistake. */
+const wasSlip = (owned: Owned, filed: OwnedRepair[], serial: string) =>
+  (devicesWithSerial(serial, owned).length > 1 || filed.some((one) => one.filedBefore)) &&
+  !filed.some((one) => !one.filedBefore && isSameSerial(one.device.serial, serial));
 
 /** Call before a device is edited, or removed (no `next`), so that its history loses nothing. */
 export async function keepHistory(trx: Trx, owned: Owned, device: Device, next?: Device) {
@@ -75,10 +98,14 @@ export async function keepHistory(trx: Trx, owned: Owned, device: Device, next?:
   const earlier = owned.earlierSerials.filter(({ deviceId }) => deviceId === device.id);
   const isKept = [next, ...earlier].some((other) => isSameSerial(other?.serial, serial));
   if (!serial || isKept || certain.length === 0) return;
-  if (next && wasSlip(owned, device, serial)) return;
+
+  const filed = owned.repairs.filter(({ deviceId }) => deviceId === device.id);
+  const adopted = filed.filter(({ filedBefore }) => filedBefore);
+  if (next && wasSlip(owned, filed, serial)) return giveBack(trx, owned.ownerId, adopted);
   if (next && earlier.length >= LIMITS.serialChanges) {
     throw invalidField('serial', problem('serial_change_limit', { count: LIMITS.serialChanges }));
   }
+  await fileUnder(trx, place, adopted);
   await trx
     .insertInto('earlierSerials')
     .values({ ...place, serial })

@@ -2,7 +2,7 @@ import { devicesWithSerial, serialOf } from '@mendlane/domain';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
-import { adoptRepairs, keepHistory, readOwned } from './filing';
+import { fileUnder, keepHistory, leftBehind, readOwned } from './filing';
 
 /** Its links and the repairs that its owner added go with it. A double takes over the rest. */
 export const removeDevice = (services: Services, ownerId: string, id: string) =>
@@ -16,5 +16,7 @@ export const removeDevice = (services: Services, ownerId: string, id: string) =>
 
     const rest = { ...owned, devices: owned.devices.filter((one) => one !== device) };
     const [double] = devicesWithSerial(serialOf(device, owned.repairs), rest);
-    if (double) await adoptRepairs(trx, await readOwned(trx, ownerId), double);
+    if (!double) return;
+    const left = leftBehind(await readOwned(trx, ownerId), double);
+    await fileUnder(trx, { ownerId, deviceId: double.id }, left);
   });

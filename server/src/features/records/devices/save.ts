@@ -38,9 +38,8 @@ export async function saveDevice(
   if (stored && when !== 'always') return write('changed', stored);
   if (stored) {
     if (stored.serial !== device.serial || !isSameModel(stored, device)) {
-      const owned = await readOwned(trx, ownerId);
-      await keepHistory(trx, owned, stored, device);
-      await adoptRepairs(trx, owned, device);
+      await keepHistory(trx, await readOwned(trx, ownerId), stored, device);
+      await adoptRepairs(trx, await readOwned(trx, ownerId), device);
     }
     return write('changed', device);
   }

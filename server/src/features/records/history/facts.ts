@@ -91,7 +91,7 @@ export async function readHistory(db: Db, { ownerId, deviceId, notesOf }: Subjec
   const saved = found([...owned.devices, ...copies].filter(({ id }) => id === deviceId));
   const device = { ...saved, serial: serialOf(saved, owned.repairs) };
 
-  const { certain, likely } = repairsOfDevice(saved, owned);
+  const { certain, likely, possible } = repairsOfDevice(saved, owned);
   const ids = [...certain, ...likely].map(({ id }) => id);
   const records = await collectedAmong(db, { ownerId, ids });
   const unsure = new Set(likely.map(({ id }) => id));
@@ -111,6 +111,7 @@ export async function readHistory(db: Db, { ownerId, deviceId, notesOf }: Subjec
     device: { kind: device.kind, brand: device.brand, model: device.model },
     serialEnding: serialEnding(device.serial),
     serialRead: records.some(({ intake }) => isSameSerial(intake?.serial, device.serial)),
+    mayBeIncomplete: possible.some(({ status }) => status === 'collected'),
     entries: entries.sort((a, b) => b.date.localeCompare(a.date)),
   };
 

@@ -84,7 +84,7 @@ export function historyPage(
   lastDay: string,
   result?: CheckResult,
 ): Page {
-  const { entries, ...hero } = historyWords(t, history);
+  const { entries, smallPrint, ...hero } = historyWords(t, history);
   const empty = html`<p class="card">${t('deviceHistory.empty')}</p>`;
   return {
     ...hero,
@@ -92,7 +92,7 @@ export function historyPage(
     content: html`${history.serialEnding && checkForm(t)} ${result && resultNotice(result)}
       <h2>${t('deviceHistory.repairs')}</h2>
       ${entries.length > 0 ? entries.map(entryCard) : empty}
-      <p class="meta">${t('deviceHistory.promise')}</p>
+      <p class="meta">${smallPrint}</p>
       <p class="meta">${t('historyPage.expires', { date: formatDate(t, lastDay) })}</p>`,
   };
 }

@@ -43,7 +43,7 @@ function checkSection(t: TFunction, { share, timeZone }: HistorySource): Section
 
 export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfContent {
   const { history, timeZone } = source;
-  const { eyebrow, heading, subheading, figures, entries } = historyWords(t, history);
+  const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(t, history);
   const cells = figures.map(({ value, label }): Cell => ({
     texts: [
       ['figure', value],
@@ -56,7 +56,7 @@ export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfConten
     label: heading,
     size: paperSizeIn(timeZone),
     timeZone,
-    smallPrint: t('deviceHistory.promise'),
+    smallPrint,
     sections: [
       titleSection(heading, subheading),
       { rows: [{ look: 'panel', cells }] },
