@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '@mendlane/domain';
 import { beforeAll, expect, test } from 'vitest';
 import { version } from '../../package.json';
 import { inRoot } from '../paths';
@@ -64,6 +65,22 @@ test('the app asks only for what it uses, in its own words', () => {
   for (const key of prompts) expect(store.info[key]).toMatch(/^Mendlane .+\.$/);
   expect(store.info).not.toHaveProperty('UIBackgroundModes');
 });
+
+test.each(LANGUAGES)(
+  'both phones offer %s, and an iPhone asks for permissions in it',
+  async (code) => {
+    const file = inRoot(`mobile/src/locales/${code}/permissions.json`);
+    const { ios } = JSON.parse(await readFile(file, 'utf8'));
+    for (const key of Object.keys(store.info).filter((name) => name.endsWith('UsageDescription'))) {
+      expect(store.prompts[LANGUAGES.indexOf(code)].replaceAll('"', '')).toContain(
+        `${key} = ${ios[key]};`,
+      );
+      expect(ios[key] === store.info[key]).toBe(code === 'en');
+    }
+    expect(store.info.CFBundleLocalizations).toContain(code);
+    expect(store.androidLanguages).toContain(`android:name="${code}"`);
+  },
+);
 
 test('Crashlytics starts with the app, with no push registration, analytics or advertising id', () => {
   expect(store.gradle).toContain('com.google.firebase.crashlytics');

@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { LANGUAGES } from '@mendlane/domain';
 import sharp from 'sharp';
 import { glob } from 'tinyglobby';
 import { inRoot } from '../paths';
@@ -17,6 +18,7 @@ const COPIED = [
   'mobile/app.config.ts',
   'mobile/plugins',
   'mobile/assets',
+  'mobile/src/locales',
 ];
 const RELEASE = {
   APP_VARIANT: undefined,
@@ -53,6 +55,10 @@ export async function prebuild(env: NodeJS.ProcessEnv = {}) {
       ],
       gradle: await read('android/app/build.gradle'),
       info: plist.parse(await read('ios/*/Info.plist')),
+      prompts: await Promise.all(
+        LANGUAGES.map((code) => read(`ios/**/${code}.lproj/InfoPlist.strings`)),
+      ),
+      androidLanguages: await read('android/app/src/main/res/xml/locales_config.xml'),
       entitlements: plist.parse(await read('ios/*/*.entitlements')),
       podfile: await read('ios/Podfile'),
       pods: JSON.parse(await read('ios/Podfile.properties.json')),

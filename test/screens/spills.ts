@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** The texts that reach past the side of a box that holds them. */
+/** The texts that reach past the side of a box that holds them, and translations cut short. */
 export const findSpills = (page: Page): Promise<string[]> =>
   page.evaluate(() => {
     function spills(text: Element) {
@@ -16,8 +16,13 @@ export const findSpills = (page: Page): Promise<string[]> =>
       }
       return false;
     }
+    const isCut = (text: Element) =>
+      text.hasAttribute('data-must-show-whole') &&
+      getComputedStyle(text).overflowX !== 'visible' &&
+      text.clientWidth > 1 &&
+      (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4);
     const front = document.querySelector('[role=dialog]') ?? document.body;
     return Array.from(front.querySelectorAll('[dir=auto]:not([inert] *)'))
-      .filter(spills)
+      .filter((text) => spills(text) || isCut(text))
       .map(({ textContent }) => textContent);
   });

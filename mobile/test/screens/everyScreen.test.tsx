@@ -11,6 +11,7 @@ import { settle } from '../support/renderData';
 import { AUDIENCES, REPLIES, SETTINGS, WORLD } from '../support/screenCases';
 import { server } from '../support/server';
 import { press, type } from '../support/steps';
+import { findUntranslated } from '../support/untranslated';
 
 function script(replies: Record<string, object> = {}) {
   for (const [route, reply] of Object.entries(replies)) server.on(route, reply);
@@ -52,6 +53,9 @@ describe.each(Object.entries(AUDIENCES))('%s', (_, { user, cases }) => {
     await screen.findAllByText(shows, { exact: false });
     await settle();
     expect(screen.queryByText(en.crash.title)).toBeNull();
+    expect(navigationRef.getCurrentRoute()?.name).toBe(route);
+
+    expect(await findUntranslated([WORLD, REPLIES, SETTINGS, user, replies])).toEqual([]);
     expect(navigationRef.getCurrentRoute()?.name).toBe(route);
   });
 });

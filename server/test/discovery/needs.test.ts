@@ -40,6 +40,9 @@ test.each([
   'Apple iphone13 scr',
   'i-phone 13 · Screens',
   'ｉＰｈｏｎｅ　１３ screen',
+  'pantalla iphone 13',
+  'iphone13画面',
+  'ｉＰｈｏｎｅ　１３画面修理',
 ])('“%s” suggests that model and service', async (q) => {
   expect(await needsFor(q)).toEqual(['iPhone 13 screen !', 'iPhone 13 Pro screen']);
 });
@@ -56,6 +59,8 @@ test.each([
   ['galaxy watch battery', ['Galaxy Watch 6 battery']],
   ['macbook air keyboard', ['MacBook Air M2 keyboard']],
   ['laptop tune up', ['laptop slow !']],
+  ['Handy Akku', ['smartphone battery !']],
+  ['スマホの画面修理', ['smartphone screen !']],
   ['data recovery', ['data_recovery !']],
   // Words that are left over may name another model, so nothing is taken without asking.
   ['iphone 13 mini screen', ['iPhone 13 screen', 'screen']],

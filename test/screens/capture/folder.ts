@@ -12,6 +12,8 @@ export const STATES = [
   'offline',
   'dark',
   'narrow',
+  'german',
+  'japanese',
   'long-names',
   'large-text',
   'wide',

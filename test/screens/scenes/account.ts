@@ -16,6 +16,7 @@ export const ACCOUNT: Scene[] = [
     from: ['repairs', 'Profile'],
     shows: 'Contact support',
     sheets: [
+      { name: 'language', opener: /^Language/ },
       { name: 'sign-out', opener: 'Sign out' },
       { name: 'change-email', opener: /^Change e-mail address/ },
     ],

@@ -16,6 +16,7 @@ export const OWN_SHOP: Scene[] = [
     path: 'shop',
     from: ['queue', /^Shop( \d|$)/],
     shows: 'Taking bookings',
+    sheets: [{ name: 'shop-language', opener: /^Shop language/ }],
     fetches: true,
   },
   { name: 'own-shop-pending', who: 'pendingOwner', path: 'shop', shows: 'Pending approval' },

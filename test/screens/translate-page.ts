@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { wordsIn } from '../support/words';
+
+const SLOT = /\{\{(\w+).*?\}\}/g;
+
+const flatten = (words: object, path = ''): [string, string][] =>
+  Object.entries(words).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[path + key, value]] : flatten(value as object, `${path}${key}.`),
+  );
+
+const escaped = (text: string) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+
+/** The English sentences, those with most words of their own first. */
+const SENTENCES = flatten(await wordsIn('en'))
+  .map(([key, text]) => {
+    const fixed = text.split(/\{\{.*?\}\}/);
+    const pattern = new RegExp(`^${fixed.map(escaped).join('(.+)')}$`);
+    const slots = [...text.matchAll(SLOT)].map(([, name]) => name);
+    return { key, pattern, slots, own: fixed.join('') };
+  })
+  .filter(({ own }) => /[a-z]/i.test(own))
+  .sort((a, b) => b.own.length - a.own.length);
+
+/** Where several keys have the same English, the longest translation stands for all. */
+function translate(text: string, words: Map<string, string>) {
+  const fitting = SENTENCES.filter(({ pattern }) => pattern.test(text));
+  const [to] = fitting
+    .filter(({ own }) => own === fitting[0]?.own)
+    .flatMap(({ key, pattern, slots }) => {
+      const sentence = words.get(key) ?? words.get(key.replace(/_one$/, '_other'));
+      return (
+        sentence?.replace(
+          SLOT,
+          (slot, name: string) => pattern.exec(text)?.[slots.indexOf(name) + 1] ?? slot,
+        ) ?? []
+      );
+    })
+    .sort((a, b) => b.length - a.length);
+  return to && { to, isWhole: fitting[0]?.slots.length === 0 };
+}
+
+/**
+ * Swaps the page's English for a translation, until the result is called. The app's own switch
+ * would redraw the screen, and so close the sheet or passing state that is being looked at.
+ */
+export async function translatePage(page: Page, language: string): Promise<() => Promise<void>> {
+  const words = new Map(flatten(await wordsIn(language)));
+  const found = await page.evaluateHandle(() => {
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const nodes: Text[] = [];
+    while (walker.nextNode()) nodes.push(walker.currentNode as Text);
+    return nodes.map((node) => ({ node, was: node.data, became: node.data }));
+  });
+  const english = await found.evaluate((texts) => texts.map(({ was }) => was));
+  await found.evaluate(
+    (texts, { swaps, lang }) => {
+      document.documentElement.lang = lang;
+      texts.forEach((text, at) => {
+        if (!swaps[at] || text.node.data !== text.was) return;
+        text.node.data = text.became = swaps[at].to;
+        text.node.parentElement?.toggleAttribute('data-must-show-whole', swaps[at].isWhole);
+      });
+    },
+    { swaps: english.map((text) => translate(text, words)), lang: language },
+  );
+  return () =>
+    found.evaluate((texts) => {
+      document.documentElement.lang = 'en';
+      for (const { node, was, became } of texts) {
+        if (node.data === became) node.data = was;
+        node.parentElement?.removeAttribute('data-must-show-whole');
+      }
+    });
+}
