@@ -17,7 +17,7 @@ test.each([
     jest.requireActual('@/lib/discovery/distance').formatRadius(5),
     formatClock('15:30'),
     formatDate('2027-03-01', 'longDate'),
-    jest.requireActual('i18next').t('reviews.count', { count: 1250 }),
+    jest.requireActual('i18next').t('rating.reviews', { count: 1250 }),
   ];
   expect(shown.join(' | ').replace(/\s/g, ' ')).toContain(expected);
 });

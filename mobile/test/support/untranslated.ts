@@ -5,6 +5,7 @@ import '@/lib/i18n';
 import { setLanguageChoice } from '@/lib/language';
 import { en } from '@/locales/en';
 import regions from '@/locales/ja/regions.json';
+import { navigationRef } from '@/navigation/frontScreen';
 import { inPseudoLanguage, plainTextFinder } from '../../../domain/test/pseudo-language';
 import { settle } from './renderData';
 
@@ -21,10 +22,12 @@ function textsIn(node): string[] {
 
 /** Redraws the app in a pseudo-language, and gives what comes from neither it nor `data`. */
 export async function findUntranslated(data: unknown): Promise<string[]> {
+  const route = navigationRef.getCurrentRoute()?.name;
   await act(() => setLanguageChoice('ja'));
   await settle();
+  expect(navigationRef.getCurrentRoute()?.name).toBe(route);
   const texts = textsIn(screen.toJSON());
-  await act(() => setLanguageChoice(null));
-  await settle();
+  screen.unmount();
+  await setLanguageChoice(null);
   return plainTextFinder([data, brands, 'New York', 'English', 'help@mendlane.example'])(texts);
 }

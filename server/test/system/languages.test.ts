@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { Piscina } from 'piscina';
 import { expect, test, vi } from 'vitest';
 import { inPseudoLanguage, plainTextFinder } from '../../../domain/test/pseudo-language';
 import { wordPdf } from '../../src/features/records/pdf/documents';
+import { columnNamed, kindNamed, serviceNamed } from '../../src/features/shop/prices/file/names';
 import { translator } from '../../src/i18n';
 import { refusal } from '../support/client';
 import { collectedRepair, fetchPdf } from '../support/pdf';
@@ -19,7 +21,8 @@ const server = useServer();
 const ask = (url: string, language: string) =>
   server.app.inject({ url, remoteAddress: newNetwork(), headers: { 'accept-language': language } });
 const languageOf = (markup: string) => /<html lang="(.+?)"/.exec(markup)[1];
-const nextLanguage = async (address: string) => languageOf((await server.mail.next(address)).html);
+const nextLanguage = async (address: string) =>
+  languageOf((await server.mail.next(address)).parsed.html);
 const linesOf = (markup: string) => markup.split(/<style.*?<\/style>|<[^>]+>|&#?\w+;/s);
 
 test.each([
@@ -82,7 +85,7 @@ test('mail, pages and papers hold no text from outside the locale files', async 
   const mails = server.mail.mails.slice(earlier).filter(({ to }) => readers.includes(to));
   expect(new Set(mails.map(({ to }) => to))).toEqual(new Set(readers));
 
-  const share = await customer.post(`/devices/${record.deviceId}/shares`, {});
+  const share = await customer.post(`/devices/${record.deviceId}/shares`, { id: randomUUID() });
   const paths = [trackingPath(walkIn), new URL(share.body.url).pathname, '/unsubscribe/none'];
   const pages = await Promise.all(paths.map((path) => ask(path, 'ja')));
 
@@ -106,7 +109,13 @@ test('mail, pages and papers hold no text from outside the locale files', async 
 
   const { body: details } = await staff.get(`/shops/${shopId}`);
   const findPlain = plainTextFinder([walkIn, record, details, readers, 'mendlane.example']);
-  const markup = [...mails.map(({ html }) => html), ...pages.map(({ body }) => body)];
+  const markup = [...mails.map(({ parsed }) => parsed.html), ...pages.map(({ body }) => body)];
   const lines = mails.flatMap(({ subject, text }) => [subject, ...text.split('\n')]);
   expect(findPlain([...lines, ...markup.flatMap(linesOf), ...printed, 'Stray'])).toEqual(['Stray']);
+});
+
+test('a price file may name its columns, kinds and services in any language', () => {
+  expect(['Preis', 'Modelo', 'Serviço'].map(columnNamed)).toEqual(['price', 'model', 'service']);
+  expect(['AKKU', 'pantalla'].map(serviceNamed)).toEqual(['battery', 'screen']);
+  expect(kindNamed('Handy')).toBe('smartphone');
 });
