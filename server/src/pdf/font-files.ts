@@ -13,8 +13,9 @@ export const FAMILY_OF_SCRIPT = {
   Cyrillic: TEXT,
   Devanagari: TEXT,
   Hebrew: `${TEXT} Hebrew`,
+  // It has a glyph for each letter of لا and الله. Readers copy a ligature's letters backwards.
+  Arabic: 'Amiri',
   // Noto builds these scripts' letters from raised parts, and Typst's PDFs copy a letter once for each.
-  Arabic: 'Vazirmatn',
   Bengali: 'Hind Siliguri',
   Khmer: 'Kantumruy Pro',
   Thai: 'Sarabun',
@@ -37,6 +38,9 @@ export const FAMILIES = {
 const fileOf = (weight: string) => (family: string) =>
   `${family.toLowerCase().replaceAll(' ', '-')}/${weight}/${family.replaceAll(' ', '')}_${weight}.ttf`;
 
+const boldFileOf = (family: string) =>
+  fileOf(family === FAMILY_OF_SCRIPT.Arabic ? '700Bold' : '600SemiBold')(family);
+
 /**
  * Within the fonts folder, which is laid out like the packages that they come from. The Han fonts
  * have no bold, which would add 30 MB.
@@ -44,5 +48,5 @@ const fileOf = (weight: string) => (family: string) =>
 export const FONT_FILES = [
   fileOf('800ExtraBold')(DISPLAY),
   ...[...FAMILIES.text, FAMILIES.emoji, ...Object.values(FAMILIES.han)].map(fileOf('400Regular')),
-  ...FAMILIES.text.map(fileOf('600SemiBold')),
+  ...FAMILIES.text.map(boldFileOf),
 ];

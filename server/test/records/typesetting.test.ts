@@ -93,6 +93,12 @@ test('letters are shaped: Arabic joins, and Devanagari forms conjuncts', async (
   expect(await glyphsOf('क्ष')).toMatchObject([{ unicode: 'क्ष' }]);
 });
 
+test('no Arabic glyph stands for two letters, which would be copied backwards', async () => {
+  const words = 'الإصلاح لا الآن الله';
+  const drawn = (await glyphsOf(words)).map(({ unicode }) => unicode);
+  expect(drawn.reverse()).toEqual(words.split(''));
+});
+
 test.each([
   ['直す', 'Asia/Shanghai', 'NotoSansJP'],
   ['直 화면', 'UTC', 'NotoSansKR'],

@@ -50,6 +50,8 @@ export const PARTS = /* typst */ String.raw`
   })
 } else { par(words) }
 
+#let arabic = regex("\\p{Arabic}")
+
 #let paragraph(it, fill: auto, scale: 1, fit: wrapped) = {
   let (font, size, leading, color) = theme.styles.at(it.style)
   let families = theme.families
@@ -66,6 +68,8 @@ export const PARTS = /* typst */ String.raw`
       size: size * scale * 1pt,
       fill: if fill == auto { tone(color) } else { fill },
       dir: if "rightToLeftFamily" in it { rtl } else { ltr },
+      // Readers take the room that it makes within an Arabic word for a space.
+      kerning: not it.words.contains(arabic),
     )
     set par(leading: gap)
     if it.words.trim() == "" { v(1em) } else { fit(it.words) }
