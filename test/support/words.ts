@@ -12,6 +12,10 @@ export async function wordsIn(language: string): Promise<object> {
 export const labelsIn = async (lng: string) =>
   createInstance().init({
     lng,
-    resources: { [lng]: { translation: await wordsIn(lng) } },
+    resources: {
+      en: { translation: await wordsIn('en') },
+      [lng]: { translation: await wordsIn(lng) },
+    },
+    fallbackLng: 'en',
     interpolation: { escapeValue: false },
   });

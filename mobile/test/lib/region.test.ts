@@ -1,3 +1,6 @@
+// Each case loads the app's modules afresh, and this one's stand-in can load only once.
+jest.mock('@/platform/vault', () => ({ vault: { setItem: jest.fn() } }));
+
 test.each([
   ['en-DE', 'en', '89,00 € | 5 km | 15:30 | Monday, 1 March | 1.250 reviews'],
   ['de-DE', 'en', '89,00 € | 5 km | 15:30 | Monday, 1 March | 1.250 reviews'],
