@@ -1,6 +1,6 @@
 import { foldText } from '../text';
 import type { TypedDevice } from './device';
-import { isSameSerial, serialsDiffer } from './serial';
+import { isSameSerial } from './serial';
 
 /** "Apple iPhone 14", without doubling a brand that was typed into the model as well. */
 export const deviceName = ({ brand, model }: { brand: string; model: string }): string =>
@@ -14,5 +14,6 @@ export const isSameModel = (a: TypedDevice, b: TypedDevice): boolean =>
 /** Whether two bookings may be for one device, though it was typed in again for the second. */
 export function isSameDevice(a: TypedDevice, b: TypedDevice): boolean {
   if (a.id === b.id || isSameSerial(a.serial, b.serial)) return true;
-  return !serialsDiffer(a.serial, b.serial) && isSameModel(a, b);
+  const toldApart = a.serial && b.serial && plain(a.serial) !== plain(b.serial);
+  return !toldApart && isSameModel(a, b);
 }

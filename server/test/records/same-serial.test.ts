@@ -30,6 +30,12 @@ test('a serial that is typed again joins its device, in one account only', async
   expect(body.deviceId).toBe(theirs.id);
 });
 
+test('so does one of letters alone, however it is spaced', async () => {
+  const [customer, device] = [await server.signUp('customer'), newDevice({ serial: 'FVFXKJHD' })];
+  await save(customer, device);
+  expect((await save(customer, newDevice({ serial: 'fvfx kjhd' }))).body).toEqual(device);
+});
+
 test('racing saves of one serial make one device, and “n/a” joins nothing', async () => {
   const customer = await server.signUp('customer');
   const typed = [serial, serial, serial, 'n/a', 'n/a'];

@@ -31,6 +31,9 @@ export async function writeDevice(trx: Trx, ownerId: string, device: Device, now
   return stored !== undefined;
 }
 
+export const isDeviceSaved = async (db: Db, id: string): Promise<boolean> =>
+  (await db.selectFrom('devices').select('id').where('id', '=', id).execute()).length > 0;
+
 /** The owner's saved device, or a 404. */
 export const readDevice = async (db: Db, ownerId: string, id: string): Promise<Device> =>
   found((await devicesOf(db, { ownerId })).filter((device) => device.id === id));

@@ -10,7 +10,7 @@ import {
 } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
 import { adoptRepairs, fileUnder, keepHistory, readOwned } from './filing';
-import { devicesOf, writeDevice } from './queries';
+import { devicesOf, isDeviceSaved, writeDevice } from './queries';
 
 interface Saving {
   /** With `joined`, the device is the one that the owner already had with that serial. */
@@ -44,13 +44,13 @@ export async function saveDevice(
     return write('changed', device);
   }
 
-  const owned = serialKey(device.serial) ? await readOwned(trx, ownerId) : undefined;
+  const owned = device.serial ? await readOwned(trx, ownerId) : undefined;
   const [known] = owned ? devicesWithSerial(device.serial, owned) : [];
   if (known) {
     return write('joined', serialKey(known.serial) ? known : { ...known, serial: device.serial });
   }
   if (when === 'never' || devices.length >= LIMITS.savedDevices) {
-    return { result: 'not_saved', device };
+    return { result: (await isDeviceSaved(trx, device.id)) ? 'not_theirs' : 'not_saved', device };
   }
   const added = await write('added', device);
   if (owned && added.result === 'added') await adoptRepairs(trx, owned, device);
