@@ -115,7 +115,7 @@ test('two colleagues bill a repair, put their slips right and hand it back', asy
     await expect(shown(page, 'Priya Nair got there first')).toBeVisible();
     await button(page, 'Add mine').click();
     await control(page, 'checkbox', 'Aftermarket').click();
-    await expect(sheetOf(page)).toContainText('$402.84 more than was approved');
+    await expect(sheetOf(page)).toContainText('$402.84 more than the approved estimate');
     expect(await sheet?.evaluate((element) => element.isConnected)).toBe(true);
     await confirmSheet(page, 'Save correction');
   });

@@ -41,7 +41,7 @@ test('what staff note at check-in and at ready reaches the customer', async ({ g
   await button(staff, 'Add labour').click();
   await field(staff, 'Line 2 description').fill('Fitting');
   await field(staff, 'Line 2 amount').fill('45');
-  await expect(shown(staff, '$5.90 more than was approved')).toBeVisible();
+  await expect(shown(staff, '$5.90 more than the approved estimate')).toBeVisible();
   await confirmSheet(staff, 'Mark ready');
 
   await expect(customer.getByRole('main')).toContainText(/To pay at pickup\s*\$94\.90/);

@@ -19,7 +19,7 @@ export const work = {
   lineAmount: 'Line {{line}} amount',
   removeLine: 'Remove line {{line}}',
   approved: 'Approved estimate',
-  excess: '{{amount}} more than was approved',
+  excess: '{{amount}} more than the approved estimate',
   warranty: {
     label: { days: 'Warranty days', months: 'Warranty months' },
     use: { days: 'Use days', months: 'Use months' },
