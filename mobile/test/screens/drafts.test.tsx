@@ -100,6 +100,46 @@ test('a repair made elsewhere keeps its id and receipt through a lost answer and
   expect(second).toEqual(first);
 });
 
+describe('at the counter', () => {
+  const lines = [{ kind: 'labour', description: 'Fitting', amountMinor: 4000 }];
+  function aReadyRepair() {
+    const bill = { lines, totalMinor: 4000, dueMinor: 4000 };
+    const repair = aRepair({ status: 'ready', outcome: 'repaired', ...bill });
+    return { user: anOwner(), shops: [aShop()], repairs: [repair], path: `repairs/${repair.id}` };
+  }
+
+  test('a payment keeps its id through a lost answer and a restart', async () => {
+    const [PAY, world] = ['POST /repairs/:id/payments', aReadyRepair()];
+    server.hold(PAY);
+    await renderApp(world);
+    await press('Note a payment');
+    await press('Note payment');
+    await waitFor(() => expect(server.calls(PAY)).toHaveLength(1));
+
+    await restart(world);
+    await screen.findByText('Unfinished: Note a payment');
+    await press('Continue');
+    await press('Note payment');
+    await waitFor(() => expect(server.calls(PAY)).toHaveLength(2));
+    const [first, second] = server.calls(PAY);
+    expect(second).toEqual(first);
+  });
+
+  test.each([
+    ['Correct the work or bill', /^Shown to future owners/],
+    ['Correct the check-in', /^Serial/],
+  ])('“%s” can be continued after a restart', async (task, field) => {
+    const world = aReadyRepair();
+    await renderApp(world);
+    await press(new RegExp(task));
+    await type(field, 'PF3K9XQ7');
+    await restart(world);
+    await screen.findByText(`Unfinished: ${task}`);
+    await press('Continue');
+    expect(await screen.findByDisplayValue('PF3K9XQ7')).toBeOnTheScreen();
+  });
+});
+
 describe('a shop’s choices outlast a restart', () => {
   const SAVE = 'PATCH /shops/:id';
   const CENTRE = { lat: 40.739, lng: -73.982 };

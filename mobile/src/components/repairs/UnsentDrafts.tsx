@@ -1,4 +1,6 @@
 import {
+  canCorrectIntake,
+  canCorrectWork,
   canReschedule,
   canSetEstimate,
   canSetReadyBy,
@@ -24,7 +26,12 @@ import { DraftNotice } from './DraftNotice';
 /** A task's title, and whether the repair still allows it. */
 function describeTask(task: string, repair: Repair) {
   const { status } = repair;
+  if (task === 'ready' && canCorrectWork(status)) return ['corrections.work', true] as const;
   switch (task) {
+    case 'intake':
+      return ['corrections.intake', canCorrectIntake(status)] as const;
+    case 'payment':
+      return ['payments.note', !isClosed(status)] as const;
     case 'reschedule':
       return ['plans.reschedule.action', canReschedule(status)] as const;
     case 'estimate':
