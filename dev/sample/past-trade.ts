@@ -68,7 +68,7 @@ export function pastTradeScenes(
     const [issue, description, workDone] = WORDS[service];
     const entry: WalkIn = {
       id,
-      contact: { name: `${inTurn(FIRST_NAMES, visit)} ${inTurn(LAST_NAMES, visit)}` },
+      contact: { name: `${inTurn(FIRST_NAMES, visit)} ${inTurn(LAST_NAMES, visit)}`, phone: `516 555 0${100 + visit}` },
       device: { kind, brand, model },
       service,
       issue,
@@ -105,7 +105,7 @@ export function pastTradeScenes(
     return [
       scene(0, () => enter().then(() => move({ to: 'diagnosing' }))),
       scene(hours, async () => {
-        const work = { outcome: 'repaired', workDone, ...bill } as const;
+        const work = { outcome: 'repaired', workDone, warrantyDays: 90, ...bill } as const;
         amountMinor = (await move({ to: 'ready', services: [service], ...work })).dueMinor;
       }),
       scene(hours + 2, () =>

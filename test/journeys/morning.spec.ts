@@ -14,9 +14,9 @@ import { button, confirmSheet, control, field, makeMove, openTab, shown } from '
 
 const AT_THE_COUNTER = { viewport: { width: 1280, height: 800 }, path: 'queue' };
 
-async function openJob(page: Page, model: string) {
-  await openTab(page, 'In progress');
-  await button(page, new RegExp(`${model}.*ML-`)).click();
+async function openJob(page: Page, model: string, tab = 'In progress') {
+  await openTab(page, tab);
+  await button(page, new RegExp(`${model}.*(ML-|Submitted)`)).click();
   await expect(control(page, 'heading', new RegExp(model))).toBeVisible();
 }
 
@@ -44,12 +44,15 @@ async function enter(page: Page, action = 'Check in without printing') {
 }
 
 async function mend(page: Page) {
-  for (const move of ['Diagnose', 'Start repair', 'Mark ready']) await makeMove(page, move);
+  await makeMove(page, 'Diagnose');
+  await button(page, 'Mark ready').click();
+  await control(page, 'radio', 'Repaired').check();
+  await confirmSheet(page, 'Mark ready');
 }
 
 /** Ends the open repair, with one of the chips of that move's sheet. */
 async function close(page: Page, move: string, chip?: string) {
-  await button(page, move).last().click();
+  await button(page, move).click();
   if (chip) await control(page, 'checkbox', chip).click();
   await confirmSheet(page, move);
 }
@@ -64,7 +67,7 @@ async function download(page: Page, label: string | RegExp) {
 test('two staff run a morning of twelve mixed jobs, and its report adds up', async ({
   given,
   open,
-  browserErrors,
+  breakServer,
 }) => {
   test.slow();
   const [customer, shop] = await Promise.all([given.customer(), given.shop({ warrantyDays: 90 })]);
@@ -83,6 +86,7 @@ test('two staff run a morning of twelve mixed jobs, and its report adds up', asy
 
   await test.step('1: booked online, and $120 paid by card', async () => {
     await booked('Yoga 7', 'submitted', 12_000);
+    await openJob(owner, 'Yoga 7', 'Queue');
     await makeMove(owner, 'Accept');
     await openJob(tech, 'Yoga 7');
     await makeMove(tech, 'Check in');
@@ -92,6 +96,7 @@ test('two staff run a morning of twelve mixed jobs, and its report adds up', asy
 
   await test.step('2: declined', async () => {
     await booked('Legion 5', 'submitted');
+    await openJob(owner, 'Legion 5', 'Queue');
     await close(owner, 'Decline', 'No parts');
   });
 
@@ -238,13 +243,8 @@ test('two staff run a morning of twelve mixed jobs, and its report adds up', asy
   });
 
   await test.step('it can still be read after a restart with no connection', async () => {
-    browserErrors.allow(/net::ERR_/);
-    await owner.goBack();
-    await owner.route(
-      (url) => !url.pathname.startsWith('/app/'),
-      (call) => call.abort(),
-    );
-    await owner.reload();
+    await breakServer(owner, 'absent');
+    await owner.goto('shop/reports');
     await expect(shown(owner, /^These figures were saved/)).toBeVisible();
     await expect(report).toContainText('Taken$534.50');
   });
