@@ -68,7 +68,10 @@ export function pastTradeScenes(
     const [issue, description, workDone] = WORDS[service];
     const entry: WalkIn = {
       id,
-      contact: { name: `${inTurn(FIRST_NAMES, visit)} ${inTurn(LAST_NAMES, visit)}`, phone: `516 555 0${100 + visit}` },
+      contact: {
+        name: `${inTurn(FIRST_NAMES, visit)} ${inTurn(LAST_NAMES, visit)}`,
+        phone: `516 555 0${100 + visit}`,
+      },
       device: { kind, brand, model },
       service,
       issue,
