@@ -16,6 +16,8 @@ import { TapShield } from '@/components/ui/TapShield';
 import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { useLanguageLoaded } from '@/hooks/useLanguage';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { laterPart } from '@/navigation/laterPart';
+import { hasAppShell } from '@/platform/appShell';
 import { GestureRoot } from '@/platform/gestures';
 import { KeyboardProvider } from '@/platform/keyboard';
 import type { PushGateway } from '@/platform/pushGateway';
@@ -23,6 +25,8 @@ import { hideSplash, holdSplash, useSplashUntil } from '@/platform/splash';
 import { tab } from '@/platform/tabs';
 
 holdSplash();
+// Files that a browser has kept take nothing from the line.
+if (hasAppShell()) void laterPart.load();
 
 interface Props {
   pushGateway?: PushGateway;

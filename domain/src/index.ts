@@ -1,3 +1,4 @@
+// A browser's first screen loads all of this, so what needs a large library is exported apart.
 export * from './account/auth';
 export * from './account/deletion';
 export * from './account/erased';
@@ -36,9 +37,7 @@ export * from './email';
 export * from './languages';
 export * from './limits';
 export * from './money';
-export * from './phone';
 export * from './problem';
-export * from './qr-code';
 export * from './records/added-repair';
 export * from './records/device';
 export * from './records/device-history';
@@ -47,7 +46,6 @@ export * from './records/device-name';
 export * from './records/device-repairs';
 export * from './records/history-wording';
 export * from './records/record';
-export * from './records/search';
 export * from './records/serial';
 export * from './records/shop-contact';
 export * from './records/warranty';

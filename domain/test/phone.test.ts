@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatPhone, parsePhone } from '../src';
+import { formatPhone, parsePhone } from '../src/phone';
 import { inEnglish } from './support';
 
 test.each([

@@ -9,11 +9,11 @@ import {
   parseCoordinates,
   problem,
   requiredLine,
-  searchTerms,
   serialField,
   shopQuerySchema,
   typedText,
 } from '../src';
+import { searchTerms } from '../src/records/search';
 import { inEnglish, SEEDED } from './support';
 
 const line = requiredLine(10, 'name_needed');

@@ -16,6 +16,7 @@
       }
       body {
         overflow: hidden;
+        background: var(--color-page);
       }
       #root {
         display: flex;

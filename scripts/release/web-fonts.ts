@@ -51,7 +51,8 @@ async function icons(folder: string) {
     `@font-face{font-family:ionicons;font-display:block;src:url(${url})}`,
     ...used.map(({ name, glyph }) => `[data-icon=${name}]::before{content:"${glyph}"}`),
   ];
-  return `${preload(url)}<style>${rules.join('')}</style>`;
+  // Not preloaded: it comes while the app waits for its first answer, when the line is free.
+  return `<style>${rules.join('')}</style>`;
 }
 
 /** Writes the browser's fonts, and returns the markup that declares them. */

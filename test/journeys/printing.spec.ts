@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { qrShape, tagPath } from '@mendlane/domain';
+import { tagPath } from '@mendlane/domain';
+import { qrShape } from '@mendlane/domain/qr-code';
 import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { expect, test } from '../support/fixtures';

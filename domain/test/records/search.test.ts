@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import type { Role } from '../../src';
 import {
   matchesSearch,
   recordSearchText,
   searchTerms,
-  type Role,
   type SearchedRecord,
-} from '../../src';
+} from '../../src/records/search';
 
 const record = {
   reference: 'ML-7K42-Q9',

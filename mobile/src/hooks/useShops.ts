@@ -1,21 +1,16 @@
-import { useServices } from '@context/ServicesContext';
 import { useSavedShops, useUser } from '@context/SessionContext';
 import type { FoundShop, Need, Shop, ShopPage, ShopQuery } from '@mendlane/domain';
 import {
   infiniteQueryOptions,
   skipToken,
-  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
-import { changeShop, createShop, fetchShop, fetchShops } from '@/api/shops';
+import { fetchShop, fetchShops } from '@/api/shops';
 import { useKeepFoundShops } from '@/hooks/discovery/useNeedPrice';
-import { useShopDraft } from '@/hooks/shop/useShopDraft';
-import { SHOP_EDITS } from '@/lib/shop/shopEdits';
 import type { Loadable } from './loadable';
-import { useSaveEdit, type SaveHandlers } from './useSaveEdit';
 
 const APPROVAL_CHECK_MS = 5000;
 /** A counter's screen stays open all day, while the owner or the admin may change the shop. */
@@ -24,7 +19,7 @@ const OWN_SHOP_CHECK_MS = 60_000;
 /** The queries that hold what a search found. */
 export const RESULT_QUERIES = ['shops', 'pins', 'savedShops', 'suggestions'];
 
-const shopKey = (id: string | null) => ['shop', id];
+export const shopKey = (id: string | null) => ['shop', id];
 
 /** Shops that have been seen open at once, and read offline. */
 export function useRememberShops() {
@@ -106,57 +101,3 @@ export function useShop(id: string | null, checkEveryMs?: number): Loadable<Shop
 }
 
 export const useOwnShop = (): Loadable<Shop> => useShop(useUser().shopId, OWN_SHOP_CHECK_MS);
-
-export function useCreateShop() {
-  const draft = useShopDraft();
-  const { session } = useServices();
-  const user = useUser();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: createShop,
-    onSuccess: (shop) => {
-      queryClient.setQueryData(shopKey(shop.id), shop);
-      draft.clear();
-      return session.setUser({ ...user, shopId: shop.id, shopRole: 'owner' });
-    },
-    onError: (error) => {
-      // An earlier try was stored, but its answer was lost.
-      if (isRefusal(error, 'already_has_shop')) void session.refreshUser();
-    },
-  });
-}
-
-export function useSaveShop(id: string, handlers: SaveHandlers<Shop>) {
-  const { keptPhotos } = useServices();
-  const queryClient = useQueryClient();
-  const remember = useRememberShops();
-  async function keep(shop: Shop) {
-    await queryClient.cancelQueries({ queryKey: shopKey(id) });
-    remember([shop]);
-    return shop;
-  }
-  return useSaveEdit({
-    rules: SHOP_EDITS,
-    send: async (change) => {
-      const pictures = [change.logoPath ?? [], change.photoPaths ?? []].flat();
-      for (const path of pictures) await keptPhotos.upload(path);
-      const saved = await changeShop(id, change);
-      if (pictures.length > 0) void keptPhotos.discard(pictures);
-      return keep(saved);
-    },
-    read: () => fetchShop(id).then(keep),
-    ...handlers,
-  });
-}
-
-export function useChangeShopLanguage(id: string) {
-  const queryClient = useQueryClient();
-  const remember = useRememberShops();
-  return useMutation({
-    mutationFn: (language: string) => changeShop(id, { language }),
-    onSuccess: async (shop) => {
-      await queryClient.cancelQueries({ queryKey: shopKey(id) });
-      remember([shop]);
-    },
-  });
-}

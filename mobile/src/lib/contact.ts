@@ -1,11 +1,11 @@
-import { formatPhone } from '@mendlane/domain';
 import { t } from 'i18next';
 import { isAtDoor, type ShopPin } from '@/lib/discovery/pinArea';
 import { composeMail, dial, openDirections, openSite } from '@/platform/links';
+import { quotedPhone } from './quotedPhone';
 import { toastFailure } from './toast';
 
 export function call(phone: string): void {
-  dial(phone).catch(() => toastFailure(t('failure.noDialler', { phone: formatPhone(phone) })));
+  dial(phone).catch(() => toastFailure(t('failure.noDialler', { phone: quotedPhone(phone) })));
 }
 
 /** A maps app places an address better than the centre of its postcode or town does. */

@@ -1,4 +1,4 @@
-import { parsePhone } from '@mendlane/domain';
+import { parsePhone } from '@mendlane/domain/phone';
 
 /** A typed number as the server would store it. One that it would refuse stays as typed. */
 export function storedPhone(typed: string | null | undefined, country?: string | null) {

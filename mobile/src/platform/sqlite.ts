@@ -1,4 +1,5 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { openDatabase } from './sqliteLibrary';
 import { tab } from './tabs';
 import { withTimeout } from './withTimeout';
 
@@ -7,5 +8,5 @@ const PATIENCE_MS = 10_000;
 
 export async function openSqlite(): Promise<SQLiteDatabase> {
   await tab.claim();
-  return withTimeout(PATIENCE_MS, openDatabaseAsync('mendlane.db'));
+  return withTimeout(PATIENCE_MS, openDatabase('mendlane.db'));
 }

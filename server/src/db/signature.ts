@@ -1,4 +1,4 @@
-import type { SearchTerm } from '@mendlane/domain';
+import type { SearchTerm } from '@mendlane/domain/records/search';
 
 const BITS = 512;
 

@@ -1,4 +1,4 @@
-import { parsePhone } from '@mendlane/domain';
+import { parsePhone } from '@mendlane/domain/phone';
 import { invalidField } from './refusal';
 
 export function checkedPhone(typed: string | null | undefined, country?: string, field = 'phone') {

@@ -1,4 +1,5 @@
-import { LIMITS, qrSvg, wordErased } from '@mendlane/domain';
+import { LIMITS, wordErased } from '@mendlane/domain';
+import { qrSvg } from '@mendlane/domain/qr-code';
 import type { TFunction } from 'i18next';
 import type { Cell, FixedPage, PdfContent, Row, Section, Text } from './content';
 import {

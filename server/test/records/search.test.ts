@@ -1,10 +1,5 @@
-import {
-  matchesSearch,
-  MINUTE_MS,
-  recordSearchText,
-  searchTerms,
-  type Repair,
-} from '@mendlane/domain';
+import { MINUTE_MS, type Repair } from '@mendlane/domain';
+import { matchesSearch, recordSearchText, searchTerms } from '@mendlane/domain/records/search';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { encodeCursor } from '../../src/http/cursor';

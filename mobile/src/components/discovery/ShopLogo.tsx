@@ -1,8 +1,8 @@
 import type { Shop } from '@mendlane/domain';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Monogram } from '@/components/ui/Monogram';
 import { usePhoto } from '@/hooks/repairs/usePhoto';
+import { Image } from '@/platform/Image';
 
 function Logo({ name, path }: { name: string; path: string }) {
   const { uri, onError } = usePhoto(path, 'thumbnail');

@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function SafeSides({ children }: PropsWithChildren) {
   const { left, right } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+    <View
+      className="flex-1 bg-page web:bg-transparent"
+      style={{ paddingLeft: left, paddingRight: right }}
+    >
       {children}
     </View>
   );

@@ -1,4 +1,5 @@
-import { formatPhone, type Repair } from '@mendlane/domain';
+import type { Repair } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactButtons } from '@/components/discovery/ContactButtons';

@@ -1,4 +1,4 @@
-import { formatPhone } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';

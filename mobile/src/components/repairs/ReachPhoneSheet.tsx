@@ -1,4 +1,5 @@
-import { formatPhone, isBlank, LIMITS, parsePhone, type Repair, type Role } from '@mendlane/domain';
+import { isBlank, LIMITS, type Repair, type Role } from '@mendlane/domain';
+import { formatPhone, parsePhone } from '@mendlane/domain/phone';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setReachPhone } from '@/api/repairs';

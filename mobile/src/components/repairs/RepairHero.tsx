@@ -1,4 +1,5 @@
-import { deviceName, formatPhone, type Repair, type TypedDevice } from '@mendlane/domain';
+import { deviceName, type Repair, type TypedDevice } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hero, HeroPill } from '@/components/ui/Hero';

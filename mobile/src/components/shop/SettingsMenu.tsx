@@ -1,4 +1,5 @@
-import { dateInZone, formatPhone, WEEKDAYS, type Shop } from '@mendlane/domain';
+import { dateInZone, WEEKDAYS, type Shop } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
 import { Menu, MenuRow } from '@/components/ui/Menu';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { MenuRow } from '@/components/ui/Menu';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { useChangeShopLanguage } from '@/hooks/useShops';
+import { useChangeShopLanguage } from '@/hooks/shop/useShopChanges';
 
 export function ShopLanguageRow({ shop, editable }: { shop: Shop; editable: boolean }) {
   const { t } = useTranslation();

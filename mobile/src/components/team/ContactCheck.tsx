@@ -1,4 +1,5 @@
-import { formatPhone, type Shop, type TeamNews } from '@mendlane/domain';
+import type { Shop, TeamNews } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';

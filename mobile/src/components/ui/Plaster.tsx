@@ -1,5 +1,5 @@
 import { PLASTER } from '@mendlane/domain';
-import { Circle, G, Rect } from 'react-native-svg';
+import { Circle, G, Rect } from '@/platform/shapes';
 
 interface Props {
   transform: string;

@@ -1,4 +1,4 @@
-import { qrShape } from '@mendlane/domain';
+import { qrShape } from '@mendlane/domain/qr-code';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 

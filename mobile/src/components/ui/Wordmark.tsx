@@ -1,7 +1,7 @@
 import { MARK_COLORS } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect, Svg } from '@/platform/shapes';
 import { PALETTES } from '@/theme/palette';
 import { Plaster } from './Plaster';
 import { Text } from './Text';

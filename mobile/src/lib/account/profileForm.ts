@@ -1,4 +1,5 @@
-import { formatPhone, type User, type UserChange } from '@mendlane/domain';
+import type { User, UserChange } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { t } from 'i18next';
 import type { EditRules } from '@/lib/edits';
 

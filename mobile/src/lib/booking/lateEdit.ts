@@ -1,11 +1,6 @@
-import {
-  deviceName,
-  formatPhone,
-  type Booking,
-  type NewMessage,
-  type Repair,
-} from '@mendlane/domain';
+import { deviceName, type Booking, type NewMessage, type Repair } from '@mendlane/domain';
 import { t } from 'i18next';
+import { quotedPhone } from '@/lib/quotedPhone';
 import { withMorePhotos } from '@/lib/repairs/messageDraft';
 import { formatInstant } from '@/lib/dates';
 import { newId } from '@/platform/ids';
@@ -22,7 +17,7 @@ const linesOf = ({ device, issue, preferredSlot, reachPhone }: Request, timezone
     slot: preferredSlot ? formatInstant(preferredSlot, 'dateTime', timezone) : t('slots.anyTime'),
   }),
   reachPhone
-    ? t('reachPhone.given', { phone: formatPhone(reachPhone) })
+    ? t('reachPhone.given', { phone: quotedPhone(reachPhone) })
     : t('reachPhone.takenBack'),
   issue,
 ];

@@ -1,13 +1,11 @@
 import {
   dateInZone,
   deviceName,
-  matchesSearch,
-  recordSearchText,
-  searchTerms,
   warrantyDaysLeft,
   type ClosedStatus,
   type Repair,
 } from '@mendlane/domain';
+import { matchesSearch, recordSearchText, searchTerms } from '@mendlane/domain/records/search';
 import { t } from 'i18next';
 import { groupByTitle } from '@/lib/groups';
 import { closingOf } from './recordFacts';

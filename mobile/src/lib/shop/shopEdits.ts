@@ -1,4 +1,5 @@
-import { formatPhone, photoIdOf, type Shop, type Weekday } from '@mendlane/domain';
+import { photoIdOf, type Shop, type Weekday } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { t } from 'i18next';
 import { formatDate } from '@/lib/dates';
 import { formatClosure, formatSpans } from '@/lib/discovery/shopFacts';

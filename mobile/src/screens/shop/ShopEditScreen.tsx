@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatPhone, shopFieldsSchema, shopSchema, type Shop } from '@mendlane/domain';
+import { shopFieldsSchema, shopSchema, type Shop } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -23,7 +24,8 @@ import { usePreparingPhotos } from '@/hooks/repairs/usePhotoPicker';
 import { useDisruptionCheck } from '@/hooks/shop/useDisruptionCheck';
 import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useChoicesDraft, useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
-import { useOwnShop, useSaveShop } from '@/hooks/useShops';
+import { useSaveShop } from '@/hooks/shop/useShopChanges';
+import { useOwnShop } from '@/hooks/useShops';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { wholeWeek } from '@/lib/shop/hoursEditing';
 import { correctionsSchema } from '@/lib/shop/placement';

@@ -13,7 +13,7 @@ import { Question } from '@/components/ui/Question';
 import { usePlacement } from '@/hooks/shop/usePlacement';
 import { useShopDraft } from '@/hooks/shop/useShopDraft';
 import { useFormChanges } from '@/hooks/useFormChanges';
-import { useCreateShop } from '@/hooks/useShops';
+import { useCreateShop } from '@/hooks/shop/useShopChanges';
 import { showFieldProblems, failureBeyondFields } from '@/lib/formProblems';
 import { placesShop, SECTION_FIELDS, SETUP_SECTIONS, valuesOfSection } from '@/lib/shop/shopForm';
 import type { ScreenProps } from '@/navigation/routes';

@@ -1,4 +1,5 @@
-import type { Repair, SearchTerm } from '@mendlane/domain';
+import type { Repair } from '@mendlane/domain';
+import type { SearchTerm } from '@mendlane/domain/records/search';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../db/database';
 import { isoInstant } from '../../db/json';

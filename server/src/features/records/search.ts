@@ -1,4 +1,5 @@
-import { idField, searchTerms, type RecordQuery, type SearchTerm } from '@mendlane/domain';
+import { idField, type RecordQuery } from '@mendlane/domain';
+import { searchTerms, type SearchTerm } from '@mendlane/domain/records/search';
 import * as z from 'zod';
 import type { Db } from '../../db/database';
 import { objectJson } from '../../db/json';

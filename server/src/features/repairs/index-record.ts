@@ -1,12 +1,5 @@
-import {
-  addDaysToDate,
-  dateInZone,
-  instantInZone,
-  recordSearchText,
-  ROLES,
-  type Repair,
-  type SearchedRecord,
-} from '@mendlane/domain';
+import { addDaysToDate, dateInZone, instantInZone, ROLES, type Repair } from '@mendlane/domain';
+import { recordSearchText, type SearchedRecord } from '@mendlane/domain/records/search';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { signatureOf } from '../../db/signature';

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { usePhoto } from '@/hooks/repairs/usePhoto';
 import type { useZoom } from '@/hooks/repairs/useZoom';
+import { Image } from '@/platform/Image';
 import { ZoomArea } from '@/platform/gestures';
 import { MovingView } from '@/platform/motion';
 import { usePalette } from '@/theme/usePalette';

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePhoto, useUploadProgress } from '@/hooks/repairs/usePhoto';
+import { Image } from '@/platform/Image';
 
 interface Props {
   path: string;

@@ -1,4 +1,5 @@
-import { deviceName, ERASURE, formatPhone } from '@mendlane/domain';
+import { deviceName, ERASURE } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
 import { composeMail } from '../../../mail/compose';
 import type { OpenRepair } from './consequences';

@@ -1,4 +1,5 @@
-import { foldText, formatEmail, parsePhone } from '@mendlane/domain';
+import { foldText, formatEmail } from '@mendlane/domain';
+import { parsePhone } from '@mendlane/domain/phone';
 import type { Target } from './redact';
 
 /** A local number, without its area code. */

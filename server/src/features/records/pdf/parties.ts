@@ -1,4 +1,5 @@
-import { deviceName, formatPhone, type Repair } from '@mendlane/domain';
+import { deviceName, type Repair } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
 import type { Cell, Text } from '../../../pdf/content';
 

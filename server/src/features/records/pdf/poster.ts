@@ -1,4 +1,5 @@
-import { formatPhone, type Shop } from '@mendlane/domain';
+import type { Shop } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
 import type { Cell, FixedPage, Text } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';

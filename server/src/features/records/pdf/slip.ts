@@ -1,4 +1,5 @@
-import { deviceName, formatPhone, isClosed, type Repair, type SlipPaper } from '@mendlane/domain';
+import { deviceName, isClosed, type Repair, type SlipPaper } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
 import { formatDate, knownFacts, moneyIn, type Facts } from '../../../format';
 import type { Cell, PdfContent, Row, Section, Text } from '../../../pdf/content';

@@ -1,4 +1,4 @@
-import { formatPhone } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import { translator } from '../../../i18n';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { composeMail } from '../../../mail/compose';

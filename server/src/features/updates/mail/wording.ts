@@ -1,4 +1,5 @@
-import { dateInZone, deviceName, formatPhone, timeInZone } from '@mendlane/domain';
+import { dateInZone, deviceName, timeInZone } from '@mendlane/domain';
+import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn, type Facts } from '../../../format';
 import type { MailContent } from '../../../mail/content';

@@ -1,0 +1,1 @@
+export { formatPhone as quotedPhone } from '@mendlane/domain/phone';

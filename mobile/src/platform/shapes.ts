@@ -1,0 +1,1 @@
+export { Circle, G, Rect, Svg } from 'react-native-svg';

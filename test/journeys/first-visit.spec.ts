@@ -1,0 +1,72 @@
+import { expect, test } from '../support/fixtures';
+import { button, enterLaptop, field, shown } from '../support/steps';
+
+const LATER_CODE = '**/laterCode-*.js';
+
+test('a shop’s link shows the brand, then the shop, and recovers when the rest fails to load', async ({
+  stack,
+  given,
+  newContext,
+  browserErrors,
+}) => {
+  browserErrors.allow(/net::ERR_FAILED/);
+  const shop = await given.shop();
+  const page = await (await newContext()).newPage();
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(request.url()));
+
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.route('**/_expo/**', (route) => held.then(() => route.continue()));
+  await page.route(LATER_CODE, (route) => route.abort());
+  await page.goto(`${stack.origin}/app/shops/${shop.id}`, { waitUntil: 'commit' });
+  await expect(page.locator('#splash')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate('performance.getEntriesByName("first-contentful-paint").length'))
+    .toBe(1);
+
+  letThrough();
+  await button(page, /^Book a repair/).click();
+  await expect(page.locator('#splash')).toHaveCount(0);
+  await expect(shown(page, 'This part of Mendlane didn’t load')).toBeVisible();
+  const shopCall = asked.indexOf(`${stack.origin}/shops/${shop.id}`);
+  expect(asked.slice(0, shopCall).join()).not.toMatch(/laterCode|BrowserMap|worker|\.wasm/);
+
+  await page.unroute(LATER_CODE);
+  await button(page, 'Try again').click();
+  await button(page, 'Back').click();
+  await enterLaptop(page);
+  await field(page, 'Describe the problem').fill('The hinge has snapped.');
+  await expect.poll(() => page.evaluate('localStorage["mendlane.settings"]')).toContain('hinge');
+
+  // As when a new release has taken the place of this one's files.
+  await page.route(LATER_CODE, (route) => route.abort());
+  await page.reload();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Reload to update')).toBeVisible();
+  page.once('framenavigated', () => void page.unroute(LATER_CODE));
+  await button(page, 'Reload to update').click();
+  await expect(field(page, 'Describe the problem')).toHaveValue('The hinge has snapped.');
+});
+
+test('a booking submitted before SQLite has loaded waits for it, and arrives once', async ({
+  given,
+  open,
+}) => {
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const page = await open(customer, { path: `shops/${shop.id}` });
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await page.context().route('**/*.wasm', (route) => held.then(() => route.continue()));
+  await page.reload();
+
+  await enterLaptop(page);
+  await field(page, 'Describe the problem').fill('The hinge has snapped.');
+  await button(page, 'Next').click();
+  await button(page, 'Submit').click();
+  letThrough();
+  await expect(page).toHaveURL(/repairs\//);
+  await expect
+    .poll(async () => (await shop.owner.get<{ items: unknown[] }>('/repairs')).items)
+    .toMatchObject([{ issue: 'The hinge has snapped.' }]);
+});
