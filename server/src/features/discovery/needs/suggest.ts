@@ -13,7 +13,16 @@ import {
 import type { Db } from '../../../db/database';
 import { kindNames, serviceNames } from '../../../i18n';
 import { findModels, type ListedModel } from './queries';
-import { isBrand, keysIn, labelReader, parter, partOf, wordsOf, type Naming } from './words';
+import {
+  isBrand,
+  keysIn,
+  labelReader,
+  parter,
+  partOf,
+  withTypedBrand,
+  wordsOf,
+  type Naming,
+} from './words';
 
 const MOST_NEEDS = 5;
 const SERVICES_OF_A_MODEL = 2;
@@ -87,8 +96,9 @@ function readAs(listed: ListedModel, words: string[], readers: Readers) {
     service.values.length > 0
       ? service.values
       : [undefined, ...priced.slice(0, SERVICES_OF_A_MODEL)];
+  const named = withTypedBrand(listed, words);
   return {
-    needs: services.map((one): Need => ({ kind, model, service: one })),
+    needs: services.map((one): Need => ({ kind, model: named, service: one })),
     unread,
     isWhole,
     isClear: isWhole && unread === 0 && service.values.length <= 1,

@@ -1,4 +1,4 @@
-import { brandKey, brandsAgree, modelKey, squashModel } from '@mendlane/domain';
+import { brandName, brandsAgree, modelKey, squashModel } from '@mendlane/domain';
 import type { ListedModel } from './queries';
 
 const MOST_WORDS = 12;
@@ -12,7 +12,7 @@ const WITHIN_WORDS = /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\p{N})|(?<=\p{N})(?=\p{
 export const wordsOf = (text: string): string[] =>
   text.split(BETWEEN_WORDS).map(squashModel).filter(Boolean).slice(0, MOST_WORDS);
 
-export const isBrand = (word: string): boolean => brandKey(`${word} 1`) === word;
+export const isBrand = (word: string): boolean => brandName(word) !== undefined;
 
 /** The key of every run of neighbouring words. A bare number names a model only beside a brand. */
 export function keysIn(words: string[]): string[] {
@@ -29,6 +29,16 @@ export function partOf(listed: ListedModel): (word: string) => boolean {
   return (word) =>
     endings.some((ending) => ending.startsWith(word)) ||
     (isBrand(word) && brandsAgree(word, listed.brandKey));
+}
+
+/** A brand that was typed before a model stays with it, though the price list leaves it out. */
+export function withTypedBrand(listed: ListedModel, words: string[]): string {
+  const brand = words.find(
+    (word, at) => isBrand(word) && listed.modelKey.startsWith(words[at + 1] ?? ' '),
+  );
+  if (!brand || listed.brandKey) return listed.model;
+  const whole = [brandName(brand), listed.model].join(' ');
+  return modelKey(whole) === listed.modelKey ? whole : listed.model;
 }
 
 export interface Naming<Value> {
