@@ -7,6 +7,7 @@ import {
   control,
   enterLaptop,
   field,
+  goOffline,
   makeMove,
   openTab,
   shown,
@@ -116,7 +117,7 @@ test('9. Offline message', async ({ given, open, browserErrors }) => {
   const staff = await open(shop.owner, { path: `repairs/${id}` });
   await field(page, 'Message the shop').fill('Is Friday still likely?');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Send').click();
   await expect(shown(page, 'Pending')).toBeVisible();
 

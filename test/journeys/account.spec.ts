@@ -5,6 +5,7 @@ import {
   control,
   expectSignedOut,
   field,
+  goOffline,
   shown,
   signIn,
 } from '../support/steps';
@@ -81,7 +82,7 @@ test('an address is changed, and signing out offline ends the session later', as
   await expect(shown(page, 'E-mail address changed')).toBeVisible();
   expect(await customer.get('/me')).toMatchObject({ email: 'ada.new@example.com' });
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Sign out').click();
   await confirmSheet(page, 'Sign out');
 

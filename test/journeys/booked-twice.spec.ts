@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { breakServer, FAULT_LOGS } from '../support/server-faults';
-import { button, confirmSheet, control, enterLaptop, field, shown } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  enterLaptop,
+  field,
+  goOffline,
+  shown,
+} from '../support/steps';
 
 const [FIRST, EDITED] = ['It will not charge.', 'It will not charge from the left port.'];
 const BOOKINGS = /^POST \/repairs$/;
@@ -31,7 +39,7 @@ for (const fault of ['offline', 'failing', 'absent'] as const) {
     const page = await open(customer, { path: `shops/${shop.id}` });
     await enterLaptop(page);
     const server = fault === 'offline' ? null : await breakServer(page, fault, BOOKINGS);
-    await page.context().setOffline(!server);
+    if (!server) await goOffline(page);
     await submit(page, FIRST);
     await expect(shown(page, 'Pending')).toBeVisible();
     await edit(page);
@@ -96,7 +104,7 @@ test('a booking that another device overtakes is held back once, and shows that 
   const [customer, shop] = [await given.customer(), await given.shop()];
   const page = await open(customer, { path: `shops/${shop.id}` });
   await enterLaptop(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await submit(page, FIRST);
   await expect(shown(page, 'Pending')).toBeVisible();
   await given.repair({ customer, shop, device, status: 'accepted' });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, control, shown } from '../support/steps';
+import { button, control, goOffline, shown } from '../support/steps';
 
 const CAUGHT_UP = 'You’re all caught up';
 const UNCONFIRMED = 'Nothing here when last checked';
@@ -36,7 +36,7 @@ test('the Queue says what is known of a failing, absent or slow server, while a 
   await expectCause('Mendlane isn’t answering');
   await slow.mend();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expectCause('You’re offline');
   await page.context().setOffline(false);
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, chooseFromChip, control, shown } from '../support/steps';
+import { button, chooseFromChip, control, goOffline, shown } from '../support/steps';
 
 const geolocation = { latitude: 40.7282, longitude: -73.9857 };
 const UPTOWN = { name: 'Uptown Fix', lat: 40.8, lng: -73.96 };
@@ -86,7 +86,7 @@ test('offline, shops already seen can still be filtered', async ({
   const page = await open(await given.customer(), { geolocation });
   await expect(button(page, /2 shops near you/)).toBeVisible();
   await expect(button(page, 'Uptown Fix')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await chooseFromChip(page, 'Device', 'Tablet');
 
   await expect(cards(page)).toHaveText([/Uptown Fix/]);

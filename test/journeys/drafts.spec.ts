@@ -12,6 +12,7 @@ import {
   enterEmailAndCode,
   expectSignedOut,
   field,
+  goOffline,
   shown,
 } from '../support/steps';
 
@@ -92,7 +93,7 @@ test('a note outlasts the Update screen, and a lost reply does not double it', a
 
   await outdateApp(page);
   await page.clock.setSystemTime(Date.now() + 120_000);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.context().setOffline(false);
   await expect(shown(page, 'Update Mendlane to carry on')).toBeVisible();
   await page.unroute('**/about');

@@ -5,7 +5,7 @@ import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import type { createGiven } from '../support/given';
-import { button, confirmSheet, control, field, openTab, shown } from '../support/steps';
+import { button, confirmSheet, control, field, goOffline, openTab, shown } from '../support/steps';
 
 type Given = ReturnType<typeof createGiven>;
 
@@ -107,7 +107,7 @@ test('a record never opened is found and read offline', async ({ given, open, br
     await page.reload();
     await expect(cards(page)).toHaveCount(2, { timeout: tries * 5000 });
   }).toPass();
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await search(page).fill('x9k1q');
   await expect(cards(page)).toHaveText([/iPhone/]);

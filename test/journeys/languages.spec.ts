@@ -3,7 +3,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, shown } from '../support/steps';
+import { button, confirmSheet, control, field, goOffline, shown } from '../support/steps';
 import { labelsIn } from '../support/words';
 
 const geolocation = { latitude: 40.7282, longitude: -73.9857 };
@@ -105,7 +105,7 @@ test('a chosen language alone is loaded, decides the mail, and starts offline', 
     .toBe('activated');
   await expect.poll(keptLanguages).toBe(1);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.reload();
   await expect(button(page, startingWith(t('languages.title')))).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Feed } from '@mendlane/domain';
 import { expect, test } from '../support/fixtures';
 import { outdateApp } from '../support/later-server';
-import { button, field, shown } from '../support/steps';
+import { button, field, goOffline, shown } from '../support/steps';
 
 test('an open app that is too old asks for an update, then sends what was waiting', async ({
   given,
@@ -20,7 +20,7 @@ test('an open app that is too old asks for an update, then sends what was waitin
 
   await outdateApp(page);
   browserErrors.allow(/net::ERR_/);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(shown(page, /You’re offline/).first()).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, 'Update Mendlane to carry on')).toBeVisible();

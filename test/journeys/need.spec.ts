@@ -8,6 +8,7 @@ import {
   control,
   enterEmailAndCode,
   field,
+  goOffline,
   openTab,
   shown,
 } from '../support/steps';
@@ -129,7 +130,7 @@ test('chips find the same prices, which stay readable offline', async ({
   await chooseFromChip(page, 'Model', 'iPhone 13');
   await expect(cards(page).first()).toHaveText(/Shut Shop.*from \$99/);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await control(page, 'checkbox', 'Open now').click();
   await expect(shown(page, /Shops saved/)).toBeVisible();
   await expect(cards(page)).toHaveText([/\$119/, /\$139/, /Ask for a price/]);

@@ -1,7 +1,15 @@
 import type { Message, Page as ListPage, Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { attachPhoto, button, control, enterLaptop, field, shown } from '../support/steps';
+import {
+  attachPhoto,
+  button,
+  control,
+  enterLaptop,
+  field,
+  goOffline,
+  shown,
+} from '../support/steps';
 
 test.use({ serviceWorkers: 'allow' });
 test.beforeEach(({ browserErrors }) => browserErrors.allow(/net::ERR_|status of 503/));
@@ -20,7 +28,7 @@ test('pending messages outlast a cold start with no server, and arrive in order'
   await expect(control(page, 'list', 'Messages')).toContainText('near any liquid');
   await appIsKept(page);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await stack.stopServer();
   try {
     for (const text of ['One', 'Two']) {
@@ -50,7 +58,7 @@ test('a booking made offline, with a photo, becomes its repair', async ({ given,
   await enterLaptop(page);
   await appIsKept(page);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await field(page, 'Describe the problem').fill('The hinge has snapped.');
   await attachPhoto(page);
   await button(page, 'Next').click();

@@ -1,7 +1,7 @@
 import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, shown } from '../support/steps';
+import { button, confirmSheet, control, field, goOffline, shown } from '../support/steps';
 
 async function reschedule(page: Page, daysAhead: number) {
   await button(page, /Reschedule/).click();
@@ -78,7 +78,7 @@ test('offline, each side is told what needs a connection', async ({
   const [page, staff] = [await open(customer, { path }), await open(shop.owner, { path })];
   for (const side of [page, staff]) {
     await expect(button(side, /Reschedule/)).toBeEnabled();
-    await side.context().setOffline(true);
+    await goOffline(side);
   }
 
   for (const name of ['Reschedule', 'Cancel', 'Approve', 'Decline'])

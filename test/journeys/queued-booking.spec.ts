@@ -7,6 +7,7 @@ import {
   control,
   enterLaptop,
   field,
+  goOffline,
   openTab,
   shown,
 } from '../support/steps';
@@ -17,7 +18,7 @@ test.beforeEach(({ browserErrors }) => browserErrors.allow(/ERR_INTERNET_DISCONN
 
 async function submitOffline(page: Page) {
   await field(page, 'Describe the problem').fill(ISSUE);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Next').click();
   await button(page, 'Submit').click();
   await expect(shown(page, 'Pending')).toBeVisible();

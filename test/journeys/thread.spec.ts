@@ -1,5 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import { attachPhoto, button, confirmSheet, control, field, shown } from '../support/steps';
+import {
+  attachPhoto,
+  button,
+  confirmSheet,
+  control,
+  field,
+  goOffline,
+  shown,
+} from '../support/steps';
 
 test('the customer’s reply lets the shop move on', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
@@ -66,7 +74,7 @@ test('a message to a repair that closed meanwhile stays as Not sent', async ({
   const { id } = await given.repair({ customer, shop });
   const page = await open(customer, { path: `repairs/${id}` });
   await field(page, 'Message the shop').fill('Can I come at noon?');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Send').click();
   await shop.owner.post(`/repairs/${id}/status`, { to: 'declined', declineReason: 'No parts.' });
   await page.context().setOffline(false);

@@ -105,3 +105,11 @@ export async function countTaps(page: Page): Promise<() => number> {
   await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
   return () => taps;
 }
+
+/** Cuts the network once the browser has all of the app, which comes after its first screen. */
+export async function goOffline(page: Page): Promise<void> {
+  await expect
+    .poll(() => page.evaluate('performance.getEntriesByName("app-loaded").length'))
+    .toBeGreaterThan(0);
+  await page.context().setOffline(true);
+}

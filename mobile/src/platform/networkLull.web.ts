@@ -1,4 +1,5 @@
 const LULL_MS = 500;
+const LONGEST_WAIT_MS = 3000;
 
 /** Resolves once the page has gone a moment with no download ending. */
 export const networkLull = (): Promise<void> =>
@@ -8,6 +9,7 @@ export const networkLull = (): Promise<void> =>
       clearTimeout(timer);
       timer = setTimeout(end, LULL_MS);
     });
+    setTimeout(end, LONGEST_WAIT_MS);
     downloads.observe({ type: 'resource' });
 
     function end() {

@@ -5,6 +5,7 @@ import { finishLoading, settle, skeletons } from '../settle';
 import { abandonSheet, enterScene, expectText, openSheet, urlOf } from '../visit';
 import { shoot, shootEveryLook } from './camera';
 import { stallApi } from './stall-api';
+import { goOffline } from '../../support/steps';
 
 /** Sends a sheet as it stands. Its own checks stop it, or else the server fails. */
 async function shootFailedSheet(page: Page, name: string, confirm: string) {
@@ -39,7 +40,7 @@ for (const scene of SCENES) {
     }
 
     if (scene.who && !scene.fleeting) {
-      await page.context().setOffline(true);
+      await goOffline(page);
       await expectText(page, /^You’re offline/);
       await shoot(page, name, 'offline');
     }

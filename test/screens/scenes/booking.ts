@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, control, field } from '../../support/steps';
+import { button, control, field, goOffline } from '../../support/steps';
 import { homeShop } from '../addresses';
 import type { Scene } from '../scene';
 import { spoilWrites } from '../spoil-writes';
@@ -51,7 +51,7 @@ export const BOOKING: Scene[] = [
     ...booking,
     async steps(page) {
       await review(page);
-      await page.context().setOffline(true);
+      await goOffline(page);
       await submit(page);
     },
     shows: 'Sends when you’re back online',
