@@ -53,7 +53,7 @@ test.each([
   ['iphone 13 pro s', ['iPhone 13 Pro screen', 'iPhone 13 Pro sound']],
   ['iph', ['iPhone 13', 'iPhone 13 Pro']],
   ['s23+ liquid damage', ['Galaxy S23+ liquid']],
-  ['samsung galaxy s23 camera', ['Samsung Galaxy S23 camera !', 'Galaxy S23+ camera']],
+  ['samsung galaxy s23 camera', ['Samsung Galaxy S23 camera !', 'Samsung Galaxy S23+ camera']],
   ['apple iphone13 scr', ['Apple iPhone 13 screen !', 'Apple iPhone 13 Pro screen']],
   ['iphone 13 pro screen nothing', ['iPhone 13 Pro screen !']],
   ['xiaomi 12 screen', ['Xiaomi 12 screen !']],
