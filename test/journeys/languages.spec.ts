@@ -61,6 +61,14 @@ for (const locale of LANGUAGES.filter((code) => code !== 'en')) {
       const label = t(`moves.to.${status}`);
       await button(staff, label).click();
       if (['diagnosing', 'repairing'].includes(status)) continue;
+      if (status === 'accepted') {
+        for (const list of ['days', 'times']) {
+          await control(staff, 'radiogroup', t(`slots.${list}`))
+            .getByRole('radio')
+            .nth(2)
+            .click();
+        }
+      }
       await staff
         .getByRole('dialog')
         .getByRole('button', { name: label, exact: true })
