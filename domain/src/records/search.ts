@@ -3,6 +3,8 @@ import { nationalDigits } from '../phone';
 import type { Repair } from '../repairs/repair';
 import type { Role } from '../repairs/statuses';
 import { foldText } from '../text';
+import type { AddedRepair } from './added-repair';
+import type { Device } from './device';
 
 const PUNCTUATION = /[^\p{L}\p{N}\p{M}]+/gu;
 // A comma between digits is part of an amount.
@@ -55,15 +57,23 @@ const phonesOf = ({ customer, reachPhone }: SearchedRecord) =>
     return phone.endsWith(national) ? [phone] : [phone, `+${national}`];
   });
 
+const namesOf = ({ kind, brand, model, serial }: Device) => [
+  kind === 'other' ? null : kind,
+  brand,
+  ...[model, serial].map((code) => (code ? `${code} ${runTogether(code)}` : null)),
+];
+
+export const addedRepairSearchText = (
+  { device, shopName, summary }: AddedRepair & { device: Device },
+  serviceNames: string[],
+): string => searchableWords(...namesOf(device), shopName, summary, ...serviceNames);
+
 /** What a side finds a record by, which leaves out its own name. Make it once a record. */
 export function recordSearchText(record: SearchedRecord, side: Role): string {
-  const { device } = record;
   const words = searchableWords(
     record.reference,
     (side === 'staff' ? record.customer : record.shop).name,
-    device.kind === 'other' ? null : device.kind,
-    device.brand,
-    ...[device.model, device.serial].map((code) => (code ? `${code} ${runTogether(code)}` : null)),
+    ...namesOf(record.device),
     record.issue,
     record.workDone,
     ...record.lines.map((line) => line.description),

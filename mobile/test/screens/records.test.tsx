@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { aPage, refuse, server } from '../support/server';
-import { press } from '../support/steps';
+import { press, type } from '../support/steps';
 
 test('a repair that a colleague closes joins the records on screen', async () => {
   const repair = aRepair({ status: 'ready' });
@@ -44,6 +44,22 @@ test('trying again makes no second link, and the link goes to the share sheet', 
   const [first, second] = server.calls(MAKE);
   expect(second).toEqual(first);
   expect(JSON.stringify(share.mock.calls)).toContain(url);
+});
+
+test('History lists and finds the repairs that their owner added, marked as theirs', async () => {
+  const record = aRepair({ status: 'collected' });
+  const { id, device, deviceId } = record;
+  const told = { date: '2025-06-14', services: ['battery'], shopName: 'Lisbon Fix', summary: null };
+  server.on('GET /devices', aPage([device]));
+  server.on('GET /added-repairs', aPage([{ id, deviceId, ...told, photoPaths: [] }]));
+  await renderApp({ user: aUser(), repairs: [record], path: 'history' });
+  await screen.findByText('Added by the owner');
+
+  await type(/^Search/, 'porto');
+  expect(screen.queryByText('Added by the owner')).toBeNull();
+  await type(/^Search/, 'lisbon battery');
+  await press(/Lisbon Fix/);
+  expect(await screen.findByText('Edit repair')).toBeOnTheScreen();
 });
 
 test('a long History draws only the records in and near view', async () => {

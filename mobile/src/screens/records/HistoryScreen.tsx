@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/layout/CardList';
 import { ListPane } from '@/components/layout/ListPane';
+import { AddedRepairRows } from '@/components/records/AddedRepairRows';
 import { HistoryHero } from '@/components/records/HistoryHero';
 import { DevicesButton, ExportRow } from '@/components/records/HistoryTools';
 import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
@@ -10,10 +11,13 @@ import { RecordSearch } from '@/components/records/RecordSearch';
 import { StatusChips } from '@/components/records/StatusChips';
 import { FindShopButton } from '@/components/repairs/FindShopButton';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useAddedRepairs } from '@/hooks/records/useAddedRepairs';
+import { useDevices } from '@/hooks/records/useDevices';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useNow } from '@/hooks/useNow';
 import { useIsInPane } from '@/hooks/usePane';
+import { filterAddedRepairs } from '@/lib/records/addedRepairFilters';
 import { choicesIn, filterRecords, type RecordFilters } from '@/lib/records/recordFilters';
 import { groupByClosingMonth } from '@/lib/repairs/repairGroups';
 
@@ -28,6 +32,7 @@ export function HistoryScreen() {
   const filtering = { filters, onChange: setFilters };
   const records = history.data ?? [];
   const found = filterRecords(records, applied, now);
+  const added = filterAddedRepairs(useAddedRepairs().data ?? [], useDevices().data ?? [], applied);
   const hasRecords = records.length > 0;
   const inPane = useIsInPane();
   const hero = hasRecords && <HistoryHero records={found} now={now} />;
@@ -63,9 +68,10 @@ export function HistoryScreen() {
             </>
           )
         }
+        footer={<AddedRepairRows repairs={added} />}
         empty={
           hasRecords ? (
-            <NoMatchingRecords {...filtering} />
+            added.length === 0 && <NoMatchingRecords {...filtering} />
           ) : (
             <EmptyState
               icon="documents-outline"
