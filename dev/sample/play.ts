@@ -4,6 +4,7 @@ import { signUp, type Person, type Profile, type Service } from '../accounts';
 import { approveShop } from '../approval';
 import { benchScene } from './bench';
 import { resaleScene } from './device-history';
+import { pastTradeScenes } from './past-trade';
 import { CUSTOMERS, ownerProfile } from './people';
 import { storyScenes } from './play-story';
 import { fillShopPage } from './shop-page';
@@ -58,7 +59,8 @@ export async function playSample(stage: Stage): Promise<void> {
   const home = opened.get(HOME_SHOP);
   if (home)
     scenes.push(...teamScenes(home, signedIn, today), ...walkInScenes(home, signedIn, today));
-  if (home) scenes.push(benchScene(home, signedIn, today));
+  if (home)
+    scenes.push(...pastTradeScenes(home, signedIn, today), benchScene(home, signedIn, today));
   scenes.push(resaleScene(() => signedIn(CUSTOMERS.maya), today));
   for (const { at, play } of scenes.sort((a, b) => a.at.getTime() - b.at.getTime())) {
     clock.now = at;
