@@ -65,6 +65,18 @@ describe.each(RELEASES)('on the database of $version', (release) => {
     await expect.poll(find).toMatchObject({ body: { items: [{ totalMinor: 18950 }] } });
   });
 
+  test('a report counts old totals as billed, and as neither taken nor due', async () => {
+    const { items } = (await owner.get('/records?status=collected&limit=100')).body;
+    const billedMinor = items.reduce((sum: number, record: any) => sum + record.totalMinor, 0);
+    const year = Number(items[0].closedAt.slice(0, 4));
+    const period = `from=${year - 5}-01-01&to=${year + 1}-12-31`;
+    expect(billedMinor).toBeGreaterThan(0);
+    expect((await owner.get(`/shops/${items[0].shopId}/report?${period}`)).body).toMatchObject({
+      collected: items.length,
+      money: [{ billedMinor, takenMinor: 0, dueMinor: 0 }],
+    });
+  });
+
   test.each<any>(answers)('$by reads $url as before', async ({ by, url, body }) => {
     expect(await server.as(by).get(url)).toMatchObject({ status: 200, body: lasting(body) });
   });

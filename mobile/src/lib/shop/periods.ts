@@ -47,12 +47,13 @@ export const periodKind = ({ from, to }: Period) =>
     isEqual(periodAround(from, step), { from, to }),
   ) ?? 'range';
 
-/** "Dec 14", "December", "2026" or "Dec 1 – Dec 8". Outside the last twelve months, with the year. */
+/** "Dec 14", "December", "2026" or "Dec 1 – Dec 8". With the year, where that could be in doubt. */
 export function namePeriod(period: Period, today: string): string {
   const { from, to } = period;
   const recent = NAMED.twelveMonths(today);
   const isRecent = recent.from <= from && from <= recent.to;
-  const day = (date: string) => formatDate(date, isRecent ? 'dayMonth' : 'date');
+  const isInOneYear = to <= periodAround(from, 'year').to;
+  const day = (date: string) => formatDate(date, isRecent && isInOneYear ? 'dayMonth' : 'date');
   const kind = periodKind(period);
   if (kind === 'year') return formatDate(from, 'year');
   if (kind === 'month') return formatDate(from, isRecent ? 'monthName' : 'month');

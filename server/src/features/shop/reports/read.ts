@@ -96,11 +96,10 @@ export async function readReport(
   }
 
   const hasToday = period.from <= today && today <= period.to;
-  return {
-    ...(await readFigures(period)),
-    step,
-    previous: await readFigures(periodBefore(period, today)),
-    dueOnReady: hasToday ? await findDueOnReady(db, { shopId }) : [],
-    madeAt: now.toISOString(),
-  };
+  const [figures, previous, dueOnReady] = await Promise.all([
+    readFigures(period),
+    readFigures(periodBefore(period, today)),
+    hasToday ? findDueOnReady(db, { shopId }) : [],
+  ]);
+  return { ...figures, step, previous, dueOnReady, madeAt: now.toISOString() };
 }
