@@ -1,0 +1,73 @@
+export const repairs = {
+  tab: 'Reparaturen',
+  groups: { needsYou: 'Sie sind dran', atTheShop: 'In der Werkstatt', upcoming: 'Demnächst' },
+  empty: 'Keine offenen Reparaturen. Finden Sie eine Werkstatt, um eine zu buchen.',
+  findShop: 'Werkstatt finden',
+  updated: 'Stand: {{age}}',
+  answer: 'Jetzt antworten',
+  pickupCode: 'Abholcode {{code}}',
+  awaitingShop: 'Wartet auf die Werkstatt',
+};
+
+export const repair = {
+  title: 'Reparatur',
+  stages: { booked: 'Gebucht', checkedIn: 'Annahme', repair: 'Reparatur', ready: 'Fertig' },
+  shopClosed: {
+    title: 'Diese Werkstatt wurde geschlossen',
+    text: 'Dort nutzt niemand mehr Mendlane. Rufen Sie an oder gehen Sie vorbei, um Ihr Gerät zurückzubekommen. Ihr Abholcode lautet {{code}}.',
+  },
+  infoNeeded: {
+    title: 'Die Werkstatt hat eine Rückfrage',
+    reply: 'Antworten',
+    answered: 'Danke für Ihre Antwort',
+    answeredText: 'Die Werkstatt hat sie erhalten und macht weiter.',
+  },
+  ready: { title: 'Abholbereit', text: 'Nennen Sie diesen Code bei der Abholung.' },
+  sent: { title: 'Anfrage gesendet', text: '{{shop}} bestätigt hier Ihren Abgabetermin.' },
+  beforeYouGo: {
+    title: 'Vor der Abgabe',
+    backUp: { title: 'Daten sichern', text: 'Bei manchen Reparaturen gehen alle Daten verloren.' },
+    signOut: {
+      title: 'Von Konten abmelden',
+      text: 'Schalten Sie auch die Aktivierungssperre aus.',
+    },
+    passcode: {
+      title: 'Nie den Entsperrcode senden',
+      text: 'Entsperren Sie das Gerät bei Bedarf selbst vor Ort.',
+    },
+  },
+  elsewhere: {
+    action: 'Woanders anfragen',
+    title: 'Noch keine Antwort',
+    text: '{{shop}} hat Ihre Anfrage noch nicht beantwortet. Sie können weiter warten oder woanders anfragen.',
+    question: 'Diese Anfrage zuerst stornieren?',
+    help: 'Damit nicht zwei Werkstätten Ihr Gerät erwarten, stornieren wir bei {{shop}}. Gerät, Beschreibung und Fotos werden übernommen.',
+    keep: 'Weiter warten',
+    confirm: 'Anfrage stornieren',
+    ready: 'Wählen Sie eine Werkstatt. Ihre Angaben sind schon eingetragen.',
+    photosLeft: 'Wählen Sie eine Werkstatt. Einige Fotos müssen Sie erneut hinzufügen.',
+  },
+  intakePhotos: 'Fotos der Annahme',
+  collectAt: 'Abholort',
+  needsConnection: 'Diese Buchung lässt sich nur online ändern.',
+  earlierEvents: '{{total}} frühere Einträge anzeigen',
+  fewerEvents: 'Weniger anzeigen',
+  readyByRemoved: 'Vorerst kein Termin',
+  details: 'Details',
+  serial: 'Seriennummer',
+  preferredSlot: 'Wunschtermin',
+  confirmedSlot: 'Abgabe',
+  timeline: 'Verlauf',
+  eventSlot: 'Abgabe: {{slot}}',
+  eventEstimate: 'Kostenvoranschlag: {{amount}}',
+  cancel: {
+    action: 'Stornieren',
+    question: 'Reparatur stornieren?',
+    help: 'Die Werkstatt wird informiert, und die Buchung wandert in Ihre Historie.',
+    keep: 'Behalten',
+    confirm: 'Ja, stornieren',
+    tooLate: 'Zum Stornieren ist es zu spät',
+    tooLateHelp:
+      '{{shop}} hat Ihr Gerät schon angenommen, daher wurde die Reparatur nicht storniert. Schreiben Sie der Werkstatt oder rufen Sie an, wenn Sie es zurückhaben möchten.',
+  },
+};

@@ -1,0 +1,77 @@
+export const intake = {
+  checkSerial: 'Angabe des Kunden. Bitte mit dem Gerät abgleichen.',
+  readSerial: 'Bitte für den Servicebericht am Gerät ablesen.',
+  checkedSerial: 'Seriennr. bei Annahme',
+  condition: 'Zustand',
+  accessories: 'Zubehör',
+  usual: {
+    condition: [
+      'Ohne Spuren',
+      'Kratzer',
+      'Displaybruch',
+      'Dellen',
+      'Wasserspuren',
+      'Geht nicht an',
+    ],
+    accessories: [
+      'Ladegerät',
+      'Kabel',
+      'Hülle',
+      'SIM-Karte',
+      'Speicherkarte',
+      'Stift',
+      'Controller',
+    ],
+  },
+};
+
+export const work = {
+  outcome: 'Ergebnis',
+  done: 'Ausgeführte Arbeiten',
+  add: { part: 'Teil ergänzen', labour: 'Arbeit ergänzen' },
+  description: 'Beschreibung',
+  lineDescription: 'Beschreibung, Position {{line}}',
+  lineAmount: 'Betrag, Position {{line}}',
+  removeLine: 'Position {{line}} entfernen',
+  approved: 'Freigegebener Betrag',
+  excess: '{{amount}} mehr als freigegeben',
+  warranty: {
+    label: { days: 'Garantie in Tagen', months: 'Garantie in Monaten' },
+    use: { days: 'In Tagen', months: 'In Monaten' },
+    starts: 'Ab Abholung',
+    days_zero: 'Keine',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    months_zero: 'Keine',
+    months_one: '{{count}} Monat',
+    months_other: '{{count}} Monate',
+    fromPickup: {
+      days_one: '{{count}} Tag Garantie ab Abholung',
+      days_other: '{{count}} Tage Garantie ab Abholung',
+      months_one: '{{count}} Monat Garantie ab Abholung',
+      months_other: '{{count}} Monate Garantie ab Abholung',
+    },
+  },
+};
+
+export const estimate = {
+  title: 'Ihr Kostenvoranschlag ist da',
+  question: 'Soll die Werkstatt zu diesem Preis reparieren?',
+  review: 'Kosten prüfen',
+  approve: 'Freigeben',
+  approveAfterAll: 'Doch freigeben',
+  decline: 'Ablehnen',
+  declineQuestion: '{{amount}} ablehnen?',
+  declineHelp: 'Die Werkstatt wird informiert und kann einen neuen Kostenvoranschlag senden.',
+  sent: 'Antwort gesendet',
+  recorded: 'Von der Werkstatt erfasst',
+  withdrawn: 'Die Werkstatt hatte sie versehentlich erfasst',
+  tooLate: 'Ihre Antwort kam zu spät',
+  needsConnection: 'Antworten können Sie nur online.',
+  state: {
+    unanswered: '{{amount}} veranschlagt, noch unbeantwortet',
+    lapsed: '{{amount}} veranschlagt, ohne Antwort verfallen',
+    approved: '{{amount}} freigegeben',
+    declined: '{{amount}} abgelehnt',
+  },
+};
