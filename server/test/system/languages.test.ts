@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Piscina } from 'piscina';
 import { expect, test, vi } from 'vitest';
+import { server as english } from '../../../domain/locales/en/server';
+import { server as japanese } from '../../../domain/locales/ja/server';
 import { inPseudoLanguage, plainTextFinder } from '../../../domain/test/pseudo-language';
 import { wordPdf } from '../../src/features/records/pdf/documents';
 import { columnNamed, kindNamed, serviceNamed } from '../../src/features/shop/prices/file/names';
@@ -11,10 +13,7 @@ import { newNetwork, useServer } from '../support/server';
 import { newAddress, openCounter, trackingPath } from '../support/walk-ins';
 
 // In the place of Japanese, whose dates have no Latin letters.
-vi.mock('../../../domain/locales/ja/server.ts', async () => {
-  const { server: english } = await import('../../../domain/locales/en/server');
-  return { server: { ...inPseudoLanguage(english), language: 'ja' } };
-});
+Object.assign(japanese, inPseudoLanguage(english), { language: 'ja' });
 
 const server = useServer();
 
@@ -76,6 +75,7 @@ test('mail, pages and papers hold no text from outside the locale files', async 
   const shop = await openCounter(server, { language: 'ja' });
   const { staff, customer, shopId } = shop;
   for (const person of [staff, customer]) await person.patch('/me', { locale: 'ja' });
+  await server.dueJobsDone('approval-mail');
   const earlier = server.mail.mails.length;
   const email = newAddress();
   const walkIn = await shop.enter({ contact: { name: 'Maya Chen', email } });
