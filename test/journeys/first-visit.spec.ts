@@ -26,7 +26,7 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
     .toBe(1);
 
   letThrough();
-  await button(page, /^Book a repair/).click();
+  await button(page, 'Book repair').click();
   await expect(page.locator('#splash')).toHaveCount(0);
   await expect(shown(page, 'This part of Mendlane didn’t load')).toBeVisible();
   const shopCall = asked.indexOf(`${stack.origin}/shops/${shop.id}`);
