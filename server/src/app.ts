@@ -75,9 +75,6 @@ export async function buildApp(
   acceptJsonOnly(app);
   addSecurityHeaders(app);
   admitCallers(app, createRates(services), (token) => identify(services, token));
-  if (webDir) {
-    await app.register(webApp, { root: webDir, shopHead: shopHead.bind(null, services) });
-  }
 
   await app.register(compress, {
     encodings: ['gzip'],
@@ -85,6 +82,9 @@ export async function buildApp(
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
+  if (webDir) {
+    await app.register(webApp, { root: webDir, shopHead: shopHead.bind(null, services) });
+  }
   await serveOpenApi(app, settings.PUBLIC_URL);
   for (const addRoutes of ROUTES) addRoutes(app, services);
   await app.ready();

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { button, enterLaptop, field, shown } from '../support/steps';
+import { appIsLoaded, button, enterLaptop, field, shown } from '../support/steps';
 
 const LATER_CODE = '**/laterCode-*.js';
 
@@ -30,8 +30,10 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
   await expect(page.locator('#splash')).toHaveCount(0);
   await expect(shown(page, 'This part of Mendlane didn’t load')).toBeVisible();
   const shopCall = asked.indexOf(`${stack.origin}/shops/${shop.id}`);
+  expect(shopCall).toBeGreaterThan(0);
   expect(asked.slice(0, shopCall).join()).not.toMatch(/laterCode|BrowserMap|worker|\.wasm/);
 
+  await appIsLoaded(page);
   await page.unroute(LATER_CODE);
   await button(page, 'Try again').click();
   await button(page, 'Back').click();
@@ -44,7 +46,8 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
   await page.reload();
   await button(page, 'Try again').click();
   await expect(button(page, 'Reload to update')).toBeVisible();
-  page.once('framenavigated', () => void page.unroute(LATER_CODE));
+  await appIsLoaded(page);
+  await page.unroute(LATER_CODE);
   await button(page, 'Reload to update').click();
   await expect(field(page, 'Describe the problem')).toHaveValue('The hinge has snapped.');
 });

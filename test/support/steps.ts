@@ -106,10 +106,13 @@ export async function countTaps(page: Page): Promise<() => number> {
   return () => taps;
 }
 
-/** Cuts the network once the browser has all of the app, which comes after its first screen. */
-export async function goOffline(page: Page): Promise<void> {
-  await expect
+/** Waits until the app has asked for all that it loads after its first screen. */
+export const appIsLoaded = (page: Page) =>
+  expect
     .poll(() => page.evaluate('performance.getEntriesByName("app-loaded").length'))
     .toBeGreaterThan(0);
+
+export async function goOffline(page: Page): Promise<void> {
+  await appIsLoaded(page);
   await page.context().setOffline(true);
 }

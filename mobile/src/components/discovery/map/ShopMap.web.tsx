@@ -15,7 +15,7 @@ export function ShopMap(props: ShopMapProps) {
         {(size) => BrowserMap && <BrowserMap {...props} size={size} />}
       </MapGround>
       {failed && (
-        <View className="absolute inset-0 justify-center p-4">
+        <View className="absolute inset-0 mx-auto max-w-[420px] justify-center p-4">
           <PartFailure part={mapPart} />
         </View>
       )}
