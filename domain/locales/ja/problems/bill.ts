@@ -1,0 +1,16 @@
+export const bill = {
+  bill_changed: '請求額が変わりました。新しい金額を確認して、もう一度お試しください。',
+  discount_too_large: '値引きは明細の合計以下にしてください。',
+  no_charge_with_lines: '無償の修理には明細を追加できません。',
+  origin_of_labour: '部品の区分は、部品にのみ指定できます。',
+  warranty_months_range: '保証期間は0〜{{count}}か月で入力してください。',
+  warranty_twice: '保証期間は、日数か月数のどちらか一方で指定してください。',
+  tax_label_needed: '「消費税」など、税の名称を入力してください。',
+  tax_percent_range: '税率は0〜100の範囲で、小数点以下{{count}}桁までで入力してください。',
+  method_needed: '支払い方法を選んでください。',
+  amount_zero: '0より大きい金額を入力してください。',
+  refund_too_large: '支払い済みの金額を超える返金はできません。',
+  payment_limit: '支払いと返金は、修理1件につき合わせて{{count}}件までです。',
+  only_shop_notes_payments: '支払いを記録できるのは店舗のみです。',
+  nothing_to_correct: 'この工程はまだ行われていないため、訂正する内容がありません。',
+} as const;

@@ -1,0 +1,103 @@
+export const slots = {
+  anyTime: '指定なし',
+  shopTime: '現地時間',
+  inShopTime: '{{time}}（現地時間）',
+  chosen: '選択中：{{slot}}',
+  chosenAny: '選択中：日時の指定なし',
+  chosenNone: '日時は未選択です',
+  days: '日付',
+  times: '時間',
+  calendar: '日付を選ぶ',
+  jump: '日付へ移動',
+  noneThatDay: 'この日は持ち込みできる時間がありません。別の日を選んでください。',
+  none: 'この店舗は、今後2週間は営業予定がありません。',
+};
+
+export const booking = {
+  title: '修理の予約',
+  limitKept: 'この依頼は送信されていません。入力した内容は保存されています。',
+  limitAction: '自分の修理を見る',
+  suspended: {
+    title: 'このアカウントでは新規の予約ができません',
+    text: '進行中の修理はそのまま続き、記録も引き続きご覧いただけます。お心当たりがない場合はお問い合わせください。',
+    reason: '理由',
+    subject: 'アカウントの利用停止について',
+  },
+  gone: {
+    title: 'この店舗では予約できなくなりました',
+    text: 'ほかの店舗を選んでください。入力した内容は引き継がれます。',
+    action: 'ほかの店舗を探す',
+  },
+  device: {
+    removed: 'この機器は削除済みです。この内容で予約すると、「登録機器」に再び追加されます。',
+    question: 'どの機器の修理ですか？',
+    saved: '登録機器',
+    showAll: '{{total}}台すべてを表示',
+    another: '別の機器',
+    anotherHelp: '次回のために登録されます。',
+    notRepaired: 'この店舗では対応していません',
+    kind: '機器の種類',
+    kindsNotTaken: 'グレーの種類は、{{shop}}では対応していません。',
+    brand: 'メーカー',
+    model: '機種',
+    serial: 'シリアル番号',
+    serialHint: '修理記録がこの1台のものだと示せます。',
+  },
+  issue: {
+    question: 'どんな症状ですか？',
+    label: '症状の詳細',
+    example: 'どんな症状が、いつから出ていますか？',
+    slot: '持ち込み希望日時',
+    needed: '上の欄に症状を入力してください。',
+    slotGone: '{{slot}}は選べなくなりました。別の日時を選ぶか、「指定なし」で進んでください。',
+  },
+  duplicate: {
+    title: 'この機器はすでに予約済みです',
+    help: '別の機器や別件の修理の場合のみ、予約を続けてください。',
+    confirm: 'このまま予約',
+  },
+  duplicateUnsent: {
+    title: 'この機器には未送信の依頼があります',
+    help: '今回の依頼に置き換わります。',
+    confirm: '置き換える',
+  },
+  review: {
+    question: '内容をご確認ください',
+    shop: '店舗',
+    device: '機器',
+    issue: '症状',
+    next: '持ち込み日時は店舗が確定します。予約は無料で、機器を預けるまではキャンセルできます。',
+    signInNext: '「依頼する」を押した後、確認コードでメールアドレスを確認します。',
+    submit: '依頼する',
+  },
+};
+
+export const follows = {
+  again: '{{reference}}からの再予約',
+  warranty: '{{reference}}の保証修理',
+  unknown: '前回の修理：{{reference}}',
+  drop: 'この記録との関連付けを解除',
+  open: '前回の記録を開く',
+  elsewhere: 'ほかの店舗の記録です',
+};
+
+export const queued = {
+  title: '依頼内容',
+  pending: '送信待ち',
+  waiting: 'オンラインに戻ると送信されます',
+  waitingForServer: 'Mendlaneにつながり次第、送信されます',
+  sending: '店舗に送信しています…',
+  kept: 'この端末に保存されており、Mendlaneを開いている間に送信されます。',
+  refused: '送信失敗',
+  refusedHelp: 'この依頼は店舗に届いていません。編集して送り直すか、破棄してください。',
+  discard: '破棄',
+  discardQuestion: 'この依頼を破棄しますか？',
+  discardHelp: '症状の説明と写真は、この端末から削除されます。',
+  tooLate: 'この依頼はすでに送信中です。',
+  late: {
+    told: '依頼はすでに店舗に届いていました。変更点はメッセージで送ります。',
+    opening: '依頼内容を変更しました。',
+    device: '機器：{{device}}',
+    slot: '持ち込み希望日時：{{slot}}',
+  },
+};

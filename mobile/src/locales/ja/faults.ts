@@ -1,0 +1,21 @@
+// Each sentence is long enough to be a booking's whole description.
+export const faults = {
+  screen: { label: '画面割れ', sentence: '画面が割れてしまいました。' },
+  battery: { label: 'バッテリー劣化', sentence: 'バッテリーの減りが早いです。' },
+  charging: { label: '充電できない', sentence: '充電ができなくなりました。' },
+  power: { label: '電源が入らない', sentence: '電源が入らなくなりました。' },
+  liquid: { label: '水没・水濡れ', sentence: '内部に液体が入りました。' },
+  camera: { label: 'カメラ', sentence: 'カメラが正常に動きません。' },
+  sound: { label: '音声', sentence: '音が出ない、または音が割れます。' },
+  keyboard: { label: 'キーボード', sentence: '一部のキーが反応しません。' },
+  heat: { label: '発熱', sentence: '本体が熱くなり、ファンの音が大きいです。' },
+  slow: { label: '動作が遅い', sentence: '動作がとても遅くなりました。' },
+  picture: { label: '映らない', sentence: '電源は入りますが、何も映りません。' },
+  controller: { label: 'スティック不良', sentence: 'スティックが勝手に動きます。' },
+  games: { label: 'ソフトを読まない', sentence: 'ディスクやゲームカードを読み込みません。' },
+  buttons: { label: 'ボタン', sentence: 'ボタンが戻らない、または反応しません。' },
+  data_recovery: { label: 'データが消えた', sentence: 'データの復旧をお願いします。' },
+  diagnosis: { label: 'わからない', sentence: '故障の原因を調べてください。' },
+  other: { label: 'その他', sentence: '' },
+  unknown: { label: 'その他の修理項目', sentence: '' },
+} as const;

@@ -1,0 +1,41 @@
+export const photos = {
+  title: '写真',
+  tally: '{{number}} / {{total}}',
+  name: '写真（{{total}}枚中{{number}}枚目）',
+  add: '写真を追加',
+  remove: '{{number}}枚目の写真を削除',
+  camera: '写真を撮る',
+  library: 'ライブラリから選ぶ',
+  cancel: 'キャンセル',
+  privacy: '写真は位置情報を除いて送信されます。',
+  intakeHint: 'お預かり時の傷などを撮影してください。お客様にも表示されます。',
+  sending: '写真を送信中',
+  failed: '写真を読み込めませんでした',
+  reload: '{{number}}枚目の写真を読み込めませんでした。再試行',
+  retry: '再試行',
+  denied: 'Mendlaneにカメラや写真へのアクセスが許可されていません。',
+  settings: '設定で写真へのアクセスを許可',
+  viewer: {
+    title: '写真ビューア',
+    previous: '前の写真',
+    next: '次の写真',
+    zoomIn: '拡大',
+    zoomOut: '縮小',
+    zoom: '{{percent}}%',
+    previewOnly: '元の写真を読み込めなかったため、プレビューを表示しています。',
+  },
+  problem: {
+    tooMany: '写真は{{most}}枚までのため、残りは追加されませんでした。',
+    tooLarge: 'この写真は縮小しても{{megabytes}} MBを超えます。別の写真を選んでください。',
+    unreadable: 'このファイルは写真として読み込めません。JPEGかPNGを選んでください。',
+    notSaved: '写真を保存できませんでした。空き容量を増やして、もう一度お試しください。',
+    noCamera: 'カメラを起動できませんでした。もう一度試すか、ライブラリから選んでください。',
+  },
+};
+
+export const logo = {
+  title: 'ロゴ',
+  name: '店舗のロゴ',
+  add: 'ロゴを追加',
+  remove: 'ロゴを削除',
+};

@@ -1,0 +1,62 @@
+export const notifications = {
+  title: '通知',
+  offerTitle: '未読のお知らせがひと目でわかります',
+  offer: {
+    customer: '通知を許可すると、店舗からの未読の件数がアプリのアイコンに表示されます。',
+    staff: '通知を許可すると、未読の依頼や返信の件数がアプリのアイコンに表示されます。',
+  },
+  allow: '許可',
+  allowAll: '通知を許可',
+  email: 'メール通知',
+  emailHelp: {
+    customer: 'ステータスの変更と未読メッセージ',
+    staff: '新しい依頼と未読メッセージ',
+  },
+  badge: 'アプリアイコンのバッジ',
+  permission: {
+    undecided: '通知を許可するまでオフです',
+    granted: 'オン。未読のお知らせの件数を表示します。',
+    denied: 'ブロック中。新着はベルのアイコンで確認できます。',
+  },
+  blockedInBrowser: 'オンにするには、アドレスバーの横にあるサイト設定で通知を許可してください。',
+  openSettings: '設定を開く',
+} as const;
+
+export const updates = {
+  title: 'お知らせ',
+  bell_other: 'お知らせ、未読{{count}}件',
+  unreadMark: '未読',
+  unread_other: '未読{{count, number}}件',
+  arrived_other: '新しいお知らせ{{count}}件',
+  unseen: {
+    events_other: '新着{{count}}件',
+    messages_other: '新着メッセージ{{count}}件',
+    addenda_other: '新しい追記{{count}}件',
+  },
+  seeAll: 'すべて見る',
+  today: '今日',
+  yesterday: '昨日',
+  older: 'これより前のお知らせは、各修理の「経過」で確認できます。',
+  markAllRead: 'すべて既読',
+  empty: 'お知らせはまだありません',
+  emptyHelp: {
+    customer: '修理が進んだときや店舗から連絡があったときに、ここに表示されます。',
+    staff: 'お客様からの新しい依頼、回答、メッセージがここに表示されます。',
+  },
+  about: '{{device}} · {{name}}',
+  moves: {
+    submitted: '新しい依頼',
+    accepted: '予約が確定しました',
+    checked_in: 'お預かりしました',
+    diagnosing: '診断を始めました',
+    info_needed: '質問が届いています',
+    repairing: '修理を始めました',
+    ready: 'お受け取りいただけます',
+    collected: 'お渡しが完了しました',
+    cancelled: '予約がキャンセルされました',
+    declined: 'ご依頼をお受けできませんでした',
+  },
+  message: '新着メッセージ',
+  photo: '写真が届きました',
+  addendum: '新しい追記',
+} as const;
