@@ -118,6 +118,7 @@ describe('at the counter', () => {
 
     await restart(world);
     await screen.findByText('Unfinished: Note a payment');
+    expect(screen.getByText(/\$40\.00.+Card/)).toBeOnTheScreen();
     await press('Continue');
     await press('Note payment');
     await waitFor(() => expect(server.calls(PAY)).toHaveLength(2));

@@ -55,9 +55,9 @@ test('History lists and finds the repairs that their owner added, marked as thei
   await renderApp({ user: aUser(), repairs: [record], path: 'history' });
   await screen.findByText('Added by the owner');
 
-  await type(/^Search/, 'porto');
+  await type('Device, shop or reference', 'porto');
   expect(screen.queryByText('Added by the owner')).toBeNull();
-  await type(/^Search/, 'lisbon battery');
+  await type('Device, shop or reference', 'lisbon battery');
   await press(/Lisbon Fix/);
   expect(await screen.findByText('Edit repair')).toBeOnTheScreen();
 });
