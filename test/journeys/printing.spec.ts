@@ -9,7 +9,7 @@ import { button, control, field, shown } from '../support/steps';
 const TERMS = 'Devices left for 90 days may be recycled.';
 const ROLL_POINTS = 227;
 
-/** A driven browser has no print dialog, so it saves the file. */
+/** The tests' browser has no PDF viewer, so it saves the file. */
 async function printed(page: Page, label: string | RegExp) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
   const pdf = await getDocumentProxy(new Uint8Array(await readFile(await file.path())));

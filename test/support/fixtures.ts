@@ -33,6 +33,10 @@ interface Fixtures {
 async function prepare(context: BrowserContext, errors: BrowserErrors) {
   errors.watch(context);
   await context.addInitScript(shiftDate, clockShiftMs());
+  // With no window, Chromium ends a page that asks for the print dialog. So the app must save.
+  await context.addInitScript(() =>
+    Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }),
+  );
   return context;
 }
 

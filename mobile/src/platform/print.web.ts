@@ -25,11 +25,9 @@ export async function printPdf(
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<'offered' | 'saved'> {
   const file = new Blob([bytes], { type: fileTypeOf(fileName).mimeType });
-  // Some browsers show no PDFs, and some keep their viewer out of a page's reach. One that a
-  // program drives may have no window, and Chromium then ends a page that asks for the dialog.
+  // Some browsers show no PDFs, and some keep their viewer out of a page's reach.
   const offered =
     navigator.pdfViewerEnabled &&
-    !navigator.webdriver &&
     (await printInFrame(file).then(
       () => true,
       () => false,
