@@ -34,6 +34,8 @@ test('accept to collected and paid takes nine taps, through every status', async
   await button(page, 'Mark ready').click();
   await confirmSheet(page, 'Mark ready');
   await button(page, 'Mark collected').click();
+  await expect(field(page, 'Pickup code')).toBeFocused();
+  await page.keyboard.type((await customer.get<Repair>(path)).pickupCode);
   await confirmSheet(page, 'Mark collected');
 
   await expect(shown(page, 'Paid in full')).toBeVisible();
@@ -44,6 +46,7 @@ test('accept to collected and paid takes nine taps, through every status', async
     totalMinor: 8900,
     paidMinor: 8900,
     receiptNumber: 1,
+    pickupCodeChecked: true,
   });
   expect(events.filter(({ kind }) => kind === 'move').map(({ to }) => to)).toEqual(
     'submitted accepted checked_in diagnosing repairing ready collected'.split(' '),
