@@ -136,3 +136,28 @@ test('a new customer’s mistyped address is corrected, and they follow the link
   await theirs.goto(path);
   await expect(shown(theirs, 'This link no longer works')).toBeVisible();
 });
+
+test('a wrong entry is corrected, and then voided without leaving a record', async ({ given, open }) => {
+  const { id: shopId, owner } = await given.shop();
+  const id = randomUUID();
+  await owner.post(`/shops/${shopId}/repairs`, {
+    id,
+    contact: { name: 'Omar Farouk' },
+    device: { kind: 'laptop', brand: 'Dell', model: 'XPS 31' },
+    issue: 'The battery is weak.',
+    deposit: { amountMinor: 2000, method: 'cash' },
+  });
+  const page = await open(owner, { path: `repairs/${id}` });
+  await button(page, 'Correct device or fault').click();
+  await field(page, 'Model').fill('XPS 13');
+  await field(page, 'What’s wrong?').fill('It will not charge.');
+  await confirmSheet(page, 'Save');
+  await expect(control(page, 'list', 'Timeline')).toContainText('Device · Fault');
+
+  await button(page, /Walk-in, with no account/).click();
+  await button(page, /Void entry/).click();
+  await confirmSheet(page, 'Void entry');
+  await expect(shown(page, 'The $20.00 that was paid is noted as refunded.')).toBeVisible();
+  await expect(shown(page, 'Dell XPS 13')).toBeVisible();
+  await expect(shown(page, /Collected|Service record/)).toBeHidden();
+});

@@ -21,6 +21,8 @@ export const paymentKinds = {
 } as const;
 
 export const correctedParts = {
+  device: 'Gerät',
+  issue: 'Fehler',
   serial: 'Seriennummer',
   condition: 'Zustand',
   accessories: 'Zubehör',

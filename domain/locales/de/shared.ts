@@ -22,7 +22,7 @@ export const shared = {
   ...billWords,
   deviceHistory,
   endings,
-  erased: { name: 'Gelöschtes Konto', text: '[entfernt]' },
+  erased: { name: 'Gelöschtes Konto', contact: 'Gelöschter Kunde', text: '[entfernt]' },
   problems: {
     ...account,
     ...bench,

@@ -17,6 +17,8 @@ export const paymentMethods = {
 export const paymentKinds = { deposit: 'Deposit', payment: 'Payment', refund: 'Refund' } as const;
 
 export const correctedParts = {
+  device: 'Device',
+  issue: 'Fault',
   serial: 'Serial number',
   condition: 'Condition',
   accessories: 'Accessories',

@@ -23,7 +23,7 @@ export const shared = {
   ...billWords,
   deviceHistory,
   endings,
-  erased: { name: 'Deleted account', text: '[removed]' },
+  erased: { name: 'Deleted account', contact: 'Erased customer', text: '[removed]' },
   problems: {
     ...account,
     ...bench,

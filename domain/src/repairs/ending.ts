@@ -1,7 +1,9 @@
 import { canMove, isClosed, type Role, type Status } from './statuses';
 
+export const VOID_CAUSE = 'entered_by_mistake';
+
 /** Why a repair ended without anyone writing a reason. */
-export const ENDING_CAUSES = ['account_deleted', 'shop_closed', 'entered_by_mistake'] as const;
+export const ENDING_CAUSES = ['account_deleted', 'shop_closed', VOID_CAUSE] as const;
 type EndingCause = (typeof ENDING_CAUSES)[number];
 
 /**
@@ -25,6 +27,10 @@ type Translate = (key: `endings.${EndingCause}`) => string;
 /** What an event says, in its reader's language. A later server's cause is told by the note. */
 export const noteOf = ({ note, cause }: Said, t: Translate): string | null =>
   cause && ENDING_CAUSES.includes(cause) ? t(`endings.${cause}`) : note;
+
+/** Closed, but no service record, whatever its status says. */
+export const isVoided = ({ events }: { events: Said[] }): boolean =>
+  events.at(-1)?.cause === VOID_CAUSE;
 
 /** Why a repair was declined or cancelled. */
 export function endingReason(

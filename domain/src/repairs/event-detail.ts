@@ -3,6 +3,8 @@ import { dateField } from '../api/fields';
 import { paymentSchema } from '../bench/payment';
 
 const correctedPartField = z.enum([
+  'device',
+  'issue',
   'serial',
   'condition',
   'accessories',

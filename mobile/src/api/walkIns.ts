@@ -6,6 +6,7 @@ import {
   pastCustomerSchema,
   repairSchema,
   type ContactChange,
+  type EntryChange,
   type Repair,
   type WalkIn,
 } from '@mendlane/domain';
@@ -39,6 +40,9 @@ export const replaceLink = (id: string, replaces: string) =>
 
 export const eraseContact = (id: string) =>
   request(repairSchema, post(`${contactUrl(id)}/deletion`));
+
+export const changeEntry = (id: string, data: EntryChange) =>
+  request(repairSchema, { method: 'PATCH', url: `${repairUrl(id)}/entry`, data, repeatable: true });
 
 export const voidEntry = (id: string) => request(repairSchema, post(`${repairUrl(id)}/void`));
 

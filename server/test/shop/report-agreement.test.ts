@@ -105,9 +105,10 @@ function tally(entries: [name: string, value: number][]) {
 }
 
 /** By the recipes of docs/reports.md. */
-function fromRecords(rows: Record<string, string>[], { from, to }) {
+function fromRecords(all: Record<string, string>[], { from, to }) {
+  const rows = all.filter((row) => row.Status !== 'Voided');
   const isWithin = (time: string) => from <= time.slice(0, 10) && time.slice(0, 10) <= to;
-  const closed = rows.filter((row) => isWithin(row.Closed) && row.Source !== 'Voided');
+  const closed = rows.filter((row) => isWithin(row.Closed));
   const collected = closed.filter((row) => row.Status === 'Collected');
   const times = collected.map((row) => Number(row['Minutes to ready'])).sort((a, b) => a - b);
   const middle = (times.length - 1) / 2;

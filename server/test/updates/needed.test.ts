@@ -15,7 +15,7 @@ test('the middle setting mails each person only what needs them', async () => {
   const repair = (await book()).body;
   const url = `/repairs/${repair.id}`;
   await server.dueMailSent();
-  await staff.put(`${url}/assignee`, { assigneeId: tech.user.id });
+  for (const { user } of [staff, tech]) await staff.put(`${url}/assignee`, { assigneeId: user.id });
   await move(staff, repair, 'accepted');
   await move(staff, repair, 'checked_in');
   await move(tech, repair, 'diagnosing', { estimateMinor: 8900 });
@@ -33,7 +33,7 @@ test('the middle setting mails each person only what needs them', async () => {
     'Diagnosis under way',
     'Ready for pickup',
   ]);
-  expect(await headingsTo(tech)).toEqual(['An unread message', 'Estimate approved', 'New request']);
+  expect(await headingsTo(tech)).toEqual(['An unread message', 'Assigned to you', 'Estimate approved', 'New request']);
   expect(await headingsTo(staff)).toEqual(['New request']);
   expect(await headingsTo(muted)).toEqual([]);
 });

@@ -116,6 +116,10 @@ export const eventMail = {
     heading: 'Zahlungseintrag entfernt',
     body: '{{shop}} hatte versehentlich eine Zahlung oder Erstattung für Ihr Gerät ({{device}}) erfasst und hat sie entfernt.',
   },
+  assigned: {
+    heading: 'Ihnen zugewiesen',
+    body: 'Jemand aus Ihrem Team hat Ihnen diese Reparatur zugewiesen: {{device}}.',
+  },
   intake_corrected: {
     heading: 'Annahme korrigiert',
     body: '{{shop}} hat die Angaben zur Annahme Ihres Geräts ({{device}}) korrigiert.',

@@ -112,6 +112,10 @@ export const eventMail = {
     heading: 'Payment entry removed',
     body: '{{shop}} had noted a payment or refund for your {{device}} by mistake, and has removed it.',
   },
+  assigned: {
+    heading: 'Assigned to you',
+    body: 'A colleague has given you the repair of the {{device}}.',
+  },
   intake_corrected: {
     heading: 'Check-in corrected',
     body: '{{shop}} has corrected what it noted when it took in your {{device}}.',

@@ -1,5 +1,5 @@
 import { useAccountData } from '@context/SessionContext';
-import { isClosed, type Repair } from '@mendlane/domain';
+import { isClosed, isVoided, type Repair } from '@mendlane/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -20,7 +20,7 @@ function useRepairList({ closed }: { closed: boolean }): Loadable<Repair[]> {
   const listed = useStore(
     replica.store,
     useShallow(({ repairs }) =>
-      [...repairs.values()].filter(({ status }) => isClosed(status) === closed),
+      [...repairs.values()].filter((repair) => isClosed(repair.status) === closed && !isVoided(repair)),
     ),
   );
   const data = useMemo(() => (known ? newestFirst(listed) : undefined), [known, listed]);

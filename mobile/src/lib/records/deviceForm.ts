@@ -8,10 +8,10 @@ export const deviceFormSchema = typedDeviceSchema.extend({ kind: tolerant(device
 
 export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
 
-export const DEVICE_EDITS: EditRules<Device> = {
-  describe(part, device) {
-    const field = part as Exclude<keyof Device, 'id'>;
-    const value = field === 'kind' ? t(`deviceKinds.${device.kind}`) : device[field];
-    return { label: t(`booking.device.${field}`), value };
-  },
-};
+export function describeDevicePart(part: string, device: Omit<Device, 'id'>) {
+  const field = part as keyof typeof device;
+  const value = field === 'kind' ? t(`deviceKinds.${device.kind}`) : device[field];
+  return { label: t(`booking.device.${field}`), value };
+}
+
+export const DEVICE_EDITS: EditRules<Device> = { describe: describeDevicePart };

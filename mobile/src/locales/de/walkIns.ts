@@ -61,6 +61,7 @@ export const walkIn = {
   noMail:
     'An diese Adresse geht keine E-Mail: Das Tageslimit ist erreicht, oder die E-Mails wurden abbestellt. Zeigen Sie dem Kunden den Code unten.',
   correct: 'Angaben korrigieren',
+  correctEntry: 'Gerät oder Fehler korrigieren',
   correctHelp:
     'Eine neue Adresse erhält den Link. Wird die Adresse entfernt, wird der Link ersetzt.',
   closedHelp: 'Der Bericht ist abgeschlossen. Ändern lässt sich nur noch die E-Mail-Adresse.',
@@ -80,7 +81,7 @@ export const walkIn = {
     action: 'Eintrag annullieren',
     help: 'Für versehentlich angelegte Reparaturen',
     question: 'Diesen Eintrag annullieren?',
-    warning: 'Er wird storniert und als Versehen vermerkt. Das lässt sich nicht rückgängig machen.',
+    warning: 'Er wird als Versehen geschlossen, hinterlässt keinen Nachweis und zählt in keinem Bericht. Das lässt sich nicht rückgängig machen.',
     refund: 'Die gezahlten {{amount}} werden als erstattet erfasst.',
     done: 'Eintrag annulliert',
   },

@@ -60,6 +60,7 @@ export const walkIn = {
   noMail:
     'No e-mail goes to this address: it has had its limit for a day, or has turned them off. Show them the code below.',
   correct: 'Correct details',
+  correctEntry: 'Correct device or fault',
   correctHelp: 'A new address gets the link. Removing the address replaces the link.',
   closedHelp: 'The record is closed, so only the e-mail address can still change.',
   needsConnection: 'Changes to a walk-in need a connection.',
@@ -78,7 +79,7 @@ export const walkIn = {
     action: 'Void entry',
     help: 'For a repair that was entered by mistake',
     question: 'Void this entry?',
-    warning: 'It closes as cancelled, marked as a mistake. That can’t be undone.',
+    warning: 'It closes as a mistake, leaves no service record and counts in no report. That can’t be undone.',
     refund: 'The {{amount}} that was paid is noted as refunded.',
     done: 'Entry voided',
   },

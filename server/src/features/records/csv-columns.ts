@@ -6,6 +6,7 @@ import {
   paymentKind,
   timeInZone,
   totalOf,
+  VOID_CAUSE,
   type ChargeLine,
 } from '@mendlane/domain';
 import { partOrigins, paymentKinds, paymentMethods } from '@mendlane/domain/locales/en/bill';
@@ -44,14 +45,9 @@ const LOOKS_NUMERIC = /^[\d(.][\d\s().,:/e%+-]*$/i;
 const keptAsText = (text: string | null): Cell =>
   text && LOOKS_NUMERIC.test(text) ? `'${text}` : text;
 
-function source({ walkIn, lastEvent }: RepairFacts): string {
-  if (lastEvent?.cause === 'entered_by_mistake') return 'Voided';
-  return walkIn ? 'Walk-in' : 'Online';
-}
-
 export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Reference: ({ reference }) => reference,
-  Status: ({ status }) => labels.status[status],
+  Status: ({ status, lastEvent }) => lastEvent?.cause === VOID_CAUSE ? 'Voided' : labels.status[status],
   Booked: (record) => shopTime(record, record.createdAt),
   Closed: (record) => record.closedAt && shopTime(record, record.closedAt),
   'Time zone': ({ shop }) => shop.timezone,
@@ -118,7 +114,7 @@ export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
       })
       .join('\n'),
   'Warranty months': ({ warrantyMonths }) => warrantyMonths,
-  Source: source,
+  Source: ({ walkIn }) => (walkIn ? 'Walk-in' : 'Online'),
   'No-show': ({ lastEvent }) => (lastEvent?.detail?.noShow ? 'Yes' : null),
   'Under warranty': ({ follows }) => (follows?.reason === 'warranty' ? 'Yes' : null),
   'Minutes to ready': ({ turnaroundMinutes }) => turnaroundMinutes,

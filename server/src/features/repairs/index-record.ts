@@ -51,7 +51,10 @@ export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
   await trx.insertInto('recordIndex').values(rows).execute();
 }
 
-/** Rewrites what records are found by. It adds no row, so an erased customer's stays gone. */
+/**
+ * Rewrites what records are found by. It adds no row, so an erased customer's stays gone, and
+ * gives no words to a voided entry.
+ */
 export async function reindexRecords(trx: Trx, records: IndexedRecord[]): Promise<void> {
   await sql`
     update record_index
@@ -59,5 +62,6 @@ export async function reindexRecords(trx: Trx, records: IndexedRecord[]): Promis
     from json_to_recordset(${JSON.stringify(records.flatMap(indexRows))}) as entry (
       "partyId" uuid, "closedAt" timestamptz, "repairId" uuid, words text, "longWords" text,
       signature varbit)
-    where (party_id, closed_at, repair_id) = ("partyId", "closedAt", "repairId")`.execute(trx);
+    where (party_id, closed_at, repair_id) = ("partyId", "closedAt", "repairId")
+      and (record_index.words <> '' or long_words is not null)`.execute(trx);
 }

@@ -27,6 +27,7 @@ export const walkInCases: RouteCases = {
   'GET /repairs/:id/contact': onWalkIn('/contact'),
   'PATCH /repairs/:id/contact': onWalkIn('/contact', { phone: '212 555 0199' }),
   'POST /repairs/:id/contact/link': onWalkIn('/contact/link', {}),
+  'PATCH /repairs/:id/entry': onWalkIn('/entry', { model: 'iPhone 13 mini' }),
   'POST /repairs/:id/void': onWalkIn('/void'),
   'POST /repairs/:id/contact/deletion': onWalkIn('/contact/deletion'),
 };

@@ -1,4 +1,4 @@
-import { ERASED_NAME, REDACTED } from '@mendlane/domain';
+import { ERASED_CONTACT, ERASED_NAME, REDACTED } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { reindexRecords } from '../../repairs/index-record';
@@ -15,7 +15,7 @@ function withoutCustomer(repair: RepairFacts, redact: (text: string) => string):
   const { device, intake, workDone, summary, declineReason, lines } = repair;
   return {
     ...repair,
-    customer: { name: ERASED_NAME, phone: null },
+    customer: { name: repair.awaitingClaim ? ERASED_CONTACT : ERASED_NAME, phone: null },
     reachPhone: null,
     device: { ...device, brand: redact(device.brand), model: redact(device.model), serial: null },
     issue: REDACTED,

@@ -1,4 +1,4 @@
-import { isClosed, photoPathOf } from '@mendlane/domain';
+import { isClosed, isVoided, photoPathOf } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { found, Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
@@ -23,6 +23,7 @@ export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<
   const repair = await readRepair(db, key);
   if (!isClosed(repair.status))
     throw new Refusal('repair_open', { repair, problem: 'no_record_yet' });
+  if (isVoided(repair)) throw new Refusal('not_found');
   const photos = await thumbnails(db, key);
   const album = new Map(photos.map((photo) => [photoPathOf(photo.id), photo.thumbnail]));
   return { document: 'record', repair, messages: await wholeThread(db, key), album };

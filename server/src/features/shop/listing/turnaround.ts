@@ -1,4 +1,4 @@
-import { LIMITS, typicalTurnaroundDays } from '@mendlane/domain';
+import { LIMITS, typicalTurnaroundDays, VOID_CAUSE } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
@@ -14,6 +14,7 @@ const medianHours = (shopId: Expression<string>) => sql<number | null>`(
   join status_events as checked_in on checked_in.repair_id = recent.id and checked_in."to" = 'checked_in'
   join status_events as ready on ready.repair_id = recent.id and ready."to" = 'ready'
   where checked_in.kind = 'move' and ready.kind = 'move'
+    and ready.cause is distinct from ${sql.lit(VOID_CAUSE)}
   having count(*) >= ${LIMITS.measuredRepairsMin}
 )`;
 

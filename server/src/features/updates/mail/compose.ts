@@ -1,4 +1,4 @@
-import { isStranded, unansweredAt } from '@mendlane/domain';
+import { isClosed, isStranded, unansweredAt, VOID_CAUSE } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { translator } from '../../../i18n';
 import { composeMail } from '../../../mail/compose';
@@ -56,8 +56,10 @@ async function standingDropOff({ db, update, repair: { status, confirmedSlot: sl
 
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
   async event({ t, db, settings, update, repair, now }) {
-    const [event] = await findEvent(db, update);
-    if (!event) return null;
+    const [stored] = await findEvent(db, update);
+    if (!stored) return null;
+    // To its reader a voided entry is cancelled, whichever move closed it.
+    const event = stored.cause === VOID_CAUSE ? { ...stored, to: 'cancelled' as const } : stored;
     const heldUp = now.getTime() - event.at.getTime() >= HELD_UP_MS;
     const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
     if (!news || !isWanted(repair, subjectOf(news))) return null;
@@ -80,6 +82,11 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
   },
 
   offer: ({ t, repair }) => (repair.trackingUrl ? t('walkInMail.offer', about(t, repair)) : null),
+
+  assigned: ({ t, repair }) =>
+    repair.assigneeId === repair.userId && !isClosed(repair.status)
+      ? t('eventMail.assigned', about(t, repair))
+      : null,
 
   async addendum({ t, db, update, repair }) {
     const addendum = await findAddendum(db, update);

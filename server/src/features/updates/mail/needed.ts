@@ -27,6 +27,7 @@ const NEEDS: Record<Role, Subject[]> = {
   ],
   staff: [
     'submitted',
+    'assigned',
     'unanswered',
     'estimate_approved',
     'estimate_declined',

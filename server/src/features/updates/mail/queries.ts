@@ -12,6 +12,7 @@ export type UpdateMail = Record<'repairId' | 'userId' | 'shopId', string> & {
     | 'event'
     | 'link'
     | 'offer'
+    | 'assigned'
     | 'addendum'
     | 'unread'
     | 'unanswered'

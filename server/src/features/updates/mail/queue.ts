@@ -1,10 +1,12 @@
 import {
   DAY_MS,
   HOUR_MS,
+  isClosed,
   MINUTE_MS,
   ROLES,
   TOLD_WITH_MOVE,
   unansweredAt,
+  VOID_CAUSE,
   type MessageKind,
   type Role,
   type Schedule,
@@ -14,7 +16,7 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
-import { wakeWorker } from '../../../jobs/queue';
+import { addJob, wakeWorker } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
 import {
   addCustomerMails,
@@ -77,14 +79,16 @@ export async function queueRequestMail(
 type AddedEvent = Pick<StatusEvent, 'kind' | 'to'> & {
   position: number;
   confirmedSlot?: Date | null;
+  cause?: StatusEvent['cause'];
 };
 
 export async function queueEventMail(
   cause: Cause,
-  { kind, position, to, confirmedSlot }: AddedEvent,
+  { kind, position, to, confirmedSlot, cause: ending }: AddedEvent,
 ): Promise<void> {
   // The customer was there when the money changed hands.
   if (kind === 'payment' || kind === 'refund') return;
+  if (ending === VOID_CAUSE && !isClosed(to)) return;
   const { repair, now } = cause;
   // Their own doing or not, the customer needs the file that corrects their calendar.
   const movesCalendar =
@@ -135,6 +139,14 @@ export async function queueMessageMail(
 /** Sends a walk-in's tracking link: to the typed address, or as an offer to their account. */
 export async function queueLinkMail(cause: Cause, kind: 'link' | 'offer'): Promise<void> {
   await queue(cause, { kind, position: 0, sides: ['customer'] });
+}
+
+export async function queueAssignmentMail(
+  { trx, repair, now }: Cause & { repair: { shopId: string } },
+  userId: string,
+): Promise<void> {
+  const { id: repairId, shopId } = repair;
+  await addJob(trx, updateMailQueue, { repairId, userId, shopId, kind: 'assigned', position: 0 }, now);
 }
 
 export async function queueAddendumMail(cause: Cause, position: number): Promise<void> {
