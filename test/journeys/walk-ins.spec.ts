@@ -137,7 +137,10 @@ test('a new customer’s mistyped address is corrected, and they follow the link
   await expect(shown(theirs, 'This link no longer works')).toBeVisible();
 });
 
-test('a wrong entry is corrected, and then voided without leaving a record', async ({ given, open }) => {
+test('a wrong entry is corrected, and then voided without leaving a record', async ({
+  given,
+  open,
+}) => {
   const { id: shopId, owner } = await given.shop();
   const id = randomUUID();
   await owner.post(`/shops/${shopId}/repairs`, {

@@ -46,10 +46,11 @@ beforeEach(async () => {
 describe.each(['customer', 'staff'] as const)('with every list grown, for %s', (audience) => {
   const { user, cases } = AUDIENCES[audience];
   const oneEach = [...new Map(cases.map((each) => [each.route, each])).values()];
-  test.each(oneEach)('$route shows no raw value', async ({ path, shows, replies }) => {
+  test.each(oneEach)('$route shows no raw value', async ({ route, path, shows, replies }) => {
     script(replies);
     await renderApp({ ...WORLD, user, path });
-    await screen.findAllByText(shows, { exact: false });
+    // A price for a service that the app cannot name is left out.
+    await screen.findAllByText(route === 'ShopPrices' ? en.prices.ask : shows, { exact: false });
     await expectNeutral();
   });
 

@@ -33,7 +33,12 @@ test('the middle setting mails each person only what needs them', async () => {
     'Diagnosis under way',
     'Ready for pickup',
   ]);
-  expect(await headingsTo(tech)).toEqual(['An unread message', 'Assigned to you', 'Estimate approved', 'New request']);
+  expect(await headingsTo(tech)).toEqual([
+    'An unread message',
+    'Assigned to you',
+    'Estimate approved',
+    'New request',
+  ]);
   expect(await headingsTo(staff)).toEqual(['New request']);
   expect(await headingsTo(muted)).toEqual([]);
 });

@@ -53,7 +53,13 @@ export const WALK_INS: Scene[] = [
     path: 'new-repair',
     shows: 'Your shop isn’t approved',
   },
-  { name: 'job-walk-in', who, path: checkedIn, shows: 'At the counter', sheets: [{ name: 'correct', opener: 'Correct device or fault' }] },
+  {
+    name: 'job-walk-in',
+    who,
+    path: checkedIn,
+    shows: 'At the counter',
+    sheets: [{ name: 'correct', opener: 'Correct device or fault' }],
+  },
   {
     name: 'walk-in',
     who,

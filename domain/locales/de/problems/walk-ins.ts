@@ -7,7 +7,8 @@ export const walkIns = {
   not_their_record: 'Das ist kein Bericht dieses Kunden bei Ihrer Werkstatt.',
   no_contact: 'Die Werkstatt kann die Angaben dieses Kunden nicht mehr ändern.',
   only_owner_erases: 'Nur der Inhaber der Werkstatt kann Kundendaten löschen.',
-  entry_not_correctable: 'Gerät und Fehler lassen sich nur bei einer vor Ort angelegten Reparatur korrigieren, und erst nach der Annahme.',
+  entry_not_correctable:
+    'Gerät und Fehler lassen sich nur bei einer vor Ort angelegten Reparatur korrigieren, und erst nach der Annahme.',
   too_late_to_void:
     'Ein Eintrag lässt sich nur annullieren, bis die Arbeit beginnt oder der Kunde ihn in sein Konto übernimmt.',
   link_ended:

@@ -6,7 +6,8 @@ export const walkIns = {
   not_their_record: 'That isn’t one of this customer’s records at your shop.',
   no_contact: 'This customer’s details are no longer the shop’s to change.',
   only_owner_erases: 'Only the shop’s owner can erase a customer.',
-  entry_not_correctable: 'Only the device and fault of a walk-in that is checked in can be corrected.',
+  entry_not_correctable:
+    'Only the device and fault of a walk-in that is checked in can be corrected.',
   too_late_to_void: 'An entry can be voided only until work begins or the customer claims it.',
   link_ended:
     'This link no longer works. The repair may already be in an account, or have a new link.',

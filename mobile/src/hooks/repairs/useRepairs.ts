@@ -20,7 +20,9 @@ function useRepairList({ closed }: { closed: boolean }): Loadable<Repair[]> {
   const listed = useStore(
     replica.store,
     useShallow(({ repairs }) =>
-      [...repairs.values()].filter((repair) => isClosed(repair.status) === closed && !isVoided(repair)),
+      [...repairs.values()].filter(
+        (repair) => isClosed(repair.status) === closed && !isVoided(repair),
+      ),
     ),
   );
   const data = useMemo(() => (known ? newestFirst(listed) : undefined), [known, listed]);

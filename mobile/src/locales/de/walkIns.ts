@@ -81,7 +81,8 @@ export const walkIn = {
     action: 'Eintrag annullieren',
     help: 'Für versehentlich angelegte Reparaturen',
     question: 'Diesen Eintrag annullieren?',
-    warning: 'Er wird als Versehen geschlossen, hinterlässt keinen Nachweis und zählt in keinem Bericht. Das lässt sich nicht rückgängig machen.',
+    warning:
+      'Er wird als Versehen geschlossen, hinterlässt keinen Nachweis und zählt in keinem Bericht. Das lässt sich nicht rückgängig machen.',
     refund: 'Die gezahlten {{amount}} werden als erstattet erfasst.',
     done: 'Eintrag annulliert',
   },

@@ -79,7 +79,8 @@ export const walkIn = {
     action: 'Void entry',
     help: 'For a repair that was entered by mistake',
     question: 'Void this entry?',
-    warning: 'It closes as a mistake, leaves no service record and counts in no report. That can’t be undone.',
+    warning:
+      'It closes as a mistake, leaves no service record and counts in no report. That can’t be undone.',
     refund: 'The {{amount}} that was paid is noted as refunded.',
     done: 'Entry voided',
   },

@@ -47,7 +47,8 @@ const keptAsText = (text: string | null): Cell =>
 
 export const CSV_COLUMNS: Record<string, (record: RepairFacts) => Cell> = {
   Reference: ({ reference }) => reference,
-  Status: ({ status, lastEvent }) => lastEvent?.cause === VOID_CAUSE ? 'Voided' : labels.status[status],
+  Status: ({ status, lastEvent }) =>
+    lastEvent?.cause === VOID_CAUSE ? 'Voided' : labels.status[status],
   Booked: (record) => shopTime(record, record.createdAt),
   Closed: (record) => record.closedAt && shopTime(record, record.closedAt),
   'Time zone': ({ shop }) => shop.timezone,

@@ -146,7 +146,12 @@ export async function queueAssignmentMail(
   userId: string,
 ): Promise<void> {
   const { id: repairId, shopId } = repair;
-  await addJob(trx, updateMailQueue, { repairId, userId, shopId, kind: 'assigned', position: 0 }, now);
+  await addJob(
+    trx,
+    updateMailQueue,
+    { repairId, userId, shopId, kind: 'assigned', position: 0 },
+    now,
+  );
 }
 
 export async function queueAddendumMail(cause: Cause, position: number): Promise<void> {
