@@ -1,10 +1,11 @@
 import { status } from './labels';
 
+/** An e-mail on a small phone breaks any word here that is over 12 letters long. */
 export const facts = {
   ...status,
   accessories: 'Zubehör',
   address: 'Adresse',
-  approvedEstimate: 'Freigegebener Betrag',
+  approvedEstimate: 'Freigegeben',
   askedFor: 'Wunschtermin',
   claimOn: 'Garantiefall zu',
   condition: 'Zustand',
@@ -13,10 +14,10 @@ export const facts = {
   device: 'Gerät',
   dropOff: 'Abgabe',
   email: 'E-Mail',
-  estimate: 'Kostenvoranschlag',
+  estimate: 'Veranschlagt',
   fault: 'Fehler',
   follows: 'Folgeauftrag zu',
-  lastEstimate: 'Letzter Kostenvoranschlag',
+  lastEstimate: 'Zuletzt veranschlagt',
   outcome: 'Ergebnis',
   owner: 'Besitzer',
   paid: 'Bezahlt',
@@ -27,7 +28,7 @@ export const facts = {
   readyBy: 'Fertig bis',
   reason: 'Grund',
   receipt: 'Beleg',
-  reference: 'Auftragsnummer',
+  reference: 'Auftragsnr.',
   serialAsBooked: 'Seriennr. laut Buchung',
   serialOnDevice: 'Seriennr. am Gerät',
   services: 'Leistungen',

@@ -14,7 +14,7 @@ export const status = {
 export const outcomes = {
   repaired: 'Repariert',
   not_repairable: 'Nicht reparierbar',
-  estimate_declined: 'Kostenvoranschlag abgelehnt',
+  estimate_declined: 'Kosten abgelehnt',
   no_fault_found: 'Kein Fehler gefunden',
   unknown: 'Anderes Ergebnis',
 } as const;

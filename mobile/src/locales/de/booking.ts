@@ -31,7 +31,7 @@ export const booking = {
   device: {
     removed:
       'Sie haben dieses Gerät entfernt. Mit dieser Buchung steht es wieder unter „Meine Geräte“.',
-    question: 'Um welches Gerät geht es?',
+    question: 'Welches Gerät ist es?',
     saved: 'Ihre Geräte',
     showAll: 'Alle {{total}} Geräte anzeigen',
     another: 'Ein anderes Gerät',

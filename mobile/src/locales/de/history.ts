@@ -111,5 +111,5 @@ export const record = {
   bookAgain: 'Erneut buchen',
   reportProblem: 'Problem melden',
   openClaim: 'Zum Garantiefall',
-  savePdf: 'PDF speichern',
+  savePdf: 'Als PDF',
 };

@@ -77,7 +77,7 @@ export const shops = {
     title: 'Sortierung',
     change: 'Sortierung: {{sort}}',
     short: {
-      nearest: 'Nähe',
+      nearest: 'Entfernung',
       cheapest: 'Preis',
       rating: 'Bewertung',
       soonest: 'Termin',

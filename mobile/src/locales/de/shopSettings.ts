@@ -203,7 +203,7 @@ export const ownShop = {
   preview: {
     title: 'Kundenansicht',
     help: 'Die Seite Ihrer Werkstatt ansehen',
-    live: 'So sehen Kunden Ihre Seite. Dort gibt es zusätzlich „Reparatur buchen“.',
+    live: 'So sehen Kunden Ihre Seite. Dort gibt es zusätzlich die Schaltfläche „Buchen“.',
     hidden: 'Bis zur Freischaltung sieht nur Ihr Team diese Seite.',
   },
   team: 'Team',

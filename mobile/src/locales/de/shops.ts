@@ -24,7 +24,7 @@ export const shop = {
   closesIn: 'Schließt in {{count}} Min.',
   nextSlot: 'Termin ab {{when}}',
   noSlots: 'Zurzeit keine Termine',
-  nextDropOff: 'Nächste Abgabe: {{day}}',
+  nextDropOff: 'Abgabe ab {{day}}',
   noDropOff: '{{days}} Tage ohne Termine',
   noDropOffHelp: '„Jederzeit“ anfragen',
   aboutDistance: 'ca. {{distance}}',
@@ -72,7 +72,7 @@ export const shop = {
   todayIs: '{{weekday}} · heute',
   closedFor: 'Geschlossen · {{reason}}',
   zone: 'Ortszeit der Werkstatt ({{zone}}), dort ist es jetzt {{time}}',
-  book: 'Reparatur buchen',
+  book: 'Buchen',
 };
 
 export const explore = {

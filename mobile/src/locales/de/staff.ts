@@ -1,7 +1,7 @@
 export const queue = {
   tab: 'Anfragen',
-  newRequests_one: 'neue Anfrage',
-  newRequests_other: 'neue Anfragen',
+  newRequests_one: 'neu',
+  newRequests_other: 'neu',
   arrivingToday: 'heute erwartet',
   toCollect: 'abholbereit',
   waiting: 'Wartet auf Antwort',
@@ -120,9 +120,9 @@ export const moves = {
     info_needed: 'Rückfrage stellen',
     repairing: 'Reparatur starten',
     ready: 'Fertig melden',
-    collected: 'Gerät übergeben',
+    collected: 'Übergeben',
   },
-  checkInAndDiagnose: 'Annehmen und Diagnose starten',
+  checkInAndDiagnose: 'Annahme und Diagnose',
   withNote: {
     diagnosing: 'Diagnose starten, mit Hinweis',
     repairing: 'Reparatur starten, mit Hinweis',

@@ -28,7 +28,7 @@ export const intake = {
 export const work = {
   outcome: 'Ergebnis',
   done: 'Ausgeführte Arbeiten',
-  add: { part: 'Teil ergänzen', labour: 'Arbeit ergänzen' },
+  add: { part: 'Neues Teil', labour: 'Neue Arbeit' },
   description: 'Beschreibung',
   lineDescription: 'Beschreibung, Position {{line}}',
   lineAmount: 'Betrag, Position {{line}}',
