@@ -1,0 +1,25 @@
+export const account = {
+  signed_out: 'Inicia sesión para continuar.',
+  wrong_code: 'El código es incorrecto o ha vencido. Revísalo o pide uno nuevo.',
+  code_used_up: 'Ese código ya no sirve porque hubo demasiados intentos fallidos. Pide uno nuevo.',
+  session_ended_elsewhere: 'Esta sesión se cerró desde otro de tus dispositivos.',
+  session_lapsed: 'Esta sesión se cerró tras {{days}} días sin uso.',
+  session_displaced: 'Esta sesión se cerró porque después usaste otros {{limit}} dispositivos.',
+  session_borrowed_over:
+    'En un dispositivo prestado, la sesión se cierra tras {{minutes}} minutos sin uso o {{hours}} horas en total.',
+  same_address: 'Ese ya es tu correo.',
+  address_taken: 'Ese correo ya tiene una cuenta de Mendlane. Usa otro.',
+  address_from_borrowed: 'No puedes cambiar tu correo desde un dispositivo prestado.',
+  account_deleted: 'Esta sesión se cerró porque se eliminó la cuenta.',
+  role_fixed: 'No puedes cambiar de tipo de cuenta si ya tienes una reparación o un taller.',
+  code_format: 'Escribe los {{count}} dígitos del correo.',
+  name_needed: 'Escribe tu nombre.',
+  code_just_sent: 'Acabamos de enviar un código. $t(retry)',
+  codes_to_address: 'Se enviaron demasiados códigos a este correo. $t(retry)',
+  codes_from_network: 'Se pidieron demasiados códigos desde esta red. $t(retry)',
+  guesses_at_address: 'Demasiados códigos incorrectos. $t(retry)',
+  guesses_from_network: 'Llegaron demasiados códigos incorrectos desde esta red. $t(retry)',
+  deletion_changed:
+    'Las consecuencias han cambiado, así que no se eliminó nada. Vuelve a leerlas primero.',
+  download_limit: 'Puedes descargar tus datos {{limit}} veces por hora. $t(retry)',
+} as const;

@@ -1,0 +1,16 @@
+export const bill = {
+  bill_changed: 'El importe pendiente ha cambiado. Revísalo y vuelve a intentarlo.',
+  discount_too_large: 'El descuento no puede superar los cargos.',
+  no_charge_with_lines: 'Una reparación sin cargo no puede tener conceptos.',
+  origin_of_labour: 'Solo las piezas tienen origen.',
+  warranty_months_range: 'Una garantía dura de 0 a {{count}} meses.',
+  warranty_twice: 'Indica la garantía en días o en meses, no en ambos.',
+  tax_label_needed: 'Escribe el nombre del impuesto, como IVA o IGV.',
+  tax_percent_range: 'Escribe un porcentaje de 0 a 100, con {{count}} decimales como máximo.',
+  method_needed: 'Elige la forma de pago.',
+  amount_zero: 'Escribe un importe mayor que cero.',
+  refund_too_large: 'Los reembolsos no pueden superar lo pagado.',
+  payment_limit: 'Una reparación admite hasta {{count}} pagos y reembolsos.',
+  only_shop_notes_payments: 'Solo el taller puede anotar un pago.',
+  nothing_to_correct: 'Ese paso aún no se ha dado, así que no hay nada que corregir.',
+} as const;

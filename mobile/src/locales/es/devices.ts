@@ -1,0 +1,40 @@
+export const devices = {
+  title: 'Mis dispositivos',
+  help: 'Cada uno con su historial de servicio',
+  one: 'Dispositivo',
+  add: 'Añadir dispositivo',
+  edit: 'Editar dispositivo',
+  editHelp: 'Las fichas de servicio conservan los datos con los que se crearon.',
+  empty: 'Aún no hay dispositivos',
+  emptyHelp:
+    'Guarda uno ahora para reservar más rápido. Al reservar una reparación, su dispositivo también aparece aquí.',
+  serial: 'N.º de serie {{serial}}',
+  records_zero: 'Aún sin fichas',
+  records_one: '{{count}} ficha',
+  records_other: '{{count}} fichas',
+  open: 'En curso',
+  noHistory: 'Aún no tiene historial de servicio',
+  noHistoryHelp: 'Aquí se guardan las reparaciones de este dispositivo, sea cual sea el taller.',
+  knownSerial: 'Es el número de serie de tu {{device}}, así que comparten historial.',
+  alreadySaved: 'Ya tienes un dispositivo con este número de serie',
+  merge: {
+    title: 'Guardado más de una vez',
+    text_one:
+      'Otro de tus dispositivos tiene el mismo número de serie. Únelos para tener un solo historial.',
+    text_other:
+      'Otros {{count}} de tus dispositivos tienen el mismo número de serie. Únelos para tener un solo historial.',
+    action: 'Unir dispositivos',
+    question: '¿Unir con {{device}}?',
+    help: 'Lo que ves abajo sale de Mis dispositivos, y sus reparaciones y enlaces pasan aquí. Ninguna ficha cambia.',
+    done: 'Dispositivos unidos',
+  },
+  gone: 'Este dispositivo ya no está guardado',
+  goneHelp: 'Sus fichas de servicio siguen en tu Historial.',
+  remove: {
+    action: 'Eliminar',
+    question: '¿Eliminar {{device}}?',
+    help: 'Sus fichas se quedan en tu Historial y las reparaciones abiertas siguen su curso. Los enlaces a su historial dejan de funcionar y se eliminan las reparaciones que añadiste tú.',
+    keep: 'Conservar',
+    done: 'Dispositivo eliminado',
+  },
+};

@@ -1,0 +1,41 @@
+export const photos = {
+  title: 'Fotos',
+  tally: '{{number}} de {{total}}',
+  name: 'Foto {{number}} de {{total}}',
+  add: 'Añadir foto',
+  remove: 'Quitar la foto {{number}}',
+  camera: 'Tomar una foto',
+  library: 'Elegir de la galería',
+  cancel: 'Cancelar',
+  privacy: 'Las fotos se envían sin su ubicación.',
+  intakeHint: 'Muestra las marcas con las que llegó. El cliente también verá estas fotos.',
+  sending: 'Enviando foto',
+  failed: 'Esta foto no se cargó',
+  reload: 'La foto {{number}} no se cargó. Reintentar',
+  retry: 'Recargar',
+  denied: 'Mendlane no tiene permiso para usar tu cámara o tus fotos.',
+  settings: 'Permitir fotos en los ajustes',
+  viewer: {
+    title: 'Visor de fotos',
+    previous: 'Foto anterior',
+    next: 'Foto siguiente',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    zoom: '{{percent}}%',
+    previewOnly: 'Es una vista previa. La foto completa no se cargó.',
+  },
+  problem: {
+    tooMany: 'Solo caben {{most}} fotos, así que las demás no se añadieron.',
+    tooLarge: 'Esa foto supera los {{megabytes}} MB incluso reducida. Elige otra.',
+    unreadable: 'Ese archivo no se puede leer como foto. Elige un JPEG o un PNG.',
+    notSaved: 'No se pudo guardar la foto. Libera espacio y vuelve a intentarlo.',
+    noCamera: 'La cámara no se abrió. Vuelve a intentarlo o elige una foto de la galería.',
+  },
+};
+
+export const logo = {
+  title: 'Logo',
+  name: 'Tu logo',
+  add: 'Añadir logo',
+  remove: 'Quitar el logo',
+};

@@ -1,0 +1,73 @@
+export const repairs = {
+  tab: 'Reparaciones',
+  groups: { needsYou: 'Requieren tu atención', atTheShop: 'En el taller', upcoming: 'Próximas' },
+  empty: 'No hay reparaciones activas. Busca un taller para reservar una.',
+  findShop: 'Buscar un taller',
+  updated: 'Actualizado: {{age}}',
+  answer: 'Responder al taller',
+  pickupCode: 'Código de recogida: {{code}}',
+  awaitingShop: 'Esperando al taller',
+};
+
+export const repair = {
+  title: 'Reparación',
+  stages: { booked: 'Reserva', checkedIn: 'Recibido', repair: 'Arreglo', ready: 'Listo' },
+  shopClosed: {
+    title: 'Este taller ha cerrado',
+    text: 'Allí ya nadie usa Mendlane. Llama o ve al taller para recuperar tu dispositivo. Tu código de recogida es {{code}}.',
+  },
+  infoNeeded: {
+    title: 'El taller necesita tu respuesta',
+    reply: 'Responder',
+    answered: 'Gracias por responder',
+    answeredText: 'El taller ya tiene tu respuesta y seguirá adelante.',
+  },
+  ready: { title: 'Listo para recoger', text: 'Da este código en el taller al recogerlo.' },
+  sent: { title: 'Solicitud enviada', text: '{{shop}} confirmará aquí tu cita.' },
+  beforeYouGo: {
+    title: 'Antes de ir',
+    backUp: { title: 'Haz una copia de seguridad', text: 'Algunas reparaciones borran los datos.' },
+    signOut: {
+      title: 'Cierra la sesión de tus cuentas',
+      text: 'Quita también el bloqueo de activación.',
+    },
+    passcode: {
+      title: 'Nunca envíes tu clave de desbloqueo',
+      text: 'Si el taller lo necesita, desbloquea el dispositivo en persona.',
+    },
+  },
+  elsewhere: {
+    action: 'Probar otro taller',
+    title: 'Aún sin respuesta',
+    text: '{{shop}} todavía no ha respondido a tu solicitud. Puedes seguir esperando o enviarla a otro taller.',
+    question: '¿Cancelar antes esta solicitud?',
+    help: 'Para que no haya dos talleres esperando tu dispositivo, la cancelaremos en {{shop}}. Conservas los datos del dispositivo, la descripción y las fotos.',
+    keep: 'Seguir esperando',
+    confirm: 'Cancelar solicitud',
+    ready: 'Elige un taller. Tus datos ya están listos.',
+    photosLeft: 'Elige un taller. Tendrás que volver a añadir algunas fotos.',
+  },
+  intakePhotos: 'Fotos de la recepción',
+  collectAt: 'Dónde recogerlo',
+  needsConnection: 'Necesitas conexión para cambiar esta reserva.',
+  earlierEvents: 'Ver novedades anteriores ({{total}})',
+  fewerEvents: 'Ver menos',
+  readyByRemoved: 'Sin fecha por ahora',
+  details: 'Detalles',
+  serial: 'Número de serie',
+  preferredSlot: 'Cita preferida',
+  confirmedSlot: 'Cita',
+  timeline: 'Cronología',
+  eventSlot: 'Cita: {{slot}}',
+  eventEstimate: 'Presupuesto: {{amount}}',
+  cancel: {
+    action: 'Cancelar',
+    question: '¿Cancelar esta reparación?',
+    help: 'Avisaremos al taller y la reserva pasará a tu Historial.',
+    keep: 'Mantener',
+    confirm: 'Cancelar reparación',
+    tooLate: 'Ya no se puede cancelar',
+    tooLateHelp:
+      '{{shop}} ya recibió tu dispositivo, así que la reparación no se canceló. Escribe o llama al taller si quieres recuperarlo.',
+  },
+};

@@ -1,0 +1,77 @@
+export const intake = {
+  checkSerial: 'Lo indicó el cliente. Compáralo con el del dispositivo.',
+  readSerial: 'Léelo en el dispositivo, para la ficha de servicio.',
+  checkedSerial: 'N.º de serie al recibirlo',
+  condition: 'Estado físico',
+  accessories: 'Accesorios',
+  usual: {
+    condition: [
+      'Sin marcas',
+      'Rayones',
+      'Pantalla rota',
+      'Golpes',
+      'Marcas de líquido',
+      'No enciende',
+    ],
+    accessories: [
+      'Cargador',
+      'Cable',
+      'Funda',
+      'Tarjeta SIM',
+      'Tarjeta de memoria',
+      'Lápiz',
+      'Mando o control',
+    ],
+  },
+};
+
+export const work = {
+  outcome: 'Resultado',
+  done: 'Trabajo realizado',
+  add: { part: 'Añadir pieza', labour: 'Añadir mano de obra' },
+  description: 'Descripción',
+  lineDescription: 'Descripción del concepto {{line}}',
+  lineAmount: 'Importe del concepto {{line}}',
+  removeLine: 'Quitar el concepto {{line}}',
+  approved: 'Presupuesto aprobado',
+  excess: '{{amount}} más que el presupuesto aprobado',
+  warranty: {
+    label: { days: 'Días de garantía', months: 'Meses de garantía' },
+    use: { days: 'Usar días', months: 'Usar meses' },
+    starts: 'Desde la recogida',
+    days_zero: 'Ninguna',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    months_zero: 'Ninguna',
+    months_one: '{{count}} mes',
+    months_other: '{{count}} meses',
+    fromPickup: {
+      days_one: '{{count}} día de garantía desde la recogida',
+      days_other: '{{count}} días de garantía desde la recogida',
+      months_one: '{{count}} mes de garantía desde la recogida',
+      months_other: '{{count}} meses de garantía desde la recogida',
+    },
+  },
+};
+
+export const estimate = {
+  title: 'El taller envió un presupuesto',
+  question: '¿Quieres que lo repare por este precio?',
+  review: 'Revisar presupuesto',
+  approve: 'Aprobar',
+  approveAfterAll: 'Aprobarlo ahora',
+  decline: 'Rechazar',
+  declineQuestion: '¿Rechazar el presupuesto de {{amount}}?',
+  declineHelp: 'Avisaremos al taller, que podrá enviarte otro.',
+  sent: 'Respuesta enviada',
+  recorded: 'Anotado por el taller',
+  withdrawn: 'El taller la había anotado por error',
+  tooLate: 'Tu respuesta llegó demasiado tarde',
+  needsConnection: 'Necesitas conexión para responder.',
+  state: {
+    unanswered: 'Presupuesto de {{amount}} aún sin respuesta',
+    lapsed: 'Presupuesto de {{amount}} vencido sin respuesta',
+    approved: 'Presupuesto de {{amount}} aprobado',
+    declined: 'Presupuesto de {{amount}} rechazado',
+  },
+};
