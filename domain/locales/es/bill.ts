@@ -17,6 +17,8 @@ export const paymentMethods = {
 export const paymentKinds = { deposit: 'Anticipo', payment: 'Pago', refund: 'Reembolso' } as const;
 
 export const correctedParts = {
+  device: 'Dispositivo',
+  issue: 'Avería',
   serial: 'Número de serie',
   condition: 'Estado físico',
   accessories: 'Accesorios',

@@ -47,7 +47,7 @@ export const otherNames = {
       'No carga',
     ],
     power: ['No enciende', 'No prende', 'Fuente de alimentación', 'Fuente de poder'],
-    liquid: ['Daño por agua', 'Daños por líquidos', 'Agua', 'Mojado', 'Humedad'],
+    liquid: ['Daño por agua', 'Daños por líquidos', 'Mojado', 'Humedad'],
     camera: ['Cámaras'],
     sound: ['Audio', 'Altavoz', 'Bocina', 'Parlante', 'Micrófono'],
     keyboard: ['Teclados', 'Cambio de teclado', 'Teclas'],

@@ -22,7 +22,7 @@ export const shared = {
   ...billWords,
   deviceHistory,
   endings,
-  erased: { name: 'Cuenta eliminada', text: '[eliminado]' },
+  erased: { name: 'Cuenta eliminada', contact: 'Cliente borrado', text: '[eliminado]' },
   problems: {
     ...account,
     ...bench,

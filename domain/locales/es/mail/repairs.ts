@@ -110,6 +110,10 @@ export const eventMail = {
     heading: 'Anotación de pago eliminada',
     body: '{{shop}} había anotado por error un pago o un reembolso de tu {{device}} y lo ha eliminado.',
   },
+  assigned: {
+    heading: 'Te asignaron una reparación',
+    body: 'Alguien de tu equipo te asignó la reparación del dispositivo {{device}}.',
+  },
   intake_corrected: {
     heading: 'Recepción corregida',
     body: '{{shop}} ha corregido lo que anotó al recibir tu {{device}}.',

@@ -6,6 +6,8 @@ export const walkIns = {
   not_their_record: 'Esa no es una de las fichas de este cliente en tu taller.',
   no_contact: 'El taller ya no puede cambiar los datos de este cliente.',
   only_owner_erases: 'Solo el propietario del taller puede borrar los datos de un cliente.',
+  entry_not_correctable:
+    'El dispositivo y la avería solo se pueden corregir en una reparación de mostrador ya recibida.',
   too_late_to_void:
     'Un registro solo se puede anular antes de que empiece el trabajo o de que el cliente lo añada a su cuenta.',
   link_ended:

@@ -61,6 +61,7 @@ export const walkIn = {
   noMail:
     'No se envían correos a esta dirección: llegó a su límite diario o los desactivó. Muéstrale al cliente el código de abajo.',
   correct: 'Corregir datos',
+  correctEntry: 'Corregir dispositivo o avería',
   correctHelp:
     'Si cambias el correo, el nuevo recibe el enlace. Si lo quitas, el enlace se reemplaza.',
   closedHelp: 'La ficha está cerrada, así que solo se puede cambiar el correo.',
@@ -80,7 +81,8 @@ export const walkIn = {
     action: 'Anular registro',
     help: 'Para una reparación registrada por error',
     question: '¿Anular este registro?',
-    warning: 'La reparación se cierra como cancelada y consta como un error. No se puede deshacer.',
+    warning:
+      'Se cierra como un error, no deja ficha de servicio y no cuenta en ningún informe. No se puede deshacer.',
     refund: 'El pago de {{amount}} se anota como reembolsado.',
     done: 'Registro anulado',
   },
