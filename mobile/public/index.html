@@ -40,6 +40,11 @@
         text-overflow: ellipsis;
         white-space: nowrap;
       }
+      /* Our fonts carry their weight in their names, which the system's Japanese font can't see. */
+      :lang(ja) :is(.font-semibold, .font-bold, .font-extrabold) {
+        font-synthesis: none;
+        font-weight: 700;
+      }
       @media (max-width: 359px) {
         ::placeholder {
           font-size: 0.875rem;

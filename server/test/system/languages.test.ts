@@ -108,7 +108,15 @@ test('mail, pages and papers hold no text from outside the locale files', async 
   }
 
   const { body: details } = await staff.get(`/shops/${shopId}`);
-  const findPlain = plainTextFinder([walkIn, record, details, readers, 'mendlane.example']);
+  const findPlain = plainTextFinder([
+    walkIn,
+    record,
+    details,
+    readers,
+    'mendlane.example',
+    'America/New York',
+    'New York',
+  ]);
   const markup = [...mails.map(({ parsed }) => parsed.html), ...pages.map(({ body }) => body)];
   const lines = mails.flatMap(({ subject, text }) => [subject, ...text.split('\n')]);
   expect(findPlain([...lines, ...markup.flatMap(linesOf), ...printed, 'Stray'])).toEqual(['Stray']);
