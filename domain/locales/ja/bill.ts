@@ -17,6 +17,8 @@ export const paymentMethods = {
 export const paymentKinds = { deposit: '前金', payment: '支払い', refund: '返金' } as const;
 
 export const correctedParts = {
+  device: '機器',
+  issue: '症状',
   serial: 'シリアル番号',
   condition: '状態',
   accessories: '付属品',

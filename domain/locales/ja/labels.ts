@@ -14,7 +14,7 @@ export const status = {
 export const outcomes = {
   repaired: '修理済み',
   not_repairable: '修理不可',
-  estimate_declined: '見積もり見送り',
+  estimate_declined: '修理見送り',
   no_fault_found: '異常なし',
   unknown: 'その他の結果',
 } as const;
@@ -55,7 +55,7 @@ export const deviceKinds = {
   smartphone: 'スマホ',
   tablet: 'タブレット',
   laptop: 'ノートPC',
-  desktop: 'デスクトップ',
+  desktop: 'デスクPC',
   smartwatch: 'ウォッチ',
   console: 'ゲーム機',
   macbook: 'MacBook',

@@ -3,7 +3,7 @@ export const otherNames = {
     smartphone: ['スマートフォン', '携帯電話', '携帯', 'ケータイ'],
     tablet: ['タブレット端末'],
     laptop: ['ノートパソコン', 'ラップトップ'],
-    desktop: ['デスクトップパソコン', 'デスクトップPC'],
+    desktop: ['デスクトップ', 'デスクトップパソコン', 'デスクトップPC'],
     smartwatch: ['スマートウォッチ'],
     console: ['家庭用ゲーム機', '携帯ゲーム機'],
     macbook: ['マックブック'],

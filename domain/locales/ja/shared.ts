@@ -22,7 +22,7 @@ export const shared = {
   ...billWords,
   deviceHistory,
   endings,
-  erased: { name: '削除済みアカウント', text: '［削除済み］' },
+  erased: { name: '削除済みアカウント', contact: '消去済みの依頼者', text: '［削除済み］' },
   problems: {
     ...account,
     ...bench,

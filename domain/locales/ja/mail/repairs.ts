@@ -110,6 +110,10 @@ export const eventMail = {
     heading: '支払いの記録の削除',
     body: '{{shop}}は、{{device}}の支払いまたは返金を誤って記録していたため、その記録を削除しました。',
   },
+  assigned: {
+    heading: '担当になりました',
+    body: 'ほかのメンバーが、あなたを{{device}}の修理の担当にしました。',
+  },
   intake_corrected: {
     heading: 'お預かり内容の訂正',
     body: '{{shop}}が、{{device}}のお預かり時に記録した内容を訂正しました。',

@@ -47,7 +47,7 @@ export const payments = {
   amount: '金額（{{currency}}）',
   method: { payment: '支払い方法', refund: '返金方法' },
   notYet: { payment: '未払い', refund: '未返金' },
-  confirm: { payment: '支払いを記録する', refund: '返金を記録する' },
+  confirm: { payment: '支払いを記録', refund: '返金を記録' },
   aboveDue: '未払い額を{{amount}}上回っています。',
   part: '一部の支払いを記録',
   remove: {

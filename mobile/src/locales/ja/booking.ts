@@ -41,7 +41,7 @@ export const booking = {
     brand: 'メーカー',
     model: '機種',
     serial: 'シリアル番号',
-    serialHint: '修理記録がこの1台のものだと示せます。',
+    serialHint: '修理記録をこの機器にひも付けます。',
   },
   issue: {
     question: 'どんな症状ですか？',

@@ -10,7 +10,7 @@ export const rating = {
 export const reviews = {
   title: 'レビュー',
   all: 'すべてのレビュー',
-  none: 'この店舗のレビューはまだありません',
+  none: 'レビューはまだありません',
   noneWith_other: '星{{count}}つのレビューはありません',
   earned: '修理に出した機器を受け取ったお客様だけが投稿できます。',
   counted:

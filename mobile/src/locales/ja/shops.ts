@@ -3,7 +3,7 @@ export const kinds = {
     smartphone: 'スマホ',
     tablet: 'タブレット',
     laptop: 'ノートPC',
-    desktop: 'デスクトップ',
+    desktop: 'デスクPC',
     smartwatch: 'ウォッチ',
     console: 'ゲーム機',
     macbook: 'MacBook',
