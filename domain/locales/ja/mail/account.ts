@@ -3,7 +3,7 @@ const NEVER_SHARE =
 
 export const signInMail = {
   code: {
-    subject: 'Mendlaneのログイン確認コード：{{code}}',
+    subject: '{{code}} はMendlaneのログイン確認コードです',
     heading: 'ログイン用の確認コード',
     body: 'このコードをMendlaneに入力してください。{{minutes}}分間、1回のみ有効です。',
     footnote: NEVER_SHARE,
@@ -18,7 +18,7 @@ export const signInMail = {
 
 export const emailChangeMail = {
   code: {
-    subject: 'Mendlaneのメールアドレス変更の確認コード：{{code}}',
+    subject: '{{code}} はMendlaneのアドレス変更の確認コードです',
     heading: '新しいメールアドレスの確認',
     body: 'このコードをMendlaneに入力すると、アカウントのメールアドレスがこのアドレスに変わります。{{minutes}}分間、1回のみ有効です。',
     footnote: NEVER_SHARE,
