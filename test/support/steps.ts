@@ -107,10 +107,7 @@ export async function countTaps(page: Page): Promise<() => number> {
 }
 
 /** Waits until the app has asked for all that it loads after its first screen. */
-export const appIsLoaded = (page: Page) =>
-  expect
-    .poll(() => page.evaluate('performance.getEntriesByName("app-loaded").length'))
-    .toBeGreaterThan(0);
+export const appIsLoaded = (page: Page) => expect(page.locator('html[data-loaded]')).toBeAttached();
 
 export async function goOffline(page: Page): Promise<void> {
   await appIsLoaded(page);

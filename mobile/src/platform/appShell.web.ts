@@ -7,7 +7,7 @@ function keepLoadedLanguage(): void {
 
 /** Has the browser keep the app's own files, so that it starts without a network. */
 export function keepAppShell(): void {
-  performance.mark('app-loaded');
+  document.documentElement.toggleAttribute('data-loaded', true);
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   navigator.serviceWorker.addEventListener('controllerchange', keepLoadedLanguage);
   // Refused in some private windows, where the app still runs online.
