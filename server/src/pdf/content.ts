@@ -39,7 +39,7 @@ interface Titled {
   /** Tells it from others of its kind, on every page. */
   label: string;
   /** The shop's, which tells whose forms Han characters take when the text does not. */
-  timeZone?: string;
+  timezone?: string;
 }
 
 /** What a document says, in the few shapes that the templates know. */

@@ -18,5 +18,5 @@ const LETTER_ZONES = new Set(
 );
 
 /** By time zone, which a record keeps for good, while a shop's country can be edited. */
-export const paperSizeIn = (timeZone: string): SheetSize =>
-  LETTER_ZONES.has(intlZoneName(timeZone)) ? 'LETTER' : 'A4';
+export const paperSizeIn = (timezone: string): SheetSize =>
+  LETTER_ZONES.has(intlZoneName(timezone)) ? 'LETTER' : 'A4';

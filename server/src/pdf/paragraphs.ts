@@ -37,8 +37,8 @@ function formsShownBy(words: string): HanForms | undefined {
 }
 
 /** For Han characters alone, such as a name: by where the shop is, or else by the rest of the document. */
-export const usualHanForms = (allWords: string, timeZone = 'UTC'): HanForms =>
-  FORMS_IN_ZONE[timeZone] ?? formsShownBy(allWords) ?? 'simplified';
+export const usualHanForms = (allWords: string, timezone = 'UTC'): HanForms =>
+  FORMS_IN_ZONE[timezone] ?? formsShownBy(allWords) ?? 'simplified';
 
 export const isPrintable = (words: string): boolean => words.search(UNPRINTABLE) < 0;
 

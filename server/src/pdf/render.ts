@@ -41,7 +41,7 @@ export function renderPdf(
   typst: Typst,
   now: Date,
 ): Buffer {
-  const { kind, label, size, timeZone, template, cells, sections, smallPrint } =
+  const { kind, label, size, timezone, template, cells, sections, smallPrint } =
     'template' in content
       ? { ...content, sections: [], smallPrint: null }
       : { ...content, template: content.size, cells: {} };
@@ -51,7 +51,7 @@ export function renderPdf(
     ...sections.flatMap(({ rows }) => rows.flatMap((row) => row.cells)),
   ]);
   const { language } = new Intl.Locale(t('language'));
-  const hanForms = language === 'ja' ? 'japanese' : usualHanForms(allWords, timeZone);
+  const hanForms = language === 'ja' ? 'japanese' : usualHanForms(allWords, timezone);
   // Each line is a block to Typst, whose memory no limit on a thread's heap bounds.
   const keepsLines = countLines(allWords) <= LIMITS.pdfLines;
   const files = new Map<string, Uint8Array>();

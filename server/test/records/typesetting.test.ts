@@ -17,12 +17,12 @@ ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
 
 const typst = openTypst(FONT_PACKAGES);
 
-async function print(words: string, timeZone = 'UTC') {
+async function print(words: string, timezone = 'UTC') {
   const content: PdfContent = {
     kind: 'Sample',
     label: 'A',
     size: 'A4',
-    timeZone,
+    timezone,
     smallPrint: 'End.',
     sections: [
       {

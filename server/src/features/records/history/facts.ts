@@ -121,5 +121,5 @@ export async function readHistory(db: Db, { ownerId, deviceId, notesOf }: Subjec
       ? 'earlier'
       : 'other';
   }
-  return { history, compareSerial, timeZone: records[0]?.shop.timezone ?? 'UTC' };
+  return { history, compareSerial, timezone: records[0]?.shop.timezone ?? 'UTC' };
 }

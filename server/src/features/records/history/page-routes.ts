@@ -22,8 +22,8 @@ async function sendHistory(services: Services, reply: Reply, token: string, seri
   const [share] = TOKEN_FORMAT.test(token) ? await findLiveShare(db, { token, now }) : [];
   if (!share) return sendPage(reply.code(404), t, endedPage(t));
 
-  const { history, compareSerial, timeZone } = await readHistory(db, share, now);
-  const lastDay = dateInZone(share.expiresAt, timeZone);
+  const { history, compareSerial, timezone } = await readHistory(db, share, now);
+  const lastDay = dateInZone(share.expiresAt, timezone);
   const send = (result?: CheckResult) =>
     sendPage(reply, t, historyPage(t, history, lastDay, result));
   if (serial === undefined) return send();

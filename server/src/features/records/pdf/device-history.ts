@@ -10,7 +10,7 @@ import { labelledRow, qrSection, titleSection } from './layout';
 export interface HistorySource {
   history: DeviceHistory;
   /** That of the newest record's shop. */
-  timeZone: string;
+  timezone: string;
   share: Share | undefined;
 }
 
@@ -35,14 +35,14 @@ const paragraph = (words: string): Section => ({
   rows: [{ cells: [{ texts: [['body', words]] }] }],
 });
 
-function checkSection(t: TFunction, { share, timeZone }: HistorySource): Section {
+function checkSection(t: TFunction, { share, timezone }: HistorySource): Section {
   if (!share) return paragraph(t('historyPdf.noLink'));
-  const date = formatDate(t, dateInZone(new Date(share.expiresAt), timeZone));
+  const date = formatDate(t, dateInZone(new Date(share.expiresAt), timezone));
   return qrSection(share.url, t('historyPdf.check'), t('historyPdf.scan', { date }));
 }
 
 export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfContent {
-  const { history, timeZone } = source;
+  const { history, timezone } = source;
   const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(t, history);
   const cells = figures.map(({ value, label }): Cell => ({
     texts: [
@@ -54,8 +54,8 @@ export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfConten
   return {
     kind: eyebrow,
     label: heading,
-    size: paperSizeIn(timeZone),
-    timeZone,
+    size: paperSizeIn(timezone),
+    timezone,
     smallPrint,
     sections: [
       titleSection(heading, subheading),

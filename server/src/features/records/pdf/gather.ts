@@ -38,6 +38,6 @@ export async function gatherDeviceHistory(
   const shares = await liveShares(services, device);
   const share = shareId ? found(shares.filter(({ id }) => id === shareId)) : shares[0];
   const subject = { ...device, notesOf: share?.notesOf ?? [] };
-  const { history, timeZone } = await readHistory(services.db, subject, services.clock());
-  return { document: 'history', history, timeZone, share };
+  const { history, timezone } = await readHistory(services.db, subject, services.clock());
+  return { document: 'history', history, timezone, share };
 }

@@ -18,7 +18,7 @@ export function posterPdf(t: TFunction, shop: Shop, url: string): FixedPage {
     kind: t('posterPdf.title'),
     label: shop.name,
     size: paperSizeIn(shop.timezone),
-    timeZone: shop.timezone,
+    timezone: shop.timezone,
     cells: {
       shop: cell(['headline', shop.name]),
       headline: cell(['headline', t('posterPdf.headline')]),

@@ -21,7 +21,7 @@ export function receiptPdf(t: TFunction, repair: Repair, number: number): PdfCon
     kind: t('receiptPdf.title'),
     label: t('receiptPdf.number', { number }),
     size: paperSizeIn(shop.timezone),
-    timeZone: shop.timezone,
+    timezone: shop.timezone,
     smallPrint: t('receiptPdf.smallPrint', { shop: shop.name }),
     sections: [
       titleSection(

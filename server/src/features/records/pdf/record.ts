@@ -63,7 +63,7 @@ export function recordPdf(
   messages: PrintedMessage[],
   album: Album,
 ): PdfContent {
-  const { outcome, workDone, status, shop, follows, addenda } = repair;
+  const { outcome, status, shop, follows, addenda } = repair;
   const subtitle = dotted(
     t(outcome ? `outcomes.${outcome}` : `status.${status}`),
     shop.name,
@@ -80,7 +80,7 @@ export function recordPdf(
     kind: t('recordPdf.title'),
     label: repair.reference,
     size: paperSizeIn(shop.timezone),
-    timeZone: shop.timezone,
+    timezone: shop.timezone,
     smallPrint: t('recordPdf.smallPrint', { date: closingDay(t, repair), zone }),
     sections: [
       titleSection(deviceName(repair.device), subtitle),

@@ -127,7 +127,7 @@ export function slipPdf(t: TFunction, slip: Slip): PdfContent {
     kind: t('slipPdf.title'),
     label: repair.reference,
     size: paper ? SIZES[paper] : paperSizeIn(repair.shop.timezone),
-    timeZone: repair.shop.timezone,
+    timezone: repair.shop.timezone,
     smallPrint: t('slipPdf.smallPrint'),
     sections: (paper === 'roll' ? rollSections : sheetSections)(t, slip),
   };

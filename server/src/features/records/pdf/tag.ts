@@ -7,7 +7,7 @@ export const tagPdf = (t: TFunction, repair: Repair, url: string): FixedPage => 
   template: 'tag',
   kind: t('tagPdf.title'),
   label: repair.reference,
-  timeZone: repair.shop.timezone,
+  timezone: repair.shop.timezone,
   cells: {
     code: { texts: [], qr: url },
     reference: { texts: [['headline', repair.reference]] },
