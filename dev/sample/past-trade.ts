@@ -86,9 +86,9 @@ export function pastTradeScenes(
       (await signedIn(staff)).post<Repair>(path, body);
     const enter = (rest?: object) => post(`/shops/${shop.id}/repairs`, { ...entry, ...rest });
     const move = (body: Move) => post(`/repairs/${id}/status`, body);
-    const scene = (hours: number, act: () => Promise<unknown>): Scene => ({
+    const scene = (hours: number, play: Scene['play']): Scene => ({
       at: after(hours),
-      play: async () => void (await act()),
+      play,
     });
 
     if (turn % 13 === 12) {

@@ -19,7 +19,7 @@ import { planStory } from './timetable';
 /** Something that a person does, and when. */
 export interface Scene {
   at: Date;
-  play: () => Promise<void>;
+  play: () => Promise<unknown>;
 }
 
 type Cast = Record<Role, () => Promise<Person>>;

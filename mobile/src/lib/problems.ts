@@ -30,7 +30,7 @@ export const describeConnection = (cause: ConnectionCause) => ({
   title: t(`failure.${cause}.title`),
 });
 
-export function describeFailure(error: Error): Failure {
+export function describeFailure(error: unknown): Failure {
   const icon = 'alert-circle-outline';
   if (!(error instanceof ApiError)) return { icon, text: t('failure.unexpected') };
 
@@ -40,7 +40,7 @@ export function describeFailure(error: Error): Failure {
   return status >= 500 ? { ...describeConnection('trouble'), text } : { icon, text };
 }
 
-export const refusalOf = (error: Error | null): ApiError | undefined =>
+export const refusalOf = (error: unknown): ApiError | undefined =>
   error instanceof ApiError && error.kind === 'refused' ? error : undefined;
 
 export { isRefusal } from '@/api/ApiError';

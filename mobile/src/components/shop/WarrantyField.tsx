@@ -68,7 +68,7 @@ export function WarrantyField<Values extends FieldValues, Output>({
           <Chip
             key={length}
             label={t(`work.warranty.${inUnit}`, { count: length })}
-            selected={length === count && (inUnit === unit || count === 0)}
+            selected={(inUnit === unit || length === 0) && length === count}
             onPress={() => set(length, inUnit)}
           />
         ))}

@@ -11,12 +11,14 @@ import { readMoney, typedMoney } from '@/lib/money';
 import { parseMinutes } from './priceDraft';
 
 const typedAs = <Value>(parse: (text: string) => Parsed<Value>) =>
-  z.string().transform((text, context) => {
-    const read = parse(text);
-    if (read.ok) return read.value;
-    context.addIssue(read.problem);
-    return z.NEVER;
-  });
+  z
+    .string()
+    .transform((text, context) => {
+      const read = parse(text);
+      if (!read.ok) context.addIssue(read.problem);
+      return read.ok ? read.value : undefined;
+    })
+    .nonoptional();
 
 /** One price, which must fit in beside the list's `others`. */
 export const priceFormSchema = (currency: string, others: Price[]) =>

@@ -1,5 +1,5 @@
 import { misplacedDetail, PICKUP_CODE_DIGITS, requiredDetail, type Move } from '@mendlane/domain';
-import { found, invalidField, refuseField } from '../../http/refusal';
+import { found, invalidField } from '../../http/refusal';
 import { randomDigits } from '../../random';
 import { handOver } from './bill/hand-over';
 import { intakeEffects } from './bill/intake-effects';
