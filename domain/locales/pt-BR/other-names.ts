@@ -1,0 +1,32 @@
+/** What a search or a price file may call a thing, besides its label. Any number of each. */
+export const otherNames = {
+  kinds: {
+    smartphone: ['Celulares', 'Smartphone', 'Smartphones', 'Telefone', 'Telefones', 'Telemóvel'],
+    tablet: ['Tablets'],
+    laptop: ['Notebooks', 'Laptop'],
+    desktop: ['Desktops', 'Computador', 'Computadores', 'Computador de mesa'],
+    smartwatch: ['Relógios', 'Smartwatch', 'Relógio inteligente'],
+    console: ['Videogames', 'Video game', 'Console', 'Consoles'],
+    macbook: ['MacBooks'],
+    other: ['Outros', 'Outros aparelhos'],
+  },
+  services: {
+    screen: ['Display', 'Telas', 'Troca de tela', 'Tela quebrada', 'Ecrã'],
+    battery: ['Baterias', 'Troca de bateria'],
+    charging: ['Conector de carga', 'Não carrega'],
+    power: ['Não liga', 'Fonte'],
+    liquid: ['Desoxidação', 'Oxidação', 'Caiu na água'],
+    camera: ['Câmeras'],
+    sound: ['Alto-falante', 'Áudio'],
+    keyboard: ['Teclados'],
+    heat: ['Superaquecimento', 'Refrigeração', 'Cooler'],
+    slow: ['Lentidão', 'Formatação'],
+    picture: ['HDMI', 'Sem imagem'],
+    controller: ['Joystick', 'Analógico'],
+    games: ['Leitor de disco'],
+    buttons: ['Botão'],
+    data_recovery: [],
+    diagnosis: ['Análise técnica'],
+    other: [],
+  },
+} as const;

@@ -1,0 +1,25 @@
+export const account = {
+  signed_out: 'Entre para continuar.',
+  wrong_code: 'O código está errado ou expirou. Confira ou peça um novo.',
+  code_used_up: 'Este código teve muitas tentativas erradas e não vale mais. Peça um novo.',
+  session_ended_elsewhere: 'Este aparelho foi desconectado a partir de outro aparelho seu.',
+  session_lapsed: 'Este aparelho foi desconectado após {{days}} dias sem uso.',
+  session_displaced:
+    'Este aparelho foi desconectado porque você usou outros {{limit}} depois dele.',
+  session_borrowed_over:
+    'Em um computador emprestado, a sessão termina após {{minutes}} minutos sem uso ou {{hours}} horas no total.',
+  same_address: 'Esse já é o seu e-mail.',
+  address_taken: 'Esse e-mail já tem uma conta no Mendlane. Use outro.',
+  address_from_borrowed: 'Não é possível alterar seu e-mail em um computador emprestado.',
+  account_deleted: 'Este aparelho foi desconectado porque a conta foi excluída.',
+  role_fixed: 'O tipo de conta não pode mudar depois que você tem um reparo ou uma loja.',
+  code_format: 'Digite os {{count}} dígitos do e-mail.',
+  name_needed: 'Informe seu nome.',
+  code_just_sent: 'Um código acabou de ser enviado. $t(retry)',
+  codes_to_address: 'Muitos códigos foram enviados para este e-mail. $t(retry)',
+  codes_from_network: 'Muitos códigos foram pedidos nesta rede. $t(retry)',
+  guesses_at_address: 'Muitos códigos errados. $t(retry)',
+  guesses_from_network: 'Muitos códigos errados vieram desta rede. $t(retry)',
+  deletion_changed: 'Os efeitos da exclusão mudaram, então nada foi excluído. Leia de novo antes.',
+  download_limit: 'Seus dados podem ser baixados {{limit}} vezes por hora. $t(retry)',
+} as const;

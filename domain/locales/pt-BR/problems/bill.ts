@@ -1,0 +1,16 @@
+export const bill = {
+  bill_changed: 'O valor a pagar mudou. Confira o novo valor e tente de novo.',
+  discount_too_large: 'O desconto não pode ser maior que a soma dos itens.',
+  no_charge_with_lines: 'Um reparo sem custo não pode ter itens.',
+  origin_of_labour: 'Só peças têm origem.',
+  warranty_months_range: 'A garantia vai de 0 a {{count}} meses.',
+  warranty_twice: 'Informe a garantia em dias ou em meses, não nos dois.',
+  tax_label_needed: 'Dê um nome ao imposto, como ISS ou ICMS.',
+  tax_percent_range: 'Informe uma alíquota de 0 a 100, com até {{count}} casas decimais.',
+  method_needed: 'Escolha a forma de pagamento.',
+  amount_zero: 'Informe um valor maior que zero.',
+  refund_too_large: 'Os reembolsos não podem passar do valor pago.',
+  payment_limit: 'Um reparo pode ter no máximo {{count}} pagamentos e reembolsos.',
+  only_shop_notes_payments: 'Só a loja pode lançar um pagamento.',
+  nothing_to_correct: 'Essa etapa ainda não aconteceu, então não há o que corrigir.',
+} as const;

@@ -1,0 +1,40 @@
+export const devices = {
+  title: 'Meus aparelhos',
+  help: 'Cada um com seu histórico de reparos',
+  one: 'Aparelho',
+  add: 'Adicionar aparelho',
+  edit: 'Editar aparelho',
+  editHelp: 'Os registros de serviço mantêm os dados com que foram criados.',
+  empty: 'Nenhum aparelho ainda',
+  emptyHelp:
+    'Salve um agora para agendar mais rápido. Os aparelhos com reparo agendado também aparecem aqui.',
+  serial: 'Nº de série {{serial}}',
+  records_zero: 'Ainda sem registros',
+  records_one: '{{count}} registro',
+  records_other: '{{count}} registros',
+  open: 'Em andamento',
+  noHistory: 'Ainda sem histórico de reparos',
+  noHistoryHelp: 'Os reparos deste aparelho ficam aqui, seja qual for a loja.',
+  knownSerial: 'Este é o número de série do seu {{device}}, então os dois têm o mesmo histórico.',
+  alreadySaved: 'Você já tem um aparelho com este número de série',
+  merge: {
+    title: 'Salvo mais de uma vez',
+    text_one:
+      'Outro aparelho seu tem o mesmo número de série. Mescle os dois para ter um só histórico.',
+    text_other:
+      'Outros {{count}} aparelhos seus têm o mesmo número de série. Mescle-os para ter um só histórico.',
+    action: 'Mesclar aparelhos',
+    question: 'Mesclar com {{device}}?',
+    help: 'O que está abaixo sai de Meus aparelhos, e os reparos e links vêm para cá. Nenhum registro muda.',
+    done: 'Aparelhos mesclados',
+  },
+  gone: 'Este aparelho não está mais salvo',
+  goneHelp: 'Os registros de serviço dele continuam no seu Histórico.',
+  remove: {
+    action: 'Remover',
+    question: 'Remover {{device}}?',
+    help: 'Os registros ficam no seu Histórico, e os reparos em aberto continuam. Os links do histórico dele param de funcionar, e os reparos adicionados por você são excluídos.',
+    keep: 'Manter',
+    done: 'Aparelho removido',
+  },
+};

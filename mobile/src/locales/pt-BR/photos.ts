@@ -1,0 +1,41 @@
+export const photos = {
+  title: 'Fotos',
+  tally: '{{number}} de {{total}}',
+  name: 'Foto {{number}} de {{total}}',
+  add: 'Adicionar foto',
+  remove: 'Remover foto {{number}}',
+  camera: 'Tirar foto',
+  library: 'Escolher da galeria',
+  cancel: 'Cancelar',
+  privacy: 'As fotos são enviadas sem a localização.',
+  intakeHint: 'Mostre as marcas com que o aparelho chegou. O cliente também vê.',
+  sending: 'Enviando foto',
+  failed: 'Esta foto não carregou',
+  reload: 'A foto {{number}} não carregou. Tentar de novo',
+  retry: 'Repetir',
+  denied: 'O Mendlane não tem permissão para usar sua câmera ou suas fotos.',
+  settings: 'Permitir nas configurações',
+  viewer: {
+    title: 'Visualizador de fotos',
+    previous: 'Foto anterior',
+    next: 'Próxima foto',
+    zoomIn: 'Ampliar',
+    zoomOut: 'Reduzir',
+    zoom: '{{percent}}%',
+    previewOnly: 'Esta é uma prévia. A foto completa não carregou.',
+  },
+  problem: {
+    tooMany: 'Só cabem {{most}} fotos, então as demais ficaram de fora.',
+    tooLarge: 'Essa foto passa de {{megabytes}} MB mesmo reduzida. Escolha outra.',
+    unreadable: 'Não foi possível ler esse arquivo como foto. Escolha um JPEG ou PNG.',
+    notSaved: 'Não foi possível salvar a foto. Libere espaço e tente de novo.',
+    noCamera: 'A câmera não abriu. Tente de novo ou escolha da galeria.',
+  },
+};
+
+export const logo = {
+  title: 'Logo',
+  name: 'Seu logo',
+  add: 'Adicionar logo',
+  remove: 'Remover o logo',
+};

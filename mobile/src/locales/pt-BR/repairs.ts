@@ -1,0 +1,76 @@
+export const repairs = {
+  tab: 'Reparos',
+  groups: { needsYou: 'Depende de você', atTheShop: 'Na loja', upcoming: 'Próximos' },
+  empty: 'Nenhum reparo em aberto. Encontre uma loja para agendar.',
+  findShop: 'Encontrar uma loja',
+  updated: 'Atualizado: {{age}}',
+  answer: 'Responder à loja',
+  pickupCode: 'Código de retirada {{code}}',
+  awaitingShop: 'Aguardando a loja',
+};
+
+export const repair = {
+  title: 'Reparo',
+  stages: { booked: 'Agendado', checkedIn: 'Recebido', repair: 'Reparo', ready: 'Pronto' },
+  shopClosed: {
+    title: 'Esta loja fechou',
+    text: 'Ninguém de lá usa mais o Mendlane. Ligue ou vá até a loja para buscar seu aparelho. Seu código de retirada é {{code}}.',
+  },
+  infoNeeded: {
+    title: 'A loja precisa da sua resposta',
+    reply: 'Responder',
+    answered: 'Agradecemos a resposta',
+    answeredText: 'A loja já recebeu e vai dar continuidade.',
+  },
+  ready: { title: 'Pronto para retirada', text: 'Informe este código à loja na retirada.' },
+  sent: {
+    title: 'Pedido enviado',
+    text: '{{shop}} vai confirmar aqui o horário para você levar o aparelho.',
+  },
+  beforeYouGo: {
+    title: 'Antes de ir',
+    backUp: {
+      title: 'Faça backup dos seus dados',
+      text: 'Alguns reparos apagam tudo do aparelho.',
+    },
+    signOut: { title: 'Saia das suas contas', text: 'Desative também o bloqueio de ativação.' },
+    passcode: {
+      title: 'Nunca envie sua senha',
+      text: 'Se a loja precisar, desbloqueie o aparelho pessoalmente.',
+    },
+  },
+  elsewhere: {
+    action: 'Tentar outra loja',
+    title: 'Ainda sem resposta',
+    text: '{{shop}} ainda não respondeu ao seu pedido. Você pode continuar esperando ou procurar outra loja.',
+    question: 'Cancelar este pedido antes?',
+    help: 'Para que duas lojas não fiquem esperando seu aparelho, vamos cancelar com {{shop}}. O aparelho, a descrição e as fotos vão para o novo pedido.',
+    keep: 'Esperar mais',
+    confirm: 'Cancelar pedido',
+    ready: 'Escolha uma loja. Seus dados já estão preenchidos.',
+    photosLeft: 'Escolha uma loja. Será preciso adicionar algumas fotos de novo.',
+  },
+  intakePhotos: 'Fotos da entrada',
+  collectAt: 'Onde retirar',
+  needsConnection: 'É preciso ter conexão para alterar este agendamento.',
+  earlierEvents: 'Ver atualizações anteriores ({{total}})',
+  fewerEvents: 'Ver menos',
+  readyByRemoved: 'Sem data por enquanto',
+  details: 'Detalhes',
+  serial: 'Número de série',
+  preferredSlot: 'Horário preferido',
+  confirmedSlot: 'Entrega na loja',
+  timeline: 'Linha do tempo',
+  eventSlot: 'Entrega: {{slot}}',
+  eventEstimate: 'Orçamento de {{amount}}',
+  cancel: {
+    action: 'Cancelar',
+    question: 'Cancelar este reparo?',
+    help: 'A loja será avisada, e o agendamento vai para seu Histórico.',
+    keep: 'Manter',
+    confirm: 'Cancelar reparo',
+    tooLate: 'Não dá mais para cancelar',
+    tooLateHelp:
+      '{{shop}} já deu entrada no seu aparelho, então o reparo não foi cancelado. Envie uma mensagem ou ligue se quiser buscá-lo.',
+  },
+};
