@@ -82,7 +82,7 @@ export const walkIn = {
     help: 'Für versehentlich angelegte Reparaturen',
     question: 'Diesen Eintrag annullieren?',
     warning:
-      'Er wird als Versehen geschlossen, hinterlässt keinen Nachweis und zählt in keinem Bericht. Das lässt sich nicht rückgängig machen.',
+      'Er wird als Versehen geschlossen, hinterlässt keinen Servicebericht und zählt in keiner Auswertung. Das lässt sich nicht rückgängig machen.',
     refund: 'Die gezahlten {{amount}} werden als erstattet erfasst.',
     done: 'Eintrag annulliert',
   },
