@@ -10,7 +10,8 @@ import { anOwner, aRepair, aShop, aUser } from '../support/fixtures';
 import { answerAsLaterServer, grown, LATER } from '../support/laterServer';
 import { renderApp } from '../support/renderApp';
 import { renderData, settle } from '../support/renderData';
-import { AUDIENCES, REPLIES, SETTINGS, WORLD } from '../support/screenCases';
+import { AUDIENCES } from '../support/screenCases';
+import { REPLIES, SETTINGS, WORLD } from '../support/screenData';
 import { server } from '../support/server';
 import { press, type } from '../support/steps';
 

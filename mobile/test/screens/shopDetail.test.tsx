@@ -5,7 +5,7 @@ import { device } from '../support/device';
 import { aShop, aUser } from '../support/fixtures';
 import { layOutMap } from '../support/mapSteps';
 import { renderApp } from '../support/renderApp';
-import { REPLIES } from '../support/screenCases';
+import { REPLIES } from '../support/screenData';
 import { server } from '../support/server';
 import { press } from '../support/steps';
 

@@ -1,9 +1,8 @@
-import { DAY_MS, HOUR_MS, ratingScore, REVIEWS, STARS } from '@mendlane/domain';
-import fc from 'fast-check';
-import { sql } from 'kysely';
+import { DAY_MS, HOUR_MS, REVIEWS } from '@mendlane/domain';
 import { beforeEach, expect, test } from 'vitest';
 import { refusal } from '../support/client';
-import { move, openShop, reread } from '../support/repairs';
+import { reread } from '../support/repairs';
+import { reviewedShop, setInConsole } from '../support/reviews';
 import { useServer } from '../support/server';
 import { claim, newAddress, openCounter } from '../support/walk-ins';
 
@@ -11,28 +10,8 @@ const server = useServer();
 const START = server.clock.now();
 beforeEach(() => void server.clock.set(START));
 
-async function reviewedShop() {
-  const shop = await openShop(server);
-  /** Gives the address of the review of a repair that has just been collected. */
-  async function collect(who = shop.customer, booking = {}, work = {}) {
-    const { body } = await who.post('/repairs', shop.booking(booking));
-    for (const to of ['accepted', 'checked_in', 'diagnosing'] as const)
-      await move(shop.staff, body, to);
-    await move(shop.staff, body, 'ready', work);
-    await move(shop.staff, body, 'collected');
-    return { id: body.id, url: `/repairs/${body.id}/review` };
-  }
-  const listed = async (query = '') =>
-    (await server.anonymous.get(`/shops/${shop.shopId}/reviews?${query}`)).body;
-  const rating = async () => (await server.anonymous.get(`/shops/${shop.shopId}`)).body.rating;
-  return { ...shop, collect, listed, rating };
-}
-
-const setInConsole = (repairId: string, change: object) =>
-  server.db.updateTable('reviews').set(change).where('repairId', '=', repairId).execute();
-
 test('the public sees only what the form promised, and the record does not change', async () => {
-  const { customer, collect, listed } = await reviewedShop();
+  const { customer, collect, listed } = await reviewedShop(server);
   const repair = await collect(customer, { service: 'battery' }, { services: ['charging'] });
   const record = await reread(customer, repair);
   server.clock.set('2027-03-20');
@@ -73,7 +52,7 @@ test('the public sees only what the form promised, and the record does not chang
 });
 
 test('a review needs whole stars, at most 1,000 characters, and a collection within 90 days', async () => {
-  const { customer, collect, repairIn } = await reviewedShop();
+  const { customer, collect, repairIn } = await reviewedShop(server);
   const [first, second] = [await collect(), await collect()];
   for (const stars of [0, 6, 4.5, '5', undefined]) {
     expect(await customer.put(first.url, { stars })).toMatchObject(
@@ -101,7 +80,7 @@ test('a review needs whole stars, at most 1,000 characters, and a collection wit
 });
 
 test('nobody who is or was on the team can review it, or is asked to', async () => {
-  const { staff, shopId, hire, collect } = await reviewedShop();
+  const { staff, shopId, hire, collect } = await reviewedShop(server);
   const refused = refusal(403, 'team_cannot_review');
   expect(await staff.put((await collect()).url, { stars: 5 })).toMatchObject(refused);
 
@@ -115,12 +94,12 @@ test('nobody who is or was on the team can review it, or is asked to', async () 
   );
   expect(mail.text).not.toContain('/review');
 
-  const elsewhere = await reviewedShop();
+  const elsewhere = await reviewedShop(server);
   expect((await leaver.put((await elsewhere.collect(leaver)).url, { stars: 5 })).status).toBe(200);
 });
 
 test('the customer is asked in the collection mail, and in the app until they answer', async () => {
-  const { customer, collect } = await reviewedShop();
+  const { customer, collect } = await reviewedShop(server);
   const asked = async () =>
     (await customer.get('/me/review-requests')).body.items.map(({ repairId }) => repairId);
   const written = await collect();
@@ -159,7 +138,7 @@ test('a walk-in is asked for a review, and can write one, only once it is in an 
 });
 
 test('a shop has one reply, which a colleague replaces only after reading it', async () => {
-  const { staff, customer, hire, collect, listed } = await reviewedShop();
+  const { staff, customer, hire, collect, listed } = await reviewedShop(server);
   const [tech, { url }] = [await hire('Lee Varga'), await collect()];
   const reply = `${url}/reply`;
   async function told({ user }, heading: string) {
@@ -197,7 +176,7 @@ test('a shop has one reply, which a colleague replaces only after reading it', a
 });
 
 test('a report hides nothing and is not shown to the writer, and writing anew undoes no hiding', async () => {
-  const { staff, customer, shopId, collect, listed } = await reviewedShop();
+  const { staff, customer, shopId, collect, listed } = await reviewedShop(server);
   const { id, url } = await collect();
   const report = (body: object = { reason: 'abusive' }) => staff.put(`${url}/report`, body);
   await customer.put(url, { stars: 1, body: 'Rude.' });
@@ -206,12 +185,12 @@ test('a report hides nothing and is not shown to the writer, and writing anew un
   expect((await listed()).items).toHaveLength(1);
   expect((await customer.get(url)).body.review).not.toHaveProperty('report');
 
-  await setInConsole(id, { reportSettled: true });
+  await setInConsole(server, id, { reportSettled: true });
   expect(await report()).toMatchObject(refusal(409, 'report_settled'));
   await customer.put(url, { stars: 1, body: 'Much ruder.' });
   expect((await report()).body.report).toBe('waiting');
 
-  await setInConsole(id, { hidden: true });
+  await setInConsole(server, id, { hidden: true });
   await customer.delete(url);
   await customer.delete(`/me/review-requests/${id}`);
   expect((await customer.put(url, { stars: 1 })).body.hidden).toBe(true);
@@ -223,8 +202,8 @@ test('a report hides nothing and is not shown to the writer, and writing anew un
 
 test('a review is unread until someone at its shop reads or answers it', async () => {
   const [{ customer, staff, shopId, collect }, other] = [
-    await reviewedShop(),
-    await reviewedShop(),
+    await reviewedShop(server),
+    await reviewedShop(server),
   ];
   const write = async () => (await customer.put((await collect()).url, { stars: 4 })).body;
   const [first, second, third] = [await write(), await write(), await write()];
@@ -236,12 +215,12 @@ test('a review is unread until someone at its shop reads or answers it', async (
   await staff.post(`/shops/${shopId}/reviews/read`, { ids: [first.id] });
   await staff.put(`/repairs/${second.repairId}/review/reply`, { body: 'Thank you.' });
   expect(await unread()).toEqual([third.id]);
-  await setInConsole(third.repairId, { hidden: true });
+  await setInConsole(server, third.repairId, { hidden: true });
   expect(await unread()).toEqual([]);
 });
 
 test('deleting an account removes its reviews at once, at every shop', async () => {
-  const [one, other] = [await reviewedShop(), await reviewedShop()];
+  const [one, other] = [await reviewedShop(server), await reviewedShop(server)];
   const { customer } = one;
   for (const shop of [one, other])
     await customer.put((await shop.collect(customer)).url, { stars: 1 });
@@ -253,69 +232,3 @@ test('deleting an account removes its reviews at once, at every shop', async () 
   expect(await other.rating()).toEqual({ average: 4, count: 1 });
 });
 
-test('after any writing, removing and hiding, the rating and pages match a plain reference', async () => {
-  const { customer, shopId, collect, listed } = await reviewedShop();
-  const people = [customer, await server.signUp('customer'), await server.signUp('customer')];
-  const repairs = [];
-  for (const who of [...people, ...people])
-    repairs.push({ ...(await collect(who)), who, hidden: false, stars: 0 });
-  let newestFirst = [];
-
-  const change = fc.tuple(
-    fc.constantFrom(...repairs.keys()),
-    fc.constantFrom(...STARS, 'remove', 'hide'),
-  );
-  await fc.assert(
-    fc.asyncProperty(change, async ([index, action]) => {
-      const repair = repairs[index];
-      const exists = newestFirst.includes(repair);
-      if (action === 'remove') {
-        await repair.who.delete(repair.url);
-        newestFirst = newestFirst.filter((other) => other !== repair);
-      } else if (action === 'hide') {
-        if (exists) await setInConsole(repair.id, { hidden: (repair.hidden = !repair.hidden) });
-      } else {
-        await repair.who.put(repair.url, { stars: (repair.stars = action) });
-        if (!exists) newestFirst.unshift(repair);
-      }
-
-      const shown = newestFirst.filter(({ hidden }) => !hidden);
-      const counted = people.flatMap(
-        (person) => shown.find(({ who }) => who === person)?.stars ?? [],
-      );
-      const sum = counted.reduce((total, stars) => total + stars, 0);
-      const count = counted.length;
-      const rating = { average: count ? Math.round((100 * sum) / count) / 100 : null, count };
-      const pages = [await listed('limit=2')];
-      while (pages.at(-1).next) pages.push(await listed(`limit=2&cursor=${pages.at(-1).next}`));
-
-      expect(pages.flatMap(({ items }) => items.map(({ stars }) => stars))).toEqual(
-        shown.map(({ stars }) => stars),
-      );
-      expect(pages[0]).toMatchObject({
-        rating,
-        spread: STARS.map((each) => counted.filter((stars) => stars === each).length),
-      });
-      expect((await listed('stars=5')).items).toHaveLength(
-        shown.filter(({ stars }) => stars === 5).length,
-      );
-      const stored = server.db.selectFrom('shops').select('ratingScore').where('id', '=', shopId);
-      expect(await stored.execute()).toEqual([{ ratingScore: ratingScore(rating) }]);
-    }),
-    { seed: 17, numRuns: 50, endOnFailure: true },
-  );
-});
-
-test('Postgres scores a rating as the app does, and many good reviews outrank one perfect one', async () => {
-  const average = fc.integer({ min: 100, max: 500 }).map((hundredths) => hundredths / 100);
-  const count = fc.oneof(fc.integer({ min: 1, max: 50 }), fc.integer({ min: 1, max: 1e6 }));
-  const ratings = fc.sample(fc.record({ average, count }), { seed: 17, numRuns: 2000 });
-  const { rows } = await sql`select rating_score(average, count) as score
-    from json_to_recordset(${JSON.stringify(ratings)}) as given (average numeric, count bigint)`.execute(
-    server.db,
-  );
-  expect(rows.map(({ score }) => score)).toEqual(ratings.map(ratingScore));
-  expect(ratingScore({ average: 4.8, count: 40 })).toBeGreaterThan(
-    ratingScore({ average: 5, count: 1 }),
-  );
-});

@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { CLOSED_STATUSES } from '@mendlane/domain';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { Db } from '../../src/db/database';
 import { aPayment } from '../support/bills';
-import { isEmbedded } from '../support/database';
+import { FROZEN, NEW_EVENT, NEW_MESSAGE, NEW_NOTE, run } from '../support/freeze';
 import { move, openShop, reread, say } from '../support/repairs';
 import { useServer } from '../support/server';
 
 const server = useServer();
-
-const FROZEN = 'record cannot change';
-const NEW_EVENT = `insert into status_events (repair_id, position, "to", by_user_id, by_name, by_role, at)
-  select id, 99, 'ready', customer_id, 'Ada', 'customer', now() from repairs where id = $1`;
-const NEW_MESSAGE = `insert into messages (id, repair_id, position, kind, sender_id, sender_name, sender_role, body, at)
-  select gen_random_uuid(), id, 99, 'text', customer_id, 'Ada', 'customer', 'Hi', now() from repairs where id = $1`;
-const NEW_NOTE = `insert into staff_notes (id, repair_id, position, body, by_user_id, by_name, at)
-  select gen_random_uuid(), id, 99, 'Bin 4', customer_id, 'Sam', now() from repairs where id = $1`;
 
 const ERASURE = [
   `update repairs set summary = '' where id = $1`,
@@ -56,9 +47,6 @@ const NEVER = [
   NEW_MESSAGE,
   NEW_NOTE,
 ];
-
-const run = (db: Db, statement: string, { id }: { id: string }) =>
-  db.executeQuery(CompiledQuery.raw(statement, [id]));
 
 async function closeRepair() {
   const shop = await openShop(server);
@@ -211,46 +199,3 @@ describe('erasure', () => {
   });
 });
 
-describe.skipIf(isEmbedded)('at the same moment', () => {
-  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-
-  test.each([
-    NEW_EVENT,
-    NEW_MESSAGE,
-    'delete from status_events where repair_id = $1',
-    'update repairs set total_minor = 1 where id = $1',
-  ])('a write that meets a closing waits, and is refused: %s', async (statement) => {
-    const repair = await (await openShop(server)).repairIn('submitted');
-    const closing = await server.db.startTransaction().execute();
-    await run(
-      closing,
-      `update repairs set status = 'cancelled', closed_at = now() where id = $1`,
-      repair,
-    );
-
-    const late = run(server.db, statement, repair).catch(String);
-    await expect
-      .poll(async () => (await waiting.execute(server.db)).rows, { timeout: 10_000 })
-      .toHaveLength(1);
-    await closing.commit().execute();
-    expect(await late).toContain(FROZEN);
-  });
-
-  test('bookings and renamings all succeed, and every repair ends with the last name', async () => {
-    const { shopId, staff, booking } = await openShop(server);
-    const customers = await Promise.all(Array.from({ length: 6 }, () => server.signUp('customer')));
-    const answers = await Promise.all(
-      customers.flatMap((customer, index) => [
-        customer.post('/repairs', booking()),
-        staff.patch(`/shops/${shopId}`, { name: `Fixit ${index}` }),
-        customer.patch('/me', { name: `Ada ${index}` }),
-      ]),
-    );
-
-    expect(answers.filter(({ status }) => status > 201)).toEqual([]);
-    const { name } = (await staff.get(`/shops/${shopId}`)).body;
-    expect((await staff.get('/repairs')).body.items).toMatchObject(
-      customers.map(() => ({ shop: { name } })),
-    );
-  });
-});

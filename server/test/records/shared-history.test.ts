@@ -1,41 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, LIMITS } from '@mendlane/domain';
 import { unzipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { add, useErasure } from '../support/erasure';
-import { madeElsewhere, openLink, serviced, share } from '../support/history';
+import { madeElsewhere, openLink, serial, serviced, share, withRecord, WORK } from '../support/history';
 import { fetchPdf } from '../support/pdf';
 import { fetchPhoto, uploaded } from '../support/photos';
-import { move, newDevice, openShop } from '../support/repairs';
+import { move, newDevice } from '../support/repairs';
 import { newNetwork } from '../support/server';
 
 const { server, leave, erasedAfter, foundInDump } = useErasure();
-const serial = 'PF3K9XQ7';
-const WORK = {
-  read: serial,
-  services: ['screen'],
-  summary: 'Screen replaced <b>whole</b>.',
-  workDone: 'Unlocked with hunter2. Mrs Jones paid.',
-  lines: [
-    { kind: 'part', description: 'OLED panel', amountMinor: 8900, origin: 'aftermarket' },
-    { kind: 'labour', description: 'Fitting', amountMinor: 4000 },
-  ],
-  warrantyDays: 90,
-};
-
-async function withRecord(device = newDevice({ serial })) {
-  const shop = await openShop(server);
-  const record = await serviced(shop, device, WORK);
-  return { ...shop, shop, device, record, path: `/devices/${device.id}` };
-}
 
 test('the page and the PDF give the same facts, and nothing personal or priced', async () => {
-  const { customer, book, device, record, path } = await withRecord(
+  const { customer, book, device, record, path } = await withRecord(server, 
     newDevice({ brand: 'Tascam', model: 'DR-40X', serial }),
   );
   await move(customer, (await book({ device })).body, 'cancelled');
-  await withRecord();
+  await withRecord(server);
   const details = madeElsewhere(device.id, { shopName: 'A shop in Lisbon' });
   await customer.put(`/added-repairs/${randomUUID()}`, details);
   expect((await fetchPdf(server, customer, `${path}/history.pdf`)).text).toContain('has no code');
@@ -64,7 +46,7 @@ test('the page and the PDF give the same facts, and nothing personal or priced',
 });
 
 test('a page stays under 40 kB with its fonts, however its length falls', async () => {
-  const { shop, customer, device } = await withRecord();
+  const { shop, customer, device } = await withRecord(server);
   const link = await share(customer, device.id);
   const sent = async (url: string) =>
     (await server.app.inject({ url, headers: { 'accept-encoding': 'gzip' } })).rawPayload.length;
@@ -78,7 +60,7 @@ test('a page stays under 40 kB with its fonts, however its length falls', async 
 });
 
 test('notes are shown whole, and only for the records that a link names', async () => {
-  const { shop, customer, device, record, path } = await withRecord();
+  const { shop, customer, device, record, path } = await withRecord(server);
   await serviced(shop, device, { workDone: 'Kept between us.' });
   const preview = (await customer.get(`${path}/history`)).body;
   expect(JSON.stringify(preview)).toContain('Kept between us.');
@@ -91,14 +73,14 @@ test('notes are shown whole, and only for the records that a link names', async 
     expect(text).toContain(`Work note ${WORK.workDone} Parts OLED panel`);
     expect(text).not.toMatch(/Kept between|Fitting/);
   }
-  const notesOf = [(await withRecord()).record.id];
+  const notesOf = [(await withRecord(server)).record.id];
   expect(await customer.post(`${path}/shares`, { id: randomUUID(), notesOf })).toMatchObject(
     refusal(422, 'invalid', 'notesOf'),
   );
 });
 
 test('a record is marked for the shop’s addendum, another model and another serial', async () => {
-  const { customer, staff, device, record, path } = await withRecord(
+  const { customer, staff, device, record, path } = await withRecord(server, 
     newDevice({ model: 'Ada’s X1', serial }),
   );
   const link = await share(customer, device.id);
@@ -115,103 +97,8 @@ test('a record is marked for the shop’s addendum, another model and another se
   expect(text).not.toMatch(/Ada|seal/);
 });
 
-describe('the owner cannot leave a record out', () => {
-  const listed = async (customer, id: string) =>
-    (await openLink(server, await share(customer, id))).references.sort();
-
-  test('by changing the serial, removing the device and adding it again', async () => {
-    const shop = await openShop(server);
-    const { customer } = shop;
-    const [first, double] = [newDevice(), newDevice({ model: 'X1' })];
-    const records = [await serviced(shop, first), await serviced(shop, double, { read: serial })];
-    const all = records.map(({ reference }) => reference).sort();
-    await customer.patch(`/devices/${first.id}`, { serial });
-    expect(await listed(customer, first.id)).toEqual(all);
-    expect(await listed(customer, double.id)).toEqual(all);
-
-    await customer.delete(`/devices/${double.id}`);
-    for (const other of [null, 'ZZ99-0001']) {
-      await customer.patch(`/devices/${first.id}`, { serial: other });
-      expect(await listed(customer, first.id)).toEqual(all);
-    }
-    await customer.delete(`/devices/${first.id}`);
-    const again = newDevice({ model: 'As new', serial: 'pf3k 9xq7' });
-    await customer.put(`/devices/${again.id}`, again);
-    expect(await listed(customer, again.id)).toEqual(all);
-  });
-
-  test('by removing a double whose record has no serial of its own', async () => {
-    const { shop, customer, device, record } = await withRecord();
-    const bad = await serviced(shop, newDevice({ model: 'X1' }));
-    await customer.patch(`/devices/${bad.deviceId}`, { serial });
-    await customer.delete(`/devices/${bad.deviceId}`);
-    expect((await customer.get(`/repairs/${bad.id}`)).body.deviceId).toBe(device.id);
-    expect(await listed(customer, device.id)).toEqual([record.reference, bad.reference].sort());
-  });
-
-  test('by adding a device with no serial again, and renaming it', async () => {
-    const shop = await openShop(server);
-    const { customer } = shop;
-    const [record, again] = [await serviced(shop, newDevice()), newDevice()];
-    await customer.put(`/devices/${again.id}`, again);
-    expect(await listed(customer, again.id)).toEqual([]);
-
-    await customer.delete(`/devices/${record.deviceId}`);
-    const link = await share(customer, again.id);
-    expect((await openLink(server, link)).text).toMatch(
-      /No serial on record.*Matched by model alone/,
-    );
-    await customer.patch(`/devices/${again.id}`, { model: 'Yoga' });
-    expect((await openLink(server, link)).references).toEqual([record.reference]);
-  });
-
-  test('or, where only a name tells a removed device apart, the buyer is told so', async () => {
-    const shop = await openShop(server);
-    const { customer } = shop;
-    const [record, renamed] = [await serviced(shop, newDevice()), newDevice({ model: 'As new' })];
-    await customer.put(`/devices/${renamed.id}`, renamed);
-    const link = await share(customer, renamed.id);
-    expect((await openLink(server, link)).text).toContain('can’t change or hide one');
-
-    await customer.delete(`/devices/${record.deviceId}`);
-    const pdf = await fetchPdf(server, customer, `/devices/${renamed.id}/history.pdf`);
-    for (const { text } of [await openLink(server, link), pdf]) {
-      expect(text).toContain('records of a removed device of this kind');
-      expect(text).not.toMatch(new RegExp(`hide one|${record.reference}`));
-    }
-  });
-
-  test.each([null, 'ZZ99-0001'])(
-    'but a removed device’s serial, typed in place of %s, can be taken back',
-    async (own) => {
-      const { shop, customer, path, record } = await withRecord(newDevice({ model: 'X1', serial }));
-      await customer.delete(path);
-      const { deviceId, reference } = await serviced(shop, newDevice({ serial: own }));
-      await customer.patch(`/devices/${deviceId}`, { serial });
-      expect(await listed(customer, deviceId)).toHaveLength(2);
-      await customer.patch(`/devices/${deviceId}`, { serial: own });
-      expect(await listed(customer, deviceId)).toEqual([reference]);
-
-      const again = newDevice({ serial });
-      const borneOut = await serviced(shop, again);
-      await customer.patch(`/devices/${again.id}`, { serial: 'ZZ99-0002' });
-      const both = [record.reference, borneOut.reference].sort();
-      expect(await listed(customer, again.id)).toEqual(both);
-      expect((await customer.get(`/repairs/${record.id}`)).body.deviceId).toBe(again.id);
-    },
-  );
-
-  test('but another device’s serial, typed by mistake, can be taken back', async () => {
-    const { shop, customer } = await withRecord();
-    const { deviceId, reference } = await serviced(shop, newDevice({ serial: 'ZZ99-0001' }));
-    await customer.patch(`/devices/${deviceId}`, { serial });
-    await customer.patch(`/devices/${deviceId}`, { serial: 'ZZ99-0001' });
-    expect(await listed(customer, deviceId)).toEqual([reference]);
-  });
-});
-
 test('a buyer checks the serial, a few misses an hour, and nothing typed is kept', async () => {
-  const { customer, device } = await withRecord();
+  const { customer, device } = await withRecord(server);
   const [link, network] = [await share(customer, device.id), newNetwork()];
   const check = (typed: string, from = network) => openLink(server, link, typed, from);
 
@@ -230,7 +117,7 @@ test('a buyer checks the serial, a few misses an hour, and nothing typed is kept
 });
 
 test('a link ends when it is revoked, its device is removed or 30 days pass', async () => {
-  const { customer, device, path } = await withRecord();
+  const { customer, device, path } = await withRecord(server);
   const links = await Promise.all(
     Array.from({ length: LIMITS.shares }, () => share(customer, device.id)),
   );
@@ -252,7 +139,7 @@ test('a link ends when it is revoked, its device is removed or 30 days pass', as
   expect(await hasEnded(revoked)).toBe(true);
   expect((await customer.get(`${path}/shares`)).body.items).toHaveLength(LIMITS.shares - 1);
 
-  const other = await withRecord();
+  const other = await withRecord(server);
   const removed = await share(other.customer, other.device.id);
   await other.customer.delete(other.path);
   expect(await hasEnded(removed)).toBe(true);
@@ -266,7 +153,7 @@ test('a link ends when it is revoked, its device is removed or 30 days pass', as
 });
 
 test('a repair made elsewhere is added, edited and removed, with its receipt', async () => {
-  const { customer, staff, book, device } = await withRecord();
+  const { customer, staff, book, device } = await withRecord(server);
   const [receipt, better] = [await uploaded(customer), await uploaded(customer)];
   const path = `/added-repairs/${randomUUID()}`;
   const put = (rest: object) => customer.put(path, madeElsewhere(device.id, rest));
@@ -302,7 +189,7 @@ test('a repair made elsewhere is added, edited and removed, with its receipt', a
 });
 
 test('all of it is in the download, links end with the account, and erasure leaves none', async () => {
-  const { customer, device, path } = await withRecord(newDevice({ serial: 'BOOKED-4471' }));
+  const { customer, device, path } = await withRecord(server, newDevice({ serial: 'BOOKED-4471' }));
   await customer.patch(path, { serial: 'EARLIER-5582' });
   await customer.patch(path, { serial: null });
   const receipt = await uploaded(customer);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Repair, Share } from '@mendlane/domain';
 import { expect } from 'vitest';
 import type { Client } from './client';
-import { move, reread, type openShop } from './repairs';
+import { move, newDevice, openShop, reread } from './repairs';
 import { newNetwork, type TestServer } from './server';
 
 /** A collected repair of the device, as its customer sees it. `read` is the serial that staff read. */
@@ -49,4 +49,23 @@ export async function openLink(
   const text = page.body.replace(/<style>.*<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
   const references = text.match(/ML-\w+-\w+/g) ?? [];
   return { status: page.statusCode, headers: page.headers, markup: page.body, text, references };
+}
+
+export const serial = 'PF3K9XQ7';
+export const WORK = {
+  read: serial,
+  services: ['screen'],
+  summary: 'Screen replaced <b>whole</b>.',
+  workDone: 'Unlocked with hunter2. Mrs Jones paid.',
+  lines: [
+    { kind: 'part', description: 'OLED panel', amountMinor: 8900, origin: 'aftermarket' },
+    { kind: 'labour', description: 'Fitting', amountMinor: 4000 },
+  ],
+  warrantyDays: 90,
+};
+
+export async function withRecord(server: TestServer, device = newDevice({ serial })) {
+  const shop = await openShop(server);
+  const record = await serviced(shop, device, WORK);
+  return { ...shop, shop, device, record, path: `/devices/${device.id}` };
 }
