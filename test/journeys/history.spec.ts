@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import type { createGiven } from '../support/given';
-import { button, confirmSheet, control, field, goOffline, openTab, shown } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  downloadText,
+  field,
+  goOffline,
+  openTab,
+  shown,
+} from '../support/steps';
 
 type Given = ReturnType<typeof createGiven>;
 
@@ -36,11 +44,6 @@ async function collected(given: Given, wanted: Parameters<Given['repair']>[0]): 
   return owner.post(`/repairs/${id}/status`, { to: 'collected' });
 }
 
-async function download(page: Page, label: string): Promise<string> {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
-  return readFile(await file.path(), 'utf8');
-}
-
 test('History is searched and filtered, and its summary follows', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   const abroad = await given.shop({ name: 'Café Électronique', currency: 'EUR' });
@@ -66,7 +69,7 @@ test('History is searched and filtered, and its summary follows', async ({ given
   await control(page, 'checkbox', /iPhone 14/).click();
   await confirmSheet(page, 'Show 1 record');
   await expect(cards(page)).toHaveText([/iPhone/]);
-  expect(await download(page, 'Export all')).toContain('Yoga 7');
+  expect(await downloadText(page, 'Export all')).toContain('Yoga 7');
 });
 
 test('a record is read-only, saves as a PDF and starts a claim', async ({ given, open }) => {
@@ -79,7 +82,7 @@ test('a record is read-only, saves as a PDF and starts a claim', async ({ given,
     await expect(shown(page, text)).toBeVisible();
   }
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  expect(await download(page, 'Save PDF')).toMatch(/^%PDF-/);
+  expect(await downloadText(page, 'Save PDF')).toMatch(/^%PDF-/);
 
   await button(page, 'Report a problem').click();
   await expect(page).toHaveURL(new RegExp(`shops/${shop.id}/book`));
@@ -148,7 +151,7 @@ test('a shop pages through its records and searches them all', async ({ given, o
     await given.repair({ customer, shop, status: 'declined' });
   const page = await open(shop.owner, { path: 'shop' });
   await button(page, /^Records/).click();
-  expect(await download(page, 'Export all')).toContain(reference);
+  expect(await downloadText(page, 'Export all')).toContain(reference);
 
   await cards(page).first().hover();
   await expect(async () => {

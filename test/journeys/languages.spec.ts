@@ -3,7 +3,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, goOffline, shown } from '../support/steps';
+import { button, confirmSheet, control, download, field, goOffline, shown } from '../support/steps';
 import { labelsIn } from '../support/words';
 
 const geolocation = { latitude: 40.7282, longitude: -73.9857 };
@@ -79,10 +79,9 @@ for (const locale of LANGUAGES.filter((code) => code !== 'en')) {
 
     await expect(shown(customer, t('record.readOnly'))).toBeVisible();
     await keep(customer, '4-record');
-    const saving = customer.waitForEvent('download');
-    await button(customer, t('receipt.save')).click();
+    const receipt = await download(customer, t('receipt.save'));
     const file = testInfo.outputPath('5-receipt.pdf');
-    await (await saving).saveAs(file);
+    await receipt.saveAs(file);
     const pdf = await getDocumentProxy(new Uint8Array(await readFile(file)));
     expect((await extractText(pdf, { mergePages: true })).text).toContain(t('billRows.total'));
   });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { text } from 'node:stream/consumers';
 import {
   HOUR_MS,
   listSlots,
@@ -9,60 +8,24 @@ import {
 } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
+import { close, enter, mend, openJob, startReturn, startWalkIn } from '../support/counter';
 import { expect, test } from '../support/fixtures';
-import { button, confirmSheet, control, field, makeMove, openTab, shown } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  downloadText,
+  field,
+  makeMove,
+  openTab,
+  shown,
+  type Name,
+} from '../support/steps';
 
 const AT_THE_COUNTER = { viewport: { width: 1280, height: 800 }, path: 'queue' };
 
-async function openJob(page: Page, model: string, tab = 'In progress') {
-  await openTab(page, tab);
-  await button(page, new RegExp(`${model}.*(ML-|Submitted)`)).click();
-  await expect(control(page, 'heading', new RegExp(model))).toBeVisible();
-}
-
-async function startWalkIn(page: Page, name: string, model: string, fault: string, price: string) {
-  await button(page, 'New repair').click();
-  await field(page, 'Phone or name').fill(name);
-  await control(page, 'radio', /^New customer/).click();
-  await control(page, 'radio', 'Phone').click();
-  await field(page, 'Brand').fill('Google');
-  await field(page, 'Model').fill(model);
-  await control(page, 'checkbox', fault).click();
-  await field(page, 'Estimate').fill(price);
-}
-
-async function startReturn(page: Page, name: string, fault: string) {
-  await button(page, 'New repair').click();
-  await field(page, 'Phone or name').fill(name);
-  await control(page, 'radio', new RegExp(`${name}.*here`)).click();
-  await control(page, 'checkbox', fault).click();
-}
-
-async function enter(page: Page, action = 'Check in without printing') {
-  await button(page, action).click();
-  await expect(control(page, 'list', 'Timeline')).toBeVisible();
-}
-
-async function mend(page: Page) {
-  await makeMove(page, 'Diagnose');
-  await button(page, 'Mark ready').click();
-  await control(page, 'radio', 'Repaired').check();
-  await confirmSheet(page, 'Mark ready');
-}
-
-/** Ends the open repair, with one of the chips of that move's sheet. */
-async function close(page: Page, move: string, chip?: string) {
-  await button(page, move).click();
-  if (chip) await control(page, 'checkbox', chip).click();
-  await confirmSheet(page, move);
-}
-
-async function download(page: Page, label: string | RegExp) {
-  const saved = page.waitForEvent('download');
-  await button(page, label).click();
-  const csv = await text(await (await saved).createReadStream());
-  return parse<Record<string, string>>(csv, { bom: true, columns: true });
-}
+const downloadRows = async (page: Page, label: Name) =>
+  parse<Record<string, string>>(await downloadText(page, label), { bom: true, columns: true });
 
 test('two staff run a morning of twelve mixed jobs, and its report adds up', async ({
   given,
@@ -229,10 +192,10 @@ test('two staff run a morning of twelve mixed jobs, and its report adds up', asy
   });
 
   await test.step('its file agrees with the records’', async () => {
-    const figures = await download(owner, 'Export as CSV');
+    const figures = await downloadRows(owner, 'Export as CSV');
     const figure = (name: string) => Number(figures.find((row) => row.Figure === name)?.Value);
     await button(owner, /^Records/).click();
-    const records = await download(owner, /^Export all/);
+    const records = await downloadRows(owner, /^Export all/);
     const sum = (column: string) => records.reduce((all, row) => all + Number(row[column]), 0);
     expect([records.length, sum('Paid'), sum('Total'), sum('Due')]).toEqual([
       figure('Booked online') + figure('Walk-ins'),

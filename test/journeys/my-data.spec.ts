@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import {
   button,
   confirmDeletion,
+  download,
   enterEmailAndCode,
   expectSignedOut,
   shown,
@@ -16,12 +17,10 @@ test('Download my data saves a ZIP with the person’s repairs', async ({ given,
   const [customer, shop] = [await given.customer(), await given.shop()];
   const { reference, issue } = await given.repair({ customer, shop });
   const page = await open(customer, { path: 'profile' });
-  const saving = page.waitForEvent('download');
-  await button(page, /Download my data/).click();
-  const download = await saving;
+  const file = await download(page, /Download my data/);
 
-  expect(download.suggestedFilename()).toBe('mendlane-data.zip');
-  const files = unzipSync(await readFile(await download.path()));
+  expect(file.suggestedFilename()).toBe('mendlane-data.zip');
+  const files = unzipSync(await readFile(await file.path()));
   const record = files[`repairs/${reference}/repair.json`] ?? new Uint8Array();
   expect(JSON.parse(strFromU8(record))).toMatchObject({ issue });
 });

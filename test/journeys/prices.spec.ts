@@ -1,11 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { logo } from '../../dev/sample/photos/shops';
 import { drawSvg } from '../../dev/sample/photos/upload';
 import { expect, test } from '../support/fixtures';
 import { FAULT_LOGS } from '../support/server-faults';
-import { button, confirmSheet, control, field, openTab, shown } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  downloadText,
+  field,
+  openTab,
+  shown,
+} from '../support/steps';
 
 const screenOf = (model: string, fromMinor: number, minutes: number | null = null) => ({
   kind: 'smartphone',
@@ -78,9 +85,7 @@ test('an owner builds a price list by hand and from a file, beside a second devi
 
   await test.step('an export goes back in with 2,000 rows, after a preview, and can be undone', async () => {
     const before = await saved();
-    const download = page.waitForEvent('download');
-    await button(page, 'Export').click();
-    const exported = await readFile(await (await download).path(), 'utf8');
+    const exported = await downloadText(page, 'Export');
     await button(page, 'Import').click();
     await choose(page, 'Choose a file', 'text/csv', `${exported}Phone,Glass,,89,`);
     await expect(shown(page, 'Line 5').locator('..')).toContainText('“Glass” isn’t a service');

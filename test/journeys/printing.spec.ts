@@ -4,14 +4,14 @@ import { qrShape } from '@mendlane/domain/qr-code';
 import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { expect, test } from '../support/fixtures';
-import { button, control, field, shown } from '../support/steps';
+import { button, control, download, field, shown } from '../support/steps';
 
 const TERMS = 'Devices left for 90 days may be recycled.';
 const ROLL_POINTS = 227;
 
 /** The tests' browser has no PDF viewer, so it saves the file. */
 async function printed(page: Page, label: string | RegExp) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
+  const file = await download(page, label);
   const pdf = await getDocumentProxy(new Uint8Array(await readFile(await file.path())));
   const { text } = await extractText(pdf, { mergePages: true });
   return { text, width: Math.round((await pdf.getPage(1)).view[2]) };

@@ -1,6 +1,14 @@
 import type { Page as ListPage, Share } from '@mendlane/domain';
 import { expect, test } from '../support/fixtures';
-import { attachPhoto, button, confirmSheet, control, field, shown } from '../support/steps';
+import {
+  attachPhoto,
+  button,
+  confirmSheet,
+  control,
+  download,
+  field,
+  shown,
+} from '../support/steps';
 
 test('an owner puts a device’s history in order and shares it, and a buyer checks it', async ({
   given,
@@ -77,9 +85,8 @@ test('an owner puts a device’s history in order and shares it, and a buyer che
   await expect(shown(page, 'Reseated the cable too.')).toBeVisible();
   await button(page, 'Make a link').click();
   await expect(control(page, 'img', 'QR code of the link')).toBeVisible();
-  const download = page.waitForEvent('download');
-  await button(page, 'Save history as PDF').click();
-  expect((await download).suggestedFilename()).toMatch(/X1 Carbon.*\.pdf$/);
+  const pdf = await download(page, 'Save history as PDF');
+  expect(pdf.suggestedFilename()).toMatch(/X1 Carbon.*\.pdf$/);
 
   const { items } = await customer.get<ListPage<Share>>(`/devices/${deviceId}/shares`);
   const buyer = await (await newContext({ javaScriptEnabled: false })).newPage();

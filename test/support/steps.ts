@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import type { Stack } from './stack';
 
@@ -23,6 +24,15 @@ export async function chooseFromChip(page: Page, chip: string, option: string) {
   await control(page, 'checkbox', chip).click();
   await control(page, 'radio', option).click();
 }
+
+/** Presses a button, and gives the file that it saves. */
+export async function download(page: Page, label: Name) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
+  return file;
+}
+
+export const downloadText = async (page: Page, label: Name) =>
+  readFile(await (await download(page, label)).path(), 'utf8');
 
 export async function confirmSheet(page: Page, label: string) {
   await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();

@@ -3,7 +3,19 @@ import { SETUP_SECTIONS, SHOP_SECTIONS } from '@/lib/shop/shopForm';
 import { en } from '@/locales/en';
 import type { Audience } from '@/navigation/audience';
 import { anOwner, aUser } from './fixtures';
-import { device, droppedOffAtNight, elsewhere, invite, messages, owner, review, session, shop, walkIn, WORK } from './screenData';
+import {
+  device,
+  droppedOffAtNight,
+  elsewhere,
+  invite,
+  messages,
+  owner,
+  review,
+  session,
+  shop,
+  walkIn,
+  WORK,
+} from './screenData';
 import { aPage } from './server';
 
 export interface ScreenCase {
@@ -115,4 +127,3 @@ export const AUDIENCES: Record<
     ],
   },
 };
-

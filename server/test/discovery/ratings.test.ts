@@ -27,7 +27,8 @@ test('after any writing, removing and hiding, the rating and pages match a plain
         await repair.who.delete(repair.url);
         newestFirst = newestFirst.filter((other) => other !== repair);
       } else if (action === 'hide') {
-        if (exists) await setInConsole(server, repair.id, { hidden: (repair.hidden = !repair.hidden) });
+        if (exists)
+          await setInConsole(server, repair.id, { hidden: (repair.hidden = !repair.hidden) });
       } else {
         await repair.who.put(repair.url, { stars: (repair.stars = action) });
         if (!exists) newestFirst.unshift(repair);

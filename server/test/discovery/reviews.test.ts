@@ -231,4 +231,3 @@ test('deleting an account removes its reviews at once, at every shop', async () 
   expect(await one.listed()).toMatchObject({ items: [], rating: { average: null, count: 0 } });
   expect(await other.rating()).toEqual({ average: 4, count: 1 });
 });
-

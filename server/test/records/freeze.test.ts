@@ -198,4 +198,3 @@ describe('erasure', () => {
     expect(JSON.stringify(await reread(customer, record))).not.toContain(staff.user.name);
   });
 });
-

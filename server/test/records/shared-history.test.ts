@@ -4,7 +4,15 @@ import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { add, useErasure } from '../support/erasure';
-import { madeElsewhere, openLink, serial, serviced, share, withRecord, WORK } from '../support/history';
+import {
+  madeElsewhere,
+  openLink,
+  serial,
+  serviced,
+  share,
+  withRecord,
+  WORK,
+} from '../support/history';
 import { fetchPdf } from '../support/pdf';
 import { fetchPhoto, uploaded } from '../support/photos';
 import { move, newDevice } from '../support/repairs';
@@ -13,7 +21,8 @@ import { newNetwork } from '../support/server';
 const { server, leave, erasedAfter, foundInDump } = useErasure();
 
 test('the page and the PDF give the same facts, and nothing personal or priced', async () => {
-  const { customer, book, device, record, path } = await withRecord(server, 
+  const { customer, book, device, record, path } = await withRecord(
+    server,
     newDevice({ brand: 'Tascam', model: 'DR-40X', serial }),
   );
   await move(customer, (await book({ device })).body, 'cancelled');
@@ -80,7 +89,8 @@ test('notes are shown whole, and only for the records that a link names', async 
 });
 
 test('a record is marked for the shop’s addendum, another model and another serial', async () => {
-  const { customer, staff, device, record, path } = await withRecord(server, 
+  const { customer, staff, device, record, path } = await withRecord(
+    server,
     newDevice({ model: 'Ada’s X1', serial }),
   );
   const link = await share(customer, device.id);

@@ -75,7 +75,10 @@ describe('the owner cannot leave a record out', () => {
   test.each([null, 'ZZ99-0001'])(
     'but a removed device’s serial, typed in place of %s, can be taken back',
     async (own) => {
-      const { shop, customer, path, record } = await withRecord(server, newDevice({ model: 'X1', serial }));
+      const { shop, customer, path, record } = await withRecord(
+        server,
+        newDevice({ model: 'X1', serial }),
+      );
       await customer.delete(path);
       const { deviceId, reference } = await serviced(shop, newDevice({ serial: own }));
       await customer.patch(`/devices/${deviceId}`, { serial });
@@ -100,4 +103,3 @@ describe('the owner cannot leave a record out', () => {
     expect(await listed(customer, deviceId)).toEqual([reference]);
   });
 });
-

@@ -11,4 +11,3 @@ export const NEW_NOTE = `insert into staff_notes (id, repair_id, position, body,
 
 export const run = (db: Db, statement: string, { id }: { id: string }) =>
   db.executeQuery(CompiledQuery.raw(statement, [id]));
-

@@ -20,4 +20,3 @@ export async function reviewedShop(server: TestServer) {
 
 export const setInConsole = (server: TestServer, repairId: string, change: object) =>
   server.db.updateTable('reviews').set(change).where('repairId', '=', repairId).execute();
-
