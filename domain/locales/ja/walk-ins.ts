@@ -10,7 +10,7 @@ export const walkInMail = {
     button: '修理を見る',
   },
   collected: {
-    heading: 'お渡しが完了しました',
+    heading: 'お渡ししました',
     body: '{{shop}}で{{device}}のお渡しが完了しました。ログインすると、修理記録の保管やレビューの投稿ができます。',
     button: '記録を保管する',
   },

@@ -13,7 +13,7 @@ export const moveMail = {
     button: 'ほかの店舗に依頼',
   },
   cancelled: {
-    heading: '修理がキャンセルされました',
+    heading: '修理のキャンセル',
     body: '{{device}}の修理予約（{{other}}）がキャンセルされました。',
   },
   checked_in: { heading: 'お預かりしました', body: '{{shop}}が{{device}}をお預かりしました。' },
@@ -28,11 +28,11 @@ export const moveMail = {
   },
   repairing: { heading: '修理を始めました', body: '{{shop}}が{{device}}を修理しています。' },
   ready: {
-    heading: 'お受け取りいただけます',
+    heading: 'お受け取りのご案内',
     body: '{{shop}}で{{device}}をお受け取りいただけます。店頭でこのコードをご提示ください。',
   },
   collected: {
-    heading: 'お渡しが完了しました',
+    heading: 'お渡ししました',
     body: '{{shop}}で{{device}}のお渡しが完了しました。修理記録は「履歴」から確認できます。',
     button: '記録を見る',
   },
@@ -86,15 +86,15 @@ export const eventMail = {
     body: '{{shop}}での{{device}}の作業がいつ完了するかは、現時点では未定です。',
   },
   parts_awaited: {
-    heading: '部品の入荷を待っています',
+    heading: '部品の入荷待ち',
     body: '{{shop}}が{{device}}の部品の入荷を待っています。お客様のお手続きは不要です。',
   },
   parts_wait_ended: {
-    heading: '部品待ちが解除されました',
+    heading: '部品待ちの解除',
     body: '{{shop}}での{{device}}の部品待ちが解除されました。',
   },
   address_changed: {
-    heading: '店舗の住所が変わりました',
+    heading: '店舗の住所変更',
     body: '{{shop}}の住所が変わりました。{{device}}の件で次回ご来店の際は、下記の住所へお越しください。',
   },
   drop_off_stranded: {
@@ -132,7 +132,7 @@ export const eventMail = {
 export const reminderMail = {
   unanswered: {
     staff: {
-      heading: '未回答の依頼があります',
+      heading: '未回答の依頼',
       body: '{{customer}}様が{{device}}の件で回答をお待ちです。ほかの店舗に依頼される可能性があります。',
     },
     customer: {
