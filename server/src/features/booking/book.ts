@@ -14,11 +14,11 @@ import { claimPhotos } from '../repairs/attach-photos';
 import { publishRepair } from '../repairs/publish';
 import { activeRepairsOf, findRepairJson, readRepairJson } from '../repairs/queries';
 import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
+import { findShownPrice } from '../shop/prices/shown-price';
 import { queueRequestMail } from '../updates/mail/queue';
 import { checkNotBooked, saveBookedDevice } from './booked-device';
 import { checkLink } from './check-link';
 import { insertRepair } from './insert-repair';
-import { findShownPrice } from './shown-price';
 
 async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
   const { id, shopId, issue, follows } = booking;

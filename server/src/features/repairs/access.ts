@@ -13,8 +13,6 @@ export const visibleRepairs = (db: Db, partyId: string | Expression<string>) =>
 /** Of such a row: the party on its customer's side. A claim changes that, and not the record. */
 export const holderId = sql<string>`coalesce(side.claimed_by, repairs.customer_id)`;
 
-export const awaitingClaim = sql<boolean>`(repairs.walk_in and side.claimed_by is null)`;
-
 /** A repair as someone asks for it. It finds nothing unless the repair is theirs. */
 export interface RepairKey {
   id: string;

@@ -10,14 +10,13 @@ import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import {
-  awaitingClaim,
   holderId,
   REPAIR_KEY_TYPES,
   repairKey,
   visibleRepair,
   type RepairKey,
 } from './access';
-import { dueMinor } from './due-sql';
+import { awaitingClaim, dueMinor } from './derived/columns';
 import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;

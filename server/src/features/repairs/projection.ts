@@ -3,8 +3,8 @@ import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
 import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 import { isUnreadMessage } from '../updates/mail/unread-sql';
-import { awaitingClaim, holderId } from './access';
-import { dueMinor } from './due-sql';
+import { holderId } from './access';
+import { awaitingClaim, dueMinor } from './derived/columns';
 
 /** A record stores the cause alone. The API's `note` and `declineReason` give it in English. */
 const causeInEnglish = sql`case event.cause ${sql.join(

@@ -7,10 +7,10 @@ import {
 } from '@mendlane/domain';
 import { answers, idParams, operationsUnder } from '../../http/schemas';
 import type { Routes } from '../../http/types';
-import { withPrice } from '../discovery/priced-shop';
 import { changeShop } from './change';
 import { createShop } from './create';
 import { readShopOfRepair } from './of-repair';
+import { withPrice } from './prices/priced-shop';
 import { readPublicShop } from './queries';
 
 const operation = operationsUnder('Shops');

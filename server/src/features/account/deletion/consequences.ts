@@ -10,7 +10,8 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
-import { awaitingClaim, holderId, visibleRepairs } from '../../repairs/access';
+import { holderId, visibleRepairs } from '../../repairs/access';
+import { awaitingClaim } from '../../repairs/derived/columns';
 import { readVisibleShop } from '../../shop/queries';
 import { membersOf } from '../../team/queries';
 import { readUser } from '../auth/users';

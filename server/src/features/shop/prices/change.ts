@@ -15,10 +15,10 @@ import { invalidField, Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
-import { keepReplacedPrices } from '../../booking/shown-price';
 import { requireOwner } from '../membership';
 import { readVisibleShop } from '../queries';
 import { findStoredPrices, inCurrencyOf } from './queries';
+import { keepReplacedPrices } from './shown-price';
 import { storePrices } from './store';
 
 interface Target {

@@ -2,7 +2,7 @@ import type { PaymentMethod, Period, ReportFigures, ShopReport } from '@mendlane
 import { sql, type RawBuilder } from 'kysely';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import type { Tables } from '../../../db/tables';
-import { dueMinor } from '../../repairs/due-sql';
+import { dueMinor } from '../../repairs/derived/columns';
 
 /** Every zone that the shop's records were closed in, by hopping along the index. */
 export const findZones = prepare(

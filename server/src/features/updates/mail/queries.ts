@@ -2,8 +2,7 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
-import { awaitingClaim } from '../../repairs/access';
-import { dueMinor } from '../../repairs/due-sql';
+import { awaitingClaim, dueMinor } from '../../repairs/derived/columns';
 import { isUnreadMessage } from './unread-sql';
 
 /** One e-mail that one person is owed about a repair. */

@@ -1,6 +1,6 @@
 import { priceFor, type DeviceNeed, type FoundShop, type Shop } from '@mendlane/domain';
-import type { Db } from '../../db/database';
-import { findStoredPrices } from '../shop/prices/queries';
+import type { Db } from '../../../db/database';
+import { findStoredPrices } from './queries';
 
 export async function withPrice(db: Db, shop: Shop, need: DeviceNeed): Promise<FoundShop> {
   if (!need.service) return shop;

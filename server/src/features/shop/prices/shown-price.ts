@@ -11,8 +11,8 @@ import {
   type Shop,
 } from '@mendlane/domain';
 import { sql } from 'kysely';
-import type { Trx } from '../../db/database';
-import { findStoredPrices, type StoredPrice } from '../shop/prices/queries';
+import type { Trx } from '../../../db/database';
+import { findStoredPrices, type StoredPrice } from './queries';
 
 const oldestKept = (now: Date) => new Date(now.getTime() - LIMITS.replacedPriceDays * DAY_MS);
 

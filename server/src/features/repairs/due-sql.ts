@@ -1,3 +1,0 @@
-import { sql } from 'kysely';
-
-export const dueMinor = sql<number | null>`repairs.total_minor - repairs.paid_minor`;
