@@ -24,3 +24,5 @@ export const fileAnswers = (type: string, description: string) => ({
   ...answers({}),
   200: { description, content: { [type]: { schema: z.unknown() } } },
 });
+
+export const onePdf = { params: idParams, response: fileAnswers('application/pdf', 'A PDF') };

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { LIMITS } from '@mendlane/domain';
+import { asAttachment } from './attachment';
 import { whenClosed } from './client-gone';
 import { clientTurns } from './client-turns';
 import type { Reply } from './types';
@@ -19,9 +20,7 @@ async function stream(reply: Reply, { type, fileName, open }: Download): Promise
     if (!reply.raw.destroyed) reply.log.error({ err: error }, 'export failed');
     reply.raw.destroy(error);
   });
-  reply
-    .type(type)
-    .header('content-disposition', `attachment; filename="${fileName}"`)
+  asAttachment(reply, type, fileName)
     .send(content);
   await new Promise<void>((resolve) => {
     whenClosed(reply, resolve);

@@ -5,6 +5,7 @@ import {
   repairSchema,
   shopContactSchema,
 } from '@mendlane/domain';
+import { CSV_TYPE } from '../../http/attachment';
 import { answers, fileAnswers, idParams, operationsUnder } from '../../http/schemas';
 import { sendDownload } from '../../http/send-download';
 import { sendJson } from '../../http/send-json';
@@ -41,8 +42,7 @@ export const recordRoutes: Routes = (app, services) => {
     },
     ({ caller }, reply) => {
       const open = () => streamRecordsCsv(services.db, partyOf(caller));
-      const type = 'text/csv; charset=utf-8';
-      return sendDownload(reply, { type, fileName: 'mendlane-records.csv', open });
+      return sendDownload(reply, { type: CSV_TYPE, fileName: 'mendlane-records.csv', open });
     },
   );
 

@@ -1,11 +1,10 @@
 import { historyPdfQuerySchema } from '@mendlane/domain';
-import { fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
+import { onePdf, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { gatherDeviceHistory, gatherReceipt, gatherRecord } from './gather';
 import { pdfSenderOf } from './send';
 
 const operation = operationsUnder('Records', { rate: 'exports' });
-const onePdf = { params: idParams, response: fileAnswers('application/pdf', 'A PDF') };
 
 export const pdfRoutes: Routes = (app, services) => {
   const { db } = services;

@@ -1,5 +1,6 @@
 import { LIMITS } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
+import { asAttachment } from '../../../http/attachment';
 import { clientGone } from '../../../http/client-gone';
 import { clientTurns } from '../../../http/client-turns';
 import { translatorFor } from '../../../http/language';
@@ -38,9 +39,7 @@ function createPdfSender(app: App, { db, clock, fontsDir }: Services) {
       return { source, language: await languageOf(db, source, reply), fontsDir, now: clock() };
     }
     const file = await turns.run(reply.request.caller.id, () => draw(makeTask, gone), gone);
-    return reply
-      .type('application/pdf')
-      .header('content-disposition', `attachment; filename="${fileName}"`)
+    return asAttachment(reply, 'application/pdf', fileName)
       .send(file);
   };
 }

@@ -6,6 +6,7 @@ import {
   pricePreviewSchema,
 } from '@mendlane/domain';
 import * as z from 'zod';
+import { asAttachment, CSV_TYPE } from '../../../http/attachment';
 import { Refusal } from '../../../http/refusal';
 import { answers, fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
@@ -80,9 +81,7 @@ export const priceRoutes: Routes = (app, services) => {
       requireMember(caller, params.id);
       const shop = await readVisibleShop(db, params.id, caller);
       const file = writePriceFile(translator(), await readOwnPrices(db, shop), shop);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="prices.csv"')
+      return asAttachment(reply, CSV_TYPE, 'prices.csv')
         .send(file);
     },
   );

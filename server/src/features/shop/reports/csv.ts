@@ -2,7 +2,7 @@ import { editableMoney, ERASED_NAME, type ReportFigures, type ShopReport } from 
 import { paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import { stringify } from 'csv-stringify/sync';
-import { guardFormula } from '../prices/file/formulas';
+import { guardFormula } from '../../../csv-formulas';
 
 const AMOUNTS = [
   ['Taken', 'takenMinor'],

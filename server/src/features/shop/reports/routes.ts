@@ -1,4 +1,5 @@
 import { periodSchema, shopReportSchema } from '@mendlane/domain';
+import { asAttachment, CSV_TYPE } from '../../../http/attachment';
 import { answers, fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
 import { requireOwner } from '../membership';
@@ -31,12 +32,8 @@ export const reportRoutes: Routes = (app, services) => {
     async ({ caller, params, query }, reply) => {
       requireOwner(caller, params.id, 'only_owner_reports');
       const report = await readReport(services, params.id, query, 'day');
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header(
-          'content-disposition',
-          `attachment; filename="report-${query.from}-${query.to}.csv"`,
-        )
+      const fileName = `report-${query.from}-${query.to}.csv`;
+return asAttachment(reply, CSV_TYPE, fileName)
         .send(writeReportCsv(report));
     },
   );

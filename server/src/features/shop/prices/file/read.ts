@@ -12,8 +12,8 @@ import {
   type Problem,
   type Shop,
 } from '@mendlane/domain';
+import { unguardFormula } from '../../../../csv-formulas';
 import { decimalMarkOf, moneyReader, readMinutes } from './cells';
-import { unguardFormula } from './formulas';
 import { kindNamed, serviceNamed, type Column } from './names';
 import { regionOf } from './region';
 import { readTable, refuseFile, refuseLines, type Row, type Table } from './table';

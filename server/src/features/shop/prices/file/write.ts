@@ -1,7 +1,7 @@
 import { editableMoney, type Price, type Shop } from '@mendlane/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { TFunction } from 'i18next';
-import { guardFormula } from './formulas';
+import { guardFormula } from '../../../../csv-formulas';
 import { regionOf } from './region';
 
 /** With the marks that a spreadsheet in the shop's country expects, so that it opens in columns. */
