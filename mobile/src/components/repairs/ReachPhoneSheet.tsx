@@ -2,10 +2,9 @@ import { isBlank, LIMITS, type Repair, type Role } from '@mendlane/domain';
 import { formatPhone, parsePhone } from '@mendlane/domain/phone';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setReachPhone } from '@/api/repairs';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
-import { useRepairChange } from '@/hooks/repairs/useRepairs';
+import { useSetReachPhone } from '@/hooks/repairs/useRepairs';
 import { failureBeyondFields } from '@/lib/formProblems';
 import { refusalOf } from '@/lib/problems';
 import { toastThen } from '@/lib/toast';
@@ -75,7 +74,7 @@ export function CorrectReachPhoneSheet({
   ...sheet
 }: Pick<Props, 'side' | 'onClose'> & { repair: Repair }) {
   const { t } = useTranslation();
-  const { mutateAsync, isPending, error } = useRepairChange(repair.id, setReachPhone);
+  const { mutateAsync, isPending, error } = useSetReachPhone(repair.id);
   const save = (reachPhone: string | null) =>
     mutateAsync({ reachPhone }).then(
       toastThen(t(reachPhone ? 'reachPhone.saved' : 'reachPhone.removed'), sheet.onClose),

@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { answerEstimate, fetchRepair, moveRepair } from '@/api/repairs';
+import { answerEstimate, assignRepair, fetchRepair, moveRepair, setReachPhone } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
@@ -71,3 +71,5 @@ export function useRepairChange<Body>(
 
 export const useMoveRepair = (id: string) => useRepairChange(id, moveRepair);
 export const useAnswerEstimate = (id: string) => useRepairChange(id, answerEstimate);
+export const useAssignRepair = (id: string) => useRepairChange(id, assignRepair);
+export const useSetReachPhone = (id: string) => useRepairChange(id, setReachPhone);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@context/SessionContext';
-import { reportFilePath } from '@/api/reports';
 import { Column } from '@/components/layout/Column';
 import { LoadState } from '@/components/layout/LoadState';
 import { Screen } from '@/components/layout/Screen';
@@ -15,9 +14,8 @@ import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { useReport } from '@/hooks/shop/useReport';
+import { useReport, useReportExport } from '@/hooks/shop/useReport';
 import { useIsCurrent } from '@/hooks/useConnection';
-import { useExport } from '@/hooks/useExport';
 import { useNow } from '@/hooks/useNow';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useOwnShop } from '@/hooks/useShops';
@@ -35,11 +33,7 @@ function Report({ shop }: { shop: Shop }) {
   const report = useReport(shop.id, period);
   const isCurrent = useIsCurrent(report);
   const [refreshing, refresh] = useRefresh(report);
-  const csv = useExport();
-  const file = {
-    path: reportFilePath(shop.id, period),
-    fileName: `${t('reports.fileName', { ...period })}.csv`,
-  };
+  const csv = useReportExport(shop.id, period);
 
   return (
     <ScreenFrame
@@ -49,7 +43,7 @@ function Report({ shop }: { shop: Shop }) {
           icon="download-outline"
           label={t('reports.export')}
           disabled={csv.isPending}
-          onPress={() => csv.mutate(file)}
+          onPress={csv.start}
         />
       }
     >
