@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -22,5 +23,19 @@ export function Choice({ selected, role = 'radio', className = '', ...rest }: Pr
       } ${className}`}
       {...rest}
     />
+  );
+}
+
+/** A choice that fills a row and ends in a tick. */
+export function ChoiceRow({ children, ...choice }: Omit<Props, 'className'>) {
+  return (
+    <Choice className="flex-row items-center gap-3 p-3" {...choice}>
+      {children}
+      <Icon
+        name={choice.selected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={22}
+        color={choice.selected ? 'link' : 'faint'}
+      />
+    </Choice>
   );
 }

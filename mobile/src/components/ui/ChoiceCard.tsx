@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
-import { Choice } from './Choice';
-import { Icon } from './Icon';
+import { ChoiceRow } from './Choice';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
@@ -20,7 +19,7 @@ interface Props {
 
 export function ChoiceCard({ icon, tone, title, text, textLines, ...choice }: Props) {
   return (
-    <Choice className="flex-row items-center gap-3 p-3" {...choice}>
+    <ChoiceRow {...choice}>
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
         <Text variant="rowTitle">{title}</Text>
@@ -28,11 +27,6 @@ export function ChoiceCard({ icon, tone, title, text, textLines, ...choice }: Pr
           {text}
         </Text>
       </View>
-      <Icon
-        name={choice.selected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={22}
-        color={choice.selected ? 'link' : 'faint'}
-      />
-    </Choice>
+    </ChoiceRow>
   );
 }
