@@ -38,6 +38,7 @@ export * from './languages';
 export * from './limits';
 export * from './money';
 export * from './problem';
+export * from './qr-code';
 export * from './records/added-repair';
 export * from './records/device';
 export * from './records/device-history';

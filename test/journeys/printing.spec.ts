@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { tagPath } from '@mendlane/domain';
-import { qrShape } from '@mendlane/domain/qr-code';
+import { QR_OPTIONS, qrShape, tagPath } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
+import { encode } from 'uqr';
 import { expect, test } from '../support/fixtures';
 import { button, control, download, field, shown } from '../support/steps';
 
@@ -42,7 +42,7 @@ const holdUp = (page: Page, code: string) =>
       pen.fillStyle = '#222';
       pen.fill(new Path2D(path));
     }, 100);
-  }, qrShape(code));
+  }, qrShape(encode(code, QR_OPTIONS)));
 
 test('a shop prints its poster, a slip with its terms, a tag and a receipt', async ({
   given,

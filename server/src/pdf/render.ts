@@ -1,5 +1,4 @@
 import { LIMITS, wordErased } from '@mendlane/domain';
-import { qrSvg } from '@mendlane/domain/qr-code';
 import type { TFunction } from 'i18next';
 import type { Cell, FixedPage, PdfContent, Row, Section, Text } from './content';
 import {
@@ -10,6 +9,7 @@ import {
   PLACEHOLDER,
   usualHanForms,
 } from './paragraphs';
+import { qrSvg } from './qr-svg';
 import { POSTER } from './templates/poster';
 import { ROLL, SHEETS } from './templates/sections';
 import { TAG } from './templates/tag';
