@@ -24,25 +24,28 @@ async function scanByKeys(page: Page, code: string) {
 
 /** Gives the page a camera that films a QR code. */
 const holdUp = (page: Page, code: string) =>
-  page.evaluate(({ side, path }) => {
-    window.view ??= Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
-    navigator.mediaDevices.getUserMedia = async () => (window.film = window.view.captureStream());
-    const pen = window.view.getContext('2d');
-    clearInterval(window.filming);
-    window.filming = setInterval(() => {
-      pen.reset();
-      pen.fillStyle = '#ddd';
-      pen.fillRect(0, 0, 640, 480);
-      pen.setTransform(
-        new DOMMatrix()
-          .translate(210, 80)
-          .rotate(12)
-          .scale(260 / side),
-      );
-      pen.fillStyle = '#222';
-      pen.fill(new Path2D(path));
-    }, 100);
-  }, qrShape(encode(code, QR_OPTIONS)));
+  page.evaluate(
+    ({ side, path }) => {
+      window.view ??= Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+      navigator.mediaDevices.getUserMedia = async () => (window.film = window.view.captureStream());
+      const pen = window.view.getContext('2d');
+      clearInterval(window.filming);
+      window.filming = setInterval(() => {
+        pen.reset();
+        pen.fillStyle = '#ddd';
+        pen.fillRect(0, 0, 640, 480);
+        pen.setTransform(
+          new DOMMatrix()
+            .translate(210, 80)
+            .rotate(12)
+            .scale(260 / side),
+        );
+        pen.fillStyle = '#222';
+        pen.fill(new Path2D(path));
+      }, 100);
+    },
+    qrShape(encode(code, QR_OPTIONS)),
+  );
 
 test('a shop prints its poster, a slip with its terms, a tag and a receipt', async ({
   given,

@@ -20,8 +20,7 @@ async function stream(reply: Reply, { type, fileName, open }: Download): Promise
     if (!reply.raw.destroyed) reply.log.error({ err: error }, 'export failed');
     reply.raw.destroy(error);
   });
-  asAttachment(reply, type, fileName)
-    .send(content);
+  asAttachment(reply, type, fileName).send(content);
   await new Promise<void>((resolve) => {
     whenClosed(reply, resolve);
   });

@@ -4,7 +4,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { answerEstimate, assignRepair, fetchRepair, moveRepair, setReachPhone } from '@/api/repairs';
+import {
+  answerEstimate,
+  assignRepair,
+  fetchRepair,
+  moveRepair,
+  setReachPhone,
+} from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>

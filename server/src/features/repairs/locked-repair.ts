@@ -9,13 +9,7 @@ import { found } from '../../http/refusal';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import {
-  holderId,
-  REPAIR_KEY_TYPES,
-  repairKey,
-  visibleRepair,
-  type RepairKey,
-} from './access';
+import { holderId, REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
 import { awaitingClaim, dueMinor } from './derived/columns';
 import { publishRepair, publishSide } from './publish';
 

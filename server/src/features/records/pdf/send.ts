@@ -39,8 +39,7 @@ function createPdfSender(app: App, { db, clock, fontsDir }: Services) {
       return { source, language: await languageOf(db, source, reply), fontsDir, now: clock() };
     }
     const file = await turns.run(reply.request.caller.id, () => draw(makeTask, gone), gone);
-    return asAttachment(reply, 'application/pdf', fileName)
-      .send(file);
+    return asAttachment(reply, 'application/pdf', fileName).send(file);
   };
 }
 

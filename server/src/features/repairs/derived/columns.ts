@@ -4,4 +4,3 @@ export const dueMinor = sql<number | null>`repairs.total_minor - repairs.paid_mi
 
 /** Needs a side of the repair, joined as `side`. */
 export const awaitingClaim = sql<boolean>`(repairs.walk_in and side.claimed_by is null)`;
-

@@ -81,8 +81,7 @@ export const priceRoutes: Routes = (app, services) => {
       requireMember(caller, params.id);
       const shop = await readVisibleShop(db, params.id, caller);
       const file = writePriceFile(translator(), await readOwnPrices(db, shop), shop);
-      return asAttachment(reply, CSV_TYPE, 'prices.csv')
-        .send(file);
+      return asAttachment(reply, CSV_TYPE, 'prices.csv').send(file);
     },
   );
 

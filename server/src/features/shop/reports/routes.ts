@@ -33,8 +33,7 @@ export const reportRoutes: Routes = (app, services) => {
       requireOwner(caller, params.id, 'only_owner_reports');
       const report = await readReport(services, params.id, query, 'day');
       const fileName = `report-${query.from}-${query.to}.csv`;
-return asAttachment(reply, CSV_TYPE, fileName)
-        .send(writeReportCsv(report));
+      return asAttachment(reply, CSV_TYPE, fileName).send(writeReportCsv(report));
     },
   );
 };
