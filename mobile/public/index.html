@@ -40,10 +40,18 @@
         text-overflow: ellipsis;
         white-space: nowrap;
       }
-      /* Our fonts carry their weight in their names, which the system's Japanese font can't see. */
-      :lang(ja) :is(.font-semibold, .font-bold, .font-extrabold) {
-        font-synthesis: none;
+      /* Our fonts carry their weight in their names. A system font, as for Japanese, must be told. */
+      body .font-regular {
+        font-weight: 400;
+      }
+      body .font-semibold {
+        font-weight: 600;
+      }
+      body .font-bold {
         font-weight: 700;
+      }
+      body .font-extrabold {
+        font-weight: 800;
       }
       @media (max-width: 359px) {
         ::placeholder {
