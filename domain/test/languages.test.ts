@@ -14,6 +14,10 @@ test.each([
   ['María José García', 'María'],
   ['山田　太郎', '太郎'],
   ['山田太郎', ''],
+  ['山田・太郎', '太郎'],
+  ['山田太郎@example.jp', ''],
+  ['ジョン スミス', ''],
+  ['ﾔﾏﾀﾞﾀﾛｳ', ''],
   ['ジョン・スミス', 'ジョン'],
 ])('a review by %s is signed “%s”', (name, signed) => {
   expect(firstNameOf(name)).toBe(signed);

@@ -28,5 +28,9 @@ export function reviewObstacle({ status, closedAt, ofTeam, written }: Reviewable
  */
 export function firstNameOf(name: string): string {
   const [first = '', second = ''] = name.trim().split(/[\s,@・]+/u);
-  return isFamilyNameFirst(name.trim()) && !name.includes('@') ? second : first;
+  if (!isFamilyNameFirst(first.normalize('NFKC'))) return first;
+  if (name.includes('@')) return '';
+  // Katakana spells names in either order. Only the dot of a foreign one tells which.
+  if (/^[\u30a1-\u30fa\uff66-\uff9d]/.test(first)) return name.includes('・') ? first : '';
+  return second;
 }
