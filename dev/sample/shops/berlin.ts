@@ -3,6 +3,7 @@ import type { City } from './city';
 export const BERLIN: City = {
   country: 'DE',
   timezone: 'Europe/Berlin',
+  language: 'de',
   shops: [
     {
       name: 'Lötpunkt Kreuzberg',

@@ -1,4 +1,4 @@
-import type { DeviceKind } from '@mendlane/domain';
+import type { DeviceKind, Language } from '@mendlane/domain';
 
 /** An invented business on a real street. */
 interface SampleShop {
@@ -17,5 +17,6 @@ interface SampleShop {
 export interface City {
   country: string;
   timezone: string;
+  language?: Language;
   shops: SampleShop[];
 }

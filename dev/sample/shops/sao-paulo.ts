@@ -3,6 +3,7 @@ import type { City } from './city';
 export const SAO_PAULO: City = {
   country: 'BR',
   timezone: 'America/Sao_Paulo',
+  language: 'pt-BR',
   shops: [
     {
       name: 'Oficina Faísca',

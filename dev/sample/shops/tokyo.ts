@@ -3,6 +3,7 @@ import type { City } from './city';
 export const TOKYO: City = {
   country: 'JP',
   timezone: 'Asia/Tokyo',
+  language: 'ja',
   shops: [
     {
       name: 'Handa Kōbō はんだ工房',
