@@ -6,6 +6,7 @@ export const deviceHistory = {
     typed: 'Nº de série com final {{ending}}, informado pelo dono',
     none: 'Sem número de série registrado',
   },
+  records_zero: 'registros de lojas',
   records_one: 'registro de loja',
   records_other: 'registros de lojas',
   warrantyUntil: 'garantia até',

@@ -66,3 +66,6 @@ export function formatClock(time: string): string {
   const style = usesTwelveHours && minutes % 60 === 0 ? 'hour' : 'time';
   return formatInstant(new Date(minutes * MINUTE_MS), style, 'UTC');
 }
+
+/** A written time for a sentence, whose words may agree with its hour: "a la 1:00", "a las 2:00". */
+export const timeInSentence = (time: string) => ({ time, count: Number(/\d+/.exec(time)) });

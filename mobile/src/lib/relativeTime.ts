@@ -5,6 +5,9 @@ import { formatInstant } from './dates';
 
 const WEEK_DAYS = 7;
 
+/** By days ahead: the days that have sentences of their own. */
+export const NAMED_DAYS = ['today', 'tomorrow'] as const;
+
 /** Calendar days from today: 0 today, 1 tomorrow, -1 yesterday. */
 export const daysAhead = (instant: Date, now: Date, zone = region.timezone): number =>
   (Date.parse(dateInZone(instant, zone)) - Date.parse(dateInZone(now, zone))) / DAY_MS;

@@ -1,5 +1,6 @@
 import '@/lib/i18n';
 import { describeOpening } from '@/lib/discovery/shopFacts';
+import { setLanguageChoice } from '@/lib/language';
 import { formatSlot } from '@/lib/shopTime';
 import { aShop } from '../support/fixtures';
 
@@ -25,4 +26,17 @@ test.each([
   ['2027-01-07T22:00Z', 'Opens tomorrow 9 AM shop time'],
 ])('at %s a nine-to-five shop in New York says “%s”', (now, label) => {
   expect(plain(describeOpening(aShop(), new Date(now)).label)).toBe(label);
+});
+
+test.each([
+  ['2027-01-07T13:00Z', /^Abre a las 9 /],
+  ['2027-01-08T03:00Z', /^Abre mañana a la 1 /],
+  ['2027-01-09T20:00Z', /^Abre el jue a las 9 /],
+])('at %s the Spanish agrees with the day and the hour', async (now, label) => {
+  const week = Object.fromEntries(Object.keys(aShop().hours).map((day) => [day, []]));
+  const hours = { ...week, thu: [['09:00', '17:00']], fri: [['13:00', '17:00']] };
+  await setLanguageChoice('es');
+  const opening = describeOpening(aShop({ hours, timezone: 'America/Tijuana' }), new Date(now));
+  await setLanguageChoice(null);
+  expect(plain(opening.label)).toMatch(label);
 });

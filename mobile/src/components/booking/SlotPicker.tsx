@@ -85,7 +85,7 @@ export function SlotPicker({
             </Text>
             {slot !== null && arrivals?.has(Date.parse(slot)) && (
               <Text variant="caption" weight="semibold" color="amber-text">
-                {t('moves.due', { total: arrivals.get(Date.parse(slot)) })}
+                {t('moves.due', { count: arrivals.get(Date.parse(slot)) ?? 0 })}
               </Text>
             )}
           </Choice>

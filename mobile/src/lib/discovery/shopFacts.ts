@@ -9,8 +9,8 @@ import {
   type Span,
 } from '@mendlane/domain';
 import { t } from 'i18next';
-import { formatClock, formatDate, formatInstant } from '@/lib/dates';
-import { daysAhead, formatDay } from '@/lib/relativeTime';
+import { formatClock, formatDate, formatInstant, timeInSentence } from '@/lib/dates';
+import { daysAhead, formatDay, NAMED_DAYS } from '@/lib/relativeTime';
 import { formatShopClock, withZone } from '@/lib/shopTime';
 import type { Tone } from '@/theme/palette';
 
@@ -25,11 +25,14 @@ export function describeOpening(shop: Schedule, now: Date): { label: string; ton
   if (open && minutes < CLOSING_SOON_MINUTES) {
     return { tone: 'amber', label: t('shop.closesIn', { count: minutes }) };
   }
-  const time = formatShopClock(changesAt, shop.timezone);
-  const dayIsObvious = open ? minutes < 24 * 60 : daysAhead(changesAt, now, shop.timezone) === 0;
-  const told = dayIsObvious ? time : `${formatDay(changesAt, now, shop.timezone)} ${time}`;
-  const when = withZone(told, changesAt, shop.timezone);
-  return { tone, label: t(open ? 'shop.openUntil' : 'shop.opens', { when }) };
+  const zone = shop.timezone;
+  // A shop that closes after midnight is still open "today".
+  const days = open && minutes < 24 * 60 ? 0 : daysAhead(changesAt, now, zone);
+  const label = t(`shop.${open ? 'openUntil' : 'opens'}.${NAMED_DAYS[days] ?? 'later'}`, {
+    day: formatDay(changesAt, now, zone),
+    ...timeInSentence(withZone(formatShopClock(changesAt, zone), changesAt, zone)),
+  });
+  return { tone, label };
 }
 
 export function describeNextSlot(shop: Schedule, now: Date): string {

@@ -28,7 +28,11 @@ export const benchCard = {
   due: 'Fällig: {{day}}',
   today: 'Heute, {{time}}',
   unclaimed: 'Nicht abgeholt',
-  since: 'Seit {{when}}',
+  since: {
+    today: 'Seit {{time}}',
+    yesterday: 'Seit gestern',
+    earlier: 'Seit {{day}}',
+  },
   days_one: '{{count}} Tag',
   days_other: '{{count}} Tage',
   missed: 'Abgabe verpasst',

@@ -19,8 +19,16 @@ export const shop = {
   title: 'Werkstatt',
   alwaysOpen: '24 Std. geöffnet',
   closed: 'Geschlossen',
-  openUntil: 'Geöffnet bis {{when}}',
-  opens: 'Öffnet {{when}}',
+  openUntil: {
+    today: 'Geöffnet bis {{time}}',
+    tomorrow: 'Geöffnet bis morgen, {{time}}',
+    later: 'Geöffnet bis {{day}}, {{time}}',
+  },
+  opens: {
+    today: 'Öffnet um {{time}}',
+    tomorrow: 'Öffnet morgen um {{time}}',
+    later: 'Öffnet am {{day}} um {{time}}',
+  },
   closesIn: 'Schließt in {{count}} Min.',
   nextSlot: 'Termin ab {{when}}',
   noSlots: 'Zurzeit keine Termine',

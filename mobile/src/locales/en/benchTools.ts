@@ -28,7 +28,11 @@ export const benchCard = {
   due: 'Due {{day}}',
   today: 'Today, {{time}}',
   unclaimed: 'Unclaimed',
-  since: 'Since {{when}}',
+  since: {
+    today: 'Since {{time}}',
+    yesterday: 'Since yesterday',
+    earlier: 'Since {{day}}',
+  },
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   missed: 'Missed drop-off',

@@ -19,8 +19,16 @@ export const shop = {
   title: 'Shop',
   alwaysOpen: 'Open 24 hours',
   closed: 'Closed',
-  openUntil: 'Open until {{when}}',
-  opens: 'Opens {{when}}',
+  openUntil: {
+    today: 'Open until {{time}}',
+    tomorrow: 'Open until tomorrow {{time}}',
+    later: 'Open until {{day}} {{time}}',
+  },
+  opens: {
+    today: 'Opens {{time}}',
+    tomorrow: 'Opens tomorrow {{time}}',
+    later: 'Opens {{day}} {{time}}',
+  },
   closesIn: 'Closes in {{count}} min',
   nextSlot: 'Next slot {{when}}',
   noSlots: 'No slots for now',

@@ -28,7 +28,12 @@ export const benchCard = {
   due: 'Previsto: {{day}}',
   today: 'Hoy, {{time}}',
   unclaimed: 'Sin reclamar',
-  since: 'Desde: {{when}}',
+  since: {
+    today: 'Desde las {{time}}',
+    today_one: 'Desde la {{time}}',
+    yesterday: 'Desde ayer',
+    earlier: 'Desde el {{day}}',
+  },
   days_one: '{{count}} día',
   days_other: '{{count}} días',
   missed: 'Faltó a la cita',

@@ -28,7 +28,11 @@ export const benchCard = {
   due: '{{day}}完了予定',
   today: '今日 {{time}}',
   unclaimed: '長期保管',
-  since: '{{when}}から',
+  since: {
+    today: '{{time}}から',
+    yesterday: '昨日から',
+    earlier: '{{day}}から',
+  },
   days_other: '{{count}}日経過',
   missed: '未来店',
   awaitingReply: '返信待ち',

@@ -25,6 +25,7 @@ export const plans = {
     brief: '{{day}}完了予定',
     wasDue: '遅延（予定：{{day}}）',
     today: '今日',
+    tomorrow: '明日',
     inDays_other: '{{count}}日後',
     remove: '未定に戻す',
     done: 'お客様に通知しました',

@@ -19,8 +19,16 @@ export const shop = {
   title: '店舗',
   alwaysOpen: '24時間営業',
   closed: '休業',
-  openUntil: '{{when}}まで営業',
-  opens: '{{when}}から営業',
+  openUntil: {
+    today: '{{time}}まで営業',
+    tomorrow: '明日{{time}}まで営業',
+    later: '{{day}} {{time}}まで営業',
+  },
+  opens: {
+    today: '{{time}}から営業',
+    tomorrow: '明日{{time}}から営業',
+    later: '{{day}} {{time}}から営業',
+  },
   closesIn: 'あと{{count}}分で営業終了',
   nextSlot: '次の空き {{when}}',
   noSlots: '現在空きなし',

@@ -131,7 +131,7 @@ export const moves = {
   lapsed: 'この日時は選べなくなりました。別の日時を選んでください。',
   othersDue_zero: '同じ時間の持ち込みはほかにありません。',
   othersDue_other: '同じ時間の持ち込みがほかに{{count}}件あります。',
-  due: '予約{{total}}件',
+  due_other: '予約{{count}}件',
   question: '質問の内容',
   reason: '理由',
   estimate: '見積もり金額（{{currency}}）',

@@ -28,7 +28,12 @@ export const benchCard = {
   due: 'Prazo: {{day}}',
   today: 'Hoje, {{time}}',
   unclaimed: 'Não retirado',
-  since: 'Desde {{when}}',
+  since: {
+    today: 'Desde as {{time}}',
+    today_one: 'Desde a {{time}}',
+    yesterday: 'Desde ontem',
+    earlier: 'Desde {{day}}',
+  },
   days_one: '{{count}} dia',
   days_other: '{{count}} dias',
   missed: 'Não foi entregue',

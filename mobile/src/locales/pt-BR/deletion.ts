@@ -35,9 +35,11 @@ export const deletion = {
   warrantiesHelp_other:
     'Você não poderá acionar as garantias pelo app. Salve antes os registros em PDF, para mostrar às lojas.',
   lost: 'Você vai perder',
+  records_zero: '{{count}} registros de serviço',
   records_one: '{{count}} registro de serviço',
   records_other: '{{count}} registros de serviço',
   recordsHelp: 'Seu histórico não pode ir para uma nova conta.',
+  savedDevices_zero: '{{count}} aparelhos salvos',
   savedDevices_one: '{{count}} aparelho salvo',
   savedDevices_other: '{{count}} aparelhos salvos',
   savedDevicesHelp: 'Os números de série também são apagados.',
@@ -71,6 +73,7 @@ export const deletion = {
     invites_one: '{{count}} convite é revogado',
     invites_other: '{{count}} convites são revogados',
     invitesHelp: 'Se alguém aceitar antes, a loja passa para essa pessoa e continua aberta.',
+    records_zero: 'Os {{count}} registros da loja são encerrados com ela',
     records_one: '{{count}} registro da loja é encerrado com ela',
     records_other: 'Os {{count}} registros da loja são encerrados com ela',
     recordsHelp:

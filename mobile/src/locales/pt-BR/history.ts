@@ -7,6 +7,7 @@ export const history = {
   exportAll: 'Exportar tudo',
   fileName: 'Registros do Mendlane',
   summary: {
+    repairs_zero: 'reparos',
     repairs_one: 'reparo',
     repairs_other: 'reparos',
     nothing: 'Nada',
@@ -24,6 +25,7 @@ export const history = {
     inWarranty: 'Na garantia',
     clear: 'Limpar',
     show: 'Ver registros',
+    showCount_zero: 'Ver {{count, number}} registros',
     showCount_one: 'Ver {{count}} registro',
     showCount_other: 'Ver {{count, number}} registros',
   },

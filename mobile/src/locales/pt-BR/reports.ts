@@ -35,6 +35,7 @@ export const reports = {
     same: 'Quase o mesmo que em {{period}}',
     plain: '{{period}}: {{amount}}',
   },
+  collected_zero: 'retirados',
   collected_one: 'retirado',
   collected_other: 'retirados',
   typical: 'tempo típico',

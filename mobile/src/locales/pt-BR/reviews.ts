@@ -2,6 +2,7 @@ export const rating = {
   number: '{{value, number}}',
   count: '({{value, number}})',
   none: 'Sem avaliações',
+  reviews_zero: '{{count, number}} avaliações',
   reviews_one: '{{count, number}} avaliação',
   reviews_other: '{{count, number}} avaliações',
   spoken_one: 'Nota {{average}} de 5, em {{count, number}} avaliação',
@@ -20,6 +21,7 @@ export const reviews = {
   counted:
     'Toda avaliação é de um reparo retirado. A nota considera a mais recente de cada cliente.',
   anyStars: 'Todas',
+  spread_zero: '{{count, number}} avaliações dão {{stars}} de 5',
   spread_one: '{{count, number}} avaliação dá {{stars}} de 5',
   spread_other: '{{count, number}} avaliações dão {{stars}} de 5',
   unnamed: 'Cliente',

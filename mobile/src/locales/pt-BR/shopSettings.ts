@@ -215,6 +215,7 @@ export const ownShop = {
   records: 'Registros',
   recordsHelp: 'Busque e exporte reparos encerrados',
   settings: 'Configurações',
+  openDays_zero: 'Abre {{count}} dias por semana',
   openDays_one: 'Abre {{count}} dia por semana',
   openDays_other: 'Abre {{count}} dias por semana',
 };

@@ -1,5 +1,6 @@
 export const queue = {
   tab: 'Fila',
+  newRequests_zero: 'novos pedidos',
   newRequests_one: 'novo pedido',
   newRequests_other: 'novos pedidos',
   arrivingToday: 'para hoje',
@@ -136,7 +137,8 @@ export const moves = {
   othersDue_zero: 'Ninguém mais vem nesse horário.',
   othersDue_one: 'Há mais {{count}} entrega nesse horário.',
   othersDue_other: 'Há mais {{count}} entregas nesse horário.',
-  due: 'já tem {{total}}',
+  due_one: '{{count}} entrega',
+  due_other: '{{count}} entregas',
   question: 'Sua pergunta',
   reason: 'Motivo',
   estimate: 'Orçamento ({{currency}})',

@@ -6,6 +6,7 @@ export const newRepair = {
   matches: 'Cliente',
   noMatch: 'Nenhum cliente encontrado.',
   searchFailed: 'Não é possível buscar clientes agora.',
+  repairsHere_zero: '{{count}} reparos aqui',
   repairsHere_one: '{{count}} reparo aqui',
   repairsHere_other: '{{count}} reparos aqui',
   inWarranty_one: '{{count}} na garantia',
