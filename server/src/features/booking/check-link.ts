@@ -1,6 +1,7 @@
 import { warrantyDaysLeft, type Booking, type Device } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { dateText } from '../../db/date-text';
 import { invalidField, refuseField } from '../../http/refusal';
 import { visibleRepairs } from '../repairs/access';
 import { filedDeviceId } from '../repairs/projection';
@@ -18,7 +19,7 @@ export async function checkLink(
   if (!follows) return null;
   const record = await visibleRepairs(trx, partyId)
     .select(['shopId', 'shop', 'device', filedDeviceId.as('deviceId')])
-    .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+    .select(dateText('warrantyUntil').as('warrantyUntil'))
     .where('side.repairId', '=', follows.repairId)
     .where('repairs.closedAt', 'is not', null)
     .executeTakeFirstOrThrow(() => invalidField('follows.repairId', 'not_your_record'));

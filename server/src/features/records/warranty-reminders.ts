@@ -2,6 +2,7 @@ import { addDaysToDate, dateInZone, LIMITS, warrantyReminderAt } from '@mendlane
 import { max } from 'date-fns/max';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
+import { dateText } from '../../db/date-text';
 import { transact } from '../../db/transact';
 import { addJob } from '../../jobs/queue';
 import type { Services } from '../../services';
@@ -16,7 +17,7 @@ const findEnding = (db: Db, from: string, to: string) =>
     .innerJoin('repairSides as side', 'side.repairId', 'repairs.id')
     .innerJoin('users', 'users.id', 'side.partyId')
     .select(['side.repairId', 'users.id as userId', 'repairs.shopId', 'repairs.shop'])
-    .select(sql<string>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+    .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
     .where(
       sql<boolean>`warranty_until between ${from} and ${to}
         and not exists (select from warranty_reminders where repair_id = repairs.id)`,

@@ -1,6 +1,7 @@
 import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { dateText } from '../../db/date-text';
 import { lockRows } from '../../db/lock';
 import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
@@ -14,8 +15,8 @@ import { awaitingClaim, dueMinor } from './derived/columns';
 import { publishRepair, publishSide } from './publish';
 
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
-const readyBy = sql<string | null>`to_char(repairs.ready_by, 'YYYY-MM-DD')`;
-const partsDue = sql<string | null>`to_char(repairs.parts_due, 'YYYY-MM-DD')`;
+const readyBy = dateText('repairs.readyBy');
+const partsDue = dateText('repairs.partsDue');
 
 const findParties = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key).select([holderId.as('customerId'), 'shopId']),

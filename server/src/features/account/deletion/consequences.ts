@@ -10,6 +10,7 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
+import { dateText } from '../../../db/date-text';
 import { holderId, visibleRepairs } from '../../repairs/access';
 import { awaitingClaim } from '../../repairs/derived/columns';
 import { readVisibleShop } from '../../shop/queries';
@@ -46,7 +47,7 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
 async function readWarranties(db: Db, userId: string, now: Date) {
   const rows = await visibleRepairs(db, userId)
     .select(['id', 'reference', 'status', 'device', 'shop'])
-    .select(sql<string>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+    .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
     .where('status', '=', 'collected')
     .where('warrantyUntil', 'is not', null)
     .orderBy('repairs.warrantyUntil')

@@ -1,13 +1,14 @@
 import { idField, type AddedRepair, type Page, type PageQuery } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
 import type { Db } from '../../../db/database';
+import { dateText } from '../../../db/date-text';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { decodeCursor, toPage } from '../../../http/cursor';
 
 export const ownAddedRepairs = (db: Db, ownerId: string | Expression<string>) =>
   db
     .selectFrom('addedRepairs')
-    .select(['id', 'deviceId', sql<string>`to_char(date, 'YYYY-MM-DD')`.as('date')])
+    .select(['id', 'deviceId', dateText('date').$notNull().as('date')])
     .select(['services', 'shopName', 'summary', 'photoPaths'])
     .where('ownerId', '=', ownerId)
     .orderBy('id');

@@ -14,6 +14,7 @@ import {
 } from '@mendlane/domain';
 import { sql, type NotNull } from 'kysely';
 import type { Db } from '../../../db/database';
+import { dateText } from '../../../db/date-text';
 import { opaqueList, prepare, type Placeholders } from '../../../db/prepare';
 import { found } from '../../../http/refusal';
 import { visibleRepairs } from '../../repairs/access';
@@ -30,7 +31,7 @@ const collectedAmong = prepare(
       .where('status', '=', 'collected')
       .select(['id', 'reference', 'closedAt', 'shop', 'device', 'intake', 'outcome'])
       .select(['services', 'summary', 'workDone', 'lines', hasShopAddendum.as('hasAddendum')])
-      .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+      .select(dateText('warrantyUntil').as('warrantyUntil'))
       .orderBy('closedAt', 'desc')
       .orderBy('id')
       .$narrowType<{ closedAt: NotNull }>(),

@@ -1,6 +1,7 @@
 import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
+import { dateText } from '../../../db/date-text';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { awaitingClaim, dueMinor } from '../../repairs/derived/columns';
 import { isUnreadMessage } from './unread-sql';
@@ -94,7 +95,7 @@ export const findAddressedRepair = prepare(
         'awaitingReply',
         awaitingClaim.as('awaitingClaim'),
       ])
-      .select(sql<string | null>`to_char(warranty_until, 'YYYY-MM-DD')`.as('warrantyUntil'))
+      .select(dateText('warrantyUntil').as('warrantyUntil'))
       .select(
         sql<string | null>`case when side.role = 'customer' then pickup_code end`.as('pickupCode'),
       )
@@ -113,7 +114,7 @@ export const findEvent = prepare((db, { repairId, position }: Placeholders<Origi
     .selectFrom('statusEvents')
     .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
     .select(['cause', 'detail', 'byName', 'byRole', 'at'])
-    .select(sql<string | null>`to_char(ready_by, 'YYYY-MM-DD')`.as('readyBy'))
+    .select(dateText('readyBy').as('readyBy'))
     .where('repairId', '=', repairId)
     .where('position', '=', position),
 );
