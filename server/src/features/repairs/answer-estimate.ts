@@ -8,6 +8,7 @@ import {
 } from '@mendlane/domain';
 import { Refusal } from '../../http/refusal';
 import { addEvent } from './add-event';
+import { requireStaff } from './guards';
 import type { LockedRepair } from './locked-repair';
 import { readRepair } from './queries';
 import { hasReply } from './question';
@@ -35,7 +36,7 @@ async function recordAnswer(locked: LockedRepair, { decision, amountMinor }: Est
 }
 
 async function withdraw(locked: LockedRepair, { decision, amountMinor }: EstimateAnswer) {
-  if (locked.actor.role !== 'staff') throw new Refusal('not_allowed');
+  requireStaff(locked);
   const repair = await readRepair(locked.trx, locked.repair);
   if (isClosed(repair.status)) throw new Refusal('repair_closed', { repair });
   if (amountMinor !== repair.estimateMinor) throw new Refusal('estimate_changed', { repair });

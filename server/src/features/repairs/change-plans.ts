@@ -1,20 +1,8 @@
-import {
-  canReschedule,
-  canSetEstimate,
-  canSetReadyBy,
-  canWaitForParts,
-  isClosed,
-  LIMITS,
-  readyByRange,
-  problem,
-  type NewEstimate,
-  type PartsWait,
-  type ReadyBy,
-  type Reschedule,
-} from '@mendlane/domain';
+import { canReschedule, canSetEstimate, canSetReadyBy, canWaitForParts, LIMITS, readyByRange, problem, type NewEstimate, type PartsWait, type ReadyBy, type Reschedule } from '@mendlane/domain';
 import { isEqual } from 'date-fns/isEqual';
 import { found, invalidField, Refusal } from '../../http/refusal';
 import { addEvent } from './add-event';
+import { requireOpen } from './guards';
 import type { LockedRepair } from './locked-repair';
 import { estimateEffects } from './move-effects';
 import { conflict } from './queries';
@@ -36,8 +24,7 @@ async function saysNothingNew({ trx, repair }: LockedRepair, note: string | null
 
 const onOpenRepair = <Change>(apply: (locked: LockedRepair, change: Change) => Promise<void>) =>
   repairChange(async (locked, change: Change) => {
-    const { trx, repair } = locked;
-    if (isClosed(repair.status)) throw await conflict(trx, repair, 'repair_closed');
+    await requireOpen(locked);
     await apply(locked, change);
   });
 

@@ -1,7 +1,7 @@
 import type { ReachPhone } from '@mendlane/domain';
 import { checkedPhone } from '../../http/checked-phone';
 import { found, invalidField } from '../../http/refusal';
-import { requireOpen } from './bill/guards';
+import { requireOpen } from './guards';
 import { repairChange } from './repair-action';
 import { findShopTerms } from './shop-terms';
 

@@ -1,12 +1,13 @@
 import type { ReviewReply, ReviewReport } from '@mendlane/domain';
 import { Refusal } from '../../../http/refusal';
+import { requireStaff } from '../../repairs/guards';
 import type { LockedRepair } from '../../repairs/locked-repair';
 import { queueReviewMail } from './mail';
 import { isSettled } from './queries';
 import { NO_REPORT, readStored, updateReview } from './write';
 
 function readAsShop(locked: LockedRepair) {
-  if (locked.actor.role !== 'staff') throw new Refusal('not_allowed');
+  requireStaff(locked);
   return readStored(locked);
 }
 

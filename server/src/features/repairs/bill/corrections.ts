@@ -11,11 +11,11 @@ import {
 import { staleFields } from '../../../http/check-expected';
 import { found, Refusal } from '../../../http/refusal';
 import { addEvent } from '../add-event';
+import { requireOpen, requireStaff } from '../guards';
 import type { LockedRepair } from '../locked-repair';
 import { conflict, readRepair } from '../queries';
 import { repairChange } from '../repair-action';
 import { findShopTerms } from '../shop-terms';
-import { requireOpen, requireStaff } from './guards';
 import { intakeEffects } from './intake-effects';
 import { workAfter, workEffects, type Work } from './work-effects';
 

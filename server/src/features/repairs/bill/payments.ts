@@ -11,9 +11,9 @@ import { prepare, type Placeholders } from '../../../db/prepare';
 import type { Tables } from '../../../db/tables';
 import { invalidField, Refusal, refuseField } from '../../../http/refusal';
 import { addEvent, type Effects } from '../add-event';
+import { requireOpen, requireStaff } from '../guards';
 import type { LockedRepair } from '../locked-repair';
 import { repairAddition, repairChange } from '../repair-action';
-import { requireOpen, requireStaff } from './guards';
 
 type PaymentRow = Omit<Insertable<Tables['payments']>, 'removed'>;
 

@@ -1,7 +1,7 @@
 import { isClosed } from '@mendlane/domain';
-import { Refusal } from '../../../http/refusal';
-import type { LockedRepair } from '../locked-repair';
-import { conflict } from '../queries';
+import { Refusal } from '../../http/refusal';
+import type { LockedRepair } from './locked-repair';
+import { conflict } from './queries';
 
 export function requireStaff({ actor }: LockedRepair): void {
   if (actor.role !== 'staff') throw new Refusal('not_allowed');
