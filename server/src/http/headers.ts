@@ -25,3 +25,9 @@ export function addSecurityHeaders(app: App): void {
     done();
   });
 }
+
+/** For a link's preview on any site. Only for an hour, since a picture can be taken down. */
+export const PUBLIC_PICTURE_HEADERS = {
+  'cache-control': 'public, max-age=3600',
+  'cross-origin-resource-policy': 'cross-origin',
+};

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
+import { PUBLIC_PICTURE_HEADERS } from '../../../http/headers';
 import { translatorFor } from '../../../http/language';
 import { idParams } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
@@ -13,11 +14,7 @@ import { findPicture } from './queries';
 const querystring = z.object({ language: z.string().optional() });
 
 const CACHE_BYTES = 16 * 1024 * 1024;
-const HEADERS = {
-  'content-type': CARD.type,
-  'cache-control': 'public, max-age=3600',
-  'cross-origin-resource-policy': 'cross-origin',
-};
+const HEADERS = { 'content-type': CARD.type, ...PUBLIC_PICTURE_HEADERS };
 
 export const previewRoutes: Routes = (app, { db, fontsDir }) => {
   const draw = openThreadPool<CardTask, Uint8Array>(app, {

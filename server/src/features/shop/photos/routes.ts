@@ -1,4 +1,5 @@
 import { photoQuerySchema } from '@mendlane/domain';
+import { PUBLIC_PICTURE_HEADERS } from '../../../http/headers';
 import { found, Refusal } from '../../../http/refusal';
 import { fileAnswers, idParams, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
@@ -6,11 +7,6 @@ import { findShopPhoto } from './queries';
 
 const publicOperation = operationsUnder('Shops', { public: true });
 
-/** For a link's preview on any site. Only for an hour, since a picture can be taken down. */
-const FOR_ANYONE = {
-  'cache-control': 'public, max-age=3600',
-  'cross-origin-resource-policy': 'cross-origin',
-};
 
 export const shopPhotoRoutes: Routes = (app, { db }) => {
   app.get(
@@ -23,7 +19,7 @@ export const shopPhotoRoutes: Routes = (app, { db }) => {
     async (request, reply) => {
       const { params, query } = request;
       const { jpeg, approved, shopId } = found(await findShopPhoto[query.size](db, params));
-      if (approved) reply.headers(FOR_ANYONE);
+      if (approved) reply.headers(PUBLIC_PICTURE_HEADERS);
       else if ((await request.callerIfAny())?.shopId !== shopId) throw new Refusal('not_found');
       return reply.type('image/jpeg').send(jpeg);
     },
