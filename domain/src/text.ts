@@ -61,3 +61,7 @@ export const isFamilyNameFirst = (name: string): boolean =>
   /^[\u3005-\u3007\u3041-\u30fa\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\u{20000}-\u{3ffff}]/u.test(
     name,
   ) && !name.includes('・');
+
+/** Facts in a line, without those that are missing. */
+export const dotted = (...facts: (string | false | null | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');

@@ -1,4 +1,4 @@
-import { deviceName, type Repair, type TypedDevice } from '@mendlane/domain';
+import { deviceName, dotted, type Repair, type TypedDevice } from '@mendlane/domain';
 import { formatPhone } from '@mendlane/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function RepairHero({ repair, subtitle, now }: Props) {
   return (
     <DeviceHero
       device={repair.device}
-      subtitle={[subtitle, describeReadyBy(repair, now)].filter(Boolean).join(' · ')}
+      subtitle={dotted(subtitle, describeReadyBy(repair, now))}
       status={t(`status.${repair.status}`)}
       stage={STATUS_LOOKS[repair.status].stage}
     />
@@ -51,7 +51,7 @@ export function RepairBand({ repair, other, now }: BandProps) {
             </View>
           </View>
           <Text variant="meta" color="frost" numberOfLines={3}>
-            {[...facts, describeReadyBy(repair, now)].filter(Boolean).join(' · ')}
+            {dotted(...facts, describeReadyBy(repair, now))}
           </Text>
         </View>
         <View className="w-[300px]">

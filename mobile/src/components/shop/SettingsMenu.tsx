@@ -1,4 +1,4 @@
-import { dateInZone, WEEKDAYS, type Shop } from '@mendlane/domain';
+import { dateInZone, dotted, WEEKDAYS, type Shop } from '@mendlane/domain';
 import { formatPhone } from '@mendlane/domain/phone';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/ui/IconLine';
@@ -36,7 +36,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
     <MenuRow
       {...LOOKS[section]}
       title={t(`shopForm.${section}.title`)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       {...(editable && opens('ShopEdit', { section }))}
     />
   );

@@ -1,5 +1,5 @@
 import type { Repair } from '@mendlane/domain';
 import { t } from 'i18next';
 
-export const describeServices = ({ services }: Repair): string =>
+export const describeServices = ({ services }: Pick<Repair, 'services'>): string =>
   services.map((service) => t(`services.${service}`)).join(' · ');

@@ -1,4 +1,4 @@
-import type { PublicReview } from '@mendlane/domain';
+import { dotted, type PublicReview } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +35,7 @@ export function ReviewCard({ review, lines, mark, children }: Props) {
           </Text>
           {mark}
         </View>
-        <Text variant="meta">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="meta">{dotted(...facts)}</Text>
       </View>
       {body ? (
         <Text selectable numberOfLines={lines}>

@@ -1,8 +1,8 @@
-import { paidOf, paymentKind, totalOf, type Repair, type Tax } from '@mendlane/domain';
+import { dotted, paidOf, paymentKind, totalOf, type Repair, type Tax } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
-import { dotted, formatMoment } from './format';
+import { formatMoment } from './format';
 import { LABEL_WIDTH } from './layout';
 
 /** Holds the largest total on one line. */

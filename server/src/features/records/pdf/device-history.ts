@@ -1,10 +1,9 @@
-import { dateInZone, type DeviceHistory, type Share, type WordedEntry } from '@mendlane/domain';
+import { dateInZone, dotted, type DeviceHistory, type Share, type WordedEntry } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
 import type { Cell, PdfContent, Row, Section, Text } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { historyWords } from '../history/wording';
-import { dotted } from './format';
 import { labelledRow, qrSection, titleSection } from './layout';
 
 export interface HistorySource {

@@ -19,6 +19,3 @@ export function warrantyTerms(
   if (warrantyMonths) return t('pdf.warrantyMonths', { count: warrantyMonths, date });
   return warrantyDays ? t('pdf.warranty', { count: warrantyDays, date }) : null;
 }
-
-export const dotted = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');

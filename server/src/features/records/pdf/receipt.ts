@@ -1,9 +1,9 @@
-import type { Repair } from '@mendlane/domain';
+import { dotted, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import type { PdfContent } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { balanceOf, chargesSection, paymentsSection, totalCharged } from './bill';
-import { closingDay, dotted, warrantyTerms } from './format';
+import { closingDay, warrantyTerms } from './format';
 import { factRows, figuresSection, titleSection } from './layout';
 import { customerCell, deviceCell, shopCell } from './parties';
 

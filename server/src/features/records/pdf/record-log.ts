@@ -1,9 +1,9 @@
-import { LIMITS, noteOf, type EventDetail, type Repair, type Role } from '@mendlane/domain';
+import { dotted, LIMITS, noteOf, type EventDetail, type Repair, type Role } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, moneyIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
 import { settingCost } from '../../../pdf/paragraphs';
-import { dotted, formatMoment } from './format';
+import { formatMoment } from './format';
 import { labelledRow, photoRows, type Album } from './layout';
 import type { PrintedMessage } from './queries';
 

@@ -1,10 +1,10 @@
-import { deviceName, endingReason, serialsDiffer, type Repair } from '@mendlane/domain';
+import { deviceName, dotted, endingReason, serialsDiffer, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, type Facts } from '../../../format';
 import type { PdfContent } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { chargesSection, paymentsSection } from './bill';
-import { closingDay, dotted, formatMoment, warrantyTerms } from './format';
+import { closingDay, formatMoment, warrantyTerms } from './format';
 import { factRows, panelSection, photoRows, titleSection, type Album } from './layout';
 import { customerCell, deviceCell, shopCell } from './parties';
 import type { PrintedMessage } from './queries';
