@@ -1,4 +1,16 @@
-import { canReschedule, canSetEstimate, canSetReadyBy, canWaitForParts, LIMITS, readyByRange, problem, type NewEstimate, type PartsWait, type ReadyBy, type Reschedule } from '@mendlane/domain';
+import {
+  canReschedule,
+  canSetEstimate,
+  canSetReadyBy,
+  canWaitForParts,
+  LIMITS,
+  readyByRange,
+  problem,
+  type NewEstimate,
+  type PartsWait,
+  type ReadyBy,
+  type Reschedule,
+} from '@mendlane/domain';
 import { isEqual } from 'date-fns/isEqual';
 import { found, invalidField, Refusal } from '../../http/refusal';
 import { addEvent } from './add-event';

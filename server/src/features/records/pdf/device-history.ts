@@ -1,4 +1,10 @@
-import { dateInZone, dotted, type DeviceHistory, type Share, type WordedEntry } from '@mendlane/domain';
+import {
+  dateInZone,
+  dotted,
+  type DeviceHistory,
+  type Share,
+  type WordedEntry,
+} from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate } from '../../../format';
 import type { Cell, PdfContent, Row, Section, Text } from '../../../pdf/content';

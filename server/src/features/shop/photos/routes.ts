@@ -7,7 +7,6 @@ import { findShopPhoto } from './queries';
 
 const publicOperation = operationsUnder('Shops', { public: true });
 
-
 export const shopPhotoRoutes: Routes = (app, { db }) => {
   app.get(
     '/shop-photos/:id',
