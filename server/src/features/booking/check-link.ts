@@ -1,5 +1,4 @@
 import { warrantyDaysLeft, type Booking, type Device } from '@mendlane/domain';
-import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { dateText } from '../../db/date-text';
 import { invalidField, refuseField } from '../../http/refusal';

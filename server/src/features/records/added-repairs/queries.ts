@@ -1,5 +1,5 @@
 import { idField, type AddedRepair, type Page, type PageQuery } from '@mendlane/domain';
-import { sql, type Expression } from 'kysely';
+import { type Expression } from 'kysely';
 import type { Db } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
 import { prepare, type Placeholders } from '../../../db/prepare';
