@@ -71,14 +71,12 @@ export function ShareSheet({ device, share, onClose }: Props) {
         <Button
           look="caution"
           label={t('sharing.revoke.action')}
-          className="grow"
           onPress={() => setAsking(true)}
         />
         <Button
           look="secondary"
           label={t('sharing.link.pdf')}
           busy={pdf.isPending}
-          className="grow"
           onPress={() => pdf.mutateAsync(file).catch(haptics.failure)}
         />
       </ButtonRow>

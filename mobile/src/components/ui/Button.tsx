@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { SHADOWS, type ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
+import { InButtonRow } from './ButtonRow';
 import { AfterSubmit } from './FormParts';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -34,6 +35,7 @@ export function Button(props: Props) {
   const palette = usePalette();
   const [surface, usualColor] = LOOKS[look];
   const color = disabled ? 'muted' : usualColor;
+  const fill = use(InButtonRow) ? 'grow' : '';
 
   // `busy` arrives a render late, which is long enough for a double tap.
   const running = useRef(false);
@@ -59,7 +61,7 @@ export function Button(props: Props) {
       onPress={press}
       className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-control border px-2.5 py-2 ${
         disabled && look !== 'plain' ? 'border-well bg-well' : surface
-      } ${className}`}
+      } ${fill} ${className}`}
       style={look === 'primary' && !disabled ? SHADOWS.glow : undefined}
     >
       {leadingIcon && <Icon name={leadingIcon} color={color} />}

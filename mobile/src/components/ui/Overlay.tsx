@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
+import { InButtonRow } from './ButtonRow';
 import { OverlayFrame } from './OverlayFrame';
 import type { Dialog, OverlayFrameProps } from './overlayProps';
 import { useTapShield } from './TapShield';
@@ -46,11 +47,13 @@ export function Overlay({ label, step, onRequestClose, children }: Props) {
     () => showInSeries?.({ label, onRequestClose }),
     [showInSeries, label, onRequestClose],
   );
+  // The button that opened it may stand in a row.
+  const content = <InButtonRow value={false}>{children}</InButtonRow>;
   return showInSeries ? (
-    <SeriesContext value={null}>{children}</SeriesContext>
+    <SeriesContext value={null}>{content}</SeriesContext>
   ) : (
     <Frame label={label} onRequestClose={onRequestClose}>
-      {children}
+      {content}
     </Frame>
   );
 }
