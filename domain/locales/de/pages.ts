@@ -1,5 +1,11 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Das hat nicht geklappt' } as const;
 
+export const splash = {
+  description: 'Elektronik-Werkstatt finden, buchen, die Reparatur verfolgen und den Servicebericht behalten.',
+  noScript: 'Mendlane braucht JavaScript. Schalten Sie es ein und laden Sie die Seite neu.',
+  slow: 'Dauert es zu lange? Erneut versuchen',
+} as const;
+
 const STILL_SENT = 'Anmeldecodes und Hinweise zu Ihrem Konto kommen weiterhin per E-Mail.';
 
 export const unsubscribe = {

@@ -1,5 +1,12 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'That didn’t work' } as const;
 
+/** Word for word as in the web app's page, where a translation takes their place. */
+export const splash = {
+  description: 'Find an electronics repair shop, book, follow the repair and keep its record.',
+  noScript: 'Mendlane needs JavaScript. Turn it on, then reload this page.',
+  slow: 'Taking long? Try again',
+} as const;
+
 const STILL_SENT = 'Sign-in codes and notices about your account still come by e-mail.';
 
 export const unsubscribe = {

@@ -1,5 +1,11 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Algo salió mal' } as const;
 
+export const splash = {
+  description: 'Encuentra un taller de electrónica, reserva, sigue la reparación y guarda su ficha.',
+  noScript: 'Mendlane necesita JavaScript. Actívalo y vuelve a cargar la página.',
+  slow: '¿Tarda mucho? Reintentar',
+} as const;
+
 const STILL_SENT =
   'Los códigos de acceso y los mensajes sobre tu cuenta seguirán llegando por correo.';
 

@@ -1,5 +1,11 @@
 export const page = { title: '{{heading}} · Mendlane', failed: '処理できませんでした' } as const;
 
+export const splash = {
+  description: '電子機器の修理店を探して予約。修理の進み具合を確認し、記録を残せます。',
+  noScript: 'MendlaneにはJavaScriptが必要です。有効にして、ページを再読み込みしてください。',
+  slow: '表示されない場合は再読み込み',
+} as const;
+
 const STILL_SENT =
   'ログイン用の確認コードとアカウントに関するご連絡は、引き続きメールでお送りします。';
 

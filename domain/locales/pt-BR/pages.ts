@@ -1,5 +1,11 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Não deu certo' } as const;
 
+export const splash = {
+  description: 'Encontre uma loja de reparo de eletrônicos, agende, acompanhe o reparo e guarde o registro.',
+  noScript: 'O Mendlane precisa de JavaScript. Ative-o e recarregue a página.',
+  slow: 'Está demorando? Tente de novo',
+} as const;
+
 const STILL_SENT =
   'Os códigos de acesso e os avisos sobre sua conta continuam chegando por e-mail.';
 

@@ -2,10 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import { splash } from '@mendlane/domain/locales/en/pages';
+import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import * as z from 'zod';
-import { translatorFor } from './language';
-import type { App } from './types';
+import { acceptedLanguage, translatorFor } from './language';
+import type { App, Reply } from './types';
 
 const HOME = '/app/';
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
@@ -37,6 +39,18 @@ interface Options {
   shopHead: (id: string, t: TFunction) => Promise<string | null>;
 }
 
+/** The page with the few words that it has before the app arrives, which are built in English. */
+async function translatedPage(root: string, t: TFunction): Promise<string> {
+  let page = await readFile(join(root, 'index.html'), 'utf8');
+  for (const key of Object.keys(splash) as (keyof typeof splash)[]) {
+    page = page.replace(splash[key], () => escapeHtml(t(`splash.${key}`)));
+  }
+  return page.replace(LANGUAGE, `<html lang="${t('language')}"`);
+}
+
+const sendMarkup = (reply: Reply, page: string) =>
+  reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0').send(page);
+
 /** A plugin, so that only the app's files pay for the headers that a page needs. */
 export async function webApp(app: App, { root, shopHead }: Options): Promise<void> {
   app.addHook('onRequest', (_request, reply, done) => {
@@ -63,33 +77,32 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
     `${HOME}shops/:id`,
     { config, schema: { hide: true, params: z.object({ id: z.string() }) } },
     async ({ params, log }, reply) => {
-      const page = await readFile(join(root, 'index.html'), 'utf8');
       const t = translatorFor(reply);
+      const page = await translatedPage(root, t);
       // The app opens without the database, and says for itself what is wrong.
       const head = await shopHead(params.id, t).catch((error: unknown) => {
         log.warn({ err: error }, 'no preview');
         return undefined;
       });
       if (head === null) reply.header('x-robots-tag', 'noindex');
-      reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0');
       // Given as a function, or a "$" in the shop's words would be read as a pattern.
-      return head
-        ? page
-            .replace(LANGUAGE, `<html lang="${t('language')}"`)
-            .replace(DESCRIPTION, '')
-            .replace(TITLE, () => head)
-        : page;
+      return sendMarkup(reply, head ? page.replace(DESCRIPTION, '').replace(TITLE, () => head) : page);
     },
   );
 
   app.get(
     `${HOME}*`,
     { config, schema: { hide: true, params: z.object({ '*': z.string() }) } },
-    ({ params: { '*': path } }, reply) => {
+    async ({ params: { '*': path } }, reply) => {
+      reply.header('vary', 'accept-encoding');
       // A path with no extension is a link to a screen, which the app opens for itself.
       const file = extname(path) ? path : 'index.html';
+      if (file !== path) {
+        const t = translatorFor(reply);
+        if (acceptedLanguage(reply.request) !== 'en') return sendMarkup(reply, await translatedPage(root, t));
+      }
       const caching = CONTENT_HASH.test(file) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
-      return reply.header('vary', 'accept-encoding').sendFile(file, caching);
+      return reply.sendFile(file, caching);
     },
   );
 }

@@ -1,11 +1,15 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
+import { splash as german } from '../../../domain/locales/de/pages';
+import { splash as english } from '../../../domain/locales/en/pages';
 import { useServer } from '../support/server';
 
-const PAGE = '<title>Mendlane</title>';
+const readInApp = (path: string) => readFileSync(new URL(`../../../mobile/${path}`, import.meta.url), 'utf8');
+
+const PAGE = readInApp('public/index.html');
 const SCRIPT = `index-${'5e'.repeat(16)}.js`;
 const ICON = `back.${'5e'.repeat(16)}@2x.png`;
 const FILES = {
@@ -40,6 +44,13 @@ test.each(['/app/', '/app/repairs/42?from=mail.example'])(
     expect(headers['content-security-policy']).toContain("worker-src 'self' blob:");
   },
 );
+
+test('the page’s own words are in the language asked in', async () => {
+  const { body, headers } = await server.app.inject({ url: '/app/', headers: { 'accept-language': 'de' } });
+  for (const words of ['<html lang="de"', german.noScript, german.slow]) expect(body).toContain(words);
+  expect(headers.vary).toContain('accept-language');
+  expect(readInApp('app.config.ts')).toContain(english.description);
+});
 
 test.each([
   ['gzip, br', 'br', `${SCRIPT}.br`],
