@@ -1,19 +1,17 @@
-import { currencyDecimals, toMajorUnits } from '@mendlane/domain';
+import { currencyDecimals, toMajorUnits, wallClock } from '@mendlane/domain';
 import type { facts } from '@mendlane/domain/locales/en/facts';
 import type { TFunction } from 'i18next';
 
-/** With the currency's code, so that a reader in any country reads it the same way. */
 export function moneyIn(t: TFunction, currency: string): (minor: number) => string {
   const digits = currencyDecimals(currency);
-  const amounts = new Intl.NumberFormat(t('language'), {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'code',
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  });
-  return (minor) => amounts.format(toMajorUnits(minor, currency));
+  const formatParams = {
+    amount: { currency, minimumFractionDigits: digits, maximumFractionDigits: digits },
+  };
+  return (minor) => t('money', { amount: toMajorUnits(minor, currency), formatParams });
 }
+
+export const formatTime = (t: TFunction, instant: Date, zone: string): string =>
+  t('time', { time: wallClock(instant, zone), formatParams: { time: { timeZone: 'UTC' } } });
 
 /** Takes a date like 2027-12-25. As a `day`, it has its weekday too. */
 export const formatDate = (t: TFunction, date: string, form: 'date' | 'day' = 'date'): string =>

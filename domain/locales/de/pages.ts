@@ -1,7 +1,8 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Das hat nicht geklappt' } as const;
 
 export const splash = {
-  description: 'Elektronik-Werkstatt finden, buchen, die Reparatur verfolgen und den Servicebericht behalten.',
+  description:
+    'Elektronik-Werkstatt finden, buchen, die Reparatur verfolgen und den Servicebericht behalten.',
   noScript: 'Mendlane braucht JavaScript. Schalten Sie es ein und laden Sie die Seite neu.',
   slow: 'Dauert es zu lange? Erneut versuchen',
 } as const;

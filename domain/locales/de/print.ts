@@ -4,6 +4,7 @@ export const receiptPdf = {
   heading: 'Beleg Nr. {{number}}',
   date: 'Datum',
   customer: 'Kunde',
+  addressee: '{{name}}',
   taxNumber: 'Steuernummer {{number}}',
   work: 'Arbeiten',
   smallPrint:

@@ -4,6 +4,7 @@ export const receiptPdf = {
   heading: 'Receipt no. {{number}}',
   date: 'Date',
   customer: 'Customer',
+  addressee: '{{name}}',
   taxNumber: 'Tax number {{number}}',
   work: 'Work',
   smallPrint:

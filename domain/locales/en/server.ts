@@ -38,5 +38,8 @@ export const server = {
   // Months are named, so that a reader in any country reads them the same way.
   date: '{{date, datetime(day: numeric)}} {{date, datetime(month: short; year: numeric)}}',
   day: '{{date, datetime(weekday: short)}} $t(date)',
+  time: '{{time, datetime(hour: 2-digit; minute: 2-digit; hourCycle: h23)}}',
   moment: '{{date}}, {{time}}',
+  // English is read in many countries that each have their own $.
+  money: '{{amount, currency(currencyDisplay: code)}}',
 } as const;

@@ -1,7 +1,8 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Algo salió mal' } as const;
 
 export const splash = {
-  description: 'Encuentra un taller de electrónica, reserva, sigue la reparación y guarda su ficha.',
+  description:
+    'Encuentra un taller de electrónica, reserva, sigue la reparación y guarda su ficha.',
   noScript: 'Mendlane necesita JavaScript. Actívalo y vuelve a cargar la página.',
   slow: '¿Tarda mucho? Reintentar',
 } as const;

@@ -4,6 +4,7 @@ export const receiptPdf = {
   heading: 'Recibo n.º {{number}}',
   date: 'Fecha',
   customer: 'Cliente',
+  addressee: '{{name}}',
   taxNumber: 'Identificación fiscal: {{number}}',
   work: 'Trabajo',
   smallPrint:

@@ -37,5 +37,7 @@ export const server = {
   language: 'es',
   date: '{{date, datetime(day: numeric; month: short; year: numeric)}}',
   day: '{{date, datetime(weekday: short; day: numeric; month: short; year: numeric)}}',
+  time: '{{time, datetime(hour: numeric; minute: 2-digit)}}',
   moment: '{{date}}, {{time}}',
+  money: '{{amount, currency}}',
 } as const;

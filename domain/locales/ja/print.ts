@@ -4,6 +4,7 @@ export const receiptPdf = {
   heading: '領収書 No. {{number}}',
   date: '発行日',
   customer: 'お客様',
+  addressee: '{{name}} 様',
   taxNumber: '登録番号 {{number}}',
   work: '作業',
   smallPrint:

@@ -37,5 +37,7 @@ export const server = {
   language: 'ja',
   date: '{{date, datetime(day: numeric; month: long; year: numeric)}}',
   day: '$t(date)（{{date, datetime(weekday: short)}}）',
+  time: '{{time, datetime(hour: numeric; minute: 2-digit)}}',
   moment: '{{date}} {{time}}',
+  money: '{{amount, currency}}',
 } as const;

@@ -1,7 +1,8 @@
 export const page = { title: '{{heading}} · Mendlane', failed: 'Não deu certo' } as const;
 
 export const splash = {
-  description: 'Encontre uma loja de reparo de eletrônicos, agende, acompanhe o reparo e guarde o registro.',
+  description:
+    'Encontre uma loja de reparo de eletrônicos, agende, acompanhe o reparo e guarde o registro.',
   noScript: 'O Mendlane precisa de JavaScript. Ative-o e recarregue a página.',
   slow: 'Está demorando? Tente de novo',
 } as const;

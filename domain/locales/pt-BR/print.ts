@@ -4,6 +4,7 @@ export const receiptPdf = {
   heading: 'Recibo nº {{number}}',
   date: 'Data',
   customer: 'Cliente',
+  addressee: '{{name}}',
   taxNumber: 'Inscrição fiscal {{number}}',
   work: 'Serviço',
   smallPrint:

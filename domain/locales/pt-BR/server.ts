@@ -38,5 +38,7 @@ export const server = {
   // Months are named, so that a reader in any country reads them the same way.
   date: '{{date, datetime(day: numeric; month: short; year: numeric)}}',
   day: '{{date, datetime(weekday: short; day: numeric; month: short; year: numeric)}}',
+  time: '{{time, datetime(hour: numeric; minute: 2-digit)}}',
   moment: '{{date}}, {{time}}',
+  money: '{{amount, currency}}',
 } as const;

@@ -86,7 +86,10 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
       });
       if (head === null) reply.header('x-robots-tag', 'noindex');
       // Given as a function, or a "$" in the shop's words would be read as a pattern.
-      return sendMarkup(reply, head ? page.replace(DESCRIPTION, '').replace(TITLE, () => head) : page);
+      return sendMarkup(
+        reply,
+        head ? page.replace(DESCRIPTION, '').replace(TITLE, () => head) : page,
+      );
     },
   );
 
@@ -99,7 +102,8 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
       const file = extname(path) ? path : 'index.html';
       if (file !== path) {
         const t = translatorFor(reply);
-        if (acceptedLanguage(reply.request) !== 'en') return sendMarkup(reply, await translatedPage(root, t));
+        if (acceptedLanguage(reply.request) !== 'en')
+          return sendMarkup(reply, await translatedPage(root, t));
       }
       const caching = CONTENT_HASH.test(file) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
       return reply.sendFile(file, caching);

@@ -30,13 +30,14 @@ const quoteBlock = ({ by, text }: Parts['quotes'][number]) =>
 
 const CELL = 'padding:10px 0;border-top:1px solid #eceef2;font-size:14px;line-height:20px';
 
+// The label's column widens to its longest word. Only a value, which may be typed text, breaks one.
 const factRow = ({ label, value }: { label: string; value: string }) => `<tr valign="top">
-<td class="rule muted" width="92" style="${CELL};color:#5b6472">${escapeHtml(label)}</td>
-<td class="rule" align="right" style="${CELL};font-weight:600">${escapeHtml(value)}</td>
+<td class="rule muted" width="84" style="${CELL};padding-right:8px;color:#5b6472">${escapeHtml(label)}</td>
+<td class="rule" align="right" style="${CELL};font-weight:600;word-break:break-word">${escapeHtml(value)}</td>
 </tr>`;
 
 const factsBlock = (t: TFunction, facts: Parts['facts']) =>
-  `<table ${TABLE} style="margin-top:20px;table-layout:fixed">${knownFacts(t, ...facts)
+  `<table ${TABLE} style="margin-top:20px">${knownFacts(t, ...facts)
     .map(factRow)
     .join('')}</table>`;
 

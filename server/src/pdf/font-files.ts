@@ -42,11 +42,11 @@ const boldFileOf = (family: string) =>
   fileOf(family === FAMILY_OF_SCRIPT.Arabic ? '700Bold' : '600SemiBold')(family);
 
 /**
- * Within the fonts folder, which is laid out like the packages that they come from. The Han fonts
- * have no bold, which would add 30 MB.
+ * Within the fonts folder, which is laid out like the packages that they come from. Of the Han
+ * fonts only Japanese, which headings are written in, has a bold. The others' would add 25 MB.
  */
 export const FONT_FILES = [
   fileOf('800ExtraBold')(DISPLAY),
   ...[...FAMILIES.text, FAMILIES.emoji, ...Object.values(FAMILIES.han)].map(fileOf('400Regular')),
-  ...FAMILIES.text.map(boldFileOf),
+  ...[...FAMILIES.text, FAMILIES.han.japanese].map(boldFileOf),
 ];

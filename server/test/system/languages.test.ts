@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { LANGUAGES } from '@mendlane/domain';
 import { Piscina } from 'piscina';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { server as english } from '../../../domain/locales/en/server';
 import { server as japanese } from '../../../domain/locales/ja/server';
 import { inPseudoLanguage, plainTextFinder } from '../../../domain/test/pseudo-language';
+import { findCode } from '../../../dev/inbox';
 import { wordPdf } from '../../src/features/records/pdf/documents';
 import { columnNamed, kindNamed, serviceNamed } from '../../src/features/shop/prices/file/names';
+import { formatTime, moneyIn } from '../../src/format';
 import { translator } from '../../src/i18n';
 import { refusal } from '../support/client';
 import { collectedRepair, fetchPdf } from '../support/pdf';
 import { newNetwork, useServer } from '../support/server';
 import { newAddress, openCounter, trackingPath } from '../support/walk-ins';
-
-// In the place of Japanese, whose dates have no Latin letters.
-Object.assign(japanese, inPseudoLanguage(english), { language: 'ja' });
 
 const server = useServer();
 
@@ -60,6 +60,27 @@ test('a code comes in the language asked in, until the account has its own', asy
   expect(await nextLanguage(person.user.email)).toBe('de');
 });
 
+test.each(LANGUAGES)('a code opens its e-mail’s subject in %s', (language) => {
+  for (const mail of ['signInMail.code', 'emailChangeMail.code']) {
+    expect(findCode(translator(language)(`${mail}.subject`, { code: '012345' }))).toBe('012345');
+  }
+});
+
+test.each([
+  ['en', 'USD', 'America/New_York', 'USD 89.00', '19:00'],
+  ['de', 'EUR', 'Europe/Berlin', '89,00 €', '1:00'],
+  ['es', 'EUR', 'Europe/Madrid', '89,00 €', '1:00'],
+  ['pt-BR', 'BRL', 'America/Sao_Paulo', 'R$ 89,00', '21:00'],
+  ['ja', 'JPY', 'Asia/Tokyo', '￥8,900', '9:00'],
+])(
+  'mail and papers in %s write %s and the time in %s their own way',
+  (language, currency, zone, money, time) => {
+    const t = translator(language);
+    expect(moneyIn(t, currency)(8900).replace(/\s/, ' ')).toBe(money);
+    expect(formatTime(t, new Date('2027-01-08T00:00Z'), zone)).toBe(time);
+  },
+);
+
 test('a shop’s language decides its papers, its invites and mail to its walk-ins', async () => {
   const shop = await openCounter(server);
   await shop.staff.patch(`/shops/${shop.shopId}`, { language: 'de' });
@@ -72,6 +93,10 @@ test('a shop’s language decides its papers, its invites and mail to its walk-i
 });
 
 test('mail, pages and papers hold no text from outside the locale files', async () => {
+  // In the place of Japanese, whose dates have no Latin letters. Other files share these words.
+  const real = { ...japanese };
+  Object.assign(japanese, inPseudoLanguage(english), { language: 'ja' });
+  onTestFinished(() => void Object.assign(japanese, real));
   const shop = await openCounter(server, { language: 'ja' });
   const { staff, customer, shopId } = shop;
   for (const person of [staff, customer]) await person.patch('/me', { locale: 'ja' });
@@ -80,8 +105,16 @@ test('mail, pages and papers hold no text from outside the locale files', async 
   const email = newAddress();
   const walkIn = await shop.enter({ contact: { name: 'Maya Chen', email } });
   const record = await collectedRepair(shop);
+  const invited = newAddress();
+  await staff.post(`/shops/${shopId}/invites`, { email: invited });
+  await server.mail.next(invited);
+  await staff.post(`/repairs/${walkIn.id}/estimate`, { estimateMinor: 8900 });
   await server.dueMailSent();
-  const readers = [email, staff.user.email, customer.user.email];
+  await shop.finish(await shop.enter({ contact: { name: 'Maya Chen', email } }));
+  await server.visitor().post('/auth/code', { email: customer.user.email });
+  await server.mail.nextCode(customer.user.email);
+  await server.dueMailSent();
+  const readers = [email, invited, staff.user.email, customer.user.email];
   const mails = server.mail.mails.slice(earlier).filter(({ to }) => readers.includes(to));
   expect(new Set(mails.map(({ to }) => to))).toEqual(new Set(readers));
 

@@ -7,7 +7,8 @@ import { splash as german } from '../../../domain/locales/de/pages';
 import { splash as english } from '../../../domain/locales/en/pages';
 import { useServer } from '../support/server';
 
-const readInApp = (path: string) => readFileSync(new URL(`../../../mobile/${path}`, import.meta.url), 'utf8');
+const readInApp = (path: string) =>
+  readFileSync(new URL(`../../../mobile/${path}`, import.meta.url), 'utf8');
 
 const PAGE = readInApp('public/index.html');
 const SCRIPT = `index-${'5e'.repeat(16)}.js`;
@@ -46,8 +47,12 @@ test.each(['/app/', '/app/repairs/42?from=mail.example'])(
 );
 
 test('the page’s own words are in the language asked in', async () => {
-  const { body, headers } = await server.app.inject({ url: '/app/', headers: { 'accept-language': 'de' } });
-  for (const words of ['<html lang="de"', german.noScript, german.slow]) expect(body).toContain(words);
+  const { body, headers } = await server.app.inject({
+    url: '/app/',
+    headers: { 'accept-language': 'de' },
+  });
+  for (const words of ['<html lang="de"', german.noScript, german.slow])
+    expect(body).toContain(words);
   expect(headers.vary).toContain('accept-language');
   expect(readInApp('app.config.ts')).toContain(english.description);
 });

@@ -68,11 +68,7 @@ export function ShareSheet({ device, share, onClose }: Props) {
         {share.url}
       </Text>
       <ButtonRow>
-        <Button
-          look="caution"
-          label={t('sharing.revoke.action')}
-          onPress={() => setAsking(true)}
-        />
+        <Button look="caution" label={t('sharing.revoke.action')} onPress={() => setAsking(true)} />
         <Button
           look="secondary"
           label={t('sharing.link.pdf')}

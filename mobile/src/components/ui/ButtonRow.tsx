@@ -9,7 +9,9 @@ export function ButtonRow({ children }: { children: ReactNode }) {
   const room = useTextRoom(112);
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <InButtonRow value>{Children.map(children, (button) => (button ? <View style={room}>{button}</View> : null))}</InButtonRow>
+      <InButtonRow value>
+        {Children.map(children, (button) => (button ? <View style={room}>{button}</View> : null))}
+      </InButtonRow>
     </View>
   );
 }

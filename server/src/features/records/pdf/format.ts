@@ -1,10 +1,10 @@
-import { dateInZone, timeInZone, type Repair } from '@mendlane/domain';
+import { dateInZone, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { formatDate } from '../../../format';
+import { formatDate, formatTime } from '../../../format';
 
 export function formatMoment(t: TFunction, instant: string, zone: string): string {
   const at = new Date(instant);
-  return t('moment', { date: formatDate(t, dateInZone(at, zone)), time: timeInZone(at, zone) });
+  return t('moment', { date: formatDate(t, dateInZone(at, zone)), time: formatTime(t, at, zone) });
 }
 
 export const closingDay = (t: TFunction, { closedAt, updatedAt, shop }: Repair): string =>

@@ -16,8 +16,14 @@ export const shopCell = (t: TFunction, { shop, taxNumber }: Repair): Cell =>
     taxNumber && t('receiptPdf.taxNumber', { number: taxNumber }),
   );
 
-export const customerCell = (role: string, { customer }: Repair): Cell =>
+export const customerCell = (role: string, { customer }: Pick<Repair, 'customer'>): Cell =>
   party(role, customer.name, customer.phone && formatPhone(customer.phone));
+
+/** The customer on a paper that is handed to them, named as their language's manners ask. */
+export function addresseeCell(t: TFunction, { customer }: Repair): Cell {
+  const name = customer.name && t('receiptPdf.addressee', { name: customer.name });
+  return customerCell(t('receiptPdf.customer'), { customer: { ...customer, name } });
+}
 
 export const deviceCell = (t: TFunction, { device }: Repair): Cell =>
   party(

@@ -5,18 +5,14 @@ import { paperSizeIn } from '../../../pdf/paper-size';
 import { balanceOf, chargesSection, paymentsSection, totalCharged } from './bill';
 import { closingDay, warrantyTerms } from './format';
 import { factRows, figuresSection, titleSection } from './layout';
-import { customerCell, deviceCell, shopCell } from './parties';
+import { addresseeCell, deviceCell, shopCell } from './parties';
 
 /** Like the record, it draws on nothing but the closed repair. */
 export function receiptPdf(t: TFunction, repair: Repair, number: number): PdfContent {
   const { shop, dueMinor, paidMinor, workDone, outcome } = repair;
   const balance = balanceOf(t, repair);
   const settled = dueMinor === 0 && paidMinor > 0;
-  const parties = [
-    shopCell(t, repair),
-    customerCell(t('receiptPdf.customer'), repair),
-    deviceCell(t, repair),
-  ];
+  const parties = [shopCell(t, repair), addresseeCell(t, repair), deviceCell(t, repair)];
   return {
     kind: t('receiptPdf.title'),
     label: t('receiptPdf.number', { number }),

@@ -6,7 +6,7 @@ import type { Cell, PdfContent, Row, Section, Text } from '../../../pdf/content'
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { closingDay, formatMoment } from './format';
 import { factRows, panelSection, qrSection, titleSection } from './layout';
-import { customerCell, deviceCell, shopCell } from './parties';
+import { addresseeCell, deviceCell, shopCell } from './parties';
 
 export interface Slip {
   repair: Repair;
@@ -64,11 +64,7 @@ function termsSection(t: TFunction, terms: string | null, style: Text[0]): Secti
 }
 
 function sheetSections(t: TFunction, { repair, terms, url }: Slip): Section[] {
-  const parties = [
-    shopCell(t, repair),
-    customerCell(t('receiptPdf.customer'), repair),
-    deviceCell(t, repair),
-  ];
+  const parties = [shopCell(t, repair), addresseeCell(t, repair), deviceCell(t, repair)];
   return [
     titleSection(deviceName(repair.device), repair.shop.name),
     panelSection(t, { reference: repair.reference, ...promises(t, repair) }),
@@ -105,7 +101,7 @@ function rollSections(t: TFunction, { repair, terms, url }: Slip): Section[] {
           ['body', shop.phone && formatPhone(shop.phone)],
         ),
         centred(['body', t('slipPdf.title')], ['title', repair.reference]),
-        { look: 'spaced', cells: [customerCell(t('receiptPdf.customer'), repair)] },
+        { look: 'spaced', cells: [addresseeCell(t, repair)] },
         { look: 'ruled', cells: [deviceCell(t, repair)] },
       ],
     },

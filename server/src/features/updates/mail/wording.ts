@@ -1,7 +1,7 @@
-import { dateInZone, deviceName, timeInZone } from '@mendlane/domain';
+import { dateInZone, deviceName } from '@mendlane/domain';
 import { formatPhone } from '@mendlane/domain/phone';
 import type { TFunction } from 'i18next';
-import { formatDate, moneyIn, type Facts } from '../../../format';
+import { formatDate, formatTime, moneyIn, type Facts } from '../../../format';
 import type { MailContent } from '../../../mail/content';
 import type { Mail } from '../../../mail/delivery';
 import type { AddressedRepair } from './queries';
@@ -19,7 +19,7 @@ export function formatSlot(
   slot: Date,
 ) {
   const date = formatDate(t, dateInZone(slot, timezone), 'day');
-  return t('repairMail.slot', { date, time: timeInZone(slot, timezone) });
+  return t('repairMail.slot', { date, time: formatTime(t, slot, timezone) });
 }
 
 export const formatAmount = (t: TFunction, { currency }: AddressedRepair, minor: number | null) =>
