@@ -57,8 +57,8 @@ test('Profile keeps a new name and a phone number as typed', async ({ given, ope
 test('Profile saves where the region is no country', async ({ given, open }) => {
   const customer = await given.customer();
   const page = await open(customer, { path: 'profile', locale: 'es-419' });
-  await field(page, 'Name').fill('Inés Ruiz');
-  await button(page, 'Save').click();
+  await field(page, 'Nombre').fill('Inés Ruiz');
+  await button(page, 'Guardar').click();
   await expect.poll(() => customer.get('/me')).toMatchObject({ name: 'Inés Ruiz' });
 });
 

@@ -7,9 +7,10 @@ test('a screen that always crashes offers a way back, and a reload does not retu
 }) => {
   browserErrors.allow(/No figures today/);
   const shop = await given.shop();
-  await given.repair({ customer: await given.customer(), shop, status: 'collected' });
-  const page = await open(await given.customer());
-  // The shop's page formats its count of repairs.
+  const customer = await given.customer();
+  await given.repair({ customer, shop, status: 'collected' });
+  const page = await open(customer);
+  // History formats its count of repairs.
   await page.addInitScript(() => {
     Number.prototype.toLocaleString = () => {
       throw new Error('No figures today');
@@ -20,7 +21,7 @@ test('a screen that always crashes offers a way back, and a reload does not retu
     () => page.reload(),
   ];
   for (const goBack of waysBack) {
-    await page.goto(new URL(`/app/shops/${shop.id}`, page.url()).href);
+    await page.goto(new URL('/app/history', page.url()).href);
     await expect(page.getByText('Something broke on our side')).toBeVisible();
     await goBack();
     await expect(page.getByRole('tab', { name: 'Shops' })).toBeVisible();
