@@ -31,6 +31,10 @@ export const foldDigits = (text: string): string =>
 export const tidyNumber = (text: string): string =>
   foldDigits(withoutHidden(text).normalize('NFKC')).trim();
 
+/** With no spaces or dashes. The last is what a Japanese keyboard's dash key gives. */
+export const withoutGaps = (text: string): string =>
+  text.replace(/[\s\u002d\u2010-\u2015\u2212\u30fc]/g, '');
+
 // Letters that carry their accent in the letter itself, so decomposing leaves them as they are.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',

@@ -2,13 +2,13 @@ import * as z from 'zod';
 import { emailField, idField, instantField, typedText } from '../api/fields';
 import { LIMITS, SIGN_IN } from '../limits';
 import { problem } from '../problem';
-import { tidyNumber } from '../text';
+import { tidyNumber, withoutGaps } from '../text';
 import { userSchema } from './user';
 
 const CODE_PROBLEM = problem('code_format', { count: SIGN_IN.codeDigits });
 
 /** A code in plain digits, without the spaces or dashes that it was typed or pasted with. */
-export const tidyCode = (code: string): string => tidyNumber(code).replace(/[\s‐-―−ー-]/g, '');
+export const tidyCode = (code: string): string => withoutGaps(tidyNumber(code));
 
 export const codeRequestSchema = z.object({
   email: emailField,

@@ -1,10 +1,9 @@
-import { foldText } from '../text';
+import { foldText, withoutGaps } from '../text';
 
-const GAPS = /[\s\u002d\u2010-\u2015\u2212\u30fc]/g;
 const ONE_CHARACTER_REPEATED = /^(.)\1*$/;
 const ENDING_LENGTH = 4;
 
-const compact = (serial: string) => foldText(serial).replace(GAPS, '');
+const compact = (serial: string) => withoutGaps(foldText(serial));
 
 /**
  * What serials are compared by: no case, spaces or dashes. Null for what people type when they have
