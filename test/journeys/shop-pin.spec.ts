@@ -19,7 +19,7 @@ test('a shop is an area, "about" away, until its owner pins the door', async ({ 
   const repair = await given.repair({ customer, shop, status: 'accepted' });
   const page = await open(customer, { geolocation, path: 'shops' });
   await button(page, /about 1\.\d mi/).click();
-  await expect(shown(page, 'from you').locator('..')).toContainText(/about 1\.\d mi/);
+  await expect(shown(page, /about 1\.\d mi from you/)).toBeVisible();
   const map = control(page, 'group', `Map of ${shop.name}`);
   await expect(map.locator('.map-area')).toBeVisible();
   await expect(map.getByRole('img', { name: 'Repair shop' })).toHaveCount(0);

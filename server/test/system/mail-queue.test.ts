@@ -65,7 +65,9 @@ test('a code asked for during a mail outage waits as an id, goes out after it, a
   await server.dueJobsDone('sign-in-code');
   expect(server.logs.join()).toContain('job failed');
   const waiting = server.db.selectFrom('jobs').select('data').where('queue', '=', 'sign-in-code');
-  expect(await waiting.execute()).toEqual([{ data: { requestId: expect.any(String) } }]);
+  expect(await waiting.execute()).toEqual([
+    { data: { requestId: expect.any(String), language: 'en' } },
+  ]);
 
   const mail = await startMailCatcher({
     credentials: inject('credentials'),
