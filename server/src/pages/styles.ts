@@ -44,7 +44,7 @@ main { display: grid; gap: 12px; padding-bottom: 40px }
 h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -0.02em }
 .figures { display: flex; flex-wrap: wrap; gap: 8px 12px; margin-top: 14px; padding-top: 14px;
   border-top: 1px solid #ffffff33 }
-.figures p { flex: 1 0 7rem }
+.figures p { flex: 1 0 7rem; max-width: 100%; overflow-wrap: break-word }
 .figures b { display: block; font-size: 1.125rem; color: #ffffff }
 b, h2, h3 { font-size: inherit; font-weight: 800 }
 h2 { margin-top: 6px; font-size: 0.75rem; letter-spacing: 0.08em; text-transform: uppercase;
@@ -77,7 +77,7 @@ ${tones.join('')}
 ::placeholder { color: var(--muted) }
 .steps { display: flex; flex-wrap: wrap; gap: 6px; padding: 0 0 4px; list-style: none;
   font-size: 0.75rem; color: var(--muted) }
-.steps li { flex: 1 1 3.25rem }
+.steps li { flex: 1 1 3.25rem; overflow-wrap: normal }
 .steps li::before { content: ''; display: block; height: 6px; margin-bottom: 6px; border-radius: 3px;
   background: var(--outline) }
 .steps .reached { color: var(--ink); font-weight: 800 }
