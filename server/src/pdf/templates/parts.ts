@@ -31,7 +31,7 @@ export const PARTS = /* typst */ String.raw`
 
 #set document(title: data.at("title", default: none))
 // With no fallback, the machine's own fonts stay out.
-#set text(lang: data.language, fallback: false, hyphenate: false, overhang: false)
+#set text(lang: data.language, fallback: false, hyphenate: false, overhang: false, cjk-latin-spacing: none)
 #set text(top-edge: 0.86em, bottom-edge: -0.14em)
 #set par(spacing: 0pt, linebreaks: "simple")
 #set block(spacing: 0pt)
