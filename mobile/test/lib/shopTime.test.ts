@@ -37,6 +37,6 @@ test.each([
   const hours = { ...week, thu: [['09:00', '17:00']], fri: [['13:00', '17:00']] };
   await setLanguageChoice('es');
   const opening = describeOpening(aShop({ hours, timezone: 'America/Tijuana' }), new Date(now));
-  await setLanguageChoice(null);
+  await setLanguageChoice('en');
   expect(plain(opening.label)).toMatch(label);
 });

@@ -7,6 +7,6 @@ export const languages = {
     'Die Sprache ließ sich nicht laden. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
   shop: {
     title: 'Sprache der Werkstatt',
-    help: '{{name}} · Für Abholscheine, Etiketten, Belege, das Plakat und E-Mails an Laufkunden',
+    help: '{{name}} · Für Ausdrucke, Belege und E-Mails an Laufkunden',
   },
 };

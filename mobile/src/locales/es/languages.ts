@@ -6,6 +6,6 @@ export const languages = {
   failed: 'No se pudo cargar ese idioma. Revisa tu conexión y vuelve a intentarlo.',
   shop: {
     title: 'Idioma del taller',
-    help: '{{name}} · Para comprobantes, etiquetas, recibos, el cartel y los correos a clientes de mostrador',
+    help: '{{name}} · Para impresos y correos a clientes de mostrador',
   },
 };

@@ -6,6 +6,6 @@ export const languages = {
   failed: 'Esse idioma não carregou. Verifique sua conexão e tente de novo.',
   shop: {
     title: 'Idioma da loja',
-    help: '{{name}} · Para comprovantes, etiquetas, recibos, o cartaz e e-mails a clientes de balcão',
+    help: '{{name}} · Para impressos e e-mails a clientes de balcão',
   },
 };

@@ -15,7 +15,7 @@ export const prices = {
   everyKind: 'Todos',
   ask: 'Pedir orçamento',
   askHelp:
-    'Esta loja não informa preços. Descreva o defeito ao agendar, e ela poderá enviar um orçamento.',
+    'Esta loja não informa preços. Descreva o defeito ao agendar para ter um orçamento.',
   noMatch: 'Nenhum preço encontrado',
   showAll: 'Ver todos os preços',
   unloaded: 'Os preços não carregaram',

@@ -84,7 +84,7 @@ export const shop = {
   todayIs: '{{weekday}} · hoje',
   closedFor: 'Fechada · {{reason}}',
   zone: 'Horário da loja ({{zone}}). Hora local: {{time}}',
-  book: 'Agendar reparo',
+  book: 'Agendar',
 };
 
 export const explore = {
