@@ -10,8 +10,14 @@ const flatten = (words: object, path = ''): [string, string][] =>
 
 const escaped = (text: string) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
 
+/** The app's words, and the server's for the public pages. */
+async function allWordsIn(language: string) {
+  const { server } = await import(`../../domain/locales/${language}/server.ts`);
+  return flatten({ app: await wordsIn(language), server });
+}
+
 /** The English sentences, those with most words of their own first. */
-const SENTENCES = flatten(await wordsIn('en'))
+const SENTENCES = (await allWordsIn('en'))
   .map(([key, text]) => {
     const fixed = text.split(/\{\{.*?\}\}/);
     const pattern = new RegExp(`^${fixed.map(escaped).join('(.+)')}$`);
@@ -22,8 +28,10 @@ const SENTENCES = flatten(await wordsIn('en'))
   .sort((a, b) => b.own.length - a.own.length);
 
 /** Where several keys have the same English, the longest translation stands for all. */
-function translate(text: string, words: Map<string, string>) {
-  const fitting = SENTENCES.filter(({ pattern }) => pattern.test(text));
+function translate(text: string, words: Map<string, string>, source: string) {
+  const fitting = SENTENCES.filter(
+    ({ key, pattern }) => key.startsWith(source) && pattern.test(text),
+  );
   const [to] = fitting
     .filter(({ own }) => own === fitting[0]?.own)
     .flatMap(({ key, pattern, slots }) => {
@@ -44,7 +52,8 @@ function translate(text: string, words: Map<string, string>) {
  * would redraw the screen, and so close the sheet or passing state that is being looked at.
  */
 export async function translatePage(page: Page, language: string): Promise<() => Promise<void>> {
-  const words = new Map(flatten(await wordsIn(language)));
+  const words = new Map(await allWordsIn(language));
+  const source = new URL(page.url()).pathname.startsWith('/app/') ? 'app' : 'server';
   const found = await page.evaluateHandle(() => {
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     const nodes: Text[] = [];
@@ -61,7 +70,10 @@ export async function translatePage(page: Page, language: string): Promise<() =>
         text.node.parentElement?.toggleAttribute('data-must-show-whole', swaps[at].isWhole);
       });
     },
-    { swaps: english.map((text) => translate(text, words)), lang: language },
+    {
+      swaps: english.map((text) => translate(source === 'app' ? text : text.trim(), words, source)),
+      lang: language,
+    },
   );
   return () =>
     found.evaluate((texts) => {

@@ -14,8 +14,7 @@ export const prices = {
   search: 'Buscar modelo ou serviço',
   everyKind: 'Todos',
   ask: 'Pedir orçamento',
-  askHelp:
-    'Esta loja não informa preços. Descreva o defeito ao agendar para ter um orçamento.',
+  askHelp: 'Esta loja não informa preços. Descreva o defeito ao agendar para ter um orçamento.',
   noMatch: 'Nenhum preço encontrado',
   showAll: 'Ver todos os preços',
   unloaded: 'Os preços não carregaram',
