@@ -69,7 +69,7 @@ const FAULTS: [string, string, (ca: Credentials) => Promise<Credentials>][] = [
   [
     'another host’s',
     'COMMON_NAME_INVALID',
-    (ca) => issueCertificate(ca, { hosts: ['portal.test'] }),
+    (ca) => issueCertificate(ca, { hosts: ['192.168.0.1'] }),
   ],
   [
     'an untrusted',

@@ -13,7 +13,10 @@ const UPRIGHT = { width: 820, height: 1180 };
 const AT_WORK: Status[] = ['diagnosing', 'repairing', 'ready'];
 
 const row = (page: Page, text: string) =>
-  page.locator('[aria-current]').filter({ hasText: text, visible: true }).first();
+  page
+    .locator('[aria-current]')
+    .filter({ hasText: new RegExp(text), visible: true })
+    .first();
 const title = (page: Page, name: string) => page.getByRole('heading', { level: 1, name });
 const tab = (page: Page) => page.getByRole('tab', { selected: true });
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { readPdf } from '../support/pdf';
-import { fetchPhoto, uploaded } from '../support/photos';
+import { canvas, fetchPhoto, uploaded } from '../support/photos';
 import { move, openShop, reread, say } from '../support/repairs';
 import { useServer, type Person } from '../support/server';
 
@@ -110,14 +110,17 @@ test('a record’s photos are frozen, except to its customer’s erasure', async
 
 test('the record’s PDF holds the photos of its booking, intake and thread', async () => {
   const { customer, staff, book } = await openShop(server);
+  // A PDF holds identical pictures only once.
+  let width = 40;
+  const photoBy = async (who: Person) => uploaded(who, await canvas(width++, 30).jpeg().toBuffer());
   const { body: repair } = await book({
-    photoPaths: [await uploaded(customer), await uploaded(customer)],
+    photoPaths: [await photoBy(customer), await photoBy(customer)],
   });
   await move(staff, repair, 'accepted');
-  await move(staff, repair, 'checked_in', { intake: { photoPaths: [await uploaded(staff)] } });
+  await move(staff, repair, 'checked_in', { intake: { photoPaths: [await photoBy(staff)] } });
   await staff.post(`/repairs/${repair.id}/ready-by`, { readyBy: '2027-03-05' });
   for (let count = 0; count < 12; count++)
-    await say(staff, repair, '', { photoPath: await uploaded(staff) });
+    await say(staff, repair, '', { photoPath: await photoBy(staff) });
   for (const to of ['diagnosing', 'ready', 'collected'] as const) await move(staff, repair, to);
 
   const { rawPayload } = await fetchPhoto(server, customer, `/repairs/${repair.id}/record.pdf`);
