@@ -4,6 +4,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import { refusal } from '@/api/failures';
 import { openAccountData } from '@/offline/accountData';
 import { createDatabase } from '@/offline/database';
+import { savedOutbox } from '@/offline/outbox/savedOutbox';
 import { openSqlite } from '@/platform/sqlite';
 import { anOwner, aRepair, aUser } from '../support/fixtures';
 
@@ -21,6 +22,7 @@ async function start(user: User = aUser(), open = openSqlite) {
   const parts = { database: createDatabase(open), fetchFeed: jest.fn(), fetchThread: jest.fn() };
   const data = openAccountData(user, {
     ...parts,
+    savedOutbox: savedOutbox(parts.database, user.id),
     sending: sendingWith({ upload: jest.fn(), discard: jest.fn() }),
   });
   await data.replica.restoring;
