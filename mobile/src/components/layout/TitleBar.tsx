@@ -24,8 +24,8 @@ export function TitleBar({ title, action }: { title: string; action?: ReactNode 
           weight="bold"
           headingLevel={1}
           growth="slight"
-          numberOfLines={1}
-          className="flex-1 text-center"
+          numberOfLines={2}
+          className="-my-0.5 flex-1 text-center"
         >
           {title}
         </Text>
