@@ -21,6 +21,12 @@ export const findSpills = (page: Page): Promise<string[]> =>
       getComputedStyle(text).overflowX !== 'visible' &&
       text.clientWidth > 1 &&
       (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4);
+    // A public page has plain elements, whose text runs out of them.
+    if (!document.getElementById('root')) {
+      return Array.from(document.querySelectorAll('h1, h2, h3, p, li, a, button'))
+        .filter((text) => spills(text) || text.scrollWidth > text.clientWidth + 1)
+        .map(({ textContent }) => textContent);
+    }
     const front = document.querySelector('[role=dialog]') ?? document.body;
     return Array.from(front.querySelectorAll('[dir=auto]:not([inert] *)'))
       .filter((text) => spills(text) || isCut(text))
