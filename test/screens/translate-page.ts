@@ -44,7 +44,9 @@ function translate(text: string, words: Map<string, string>, source: string) {
       );
     })
     .sort((a, b) => b.length - a.length);
-  return to && { to, isWhole: fitting[0]?.slots.length === 0 };
+  // A suggested sentence is saved as someone's own text, which a card may cut short.
+  const isTyped = fitting[0]?.key.endsWith('.sentence');
+  return to && { to, isWhole: fitting[0]?.slots.length === 0 && !isTyped };
 }
 
 /**
