@@ -3,15 +3,35 @@ import { EARTH_RADIUS_KM, toRadians, type Point } from '@mendlane/domain';
 /** The straight line through a globe of radius 1, which ranks as the distance over it does. */
 export const chordOf = (km: number): number => 2 * Math.sin(km / EARTH_RADIUS_KM / 2);
 
-function toVector({ lat, lng }: Point): [number, number, number] {
+type Vector = [x: number, y: number, z: number];
+
+function toVector({ lat, lng }: Point): Vector {
   const fromAxis = Math.cos(toRadians(lat));
   const east = toRadians(lng);
   return [fromAxis * Math.cos(east), fromAxis * Math.sin(east), Math.sin(toRadians(lat))];
 }
 
-/** Points on that globe. */
+function chordTo(from: Vector, x = 0, y = 0, z = 0): number {
+  const dx = x - from[0];
+  const dy = y - from[1];
+  const dz = z - from[2];
+  return Math.sqrt(dx * dx + dy * dy + dz * dz);
+}
+
+const PATCH_POINTS = 128;
+/** Far more than rounding can take from a distance. */
+const MARGIN = 1e-9;
+
+/** Points that were given one after another, and a ball that holds them all. */
+interface Patch {
+  centre: Vector;
+  radius: number;
+}
+
+/** Points on that globe. Give neighbours together, and a visit passes over whole patches of them. */
 export class Globe {
   private readonly vectors: Float64Array;
+  private readonly patches: Patch[] = [];
 
   constructor(points: Point[]) {
     this.vectors = new Float64Array(points.length * 3);
@@ -19,20 +39,31 @@ export class Globe {
   }
 
   place(at: number, point: Point): void {
-    this.vectors.set(toVector(point), at * 3);
+    const vector = toVector(point);
+    this.vectors.set(vector, at * 3);
+    const patch = (this.patches[Math.floor(at / PATCH_POINTS)] ??= { centre: vector, radius: 0 });
+    patch.radius = Math.max(patch.radius, chordTo(patch.centre, ...vector) + MARGIN);
   }
 
   /** Visits each point within the chord. A visit answers how far to look from then on. */
   visit(origin: Point, chord: number, visitor: (at: number, distance: number) => number): void {
     const { vectors } = this;
-    const [fromX, fromY, fromZ] = toVector(origin);
+    const from = toVector(origin);
+    const outwards = this.patches
+      .map(({ centre, radius }, at) => ({
+        first: at * PATCH_POINTS,
+        nearest: chordTo(from, ...centre) - radius,
+      }))
+      .filter(({ nearest }) => nearest <= chord)
+      .sort((a, b) => a.nearest - b.nearest);
+
     let reach = chord;
-    for (let at = 0; at * 3 < vectors.length; at++) {
-      const x = (vectors[at * 3] ?? 0) - fromX;
-      const y = (vectors[at * 3 + 1] ?? 0) - fromY;
-      const z = (vectors[at * 3 + 2] ?? 0) - fromZ;
-      const distance = Math.sqrt(x * x + y * y + z * z);
-      if (distance <= reach) reach = visitor(at, distance);
+    for (const { first, nearest } of outwards) {
+      if (nearest > reach) return;
+      for (let at = first; at < first + PATCH_POINTS && at * 3 < vectors.length; at++) {
+        const distance = chordTo(from, vectors[at * 3], vectors[at * 3 + 1], vectors[at * 3 + 2]);
+        if (distance <= reach) reach = visitor(at, distance);
+      }
     }
   }
 }

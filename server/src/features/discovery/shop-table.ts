@@ -46,7 +46,7 @@ export class ShopTable {
   private readonly indexes = new Map<string, number>();
 
   constructor(rows: DirectoryRow[]) {
-    // Neighbours pass and fail alike, which the processor foresees. Nothing relies on the order.
+    // Neighbours pass and fail alike, which the processor foresees. Only speed relies on the order.
     const shops = rows.toSorted((a, b) => Math.floor(a.lat) - Math.floor(b.lat) || a.lng - b.lng);
     const { length } = shops;
     this.shops = shops;
