@@ -123,6 +123,7 @@ function nextSlot({ minute }: Placeholders<Search>) {
 
 export const UNKNOWN_RANK = 2 ** 31 - 1;
 
+// The offset makes Postgres work out a shop's rank once, and not again for each use.
 export const soonestShops = prepareByShape<AfterRank>(
   ({ matches, columns }, after) => sql`
     select json_build_array(rank, distance, id) as sort_key, ${columns}
@@ -130,7 +131,7 @@ export const soonestShops = prepareByShape<AfterRank>(
       select * from (
         select coalesce(${nextSlot(after)}, ${sql.lit(UNKNOWN_RANK)}) as rank,
           ${chordFrom(after)} as distance, id
-        from shops where ${matches}
+        from shops where ${matches} offset 0
       ) as matching
       where distance > ${after.beyond}
         and (rank, distance, id) > (${after.rank}::bigint, ${after.distance}, ${after.id})
