@@ -58,9 +58,13 @@ export const areasNamed = async (db: Db, names: { keys: string[] }): Promise<Fou
     largestTown: town,
   }));
 
+/** A text that Postgres could see would make it plan each call anew. */
+const opaque = (text: RawBuilder<string>) => sql`(select ${text}::text)`;
+
 const unknownStarts = prepare(
   (_, { key }: Placeholders<{ key: string }>) => sql<{ start: string }>`
-    select start from generate_series(1, length(${key})) as letters, left(${key}, letters) as start
+    select start
+    from generate_series(1, length(${opaque(key)})) as letters, left(${key}, letters) as start
     where starts_with((select min(key) from town_names where key >= start), start) is not true
     order by letters limit 1`,
 );
@@ -73,8 +77,8 @@ export const findDeadEnd = async (db: Db, key: string): Promise<string | undefin
 const startingWithMore = prepare((_, { prefix, country }: Placeholders<Begun>) =>
   townsOf(sql`
     select * from town_names
-    where key > ${prefix} and key < ${prefix} || chr(1114111)
-      and (not alias or octet_length(${prefix}::text) > 3)
+    where key > ${opaque(prefix)} and key < ${opaque(prefix)} || chr(1114111)
+      and (not alias or octet_length(${opaque(prefix)}) > 3)
     order by ${likelihoodIn(country)} desc limit ${MOST_BEGUN}`),
 );
 
