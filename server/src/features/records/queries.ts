@@ -72,19 +72,18 @@ const prepareSearch = (termCount: number, width: number) =>
     }
     const matching = (column: 'words' | 'longWords') =>
       olderEntries(db, search)
-        .where((eb) =>
-          eb
-            .case()
-            .when(sql<boolean>`signature & ${search.signature} = ${search.signature}`)
-            .then(eb.and(Array.from({ length: termCount }, (_, index) => hasTerm(column, index))))
-            .else(false)
-            .end(),
-        )
         .where(column, '<>', sql.lit(''))
-        .where(equalsIfGiven(sql`status`, search.status))
-        .where(equalsIfGiven(sql`kind`, search.kind))
-        .where(equalsIfGiven(sql`year`, search.year))
-        .where(equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty));
+        .where((eb) => {
+          const matches = eb.and([
+            equalsIfGiven(sql`status`, search.status),
+            equalsIfGiven(sql`kind`, search.kind),
+            equalsIfGiven(sql`year`, search.year),
+            equalsIfGiven(sql`warranty_ends_at > ${search.now}`, search.inWarranty),
+            ...Array.from({ length: termCount }, (_, index) => hasTerm(column, index)),
+          ]);
+          const mayMatch = sql<boolean>`signature & ${search.signature} = ${search.signature}`;
+          return termCount > 0 ? eb.case().when(mayMatch).then(matches).else(false).end() : matches;
+        });
     const entries = sql`
       ${matching('words')} union all ${matching('longWords')}
       order by closed_at desc, repair_id desc limit ${search.limit}`;
