@@ -125,7 +125,8 @@ test('chips find the same prices, which stay readable offline', async ({
   await chooseFromChip(page, 'Device', 'Phone');
   await button(page, 'Sort by: Nearest').click();
   await control(page, 'radio', 'Cheapest').click();
-  await control(page, 'radio', 'Screen').click();
+  // By key, since a quick tap near the last one would count as a double tap.
+  await control(page, 'radio', 'Screen').press('Enter');
   await expect(cards(page).first()).toHaveText(/Little Lever.*from \$59iPhone 13 Pro/);
   await chooseFromChip(page, 'Model', 'iPhone 13');
   await expect(cards(page).first()).toHaveText(/Shut Shop.*from \$99/);
