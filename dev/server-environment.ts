@@ -11,6 +11,8 @@ export interface ServerSetup {
   tls: TlsFiles;
   /** The folder of a build other than dist/. */
   release?: string;
+  /** The path of a Node other than this one. */
+  node?: string;
   heapMegabytes?: number;
   rateLimitFactor?: number;
 }

@@ -32,6 +32,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = fork(`${setup.release ?? inRoot('dist')}/server/cli.js`, ['serve'], {
     env: { ...serverEnvironment(setup), MENDLANE_CLOCK_SHIFT_MS: String(clockShiftMs()) },
+    execPath: setup.node,
     execArgv: [
       '--expose-gc',
       ...clockArguments(),
