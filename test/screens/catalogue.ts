@@ -2,6 +2,7 @@ import type { Scene } from './scene';
 import { ACCOUNT } from './scenes/account';
 import { BENCH } from './scenes/bench';
 import { BOOKING } from './scenes/booking';
+import { CONNECTION } from './scenes/connection';
 import { DISCOVERY } from './scenes/discovery';
 import { ENTRY } from './scenes/entry';
 import { HISTORY } from './scenes/history';
@@ -11,6 +12,7 @@ import { REPAIRS } from './scenes/repairs';
 import { REPORTS } from './scenes/reports';
 import { REVIEWS } from './scenes/reviews';
 import { TEAM } from './scenes/team';
+import { UNSUBSCRIBE } from './scenes/unsubscribe';
 import { VISITOR } from './scenes/visitor';
 import { WALK_INS } from './scenes/walk-ins';
 
@@ -30,4 +32,6 @@ export const SCENES: Scene[] = [
   ...REPORTS,
   ...TEAM,
   ...ACCOUNT,
+  ...UNSUBSCRIBE,
+  ...CONNECTION,
 ];

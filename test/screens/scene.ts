@@ -19,10 +19,12 @@ export interface Sheet {
   name: string;
   /** What makes its button appear, or its button open it. */
   before?: Steps;
-  /** The button that opens it. */
+  /** The button or chip that opens it. */
   opener: Name;
-  /** A button in that sheet which leads to this one. */
-  onward?: Name;
+  /** The buttons that lead on from that sheet to this one. */
+  onward?: Name[];
+  /** Closing it retraces those steps. */
+  stepsBack?: true;
   /** The button that sends its content, and so can fail. */
   confirm?: string;
 }

@@ -80,7 +80,7 @@ for (const scene of SCENES) {
         await expectFocusTrapped(page);
         await expectAccessible(page, sheet.name);
         await expectTextFits(page, world, sheet.name);
-        await closeSheet(page);
+        await closeSheet(page, sheet);
         await expect.soft(openerOf(page, sheet)).toBeFocused();
       });
     }

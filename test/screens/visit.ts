@@ -34,22 +34,38 @@ export async function enterScene(page: Page, world: World, scene: Scene): Promis
   await expectText(page, scene.shows);
 }
 
-export const openerOf = (page: Page, { opener }: Sheet) => button(page, opener).first();
+export const openerOf = (page: Page, { opener }: Sheet) =>
+  button(page, opener)
+    .or(control(page, 'checkbox', opener))
+    .first();
+
+const sheetButton = (page: Page, name: Name) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).first();
 
 export async function openSheet(page: Page, world: World, sheet: Sheet): Promise<void> {
   await sheet.before?.(page, world);
   await expect(openerOf(page, sheet)).toBeEnabled();
   await openerOf(page, sheet).press('Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
-  if (!sheet.onward) return;
-  await button(page, sheet.onward).press('Enter');
-  await expect(button(page, sheet.onward)).toBeHidden();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  for (const name of sheet.onward ?? []) {
+    const heading = page.getByRole('dialog').getByRole('heading').first();
+    const title = await heading.innerText();
+    await sheetButton(page, name).press('Enter');
+    await expect(heading).not.toHaveText(title);
+  }
+}
+
+async function escapeSheet(page: Page, { onward = [], stepsBack }: Sheet) {
+  for (const name of stepsBack ? [...onward].reverse() : []) {
+    await page.keyboard.press('Escape');
+    await expect(sheetButton(page, name)).toBeVisible();
+  }
+  await page.keyboard.press('Escape');
 }
 
 /** A sheet whose payment has failed asks before it closes. */
-export async function abandonSheet(page: Page): Promise<void> {
-  await page.keyboard.press('Escape');
+export async function abandonSheet(page: Page, sheet: Sheet): Promise<void> {
+  await escapeSheet(page, sheet);
   const discard = page.getByRole('dialog').getByRole('button', { name: 'Discard', exact: true });
   await expect(async () => {
     if (await discard.isVisible()) await discard.click();
@@ -57,7 +73,7 @@ export async function abandonSheet(page: Page): Promise<void> {
   }).toPass();
 }
 
-export async function closeSheet(page: Page): Promise<void> {
-  await page.keyboard.press('Escape');
+export async function closeSheet(page: Page, sheet: Sheet): Promise<void> {
+  await escapeSheet(page, sheet);
   await expect(page.getByRole('dialog')).toBeHidden();
 }

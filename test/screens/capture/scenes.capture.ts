@@ -36,7 +36,7 @@ for (const scene of SCENES) {
       await openSheet(page, world, sheet);
       await shootEveryLook(page, world, sheetName);
       if (sheet.confirm) await shootFailedSheet(page, sheetName, sheet.confirm);
-      await abandonSheet(page);
+      await abandonSheet(page, sheet);
     }
 
     if (scene.who && !scene.fleeting) {

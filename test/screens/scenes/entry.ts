@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import { SIGN_IN } from '@mendlane/domain';
+import { expect, type Page } from '@playwright/test';
 import { button, control, field } from '../../support/steps';
 import type { Scene } from '../scene';
+import { expectText } from '../visit';
 
 const SETUP_ANSWERS = [
   (page: Page) => field(page, 'Shop name').fill('Flux & Fuse'),
@@ -37,6 +39,37 @@ export const ENTRY: Scene[] = [
       await button(page, 'Send code').click();
     },
     shows: 'Check your e-mail',
+  },
+  {
+    name: 'sign-in-used-up',
+    path: 'sign-in',
+    async steps(page, { stack }) {
+      await field(page, 'E-mail address').fill('guesser@mendlane.test');
+      await button(page, 'Send code').click();
+      const code = await stack.nextCode('guesser@mendlane.test');
+      for (let tries = 0; tries < SIGN_IN.codeTries; tries++) {
+        await field(page, 'One-time code').fill(code === '000000' ? '111111' : '000000');
+        await expect(field(page, 'One-time code')).toBeEmpty();
+      }
+    },
+    shows: 'That code’s tries are used up',
+    fleeting: true,
+    provokes: /status of 422/,
+  },
+  {
+    name: 'session-ended',
+    who: 'leaver',
+    path: 'repairs',
+    async steps(page, { stack }) {
+      await expectText(page, /ThinkPad X1/);
+      await stack.sql(
+        'delete from sessions where created_at = (select max(created_at) from sessions)',
+      );
+      await page.reload();
+    },
+    shows: 'Your session has ended',
+    fleeting: true,
+    provokes: /status of 401/,
   },
   { name: 'role', who: 'newcomer', path: 'start', shows: 'What brings you here?' },
   { name: 'set-up-name', ...setUp(1), shows: 'What’s your shop called?' },

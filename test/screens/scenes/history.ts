@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { control, field } from '../../support/steps';
 import { device, repair } from '../addresses';
 import type { Address, Scene } from '../scene';
@@ -66,13 +67,29 @@ export const HISTORY: Scene[] = [
     ],
   },
   {
+    name: 'device-doubled',
+    who: 'troubledCustomer',
+    async path({ cast: { troubledCustomer } }) {
+      const [id, double] = [randomUUID(), randomUUID()];
+      const saved = { kind: 'tablet', brand: 'Apple', serial: 'DMPX82JDR2' };
+      await troubledCustomer.put(`/devices/${id}`, { ...saved, model: 'iPad mini 6' });
+      await troubledCustomer.put(`/devices/${double}`, { ...saved, model: 'iPad' });
+      return `devices/${id}`;
+    },
+    shows: 'Saved more than once',
+    sheets: [{ name: 'merge', opener: 'Merge devices', confirm: 'Merge devices' }],
+  },
+  {
     name: 'share-history',
     who,
     path: async (world) => `${await phone(world)}/share`,
     from: [phone, 'Share history'],
     shows: 'This is what a buyer will see',
     fetches: true,
-    sheets: [{ name: 'link', opener: /^Works until/ }],
+    sheets: [
+      { name: 'link', opener: /^Works until/ },
+      { name: 'revoke', opener: /^Works until/, onward: ['Revoke link'], stepsBack: true },
+    ],
   },
   { name: 'shared-history', path: sharedLink, shows: 'Added by the owner' },
   {

@@ -1,3 +1,4 @@
+import type { User } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { button, field } from '../../support/steps';
 import { homeShop } from '../addresses';
@@ -39,6 +40,19 @@ export const PRICES: Scene[] = [
         opener: 'Discard all',
       },
     ],
+  },
+  {
+    name: 'price-list-new-currency',
+    who: 'unlistedOwner',
+    async path({ cast: { unlistedOwner: owner } }) {
+      const shop = `/shops/${String((await owner.get<User>('/me')).shopId)}`;
+      const items = [{ kind: 'laptop', service: 'screen', fromMinor: 14_900, minutes: 90 }];
+      await owner.patch(shop, { currency: 'USD' });
+      await owner.put(`${shop}/prices`, { items });
+      await owner.patch(shop, { currency: 'CAD' });
+      return priceList.path;
+    },
+    shows: 'Confirm in CAD',
   },
   {
     name: 'price-import-preview',

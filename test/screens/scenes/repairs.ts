@@ -1,4 +1,5 @@
-import type { Status } from '@mendlane/domain';
+import { randomUUID } from 'node:crypto';
+import { dateInZone, DAY_MS, type Status } from '@mendlane/domain';
 import { expect, type Page } from '@playwright/test';
 import { button, field } from '../../support/steps';
 import { repair } from '../addresses';
@@ -70,6 +71,22 @@ export const REPAIRS: Scene[] = [
     path: repair('Legion 5', 'diagnosing'),
     shows: 'The shop sent an estimate',
     sheets: [{ name: 'decline', opener: 'Decline', confirm: 'Decline' }],
+  },
+  {
+    name: 'repair-waiting-for-parts',
+    who: 'troubledCustomer',
+    async path({ given, troubled }) {
+      const device = { model: 'Yoga Slim 7', serial: 'PF3K9XQ1' };
+      const { id } = await given.repair({ ...troubled, status: 'accepted', device });
+      const post = (action: string, body: object) =>
+        troubled.shop.owner.post(`/repairs/${id}/${action}`, body);
+      await post('status', { to: 'checked_in', intake: { serial: 'PF3K9XQ7' } });
+      await post('status', { to: 'diagnosing' });
+      await post('parts', { partsDue: dateInZone(new Date(Date.now() + 3 * DAY_MS), 'UTC') });
+      await post('payments', { id: randomUUID(), amountMinor: 4000, method: 'card' });
+      return `repairs/${id}`;
+    },
+    shows: 'Save the shop’s serial to my device',
   },
   {
     name: 'repair-stranded',

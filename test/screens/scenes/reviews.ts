@@ -57,6 +57,7 @@ export const REVIEWS: Scene[] = [
     sheets: [
       { name: 'withdraw-report', opener: 'Withdraw report', confirm: 'Withdraw' },
       { name: 'edit-reply', opener: 'Edit reply', confirm: 'Replace reply' },
+      { name: 'remove-reply', opener: 'Edit reply', onward: ['Remove reply'], stepsBack: true },
     ],
   },
 ];

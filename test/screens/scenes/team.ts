@@ -21,8 +21,8 @@ export const TEAM: Scene[] = [
         confirm: 'Resend invite',
       },
       { name: 'member', opener },
-      { name: 'remove', opener, onward: /^Remove from team/, confirm: 'Remove' },
-      { name: 'hand-over', opener, onward: /^Make owner/, confirm: 'Hand over' },
+      { name: 'remove', opener, onward: [/^Remove from team/], confirm: 'Remove' },
+      { name: 'hand-over', opener, onward: [/^Make owner/], confirm: 'Hand over' },
     ],
   },
   {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button, control, field } from '../../support/steps';
 import { repair } from '../addresses';
 import type { Scene } from '../scene';
@@ -11,6 +12,19 @@ const linkOf = (folder: string, model: string) => async (world: World) =>
     `select token as id from contacts join repairs on repairs.id = repair_id where device->>'model' = $1`,
     model,
   )}`;
+
+async function voidedEntry({ troubled: { shop } }: World) {
+  const id = randomUUID();
+  await shop.owner.post(`/shops/${shop.id}/repairs`, {
+    id,
+    contact: { name: 'Tomás Vidal' },
+    device: { kind: 'smartphone', brand: 'Nokia', model: 'G42' },
+    issue: 'The screen is cracked.',
+    deposit: { amountMinor: 2000, method: 'cash' },
+  });
+  await shop.owner.post(`/repairs/${id}/void`);
+  return `repairs/${id}`;
+}
 
 export const WALK_INS: Scene[] = [
   {
@@ -74,10 +88,16 @@ export const WALK_INS: Scene[] = [
       { name: 'erase', opener: /Erase customer/, confirm: 'Erase customer' },
     ],
   },
+  { name: 'walk-in-voided', who: 'troubledOwner', path: voidedEntry, shows: 'Entry voided' },
   {
     name: 'tracking',
     path: linkOf('../track', 'Envy 14'),
     shows: 'Your device is ready to collect.',
+  },
+  {
+    name: 'tracking-voided',
+    path: (world) => voidedEntry(world).then(() => linkOf('../track', 'G42')(world)),
+    shows: 'The shop entered this repair by mistake.',
   },
   {
     name: 'tracking-ended',
