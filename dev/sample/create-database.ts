@@ -13,8 +13,8 @@ import { playSample } from './play';
 type Secrets = Pick<ServerSetup, 'tls' | 'authSecret'>;
 
 /** Runs the server in this process, where its clock can be set and its mail read at once. */
-export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
-  const clock = { now: new Date() };
+export async function fillWithSample(databaseUrl: string, secrets: Secrets, today = new Date()) {
+  const clock = { now: today };
   const inbox = createInbox();
   const environment = serverEnvironment({
     ...secrets,
@@ -51,7 +51,7 @@ export async function fillWithSample(databaseUrl: string, secrets: Secrets) {
   ).finally(() => server.close());
   // Or the first start would open with the mail that the sample's past has run up.
   await runSql(databaseUrl, `delete from jobs where queue like '%-mail' and due_at < $1`, [
-    addHours(new Date(), 1),
+    addHours(today, 1),
   ]);
 }
 

@@ -1,9 +1,6 @@
-import { dirname } from 'node:path';
 import { dateInZone, type Status, type User } from '@mendlane/domain';
 import { signIn, type Person } from '../../dev/accounts';
-import { clockArguments } from '../../dev/clock-shift';
 import { TEST_LOGINS } from '../../dev/sample/people';
-import { runProgram } from '../../scripts/run-program';
 import { createGiven } from '../support/given';
 import type { Stack } from '../support/stack';
 import { addUnlistedShop } from './unlisted-shop';
@@ -48,17 +45,10 @@ async function addHeir(given: Given) {
   return { ...heir, user: await heir.get<User>('/me') };
 }
 
-/** Fills an empty stack with the sample data, and signs in everyone whom a scene may need. */
+/** On a stack with the sample data, signs in everyone whom a scene may need. */
 export async function createWorld(stack: Stack) {
-  // Its jobs would otherwise act on the sample's past while that is being played.
-  await stack.stopServer();
-  const tlsFolder = dirname(stack.tls.caFile);
-  const script = ['test/screens/add-sample.ts', stack.database.url, tlsFolder];
-  await runProgram('tsx', [...clockArguments(), ...script]);
-  await stack.startServer();
-
   const given = createGiven(stack);
-  const forgetSignIns = () => stack.sql('truncate sign_in_codes, rate_counts');
+  const forgetSignIns = () => stack.sql('delete from sign_in_codes; delete from rate_counts');
   await forgetSignIns();
   const troubled = await addTroubles(stack, given);
   const login = (email: string) => signIn(stack, email, 'Galaxy S24');

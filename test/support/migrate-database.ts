@@ -1,14 +1,10 @@
 // `tsx migrate-database.ts FOLDER` leaves there the files of a database as a first start makes it.
-// A program of its own, because taking turns needs the machine's clock and not a test's.
-import { existsSync } from 'node:fs';
-import { cp, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { inRoot } from '../../scripts/paths';
-import { BUILD_CACHE, takeTurn } from '../../scripts/release/take-turn';
 import { createDatabase } from '../../server/src/db/database';
 import { migrate } from '../../server/src/db/migrate';
 import { createPool } from '../../server/src/db/pool';
 import { loadPlaces } from '../../server/src/features/discovery/places/load';
+import { keepDatabase } from './kept-database';
 import { startTestPostgres } from './postgres';
 
 async function fill(url: string) {
@@ -24,20 +20,5 @@ async function fill(url: string) {
   }
 }
 
-const [folder] = process.argv.slice(2);
-if (!folder?.startsWith(BUILD_CACHE)) throw new Error(`Name a folder in ${BUILD_CACHE}.`);
-
-await takeTurn('migrated-database', async () => {
-  if (existsSync(folder)) return;
-  // Its neighbours were made from older code.
-  await rm(dirname(folder), { recursive: true, force: true });
-  const database = await startTestPostgres();
-  try {
-    await fill(database.url);
-    await database.stop();
-    await cp(database.dataDir, `${folder}.partial`, { recursive: true });
-    await rename(`${folder}.partial`, folder);
-  } finally {
-    await database.destroy();
-  }
-});
+const [folder = ''] = process.argv.slice(2);
+await keepDatabase(folder, startTestPostgres, fill);

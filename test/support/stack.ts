@@ -40,11 +40,12 @@ end $$`;
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
 export async function startStack(
   limits?: Pick<ServerSetup, 'heapMegabytes' | 'rateLimitFactor'>,
+  startDatabase = startMigratedPostgres,
 ): Promise<Stack> {
   const folder = await mkdtemp(join(tmpdir(), 'mendlane-stack-'));
   const tls = await ensureTlsFiles(folder);
   const mail = await startMailCatcher({ credentials: tls.server });
-  const database = await startMigratedPostgres();
+  const database = await startDatabase();
   const port = await probePort(0);
   const setup = {
     host: '127.0.0.1',
