@@ -39,6 +39,13 @@ export async function lockRows(trx: Trx, rows: Partial<Rows>): Promise<void> {
   if (result?.busy) throw new RowBusy(result.busy);
 }
 
-/** Only for a transaction that holds no lock yet. */
-export const waitForRow = (trx: Trx, [table, id]: Row) =>
-  sql`select from ${sql.table(table)} where id = ${id} for no key update`.execute(trx);
+/** Only for a transaction that holds no lock yet. All take rows in one order, so none deadlock. */
+export async function waitForRows(trx: Trx, rows: Row[]): Promise<void> {
+  for (const table of TABLES) {
+    const ids = rows.filter(([of]) => of === table).map(([, id]) => id);
+    if (ids.length === 0) continue;
+    await sql`
+      select from ${sql.table(table)} where id = any(${ids}) order by id for no key update
+    `.execute(trx);
+  }
+}

@@ -1,5 +1,5 @@
 import type { AfterCommit, Db, Trx, Waiters } from './database';
-import { waitForRow } from './lock';
+import { waitForRows } from './lock';
 import type { LockWaits } from './lock-waits';
 
 export type Transactor = Waiters & { db: Db; lockWaits: LockWaits };
@@ -18,7 +18,7 @@ export async function transact<Result>(
     services.db.transaction().execute(async (plain) => {
       hooks = [];
       const trx = Object.assign(plain, { afterCommit });
-      if (awaited) await waitForRow(trx, awaited);
+      if (awaited) await waitForRows(trx, awaited);
       return work(trx);
     }),
   );

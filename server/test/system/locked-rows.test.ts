@@ -59,6 +59,24 @@ describe.skipIf(isEmbedded)('while the admin has a transaction open', () => {
     }
   });
 
+  test('a write gets two rows that others hold by turns, and never leave free together', async () => {
+    const { customer, shopId, repairIn } = await openShop(server);
+    const repair = await repairIn('submitted');
+    const rows = [`shops where id = '${shopId}'`, `users where id = '${customer.user.id}'`];
+    const take = (turn: number) =>
+      leaveOpen(`select from ${rows[turn % 2]} for no key update nowait`).catch(() => null);
+
+    let holder = await take(0);
+    const write = say(customer, repair, 'Any news?');
+    for (let turn = 1; holder; turn++) {
+      await expect.poll(holder.connectionsBlocked, { interval: 5 }).toBe(1);
+      const next = await take(turn);
+      await holder.commit();
+      holder = next;
+    }
+    expect((await write).status).toBe(201);
+  });
+
   test('a locked table fails the calls that need it, and a locked session none', async () => {
     const { customer } = await openShop(server);
     await leaveOpen('delete from sessions; lock table devices');
