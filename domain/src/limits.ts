@@ -61,6 +61,8 @@ export const LIMITS = {
   pdfLines: 8000,
   newTilesAtOnce: 200,
   streamsPerConnection: 100,
+  /** Waiting in one process, for a connection or for the event loop. */
+  backlogCalls: 100,
   heldCallsPerSession: 20,
   readyByDays: 365,
   amountMinor: 10_000_000_000_000,

@@ -8,6 +8,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { identify } from './features/account/auth/sessions';
 import { shopHead } from './features/discovery/previews/head';
+import type { Backlog } from './http/backlog';
 import type { Certificate } from './http/certificate';
 import { drainOnClose } from './http/drain';
 import { answerError } from './http/errors';
@@ -15,6 +16,7 @@ import { addSecurityHeaders, baseHeaders } from './http/headers';
 import { acceptJsonOnly } from './http/json-body';
 import { createListener } from './http/listener';
 import { serveOpenApi } from './http/openapi';
+import { refuseOverload } from './http/overload';
 import { paceBursts } from './http/pace';
 import { createRates } from './http/rates';
 import { Refusal } from './http/refusal';
@@ -30,13 +32,14 @@ const COMPRESS_FROM_BYTES = 14_000;
 
 interface AppOptions {
   certificate: Certificate;
+  backlog: Backlog;
   webDir?: string;
 }
 
 /** The whole service, not yet listening. */
 export async function buildApp(
   services: Services,
-  { certificate, webDir }: AppOptions,
+  { certificate, backlog, webDir }: AppOptions,
 ): Promise<App> {
   const { settings, log, changes } = services;
   const app = fastify({
@@ -74,6 +77,7 @@ export async function buildApp(
 
   acceptJsonOnly(app);
   addSecurityHeaders(app);
+  refuseOverload(app, backlog);
   admitCallers(app, createRates(services), (token) => identify(services, token));
 
   await app.register(compress, {

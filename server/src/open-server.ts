@@ -6,8 +6,10 @@ import { migrate } from './db/migrate';
 import { BRIEF_LOCK_WAITS, createPool } from './db/pool';
 import { untilDatabaseSilent } from './db/probe';
 import { withSetupLock } from './db/setup-lock';
+import { SharedPool } from './db/shared-pool';
 import { loadPlaces } from './features/discovery/places/load';
 import { applyZoneChanges } from './features/system/zone-changes';
+import { Backlog } from './http/backlog';
 import { readCertificate } from './http/certificate';
 import { GRACE_MS } from './http/drain';
 import { followRenewals } from './http/renewal';
@@ -49,7 +51,9 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     log.warn({ err: error }, 'database connection lost');
   };
   const pool = createPool(settings, onLost, BRIEF_LOCK_WAITS);
-  const db = createDatabase(pool);
+  const shared = new SharedPool(pool);
+  const addShare = () => createDatabase(shared.addShare());
+  const db = addShare();
   const changes = new Changes(pool, onLost);
   const workers = new Map<string, Worker>();
   const closing = new AbortController();
@@ -60,6 +64,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     clock,
     log,
     db,
+    urgentDb: addShare(),
     lockWaits: new LockWaits(settings.DATABASE_POOL_SIZE),
     changes,
     workers,
@@ -93,9 +98,10 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
 
   try {
     await withSetupLock(settings.DATABASE_URL, setUp);
-    for (const queue of QUEUES) workers.set(queue.name, startWorker(services, queue));
+    const forJobs = { ...services, db: addShare() };
+    for (const queue of QUEUES) workers.set(queue.name, startWorker(forJobs, queue));
     await changes.start(settings);
-    const app = await buildApp(services, { certificate, webDir });
+    const app = await buildApp(services, { certificate, backlog: new Backlog(shared), webDir });
     const renewals = followRenewals(app.server, certificate, services);
     return {
       app,

@@ -17,6 +17,8 @@ export interface Services {
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;
+  /** Has its own share of the pool, for sessions, delivery and health checks. */
+  urgentDb: Db;
   lockWaits: LockWaits;
   changes: Changes;
   workers: Waiters['workers'];

@@ -3,7 +3,7 @@ import { hopFault } from '../hops/faults';
 import { Client, type ClientOptions } from './client';
 import { parseDatabaseUrl } from './url';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 /** Left to the system, a listener would take two hours to notice a host that has vanished. */
 const PROBE_AFTER_MS = 30_000;
 

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, type Transaction } from 'kysely';
-import type pg from 'pg';
 import { plugins } from './plugins';
 import { namingStatements } from './prepare';
+import type { Connections } from './shared-pool';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -19,5 +19,5 @@ export type PlainTrx = Transaction<Tables>;
 /** A step that takes one of these runs inside its caller's transaction, and must use only it. */
 export type Trx = PlainTrx & { afterCommit: (hook: AfterCommit) => void };
 
-export const createDatabase = (pool: pg.Pool): Db =>
+export const createDatabase = (pool: Connections): Db =>
   new Kysely({ dialect: new PostgresDialect({ pool: namingStatements(pool) }), plugins });

@@ -11,8 +11,8 @@ import {
   type PostgresPoolClient,
   type RawBuilder,
 } from 'kysely';
-import type pg from 'pg';
 import { plugins } from './plugins';
+import type { Connections } from './shared-pool';
 import type { Tables } from './tables';
 
 /** Stands for the values that a statement is given each time it runs. */
@@ -60,7 +60,7 @@ export const opaqueList = (
 ): RawBuilder<unknown> => sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
 
 /** Kysely has no named statements, so the pool that it is given adds the names. */
-export const namingStatements = (pool: pg.Pool): PostgresPool => ({
+export const namingStatements = (pool: Connections): PostgresPool => ({
   end: () => pool.end(),
   async connect() {
     const client = await pool.connect();

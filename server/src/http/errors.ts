@@ -2,6 +2,7 @@ import { problem, type Problem, type RefusalCode } from '@mendlane/domain';
 import type { FastifyError } from 'fastify';
 import { isDatabaseOutage } from '../db/outage';
 import { translatorFor } from './language';
+import { OVERLOADED } from './overload';
 import { Refusal } from './refusal';
 import type { Reply, Request } from './types';
 import { discardUnreadBody } from './unread-body';
@@ -40,7 +41,7 @@ export function startErrorAnswer(error: FastifyError | Refusal, request: Request
   const { status, body, retryAfterSeconds } = toRefusal(error, request).answer(
     translatorFor(reply),
   );
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500 && error !== OVERLOADED) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   discardUnreadBody(request, reply);
   reply.code(status);

@@ -67,7 +67,8 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
   });
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true });
-  const config = { public: true, rate: 'appFiles' } as const;
+  // The app must open, or nothing could tell people that the server is busy.
+  const config = { public: true, rate: 'appFiles', spared: () => true } as const;
 
   for (const path of ['/', '/app']) {
     app.get(path, { config, schema: { hide: true } }, (_request, reply) => reply.redirect(HOME));

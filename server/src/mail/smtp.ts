@@ -15,7 +15,7 @@ const PATIENCE_MS = 15_000;
  */
 const SEND_MS = 4 * MINUTE_MS;
 /** More than the other mail queues use at once, so that a sign-in code never waits behind them. */
-const CONNECTIONS = 11;
+const CONNECTIONS = 20;
 
 export const smtpOptions = (url: string) => ({
   ...parseSmtpUrl(url),

@@ -96,8 +96,10 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     return { ...person, user: (await person.patch('/me', { role, name })).body };
   }
 
+  const wake = (queue: string) => running.workers.get(queue).wake();
+
   async function dueJobsDone(queue: string) {
-    running.workers.get(queue).wake();
+    wake(queue);
     const jobs = running.db.selectFrom('jobs').select('data').where('queue', '=', queue);
     const due = () => jobs.where('dueAt', '<=', clock.now()).execute();
     await vi.waitFor(async () => {
@@ -115,6 +117,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
 
   return {
     clock,
+    wake,
     /** Waits until each of a queue's jobs that is due by the clock has been done or put off. */
     dueJobsDone,
     dueMailSent: () => dueJobsDone('update-mail'),

@@ -8,13 +8,18 @@ import type { Routes } from '../../http/types';
 import { supportAddress } from '../../mail/support';
 
 const publicOperation = operationsUnder('Service', { public: true });
-// A load balancer may share its address with the calls that it passes on.
-const healthOperation = operationsUnder('Service', { public: true, rate: 'unlimited' });
+// A load balancer may share its address with the calls that it passes on. Told that a busy process
+// is down, it would only overload the others.
+const healthOperation = operationsUnder('Service', {
+  public: true,
+  rate: 'unlimited',
+  spared: () => true,
+});
 
 /** Raise it only when older apps can no longer work with this server. */
 const OLDEST_APP_VERSION = '0.2.0';
 
-export const serviceRoutes: Routes = (app, { db, settings }) => {
+export const serviceRoutes: Routes = (app, { urgentDb, settings }) => {
   // Checks that overlap share one, so that they cannot pile up on a hung database.
   let probe: Promise<boolean> | undefined;
   app.get(
@@ -23,7 +28,7 @@ export const serviceRoutes: Routes = (app, { db, settings }) => {
       response: answers({ 200: z.object({ status: z.literal('ok') }) }),
     }),
     async () => {
-      probe ??= databaseAnswers(db).finally(() => (probe = undefined));
+      probe ??= databaseAnswers(urgentDb).finally(() => (probe = undefined));
       if (!(await probe)) throw new Refusal('unavailable');
       return { status: 'ok' as const };
     },

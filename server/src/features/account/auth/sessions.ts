@@ -74,7 +74,7 @@ export const isBorrowed = async (db: Db, token: string): Promise<boolean> =>
   (await sessionOf(db, token))?.borrowed === true;
 
 /** Asks the database every time, so that a sign-out or a removal from a shop holds at once. */
-export async function identify({ db, clock }: Services, token: string): Promise<Caller> {
+export async function identify({ urgentDb: db, clock }: Services, token: string): Promise<Caller> {
   const now = clock();
   const tokenHash = hashToken(token);
   const [session] = await findSession(db, { tokenHash });

@@ -4,14 +4,20 @@ import { clientTurns } from '../../../http/client-turns';
 import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
 import { partyOf, bearerToken } from '../../../http/session';
-import type { Routes } from '../../../http/types';
+import type { Request, Routes } from '../../../http/types';
 import { identify } from '../../account/auth/sessions';
 import { readPage } from './read-page';
 
-const operation = operationsUnder('Repairs');
+/** Such a call costs little until a write brings news, and it is writes that are refused. */
+function isFollowing({ query }: Request): boolean {
+  const { since, wait } = query as Record<string, unknown>;
+  return Boolean(since) && Number(wait) > 0;
+}
+
+const operation = operationsUnder('Repairs', { spared: isFollowing });
 
 export const feedRoutes: Routes = (app, services) => {
-  const { db, changes } = services;
+  const { db, urgentDb, changes } = services;
   const atOnce = LIMITS.heldCallsPerSession;
   const heldCalls = clientTurns(problem('held_call_limit', { count: atOnce }), { atOnce });
 
@@ -31,11 +37,11 @@ export const feedRoutes: Routes = (app, services) => {
         // Watching starts before the first read, so that no change can fall between the two.
         const watch = changes.watch(partyOf(caller), waitMs);
         whenClosed(reply, watch.end);
-        let page = await readPage(db, caller, query);
+        let page = await readPage(urgentDb, caller, query);
         while (!page.hasNews && !watch.over) {
           await watch.next();
           // The session, or the caller's membership of the shop, may have ended during the wait.
-          page = await readPage(db, await identify(services, token), query);
+          page = await readPage(urgentDb, await identify(services, token), query);
         }
         return page;
       });

@@ -26,8 +26,11 @@ import {
   type UpdateMail,
 } from './queries';
 
-// Few at once, so that a backlog leaves most of the process and the pool to requests.
-export const updateMailQueue = mailQueue({ name: 'update-mail', jobsAtOnce: 4 }, composeUpdateMail);
+// Enough at once to keep up with the writes of a process at its capacity.
+export const updateMailQueue = mailQueue(
+  { name: 'update-mail', jobsAtOnce: 10 },
+  composeUpdateMail,
+);
 
 /** The write that a mail comes of. It exists only if that write commits. */
 interface Cause {
