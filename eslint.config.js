@@ -1,10 +1,7 @@
-import js from '@eslint/js';
-import expo from 'eslint-config-expo/flat.js';
+// The rules that Oxlint lacks. It has all the others, in .oxlintrc.json, and is many times quicker.
+import expo from 'eslint-plugin-expo';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import globals from 'globals';
 import tseslint from 'typescript-eslint';
-
-const TESTS = ['**/test/**', '**/*.test.{ts,tsx}'];
 
 // Node and browsers have all of Intl, so only a phone would show these mistakes.
 const HERMES_GAPS = [
@@ -32,64 +29,38 @@ export default defineConfig(
   globalIgnores([
     '**/dist/',
     '**/.expo/',
+    '**/test/',
     '.local/',
     'mobile/{android,ios}/',
     'bench/out/',
-    'test-results/',
   ]),
-  js.configs.recommended,
-  { ignores: ['mobile/**', 'domain/**'], languageOptions: { globals: globals.node } },
-  {
-    files: ['mobile/**/*.{js,cjs,mjs,ts,tsx}'],
-    extends: [expo],
-    // The compiler checks these, and knows about platform twins.
-    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
-  },
-  { files: ['mobile/**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [tseslint.configs.strictTypeChecked],
+    extends: [tseslint.configs.base],
     languageOptions: {
-      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+        jsDocParsingMode: 'none',
+      },
     },
     rules: {
-      eqeqeq: ['error', 'smart'],
-      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
-      '@typescript-eslint/no-deprecated': [
-        'error',
-        // In react-native-svg, a Rect's x and y share their names with two deprecated transform props.
-        { allow: ['x', 'y'] },
-      ],
-      '@typescript-eslint/no-unused-vars': [
-        'error',
-        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
-      ],
-      '@typescript-eslint/restrict-template-expressions': [
-        'error',
-        { allowAny: false, allowBoolean: false, allowNullish: false, allowRegExp: false },
-      ],
+      '@typescript-eslint/no-unsafe-in': 'error',
+      '@typescript-eslint/no-unused-destructure-type-properties': 'error',
     },
   },
   {
-    files: TESTS,
-    extends: [tseslint.configs.disableTypeChecked],
+    files: ['mobile/**/*.{js,ts,tsx}'],
+    plugins: { expo },
     rules: {
-      '@typescript-eslint/no-explicit-any': 'off',
-      '@typescript-eslint/no-non-null-assertion': 'off',
-      '@typescript-eslint/no-require-imports': 'off',
+      'expo/no-dynamic-env-var': 'error',
+      'expo/no-env-var-destructuring': 'error',
+      'expo/use-dom-exports': 'error',
     },
-  },
-  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
-  // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
-  {
-    files: ['test/**'],
-    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['{mobile,domain}/**/*.{ts,tsx}'],
-    ignores: TESTS,
     rules: { 'no-restricted-syntax': ['error', ...HERMES_GAPS, INTL_TIME_ZONE] },
   },
-  { files: ['server/src/**'], rules: { 'no-restricted-syntax': ['error', INTL_TIME_ZONE] } },
-  { rules: { 'max-lines': ['error', 250] } },
+  { files: ['server/src/**/*.ts'], rules: { 'no-restricted-syntax': ['error', INTL_TIME_ZONE] } },
 );

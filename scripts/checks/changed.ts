@@ -44,8 +44,8 @@ export function stepsFor({ base, written, deleted }: Change): Partial<Record<Ste
   const jest = touches(JEST_SETUP, PACKAGES) ? [] : [`--changedSince=${base}`];
 
   return {
-    ...(written.length > 0 && { format: ['--ignore-unknown', ...written] }),
-    ...(code.length > 0 && { lint: ['--no-warn-ignored', ...code] }),
+    ...(written.length > 0 && { format: written }),
+    ...(code.length > 0 && { lint: code }),
     ...(touches(CODE, /\.jsonc?$/) && { types: [], imports: [], unused: [], release: vitest }),
     ...(touches(/^domain\//, PACKAGES) && { unit: vitest }),
     ...(touches(/^(domain|server|dev|test\/support)\//, PACKAGES) && { api: vitest }),

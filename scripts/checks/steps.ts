@@ -20,6 +20,8 @@ type Step = (context: StepContext) => Promise<void>;
 // TypeScript 7, which is many times quicker. The linters need 6, whose command has the same name.
 const TSC = inRoot('node_modules/@typescript/native/bin/tsc');
 const TYPED_PROJECTS = ['.', 'domain', 'server', 'mobile', 'mobile/plugins'];
+const UNTYPED = ['**/test/**', '*.js'];
+const ANY_FILES = '--no-error-on-unmatched-pattern';
 
 /** A folder with the programs of a newer Node and PostgreSQL. */
 export const NEWEST = process.env.MENDLANE_TEST_NEWEST;
@@ -50,7 +52,18 @@ export const STEPS = {
     for (const project of TYPED_PROJECTS) await run(TSC, ['--noEmit', '--project', project]);
   },
   api: vitest('server'),
-  lint: ({ run, extra }) => run('eslint', ['--max-warnings=0', ...extra]),
+  async lint({ run, extra }) {
+    await run('oxlint', [ANY_FILES, ...extra]);
+    const typed = UNTYPED.map((pattern) => `--ignore-pattern=${pattern}`);
+    await run('oxlint', [
+      ANY_FILES,
+      '--type-aware',
+      '--report-unused-disable-directives',
+      ...typed,
+      ...extra,
+    ]);
+    await run('eslint', ['--max-warnings=0', '--no-warn-ignored', ...extra]);
+  },
   async phones({ scratch }) {
     const outDir = join(scratch, 'export');
     await exportPhones(outDir);
@@ -76,8 +89,7 @@ export const STEPS = {
   },
   release: vitest('scripts'),
   upgrade: vitest('upgrade'),
-  format: ({ run, extra }) =>
-    run('prettier', ['--check', '--cache', ...(extra.length > 0 ? extra : ['.'])]),
+  format: ({ run, extra }) => run('oxfmt', ['--check', ANY_FILES, ...extra]),
   imports: ({ run, extra }) =>
     run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
   unused: ({ run, extra }) => run('knip', extra),

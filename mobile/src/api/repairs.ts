@@ -39,10 +39,12 @@ export const bookRepair = (data: Booking, signal: AbortSignal) =>
 
 type Sending = Pick<Parameters<typeof request>[1], 'method' | 'repeatable'>;
 
-/** A change whose answer is the repair as it then stands. */
+/** Its answer is the repair as it then stands. */
+type Change<Body> = (id: string, data: Body) => ReturnType<typeof fetchRepair>;
+
 const change =
-  <Body>(path: string, { repeatable = false, method = 'POST' }: Sending = {}) =>
-  (id: string, data: Body) =>
+  <Body>(path: string, { repeatable = false, method = 'POST' }: Sending = {}): Change<Body> =>
+  (id, data) =>
     request(repairSchema, { method, url: `${repairUrl(id)}/${path}`, data, repeatable });
 
 export const moveRepair = change<Move>('status');

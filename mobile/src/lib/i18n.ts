@@ -21,7 +21,7 @@ function neutralWords(key: string, defaultValue?: string, options?: object): unk
   return defaultValue ?? t([path.join('.') as ParseKeys, 'common.unknown'], { ...options });
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- a named `use` reads as React's hook
+// oxlint-disable-next-line import/no-named-as-default-member -- a named `use` reads as React's hook
 void i18next.use(initReactI18next).init({
   lng: 'en',
   initAsync: false,

@@ -58,4 +58,5 @@ export async function setLanguageChoice(choice: Language | null): Promise<void> 
 /** Hermes has no Intl.DisplayNames, so each translation brings these. English has none. */
 export const translatedName = (list: 'countries' | 'currencies', code: string) =>
   i18next.getResource(i18next.language, 'translation', `regions.${list}.${code}`) as
-    string | undefined;
+    | string
+    | undefined;

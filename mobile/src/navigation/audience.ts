@@ -2,7 +2,13 @@ import type { User } from '@mendlane/domain';
 
 /** Who the app is for at the moment; each has its own navigator and links. */
 export type Audience =
-  'signedOut' | 'departed' | 'newcomer' | 'newBusiness' | 'cannotBook' | 'customer' | 'staff';
+  | 'signedOut'
+  | 'departed'
+  | 'newcomer'
+  | 'newBusiness'
+  | 'cannotBook'
+  | 'customer'
+  | 'staff';
 
 export function audienceOf(
   user: User | null,

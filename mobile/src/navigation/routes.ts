@@ -65,9 +65,9 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how the library types useNavigation
+  // oxlint-disable-next-line typescript/no-namespace -- how the library types useNavigation
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // oxlint-disable-next-line typescript/no-empty-object-type
     interface RootParamList extends Routes {}
   }
 }

@@ -17,7 +17,7 @@ const recorded = new Set<string | undefined>();
 /** The work starts at once, and nobody hears if it fails. */
 async function quietly(work: (sdk: typeof Sdk, service: Sdk.Crashlytics) => unknown) {
   try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Only some builds link it.
+    // oxlint-disable-next-line typescript/no-require-imports -- Only some builds link it.
     const sdk = require('@react-native-firebase/crashlytics') as typeof Sdk;
     await work(sdk, sdk.getCrashlytics());
   } catch {

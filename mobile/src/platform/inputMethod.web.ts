@@ -10,7 +10,7 @@ const taken = new Set<string>();
 
 /** The keys that pick or drop a word reach nothing else: no send, search, shortcut or closing. */
 function keepKey(event: KeyboardEvent): void {
-  // eslint-disable-next-line @typescript-eslint/no-deprecated -- Safari ends the composition before its last key, which only this tells apart
+  // oxlint-disable-next-line typescript/no-deprecated -- Safari ends the composition before its last key, which only this tells apart
   if (event.isComposing || event.keyCode === HANDLED_BY_INPUT_METHOD) {
     taken.add(event.code);
     event.stopImmediatePropagation();

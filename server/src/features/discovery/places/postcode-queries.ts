@@ -15,7 +15,8 @@ const fromTable = (wanted: Condition, limit: RawBuilder<unknown>) => sql`(
 // The median keeps one misplaced shop from moving a code. Rounding keeps it off any one door.
 const fromShops =
   (key: RawBuilder<unknown>, code: RawBuilder<unknown>): typeof fromTable =>
-  (wanted, limit) => sql`(
+  (wanted, limit) =>
+    sql`(
     select key, doors.country, doors.code, coalesce(towns.name, ''), coalesce(regions.name, ''),
       round(doors.lat::numeric, 3)::float8, round(doors.lng::numeric, 3)::float8, false, true
     from (
