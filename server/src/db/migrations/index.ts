@@ -36,6 +36,7 @@ import { recordSearch } from './0035-record-search';
 import { reports } from './0036-reports';
 import { emailChange } from './0037-email-change';
 import { languages } from './0038-languages';
+import { capacity } from './0039-capacity';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -77,4 +78,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0036-reports': reports,
   '0037-email-change': emailChange,
   '0038-languages': languages,
+  '0039-capacity': capacity,
 };

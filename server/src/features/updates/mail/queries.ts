@@ -30,10 +30,10 @@ export type NewMail = Pick<UpdateMail, 'kind' | 'position'> & {
 
 const addJobs = prepare(
   (_, { repairId, mails }: Placeholders<Record<'repairId' | 'mails', string>>) => sql`
-    select count(add_job('update-mail', jsonb_build_object(
+    select add_jobs('update-mail', array_agg(jsonb_build_object(
       'repairId', side.repair_id, 'userId', coalesce(staff.user_id, side.party_id),
       'shopId', (select shop_id from repairs where id = side.repair_id),
-      'kind', mail.kind, 'position', mail.position), mail."dueAt"))
+      'kind', mail.kind, 'position', mail.position)), array_agg(mail."dueAt"))
     from json_to_recordset(${mails})
       as mail (kind text, position int, "dueAt" timestamptz, sides text[])
     join repair_sides as side on side.repair_id = ${repairId} and side.role = any(mail.sides)
@@ -48,8 +48,9 @@ export const addUpdateMails = (db: Db, repairId: string, mails: NewMail[]) =>
 /** The same for many repairs at once: the latest event of each, to its customer. */
 export const addCustomerMails = (db: Db, repairIds: string[], dueAt: Date) =>
   sql`
-    select count(add_job('update-mail', jsonb_build_object('repairId', id, 'userId', holder_of(id),
-      'shopId', shop_id, 'kind', 'event', 'position', event_count), ${dueAt}))
+    select add_jobs('update-mail', array_agg(jsonb_build_object(
+      'repairId', id, 'userId', holder_of(id), 'shopId', shop_id,
+      'kind', 'event', 'position', event_count)), array_agg(${dueAt}::timestamptz))
     from repairs where id = any(${repairIds})`.execute(db);
 
 /** What a contact was still owed, such as reminders, goes to the account that claims the repair. */
