@@ -25,9 +25,9 @@ test('a visit misses no point within reach, as points move and as the reach shri
 
   fc.assert(
     fc.property(moves, anyIndex, anyOrigin, reachKm, (moved, arriving, origin, km) => {
-      const points = [...inTowns];
-      const globe = new Globe(points);
-      for (const [at, point] of [...moved, [arriving, origin]]) {
+      const points = [];
+      const globe = new Globe(inTowns.length);
+      for (const [at, point] of [...inTowns.entries(), ...moved, [arriving, origin]]) {
         points[at] = point;
         globe.place(at, point);
       }

@@ -48,8 +48,11 @@ export const approvedShopsAfter = prepare(
 );
 
 export const shopsChangedSince = prepare(
-  (_, { snapshot }: Placeholders<Pick<Moment, 'snapshot'>>) => sql<DirectoryRow>`
-    select shop_id as id, ${columns}
+  (_, { snapshot }: Placeholders<Pick<Moment, 'snapshot'>>) => sql<
+    DirectoryRow & { repriced: boolean }
+  >`
+    select shop_id as id, ${columns},
+      pg_visible_in_snapshot(repriced_by, ${snapshot}::pg_snapshot) is false as repriced
     from shop_changes left join shops on shops.id = shop_id
     where changed_by >= pg_snapshot_xmin(${snapshot}::pg_snapshot)
       and changed_by < pg_snapshot_xmax(pg_current_snapshot())

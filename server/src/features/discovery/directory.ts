@@ -21,7 +21,6 @@ export class Directory {
 
   constructor(private readonly db: Db) {}
 
-  /** The same table until a shop comes or goes. */
   read(): Promise<ShopTable> {
     // A catch-up that is under way may predate the caller's change, so callers share the next.
     if (!this.waiting) {
@@ -43,13 +42,18 @@ export class Directory {
   }
 
   private async applyChanges(since: Moment): Promise<void> {
-    const rearranged = new Map<string, DirectoryRow>();
-    for (const row of await shopsChangedSince(this.db, since)) {
-      if (!this.table.update(row)) rearranged.set(row.id, row);
+    const unplaced = new Map<string, DirectoryRow>();
+    for (const { repriced, ...row } of await shopsChangedSince(this.db, since)) {
+      const held = this.table.find(row.id);
+      // Prices are kept by the row, so it stays the same object for as long as they hold.
+      const keepsPrices =
+        !repriced && held?.currency === row.currency && held.kindBits === row.kindBits;
+      const shop = keepsPrices ? Object.assign(held, row) : row;
+      if (!this.table.update(shop)) unplaced.set(shop.id, shop);
     }
-    if (rearranged.size === 0) return;
-    const others = this.table.shops.filter(({ id }) => !rearranged.has(id));
-    const arrived = [...rearranged.values()].filter(({ approved }) => approved);
+    if (unplaced.size === 0) return;
+    const others = this.table.shops.filter(({ id }) => !unplaced.has(id));
+    const arrived = [...unplaced.values()].filter(({ approved }) => approved);
     this.table = new ShopTable([...others, ...arrived]);
   }
 

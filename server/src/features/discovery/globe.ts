@@ -32,22 +32,28 @@ interface Patch {
 export class Globe {
   private readonly vectors: Float64Array;
   private readonly patches: Patch[] = [];
+  private count = 0;
 
-  constructor(points: Point[]) {
-    this.vectors = new Float64Array(points.length * 3);
-    for (const [at, point] of points.entries()) this.place(at, point);
+  constructor(capacity: number) {
+    this.vectors = new Float64Array(capacity * 3);
   }
 
+  /** Moves a point, or adds the next. */
   place(at: number, point: Point): void {
+    this.count = Math.max(this.count, at + 1);
     const vector = toVector(point);
     this.vectors.set(vector, at * 3);
     const patch = (this.patches[Math.floor(at / PATCH_POINTS)] ??= { centre: vector, radius: 0 });
     patch.radius = Math.max(patch.radius, chordTo(patch.centre, ...vector) + MARGIN);
   }
 
+  dropLast(): void {
+    this.count -= 1;
+  }
+
   /** Visits each point within the chord. A visit answers how far to look from then on. */
   visit(origin: Point, chord: number, visitor: (at: number, distance: number) => number): void {
-    const { vectors } = this;
+    const { vectors, count } = this;
     const from = toVector(origin);
     const outwards = this.patches
       .map(({ centre, radius }, at) => ({
@@ -60,7 +66,7 @@ export class Globe {
     let reach = chord;
     for (const { first, nearest } of outwards) {
       if (nearest > reach) return;
-      for (let at = first; at < first + PATCH_POINTS && at * 3 < vectors.length; at++) {
+      for (let at = first; at < first + PATCH_POINTS && at < count; at++) {
         const distance = chordTo(from, vectors[at * 3], vectors[at * 3 + 1], vectors[at * 3 + 2]);
         if (distance <= reach) reach = visitor(at, distance);
       }

@@ -77,7 +77,7 @@ function amountOf({ batch, from, to }: Prices, service: number, keys: PriceKeys)
 
 /**
  * The directory's prices, in memory because Cheapest compares thousands of shops' at once. A shop
- * that changes gets a new row in the directory, so prices that are kept by row are never out of date.
+ * whose prices change gets a new row in the directory, so those kept by row are never out of date.
  */
 export class PriceBook {
   private readonly held = new WeakMap<DirectoryRow, Prices>();
@@ -123,7 +123,7 @@ export class PriceBook {
     }
   }
 
-  private async readAhead(all: DirectoryRow[]): Promise<void> {
+  async readAhead(all: DirectoryRow[]): Promise<void> {
     if (this.readingAhead) return;
     this.readingAhead = true;
     const missing = all.filter((shop) => !this.held.has(shop));

@@ -32,6 +32,15 @@ export const discoveryRoutes: Routes = (app, services) => {
   const sources = { db, directory, prices: new PriceBook(services) };
   const currentTimetables = awaitingTimetables(app, services);
 
+  // The server opens meanwhile. A search that comes sooner, or after a fault, reads what it lacks.
+  app.addHook('onReady', (done) => {
+    directory.read().then(
+      ({ shops }) => sources.prices.readAhead(shops),
+      () => undefined,
+    );
+    done();
+  });
+
   app.get(
     '/shops',
     publicOperation(

@@ -1,6 +1,5 @@
 import {
   DEVICE_KINDS,
-  mapShops,
   shopMatcher,
   toWorld,
   wordsOfName,
@@ -23,13 +22,16 @@ function pairBits(text: string): number {
 export const initialsOf = (text: string): number =>
   [0, 1, 2].reduce((number, at) => number * 2 ** 16 + (text.charCodeAt(at) || 0), 0);
 
+/** Each shop that comes, goes or moves is out of order, so after this many they are sorted anew. */
+const mostStrays = (shops: number) => 100 + Math.floor(shops / 100);
+
 /**
  * Shops, with the facts that rule most of them out in columns of numbers. A scan of those stays in
  * the processor's cache, where one of objects waits for memory at each shop.
  */
 export class ShopTable {
-  /** Another object whenever a shop moves. */
-  layout = {};
+  /** For each shop that has come, gone or moved, the towns that this touched. */
+  readonly strays: (number | null)[][] = [];
   readonly shops: DirectoryRow[];
   readonly mapped: Mapped<DirectoryRow>;
   readonly globe: Globe;
@@ -43,17 +45,21 @@ export class ShopTable {
   private readonly since: Int32Array;
   private readonly until: Int32Array;
   private readonly nameKeys: string[] = [];
+  private readonly townIds: (number | null)[] = [];
   private readonly indexes = new Map<string, number>();
+  private readonly mostStrays: number;
 
   constructor(rows: DirectoryRow[]) {
     // Neighbours pass and fail alike, which the processor foresees. Only speed relies on the order.
     const shops = rows.toSorted((a, b) => Math.floor(a.lat) - Math.floor(b.lat) || a.lng - b.lng);
-    const { length } = shops;
+    this.mostStrays = mostStrays(shops.length);
+    const length = shops.length + this.mostStrays;
+    const column = () => new Float64Array(length);
     this.shops = shops;
-    this.mapped = mapShops(shops);
-    this.globe = new Globe(shops);
-    this.initials = new Float64Array(length);
-    this.ratings = new Float64Array(length);
+    this.mapped = { shops, lat: column(), lng: column(), x: column(), y: column() };
+    this.globe = new Globe(length);
+    this.initials = column();
+    this.ratings = column();
     this.nameBits = new Int32Array(length);
     this.kindBits = new Int32Array(length);
     this.weekends = new Uint8Array(length);
@@ -65,14 +71,25 @@ export class ShopTable {
     this.nameKeys = structuredClone(this.nameKeys);
   }
 
-  /** False for a shop that has come or gone, which takes a new table. */
+  find(id: string): DirectoryRow | undefined {
+    return this.shops[this.indexes.get(id) ?? -1];
+  }
+
+  /** False once too many shops have come, gone or moved, which takes a new table. */
   update(shop: DirectoryRow): boolean {
-    const at = this.indexes.get(shop.id);
-    if (at === undefined) return !shop.approved;
-    if (!shop.approved) return false;
-    const { lat, lng, townId } = this.shops[at] ?? {};
-    if (shop.lat !== lat || shop.lng !== lng || shop.townId !== townId) this.move(at, shop);
-    this.write(at, shop);
+    const { shops, mapped, townIds, strays } = this;
+    const at = this.indexes.get(shop.id) ?? shops.length;
+    const isListed = at < shops.length;
+    if (!isListed && !shop.approved) return true;
+
+    const stays =
+      shop.lat === mapped.lat[at] && shop.lng === mapped.lng[at] && shop.townId === townIds[at];
+    if (!(isListed && shop.approved && stays)) {
+      if (strays.length === this.mostStrays) return false;
+      strays.push([shop.townId, townIds[at] ?? null]);
+    }
+    if (shop.approved) this.write(at, shop);
+    else this.remove(at, shop.id);
     return true;
   }
 
@@ -92,15 +109,22 @@ export class ShopTable {
     return (at) => ((nameBits[at] ?? 0) & bits) === bits && matches(at);
   }
 
-  private move(at: number, shop: DirectoryRow): void {
-    const position = { ...shop, ...toWorld(shop) };
-    for (const axis of ['lat', 'lng', 'x', 'y'] as const) this.mapped[axis][at] = position[axis];
-    this.globe.place(at, shop);
-    this.layout = {};
+  /** The last shop takes its place. */
+  private remove(at: number, id: string): void {
+    const last = this.shops.pop();
+    this.townIds.pop();
+    this.globe.dropLast();
+    this.indexes.delete(id);
+    if (last && last.id !== id) this.write(at, last);
   }
 
   private write(at: number, shop: DirectoryRow): void {
+    const { mapped } = this;
+    ({ lat: mapped.lat[at], lng: mapped.lng[at] } = shop);
+    ({ x: mapped.x[at], y: mapped.y[at] } = toWorld(shop));
+    this.globe.place(at, shop);
     this.shops[at] = shop;
+    this.townIds[at] = shop.townId;
     this.indexes.set(shop.id, at);
     this.nameKeys[at] = shop.nameKey;
     this.initials[at] = initialsOf(shop.nameKey);

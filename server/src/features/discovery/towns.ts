@@ -27,26 +27,39 @@ function vantageOf(town: Point, shops: Point[]): Point {
   return inReach ? town : (shops[0] ?? town);
 }
 
-/** Every town with a shop, the best served first. */
-async function tally(db: Db, table: ShopTable): Promise<Served[]> {
+async function tally(db: Db, all: DirectoryRow[]): Promise<Served[]> {
   const shopsByTown = new Map<number, DirectoryRow[]>();
-  for (const shop of table.shops) {
+  for (const shop of all) {
     if (shop.townId === null) continue;
     const shops = shopsByTown.get(shop.townId) ?? [];
     shops.push(shop);
     shopsByTown.set(shop.townId, shops);
   }
   const towns = await townsById(db, { ids: [...shopsByTown.keys()] });
-  return towns
-    .map((town) => {
-      const shops = shopsByTown.get(town.id) ?? [];
-      const { lat, lng } = vantageOf(town, shops);
-      return { town, lat, lng, shopCount: shops.length };
-    })
-    .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
+  return towns.map((town) => {
+    const shops = shopsByTown.get(town.id) ?? [];
+    const { lat, lng } = vantageOf(town, shops);
+    return { town, lat, lng, shopCount: shops.length };
+  });
 }
 
-const tallies = new WeakMap<ShopTable['layout'], Served[]>();
+const tallies = new WeakMap<ShopTable, { served: Served[]; straysSeen: number }>();
+
+/** Every town with a shop, the best served first. Only those that have changed are counted again. */
+async function allServed(db: Db, table: ShopTable): Promise<Served[]> {
+  const last = tallies.get(table);
+  const straysSeen = table.strays.length;
+  if (last?.straysSeen === straysSeen) return last.served;
+
+  const touched = new Set(table.strays.slice(last?.straysSeen).flat());
+  const kept = last?.served.filter(({ town }) => !touched.has(town.id)) ?? [];
+  const shops = last ? table.shops.filter(({ townId }) => touched.has(townId)) : table.shops;
+  const served = kept
+    .concat(await tally(db, shops))
+    .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
+  tallies.set(table, { served, straysSeen });
+  return served;
+}
 
 /** The few with the lowest rank, without sorting them all. Ties keep their order. */
 function firstBy(towns: Served[], rankOf: (town: Served) => number): Served[] {
@@ -64,11 +77,7 @@ export async function findServedTowns(
   directory: Directory,
   query: ServedTownQuery,
 ): Promise<ServedTown[]> {
-  const table = await directory.read();
-  const { layout } = table;
-  const served = tallies.get(layout) ?? (await tally(db, table));
-  tallies.set(layout, served);
-
+  const served = await allServed(db, await directory.read());
   const origin = originOf(query);
   const rankOf = (one: Served) =>
     origin ? haversineKm(origin, one) : Number(one.town.country !== query.country);
