@@ -28,7 +28,7 @@ export class ApiError extends Error {
   readonly fields: Record<string, string>;
   readonly repair?: Repair;
   readonly retryAfterSeconds?: number;
-  /** When that wait ends, by this device's clock. */
+  /** When a rate limit ends, by this device's clock. A busy server is nobody's fault, and has none. */
   readonly retryAt?: number;
 
   constructor(details: Details) {
@@ -39,7 +39,9 @@ export class ApiError extends Error {
     this.fields = details.fields ?? {};
     this.repair = details.repair;
     this.retryAfterSeconds = details.retryAfterSeconds;
-    if (details.retryAfterSeconds) this.retryAt = Date.now() + details.retryAfterSeconds * 1000;
+    if (details.code === 'rate_limited' && details.retryAfterSeconds) {
+      this.retryAt = Date.now() + details.retryAfterSeconds * 1000;
+    }
   }
 }
 

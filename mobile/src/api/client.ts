@@ -1,6 +1,6 @@
 import { LIMITS, ZONE_RULES_HEADER, type Page } from '@mendlane/domain';
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import retryFailures, { exponentialDelay } from 'axios-retry';
+import retryFailures, { exponentialDelay, retryAfter } from 'axios-retry';
 import i18next from 'i18next';
 import type * as z from 'zod';
 import { tolerant } from '@/lib/tolerant';
@@ -14,6 +14,8 @@ import { explainNoAnswer, jsonOf, readRefusal, refusal } from './failures';
 export const TIMEOUT_MS = 15_000;
 export const FILE_TIMEOUT_MS = 120_000;
 const RETRIES = 2;
+/** Told to wait any longer, a read shows the reason instead. */
+const LONGEST_WAIT_MS = 3000;
 
 interface Caller {
   token: string;
@@ -41,15 +43,28 @@ const http = create({
   allowAbsoluteUrls: false,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
-  validateStatus: () => true,
+  // Only what counts as a failure here can be retried.
+  validateStatus: (status) => status !== 503,
 });
 
+async function mayPass(error: AxiosError): Promise<boolean> {
+  if (error.code === AxiosError.ERR_NETWORK)
+    return (await explainNoAnswer(error)) === 'unreachable';
+  // A write that a busy server refuses stays in its form, or in the outbox with its own backoff.
+  const waitMs = retryAfter(error);
+  return error.config?.method === 'get' && waitMs > 0 && waitMs <= LONGEST_WAIT_MS;
+}
+
 retryFailures(http, {
-  retryCondition: async (error) =>
-    error.code === AxiosError.ERR_NETWORK && (await explainNoAnswer(error)) === 'unreachable',
-  retryDelay: exponentialDelay,
+  retryCondition: mayPass,
+  retryDelay: (retry, error) => exponentialDelay(retry, error) * (error.response ? retry : 1),
   shouldResetTimeout: true,
 });
+
+function lastAnswer(error: unknown) {
+  if (isAxiosError<unknown>(error) && error.response?.status === 503) return error.response;
+  throw error;
+}
 
 let currentCaller: Caller | null = null;
 
@@ -65,18 +80,20 @@ async function send(
 ) {
   const { uri, headers } = withCredentials(url, token);
   try {
-    const response = await http.request<unknown>({
-      ...call,
-      url: uri.slice(apiOrigin.length),
-      method,
-      // Set here and not by an interceptor, which would give a retry the next account's token.
-      headers: {
-        ...headers,
-        'Accept-Language': i18next.language,
-        ...(contentType && { 'Content-Type': contentType }),
-      },
-      'axios-retry': { retries: repeatable ? RETRIES : 0 },
-    });
+    const response = await http
+      .request<unknown>({
+        ...call,
+        url: uri.slice(apiOrigin.length),
+        method,
+        // Set here and not by an interceptor, which would give a retry the next account's token.
+        headers: {
+          ...headers,
+          'Accept-Language': i18next.language,
+          ...(contentType && { 'Content-Type': contentType }),
+        },
+        'axios-retry': { retries: repeatable ? RETRIES : 0 },
+      })
+      .catch(lastAnswer);
     // Each platform follows a redirect elsewhere without the token. What comes back is not ours.
     ownUrl((response.request as XMLHttpRequest | undefined)?.responseURL ?? uri);
     connection.setState('online');

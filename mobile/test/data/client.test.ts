@@ -34,6 +34,36 @@ test('a network error at the end of the wait, as Android reports it, is a timeou
   expect(server.calls(SEND)).toHaveLength(1);
 });
 
+test('a read waits out a busy server twice, longer each time; a write is told at once', async () => {
+  const READ = 'GET /repairs/:id';
+  const busy = refuse('unavailable', { retryAfter: 2 });
+  const told = { kind: 'refused', status: 503, retryAfterSeconds: 2 };
+  server.on(SEND, busy);
+  await expect(sendMessage(id, { id: message.id, body: 'Hello' })).rejects.toMatchObject(told);
+  expect(server.calls(SEND)).toHaveLength(1);
+
+  jest.useFakeTimers();
+  server.on(READ, busy);
+  const reading = fetchRepair(id).catch((error: unknown) => error);
+  const asked = [];
+  for (const ms of [1900, 600, 3400, 1400]) {
+    await jest.advanceTimersByTimeAsync(ms);
+    asked.push(server.calls(READ).length);
+  }
+  expect(asked).toEqual([1, 2, 2, 3]);
+  expect(await reading).toMatchObject(told);
+
+  server.on(READ, () => (server.calls(READ).length === 4 ? busy : aRepair({ id })));
+  const again = fetchRepair(id);
+  await jest.advanceTimersByTimeAsync(2500);
+  expect(await again).toMatchObject({ id });
+  jest.useRealTimers();
+
+  server.on(READ, refuse('unavailable', { retryAfter: 30 }));
+  await expect(fetchRepair(id)).rejects.toMatchObject({ retryAfterSeconds: 30 });
+  expect(server.calls(READ)).toHaveLength(6);
+});
+
 test('a retry never goes out as the next account', async () => {
   server.on(SEND, () => {
     callAs({ token: 'b', onRefusal: jest.fn() });

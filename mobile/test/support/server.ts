@@ -122,7 +122,9 @@ export const server = {
     if (result instanceof AxiosError) throw new AxiosError(result.message, result.code, config);
     const { status, data, headers } = result instanceof Reply ? result : new Reply(200, result);
     const body = server.rewrite?.(data, config.url) ?? data;
-    return { status, statusText: '', data: encode(body, config), headers, config };
+    const response = { status, statusText: '', data: encode(body, config), headers, config };
+    if (config.validateStatus?.(status) ?? true) return response;
+    throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, undefined, response);
   },
 
   reset() {
