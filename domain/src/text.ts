@@ -50,15 +50,16 @@ const PLAIN_LETTERS: Record<string, string> = {
   '’': "'",
 };
 
-/** Text as a search compares it: with plain digits, and no case, accents or spare spaces. */
-export const foldText = (text: string): string =>
+const foldLetters = (text: string): string =>
   foldDigits(withoutHidden(text))
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/** Text as a search compares it: with plain digits, and no case, accents or spare spaces. */
+export const foldText = (text: string): string =>
+  (/[^ -~]/.test(text) ? foldLetters(text) : text.toLowerCase()).replace(/\s+/g, ' ').trim();
 
 /** Names in these scripts put the family first, often with no space after it. */
 export const isFamilyNameFirst = (name: string): boolean =>

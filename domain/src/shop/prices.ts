@@ -40,12 +40,11 @@ export interface PriceQuestion {
   model?: string | null;
 }
 
-function modelMatcher(brand: string | null | undefined, model: string) {
+/** The keys under which a list may have a model, and that of its brand. */
+export function keysOfModel({ brand, model }: Pick<PriceQuestion, 'brand' | 'model'>) {
+  if (!model || modelKey(model) === '') return null;
   const whole = brand && !brandKey(model) ? deviceName({ brand, model }) : model;
-  const keys = [modelKey(model), modelKey(whole)];
-  const maker = brandKey(whole);
-  return (other: string | null) =>
-    keys.includes(modelKey(other)) && brandsAgree(maker, brandKey(other));
+  return { keys: [modelKey(model), modelKey(whole)], maker: brandKey(whole) };
 }
 
 /** Of equals, the first in the list. */
@@ -58,8 +57,10 @@ export function priceFor<Row extends Price>(
   { kind, service, brand, model }: PriceQuestion,
 ): Row | null {
   const offered = prices.filter((row) => row.service === service && (!kind || row.kind === kind));
-  if (!model || modelKey(model) === '') return lowest(offered);
-  const isTheirs = modelMatcher(brand, model);
+  const asked = keysOfModel({ brand, model });
+  if (!asked) return lowest(offered);
+  const isTheirs = (other: string | null) =>
+    asked.keys.includes(modelKey(other)) && brandsAgree(asked.maker, brandKey(other));
   return (
     lowest(offered.filter((row) => isTheirs(row.model))) ??
     lowest(offered.filter((row) => row.model === null))

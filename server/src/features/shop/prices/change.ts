@@ -1,25 +1,28 @@
 import {
   applyPriceChanges,
   LIMITS,
+  modelKey,
   problem,
   repeatedPrices,
   type NewPriceList,
   type Price,
+  type PriceChange,
   type PriceEdit,
   type PriceList,
   type Problem,
 } from '@mendlane/domain';
+import type { Trx } from '../../../db/database';
+import type { JsonText } from '../../../db/json';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
-import { invalidField, Refusal } from '../../../http/refusal';
+import { found, invalidField, Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
 import { requireOwner } from '../membership';
 import { readVisibleShop } from '../queries';
-import { findStoredPrices, inCurrencyOf } from './queries';
-import { keepReplacedPrices } from './shown-price';
-import { storePrices } from './store';
+import { findListOutline, findPricesOfModels, findStoredPrices, inCurrencyOf, readSavedListJson, type ListOutline, type PricedShop } from './queries';
+import { storePrices, type Rewrite } from './store';
 
 interface Target {
   caller: Caller;
@@ -32,48 +35,63 @@ const eachRow = (list: string, indexes: number[], cause: Problem) => ({
   ),
 });
 
+const awaitsReview = (shop: PricedShop, { currency }: ListOutline) =>
+  currency !== null && currency !== shop.currency;
+
 const rewriteList = (
   services: Services,
   { caller, params: { id } }: Target,
   { currency, reviewed }: Pick<PriceEdit, 'currency' | 'reviewed'>,
-  rewrite: (rows: Price[]) => Price[],
-): Promise<PriceList> =>
+  plan: (trx: Trx, shop: PricedShop, outline: ListOutline) => Promise<Rewrite>,
+): Promise<JsonText<PriceList>> =>
   transact(services, async (trx) => {
     await lockRows(trx, { shops: [id] });
     requireOwner(await readUser(trx, caller.id), id);
     const shop = await readVisibleShop(trx, id, caller);
-    const stored = await findStoredPrices(trx, shop);
-    const awaitsReview = stored.some((row) => row.currency !== shop.currency);
-    if ((currency && currency !== shop.currency) || (awaitsReview && !reviewed)) {
+    const outline = found(await findListOutline(trx, shop));
+    if ((currency && currency !== shop.currency) || (awaitsReview(shop, outline) && !reviewed)) {
       throw new Refusal('edit_conflict', {
         problem: problem('price_currency_changed', { currency: shop.currency }),
       });
     }
-    const items = rewrite(inCurrencyOf(shop, stored));
-    await keepReplacedPrices(trx, id, { stored, wanted: items }, services.clock());
-    await storePrices(trx, shop, stored, items);
-    return { items, currency: shop.currency };
+    await storePrices(trx, shop, await plan(trx, shop, outline), services.clock());
+    return readSavedListJson(trx, shop);
   });
 
 export function replacePrices(services: Services, target: Target, list: NewPriceList) {
   const repeats = repeatedPrices(list.items).map(({ index }) => index);
   if (repeats.length > 0) throw new Refusal('invalid', eachRow('items', repeats, 'price_repeated'));
-  return rewriteList(services, target, { ...list, reviewed: true }, () => list.items);
+  return rewriteList(services, target, { ...list, reviewed: true }, async (trx, shop) => ({
+    stored: await findStoredPrices(trx, shop),
+    wanted: list.items,
+    after: 0,
+  }));
 }
 
+function withChanges(rows: Price[], changes: PriceChange[], otherRows: number): Price[] {
+  const { items, clashes } = applyPriceChanges(rows, changes);
+  if (clashes.length > 0) {
+    throw new Refusal('edit_conflict', eachRow('changes', clashes, 'edit_conflict'));
+  }
+  if (items.length + otherRows > LIMITS.prices) {
+    throw invalidField('changes', problem('price_limit', { count: LIMITS.prices }));
+  }
+  const repeats = new Set(repeatedPrices(items).map(({ row }) => row));
+  if (repeats.size > 0) {
+    const indexes = changes.flatMap(({ to }, index) => (to && repeats.has(to) ? index : []));
+    throw new Refusal('invalid', eachRow('changes', indexes, 'price_repeated'));
+  }
+  return items;
+}
+
+/** A change bears only on the rows of its own model, so only a review reads the others. */
 export const editPrices = (services: Services, target: Target, edit: PriceEdit) =>
-  rewriteList(services, target, edit, (rows) => {
-    const { items, clashes } = applyPriceChanges(rows, edit.changes);
-    if (clashes.length > 0) {
-      throw new Refusal('edit_conflict', eachRow('changes', clashes, 'edit_conflict'));
-    }
-    if (items.length > LIMITS.prices) {
-      throw invalidField('changes', problem('price_limit', { count: LIMITS.prices }));
-    }
-    const repeats = new Set(repeatedPrices(items).map(({ row }) => row));
-    if (repeats.size > 0) {
-      const indexes = edit.changes.flatMap(({ to }, index) => (to && repeats.has(to) ? index : []));
-      throw new Refusal('invalid', eachRow('changes', indexes, 'price_repeated'));
-    }
-    return items;
+  rewriteList(services, target, edit, async (trx, shop, outline) => {
+    const { changes } = edit;
+    const modelKeys = [...new Set(changes.map(({ from, to }) => modelKey((to ?? from)?.model)))];
+    const stored = await (awaitsReview(shop, outline)
+      ? findStoredPrices(trx, shop)
+      : findPricesOfModels(trx, { id: shop.id, modelKeys }));
+    const wanted = withChanges(inCurrencyOf(shop, stored), changes, outline.length - stored.length);
+    return { stored, wanted, after: outline.lastPosition };
   });

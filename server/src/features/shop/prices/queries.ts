@@ -1,4 +1,4 @@
-import { sameFigureIn, type Price, type PriceList, type Shop } from '@mendlane/domain';
+import { keysOfModel, sameFigureIn, type Price, type PriceList, type PriceQuestion, type Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { jsonItems, jsonObject, jsonText, objectJson, type JsonText } from '../../../db/json';
@@ -7,14 +7,48 @@ import type { Request } from '../../../http/types';
 
 export type PricedShop = Pick<Shop, 'id' | 'currency'>;
 
-export const findStoredPrices = prepare((db, { id }: Placeholders<{ id: string }>) =>
-  db
-    .selectFrom('shopPrices')
+type ShopKey = Pick<Shop, 'id'>;
+
+const pricesOf = (db: Db, { id }: Placeholders<ShopKey>) =>
+  db.selectFrom('shopPrices').where('shopId', '=', id);
+
+const storedPrices = (db: Db, shop: Placeholders<ShopKey>) =>
+  pricesOf(db, shop)
     .select(['kind', 'service', 'model', 'fromMinor', 'minutes', 'currency', 'position'])
-    .where('shopId', '=', id)
-    .orderBy('position'),
-);
+    .orderBy('position');
+
+export const findStoredPrices = prepare(storedPrices);
 export type StoredPrice = Awaited<ReturnType<typeof findStoredPrices>>[number];
+
+export const findPricesOfModels = prepare(
+  (db, asked: Placeholders<ShopKey & { modelKeys: string[] }>) =>
+    storedPrices(db, asked).where(sql<boolean>`model_key = any(${asked.modelKeys})`),
+);
+
+const findPricesOfService = prepare(
+  (db, asked: Placeholders<ShopKey & Pick<Price, 'service'>>) =>
+    storedPrices(db, asked).where('service', '=', asked.service),
+);
+
+/** Enough of a list for `priceFor` to answer the question. */
+export function findPricesFor(db: Db, id: string, question: PriceQuestion): Promise<StoredPrice[]> {
+  const model = keysOfModel(question);
+  return model
+    ? findPricesOfModels(db, { id, modelKeys: ['', ...model.keys] })
+    : findPricesOfService(db, { id, service: question.service });
+}
+
+/** A list's rows all have the same one. */
+const listCurrency = sql<string | null>`min(currency)`.as('currency');
+
+export const findListOutline = prepare((db, shop: Placeholders<ShopKey>) =>
+  pricesOf(db, shop).select([
+    sql<number>`count(*)::int`.as('length'),
+    sql<number>`coalesce(max(position), 0)`.as('lastPosition'),
+    listCurrency,
+  ]),
+);
+export type ListOutline = Awaited<ReturnType<typeof findListOutline>>[number];
 
 /** The list as its owner works on it, whether or not it awaits review. */
 export const inCurrencyOf = (shop: PricedShop, stored: StoredPrice[]): Price[] =>
@@ -38,13 +72,14 @@ const priceJson = jsonObject<Price>({
   minutes: 'minutes',
 });
 
-const findListJson = prepare((db, { id }: Placeholders<{ id: string }>) =>
-  db
-    .selectFrom('shopPrices')
-    .select(jsonItems(jsonText(priceJson), 'position').as('items'))
-    .select(sql<string | null>`min(currency)`.as('currency'))
-    .where('shopId', '=', id),
+const findListJson = prepare((db, shop: Placeholders<ShopKey>) =>
+  pricesOf(db, shop).select([jsonItems(jsonText(priceJson), 'position').as('items'), listCurrency]),
 );
+
+export async function readSavedListJson(db: Db, shop: PricedShop): Promise<JsonText<PriceList>> {
+  const items = (await findListJson(db, shop)).flatMap((list) => list.items ?? []);
+  return objectJson({ currency: shop.currency }, { items });
+}
 
 export async function readPriceListJson(
   db: Db,

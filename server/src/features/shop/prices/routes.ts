@@ -55,7 +55,7 @@ export const priceRoutes: Routes = (app, services) => {
         response,
       }),
     },
-    (request) => replacePrices(services, request, request.body),
+    async (request, reply) => sendJson(reply, await replacePrices(services, request, request.body)),
   );
 
   app.patch(
@@ -68,7 +68,7 @@ export const priceRoutes: Routes = (app, services) => {
         response,
       }),
     },
-    (request) => editPrices(services, request, request.body),
+    async (request, reply) => sendJson(reply, await editPrices(services, request, request.body)),
   );
 
   app.get(

@@ -1,10 +1,8 @@
 import {
   addsTax,
   DAY_MS,
-  isSamePrice,
   LIMITS,
   priceFor,
-  priceKey,
   type Booking,
   type Price,
   type Repair,
@@ -12,34 +10,36 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
-import { findStoredPrices, type StoredPrice } from './queries';
+import { prepare, type Placeholders } from '../../../db/prepare';
+import { findPricesFor } from './queries';
 
 const oldestKept = (now: Date) => new Date(now.getTime() - LIMITS.replacedPriceDays * DAY_MS);
 
 const groupOf = ({ kind, service }: Price) => `${kind} ${service}`;
 
-function without(rows: Price[], others: Price[]): Price[] {
-  const byKey = new Map(others.map((row) => [priceKey(row), row]));
-  return rows.filter((row) => {
-    const other = byKey.get(priceKey(row));
-    return !other || !isSamePrice(row, other);
-  });
-}
+const copyGroups = prepare(
+  (_, { shopId, groups, now }: Placeholders<{ shopId: string; groups: string[]; now: Date }>) => sql`
+    insert into replaced_prices (shop_id, replaced_at, items)
+    select ${shopId}::uuid, ${now}::timestamptz, jsonb_agg(price)
+    from (
+      select kind, service, model, from_minor as "fromMinor", minutes, currency from shop_prices
+      where shop_id = ${shopId} and kind || ' ' || service = any(${groups}) order by position
+    ) as price
+    having count(*) > 0 returning position`,
+);
 
-/** Keeps every old row of each kind and service that changes, since one row can hide another. */
+/**
+ * Call before rows change. It keeps every row of their kinds and services, since one row can hide
+ * another.
+ */
 export async function keepReplacedPrices(
   trx: Trx,
   shopId: string,
-  { stored, wanted }: { stored: StoredPrice[]; wanted: Price[] },
+  changed: Price[],
   now: Date,
 ): Promise<void> {
-  const changed = new Set([...without(stored, wanted), ...without(wanted, stored)].map(groupOf));
-  const items = stored.filter((row) => changed.has(groupOf(row)));
-  if (items.length === 0) return;
-  await trx
-    .insertInto('replacedPrices')
-    .values({ shopId, replacedAt: now, items: JSON.stringify(items) })
-    .execute();
+  const copies = await copyGroups(trx, { shopId, groups: [...new Set(changed.map(groupOf))], now });
+  if (copies.length === 0) return;
   const kept = trx
     .selectFrom('replacedPrices')
     .select('position')
@@ -65,13 +65,14 @@ export async function findShownPrice(
   now: Date,
 ): Promise<Repair['shownPrice']> {
   if (!service || claimed === null || (claimed && claimed.currency !== shop.currency)) return null;
+  const question = { ...device, service };
   const shownBy = (list: (Price & { currency: string })[]) => {
     const rows = list.filter(({ currency }) => currency === shop.currency);
-    const price = priceFor(rows, { ...device, service });
+    const price = priceFor(rows, question);
     return price && (!claimed || price.fromMinor === claimed.fromMinor) ? price : undefined;
   };
 
-  let price = shownBy(await findStoredPrices(trx, { id: shopId }));
+  let price = shownBy(await findPricesFor(trx, shopId, question));
   if (!price && claimed) {
     const earlier = await trx
       .selectFrom('replacedPrices')

@@ -13,9 +13,11 @@ export function writePriceFile(
   const { mark } = regionOf(country);
   const { kind, service, model, minutes } = t('priceFile.columns', { returnObjects: true });
   const price = t('priceFile.priceHeading', { currency });
+  const kinds = t('deviceKinds', { returnObjects: true });
+  const services = t('services', { returnObjects: true });
   const rows = prices.map((row) => [
-    t(`deviceKinds.${row.kind}`),
-    t(`services.${row.service}`),
+    kinds[row.kind],
+    services[row.service],
     guardFormula(row.model ?? ''),
     editableMoney(row.fromMinor, currency, mark),
     row.minutes,
