@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 
 /**
- * Call before open repairs are given a zone. A record tells all its times in the one that it closed
+ * Call when open repairs change their zone. A record tells all its times in the one that it closed
  * with, and reports must put its payments on those same days.
  */
 export async function redatePayments(trx: Trx, repairIds: string[], zone: string): Promise<void> {
   const moved = await trx
     .selectFrom('repairs')
     .select('payments')
-    .where(sql<boolean>`id = any(${repairIds}) and shop ->> 'timezone' <> ${zone}`)
+    .where(sql<boolean>`id = any(${repairIds})`)
     .execute();
   const days = moved
     .flatMap(({ payments }) => payments)

@@ -1,23 +1,26 @@
 import type { Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import type { AffectedRepair } from './affected-by-shop';
 import { publishRepairs } from './publish';
 import { redatePayments } from './redate-payments';
 import { shopCopy } from './shop-terms';
+
+const idsOf = (repairs: AffectedRepair[]) => repairs.map(({ id }) => id);
 
 /**
  * Gives a shop's new name, address or number to its open repairs. Closed repairs keep what they
  * had. The caller holds the locks around those repairs.
  */
-export async function shareShop(trx: Trx, shop: Shop, open: { id: string }[]): Promise<void> {
-  const copy = shopCopy(shop);
-  const ids = open.map(({ id }) => id);
-  await redatePayments(trx, ids, shop.timezone);
-  const outdated = await trx
+export async function shareShop(trx: Trx, shop: Shop, affected: AffectedRepair[]): Promise<void> {
+  const ids = idsOf(affected.filter(({ outdated }) => outdated));
+  if (ids.length === 0) return;
+  const rezoned = affected.filter((repair) => repair.shop.timezone !== shop.timezone);
+  if (rezoned.length > 0) await redatePayments(trx, idsOf(rezoned), shop.timezone);
+  await trx
     .updateTable('repairs')
-    .set({ shop: copy })
-    .where(sql<boolean>`id = any(${ids}) and shop::jsonb <> ${copy}`)
-    .returning('id')
+    .set({ shop: shopCopy(shop) })
+    .where(sql<boolean>`id = any(${ids})`)
     .execute();
-  await publishRepairs(trx, { ids: outdated.map(({ id }) => id) });
+  await publishRepairs(trx, { ids });
 }

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { queueShopEventMail } from '../updates/mail/queue';
+import type { AffectedRepair } from './affected-by-shop';
 import { publishRepairs } from './publish';
 
 /** A write to a shop, which holds the locks around its open repairs. */
@@ -35,31 +36,17 @@ export async function addShopEvent(
   await publishRepairs(trx, { ids });
 }
 
-const eventsIfAccepted = sql<Pick<StatusEvent, 'kind' | 'confirmedSlot'>[]>`array_to_json(array(
-  select json_build_object('kind', kind, 'confirmedSlot', event.confirmed_slot)
-  from status_events as event
-  where repair_id = repairs.id and repairs.status = 'accepted' order by position))`;
-
 /** Tells customers what new settings mean for their visit. Their repairs still have the old address. */
 export async function tellOfShopChange(
   write: ShopWrite,
   shop: Shop,
-  open: { id: string }[],
+  affected: AffectedRepair[],
 ): Promise<void> {
   const { trx, now } = write;
-  const rows = await trx
-    .selectFrom('repairs')
-    .select(['id', 'status', 'shop', 'confirmedSlot', eventsIfAccepted.as('events')])
-    .where(sql<boolean>`id = any(${open.map(({ id }) => id)})`)
-    // Or saving over and over could lengthen a timeline without end.
-    .where('eventCount', '<', 2 * LIMITS.eventsPerSide)
-    .execute();
-  const repairs = rows.map((row) => ({
-    ...row,
-    confirmedSlot: row.confirmedSlot?.toISOString() ?? null,
-  }));
+  // Or saving over and over could lengthen a timeline without end.
+  const repairs = affected.filter(({ eventCount }) => eventCount < 2 * LIMITS.eventsPerSide);
 
-  async function tell(event: ShopEvent, concerns: (repair: (typeof repairs)[number]) => boolean) {
+  async function tell(event: ShopEvent, concerns: (repair: AffectedRepair) => boolean) {
     const ids = repairs.filter(concerns).map(({ id }) => id);
     if (ids.length === 0) return;
     await addShopEvent(write, ids, event);

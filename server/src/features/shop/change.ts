@@ -1,6 +1,7 @@
 import type { Shop, ShopChange } from '@mendlane/domain';
 import type { Db, Trx } from '../../db/database';
-import { withSettledLocks } from '../../db/settled-locks';
+import { lockRows } from '../../db/lock';
+import { transact } from '../../db/transact';
 import { checkExpected } from '../../http/check-expected';
 import { checkedPhone } from '../../http/checked-phone';
 import type { Caller } from '../../http/session';
@@ -8,8 +9,7 @@ import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { checkedCurrency } from '../discovery/places/currency';
 import { surroundingsOf } from '../discovery/places/surroundings';
-import { rowsAround } from '../repairs/parties';
-import { activeRepairsOf } from '../repairs/queries';
+import { lockAffectedRepairs } from '../repairs/affected-by-shop';
 import { shareShop } from '../repairs/share-shop';
 import { tellOfShopChange } from '../repairs/shop-events';
 import { defaultWarranty } from './default-warranty';
@@ -69,18 +69,16 @@ export async function changeShop(
 ): Promise<Shop> {
   // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
   requireOwner(caller, id);
-  return withSettledLocks(services, {
-    read: (trx) => activeRepairsOf(trx, { partyId: id }),
-    rowsOf: (open) => rowsAround(open, { shopId: id }),
-    async act(trx, open) {
-      const actor = await readUser(trx, caller.id);
-      requireOwner(actor, id);
-      const saved = await saveChange(trx, id, change);
-      await storePictures(trx, saved, actor.id);
-      await saveSearchColumns(trx, [saved], services.clock());
-      await tellOfShopChange({ trx, actor, now: services.clock() }, saved, open);
-      await shareShop(trx, saved, open);
-      return saved;
-    },
+  return transact(services, async (trx) => {
+    await lockRows(trx, { shops: [id] });
+    const [actor, now] = [await readUser(trx, caller.id), services.clock()];
+    requireOwner(actor, id);
+    const saved = await saveChange(trx, id, change);
+    const affected = await lockAffectedRepairs(trx, saved);
+    await storePictures(trx, saved, actor.id);
+    await saveSearchColumns(trx, [saved], now);
+    await tellOfShopChange({ trx, actor, now }, saved, affected);
+    await shareShop(trx, saved, affected);
+    return saved;
   });
 }
