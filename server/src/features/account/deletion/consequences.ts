@@ -11,6 +11,8 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
+import { prepare, type Placeholders } from '../../../db/prepare';
+import { found } from '../../../http/refusal';
 import { holderId, visibleRepairs } from '../../repairs/access';
 import { awaitingClaim } from '../../repairs/derived/columns';
 import { readVisibleShop } from '../../shop/queries';
@@ -20,14 +22,15 @@ import { readUser } from '../auth/users';
 export const isUnstarted = ({ status }: { status: Status }): boolean =>
   canMove(status, 'cancelled', 'customer');
 
-export const openRepairsOf = (db: Db, partyId: string) =>
+const findOpenRepairs = prepare((db, { partyId }: Placeholders<{ partyId: string }>) =>
   visibleRepairs(db, partyId)
     .select(['id', 'reference', 'status', 'device', 'shop', 'pickupCode', 'shopId'])
     .select([holderId.as('customerId'), awaitingClaim.as('awaitingClaim')])
     .where((eb) => eb.ref('side.active'))
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'));
+
+export const openRepairsOf = (db: Db, partyId: string) => findOpenRepairs(db, { partyId });
 export type OpenRepair = Awaited<ReturnType<typeof openRepairsOf>>[number];
 
 async function readShopFate(db: Db, shopId: string, userId: string) {
@@ -44,17 +47,36 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
   return { ...shop, outcome: 'closes' } as const;
 }
 
-async function readWarranties(db: Db, userId: string, now: Date) {
-  const rows = await visibleRepairs(db, userId)
+const findWarranties = prepare((db, { userId }: Placeholders<{ userId: string }>) =>
+  visibleRepairs(db, userId)
     .select(['id', 'reference', 'status', 'device', 'shop'])
     .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
     .where('status', '=', 'collected')
     .where('warrantyUntil', 'is not', null)
     .orderBy('repairs.warrantyUntil')
-    .orderBy('id')
-    .execute();
-  return rows.filter((record) => warrantyDaysLeft(record, now) !== null);
+    .orderBy('id'),
+);
+
+interface Leaver {
+  userId: string;
+  partyId: string;
+  passedPhone: string | null;
+  now: Date;
 }
+
+const countOf = (rows: ReturnType<typeof sql>) => sql<number>`(select count(*)::int from ${rows})`;
+
+const findFacts = prepare((db, { userId, partyId, passedPhone, now }: Placeholders<Leaver>) =>
+  db
+    .selectFrom('users')
+    .select([
+      countOf(sql`record_index where party_id = ${partyId}`).as('records'),
+      countOf(sql`devices where owner_id = ${userId}`).as('savedDevices'),
+      countOf(sql`invites where shop_id = ${partyId} and expires_at > ${now}`).as('invites'),
+      sql<boolean>`(${passedPhone} = any(phone || earlier_phones)) is true`.as('givesOwnPhone'),
+    ])
+    .where('id', '=', userId),
+);
 
 /** What a person's deletion would touch: their shop, and their own or their closing shop's repairs. */
 export async function readConsequences(db: Db, userId: string, now: Date) {
@@ -63,19 +85,11 @@ export async function readConsequences(db: Db, userId: string, now: Date) {
   // Whose repairs are left without them. Staff have none of their own.
   const partyId = shop?.outcome === 'closes' ? shop.id : userId;
   const passedPhone = shop?.outcome === 'passes' ? shop.phone : null;
-  const count = (rows: ReturnType<typeof sql>) => sql<number>`(select count(*)::int from ${rows})`;
-  const facts = await db
-    .selectFrom('users')
-    .select([
-      count(sql`record_index where party_id = ${partyId}`).as('records'),
-      count(sql`devices where owner_id = ${userId}`).as('savedDevices'),
-      count(sql`invites where shop_id = ${partyId} and expires_at > ${now}`).as('invites'),
-      sql<boolean>`(${passedPhone} = any(phone || earlier_phones)) is true`.as('givesOwnPhone'),
-    ])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const repairs = await openRepairsOf(db, partyId);
-  return { user, shop, repairs, warranties: await readWarranties(db, userId, now), ...facts };
+  const facts = found(await findFacts(db, { userId, partyId, passedPhone, now }));
+  const warranties = (await findWarranties(db, { userId })).filter(
+    (record) => warrantyDaysLeft(record, now) !== null,
+  );
+  return { user, shop, repairs: await openRepairsOf(db, partyId), warranties, ...facts };
 }
 export type Consequences = Awaited<ReturnType<typeof readConsequences>>;
 

@@ -1,14 +1,15 @@
 import type { Deletion } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
-import { withSettledLocks } from '../../../db/settled-locks';
-import { announce } from '../../../db/transact';
+import { lockRows } from '../../../db/lock';
+import { announce, transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
 import { partyOf } from '../../../http/session';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { forgetReviewer } from '../../discovery/reviews/personal-data';
 import { closeSessions } from '../auth/ended-sessions';
+import { readUser } from '../auth/users';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
 import { addShopEvent } from '../../repairs/shop-events';
@@ -74,8 +75,15 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   }
 }
 
-const rowsOf = ({ user, repairs }: Consequences) =>
-  rowsAround(repairs, { userId: user.id, shopId: user.shopId });
+/** No repair changes without the locks of its customer and its shop, so one reading is enough. */
+async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
+  await lockRows(trx, { users: [userId] });
+  const { shopId } = await readUser(trx, userId);
+  if (shopId) await lockRows(trx, { shops: [shopId] });
+  const consequences = await readConsequences(trx, userId, clock());
+  await lockRows(trx, rowsAround(consequences.repairs));
+  return consequences;
+}
 
 /** All that happens at once. Erasure follows by itself. */
 export async function requestDeletion(
@@ -83,10 +91,8 @@ export async function requestDeletion(
   userId: string,
   agreedVersion?: string,
 ): Promise<Deletion> {
-  return withSettledLocks(services, {
-    read: (trx) => readConsequences(trx, userId, services.clock()),
-    rowsOf,
-    async act(trx, consequences) {
+  return transact(services, async (trx) => {
+ const consequences = await lockConsequences(trx, userId, services.clock);
       const now = services.clock();
       const deletion = describeConsequences(consequences, now);
       if (agreedVersion !== undefined && agreedVersion !== deletion.version) {
@@ -98,6 +104,5 @@ export async function requestDeletion(
       await leaveRepairs(trx, consequences, now);
       await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
       return deletion;
-    },
   });
 }
