@@ -8,9 +8,7 @@ import { timezonesOf } from './timezones';
 
 const CURRENCIES_IN_USE = [...new Set(Object.values(countryToCurrency))].sort();
 
-export async function previewAddress(db: Db, query: GeocodeQuery): Promise<Geocoding> {
-  const { addressText, country, lat, lng } = query;
-  const currency = checkedCurrency(country, undefined);
+async function locate(db: Db, { addressText, country, lat, lng }: GeocodeQuery) {
   const result = await geocode(db, addressText, country);
   const found = 'position' in result ? { ...result.position, precision: result.precision } : null;
   const position = lat !== undefined && lng !== undefined ? { lat, lng } : found;
@@ -18,8 +16,11 @@ export async function previewAddress(db: Db, query: GeocodeQuery): Promise<Geoco
     found,
     choices: 'choices' in result ? result.choices : [],
     timezone: position && (await surroundingsOf(db, position, country)).timezone,
-    timezones: await timezonesOf(db, country),
-    currency,
-    currencies: CURRENCIES_IN_USE,
   };
+}
+
+export async function previewAddress(db: Db, query: GeocodeQuery): Promise<Geocoding> {
+  const currency = checkedCurrency(query.country, undefined);
+  const [place, timezones] = await Promise.all([locate(db, query), timezonesOf(db, query.country)]);
+  return { ...place, timezones, currency, currencies: CURRENCIES_IN_USE };
 }
