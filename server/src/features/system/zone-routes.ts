@@ -1,5 +1,7 @@
 import { zoneRules, zoneRulesSchema } from '@mendlane/domain';
+import { objectJson } from '../../db/json';
 import { answers, operationsUnder } from '../../http/schemas';
+import { sendJson } from '../../http/send-json';
 import type { Routes } from '../../http/types';
 
 const publicOperation = operationsUnder('Service', { public: true });
@@ -10,6 +12,6 @@ export const zoneRoutes: Routes = (app) => {
     publicOperation('Read the offsets by which the server works out each shop’s time', {
       response: answers({ 200: zoneRulesSchema }),
     }),
-    zoneRules,
+    async (_request, reply) => sendJson(reply, objectJson(zoneRules(), {})),
   );
 };
