@@ -15,6 +15,15 @@ export interface Shapes {
   places: MapPlace[];
 }
 
+type Box = [left: number, top: number, right: number, bottom: number];
+
+/** True of most of a sheet's paths, and far quicker to tell than by clipping them. */
+const liesBeside = (path: Path, [left, top, right, bottom]: Box): boolean =>
+  path.every(([x]) => x < left) ||
+  path.every(([x]) => x > right) ||
+  path.every(([, y]) => y < top) ||
+  path.every(([, y]) => y > bottom);
+
 export function cutOut(
   { water, borders, places }: Shapes,
   { z, x, y }: TileAddress,
@@ -22,15 +31,16 @@ export function cutOut(
 ): Shapes {
   const overhang = OVERHANG / extent;
   const side = 2 ** z;
-  const box: [number, number, number, number] = [
+  const box: Box = [
     (x - overhang) / side,
     (y - overhang) / side,
     (x + 1 + overhang) / side,
     (y + 1 + overhang) / side,
   ];
+  const near = (paths: Path[]) => paths.filter((path) => !liesBeside(path, box));
   return {
-    water: water.map((ring) => clipPolygon(ring, box)).filter((ring) => ring.length > 2),
-    borders: borders.flatMap((line) => clipPolyline(line, box)),
+    water: near(water).map((ring) => clipPolygon(ring, box)).filter((ring) => ring.length > 2),
+    borders: near(borders).flatMap((line) => clipPolyline(line, box)),
     places: places.filter((place) => {
       const at = toWorld(place);
       return Math.floor(at.x * side) === x && Math.floor(at.y * side) === y;
@@ -64,16 +74,19 @@ export function coarsen({ water, borders, places }: Shapes, tolerance: number): 
 
 /** A path as x, y, x, y… in whole units of a tile that is `extent` wide, with no corner twice running. */
 function toTileUnits(path: Path, tile: TileAddress, extent: number, closed: boolean): number[] {
-  const corners = path.map(([x, y]) => [
-    Math.round((x * 2 ** tile.z - tile.x) * extent),
-    Math.round((y * 2 ** tile.z - tile.y) * extent),
-  ]);
-  return corners
-    .filter(([x, y], at) => {
-      const last = closed ? corners.at(at - 1) : corners[at - 1];
-      return x !== last?.[0] || y !== last?.[1];
-    })
-    .flat();
+  const side = 2 ** tile.z;
+  const inUnits = (at: number, start: number) => Math.round((at * side - start) * extent);
+  const [endX, endY] = (closed ? path.at(-1) : undefined) ?? [NaN, NaN];
+  let [lastX, lastY] = [inUnits(endX, tile.x), inUnits(endY, tile.y)];
+  const units: number[] = [];
+  for (const corner of path) {
+    const x = inUnits(corner[0], tile.x);
+    const y = inUnits(corner[1], tile.y);
+    if (x !== lastX || y !== lastY) units.push(x, y);
+    lastX = x;
+    lastY = y;
+  }
+  return units;
 }
 
 export const toTile = (
