@@ -29,7 +29,7 @@ export type AffectedRepair = Awaited<ReturnType<typeof findAffected>>[number];
 
 /**
  * The open repairs that a shop's new settings may bear on. The caller holds the shop's lock, without
- * which none of them changes.
+ * which none opens, moves or closes.
  */
 export async function lockAffectedRepairs(trx: Trx, shop: Shop): Promise<AffectedRepair[]> {
   const repairs = await findAffected(trx, { id: shop.id, copy: shopCopy(shop) });

@@ -75,7 +75,7 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   }
 }
 
-/** No repair changes without the locks of its customer and its shop, so one reading is enough. */
+/** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
   await lockRows(trx, { users: [userId] });
   const { shopId } = await readUser(trx, userId);
