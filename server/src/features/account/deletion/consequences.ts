@@ -28,7 +28,8 @@ const findOpenRepairs = prepare((db, { partyId }: Placeholders<{ partyId: string
     .select([holderId.as('customerId'), awaitingClaim.as('awaitingClaim')])
     .where((eb) => eb.ref('side.active'))
     .orderBy('createdAt')
-    .orderBy('id'));
+    .orderBy('id'),
+);
 
 export const openRepairsOf = (db: Db, partyId: string) => findOpenRepairs(db, { partyId });
 export type OpenRepair = Awaited<ReturnType<typeof openRepairsOf>>[number];

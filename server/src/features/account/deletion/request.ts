@@ -92,17 +92,17 @@ export async function requestDeletion(
   agreedVersion?: string,
 ): Promise<Deletion> {
   return transact(services, async (trx) => {
- const consequences = await lockConsequences(trx, userId, services.clock);
-      const now = services.clock();
-      const deletion = describeConsequences(consequences, now);
-      if (agreedVersion !== undefined && agreedVersion !== deletion.version) {
-        throw new Refusal('deletion_changed');
-      }
-      await lockAccount(trx, consequences, now);
-      await leaveShop(trx, consequences, now);
-      await forgetReviewer(trx, userId);
-      await leaveRepairs(trx, consequences, now);
-      await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
-      return deletion;
+    const consequences = await lockConsequences(trx, userId, services.clock);
+    const now = services.clock();
+    const deletion = describeConsequences(consequences, now);
+    if (agreedVersion !== undefined && agreedVersion !== deletion.version) {
+      throw new Refusal('deletion_changed');
+    }
+    await lockAccount(trx, consequences, now);
+    await leaveShop(trx, consequences, now);
+    await forgetReviewer(trx, userId);
+    await leaveRepairs(trx, consequences, now);
+    await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
+    return deletion;
   });
 }

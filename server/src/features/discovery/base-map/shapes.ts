@@ -39,7 +39,9 @@ export function cutOut(
   ];
   const near = (paths: Path[]) => paths.filter((path) => !liesBeside(path, box));
   return {
-    water: near(water).map((ring) => clipPolygon(ring, box)).filter((ring) => ring.length > 2),
+    water: near(water)
+      .map((ring) => clipPolygon(ring, box))
+      .filter((ring) => ring.length > 2),
     borders: near(borders).flatMap((line) => clipPolyline(line, box)),
     places: places.filter((place) => {
       const at = toWorld(place);

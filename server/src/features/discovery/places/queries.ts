@@ -103,31 +103,22 @@ export async function lockPlaces(trx: PlainTrx): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('load places'))`.execute(trx);
 }
 
-type Band = Point & { country: string; south: number; north: number };
+/** The cosine of the angle to a town, at a fraction of the cost of a `unit_vector` for each. */
+const closenessTo = ({ lat, lng }: Point) => sql`
+  sin(radians(lat)) * sind(${lat}) + cos(radians(lat)) * cosd(${lat}) * cos(radians(lng - ${lng}))`;
 
-// The cosine of the angle between them: a fraction of the cost of a `unit_vector` for each town.
-const nearestTowns = (db: Db, { lat, lng }: Placeholders<Point>) =>
-  db
+/** Nearest first. `near` keeps to one country's towns in a band of latitude, which has an index. */
+export function townsAround(db: Db, position: Point, near?: { country: string; km: number }) {
+  const towns = db
     .selectFrom('towns')
     .select(['id', 'lat', 'lng', 'population', 'timezone'])
     .where('district', '=', false)
-    .orderBy(
-      sql`sin(radians(lat)) * (select sind(${lat}))
-        + cos(radians(lat)) * (select cosd(${lat})) * cos(radians(lng - ${lng}))`,
-      'desc',
-    )
+    .orderBy(closenessTo(position), 'desc')
     .limit(200);
-
-const townsInBand = prepare((db, band: Placeholders<Band>) =>
-  nearestTowns(db, band)
-    .where('country', '=', band.country)
-    .where((eb) => eb.between('lat', band.south, band.north)),
-);
-const townsAnywhere = prepare(nearestTowns);
-
-/** Nearest first. `near` keeps to one country's towns in a band of latitude, which has an index. */
-export function townsAround(db: Db, { lat, lng }: Point, near?: { country: string; km: number }) {
-  if (!near) return townsAnywhere(db, { lat, lng });
+  if (!near) return towns.execute();
   const degrees = (near.km / EARTH_RADIUS_KM) * (180 / Math.PI);
-  return townsInBand(db, { ...near, lat, lng, south: lat - degrees, north: lat + degrees });
+  return towns
+    .where('country', '=', near.country)
+    .where((eb) => eb.between('lat', position.lat - degrees, position.lat + degrees))
+    .execute();
 }

@@ -21,7 +21,15 @@ import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
 import { requireOwner } from '../membership';
 import { readVisibleShop } from '../queries';
-import { findListOutline, findPricesOfModels, findStoredPrices, inCurrencyOf, readSavedListJson, type ListOutline, type PricedShop } from './queries';
+import {
+  findListOutline,
+  findPricesOfModels,
+  findStoredPrices,
+  inCurrencyOf,
+  readSavedListJson,
+  type ListOutline,
+  type PricedShop,
+} from './queries';
 import { storePrices, type Rewrite } from './store';
 
 interface Target {

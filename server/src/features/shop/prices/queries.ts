@@ -1,4 +1,11 @@
-import { keysOfModel, sameFigureIn, type Price, type PriceList, type PriceQuestion, type Shop } from '@mendlane/domain';
+import {
+  keysOfModel,
+  sameFigureIn,
+  type Price,
+  type PriceList,
+  type PriceQuestion,
+  type Shop,
+} from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { jsonItems, jsonObject, jsonText, objectJson, type JsonText } from '../../../db/json';
@@ -25,9 +32,8 @@ export const findPricesOfModels = prepare(
     storedPrices(db, asked).where(sql<boolean>`model_key = any(${asked.modelKeys})`),
 );
 
-const findPricesOfService = prepare(
-  (db, asked: Placeholders<ShopKey & Pick<Price, 'service'>>) =>
-    storedPrices(db, asked).where('service', '=', asked.service),
+const findPricesOfService = prepare((db, asked: Placeholders<ShopKey & Pick<Price, 'service'>>) =>
+  storedPrices(db, asked).where('service', '=', asked.service),
 );
 
 /** Enough of a list for `priceFor` to answer the question. */

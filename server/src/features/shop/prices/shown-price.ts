@@ -18,7 +18,10 @@ const oldestKept = (now: Date) => new Date(now.getTime() - LIMITS.replacedPriceD
 const groupOf = ({ kind, service }: Price) => `${kind} ${service}`;
 
 const copyGroups = prepare(
-  (_, { shopId, groups, now }: Placeholders<{ shopId: string; groups: string[]; now: Date }>) => sql`
+  (
+    _,
+    { shopId, groups, now }: Placeholders<{ shopId: string; groups: string[]; now: Date }>,
+  ) => sql`
     insert into replaced_prices (shop_id, replaced_at, items)
     select ${shopId}::uuid, ${now}::timestamptz, jsonb_agg(price)
     from (
