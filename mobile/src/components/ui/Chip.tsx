@@ -41,16 +41,20 @@ export function Chip({ label, onPress, selected, icon, trailingIcon }: Props) {
   );
 }
 
-/** Scrolls sideways past the gutter. A mouse cannot, so on a wide screen it wraps. */
+/**
+ * Scrolls sideways past the gutter. A mouse cannot, so on a wide screen it wraps, within the same
+ * scroller: another would close the chips' sheets in a resize.
+ */
 export function ChipRow({ children }: { children: ReactNode }) {
-  if (useWideScreen()) return <ChipWrap>{children}</ChipWrap>;
+  const wide = useWideScreen();
   return (
     <ScrollView
       horizontal
+      scrollEnabled={!wide}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName={`gap-x-2 px-4 ${wide ? 'w-full flex-wrap' : ''}`}
     >
       {children}
     </ScrollView>

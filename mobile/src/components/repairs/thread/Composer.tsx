@@ -2,7 +2,6 @@ import { LIMITS, type Role } from '@mendlane/domain';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
-import { SavedRepliesButton } from '@/components/bench/replies/SavedRepliesButton';
 import { AttachButton } from '@/components/repairs/photos/AttachButton';
 import { Photos } from '@/components/repairs/photos/Photos';
 import { FailureNotice } from '@/components/ui/FailureNotice';
@@ -19,9 +18,10 @@ interface Props {
   repairId: string;
   side: Role;
   ref?: Ref<TextInput>;
+  onOpenReplies?: () => void;
 }
 
-export function Composer({ repairId, side, ref }: Props) {
+export function Composer({ repairId, side, ref, onOpenReplies }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const wide = useWideScreen();
@@ -42,9 +42,11 @@ export function Composer({ repairId, side, ref }: Props) {
           full={photos.length >= LIMITS.photos}
           onPicked={addPhoto}
         />
-        {(wide || draft.body === '') && (
-          <SavedRepliesButton
-            onPick={(text) => change({ body: `${draft.body.trimEnd()} ${text}`.trim() })}
+        {onOpenReplies && (wide || draft.body === '') && (
+          <IconButton
+            icon="flash-outline"
+            label={t('savedReplies.title')}
+            onPress={onOpenReplies}
           />
         )}
         <TextInput
