@@ -33,6 +33,14 @@
         flex-shrink: 0;
         min-width: 0;
         max-width: 100%;
+        text-wrap-style: pretty;
+      }
+      :where(:focus-visible) {
+        outline: 2px solid var(--color-link);
+      }
+      /* A dialog's frame is the whole window. */
+      [role='dialog'] {
+        outline: none;
       }
       input,
       [rows='1']::placeholder {
@@ -56,6 +64,9 @@
       @media (max-width: 359px) {
         ::placeholder {
           font-size: 0.875rem;
+        }
+        textarea::placeholder {
+          line-height: 1.25rem;
         }
       }
       [data-icon] {

@@ -8,7 +8,6 @@ import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { usualServices } from '@/lib/booking/faults';
 import { KIND_ICONS } from '@/theme/icons';
 
-/** More than fit in the sheet at once. */
 const MODELS_WORTH_SEARCHING = 7;
 
 interface Props {

@@ -15,7 +15,7 @@ export function Footer({ atEnd, ...props }: Props) {
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
         <View className={atEnd ? 'w-1/2 min-w-[425px] self-end' : 'w-full'}>
-          <Column className="gap-2.5 py-3" {...props} />
+          <Column className={`gap-2.5 py-3 ${atEnd ? 'pl-0' : ''}`} {...props} />
         </View>
       </View>
     </KeyboardStickyView>

@@ -68,12 +68,8 @@ export function RecordSummary({ record, now }: Props) {
         )}
       </View>
       <DetailRow label={t('record.owner')} value={record.customer.name} />
-      <View>
-        <DetailRow label={t('record.shop')} value={shop.name} />
-        <Text selectable variant="meta" className="pl-12 text-right">
-          {shop.addressText}
-        </Text>
-      </View>
+      <DetailRow label={t('record.shop')} value={shop.name} />
+      <DetailRow label={t('record.address')} value={shop.addressText} />
       <DetailRow label={t(`status.${status}`)} value={formatClosing(record, 'date')} />
       {collected && (
         <>

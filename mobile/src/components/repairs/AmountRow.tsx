@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function AmountRow({ label, amount, look = 'plain', children }: Props) {
-  const room = useTextRoom(112);
+  const room = useTextRoom(80);
   return (
     <View accessible className="flex-row flex-wrap items-center justify-end gap-x-4">
       <View style={room} className="flex-row flex-wrap items-center gap-x-2">

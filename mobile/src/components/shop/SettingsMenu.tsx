@@ -37,6 +37,7 @@ export function SettingsMenu({ shop, editable }: { shop: Shop; editable: boolean
       {...LOOKS[section]}
       title={t(`shopForm.${section}.title`)}
       subtitle={dotted(...facts)}
+      subtitleLines={3}
       {...(editable && opens('ShopEdit', { section }))}
     />
   );

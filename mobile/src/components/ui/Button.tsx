@@ -35,7 +35,7 @@ export function Button(props: Props) {
   const palette = usePalette();
   const [surface, usualColor] = LOOKS[look];
   const color = disabled ? 'muted' : usualColor;
-  const fill = use(InButtonRow) ? 'grow' : '';
+  const fill = use(InButtonRow) ? 'grow px-2.5' : 'px-4';
 
   // `busy` arrives a render late, which is long enough for a double tap.
   const running = useRef(false);
@@ -59,7 +59,7 @@ export function Button(props: Props) {
       disabled={disabled || busy}
       haptic="commit"
       onPress={press}
-      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-control border px-2.5 py-2 ${
+      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-control border py-2 ${
         disabled && look !== 'plain' ? 'border-well bg-well' : surface
       } ${fill} ${className}`}
       style={look === 'primary' && !disabled ? SHADOWS.glow : undefined}

@@ -27,7 +27,7 @@ export function Chip({ label, onPress, selected, icon, trailingIcon }: Props) {
       className="min-h-[44px] max-w-full justify-center py-1"
     >
       <View
-        className={`min-h-9 min-w-[44px] flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 py-0.5 ${
+        className={`min-h-9 min-w-[44px] flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3 py-1 ${
           selected ? 'border-ink bg-ink' : 'border-outline bg-card'
         }`}
       >

@@ -27,7 +27,7 @@ export function ConfirmSheet({ locked, otherAction, children, ...props }: Props)
       actions={(dismiss) => (
         <>
           <FailureNotice error={request?.error} />
-          <ButtonRow>
+          <ButtonRow narrowFirst={otherAction !== undefined}>
             {otherAction ? (
               <Button look="secondary" disabled={request?.isPending} {...otherAction} />
             ) : (

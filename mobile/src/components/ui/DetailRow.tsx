@@ -9,18 +9,19 @@ interface Props {
   marked?: boolean;
 }
 
+/** A value that does not fit beside its label goes beneath it. */
 export function DetailRow({ label, value, valueColor, marked }: Props) {
   return (
-    <View accessible className="flex-row justify-between gap-4">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-4">
       <Text
         variant="label"
         weight={marked ? 'bold' : 'regular'}
         color={marked ? 'link' : 'muted'}
-        className="max-w-[45%]"
+        className="max-w-full"
       >
         {label}
       </Text>
-      <Text selectable variant="label" color={valueColor} className="flex-1 text-right">
+      <Text selectable variant="label" color={valueColor} className="max-w-full">
         {value}
       </Text>
     </View>

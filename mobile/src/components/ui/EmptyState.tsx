@@ -23,11 +23,11 @@ export function EmptyState(own: Props) {
   return (
     <View className="w-full max-w-[380px] items-center gap-2 self-center px-4 py-12">
       <IconTile large icon={icon} tone={tone} />
-      <Text variant="lead" weight="bold" className="mt-3 text-center">
+      <Text variant="lead" weight="bold" className="mt-3 text-center web:text-balance">
         {title}
       </Text>
       {text ? (
-        <Text color="muted" className="text-center">
+        <Text color="muted" className="text-center web:text-balance">
           {text}
         </Text>
       ) : null}

@@ -53,7 +53,7 @@ export function FieldFrame(props: FrameProps & ProblemProps & { children: ReactN
           {label}
         </Text>
         {aside ? (
-          <Text variant="meta" className="shrink text-right">
+          <Text variant="meta" className="shrink">
             {aside}
           </Text>
         ) : null}

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { SearchTool } from './SearchTool';
 import { Text } from './Text';
 
 interface Props {
@@ -19,20 +18,15 @@ export function FilterToggle({ of, count, renderSheet }: Props) {
   const label = count > 0 ? t(`${of}.filters.titleWithCount`, { count }) : t(`${of}.filters.title`);
   return (
     <>
-      <Tappable
-        aria-label={label}
-        onPress={() => setOpen(true)}
-        className="min-h-[48px] w-[48px] items-center justify-center rounded-control border border-outline bg-card"
-      >
-        <Icon name="options-outline" size={20} />
+      <SearchTool icon="options-outline" label={label} onPress={() => setOpen(true)}>
         {count > 0 && (
           <View className="absolute -right-1.5 -top-1.5 min-h-[20px] min-w-[20px] items-center justify-center rounded-full bg-brand px-1">
-            <Text variant="caption" weight="bold" color="white">
+            <Text variant="caption" weight="bold" color="white" growth="slight">
               {count}
             </Text>
           </View>
         )}
-      </Tappable>
+      </SearchTool>
       {open && renderSheet(() => setOpen(false))}
     </>
   );

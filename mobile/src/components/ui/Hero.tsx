@@ -71,7 +71,7 @@ export function Hero({ children, figures = [] }: { children?: ReactNode; figures
 
 export function HeroPill({ label }: { label: string }) {
   return (
-    <View className="max-w-full self-start rounded-full bg-hero-shade px-2.5 py-1">
+    <View className="max-w-full self-start rounded-card bg-hero-shade px-2.5 py-1">
       <Text variant="caption" weight="bold" color="white">
         {label}
       </Text>

@@ -14,8 +14,10 @@ export function IconLine({
   color?: ColorName;
 }) {
   return (
-    <View className="shrink flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} color={color ?? 'muted'} />
+    <View className="shrink flex-row gap-1.5">
+      <View className="h-[1.125rem] justify-center">
+        <Icon name={icon} size={16} color={color ?? 'muted'} />
+      </View>
       <Text variant="meta" weight={color && 'semibold'} color={color} className="shrink">
         {text}
       </Text>

@@ -31,7 +31,9 @@ export function Input({ icon, invalid, trailing, onFocus, onBlur, ...rest }: Inp
         textAlignVertical={rest.multiline ? 'top' : 'center'}
         // 16 px, or Safari zooms in on focus; no line height, which sets iOS's text off centre.
         className={`min-w-0 flex-1 py-3 pr-3.5 font-regular text-[1rem] text-ink web:outline-none ${
-          rest.multiline ? 'min-h-24' : 'min-h-[46px]'
+          rest.multiline
+            ? 'min-h-[6rem] web:max-h-[18rem] web:[field-sizing:content]'
+            : 'min-h-[46px]'
         }`}
         onFocus={(event) => {
           setFocused(true);

@@ -27,6 +27,8 @@ interface RowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  /** Cuts a subtitle that previews a longer text. */
+  subtitleLines?: number;
   busy?: boolean;
   /** Whether its screen is the one open beside the menu. */
   open?: boolean;
@@ -36,14 +38,15 @@ interface RowProps {
   children?: ReactNode;
 }
 
-export function MenuRow({ icon, tone, title, subtitle, busy, open, onPress, children }: RowProps) {
+export function MenuRow(props: RowProps) {
+  const { icon, tone, title, subtitle, subtitleLines, busy, open, onPress, children } = props;
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1">
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
-          <Text variant="meta" numberOfLines={3}>
+          <Text variant="meta" numberOfLines={subtitleLines}>
             {subtitle}
           </Text>
         ) : null}

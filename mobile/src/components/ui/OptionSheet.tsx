@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { VirtualList } from './VirtualList';
 
 const ROW_HEIGHT = 48;
-const VISIBLE_ROWS = 7.5;
+const VISIBLE_ROWS = 9.5;
 const ROWS_BELOW_CHOICE = 3;
 
 export interface Option<Value> {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }) {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-1 bg-${tone}-fill`}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-card px-2.5 py-1 bg-${tone}-fill`}
     >
       {icon ? (
         <Icon name={icon} size={12} color={`${tone}-text`} />

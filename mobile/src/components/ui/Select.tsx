@@ -17,7 +17,7 @@ export function Select<Value>({ icon, ...choice }: OptionProps<Value> & { icon?:
       <Tappable
         aria-label={`${choice.title}: ${text}`}
         onPress={() => setOpen(true)}
-        className="min-h-12 flex-row items-center gap-2 rounded-control border border-outline bg-card px-3"
+        className="min-h-12 flex-row items-center gap-2 rounded-control border border-outline bg-card py-1.5 pl-3.5 pr-2.5"
       >
         {icon && <Icon name={icon} color="muted" />}
         <Text color={chosen ? 'ink' : 'muted'} className="flex-1">

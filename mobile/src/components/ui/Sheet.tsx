@@ -23,6 +23,7 @@ const lowered = (y: number) => ({ x: 0, y, scale: 1 });
 
 export interface SheetProps {
   title: string;
+  /** Heads what scrolls, since at a large size it would leave that no room. */
   subtitle?: string;
   onClose: () => void;
   children?: ReactNode;
@@ -76,13 +77,13 @@ export function Sheet(props: SheetProps) {
       >
         <MovingView {...panel.viewProps} style={styles.panel}>
           <View
-            className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet' : 'rounded-t-sheet'}`}
-            style={{ paddingBottom: insets.bottom + 16 }}
+            className={`shrink bg-card ${wide ? 'mb-6 rounded-sheet px-2' : 'rounded-t-sheet'}`}
+            style={{ paddingBottom: insets.bottom + (wide ? 24 : 16) }}
           >
             <DragArea
               onDrag={(down) => panel.set(lowered(Math.max(0, down)))}
               onDragEnd={endDrag}
-              className="gap-1 px-4 pb-3 pt-2.5"
+              className="px-4 pb-2.5 pt-2.5"
             >
               <View
                 className={`mb-3 h-1 w-10 self-center rounded-full ${wide ? '' : 'bg-outline'}`}
@@ -90,13 +91,8 @@ export function Sheet(props: SheetProps) {
               <Text variant="heading" headingLevel={2} className="pr-[48px]">
                 {title}
               </Text>
-              {subtitle ? (
-                <Text color="muted" className="pr-[40px]">
-                  {subtitle}
-                </Text>
-              ) : null}
             </DragArea>
-            <View className="absolute right-[14px] top-[22px]">
+            <View className={`absolute top-[18px] ${wide ? 'right-5' : 'right-3.5'}`}>
               <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
             </View>
             {scrolls ? (
@@ -106,6 +102,11 @@ export function Sheet(props: SheetProps) {
                 className="shrink grow-0"
                 contentContainerClassName="gap-4 px-4 py-2"
               >
+                {subtitle ? (
+                  <Text color="muted" className="-mt-2">
+                    {subtitle}
+                  </Text>
+                ) : null}
                 {body}
               </ScrollView>
             ) : (
@@ -126,5 +127,5 @@ export function Sheet(props: SheetProps) {
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center' },
-  panel: { width: '100%', maxWidth: 520, flexShrink: 1 },
+  panel: { width: '100%', maxWidth: 560, flexShrink: 1 },
 });

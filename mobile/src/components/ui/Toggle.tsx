@@ -1,15 +1,10 @@
-import { Platform, Switch } from 'react-native';
+import { Switch } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { usePalette } from '@/theme/usePalette';
 import { useIsLocked } from './FormLock';
+import type { ToggleProps } from './toggleProps';
 
-interface Props {
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function Toggle({ label, value, onChange }: Props) {
+export function Toggle({ label, value, onChange }: ToggleProps) {
   const palette = usePalette();
   const locked = useIsLocked();
   return (
@@ -20,7 +15,6 @@ export function Toggle({ label, value, onChange }: Props) {
       hitSlop={12}
       thumbColor={palette.white}
       trackColor={{ true: palette.brand, false: palette.faint }}
-      {...(Platform.OS === 'web' && { activeThumbColor: palette.white, style: { height: 24 } })}
       onValueChange={(next) => {
         haptics.select();
         onChange(next);

@@ -51,6 +51,7 @@ export const record = {
   title: 'Servicebericht',
   readOnly: 'Nicht änderbar',
   shop: 'Werkstatt',
+  address: 'Adresse',
   owner: 'Besitzer',
   referenceAndSerial: '{{reference}} · Seriennr. {{serial}}',
   call: { customer: 'Werkstatt anrufen', staff: 'Kunden anrufen' },

@@ -50,6 +50,7 @@ export const record = {
   title: 'Service record',
   readOnly: 'Read-only',
   shop: 'Shop',
+  address: 'Address',
   owner: 'Owner',
   referenceAndSerial: '{{reference}} · Serial {{serial}}',
   call: { customer: 'Call the shop', staff: 'Call the customer' },

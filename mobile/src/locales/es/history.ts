@@ -51,6 +51,7 @@ export const record = {
   title: 'Ficha de servicio',
   readOnly: 'Solo lectura',
   shop: 'Taller',
+  address: 'Dirección',
   owner: 'Propietario',
   referenceAndSerial: '{{reference}} · N.º de serie {{serial}}',
   call: { customer: 'Llamar al taller', staff: 'Llamar al cliente' },

@@ -48,6 +48,7 @@ export const record = {
   title: '修理記録',
   readOnly: '閲覧専用',
   shop: '店舗',
+  address: '住所',
   owner: '所有者',
   referenceAndSerial: '{{reference}} · シリアル番号 {{serial}}',
   call: { customer: '店舗に電話', staff: 'お客様に電話' },

@@ -52,6 +52,7 @@ export const record = {
   title: 'Registro de serviço',
   readOnly: 'Somente leitura',
   shop: 'Loja',
+  address: 'Endereço',
   owner: 'Dono',
   referenceAndSerial: '{{reference}} · Nº de série {{serial}}',
   call: { customer: 'Ligar para a loja', staff: 'Ligar para o cliente' },

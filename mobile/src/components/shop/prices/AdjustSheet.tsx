@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
+import { Unit } from '@/components/ui/Unit';
 
 const FACTORS = {
   convert: (rate: number) => rate,
@@ -57,6 +58,7 @@ export function AdjustSheet({ list: { currency, toReview }, count, onAdjust, onC
       <Field
         label={t(`priceEditor.adjust.${subject}`, { currency, former: toReview?.formerCurrency })}
         inputMode="decimal"
+        trailing={<Unit name={subject === 'rate' ? currency : '%'} />}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={apply}

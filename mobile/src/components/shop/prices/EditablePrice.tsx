@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { Unit } from '@/components/ui/Unit';
 import { typedMoney } from '@/lib/money';
 import type { Cell, EditedRow } from '@/lib/shop/priceDraft';
 import { describeModelAndTime, modelName, priceName } from '@/lib/shop/priceWords';
@@ -22,14 +23,6 @@ interface Props {
   onOpen: () => void;
   onRemove: () => void;
   onRestore: () => void;
-}
-
-function Unit({ name }: { name: string }) {
-  return (
-    <Text aria-hidden variant="caption" className="-ml-5 pr-3">
-      {name}
-    </Text>
-  );
 }
 
 /** The amount is typed in place. A wide screen has a column for each part, and the time too. */

@@ -11,6 +11,7 @@ import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Unit } from '@/components/ui/Unit';
 import { parseMinutes } from '@/lib/shop/priceDraft';
 import { priceFormSchema, typedPrice } from '@/lib/shop/priceForm';
 import { formatMinutes, priceName } from '@/lib/shop/priceWords';
@@ -125,7 +126,7 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
             control={control}
             name="fromMinor"
             label={t('priceEditor.form.amount')}
-            aside={currency}
+            trailing={<Unit name={currency} />}
             inputMode="decimal"
             onSubmitEditing={() => void done()}
           />
