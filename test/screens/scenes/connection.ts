@@ -54,5 +54,6 @@ export const CONNECTION: Scene[] = [
     path: 'shops',
     near: EAST_VILLAGE,
     steps: (page) => reloadWithout(page, 'BrowserMap'),
+    shows: 'The map didn’t load',
   },
 ];

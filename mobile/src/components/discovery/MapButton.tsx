@@ -23,7 +23,7 @@ export function MapButton({ icon, label, onPress, worded, disabled }: Props) {
       disabled={disabled}
       onPress={onPress}
       style={SHADOWS.raised}
-      className={`min-h-[44px] min-w-[44px] flex-row items-center justify-center gap-2 rounded-full border border-hairline bg-card ${worded ? 'px-4' : ''}`}
+      className={`min-h-[44px] min-w-[44px] max-w-full flex-row items-center justify-center gap-2 rounded-full border border-outline bg-card ${worded ? 'px-4' : ''}`}
     >
       <Icon name={icon} size={20} color={disabled ? 'faint' : color} />
       {worded && (

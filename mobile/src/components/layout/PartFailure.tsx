@@ -1,28 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { useIsOffline } from '@/hooks/useConnection';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useIsPartOutdated } from '@/hooks/useIsPartOutdated';
 import type { LazyPart } from '@/lib/lazyPart';
 import { getUpdate } from '@/platform/appUpdate';
 
-/** A part that keeps failing while the server answers is most likely one of an earlier release. */
 export function PartFailure<Code>({ part }: { part: LazyPart<Code> }) {
   const { t } = useTranslation();
-  const { failures } = useStore(part.store);
-  const outdated = !useIsOffline() && failures > 1;
+  const outdated = useIsPartOutdated(part);
   return (
-    <Notice
-      role="alert"
-      tone="grey"
-      icon="cloud-offline-outline"
-      title={t('download.failed')}
-      text={t(outdated ? 'download.outdated' : 'download.checkConnection')}
-    >
-      {outdated && (
-        <Button label={t('appUpdate.from.reload')} icon="refresh" onPress={() => getUpdate()} />
-      )}
-      <Button look="secondary" label={t('common.tryAgain')} onPress={part.load} />
-    </Notice>
+    <View role="alert">
+      <EmptyState
+        tone="amber"
+        icon="cloud-offline-outline"
+        title={t('download.failed')}
+        text={t(outdated ? 'download.outdated' : 'download.checkConnection')}
+      >
+        {outdated && (
+          <Button label={t('appUpdate.from.reload')} icon="refresh" onPress={() => getUpdate()} />
+        )}
+        <Button look="secondary" label={t('common.tryAgain')} onPress={part.load} />
+      </EmptyState>
+    </View>
   );
 }

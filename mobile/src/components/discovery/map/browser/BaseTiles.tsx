@@ -20,6 +20,8 @@ class CanvasGrid extends GridLayer {
   protected override createTile(coords: Coords, done: DoneCallback) {
     const canvas = document.createElement('canvas');
     canvas.style.minWidth = canvas.style.minHeight = `${CANVAS_POINTS}px`;
+    // A tall map reaches past the top of the world, where the ground would show as land.
+    if (coords.y === 0) canvas.style.boxShadow = `0 -${TILE_POINTS}px var(--color-map-water)`;
     this.onSlot?.({ canvas, coords, done });
     return canvas;
   }
