@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Menu, MenuRow } from '@/components/ui/Menu';
+import { MenuRow } from '@/components/ui/Menu';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { TextLink } from '@/components/ui/TextLink';
 import { languageStore, setLanguageChoice } from '@/lib/language';
 import { toastFailure } from '@/lib/toast';
 
-/** A row in Profile, and a link before sign-in. */
+/** A menu's row, or a link under the sign-in form. */
 export function LanguageChoice({ look }: { look: 'row' | 'link' }) {
   const { t } = useTranslation();
   const { language, choice } = useStore(languageStore);
@@ -20,14 +20,12 @@ export function LanguageChoice({ look }: { look: 'row' | 'link' }) {
   return (
     <>
       {look === 'row' ? (
-        <Menu>
-          <MenuRow
-            {...opener}
-            tone="violet"
-            title={t('languages.title')}
-            subtitle={t('languages.help', { name })}
-          />
-        </Menu>
+        <MenuRow
+          {...opener}
+          tone="violet"
+          title={t('languages.title')}
+          subtitle={t('languages.help', { name })}
+        />
       ) : (
         <View className="self-center">
           <TextLink {...opener} label={name} aria-label={t('languages.change', { name })} />

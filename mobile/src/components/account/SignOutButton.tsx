@@ -4,13 +4,18 @@ import { useSignOut } from '@/hooks/account/useAccount';
 import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
 import { UnsentNotices } from './UnsentNotices';
 
-export function SignOutButton() {
+/** `quiet` is for a screen where it is only the way to another account. */
+export function SignOutButton({ quiet }: { quiet?: boolean }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const { draft } = useStoredDraft('plain');
   return (
     <ConfirmButton
-      button={{ label: t('profile.signOut'), leadingIcon: 'log-out-outline' }}
+      button={{
+        label: t('profile.signOut'),
+        leadingIcon: 'log-out-outline',
+        look: quiet ? 'plain' : 'caution',
+      }}
       destructive
       title={t('profile.signOutQuestion')}
       subtitle={t('profile.signOutHelp')}

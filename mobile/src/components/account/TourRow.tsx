@@ -10,17 +10,15 @@ export function TourRow() {
   const navigation = useNavigation();
   if (useSession().user) return null;
   return (
-    <>
-      <Menu>
-        <MenuRow
-          icon="sparkles-outline"
-          tone="violet"
-          title={t('visitor.tour')}
-          subtitle={t('visitor.tourHelp')}
-          onPress={() => navigation.navigate('Welcome')}
-        />
-      </Menu>
-      <LanguageChoice look="link" />
-    </>
+    <Menu>
+      <MenuRow
+        icon="sparkles-outline"
+        tone="violet"
+        title={t('visitor.tour')}
+        subtitle={t('visitor.tourHelp')}
+        onPress={() => navigation.navigate('Welcome')}
+      />
+      <LanguageChoice look="row" />
+    </Menu>
   );
 }

@@ -11,18 +11,14 @@ export function PriceTag({ shop, price }: { shop: Shop; price: NeedPrice | null 
   const { t } = useTranslation();
   const { need } = useNeed();
   if (!price) {
-    return (
-      <Text variant="meta" className="ml-auto">
-        {t('prices.ask')}
-      </Text>
-    );
+    return <Text variant="meta">{t('prices.ask')}</Text>;
   }
   const days = typicalTurnaroundDays(shop);
   const time =
     describeUsualTime(price) ?? (days !== null && t('shop.aboutTurnaround', { count: days }));
   const priced = describePriced(price, need);
   return (
-    <View className="ml-auto max-w-full items-end">
+    <View className="max-w-full items-end">
       <Text variant="meta" className="text-right">
         <Trans
           i18nKey={addsTax(shop) ? 'need.tagPlusTax' : 'prices.from'}

@@ -87,7 +87,7 @@ export function ResultsBar({ nearby }: { nearby: number | undefined }) {
   const [lead, place = '', trail] = parts;
 
   return (
-    <View className="-my-2.5 flex-row items-center justify-between gap-3">
+    <View className="-my-2.5 flex-row flex-wrap items-center justify-between gap-x-3">
       <MenuLink
         label={origin ? t('shops.origin.change', { summary }) : summary}
         lead={lead}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { formatShopDistance } from '@/lib/discovery/distance';
 import { describeNextSlot, describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
+import { useTextRoom } from '@/theme/useTextRoom';
 import { PriceTag } from './PriceTag';
 import { RatingLine } from './reviews/RatingLine';
 import { ShopLogo } from './ShopLogo';
@@ -23,15 +24,16 @@ interface Props {
 function Overview({ shop, distance }: { shop: FoundShop; distance: string | null }) {
   const { t } = useTranslation();
   const days = typicalTurnaroundDays(shop);
+  const room = useTextRoom(124);
   const kinds = shownKinds(shop.deviceKinds);
   return (
     <View className="flex-1">
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="rowTitle" numberOfLines={3} className="flex-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="rowTitle" numberOfLines={3} style={room}>
           {shop.name}
         </Text>
         {distance !== null && (
-          <Text variant="strong" className="max-w-[45%] text-right">
+          <Text variant="strong" className="max-w-full">
             {distance}
           </Text>
         )}

@@ -8,10 +8,7 @@ function Logo({ name, path }: { name: string; path: string }) {
   const { uri, onError } = usePhoto(path, 'thumbnail');
   if (!uri) return <Monogram name={name} />;
   return (
-    <View
-      aria-hidden
-      className="h-[44px] w-[44px] overflow-hidden rounded-tile border border-hairline bg-white"
-    >
+    <View aria-hidden className="h-[44px] w-[44px] overflow-hidden rounded-tile bg-white">
       <Image
         accessibilityLabel=""
         source={{ uri }}
@@ -21,6 +18,7 @@ function Logo({ name, path }: { name: string; path: string }) {
         onError={onError}
         style={StyleSheet.absoluteFill}
       />
+      <View className="absolute inset-0 rounded-tile border border-ink opacity-10" />
     </View>
   );
 }

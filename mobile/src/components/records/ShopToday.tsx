@@ -28,7 +28,7 @@ export function ShopToday({ record }: { record: Repair }) {
             {[addressText, phone && formatPhone(phone)].filter(Boolean).join('\n')}
           </Text>
         </View>
-        {changed && <IconLine icon="swap-horizontal" color="link" text={t('shopToday.changed')} />}
+        {changed && <IconLine icon="swap-horizontal" color="ink" text={t('shopToday.changed')} />}
         {standing !== 'listed' && (
           <IconLine
             icon="alert-circle-outline"

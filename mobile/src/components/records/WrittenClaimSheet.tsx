@@ -1,10 +1,10 @@
 import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
 import type { ClaimObstacle } from '@/hooks/records/useClaimObstacle';
 import { useShopContact } from '@/hooks/records/useShopContact';
 import { useAbout } from '@/hooks/useAbout';
@@ -41,24 +41,22 @@ export function WrittenClaimSheet({ record, obstacle, text, onClose }: Props) {
         text={t(obstacle === 'closed' ? 'writtenClaim.keptOnly' : 'writtenClaim.sent')}
       />
       <FormField label={t('writtenClaim.field')} hint={t('writtenClaim.hint')} {...field} />
-      <ButtonRow>
+      <View className="-my-2 flex-row flex-wrap gap-x-5">
         {phone ? (
-          <Button
-            look="secondary"
-            leadingIcon="call-outline"
+          <TextLink
+            icon="call-outline"
             label={t('record.call.customer')}
             onPress={() => call(phone)}
           />
         ) : null}
         {support ? (
-          <Button
-            look="secondary"
-            leadingIcon="mail-outline"
+          <TextLink
+            icon="mail-outline"
             label={t('writtenClaim.support')}
             onPress={() => writeTo(support, subject)}
           />
         ) : null}
-      </ButtonRow>
+      </View>
     </ConfirmSheet>
   );
 }

@@ -17,8 +17,12 @@ export function WorkSummary({ repair }: { repair: Repair }) {
   return (
     <Section title={t('work.outcome')}>
       <Card className="gap-2.5">
-        {outcome && <Text variant="rowTitle">{t(`outcomes.${outcome}`)}</Text>}
-        {services ? <Text variant="meta">{services}</Text> : null}
+        {outcome || services ? (
+          <View>
+            {outcome && <Text variant="rowTitle">{t(`outcomes.${outcome}`)}</Text>}
+            {services ? <Text variant="meta">{services}</Text> : null}
+          </View>
+        ) : null}
         {workDone ? <Text selectable>{workDone}</Text> : null}
         {summary ? (
           <View accessible className="gap-0.5">

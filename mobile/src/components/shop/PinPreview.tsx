@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconLine } from '@/components/ui/IconLine';
 import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
 import { formatDistance } from '@/lib/discovery/distance';
 import { precisionOf, type ShopPin } from '@/lib/discovery/pinArea';
 import { isSameSpot, strayedFrom, type Placement } from '@/lib/shop/placement';
@@ -37,7 +39,15 @@ export function PinPreview({ placement, spot, onReset, children }: Props) {
       ) : (
         <IconLine icon="information-circle-outline" text={t(`shopForm.pin.roughly.${precision}`)} />
       )}
-      {chosen && <Button look="plain" label={t('shopForm.address.another')} onPress={onReset} />}
+      {chosen && (
+        <View className="-my-2.5 self-start">
+          <TextLink
+            icon="swap-horizontal"
+            label={t('shopForm.address.another')}
+            onPress={onReset}
+          />
+        </View>
+      )}
       {address && (
         <Notice
           role="alert"

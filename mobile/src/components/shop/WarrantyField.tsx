@@ -2,7 +2,7 @@ import { nearestDays, tidyNumber } from '@mendlane/domain';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { NumberField } from '@/components/ui/NumberField';
 import { TextLink } from '@/components/ui/TextLink';
 
@@ -63,7 +63,7 @@ export function WarrantyField<Values extends FieldValues, Output>({
           </View>
         }
       />
-      <ChipRow>
+      <ChipWrap>
         {USUAL.map(([length, inUnit]) => (
           <Chip
             key={length}
@@ -72,7 +72,7 @@ export function WarrantyField<Values extends FieldValues, Output>({
             onPress={() => set(length, inUnit)}
           />
         ))}
-      </ChipRow>
+      </ChipWrap>
     </View>
   );
 }

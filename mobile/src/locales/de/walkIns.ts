@@ -85,6 +85,8 @@ export const walkIn = {
       'Er wird als Versehen geschlossen, hinterlässt keinen Servicebericht und zählt in keiner Auswertung. Das lässt sich nicht rückgängig machen.',
     refund: 'Die gezahlten {{amount}} werden als erstattet erfasst.',
     done: 'Eintrag annulliert',
+    on: 'Annulliert am',
+    by: 'Annulliert von',
   },
   erase: {
     action: 'Kundendaten löschen',

@@ -83,6 +83,8 @@ export const walkIn = {
       'It closes as a mistake, leaves no service record and counts in no report. That can’t be undone.',
     refund: 'The {{amount}} that was paid is noted as refunded.',
     done: 'Entry voided',
+    on: 'Voided on',
+    by: 'Voided by',
   },
   erase: {
     action: 'Erase customer',

@@ -85,6 +85,8 @@ export const walkIn = {
       'Se cierra como un error, no deja ficha de servicio y no cuenta en ningún informe. No se puede deshacer.',
     refund: 'El pago de {{amount}} se anota como reembolsado.',
     done: 'Registro anulado',
+    on: 'Anulado el',
+    by: 'Anulado por',
   },
   erase: {
     action: 'Borrar cliente',

@@ -85,6 +85,8 @@ export const walkIn = {
       'Ele é encerrado como engano, não gera registro de serviço nem entra nos relatórios. Não é possível desfazer.',
     refund: 'O valor pago, de {{amount}}, é lançado como reembolsado.',
     done: 'Cadastro anulado',
+    on: 'Anulado em',
+    by: 'Anulado por',
   },
   erase: {
     action: 'Apagar cliente',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BorrowedChoice } from '@/components/account/BorrowedChoice';
 import { EmailField } from '@/components/account/EmailField';
 import { LanguageChoice } from '@/components/account/LanguageChoice';
@@ -8,6 +9,7 @@ import { WaitingBookingNotice } from '@/components/account/WaitingBookingNotice'
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Explanation } from '@/components/ui/Explanation';
+import { IconLine } from '@/components/ui/IconLine';
 import { IconTile } from '@/components/ui/IconTile';
 import { Menu } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
@@ -55,11 +57,11 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
         autoComplete={borrowing.borrowed ? 'off' : 'email'}
         onSubmit={submit}
       />
-      {CAN_BORROW && <BorrowedChoice {...borrowing} />}
       <WaitingBookingNotice />
       {purpose?.kind === 'link' && (
         <Notice tone="emerald" icon="link-outline" text={t('signInFor.link')} />
       )}
+      {CAN_BORROW && <BorrowedChoice {...borrowing} />}
       {forBusiness ? (
         <Menu>
           <Explanation
@@ -73,10 +75,12 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
           />
         </Menu>
       ) : (
-        <Notice icon="lock-closed-outline" text={t('signIn.noPassword')} />
+        <IconLine icon="lock-closed-outline" text={t('signIn.noPassword')} />
       )}
-      <LanguageChoice look="link" />
-      <PrivacyLink />
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        <LanguageChoice look="link" />
+        <PrivacyLink />
+      </View>
     </Screen>
   );
 }

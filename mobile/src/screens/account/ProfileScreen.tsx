@@ -124,7 +124,9 @@ export function ProfileScreen() {
           </Menu>
         )}
         <NotificationSettings />
-        <LanguageChoice look="row" />
+        <Menu>
+          <LanguageChoice look="row" />
+        </Menu>
         <AccountActions />
         <DataAndAbout />
         <SignOutButton />

@@ -87,7 +87,7 @@ export function ClaimScreen({ navigation, route }: ScreenProps<'Claim'>) {
       ) : (
         <Notice tone="amber" icon="storefront-outline" text={t('problems.only_customers_claim')} />
       )}
-      <SignOutButton />
+      <SignOutButton quiet />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import type { Review } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipWrap } from '@/components/ui/Chip';
+import { View } from 'react-native';
 import { IconLine } from '@/components/ui/IconLine';
 import { Pill } from '@/components/ui/Pill';
+import { TextLink } from '@/components/ui/TextLink';
 import type { Response } from './ResponseSheet';
 import { ReviewCard } from './ReviewCard';
 
@@ -31,19 +32,32 @@ export function ReceivedReview({ review, isNew, onRespond, onOpenRecord }: Props
           text={t(`receivedReviews.state.${state}`)}
         />
       )}
-      <ChipWrap className="-my-1">
+      <View className="-mb-3.5 flex-row flex-wrap gap-x-5 border-t border-hairline">
         {!hidden && (
-          <Chip
+          <TextLink
+            icon="chatbubble-outline"
             label={t(reply ? 'reviewReply.edit' : 'reviewReply.open')}
             onPress={open('reply')}
           />
         )}
-        {onOpenRecord && <Chip label={t('receivedReviews.record')} onPress={onOpenRecord} />}
-        {!state && <Chip label={t('reviewReport.open')} onPress={open('report')} />}
-        {state === 'waiting' && (
-          <Chip label={t('reviewReport.withdraw.open')} onPress={open('withdraw')} />
+        {onOpenRecord && (
+          <TextLink
+            icon="document-text-outline"
+            label={t('receivedReviews.record')}
+            onPress={onOpenRecord}
+          />
         )}
-      </ChipWrap>
+        {!state && (
+          <TextLink icon="flag-outline" label={t('reviewReport.open')} onPress={open('report')} />
+        )}
+        {state === 'waiting' && (
+          <TextLink
+            icon="flag-outline"
+            label={t('reviewReport.withdraw.open')}
+            onPress={open('withdraw')}
+          />
+        )}
+      </View>
     </ReviewCard>
   );
 }

@@ -3,7 +3,7 @@ import { isBlank, REPORT_REASONS, reviewReportSchema, type Review } from '@mendl
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Choice } from '@/components/ui/Choice';
+import { ChoiceRow } from '@/components/ui/Choice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormField } from '@/components/ui/Field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -42,14 +42,15 @@ export function ReportSheet({ review, onClose }: Props) {
       <FieldFrame label={t('reviewReport.reason')} problem={reason.fieldState.error?.message}>
         <View role="radiogroup" aria-label={t('reviewReport.reason')} className="gap-2">
           {REPORT_REASONS.map((value) => (
-            <Choice
+            <ChoiceRow
               key={value}
               selected={value === reason.field.value}
               onPress={() => reason.field.onChange(value)}
-              className="min-h-[44px] justify-center px-3.5 py-2"
             >
-              <Text variant="label">{t(`reviewReport.reasons.${value}`)}</Text>
-            </Choice>
+              <Text variant="label" className="flex-1">
+                {t(`reviewReport.reasons.${value}`)}
+              </Text>
+            </ChoiceRow>
           ))}
         </View>
       </FieldFrame>

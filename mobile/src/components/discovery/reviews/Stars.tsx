@@ -9,7 +9,7 @@ function Star({ filled, size }: { filled: boolean; size: number }) {
     <Icon
       name={filled ? 'star' : 'star-outline'}
       size={size}
-      color={filled ? 'amber-dot' : 'muted'}
+      color={filled ? 'amber-dot' : 'faint'}
     />
   );
 }
