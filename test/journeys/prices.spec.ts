@@ -150,7 +150,7 @@ test('a visitor sees the page that an owner wrote, books from a price, and keeps
   await expect(button(page, 'Website: coppertrace.example')).toBeVisible();
   await expect(shown(page, 'warranty').locator('..')).toContainText('6 months');
   await expect(page.locator('img[src^="blob:"]').filter({ visible: true })).toHaveCount(2);
-  await expect(shown(page, 'Before Sales tax')).toBeVisible();
+  await expect(shown(page, 'Sales tax is extra')).toBeVisible();
   await expect(control(page, 'checkbox', 'Tablets')).toBeHidden();
   await expect(button(page, /^Screen.*iPhone 13 · 45 min.*from \$119/)).toBeVisible();
 

@@ -37,7 +37,7 @@ test('shows distance, today, coming closures and a turnaround measured from five
 
   await collect();
   await page.reload();
-  await expect(shown(page, 'typical, measured').locator('..')).toContainText('Same day');
+  await expect(shown(page, 'on past repairs').locator('..')).toContainText('Same day');
   await expect(shown(page, '5 repairs completed through Mendlane')).toBeVisible();
 });
 

@@ -49,7 +49,7 @@ export const VISITOR: Scene[] = [
       await customer.send('PUT', `/devices/${crypto.randomUUID()}`, saved);
       await submitAs(page, world, customer.user.email);
     },
-    shows: 'Is it a device that you’ve saved?',
+    shows: 'Is it one of your devices?',
     fleeting: true,
   },
 ];

@@ -39,7 +39,7 @@ export function RegionFields({ placement }: { placement: PlacementEditor }) {
           }))}
         />
       </FieldFrame>
-      <FieldFrame label={t('shopForm.address.currency')} aside={t('shopForm.address.forEstimates')}>
+      <FieldFrame label={t('shopForm.address.currency')} aside={t('shopForm.address.currencyUse')}>
         <Select
           searchable
           icon="cash-outline"

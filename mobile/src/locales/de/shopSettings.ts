@@ -83,7 +83,7 @@ export const shopForm = {
     timezone: 'Zeitzone',
     timeThere: 'Dort ist es jetzt {{time}}',
     currency: 'Währung',
-    forEstimates: 'Für Kostenvoranschläge',
+    currencyUse: 'Für Preise und Rechnungen',
   },
   region: {
     title: 'Zeitzone und Währung',

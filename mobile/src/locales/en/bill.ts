@@ -11,7 +11,7 @@ export const bill = {
     approved: 'Approved',
     declined: 'Declined',
   },
-  estimateWithTax: 'The whole amount to pay, with {{label}}.',
+  estimateWithTax: 'The whole amount to pay ({{label}} included).',
   paymentRow: '{{kind}} · {{method}}, {{day}}',
   paymentBrief: '{{amount}} · {{method}}',
   balance: {
@@ -81,7 +81,7 @@ export const taxForm = {
   kind: 'Tax on bills',
   none: { title: 'No tax', text: 'Bills show no tax.' },
   added: { title: 'Added on top', text: 'Your prices are before tax, as with a sales tax.' },
-  included: { title: 'Included in prices', text: 'Your prices hold it already, as with VAT.' },
+  included: { title: 'Included in prices', text: 'Your prices already include it, as with VAT.' },
   label: 'Name of the tax',
   labelHint: 'As bills should show it, such as VAT, GST or Sales tax.',
   percent: 'Rate (%)',

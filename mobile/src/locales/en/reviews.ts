@@ -108,7 +108,7 @@ export const reviewReply = {
 export const reviewReport = {
   open: 'Report',
   title: 'Report this review',
-  help: 'Mendlane reads it and may hide it. A low rating alone is no reason to.',
+  help: 'Mendlane reads it and may hide it. A low rating alone isn’t enough.',
   reason: 'Reason',
   reasons: {
     abusive: 'It’s abusive or hateful',

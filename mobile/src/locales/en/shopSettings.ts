@@ -82,7 +82,7 @@ export const shopForm = {
     timezone: 'Time zone',
     timeThere: '{{time}} there now',
     currency: 'Currency',
-    forEstimates: 'For estimates',
+    currencyUse: 'For prices and bills',
   },
   region: {
     title: 'Time zone and currency',
@@ -111,7 +111,7 @@ export const shopForm = {
   pin: {
     title: 'Pin on the map',
     question: 'Put the pin on your door',
-    help: 'Customers then see a true distance, and directions lead right to you.',
+    help: 'With an exact pin, customers see a true distance and directions lead right to you.',
     onMap: 'On the map',
     map: 'Where customers will see your shop',
     at: {

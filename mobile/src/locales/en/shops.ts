@@ -54,7 +54,7 @@ export const shop = {
   website: 'Website',
   websiteAt: 'Website: {{site}}',
   turnaroundTitle: 'Turnaround',
-  measuredRepair: 'typical, measured',
+  measuredRepair: 'on past repairs',
   usually_zero: 'Usually done the same day',
   usually_one: 'Usually done in {{count}} day',
   usually_other: 'Usually done in {{count}} days',

@@ -32,6 +32,6 @@ export const cannotBook = {
 };
 
 export const sameDevice = {
-  title: 'Is it a device that you’ve saved?',
+  title: 'Is it one of your devices?',
   help: 'You entered {{device}}. Choosing the saved one keeps its repairs in one history.',
 };

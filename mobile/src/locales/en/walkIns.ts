@@ -61,7 +61,8 @@ export const walkIn = {
     'No e-mail goes to this address: it has had its limit for a day, or has turned them off. Show them the code below.',
   correct: 'Correct details',
   correctEntry: 'Correct device or fault',
-  correctHelp: 'A new address gets the link. Removing the address replaces the link.',
+  correctHelp:
+    'A new e-mail address is sent the tracking link. Removing the address replaces the link.',
   closedHelp: 'The record is closed, so only the e-mail address can still change.',
   needsConnection: 'Changes to a walk-in need a connection.',
   link: {
@@ -114,7 +115,7 @@ export const claim = {
   title: 'Your repair',
   question: 'Is this your repair?',
   help: 'Add it to get its updates, write to the shop and keep its service record.',
-  account: 'It goes to {{email}} for good, and its link ends.',
+  account: 'It’s added to {{email}} for good, and its tracking link stops working.',
   add: 'Add to my account',
   addBrief: 'Add it',
   notMine: 'Not mine',

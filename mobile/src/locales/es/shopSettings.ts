@@ -83,7 +83,7 @@ export const shopForm = {
     timezone: 'Zona horaria',
     timeThere: 'Hora local: {{time}}',
     currency: 'Moneda',
-    forEstimates: 'Para presupuestos',
+    currencyUse: 'Para precios y cobros',
   },
   region: {
     title: 'Zona horaria y moneda',

@@ -83,7 +83,7 @@ export const shopForm = {
     timezone: 'タイムゾーン',
     timeThere: '現地は現在{{time}}',
     currency: '通貨',
-    forEstimates: '見積もりに使用',
+    currencyUse: '料金と請求に使用',
   },
   region: {
     title: 'タイムゾーンと通貨',

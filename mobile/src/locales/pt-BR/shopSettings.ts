@@ -81,7 +81,7 @@ export const shopForm = {
     timezone: 'Fuso horário',
     timeThere: 'Hora local: {{time}}',
     currency: 'Moeda',
-    forEstimates: 'Para os orçamentos',
+    currencyUse: 'Para preços e cobranças',
   },
   region: {
     title: 'Fuso horário e moeda',
