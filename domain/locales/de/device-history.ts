@@ -8,6 +8,7 @@ export const deviceHistory = {
   records_one: 'Servicebericht',
   records_other: 'Serviceberichte',
   warrantyUntil: 'Garantie bis',
+  latest: 'letzter Bericht',
   repairs: 'Reparaturen',
   empty: 'Im Konto des Besitzers ist keine Reparatur dieses Geräts erfasst.',
   untitled: 'Reparatur',

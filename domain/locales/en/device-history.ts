@@ -9,6 +9,7 @@ export const deviceHistory = {
   records_one: 'shop record',
   records_other: 'shop records',
   warrantyUntil: 'warranty until',
+  latest: 'latest record',
   repairs: 'Repairs',
   empty: 'No repair of this device is on record in its owner’s account.',
   untitled: 'Repair',

@@ -8,6 +8,7 @@ export const deviceHistory = {
   records_one: 'ficha de taller',
   records_other: 'fichas de taller',
   warrantyUntil: 'fin de la garantía',
+  latest: 'última ficha',
   repairs: 'Reparaciones',
   empty: 'En la cuenta de su propietario no consta ninguna reparación de este dispositivo.',
   untitled: 'Reparación',

@@ -7,6 +7,7 @@ export const deviceHistory = {
   },
   records_other: '店舗の記録',
   warrantyUntil: '保証期限',
+  latest: '最新の記録',
   repairs: '修理',
   empty: '所有者のアカウントに、この機器の修理記録はありません。',
   untitled: '修理',

@@ -10,6 +10,7 @@ export const deviceHistory = {
   records_one: 'registro de loja',
   records_other: 'registros de lojas',
   warrantyUntil: 'garantia até',
+  latest: 'último registro',
   repairs: 'Reparos',
   empty: 'Não há reparos deste aparelho registrados na conta do dono.',
   untitled: 'Reparo',

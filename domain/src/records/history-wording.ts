@@ -7,6 +7,7 @@ type Phrase =
   | 'title'
   | 'records'
   | 'warrantyUntil'
+  | 'latest'
   | 'untitled'
   | 'promise'
   | 'doubt'
@@ -85,6 +86,8 @@ export function wordHistory(history: DeviceHistory, reader: HistoryReader) {
   const records = entries.flatMap(({ record }) => record ?? []);
   const covered = known(...records.map((record) => record.inWarranty && record.warrantyUntil));
   const count = records.length;
+  const date = covered.sort().at(-1) ?? entries.find(({ record }) => record)?.date;
+  const label = t(`deviceHistory.${covered.length > 0 ? 'warrantyUntil' : 'latest'}`);
   return {
     eyebrow: t('deviceHistory.title'),
     heading: deviceName(history.device),
@@ -93,10 +96,7 @@ export function wordHistory(history: DeviceHistory, reader: HistoryReader) {
       : t('deviceHistory.serial.none'),
     figures: [
       { value: String(count), label: t('deviceHistory.records', { count }) },
-      ...covered
-        .sort()
-        .slice(-1)
-        .map((date) => ({ value: formatDate(date), label: t('deviceHistory.warrantyUntil') })),
+      ...known(date).map((day) => ({ value: formatDate(day), label })),
     ],
     entries: entries.map((entry) => wordEntry(entry, reader)),
     smallPrint: t(`deviceHistory.${history.mayBeIncomplete ? 'doubt' : 'promise'}`),

@@ -25,16 +25,16 @@ export const STYLES = /* css */ `${fontFaces.join('')}
 
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--page); color: var(--ink); overflow-wrap: anywhere;
-  text-rendering: geometricPrecision; word-spacing: 0.04em;
+  text-rendering: geometricPrecision; word-spacing: 0.04em; text-wrap-style: pretty;
   font: 500 0.9375rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif }
 a { color: var(--link) }
 :focus-visible { outline: 2px solid var(--link); outline-offset: 2px }
 
 header { background: var(--card); border-bottom: 1px solid var(--hairline) }
 header p, main { max-width: 35rem; margin: 0 auto; padding: 12px 16px }
-header .pill { margin-inline-start: auto; letter-spacing: 0 }
+header .pill { margin-inline-start: auto; font-size: min(0.75rem, 16px); letter-spacing: 0 }
 header p { display: flex; flex-wrap: wrap; align-items: center; gap: 10px;
-  font-size: 1.375rem; font-weight: 800; letter-spacing: -0.02em }
+  font-size: min(1.375rem, 28px); font-weight: 800; letter-spacing: -0.02em }
 main { display: grid; gap: 12px; padding-bottom: 40px }
 
 .hero { padding: 20px; border-radius: 20px; color: #ffffff;
@@ -44,7 +44,7 @@ main { display: grid; gap: 12px; padding-bottom: 40px }
 h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -0.02em }
 .figures { display: flex; flex-wrap: wrap; gap: 8px 12px; margin-top: 14px; padding-top: 14px;
   border-top: 1px solid #ffffff33 }
-.figures p { flex: 1 0 7rem; max-width: 100%; overflow-wrap: break-word }
+.figures p { flex: 1 0 auto; max-width: 100%; overflow-wrap: break-word }
 .figures b { display: block; font-size: 1.125rem; color: #ffffff }
 b, h2, h3 { font-size: inherit; font-weight: 800 }
 h2 { margin-top: 6px; font-size: 0.75rem; letter-spacing: 0.08em; text-transform: uppercase;
@@ -77,7 +77,7 @@ ${tones.join('')}
 ::placeholder { color: var(--muted) }
 .steps { display: flex; flex-wrap: wrap; gap: 6px; padding: 0 0 4px; list-style: none;
   font-size: 0.75rem; color: var(--muted) }
-.steps li { flex: 1 1 3.25rem; overflow-wrap: normal }
+.steps li { flex: 1 1 3rem; white-space: nowrap }
 .steps li::before { content: ''; display: block; height: 6px; margin-bottom: 6px; border-radius: 3px;
   background: var(--outline) }
 .steps .reached { color: var(--ink); font-weight: 800 }
