@@ -71,9 +71,10 @@ export const HISTORY: Scene[] = [
     who: 'troubledCustomer',
     async path({ cast: { troubledCustomer } }) {
       const [id, double] = [randomUUID(), randomUUID()];
-      const saved = { kind: 'tablet', brand: 'Apple', serial: 'DMPX82JDR2' };
+      const saved = { kind: 'tablet', brand: 'Apple', serial: `DM${id.slice(0, 8).toUpperCase()}` };
       await troubledCustomer.put(`/devices/${id}`, { ...saved, model: 'iPad mini 6' });
-      await troubledCustomer.put(`/devices/${double}`, { ...saved, model: 'iPad' });
+      await troubledCustomer.put(`/devices/${double}`, { ...saved, model: 'iPad', serial: null });
+      await troubledCustomer.patch(`/devices/${double}`, { serial: saved.serial });
       return `devices/${id}`;
     },
     shows: 'Saved more than once',
