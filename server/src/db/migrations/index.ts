@@ -37,6 +37,7 @@ import { reports } from './0036-reports';
 import { emailChange } from './0037-email-change';
 import { languages } from './0038-languages';
 import { capacity } from './0039-capacity';
+import { bookedRepairs } from './0040-booked-repairs';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -79,4 +80,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0037-email-change': emailChange,
   '0038-languages': languages,
   '0039-capacity': capacity,
+  '0040-booked-repairs': bookedRepairs,
 };

@@ -14,7 +14,10 @@ import { readRepair } from './queries';
 import { hasReply } from './question';
 import { repairChange } from './repair-action';
 
-async function recordAnswer(locked: LockedRepair, { decision, amountMinor }: EstimateAnswer) {
+export async function recordAnswer(
+  locked: LockedRepair,
+  { decision, amountMinor }: EstimateAnswer,
+) {
   const repair = await readRepair(locked.trx, locked.repair);
   const current = amountMinor === repair.estimateMinor;
   if (current && decision === repair.estimateDecision) return;

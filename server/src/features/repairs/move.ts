@@ -37,7 +37,8 @@ export async function applyMove(locked: LockedRepair, move: Move): Promise<void>
   const detail = move.noShow ? { noShow: true } : null;
   const said = { note: words, confirmedSlot, estimateMinor, detail };
   await addEvent(paid, { kind: 'move', to, ...said }, effects);
-  if (to === 'collected') await countCollected(trx, repair.shopId);
+  // A shop can enter any walk-in that it likes, so none counts in its public figures.
+  if (to === 'collected' && !repair.walkIn) await countCollected(trx, repair.shopId);
 }
 
 export const moveRepair = repairChange(applyMove);

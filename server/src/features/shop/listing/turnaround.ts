@@ -1,4 +1,4 @@
-import { LIMITS, typicalTurnaroundDays, VOID_CAUSE } from '@mendlane/domain';
+import { LIMITS, typicalTurnaroundDays } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
 import type { Trx } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
@@ -9,12 +9,12 @@ const medianHours = (shopId: Expression<string>) => sql<number | null>`(
   )::numeric, 1)
   from (
     select id from repairs where shop_id = ${shopId} and status = 'collected'
+      and closed_at is not null and not walk_in
     order by closed_at desc limit ${LIMITS.measuredRepairs}
   ) as recent
   join status_events as checked_in on checked_in.repair_id = recent.id and checked_in."to" = 'checked_in'
   join status_events as ready on ready.repair_id = recent.id and ready."to" = 'ready'
   where checked_in.kind = 'move' and ready.kind = 'move'
-    and ready.cause is distinct from ${sql.lit(VOID_CAUSE)}
   having count(*) >= ${LIMITS.measuredRepairsMin}
 )`;
 
@@ -26,7 +26,7 @@ const addCollected = prepare((db, { shopId }: Placeholders<{ shopId: string }>) 
     .returning(['measuredTurnaroundHours', 'turnaroundDays', 'typicalDays']),
 );
 
-/** Call once a repair is stored as collected, under its shop's lock. */
+/** Call once a booked repair is stored as collected, under its shop's lock. */
 export async function countCollected(trx: Trx, shopId: string): Promise<void> {
   for (const shop of await addCollected(trx, { shopId })) {
     const typicalDays = typicalTurnaroundDays(shop);
