@@ -11,8 +11,8 @@ export const otherNames = {
     other: ['Others', 'Other devices'],
   },
   services: {
-    screen: ['Display'],
-    battery: ['Batteries'],
+    screen: ['Display', 'Cracked screen'],
+    battery: ['Batteries', 'Weak battery'],
     charging: ['Charging port'],
     power: ['Power failure'],
     liquid: ['Water damage'],

@@ -35,6 +35,7 @@ const needsFor = async (q: string) =>
 test.each([
   'iphone 13 screen',
   'SCREEN iPhone 13',
+  'iphone 13 cracked screen',
   'iphone screen 13',
   '13 iphone screen',
   'iphone13 scr',
