@@ -40,6 +40,27 @@ export function formatAge(instant: Date | string, now: Date): string {
   return formatDay(then, now);
 }
 
+/**
+ * i18next's `context`. A sentence is written for a date, and a language adds `_relative` or
+ * `_weekday` where those need other words: "Vence el 18 dic", but "Vence mañana".
+ */
+function sentenceForm(days: number): string | undefined {
+  if (Math.abs(days) <= 1) return 'relative';
+  return Math.abs(days) < WEEK_DAYS ? 'weekday' : undefined;
+}
+
+/** For a sentence with `{{day}}`. */
+export const dayInSentence = (instant: Date, now: Date, zone = region.timezone) => ({
+  day: formatDay(instant, now, zone),
+  context: sentenceForm(daysAhead(instant, now, zone)),
+});
+
+/** For a sentence with `{{age}}`. */
+export const ageInSentence = (instant: Date | string, now: Date) => ({
+  age: formatAge(instant, now),
+  context: sentenceForm(daysAhead(new Date(instant), now)),
+});
+
 /** The time alone today, and with its day otherwise. */
 export function formatMoment(instant: string, now: Date): string {
   const then = new Date(instant);

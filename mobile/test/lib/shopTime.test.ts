@@ -1,6 +1,8 @@
 import '@/lib/i18n';
+import { t } from 'i18next';
 import { describeOpening } from '@/lib/discovery/shopFacts';
 import { setLanguageChoice } from '@/lib/language';
+import { ageInSentence, dayInSentence } from '@/lib/relativeTime';
 import { formatSlot } from '@/lib/shopTime';
 import { aShop } from '../support/fixtures';
 
@@ -39,4 +41,20 @@ test.each([
   const opening = describeOpening(aShop({ hours, timezone: 'America/Tijuana' }), new Date(now));
   await setLanguageChoice('en');
   expect(plain(opening.label)).toMatch(label);
+});
+
+test.each([
+  ['es', 'invite.open.when', '2027-01-08T20:00Z', 'Vence mañana'],
+  ['es', 'invite.open.when', '2027-01-11T20:00Z', 'Vence el lun'],
+  ['es', 'repairs.updated', '2027-01-07T19:55Z', 'Actualizado hace 5 min'],
+  ['de', 'repairs.updated', '2027-01-06T20:00Z', 'Aktualisiert gestern'],
+  ['de', 'benchCard.due', '2027-01-20T20:00Z', 'Fällig am 20. Jan.'],
+  ['pt-BR', 'repairs.updated', '2027-01-04T20:00Z', 'Atualizado seg.'],
+  ['en', 'invite.open.when', '2027-01-08T20:00Z', 'Expires tomorrow'],
+])('in %s, %s for %s is a whole sentence', async (language, key, when, sentence) => {
+  const [then, now] = [new Date(when), new Date('2027-01-07T20:00Z')];
+  await setLanguageChoice(language);
+  const said = t(key, { ...dayInSentence(then, now), ...ageInSentence(then, now) });
+  await setLanguageChoice('en');
+  expect(plain(said)).toBe(sentence);
 });

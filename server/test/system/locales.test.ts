@@ -3,6 +3,7 @@ import { LANGUAGES } from '@mendlane/domain';
 import { describe, expect, test } from 'vitest';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
+const DAY_FORM = /_(relative|weekday)$/;
 
 const flatten = (words: object, path = ''): [string, string | string[]][] =>
   Object.entries(words).flatMap(([key, value]) =>
@@ -45,8 +46,10 @@ describe.each(LANGUAGES)('language %s:', (language) => {
           : key,
       ),
     );
-    // A language may add a form where English needs none: "0 reparos", "a la 1:00".
+    // A language may add a form where English needs none: "0 reparos", "a la 1:00", "Vence mañana".
     const isOwnForm = (key: string) =>
+      (DAY_FORM.test(key) &&
+        /\{\{(day|age)\}\}/.test(String(english.get(key.replace(DAY_FORM, ''))))) ||
       (key.endsWith('_zero') && english.has(key.replace(PLURAL, '_other'))) ||
       (forms.has(PLURAL.exec(key)?.[1]) &&
         english.get(key.replace(PLURAL, ''))?.includes('{{time'));
@@ -60,7 +63,7 @@ describe.each(LANGUAGES)('language %s:', (language) => {
   test('has the placeholders of the English', async () => {
     const differing = [...(await wordsOf(language))].filter(([key, text]) => {
       const original =
-        english.get(key) ??
+        english.get(key.replace(DAY_FORM, '')) ??
         english.get(key.replace(PLURAL, '_other')) ??
         english.get(key.replace(PLURAL, ''));
       if (original === undefined || key === 'server.day') return false;

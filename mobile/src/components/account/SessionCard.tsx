@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { sessionName } from '@/lib/account/sessionName';
-import { formatAge, formatDay } from '@/lib/relativeTime';
+import { ageInSentence, dayInSentence } from '@/lib/relativeTime';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 
@@ -52,14 +52,14 @@ export function SessionCard({ session, now, onSignOut }: Props) {
       <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-hairline pt-3">
         <IconLine
           icon="key-outline"
-          text={t('sessions.signedIn', { day: formatDay(new Date(signedInAt), now) })}
+          text={t('sessions.signedIn', dayInSentence(new Date(signedInAt), now))}
         />
         {current ? (
           <Pill tone="emerald" label={t('sessions.inUse')} />
         ) : (
           <IconLine
             icon="time-outline"
-            text={t('sessions.lastUsed', { age: formatAge(lastUsedAt, now) })}
+            text={t('sessions.lastUsed', ageInSentence(lastUsedAt, now))}
           />
         )}
       </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { formatInstant } from '@/lib/dates';
-import { formatDay } from '@/lib/relativeTime';
+import { dayInSentence } from '@/lib/relativeTime';
 import { withZone } from '@/lib/shopTime';
 import { useTextRoom } from '@/theme/useTextRoom';
 
@@ -21,7 +21,7 @@ export function NextDropOff({ shop, children }: { shop: Schedule; children?: Rea
       <View accessible style={room}>
         <Text variant="meta" growth="slight">
           {slot
-            ? t('shop.nextDropOff', { day: formatDay(slot, now, timezone) })
+            ? t('shop.nextDropOff', dayInSentence(slot, now, timezone))
             : t('shop.noDropOff', { days: LIMITS.bookingDays })}
         </Text>
         <Text variant="rowTitle" growth="slight">

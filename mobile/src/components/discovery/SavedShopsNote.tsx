@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import type { ShopResults } from '@/hooks/discovery/useShopResults';
 import { useNow } from '@/hooks/useNow';
-import { formatAge } from '@/lib/relativeTime';
+import { ageInSentence } from '@/lib/relativeTime';
 
 export function SavedShopsNote({ results, savedAt }: { results: ShopResults; savedAt: Date }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function SavedShopsNote({ results, savedAt }: { results: ShopResults; sav
   }
   return (
     <View className="flex-row items-center justify-between rounded-control bg-well pl-3.5">
-      <IconLine icon="time-outline" text={t('shops.saved', { age: formatAge(savedAt, now) })} />
+      <IconLine icon="time-outline" text={t('shops.saved', ageInSentence(savedAt, now))} />
       <Button
         look="plain"
         label={t('common.tryAgain')}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useSyncedAt, useWhyBehind } from '@/hooks/useConnection';
 import { useNow } from '@/hooks/useNow';
 import { describeConnection, type ConnectionCause } from '@/lib/problems';
-import { formatAge } from '@/lib/relativeTime';
+import { ageInSentence } from '@/lib/relativeTime';
 import { Column } from './Column';
 
 function Bar({ cause }: { cause: ConnectionCause }) {
@@ -16,14 +16,14 @@ function Bar({ cause }: { cause: ConnectionCause }) {
   if (cause === 'updating' && !syncedAt) return null;
 
   const { icon, title } = describeConnection(cause);
-  const age = syncedAt && formatAge(syncedAt, now);
+  const age = syncedAt && ageInSentence(syncedAt, now);
   return (
     <View role="status" className="border-b border-amber-line bg-amber-fill">
       <Column className="py-2">
         <IconLine
           icon={icon}
           color="amber-text"
-          text={age ? t('failure.savedData', { cause: title, age }) : title}
+          text={age ? t('failure.savedData', { cause: title, ...age }) : title}
         />
         {cause === 'unreachable' && (
           <Text variant="caption" color="amber-text" growth="slight" className="pl-[22px]">

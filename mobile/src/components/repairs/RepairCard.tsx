@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import { useIsInPane } from '@/hooks/usePane';
-import { formatAge } from '@/lib/relativeTime';
+import { ageInSentence } from '@/lib/relativeTime';
 import { unansweredEstimate } from '@/lib/repairs/estimates';
 import { describeParts } from '@/lib/repairs/parts';
 import { describeReadyBy } from '@/lib/repairs/readyBy';
@@ -56,9 +56,7 @@ export function RepairCard({ repair, now, unanswered = false, onPress }: Props) 
         <View className="h-px bg-hairline" />
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="meta">
-          {t('repairs.updated', { age: formatAge(repair.updatedAt, now) })}
-        </Text>
+        <Text variant="meta">{t('repairs.updated', ageInSentence(repair.updatedAt, now))}</Text>
         <Text variant="strong" color={unanswered || needsYou ? 'link' : 'ink'}>
           {next}
         </Text>

@@ -7,13 +7,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useResendInvite, useRevokeInvite } from '@/hooks/team/useTeam';
 import { useNow } from '@/hooks/useNow';
 import { isRefusal } from '@/lib/problems';
-import { formatAge } from '@/lib/relativeTime';
+import { ageInSentence } from '@/lib/relativeTime';
 import { toastThen } from '@/lib/toast';
 
 export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
   const { t } = useTranslation();
   const email = formatEmail(invite.email);
-  const age = formatAge(invite.sentAt, useNow());
+  const age = ageInSentence(invite.sentAt, useNow());
   const changes = { revoke: useRevokeInvite(), resend: useResendInvite() };
   const error = changes.revoke.error ?? changes.resend.error;
   if (isRefusal(error, 'not_found')) {
@@ -31,7 +31,7 @@ export function SentInviteSheet({ invite, onClose }: { invite: Invite; onClose: 
   return (
     <Sheet
       title={email}
-      subtitle={t('invite.lastSent', { age, days: TEAM.inviteDays })}
+      subtitle={t('invite.lastSent', { ...age, days: TEAM.inviteDays })}
       onClose={onClose}
       actions={
         <>

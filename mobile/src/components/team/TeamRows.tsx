@@ -8,7 +8,7 @@ import { Monogram } from '@/components/ui/Monogram';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatDay } from '@/lib/relativeTime';
+import { dayInSentence } from '@/lib/relativeTime';
 import { withNeutral } from '@/lib/tolerant';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
@@ -64,7 +64,7 @@ export function MemberRow({
       name={own ? t('team.you', { name }) : name}
       email={email}
       pill={<Pill {...ROLE_LOOKS[role]} label={t(`team.role.${role}`)} />}
-      when={t('team.joined', { day: formatDay(new Date(joinedAt), now) })}
+      when={t('team.joined', dayInSentence(new Date(joinedAt), now))}
       onPress={onPress}
     />
   );
@@ -80,7 +80,7 @@ export function InviteRow({ invite, now, onPress }: Shared & { invite: Invite })
       picture={<IconTile icon="mail-outline" tone={tone} />}
       name={formatEmail(invite.email)}
       pill={<Pill tone={tone} label={t(`invite.${state}.label`)} />}
-      when={t(`invite.${state}.when`, { day: formatDay(expiresAt, now) })}
+      when={t(`invite.${state}.when`, dayInSentence(expiresAt, now))}
       onPress={onPress}
     />
   );

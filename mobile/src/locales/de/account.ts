@@ -87,8 +87,10 @@ export const sessions = {
   browserOn: '{{browser}} auf {{system}}',
   kind: { app: 'Mendlane-App', browser: 'Browser' },
   inUse: 'Gerade aktiv',
-  signedIn: 'Angemeldet: {{day}}',
-  lastUsed: 'Zuletzt aktiv: {{age}}',
+  signedIn: 'Angemeldet am {{day}}',
+  signedIn_relative: 'Angemeldet {{day}}',
+  lastUsed: 'Zuletzt am {{age}} aktiv',
+  lastUsed_relative: 'Zuletzt {{age}} aktiv',
   none: 'Keine anderen Geräte',
   noneHelp: 'Sie sind nur hier angemeldet.',
   advice:

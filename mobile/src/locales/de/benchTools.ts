@@ -13,7 +13,8 @@ export const parts = {
   help: 'Der Kunde wird informiert und sieht das Datum.',
   label: 'Teile erwartet',
   expected: 'Erwartet: {{day}}',
-  due: 'Teile erwartet: {{day}}',
+  due: 'Teile kommen am {{day}}',
+  due_relative: 'Teile kommen {{day}}',
   late: 'Teile fällig seit {{day}}',
   withdrawsReadyBy: 'Das liegt nach dem Fertigtermin ({{day}}), der damit zurückgenommen wird.',
   end: 'Warten beenden',
@@ -25,7 +26,8 @@ export const parts = {
 
 export const benchCard = {
   line: '{{name}} · {{reference}}',
-  due: 'Fällig: {{day}}',
+  due: 'Fällig am {{day}}',
+  due_relative: 'Fällig {{day}}',
   today: 'Heute, {{time}}',
   unclaimed: 'Nicht abgeholt',
   since: {

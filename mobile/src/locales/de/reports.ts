@@ -4,7 +4,8 @@ export const reports = {
   ownerOnly: 'Nur der Inhaber sieht die Auswertungen der Werkstatt.',
   export: 'Als CSV exportieren',
   fileName: 'Auswertung {{from}} bis {{to}}',
-  saved: 'Sie sehen gespeicherte Zahlen ({{age}}).',
+  saved: 'Diese Zahlen wurden am {{age}} gespeichert.',
+  saved_relative: 'Diese Zahlen wurden {{age}} gespeichert.',
   periods: {
     today: 'Heute',
     yesterday: 'Gestern',

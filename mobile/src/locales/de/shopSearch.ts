@@ -118,7 +118,8 @@ export const shops = {
   further: 'Weiter entfernt',
   fromMap: 'Auf der Karte gewählt',
   others: 'Weitere Werkstätten',
-  saved: 'Gespeicherter Stand: {{age}}',
+  saved: 'Gespeichert am {{age}}',
+  saved_relative: 'Gespeichert {{age}}',
   moreFailed: 'Weitere Werkstätten ließen sich nicht laden',
   none: {
     anywhere: 'Noch ist keine Werkstatt dabei. Schauen Sie bald wieder vorbei.',

@@ -95,7 +95,9 @@ export const invite = {
   open: { label: 'Eingeladen', when: 'Gilt bis {{day}}' },
   expired: { label: 'Abgelaufen', when: 'Galt bis {{day}}' },
   lastSent:
-    'Die Einladung ist gesendet ({{age}}). Erneut gesendet gilt sie wieder {{days}} Tage. Beim Widerrufen erlischt der Link.',
+    'Die Einladung wurde am {{age}} gesendet. Erneut gesendet gilt sie wieder {{days}} Tage. Beim Widerrufen erlischt der Link.',
+  lastSent_relative:
+    'Die Einladung wurde {{age}} gesendet. Erneut gesendet gilt sie wieder {{days}} Tage. Beim Widerrufen erlischt der Link.',
   answered:
     'Diese Einladung wurde gerade beantwortet. Wer beigetreten ist, steht unter „Mitglieder“.',
   resend: { action: 'Erneut senden', done: 'Einladung erneut gesendet' },

@@ -93,8 +93,10 @@ export const sessions = {
   browserOn: '{{browser}} en {{system}}',
   kind: { app: 'App de Mendlane', browser: 'Navegador web' },
   inUse: 'En uso ahora',
-  signedIn: 'Inicio de sesión: {{day}}',
-  lastUsed: 'Último uso: {{age}}',
+  signedIn: 'Sesión iniciada el {{day}}',
+  signedIn_relative: 'Sesión iniciada {{day}}',
+  lastUsed: 'Se usó por última vez el {{age}}',
+  lastUsed_relative: 'Se usó por última vez {{age}}',
   none: 'No hay otros dispositivos',
   noneHelp: 'Solo tienes la sesión abierta aquí.',
   advice:

@@ -13,8 +13,10 @@ export const parts = {
   help: 'Avisaremos al cliente, que verá la fecha.',
   label: 'Llegada de piezas',
   expected: 'Llegada: {{day}}',
-  due: 'Piezas: {{day}}',
-  late: 'Piezas atrasadas: {{day}}',
+  due: 'Piezas para el {{day}}',
+  due_relative: 'Piezas para {{day}}',
+  late: 'Faltan piezas desde el {{day}}',
+  late_relative: 'Faltan piezas desde {{day}}',
   withdrawsReadyBy: 'Es posterior a la fecha prevista ({{day}}), que se retirará.',
   end: 'Terminar la espera',
   notice: {
@@ -25,7 +27,8 @@ export const parts = {
 
 export const benchCard = {
   line: '{{name}} · {{reference}}',
-  due: 'Previsto: {{day}}',
+  due: 'Para el {{day}}',
+  due_relative: 'Para {{day}}',
   today: 'Hoy, {{time}}',
   unclaimed: 'Sin reclamar',
   since: {

@@ -4,7 +4,8 @@ export const reports = {
   ownerOnly: 'Solo el propietario del taller puede ver sus informes.',
   export: 'Exportar en CSV',
   fileName: 'Informe del {{from}} al {{to}}',
-  saved: 'Estas son las cifras guardadas ({{age}}).',
+  saved: 'Estas cifras se guardaron el {{age}}.',
+  saved_relative: 'Estas cifras se guardaron {{age}}.',
   periods: {
     today: 'Hoy',
     yesterday: 'Ayer',

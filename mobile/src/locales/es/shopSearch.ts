@@ -117,7 +117,8 @@ export const shops = {
   further: 'Más lejos',
   fromMap: 'Elegido en el mapa',
   others: 'Otros talleres',
-  saved: 'Talleres guardados ({{age}})',
+  saved: 'Talleres guardados el {{age}}',
+  saved_relative: 'Talleres guardados {{age}}',
   moreFailed: 'No se pudieron cargar más talleres',
   none: {
     anywhere: 'Aún no se ha unido ningún taller. Vuelve pronto.',

@@ -11,7 +11,8 @@ export const team = {
   invites: 'Invitaciones',
   role: { owner: 'Propietario', tech: 'Técnico', unknown: 'Miembro del equipo' },
   you: '{{name}} (tú)',
-  joined: 'Se unió: {{day}}',
+  joined: 'Se unió el {{day}}',
+  joined_relative: 'Se unió {{day}}',
   ownerStays: 'Para dejar el taller, cédeselo antes a otra persona.',
   news: {
     title: 'Novedades del equipo',
@@ -89,10 +90,12 @@ export const invite = {
   send: 'Enviar invitación',
   sent: 'Invitación enviada',
   already: 'Ese correo ya tiene una invitación. Ábrela en la lista para reenviarla.',
-  open: { label: 'Enviada', when: 'Vence: {{day}}' },
-  expired: { label: 'Vencida', when: 'Venció: {{day}}' },
+  open: { label: 'Enviada', when: 'Vence el {{day}}', when_relative: 'Vence {{day}}' },
+  expired: { label: 'Vencida', when: 'Venció el {{day}}', when_relative: 'Venció {{day}}' },
   lastSent:
-    'Último envío: {{age}}. Si la reenvías, tendrá {{days}} días desde ahora. Si la anulas, el enlace deja de funcionar.',
+    'Se envió el {{age}}. Si la reenvías, tendrá {{days}} días desde ahora. Si la anulas, el enlace deja de funcionar.',
+  lastSent_relative:
+    'Se envió {{age}}. Si la reenvías, tendrá {{days}} días desde ahora. Si la anulas, el enlace deja de funcionar.',
   answered:
     'Esta invitación acaba de recibir respuesta. Si la persona se unió, la verás en Miembros.',
   resend: { action: 'Reenviar invitación', done: 'Invitación reenviada' },

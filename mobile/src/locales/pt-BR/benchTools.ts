@@ -25,7 +25,7 @@ export const parts = {
 
 export const benchCard = {
   line: '{{name}} · {{reference}}',
-  due: 'Prazo: {{day}}',
+  due: 'Para {{day}}',
   today: 'Hoje, {{time}}',
   unclaimed: 'Não retirado',
   since: {

@@ -4,7 +4,9 @@ export const reports = {
   ownerOnly: 'Só o proprietário da loja pode ver os relatórios.',
   export: 'Exportar em CSV',
   fileName: 'Relatório de {{from}} a {{to}}',
-  saved: 'Estes são os números salvos ({{age}}).',
+  saved: 'Os números salvos em {{age}} aparecem aqui.',
+  saved_relative: 'Os números salvos {{age}} aparecem aqui.',
+  saved_weekday: 'Os números salvos {{age}} aparecem aqui.',
   periods: {
     today: 'Hoje',
     yesterday: 'Ontem',

@@ -117,7 +117,9 @@ export const shops = {
   further: 'Mais distantes',
   fromMap: 'Escolhida no mapa',
   others: 'Outras lojas',
-  saved: 'Lojas salvas ({{age}})',
+  saved: 'Lojas salvas em {{age}}',
+  saved_relative: 'Lojas salvas {{age}}',
+  saved_weekday: 'Lojas salvas {{age}}',
   moreFailed: 'Não foi possível carregar mais lojas',
   none: {
     anywhere: 'Ainda não há lojas cadastradas. Volte em breve.',

@@ -88,7 +88,11 @@ export const invite = {
   open: { label: 'Convidado', when: 'Vale até {{day}}' },
   expired: { label: 'Expirado', when: 'Valeu até {{day}}' },
   lastSent:
-    'Enviado: {{age}}. Reenviar dá {{days}} dias a partir de agora, e revogar desativa o link.',
+    'O convite enviado em {{age}} ganha {{days}} dias a partir de agora se você reenviar. Revogar desativa o link.',
+  lastSent_relative:
+    'O convite enviado {{age}} ganha {{days}} dias a partir de agora se você reenviar. Revogar desativa o link.',
+  lastSent_weekday:
+    'O convite enviado {{age}} ganha {{days}} dias a partir de agora se você reenviar. Revogar desativa o link.',
   answered: 'Este convite acabou de ser respondido. Se a pessoa aceitou, ela está em Membros.',
   resend: { action: 'Reenviar convite', done: 'Convite reenviado' },
   revoke: { action: 'Revogar convite', done: 'Convite revogado' },

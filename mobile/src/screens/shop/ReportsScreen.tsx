@@ -20,7 +20,7 @@ import { useNow } from '@/hooks/useNow';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useOwnShop } from '@/hooks/useShops';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
-import { formatAge } from '@/lib/relativeTime';
+import { ageInSentence } from '@/lib/relativeTime';
 import { periodChoiceSchema, periodOf } from '@/lib/shop/periods';
 
 function Report({ shop }: { shop: Shop }) {
@@ -70,7 +70,7 @@ function Report({ shop }: { shop: Shop }) {
             <Notice
               tone="grey"
               icon="time-outline"
-              text={t('reports.saved', { age: formatAge(report.data.madeAt, now) })}
+              text={t('reports.saved', ageInSentence(report.data.madeAt, now))}
             >
               {report.error && (
                 <Button
