@@ -44,7 +44,7 @@ test('Profile keeps a new name and a phone number as typed', async ({ given, ope
   const customer = await given.customer();
   const page = await open(customer);
   await button(page, 'Profile').click();
-  await field(page, 'Name').fill('  Zoë   Åberg ');
+  await field(page, 'Your name').fill('  Zoë   Åberg ');
   await field(page, 'Phone number').fill('(212) 555-0142');
   await button(page, 'Back').click();
   await confirmSheet(page, 'Keep editing');

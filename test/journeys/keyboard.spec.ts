@@ -28,7 +28,7 @@ test('by keyboard, someone new signs in, finds a shop and books', async ({
   await typeInto(field(page, 'E-mail address'), 'ada@example.com\n');
   await typeInto(field(page, 'One-time code'), await stack.nextCode('ada@example.com'));
   await choose(page, /I’m a customer/);
-  await typeInto(field(page, 'Name'), 'Ada\n');
+  await typeInto(field(page, 'Your name'), 'Ada\n');
 
   await typeInto(control(page, 'searchbox', 'Repair, shop, city or postcode'), '10003\n');
   await expect(button(page, /1 shop near 10003/)).toBeVisible();

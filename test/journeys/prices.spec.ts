@@ -45,11 +45,11 @@ test('an owner builds a price list by hand and from a file, beside a second devi
 
   await button(page, 'Add a price').click();
   await field(page, 'Model').fill('iPhone 13');
-  await field(page, 'From').fill('$119');
+  await field(page, 'Price from').fill('$119');
   await field(page, 'Minutes').fill('45');
   await button(page, 'Add another').click();
   await field(page, 'Model').fill('Apple iphone13');
-  await field(page, 'From').fill('179,50');
+  await field(page, 'Price from').fill('179,50');
   await button(page, 'Done').click();
   await expect(shown(page, /^The list already has a price/)).toBeVisible();
   await field(page, 'Model').fill('Pixel 8');

@@ -46,7 +46,7 @@ test('an owner and an invited technician run the day', async ({
     await confirmSheet(owner, 'Send invite');
 
     await signIn(tech, stack, TECHNICIAN.email);
-    await field(tech, 'Name').fill(TECHNICIAN.name);
+    await field(tech, 'Your name').fill(TECHNICIAN.name);
     await button(tech, `Join ${shop.name}`).click();
     await openTab(tech, 'In progress');
     await expect(button(tech, /ML-/)).toHaveText([/Yoga/, /Legion/, /IdeaPad/]);

@@ -31,7 +31,7 @@ test('someone new joins from the e-mail and takes over, and the founder leaves',
   await signIn(priya, stack, 'priya@example.com');
   await button(priya, JOIN).click();
   await expect(shown(priya, 'Enter your name.')).toBeVisible();
-  await field(priya, 'Name').fill('Priya Nair');
+  await field(priya, 'Your name').fill('Priya Nair');
   await button(priya, JOIN).click();
   await expect(priya.getByRole('tab', { name: 'Queue' })).toBeVisible();
 

@@ -27,7 +27,7 @@ test('a profile keeps what another device saves, however the server behaves', as
 
   for (const [turn, fault] of (['slow', 'failing', 'absent', 'lost reply'] as const).entries()) {
     const [name, phone] = [`Maya ${fault}`, `+1212555014${turn}`];
-    await field(page, 'Name').fill(name);
+    await field(page, 'Your name').fill(name);
     const server = await breakServer(page, fault, /^PATCH/);
     await button(page, 'Save').click();
     await expect.poll(() => server.calls).toHaveLength(1);
@@ -41,7 +41,7 @@ test('a profile keeps what another device saves, however the server behaves', as
     expect(await maya.get('/me')).toMatchObject({ name, phone });
   }
 
-  await field(page, 'Name').fill('Maya Ito');
+  await field(page, 'Your name').fill('Maya Ito');
   await maya.patch('/me', { name: 'Maya Chen-Ito' });
   await page.reload();
   await expect(shown(page, /They aren’t saved yet/)).toBeVisible();

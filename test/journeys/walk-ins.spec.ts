@@ -100,6 +100,7 @@ test('a new customer’s mistyped address is corrected, and they follow the link
   await field(page, 'Model').fill('XPS 13');
   await control(page, 'checkbox', 'Weak battery').click();
   await field(page, 'Estimate').fill('89,50');
+  await control(page, 'checkbox', 'They agree to this estimate').click();
   await field(page, 'Deposit taken').fill('$20');
   await control(page, 'checkbox', 'Cash').click();
   await button(page, 'Serial, condition and photos').click();
@@ -114,6 +115,7 @@ test('a new customer’s mistyped address is corrected, and they follow the link
     {
       customer: { name: 'Omar Farouk', phone: '+13475550128' },
       estimateMinor: 8950,
+      estimateDecision: 'approved',
       payments: [{ amountMinor: 2000, method: 'cash' }],
       intake: { serial: 'DX13-4471', photoPaths: [expect.any(String)] },
     },
@@ -127,6 +129,7 @@ test('a new customer’s mistyped address is corrected, and they follow the link
   const theirs = await open(null, { path });
   await expect(control(theirs, 'heading', 'Dell XPS 13')).toBeVisible();
   await control(theirs, 'link', 'Sign in to answer or write').click();
+  await expect(shown(theirs, /^Signing in adds this repair to your account/)).toBeVisible();
   await enterEmailAndCode(theirs, stack, email);
   await chooseRole(theirs, 'customer', 'Omar Farouk');
   await expect(control(theirs, 'list', 'Timeline')).toContainText('Checked in');

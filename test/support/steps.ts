@@ -70,7 +70,7 @@ export async function enterEmailAndCode(page: Page, stack: Stack, email: string)
 
 export async function chooseRole(page: Page, role: 'customer' | 'business', name: string) {
   await control(page, 'radio', new RegExp(`I’m a ${role}`)).click();
-  await field(page, 'Name').fill(name);
+  await field(page, 'Your name').fill(name);
   await button(page, 'Continue').click();
 }
 

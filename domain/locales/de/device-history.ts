@@ -7,7 +7,7 @@ export const deviceHistory = {
   },
   records_one: 'Servicebericht',
   records_other: 'Serviceberichte',
-  warrantyUntil: 'Garantie bis',
+  warrantyUntil: 'Garantieende',
   latest: 'letzter Bericht',
   repairs: 'Reparaturen',
   empty: 'Im Konto des Besitzers ist keine Reparatur dieses Geräts erfasst.',

@@ -8,7 +8,7 @@ export const deviceHistory = {
   },
   records_one: 'shop record',
   records_other: 'shop records',
-  warrantyUntil: 'warranty until',
+  warrantyUntil: 'end of warranty',
   latest: 'latest record',
   repairs: 'Repairs',
   empty: 'No repair of this device is on record in its owner’s account.',

@@ -9,7 +9,7 @@ export const deviceHistory = {
   records_zero: 'registros de lojas',
   records_one: 'registro de loja',
   records_other: 'registros de lojas',
-  warrantyUntil: 'garantia até',
+  warrantyUntil: 'fim da garantia',
   latest: 'último registro',
   repairs: 'Reparos',
   empty: 'Não há reparos deste aparelho registrados na conta do dono.',

@@ -12,7 +12,14 @@ import { usePhotoTrip } from '@/hooks/repairs/usePhotoTrip';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import type { Audience } from './audience';
 import { navigationRef } from './frontScreen';
-import { DELETION_PATH, firstScreenOf, pathOf, screenForPath, stateForPath } from './linking';
+import {
+  DELETION_PATH,
+  firstScreenOf,
+  isClaimPath,
+  pathOf,
+  screenForPath,
+  stateForPath,
+} from './linking';
 import { isSignInStep, routesBeneath, signInStack } from './signInStack';
 
 const waitingSchema = z
@@ -46,7 +53,7 @@ export function useEntry(audience: Audience) {
 
   function keepForLater(path: string, onlyFor?: string) {
     setWaiting({ path, until: Date.now() + HOUR_MS, onlyFor });
-    if (!onlyFor && !purpose) setPurpose({ kind: 'link' });
+    if (!onlyFor && !purpose) setPurpose({ kind: 'link', toClaim: isClaimPath(path) });
   }
 
   const onLink = useEffectEvent((path?: string) => {

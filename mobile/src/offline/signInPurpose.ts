@@ -8,7 +8,8 @@ const BOOKING_DRAFT = 'booking-draft';
 /** What a sign-in was begun for. A booking has the draft as the visitor submitted it. */
 export const purposeSchema = z
   .discriminatedUnion('kind', [
-    z.object({ kind: z.enum(['business', 'deletion', 'link']) }),
+    z.object({ kind: z.enum(['business', 'deletion']) }),
+    z.object({ kind: z.literal('link'), toClaim: z.boolean().optional() }),
     z.object({
       kind: z.literal('booking'),
       shopId: z.string(),

@@ -46,12 +46,12 @@ test('a photo that comes after the session has ended leaves the next account no 
 test('a screen takes no typing while it is saved, and does again if that fails', async () => {
   const answer = server.hold('PATCH /me');
   await renderApp({ user: aUser(), path: 'profile' });
-  await type('Name', 'Ada King');
+  await type('Your name', 'Ada King');
   await press('Save');
-  await waitFor(() => expect(isLocked('Name')).toBe(true));
+  await waitFor(() => expect(isLocked('Your name')).toBe(true));
 
   answer(refuse('not_allowed'));
-  await waitFor(() => expect(isLocked('Name')).toBe(false));
+  await waitFor(() => expect(isLocked('Your name')).toBe(false));
   expect(screen.getByDisplayValue('Ada King')).toBeOnTheScreen();
 });
 

@@ -52,14 +52,20 @@ test('the setup card counts what is missing, and leads to it', async () => {
     phone: null,
     turnaroundDays: null,
   });
-  expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 6 done')).toBeOnTheScreen();
   await press('Say how long repairs take');
   expect(await screen.findByLabelText('Turnaround note')).toBeOnTheScreen();
 });
 
+test('a new owner’s queue leads on to the price list', async () => {
+  await open('queue', { approved: false });
+  await press('Add your prices');
+  expect(await screen.findByText('No prices yet')).toBeOnTheScreen();
+});
+
 test('an approved shop can put the setup card away', async () => {
   await open('shop', { phone: null });
-  expect(await screen.findByText('4 of 5 done')).toBeOnTheScreen();
+  expect(await screen.findByText('4 of 6 done')).toBeOnTheScreen();
   await press('Hide this list');
   expect(screen.queryByText('Finish setting up')).toBeNull();
 });

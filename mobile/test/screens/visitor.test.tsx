@@ -68,7 +68,7 @@ test('a booking and its photo outlast a business account, a wrong account and a 
   await screen.findByText('A business account can’t book');
   await press('Use another e-mail address');
   await signInAs(aUser({ id: crypto.randomUUID(), role: null, email: 'wrong@example.com' }));
-  await type('Name', 'Not Mine');
+  await type('Your name', 'Not Mine');
   await press('Sign out');
   await restart();
   expect(await storedSettings()).not.toMatch(/Not Mine|@/);

@@ -42,7 +42,7 @@ export const BOOKING: Scene[] = [
     steps: review,
     shows: 'Does this look right?',
     sheets: [
-      { name: 'other-number', opener: /^Add another number/ },
+      { name: 'other-number', opener: /^Add a number to call/ },
       { name: 'duplicate', opener: 'Submit' },
     ],
   },

@@ -15,7 +15,7 @@ export function NameField({ control, hint, onSubmit }: Props) {
     <FormField
       control={control}
       name="name"
-      label={t('profile.name')}
+      label={t('role.name')}
       hint={hint}
       icon="person-outline"
       autoComplete="name"

@@ -5,13 +5,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
+import { usePrices } from '@/hooks/shop/usePrices';
 import { useStoredFlag } from '@/hooks/useStoredSetting';
 import { setupStepsOf } from '@/lib/shop/setupSteps';
 import { SetupStepRow } from './SetupStepRow';
 
 export function SetupProgress({ shop }: { shop: Shop }) {
   const { t } = useTranslation();
-  const steps = setupStepsOf(shop);
+  // Done until the list is known to be empty, so that a finished shop never sees the card flash.
+  const steps = setupStepsOf(shop, usePrices(shop).data?.items.length !== 0);
   const [hidden, setHidden, loaded] = useStoredFlag('setup-hidden');
   const progress = { filled: steps.filter(({ done }) => done).length, total: steps.length };
   if (hidden || !loaded || progress.filled === progress.total) return null;

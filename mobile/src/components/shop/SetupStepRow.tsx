@@ -29,7 +29,11 @@ export function SetupStepRow({ step: { name, done, section } }: { step: SetupSte
     <Tappable
       aria-label={label}
       className="min-h-[44px] flex-row items-center gap-2.5"
-      onPress={() => navigation.navigate('ShopEdit', { section })}
+      onPress={() =>
+        section === 'prices'
+          ? navigation.navigate('PriceList')
+          : navigation.navigate('ShopEdit', { section })
+      }
     >
       <Icon name="ellipse-outline" size={22} color="link" />
       <Text variant="label" className="flex-1">

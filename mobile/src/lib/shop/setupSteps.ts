@@ -3,16 +3,17 @@ import { isAtDoor } from '@/lib/discovery/pinArea';
 import type { ShopSection } from './shopForm';
 
 export interface SetupStep {
-  name: 'details' | 'phone' | 'turnaround' | 'pin' | 'approval';
+  name: 'details' | 'prices' | 'phone' | 'turnaround' | 'pin' | 'approval';
   done: boolean;
   /** Where the owner does it, if it is theirs to do. */
-  section?: ShopSection;
+  section?: ShopSection | 'prices';
 }
 
-export function setupStepsOf(shop: Shop): SetupStep[] {
+export function setupStepsOf(shop: Shop, hasPrices: boolean): SetupStep[] {
   const saysHowLong = typicalTurnaroundDays(shop) !== null || shop.turnaroundNote !== null;
   return [
     { name: 'details', done: true },
+    { name: 'prices', done: hasPrices, section: 'prices' },
     { name: 'phone', done: shop.phone !== null, section: 'address' },
     { name: 'turnaround', done: saysHowLong, section: 'basics' },
     { name: 'pin', done: isAtDoor(shop), section: 'pin' },

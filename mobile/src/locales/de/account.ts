@@ -58,6 +58,7 @@ export const role = {
   help: 'Sie können das ändern, bis Sie eine Reparatur buchen oder eine Werkstatt einrichten.',
   customer: { title: 'Ich bin Kunde', text: 'Werkstatt finden, Reparatur buchen und verfolgen.' },
   staff: { title: 'Ich habe eine Werkstatt', text: 'Werkstatt eintragen und Anfragen bearbeiten.' },
+  name: 'Ihr Name',
   nameHint: 'Damit bei einer Reparatur alle wissen, mit wem sie sprechen.',
 };
 

@@ -78,7 +78,7 @@ export const reachPhone = {
   },
   field: 'Zweite Nummer',
   hint: 'Zum Entfernen leer lassen.',
-  add: 'Zweite Nummer angeben',
+  add: 'Rückrufnummer angeben',
   change: 'Zweite Nummer ändern',
   callFirst: '{{phone}} · für diese Reparatur',
   callOwn: 'Hauptnummer anrufen',

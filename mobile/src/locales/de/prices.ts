@@ -54,7 +54,7 @@ export const priceEditor = {
     service: 'Leistung',
     model: 'Modell',
     modelHint: 'Leer lassen für alle Modelle ohne eigenen Preis.',
-    amount: 'Ab',
+    amount: 'Preis ab',
     minutes: 'Minuten',
     done: 'Fertig',
     another: 'Weiterer Preis',

@@ -182,6 +182,7 @@ export const ownShop = {
     progress: '{{filled}} von {{total}} erledigt',
     hide: 'Liste ausblenden',
     details: { open: 'Zeiten und Geräte eintragen', done: 'Zeiten und Geräte eingetragen' },
+    prices: { open: 'Preise eintragen', done: 'Preise eingetragen' },
     phone: { open: 'Telefonnummer eintragen', done: 'Telefonnummer eingetragen' },
     turnaround: { open: 'Reparaturdauer eintragen', done: 'Reparaturdauer eingetragen' },
     pin: { open: 'Pin auf den Eingang setzen', done: 'Pin am Eingang' },

@@ -10,6 +10,8 @@ export const signInFor = {
     title: 'Ihre Anfrage an {{shop}} ist bereit',
     text: 'Sie wird nach der Anmeldung gesendet, damit die Werkstatt Ihnen antworten kann.',
   },
+  claim:
+    'Mit der Anmeldung kommt diese Reparatur in Ihr Konto. Haben Sie der Werkstatt eine E-Mail-Adresse genannt, verwenden Sie diese.',
   link: 'Der Link öffnet sich nach der Anmeldung.',
   business: {
     question: 'Bringen Sie Ihre Werkstatt zu Mendlane',

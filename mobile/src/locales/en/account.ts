@@ -56,6 +56,7 @@ export const role = {
   help: 'You can change this until you book a repair or set up a shop.',
   customer: { title: 'I’m a customer', text: 'Find a shop, book a repair and follow it.' },
   staff: { title: 'I’m a business', text: 'List my repair shop and run its queue.' },
+  name: 'Your name',
   nameHint: 'So the people on your repairs know who they’re talking to.',
 };
 

@@ -75,7 +75,7 @@ export const reachPhone = {
   },
   field: 'Other number',
   hint: 'Leave it empty to remove it.',
-  add: 'Add another number',
+  add: 'Add a number to call',
   change: 'Change the other number',
   callFirst: '{{phone}} · given for this repair',
   callOwn: 'Call their own number',

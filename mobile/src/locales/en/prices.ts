@@ -50,7 +50,7 @@ export const priceEditor = {
     service: 'Service',
     model: 'Model',
     modelHint: 'Leave it empty for every model that has no price of its own.',
-    amount: 'From',
+    amount: 'Price from',
     minutes: 'Minutes',
     done: 'Done',
     another: 'Add another',

@@ -182,6 +182,7 @@ export const ownShop = {
     progress: '{{filled}} of {{total}} done',
     hide: 'Hide this list',
     details: { open: 'Add your hours and devices', done: 'Hours and devices added' },
+    prices: { open: 'Add your prices', done: 'Prices added' },
     phone: { open: 'Add a phone number', done: 'Phone number added' },
     turnaround: { open: 'Say how long repairs take', done: 'Turnaround added' },
     pin: { open: 'Put the pin on your door', done: 'Pin on your door' },

@@ -10,6 +10,8 @@ export const signInFor = {
     title: 'Your request to {{shop}} is ready to send',
     text: 'It goes once you’re signed in, so the shop can answer you.',
   },
+  claim:
+    'Signing in adds this repair to your account. If you gave the shop an e-mail address, use that one.',
   link: 'That link opens once you’re signed in.',
   business: {
     question: 'Bring your shop to Mendlane',

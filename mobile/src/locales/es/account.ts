@@ -64,6 +64,7 @@ export const role = {
     title: 'Tengo un negocio',
     text: 'Quiero publicar mi taller y gestionar sus reparaciones.',
   },
+  name: 'Tu nombre',
   nameHint: 'Para que en cada reparación sepan con quién hablan.',
 };
 

@@ -79,7 +79,7 @@ export const reachPhone = {
   },
   field: 'Otro número',
   hint: 'Déjalo vacío para quitarlo.',
-  add: 'Añadir otro número',
+  add: 'Añadir un número de contacto',
   change: 'Cambiar el otro número',
   callFirst: '{{phone}} · para esta reparación',
   callOwn: 'Llamar a su número habitual',

@@ -50,7 +50,7 @@ export const priceEditor = {
     service: 'Servicio',
     model: 'Modelo',
     modelHint: 'Déjalo vacío para todos los modelos sin precio propio.',
-    amount: 'Desde',
+    amount: 'Precio desde',
     minutes: 'Minutos',
     done: 'Listo',
     another: 'Añadir otro',

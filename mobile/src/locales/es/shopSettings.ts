@@ -186,6 +186,7 @@ export const ownShop = {
     progress: '{{filled}} de {{total}} pasos',
     hide: 'Ocultar esta lista',
     details: { open: 'Añade tu horario y qué reparas', done: 'Horario y dispositivos añadidos' },
+    prices: { open: 'Añade tus precios', done: 'Precios añadidos' },
     phone: { open: 'Añade un teléfono', done: 'Teléfono añadido' },
     turnaround: { open: 'Indica cuánto tardas en reparar', done: 'Plazo añadido' },
     pin: { open: 'Pon el marcador en tu entrada', done: 'Marcador en tu entrada' },

@@ -10,6 +10,8 @@ export const signInFor = {
     title: 'Tu solicitud a {{shop}} está lista para enviar',
     text: 'Se enviará cuando inicies sesión, para que el taller pueda responderte.',
   },
+  claim:
+    'Al iniciar sesión, esta reparación se añade a tu cuenta. Si le diste un correo al taller, usa ese mismo.',
   link: 'Ese enlace se abrirá cuando inicies sesión.',
   business: {
     question: 'Trae tu taller a Mendlane',

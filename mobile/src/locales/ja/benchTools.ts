@@ -74,7 +74,7 @@ export const reachPhone = {
   },
   field: '別の電話番号',
   hint: '空欄にすると削除されます。',
-  add: '別の電話番号を追加',
+  add: '連絡先の電話番号を追加',
   change: '別の電話番号を変更',
   callFirst: '{{phone}} · この修理の連絡先',
   callOwn: 'ご本人の番号に電話',

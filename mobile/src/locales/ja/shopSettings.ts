@@ -177,6 +177,7 @@ export const ownShop = {
     progress: '{{total}}件中{{filled}}件完了',
     hide: 'このリストを非表示',
     details: { open: '営業時間と対応機器を登録', done: '営業時間と対応機器を登録済み' },
+    prices: { open: '料金を登録', done: '料金を登録済み' },
     phone: { open: '電話番号を登録', done: '電話番号を登録済み' },
     turnaround: { open: '修理日数の目安を登録', done: '修理日数を登録済み' },
     pin: { open: '入口にピンを置く', done: '入口にピンを設定済み' },

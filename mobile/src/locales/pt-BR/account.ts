@@ -62,6 +62,7 @@ export const role = {
     title: 'Sou uma empresa',
     text: 'Quero cadastrar minha loja e cuidar da fila de reparos.',
   },
+  name: 'Seu nome',
   nameHint: 'Para que todos no reparo saibam com quem estão falando.',
 };
 

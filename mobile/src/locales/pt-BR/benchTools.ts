@@ -77,7 +77,7 @@ export const reachPhone = {
   },
   field: 'Outro número',
   hint: 'Deixe em branco para remover.',
-  add: 'Adicionar outro número',
+  add: 'Adicionar número de contato',
   change: 'Alterar o outro número',
   callFirst: '{{phone}} · informado para este reparo',
   callOwn: 'Ligar para o número do cliente',

@@ -50,7 +50,7 @@ export const priceEditor = {
     service: 'Serviço',
     model: 'Modelo',
     modelHint: 'Deixe em branco para todos os modelos sem preço próprio.',
-    amount: 'A partir de',
+    amount: 'Preço inicial',
     minutes: 'Minutos',
     done: 'Concluir',
     another: 'Adicionar outro',

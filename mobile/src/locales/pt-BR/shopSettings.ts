@@ -182,6 +182,7 @@ export const ownShop = {
     progress: 'Concluído: {{filled}} de {{total}}',
     hide: 'Ocultar esta lista',
     details: { open: 'Informe horários e aparelhos', done: 'Horários e aparelhos informados' },
+    prices: { open: 'Informe seus preços', done: 'Preços informados' },
     phone: { open: 'Informe um telefone', done: 'Telefone informado' },
     turnaround: { open: 'Diga quanto tempo leva um reparo', done: 'Tempo de reparo informado' },
     pin: { open: 'Marque sua porta no mapa', done: 'Porta marcada no mapa' },

@@ -10,6 +10,8 @@ export const signInFor = {
     title: 'Seu pedido para {{shop}} está pronto para envio',
     text: 'Ele é enviado assim que você entrar, para a loja poder responder.',
   },
+  claim:
+    'Ao entrar, este reparo é adicionado à sua conta. Se você informou um e-mail à loja, use o mesmo.',
   link: 'Esse link abre assim que você entrar.',
   business: {
     question: 'Traga sua loja para o Mendlane',

@@ -59,7 +59,11 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
       />
       <WaitingBookingNotice />
       {purpose?.kind === 'link' && (
-        <Notice tone="emerald" icon="link-outline" text={t('signInFor.link')} />
+        <Notice
+          tone="emerald"
+          icon="link-outline"
+          text={t(purpose.toClaim ? 'signInFor.claim' : 'signInFor.link')}
+        />
       )}
       {CAN_BORROW && <BorrowedChoice {...borrowing} />}
       {forBusiness ? (
