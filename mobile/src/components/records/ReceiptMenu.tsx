@@ -1,21 +1,19 @@
-import type { Repair } from '@mendlane/domain';
+import type { Repair, Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useExport } from '@/hooks/useExport';
 import { usePrint } from '@/hooks/usePrint';
+import { receiptFile } from '@/lib/records/receiptFile';
 
-export function ReceiptMenu({ record }: { record: Repair }) {
+/** Staff print from the footer instead, with the customer waiting. */
+export function ReceiptMenu({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
   const save = useExport();
   const print = usePrint();
-  const { id, reference, receiptNumber: number } = record;
-  if (number === null) return null;
+  const receipt = receiptFile(record);
+  if (!receipt) return null;
 
-  const receipt = {
-    path: `/repairs/${id}/receipt.pdf`,
-    fileName: `${t('receipt.file', { number, reference })}.pdf`,
-  };
   return (
     <>
       <Menu>
@@ -25,12 +23,14 @@ export function ReceiptMenu({ record }: { record: Repair }) {
           busy={save.isPending}
           onPress={() => save.mutate(receipt)}
         />
-        <MenuRow
-          icon="print-outline"
-          title={t('receipt.print')}
-          busy={print.isPending}
-          onPress={() => print.mutate(receipt)}
-        />
+        {side === 'customer' && (
+          <MenuRow
+            icon="print-outline"
+            title={t('receipt.print')}
+            busy={print.isPending}
+            onPress={() => print.mutate(receipt)}
+          />
+        )}
       </Menu>
       <FailureNotice error={(save.submittedAt > print.submittedAt ? save : print).error} />
     </>

@@ -6,6 +6,8 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
 import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
 import { useExport } from '@/hooks/useExport';
+import { usePrint } from '@/hooks/usePrint';
+import { receiptFile } from '@/lib/records/receiptFile';
 
 export function RecordActions({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
@@ -13,13 +15,15 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
   const tryAnotherShop = useTryAnotherShop();
   const turnedAway = side === 'customer' && record.status === 'declined';
   const pdf = useExport();
+  const print = usePrint();
+  const receipt = side === 'staff' ? receiptFile(record) : null;
   const file = {
     path: `/repairs/${record.id}/record.pdf`,
     fileName: `${t('record.title')} ${record.reference}.pdf`,
   };
   return (
     <>
-      <FailureNotice error={pdf.error} />
+      <FailureNotice error={(pdf.submittedAt > print.submittedAt ? pdf : print).error} />
       {turnedAway && (
         <Button
           label={t('repair.elsewhere.action')}
@@ -37,12 +41,20 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
           />
         )}
         <Button
-          look={turnedAway ? 'secondary' : 'primary'}
+          look={turnedAway || receipt ? 'secondary' : 'primary'}
           label={t('record.savePdf')}
           icon="download-outline"
           busy={pdf.isPending}
           onPress={() => pdf.mutate(file)}
         />
+        {receipt && (
+          <Button
+            label={t('receipt.print')}
+            icon="print-outline"
+            busy={print.isPending}
+            onPress={() => print.mutate(receipt)}
+          />
+        )}
       </ButtonRow>
     </>
   );

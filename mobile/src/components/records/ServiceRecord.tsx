@@ -69,7 +69,7 @@ export function ServiceRecord({ repair, side }: { repair: Repair; side: Role }) 
       <RecordNotes record={repair} />
       <SerialNotice repair={repair} side={side} />
       <RecordCharges record={repair} side={side} />
-      <ReceiptMenu record={repair} />
+      <ReceiptMenu record={repair} side={side} />
       <WarrantyNotice record={repair} side={side} now={now} />
       {side === 'customer' && <ShopToday record={repair} />}
       <RecordReview record={repair} side={side} />
