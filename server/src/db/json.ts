@@ -13,16 +13,35 @@ export const jsonItems = <Value>(item: Expression<JsonText<Value>>, orderColumn:
 
 type Lists<Items> = { [Key in keyof Items]: Items[Key][] };
 
-/** An object of plain `fields`, and of `lists` whose items are JSON text already. */
+/** A whole answer, ready to send. */
+export type JsonBytes<Value> = Buffer & { [parsed]: Value };
+
+export const plainJson = <Value>(value: Value) => JSON.stringify(value) as JsonText<Value>;
+
+/** Joining a page's texts first, and then encoding that, takes several times as long. */
+function encodeAll(texts: string[]): Buffer {
+  const bytes = Buffer.allocUnsafe(texts.reduce((sum, text) => sum + Buffer.byteLength(text), 0));
+  let written = 0;
+  for (const text of texts) written += bytes.write(text, written);
+  return bytes;
+}
+
+/** An object of plain `fields`, and of at least one list whose items are JSON text already. */
 export function objectJson<Fields extends object, Items extends object>(
   fields: Fields,
   lists: { [Key in keyof Items]: JsonText<Items[Key]>[] },
-): JsonText<Fields & NoInfer<Lists<Items>>> {
-  const members = Object.entries<string[]>(lists).map(
-    ([key, items]) => `"${key}":[${items.join()}]`,
-  );
-  const json = `{${[...members, JSON.stringify(fields).slice(1, -1)].filter(Boolean).join()}}`;
-  return json as JsonText<Fields & Lists<Items>>;
+): JsonBytes<Fields & NoInfer<Lists<Items>>> {
+  const texts: string[] = [];
+  for (const [key, items] of Object.entries<string[]>(lists)) {
+    texts.push(`${texts.length > 0 ? '],' : '{'}"${key}":[`);
+    for (const [at, item] of items.entries()) {
+      if (at > 0) texts.push(',');
+      texts.push(item);
+    }
+  }
+  const rest = JSON.stringify(fields).slice(1);
+  texts.push(rest === '}' ? ']}' : `],${rest}`);
+  return encodeAll(texts) as JsonBytes<Fields & Lists<Items>>;
 }
 
 /** An object of plain `fields`, which may not be empty, and one member that is JSON text already. */

@@ -1,5 +1,5 @@
 import type { Repair } from '@mendlane/domain';
-import type { JsonText } from '../db/json';
+import type { JsonBytes, JsonText } from '../db/json';
 
 interface Sender<Answer, Sent> {
   type(contentType: string): unknown;
@@ -9,7 +9,7 @@ interface Sender<Answer, Sent> {
 /** Sends JSON text as it is, past the route's serializer. Tests hold it to the route's schema. */
 export function sendJson<Answer, Sent>(
   reply: Sender<Answer, Sent>,
-  json: JsonText<NoInfer<Answer>>,
+  json: JsonText<NoInfer<Answer>> | JsonBytes<NoInfer<Answer>>,
 ): Sent {
   reply.type('application/json; charset=utf-8');
   return reply.send(json as Answer);

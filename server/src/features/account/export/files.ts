@@ -16,7 +16,7 @@ async function* threadText(db: Db, key: RepairKey) {
   let cursor: string | undefined;
   do {
     const json = await listMessagesJson(db, key, { cursor, limit: LIMITS.pageSize });
-    const { items, next } = JSON.parse(json) as Page<Message>;
+    const { items, next } = JSON.parse(String(json)) as Page<Message>;
     yield `${cursor ? ',' : '['}\n${items.map(readable).join(',\n')}`;
     cursor = next ?? undefined;
   } while (cursor);

@@ -12,7 +12,7 @@ import {
   type Problem,
 } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
-import type { JsonText } from '../../../db/json';
+import type { JsonBytes } from '../../../db/json';
 import { lockRows } from '../../../db/lock';
 import { transact } from '../../../db/transact';
 import { found, invalidField, Refusal } from '../../../http/refusal';
@@ -51,7 +51,7 @@ const rewriteList = (
   { caller, params: { id } }: Target,
   { currency, reviewed }: Pick<PriceEdit, 'currency' | 'reviewed'>,
   plan: (trx: Trx, shop: PricedShop, outline: ListOutline) => Promise<Rewrite>,
-): Promise<JsonText<PriceList>> =>
+): Promise<JsonBytes<PriceList>> =>
   transact(services, async (trx) => {
     await lockRows(trx, { shops: [id] });
     requireOwner(await readUser(trx, caller.id), id);

@@ -8,7 +8,7 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
-import { jsonItems, jsonObject, jsonText, objectJson, type JsonText } from '../../../db/json';
+import { jsonItems, jsonObject, jsonText, objectJson, type JsonBytes, type JsonText } from '../../../db/json';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import type { Request } from '../../../http/types';
 
@@ -82,7 +82,7 @@ const findListJson = prepare((db, shop: Placeholders<ShopKey>) =>
   pricesOf(db, shop).select([jsonItems(jsonText(priceJson), 'position').as('items'), listCurrency]),
 );
 
-export async function readSavedListJson(db: Db, shop: PricedShop): Promise<JsonText<PriceList>> {
+export async function readSavedListJson(db: Db, shop: PricedShop): Promise<JsonBytes<PriceList>> {
   const items = (await findListJson(db, shop)).flatMap((list) => list.items ?? []);
   return objectJson({ currency: shop.currency }, { items });
 }
@@ -91,7 +91,7 @@ export async function readPriceListJson(
   db: Db,
   shop: PricedShop,
   request: Pick<Request, 'callerIfAny'>,
-): Promise<JsonText<PriceList>> {
+): Promise<JsonBytes<PriceList>> {
   const { currency } = shop;
   const [list] = await findListJson(db, shop);
   if (list?.items && list.currency === currency) {

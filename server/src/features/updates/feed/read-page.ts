@@ -1,7 +1,7 @@
 import { idField, type Feed, type FeedQuery } from '@mendlane/domain';
 import * as z from 'zod';
 import type { Db } from '../../../db/database';
-import { objectJson, type JsonText } from '../../../db/json';
+import { objectJson, type JsonBytes } from '../../../db/json';
 import { encodeCursor, readCursor, toPage } from '../../../http/cursor';
 import { found, Refusal } from '../../../http/refusal';
 import { partyOf, type Caller } from '../../../http/session';
@@ -51,7 +51,7 @@ export async function readPage(db: Db, caller: Caller, query: FeedQuery) {
 
   const fields = { next, since: next ?? encodeCursor(startAt(head)), reset, teamVersion };
   const repairs = { items: items.map(({ json }) => json) };
-  const json: JsonText<Feed> = threads
+  const json: JsonBytes<Feed> = threads
     ? objectJson(fields, { ...repairs, messages: items.flatMap(({ thread }) => thread ?? []) })
     : objectJson(fields, repairs);
   const teamChanged = (teamVersion ?? 0) !== toldVersion;
