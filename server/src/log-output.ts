@@ -23,6 +23,13 @@ export function droppingOutput(
   });
   return {
     write(line) {
+      // The lines of one turn of the event loop share a system call.
+      if (!output.writableCorked) {
+        output.cork();
+        setImmediate(() => {
+          output.uncork();
+        });
+      }
       if (output.writableLength < BACKLOG_BYTES) output.write(line);
       else dropped += 1;
     },

@@ -1,3 +1,4 @@
+import { isIPv4 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 
 // One subscriber is given a whole /64, and can call from any address in it.
@@ -7,6 +8,7 @@ const WITH_PORT = /^(?:\[(.+)\]|([\d.]+)):\d+$/;
 
 /** Whom a per-client limit counts. Fastify reads X-Forwarded-For only from TRUST_PROXY. */
 export function clientNetwork({ ip }: { ip: string }): string {
+  if (isIPv4(ip)) return ip;
   const host = ip.replace(WITH_PORT, '$1$2');
   if (!ipaddr.isValid(host)) return 'unknown';
   const address = ipaddr.process(host);

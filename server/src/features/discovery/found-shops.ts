@@ -10,7 +10,8 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { jsonObject, mergedJsonText, type JsonText } from '../../db/json';
-import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
+import { prepareLookup } from '../../db/lookup';
+import type { Placeholders } from '../../db/prepare';
 import { shopJson, shopObject } from './shop-sql';
 
 /** A need, as prices are stored. */
@@ -67,11 +68,12 @@ export function foundShopJson(
 }
 
 const prepareById = (pricing: Pricing) =>
-  prepare(
-    (_, params: Placeholders<PriceKeys & { ids: string[] }>) =>
+  prepareLookup(
+    { ids: 'text', service: 'text', kind: 'text', modelKey: 'text', brandKey: 'text' },
+    (_, params: Placeholders<PriceKeys & { ids: string }>) =>
       sql<{ id: string; json: JsonText<FoundShop> }>`
         select id, ${foundShopJson(pricing, params)} as json from shops
-        where approved and id = any(${opaqueList(params.ids, 'uuid')})`,
+        where approved and id = any(string_to_array(${params.ids}, ',')::uuid[])`,
   );
 
 const BY_ID = {
@@ -83,6 +85,6 @@ const BY_ID = {
 /** Those of the shops that are still approved, each with its price for the need. */
 export async function readFoundShops(db: Db, ids: string[], need: Need) {
   const keys = priceKeysOf(need);
-  const rows = ids.length > 0 ? await BY_ID[pricingOf(keys)](db, { ids, ...keys }) : [];
+  const rows = ids.length > 0 ? await BY_ID[pricingOf(keys)](db, { ids: ids.join(), ...keys }) : [];
   return new Map(rows.map(({ id, json }) => [id, json]));
 }
