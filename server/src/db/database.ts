@@ -1,6 +1,16 @@
-import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import assert from 'node:assert';
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresDriver,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type Driver,
+  type Transaction,
+} from 'kysely';
+import type pg from 'pg';
+import type { Pipeline } from './pipeline';
 import { plugins } from './plugins';
-import { namingStatements } from './prepare';
 import type { Connections } from './shared-pool';
 import type { Tables } from './tables';
 
@@ -17,7 +27,38 @@ export type AfterCommit = (waiters: Waiters) => void;
 export type PlainTrx = Transaction<Tables>;
 
 /** A step that takes one of these runs inside its caller's transaction, and must use only it. */
-export type Trx = PlainTrx & { afterCommit: (hook: AfterCommit) => void };
+export type Trx = PlainTrx & { pipeline: Pipeline; afterCommit: (hook: AfterCommit) => void };
 
-export const createDatabase = (pool: Connections): Db =>
-  new Kysely({ dialect: new PostgresDialect({ pool: namingStatements(pool) }), plugins });
+export const kyselyWith = (driver: Driver): Db =>
+  new Kysely({
+    plugins,
+    dialect: {
+      createAdapter: () => new PostgresAdapter(),
+      createDriver: () => driver,
+      createIntrospector: (db) => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+  });
+
+const pools = new WeakMap<Db, Connections>();
+
+export function createDatabase(pool: Connections): Db {
+  const db = kyselyWith(new PostgresDriver({ pool }));
+  pools.set(db, pool);
+  return db;
+}
+
+/** Lends one of the driver's own connections, for what Kysely lacks: named statements and pipelines. */
+export async function withClient<Result>(
+  db: Db,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const pool = pools.get(db);
+  assert(pool, 'Only a whole database has connections to lend');
+  const client = await pool.connect();
+  try {
+    return await work(client);
+  } finally {
+    client.release();
+  }
+}

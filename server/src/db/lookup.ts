@@ -39,6 +39,7 @@ export function prepareLookup<Key extends object, Row>(
   const options = { cache: false, batchScheduleFn: setImmediate, maxBatchSize: KEYS_A_STATEMENT };
   const loaders = new WeakMap<Db, DataLoader<Key, Row[]>>();
   return (db, key) => {
+    if (db.isTransaction) return findEach(db, [key]).then((answers) => answers.flat());
     const loader = loaders.get(db) ?? new DataLoader((keys) => findEach(db, keys), options);
     loaders.set(db, loader);
     return loader.load(key);

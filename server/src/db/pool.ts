@@ -22,6 +22,7 @@ export function createPool(
     max: settings.DATABASE_POOL_SIZE,
     // A connection that stays keeps its prepared statements.
     idleTimeoutMillis: 0,
+    pipeline: true,
     ...options,
   });
   // Each client reports its own loss, in use or idle. Unheard, either event would end the process.

@@ -1,19 +1,16 @@
+import assert from 'node:assert';
 import {
+  CompiledQuery,
   DummyDriver,
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
   sql,
   type ColumnDataType,
   type Compilable,
-  type PostgresPool,
-  type PostgresPoolClient,
   type RawBuilder,
 } from 'kysely';
-import { plugins } from './plugins';
-import type { Connections } from './shared-pool';
-import type { Tables } from './tables';
+import type pg from 'pg';
+import { kyselyWith, withClient, type Db, type Trx } from './database';
+import type { Statement } from './pipeline';
+import { camelCase } from './plugins';
 
 /** Stands for the values that a statement is given each time it runs. */
 export type Placeholders<Params> = { [Key in keyof Params]: RawBuilder<Params[Key]> };
@@ -22,34 +19,67 @@ class Placeholder {
   constructor(readonly key: PropertyKey) {}
 }
 
-const compiler = new Kysely<Tables>({
-  plugins,
-  dialect: {
-    createAdapter: () => new PostgresAdapter(),
-    createDriver: () => new DummyDriver(),
-    createIntrospector: (db) => new PostgresIntrospector(db),
-    createQueryCompiler: () => new PostgresQueryCompiler(),
-  },
-});
+const compiler = kyselyWith(new DummyDriver());
 
-const statementNames = new Map<string, string>();
+type Build<Params, Row> = (
+  db: Db,
+  params: Placeholders<Params>,
+) => Compilable<Row> | RawBuilder<Row>;
 
-/** A hot query: built once here, and parsed once a connection by Postgres as a named statement. */
-export function prepare<Params extends object, Row>(
-  build: (db: Kysely<Tables>, params: Placeholders<Params>) => Compilable<Row> | RawBuilder<Row>,
-): (db: Kysely<Tables>, params: Params) => Promise<Row[]> {
+let statementCount = 0;
+
+function compile<Params extends object>(build: Build<Params, unknown>) {
   const placeholders = new Proxy({} as Placeholders<Params>, {
     get: (_, key) => sql.val(new Placeholder(key)),
   });
-  const query = build(compiler, placeholders).compile(compiler);
-  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
-
-  return async (db, params) => {
-    const parameters = query.parameters.map((value) =>
+  const { sql: text, parameters } = build(compiler, placeholders).compile(compiler);
+  const name = `s${statementCount++}`;
+  return (params: Params): Statement => {
+    const values = parameters.map((value) =>
       value instanceof Placeholder ? params[value.key as keyof Params] : value,
     );
-    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
-    return rows;
+    return { name, text, values, rowMode: 'array' };
+  };
+}
+
+function rowsOf({ fields, rows }: pg.QueryResult): unknown[] {
+  const keys = fields.map(({ name }) => camelCase(name));
+  return rows.map((values: unknown[]) => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, at) => (row[key] = values[at]));
+    return row;
+  });
+}
+
+/** A hot query: built once here, and parsed once a connection by Postgres as a named statement. */
+export function prepare<Params extends object, Row>(build: Build<Params, Row>) {
+  const statementFor = compile(build);
+  return async (db: Db | Trx, params: Params): Promise<Row[]> => {
+    const statement = statementFor(params);
+    if ('pipeline' in db) return rowsOf(await db.pipeline.send(statement)) as Row[];
+    if (db.isTransaction) {
+      return (await db.executeQuery<Row>(CompiledQuery.raw(statement.text, statement.values))).rows;
+    }
+    return rowsOf(await withClient(db, (client) => client.query(statement))) as Row[];
+  };
+}
+
+/** What a statement that was sent ahead has found. It can be read once the transaction has committed. */
+export type LaterRows<Row> = () => Row[];
+
+/**
+ * Like `prepare`, for a statement on whose result the rest of the transaction does not depend. It is
+ * not waited for, so it shares the next round trip, and a failure shows there.
+ */
+export function prepareAhead<Params extends object, Row>(build: Build<Params, Row>) {
+  const statementFor = compile(build);
+  return ({ pipeline }: Trx, params: Params): Promise<LaterRows<Row>> => {
+    let answer: pg.QueryResult | undefined;
+    pipeline.sendAhead(statementFor(params), (result) => (answer = result));
+    return Promise.resolve(() => {
+      assert(answer, 'The statement has not been answered yet');
+      return rowsOf(answer) as Row[];
+    });
   };
 }
 
@@ -58,19 +88,3 @@ export const opaqueList = (
   values: RawBuilder<unknown>,
   type: ColumnDataType,
 ): RawBuilder<unknown> => sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
-
-/** Kysely has no named statements, so the pool that it is given adds the names. */
-export const namingStatements = (pool: Connections): PostgresPool => ({
-  end: () => pool.end(),
-  async connect() {
-    const client = await pool.connect();
-    const query = (text: string, values: unknown[]): unknown =>
-      client.query({ name: statementNames.get(text), text, values });
-    return {
-      query: query as PostgresPoolClient['query'],
-      release: () => {
-        client.release();
-      },
-    };
-  },
-});

@@ -1,6 +1,7 @@
 import type { AfterCommit, Db, Trx, Waiters } from './database';
 import { waitForRows } from './lock';
 import type { LockWaits } from './lock-waits';
+import { pipelinedTransaction } from './pipelined-transaction';
 
 export type Transactor = Waiters & { db: Db; lockWaits: LockWaits };
 
@@ -15,9 +16,9 @@ export async function transact<Result>(
   let hooks: AfterCommit[] = [];
   const afterCommit = (hook: AfterCommit) => hooks.push(hook);
   const result = await services.lockWaits.retry((awaited) =>
-    services.db.transaction().execute(async (plain) => {
+    pipelinedTransaction(services.db, async (plain, pipeline) => {
       hooks = [];
-      const trx = Object.assign(plain, { afterCommit });
+      const trx = Object.assign(plain, { pipeline, afterCommit });
       if (awaited) await waitForRows(trx, awaited);
       return work(trx);
     }),

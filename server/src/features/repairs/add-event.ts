@@ -1,6 +1,7 @@
 import { canWaitForParts, isClosed } from '@mendlane/domain';
 import type { Insertable, Updateable } from 'kysely';
-import { prepare, type Placeholders } from '../../db/prepare';
+import type { Trx } from '../../db/database';
+import { prepareAhead, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { queueEventMail } from '../updates/mail/queue';
 import { indexRecord } from './index-record';
@@ -23,23 +24,37 @@ type NewEvent = Pick<EventRow, 'kind'> & Partial<Pick<EventRow, 'to' | keyof typ
 /** What an event sets on its repair. */
 export type Effects = Updateable<Tables['repairs']>;
 
+type Column = keyof Effects;
+type Appended = EventRow & { closedAt: Date | null } & Partial<Record<`set ${Column}`, unknown>>;
+
 // The update reads the insert, so the event is in before its repair can close.
-const appendEvent = prepare((db, event: Placeholders<EventRow & { closedAt: Date | null }>) => {
-  const { repairId, position, kind, from, to, byUserId, byName, byRole, at, closedAt } = event;
-  const { note, cause, confirmedSlot, estimateMinor, readyBy, detail } = event;
-  const details = { note, cause, confirmedSlot, estimateMinor, readyBy, detail };
-  return db
-    .with('added', (creator) =>
-      creator
-        .insertInto('statusEvents')
-        .values({ repairId, position, kind, from, to, byUserId, byName, byRole, at, ...details })
-        .returning('repairId'),
-    )
-    .updateTable('repairs')
-    .from('added')
-    .set({ status: to, eventCount: position, updatedAt: at, closedAt })
-    .whereRef('repairs.id', '=', 'added.repairId');
-});
+const prepareAppend = (columns: Column[]) =>
+  prepareAhead((db, event: Placeholders<Appended>) => {
+    const { repairId, position, kind, from, to, byUserId, byName, byRole, at, closedAt } = event;
+    const { note, cause, confirmedSlot, estimateMinor, readyBy, detail } = event;
+    const details = { note, cause, confirmedSlot, estimateMinor, readyBy, detail };
+    const effects = Object.fromEntries(columns.map((column) => [column, event[`set ${column}`]]));
+    return db
+      .with('added', (creator) =>
+        creator
+          .insertInto('statusEvents')
+          .values({ repairId, position, kind, from, to, byUserId, byName, byRole, at, ...details })
+          .returning('repairId'),
+      )
+      .updateTable('repairs')
+      .from('added')
+      .set({ ...effects, status: to, eventCount: position, updatedAt: at, closedAt })
+      .whereRef('repairs.id', '=', 'added.repairId');
+  });
+
+// A statement for each set of columns that an event changes, of which there are few.
+const appends: Record<string, ReturnType<typeof prepareAppend>> = {};
+
+function appendEvent(trx: Trx, event: Appended, effects: Effects) {
+  const columns = (Object.keys(effects) as Column[]).filter((key) => effects[key] !== undefined);
+  const values = Object.fromEntries(columns.map((column) => [`set ${column}`, effects[column]]));
+  return (appends[columns.join()] ??= prepareAppend(columns))(trx, { ...event, ...values });
+}
 
 /**
  * Appends to the timeline and tells both sides. Nothing can be written after an event that closes
@@ -53,14 +68,9 @@ export async function addEvent(
   const { trx, repair, actor, now, publish } = locked;
   await requireRoomForEvent(locked, { kind: event.kind, to });
   const endsWait = repair.partsDue !== null && !canWaitForParts(to);
-  if (endsWait || Object.keys(effects).length > 0) {
-    const changes = { ...effects, ...(endsWait && { partsDue: null }), updatedAt: now };
-    await trx.updateTable('repairs').set(changes).where('id', '=', repair.id).execute();
-  }
-
   const position = repair.eventCount + 1;
   const closedAt = isClosed(to) ? now : null;
-  await appendEvent(trx, {
+  const row = {
     ...NO_DETAILS,
     ...event,
     repairId: repair.id,
@@ -72,7 +82,8 @@ export async function addEvent(
     byRole: actor.role,
     at: now,
     closedAt,
-  });
+  };
+  await appendEvent(trx, row, endsWait ? { ...effects, partsDue: null } : effects);
   if (closedAt) await indexRecord(trx, repair);
   await queueEventMail(locked, { ...event, position, to });
   await publish();

@@ -2,10 +2,11 @@ import { addDaysToDate, dateInZone, instantInZone, ROLES, type Repair } from '@m
 import { recordSearchText, type SearchedRecord } from '@mendlane/domain/records/search';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { prepareAhead, type Placeholders } from '../../db/prepare';
 import { signatureOf } from '../../db/signature';
 import type { Tables } from '../../db/tables';
 import type { RepairKey } from './access';
-import { readRepair } from './queries';
+import { readRepairJson } from './queries';
 
 export type IndexedRecord = SearchedRecord &
   Pick<Repair, 'id' | 'customerId' | 'shopId' | 'status' | 'closedAt' | 'warrantyUntil'>;
@@ -45,10 +46,19 @@ const wordColumns = (text: string) => ({
     : { words: '', longWords: text }),
 });
 
+const insertEntry = prepareAhead((db, row: Placeholders<Tables['recordIndex']>) => {
+  const { partyId, closedAt, repairId, warrantyEndsAt, year, status, kind } = row;
+  const { words, longWords, signature } = row;
+  const filters = { warrantyEndsAt, year, status, kind };
+  return db
+    .insertInto('recordIndex')
+    .values({ partyId, closedAt, repairId, ...filters, words, longWords, signature });
+});
+
 /** Lists a repair that has just closed among both sides' records. */
 export async function indexRecord(trx: Trx, key: RepairKey): Promise<void> {
-  const rows = indexRows(await readRepair(trx, key));
-  await trx.insertInto('recordIndex').values(rows).execute();
+  const record = JSON.parse(await readRepairJson(trx, key)) as Repair;
+  for (const row of indexRows(record)) await insertEntry(trx, row);
 }
 
 /**

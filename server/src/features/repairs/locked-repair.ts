@@ -7,7 +7,7 @@ import { prepareLookup } from '../../db/lookup';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { transact } from '../../db/transact';
 import { found } from '../../http/refusal';
-import type { Caller } from '../../http/session';
+import { partyOf, type Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { holderId, REPAIR_KEY_TYPES, repairKey, visibleRepair, type RepairKey } from './access';
@@ -48,17 +48,22 @@ export interface LockedRepair {
   publishToOwnSide: () => Promise<void>;
 }
 
+function lockedBy(
+  person: { id: string; name: string },
+  { trx, now, repair }: Pick<LockedRepair, 'trx' | 'now' | 'repair'>,
+): LockedRepair {
+  const actor = { id: person.id, name: person.name, role: repair.role };
+  const publish = () => publishRepair(trx, repair);
+  return { trx, repair, actor, now, publish, publishToOwnSide: () => publishSide(trx, repair) };
+}
+
 /** A repair as it stands now, for a person to act on. The caller holds its locks. */
-export async function underHeldLocks(
+export const underHeldLocks = async (
   { trx, now }: Pick<LockedRepair, 'trx' | 'now'>,
   person: { id: string; name: string },
   key: RepairKey,
-): Promise<LockedRepair> {
-  const repair = found(await findState(trx, key));
-  const actor = { id: person.id, name: person.name, role: repair.role };
-  const publish = () => publishRepair(trx, key);
-  return { trx, repair, actor, now, publish, publishToOwnSide: () => publishSide(trx, key) };
-}
+): Promise<LockedRepair> =>
+  lockedBy(person, { trx, now, repair: found(await findState(trx, key)) });
 
 /** The transaction of every write to an existing repair: check access, lock, then act. */
 export async function withLockedRepair<Result>(
@@ -67,13 +72,18 @@ export async function withLockedRepair<Result>(
   id: string,
   act: (locked: LockedRepair) => Promise<Result>,
 ): Promise<Result> {
-  const { customerId, shopId } = found(await findParties(services.db, repairKey(caller, id)));
+  const key = repairKey(caller, id);
+  const { customerId, shopId } = found(await findParties(services.db, key));
 
   return transact(services, async (trx) => {
-    await lockRows(trx, { users: [customerId], shops: [shopId], repairs: [id] });
-    // Read again, since the repair or the caller's place at the shop may have changed meanwhile.
-    const user = await readUser(trx, caller.id);
-    const locked = await underHeldLocks({ trx, now: services.clock() }, user, repairKey(user, id));
+    const [, user, states] = await Promise.all([
+      lockRows(trx, { users: [customerId], shops: [shopId], repairs: [id] }),
+      // Read after that, since the repair or the caller's place at the shop may have changed meanwhile.
+      readUser(trx, caller.id),
+      findState(trx, key),
+    ]);
+    const repair = found(states.filter(({ partyId }) => partyId === partyOf(user)));
+    const locked = lockedBy(user, { trx, now: services.clock(), repair });
     const claimedMeanwhile = locked.repair.customerId !== customerId;
     if (claimedMeanwhile) await lockRows(trx, { users: [locked.repair.customerId] });
     return act(locked);

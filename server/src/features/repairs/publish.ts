@@ -1,7 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import type { Trx } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
-import { announce } from '../../db/transact';
+import { prepareAhead, type Placeholders } from '../../db/prepare';
 import type { RepairKey } from './access';
 
 /**
@@ -33,10 +32,12 @@ const moveToHead = (sides: Expression<boolean>, turn: Expression<unknown> = sql`
 function publisher<Params extends object>(
   build: (params: Placeholders<Params>) => ReturnType<typeof moveToHead>,
 ) {
-  const move = prepare((_, params: Placeholders<Params>) => build(params));
+  const move = prepareAhead((_, params: Placeholders<Params>) => build(params));
   return async (trx: Trx, params: Params): Promise<void> => {
-    const partyIds = (await move(trx, params)).map(({ partyId }) => partyId);
-    announce(trx, partyIds);
+    const moved = await move(trx, params);
+    trx.afterCommit(({ changes }) => {
+      changes.announce([...new Set(moved().map(({ partyId }) => partyId))]);
+    });
   };
 }
 

@@ -1,7 +1,7 @@
 import { repairSchema, type RefusalCode, type Repair } from '@mendlane/domain';
-import type { Db } from '../../db/database';
+import type { Db, Trx } from '../../db/database';
 import { prepareLookup } from '../../db/lookup';
-import { prepare, type Placeholders } from '../../db/prepare';
+import { prepare, prepareAhead, type Placeholders } from '../../db/prepare';
 import { found, Refusal } from '../../http/refusal';
 import { partyOf, type Caller } from '../../http/session';
 import {
@@ -13,12 +13,21 @@ import {
 } from './access';
 import { repairJson } from './projection';
 
-export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, (db, key: Placeholders<RepairKey>) =>
-  visibleRepair(db, key).select(repairJson.as('json')),
-);
+const repairAsJson = (db: Db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key).select(repairJson.as('json'));
+
+export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, repairAsJson);
 
 export const readRepairJson = async (db: Db, key: RepairKey) =>
   found(await findRepairJson(db, key)).json;
+
+const findRepairJsonAhead = prepareAhead(repairAsJson);
+
+/** For a write's answer, which then comes in the same round trip as its commit. */
+export async function readRepairJsonAhead(trx: Trx, key: RepairKey) {
+  const rows = await findRepairJsonAhead(trx, key);
+  return () => found(rows()).json;
+}
 
 export const readRepair = async (db: Db, key: RepairKey): Promise<Repair> =>
   repairSchema.parse(JSON.parse(await readRepairJson(db, key)));

@@ -8,7 +8,14 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
-import { jsonItems, jsonObject, jsonText, objectJson, type JsonBytes, type JsonText } from '../../../db/json';
+import {
+  jsonItems,
+  jsonObject,
+  jsonText,
+  objectJson,
+  type JsonBytes,
+  type JsonText,
+} from '../../../db/json';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import type { Request } from '../../../http/types';
 

@@ -1,8 +1,8 @@
 import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
-import type { Db } from '../../../db/database';
+import type { Db, Trx } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
-import { prepare, type Placeholders } from '../../../db/prepare';
+import { prepare, prepareAhead, type Placeholders } from '../../../db/prepare';
 import { awaitingClaim, dueMinor } from '../../repairs/derived/columns';
 import { isUnreadMessage } from './unread-sql';
 
@@ -28,7 +28,7 @@ export type NewMail = Pick<UpdateMail, 'kind' | 'position'> & {
   sides: readonly Role[];
 };
 
-const addJobs = prepare(
+const addJobs = prepareAhead(
   (_, { repairId, mails }: Placeholders<Record<'repairId' | 'mails', string>>) => sql`
     select add_jobs('update-mail', array_agg(jsonb_build_object(
       'repairId', side.repair_id, 'userId', coalesce(staff.user_id, side.party_id),
@@ -42,8 +42,8 @@ const addJobs = prepare(
 );
 
 /** A job for each person on a mail's sides, so that each one's mail succeeds or fails alone. */
-export const addUpdateMails = (db: Db, repairId: string, mails: NewMail[]) =>
-  addJobs(db, { repairId, mails: JSON.stringify(mails) });
+export const addUpdateMails = (trx: Trx, repairId: string, mails: NewMail[]) =>
+  addJobs(trx, { repairId, mails: JSON.stringify(mails) });
 
 /** The same for many repairs at once: the latest event of each, to its customer. */
 export const addCustomerMails = (db: Db, repairIds: string[], dueAt: Date) =>
