@@ -45,6 +45,16 @@ describe('at check-in', () => {
     expect(Paths.cache.list()).toEqual([]);
   });
 
+  test('what is transparent is put on white where the encoder would make it black', async () => {
+    device.photos.chosen = [{ ...SMALL, rgba: [200, 0, 0, 51] }];
+    await attachPhoto();
+
+    expect(await screen.findByText('1 of 4')).toBeVisible();
+    const rgba = Platform.select({ android: [244, 204, 204, 255], ios: [200, 0, 0, 51] });
+    expect(keptPictures()).toMatchObject([{ format: 'jpeg', rgba }]);
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
   test.each([
     [/can’t be read as a photo/, [{ format: 'pdf' }, SMALL], '1 of 4'],
     [/over 5 MB/, [{ ...SMALL, savedBytes: LIMITS.photoBytes + 1 }, SMALL], '1 of 4'],
