@@ -1,6 +1,7 @@
 import { DAY_MS, type Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { setPageTime } from '../support/page-time';
 import { button, confirmSheet, control, enterLaptop, field, shown } from '../support/steps';
 
 const repairPath = (page: Page) => new URL(page.url()).pathname.replace('/app', '');
@@ -89,7 +90,7 @@ test('an unanswered request is cancelled before another shop is tried', async ({
   const page = await open(customer, { path: 'repairs' });
   await expect(shown(page, 'Waiting for the shop')).toBeVisible();
 
-  await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await setPageTime(page, Date.now() + 2 * DAY_MS);
   await page.reload();
   await shown(page, 'Try another shop').click();
   await button(page, 'Try another shop').click();

@@ -6,6 +6,7 @@ import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { dirname, join } from 'node:path';
 import { createAuthority, issueCertificate, type Credentials } from '../../dev/certificates';
+import { CHEAPER_PAGES } from '../support/cheaper-pages';
 import { test as base, expect } from '../support/fixtures';
 import type { Stack } from '../support/stack';
 import { button, control, field, shown } from '../support/steps';
@@ -27,11 +28,14 @@ const test = base.extend({
       await mkdir(store, { recursive: true });
       certutil('-N', '--empty-password');
       certutil('-A', '-n', 'test', '-t', 'C,,', '-i', stack.tls.caFile);
-      await use({ ...launchOptions, args: [], env: { ...process.env, HOME } });
+      await use({ ...launchOptions, args: CHEAPER_PAGES, env: { ...process.env, HOME } });
     },
     { scope: 'worker' },
   ],
 });
+
+// Their browser differs, so each worker that took one would start a stack for it alone.
+test.describe.configure({ mode: 'default' });
 
 async function listen(credentials: Credentials, port: number, answer: RequestListener) {
   const requests: IncomingMessage[] = [];

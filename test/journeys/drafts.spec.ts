@@ -1,6 +1,7 @@
 import type { Message, Page as ListPage, Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { setPageTime } from '../support/page-time';
 import { outdateApp } from '../support/later-server';
 import { breakServer, FAULT_LOGS } from '../support/server-faults';
 import type { Stack } from '../support/stack';
@@ -92,7 +93,7 @@ test('a note outlasts the Update screen, and a lost reply does not double it', a
   await server.mend();
 
   await outdateApp(page);
-  await page.clock.setSystemTime(Date.now() + 120_000);
+  await setPageTime(page, Date.now() + 120_000);
   await goOffline(page);
   await page.context().setOffline(false);
   await expect(shown(page, 'Update Mendlane to carry on')).toBeVisible();

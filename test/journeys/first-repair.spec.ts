@@ -1,3 +1,4 @@
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { button, chooseRole, control, field, shown, signIn } from '../support/steps';
 import { expectRecordInHistory, takeRepairToPickup } from '../support/whole-repair';
@@ -7,8 +8,11 @@ test('a new shop and a new customer take a repair from sign-up to its record', a
   stack,
   browserErrors,
 }) => {
-  const staff = await open();
-  const customer = await open(null, { geolocation: { latitude: 40.7282, longitude: -73.9857 } });
+  const staff = await open(null, WITH_MOTION);
+  const customer = await open(null, {
+    geolocation: { latitude: 40.7282, longitude: -73.9857 },
+    ...WITH_MOTION,
+  });
 
   await test.step('a business signs up and is approved by SQL', async () => {
     await signIn(staff, stack, 'sam@example.com');

@@ -1,5 +1,6 @@
 import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { activate, confirmByKeys, openByKeys, pressButton, typeInto } from '../support/keyboard';
 import { button, control, expectSignedOut, field, shown, type Name } from '../support/steps';
@@ -79,7 +80,7 @@ test('by keyboard, a customer writes to the shop and answers its estimate', asyn
 test('by keyboard, staff take a request through to collected', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   const path = `/repairs/${(await given.repair({ customer, shop })).id}`;
-  const page = await open(shop.owner);
+  const page = await open(shop.owner, WITH_MOTION);
   await openByKeys(page, 'Accept');
   await chooseSlot(page);
   await confirmByKeys(page, 'Accept');

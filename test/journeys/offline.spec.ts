@@ -11,7 +11,7 @@ import {
   shown,
 } from '../support/steps';
 
-test.use({ serviceWorkers: 'allow' });
+const KEEPS_APP = { serviceWorkers: 'allow' } as const;
 test.beforeEach(({ browserErrors }) => browserErrors.allow(/net::ERR_|status of 503/));
 
 const appIsKept = (page: Page) =>
@@ -24,7 +24,7 @@ test('pending messages outlast a cold start with no server, and arrive in order'
 }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   const { id } = await given.repair({ customer, shop, status: 'info_needed' });
-  const page = await open(customer, { path: `repairs/${id}` });
+  const page = await open(customer, { ...KEEPS_APP, path: `repairs/${id}` });
   await expect(control(page, 'list', 'Messages')).toContainText('near any liquid');
   await appIsKept(page);
 
@@ -54,7 +54,7 @@ test('pending messages outlast a cold start with no server, and arrive in order'
 
 test('a booking made offline, with a photo, becomes its repair', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
-  const page = await open(customer, { path: `shops/${shop.id}` });
+  const page = await open(customer, { ...KEEPS_APP, path: `shops/${shop.id}` });
   await enterLaptop(page);
   await appIsKept(page);
 
@@ -80,7 +80,7 @@ test('with a network, the page comes from the server and the API is never kept',
   given,
   open,
 }) => {
-  const page = await open(await given.customer());
+  const page = await open(await given.customer(), KEEPS_APP);
   await appIsKept(page);
   const asked = page
     .context()

@@ -1,6 +1,7 @@
 import type { Repair } from '@mendlane/domain';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { button, confirmSheet, shown } from '../support/steps';
 
@@ -92,7 +93,7 @@ test('intake photos reach the record upright and resized, and leave with the ses
 test('the viewer zooms by button, key, double tap and pinch', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   const { id } = await given.repair({ customer, shop, status: 'accepted' });
-  const page = await open(shop.owner, { path: `repairs/${id}`, hasTouch: true });
+  const page = await open(shop.owner, { path: `repairs/${id}`, hasTouch: true, ...WITH_MOTION });
   await button(page, 'Check in').click();
   await attach(page, [SCREENSHOT]);
   await button(page, 'Photo 1 of 1').click();

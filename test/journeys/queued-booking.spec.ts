@@ -1,6 +1,8 @@
 import { HOUR_MS, LIMITS } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
+import { setPageTime } from '../support/page-time';
 import {
   button,
   confirmSheet,
@@ -31,7 +33,7 @@ test('a booking made offline is celebrated only once it is sent', async ({
   stack,
 }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
-  const page = await open(customer, { path: `shops/${shop.id}`, reducedMotion: 'no-preference' });
+  const page = await open(customer, { path: `shops/${shop.id}`, ...WITH_MOTION });
   await enterLaptop(page);
   await submitOffline(page);
   await expect(page.getByTestId('confetti')).toHaveCount(0);
@@ -52,12 +54,12 @@ test('a queued booking whose slot passes is not sent, and can be edited', async 
 }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   const page = await open(customer, { path: `shops/${shop.id}` });
-  await page.clock.setSystemTime(Date.now() - 2 * HOUR_MS);
+  await setPageTime(page, Date.now() - 2 * HOUR_MS);
   await enterLaptop(page);
   await control(page, 'radiogroup', 'Time').getByRole('radio').nth(1).click();
   await submitOffline(page);
 
-  await page.clock.setSystemTime(Date.now());
+  await setPageTime(page, Date.now());
   await page.context().setOffline(false);
   await expect(shown(page, 'Not sent')).toBeVisible();
   expect(await stack.sql('select id from repairs')).toEqual([]);

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import type { Stack } from '../support/stack';
 import { button, chooseFromChip, control } from '../support/steps';
@@ -26,7 +27,7 @@ test('a pin selects its shop, a cluster zooms in and one spot offers a choice', 
   await given.shop({ name: 'Kiosk One', lat: 40.71, lng: -74.01 });
   await given.shop({ name: 'Kiosk Two', lat: 40.71, lng: -74.01 });
   await given.shop({ name: 'Next Door', lat: 40.7104, lng: -74.0104 });
-  const page = await open(await given.customer(), { geolocation });
+  const page = await open(await given.customer(), { geolocation, ...WITH_MOTION });
 
   await pin(page, 'Uptown Fix').click();
   await expect(pin(page, 'Uptown Fix')).toHaveAttribute('aria-current', 'true');
@@ -51,7 +52,7 @@ test('cards and pins follow each other', async ({ given, open }) => {
   await given.shop({ name: 'Near Fix', lat: 40.73, lng: -73.99 });
   await given.shop({ name: 'Middle Fix', lat: 40.735, lng: -73.98 });
   await given.shop({ name: 'Far Fix', lat: 40.7, lng: -73.95 });
-  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  const page = await open(await given.customer(), { geolocation, path: 'map', ...WITH_MOTION });
 
   await pin(page, 'Middle Fix').click();
   await expectLeading(card(page, 'Middle Fix'));
@@ -66,7 +67,7 @@ test('cards and pins follow each other', async ({ given, open }) => {
 
 test('a moved map can be searched, and recentred on the origin', async ({ given, open }) => {
   await given.shop({ name: 'Near Fix', lat: 40.74, lng: -73.99 });
-  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  const page = await open(await given.customer(), { geolocation, path: 'map', ...WITH_MOTION });
   await expect(card(page, 'Near Fix')).toContainText('0.9 mi');
   await pin(page, 'Near Fix').hover();
 
@@ -88,7 +89,7 @@ test('without an origin the map fits the approved shops', async ({ given, open }
   await given.shop({ name: 'Boston Fix', lat: 42.36, lng: -71.06 });
   await given.shop({ name: 'Village Fix' });
   await given.shop({ name: 'Waiting Fix', approved: false });
-  const page = await open(await given.customer(), { path: 'map' });
+  const page = await open(await given.customer(), { path: 'map', ...WITH_MOTION });
   await expect(pin(page, 'Boston Fix')).toBeInViewport();
   await expect(pin(page, 'Village Fix')).toBeInViewport();
   await expect(page.getByText('Waiting Fix')).toHaveCount(0);
@@ -108,7 +109,7 @@ test('a pin in another city selects its own shop, and a filter leaves the map th
   await given.shop({ name: 'Village Fix' });
   await copyShops(stack, 25);
   await given.shop({ name: 'Easton Fix', lat: 40.6911, lng: -75.2092, deviceKinds: ['laptop'] });
-  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  const page = await open(await given.customer(), { geolocation, path: 'map', ...WITH_MOTION });
   await expectLeading(card(page, 'Village Fix').first());
   await zoomOutTo(page, 'Easton Fix');
   await pin(page, 'Easton Fix').click();
@@ -133,7 +134,7 @@ test('a pin far along the row of cards stays selected', async ({ given, open, st
   await given.shop({ name: 'Village Fix' });
   await copyShops(stack, 17);
   await given.shop({ name: 'Easton Fix', lat: 40.6911, lng: -75.2092 });
-  const page = await open(await given.customer(), { geolocation, path: 'map' });
+  const page = await open(await given.customer(), { geolocation, path: 'map', ...WITH_MOTION });
   await expectLeading(card(page, 'Village Fix').first());
   await zoomOutTo(page, 'Easton Fix');
   await pin(page, 'Easton Fix').click();

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, timeInZone } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { readHours } from '../../dev/sample/shops/hours';
 import { expect, test } from '../support/fixtures';
+import { setPageTime } from '../support/page-time';
 import { button, chooseFromChip, confirmSheet, control, shown } from '../support/steps';
 
 const VILLAGE = { latitude: 40.7282, longitude: -73.9857 };
@@ -22,7 +23,7 @@ async function expectResults(page: Page, ...names: string[]) {
 }
 
 async function passTime(page: Page, ms: number) {
-  await page.clock.setSystemTime(Date.now() + ms);
+  await setPageTime(page, Date.now() + ms);
   // Any press draws the screen at the new time, without the wait for its next tick.
   await page.getByRole('tab', { name: 'Repairs' }).click();
   await page.getByRole('tab', { name: 'Shops' }).click();

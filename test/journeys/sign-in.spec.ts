@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { setPageTime } from '../support/page-time';
 import {
   button,
   confirmSheet,
@@ -74,7 +75,7 @@ test('a code whose tries are used up says so, and a new one is offered', async (
   await expect(page.getByRole('alert')).toContainText('tries are used up');
 
   await stack.sql('delete from rate_counts');
-  await page.clock.setSystemTime(Date.now() + 30_000);
+  await setPageTime(page, Date.now() + 30_000);
   await button(page, 'Send a new code').click();
   await field(page, 'One-time code').fill(await stack.nextCode(EMAIL));
   await expect(shown(page, ROLE_QUESTION)).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Repair } from '@mendlane/domain';
 import type { Locator, Page } from '@playwright/test';
 import { readHours } from '../../dev/sample/shops/hours';
+import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { button, confirmSheet, control, enterLaptop, field, shown } from '../support/steps';
 
@@ -102,7 +103,7 @@ test('a double tap reaches neither the next screen nor a sheet', async ({
   breakServer,
 }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
-  const page = await open(customer, { path: `shops/${shop.id}`, hasTouch: true });
+  const page = await open(customer, { path: `shops/${shop.id}`, hasTouch: true, ...WITH_MOTION });
   await page.clock.install({ time: Date.now() });
   await enterLaptop(page);
   await field(page, 'Describe the problem').fill('It will not charge from either port.');
@@ -114,7 +115,7 @@ test('a double tap reaches neither the next screen nor a sheet', async ({
   await expect(control(page, 'list', 'Timeline')).toContainText('Submitted');
 
   const { id } = await given.repair({ customer, shop, status: 'checked_in' });
-  const staff = await open(shop.owner, { path: `repairs/${id}`, hasTouch: true });
+  const staff = await open(shop.owner, { path: `repairs/${id}`, hasTouch: true, ...WITH_MOTION });
   await staff.clock.install({ time: Date.now() });
   await doubleTap(button(staff, 'Diagnose'));
   await doubleTap(button(staff, 'Ask for info'));

@@ -29,11 +29,5 @@ export const test = base.extend<Fixtures, { world: World }>({
 
   emptyStack: ({}, use) => use(undefined),
 
-  async pageFor({ newContext, world }, use) {
-    await use(async (visit) => {
-      const options = await contextFor(world, visit);
-      const context = await newContext({ ...options, reducedMotion: 'reduce' });
-      return context.newPage();
-    });
-  },
+  pageFor: ({ newTab, world }, use) => use(async (visit) => newTab(await contextFor(world, visit))),
 });

@@ -5,35 +5,17 @@ import { settle } from './settle';
 import { translatePage } from './translate-page';
 import type { World } from './world';
 
+type TightLayout = 'narrow' | 'german' | 'japanese' | 'long-names' | 'large-text';
 type Undo = () => Promise<unknown>;
 
-const setFontSize = (page: Page, size: string) =>
-  page.evaluate((value) => (document.documentElement.style.fontSize = value), size);
+const NARROW = { width: 320, height: 568 };
 
-async function narrow(page: Page) {
-  await page.setViewportSize({ width: 320, height: 568 });
-  return () => page.setViewportSize(PHONE_BROWSER.viewport);
+async function enlargeText(page: Page): Promise<Undo> {
+  const setFontSize = (size: string) =>
+    page.evaluate((value) => (document.documentElement.style.fontSize = value), size);
+  await setFontSize('200%');
+  return () => setFontSize('');
 }
-
-const narrowIn = (language: string) => async (page: Page) => {
-  const widen = await narrow(page);
-  await settle(page);
-  const restore = await translatePage(page, language);
-  return () => restore().then(widen);
-};
-
-const TIGHT_LAYOUTS = {
-  narrow,
-  german: narrowIn('de'),
-  japanese: narrowIn('ja'),
-  'long-names': lengthenNames,
-  async 'large-text'(page) {
-    await setFontSize(page, '200%');
-    return () => setFontSize(page, '');
-  },
-} satisfies Record<string, (page: Page, world: World) => Promise<Undo>>;
-
-type TightLayout = keyof typeof TIGHT_LAYOUTS;
 
 /** Calls `look` under each thing that can break a layout. */
 export async function inEachTightLayout(
@@ -41,9 +23,17 @@ export async function inEachTightLayout(
   world: World,
   look: (layout: TightLayout) => Promise<void>,
 ): Promise<void> {
-  for (const layout of Object.keys(TIGHT_LAYOUTS) as TightLayout[]) {
-    const undo = await TIGHT_LAYOUTS[layout](page, world);
+  async function lookAndUndo(layout: TightLayout, undo: Undo) {
     await look(layout);
     await undo();
   }
+
+  await page.setViewportSize(NARROW);
+  await look('narrow');
+  await lookAndUndo('german', await translatePage(page, 'de'));
+  await lookAndUndo('japanese', await translatePage(page, 'ja'));
+  await page.setViewportSize(PHONE_BROWSER.viewport);
+  await settle(page);
+  await lookAndUndo('long-names', await lengthenNames(page, world));
+  await lookAndUndo('large-text', await enlargeText(page));
 }

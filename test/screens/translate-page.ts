@@ -22,15 +22,18 @@ const SENTENCES = (await allWordsIn('en'))
     const fixed = text.split(/\{\{.*?\}\}/);
     const pattern = new RegExp(`^${fixed.map(escaped).join('(.+)')}$`);
     const slots = [...text.matchAll(SLOT)].map(([, name]) => name);
-    return { key, pattern, slots, own: fixed.join('') };
+    return { key, pattern, slots, start: fixed[0] ?? '', own: fixed.join('') };
   })
   .filter(({ own }) => /[a-z]/i.test(own))
   .sort((a, b) => b.own.length - a.own.length);
 
+const WORDS = { de: new Map(await allWordsIn('de')), ja: new Map(await allWordsIn('ja')) };
+
 /** Where several keys have the same English, the longest translation stands for all. */
 function translate(text: string, words: Map<string, string>, source: string) {
   const fitting = SENTENCES.filter(
-    ({ key, pattern }) => key.startsWith(source) && pattern.test(text),
+    ({ key, start, pattern }) =>
+      text.startsWith(start) && key.startsWith(source) && pattern.test(text),
   );
   const [to] = fitting
     .filter(({ own }) => own === fitting[0]?.own)
@@ -53,8 +56,11 @@ function translate(text: string, words: Map<string, string>, source: string) {
  * Swaps the page's English for a translation, until the result is called. The app's own switch
  * would redraw the screen, and so close the sheet or passing state that is being looked at.
  */
-export async function translatePage(page: Page, language: string): Promise<() => Promise<void>> {
-  const words = new Map(await allWordsIn(language));
+export async function translatePage(
+  page: Page,
+  language: keyof typeof WORDS,
+): Promise<() => Promise<void>> {
+  const words = WORDS[language];
   const source = new URL(page.url()).pathname.startsWith('/app/') ? 'app' : 'server';
   const found = await page.evaluateHandle(() => {
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);

@@ -1,6 +1,7 @@
-import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { storedSession } from '../support/browser';
 import { button, control, shown, type Name } from '../support/steps';
+import type { TabOptions } from '../support/tab-options';
 import type { Address, Scene, Sheet, Visit } from './scene';
 import { personFor, type World } from './world';
 
@@ -8,10 +9,7 @@ export const urlOf = async (world: World, path: Address) =>
   `${world.stack.origin}/app/${typeof path === 'string' ? path : await path(world)}`;
 
 /** What `browser.newContext` needs for a visit: the session and the position. */
-export async function contextFor(
-  world: World,
-  { who, near }: Visit,
-): Promise<BrowserContextOptions> {
+export async function contextFor(world: World, { who, near }: Visit): Promise<TabOptions> {
   await world.forgetSignIns();
   return {
     storageState: who && (await storedSession(world.stack.origin, await personFor(world, who))),

@@ -13,6 +13,8 @@ export const PHONE_BROWSER = {
   serviceWorkers: 'block',
 } satisfies BrowserContextOptions;
 
+export const WITH_MOTION = { reducedMotion: 'no-preference' } as const;
+
 /** Chromium accepts the stack's one key, and checks every other certificate as usual. */
 export const launchOptionsFor = ({ tls }: Stack) => ({
   executablePath: findChromium(),
@@ -26,3 +28,5 @@ export async function storedSession(origin: string, { token, get }: Pick<Person,
     origins: [{ origin, localStorage: [{ name: 'mendlane.session', value }] }],
   };
 }
+
+export type StoredSession = Awaited<ReturnType<typeof storedSession>>;

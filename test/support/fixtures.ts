@@ -8,39 +8,32 @@ import {
   type Page,
 } from '@playwright/test';
 import type { Person } from '../../dev/accounts';
-import { clockShiftMs } from '../../dev/clock-shift';
-import { shiftDate } from '../../dev/shifted-date.js';
 import { findTestBrowser } from '../../scripts/chromium';
 import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
+import { BrowserPool, createContext } from './browser-pool';
+import { CHEAPER_PAGES } from './cheaper-pages';
 import { createGiven } from './given';
 import { breakServer, FAULT_LOGS } from './server-faults';
 import { startStack, type Stack } from './stack';
+import { applyOptions, areUndoable, type TabOptions } from './tab-options';
 
 interface Fixtures {
   given: ReturnType<typeof createGiven>;
   browserErrors: BrowserErrors;
   breakServer: typeof breakServer;
-  /** A blank browser, at the set time and with its errors watched. It closes with the test. */
+  /** A browser that has never been used, at the set time and with its errors watched. */
   newContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
+  /** A browser's only tab: a wiped one from the pool, unless an option cannot be undone. */
+  newTab: (options?: TabOptions) => Promise<Page>;
   /** Opens the app in a browser of that person's own, or signed out. `path` is under /app/. */
-  open: (
-    person?: Person | null,
-    options?: BrowserContextOptions & { path?: string },
-  ) => Promise<Page>;
+  open: (person?: Person | null, options?: TabOptions & { path?: string }) => Promise<Page>;
 }
 
-async function prepare(context: BrowserContext, errors: BrowserErrors) {
-  errors.watch(context);
-  await context.addInitScript(shiftDate, clockShiftMs());
-  // With no window, Chromium ends a page that asks for the print dialog. So the app must save.
-  await context.addInitScript(() =>
-    Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }),
-  );
-  return context;
-}
-
-export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: Stack }>({
+export const test = base.extend<
+  Fixtures & { emptyStack: undefined },
+  { stack: Stack; pool: BrowserPool }
+>({
   stack: [
     async ({}, use) => {
       const stack = await startStack();
@@ -54,7 +47,7 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
     async ({ launchOptions, stack }, use) => {
       await use({
         ...launchOptions,
-        ...launchOptionsFor(stack),
+        args: [...launchOptionsFor(stack).args, ...CHEAPER_PAGES],
         executablePath: findTestBrowser(),
       });
     },
@@ -87,28 +80,43 @@ export const test = base.extend<Fixtures & { emptyStack: undefined }, { stack: S
     await use(breakServer);
   },
 
-  async context({ context, browserErrors }, use) {
-    await use(await prepare(context, browserErrors));
-  },
+  pool: [({ browser }, use) => use(new BrowserPool(browser)), { scope: 'worker' }],
 
   async newContext({ browser, browserErrors }, use) {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
-      const context = await browser.newContext(options);
+      const context = await createContext(browser, options);
       contexts.push(context);
-      return prepare(context, browserErrors);
+      browserErrors.watch(context);
+      return context;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  async open({ newContext, stack }, use) {
+  async newTab({ pool, newContext, browserErrors }, use, testInfo) {
+    const lent = new Map<BrowserContext, () => void>();
+    await use(async (options = {}) => {
+      if (!areUndoable(options)) return (await newContext(options)).newPage();
+      const tab = await pool.lend();
+      lent.set(tab.context(), browserErrors.watch(tab.context()));
+      await applyOptions(tab, options);
+      return tab;
+    });
+    // Playwright describes a failed test's page as its browser closes.
+    const failed = testInfo.status !== testInfo.expectedStatus;
+    for (const stopWatching of lent.values()) stopWatching();
+    await Promise.all(
+      [...lent.keys()].map((used) => (failed ? used.close() : pool.takeBack(used))),
+    );
+  },
+
+  async open({ newTab, stack }, use) {
     await use(async (person, { path = '', ...options } = {}) => {
-      const context = await newContext({
+      const page = await newTab({
         storageState: person ? await storedSession(stack.origin, person) : undefined,
         permissions: options.geolocation ? ['geolocation'] : undefined,
         ...options,
       });
-      const page = await context.newPage();
       await page.goto(`./${path.replace(/^\//, '')}`);
       return page;
     });

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { setPageTime } from './page-time';
 
 // Longer than the app waits for any call but a file's.
 const PAST_TIMEOUT_MS = 45_000;
@@ -61,7 +62,7 @@ export async function breakServer(page: Page, fault: ServerFault, only = /./) {
     /** Moves the page's clock past the app's patience, and ends the calls that a slow fault holds. */
     async timeOut() {
       await expect.poll(() => held.length, 'a call to time out').toBeGreaterThan(0);
-      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + PAST_TIMEOUT_MS);
+      await setPageTime(page, (await page.evaluate(() => Date.now())) + PAST_TIMEOUT_MS);
       for (const requestId of held.splice(0)) {
         await settle('Fetch.failRequest', { requestId, errorReason: 'TimedOut' });
       }

@@ -1,21 +1,21 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Stack } from './stack';
 
 // Other tabs stay in the page, just off screen, and screens beneath the top one stay hidden.
-const ON_SCREEN = ':visible:not([inert] *)';
+const onScreen = (found: Locator) =>
+  found.locator('xpath=self::*[not(ancestor::*[@inert])]').filter({ visible: true });
 
 export type Name = string | RegExp;
 
 export const control = (page: Page, role: Parameters<Page['getByRole']>[0], name: Name) =>
-  page.getByRole(role, { name, exact: true }).and(page.locator(ON_SCREEN));
+  onScreen(page.getByRole(role, { name, exact: true }));
 
 export const button = (page: Page, name: Name) => control(page, 'button', name);
 
 export const field = (page: Page, name: Name) => control(page, 'textbox', name);
 
-export const shown = (page: Page, text: Name) =>
-  page.getByText(text, { exact: true }).and(page.locator(ON_SCREEN));
+export const shown = (page: Page, text: Name) => onScreen(page.getByText(text, { exact: true }));
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 

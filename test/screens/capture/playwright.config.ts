@@ -2,7 +2,9 @@ import { defineConfig } from '@playwright/test';
 import journeys from '../../../playwright.config';
 import { PICTURES } from './folder';
 
-export default defineConfig(journeys, {
+export default defineConfig({
+  ...journeys,
+  projects: undefined,
   testDir: '.',
   testMatch: '*.capture.ts',
   outputDir: `${PICTURES}/failures`,
