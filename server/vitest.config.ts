@@ -8,7 +8,6 @@ export default defineProject({
     // Each file has its own server and database. Loading the source anew for each would cost
     // more than most files' tests do.
     isolate: false,
-    execArgv: [`--import=${new URL('../dev/typescript-in-threads.js', import.meta.url).href}`],
     restoreMocks: true,
     // Generous, because these tests start databases and a loaded machine must not fail them.
     testTimeout: 120_000,

@@ -1,6 +1,6 @@
 import { rename, rm } from 'node:fs/promises';
 import { addHours } from 'date-fns';
-import { FONT_PACKAGES, inRoot } from '../../scripts/paths';
+import { SERVER_FOLDERS } from '../../scripts/paths';
 import { withProgress } from '../../scripts/terminal';
 import { readSettings } from '../../server/src/settings';
 import { startServer } from '../../server/src/start-server';
@@ -28,8 +28,7 @@ export async function fillWithSample(databaseUrl: string, secrets: Secrets, toda
   });
   const server = await withProgress('Loading towns and postcodes', () =>
     startServer(readSettings(environment), {
-      dataDir: inRoot('server/data'),
-      fontsDir: FONT_PACKAGES,
+      ...SERVER_FOLDERS,
       logLevel: 'warn',
       clock: () => clock.now,
       mailer: {

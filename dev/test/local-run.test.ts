@@ -65,7 +65,7 @@ describe('one local run, from its first start on', { timeout: 600_000 }, () => {
 
   test('an interrupted first start leaves no database', async () => {
     const run = launch('start', ['--no-build']);
-    await run.printed(/Adding sample shops/);
+    await run.printed(/Loading towns/);
     await run.stop();
     expect(existsSync(join(folder, 'database'))).toBe(false);
     expect(await launch('approve').ended).toEqual(ending(1, 'Run `npm start` first'));

@@ -46,3 +46,6 @@ async function buildPart(part: Part) {
 export async function buildRelease(parts = PARTS): Promise<void> {
   for (const part of parts) await takeTurn(part.name, () => buildPart(part));
 }
+
+export const buildServer = (): Promise<void> =>
+  buildRelease(PARTS.filter(({ name }) => name !== 'web'));

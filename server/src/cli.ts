@@ -38,6 +38,7 @@ async function serve() {
   const server = await startServer(readSettings(process.env), {
     dataDir: DATA_DIR,
     fontsDir: besideProgram('../fonts'),
+    threadsDir: besideProgram('threads'),
     webDir: besideProgram('../web'),
   });
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

@@ -27,6 +27,8 @@ export interface ServerOptions extends LogOptions {
   dataDir: string;
   /** The folder of fonts for PDFs. */
   fontsDir: string;
+  /** The folder of the built threads/. */
+  threadsDir: string;
   /** The exported web app, to be served at /app/. */
   webDir?: string;
   clock?: Clock;
@@ -61,6 +63,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     settings,
     dataDir: options.dataDir,
     fontsDir: options.fontsDir,
+    threadsDir: options.threadsDir,
     clock,
     log,
     db,

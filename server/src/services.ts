@@ -14,6 +14,7 @@ export interface Services {
   dataDir: string;
   /** The folder of fonts for PDFs. */
   fontsDir: string;
+  threadsDir: string;
   clock: Clock;
   log: FastifyBaseLogger;
   db: Db;

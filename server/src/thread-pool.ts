@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { join } from 'node:path';
 import { MINUTE_MS } from '@mendlane/domain';
 import { Piscina } from 'piscina';
 import { Refusal } from './http/refusal';
@@ -9,7 +9,8 @@ const IDLE_MS = 5 * MINUTE_MS;
 const HEAP_MEGABYTES = 512;
 
 interface PoolOptions {
-  /** A file in threads/, whose default export does the task. */
+  threadsDir: string;
+  /** A file there, whose default export does the task. */
   name: string;
   threads: number;
   /** Past this many, a task is refused. */
@@ -23,9 +24,10 @@ const refuse = () => new Refusal('unavailable', { problem: 'server_busy', retryA
  * made only in its turn, so one that waits holds no memory. An abort drops a task that has
  * not begun. One that has keeps its turn, since native code runs on in a thread that is told to end.
  */
-export function openThreadPool<Input, Output>(app: App, { name, threads, waiting }: PoolOptions) {
+export function openThreadPool<Input, Output>(app: App, options: PoolOptions) {
+  const { threadsDir, name, threads, waiting } = options;
   const pool = new Piscina<Input, Output>({
-    filename: new URL(`threads/${name}${extname(import.meta.url)}`, import.meta.url).href,
+    filename: join(threadsDir, `${name}.js`),
     minThreads: 0,
     maxThreads: threads,
     idleTimeout: IDLE_MS,

@@ -5,7 +5,6 @@ export default defineProject({
     name: 'upgrade',
     include: ['*.test.ts'],
     globalSetup: ['support/global-setup.ts'],
-    execArgv: [`--import=${new URL('../../dev/typescript-in-threads.js', import.meta.url).href}`],
     // Generous, because these tests start databases and a loaded machine must not fail them.
     testTimeout: 120_000,
     hookTimeout: 180_000,

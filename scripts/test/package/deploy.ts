@@ -11,18 +11,17 @@ import { probePort } from '../../../dev/ports';
 import { serverEnvironment } from '../../../dev/server-environment';
 import { ensureTlsFiles } from '../../../dev/tls-files';
 import { createGiven } from '../../../test/support/given';
-import { startTestPostgres } from '../../../test/support/postgres';
+import type { TestPostgres } from '../../../test/support/postgres';
 
 export async function answerOf(call: ClientHttp2Stream) {
   const [[headers], body] = await Promise.all([once(call, 'response'), buffer(call)]);
   return { status: headers[':status'], type: headers['content-type'], body };
 }
 
-/** Runs an installed `mendlane serve` on an empty database, with only its settings and Node. */
-export async function deploy(command: string, folder: string) {
+/** Runs an installed `mendlane serve` with only its settings and Node. */
+export async function deploy(command: string, folder: string, database: TestPostgres) {
   const tls = await ensureTlsFiles(folder);
   const mail = await startMailCatcher({ credentials: tls.server });
-  const database = await startTestPostgres();
   const port = await probePort(0);
   const origin = `https://127.0.0.1:${port}`;
   const settings = serverEnvironment({

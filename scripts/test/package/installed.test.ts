@@ -8,6 +8,8 @@ import { glob } from 'tinyglobby';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { version } from '../../../package.json';
 import { readPdf } from '../../../server/test/support/pdf';
+import { startMigratedPostgres } from '../../../test/support/migrated-postgres';
+import { startTestPostgres } from '../../../test/support/postgres';
 import { refuseDevTraces } from '../../checks/dev-traces';
 import { answerOf, deploy } from './deploy';
 import { install, pack, run, snapshot } from './install';
@@ -25,7 +27,7 @@ beforeAll(async () => {
 });
 
 const INSTALLS = [
-  { name: 'locally', source: async () => tarball },
+  { name: 'locally, on an empty database', source: async () => tarball, start: startTestPostgres },
   { name: 'globally', source: async () => tarball, global: true },
   // This one installs the whole toolchain and builds from nothing, which takes minutes.
   {
@@ -35,7 +37,7 @@ const INSTALLS = [
   },
 ];
 
-for (const { name, source, global, skip } of INSTALLS) {
+for (const { name, source, global, skip, start = startMigratedPostgres } of INSTALLS) {
   describe(`installed ${name}`, { skip }, () => {
     let folder: string;
     let command: string;
@@ -49,7 +51,7 @@ for (const { name, source, global, skip } of INSTALLS) {
     beforeAll(async () => {
       folder = join(scratch, name);
       command = await install(await source(), folder, { global });
-      service = await deploy(command, folder);
+      service = await deploy(command, folder, await start());
       return service.destroy;
     });
 

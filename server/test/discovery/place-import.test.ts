@@ -9,6 +9,7 @@ import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { geocode } from '../../src/features/discovery/places/geocode';
 import { importPostcodes } from '../../src/features/discovery/places/import';
 import { loadPlaces } from '../../src/features/discovery/places/load';
+import { CLI } from '../support/cli';
 import { DATA_DIR } from '../support/database';
 import { useServer, type Person } from '../support/server';
 
@@ -172,11 +173,9 @@ async function runCommand(name: string, content: string | Uint8Array) {
   onTestFinished(() => rm(folder, { recursive: true }));
   const file = join(folder, name);
   await writeFile(file, content);
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', join(import.meta.dirname, '../../src/cli.ts'), 'places', 'import', file],
-    { env: { DATABASE_URL: server.environment().DATABASE_URL } },
-  );
+  return promisify(execFile)(process.execPath, [CLI, 'places', 'import', file], {
+    env: { DATABASE_URL: server.environment().DATABASE_URL },
+  });
 }
 
 const DOWNLOAD = zipSync({

@@ -18,9 +18,7 @@ describe.skipIf(isEmbedded)('at the same moment', () => {
   test('two servers set up one empty database', async () => {
     const { url, destroy } = await startTestPostgres();
     onTestFinished(destroy);
-    for (const { app, close } of await atOnce(2, () =>
-      server.startAnother({ DATABASE_URL: url }),
-    )) {
+    for (const { app, close } of await atOnce(2, () => server.startOnEmpty(url))) {
       onTestFinished(close);
       expect((await app.inject('/health')).statusCode).toBe(200);
     }

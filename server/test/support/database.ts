@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { runSql } from '../../../dev/sql';
+import { SERVER_FOLDERS } from '../../../scripts/paths';
 import { startMigratedPostgres } from '../../../test/support/migrated-postgres';
 import { testDatabaseKind } from '../../../test/support/postgres';
 
-export const DATA_DIR = fileURLToPath(new URL('../../data', import.meta.url));
+export const DATA_DIR = SERVER_FOLDERS.dataDir;
+
+export async function writeFewPlaces(folder: string) {
+  for (const file of ['regions.tsv.gz', 'towns.tsv.gz', 'postcodes.tsv.gz']) {
+    const rows = String(gunzipSync(await readFile(join(DATA_DIR, file)))).split('\n', 1000);
+    await writeFile(join(folder, file), gzipSync(rows.join('\n')));
+  }
+}
 
 /** Large, and written only from files. */
 export const PLACE_TABLES = ['regions', 'region_names', 'towns', 'town_names', 'postcodes'];

@@ -8,11 +8,13 @@ import {
   LOOPBACK_HOSTS,
   type Credentials,
 } from '../../../dev/certificates';
-import { createTemplate, type Template } from './database';
+import { buildServer } from '../../../scripts/release/build-release';
+import { createTemplate, writeFewPlaces, type Template } from './database';
 
 declare module 'vitest' {
   interface ProvidedContext {
     template: Template;
+    fewPlaces: string;
     authority: Credentials;
     credentials: Credentials;
     tlsFiles: { TLS_CERT_FILE: string; TLS_KEY_FILE: string };
@@ -39,6 +41,9 @@ export default async function setup(project: TestProject) {
     TLS_KEY_FILE: await save('key.pem', credentials.key),
   });
 
+  await buildServer();
+  await writeFewPlaces(folder);
+  project.provide('fewPlaces', folder);
   const { template, destroy } = await createTemplate();
   project.provide('template', template);
 

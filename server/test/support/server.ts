@@ -3,12 +3,12 @@ import type { Role, User } from '@mendlane/domain';
 import { afterAll, beforeAll, beforeEach, expect, inject, vi } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
 import { AMPLE_RATES } from '../../../dev/server-environment';
-import { FONT_PACKAGES } from '../../../scripts/paths';
+import { SERVER_FOLDERS } from '../../../scripts/paths';
 import type { ServerOptions } from '../../src/open-server';
 import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/start-server';
 import { createClient, type Client } from './client';
-import { cloneTemplate, DATA_DIR } from './database';
+import { cloneTemplate } from './database';
 
 /** A Monday, 07:00 in New York. */
 const START = new Date('2027-03-01T12:00:00Z');
@@ -49,13 +49,13 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     RATE_LIMIT_FACTOR: String(AMPLE_RATES.rateLimitFactor),
   });
 
-  const start = (settings: Record<string, string> = {}) =>
+  const start = (settings: Record<string, string> = {}, more: Partial<ServerOptions> = {}) =>
     startServer(readSettings({ ...environment(), ...settings }), {
-      dataDir: DATA_DIR,
-      fontsDir: FONT_PACKAGES,
+      ...SERVER_FOLDERS,
       clock: clock.now,
       logStream: { write: (line) => logs.push(line) },
       ...options,
+      ...more,
     });
 
   beforeAll(async () => {
@@ -133,6 +133,9 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     environment,
     /** Another server on the same database, which the test must close. */
     startAnother: start,
+    /** The same on an empty database. It is given few places, as all take many seconds to load. */
+    startOnEmpty: (DATABASE_URL: string) =>
+      start({ DATABASE_URL }, { dataDir: inject('fewPlaces') }),
     get app() {
       return running.app;
     },

@@ -5,15 +5,14 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { createAuthority, issueCertificate } from '../../../dev/certificates';
 import { runChecks } from '../../src/check/run';
+import { CLI } from '../support/cli';
 import { runtimeHasPostQuantum } from '../support/handshakes';
 import { listenOnLoopback, startMailServer } from '../support/hops';
 import { useServer } from '../support/server';
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 const EXCHANGE = runtimeHasPostQuantum ? /on \(X25519MLKEM768\)/ : /off \(it needs Node 24\)/;
 const TLS = String.raw`TLSv1\.3, TLS_\w+, post-quantum ${EXCHANGE.source}, CN=Mendlane local server, expires \d{4}-\d\d-\d\d`;
 
@@ -26,7 +25,7 @@ const environment = (changes: Record<string, string>) => ({
 
 async function run(command: string, changes: Record<string, string>) {
   const env = { ...process.env, ...environment(changes) };
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, command], { env });
+  const child = spawn(process.execPath, [CLI, command], { env });
   const [[code], output, errors] = await Promise.all([
     once(child, 'exit'),
     text(child.stdout),

@@ -2,18 +2,17 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:http2';
 import { json, text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
+import { CLI } from '../support/cli';
 import { useServer } from '../support/server';
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 const ADDRESS = /https:\/\/127\.0\.0\.1:\d+/;
 
 const server = useServer();
 
 function serve(settings: Record<string, string> = {}) {
   const env = { ...process.env, ...server.environment(), ...settings };
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], { env });
+  const child = spawn(process.execPath, [CLI, 'serve'], { env });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
   child.stdout.on('data', (chunk: Buffer) => (output += chunk.toString()));

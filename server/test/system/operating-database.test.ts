@@ -33,7 +33,7 @@ test.skipIf(isEmbedded)(
   'the page’s role can migrate, and a newer database is refused',
   async () => {
     const DATABASE_URL = await setUpDatabase();
-    await (await server.startAnother({ DATABASE_URL })).close();
+    await (await server.startOnEmpty(DATABASE_URL)).close();
     expect(psql(DATABASE_URL, 'show is_superuser')).toBe('off');
     expect(psql(DATABASE_URL, 'select count(*) from shops_awaiting_approval')).toBe('0');
 

@@ -8,8 +8,8 @@ import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import { afterEach, expect, inject, onTestFinished, test } from 'vitest';
 import { issueCertificate } from '../../../dev/certificates';
-import { inRoot } from '../../../scripts/paths';
 import { readStatus } from '../../src/check/status';
+import { CLI } from '../support/cli';
 import { openShop } from '../support/repairs';
 import { useServer } from '../support/server';
 
@@ -99,7 +99,7 @@ test('the command exits with 1 for a certificate near its end', async () => {
   await Promise.all([writeFile(files.TLS_CERT_FILE, cert), writeFile(files.TLS_KEY_FILE, key)]);
 
   const env = { ...process.env, ...server.environment(), ...files };
-  const command = ['--import', 'tsx', inRoot('server/src/cli.ts'), 'status'];
+  const command = [CLI, 'status'];
   await expect(promisify(execFile)(process.execPath, command, { env })).rejects.toMatchObject({
     code: 1,
     stdout: expect.stringMatching(/^ok +Storage .*\nFAIL +TLS +the certificate expires in 5 days/m),

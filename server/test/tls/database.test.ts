@@ -45,9 +45,7 @@ describe.skipIf(isEmbedded)('PostgreSQL over TCP', () => {
 
   test('a server migrates, listens and signs someone in, with every connection encrypted', async () => {
     const url = await start(inject('credentials'));
-    const { app, db, close } = await server.startAnother({
-      DATABASE_URL: `${url}?sslmode=require`,
-    });
+    const { app, db, close } = await server.startOnEmpty(`${url}?sslmode=require`);
     onTestFinished(close);
     const client = createClient(() => app);
     const email = 'ada@example.com';

@@ -1,7 +1,6 @@
 import { execFile, spawn, spawnSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import {
@@ -13,9 +12,9 @@ import {
   serves,
   weakClientsAdmitted,
 } from '../support/handshakes';
+import { CLI } from '../support/cli';
 import { useServer } from '../support/server';
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 const PORT = /(?<=https:\/\/127\.0\.0\.1:)\d+/;
 const LAX_FLAGS = [
   '--tls-min-v1.0',
@@ -47,7 +46,7 @@ async function serve() {
   const lax = { OPENSSL_CONF: join(saved.folder, 'openssl.cnf') };
   await writeFile(lax.OPENSSL_CONF, LAX_OPENSSL);
   const env = { ...process.env, ...server.environment(), ...saved.files, ...lax };
-  const child = spawn(process.execPath, [...LAX_FLAGS, '--import', 'tsx', CLI, 'serve'], { env });
+  const child = spawn(process.execPath, [...LAX_FLAGS, CLI, 'serve'], { env });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -79,7 +78,7 @@ test('SIGHUP reloads, and no flag weakens the listener before or after', async (
 
 test('a flag that would write out session keys stops the start', async () => {
   const { folder } = await saveCertificate(await issue());
-  const command = [`--tls-keylog=${join(folder, 'keys')}`, '--import', 'tsx', CLI, 'serve'];
+  const command = [`--tls-keylog=${join(folder, 'keys')}`, CLI, 'serve'];
   const env = { ...process.env, ...server.environment() };
   const started = promisify(execFile)(process.execPath, command, { env });
   onTestFinished(() => void started.child.kill('SIGKILL'));

@@ -1,11 +1,10 @@
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
 import { serverEnvironment } from '../../../dev/server-environment';
-import { FONT_PACKAGES } from '../../../scripts/paths';
+import { SERVER_FOLDERS } from '../../../scripts/paths';
 import { readSettings } from '../../../server/src/settings';
 import { startServer } from '../../../server/src/start-server';
 import { createClient } from '../../../server/test/support/client';
-import { DATA_DIR } from '../../../server/test/support/database';
 import { startTestPostgres, type TestPostgres } from '../../support/postgres';
 import type { Release } from './releases';
 
@@ -29,8 +28,7 @@ export function useUpgradedServer({ facts, restoreInto }: Release) {
       tls: inject('tls'),
     });
     running = await startServer(readSettings(environment), {
-      dataDir: DATA_DIR,
-      fontsDir: FONT_PACKAGES,
+      ...SERVER_FOLDERS,
       clock: () => now,
       logStream: { write: (line) => logs.push(line) },
     });

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { JsonText } from '../../../db/json';
 import { clientTurns } from '../../../http/client-turns';
 import type { App } from '../../../http/types';
+import type { Services } from '../../../services';
 import { openThreadPool } from '../../../thread-pool';
 
 export interface TileTask {
@@ -15,8 +16,9 @@ const CACHE_CHARS = 16 * 1024 * 1024;
 const keyOf = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
 
 /** Keeps recent tiles, and has a thread cut the others. Clients take turns at it, a tile each. */
-export function createTileCache(app: App, dataDir: string) {
+export function createTileCache(app: App, { dataDir, threadsDir }: Services) {
   const cut = openThreadPool<TileTask, JsonText<MapTile>>(app, {
+    threadsDir,
     name: 'tiles',
     threads: 1,
     waiting: 200,

@@ -10,8 +10,8 @@ import { createTileCache } from './cache';
 const publicOperation = operationsUnder('Places', { public: true, rate: 'tiles' });
 const CACHE_SECONDS = 30 * 24 * 60 * 60;
 
-export const baseMapRoutes: Routes = (app, { dataDir }) => {
-  const tiles = createTileCache(app, dataDir);
+export const baseMapRoutes: Routes = (app, services) => {
+  const tiles = createTileCache(app, services);
 
   app.get(
     '/map/:z/:x/:y',

@@ -16,8 +16,9 @@ const querystring = z.object({ language: z.string().optional() });
 const CACHE_BYTES = 16 * 1024 * 1024;
 const HEADERS = { 'content-type': CARD.type, ...PUBLIC_PICTURE_HEADERS };
 
-export const previewRoutes: Routes = (app, { db, fontsDir }) => {
+export const previewRoutes: Routes = (app, { db, fontsDir, threadsDir }) => {
   const draw = openThreadPool<CardTask, Uint8Array>(app, {
+    threadsDir,
     name: 'preview',
     threads: 1,
     waiting: 100,

@@ -26,8 +26,13 @@ async function languageOf(db: Db, source: PdfSource, reply: Reply): Promise<stri
 }
 
 /** One person's are drawn in turn, which leaves a thread for others. */
-function createPdfSender(app: App, { db, clock, fontsDir }: Services) {
-  const draw = openThreadPool<PdfTask, Uint8Array>(app, { name: 'pdf', threads: 2, waiting: 32 });
+function createPdfSender(app: App, { db, clock, fontsDir, threadsDir }: Services) {
+  const draw = openThreadPool<PdfTask, Uint8Array>(app, {
+    threadsDir,
+    name: 'pdf',
+    threads: 2,
+    waiting: 32,
+  });
   const turns = clientTurns('exports_under_way', { atOnce: 1, inAll: LIMITS.pdfsAtOnce });
 
   return async (reply: Reply, gather: () => Promise<PdfSource>) => {

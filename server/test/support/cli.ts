@@ -1,0 +1,3 @@
+import { inRoot } from '../../../scripts/paths';
+
+export const CLI = inRoot('dist/server/cli.js');
