@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import type { Trx } from './database';
+import { sql, type Expression } from 'kysely';
+import type { Db, Trx } from './database';
 import { LOCK_NOT_AVAILABLE } from './outage';
 import { opaqueList, prepare, type Placeholders } from './prepare';
 
@@ -18,16 +18,25 @@ export class RowBusy extends Error {
   }
 }
 
-const tryLocks = prepare((_, ids: Placeholders<Rows>) => {
+function lockUntilBusy(idsOf: (table: Table) => Expression<unknown>) {
   const firstBusy = TABLES.map(
     (table) => sql`(
       select array[${sql.lit(table)}, id::text] from ${sql.table(table)} as wanted
-      where id = any(${opaqueList(ids[table], 'uuid')}) and not exists (
+      where id = ${idsOf(table)} and not exists (
         select from ${sql.table(table)} where id = wanted.id for no key update skip locked
       ) limit 1)`,
   );
-  return sql<{ busy: Row | null }>`select coalesce(${sql.join(firstBusy)}) as busy`;
-});
+  return sql`coalesce(${sql.join(firstBusy)}) as busy`;
+}
+
+interface Tried {
+  busy: Row | null;
+}
+
+const tryLocks = prepare(
+  (_, ids: Placeholders<Rows>) =>
+    sql<Tried>`select ${lockUntilBusy((table) => sql`any(${opaqueList(ids[table], 'uuid')})`)}`,
+);
 
 /**
  * Takes all of a transaction's row locks. It never waits, so it cannot deadlock: if a row is busy,
@@ -37,6 +46,22 @@ export async function lockRows(trx: Trx, rows: Partial<Rows>): Promise<void> {
   const { users = [], shops = [], repairs = [] } = rows;
   const [result] = await tryLocks(trx, { users, shops, repairs });
   if (result?.busy) throw new RowBusy(result.busy);
+}
+
+/** Like `lockRows`, for the one row of each table that a query names. It gives those, if any. */
+export function prepareLocks<Params extends object>(
+  find: (db: Db, params: Placeholders<Params>) => Expression<Record<Table, string>>,
+) {
+  const tryFound = prepare(
+    (db, params: Placeholders<Params>) => sql<Tried & Record<Table, string>>`
+      select found.*, ${lockUntilBusy((table) => sql.ref(`found.${table}`))}
+      from (select * from ${find(db, params)} as found offset 0) as found`,
+  );
+  return async (trx: Trx, params: Params) => {
+    const [found] = await tryFound(trx, params);
+    if (found?.busy) throw new RowBusy(found.busy);
+    return found;
+  };
 }
 
 /** Only for a transaction that holds no lock yet. All take rows in one order, so none deadlock. */

@@ -1,0 +1,60 @@
+import { sql, type InferResult } from 'kysely';
+import type { Db } from '../../db/database';
+import { dateText } from '../../db/date-text';
+import { camelCase } from '../../db/plugins';
+import { prepare, type Placeholders } from '../../db/prepare';
+import { isLocked } from '../account/auth/users';
+import { holderId, visibleRepair, type RepairKey } from './access';
+import { awaitingClaim, dueMinor } from './derived/columns';
+
+const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
+const readyBy = dateText('repairs.readyBy');
+const partsDue = dateText('repairs.partsDue');
+
+const stateOf = (db: Db, key: Placeholders<RepairKey>) =>
+  visibleRepair(db, key)
+    .select(['id', 'shopId', 'status', 'awaitingReply', 'eventCount', 'messageCount'])
+    .select(['device', 'shop', 'estimateMinor', 'estimateDecision', 'intake', 'pickupCode'])
+    .select(['outcome', 'services', 'workDone', 'summary', 'warrantyDays', 'warrantyMonths'])
+    .select(['currency', 'lines', 'discountMinor', 'tax', 'taxMinor', 'totalMinor', 'payments'])
+    .select([holderId.as('customerId'), 'walkIn', awaitingClaim.as('awaitingClaim')])
+    .select(dueMinor.as('dueMinor'))
+    .select(['confirmedSlot', readyBy.as('readyBy'), partsDue.as('partsDue')])
+    .select(['assigneeId', 'reachPhone', 'otherSideGone'])
+    .select(addendumCount.as('addendumCount'))
+    .select(['partyId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']);
+
+/** What the rules need to know of a repair, seen from one side. */
+export type RepairState = InferResult<ReturnType<typeof stateOf>>[number];
+
+type Columns = Record<string, unknown> & { confirmed_slot: string | null };
+
+// The driver reads one JSON value several times as quickly as forty columns.
+const stateAsJson = (db: Db, key: Placeholders<RepairKey>) =>
+  sql<Columns | null>`(select to_json(state) from ${stateOf(db, key)} as state)`.as('state');
+
+function statesIn({ state }: { state: Columns | null }): RepairState[] {
+  if (!state) return [];
+  const fields = Object.entries(state).map(([column, value]) => [camelCase(column), value]);
+  fields.push(['confirmedSlot', state.confirmed_slot && new Date(state.confirmed_slot)]);
+  return [Object.fromEntries(fields) as RepairState];
+}
+
+const findAlone = prepare((db, key: Placeholders<RepairKey>) => db.selectNoFrom(stateAsJson(db, key)));
+
+export const findState = async (db: Db, key: RepairKey) => (await findAlone(db, key)).flatMap(statesIn);
+
+const findWithUser = prepare((db, key: Placeholders<RepairKey & { userId: string }>) =>
+  db
+    .selectFrom('users')
+    .leftJoin('shopStaff', 'shopStaff.userId', 'users.id')
+    .select(['users.id', 'name', 'shopId', stateAsJson(db, key)])
+    .where('users.id', '=', key.userId)
+    .where((eb) => eb.not(isLocked)),
+);
+
+/** The same together with a person, and nothing if their account is locked. */
+export async function findUserAndState(db: Db, userId: string, key: RepairKey) {
+  const [user] = await findWithUser(db, { ...key, userId });
+  return user && { user, states: statesIn(user) };
+}
