@@ -3,7 +3,7 @@ import { Changes } from './db/changes';
 import { createDatabase, type Db } from './db/database';
 import { LockWaits } from './db/lock-waits';
 import { migrate } from './db/migrate';
-import { BRIEF_LOCK_WAITS, createPool } from './db/pool';
+import { BRIEF_STATEMENTS, createPool } from './db/pool';
 import { untilDatabaseSilent } from './db/probe';
 import { withSetupLock } from './db/setup-lock';
 import { SharedPool } from './db/shared-pool';
@@ -52,7 +52,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const onLost = (error: unknown) => {
     log.warn({ err: error }, 'database connection lost');
   };
-  const pool = createPool(settings, onLost, BRIEF_LOCK_WAITS);
+  const pool = createPool(settings, onLost, BRIEF_STATEMENTS);
   const shared = new SharedPool(pool);
   const addShare = () => createDatabase(shared.addShare());
   const db = addShare();

@@ -11,7 +11,8 @@ export interface Caller {
 }
 
 /** Staff act for their shop, and anyone else for themselves. */
-export const partyOf = (caller: Pick<Caller, 'id' | 'shopId'>): string => caller.shopId ?? caller.id;
+export const partyOf = (caller: Pick<Caller, 'id' | 'shopId'>): string =>
+  caller.shopId ?? caller.id;
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -40,9 +40,12 @@ function statesIn({ state }: { state: Columns | null }): RepairState[] {
   return [Object.fromEntries(fields) as RepairState];
 }
 
-const findAlone = prepare((db, key: Placeholders<RepairKey>) => db.selectNoFrom(stateAsJson(db, key)));
+const findAlone = prepare((db, key: Placeholders<RepairKey>) =>
+  db.selectNoFrom(stateAsJson(db, key)),
+);
 
-export const findState = async (db: Db, key: RepairKey) => (await findAlone(db, key)).flatMap(statesIn);
+export const findState = async (db: Db, key: RepairKey) =>
+  (await findAlone(db, key)).flatMap(statesIn);
 
 const findWithUser = prepare((db, key: Placeholders<RepairKey & { userId: string }>) =>
   db
