@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import { listen } from './listen';
 import type { DatabaseSettings } from './pool';
@@ -7,6 +8,7 @@ import { Watch } from './watch';
 const CHANNEL = 'mendlane_changes';
 // Postgres takes 8,000 bytes, and a key is a UUID.
 const KEYS_A_NOTIFICATION = 200;
+const BETWEEN_NOTIFICATIONS_MS = 10;
 
 /** Wakes held calls, in this process and the others. It is only a hint: the woken read again. */
 export class Changes {
@@ -15,6 +17,7 @@ export class Changes {
   private stopListening: (() => Promise<void>) | undefined;
   private released = false;
   private untold: string[] = [];
+  private telling = Promise.resolve();
 
   constructor(
     private readonly pool: pg.Pool,
@@ -52,7 +55,7 @@ export class Changes {
     if (!this.stopListening) return;
     const isTelling = this.untold.length > 0;
     this.untold = this.untold.concat(keys);
-    if (!isTelling) void this.tellOthers();
+    if (!isTelling) this.telling = this.tellOthers();
   }
 
   /** Ends every watch, now and from now on, so that held calls do not hold up a shutdown. */
@@ -62,6 +65,7 @@ export class Changes {
   }
 
   async stop(): Promise<void> {
+    await this.telling;
     await this.stopListening?.();
   }
 
@@ -71,6 +75,7 @@ export class Changes {
       const keys = this.untold.slice(0, KEYS_A_NOTIFICATION);
       const payload = [this.processId, ...keys].join(' ');
       await this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+      await sleep(BETWEEN_NOTIFICATIONS_MS);
       this.untold.splice(0, keys.length);
     }
   }

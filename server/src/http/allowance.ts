@@ -6,7 +6,9 @@ const CLIENTS_KEPT = 20_000;
 /** A token bucket for each client: `burst` calls at once, refilled at `perSecond`. */
 export class Allowance {
   private readonly buckets = new LRUCache<string, { calls: number; at: number }>({
-    max: CLIENTS_KEPT,
+    // With `max`, it would set aside room for all of them at once.
+    maxSize: CLIENTS_KEPT,
+    sizeCalculation: () => 1,
   });
 
   constructor(

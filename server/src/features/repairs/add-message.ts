@@ -56,7 +56,7 @@ export async function addMessage(
   // A question and its one reply always fit, or the repair could not move on.
   const settlesQuestion = repair.awaitingReply && !stillWaiting;
   if (message.kind !== 'question' && !settlesQuestion) await requireRoomForMessage(locked);
-  const added = await appendMessage(trx, {
+  const adding = appendMessage(trx, {
     ...message,
     repairId: repair.id,
     position,
@@ -68,6 +68,6 @@ export async function addMessage(
     at: now,
     awaitingReply: stillWaiting || message.kind === 'question',
   });
+  const [added] = await Promise.all([adding, queueMessageMail(locked, message.kind, position)]);
   if (added.length === 0) throw refuseField('id_taken', 'id');
-  await queueMessageMail(locked, message.kind, position);
 }

@@ -30,7 +30,7 @@ async function toStranded({ db, settings }: Services, { userId, repairId, shopId
   const repair = (await openRepairsOf(db, userId)).find(({ id }) => id === repairId);
   if (!repair) return null;
   const [reader] = repair.awaitingClaim
-    ? [await findMailedContact(db, userId)]
+    ? await findMailedContact(db, { id: userId })
     : await findUser(db, { id: userId });
   const to = reader?.email;
   const t = translator(

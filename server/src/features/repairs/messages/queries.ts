@@ -10,7 +10,7 @@ import {
   objectJson,
   type JsonText,
 } from '../../../db/json';
-import { prepare, type Placeholders } from '../../../db/prepare';
+import { prepare, prepareAhead, type Placeholders } from '../../../db/prepare';
 import { decodeCursor, encodeCursor } from '../../../http/cursor';
 import { found } from '../../../http/refusal';
 import { visibleRepair, type RepairKey } from '../access';
@@ -58,11 +58,12 @@ export async function listMessagesJson(db: Db, key: RepairKey, { cursor, limit }
   return objectJson({ next }, { items: thread ? [thread] : [] });
 }
 
-export const findSentMessage = prepare(
-  (db, params: Placeholders<RepairKey & { messageId: string; senderId: string }>) =>
+const sentMessage = (db: Db, params: Placeholders<RepairKey & { messageId: string; senderId: string }>) =>
     visibleRepair(db, params)
       .innerJoin('messages', 'messages.repairId', 'repairs.id')
       .where('messages.id', '=', params.messageId)
       .where('messages.senderId', '=', params.senderId)
-      .select(messageJson.as('json')),
-);
+      .select(messageJson.as('json'));
+
+export const findSentMessage = prepare(sentMessage);
+export const findSentMessageAhead = prepareAhead(sentMessage);

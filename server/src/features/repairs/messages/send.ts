@@ -1,5 +1,4 @@
 import { messageRefusal, type Message, type NewMessage } from '@mendlane/domain';
-import type { Db } from '../../../db/database';
 import { found, Refusal } from '../../../http/refusal';
 import type { Creation } from '../../../http/send-json';
 import type { Caller } from '../../../http/session';
@@ -10,7 +9,7 @@ import { attachPhotos } from '../attach-photos';
 import { withLockedRepair, type LockedRepair } from '../locked-repair';
 import { conflict, readRepair } from '../queries';
 import { predatesQuestion } from '../question';
-import { findSentMessage } from './queries';
+import { findSentMessage, findSentMessageAhead } from './queries';
 
 async function post(locked: LockedRepair, message: NewMessage): Promise<void> {
   const { trx, repair, actor } = locked;
@@ -35,20 +34,16 @@ export async function sendMessage(
   repairId: string,
   message: NewMessage,
 ): Promise<Creation<Message>> {
-  const findSent = (db: Db) =>
-    findSentMessage(db, {
-      ...repairKey(caller, repairId),
-      messageId: message.id,
-      senderId: caller.id,
-    });
+  const key = { ...repairKey(caller, repairId), messageId: message.id, senderId: caller.id };
   try {
-    return await withLockedRepair(services, caller, repairId, async (locked) => {
+    const sent = await withLockedRepair(services, caller, repairId, async (locked) => {
       await post(locked, message);
-      return { created: true, json: found(await findSent(locked.trx)).json };
+      return findSentMessageAhead(locked.trx, key);
     });
+    return { created: true, json: found(sent()).json };
   } catch (error) {
     // A repeat is always refused above, at the latest for its id.
-    const [earlier] = error instanceof Refusal ? await findSent(services.db) : [];
+    const [earlier] = error instanceof Refusal ? await findSentMessage(services.db, key) : [];
     if (!earlier) throw error;
     return { created: false, json: earlier.json };
   }

@@ -29,7 +29,7 @@ export const feedRoutes: Routes = (app, services) => {
     }),
     async (request, reply) => {
       const { caller, query } = request;
-      if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json);
+      if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json());
 
       const token = bearerToken(request);
       const waitMs = query.wait * 1000;
@@ -45,7 +45,7 @@ export const feedRoutes: Routes = (app, services) => {
         }
         return page;
       });
-      return sendJson(reply, json);
+      return sendJson(reply, json());
     },
   );
 };

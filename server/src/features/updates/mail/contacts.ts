@@ -1,7 +1,7 @@
 import { WALK_IN } from '@mendlane/domain';
 import { secondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
-import type { Db } from '../../../db/database';
+import { prepare, type Placeholders } from '../../../db/prepare';
 import { RateCounter } from '../../../db/rate-counter';
 import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
@@ -14,7 +14,7 @@ export const trackingUrl = ({ PUBLIC_URL }: Pick<Settings, 'PUBLIC_URL'>, token:
   new URL(`${TRACKING_PATH}/${token}`, PUBLIC_URL).href;
 
 /** Nothing while the shop is suspended. One that has closed may still have to say so. */
-export const findMailedContact = (db: Db, id: string) =>
+export const findMailedContact = prepare((db, { id }: Placeholders<{ id: string }>) =>
   db
     .selectFrom('contacts')
     .innerJoin('repairs', 'repairs.id', 'contacts.repairId')
@@ -28,8 +28,7 @@ export const findMailedContact = (db: Db, id: string) =>
       sql<string | null>`case when mailed_after is not null then contacts.email end`.as('email'),
     )
     .where('contacts.id', '=', id)
-    .where(sql<boolean>`(shops.approved or shops.closed_at is not null)`)
-    .executeTakeFirst();
+    .where(sql<boolean>`(shops.approved or shops.closed_at is not null)`));
 
 /** A walk-in's mail goes to the address that the shop took, and leads to the tracking page. */
 export async function addressToContact(
@@ -37,7 +36,7 @@ export async function addressToContact(
   update: UpdateMail,
   repair: AddressedRepair,
 ): Promise<AddressedRepair | null> {
-  const contact = await findMailedContact(db, update.userId);
+  const [contact] = await findMailedContact(db, { id: update.userId });
   if (!contact) return null;
   const { email, mailedAfter, offeredId, offeredEmail } = contact;
   const linked = {
