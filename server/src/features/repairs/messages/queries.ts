@@ -58,12 +58,15 @@ export async function listMessagesJson(db: Db, key: RepairKey, { cursor, limit }
   return objectJson({ next }, { items: thread ? [thread] : [] });
 }
 
-const sentMessage = (db: Db, params: Placeholders<RepairKey & { messageId: string; senderId: string }>) =>
-    visibleRepair(db, params)
-      .innerJoin('messages', 'messages.repairId', 'repairs.id')
-      .where('messages.id', '=', params.messageId)
-      .where('messages.senderId', '=', params.senderId)
-      .select(messageJson.as('json'));
+const sentMessage = (
+  db: Db,
+  params: Placeholders<RepairKey & { messageId: string; senderId: string }>,
+) =>
+  visibleRepair(db, params)
+    .innerJoin('messages', 'messages.repairId', 'repairs.id')
+    .where('messages.id', '=', params.messageId)
+    .where('messages.senderId', '=', params.senderId)
+    .select(messageJson.as('json'));
 
 export const findSentMessage = prepare(sentMessage);
 export const findSentMessageAhead = prepareAhead(sentMessage);

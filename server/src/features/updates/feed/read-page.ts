@@ -51,11 +51,11 @@ export async function readPage(db: Db, caller: Caller, query: FeedQuery) {
 
   // Made only for the page that is sent. A held call would keep all of a buffer's slab in memory.
   function json(): JsonBytes<Feed> {
-  const fields = { next, since: next ?? encodeCursor(startAt(head)), reset, teamVersion };
-  const repairs = { items: items.map(({ json }) => json) };
-  return threads
-    ? objectJson(fields, { ...repairs, messages: items.flatMap(({ thread }) => thread ?? []) })
-    : objectJson(fields, repairs);
+    const fields = { next, since: next ?? encodeCursor(startAt(head)), reset, teamVersion };
+    const repairs = { items: items.map(({ json }) => json) };
+    return threads
+      ? objectJson(fields, { ...repairs, messages: items.flatMap(({ thread }) => thread ?? []) })
+      : objectJson(fields, repairs);
   }
   const teamChanged = (teamVersion ?? 0) !== toldVersion;
   return { hasNews: reset || teamChanged || items.length > 0, json };

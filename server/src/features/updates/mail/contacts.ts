@@ -28,7 +28,8 @@ export const findMailedContact = prepare((db, { id }: Placeholders<{ id: string 
       sql<string | null>`case when mailed_after is not null then contacts.email end`.as('email'),
     )
     .where('contacts.id', '=', id)
-    .where(sql<boolean>`(shops.approved or shops.closed_at is not null)`));
+    .where(sql<boolean>`(shops.approved or shops.closed_at is not null)`),
+);
 
 /** A walk-in's mail goes to the address that the shop took, and leads to the tracking page. */
 export async function addressToContact(
