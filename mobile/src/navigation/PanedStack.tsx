@@ -6,11 +6,10 @@ import {
   type StackActionHelpers,
   type StackRouterOptions,
 } from '@react-navigation/native';
-import {
-  NativeStackView,
-  type NativeStackNavigationEventMap,
-  type NativeStackNavigationOptions,
-  type NativeStackNavigatorProps,
+import type {
+  NativeStackNavigationEventMap,
+  NativeStackNavigationOptions,
+  NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
@@ -20,6 +19,7 @@ import { changeList, PaneRouter, type StackState } from './paneRouter';
 import { listOf, panesOf, tabOver, type Pane } from './panes';
 import { PaneView } from './PaneView';
 import type { BarProps } from './routes';
+import { StackView } from './StackView';
 
 type PanedStackProps = NativeStackNavigatorProps & {
   /** Lies across a wide window. A stack without one shows a screen at a time. */
@@ -41,7 +41,7 @@ export function PanedStack({ Bar, ...options }: PanedStackProps) {
   const canBeWide = useCanBeWide();
   const wide = useWideScreen();
   const view = { descriptors, describe, navigation };
-  if (!Bar || !canBeWide) return render(<NativeStackView {...view} state={state} />);
+  if (!Bar || !canBeWide) return render(<StackView {...view} state={state} />);
 
   const panes = panesOf(state.routes);
   const front = panes.at(-1);
@@ -92,7 +92,7 @@ export function PanedStack({ Bar, ...options }: PanedStackProps) {
             shown={pane === front || pane === list}
             besideMap={listName === 'Shops'}
           >
-            <NativeStackView
+            <StackView
               {...view}
               state={{ ...state, routes: pane.routes, index: pane.routes.length - 1 }}
             />
