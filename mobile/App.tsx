@@ -13,11 +13,10 @@ import { SafeSides } from '@/components/layout/SafeSides';
 import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
 import { TapShield } from '@/components/ui/TapShield';
-import { LiveUpdates } from '@/components/updates/LiveUpdates';
 import { useLanguageLoaded } from '@/hooks/useLanguage';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { laterPart } from '@/navigation/laterPart';
-import { hasAppShell } from '@/platform/appShell';
+import { LiveUpdates } from '@/navigation/LiveUpdates';
+import { loadAhead } from '@/navigation/loading';
 import { GestureRoot } from '@/platform/gestures';
 import { KeyboardProvider } from '@/platform/keyboard';
 import type { PushGateway } from '@/platform/pushGateway';
@@ -25,8 +24,7 @@ import { hideSplash, holdSplash, useSplashUntil } from '@/platform/splash';
 import { tab } from '@/platform/tabs';
 
 holdSplash();
-// Files that a browser has kept take nothing from the line.
-if (hasAppShell()) void laterPart.load();
+void loadAhead();
 
 interface Props {
   pushGateway?: PushGateway;

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { appIsLoaded, button, enterLaptop, field, shown } from '../support/steps';
 
 const LATER_CODE = '**/laterCode-*.js';
+const SHARED_CODE = '**/__common-*.js';
 
 test('a shop’s link shows the brand, then the shop, and recovers when the rest fails to load', async ({
   stack,
@@ -18,7 +19,7 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
   let letThrough = () => {};
   const held = new Promise<void>((resolve) => (letThrough = resolve));
   await page.route('**/_expo/**', (route) => held.then(() => route.continue()));
-  await page.route(LATER_CODE, (route) => route.abort());
+  await page.route(SHARED_CODE, (route) => route.abort());
   await page.goto(`${stack.origin}/app/shops/${shop.id}`, { waitUntil: 'commit' });
   await expect(page.locator('#splash')).toBeVisible();
   await expect
@@ -26,15 +27,16 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
     .toBe(1);
 
   letThrough();
+  await expect(page.locator('.leaflet-container')).toBeAttached();
   await button(page, 'Book repair').click();
   await expect(page.locator('#splash')).toHaveCount(0);
   await expect(shown(page, 'This part of Mendlane didn’t load')).toBeVisible();
   const shopCall = asked.indexOf(`${stack.origin}/shops/${shop.id}`);
   expect(shopCall).toBeGreaterThan(0);
-  expect(asked.slice(0, shopCall).join()).not.toMatch(/laterCode|BrowserMap|worker|\.wasm/);
+  expect(asked.slice(0, shopCall).join()).not.toMatch(/__common|Code-|BrowserMap|worker|\.wasm/);
 
   await appIsLoaded(page);
-  await page.unroute(LATER_CODE);
+  await page.unroute(SHARED_CODE);
   await button(page, 'Try again').click();
   await button(page, 'Back').click();
   await enterLaptop(page);
@@ -50,6 +52,7 @@ test('a shop’s link shows the brand, then the shop, and recovers when the rest
   await page.unroute(LATER_CODE);
   await button(page, 'Reload to update').click();
   await expect(field(page, 'Describe the problem')).toHaveValue('The hinge has snapped.');
+  expect(asked.join()).not.toContain('staffCode');
 });
 
 test('a booking submitted before SQLite has loaded waits for it, and arrives once', async ({

@@ -1,7 +1,8 @@
 import '@/platform/pluralRules';
 import i18next, { exists, t, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from '@/locales/en';
+import type { en } from '@/locales/en';
+import { firstWords } from '@/locales/firstWords';
 import { region } from '@/platform/region';
 
 declare module 'i18next' {
@@ -26,7 +27,7 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   initAsync: false,
   parseMissingKeyHandler: neutralWords,
-  resources: { en: { translation: en } },
+  resources: { en: { translation: firstWords } },
   fallbackLng: 'en',
   interpolation: {
     // React never treats a string as markup.

@@ -8,7 +8,7 @@ export interface PartState<Code> {
 }
 
 export interface LazyPart<Code> {
-  store: StoreApi<PartState<Code>>;
+  store: Omit<StoreApi<PartState<Code>>, 'setState'>;
   /** Never rejects. */
   load: () => Promise<void>;
 }

@@ -23,9 +23,8 @@ import { usePalette } from '@/theme/usePalette';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { audienceOf, type Audience } from './audience';
 import { navigationRef, noteFrontScreen } from './frontScreen';
-import { laterPart } from './laterPart';
 import { linkingFor } from './linking';
-import { loadTheRest } from './loadTheRest';
+import { loadTheRest, partFor } from './loading';
 import { useEntry } from './useEntry';
 
 interface Props {
@@ -59,7 +58,7 @@ function AudienceNavigation({ audience, Navigator, entry }: Props) {
         noteScreen();
         entry.spendLinks();
         hideSplash();
-        void loadTheRest(database);
+        void loadTheRest(audience, database);
       }}
       onStateChange={noteScreen}
       documentTitle={{
@@ -84,11 +83,13 @@ function AudienceNavigation({ audience, Navigator, entry }: Props) {
 type LaterProps = Pick<Props, 'entry'> & { audience: Exclude<Audience, 'signedOut'> };
 
 function LaterNavigation({ audience, entry }: LaterProps) {
-  const { code, failed } = usePart(laterPart);
-  return code ? (
-    <AudienceNavigation audience={audience} Navigator={code.navigators[audience]} entry={entry} />
+  const part = partFor(audience);
+  const { code, failed } = usePart(part);
+  const Navigator = code?.navigators[audience];
+  return Navigator ? (
+    <AudienceNavigation audience={audience} Navigator={Navigator} entry={entry} />
   ) : (
-    <StartingScreen>{failed ? <PartFailure part={laterPart} /> : <Skeleton />}</StartingScreen>
+    <StartingScreen>{failed ? <PartFailure part={part} /> : <Skeleton />}</StartingScreen>
   );
 }
 

@@ -5,10 +5,10 @@ import { Screen } from '@/components/layout/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePart } from '@/hooks/usePart';
 import type { laterCode } from './laterCode';
-import { laterPart } from './laterPart';
+import { laterPart } from './parts';
 
 interface Props {
-  route: { name: keyof typeof laterCode.screens };
+  route: { name: keyof ReturnType<typeof laterCode>['screens'] };
 }
 
 /** Shows the screen of its route's name, once a browser has downloaded it. */

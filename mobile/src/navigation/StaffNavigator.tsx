@@ -10,12 +10,12 @@ import { InProgressScreen } from '@/screens/bench/InProgressScreen';
 import { NewRepairScreen } from '@/screens/bench/NewRepairScreen';
 import { QueueScreen } from '@/screens/bench/QueueScreen';
 import { ScanScreen } from '@/screens/bench/ScanScreen';
+import { StaffRepairScreen } from '@/screens/bench/StaffRepairScreen';
 import { TagScreen } from '@/screens/bench/TagScreen';
 import { ShopPricesScreen } from '@/screens/discovery/ShopPricesScreen';
 import { ShopReviewsScreen } from '@/screens/discovery/ShopReviewsScreen';
 import { WalkInScreen } from '@/screens/bench/WalkInScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
-import { RepairScreen } from '@/screens/repairs/RepairScreen';
 import { OwnShopScreen } from '@/screens/shop/OwnShopScreen';
 import { PriceListScreen } from '@/screens/shop/PriceListScreen';
 import { ReceivedReviewsScreen } from '@/screens/shop/ReceivedReviewsScreen';
@@ -70,7 +70,7 @@ export function StaffNavigator() {
       <KeyboardScanner />
       <Stack.Navigator Bar={StaffBar} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="StaffHome" component={StaffHome} />
-        <Stack.Screen name="Repair" component={RepairScreen} />
+        <Stack.Screen name="Repair" component={StaffRepairScreen} />
         <Stack.Screen name="Tag" component={TagScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="NewRepair" component={NewRepairScreen} />

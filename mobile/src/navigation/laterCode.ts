@@ -1,3 +1,5 @@
+import { UpdateWatcher } from '@/components/updates/UpdateWatcher';
+import { en } from '@/locales/en';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
@@ -9,16 +11,11 @@ import { CustomerNavigator } from './CustomerNavigator';
 import {
   CannotBookNavigator,
   DepartedNavigator,
-  NewBusinessNavigator,
   NewcomerNavigator,
 } from './SetupNavigators';
-import { StaffNavigator } from './StaffNavigator';
 
-/**
- * All that a visitor needs neither to look at shops nor to sign in. It is one part, because Expo
- * loads whatever two parts share with the first screen.
- */
-export const laterCode = {
+/** What visitors and customers need beyond looking at shops and signing in. */
+export const laterCode = () => ({
   screens: {
     BookDevice: BookDeviceScreen,
     BookIssue: BookIssueScreen,
@@ -31,9 +28,9 @@ export const laterCode = {
   navigators: {
     departed: DepartedNavigator,
     newcomer: NewcomerNavigator,
-    newBusiness: NewBusinessNavigator,
     cannotBook: CannotBookNavigator,
     customer: CustomerNavigator,
-    staff: StaffNavigator,
   },
-};
+  UpdateWatcher,
+  en,
+});

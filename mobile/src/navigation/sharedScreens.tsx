@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { TeamNewsGate } from '@/components/team/TeamNewsGate';
 import { CreditsScreen } from '@/screens/account/CreditsScreen';
 import { DeleteDataScreen } from '@/screens/account/DeleteDataScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
@@ -40,3 +42,8 @@ export const accountScreens = (
     {publicScreens}
   </Stack.Group>
 );
+
+export const teamNewsFirst = (screen: {
+  route: { params?: { inviteId?: string } };
+  children: ReactNode;
+}) => <TeamNewsGate inviteId={screen.route.params?.inviteId}>{screen.children}</TeamNewsGate>;

@@ -1,12 +1,7 @@
 import { map as createMap, point, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import {
-  boundsOf,
-  cameraFor,
-  CLOSEST_ZOOM,
-  FURTHEST_ZOOM,
-  kmPerPoint,
-} from '@/lib/discovery/mapCamera';
+import { CLOSEST_ZOOM, FURTHEST_ZOOM } from '@/lib/discovery/mapBounds';
+import { boundsOf, cameraFor, kmPerPoint } from '@/lib/discovery/mapCamera';
 import { allInsets, uncovered, type ShopMapProps } from '@/lib/discovery/mapProps';
 import type { Size } from '@/lib/size';
 import { useReducedMotion } from '@/platform/motion';

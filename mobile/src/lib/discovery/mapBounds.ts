@@ -1,5 +1,8 @@
 import type { Bounds, Point } from '@mendlane/domain';
 
+export const FURTHEST_ZOOM = 1;
+export const CLOSEST_ZOOM = 18;
+
 const INHABITED_WORLD: Bounds = { west: -130, south: -45, east: 160, north: 65 };
 
 export const wrapLongitude = (lng: number): number =>

@@ -7,10 +7,8 @@ import {
   type Point,
 } from '@mendlane/domain';
 import type { Size } from '@/lib/size';
-import { wrapLongitude } from './mapBounds';
+import { CLOSEST_ZOOM, FURTHEST_ZOOM, wrapLongitude } from './mapBounds';
 
-export const FURTHEST_ZOOM = 1;
-export const CLOSEST_ZOOM = 18;
 const LONE_POINT_ZOOM = 13;
 /** Keeps a pin on the frame's edge whole. */
 const FRAME_PADDING = 34;

@@ -1,3 +1,0 @@
-import { lazyPart } from '@/lib/lazyPart';
-
-export const laterPart = lazyPart(async () => (await import('./laterCode')).laterCode);
