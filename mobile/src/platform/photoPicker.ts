@@ -1,5 +1,4 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -31,9 +30,6 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<str
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   return urisOf(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
 }
-
-/** Android's camera and picker are other apps, and it may end this one to make room for them. */
-export const pickerMayEndApp = Platform.OS === 'android';
 
 /** What was picked while the app was ended. It is handed over once. */
 export async function recoverPhotos(): Promise<string[]> {

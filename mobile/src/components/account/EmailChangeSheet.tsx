@@ -51,7 +51,7 @@ export function EmailChangeSheet({ onClose }: { onClose: () => void }) {
     );
   }
 
-  const { control, timeLeft, submit } = address;
+  const { field, timeLeft, submit } = address;
   return (
     <Sheet
       title={t('emailChange.title')}
@@ -69,7 +69,7 @@ export function EmailChangeSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <EmailField
-        control={control}
+        {...field}
         label={t('emailChange.field')}
         autoComplete="email"
         onSubmit={submit}

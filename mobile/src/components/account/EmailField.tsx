@@ -1,21 +1,18 @@
-import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/ui/Field';
+import { Field, type FieldProps } from '@/components/ui/Field';
 
-interface Props {
-  control: Control<{ email: string }>;
+interface Props extends Pick<FieldProps, 'ref' | 'value' | 'onChangeText' | 'problem'> {
   label?: string;
   /** Off for someone else's address or computer. */
   autoComplete: 'email' | 'off';
   onSubmit: () => unknown;
 }
 
-export function EmailField({ control, label, autoComplete, onSubmit }: Props) {
+export function EmailField({ label, autoComplete, onSubmit, ...field }: Props) {
   const { t } = useTranslation();
   return (
-    <FormField
-      control={control}
-      name="email"
+    <Field
+      {...field}
       label={label ?? t('signIn.email')}
       placeholder={t('signIn.emailExample')}
       icon="at"

@@ -1,7 +1,7 @@
 import type { UserChange } from '@mendlane/domain';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 
 interface Props {
   control: Control<UserChange>;

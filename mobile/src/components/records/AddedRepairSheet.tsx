@@ -17,7 +17,7 @@ import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
 import { ServiceChoices } from '@/components/repairs/ServiceChoices';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DateField } from '@/components/ui/DateField';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useSaveAddedRepair } from '@/hooks/records/useAddedRepairs';
 import { useDiscardPhotos } from '@/hooks/repairs/usePhoto';

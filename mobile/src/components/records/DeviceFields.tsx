@@ -10,7 +10,7 @@ import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { suggestBrands } from '@/lib/booking/brands';
 import { KindTiles } from './KindTiles';

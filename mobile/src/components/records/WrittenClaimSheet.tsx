@@ -2,7 +2,7 @@ import type { Repair } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { TextLink } from '@/components/ui/TextLink';
 import type { ClaimObstacle } from '@/hooks/records/useClaimObstacle';

@@ -2,7 +2,7 @@ import { countCharacters, LIMITS } from '@mendlane/domain';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoTray } from '@/components/repairs/photos/PhotoTray';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import type { ShopSectionProps } from '@/lib/shop/shopForm';
 
 export function AboutFields({ control }: ShopSectionProps) {

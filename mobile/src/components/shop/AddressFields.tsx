@@ -1,7 +1,7 @@
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Select } from '@/components/ui/Select';
 import type { PlacementEditor } from '@/hooks/shop/usePlacement';

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Select } from '@/components/ui/Select';
 import type { ShopSectionProps } from '@/lib/shop/shopForm';

@@ -1,7 +1,7 @@
 import { countCharacters, LIMITS } from '@mendlane/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import type { ShopSectionProps } from '@/lib/shop/shopForm';
 
 export function TermsFields({ control }: ShopSectionProps) {

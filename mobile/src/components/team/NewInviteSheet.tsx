@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newInviteSchema, TEAM, type Invite } from '@mendlane/domain';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '@/components/account/EmailField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -40,7 +40,20 @@ export function NewInviteSheet({ invites, onClose }: { invites: Invite[]; onClos
       onConfirm={submit}
       onClose={close}
     >
-      <EmailField control={form.control} autoComplete="off" onSubmit={submit} />
+      <Controller
+        control={form.control}
+        name="email"
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <EmailField
+            ref={ref}
+            value={value}
+            onChangeText={onChange}
+            problem={fieldState.error?.message}
+            autoComplete="off"
+            onSubmit={submit}
+          />
+        )}
+      />
     </ConfirmSheet>
   );
 }

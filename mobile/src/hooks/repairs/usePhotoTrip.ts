@@ -4,7 +4,7 @@ import type { InitialState } from '@react-navigation/native';
 import { useState } from 'react';
 import * as z from 'zod';
 import { navigationRef } from '@/navigation/frontScreen';
-import { pickerMayEndApp } from '@/platform/photoPicker';
+import { pickerMayEndApp } from '@/platform/pickerMayEndApp';
 
 const KEY = 'photo-trip';
 

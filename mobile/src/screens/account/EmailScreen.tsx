@@ -27,7 +27,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const borrowing = useBorrowing();
   const [purpose] = useSignInPurpose();
   const forBusiness = purpose?.kind === 'business';
-  const { control, timeLeft, error, submit } = useAddressForm(code, () =>
+  const { field, timeLeft, error, submit } = useAddressForm(code, () =>
     navigation.navigate('Code'),
   );
 
@@ -53,7 +53,7 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
         text={t(forBusiness ? 'signInFor.business.help' : 'signIn.emailHelp')}
       />
       <EmailField
-        control={control}
+        {...field}
         autoComplete={borrowing.borrowed ? 'off' : 'email'}
         onSubmit={submit}
       />

@@ -15,7 +15,7 @@ import { Screen } from '@/components/layout/Screen';
 import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FormLock } from '@/components/ui/FormLock';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Monogram } from '@/components/ui/Monogram';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
 import { useChangeReport } from '@/hooks/discovery/useReview';

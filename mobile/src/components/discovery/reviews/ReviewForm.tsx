@@ -20,7 +20,7 @@ import { UnsavedGuard } from '@/components/layout/UnsavedGuard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormLock } from '@/components/ui/FormLock';
 import { Notice } from '@/components/ui/Notice';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
