@@ -13,6 +13,7 @@ import { SafeSides } from '@/components/layout/SafeSides';
 import { Toasts } from '@/components/layout/Toasts';
 import { UpdateGate } from '@/components/layout/UpdateGate';
 import { TapShield } from '@/components/ui/TapShield';
+import { useLocationAccess } from '@/hooks/discovery/usePosition';
 import { useLanguageLoaded } from '@/hooks/useLanguage';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { LiveUpdates } from '@/navigation/LiveUpdates';
@@ -32,6 +33,8 @@ interface Props {
 
 function LoadedApp({ pushGateway }: Props) {
   const [openedAt] = useState(() => new Date());
+  // Shops cannot search until this is known.
+  useLocationAccess();
   const hasLanguage = useLanguageLoaded();
   const loaded = useSplashUntil(useSession().ready && hasLanguage);
 

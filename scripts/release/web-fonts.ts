@@ -18,19 +18,31 @@ async function publish(folder: string, name: string, font: Buffer) {
   return `/app/${path}`;
 }
 
-const preload = (url: string) => `<link rel="preload" href="${url}" as="font" crossorigin>`;
+const readLetters = (name: string) =>
+  readPackaged(`@fontsource-variable/plus-jakarta-sans/files/${name}.woff2`);
+
+async function subset(font: Buffer, text: string, variationAxes?: Record<string, number>) {
+  const { default: subsetFont } = await import('subset-font');
+  return subsetFont(font, text, { targetFormat: 'woff2', variationAxes });
+}
+
+/** The splash's one word. The other fonts come while the app's code starts, when the line is free. */
+async function wordmark(folder: string) {
+  const latin = await readLetters('plus-jakarta-sans-latin-wght-normal');
+  const url = await publish(folder, 'wordmark', await subset(latin, 'Mendlane', { wght: 800 }));
+  return `<style>@font-face{font-family:wordmark;font-weight:800;font-display:swap;src:url(${url})}</style>`;
+}
 
 /** A browser fetches a range's file only once it has one of its letters to show. */
 async function letters(folder: string, [script, range]: [string, string]) {
   const name = `plus-jakarta-sans-${script}-wght-normal`;
-  const font = await readPackaged(`@fontsource-variable/plus-jakarta-sans/files/${name}.woff2`);
-  const url = await publish(folder, name, font);
+  const url = await publish(folder, name, await readLetters(name));
   const faces = WEIGHTS.map(
     (weight) =>
       `@font-face{font-family:PlusJakartaSans_${weight};font-weight:${parseInt(weight)};` +
       `font-display:swap;src:url(${url});unicode-range:${range}}`,
   );
-  return `${script === 'latin' ? preload(url) : ''}<style>${faces.join('')}</style>`;
+  return `<style>${faces.join('')}</style>`;
 }
 
 /** Keeps each icon whose name is quoted in the source, much as Tailwind keeps classes. */
@@ -42,21 +54,18 @@ async function icons(folder: string) {
     .filter(([name]) => quoted.has(name))
     .map(([name, code]) => ({ name, glyph: String.fromCodePoint(code) }));
 
-  const { default: subsetFont } = await import('subset-font');
   const whole = await readPackaged('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
   const glyphs = used.map(({ glyph }) => glyph).join('');
-  const font = await subsetFont(whole, glyphs, { targetFormat: 'woff2' });
-  const url = await publish(folder, 'ionicons', font);
+  const url = await publish(folder, 'ionicons', await subset(whole, glyphs));
   const rules = [
     `@font-face{font-family:ionicons;font-display:block;src:url(${url})}`,
     ...used.map(({ name, glyph }) => `[data-icon=${name}]::before{content:"${glyph}"}`),
   ];
-  // Not preloaded: it comes while the app waits for its first answer, when the line is free.
   return `<style>${rules.join('')}</style>`;
 }
 
 /** Writes the browser's fonts, and returns the markup that declares them. */
 export async function writeWebFonts(folder: string): Promise<string> {
   const scripts = Object.entries(RANGES).map((script) => letters(folder, script));
-  return (await Promise.all([...scripts, icons(folder)])).join('');
+  return (await Promise.all([...scripts, wordmark(folder), icons(folder)])).join('');
 }

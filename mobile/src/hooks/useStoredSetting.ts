@@ -14,14 +14,17 @@ export function useStoredSetting<Value>(
   const userId = useSession().user?.id;
   const stored = useStore(settings.store, ({ values }) => values[key]);
   const loaded = useStore(settings.store, (state) => state.loaded);
-  const read = useMemo(() => schema.safeParse(stored), [schema, stored]);
+  const read = useMemo(
+    () => (stored === undefined ? undefined : schema.safeParse(stored)),
+    [schema, stored],
+  );
 
   // Work that outlasts its session, such as preparing a photo, leaves nothing for the next account.
   const setValue = (value: Value) => {
     if (!userId || userId === session.store.getState().user?.id) void settings.set(key, value);
   };
 
-  return [read.success ? read.data : initial, setValue, loaded];
+  return [read?.success ? read.data : initial, setValue, loaded];
 }
 
 const flagSchema = z.boolean();

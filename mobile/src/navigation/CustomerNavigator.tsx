@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useLocationAccess } from '@/hooks/discovery/usePosition';
 import { useKeepAddedRepairs } from '@/hooks/records/useAddedRepairs';
 import { useKeepDevices } from '@/hooks/records/useDevices';
 import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
@@ -59,7 +58,6 @@ function CustomerHome() {
 export function CustomerNavigator() {
   useKeepDevices();
   useKeepAddedRepairs();
-  useLocationAccess();
   return (
     <Stack.Navigator Bar={CustomerBar} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CustomerHome" component={CustomerHome} />
