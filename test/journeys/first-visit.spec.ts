@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { appIsLoaded, button, enterLaptop, field, shown } from '../support/steps';
+import { appIsLoaded, button, control, enterLaptop, field, shown } from '../support/steps';
 
 const LATER_CODE = '**/laterCode-*.js';
 const SHARED_CODE = '**/__common-*.js';
@@ -75,4 +75,34 @@ test('a booking submitted before SQLite has loaded waits for it, and arrives onc
   await expect
     .poll(async () => (await shop.owner.get<{ items: unknown[] }>('/repairs')).items)
     .toMatchObject([{ issue: 'The hinge has snapped.' }]);
+});
+
+test('SQLite that failed to download is fetched again, and saves what came meanwhile', async ({
+  given,
+  open,
+  browserErrors,
+}) => {
+  browserErrors.allow(/net::ERR_FAILED/);
+  const [customer, shop] = [await given.customer(), await given.shop()];
+  const { id } = await given.repair({ customer, shop, status: 'info_needed' });
+  const page = await open(customer, { path: 'metadata.json' });
+  await page.route('**/worker-*.js', (route) => route.abort());
+  await page.goto(new URL(`repairs/${id}`, page.url()).href);
+  await expect(control(page, 'list', 'Messages')).toContainText('near any liquid');
+  await appIsLoaded(page);
+  expect(page.workers()).toEqual([]);
+
+  await page.unroute('**/worker-*.js');
+  await page.route(
+    ({ pathname }) => pathname.startsWith('/repairs'),
+    (route) => route.abort(),
+  );
+  await field(page, 'Message the shop').fill('Only some tea.');
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate('localStorage["mendlane.settings"]'))
+    .not.toContain('some tea');
+  await page.reload();
+  await expect(control(page, 'list', 'Messages')).toContainText(/near any liquid.*Only some tea/);
 });

@@ -1,5 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { reportFailure } from '@/api/reportFailure';
+import { DownloadFailure } from '@/platform/DownloadFailure';
 import { migrate } from './migrations';
 
 // A browser pays for each page that it reads, whatever the size, and a repair fills a default one.
@@ -18,23 +19,32 @@ export function createDatabase(open: () => Promise<SQLiteDatabase>) {
   let idle: Promise<unknown> = Promise.resolve();
   let onOpening: (() => void) | undefined;
   const opening = new Promise<void>((resolve) => (onOpening = resolve));
+  let onReady: (() => void) | undefined;
+  const ready = new Promise<void>((resolve) => (onReady = resolve));
 
   async function prepare() {
     onOpening?.();
-    const sqlite = await open();
+    const sqlite = await open().catch((error: unknown) => {
+      // What is waiting fails, and the next piece of work tries again.
+      if (error instanceof DownloadFailure) opened = undefined;
+      throw error;
+    });
     await sqlite.execAsync(SETTINGS);
     await migrate(sqlite);
+    onReady?.();
     return sqlite;
   }
 
   function run<Result>(work: Work<Result>): Promise<Result> {
-    const result = idle.then(() => (opened ??= prepare())).then(work);
+    const sqlite = (opened ??= prepare());
+    const result = idle.then(() => sqlite).then(work);
     idle = result.catch((error: unknown) => reportFailure('storage', error));
     return result;
   }
 
   return {
     run,
+    ready,
     /** For work that is no reason to download SQLite: it waits until something else opens it. */
     runLater: <Result>(work: Work<Result>) => opening.then(() => run(work)),
     warmUp: () => run(() => Promise.resolve()).catch(() => undefined),

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { openDatabase } from './sqliteLibrary';
+import { loadSqlite } from './sqliteLibrary';
 import { tab } from './tabs';
 import { withTimeout } from './withTimeout';
 
@@ -8,5 +8,6 @@ const PATIENCE_MS = 10_000;
 
 export async function openSqlite(): Promise<SQLiteDatabase> {
   await tab.claim();
+  const openDatabase = await loadSqlite();
   return withTimeout(PATIENCE_MS, openDatabase('mendlane.db'));
 }

@@ -1,1 +1,3 @@
-export { openDatabaseAsync as openDatabase } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export const loadSqlite = () => Promise.resolve(openDatabaseAsync);

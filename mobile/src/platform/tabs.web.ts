@@ -32,4 +32,10 @@ function claim(): Promise<void> {
   });
 }
 
-export const tab: Tab = { displaced, claim, reclaim: () => window.location.reload() };
+let claimed: Promise<void> | undefined;
+
+export const tab: Tab = {
+  displaced,
+  claim: () => (claimed ??= claim()),
+  reclaim: () => window.location.reload(),
+};
