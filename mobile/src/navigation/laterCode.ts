@@ -8,11 +8,7 @@ import { BookDeviceScreen } from '@/screens/booking/BookDeviceScreen';
 import { BookIssueScreen } from '@/screens/booking/BookIssueScreen';
 import { BookReviewScreen } from '@/screens/booking/BookReviewScreen';
 import { CustomerNavigator } from './CustomerNavigator';
-import {
-  CannotBookNavigator,
-  DepartedNavigator,
-  NewcomerNavigator,
-} from './SetupNavigators';
+import { CannotBookNavigator, DepartedNavigator, NewcomerNavigator } from './SetupNavigators';
 
 /** What visitors and customers need beyond looking at shops and signing in. */
 export const laterCode = () => ({

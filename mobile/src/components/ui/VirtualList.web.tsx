@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
 import { Virtualizer, type VirtualizerHandle } from 'virtua';
 import { ROWS_AHEAD, type VirtualListProps } from './virtualListProps';
@@ -41,6 +41,9 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
     if (listedKey) showOpened();
   }, [listedKey]);
 
+  // The rows in view are shown before the next are drawn.
+  const drawsAhead = useDeferredValue(data.length > 0, false);
+
   return (
     <div ref={scroller} className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden">
       <Virtualizer
@@ -48,7 +51,7 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
         data={entries}
         keepMounted={leading}
         itemSize={rowHeight}
-        bufferSize={rowHeight * ROWS_AHEAD}
+        bufferSize={drawsAhead ? rowHeight * ROWS_AHEAD : 0}
       >
         {(row, index) =>
           row === null ? (
