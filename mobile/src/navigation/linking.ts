@@ -24,7 +24,6 @@ const DISCOVERY = {
 };
 const INVITE = 'invites/:inviteId';
 const CLAIM = 'claim/:token';
-export const isClaimPath = (path: string) => /^\/?claim\//.test(path);
 const SIGNED_IN = {
   Claim: CLAIM,
   Repair: 'repairs/:repairId',

@@ -12,14 +12,7 @@ import { usePhotoTrip } from '@/hooks/repairs/usePhotoTrip';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import type { Audience } from './audience';
 import { navigationRef } from './frontScreen';
-import {
-  DELETION_PATH,
-  firstScreenOf,
-  isClaimPath,
-  pathOf,
-  screenForPath,
-  stateForPath,
-} from './linking';
+import { DELETION_PATH, firstScreenOf, pathOf, screenForPath, stateForPath } from './linking';
 import { isSignInStep, routesBeneath, signInStack } from './signInStack';
 
 const waitingSchema = z
@@ -53,7 +46,8 @@ export function useEntry(audience: Audience) {
 
   function keepForLater(path: string, onlyFor?: string) {
     setWaiting({ path, until: Date.now() + HOUR_MS, onlyFor });
-    if (!onlyFor && !purpose) setPurpose({ kind: 'link', toClaim: isClaimPath(path) });
+    const toClaim = screenForPath(path, 'customer') === 'Claim';
+    if (!onlyFor && !purpose) setPurpose({ kind: 'link', toClaim });
   }
 
   const onLink = useEffectEvent((path?: string) => {

@@ -222,3 +222,8 @@ test('the way in for businesses chooses that role', async () => {
   await signInAs(aUser({ role: null }));
   expect(await screen.findByRole('radio', { name: /I’m a business/ })).toBeChecked();
 });
+
+test('signing in from a tracking page says which address to use', async () => {
+  await renderApp({ path: 'claim/a' });
+  expect(await screen.findByText(/If you gave the shop an e-mail address/)).toBeVisible();
+});
