@@ -38,10 +38,6 @@
       :where(:focus-visible) {
         outline: 2px solid var(--color-link);
       }
-      /* A dialog's frame is the whole window. */
-      [role='dialog'] {
-        outline: none;
-      }
       input,
       [rows='1']::placeholder {
         overflow: hidden;

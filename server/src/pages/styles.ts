@@ -42,7 +42,7 @@ main { display: grid; gap: 12px; padding-bottom: 40px }
     linear-gradient(135deg, #2f6ae0, #1f56c4, #143b8f) #1f56c4 }
 .hero .meta { color: var(--frost) }
 h1 { font-size: 1.625rem; line-height: 1.25; font-weight: 800; letter-spacing: -0.02em }
-.figures { display: flex; flex-wrap: wrap; gap: 8px 12px; margin-top: 14px; padding-top: 14px;
+.figures { display: flex; flex-wrap: wrap; gap: 8px 1rem; margin-top: 14px; padding-top: 14px;
   border-top: 1px solid #ffffff33 }
 .figures p { flex: 1 0 auto; max-width: 100%; overflow-wrap: break-word }
 .figures b { display: block; font-size: 1.125rem; color: #ffffff }
@@ -60,6 +60,7 @@ ${tones.join('')}
   background: var(--card); border: 1px solid var(--hairline) }
 .meta { font-size: 0.8125rem; color: var(--muted) }
 
+.meta bdi { display: inline-block }
 .button { display: grid; place-items: center; width: 100%; min-height: 48px; padding: 8px 16px;
   border: 1px solid transparent; border-radius: 14px; background: var(--brand); color: #ffffff;
   box-shadow: 0 6px 14px #2563eb38; font: inherit; font-weight: 800;

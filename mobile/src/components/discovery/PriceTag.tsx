@@ -18,7 +18,7 @@ export function PriceTag({ shop, price }: { shop: Shop; price: NeedPrice | null 
     describeUsualTime(price) ?? (days !== null && t('shop.aboutTurnaround', { count: days }));
   const priced = describePriced(price, need);
   return (
-    <View className="max-w-full items-end">
+    <View className="ml-auto max-w-full items-end">
       <Text variant="meta" className="text-right">
         <Trans
           i18nKey={addsTax(shop) ? 'need.tagPlusTax' : 'prices.from'}

@@ -1,7 +1,7 @@
 import { deviceName, type Device } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { IconLine } from '@/components/ui/IconLine';
+import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Notice } from '@/components/ui/Notice';
 import { useMergeDevices } from '@/hooks/records/useDevices';
 import { toastSuccess } from '@/lib/toast';
@@ -30,14 +30,11 @@ export function MergeOffer({ device, doubles }: { device: Device; doubles: Devic
         request={merge}
         onConfirm={() => merge.mutateAsync(device.id).then(sayMerged, haptics.failure)}
       >
-        {doubles.map((double) => (
-          <IconLine
-            key={double.id}
-            icon={KIND_ICONS[double.kind]}
-            color="ink"
-            text={deviceName(double)}
-          />
-        ))}
+        <Menu>
+          {doubles.map((double) => (
+            <MenuRow key={double.id} icon={KIND_ICONS[double.kind]} title={deviceName(double)} />
+          ))}
+        </Menu>
       </ConfirmButton>
     </Notice>
   );

@@ -48,7 +48,7 @@ export function DeviceHeadline({
   children,
 }: DeviceProps) {
   const { t } = useTranslation();
-  const room = useTextRoom(96);
+  const room = useTextRoom(lines === 1 ? 96 : 128);
   return (
     <View className="flex-row items-center gap-2.5">
       <View>

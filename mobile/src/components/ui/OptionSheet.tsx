@@ -61,7 +61,7 @@ export function OptionSheet<Value>(props: Props<Value>) {
       <View
         role="radiogroup"
         aria-label={title}
-        className="shrink px-2"
+        className="mt-1.5 shrink px-2"
         style={{ height: Math.min(options.length, VISIBLE_ROWS) * ROW_HEIGHT }}
       >
         <VirtualList

@@ -18,7 +18,7 @@ export function TextLink({ label, icon, ...tappable }: Props) {
   return (
     <Tappable
       aria-label={label}
-      className="min-h-[44px] min-w-[44px] max-w-full flex-row items-center gap-1.5"
+      className="min-h-[44px] min-w-[44px] max-w-full flex-row items-center gap-1.5 py-1.5"
       {...tappable}
     >
       {icon && <Icon name={icon} size={16} color={color} />}

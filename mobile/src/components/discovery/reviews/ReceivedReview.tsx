@@ -32,7 +32,7 @@ export function ReceivedReview({ review, isNew, onRespond, onOpenRecord }: Props
           text={t(`receivedReviews.state.${state}`)}
         />
       )}
-      <View className="-mb-3.5 flex-row flex-wrap gap-x-5 border-t border-hairline">
+      <View className="-mb-3.5 flex-row flex-wrap gap-x-4 border-t border-hairline">
         {!hidden && (
           <TextLink
             icon="chatbubble-outline"

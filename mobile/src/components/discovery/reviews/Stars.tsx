@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 
-function Star({ filled, size }: { filled: boolean; size: number }) {
+function Star({ filled, large }: { filled: boolean; large?: boolean }) {
+  const outline = large ? 'muted' : 'faint';
   return (
     <Icon
       name={filled ? 'star' : 'star-outline'}
-      size={size}
-      color={filled ? 'amber-dot' : 'faint'}
+      size={large ? 34 : 15}
+      color={filled ? 'amber-dot' : outline}
     />
   );
 }
@@ -19,7 +20,7 @@ export function Stars({ count }: { count: number }) {
   return (
     <View accessible role="img" aria-label={t('rating.stars', { count })} className="flex-row">
       {STARS.map((star) => (
-        <Star key={star} filled={star <= count} size={15} />
+        <Star key={star} filled={star <= count} />
       ))}
     </View>
   );
@@ -45,7 +46,7 @@ export function StarPicker({
           onPress={() => onChange(count)}
           className="h-[48px] min-w-[44px] max-w-[56px] flex-1 items-center justify-center"
         >
-          <Star filled={count <= value} size={34} />
+          <Star filled={count <= value} large />
         </Tappable>
       ))}
     </View>
