@@ -110,6 +110,12 @@ test('staff work from a list with the open repair beside it', async ({ given, op
     await button(page, 'Not now').click();
     await confirmSheet(page, 'Discard');
     await expect(composer).toHaveValue('The part is in.');
+
+    await button(page, 'Saved replies').click();
+    await page.setViewportSize(UPRIGHT);
+    await expect(row(page, 'Yoga 4')).toBeHidden();
+    await confirmSheet(page, 'Close');
+    await page.setViewportSize(WIDE);
   });
 
   await test.step('the keyboard', async () => {

@@ -104,6 +104,19 @@ export const HISTORY: Scene[] = [
     fleeting: true,
   },
   {
+    name: 'page-failed',
+    path: sharedLink,
+    async steps(page) {
+      await field(page, 'Type the device’s serial').evaluate((input: HTMLInputElement) => {
+        input.value = 'X'.repeat(100_000);
+        input.form?.submit();
+      });
+    },
+    shows: 'That didn’t work',
+    fleeting: true,
+    provokes: /status of 413/,
+  },
+  {
     name: 'shared-history-ended',
     path: '../history/gone',
     shows: 'This link has ended',
