@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { breakServer, FAULT_LOGS } from '../../support/server-faults';
-import { button } from '../../support/steps';
+import { appIsLoaded, button } from '../../support/steps';
 import { homeShop } from '../addresses';
 import type { Scene } from '../scene';
 import { expectText } from '../visit';
@@ -44,6 +44,7 @@ export const CONNECTION: Scene[] = [
     path: homeShop('/book'),
     async steps(page) {
       await reloadWithout(page, 'laterCode');
+      await appIsLoaded(page);
       await button(page, 'Try again').click();
     },
     shows: 'Reload to update',
