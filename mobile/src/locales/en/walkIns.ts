@@ -117,7 +117,7 @@ export const claim = {
   title: 'Your repair',
   question: 'Is this your repair?',
   help: 'Add it to get its updates, write to the shop and keep its service record.',
-  account: 'It’s added to {{email}} for good, and its tracking link stops working.',
+  account: 'It will be added to {{email}} for good, and its tracking link will stop working.',
   add: 'Add to my account',
   addBrief: 'Add it',
   notMine: 'Not mine',
