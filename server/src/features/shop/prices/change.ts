@@ -2,6 +2,7 @@ import {
   applyPriceChanges,
   LIMITS,
   modelKey,
+  pricesByKey,
   problem,
   repeatedPrices,
   type NewPriceList,
@@ -53,10 +54,13 @@ const rewriteList = (
   plan: (trx: Trx, shop: PricedShop, outline: ListOutline) => Promise<Rewrite>,
 ): Promise<JsonBytes<PriceList>> =>
   transact(services, async (trx) => {
-    await lockRows(trx, { shops: [id] });
-    requireOwner(await readUser(trx, caller.id), id);
-    const shop = await readVisibleShop(trx, id, caller);
-    const outline = found(await findListOutline(trx, shop));
+    const [, user, shop, outline] = await Promise.all([
+      lockRows(trx, { shops: [id] }),
+      readUser(trx, caller.id),
+      readVisibleShop(trx, id, caller),
+      findListOutline(trx, { id }).then(found),
+    ]);
+    requireOwner(user, id);
     if ((currency && currency !== shop.currency) || (awaitsReview(shop, outline) && !reviewed)) {
       throw new Refusal('edit_conflict', {
         problem: problem('price_currency_changed', { currency: shop.currency }),
@@ -92,12 +96,16 @@ function withChanges(rows: Price[], changes: PriceChange[], otherRows: number): 
   return items;
 }
 
-/** A change bears only on the rows of its own model, so only a review reads the others. */
+/** A row that is removed and added again goes to the end. */
+const mayReorder = (changes: PriceChange[]) =>
+  pricesByKey(changes.flatMap(({ from, to }) => to ?? from ?? [])).size < changes.length;
+
+/** A change bears only on the rows of its own model, so the others are seldom read. */
 export const editPrices = (services: Services, target: Target, edit: PriceEdit) =>
   rewriteList(services, target, edit, async (trx, shop, outline) => {
     const { changes } = edit;
     const modelKeys = [...new Set(changes.map(({ from, to }) => modelKey((to ?? from)?.model)))];
-    const stored = await (awaitsReview(shop, outline)
+    const stored = await (awaitsReview(shop, outline) || mayReorder(changes)
       ? findStoredPrices(trx, shop)
       : findPricesOfModels(trx, { id: shop.id, modelKeys }));
     const wanted = withChanges(inCurrencyOf(shop, stored), changes, outline.length - stored.length);
