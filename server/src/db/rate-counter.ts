@@ -2,8 +2,9 @@ import { createHmac } from 'node:crypto';
 import type { Problem } from '@mendlane/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
-import { refuseUntil } from '../http/refusal';
+import { found, refuseUntil } from '../http/refusal';
 import type { Db, Trx } from './database';
+import { prepare, type Placeholders } from './prepare';
 
 /** So many uses in a window, which opens at the first of them. */
 export interface Quota {
@@ -19,6 +20,27 @@ export interface Quota {
 // Skipping rows in use keeps a delete of many from deadlocking with a count.
 const idleKeys = (db: Db) => db.selectFrom('rateCounts').select('key').forUpdate().skipLocked();
 
+interface Use {
+  key: Buffer;
+  addressHash: Buffer | null;
+  now: Date;
+  windowEnd: Date;
+}
+
+const countUse = prepare((db, { key, addressHash, now, windowEnd }: Placeholders<Use>) => {
+  const open = sql`rate_counts.ends_at > ${now}`;
+  return db
+    .insertInto('rateCounts')
+    .values({ key, uses: 1, endsAt: windowEnd, addressHash })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        uses: sql`case when ${open} then rate_counts.uses + 1 else 1 end`,
+        endsAt: sql`case when ${open} then rate_counts.ends_at else excluded.ends_at end`,
+      }),
+    )
+    .returning(['uses', 'endsAt']);
+});
+
 /**
  * Counts in a transaction, so a refused request uses up nothing. A count stays locked until the
  * commit: give quotas in the same order everywhere.
@@ -32,20 +54,14 @@ export class RateCounter {
 
   /** Counts one use. Past the quota, returns when its window ends. */
   async count(quota: Omit<Quota, 'cause'>): Promise<Date | null> {
-    const windowEnd = addSeconds(this.now, quota.seconds);
-    const addressHash = quota.address ? this.keyOf({ of: [quota.address] }) : null;
-    const open = sql`rate_counts.ends_at > ${this.now}`;
-    const { uses, endsAt } = await this.trx
-      .insertInto('rateCounts')
-      .values({ key: this.keyOf(quota), uses: 1, endsAt: windowEnd, addressHash })
-      .onConflict((conflict) =>
-        conflict.column('key').doUpdateSet({
-          uses: sql`case when ${open} then rate_counts.uses + 1 else 1 end`,
-          endsAt: sql`case when ${open} then rate_counts.ends_at else excluded.ends_at end`,
-        }),
-      )
-      .returning(['uses', 'endsAt'])
-      .executeTakeFirstOrThrow();
+    const { trx, now } = this;
+    const use = {
+      key: this.keyOf(quota),
+      addressHash: quota.address ? this.keyOf({ of: [quota.address] }) : null,
+      now,
+      windowEnd: addSeconds(now, quota.seconds),
+    };
+    const { uses, endsAt } = found(await countUse(trx, use));
     return uses > quota.allowed ? endsAt : null;
   }
 

@@ -9,10 +9,10 @@ import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import { repairKey } from '../repairs/access';
 import { claimPhotos } from '../repairs/attach-photos';
+import { findState } from '../repairs/state';
 import { publishRepair } from '../repairs/publish';
-import { activeRepairsOf, findRepairJson, readRepairJson } from '../repairs/queries';
+import { activeRepairsOf, readRepairJsonAhead } from '../repairs/queries';
 import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
 import { findShownPrice } from '../shop/prices/shown-price';
 import { queueRequestMail } from '../updates/mail/queue';
@@ -79,20 +79,23 @@ export async function book(
   caller: Caller,
   booking: Booking,
 ): Promise<Creation> {
-  return transact(services, async (trx) => {
-    await lockRows(trx, { users: [caller.id], shops: [booking.shopId] });
-    const customer = await readUser(trx, caller.id);
+  const key = { id: booking.id, partyId: caller.id };
+  const { created, json } = await transact(services, async (trx) => {
+    const [, customer, [earlier]] = await Promise.all([
+      lockRows(trx, { users: [caller.id], shops: [booking.shopId] }),
+      readUser(trx, caller.id),
+      findState(trx, key),
+    ]);
     if (customer.role !== 'customer') {
       throw new Refusal('not_allowed', { problem: 'only_customers_book' });
     }
 
     // Before any other check: a repeat gets its booking, even if a new one would now be refused.
-    const key = repairKey(customer, booking.id);
-    const [earlier] = await findRepairJson(trx, key);
-    if (earlier) return { created: false, json: earlier.json };
-
-    await spendDailyQuota(services, trx, 'bookings', customer.id);
-    await submit(trx, customer, booking, services.clock());
-    return { created: true, json: await readRepairJson(trx, key) };
+    if (!earlier) {
+      await spendDailyQuota(services, trx, 'bookings', customer.id);
+      await submit(trx, customer, booking, services.clock());
+    }
+    return { created: !earlier, json: await readRepairJsonAhead(trx, key) };
   });
+  return { created, json: json() };
 }

@@ -1,7 +1,7 @@
 import type { StatusEvent } from '@mendlane/domain';
 import type { Insertable } from 'kysely';
 import type { Trx } from '../../db/database';
-import { prepare, type Placeholders } from '../../db/prepare';
+import { prepare, prepareAhead, type Placeholders } from '../../db/prepare';
 import type { Tables } from '../../db/tables';
 import { refuseField } from '../../http/refusal';
 import { randomText } from '../../random';
@@ -12,25 +12,34 @@ const REFERENCE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 const newReference = () =>
   `ML-${randomText(REFERENCE_ALPHABET, 4)}-${randomText(REFERENCE_ALPHABET, 2)}`;
 
-type NewRepair = Omit<
-  Insertable<Tables['repairs']>,
-  'reference' | 'status' | 'eventCount' | 'createdAt' | 'updatedAt'
->;
+const COLUMNS = [
+  ...(['id', 'walkIn', 'customerId', 'customer', 'reachPhone', 'shopId', 'shop'] as const),
+  ...(['deviceId', 'device', 'issue', 'service', 'shownPrice', 'photoPaths'] as const),
+  ...(['preferredSlot', 'currency', 'followsId', 'followsReason'] as const),
+];
 
-async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
-  const inserted = await trx
+type NewRepair = Pick<Insertable<Tables['repairs']>, (typeof COLUMNS)[number]>;
+
+const tryInsert = prepare((db, repair: Placeholders<NewRepair & { reference: string; now: Date }>) => {
+  const { reference, now } = repair;
+  const given = Object.fromEntries(COLUMNS.map((column) => [column, repair[column]]));
+  return db
     .insertInto('repairs')
     .values({
-      ...repair,
-      reference: newReference(),
+      ...(given as Placeholders<NewRepair>),
+      reference,
       status: 'submitted',
       eventCount: 1,
       createdAt: now,
       updatedAt: now,
     })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+    .returning('id');
+});
+
+async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
+  const row = { walkIn: false, photoPaths: [], ...repair, reference: newReference(), now };
+  const [inserted] = await tryInsert(trx, row);
   if (inserted) return;
 
   const sameId = await trx.selectFrom('repairs').select('id').where('id', '=', repair.id).execute();
@@ -42,7 +51,7 @@ async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> 
 type Opening = Pick<StatusEvent, 'repairId' | 'byUserId' | 'byName' | 'byRole'> &
   Pick<NewRepair, 'customerId' | 'shopId'> & { at: Date };
 
-const insertEventAndSides = prepare((db, opening: Placeholders<Opening>) => {
+const insertEventAndSides = prepareAhead((db, opening: Placeholders<Opening>) => {
   const { repairId, customerId, shopId, byUserId, byName, byRole, at } = opening;
   return db
     .with('event', (creator) =>

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import {
+  addDaysToDate,
   canMove,
+  dateInZone,
   DAY_MS,
   ERASURE,
   warrantyDaysLeft,
@@ -48,12 +50,12 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
   return { ...shop, outcome: 'closes' } as const;
 }
 
-const findWarranties = prepare((db, { userId }: Placeholders<{ userId: string }>) =>
+const findWarranties = prepare((db, { userId, from }: Placeholders<{ userId: string; from: string }>) =>
   visibleRepairs(db, userId)
     .select(['id', 'reference', 'status', 'device', 'shop'])
     .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
     .where('status', '=', 'collected')
-    .where('warrantyUntil', 'is not', null)
+    .where(sql<boolean>`warranty_until >= ${from}`)
     .orderBy('repairs.warrantyUntil')
     .orderBy('id'),
 );
@@ -86,11 +88,14 @@ export async function readConsequences(db: Db, userId: string, now: Date) {
   // Whose repairs are left without them. Staff have none of their own.
   const partyId = shop?.outcome === 'closes' ? shop.id : userId;
   const passedPhone = shop?.outcome === 'passes' ? shop.phone : null;
-  const facts = found(await findFacts(db, { userId, partyId, passedPhone, now }));
-  const warranties = (await findWarranties(db, { userId })).filter(
-    (record) => warrantyDaysLeft(record, now) !== null,
-  );
-  return { user, shop, repairs: await openRepairsOf(db, partyId), warranties, ...facts };
+  const [facts, records, repairs] = await Promise.all([
+    findFacts(db, { userId, partyId, passedPhone, now }),
+    // A shop's date is within a day of UTC's.
+    findWarranties(db, { userId, from: addDaysToDate(dateInZone(now, 'UTC'), -1) }),
+    openRepairsOf(db, partyId),
+  ]);
+  const warranties = records.filter((record) => warrantyDaysLeft(record, now) !== null);
+  return { user, shop, repairs, warranties, ...found(facts) };
 }
 export type Consequences = Awaited<ReturnType<typeof readConsequences>>;
 

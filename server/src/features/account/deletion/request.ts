@@ -1,6 +1,7 @@
 import type { Deletion } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
+import { prepareAhead, type Placeholders } from '../../../db/prepare';
 import { lockRows } from '../../../db/lock';
 import { announce, transact } from '../../../db/transact';
 import { Refusal } from '../../../http/refusal';
@@ -24,40 +25,42 @@ import { endRepair } from './end-repair';
 import { leaveShop } from './leave-shop';
 import { deletionMailQueue } from './send-mail';
 
+type NewRequest = Record<'requestedAt' | 'eraseFrom' | 'eraseBy', Date> & {
+  userId: string;
+  closedShopId: string | null;
+};
+
+const storeRequest = prepareAhead((db, request: Placeholders<NewRequest>) => {
+  const { userId, closedShopId, requestedAt, eraseFrom, eraseBy } = request;
+  return db
+    .with('silenced', (creator) =>
+      creator.updateTable('users').set({ notifyEnabled: false, pushToken: null }).where('id', '=', userId),
+    )
+    .with('unshared', (creator) => creator.deleteFrom('deviceShares').where('ownerId', '=', userId))
+    .insertInto('deletionRequests')
+    .values({ userId, closedShopId, requestedAt, eraseFrom, eraseBy });
+});
+
 async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): Promise<void> {
   const { id: userId, shopId } = user;
   const closedShopId = shop?.outcome === 'closes' ? shopId : null;
-  await trx
-    .insertInto('deletionRequests')
-    .values({
-      userId,
-      requestedAt: now,
-      closedShopId,
-      ...erasureTimes(now),
-    })
-    .execute();
-  await trx
-    .updateTable('users')
-    .set({ notifyEnabled: false, pushToken: null })
-    .where('id', '=', userId)
-    .execute();
-  await trx.deleteFrom('deviceShares').where('ownerId', '=', userId).execute();
+  await storeRequest(trx, { userId, closedShopId, requestedAt: now, ...erasureTimes(now) });
   await closeSessions(trx, (eb) => eb('userId', '=', userId), 'deleted', now);
   announce(trx, [partyOf(user)]);
 }
 
-const markSideGone = (trx: Trx, partyId: string) =>
+const markSideGone = prepareAhead((_, { partyId }: Placeholders<{ partyId: string }>) =>
   sql`
     update repair_sides as other set other_side_gone = true, version = other.version + 1
     from repair_sides as own
     where own.party_id = ${partyId} and other.repair_id = own.repair_id and other.role <> own.role
-  `.execute(trx);
+  `);
 
 async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   const { user, shop, repairs } = consequences;
   if (shop && shop.outcome !== 'closes') return;
   const partyId = partyOf(user);
-  await markSideGone(trx, partyId);
+  await markSideGone(trx, { partyId });
   for (const { id } of repairs.filter(isUnstarted)) {
     await endRepair({ trx, now }, user, { id, partyId });
   }
@@ -77,8 +80,7 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
 
 /** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
-  await lockRows(trx, { users: [userId] });
-  const { shopId } = await readUser(trx, userId);
+  const [, { shopId }] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId)]);
   if (shopId) await lockRows(trx, { shops: [shopId] });
   const consequences = await readConsequences(trx, userId, clock());
   await lockRows(trx, rowsAround(consequences.repairs));

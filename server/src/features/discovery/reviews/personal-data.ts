@@ -1,4 +1,5 @@
 import type { Db, Trx } from '../../../db/database';
+import { prepareAhead, type Placeholders } from '../../../db/prepare';
 import { lockRows } from '../../../db/lock';
 
 export const findWrittenReviews = (db: Db, userId: string) =>
@@ -21,11 +22,17 @@ export const findFormerShops = (db: Db, userId: string) =>
     .orderBy('shops.name')
     .execute();
 
+const deleteReviewing = prepareAhead((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .with('answered', (creator) => creator.deleteFrom('answeredReviewRequests').where('customerId', '=', userId))
+    .with('barred', (creator) => creator.deleteFrom('formerMembers').where('userId', '=', userId))
+    .deleteFrom('reviews')
+    .where('customerId', '=', userId),
+);
+
 /** Reviews are public, so they go when an account locks, without waiting for its erasure. */
 export async function forgetReviewer(trx: Trx, userId: string): Promise<void> {
   const reviewed = trx.selectFrom('reviews').select('shopId').where('customerId', '=', userId);
   await lockRows(trx, { shops: (await reviewed.execute()).map(({ shopId }) => shopId) });
-  await trx.deleteFrom('reviews').where('customerId', '=', userId).execute();
-  await trx.deleteFrom('answeredReviewRequests').where('customerId', '=', userId).execute();
-  await trx.deleteFrom('formerMembers').where('userId', '=', userId).execute();
+  await deleteReviewing(trx, { userId });
 }

@@ -29,12 +29,14 @@ const earlierSerialsOf = prepare((db, { ownerId }: Owner) =>
   db.selectFrom('earlierSerials').select(['deviceId', 'serial']).where('ownerId', '=', ownerId),
 );
 
-export const readOwned = async (db: Db, ownerId: string) => ({
-  ownerId,
-  devices: await devicesOf(db, { ownerId }),
-  repairs: await repairsOf(db, { ownerId }),
-  earlierSerials: await earlierSerialsOf(db, { ownerId }),
-});
+export async function readOwned(db: Db, ownerId: string) {
+  const [devices, repairs, earlierSerials] = await Promise.all([
+    devicesOf(db, { ownerId }),
+    repairsOf(db, { ownerId }),
+    earlierSerialsOf(db, { ownerId }),
+  ]);
+  return { ownerId, devices, repairs, earlierSerials };
+}
 export type Owned = Awaited<ReturnType<typeof readOwned>>;
 
 type OwnedRepair = Owned['repairs'][number];

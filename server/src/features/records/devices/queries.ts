@@ -17,19 +17,21 @@ export const devicesOf = prepare((db, { ownerId }: Placeholders<{ ownerId: strin
     .orderBy('savedAt', 'desc'),
 );
 
-/** False when the id is someone else's. */
-export async function writeDevice(trx: Trx, ownerId: string, device: Device, now: Date) {
-  const { id, ...details } = { ...device, savedAt: now };
-  const stored = await trx
+const upsertDevice = prepare((db, device: Placeholders<Device & { ownerId: string; savedAt: Date }>) => {
+  const { id, ownerId, kind, brand, model, serial, savedAt } = device;
+  const details = { kind, brand, model, serial, savedAt };
+  return db
     .insertInto('devices')
     .values({ id, ownerId, ...details })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(details).where('devices.ownerId', '=', ownerId),
     )
-    .returning('id')
-    .executeTakeFirst();
-  return stored !== undefined;
-}
+    .returning('id');
+});
+
+/** False when the id is someone else's. */
+export const writeDevice = async (trx: Trx, ownerId: string, device: Device, now: Date) =>
+  (await upsertDevice(trx, { ...device, ownerId, savedAt: now })).length > 0;
 
 export const isDeviceSaved = async (db: Db, id: string): Promise<boolean> =>
   (await db.selectFrom('devices').select('id').where('id', '=', id).execute()).length > 0;
