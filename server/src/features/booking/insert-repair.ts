@@ -20,22 +20,24 @@ const COLUMNS = [
 
 type NewRepair = Pick<Insertable<Tables['repairs']>, (typeof COLUMNS)[number]>;
 
-const tryInsert = prepare((db, repair: Placeholders<NewRepair & { reference: string; now: Date }>) => {
-  const { reference, now } = repair;
-  const given = Object.fromEntries(COLUMNS.map((column) => [column, repair[column]]));
-  return db
-    .insertInto('repairs')
-    .values({
-      ...(given as Placeholders<NewRepair>),
-      reference,
-      status: 'submitted',
-      eventCount: 1,
-      createdAt: now,
-      updatedAt: now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id');
-});
+const tryInsert = prepare(
+  (db, repair: Placeholders<NewRepair & { reference: string; now: Date }>) => {
+    const { reference, now } = repair;
+    const given = Object.fromEntries(COLUMNS.map((column) => [column, repair[column]]));
+    return db
+      .insertInto('repairs')
+      .values({
+        ...(given as Placeholders<NewRepair>),
+        reference,
+        status: 'submitted',
+        eventCount: 1,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id');
+  },
+);
 
 async function insertRow(trx: Trx, repair: NewRepair, now: Date): Promise<void> {
   const row = { walkIn: false, photoPaths: [], ...repair, reference: newReference(), now };

@@ -1,5 +1,5 @@
 import { zoneRules, zoneRulesSchema } from '@mendlane/domain';
-import { objectJson } from '../../db/json';
+import { plainJson } from '../../db/json';
 import { answers, operationsUnder } from '../../http/schemas';
 import { sendJson } from '../../http/send-json';
 import type { Routes } from '../../http/types';
@@ -12,6 +12,6 @@ export const zoneRoutes: Routes = (app) => {
     publicOperation('Read the offsets by which the server works out each shop’s time', {
       response: answers({ 200: zoneRulesSchema }),
     }),
-    async (_request, reply) => sendJson(reply, objectJson(zoneRules(), {})),
+    async (_request, reply) => sendJson(reply, plainJson(zoneRules())),
   );
 };

@@ -50,14 +50,15 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
   return { ...shop, outcome: 'closes' } as const;
 }
 
-const findWarranties = prepare((db, { userId, from }: Placeholders<{ userId: string; from: string }>) =>
-  visibleRepairs(db, userId)
-    .select(['id', 'reference', 'status', 'device', 'shop'])
-    .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
-    .where('status', '=', 'collected')
-    .where(sql<boolean>`warranty_until >= ${from}`)
-    .orderBy('repairs.warrantyUntil')
-    .orderBy('id'),
+const findWarranties = prepare(
+  (db, { userId, from }: Placeholders<{ userId: string; from: string }>) =>
+    visibleRepairs(db, userId)
+      .select(['id', 'reference', 'status', 'device', 'shop'])
+      .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
+      .where('status', '=', 'collected')
+      .where(sql<boolean>`warranty_until >= ${from}`)
+      .orderBy('repairs.warrantyUntil')
+      .orderBy('id'),
 );
 
 interface Leaver {

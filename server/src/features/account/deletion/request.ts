@@ -34,7 +34,10 @@ const storeRequest = prepareAhead((db, request: Placeholders<NewRequest>) => {
   const { userId, closedShopId, requestedAt, eraseFrom, eraseBy } = request;
   return db
     .with('silenced', (creator) =>
-      creator.updateTable('users').set({ notifyEnabled: false, pushToken: null }).where('id', '=', userId),
+      creator
+        .updateTable('users')
+        .set({ notifyEnabled: false, pushToken: null })
+        .where('id', '=', userId),
     )
     .with('unshared', (creator) => creator.deleteFrom('deviceShares').where('ownerId', '=', userId))
     .insertInto('deletionRequests')
@@ -49,12 +52,14 @@ async function lockAccount(trx: Trx, { user, shop }: Consequences, now: Date): P
   announce(trx, [partyOf(user)]);
 }
 
-const markSideGone = prepareAhead((_, { partyId }: Placeholders<{ partyId: string }>) =>
-  sql`
+const markSideGone = prepareAhead(
+  (_, { partyId }: Placeholders<{ partyId: string }>) =>
+    sql`
     update repair_sides as other set other_side_gone = true, version = other.version + 1
     from repair_sides as own
     where own.party_id = ${partyId} and other.repair_id = own.repair_id and other.role <> own.role
-  `);
+  `,
+);
 
 async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   const { user, shop, repairs } = consequences;
@@ -80,7 +85,10 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
 
 /** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
-  const [, { shopId }] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId)]);
+  const [, { shopId }] = await Promise.all([
+    lockRows(trx, { users: [userId] }),
+    readUser(trx, userId),
+  ]);
   if (shopId) await lockRows(trx, { shops: [shopId] });
   const consequences = await readConsequences(trx, userId, clock());
   await lockRows(trx, rowsAround(consequences.repairs));

@@ -24,7 +24,9 @@ export const findFormerShops = (db: Db, userId: string) =>
 
 const deleteReviewing = prepareAhead((db, { userId }: Placeholders<{ userId: string }>) =>
   db
-    .with('answered', (creator) => creator.deleteFrom('answeredReviewRequests').where('customerId', '=', userId))
+    .with('answered', (creator) =>
+      creator.deleteFrom('answeredReviewRequests').where('customerId', '=', userId),
+    )
     .with('barred', (creator) => creator.deleteFrom('formerMembers').where('userId', '=', userId))
     .deleteFrom('reviews')
     .where('customerId', '=', userId),

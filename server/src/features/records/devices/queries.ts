@@ -17,17 +17,19 @@ export const devicesOf = prepare((db, { ownerId }: Placeholders<{ ownerId: strin
     .orderBy('savedAt', 'desc'),
 );
 
-const upsertDevice = prepare((db, device: Placeholders<Device & { ownerId: string; savedAt: Date }>) => {
-  const { id, ownerId, kind, brand, model, serial, savedAt } = device;
-  const details = { kind, brand, model, serial, savedAt };
-  return db
-    .insertInto('devices')
-    .values({ id, ownerId, ...details })
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(details).where('devices.ownerId', '=', ownerId),
-    )
-    .returning('id');
-});
+const upsertDevice = prepare(
+  (db, device: Placeholders<Device & { ownerId: string; savedAt: Date }>) => {
+    const { id, ownerId, kind, brand, model, serial, savedAt } = device;
+    const details = { kind, brand, model, serial, savedAt };
+    return db
+      .insertInto('devices')
+      .values({ id, ownerId, ...details })
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(details).where('devices.ownerId', '=', ownerId),
+      )
+      .returning('id');
+  },
+);
 
 /** False when the id is someone else's. */
 export const writeDevice = async (trx: Trx, ownerId: string, device: Device, now: Date) =>
