@@ -1,9 +1,12 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '@mendlane/domain';
 
 /** A burst that is worked off sooner is no overload. */
 const LASTING_MS = 1000;
 /** However long the process stood still, that alone does not show that it cannot keep up. */
 const MOST_MS_A_LOOK = 400;
+/** A mail takes some 40 turns of the event loop, ten at a time. This leaves room for one a call. */
+const TURNS_A_CALL = 4;
 
 /**
  * Tells lasting overload from a burst or a stall. The backlog is counted in calls and not in time,
@@ -15,16 +18,21 @@ export class Backlog {
   private wasFull = false;
   /** These came while the last turn of the event loop ran, and so are the loop's own queue. */
   private begunThisTurn = 0;
+  private readonly line: (() => void)[] = [];
 
   constructor(private readonly pool: { readonly waiting: number }) {}
 
-  /** Counts a call in, unless there is no room for it. */
-  admit(): boolean {
+  /** Begins a call, now or in its turn. False if there is no room for it. */
+  admit(begin: () => void): boolean {
     const isFull = this.isFull();
     this.wasFull ||= isFull;
-    if (isFull && this.strainMs >= LASTING_MS) return false;
-    if (++this.begunThisTurn === 1) setImmediate(() => (this.begunThisTurn = 0));
-    return true;
+    if (this.strainMs < LASTING_MS) {
+      if (++this.begunThisTurn === 1) setImmediate(() => (this.begunThisTurn = 0));
+      begin();
+      return true;
+    }
+    if (!isFull && this.line.push(begin) === 1) void this.beginOneByOne();
+    return !isFull;
   }
 
   look(sinceLastMs: number): void {
@@ -34,7 +42,14 @@ export class Backlog {
     this.wasFull = false;
   }
 
+  private async beginOneByOne(): Promise<void> {
+    while (this.line.length > 0) {
+      for (let turn = 0; turn < TURNS_A_CALL; turn++) await nextTurn();
+      this.line.shift()?.();
+    }
+  }
+
   private isFull(): boolean {
-    return this.pool.waiting + this.begunThisTurn >= LIMITS.backlogCalls;
+    return this.pool.waiting + this.begunThisTurn + this.line.length >= LIMITS.backlogCalls;
   }
 }

@@ -44,8 +44,10 @@ export function refuseOverload(app: App, backlog: Backlog): void {
   });
 
   app.addHook('onRequest', (request, _reply, done) => {
-    const admitted = request.routeOptions.config.spared?.(request) === true || backlog.admit();
-    if (!admitted) refused += 1;
-    done(admitted ? undefined : OVERLOADED);
+    if (request.routeOptions.config.spared?.(request)) done();
+    else if (!backlog.admit(done)) {
+      refused += 1;
+      done(OVERLOADED);
+    }
   });
 }
