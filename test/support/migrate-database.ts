@@ -13,8 +13,8 @@ async function fill(url: string) {
   try {
     await migrate(db);
     await loadPlaces(db, inRoot('server/data'));
-    // Or each copy would be vacuumed.
-    await pool.query('vacuum freeze regions, region_names, towns, town_names, postcodes');
+    // Or each copy would do this for itself.
+    await pool.query('vacuum freeze analyze regions, region_names, towns, town_names, postcodes');
   } finally {
     await db.destroy();
   }
