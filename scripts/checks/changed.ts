@@ -33,7 +33,7 @@ export function findChange(commit = 'HEAD', cwd = ROOT): Change {
 const CODE = /\.(js|tsx?)$/;
 const PACKAGES = /(^|\/)package(-lock)?\.json$/;
 // Jest loads these itself, so no test is seen to import them.
-const JEST_SETUP = /^mobile\/(\w+\.config\.js$|test\/support\/)/;
+const JEST_SETUP = /^mobile\/(\w+\.config\.js$|test\/(jest|support)\/)/;
 
 /** The steps that a change calls for, each with the arguments that narrow its tool to it. */
 export function stepsFor({ base, written, deleted }: Change): Partial<Record<StepName, string[]>> {

@@ -12,6 +12,11 @@ const at = (top: number, height: number) => (report: (...box: number[]) => void)
 /** Nothing is laid out here, so every view lies where the test says. */
 const placeViews = (top: number) => View.prototype.measureInWindow.mockImplementation(at(top, 60));
 
+afterEach(() => {
+  View.prototype.measureInWindow.mockReset();
+  ScrollView.prototype.getNativeScrollRef.mockReset();
+});
+
 test('a message reaches the open repair, which alone is marked read once the message is in view', async () => {
   ScrollView.prototype.getNativeScrollRef.mockReturnValue({ measureInWindow: at(100, 600) });
   placeViews(1500);

@@ -23,6 +23,7 @@ jest.mock('@/platform/crashReports', () => {
 
 const PRIVATE = 'Maya, /shops?lat=40.74 Bearer abc\n    at Maya (main.jsbundle:40:74)';
 const user = aUser();
+const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.calls[0];
 const messages = () => firebase.reports.map(({ message }) => message);
 
 function hermesError() {
@@ -61,7 +62,6 @@ test.each([
 });
 
 test('an unhandled rejection is reported once, however often it comes', () => {
-  const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.calls[0];
   for (const id of [1, 2]) onUnhandled(id, hermesError());
   expect(firebase.reports).toMatchObject([{ message: 'promise: TypeError', fatal: false }]);
 });

@@ -33,8 +33,6 @@ async function start(user: User = aUser(), open = openSqlite) {
   return { ...parts, ...data, held };
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('of two copies the higher version stays, whichever came first', async () => {
   const early = aRepair();
   const late = aRepair({ id: early.id, status: 'accepted' });

@@ -4,7 +4,6 @@ import { aRepair } from '../support/fixtures';
 import { server } from '../support/server';
 
 beforeEach(() => void jest.useFakeTimers());
-afterEach(() => void jest.useRealTimers());
 
 test('the development gateway has no token, and polls every 30 s while the app is open', async () => {
   expect(await pollingGateway.register()).toBeNull();

@@ -22,7 +22,6 @@ const button = (name: string | RegExp) => screen.findByRole('button', { name });
 const wait = (seconds: number) => jest.setSystemTime(Date.now() + seconds * 1000);
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 async function askForCode() {
   await renderApp({ signedOut: true });

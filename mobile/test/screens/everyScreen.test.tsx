@@ -1,3 +1,4 @@
+/** @runs-alone Styles and the pseudo-language cannot be taken back. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';

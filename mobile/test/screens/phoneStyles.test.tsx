@@ -1,3 +1,4 @@
+/** @runs-alone Styles cannot be taken back. */
 import { render, screen } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,6 @@
 import { MINUTE_MS, searchShops, WEEKDAYS, type Shop } from '@mendlane/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 import { FlatList } from 'react-native';
 import { LAYERS } from '@/components/discovery/map/MarkerFaces';
 import { pinsOf } from '@/lib/discovery/mapFraming';
@@ -57,7 +56,6 @@ async function open(path: string, shops: Shop[]) {
 }
 
 beforeEach(() => void jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('a pin in another city stays selected, and a filter leaves the map there', async () => {
   await open('map', [home, uptown, boston]);
@@ -146,8 +144,7 @@ test('“Use my location” keeps the town until it has a new fix', async () => 
   const chosen = { label: 'Boston, United States', lat: 42.36, lng: -71.06, country: 'US' };
   const places = { chosen, recent: [] };
   await AsyncStorage.setItem('mendlane.settings', JSON.stringify({ places }));
-  const remembered = { coords: { latitude: 41, longitude: -74 } };
-  jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(remembered);
+  device.location.lastKnown = { coords: { latitude: 41, longitude: -74 } };
   await open('shops', [home]);
 
   device.location.switchedOn = false;

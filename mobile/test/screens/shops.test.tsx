@@ -19,7 +19,6 @@ beforeEach(() => {
   // It stands in for the FlashList beneath, which can scroll to a row that is not laid out.
   jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
 });
-afterEach(() => jest.useRealTimers());
 
 test('location is explained before it is asked for, and is never stored', async () => {
   await openShops();

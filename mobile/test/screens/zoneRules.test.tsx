@@ -1,3 +1,4 @@
+/** @runs-alone The app keeps its date formatters, which must be made without zones here. */
 import { setZoneRules, ZONE_RULES_HEADER, zoneRules, type Shop } from '@mendlane/domain';
 import { act, screen } from '@testing-library/react-native';
 import { fetchAbout } from '@/api/about';

@@ -50,6 +50,7 @@ const factoryFresh = () => ({
     switchedOn: true,
     /** Null for a fix that never comes. */
     position: { lat: 40.741895, lng: -73.989308 } as Point | null,
+    lastKnown: null as object | null,
   },
 });
 

@@ -1,4 +1,5 @@
 import './formData';
+import './renderer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -98,10 +99,7 @@ beforeEach(async () => {
   Dimensions.set(PHONE);
   device.reset();
   server.reset();
-  for (const root of [Paths.document, Paths.cache]) {
-    const photos = new Directory(root, 'photos');
-    if (photos.exists) photos.delete();
-  }
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
   // The app has run on this phone before.
   new Directory(Paths.document, 'SQLite').create({ idempotent: true });
   connection.setState('online');
@@ -109,3 +107,6 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   await AsyncStorage.clear();
 });
+
+// Comes after Testing Library has unmounted the app.
+afterEach(() => jest.useRealTimers());

@@ -22,7 +22,7 @@ export async function requestForegroundPermissionsAsync() {
 }
 
 export const hasServicesEnabledAsync = async () => device.location.switchedOn;
-export const getLastKnownPositionAsync = jest.fn(async () => null);
+export const getLastKnownPositionAsync = async () => device.location.lastKnown;
 
 export const getCurrentPositionAsync = () =>
   new Promise((resolve) => {
