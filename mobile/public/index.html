@@ -97,7 +97,7 @@
         z-index: -1;
         background: var(--page);
         color: var(--ink);
-        font-family: PlusJakartaSans_800ExtraBold, system-ui, sans-serif;
+        font-family: system-ui, sans-serif;
         font-weight: 800;
       }
       @media (prefers-color-scheme: dark) {
@@ -130,6 +130,7 @@
       }
       #splash .bar::after {
         content: 'Mendlane';
+        font-family: wordmark, system-ui, sans-serif;
       }
       #splash .pulsing {
         flex-direction: column;
