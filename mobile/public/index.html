@@ -72,8 +72,9 @@
         user-select: none;
       }
       @media (prefers-reduced-motion: no-preference) {
+        /* Late and in few frames, since it runs while the device is busiest. */
         .pulsing {
-          animation: pulse-half 800ms ease-in-out infinite alternate;
+          animation: pulse-half 800ms steps(10) 600ms infinite alternate;
         }
       }
       @keyframes pulse-half {
@@ -167,7 +168,7 @@
         padding-block: 24px;
         background: var(--card);
         color: var(--link);
-        animation: unseen 20s step-end;
+        animation: unseen 0s 20s backwards;
       }
       @keyframes unseen {
         from {
