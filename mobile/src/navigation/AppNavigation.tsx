@@ -20,6 +20,7 @@ import { useZoneChanges } from '@/hooks/useZoneChanges';
 import { resetAddressBar } from '@/platform/addressBar';
 import { hideSplash } from '@/platform/splash';
 import { usePalette } from '@/theme/usePalette';
+import { SearchFirst } from './SearchFirst';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { audienceOf, type Audience } from './audience';
 import { navigationRef, noteFrontScreen } from './frontScreen';
@@ -115,12 +116,14 @@ export function AppNavigation() {
 
   if (!entry.loaded) return null;
   return (
-    <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
+    <SearchFirst initialState={entry.initialState}>
+<ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
       {audience === 'signedOut' ? (
         <AudienceNavigation audience={audience} Navigator={SignedOutNavigator} entry={entry} />
       ) : (
         <LaterNavigation audience={audience} entry={entry} />
       )}
     </ErrorBoundary>
+</SearchFirst>
   );
 }

@@ -1,13 +1,15 @@
 import type { Point, ServedTown } from '@mendlane/domain';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { fetchServedTowns } from '@/api/shops';
 
-/** Towns that have shops: the nearest first, or else those of the user's country. */
-export function useServedTowns(near: Point | null): ServedTown[] {
+export function servedTownsQuery(near: Point | null) {
   const search = { lat: near?.lat, lng: near?.lng };
-  const { data } = useQuery({
+  return queryOptions({
     queryKey: ['servedTowns', search],
     queryFn: ({ signal }) => fetchServedTowns(search, signal),
   });
-  return data?.items ?? [];
 }
+
+/** Towns that have shops: the nearest first, or else those of the user's country. */
+export const useServedTowns = (near: Point | null): ServedTown[] =>
+  useQuery(servedTownsQuery(near)).data?.items ?? [];
