@@ -117,13 +117,13 @@ export function AppNavigation() {
   if (!entry.loaded) return null;
   return (
     <SearchFirst initialState={entry.initialState}>
-<ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
-      {audience === 'signedOut' ? (
-        <AudienceNavigation audience={audience} Navigator={SignedOutNavigator} entry={entry} />
-      ) : (
-        <LaterNavigation audience={audience} entry={entry} />
-      )}
-    </ErrorBoundary>
-</SearchFirst>
+      <ErrorBoundary key={audience} fallback={crashScreen} onCrash={noteCrash}>
+        {audience === 'signedOut' ? (
+          <AudienceNavigation audience={audience} Navigator={SignedOutNavigator} entry={entry} />
+        ) : (
+          <LaterNavigation audience={audience} entry={entry} />
+        )}
+      </ErrorBoundary>
+    </SearchFirst>
   );
 }
