@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Directory } from '../../src/features/discovery/directory';
+import { priceKeysOf } from '../../src/features/discovery/found-shops';
+import { PriceBook } from '../../src/features/discovery/price-book';
 import type { ShopTable } from '../../src/features/discovery/shop-table';
 import { findServedTowns } from '../../src/features/discovery/towns';
 import { pointInFiji, sampleShops, useDiscovery } from '../support/discovery';
@@ -87,5 +89,24 @@ test('prices are read as a server starts, and again only for a shop whose prices
   expect(await cheapest()).toEqual([1, 2, 0]);
   await change(ids[1], { deviceKinds: ['tablet'] });
   expect(await cheapest()).toEqual([2, 0, 1]);
-  expect(shopsRead()).toEqual([ids[0], ids[1]]);
+  expect(shopsRead()).toEqual([ids[0]]);
+});
+
+test.each([
+  [{ deviceKinds: ['laptop'] }, { deviceKinds: ['tablet'] }],
+  [{ currency: 'FJD' }, { currency: 'NZD' }],
+])('a shop keeps its price when %o is changed and changed back as prices load', async (usual, brief) => {
+  const [{ id }] = await stock([usual]);
+  const price = { kind: 'laptop', service: 'screen', model: null, currency: 'FJD' };
+  await stockPrices([{ ...price, shopId: id, fromMinor: 100 }]);
+  const directory = new Directory(server.db);
+  const prices = new PriceBook({ db: server.db, closing: new AbortController().signal });
+
+  const atStart = await directory.read();
+  await change(id, brief);
+  await prices.readAhead(atStart.shops);
+  await change(id, usual);
+
+  const { shops } = await directory.read();
+  expect(await prices.amounts(shops, priceKeysOf({ service: 'screen' }), shops)).toEqual([100]);
 });

@@ -8,7 +8,7 @@ export interface DirectoryRow extends Point {
   approved: boolean | null;
   townId: number | null;
   nameKey: string;
-  /** A bit for each of DEVICE_KINDS. */
+  /** The kinds that it repairs, each by `kindBitOf`. */
   kindBits: number;
   openWeekends: boolean;
   openMinutes: number[];
@@ -18,9 +18,11 @@ export interface DirectoryRow extends Point {
   currency: string;
 }
 
+export const kindBitOf = (kind: string): number => 1 << DEVICE_KINDS.findIndex((one) => one === kind);
+
 const kindBits = sql.join(
   DEVICE_KINDS.map(
-    (kind, at) => sql`(${sql.lit(kind)} = any(device_kinds))::integer * ${sql.lit(1 << at)}`,
+    (kind) => sql`(${sql.lit(kind)} = any(device_kinds))::integer * ${sql.lit(kindBitOf(kind))}`,
   ),
   sql` + `,
 );

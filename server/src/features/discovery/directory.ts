@@ -46,9 +46,7 @@ export class Directory {
     for (const { repriced, ...row } of await shopsChangedSince(this.db, since)) {
       const held = this.table.find(row.id);
       // Prices are kept by the row, so it stays the same object for as long as they hold.
-      const keepsPrices =
-        !repriced && held?.currency === row.currency && held.kindBits === row.kindBits;
-      const shop = keepsPrices ? Object.assign(held, row) : row;
+      const shop = held && !repriced ? Object.assign(held, row) : row;
       if (!this.table.update(shop)) unplaced.set(shop.id, shop);
     }
     if (unplaced.size === 0) return;

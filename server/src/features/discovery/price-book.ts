@@ -2,37 +2,36 @@ import { brandsAgree, SERVICES } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
 import type { Services } from '../../services';
-import type { DirectoryRow } from './directory-queries';
+import { kindBitOf, type DirectoryRow } from './directory-queries';
 import type { PriceKeys } from './found-shops';
 
 /** Few enough that reading them holds up no other request. */
 const BATCH_SHOPS = 100;
 
+// Whole lists, whatever their shops' kinds and currency, which can change and change back unseen.
 const pricesOfShops = prepare(
   (_, { ids }: Placeholders<{ ids: string[] }>) =>
-    sql<{ id: string; subjects: string | null; amounts: string | null }>`
-      select id, subjects, amounts from shops, lateral (
+    sql<{ id: string } & Record<'subjects' | 'amounts' | 'currency', string | null>>`
+      select id, prices.* from unnest(${opaqueList(ids, 'uuid')}) as id, lateral (
         select string_agg(service || ' ' || kind || ' ' || brand_key || ' ' || model_key, ',') as subjects,
-          string_agg(from_minor::text, ',') as amounts
-        from shop_prices
-        where shop_id = shops.id and currency = shops.currency
-          and array_position(shops.device_kinds, kind) > 0
-      ) as prices
-      where id = any(${opaqueList(ids, 'uuid')})`,
+          string_agg(from_minor::text, ',') as amounts, min(currency collate "C") as currency
+        from shop_prices where shop_id = id
+      ) as prices`,
 );
 
 /** What a price is for. Shops that list the same thing share one. */
 interface Subject {
   /** Its index in SERVICES. */
   service: number;
-  kind: string;
+  kindBit: number;
   brandKey: string;
   modelKey: string;
 }
 
 function readSubject(text: string): Subject {
   const [name, kind = '', brandKey = '', modelKey = ''] = text.split(' ');
-  return { service: SERVICES.findIndex((one) => one === name), kind, brandKey, modelKey };
+  const service = SERVICES.findIndex((one) => one === name);
+return { service, kindBit: kindBitOf(kind), brandKey, modelKey };
 }
 
 /** Holds each value once, so that a list needs only a small number for it. */
@@ -55,17 +54,18 @@ type Dictionaries = ReturnType<typeof newDictionaries>;
 interface Prices {
   batch: Dictionaries & { codes: Uint16Array | Uint32Array };
   from: number;
-  to: number;
+to: number;
+currency: string | null;
 }
 
 /** The amount of the domain's `priceFor`, from keys that are worked out already. */
-function amountOf({ batch, from, to }: Prices, service: number, keys: PriceKeys) {
+function amountOf({ batch, from, to }: Prices, service: number, kindBits: number, keys: PriceKeys) {
   const { codes, subjects, amounts } = batch;
   let own = Infinity;
   let general = Infinity;
   for (let at = from; at < to; at += 2) {
     const row = subjects.values[codes[at] ?? 0];
-    if (row?.service !== service || (keys.kind && row.kind !== keys.kind)) continue;
+    if (row?.service !== service || (row.kindBit & kindBits) === 0) continue;
     const amount = amounts.values[codes[at + 1] ?? 0] ?? Infinity;
     if (keys.modelKey === '' || row.modelKey === '') general = Math.min(general, amount);
     else if (row.modelKey === keys.modelKey && brandsAgree(row.brandKey, keys.brandKey)) {
@@ -93,23 +93,25 @@ export class PriceBook {
       void this.readAhead(all);
     }
     const service = SERVICES.findIndex((one) => one === keys.service);
-    return shops.map((shop) => {
+    const askedKinds = keys.kind ? kindBitOf(keys.kind) : ~0;
+return shops.map((shop) => {
       const prices = this.held.get(shop);
-      return prices && amountOf(prices, service, keys);
+      if (prices?.currency !== shop.currency) return undefined;
+return amountOf(prices, service, shop.kindBits & askedKinds, keys);
     });
   }
 
   private async read(shops: DirectoryRow[], { subjects, amounts }: Dictionaries): Promise<void> {
     const rows = await pricesOfShops(this.services.db, { ids: shops.map(({ id }) => id) });
     const codes: number[] = [];
-    const parts = new Map<string, [from: number, to: number]>();
+    const parts = new Map<string, Omit<Prices, 'batch'>>();
     for (const row of rows) {
       const from = codes.length;
       const figures = row.amounts?.split(',') ?? [];
       row.subjects?.split(',').forEach((subject, at) => {
         codes.push(subjects.codeOf(subject), amounts.codeOf(figures[at] ?? ''));
       });
-      parts.set(row.id, [from, codes.length]);
+      parts.set(row.id, { from, to: codes.length, currency: row.currency });
     }
     const few = Math.max(subjects.values.length, amounts.values.length) <= 2 ** 16;
     const batch = {
@@ -118,8 +120,8 @@ export class PriceBook {
       codes: few ? new Uint16Array(codes) : new Uint32Array(codes),
     };
     for (const shop of shops) {
-      const [from, to] = parts.get(shop.id) ?? [0, 0];
-      this.held.set(shop, { batch, from, to });
+      const part = parts.get(shop.id);
+if (part) this.held.set(shop, { batch, ...part });
     }
   }
 

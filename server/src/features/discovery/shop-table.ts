@@ -1,12 +1,5 @@
-import {
-  DEVICE_KINDS,
-  shopMatcher,
-  toWorld,
-  wordsOfName,
-  type Mapped,
-  type ShopFilters,
-} from '@mendlane/domain';
-import type { DirectoryRow } from './directory-queries';
+import { shopMatcher, toWorld, wordsOfName, type Mapped, type ShopFilters } from '@mendlane/domain';
+import { kindBitOf, type DirectoryRow } from './directory-queries';
 import { Globe } from './globe';
 
 /** A bit for each pair of neighbouring letters, so a text has all the bits of any part of it. */
@@ -96,7 +89,7 @@ export class ShopTable {
   /** Whether the shop at an index passes the filters. */
   matcher(filters: ShopFilters, minute: number): (at: number) => boolean {
     const { mapped, nameKeys, nameBits, ratings, kindBits, weekends } = this;
-    const kindBit = filters.kind ? 1 << DEVICE_KINDS.indexOf(filters.kind) : 0;
+    const kindBit = filters.kind ? kindBitOf(filters.kind) : 0;
     const matches = shopMatcher<number>(filters, {
       position: (at) => ({ lat: mapped.lat[at] ?? 0, lng: mapped.lng[at] ?? 0 }),
       nameKey: (at) => nameKeys[at] ?? '',
