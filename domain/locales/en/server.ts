@@ -40,6 +40,5 @@ export const server = {
   day: '{{date, datetime(weekday: short)}} $t(date)',
   time: '{{time, datetime(hour: 2-digit; minute: 2-digit; hourCycle: h23)}}',
   moment: '{{date}}, {{time}}',
-  // English is read in many countries that each have their own $.
-  money: '{{amount, currency(currencyDisplay: code)}}',
+  money: '{{amount, currency}}',
 } as const;

@@ -25,15 +25,15 @@ test('a record tells the whole repair in shop time, alike for both sides', async
   const { text, pages, width } = await recordOf(shop.customer, repair);
   for (const fact of [
     'Mendlane Service record Lenovo ThinkPad X1',
-    'Total charged USD 189.50',
+    'Total charged $189.50',
     'Shop Canal Street Repairs 200 Canal St, New York, NY 10013',
     'Owner Ada Byron',
     'Fault The screen flickers when the lid moves.',
     'Serial on the device PF3K9XQ7 Condition Scuffed lid Accessories Sleeve',
-    'Approved estimate USD 200.00',
+    'Approved estimate $200.00',
     'Outcome Repaired Work done Replaced the display cable.',
-    'Part Display cable USD 129.50',
-    'Labour Fitting USD 60.00 Total USD 189.50',
+    'Part Display cable $129.50',
+    'Labour Fitting $60.00 Total $189.50',
     'Pickup code Checked at handover',
     '90 days from collection, until 30 May 2027',
     '1 Mar 2027, 07:00 Accepted Drop-off 2 Mar 2027, 10:00 Sam Okafor (shop)',
@@ -56,13 +56,15 @@ test('a record with only an estimate shows it as one', async () => {
     shop.customer,
     await collectedRepair(shop, { work: { lines: [] } }),
   );
-  expect(text).toContain('Approved estimate USD 200.00 Warranty until');
+  expect(text).toContain('Approved estimate $200.00 Warranty until');
   expect(text).not.toMatch(/Total|Still due|Receipt/);
 });
 
 test.each([
-  ['JPY', 'JPY 18,950'],
+  ['JPY', '¥18,950'],
   ['KWD', 'KWD 18.950'],
+  ['CAD', 'CA$189.50'],
+  ['INR', '₹189.50'],
 ])('%s is printed with its own decimals', async (currency, total) => {
   const shop = await openShop(server, { currency });
   expect((await recordOf(shop.staff, await collectedRepair(shop))).text).toContain(

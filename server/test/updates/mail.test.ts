@@ -62,7 +62,7 @@ test('each step is mailed once, to the other side, with a link to the repair', a
     expect(parsed.html).toContain(`href="${link}"`);
   }
   const question = await mailTo(shop.customer, 'Your answer');
-  expect(question.text).toMatch(/Shall we go ahead\?\s+Estimate: USD\s200\.00/);
+  expect(question.text).toMatch(/Shall we go ahead\?\s+Estimate: \$200\.00/);
 });
 
 test('the pickup code goes to the customer alone', async () => {
@@ -133,7 +133,7 @@ test('estimates, their answers and ready-by dates are mailed', async () => {
   await staff.post(`${path}/ready-by`, { readyBy: '2027-03-05' });
   await staff.post(`${path}/ready-by`, { readyBy: null, note: 'The part is late.' });
 
-  expect((await mailTo(customer, 'New estimate')).text).toMatch(/USD\s129\.50/);
+  expect((await mailTo(customer, 'New estimate')).text).toMatch(/\$129\.50/);
   expect((await mailTo(staff, 'Estimate declined')).text).toContain('Ada Byron has declined');
   expect((await mailTo(customer, 'Estimate approved')).text).toContain('has recorded that you');
   expect((await mailTo(customer, 'Decision taken back')).text).toContain('by mistake');
