@@ -95,18 +95,21 @@ test('prices are read as a server starts, and again only for a shop whose prices
 test.each([
   [{ deviceKinds: ['laptop'] }, { deviceKinds: ['tablet'] }],
   [{ currency: 'FJD' }, { currency: 'NZD' }],
-])('a shop keeps its price when %o is changed and changed back as prices load', async (usual, brief) => {
-  const [{ id }] = await stock([usual]);
-  const price = { kind: 'laptop', service: 'screen', model: null, currency: 'FJD' };
-  await stockPrices([{ ...price, shopId: id, fromMinor: 100 }]);
-  const directory = new Directory(server.db);
-  const prices = new PriceBook({ db: server.db, closing: new AbortController().signal });
+])(
+  'a shop keeps its price when %o is changed and changed back as prices load',
+  async (usual, brief) => {
+    const [{ id }] = await stock([usual]);
+    const price = { kind: 'laptop', service: 'screen', model: null, currency: 'FJD' };
+    await stockPrices([{ ...price, shopId: id, fromMinor: 100 }]);
+    const directory = new Directory(server.db);
+    const prices = new PriceBook({ db: server.db, closing: new AbortController().signal });
 
-  const atStart = await directory.read();
-  await change(id, brief);
-  await prices.readAhead(atStart.shops);
-  await change(id, usual);
+    const atStart = await directory.read();
+    await change(id, brief);
+    await prices.readAhead(atStart.shops);
+    await change(id, usual);
 
-  const { shops } = await directory.read();
-  expect(await prices.amounts(shops, priceKeysOf({ service: 'screen' }), shops)).toEqual([100]);
-});
+    const { shops } = await directory.read();
+    expect(await prices.amounts(shops, priceKeysOf({ service: 'screen' }), shops)).toEqual([100]);
+  },
+);

@@ -18,7 +18,8 @@ export interface DirectoryRow extends Point {
   currency: string;
 }
 
-export const kindBitOf = (kind: string): number => 1 << DEVICE_KINDS.findIndex((one) => one === kind);
+export const kindBitOf = (kind: string): number =>
+  1 << DEVICE_KINDS.findIndex((one) => one === kind);
 
 const kindBits = sql.join(
   DEVICE_KINDS.map(

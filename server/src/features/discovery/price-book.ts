@@ -31,7 +31,7 @@ interface Subject {
 function readSubject(text: string): Subject {
   const [name, kind = '', brandKey = '', modelKey = ''] = text.split(' ');
   const service = SERVICES.findIndex((one) => one === name);
-return { service, kindBit: kindBitOf(kind), brandKey, modelKey };
+  return { service, kindBit: kindBitOf(kind), brandKey, modelKey };
 }
 
 /** Holds each value once, so that a list needs only a small number for it. */
@@ -54,8 +54,8 @@ type Dictionaries = ReturnType<typeof newDictionaries>;
 interface Prices {
   batch: Dictionaries & { codes: Uint16Array | Uint32Array };
   from: number;
-to: number;
-currency: string | null;
+  to: number;
+  currency: string | null;
 }
 
 /** The amount of the domain's `priceFor`, from keys that are worked out already. */
@@ -94,10 +94,10 @@ export class PriceBook {
     }
     const service = SERVICES.findIndex((one) => one === keys.service);
     const askedKinds = keys.kind ? kindBitOf(keys.kind) : ~0;
-return shops.map((shop) => {
+    return shops.map((shop) => {
       const prices = this.held.get(shop);
       if (prices?.currency !== shop.currency) return undefined;
-return amountOf(prices, service, shop.kindBits & askedKinds, keys);
+      return amountOf(prices, service, shop.kindBits & askedKinds, keys);
     });
   }
 
@@ -121,7 +121,7 @@ return amountOf(prices, service, shop.kindBits & askedKinds, keys);
     };
     for (const shop of shops) {
       const part = parts.get(shop.id);
-if (part) this.held.set(shop, { batch, ...part });
+      if (part) this.held.set(shop, { batch, ...part });
     }
   }
 
