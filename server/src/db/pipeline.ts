@@ -14,7 +14,7 @@ export class Pipeline {
 
   constructor(private readonly client: pg.PoolClient) {}
 
-  send(statement: Statement): Promise<pg.QueryResult> {
+  send(statement: Statement | string): Promise<pg.QueryResult> {
     return new Promise((resolve, reject) => {
       // Postgres never hears of a statement that the driver cannot encode, and would commit without it.
       if (this.failure) throw this.failure;
@@ -27,7 +27,7 @@ export class Pipeline {
   }
 
   /** If it fails, so does all that is sent after it, the commit included, and with its error. */
-  sendAhead(statement: Statement, onResult?: (result: pg.QueryResult) => void): void {
+  sendAhead(statement: Statement | string, onResult?: (result: pg.QueryResult) => void): void {
     this.write(statement, (error, result) => {
       if (error) this.failure ??= error;
       else onResult?.(result);
@@ -35,7 +35,7 @@ export class Pipeline {
   }
 
   async commit(): Promise<void> {
-    const answer = this.send({ text: 'commit' });
+    const answer = this.send('commit');
     this.ended = true;
     assert.equal((await answer).command, 'COMMIT', 'A failed statement had ended the transaction');
   }
@@ -45,7 +45,7 @@ export class Pipeline {
     await this.client.query('rollback');
   }
 
-  private write(statement: Statement, done: Callback): void {
+  private write(statement: Statement | string, done: Callback): void {
     assert(!this.ended, 'The transaction has ended, and its connection may be in other hands');
     const { stream } = this.client.connection;
     if (!stream.writableCorked) {

@@ -16,7 +16,7 @@ class PipelineDriver extends PostgresDriver {
   }
 
   override beginTransaction() {
-    this.current.pipeline.sendAhead({ text: 'begin' });
+    this.current.pipeline.sendAhead('begin');
     return Promise.resolve();
   }
 

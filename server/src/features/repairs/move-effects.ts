@@ -16,15 +16,11 @@ async function accept({ trx, repair, now }: LockedRepair, slot: string): Promise
   };
 }
 
-async function finishWork({ trx, repair }: LockedRepair, move: Move): Promise<Effects> {
-  return workEffects(workAfter(repair, move, found(await findShopTerms(trx, repair))));
-}
-
 async function particularEffects(locked: LockedRepair, move: Move): Promise<Effects> {
   if (move.to === 'accepted' && move.confirmedSlot) return accept(locked, move.confirmedSlot);
   if (move.to === 'checked_in')
     return intakeEffects(locked, move.intake ?? {}, 'intake.photoPaths');
-  if (move.to === 'ready') return finishWork(locked, move);
+  if (move.to === 'ready') return workEffects(workAfter(locked.repair, move, locked.repair.workTerms));
   if (move.to === 'collected') return handOver(locked, move);
   return move.to === 'declined' ? { declineReason: move.declineReason } : {};
 }

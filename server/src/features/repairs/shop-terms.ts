@@ -8,7 +8,7 @@ export const findShopTerms = prepare((db, { shopId }: Placeholders<{ shopId: str
     .selectFrom('shops')
     .select(['approved', 'deviceKinds', 'hours', 'closures', 'timezone', 'country', 'currency'])
     .select(['name', 'addressText', 'phone', 'lat', 'lng', 'pinPrecision'])
-    .select(['warrantyDays', 'warrantyMonths', 'tax'])
+    .select('tax')
     .where('id', '=', shopId),
 );
 

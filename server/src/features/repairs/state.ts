@@ -1,15 +1,23 @@
+import type { Shop, Tax } from '@mendlane/domain';
 import { sql, type InferResult } from 'kysely';
 import type { Db } from '../../db/database';
 import { dateText } from '../../db/date-text';
+import { jsonObject } from '../../db/json';
 import { camelCase } from '../../db/plugins';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { isLocked } from '../account/auth/users';
 import { holderId, visibleRepair, type RepairKey } from './access';
 import { awaitingClaim, dueMinor } from './derived/columns';
 
+/** The shop's settings of today, which work takes as it is marked ready or corrected. */
+export type WorkTerms = Pick<Shop, 'warrantyDays' | 'warrantyMonths'> & { tax: Tax | null };
+
 const addendumCount = sql<number>`(select count(*)::int from addenda where repair_id = repairs.id)`;
 const readyBy = dateText('repairs.readyBy');
 const partsDue = dateText('repairs.partsDue');
+
+const termsObject = jsonObject<WorkTerms>({ warrantyDays: 'shops.warrantyDays', warrantyMonths: 'shops.warrantyMonths', tax: 'shops.tax' });
+const workTerms = sql<WorkTerms>`(select ${termsObject} from shops where id = repairs.shop_id)`;
 
 const stateOf = (db: Db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)
@@ -21,7 +29,7 @@ const stateOf = (db: Db, key: Placeholders<RepairKey>) =>
     .select(dueMinor.as('dueMinor'))
     .select(['confirmedSlot', readyBy.as('readyBy'), partsDue.as('partsDue')])
     .select(['assigneeId', 'reachPhone', 'otherSideGone'])
-    .select(addendumCount.as('addendumCount'))
+    .select([addendumCount.as('addendumCount'), workTerms.as('workTerms')])
     .select(['partyId', 'role', 'seenEvents', 'seenMessages', 'seenAddenda']);
 
 /** What the rules need to know of a repair, seen from one side. */
@@ -35,9 +43,10 @@ const stateAsJson = (db: Db, key: Placeholders<RepairKey>) =>
 
 function statesIn({ state }: { state: Columns | null }): RepairState[] {
   if (!state) return [];
-  const fields = Object.entries(state).map(([column, value]) => [camelCase(column), value]);
-  fields.push(['confirmedSlot', state.confirmed_slot && new Date(state.confirmed_slot)]);
-  return [Object.fromEntries(fields) as RepairState];
+  const fields: Record<string, unknown> = {};
+  for (const column in state) fields[camelCase(column)] = state[column];
+  fields.confirmedSlot = state.confirmed_slot && new Date(state.confirmed_slot);
+  return [fields as RepairState];
 }
 
 const findAlone = prepare((db, key: Placeholders<RepairKey>) =>

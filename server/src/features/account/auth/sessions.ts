@@ -1,8 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { MINUTE_MS, SIGN_IN } from '@mendlane/domain';
 import type { Db, Trx } from '../../../db/database';
 import { prepareLookup } from '../../../db/lookup';
-import type { Placeholders } from '../../../db/prepare';
+import { prepare, type Placeholders } from '../../../db/prepare';
 import { Refusal } from '../../../http/refusal';
 import type { Caller } from '../../../http/session';
 import type { Services } from '../../../services';
@@ -14,7 +14,7 @@ const TOKEN_BYTES = 32;
 // Noting every use would turn each read into a write.
 const NOTE_USE_EVERY_MS = 5 * MINUTE_MS;
 
-export const hashToken = (token: string) => createHash('sha256').update(token).digest();
+export const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
 export const tokenFor = (userId: string, secret: Buffer = randomBytes(TOKEN_BYTES)) =>
   `${userId}.${secret.toString('base64url')}`;
@@ -31,6 +31,17 @@ const findSession = prepareLookup(
       .where('tokenHash', '=', tokenHash)
       .where((eb) => eb.not(isLocked)),
 );
+
+// A read must not wait for whoever has the row. The next call notes the use instead.
+const noteUse = prepare((db, { tokenHash, now }: Placeholders<{ tokenHash: Buffer; now: Date }>) => {
+  const unlessLocked = db
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', unlessLocked);
+});
 
 /** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */
 export async function openSession(
@@ -84,18 +95,7 @@ export async function identify({ urgentDb: db, clock }: Services, token: string)
     throw new Refusal('signed_out', { problem: WHY_ENDED[borrowed ? 'borrowed' : 'lapsed'] });
 
   if (now.getTime() - lastUsedAt.getTime() >= NOTE_USE_EVERY_MS) {
-    // A read must not wait for whoever has the row. The next call notes the use instead.
-    const unlessLocked = db
-      .selectFrom('sessions')
-      .select('tokenHash')
-      .where('tokenHash', '=', tokenHash)
-      .forNoKeyUpdate()
-      .skipLocked();
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('tokenHash', '=', unlessLocked)
-      .execute();
+    await noteUse(db, { tokenHash, now });
   }
   return caller;
 }

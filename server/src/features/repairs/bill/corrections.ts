@@ -9,13 +9,12 @@ import {
   type WorkCorrection,
 } from '@mendlane/domain';
 import { staleFields } from '../../../http/check-expected';
-import { found, Refusal } from '../../../http/refusal';
+import { Refusal } from '../../../http/refusal';
 import { addEvent } from '../add-event';
 import { requireOpen, requireStaff } from '../guards';
 import type { LockedRepair } from '../locked-repair';
 import { conflict, readRepair } from '../queries';
 import { repairChange } from '../repair-action';
-import { findShopTerms } from '../shop-terms';
 import { intakeEffects } from './intake-effects';
 import { workAfter, workEffects, type Work } from './work-effects';
 
@@ -70,10 +69,10 @@ export const correctIntake = repairChange(async (locked, correction: IntakeCorre
 });
 
 export const correctWork = repairChange(async (locked, correction: WorkCorrection) => {
-  const { trx, repair } = locked;
+  const { repair } = locked;
   const { note, expected, currentTax, ...typed } = correction;
   await requireCorrectable(locked, canCorrectWork);
-  const shop = found(await findShopTerms(trx, repair));
+  const shop = repair.workTerms;
   const work = workAfter(repair, typed, { ...shop, tax: currentTax ? shop.tax : repair.tax });
   const corrected = differing(workParts(repair), workParts(work));
   if (corrected.length === 0) return;

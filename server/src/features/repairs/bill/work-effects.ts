@@ -2,22 +2,21 @@ import {
   billFault,
   billTotals,
   type Repair,
-  type Shop,
   type Tax,
   type TypedWork,
 } from '@mendlane/domain';
 import { invalidField } from '../../../http/refusal';
 import type { Effects } from '../add-event';
+import type { WorkTerms } from '../state';
 
 type Warranty = Pick<Repair, 'warrantyDays' | 'warrantyMonths'>;
 type Bill = Pick<Repair, 'lines' | 'discountMinor' | 'tax' | 'taxMinor' | 'totalMinor'>;
 export type Work = Bill & Warranty & Pick<Repair, 'outcome' | 'services' | 'workDone' | 'summary'>;
-type Terms = Pick<Shop, 'warrantyDays' | 'warrantyMonths'> & { tax: Tax | null };
 
 const inOneUnit = ({ warrantyDays = null, warrantyMonths }: Partial<Warranty>): Warranty =>
   warrantyMonths ? { warrantyDays: null, warrantyMonths } : { warrantyDays, warrantyMonths: null };
 
-function warrantyAfter(was: Work, typed: TypedWork, terms: Terms): Warranty {
+function warrantyAfter(was: Work, typed: TypedWork, terms: WorkTerms): Warranty {
   const { outcome = was.outcome, warrantyDays, warrantyMonths } = typed;
   if (warrantyDays && warrantyMonths) throw invalidField('warrantyMonths', 'warranty_twice');
   if (warrantyDays !== undefined || warrantyMonths !== undefined) {
@@ -42,7 +41,7 @@ function billAfter(was: Bill, typed: TypedWork, tax: Tax | null): Bill {
 }
 
 /** The work as marking it ready, or a correction, leaves it. What is left out stays as it was. */
-export function workAfter(was: Work, typed: TypedWork, terms: Terms): Work {
+export function workAfter(was: Work, typed: TypedWork, terms: WorkTerms): Work {
   const { outcome = was.outcome, services = was.services } = typed;
   const { workDone = was.workDone, summary = was.summary } = typed;
   return {
