@@ -20,7 +20,8 @@ async function particularEffects(locked: LockedRepair, move: Move): Promise<Effe
   if (move.to === 'accepted' && move.confirmedSlot) return accept(locked, move.confirmedSlot);
   if (move.to === 'checked_in')
     return intakeEffects(locked, move.intake ?? {}, 'intake.photoPaths');
-  if (move.to === 'ready') return workEffects(workAfter(locked.repair, move, locked.repair.workTerms));
+  if (move.to === 'ready')
+    return workEffects(workAfter(locked.repair, move, locked.repair.workTerms));
   if (move.to === 'collected') return handOver(locked, move);
   return move.to === 'declined' ? { declineReason: move.declineReason } : {};
 }

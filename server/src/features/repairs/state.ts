@@ -16,7 +16,11 @@ const addendumCount = sql<number>`(select count(*)::int from addenda where repai
 const readyBy = dateText('repairs.readyBy');
 const partsDue = dateText('repairs.partsDue');
 
-const termsObject = jsonObject<WorkTerms>({ warrantyDays: 'shops.warrantyDays', warrantyMonths: 'shops.warrantyMonths', tax: 'shops.tax' });
+const termsObject = jsonObject<WorkTerms>({
+  warrantyDays: 'shops.warrantyDays',
+  warrantyMonths: 'shops.warrantyMonths',
+  tax: 'shops.tax',
+});
 const workTerms = sql<WorkTerms>`(select ${termsObject} from shops where id = repairs.shop_id)`;
 
 const stateOf = (db: Db, key: Placeholders<RepairKey>) =>

@@ -33,15 +33,20 @@ const findSession = prepareLookup(
 );
 
 // A read must not wait for whoever has the row. The next call notes the use instead.
-const noteUse = prepare((db, { tokenHash, now }: Placeholders<{ tokenHash: Buffer; now: Date }>) => {
-  const unlessLocked = db
-    .selectFrom('sessions')
-    .select('tokenHash')
-    .where('tokenHash', '=', tokenHash)
-    .forNoKeyUpdate()
-    .skipLocked();
-  return db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', unlessLocked);
-});
+const noteUse = prepare(
+  (db, { tokenHash, now }: Placeholders<{ tokenHash: Buffer; now: Date }>) => {
+    const unlessLocked = db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', '=', tokenHash)
+      .forNoKeyUpdate()
+      .skipLocked();
+    return db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('tokenHash', '=', unlessLocked);
+  },
+);
 
 /** Makes room by ending sessions that have lapsed and, at the limit, the longest unused. */
 export async function openSession(

@@ -1,10 +1,4 @@
-import {
-  billFault,
-  billTotals,
-  type Repair,
-  type Tax,
-  type TypedWork,
-} from '@mendlane/domain';
+import { billFault, billTotals, type Repair, type Tax, type TypedWork } from '@mendlane/domain';
 import { invalidField } from '../../../http/refusal';
 import type { Effects } from '../add-event';
 import type { WorkTerms } from '../state';
