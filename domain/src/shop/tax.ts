@@ -26,6 +26,18 @@ export const typedTaxSchema = taxSchema.extend({
   appliesTo: taxSchema.shape.appliesTo.default('all'),
 });
 
+interface TaxReader {
+  t: (
+    key: `billRows.${'taxIncluded' | 'taxAdded'}.${Tax['appliesTo']}`,
+    values: Record<'label' | 'percent', string>,
+  ) => string;
+  formatPercent: (percent: number) => string;
+}
+
+/** As a bill names it, like "Includes VAT 19%". */
+export const wordTax = ({ label, percent, included, appliesTo }: Tax, { t, formatPercent }: TaxReader): string =>
+  t(`billRows.${included ? 'taxIncluded' : 'taxAdded'}.${appliesTo}`, { label, percent: formatPercent(percent) });
+
 /** A rate as it is typed, with any decimal mark, or NaN. No rate is large enough to group its digits. */
 export function readPercent(text: string): number {
   const rate = tidyNumber(text)

@@ -1,19 +1,9 @@
-import {
-  paymentKind,
-  type EventDetail,
-  type Payment,
-  type Repair,
-  type Tax,
-} from '@mendlane/domain';
+import { paymentKind, wordTax, type EventDetail, type Payment, type Repair, type Tax } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatInstant } from '@/lib/dates';
 import { formatMoney, formatPercent } from '@/lib/money';
 
-export const describeTax = ({ label, percent, included, appliesTo }: Tax): string =>
-  t(`billRows.${included ? 'taxIncluded' : 'taxAdded'}.${appliesTo}`, {
-    label,
-    percent: formatPercent(percent),
-  });
+export const describeTax = (tax: Tax): string => wordTax(tax, { t, formatPercent });
 
 export const describePayment = (payment: Payment, { shop }: Pick<Repair, 'shop'>): string =>
   t('bill.paymentRow', {

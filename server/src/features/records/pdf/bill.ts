@@ -1,6 +1,6 @@
-import { dotted, paidOf, paymentKind, totalOf, type Repair, type Tax } from '@mendlane/domain';
+import { dotted, paidOf, paymentKind, totalOf, wordTax, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
-import { moneyIn } from '../../../format';
+import { moneyIn, percentIn } from '../../../format';
 import type { Row, Section, Text } from '../../../pdf/content';
 import { formatMoment } from './format';
 import { LABEL_WIDTH } from './layout';
@@ -24,20 +24,13 @@ const sumRow = (style: Text[0], label: string, amount: string): Row => ({
   cells: [{ texts: [[style, label]] }, amountCell([style, amount])],
 });
 
-const describeTax = (t: TFunction, { label, percent, included, appliesTo }: Tax) =>
-  t(`billRows.${included ? 'taxIncluded' : 'taxAdded'}.${appliesTo}`, {
-    label,
-    percent: percent.toLocaleString(t('language'), {
-      style: 'unit',
-      unit: 'percent',
-      maximumSignificantDigits: 15,
-    }),
-  });
+
 
 function totalRows(t: TFunction, repair: Repair, totalMinor: number): Row[] {
   const { lines, discountMinor, tax, taxMinor } = repair;
   const money = moneyIn(t, repair.currency);
-  const taxRows = tax ? [sumRow('body', describeTax(t, tax), money(taxMinor))] : [];
+  const formatPercent = percentIn(t);
+const taxRows = tax ? [sumRow('body', wordTax(tax, { t, formatPercent }), money(taxMinor))] : [];
   const steps = [
     ...(discountMinor > 0 ? [sumRow('body', t('billRows.discount'), money(-discountMinor))] : []),
     ...(tax?.included ? [] : taxRows),
