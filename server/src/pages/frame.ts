@@ -1,5 +1,5 @@
-import { MARK_COLORS, PLASTER } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
+import { MARK_SVG } from '../mark-svg';
 import { html, type Html } from './html';
 import { STYLES } from './styles';
 
@@ -17,23 +17,7 @@ export interface Page {
   content: Html;
 }
 
-const attributes = (shape: Record<string, number>) =>
-  Object.entries(shape).map(([name, value]) => html` ${name}="${value}"`);
-
-const MARK = html`<svg
-  xmlns="http://www.w3.org/2000/svg"
-  aria-hidden="true"
-  width="32"
-  height="32"
-  viewBox="-50 -50 100 100"
->
-  <rect x="-50" y="-50" width="100" height="100" rx="28" fill="${MARK_COLORS.dots}" />
-  <g transform="rotate(-45)">
-    <rect ${attributes(PLASTER.strip)} fill="${MARK_COLORS.strip}" />
-    <rect ${attributes(PLASTER.pad)} fill="${MARK_COLORS.pad}" />
-    ${PLASTER.dots.map((dot) => html`<circle ${attributes(dot)} fill="${MARK_COLORS.dots}" />`)}
-  </g>
-</svg>`;
+const MARK: Html = { markup: MARK_SVG };
 
 // Exactly these bytes, since the content policy names their hash.
 const STYLE: Html = { markup: `<style>${STYLES}</style>` };
@@ -52,7 +36,7 @@ export const framed = (
         <meta name="viewport" content="width=device-width,initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>${t('page.title', { heading })}</title>
-        <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(MARK.markup)}" />
+        <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(MARK_SVG)}" />
         ${STYLE}
       </head>
       <body>

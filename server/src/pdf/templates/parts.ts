@@ -1,25 +1,15 @@
-import { MARK_COLORS, PLASTER } from '@mendlane/domain';
+import { MARK_SVG } from '../../mark-svg';
 import { FAMILIES } from '../font-files';
 import { COLORS, MARGINS, STYLES } from '../theme';
 
-const shape = (name: string, box: Record<string, number>, fill: string) =>
-  `<${name} ${Object.entries(box)
-    .map(([key, value]) => `${key}="${value}"`)
-    .join(' ')} fill="${fill}"/>`;
 
-const MARK = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">
-${shape('rect', { x: -50, y: -50, width: 100, height: 100, rx: 28 }, COLORS.brand)}
-<g transform="rotate(-45)">
-${shape('rect', PLASTER.strip, MARK_COLORS.strip)}${shape('rect', PLASTER.pad, MARK_COLORS.pad)}
-${PLASTER.dots.map((dot) => shape('circle', dot, MARK_COLORS.dots)).join('')}
-</g></svg>`;
 
 export const THEME = {
   colors: COLORS,
   margins: MARGINS,
   styles: STYLES,
   families: FAMILIES,
-  mark: MARK,
+  mark: MARK_SVG,
 };
 
 /** What every template starts with. People's words reach it only as JSON, so they are never markup. */
