@@ -3,6 +3,7 @@ import { dateField } from '../api/fields';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';
 import { addDaysToDate, addMonthsToDate, DAY_MS } from '../time/zones';
+import { weekdayOf, WEEKDAYS } from './hours';
 
 export const PERIOD_STEPS = ['day', 'week', 'month', 'year'] as const;
 export type PeriodStep = (typeof PERIOD_STEPS)[number];
@@ -35,7 +36,7 @@ const dayBefore = (date: string) => addDaysToDate(date, -1);
 export function periodAround(date: string, step: PeriodStep): Period {
   if (step === 'day') return { from: date, to: date };
   if (step === 'week') {
-    const from = addDaysToDate(date, -((new Date(date).getUTCDay() + 6) % 7));
+    const from = addDaysToDate(date, -WEEKDAYS.indexOf(weekdayOf(date)));
     return { from, to: addDaysToDate(from, 6) };
   }
   const from = step === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;

@@ -21,6 +21,9 @@ export const timeInZone = (instant: Date, zone: string): string =>
 export const addDaysToDate = (date: string, days: number): string =>
   toDateText(new Date(Date.parse(date) + days * DAY_MS));
 
+/** No zone's date is before this one, since each is within a day of UTC's. */
+export const earliestDateAt = (instant: Date): string => addDaysToDate(toDateText(instant), -1);
+
 /** A day that the later month lacks becomes its last. */
 export function addMonthsToDate(date: string, months: number): string {
   const from = new Date(date);

@@ -68,27 +68,15 @@ async function erasures(source: Source) {
   return judged(`${coming} to come, ${late} late`, late > 0);
 }
 
-async function shops(source: Source) {
+/** The rows of one of the admin's views, of which none should wait for a day. */
+async function leftToAdmin(source: Source, what: string, view: string, sinceColumn: string) {
   const [first] = await select<{ count: number; since: Date }>(
     source,
-    `select count(*) over ()::int, waiting_since as since from shops_awaiting_approval
-     order by since limit 1`,
+    `select count(*) over ()::int, ${sinceColumn} as since from ${view} order by since limit 1`,
   );
-  if (!first) return 'none awaiting approval';
+  if (!first) return `none ${what}`;
   return judged(
-    `${first.count} awaiting approval, for up to ${formatDistanceStrict(first.since, source.now)}`,
-    first.since <= ago(source, DAY_MS),
-  );
-}
-
-async function reviews(source: Source) {
-  const [first] = await select<{ count: number; since: Date }>(
-    source,
-    'select count(*) over ()::int, reported_at as since from reported_reviews order by since limit 1',
-  );
-  if (!first) return 'none reported';
-  return judged(
-    `${first.count} reported, for up to ${formatDistanceStrict(first.since, source.now)}`,
+    `${first.count} ${what}, for up to ${formatDistanceStrict(first.since, source.now)}`,
     first.since <= ago(source, DAY_MS),
   );
 }
@@ -118,8 +106,8 @@ export function readStatus(environment: Environment, now = new Date()): Promise<
     Queues: () => queues(source),
     Mail: () => mail(source),
     Erasures: () => erasures(source),
-    Shops: () => shops(source),
-    Reviews: () => reviews(source),
+    Shops: () => leftToAdmin(source, 'awaiting approval', 'shops_awaiting_approval', 'waiting_since'),
+    Reviews: () => leftToAdmin(source, 'reported', 'reported_reviews', 'reported_at'),
     Storage: () => storage(source),
     TLS: () => tls(source),
   };

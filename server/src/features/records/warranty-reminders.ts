@@ -1,4 +1,4 @@
-import { addDaysToDate, dateInZone, LIMITS, warrantyReminderAt } from '@mendlane/domain';
+import { addDaysToDate, earliestDateAt, LIMITS, warrantyReminderAt } from '@mendlane/domain';
 import { max } from 'date-fns/max';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
@@ -49,8 +49,7 @@ async function queueOnce(trx: Trx, ending: Ending, now: Date) {
  */
 export async function queueWarrantyReminders(services: Services): Promise<void> {
   const { db, clock } = services;
-  // A shop's date is within a day of UTC's.
-  const from = addDaysToDate(dateInZone(clock(), 'UTC'), -1);
+  const from = earliestDateAt(clock());
   const to = addDaysToDate(from, LIMITS.warrantyReminderDays + 2);
   await db.deleteFrom('warrantyReminders').where('lastDay', '<', from).execute();
   for (let more = true; more;) {

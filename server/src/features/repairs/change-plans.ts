@@ -14,7 +14,7 @@ import {
 import { isEqual } from 'date-fns/isEqual';
 import { found, invalidField, Refusal } from '../../http/refusal';
 import { addEvent } from './add-event';
-import { requireOpen } from './guards';
+import { requireOpen, requireStaff } from './guards';
 import type { LockedRepair } from './locked-repair';
 import { estimateEffects } from './move-effects';
 import { conflict } from './queries';
@@ -81,8 +81,8 @@ function requireComingDay({ repair, now }: LockedRepair, field: string, day: str
 }
 
 export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }) => {
-  const { trx, repair, actor, now } = locked;
-  if (actor.role !== 'staff') throw new Refusal('not_allowed');
+  const { trx, repair, now } = locked;
+requireStaff(locked);
   if (!canSetReadyBy(repair.status, actor.role)) {
     throw await conflict(trx, repair, 'move_not_allowed');
   }
@@ -98,8 +98,8 @@ export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }
 });
 
 export const waitForParts = onOpenRepair<PartsWait>(async (locked, { partsDue, note }) => {
-  const { trx, repair, actor } = locked;
-  if (actor.role !== 'staff') throw new Refusal('not_allowed');
+  const { trx, repair } = locked;
+requireStaff(locked);
   if (!canWaitForParts(repair.status)) throw await conflict(trx, repair, 'move_not_allowed');
   if (partsDue === repair.partsDue && (await saysNothingNew(locked, note))) return;
   if (partsDue === null) {

@@ -1,14 +1,5 @@
 import { hash } from 'node:crypto';
-import {
-  addDaysToDate,
-  canMove,
-  dateInZone,
-  DAY_MS,
-  ERASURE,
-  warrantyDaysLeft,
-  type Deletion,
-  type Status,
-} from '@mendlane/domain';
+import { canMove, DAY_MS, earliestDateAt, ERASURE, warrantyDaysLeft, type Deletion, type Status } from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
@@ -91,8 +82,7 @@ export async function readConsequences(db: Db, userId: string, now: Date) {
   const passedPhone = shop?.outcome === 'passes' ? shop.phone : null;
   const [facts, records, repairs] = await Promise.all([
     findFacts(db, { userId, partyId, passedPhone, now }),
-    // A shop's date is within a day of UTC's.
-    findWarranties(db, { userId, from: addDaysToDate(dateInZone(now, 'UTC'), -1) }),
+    findWarranties(db, { userId, from: earliestDateAt(now) }),
     openRepairsOf(db, partyId),
   ]);
   const warranties = records.filter((record) => warrantyDaysLeft(record, now) !== null);

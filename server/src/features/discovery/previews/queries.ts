@@ -1,7 +1,8 @@
-import { basename } from 'node:path/posix';
+import { photoIdOf } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
+import { findShopPhoto } from '../../shop/photos/queries';
 
 export const countApprovedShops = prepare(
   () => sql<{ count: number }>`select count(*)::integer from shops where approved`,
@@ -21,6 +22,6 @@ export const approvedIdsFrom = prepare(
 
 export async function findPicture(db: Db, path?: string | null): Promise<Buffer | undefined> {
   if (!path) return undefined;
-  const pictures = db.selectFrom('shopPhotos').select('image').where('id', '=', basename(path));
-  return (await pictures.executeTakeFirst())?.image;
+  const [photo] = await findShopPhoto.full(db, { id: photoIdOf(path) });
+return photo?.jpeg;
 }
