@@ -10,8 +10,14 @@ export function moneyIn(t: TFunction, currency: string): (minor: number) => stri
   return (minor) => t('money', { amount: toMajorUnits(minor, currency), formatParams });
 }
 
-export const percentIn = (t: TFunction) => (percent: number): string =>
-  percent.toLocaleString(t('language'), { style: 'unit', unit: 'percent', maximumSignificantDigits: 15 });
+export const percentIn =
+  (t: TFunction) =>
+  (percent: number): string =>
+    percent.toLocaleString(t('language'), {
+      style: 'unit',
+      unit: 'percent',
+      maximumSignificantDigits: 15,
+    });
 
 export const formatTime = (t: TFunction, instant: Date, zone: string): string =>
   t('time', { time: wallClock(instant, zone), formatParams: { time: { timeZone: 'UTC' } } });

@@ -31,4 +31,3 @@ export const placeQuerySchema = z.object({
   q: typedText({ max: LIMITS.searchChars }),
   country: countryField.optional().describe('Places in this country rank first'),
 });
-export type PlaceQuery = z.infer<typeof placeQuerySchema>;

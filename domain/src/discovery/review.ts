@@ -84,8 +84,6 @@ const summarySchema = z.object({
 export type ReviewSummary = z.infer<typeof summarySchema>;
 
 export const reviewPageSchema = pageOf(publicReviewSchema).extend(summarySchema.shape);
-export type ReviewPage = z.infer<typeof reviewPageSchema>;
-
 export const receivedReviewPageSchema = pageOf(reviewSchema).extend(summarySchema.shape);
 
 export const reviewRequestsSchema = pageOf(z.object({ repairId: idField }));

@@ -35,8 +35,14 @@ interface TaxReader {
 }
 
 /** As a bill names it, like "Includes VAT 19%". */
-export const wordTax = ({ label, percent, included, appliesTo }: Tax, { t, formatPercent }: TaxReader): string =>
-  t(`billRows.${included ? 'taxIncluded' : 'taxAdded'}.${appliesTo}`, { label, percent: formatPercent(percent) });
+export const wordTax = (
+  { label, percent, included, appliesTo }: Tax,
+  { t, formatPercent }: TaxReader,
+): string =>
+  t(`billRows.${included ? 'taxIncluded' : 'taxAdded'}.${appliesTo}`, {
+    label,
+    percent: formatPercent(percent),
+  });
 
 /** A rate as it is typed, with any decimal mark, or NaN. No rate is large enough to group its digits. */
 export function readPercent(text: string): number {

@@ -106,7 +106,8 @@ export function readStatus(environment: Environment, now = new Date()): Promise<
     Queues: () => queues(source),
     Mail: () => mail(source),
     Erasures: () => erasures(source),
-    Shops: () => leftToAdmin(source, 'awaiting approval', 'shops_awaiting_approval', 'waiting_since'),
+    Shops: () =>
+      leftToAdmin(source, 'awaiting approval', 'shops_awaiting_approval', 'waiting_since'),
     Reviews: () => leftToAdmin(source, 'reported', 'reported_reviews', 'reported_at'),
     Storage: () => storage(source),
     TLS: () => tls(source),

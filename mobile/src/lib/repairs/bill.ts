@@ -1,4 +1,11 @@
-import { paymentKind, wordTax, type EventDetail, type Payment, type Repair, type Tax } from '@mendlane/domain';
+import {
+  paymentKind,
+  wordTax,
+  type EventDetail,
+  type Payment,
+  type Repair,
+  type Tax,
+} from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatInstant } from '@/lib/dates';
 import { formatMoney, formatPercent } from '@/lib/money';

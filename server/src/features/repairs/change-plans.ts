@@ -82,7 +82,7 @@ function requireComingDay({ repair, now }: LockedRepair, field: string, day: str
 
 export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }) => {
   const { trx, repair, now } = locked;
-requireStaff(locked);
+  requireStaff(locked);
   if (!canSetReadyBy(repair.status, actor.role)) {
     throw await conflict(trx, repair, 'move_not_allowed');
   }
@@ -99,7 +99,7 @@ requireStaff(locked);
 
 export const waitForParts = onOpenRepair<PartsWait>(async (locked, { partsDue, note }) => {
   const { trx, repair } = locked;
-requireStaff(locked);
+  requireStaff(locked);
   if (!canWaitForParts(repair.status)) throw await conflict(trx, repair, 'move_not_allowed');
   if (partsDue === repair.partsDue && (await saysNothingNew(locked, note))) return;
   if (partsDue === null) {

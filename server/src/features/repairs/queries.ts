@@ -16,7 +16,7 @@ import { repairJson } from './projection';
 const repairAsJson = (db: Db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key).select(repairJson.as('json'));
 
-export const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, repairAsJson);
+const findRepairJson = prepareLookup(REPAIR_KEY_TYPES, repairAsJson);
 
 export const readRepairJson = async (db: Db, key: RepairKey) =>
   found(await findRepairJson(db, key)).json;

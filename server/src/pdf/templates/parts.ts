@@ -2,8 +2,6 @@ import { MARK_SVG } from '../../mark-svg';
 import { FAMILIES } from '../font-files';
 import { COLORS, MARGINS, STYLES } from '../theme';
 
-
-
 export const THEME = {
   colors: COLORS,
   margins: MARGINS,

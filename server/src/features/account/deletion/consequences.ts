@@ -1,5 +1,13 @@
 import { hash } from 'node:crypto';
-import { canMove, DAY_MS, earliestDateAt, ERASURE, warrantyDaysLeft, type Deletion, type Status } from '@mendlane/domain';
+import {
+  canMove,
+  DAY_MS,
+  earliestDateAt,
+  ERASURE,
+  warrantyDaysLeft,
+  type Deletion,
+  type Status,
+} from '@mendlane/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';

@@ -23,5 +23,5 @@ export const approvedIdsFrom = prepare(
 export async function findPicture(db: Db, path?: string | null): Promise<Buffer | undefined> {
   if (!path) return undefined;
   const [photo] = await findShopPhoto.full(db, { id: photoIdOf(path) });
-return photo?.jpeg;
+  return photo?.jpeg;
 }

@@ -24,13 +24,11 @@ const sumRow = (style: Text[0], label: string, amount: string): Row => ({
   cells: [{ texts: [[style, label]] }, amountCell([style, amount])],
 });
 
-
-
 function totalRows(t: TFunction, repair: Repair, totalMinor: number): Row[] {
   const { lines, discountMinor, tax, taxMinor } = repair;
   const money = moneyIn(t, repair.currency);
   const formatPercent = percentIn(t);
-const taxRows = tax ? [sumRow('body', wordTax(tax, { t, formatPercent }), money(taxMinor))] : [];
+  const taxRows = tax ? [sumRow('body', wordTax(tax, { t, formatPercent }), money(taxMinor))] : [];
   const steps = [
     ...(discountMinor > 0 ? [sumRow('body', t('billRows.discount'), money(-discountMinor))] : []),
     ...(tax?.included ? [] : taxRows),
