@@ -83,7 +83,7 @@ function requireComingDay({ repair, now }: LockedRepair, field: string, day: str
 export const setReadyBy = onOpenRepair<ReadyBy>(async (locked, { readyBy, note }) => {
   const { trx, repair, now } = locked;
   requireStaff(locked);
-  if (!canSetReadyBy(repair.status, actor.role)) {
+  if (!canSetReadyBy(repair.status, locked.actor.role)) {
     throw await conflict(trx, repair, 'move_not_allowed');
   }
   if (readyBy === repair.readyBy && (await saysNothingNew(locked, note))) return;
