@@ -84,10 +84,11 @@ export function wordHistory(history: DeviceHistory, reader: HistoryReader) {
   const { t, formatDate } = reader;
   const { serialEnding: ending, serialRead, entries } = history;
   const records = entries.flatMap(({ record }) => record ?? []);
-  const covered = known(...records.map((record) => record.inWarranty && record.warrantyUntil));
+  const running = known(...records.map((record) => record.inWarranty && record.warrantyUntil));
+  const warrantyEnd = running.sort().at(-1);
+  const keyDate = warrantyEnd ?? entries.find(({ record }) => record)?.date;
+  const keyDateLabel = t(`deviceHistory.${warrantyEnd ? 'warrantyUntil' : 'latest'}`);
   const count = records.length;
-  const date = covered.sort().at(-1) ?? entries.find(({ record }) => record)?.date;
-  const label = t(`deviceHistory.${covered.length > 0 ? 'warrantyUntil' : 'latest'}`);
   return {
     eyebrow: t('deviceHistory.title'),
     heading: deviceName(history.device),
@@ -96,7 +97,7 @@ export function wordHistory(history: DeviceHistory, reader: HistoryReader) {
       : t('deviceHistory.serial.none'),
     figures: [
       { value: String(count), label: t('deviceHistory.records', { count }) },
-      ...known(date).map((day) => ({ value: formatDate(day), label })),
+      ...known(keyDate).map((date) => ({ value: formatDate(date), label: keyDateLabel })),
     ],
     entries: entries.map((entry) => wordEntry(entry, reader)),
     smallPrint: t(`deviceHistory.${history.mayBeIncomplete ? 'doubt' : 'promise'}`),

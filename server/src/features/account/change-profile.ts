@@ -5,8 +5,8 @@ import { checkExpected } from '../../http/check-expected';
 import { checkedPhone } from '../../http/checked-phone';
 import { refuseField } from '../../http/refusal';
 import type { Services } from '../../services';
+import { passOnCustomerDetails } from '../repairs/pass-on-customer';
 import { hasRepairs } from '../repairs/queries';
-import { shareContact } from '../repairs/share-contact';
 import { readUser } from './auth/users';
 
 export async function changeProfile(
@@ -35,7 +35,7 @@ export async function changeProfile(
     const profile = { role, name, phone, notifyEnabled, notifyLevel, locale };
     await trx.updateTable('users').set(profile).where('id', '=', id).execute();
     const user = { ...was, ...profile };
-    if (name !== was.name || phone !== was.phone) await shareContact(trx, user);
+    if (name !== was.name || phone !== was.phone) await passOnCustomerDetails(trx, user);
     return user;
   });
 }

@@ -9,7 +9,7 @@ import type { Creation } from '../../http/send-json';
 import type { Caller } from '../../http/session';
 import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
-import { claimPhotos } from '../repairs/attach-photos';
+import { reservePhotos } from '../repairs/attach-photos';
 import { findState } from '../repairs/state';
 import { publishRepair } from '../repairs/publish';
 import { activeRepairsOf, readRepairJsonAhead } from '../repairs/queries';
@@ -17,7 +17,7 @@ import { findShopTerms, offeredSlot, shopCopy } from '../repairs/shop-terms';
 import { findShownPrice } from '../shop/prices/shown-price';
 import { queueRequestMail } from '../updates/mail/queue';
 import { checkNotBooked, saveBookedDevice } from './booked-device';
-import { checkLink } from './check-link';
+import { checkFollowedRecord } from './followed-record';
 import { insertRepair } from './insert-repair';
 
 async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Promise<void> {
@@ -29,7 +29,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
   const [shop] = await findShopTerms(trx, { shopId });
   if (!shop?.approved) throw new Refusal('shop_unavailable');
   // A shop stands behind its work, also on a kind of device that it has stopped taking.
-  const covered = await checkLink(trx, customer.id, booking, now);
+  const covered = await checkFollowedRecord(trx, customer.id, booking, now);
   const isClaim = covered?.id === booking.device.id || covered?.kind === booking.device.kind;
   if (!isClaim && !shop.deviceKinds.includes(booking.device.kind)) {
     throw refuseField('kind_not_repaired', 'device.kind');
@@ -47,7 +47,7 @@ async function submit(trx: Trx, customer: User, booking: Booking, now: Date): Pr
     partyId: customer.id,
     field: 'photoPaths',
   };
-  const photos = await claimPhotos(trx, attachment, booking.photoPaths);
+  const photos = await reservePhotos(trx, attachment, booking.photoPaths);
 
   const device = await saveBookedDevice(trx, customer.id, booking, now);
   const repair = {

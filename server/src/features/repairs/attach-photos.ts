@@ -14,14 +14,14 @@ interface Attachment {
   field: string;
 }
 
-interface Claim {
+interface Reservation {
   /** What the photos will be called on the repair. */
   paths: string[];
   /** Call once the repair's row exists. */
   attach: () => Promise<void>;
 }
 
-async function claimPhoto(trx: Trx, attachment: Attachment, path: string) {
+async function reservePhoto(trx: Trx, attachment: Attachment, path: string) {
   const { repairId, userId, field } = attachment;
   const photo = await visiblePhotos(trx, attachment)
     .select(['id', 'repairId', 'addedRepairId'])
@@ -48,17 +48,17 @@ async function claimPhoto(trx: Trx, attachment: Attachment, path: string) {
 }
 
 /** Checks that the photos are the user's own, and holds them until the transaction ends. */
-export async function claimPhotos(
+export async function reservePhotos(
   trx: Trx,
   attachment: Attachment,
   paths: string[] = [],
-): Promise<Claim> {
-  const claims: Awaited<ReturnType<typeof claimPhoto>>[] = [];
-  for (const path of paths) claims.push(await claimPhoto(trx, attachment, path));
+): Promise<Reservation> {
+  const reserved: Awaited<ReturnType<typeof reservePhoto>>[] = [];
+  for (const path of paths) reserved.push(await reservePhoto(trx, attachment, path));
   return {
-    paths: claims.map(({ path }) => path),
+    paths: reserved.map(({ path }) => path),
     async attach() {
-      for (const { write } of claims) await write.execute();
+      for (const { write } of reserved) await write.execute();
     },
   };
 }
@@ -70,7 +70,7 @@ export async function attachPhotos(
   paths?: string[],
 ): Promise<string[]> {
   const attachment = { repairId: repair.id, partyId: repair.partyId, userId: actor.id, field };
-  const claim = await claimPhotos(trx, attachment, paths);
-  await claim.attach();
-  return claim.paths;
+  const reservation = await reservePhotos(trx, attachment, paths);
+  await reservation.attach();
+  return reservation.paths;
 }

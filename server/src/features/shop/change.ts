@@ -10,7 +10,7 @@ import { readUser } from '../account/auth/users';
 import { checkedCurrency } from '../discovery/places/currency';
 import { surroundingsOf } from '../discovery/places/surroundings';
 import { lockAffectedRepairs } from '../repairs/affected-by-shop';
-import { shareShop } from '../repairs/share-shop';
+import { passOnShopDetails } from '../repairs/pass-on-shop';
 import { tellOfShopChange } from '../repairs/shop-events';
 import { defaultWarranty } from './default-warranty';
 import { saveSearchColumns } from './listing/search-columns';
@@ -71,14 +71,15 @@ export async function changeShop(
   requireOwner(caller, id);
   return transact(services, async (trx) => {
     await lockRows(trx, { shops: [id] });
-    const [actor, now] = [await readUser(trx, caller.id), services.clock()];
+    const actor = await readUser(trx, caller.id);
     requireOwner(actor, id);
+    const now = services.clock();
     const saved = await saveChange(trx, id, change);
     const affected = await lockAffectedRepairs(trx, saved);
     await storePictures(trx, saved, actor.id);
     await saveSearchColumns(trx, [saved], now);
     await tellOfShopChange({ trx, actor, now }, saved, affected);
-    await shareShop(trx, saved, affected);
+    await passOnShopDetails(trx, saved, affected);
     return saved;
   });
 }

@@ -26,7 +26,7 @@ export const guessesAtAddress = (asker: Asker) =>
   addressQuotas('guesses', 10, 'guesses_at_address', asker);
 
 /** The quotas that this use falls under, given what the client has had today. */
-export async function applicable(
+export async function quotasThatApply(
   counter: RateCounter,
   { today, own, newcomers, persistent }: ReturnType<typeof addressQuotas>,
 ): Promise<Quota[]> {

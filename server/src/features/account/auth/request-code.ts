@@ -5,7 +5,7 @@ import { transact } from '../../../db/transact';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
 import { codeCutoff, hashAsker, type Asker } from './codes';
-import { applicable, codesForAddress, codesForClient, resendPause } from './quotas';
+import { quotasThatApply, codesForAddress, codesForClient, resendPause } from './quotas';
 import { codeQueue } from './send-code';
 
 /** Never looks at accounts, so neither its answer nor its timing tells who has one. */
@@ -43,7 +43,7 @@ export async function requestCode(
     if (!stored) return;
 
     const counter = new RateCounter(trx, settings.AUTH_SECRET, now);
-    const forAddress = await applicable(counter, codesForAddress(asker));
+    const forAddress = await quotasThatApply(counter, codesForAddress(asker));
     await counter.spend([resendPause(asker), ...forAddress, codesForClient(asker)]);
     await addJob(trx, codeQueue, { requestId: request.requestId, language }, now);
   });

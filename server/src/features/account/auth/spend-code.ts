@@ -6,7 +6,7 @@ import { RateCounter } from '../../../db/rate-counter';
 import { Refusal } from '../../../http/refusal';
 import { codeCutoff, hashAsker, hashCode, type Asker } from './codes';
 import {
-  applicable,
+  quotasThatApply,
   codesForAddress,
   guessesAtAddress,
   guessesByClient,
@@ -37,7 +37,7 @@ export async function spendCode(trx: Trx, guess: Guess, secret: string, now: Dat
 
   const counter = new RateCounter(trx, secret, now);
   const atAddress = guessesAtAddress(guess);
-  const quotas = [...(await applicable(counter, atAddress)), guessesByClient(guess)];
+  const quotas = [...(await quotasThatApply(counter, atAddress)), guessesByClient(guess)];
   await counter.spend(quotas);
 
   const change = trx.updateTable('signInCodes').where('askerHash', '=', askerHash);

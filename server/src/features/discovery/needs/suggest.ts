@@ -16,8 +16,8 @@ import { findModels, type ListedModel } from './queries';
 import {
   isBrand,
   keysIn,
-  labelReader,
-  parter,
+  valueFinder,
+  splitterAtNames,
   partOf,
   withTypedBrand,
   wordsOf,
@@ -35,10 +35,10 @@ function readersIn(own: Language) {
     LANGUAGES.flatMap((language) =>
       namesIn(language).map((name) => ({ name, byStart: language === own })),
     );
-  const services = labelReader(SERVICES.filter(isParticular), (service) =>
+  const services = valueFinder(SERVICES.filter(isParticular), (service) =>
     names((language) => serviceNames(language, service)),
   );
-  const kinds = labelReader(DEVICE_KINDS.filter(isParticular), (kind) =>
+  const kinds = valueFinder(DEVICE_KINDS.filter(isParticular), (kind) =>
     names((language) => kindNames(language, kind)),
   );
   return { services, kinds };
@@ -50,7 +50,7 @@ const READERS = Object.fromEntries(LANGUAGES.map((code) => [code, readersIn(code
   Readers
 >;
 
-const partAtNames = parter(
+const splitAtNames = splitterAtNames(
   LANGUAGES.flatMap((language) => [
     ...SERVICES.filter(isParticular).flatMap((service) => serviceNames(language, service)),
     ...DEVICE_KINDS.filter(isParticular).flatMap((kind) => kindNames(language, kind)),
@@ -107,7 +107,7 @@ function readAs(listed: ListedModel, words: string[], readers: Readers) {
 
 /** The models of shops' price lists and the services that typed text names, in any order. */
 export async function suggestNeeds(db: Db, query: SuggestionQuery): Promise<SuggestedNeed[]> {
-  const words = partAtNames(wordsOf(query.q));
+  const words = splitAtNames(wordsOf(query.q));
   if (words.join('').length < 2) return [];
   const readers = READERS[chooseLanguage([query.language])];
   const service = readers.services(words);

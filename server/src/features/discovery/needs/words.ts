@@ -52,7 +52,7 @@ export interface Naming<Value> {
 const isUnspaced = (word: string) => /^\p{Lo}/u.test(word);
 
 /** Starts a new word at each of these names in a script without spaces, as in "スマホの画面修理". */
-export function parter(names: string[]): (words: string[]) => string[] {
+export function splitterAtNames(names: string[]): (words: string[]) => string[] {
   const longestFirst = names
     .flatMap(wordsOf)
     .filter((name) => isUnspaced(name) && name.length > 1)
@@ -84,7 +84,7 @@ function nameReader({ name, byStart }: Name) {
 }
 
 /** Finds values by their names, as far as those have been typed. */
-export function labelReader<Value>(values: readonly Value[], namesOf: (value: Value) => Name[]) {
+export function valueFinder<Value>(values: readonly Value[], namesOf: (value: Value) => Name[]) {
   const labels = values.map((value) => ({ value, readers: namesOf(value).map(nameReader) }));
   return (words: string[], leastChars = TELLING_CHARS): Naming<Value> => {
     const named = labels.map(({ value, readers }) => {

@@ -64,25 +64,25 @@ export async function keepReplacedPrices(
 export async function findShownPrice(
   trx: Trx,
   shop: Pick<Shop, 'currency' | 'tax'>,
-  { shopId, device, service, shownPrice: claimed }: Booking,
+  { shopId, device, service, shownPrice: seen }: Booking,
   now: Date,
 ): Promise<Repair['shownPrice']> {
-  if (!service || claimed === null || (claimed && claimed.currency !== shop.currency)) return null;
+  if (!service || seen === null || (seen && seen.currency !== shop.currency)) return null;
   const question = { ...device, service };
   const shownBy = (list: (Price & { currency: string })[]) => {
     const rows = list.filter(({ currency }) => currency === shop.currency);
     const price = priceFor(rows, question);
-    return price && (!claimed || price.fromMinor === claimed.fromMinor) ? price : undefined;
+    return price && (!seen || price.fromMinor === seen.fromMinor) ? price : undefined;
   };
 
   let price = shownBy(await findPricesFor(trx, shopId, question));
-  if (!price && claimed) {
+  if (!price && seen) {
     const earlier = await trx
       .selectFrom('replacedPrices')
       .select('items')
       .where('shopId', '=', shopId)
       .where('replacedAt', '>', oldestKept(now))
-      .where(sql`items`, '@>', JSON.stringify([{ kind: device.kind, service, ...claimed }]))
+      .where(sql`items`, '@>', JSON.stringify([{ kind: device.kind, service, ...seen }]))
       .execute();
     price = earlier.map(({ items }) => shownBy(items)).find(Boolean);
   }

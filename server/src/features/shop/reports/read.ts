@@ -19,7 +19,7 @@ import { findDueOnReady, findSums, findZones, type Sums } from './queries';
 const total = <Name extends string>(rows: NoInfer<Record<Name, number | null>>[], name: Name) =>
   rows.reduce((sum, row) => sum + (row[name] ?? 0), 0);
 
-function moneyIn(currency: string, sums: Sums, steps: Period[]): ReportMoney {
+function moneyFigures(currency: string, sums: Sums, steps: Period[]): ReportMoney {
   const isOwn = (row: { currency: string }) => row.currency === currency;
   const [payments, records] = [sums.payments.filter(isOwn), sums.records.filter(isOwn)];
   const takenIn: number[] = [];
@@ -91,7 +91,7 @@ export async function readReport(
       ends: zones.map((zone) => instantInZone(addDaysToDate(to, 1), 0, zone)),
     };
     const sums = found(await findSums(db, scope));
-    const money = currenciesOf(sums, shop.currency).map((code) => moneyIn(code, sums, steps));
+    const money = currenciesOf(sums, shop.currency).map((code) => moneyFigures(code, sums, steps));
     return { from, to, money, ...countsOf(sums) };
   }
 

@@ -14,14 +14,14 @@ export async function markRead(
   caller: Caller,
   marks: ReadMarks,
 ): Promise<void> {
-  const claim = { partyId: partyOf(caller), marks: JSON.stringify(marks) };
-  const repairs = await findMarkedRepairs(services.db, claim);
+  const reading = { partyId: partyOf(caller), marks: JSON.stringify(marks) };
+  const repairs = await findMarkedRepairs(services.db, reading);
   const { users, shops } = rowsAround(repairs);
 
   await transact(services, async (trx) => {
     await lockRows(trx, { users, shops });
-    const hasLeftShop = partyOf(await readUser(trx, caller.id)) !== claim.partyId;
-    const rows = hasLeftShop ? [] : await advanceMarks(trx, { ...claim, now: services.clock() });
+    const hasLeftShop = partyOf(await readUser(trx, caller.id)) !== reading.partyId;
+    const rows = hasLeftShop ? [] : await advanceMarks(trx, { ...reading, now: services.clock() });
     const claimers = rows.map((row) => row.customerId).filter((id) => !users.includes(id));
     if (claimers.length > 0) await lockRows(trx, { users: claimers });
     await publishRepairs(trx, { ids: rows.map(({ id }) => id) });

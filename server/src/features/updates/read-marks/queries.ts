@@ -3,29 +3,29 @@ import type { Db } from '../../../db/database';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { holderId, visibleRepair } from '../../repairs/access';
 
-interface Claim {
+interface Reading {
   partyId: string;
   /** `ReadMarks` as JSON. */
   marks: string;
 }
 
 /** Each mark beside its repair, if that is the party's. The limit keeps Postgres to a look-up each. */
-const claimed = (db: Db, claim: Placeholders<Claim>) => sql`
-  json_to_recordset(${claim.marks}) as mark ("repairId" uuid, events int, messages int, addenda int),
-  lateral ${visibleRepair(db, { id: sql`mark."repairId"`, partyId: claim.partyId })
+const markedRepairs = (db: Db, reading: Placeholders<Reading>) => sql`
+  json_to_recordset(${reading.marks}) as mark ("repairId" uuid, events int, messages int, addenda int),
+  lateral ${visibleRepair(db, { id: sql`mark."repairId"`, partyId: reading.partyId })
     .select(['id', holderId.as('customerId'), 'shopId', 'eventCount', 'messageCount'])
     .select(['partyId', 'seenEvents', 'seenMessages', 'seenAddenda'])
     .limit(sql.lit(1))} as repair`;
 
 export const findMarkedRepairs = prepare(
-  (db, claim: Placeholders<Claim>) =>
+  (db, reading: Placeholders<Reading>) =>
     sql<Record<'id' | 'customerId' | 'shopId', string>>`
-      select id, customer_id, shop_id from ${claimed(db, claim)}`,
+      select id, customer_id, shop_id from ${markedRepairs(db, reading)}`,
 );
 
 /** A mark never moves back, nor past what there is to read. Gives the repairs whose mark moved. */
 export const advanceMarks = prepare(
-  (db, claim: Placeholders<Claim & { now: Date }>) => sql<{ id: string; customerId: string }>`
+  (db, reading: Placeholders<Reading & { now: Date }>) => sql<{ id: string; customerId: string }>`
     with advanced as materialized (
       select id, customer_id, party_id, seen_messages as messages_before,
         greatest(seen_events, least(events, event_count)) as events,
@@ -34,7 +34,7 @@ export const advanceMarks = prepare(
           then least(mark.addenda, (select count(*) from addenda where repair_id = repair.id))
           else seen_addenda
         end as addenda
-      from ${claimed(db, claim)}
+      from ${markedRepairs(db, reading)}
     ), moved as (
       update repair_sides as side
       set (seen_events, seen_messages, seen_addenda) = (events, messages, addenda)
@@ -48,7 +48,7 @@ export const advanceMarks = prepare(
         select messages.id from messages
         where repair_id = moved.id and sender_role <> role
           and position > messages_before and position <= seen_messages
-      )), ${claim.now} from moved
+      )), ${reading.now} from moved
     )
     select id, customer_id from moved`,
 );

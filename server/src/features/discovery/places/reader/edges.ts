@@ -41,9 +41,12 @@ export const countOpen = (edges: Edges): number =>
 
 /** As in "10001 Main St", which no code leads where codes come after the town. */
 export function numbersHouse(text: Text, code: Phrase, country: string): boolean {
-  return !writesCodeFirst(country) && isHouseNumber(code.key) && !isBreak(wordAfter(text, code))
-    ? isBreak(wordBefore(text, code))
-    : false;
+  return (
+    !writesCodeFirst(country) &&
+    isHouseNumber(code.key) &&
+    !isBreak(wordAfter(text, code)) &&
+    isBreak(wordBefore(text, code))
+  );
 }
 
 /** As in "Unit E4, Ariel Way": a word leads into it, and more of the street follows. */

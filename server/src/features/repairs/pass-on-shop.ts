@@ -12,7 +12,11 @@ const idsOf = (repairs: AffectedRepair[]) => repairs.map(({ id }) => id);
  * Gives a shop's new name, address or number to its open repairs. Closed repairs keep what they
  * had. The caller holds the locks around those repairs.
  */
-export async function shareShop(trx: Trx, shop: Shop, affected: AffectedRepair[]): Promise<void> {
+export async function passOnShopDetails(
+  trx: Trx,
+  shop: Shop,
+  affected: AffectedRepair[],
+): Promise<void> {
   const ids = idsOf(affected.filter(({ outdated }) => outdated));
   if (ids.length === 0) return;
   const rezoned = affected.filter((repair) => repair.shop.timezone !== shop.timezone);

@@ -9,7 +9,7 @@ import { activeRepairsOf } from './queries';
  * Gives a customer's new name or number to the shops that may still need to reach them. Closed
  * repairs keep what they had. The caller holds the customer's lock.
  */
-export async function shareContact(trx: Trx, { id, name, phone }: User): Promise<void> {
+export async function passOnCustomerDetails(trx: Trx, { id, name, phone }: User): Promise<void> {
   const active = await activeRepairsOf(trx, { partyId: id });
   if (active.length === 0) return;
 

@@ -9,7 +9,7 @@ import { filedDeviceId } from '../repairs/projection';
  * A booking follows only from the party's own record, and claims only a running warranty.
  * For a claim, it gives the device that the warranty is on.
  */
-export async function checkLink(
+export async function checkFollowedRecord(
   trx: Trx,
   partyId: string,
   { follows, shopId }: Pick<Booking, 'follows' | 'shopId'>,
