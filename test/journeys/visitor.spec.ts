@@ -92,6 +92,8 @@ test('a shop’s link opens on a lapsed session, and stays readable while the se
   await button(page, 'Back').click();
   await shown(page, 'Open now').click();
   await expect(shown(page, /isn’t answering/).first()).toBeVisible();
+  // The card is below the fold, and a list that is still scrolling takes no tap.
+  await shown(page, name).hover();
   await shown(page, name).click();
   await expect(page).toHaveURL(new RegExp(shop.id));
   await page.reload();
