@@ -28,6 +28,7 @@ export * from './discovery/filters';
 export type * from './discovery/geocode';
 export * from './discovery/mercator';
 export * from './discovery/need';
+export * from './discovery/order';
 export * from './discovery/place';
 export * from './discovery/rating';
 export type * from './discovery/review';

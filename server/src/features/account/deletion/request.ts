@@ -14,13 +14,8 @@ import { readUser } from '../auth/users';
 import { rowsAround } from '../../repairs/parties';
 import { publishRepairs } from '../../repairs/publish';
 import { addShopEvent } from '../../repairs/shop-events';
-import {
-  describeConsequences,
-  erasureTimes,
-  isUnstarted,
-  readConsequences,
-  type Consequences,
-} from './consequences';
+import { isUnstarted, readConsequences, type Consequences } from './consequences';
+import { describeConsequences, erasureTimes } from './describe';
 import { endRepair } from './end-repair';
 import { leaveShop } from './leave-shop';
 import { deletionMailQueue } from './send-mail';

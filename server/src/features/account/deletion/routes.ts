@@ -1,7 +1,8 @@
 import { deletionQuerySchema, deletionSchema } from '@mendlane/domain';
 import { answers, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
-import { describeConsequences, readConsequences } from './consequences';
+import { readConsequences } from './consequences';
+import { describeConsequences } from './describe';
 import { requestDeletion } from './request';
 
 const operation = operationsUnder('Profile');

@@ -2,7 +2,7 @@ import { brandKey, isSamePrice, modelKey, priceKey, type Price } from '@mendlane
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
 import type { PricedShop, StoredPrice } from './queries';
-import { keepReplacedPrices } from './shown-price';
+import { keepReplacedPrices } from './replaced';
 
 /** Some or all of a list's rows, and what is to stand in their place. */
 export interface Rewrite {

@@ -10,6 +10,7 @@ import { unsubscribeUrl } from '../unsubscribe/link';
 import { calendarFile } from './calendar';
 import { addressToContact, hasRoomForUpdate } from './contacts';
 import { eventWording } from './event-wording';
+import type { UpdateMail } from './jobs';
 import { isWanted, subjectOf } from './needed';
 import { stillNews } from './outdated';
 import {
@@ -20,7 +21,6 @@ import {
   findLatestUnread,
   readSchedule,
   type AddressedRepair,
-  type UpdateMail,
 } from './queries';
 import {
   dropOffWording,

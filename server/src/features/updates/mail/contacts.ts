@@ -6,7 +6,8 @@ import { RateCounter } from '../../../db/rate-counter';
 import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
 import type { Settings } from '../../../settings';
-import type { AddressedRepair, UpdateMail } from './queries';
+import type { UpdateMail } from './jobs';
+import type { AddressedRepair } from './queries';
 
 export const TRACKING_PATH = '/track';
 

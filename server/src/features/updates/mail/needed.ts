@@ -1,5 +1,6 @@
 import type { Role } from '@mendlane/domain';
-import type { AddressedRepair, NoticedEvent, UpdateMail } from './queries';
+import type { UpdateMail } from './jobs';
+import type { AddressedRepair, NoticedEvent } from './queries';
 
 /** A move counts by its status. */
 type Subject = NoticedEvent['kind'] | NoticedEvent['to'] | UpdateMail['kind'];

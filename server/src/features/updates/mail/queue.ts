@@ -18,13 +18,8 @@ import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { addJob, wakeWorker } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import {
-  addCustomerMails,
-  addUpdateMails,
-  findRecentUnread,
-  type NewMail,
-  type UpdateMail,
-} from './queries';
+import { addCustomerMails, addUpdateMails, type NewMail, type UpdateMail } from './jobs';
+import { findRecentUnread } from './queries';
 
 // Enough at once to keep up with the writes of a process at its capacity.
 export const updateMailQueue = mailQueue(
