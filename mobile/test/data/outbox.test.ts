@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 import { ApiError } from '@/api/ApiError';
 import { refusal } from '@/api/failures';
+import { createDatabase } from '@/offline/database';
 import { idOf, repairIdOf, type Outgoing } from '@/offline/outbox/item';
+import { savedOutbox } from '@/offline/outbox/savedOutbox';
+import { DownloadFailure } from '@/platform/DownloadFailure';
+import { openSqlite } from '@/platform/sqlite';
 import { booking, FAULTS, message, outboxWorld, RETRY_AFTER_SECONDS } from '../support/outboxWorld';
 
 const noDisk = () => Promise.reject(new Error('The disk is full.'));
@@ -142,4 +146,26 @@ test('an edit takes a tried booking’s place, and the server may still have tha
 
   expect(await world.outbox().discard('tried')).toBeUndefined();
   expect(world.items()).toMatchObject([edited]);
+});
+
+test('an earlier visit’s items are sent once SQLite has downloaded after a failure', async () => {
+  const download = jest.fn(openSqlite).mockRejectedValueOnce(new DownloadFailure());
+  const world = outboxWorld([], download);
+  const earlier = {
+    ...message('earlier'),
+    id: 'earlier',
+    attempts: 0,
+    createdAt: 0,
+    refusal: null,
+  };
+  await savedOutbox(createDatabase(openSqlite), 'maya').add(earlier);
+  world.setNetwork(false);
+  await world.clock.pass(1);
+  expect(world.items()).toEqual([]);
+
+  await world.add(message('later'));
+  await world.clock.pass(1);
+  world.setNetwork(true);
+  await world.clock.pass(1);
+  expect(world.stored).toEqual(['earlier', 'later']);
 });

@@ -92,7 +92,7 @@ export function createOutbox(parts: Parts) {
     return item;
   }
 
-  void queue.restoring.then(dispatcher.start);
+  void Promise.all([queue.restoring, queue.recovering]).then(dispatcher.start);
 
   return {
     store: queue.store,

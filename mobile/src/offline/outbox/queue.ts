@@ -14,17 +14,25 @@ export function createQueue(saved: SavedOutbox) {
   const without = (id: string) => all().filter((item) => item.id !== id);
   const forget = (id: string) => store.setState({ items: without(id) });
 
+  const find = (id: string) => all().find((item) => item.id === id);
+  const firstRead = saved.all();
+
+  async function readAgain() {
+    await saved.ready;
+    const earlier = await saved.all().catch(() => []);
+    store.setState({ items: [...earlier.filter(({ id }) => !find(id)), ...all()] });
+  }
+
   return {
     store,
     all,
     forget,
+    find,
 
-    restoring: saved
-      .all()
-      .catch(() => [])
-      .then((items) => store.setState({ items, restored: true })),
+    restoring: firstRead.catch(() => []).then((items) => store.setState({ items, restored: true })),
 
-    find: (id: string) => all().find((item) => item.id === id),
+    /** A browser that failed to download SQLite gets an earlier visit's items once it has. */
+    recovering: firstRead.catch(readAgain),
 
     /** Whether an edit has taken this item's place. */
     isReplaced: ({ id, payload }: OutboxItem) =>

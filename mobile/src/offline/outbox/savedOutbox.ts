@@ -31,6 +31,8 @@ export function savedOutbox(database: Database, userId: string) {
   };
 
   return {
+    ready: database.ready,
+
     all: () => readItems(database, `${ITEMS} where user_id = ? order by position`, userId),
 
     add: ({ id, kind, payload, attempts, createdAt }: OutboxItem) =>

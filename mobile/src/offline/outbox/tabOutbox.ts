@@ -20,6 +20,7 @@ export function tabOutbox(storage: Storage, userId: string): SavedOutbox {
     });
 
   return {
+    ready: Promise.resolve(),
     all: () => Promise.resolve(readAll(storage)[userId] ?? []),
     add: (item) => revise((items) => [...items.filter(({ id }) => id !== item.id), item]),
     update: ({ id, attempts, refusal }) =>
