@@ -3,7 +3,7 @@ import { countCharacters, LIMITS, newAddendumSchema, newStaffNoteSchema } from '
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addAddendum, addStaffNote } from '@/api/repairs';
-import { useRepairChange } from '@/hooks/repairs/useRepairs';
+import { useRepairChange } from '@/hooks/repairs/useRepairChange';
 import { useTaskDraft } from '@/hooks/repairs/useTaskDrafts';
 import { haptics } from '@/platform/haptics';
 import { newId } from '@/platform/ids';

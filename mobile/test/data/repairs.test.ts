@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { useHistory, useMoveRepair, useRepair, useRepairs } from '@/hooks/repairs/useRepairs';
+import { useMoveRepair } from '@/hooks/repairs/useRepairChange';
+import { useHistory, useRepair, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useSendMessage, useThread } from '@/hooks/repairs/useThread';
 import { useSyncedAt, useWhyBehind } from '@/hooks/useConnection';
 import { device } from '../support/device';

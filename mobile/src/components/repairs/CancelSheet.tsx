@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SheetSeries } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMoveRepair } from '@/hooks/repairs/useRepairs';
+import { useMoveRepair } from '@/hooks/repairs/useRepairChange';
 import { HeldMoneyNotice } from './HeldMoneyNotice';
 
 export function CancelSheet({ repair, onClose }: { repair: Repair; onClose: () => void }) {

@@ -15,7 +15,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAnswerEstimate } from '@/hooks/repairs/useRepairs';
+import { useAnswerEstimate } from '@/hooks/repairs/useRepairChange';
 import { useIsOffline } from '@/hooks/useConnection';
 import { formatMoney } from '@/lib/money';
 import { isRefusal } from '@/lib/problems';

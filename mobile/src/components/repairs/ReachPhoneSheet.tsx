@@ -4,7 +4,7 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
-import { useSetReachPhone } from '@/hooks/repairs/useRepairs';
+import { useSetReachPhone } from '@/hooks/repairs/useRepairChange';
 import { failureBeyondFields } from '@/lib/formProblems';
 import { refusalOf } from '@/lib/problems';
 import { toastThen } from '@/lib/toast';

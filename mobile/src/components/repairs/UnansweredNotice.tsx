@@ -4,7 +4,7 @@ import { NeedsConnection } from '@/components/layout/NeedsConnection';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
 import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
-import { useMoveRepair } from '@/hooks/repairs/useRepairs';
+import { useMoveRepair } from '@/hooks/repairs/useRepairChange';
 import { useUnanswered } from '@/hooks/repairs/useUnanswered';
 import { useIsOffline } from '@/hooks/useConnection';
 import { haptics } from '@/platform/haptics';

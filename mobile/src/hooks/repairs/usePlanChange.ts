@@ -1,7 +1,7 @@
 import { changePlan, type PlanChanges } from '@/api/repairs';
 import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
-import { useRepairChange } from './useRepairs';
+import { useRepairChange } from './useRepairChange';
 
 /** Sends a new slot, estimate or ready-by date, and says `done` once the server has it. */
 export function usePlanChange<Plan extends keyof PlanChanges>(

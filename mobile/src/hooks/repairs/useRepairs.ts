@@ -1,16 +1,10 @@
 import { useAccountData } from '@context/SessionContext';
 import { isClosed, isVoided, type Repair } from '@mendlane/domain';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import {
-  answerEstimate,
-  assignRepair,
-  fetchRepair,
-  moveRepair,
-  setReachPhone,
-} from '@/api/repairs';
+import { fetchRepair } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
@@ -63,19 +57,3 @@ export function useRepair(id: string): Loadable<Repair> {
     : { data: undefined, error, refresh: () => refetch() };
 }
 
-/** Sends a change to a repair, and keeps the repair that comes back. */
-export function useRepairChange<Body>(
-  id: string,
-  send: (id: string, body: Body) => Promise<Repair>,
-) {
-  const { replica } = useAccountData();
-  return useMutation({
-    mutationFn: (body: Body) => send(id, body),
-    onSuccess: (repair) => replica.accept({ repairs: [repair] }),
-  });
-}
-
-export const useMoveRepair = (id: string) => useRepairChange(id, moveRepair);
-export const useAnswerEstimate = (id: string) => useRepairChange(id, answerEstimate);
-export const useAssignRepair = (id: string) => useRepairChange(id, assignRepair);
-export const useSetReachPhone = (id: string) => useRepairChange(id, setReachPhone);
