@@ -2,7 +2,7 @@ import { useServices } from '@context/ServicesContext';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { differences, isEqual, pick, type Parts } from '@/lib/edits';
+import { differences, isEqual, pick, type Parts } from '@/lib/objects';
 import { tolerant } from '@/lib/tolerant';
 import { formDraftKey } from '@/offline/drafts';
 import { newId } from '@/platform/ids';

@@ -6,7 +6,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
-import { isEqual } from '@/lib/edits';
+import { isEqual } from '@/lib/objects';
 import type { ListName } from '@/navigation/panes';
 import type { Routes } from '@/navigation/routes';
 

@@ -1,15 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { isRefusal } from '@/api/ApiError';
-import {
-  changeOf,
-  conflictsOf,
-  isEqual,
-  rebase,
-  type Change,
-  type Edit,
-  type EditRules,
-  type Parts,
-} from '@/lib/edits';
+import { changeOf, conflictsOf, rebase, type Change, type Edit, type EditRules } from '@/lib/edits';
+import { isEqual, type Parts } from '@/lib/objects';
 
 export interface SaveHandlers<Saved> {
   onSaved: (saved: Saved) => void;

@@ -1,8 +1,6 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { differences, isEqual, pick, type Parts } from './objects';
 
-export type Parts = Record<string, unknown>;
 
-export const isEqual = (a: unknown, b: unknown): boolean => replaceEqualDeep(a, b) === a;
 
 /** How something that is edited on two devices is put together again. */
 export interface EditRules<Saved> {
@@ -21,11 +19,7 @@ export interface Edit<Saved> {
 
 export type Change<Saved> = Partial<Saved> & { expected: Partial<Saved> };
 
-export const differences = (a: Parts, b: Parts): string[] =>
-  Object.keys({ ...a, ...b }).filter((name) => !isEqual(a[name], b[name]));
 
-export const pick = <Values extends Parts>(values: Values, names: string[]) =>
-  Object.fromEntries(names.map((name) => [name, values[name]])) as Partial<Values>;
 
 const partsOf = <Saved extends Parts>({ parts }: EditRules<Saved>) =>
   parts ?? { split: (saved: Saved): Parts => saved, join: (fields: Parts) => fields as Saved };

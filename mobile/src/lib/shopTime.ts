@@ -34,3 +34,6 @@ export const stillOffered = (
   shop: Schedule,
   now: Date,
 ): string | null => (slot && isOfferedSlot(shop, new Date(slot), now) ? slot : null);
+
+export const zoneName = (zone: string): string =>
+  zone.replaceAll('_', ' ').split('/').slice(1).reverse().join(', ') || zone;

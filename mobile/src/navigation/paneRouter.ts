@@ -5,7 +5,7 @@ import {
   type ParamListBase,
   type StackNavigationState,
 } from '@react-navigation/native';
-import { isEqual } from '@/lib/edits';
+import { isEqual } from '@/lib/objects';
 import { isHome, isPushedList, panesOf, tabOver, type ListName, type Pane } from './panes';
 
 export type StackState = StackNavigationState<ParamListBase>;

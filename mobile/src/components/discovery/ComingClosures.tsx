@@ -1,8 +1,7 @@
 import { dateInZone, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { formatClosure } from '@/lib/discovery/shopFacts';
-import { comingClosures } from '@/lib/shop/hoursEditing';
+import { comingClosures, formatClosure } from '@/lib/discovery/shopFacts';
 
 export function ComingClosures({ shop, now }: { shop: Shop; now: Date }) {
   const { t } = useTranslation();

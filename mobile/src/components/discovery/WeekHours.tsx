@@ -13,8 +13,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { IconLine } from '@/components/ui/IconLine';
 import { formatDate, formatInstant } from '@/lib/dates';
 import { formatSpans } from '@/lib/discovery/shopFacts';
-import { zoneName } from '@/lib/shop/placement';
-import { differsFromOwnTime } from '@/lib/shopTime';
+import { differsFromOwnTime, zoneName } from '@/lib/shopTime';
 
 function DayHours({ shop, date, isToday }: { shop: Schedule; date: string; isToday: boolean }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import type { PlacementEditor } from '@/hooks/shop/usePlacement';
 import { useNow } from '@/hooks/useNow';
 import { formatInstant } from '@/lib/dates';
 import { translatedName } from '@/lib/language';
-import { zoneName } from '@/lib/shop/placement';
+import { zoneName } from '@/lib/shopTime';
 
 const CURRENCY_NAMES = new Map(
   Object.entries(currencyTable).map(([code, { name }]) => [code, name]),

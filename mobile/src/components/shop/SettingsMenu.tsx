@@ -7,12 +7,11 @@ import { Section } from '@/components/ui/Section';
 import { useNow } from '@/hooks/useNow';
 import { useOpensScreen } from '@/hooks/usePane';
 import { precisionOf } from '@/lib/discovery/pinArea';
-import { shownKinds } from '@/lib/discovery/shopFacts';
+import { comingClosures, shownKinds } from '@/lib/discovery/shopFacts';
 import { describeWarranty } from '@/lib/records/warrantyLength';
 import { describeTax } from '@/lib/repairs/bill';
-import { comingClosures } from '@/lib/shop/hoursEditing';
-import { zoneName } from '@/lib/shop/placement';
 import type { ShopSection } from '@/lib/shop/shopForm';
+import { zoneName } from '@/lib/shopTime';
 import { ShopLanguageRow } from './ShopLanguageRow';
 
 const LOOKS = {

@@ -60,6 +60,10 @@ function formatSpan([open, close]: Span): string {
 export const formatSpans = (spans: Span[]): string =>
   spans.length === 0 ? t('shop.closed') : spans.map(formatSpan).join('\n');
 
+/** Those that have not ended, soonest first. */
+export const comingClosures = (closures: Closure[], today: string): Closure[] =>
+  closures.filter(({ to }) => to >= today).sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+
 export function formatClosure({ from, to }: Closure, today: string): string {
   const style = to.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : 'date';
   return [...new Set([from, to])].map((date) => formatDate(date, style)).join(' – ');

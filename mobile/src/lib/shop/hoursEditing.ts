@@ -53,9 +53,6 @@ export const spanAfter = ([, close]: Span): Span => [
 export const copyToOpenDays = (hours: Partial<Hours>, spans: Span[]): Hours =>
   weekOf((day) => (hours[day]?.length ? spans : []));
 
-/** Those that have not ended, soonest first. */
-export const comingClosures = (closures: Closure[], today: string): Closure[] =>
-  closures.filter(({ to }) => to >= today).sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
 
 /** It replaces one for the very same days. */
 export const withClosure = (closures: Closure[], added: Closure): Closure[] => [

@@ -8,7 +8,7 @@ import {
 import { t } from 'i18next';
 import * as z from 'zod';
 import { formatDate } from '@/lib/dates';
-import { isEqual } from '@/lib/edits';
+import { isEqual } from '@/lib/objects';
 
 export const USUAL_PERIODS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
 export const OTHER_PERIODS = [

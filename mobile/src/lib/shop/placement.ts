@@ -35,8 +35,6 @@ export const correctionsSchema = z
   .partial();
 export type Corrections = z.infer<typeof correctionsSchema>;
 
-export const zoneName = (zone: string): string =>
-  zone.replaceAll('_', ' ').split('/').slice(1).reverse().join(', ') || zone;
 
 export interface Placement extends Geocoding {
   /** The owner's own, or the one that is saved. It stands in for `found`. */

@@ -3,10 +3,11 @@ import { formatPhone } from '@mendlane/domain/phone';
 import { t } from 'i18next';
 import { formatDate } from '@/lib/dates';
 import { formatClosure, formatSpans } from '@/lib/discovery/shopFacts';
-import type { EditRules, Parts } from '@/lib/edits';
+import type { EditRules } from '@/lib/edits';
+import type { Parts } from '@/lib/objects';
 import { describeWarranty } from '@/lib/records/warrantyLength';
 import { describeTax } from '@/lib/repairs/bill';
-import { zoneName } from './placement';
+import { zoneName } from '@/lib/shopTime';
 
 const PLACE = ['addressText', 'country', 'lat', 'lng'];
 const WARRANTY = ['warrantyDays', 'warrantyMonths'];

@@ -1,5 +1,5 @@
 import type { Message, Repair } from '@mendlane/domain';
-import { isEqual } from '@/lib/edits';
+import { isEqual } from '@/lib/objects';
 import { createDispatcher, type Clock } from './dispatcher';
 import { canTakeBack, idOf, photosOf, repairIdOf, type OutboxItem, type Outgoing } from './item';
 import { createQueue } from './queue';
