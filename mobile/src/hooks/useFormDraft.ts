@@ -113,3 +113,15 @@ export function useDraftBase<Saved>(name: string, schema: z.ZodType<Saved, Saved
   const [draft] = useStoredForm(name);
   return tolerant(schema).safeParse(draft?.base).data ?? now;
 }
+
+const idSchema = z.object({ id: z.string() });
+
+/**
+ * The id of what a form creates. Given as the draft's `base`, it outlasts a restart, so a try
+ * whose answer was lost is not stored twice.
+ */
+export function useDraftId(name: string): string {
+  const [fresh] = useState(newId);
+  const [{ id }] = useState(useDraftBase(name, idSchema, { id: fresh }));
+  return id;
+}

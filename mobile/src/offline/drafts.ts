@@ -1,10 +1,13 @@
-const FIXED_KEYS = [
-  'booking-draft',
-  'linked-booking-draft',
-  'unsent-booking-draft',
-  'shop-draft',
-  'shop-corrections',
-];
+// Kept apart, so that a link reaches no other booking and replaces nothing typed there.
+export const BOOKING_DRAFT_KEYS = {
+  plain: 'booking-draft',
+  record: 'linked-booking-draft',
+  unsent: 'unsent-booking-draft',
+};
+
+export const SHOP_DRAFT_KEYS = { fields: 'shop-draft', corrections: 'shop-corrections' };
+
+const FIXED_KEYS = [...Object.values(BOOKING_DRAFT_KEYS), ...Object.values(SHOP_DRAFT_KEYS)];
 
 export const messageDraftKey = (repairId: string) => `message-draft.${repairId}`;
 export const formDraftKey = (name: string) => `form-draft.${name}`;

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { draftSchema } from '@/lib/booking/bookingDraft';
+import { BOOKING_DRAFT_KEYS } from './drafts';
 
 export const SIGN_IN_PURPOSE = 'sign-in-purpose';
 export const SUBMITTED_PRICE = 'submitted-price';
-const BOOKING_DRAFT = 'booking-draft';
+const BOOKING_DRAFT = BOOKING_DRAFT_KEYS.plain;
 
 /** What a sign-in was begun for. A booking has the draft as the visitor submitted it. */
 export const purposeSchema = z

@@ -21,17 +21,15 @@ import { FormField } from '@/components/ui/FormField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { useSaveAddedRepair } from '@/hooks/records/useAddedRepairs';
 import { useDiscardPhotos } from '@/hooks/repairs/usePhoto';
-import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { useDraftBase, useDraftId, useFormDraft } from '@/hooks/useFormDraft';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { useNow } from '@/hooks/useNow';
 import { failureBeyondFields, showFieldProblems } from '@/lib/formProblems';
 import { toastThen } from '@/lib/toast';
 import { haptics } from '@/platform/haptics';
-import { newId } from '@/platform/ids';
 import { region } from '@/platform/region';
 
 const baseSchema = addedRepairSchema.optional();
-const idSchema = addedRepairSchema.pick({ id: true });
 const FIELDS = ['date'] as const;
 
 interface Props {
@@ -47,9 +45,8 @@ export function AddedRepairSheet({ device, repair, onClose }: Props) {
   const discardPhotos = useDiscardPhotos();
   const draftName = `added-repair.${repair?.id ?? device.id}`;
   const [base] = useState(useDraftBase(draftName, baseSchema, repair));
-  // A new repair's draft keeps its id, so a try whose answer was lost is not added twice.
-  const [freshId] = useState(newId);
-  const [{ id }] = useState(useDraftBase(draftName, idSchema, base ?? { id: freshId }));
+  const draftId = useDraftId(draftName);
+  const id = base?.id ?? draftId;
   const blank = { date: today, services: [], shopName: '', summary: '', photoPaths: [] };
   const form = useForm<AddedRepairDetails>({
     resolver: zodResolver(addedRepairDetailsSchema),

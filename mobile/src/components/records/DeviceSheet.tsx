@@ -7,7 +7,7 @@ import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useDevices, useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
-import { useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { useDraftBase, useDraftId, useFormDraft } from '@/hooks/useFormDraft';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
 import { toastThen } from '@/lib/toast';
@@ -15,7 +15,6 @@ import { haptics } from '@/platform/haptics';
 import { DeviceFields } from './DeviceFields';
 
 const baseSchema = deviceSchema.optional();
-const idSchema = deviceSchema.pick({ id: true });
 
 /** Edits the device, or adds one. */
 export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () => void }) {
@@ -23,10 +22,8 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
   const devices = useDevices();
   const draftName = `device.${device?.id ?? 'new'}`;
   const [base] = useState(useDraftBase(draftName, baseSchema, device));
-  // A new device's draft keeps its id, so a try whose answer was lost is not added twice.
-  const [blank] = useState(blankDevice);
-  const [{ id }] = useState(useDraftBase(draftName, idSchema, blank));
-  const defaultValues = base ?? { ...blank, id };
+  const id = useDraftId(draftName);
+  const defaultValues = base ?? blankDevice(id);
   const form = useForm({ resolver: zodResolver(deviceFormSchema), defaultValues });
   const edited = useHasEdits(form.control);
   const draft = useFormDraft(draftName, form, { base: base ?? { id } });

@@ -4,20 +4,14 @@ import { useEffect, useRef } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { draftAfter, draftSchema, type BookingDraft } from '@/lib/booking/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
+import { BOOKING_DRAFT_KEYS } from '@/offline/drafts';
 import { newId } from '@/platform/ids';
 
 const BLANK: BookingDraft = {};
 
-// Kept apart, so that a link reaches no other booking and replaces nothing typed there.
-const KEYS = {
-  plain: 'booking-draft',
-  record: 'linked-booking-draft',
-  unsent: 'unsent-booking-draft',
-};
-
 /** What has been filled in so far. It outlives the screens; a plain one follows to another shop. */
-export function useStoredDraft(kind: keyof typeof KEYS) {
-  const [draft, setDraft, loaded] = useStoredSetting(KEYS[kind], draftSchema, BLANK);
+export function useStoredDraft(kind: keyof typeof BOOKING_DRAFT_KEYS) {
+  const [draft, setDraft, loaded] = useStoredSetting(BOOKING_DRAFT_KEYS[kind], draftSchema, BLANK);
   // A photo takes a moment to prepare, and must not undo what was typed meanwhile.
   const latest = useRef(draft);
   useEffect(() => {

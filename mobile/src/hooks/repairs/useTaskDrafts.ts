@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { formDraftSchema, useDraftBase, useFormDraft } from '@/hooks/useFormDraft';
+import { formDraftSchema, useDraftBase, useDraftId, useFormDraft } from '@/hooks/useFormDraft';
 import { joinTyped, type ReadTyped } from '@/lib/repairs/typedWords';
 import { formDraftKey } from '@/offline/drafts';
 
@@ -24,6 +24,8 @@ export const useTaskDraftBase = <Saved>(
   schema: z.ZodType<Saved, Saved>,
   now: Saved,
 ) => useDraftBase(nameOf(repairId, task), schema, now);
+
+export const useTaskDraftId = (repairId: string, task: string) => useDraftId(nameOf(repairId, task));
 
 /** What was typed into a repair's sheets that were taken away before they were sent. */
 export function useTaskDrafts(repairId: string) {

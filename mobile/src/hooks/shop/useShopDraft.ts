@@ -3,6 +3,7 @@ import { useStoredSetting } from '@/hooks/useStoredSetting';
 import { HOURS_PRESETS } from '@/lib/shop/hoursEditing';
 import { correctionsSchema, type Corrections } from '@/lib/shop/placement';
 import type { TypedShop } from '@/lib/shop/shopForm';
+import { SHOP_DRAFT_KEYS } from '@/offline/drafts';
 import { region } from '@/platform/region';
 
 const draftSchema = shopSchema.partial();
@@ -18,12 +19,12 @@ const BLANK: TypedShop = {
 /** A shop being set up, kept across its steps and across a restart. */
 export function useShopDraft() {
   const [stored, setStored, loaded] = useStoredSetting<Partial<TypedShop>>(
-    'shop-draft',
+    SHOP_DRAFT_KEYS.fields,
     draftSchema,
     BLANK,
   );
   const [corrections, setCorrections] = useStoredSetting<Corrections>(
-    'shop-corrections',
+    SHOP_DRAFT_KEYS.corrections,
     correctionsSchema,
     {},
   );

@@ -6,7 +6,7 @@ import { newId } from '@/platform/ids';
 
 export const deviceFormSchema = typedDeviceSchema.extend({ kind: tolerant(deviceKindField) });
 
-export const blankDevice = () => ({ id: newId(), brand: '', model: '', serial: '' });
+export const blankDevice = (id = newId()) => ({ id, brand: '', model: '', serial: '' });
 
 export function describeDevicePart(part: string, device: Omit<Device, 'id'>) {
   const field = part as keyof typeof device;
