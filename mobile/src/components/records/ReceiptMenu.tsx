@@ -2,15 +2,13 @@ import type { Repair, Role } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
-import { useExport } from '@/hooks/useExport';
-import { usePrint } from '@/hooks/usePrint';
+import { usePrintOrSave } from '@/hooks/usePrintOrSave';
 import { receiptFile } from '@/lib/records/receiptFile';
 
 /** Staff print from the footer instead, with the customer waiting. */
 export function ReceiptMenu({ record, side }: { record: Repair; side: Role }) {
   const { t } = useTranslation();
-  const save = useExport();
-  const print = usePrint();
+  const { print, save, error } = usePrintOrSave();
   const receipt = receiptFile(record);
   if (!receipt) return null;
 
@@ -32,7 +30,7 @@ export function ReceiptMenu({ record, side }: { record: Repair; side: Role }) {
           />
         )}
       </Menu>
-      <FailureNotice error={(save.submittedAt > print.submittedAt ? save : print).error} />
+      <FailureNotice error={error} />
     </>
   );
 }

@@ -5,8 +5,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
 import { useTryAnotherShop } from '@/hooks/booking/useTryAnotherShop';
-import { useExport } from '@/hooks/useExport';
-import { usePrint } from '@/hooks/usePrint';
+import { usePrintOrSave } from '@/hooks/usePrintOrSave';
 import { receiptFile } from '@/lib/records/receiptFile';
 
 export function RecordActions({ record, side }: { record: Repair; side: Role }) {
@@ -14,8 +13,7 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
   const bookAgain = useBookAgain();
   const tryAnotherShop = useTryAnotherShop();
   const turnedAway = side === 'customer' && record.status === 'declined';
-  const pdf = useExport();
-  const print = usePrint();
+  const { print, save, error } = usePrintOrSave();
   const receipt = side === 'staff' ? receiptFile(record) : null;
   const file = {
     path: `/repairs/${record.id}/record.pdf`,
@@ -23,7 +21,7 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
   };
   return (
     <>
-      <FailureNotice error={(pdf.submittedAt > print.submittedAt ? pdf : print).error} />
+      <FailureNotice error={error} />
       {turnedAway && (
         <Button
           label={t('repair.elsewhere.action')}
@@ -44,8 +42,8 @@ export function RecordActions({ record, side }: { record: Repair; side: Role }) 
           look={turnedAway || receipt ? 'secondary' : 'primary'}
           label={t('record.savePdf')}
           icon="download-outline"
-          busy={pdf.isPending}
-          onPress={() => pdf.mutate(file)}
+          busy={save.isPending}
+          onPress={() => save.mutate(file)}
         />
         {receipt && (
           <Button

@@ -1,10 +1,8 @@
-import { SERVICES, USUAL_SERVICES, type DeviceKind, type Service } from '@mendlane/domain';
+import { SERVICES, type DeviceKind, type Service } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { withNeutral } from '@/lib/tolerant';
-
-const USUAL = withNeutral<DeviceKind, readonly Service[]>([], USUAL_SERVICES);
+import { usualServices } from '@/lib/booking/faults';
 
 interface Props {
   kind: DeviceKind;
@@ -15,7 +13,7 @@ interface Props {
 export function ServiceChoices({ kind, chosen, onChange }: Props) {
   const { t } = useTranslation();
   // Settled once, so that no chip moves under the finger.
-  const [offered] = useState([...new Set([...chosen, ...USUAL[kind], ...SERVICES])]);
+  const [offered] = useState([...new Set([...chosen, ...usualServices(kind), ...SERVICES])]);
   const toggle = (service: Service) =>
     onChange(
       chosen.includes(service) ? chosen.filter((other) => other !== service) : [...chosen, service],

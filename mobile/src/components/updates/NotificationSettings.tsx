@@ -6,7 +6,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useChangeUser } from '@/hooks/account/useAccount';
 import { useNotificationPermission } from '@/hooks/updates/useNotificationPermission';
 import { useSide } from '@/hooks/updates/useUpdates';
@@ -24,20 +24,13 @@ export function NotificationSettings() {
   return (
     <Section title={t('notifications.title')}>
       <Menu>
-        <View className="flex-row items-center pr-3.5">
-          <View className="flex-1">
-            <MenuRow
+        <ToggleRow
               icon="mail-outline"
               title={t('notifications.email')}
               subtitle={t(`notifications.emailHelp.${side}`)}
-            />
-          </View>
-          <Toggle
-            label={t('notifications.email')}
             value={notifyEnabled}
             onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
           />
-        </View>
         {notifyEnabled && (
           <NotifyLevelChoice
             value={notifyLevel}

@@ -1,8 +1,7 @@
 import { addsTax, haversineKm, type FoundShop, type Pin, type Point } from '@mendlane/domain';
 import { t } from 'i18next';
 import { formatPrice } from '@/lib/money';
-import { boundsAround } from './mapBounds';
-import { holds } from './mapFraming';
+import { holds, pinAt } from './mapFraming';
 import { describeShopPrice } from './need';
 
 const MOST_MARKS = 150;
@@ -47,6 +46,5 @@ export function marksFor(pins: Pin[], shop: FoundShop | null | undefined, centre
       central.find((pin) => pin.count > 1 && holds(pin.bounds, shop)));
   const marks = central.map((pin) => toMark(pin, pin === chosen));
   if (!shop || chosen) return marks;
-  const { lat, lng } = shop;
-  return [...marks, toMark({ lat, lng, count: 1, bounds: boundsAround([shop]), shop }, true)];
+  return [...marks, toMark({ ...pinAt(shop), shop }, true)];
 }

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/layout/ListRow';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { RescheduleSheet } from '@/components/repairs/RescheduleSheet';
+import { BackToShopButton } from '@/components/shop/BackToShopButton';
 import { StrandedCard } from '@/components/shop/StrandedCard';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useRepairs } from '@/hooks/repairs/useRepairs';
@@ -34,10 +34,7 @@ function StrandedList({ navigation }: ScreenProps<'Stranded'>) {
       ) : (
         <EmptyClaim source={stranded}>
           <EmptyState tone="emerald" icon="checkmark-done" title={t('ownShop.stranded.none')}>
-            <Button
-              label={t('ownShop.back')}
-              onPress={() => navigation.popTo('StaffHome', { screen: 'OwnShop' })}
-            />
+            <BackToShopButton />
           </EmptyState>
         </EmptyClaim>
       )}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { SERVICES, USUAL_SERVICES, type DeviceKind, type Price } from '@mendlane/domain';
+import { SERVICES, type DeviceKind, type Price } from '@mendlane/domain';
 import { useState } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +12,11 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Unit } from '@/components/ui/Unit';
+import { usualServices } from '@/lib/booking/faults';
 import { parseMinutes } from '@/lib/shop/priceDraft';
 import { priceFormSchema, typedPrice } from '@/lib/shop/priceForm';
 import { formatMinutes, priceName } from '@/lib/shop/priceWords';
-import { withNeutral } from '@/lib/tolerant';
 import { useTextRoom } from '@/theme/useTextRoom';
-
-const FIRST_SERVICES = withNeutral<DeviceKind, readonly Price['service'][]>([], USUAL_SERVICES);
 
 interface Props {
   /** Left out to add one. */
@@ -41,7 +39,7 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
     resolver: zodResolver(priceFormSchema(currency, others)),
     defaultValues: price
       ? typedPrice(price, currency)
-      : { ...blank, kind: kinds[0], service: FIRST_SERVICES[kinds[0]][0] ?? 'other' },
+      : { ...blank, kind: kinds[0], service: usualServices(kinds[0])[0] },
   });
   const { dirtyFields } = useFormState({ control });
   const time = parseMinutes(useWatch({ control, name: 'minutes' }));
@@ -49,7 +47,7 @@ export function PriceSheet({ price, kinds, others, currency, onPut, onRemove, on
   const service = useController({ control, name: 'service' });
   const services = [
     ...(price ? [price.service] : []),
-    ...FIRST_SERVICES[kind.field.value],
+    ...usualServices(kind.field.value),
     ...SERVICES,
   ];
 
