@@ -10,13 +10,14 @@ import type { Origin } from '@/hooks/discovery/useOrigin';
 import { useNow } from '@/hooks/useNow';
 import { describeOpening, shownKinds } from '@/lib/discovery/shopFacts';
 import { KIND_ICONS } from '@/theme/icons';
-import { AboutShop, ShopPhotos } from './AboutShop';
+import { AboutShop } from './AboutShop';
 import { ComingClosures } from './ComingClosures';
 import { ContactButtons } from './ContactButtons';
 import { ShopPrices } from './prices/ShopPrices';
 import { ShopReviews } from './reviews/ShopReviews';
 import { ShopHero } from './ShopHero';
 import { ShopLocation } from './ShopLocation';
+import { ShopPhotos } from './ShopPhotos';
 import { Turnaround } from './Turnaround';
 import { WeekHours } from './WeekHours';
 

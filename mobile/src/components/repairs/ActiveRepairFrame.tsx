@@ -7,8 +7,9 @@ import { Readable } from '@/components/updates/Readable';
 import { useIsInPane } from '@/hooks/usePane';
 import { usePaneWidths } from '@/theme/useWideScreen';
 import { CallButton } from './CallButton';
+import { RepairBand } from './RepairBand';
 import { RepairFrame } from './RepairFrame';
-import { RepairBand, RepairHero } from './RepairHero';
+import { RepairHero } from './RepairHero';
 import { Thread } from './thread/Thread';
 import { ThreadColumn } from './thread/ThreadColumn';
 

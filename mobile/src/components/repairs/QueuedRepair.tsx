@@ -13,8 +13,8 @@ import { useListBeside } from '@/hooks/usePane';
 import { describeQueued } from '@/lib/booking/queuedBooking';
 import { formatSlot } from '@/lib/shopTime';
 import { AlreadyBooked } from './AlreadyBooked';
+import { DeviceHero } from './DeviceHero';
 import { QueuedActions } from './QueuedActions';
-import { DeviceHero } from './RepairHero';
 
 /** A booking that the server doesn't have, at the address that its repair will take. */
 export function QueuedRepair({ queued }: { queued: QueuedBooking }) {

@@ -6,7 +6,7 @@ import { CardList } from '@/components/layout/CardList';
 import { ListPane } from '@/components/layout/ListPane';
 import { NextPage } from '@/components/layout/NextPage';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
-import { ExportRow } from '@/components/records/HistoryTools';
+import { ExportRow } from '@/components/records/ExportRow';
 import { NoMatchingRecords } from '@/components/records/NoMatchingRecords';
 import { RecordCard } from '@/components/records/RecordCard';
 import { RecordSearch } from '@/components/records/RecordSearch';

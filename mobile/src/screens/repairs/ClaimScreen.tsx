@@ -5,7 +5,7 @@ import { useUser } from '@context/SessionContext';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
-import { DeviceHero } from '@/components/repairs/RepairHero';
+import { DeviceHero } from '@/components/repairs/DeviceHero';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';

@@ -1,9 +1,6 @@
 import type { Shop } from '@mendlane/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/Menu';
-import { Notice } from '@/components/ui/Notice';
 import { usePrices } from '@/hooks/shop/usePrices';
 import { useOpensScreen } from '@/hooks/usePane';
 import { ownPrices } from '@/lib/shop/priceDraft';
@@ -24,24 +21,3 @@ export function PricesMenuRow({ shop, editable }: { shop: Shop; editable: boolea
   );
 }
 
-export function PriceReviewNotice({ shop }: { shop: Shop }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (!usePrices(shop).data?.toReview) return null;
-  return (
-    <Notice
-      role="status"
-      tone="amber"
-      icon="cash-outline"
-      title={t('priceEditor.review.title', { currency: shop.currency })}
-      text={t('priceEditor.review.hidden')}
-    >
-      <Button
-        look="secondary"
-        label={t('priceEditor.review.open')}
-        icon="arrow-forward"
-        onPress={() => navigation.navigate('PriceList')}
-      />
-    </Notice>
-  );
-}

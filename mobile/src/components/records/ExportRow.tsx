@@ -1,23 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { useExport } from '@/hooks/useExport';
-
-export function DevicesButton() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      look="secondary"
-      leadingIcon="phone-portrait-outline"
-      label={t('devices.title')}
-      onPress={() => navigation.navigate('Devices')}
-    />
-  );
-}
 
 /** Exports every record, whatever the list is filtered by. Other buttons may share its row. */
 export function ExportRow({ children }: { children?: ReactNode }) {
