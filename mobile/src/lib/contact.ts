@@ -16,7 +16,7 @@ export function showDirections(shop: ShopPin & { addressText: string }): void {
   );
 }
 
-export function visit(url: string): void {
+export function openWebsite(url: string): void {
   openSite(url).catch(() => toastFailure(t('failure.noBrowser', { url })));
 }
 

@@ -1,7 +1,5 @@
 import { differences, isEqual, pick, type Parts } from './objects';
 
-
-
 /** How something that is edited on two devices is put together again. */
 export interface EditRules<Saved> {
   /** The parts that can be changed apart from one another. Left out, each field is one. */
@@ -18,8 +16,6 @@ export interface Edit<Saved> {
 }
 
 export type Change<Saved> = Partial<Saved> & { expected: Partial<Saved> };
-
-
 
 const partsOf = <Saved extends Parts>({ parts }: EditRules<Saved>) =>
   parts ?? { split: (saved: Saved): Parts => saved, join: (fields: Parts) => fields as Saved };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { draftSchema } from '@/lib/booking/bookingDraft';
+import { bookingDraftSchema } from '@/lib/booking/bookingDraft';
 import { BOOKING_DRAFT_KEYS } from './drafts';
 
 export const SIGN_IN_PURPOSE = 'sign-in-purpose';
@@ -15,7 +15,7 @@ export const purposeSchema = z
       kind: z.literal('booking'),
       shopId: z.string(),
       shopName: z.string(),
-      draft: draftSchema,
+      draft: bookingDraftSchema,
     }),
   ])
   .nullable();
@@ -36,8 +36,9 @@ export function visitorsBooking(settings: Settings): Settings {
 
 /** A problem that was described before signing in stays in front of the account's older draft. */
 export function withResumed(settings: Settings, resumed: Settings): Settings {
-  const typed = draftSchema.safeParse(settings[BOOKING_DRAFT]).data;
-  const { setAside = [], ...older } = draftSchema.safeParse(resumed[BOOKING_DRAFT]).data ?? {};
+  const typed = bookingDraftSchema.safeParse(settings[BOOKING_DRAFT]).data;
+  const { setAside = [], ...older } =
+    bookingDraftSchema.safeParse(resumed[BOOKING_DRAFT]).data ?? {};
   if (!typed?.issue) return { ...settings, ...resumed };
   const waiting = [...(typed.setAside ?? []), older, ...setAside].filter(({ issue }) => issue);
   return { ...settings, ...resumed, [BOOKING_DRAFT]: { ...typed, setAside: waiting } };

@@ -3,7 +3,7 @@ import { useSession } from '@context/SessionContext';
 import { photoPathOf } from '@mendlane/domain';
 import { waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
+import { useStoredBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useDevices } from '@/hooks/records/useDevices';
@@ -32,7 +32,7 @@ describe.each(PAST_RELEASES)('on a phone that ran $version', ({ phone, answerTo,
     shop: useShop(booking.shopId).data,
     devices: useDevices().data,
     queued: [...useQueuedBookings(), ...useQueuedMessages(repairId)],
-    bookingDraft: useStoredDraft('plain').draft,
+    bookingDraft: useStoredBookingDraft('plain').draft,
     messageDraft: useMessageDraft(repairId).draft,
     filters: useShopFilters().filters,
     origin: useOrigin().origin,

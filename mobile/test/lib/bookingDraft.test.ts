@@ -1,4 +1,4 @@
-import { draftAfter, draftForAnotherShop, draftSchema } from '@/lib/booking/bookingDraft';
+import { bookingDraftSchema, draftAfter, draftForAnotherShop } from '@/lib/booking/bookingDraft';
 import { draftWithNeed } from '@/lib/booking/draftNeed';
 import '@/lib/i18n';
 
@@ -7,7 +7,7 @@ const declined = { issue: 'It will not charge.' };
 
 test('a half-typed booking comes back after the one that was taken to another shop', () => {
   const stored = JSON.stringify(draftForAnotherShop(declined, halfTyped));
-  const draft = draftSchema.parse(JSON.parse(stored));
+  const draft = bookingDraftSchema.parse(JSON.parse(stored));
 
   expect(draft).toMatchObject(declined);
   expect(draft.photoPaths).toBeUndefined();

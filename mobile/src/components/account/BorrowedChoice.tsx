@@ -12,10 +12,13 @@ export function BorrowedChoice({ borrowed, choose, error }: ReturnType<typeof us
     <>
       <Menu>
         <ToggleRow
-              icon="desktop-outline"
-              tone="amber"
-              title={t('borrowed.choice')}
-              subtitle={t('borrowed.choiceHelp')} value={borrowed} onChange={choose} />
+          icon="desktop-outline"
+          tone="amber"
+          title={t('borrowed.choice')}
+          subtitle={t('borrowed.choiceHelp')}
+          value={borrowed}
+          onChange={choose}
+        />
         {borrowed && (
           <View role="status" className="gap-1.5 px-3.5 py-3">
             <Text variant="note">{t('borrowed.chosen')}</Text>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useSignOut } from '@/hooks/account/useAccount';
-import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
+import { useStoredBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { UnsentNotices } from './UnsentNotices';
 
 /** `quiet` is for a screen where it is only the way to another account. */
 export function SignOutButton({ quiet }: { quiet?: boolean }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const { draft } = useStoredDraft('plain');
+  const { draft } = useStoredBookingDraft('plain');
   return (
     <ConfirmButton
       button={{

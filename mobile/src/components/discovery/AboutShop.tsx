@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
-import { visit } from '@/lib/contact';
-
+import { openWebsite } from '@/lib/contact';
 
 function Website({ url }: { url: string }) {
   const { t } = useTranslation();
@@ -15,7 +14,7 @@ function Website({ url }: { url: string }) {
         icon="globe-outline"
         label={site}
         aria-label={t('shop.websiteAt', { site })}
-        onPress={() => visit(url)}
+        onPress={() => openWebsite(url)}
       />
     </View>
   );
@@ -29,4 +28,3 @@ export function AboutShop({ shop: { about, website } }: { shop: Shop }) {
     </>
   );
 }
-

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConflictSheet } from '@/components/layout/ConflictSheet';
 import { ResumedNotice } from '@/components/layout/ResumedNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useDevices, useEditDevice, useSaveDevice } from '@/hooks/records/useDevices';
+import { useAddDevice, useDevices, useEditDevice } from '@/hooks/records/useDevices';
 import { useDraftBase, useDraftId, useFormDraft } from '@/hooks/useFormDraft';
 import { useHasEdits } from '@/hooks/useHasEdits';
 import { blankDevice, deviceFormSchema } from '@/lib/records/deviceForm';
@@ -30,7 +30,7 @@ export function DeviceSheet({ device, onClose }: { device?: Device; onClose: () 
   const close = draft.closing(onClose);
   const finish = toastThen(t('common.saved'), close);
   const finishKnown = toastThen(t('devices.alreadySaved'), close);
-  const add = useSaveDevice();
+  const add = useAddDevice();
   const edit = useEditDevice(defaultValues.id, { onSaved: finish, onError: haptics.failure });
   const save = form.handleSubmit((typed) =>
     base

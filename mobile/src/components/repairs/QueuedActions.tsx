@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SheetButton } from '@/components/ui/SheetButton';
-import { useStoredDraft } from '@/hooks/booking/useBookingDraft';
+import { useStoredBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useHistory } from '@/hooks/repairs/useRepairs';
 import { useOutboxActions, type QueuedBooking } from '@/hooks/useOutbox';
 import { draftFromUnsent } from '@/lib/booking/bookingDraft';
@@ -16,7 +16,7 @@ export function QueuedActions({ queued }: { queued: QueuedBooking }) {
   const navigation = useNavigation();
   const outbox = useOutboxActions();
   const records = useHistory().data ?? [];
-  const { draft, replace } = useStoredDraft('unsent');
+  const { draft, replace } = useStoredBookingDraft('unsent');
 
   // The booking stays in the outbox as it is, until the edit is submitted.
   const edit = () => {

@@ -21,5 +21,3 @@ export function RepairHero({ repair, subtitle, now }: Props) {
     />
   );
 }
-
-

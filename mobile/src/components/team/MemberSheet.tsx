@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FailureNotice } from '@/components/ui/FailureNotice';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
-import { useHandOver, useRemoveMember } from '@/hooks/team/useTeam';
+import { useHandOverShop, useRemoveMember } from '@/hooks/team/useTeam';
 import { toastThen } from '@/lib/toast';
 
 const STEPS = [
@@ -17,7 +17,7 @@ const STEPS = [
 /** One sheet both offers and confirms, since iOS drops a modal that opens as another closes. */
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { t } = useTranslation();
-  const changes = { handOver: useHandOver(), remove: useRemoveMember() };
+  const changes = { handOver: useHandOverShop(), remove: useRemoveMember() };
   const [chosen, setChosen] = useState<keyof typeof changes | null>(null);
   const email = formatEmail(member.email);
   const name = member.name || email;

@@ -25,12 +25,12 @@ export function NotificationSettings() {
     <Section title={t('notifications.title')}>
       <Menu>
         <ToggleRow
-              icon="mail-outline"
-              title={t('notifications.email')}
-              subtitle={t(`notifications.emailHelp.${side}`)}
-            value={notifyEnabled}
-            onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
-          />
+          icon="mail-outline"
+          title={t('notifications.email')}
+          subtitle={t(`notifications.emailHelp.${side}`)}
+          value={notifyEnabled}
+          onChange={(enabled) => change.mutate({ notifyEnabled: enabled })}
+        />
         {notifyEnabled && (
           <NotifyLevelChoice
             value={notifyLevel}

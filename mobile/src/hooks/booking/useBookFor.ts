@@ -4,7 +4,7 @@ import { useNeedPrice } from '@/hooks/discovery/useNeedPrice';
 import { useNeed } from '@/hooks/discovery/useShopFilters';
 import { useDevices } from '@/hooks/records/useDevices';
 import { draftWithNeed } from '@/lib/booking/draftNeed';
-import { useStoredDraft } from './useBookingDraft';
+import { useStoredBookingDraft } from './useBookingDraft';
 
 /** A price for any model leaves the model as it was searched for. */
 const needOf = ({ kind, service, model }: Price, searched: Need): Need => ({
@@ -16,7 +16,7 @@ const needOf = ({ kind, service, model }: Price, searched: Need): Need => ({
 /** Opens a booking that is filled in from a tapped price, or else from the need searched for. */
 export function useBookFor(shopId: string): (price?: Price) => void {
   const navigation = useNavigation();
-  const { draft, replace } = useStoredDraft('plain');
+  const { draft, replace } = useStoredBookingDraft('plain');
   const { need } = useNeed();
   const devices = useDevices().data ?? [];
   const listed = useNeedPrice(shopId, need);

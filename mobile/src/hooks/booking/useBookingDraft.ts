@@ -2,7 +2,7 @@ import { useSession } from '@context/SessionContext';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
-import { draftAfter, draftSchema, type BookingDraft } from '@/lib/booking/bookingDraft';
+import { bookingDraftSchema, draftAfter, type BookingDraft } from '@/lib/booking/bookingDraft';
 import type { ScreenProps } from '@/navigation/routes';
 import { BOOKING_DRAFT_KEYS } from '@/offline/drafts';
 import { newId } from '@/platform/ids';
@@ -10,8 +10,12 @@ import { newId } from '@/platform/ids';
 const BLANK: BookingDraft = {};
 
 /** What has been filled in so far. It outlives the screens; a plain one follows to another shop. */
-export function useStoredDraft(kind: keyof typeof BOOKING_DRAFT_KEYS) {
-  const [draft, setDraft, loaded] = useStoredSetting(BOOKING_DRAFT_KEYS[kind], draftSchema, BLANK);
+export function useStoredBookingDraft(kind: keyof typeof BOOKING_DRAFT_KEYS) {
+  const [draft, setDraft, loaded] = useStoredSetting(
+    BOOKING_DRAFT_KEYS[kind],
+    bookingDraftSchema,
+    BLANK,
+  );
   // A photo takes a moment to prepare, and must not undo what was typed meanwhile.
   const latest = useRef(draft);
   useEffect(() => {
@@ -34,7 +38,7 @@ export function useBookingDraft() {
   // A visitor has no record or unsent booking, whatever an old address says.
   const from = useSession().user ? params.from : undefined;
   return {
-    ...useStoredDraft(from === 'unsent' || from === 'record' ? from : 'plain'),
+    ...useStoredBookingDraft(from === 'unsent' || from === 'record' ? from : 'plain'),
     params,
   };
 }

@@ -9,7 +9,7 @@ import { useOutboxActions, useQueueBooking } from '@/hooks/useOutbox';
 import { withoutEditOf } from '@/lib/booking/bookingDraft';
 import { stillOffered } from '@/lib/shopTime';
 import type { ScreenProps } from '@/navigation/routes';
-import { useBookingDraft, useStoredDraft } from './useBookingDraft';
+import { useBookingDraft, useStoredBookingDraft } from './useBookingDraft';
 import { useFreshBooking } from './useCelebration';
 import { useEarlierBooking, type EarlierBooking } from './useEarlierBooking';
 import { useReviewedBooking } from './useReviewedBooking';
@@ -23,7 +23,7 @@ export function useSubmitBooking(shop: Shop) {
   const navigation = useNavigation<ScreenProps<'BookReview'>['navigation']>();
   const now = useNow();
   const { draft, finish, params } = useBookingDraft();
-  const edits = useStoredDraft('unsent');
+  const edits = useStoredBookingDraft('unsent');
   const book = useQueueBooking();
   const outbox = useOutboxActions();
   const [, setFreshBooking] = useFreshBooking();

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { draftForAnotherShop, servicesOf, type BookingDraft } from '@/lib/booking/bookingDraft';
 import { toastFailure, toastSuccess } from '@/lib/toast';
-import { useStoredDraft } from './useBookingDraft';
+import { useStoredBookingDraft } from './useBookingDraft';
 
 /** Opens the shops that repair a draft's kind of device, with that draft ready for any of them. */
 export function useFindShopFor(): (draft: BookingDraft) => void {
   const navigation = useNavigation();
-  const { draft, replace } = useStoredDraft('plain');
+  const { draft, replace } = useStoredBookingDraft('plain');
   const filters = useShopFilters();
   return (request) => {
     replace(draftForAnotherShop(request, draft));

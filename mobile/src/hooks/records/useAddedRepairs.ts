@@ -12,7 +12,7 @@ import { refusal } from '@/api/failures';
 import { useSaveEdit, type SaveHandlers } from '@/hooks/useSaveEdit';
 import { ADDED_REPAIR_EDITS } from '@/lib/records/addedRepairForm';
 import { tolerant } from '@/lib/tolerant';
-import { useKeepList, useKeptList, useListChanges, type KeptList } from './useKeptList';
+import { useKeptList, useListChanges, useOfflineCopy, type KeptList } from './useKeptList';
 
 const ADDED_REPAIRS: KeptList<AddedRepair> = {
   setting: 'added-repairs',
@@ -20,7 +20,7 @@ const ADDED_REPAIRS: KeptList<AddedRepair> = {
   query: { queryKey: ADDED_REPAIRS_KEY, queryFn: () => fetchAddedRepairs() },
 };
 
-export const useKeepAddedRepairs = () => useKeepList(ADDED_REPAIRS);
+export const useKeepAddedRepairs = () => useOfflineCopy(ADDED_REPAIRS);
 export const useAddedRepairs = () => useKeptList(ADDED_REPAIRS);
 
 /** Each sends the receipt's photos first. */

@@ -12,7 +12,7 @@ import { refusal } from '@/api/failures';
 import { useSaveEdit, type SaveHandlers } from '@/hooks/useSaveEdit';
 import { DEVICE_EDITS } from '@/lib/records/deviceForm';
 import { tolerant } from '@/lib/tolerant';
-import { useKeepList, useKeptList, useListChanges, type KeptList } from './useKeptList';
+import { useKeptList, useListChanges, useOfflineCopy, type KeptList } from './useKeptList';
 
 const DEVICES: KeptList<Device> = {
   setting: 'devices',
@@ -20,10 +20,10 @@ const DEVICES: KeptList<Device> = {
   query: { queryKey: DEVICES_KEY, queryFn: () => fetchDevices() },
 };
 
-export const useKeepDevices = () => useKeepList(DEVICES);
+export const useKeepDevices = () => useOfflineCopy(DEVICES);
 export const useDevices = () => useKeptList(DEVICES);
 
-export function useSaveDevice() {
+export function useAddDevice() {
   const { put } = useListChanges(DEVICES);
   return useMutation({ mutationFn: saveDevice, onSuccess: put });
 }

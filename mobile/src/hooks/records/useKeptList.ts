@@ -13,7 +13,7 @@ export interface KeptList<Item> {
 }
 
 /** Keeps the copy, whether or not a screen has shown the list. */
-export function useKeepList<Item>({ setting, schema, query }: KeptList<Item>): void {
+export function useOfflineCopy<Item>({ setting, schema, query }: KeptList<Item>): void {
   const { data } = useQuery(query);
   const keep = useEffectEvent(useStoredSetting(setting, schema, undefined)[1]);
   useEffect(() => {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
   draftPhotos,
-  draftSchema,
+  messageDraftSchema,
   NO_DRAFT,
   withMorePhotos,
   withPhotos,
@@ -21,7 +21,7 @@ export function useMessageDraft(repairId: string) {
   const key = messageDraftKey(repairId);
   const { settings, session } = useServices();
   const { outbox, replica } = useAccountData();
-  const [stored, store] = useStoredSetting(key, draftSchema, NO_DRAFT);
+  const [stored, store] = useStoredSetting(key, messageDraftSchema, NO_DRAFT);
   const preparingPhoto = usePreparingPhotos();
   const [handedOver, setHandedOver] = useState<string>();
   const [failure, setFailure] = useState<Error | null>(null);
@@ -32,7 +32,9 @@ export function useMessageDraft(repairId: string) {
 
   function revise(revision: (latest: MessageDraft) => MessageDraft) {
     if (session.store.getState().data?.outbox !== outbox) return;
-    store(revision(draftSchema.catch(NO_DRAFT).parse(settings.store.getState().values[key])));
+    store(
+      revision(messageDraftSchema.catch(NO_DRAFT).parse(settings.store.getState().values[key])),
+    );
   }
 
   function send() {

@@ -1,7 +1,15 @@
 import { useAccountData } from '@context/SessionContext';
 import type { Repair } from '@mendlane/domain';
 import { useMutation } from '@tanstack/react-query';
-import { answerEstimate, assignRepair, moveRepair, notePayment, removePayment, setReachPhone, withdrawDecision } from '@/api/repairs';
+import {
+  answerEstimate,
+  assignRepair,
+  moveRepair,
+  notePayment,
+  removePayment,
+  setReachPhone,
+  withdrawDecision,
+} from '@/api/repairs';
 
 /** Sends a change to a repair, and keeps the repair that comes back. */
 export function useRepairChange<Body>(

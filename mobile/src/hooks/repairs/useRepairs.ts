@@ -56,4 +56,3 @@ export function useRepair(id: string): Loadable<Repair> {
     ? { data: repair, error: syncError, refresh }
     : { data: undefined, error, refresh: () => refetch() };
 }
-

@@ -25,7 +25,8 @@ export const useTaskDraftBase = <Saved>(
   now: Saved,
 ) => useDraftBase(nameOf(repairId, task), schema, now);
 
-export const useTaskDraftId = (repairId: string, task: string) => useDraftId(nameOf(repairId, task));
+export const useTaskDraftId = (repairId: string, task: string) =>
+  useDraftId(nameOf(repairId, task));
 
 /** What was typed into a repair's sheets that were taken away before they were sent. */
 export function useTaskDrafts(repairId: string) {

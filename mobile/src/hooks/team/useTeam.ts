@@ -63,7 +63,7 @@ export const useResendInvite = () => useTeamChange((_, id) => resendInvite(id));
 export const useRevokeInvite = () => useTeamChange((_, id) => revokeInvite(id));
 export const useRemoveMember = () => useTeamChange(removeMember);
 export const useDismissNews = () => useTeamChange(dismissNews);
-export const useHandOver = () => useTeamChange(handOver);
+export const useHandOverShop = () => useTeamChange(handOver);
 
 export const useLeftShop = () => useStoredFlag(LEFT_SHOP);
 

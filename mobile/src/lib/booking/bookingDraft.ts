@@ -29,11 +29,11 @@ const formSchema = z.object({
   replaces: z.string().optional(),
 });
 
-export const draftSchema = formSchema.extend({
+export const bookingDraftSchema = formSchema.extend({
   /** Unfinished drafts that made way for this one, latest first. */
   setAside: z.array(formSchema).optional(),
 });
-export type BookingDraft = z.infer<typeof draftSchema>;
+export type BookingDraft = z.infer<typeof bookingDraftSchema>;
 
 export const servicesOf = ({ service }: Pick<Booking, 'service'>) =>
   service ? [service] : undefined;

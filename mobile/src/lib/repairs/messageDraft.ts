@@ -1,7 +1,7 @@
 import { photoIdOf, type NewMessage } from '@mendlane/domain';
 import * as z from 'zod';
 
-export const draftSchema = z.object({
+export const messageDraftSchema = z.object({
   id: z.string(),
   body: z.string(),
   photoPath: z.string().nullish(),
@@ -9,7 +9,7 @@ export const draftSchema = z.object({
   /** The thread's length at the last edit, so that it answers no question that came later. */
   writtenAfter: z.number().optional(),
 });
-export type MessageDraft = z.infer<typeof draftSchema>;
+export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 export const NO_DRAFT: MessageDraft = { id: '', body: '' };
 

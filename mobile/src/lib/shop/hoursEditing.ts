@@ -53,7 +53,6 @@ export const spanAfter = ([, close]: Span): Span => [
 export const copyToOpenDays = (hours: Partial<Hours>, spans: Span[]): Hours =>
   weekOf((day) => (hours[day]?.length ? spans : []));
 
-
 /** It replaces one for the very same days. */
 export const withClosure = (closures: Closure[], added: Closure): Closure[] => [
   ...closures.filter(({ from, to }) => from !== added.from || to !== added.to),

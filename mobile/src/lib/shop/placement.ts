@@ -35,7 +35,6 @@ export const correctionsSchema = z
   .partial();
 export type Corrections = z.infer<typeof correctionsSchema>;
 
-
 export interface Placement extends Geocoding {
   /** The owner's own, or the one that is saved. It stands in for `found`. */
   pin: ShopPin | null;

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { visit } from '@/lib/contact';
+import { openWebsite } from '@/lib/contact';
 import { appVersion } from '@/platform/appVersion';
 
 const GROUPS = [
@@ -49,7 +49,7 @@ export function CreditsScreen() {
               tone={tone}
               title={t(`credits.${source}.name`)}
               subtitle={t(`credits.${source}.use`)}
-              onPress={() => visit(url)}
+              onPress={() => openWebsite(url)}
             />
           ))}
         </Menu>

@@ -12,7 +12,7 @@ import { RecordCard } from '@/components/records/RecordCard';
 import { RecordSearch } from '@/components/records/RecordSearch';
 import { StatusChips } from '@/components/records/StatusChips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useShopRecords } from '@/hooks/records/useRecords';
+import { useShopRecords } from '@/hooks/records/useShopRecords';
 import { useOpenRepair } from '@/hooks/repairs/useOpenRepair';
 import { useNow } from '@/hooks/useNow';
 import { useIsInPane } from '@/hooks/usePane';

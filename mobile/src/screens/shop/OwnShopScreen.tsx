@@ -10,12 +10,12 @@ import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
 import { ListPane } from '@/components/layout/ListPane';
 import { LoadState } from '@/components/layout/LoadState';
-import { PendingApproval } from '@/components/shop/PendingApproval';
 import { PriceReviewNotice } from '@/components/shop/prices/PriceReviewNotice';
 import { PricesMenuRow } from '@/components/shop/prices/PricesMenuRow';
 import { SettingsMenu } from '@/components/shop/SettingsMenu';
 import { SetupProgress } from '@/components/shop/SetupProgress';
 import { StrandedNotice } from '@/components/shop/StrandedNotice';
+import { UnlistedNotice } from '@/components/shop/UnlistedNotice';
 import { TeamMenuRow } from '@/components/team/TeamMenuRow';
 import { TeamNews } from '@/components/team/TeamNews';
 import { Menu, MenuRow } from '@/components/ui/Menu';
@@ -30,7 +30,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
   return (
     <>
       <ShopHero shop={shop} badge={t(shop.approved ? 'ownShop.live' : 'ownShop.hidden')} />
-      {!shop.approved && <PendingApproval />}
+      {!shop.approved && <UnlistedNotice />}
       <StrandedNotice />
       {isOwner && <PriceReviewNotice shop={shop} />}
       {isOwner && <TeamNews shop={shop} />}

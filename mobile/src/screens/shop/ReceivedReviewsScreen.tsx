@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@context/SessionContext';
 import { ReceivedReview } from '@/components/discovery/reviews/ReceivedReview';
-import { ResponseSheet, type Response } from '@/components/discovery/reviews/ResponseSheet';
+import { ResponseSheet, type ReviewResponse } from '@/components/discovery/reviews/ResponseSheet';
 import { ReviewListView } from '@/components/discovery/reviews/ReviewListView';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { useReceivedReviews } from '@/hooks/discovery/useReviewList';
@@ -17,7 +17,7 @@ export function ReceivedReviewsScreen() {
   const list = useReceivedReviews(shopId, stars);
   const newIds = useReadReviews(shopId, list.data);
   // Held here, since the list reuses its cards as it scrolls.
-  const [response, setResponse] = useState<Response>();
+  const [response, setResponse] = useState<ReviewResponse>();
   return (
     <ScreenFrame title={t('reviews.title')}>
       <ReviewListView

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { IconLine } from '@/components/ui/IconLine';
 import { Pill } from '@/components/ui/Pill';
 import { TextLink } from '@/components/ui/TextLink';
-import type { Response } from './ResponseSheet';
+import type { ReviewResponse } from './ResponseSheet';
 import { ReviewCard } from './ReviewCard';
 
 interface Props {
   review: Review;
   isNew?: boolean;
-  onRespond: (response: Response) => void;
+  onRespond: (response: ReviewResponse) => void;
   onOpenRecord?: () => void;
 }
 
@@ -19,7 +19,7 @@ export function ReceivedReview({ review, isNew, onRespond, onOpenRecord }: Props
   const { t } = useTranslation();
   const { hidden, report, reply } = review;
   const state = hidden ? 'hidden' : report;
-  const open = (task: Response['task']) => () => onRespond({ task, review });
+  const open = (task: ReviewResponse['task']) => () => onRespond({ task, review });
   return (
     <ReviewCard
       review={review}

@@ -8,7 +8,7 @@ import { Menu, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useRepairReview } from '@/hooks/discovery/useReview';
 import { ReceivedReview } from './ReceivedReview';
-import { ResponseSheet, type Response } from './ResponseSheet';
+import { ResponseSheet, type ReviewResponse } from './ResponseSheet';
 import { ReviewCard } from './ReviewCard';
 
 function OwnReview({ record }: { record: Repair }) {
@@ -46,7 +46,7 @@ function OwnReview({ record }: { record: Repair }) {
 function CustomersReview({ record }: { record: Repair }) {
   const { t } = useTranslation();
   const review = useRepairReview(record.id).data?.review;
-  const [response, setResponse] = useState<Response>();
+  const [response, setResponse] = useState<ReviewResponse>();
   return (
     <>
       {review && (

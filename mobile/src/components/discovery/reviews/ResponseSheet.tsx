@@ -4,14 +4,14 @@ import { ReportSheet, WithdrawReportSheet } from './ReportSheet';
 
 const SHEETS = { reply: ReplySheet, report: ReportSheet, withdraw: WithdrawReportSheet };
 
-export interface Response {
+export interface ReviewResponse {
   task: keyof typeof SHEETS;
   /** As it was when the sheet opened, so that typed text outlasts the review's removal. */
   review: Review;
 }
 
 interface Props {
-  response: Response;
+  response: ReviewResponse;
   current: Review | null | undefined;
   onClose: () => void;
 }

@@ -20,4 +20,3 @@ export function PricesMenuRow({ shop, editable }: { shop: Shop; editable: boolea
     />
   );
 }
-

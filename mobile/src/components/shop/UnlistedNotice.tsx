@@ -11,7 +11,7 @@ const LOOKS = {
 } as const;
 
 /** Why customers can't see the shop, and whom to ask. */
-export function PendingApproval() {
+export function UnlistedNotice() {
   const { t } = useTranslation();
   const shop = useOwnShop().data;
   const about = useAbout();
