@@ -14,12 +14,12 @@ test('an approval made while no server runs clears the notice and sends one e-ma
   const page = await open(owner, { path: 'shop' });
   await expect(shown(page, 'Pending approval')).toBeVisible();
   await expect(button(page, 'hello@mendlane.test')).toBeVisible();
-  await expect(shown(page, '2 of 6 done')).toBeVisible();
+  await expect(shown(page, '3 of 7 done')).toBeVisible();
 
   await button(page, 'Add a phone number').click();
   await field(page, 'Shop phone').fill('(212) 555-0142');
   await button(page, 'Save').click();
-  await expect(shown(page, '3 of 6 done')).toBeVisible();
+  await expect(shown(page, '4 of 7 done')).toBeVisible();
   await button(page, /View as a customer/).click();
   await expect(button(page, 'Call')).toBeVisible();
   await expect(button(page, 'Book repair')).toBeHidden();

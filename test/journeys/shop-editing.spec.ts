@@ -72,6 +72,7 @@ test('setup asks which town is meant, shows it, and takes the owner’s exact po
     lng: -89.643567,
     timezone: 'America/Chicago',
     currency: 'USD',
+    warrantyDays: 0,
   });
 });
 

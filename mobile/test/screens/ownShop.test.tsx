@@ -51,8 +51,10 @@ test('the setup card counts what is missing, and leads to it', async () => {
     approved: false,
     phone: null,
     turnaroundDays: null,
+    warrantyDays: 0,
   });
-  expect(await screen.findByText('1 of 6 done')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 7 done')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Offer a warranty' })).toBeOnTheScreen();
   await press('Say how long repairs take');
   expect(await screen.findByLabelText('Turnaround note')).toBeOnTheScreen();
 });
@@ -65,7 +67,7 @@ test('a new owner’s queue leads on to the price list', async () => {
 
 test('an approved shop can put the setup card away', async () => {
   await open('shop', { phone: null });
-  expect(await screen.findByText('4 of 6 done')).toBeOnTheScreen();
+  expect(await screen.findByText('5 of 7 done')).toBeOnTheScreen();
   await press('Hide this list');
   expect(screen.queryByText('Finish setting up')).toBeNull();
 });

@@ -14,6 +14,8 @@ const BLANK: TypedShop = {
   country: region.country ?? '',
   deviceKinds: [],
   hours: HOURS_PRESETS.weekdays,
+  // Left out, it would be the API's 90 days, which the shop's page would then promise.
+  warrantyDays: 0,
 };
 
 /** A shop being set up, kept across its steps and across a restart. */

@@ -185,6 +185,7 @@ export const ownShop = {
     prices: { open: 'Preise eintragen', done: 'Preise eingetragen' },
     phone: { open: 'Telefonnummer eintragen', done: 'Telefonnummer eingetragen' },
     turnaround: { open: 'Reparaturdauer eintragen', done: 'Reparaturdauer eingetragen' },
+    warranty: { open: 'Garantie anbieten', done: 'Garantie eingetragen' },
     pin: { open: 'Pin auf den Eingang setzen', done: 'Pin am Eingang' },
     approval: { open: 'Freischaltung steht aus', done: 'Freigeschaltet' },
   },

@@ -185,6 +185,7 @@ export const ownShop = {
     prices: { open: 'Add your prices', done: 'Prices added' },
     phone: { open: 'Add a phone number', done: 'Phone number added' },
     turnaround: { open: 'Say how long repairs take', done: 'Turnaround added' },
+    warranty: { open: 'Offer a warranty', done: 'Warranty added' },
     pin: { open: 'Put the pin on your door', done: 'Pin on your door' },
     approval: { open: 'Waiting for our approval', done: 'Approved' },
   },

@@ -189,6 +189,7 @@ export const ownShop = {
     prices: { open: 'Añade tus precios', done: 'Precios añadidos' },
     phone: { open: 'Añade un teléfono', done: 'Teléfono añadido' },
     turnaround: { open: 'Indica cuánto tardas en reparar', done: 'Plazo añadido' },
+    warranty: { open: 'Ofrece una garantía', done: 'Garantía añadida' },
     pin: { open: 'Pon el marcador en tu entrada', done: 'Marcador en tu entrada' },
     approval: { open: 'Esperando nuestra aprobación', done: 'Aprobado' },
   },

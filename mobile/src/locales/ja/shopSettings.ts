@@ -180,6 +180,7 @@ export const ownShop = {
     prices: { open: '料金を登録', done: '料金を登録済み' },
     phone: { open: '電話番号を登録', done: '電話番号を登録済み' },
     turnaround: { open: '修理日数の目安を登録', done: '修理日数を登録済み' },
+    warranty: { open: '保証期間を設定', done: '保証期間を設定済み' },
     pin: { open: '入口にピンを置く', done: '入口にピンを設定済み' },
     approval: { open: 'Mendlaneの承認待ち', done: '承認済み' },
   },

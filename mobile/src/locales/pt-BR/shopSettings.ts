@@ -185,6 +185,7 @@ export const ownShop = {
     prices: { open: 'Informe seus preços', done: 'Preços informados' },
     phone: { open: 'Informe um telefone', done: 'Telefone informado' },
     turnaround: { open: 'Diga quanto tempo leva um reparo', done: 'Tempo de reparo informado' },
+    warranty: { open: 'Ofereça uma garantia', done: 'Garantia informada' },
     pin: { open: 'Marque sua porta no mapa', done: 'Porta marcada no mapa' },
     approval: { open: 'Aguardando nossa aprovação', done: 'Aprovada' },
   },
