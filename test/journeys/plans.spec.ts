@@ -38,6 +38,7 @@ test('a revised estimate needs a new answer', async ({ given, open }) => {
   const [page, staff] = [await open(customer, { path }), await open(shop.owner, { path })];
 
   await sendEstimate(staff, /Send an estimate/, '89');
+  await expect(shown(page, 'An approval can’t be taken back.')).toBeVisible();
   await button(page, 'Approve').click();
   await expect(shown(staff, '$89.00 estimate approved')).toBeVisible();
 

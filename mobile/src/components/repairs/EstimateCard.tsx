@@ -57,6 +57,9 @@ export function EstimateCard({ repair }: { repair: Repair }) {
           busy={answer.isPending}
           onPress={() => send('approved')}
         />
+        <Text variant="note" color="rose-text">
+          {t('estimate.final')}
+        </Text>
         <NeedsConnection text={t('estimate.needsConnection')} />
       </EstimateStatus>
     );
@@ -98,6 +101,9 @@ export function EstimateCard({ repair }: { repair: Repair }) {
           onPress={() => send('approved')}
         />
       </ButtonRow>
+      <Text variant="note" color="amber-text">
+        {t('estimate.final')}
+      </Text>
       <NeedsConnection text={t('estimate.needsConnection')} />
       {declining === amountMinor && (
         <ConfirmSheet

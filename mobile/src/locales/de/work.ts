@@ -60,6 +60,7 @@ export const estimate = {
   review: 'Kosten prüfen',
   approve: 'Freigeben',
   approveAfterAll: 'Doch freigeben',
+  final: 'Eine Freigabe lässt sich nicht zurücknehmen.',
   decline: 'Ablehnen',
   declineQuestion: '{{amount}} ablehnen?',
   declineHelp: 'Die Werkstatt wird informiert und kann einen neuen Kostenvoranschlag senden.',

@@ -45,6 +45,7 @@ export const estimate = {
   review: 'Review estimate',
   approve: 'Approve',
   approveAfterAll: 'Approve it after all',
+  final: 'An approval can’t be taken back.',
   decline: 'Decline',
   declineQuestion: 'Decline {{amount}}?',
   declineHelp: 'The shop will be told, and may send another estimate.',

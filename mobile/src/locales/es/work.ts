@@ -60,6 +60,7 @@ export const estimate = {
   review: 'Revisar presupuesto',
   approve: 'Aprobar',
   approveAfterAll: 'Aprobarlo ahora',
+  final: 'La aprobación no se puede retirar.',
   decline: 'Rechazar',
   declineQuestion: '¿Rechazar el presupuesto de {{amount}}?',
   declineHelp: 'Avisaremos al taller, que podrá enviarte otro.',

@@ -49,6 +49,7 @@ export const estimate = {
   review: '見積もりを確認',
   approve: '承認する',
   approveAfterAll: 'やはり承認する',
+  final: '承認後の取り消しはできません。',
   decline: '見送る',
   declineQuestion: '{{amount}}の見積もりを見送りますか？',
   declineHelp: '店舗に通知されます。改めて見積もりが届くこともあります。',

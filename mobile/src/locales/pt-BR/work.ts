@@ -52,6 +52,7 @@ export const estimate = {
   review: 'Ver orçamento',
   approve: 'Aprovar',
   approveAfterAll: 'Mudei de ideia: aprovar',
+  final: 'A aprovação não pode ser desfeita.',
   decline: 'Recusar',
   declineQuestion: 'Recusar {{amount}}?',
   declineHelp: 'A loja será avisada e pode enviar outro orçamento.',
