@@ -2,11 +2,12 @@ import assert from 'node:assert';
 import type pg from 'pg';
 
 export type Statement = pg.QueryConfig & { rowMode?: 'array' };
-type Callback = (error: Error | null, result: pg.QueryResult) => void;
+type OnResult = (result: pg.QueryResult) => void;
 
 /**
  * One transaction's statements on their way to Postgres, which runs them in order. Those that are
- * sent before any is awaited share one round trip, which costs more than most of them do.
+ * sent before any is awaited share one round trip, which costs more than most of them do. Once one
+ * fails, so do all after it, the commit included, and with its error.
  */
 export class Pipeline {
   private failure: Error | undefined;
@@ -18,21 +19,13 @@ export class Pipeline {
     return new Promise((resolve, reject) => {
       // Postgres never hears of a statement that the driver cannot encode, and would commit without it.
       if (this.failure) throw this.failure;
-      this.write(statement, (error, result) => {
-        const cause = this.failure ?? error;
-        if (cause) reject(cause);
-        else resolve(result);
-      });
+      this.write(statement, resolve, reject);
     });
   }
 
-  /** If it fails, so does all that is sent after it, the commit included, and with its error. */
-  sendAhead(statement: Statement | string, onResult?: (result: pg.QueryResult) => void): void {
-    this.write(statement, (error, result) => {
-      if (error) this.failure ??= error;
-      else onResult?.(result);
-    });
-  }
+  sendAhead(statement: Statement | string, onResult?: OnResult): void {
+this.write(statement, onResult);
+}
 
   async commit(): Promise<void> {
     const answer = this.send('commit');
@@ -45,7 +38,7 @@ export class Pipeline {
     await this.client.query('rollback');
   }
 
-  private write(statement: Statement | string, done: Callback): void {
+  private write(statement: Statement | string, onResult?: OnResult, onFailure?: (cause: Error) => void): void {
     assert(!this.ended, 'The transaction has ended, and its connection may be in other hands');
     const { stream } = this.client.connection;
     if (!stream.writableCorked) {
@@ -54,6 +47,10 @@ export class Pipeline {
         stream.uncork();
       });
     }
-    this.client.query(statement, done);
+    this.client.query(statement, (error: Error | null, result: pg.QueryResult) => {
+if (error) this.failure ??= error;
+if (this.failure) onFailure?.(this.failure);
+else onResult?.(result);
+});
   }
 }

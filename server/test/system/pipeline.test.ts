@@ -8,6 +8,7 @@ import { useServer } from '../support/server';
 
 const server = useServer();
 const CHECK_VIOLATION = { code: '23514' };
+const DIVISION_BY_ZERO = { code: '22012' };
 
 const add = prepareAhead(
   (_, { amount }: Placeholders<{ amount: unknown }>) =>
@@ -53,6 +54,15 @@ test.each(
 
   await write((trx) => add(trx, { amount: 3 }));
   expect(await readAll(server.db, {})).toEqual([{ wholeAmount: 3 }]);
+});
+
+test('statements sent together fail with the first error, which decides on a retry', async () => {
+  const divide = prepare(() => sql`select 1 / count(*) from tallies`);
+  const writing = write(async (trx) => {
+    const [, second] = await Promise.allSettled([divide(trx, {}), readAll(trx, {})]);
+    expect(second).toMatchObject({ reason: DIVISION_BY_ZERO });
+  });
+  await expect(writing).rejects.toMatchObject(DIVISION_BY_ZERO);
 });
 
 test('a value that never reaches Postgres stops the commit too', async () => {
