@@ -24,8 +24,8 @@ export class Pipeline {
   }
 
   sendAhead(statement: Statement | string, onResult?: OnResult): void {
-this.write(statement, onResult);
-}
+    this.write(statement, onResult);
+  }
 
   async commit(): Promise<void> {
     const answer = this.send('commit');
@@ -38,7 +38,11 @@ this.write(statement, onResult);
     await this.client.query('rollback');
   }
 
-  private write(statement: Statement | string, onResult?: OnResult, onFailure?: (cause: Error) => void): void {
+  private write(
+    statement: Statement | string,
+    onResult?: OnResult,
+    onFailure?: (cause: Error) => void,
+  ): void {
     assert(!this.ended, 'The transaction has ended, and its connection may be in other hands');
     const { stream } = this.client.connection;
     if (!stream.writableCorked) {
@@ -48,9 +52,9 @@ this.write(statement, onResult);
       });
     }
     this.client.query(statement, (error: Error | null, result: pg.QueryResult) => {
-if (error) this.failure ??= error;
-if (this.failure) onFailure?.(this.failure);
-else onResult?.(result);
-});
+      if (error) this.failure ??= error;
+      if (this.failure) onFailure?.(this.failure);
+      else onResult?.(result);
+    });
   }
 }

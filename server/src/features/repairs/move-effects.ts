@@ -1,7 +1,7 @@
 import { misplacedDetail, PICKUP_CODE_DIGITS, requiredDetail, type Move } from '@mendlane/domain';
 import { found, invalidField } from '../../http/refusal';
 import { randomDigits } from '../../random';
-import { handOver } from './bill/hand-over';
+import { collectionEffects } from './bill/collection-effects';
 import { intakeEffects } from './bill/intake-effects';
 import { workAfter, workEffects } from './bill/work-effects';
 import type { Effects } from './add-event';
@@ -22,7 +22,7 @@ async function particularEffects(locked: LockedRepair, move: Move): Promise<Effe
     return intakeEffects(locked, move.intake ?? {}, 'intake.photoPaths');
   if (move.to === 'ready')
     return workEffects(workAfter(locked.repair, move, locked.repair.workTerms));
-  if (move.to === 'collected') return handOver(locked, move);
+  if (move.to === 'collected') return collectionEffects(locked, move);
   return move.to === 'declined' ? { declineReason: move.declineReason } : {};
 }
 

@@ -19,7 +19,7 @@ const findNextReceipt = prepare((db, { shopId }: Placeholders<{ shopId: string }
     .where('id', '=', shopId),
 );
 
-export async function handOver(locked: LockedRepair, move: Move): Promise<Effects> {
+export async function collectionEffects(locked: LockedRepair, move: Move): Promise<Effects> {
   const { trx, repair, now } = locked;
   const { pickupCode, dueMinor = repair.dueMinor } = move;
   if (pickupCode && tidyCode(pickupCode) !== repair.pickupCode) {
