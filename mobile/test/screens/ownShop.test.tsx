@@ -1,6 +1,6 @@
 import { addDaysToDate, dateInZone, instantInZone, type Shop } from '@mendlane/domain';
-import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, ScrollView } from 'react-native';
 import { anOwner, aRepair, aShop } from '../support/fixtures';
 import type { World } from '../support/given';
 import { renderApp } from '../support/renderApp';
@@ -112,4 +112,14 @@ test('hours that run into the next day are named, and hold up saving', async () 
 
   await press('Weekdays');
   expect(screen.queryByText(/overlaps|Check the hours/)).toBeNull();
+});
+
+test('scrolling the price list ends the typing, which a reused row would take over', async () => {
+  const price = { kind: 'laptop', service: 'screen', model: null, fromMinor: 9900, minutes: null };
+  server.on('GET /shops/:id/prices', { currency: 'USD', items: [price] });
+  await open('shop/prices');
+  await screen.findByDisplayValue('99.00');
+  const scrollers = screen.UNSAFE_getAllByType(ScrollView);
+  const list = scrollers.findLast((each) => within(each).queryByDisplayValue('99.00'));
+  expect(list?.props.keyboardDismissMode).toBe('on-drag');
 });

@@ -50,6 +50,8 @@ export function VirtualList<Row>({
       // A card that arrives at the top should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A row that scrolls away is reused for another, and would take its focused field along.
+      keyboardDismissMode={holdsFields ? 'on-drag' : 'none'}
     />
   );
 }
