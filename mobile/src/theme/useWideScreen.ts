@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { Dimensions, Platform, useWindowDimensions } from 'react-native';
 
 const [WIDE_FROM, THREAD_FROM, THREE_FROM] = [900, 1024, 1200];
@@ -25,12 +25,22 @@ export function useWideScreen(): boolean {
 
 /** How a wide window is shared out. */
 export function usePaneWidths() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return {
     list: width >= THREE_FROM ? 430 : 360,
     /** The list of shops, a shop and the map. */
     fitsThree: width >= THREE_FROM,
-    /** Beside a repair's facts, and under a head that does not scroll. */
-    fitsThread: width >= THREAD_FROM && height >= THREAD_FROM_HEIGHT * fontScale,
   };
+}
+
+/**
+ * Whether a repair's thread fits beside its facts, and a head that does not scroll above both.
+ * A browser's keyboard takes height. The thread stays put then, or its field would lose the focus.
+ */
+export function useThreadRoom() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const fitsHead = width >= THREAD_FROM && height >= THREAD_FROM_HEIGHT * fontScale;
+  const [fittedWidth, setFittedWidth] = useState(fitsHead ? width : null);
+  if (fitsHead && fittedWidth !== width) setFittedWidth(width);
+  return { fitsThread: fitsHead || fittedWidth === width, fitsHead };
 }

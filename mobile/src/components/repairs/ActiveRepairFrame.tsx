@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { BackButton } from '@/components/layout/BackButton';
 import { Readable } from '@/components/updates/Readable';
 import { useIsInPane } from '@/hooks/usePane';
-import { usePaneWidths } from '@/theme/useWideScreen';
+import { useThreadRoom } from '@/theme/useWideScreen';
 import { CallButton } from './CallButton';
 import { RepairBand } from './RepairBand';
 import { RepairFrame } from './RepairFrame';
@@ -29,8 +29,9 @@ interface Props {
 /** A repair that is under way. Its thread follows the facts or, given the room, lies beside them. */
 export function ActiveRepairFrame({ repair, side, now, chips, moves, composer, children }: Props) {
   const { t } = useTranslation();
-  const { fitsThread } = usePaneWidths();
+  const { fitsThread, fitsHead } = useThreadRoom();
   const twoColumns = useIsInPane() && fitsThread;
+  const headPinned = twoColumns && fitsHead;
   const other = side === 'staff' ? { ...repair.customer, phone: phoneToCall(repair) } : repair.shop;
   const call = <CallButton phone={other.phone} label={t(`record.call.${side}`)} />;
   const head = (
@@ -64,10 +65,10 @@ export function ActiveRepairFrame({ repair, side, now, chips, moves, composer, c
       side={side}
       title={repair.reference}
       titleAction={call}
-      spread={twoColumns ? { head, aside } : undefined}
+      spread={twoColumns ? { head: headPinned ? head : undefined, aside } : undefined}
       footer={footer}
     >
-      {!twoColumns && (
+      {!headPinned && (
         <>
           <Readable list="events">
             <RepairHero repair={repair} subtitle={other.name} now={now} />
