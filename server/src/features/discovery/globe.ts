@@ -26,6 +26,9 @@ const MARGIN = 1e-9;
 interface Patch {
   centre: Vector;
   radius: number;
+  /** Along the axis. A long, thin patch has a wide ball, and these rule out most of that. */
+  lowest: number;
+  highest: number;
 }
 
 /** Points on that globe. Give neighbours together, and a visit passes over whole patches of them. */
@@ -43,8 +46,15 @@ export class Globe {
     this.count = Math.max(this.count, at + 1);
     const vector = toVector(point);
     this.vectors.set(vector, at * 3);
-    const patch = (this.patches[Math.floor(at / PATCH_POINTS)] ??= { centre: vector, radius: 0 });
+    const patch = (this.patches[Math.floor(at / PATCH_POINTS)] ??= {
+      centre: vector,
+      radius: 0,
+      lowest: 1,
+      highest: -1,
+    });
     patch.radius = Math.max(patch.radius, chordTo(patch.centre, ...vector) + MARGIN);
+    patch.lowest = Math.min(patch.lowest, vector[2] - MARGIN);
+    patch.highest = Math.max(patch.highest, vector[2] + MARGIN);
   }
 
   dropLast(): void {
@@ -55,13 +65,13 @@ export class Globe {
   visit(origin: Point, chord: number, visitor: (at: number, distance: number) => number): void {
     const { vectors, count } = this;
     const from = toVector(origin);
-    const outwards = this.patches
-      .map(({ centre, radius }, at) => ({
-        first: at * PATCH_POINTS,
-        nearest: chordTo(from, ...centre) - radius,
-      }))
-      .filter(({ nearest }) => nearest <= chord)
-      .sort((a, b) => a.nearest - b.nearest);
+    const outwards: { first: number; nearest: number }[] = [];
+    this.patches.forEach(({ centre, radius, lowest, highest }, at) => {
+      const toBall = chordTo(from, centre[0], centre[1], centre[2]) - radius;
+      const nearest = Math.max(toBall, lowest - from[2], from[2] - highest);
+      if (nearest <= chord) outwards.push({ first: at * PATCH_POINTS, nearest });
+    });
+    outwards.sort((a, b) => a.nearest - b.nearest);
 
     let reach = chord;
     for (const { first, nearest } of outwards) {
