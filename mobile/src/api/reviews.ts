@@ -12,24 +12,28 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { removeIfPresent, request } from './client';
+import { repairUrl } from './repairs';
+import { shopUrl } from './shops';
 
-const reviewUrl = (repairId: string) => `/repairs/${encodeURIComponent(repairId)}/review`;
+const reviewUrl = (repairId: string) => `${repairUrl(repairId)}/review`;
 
 export const fetchShopReviews = (shopId: string, params: Partial<ReviewQuery>) =>
-  request(reviewPageSchema, { url: `/shops/${encodeURIComponent(shopId)}/reviews`, params });
+  request(reviewPageSchema, { url: `${shopUrl(shopId)}/reviews`, params });
 
 export const fetchReceivedReviews = (shopId: string, params: Partial<ReviewQuery>) =>
-  request(receivedReviewPageSchema, { url: `/shops/${shopId}/received-reviews`, params });
+  request(receivedReviewPageSchema, { url: `${shopUrl(shopId)}/received-reviews`, params });
 
 export async function fetchUnreadReviews(shopId: string): Promise<string[]> {
-  const { items } = await request(unreadReviewsSchema, { url: `/shops/${shopId}/unread-reviews` });
+  const { items } = await request(unreadReviewsSchema, {
+    url: `${shopUrl(shopId)}/unread-reviews`,
+  });
   return items.map(({ id }) => id);
 }
 
 export const markReviewsRead = (shopId: string, ids: string[]) =>
   request(z.unknown(), {
     method: 'POST',
-    url: `/shops/${shopId}/reviews/read`,
+    url: `${shopUrl(shopId)}/reviews/read`,
     data: { ids },
     repeatable: true,
   });

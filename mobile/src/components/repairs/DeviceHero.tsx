@@ -5,14 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { useTextRoom } from '@/theme/useTextRoom';
 import { Stepper } from './Stepper';
 
-interface DeviceProps {
+interface Props {
   device: Omit<TypedDevice, 'id'>;
   subtitle: string;
   status: string;
   stage: number;
 }
 
-export function DeviceHero({ device, subtitle, status, stage }: DeviceProps) {
+export function DeviceHero({ device, subtitle, status, stage }: Props) {
   const room = useTextRoom(128);
   return (
     <Hero>

@@ -8,7 +8,7 @@ import { describeReadyBy } from '@/lib/repairs/readyBy';
 import { STATUS_LOOKS } from '@/lib/repairs/repairStages';
 import { Stepper } from './Stepper';
 
-interface BandProps {
+interface Props {
   repair: Repair;
   /** The other side. */
   other: { name: string; phone: string | null };
@@ -16,7 +16,7 @@ interface BandProps {
 }
 
 /** The hero as one low row across two columns. It is also their title. */
-export function RepairBand({ repair, other, now }: BandProps) {
+export function RepairBand({ repair, other, now }: Props) {
   const { t } = useTranslation();
   const facts = [other.name, other.phone && formatPhone(other.phone), repair.reference];
   return (

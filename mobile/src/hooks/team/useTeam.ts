@@ -13,6 +13,7 @@ import {
   sendInvite,
 } from '@/api/team';
 import { loadable, type Loadable } from '@/hooks/loadable';
+import { shopKey } from '@/hooks/useShops';
 import { useStoredFlag } from '@/hooks/useStoredSetting';
 import { LEFT_SHOP } from '@/offline/settings';
 
@@ -33,7 +34,7 @@ export function useTeam({ watching = false } = {}): Loadable<Team> {
     if (!overtaken.aborted && user?.shopId === id && shopRole && shopRole !== user.shopRole) {
       await session.setUser({ ...user, shopRole });
       // A new owner is asked to check the shop's details, which must be today's.
-      void queryClient.invalidateQueries({ queryKey: ['shop', id] });
+      void queryClient.invalidateQueries({ queryKey: shopKey(id) });
     }
     return team;
   }
