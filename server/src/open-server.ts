@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import { buildApp } from './app';
 import { Changes } from './db/changes';
 import { createDatabase, type Db } from './db/database';
@@ -5,6 +6,7 @@ import { LockWaits } from './db/lock-waits';
 import { migrate } from './db/migrate';
 import { BRIEF_STATEMENTS, createPool } from './db/pool';
 import { untilDatabaseSilent } from './db/probe';
+import { readSchemaState, refuseRunningServers } from './db/schema-version';
 import { withSetupLock } from './db/setup-lock';
 import { SharedPool } from './db/shared-pool';
 import { loadPlaces } from './features/discovery/places/load';
@@ -87,7 +89,11 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   }
 
   /** On connections of its own, which wait for a lock as long as it takes. */
-  async function setUp() {
+  async function setUp(lockHolder: pg.ClientBase) {
+    const schema = await readSchemaState(lockHolder);
+    if (schema === 'older') await refuseRunningServers(lockHolder);
+    if (schema !== 'current') log.info({ schema }, 'preparing the database');
+
     const patient = createDatabase(createPool(settings, onLost));
     try {
       await migrate(patient);

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@mendlane/domain';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { withConnection } from '../db/connection';
+import { readSchemaState, refuseOlderSchema } from '../db/schema-version';
 import { expiryWarning, readCertificate } from '../http/certificate';
 import { readSettings, type Environment, type Settings } from '../settings';
 import { runAll, type Finding } from './run';
@@ -14,7 +15,13 @@ interface Source {
 }
 
 const select = <Row extends object>({ settings }: Source, text: string, ...values: Date[]) =>
-  withConnection(settings.DATABASE_URL, async (db) => (await db.query<Row>(text, values)).rows);
+  withConnection(settings.DATABASE_URL, async (client) => {
+    const schema = await readSchemaState(client);
+    if (schema === 'empty')
+      throw new Error('The database is empty until `mendlane serve` has run.');
+    refuseOlderSchema(schema);
+    return (await client.query<Row>(text, values)).rows;
+  });
 
 const ago = ({ now }: Source, ms: number) => subMilliseconds(now, ms);
 

@@ -5,7 +5,7 @@ import { listen } from './listen';
 import type { DatabaseSettings } from './pool';
 import { Watch } from './watch';
 
-const CHANNEL = 'mendlane_changes';
+export const CHANNEL = 'mendlane_changes';
 // Postgres takes 8,000 bytes, and a key is a UUID.
 const KEYS_A_NOTIFICATION = 200;
 const BETWEEN_NOTIFICATIONS_MS = 10;

@@ -11,6 +11,9 @@ interface Listener {
   onLost: (error: unknown) => void;
 }
 
+export const listenStatement = (channel: string): string =>
+  `listen ${pg.escapeIdentifier(channel)}`;
+
 /** Keeps a connection of its own listening on a channel. Returns the way to stop. */
 export async function listen(
   url: string,
@@ -32,7 +35,7 @@ export async function listen(
     });
     try {
       await attempt.connect();
-      await attempt.query(`listen ${pg.escapeIdentifier(channel)}`);
+      await attempt.query(listenStatement(channel));
       onListening();
     } catch (error) {
       onLost(error);

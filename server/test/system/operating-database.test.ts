@@ -1,12 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { devNull, tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { findPostgresPrograms } from '../../../test/support/installed-postgres';
 import { startTestPostgres } from '../../../test/support/postgres';
+import { readStatus } from '../../src/check/status';
+import { runImport } from '../../src/features/discovery/places/import-command';
 import { createClient } from '../support/client';
-import { isEmbedded } from '../support/database';
+import { DATA_DIR, isEmbedded } from '../support/database';
 import { printed } from '../support/manual';
 import { openShop, reread } from '../support/repairs';
 import { useServer } from '../support/server';
@@ -30,15 +32,28 @@ async function setUpDatabase() {
 }
 
 test.skipIf(isEmbedded)(
-  'the page’s role can migrate, and a newer database is refused',
+  'the page’s role can migrate, and another release’s database is refused',
   async () => {
     const DATABASE_URL = await setUpDatabase();
-    await (await server.startOnEmpty(DATABASE_URL)).close();
+    const status = async () =>
+      (await readStatus({ ...server.environment(), DATABASE_URL }))[0].detail;
+    expect(await status()).toContain('The database is empty');
+
+    const running = await server.startOnEmpty(DATABASE_URL);
+    expect(server.logs.join()).toContain('preparing the database');
     expect(psql(DATABASE_URL, 'show is_superuser')).toBe('off');
     expect(psql(DATABASE_URL, 'select count(*) from shops_awaiting_approval')).toBe('0');
 
+    psql(DATABASE_URL, `delete from kysely_migration where name > '0014'`);
+    await expect(server.startAnother({ DATABASE_URL })).rejects.toThrow('Stop it on every machine');
+    await running.close();
+    expect(await status()).toContain('an older release’s');
+    await expect(
+      runImport(devNull, { DATABASE_URL, DATABASE_POOL_SIZE: 1 }, DATA_DIR),
+    ).rejects.toThrow('an older release’s');
+
     psql(DATABASE_URL, `insert into kysely_migration values ('9999-later', '2999-01-01')`);
-    await expect(server.startAnother({ DATABASE_URL })).rejects.toThrow('could not be prepared');
+    await expect(server.startAnother({ DATABASE_URL })).rejects.toThrow('A newer release');
   },
 );
 

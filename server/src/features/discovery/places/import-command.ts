@@ -1,6 +1,7 @@
 import { createDatabase } from '../../../db/database';
 import { migrate } from '../../../db/migrate';
 import { createPool, type DatabaseSettings } from '../../../db/pool';
+import { readSchemaState, refuseOlderSchema } from '../../../db/schema-version';
 import { withSetupLock } from '../../../db/setup-lock';
 import { countryName } from './countries';
 import { importPostcodes, type Progress } from './import';
@@ -30,7 +31,8 @@ export async function runImport(
   const db = createDatabase(createPool(settings, () => undefined));
   try {
     console.error('Preparing the database…');
-    await withSetupLock(settings.DATABASE_URL, async () => {
+    await withSetupLock(settings.DATABASE_URL, async (lockHolder) => {
+      refuseOlderSchema(await readSchemaState(lockHolder));
       await migrate(db);
       await loadPlaces(db, dataDir);
     });
