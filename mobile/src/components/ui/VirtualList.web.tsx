@@ -9,6 +9,13 @@ function EndOfRows({ onDrawn }: { onDrawn?: () => void }) {
   return null;
 }
 
+type ItemProps<Row> = Pick<VirtualListProps<Row>, 'renderItem'> & { item: Row };
+
+/** A component, so that a row is not drawn again each time the list measures or scrolls. */
+function Item<Row>({ item, renderItem }: ItemProps<Row>) {
+  return <>{renderItem({ item })}</>;
+}
+
 /**
  * In a browser, a screen under another has no size. FlashList and FlatList both take its rows for
  * flat and lose their place, and FlashList's recycled rows also scramble the Tab and reading order.
@@ -58,7 +65,7 @@ export function VirtualList<Row>(props: VirtualListProps<Row>) {
             <View key="">{props.ListHeaderComponent}</View>
           ) : (
             <View key={keyExtractor(row)} className={index < leading.length ? 'web:visible' : ''}>
-              {renderItem({ item: row })}
+              <Item item={row} renderItem={renderItem} />
               {index === data.length && <EndOfRows key={index} onDrawn={onEndReached} />}
             </View>
           )
