@@ -1,4 +1,4 @@
-import { addDaysToDate, addMonthsToDate, dateInZone, DAY_MS } from '../time/zones';
+import { addDaysToDate, addMonthsToDate, dateInZone, DAY_MS, wallClock } from '../time/zones';
 
 /** A shop's default or a repair's own. Months count where there are any. */
 export interface WarrantyLength {
@@ -27,6 +27,7 @@ interface Warranted {
 /** 0 on its last day; null when there is no warranty or it has ended. */
 export function warrantyDaysLeft({ warrantyUntil, shop }: Warranted, now: Date): number | null {
   if (warrantyUntil === null) return null;
-  const days = (Date.parse(warrantyUntil) - Date.parse(dateInZone(now, shop.timezone))) / DAY_MS;
+  const today = Math.floor(wallClock(now, shop.timezone).getTime() / DAY_MS);
+  const days = Date.parse(warrantyUntil) / DAY_MS - today;
   return days < 0 ? null : days;
 }

@@ -1,11 +1,11 @@
 import { useAccountData } from '@context/SessionContext';
 import { isClosed, isVoided, type Repair } from '@mendlane/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchRepair } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
+import type { Repairs } from '@/offline/merge';
 
 const newestFirst = (repairs: Repair[]): Repair[] =>
   repairs
@@ -13,27 +13,35 @@ const newestFirst = (repairs: Repair[]): Repair[] =>
     .sort((a, b) => b.at - a.at)
     .map(({ repair }) => repair);
 
-function useRepairList({ closed }: { closed: boolean }): Loadable<Repair[]> {
+type Lists = Record<'active' | 'closed', Repair[]>;
+
+// Every render of every reader asks for these, so they are made once for each state of the replica.
+const madeLists = new WeakMap<Repairs, Lists>();
+
+function listsOf(repairs: Repairs): Lists {
+  const pick = (closed: boolean) =>
+    newestFirst([...repairs.values()].filter((repair) => isClosed(repair.status) === closed && !isVoided(repair)));
+  const lists = madeLists.get(repairs) ?? { active: pick(false), closed: pick(true) };
+  madeLists.set(repairs, lists);
+  return lists;
+}
+
+function useRepairList(name: keyof Lists): Loadable<Repair[]> {
   const { replica, syncStatus, refresh } = useAccountData();
   const error = useStore(syncStatus, (status) => status.error);
   const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
   const listed = useStore(
     replica.store,
-    useShallow(({ repairs }) =>
-      [...repairs.values()].filter(
-        (repair) => isClosed(repair.status) === closed && !isVoided(repair),
-      ),
-    ),
+    useShallow(({ repairs }) => listsOf(repairs)[name]),
   );
-  const data = useMemo(() => (known ? newestFirst(listed) : undefined), [known, listed]);
-  return { data, error, refresh };
+  return { data: known ? listed : undefined, error, refresh };
 }
 
 /** Active repairs, the last updated first. */
-export const useRepairs = () => useRepairList({ closed: false });
+export const useRepairs = () => useRepairList('active');
 
 /** Closed repairs, the last closed first. */
-export const useHistory = () => useRepairList({ closed: true });
+export const useHistory = () => useRepairList('closed');
 
 export function useRepair(id: string): Loadable<Repair> {
   const { replica, outbox, syncStatus, refresh } = useAccountData();

@@ -1,8 +1,8 @@
 import type { Repair } from '@mendlane/domain';
-import { ACTIVE_STATUSES } from '@mendlane/domain';
+import { ACTIVE_STATUSES, wallClock } from '@mendlane/domain';
 import { t } from 'i18next';
 import { groupByTitle, type Group } from '@/lib/groups';
-import { formatClosing } from '@/lib/records/recordFacts';
+import { closingOf, formatClosing } from '@/lib/records/recordFacts';
 import { unansweredEstimate } from './estimates';
 import { dropOffTrouble } from './visit';
 
@@ -41,8 +41,13 @@ export const groupForCustomer = <Queued extends { state: 'pending' | 'refused' }
     ],
   }));
 
+function closingMonth(record: Repair): number {
+  const closing = wallClock(closingOf(record), record.shop.timezone);
+  return closing.getUTCFullYear() * 12 + closing.getUTCMonth();
+}
+
 export const groupByClosingMonth = (records: Repair[]): Group<Repair>[] =>
-  groupByTitle(records, (record) => formatClosing(record, 'month'));
+  groupByTitle(records, (record) => formatClosing(record, 'month'), closingMonth);
 
 const BENCH_STATUSES = ACTIVE_STATUSES.filter((status) => status !== 'submitted');
 

@@ -7,7 +7,7 @@ import { region } from '@/platform/region';
 
 const DAY_ZERO = '1970-01-01';
 
-const dayNumber = (at: number) => Math.floor((at + zoneOffset(at, region.timezone)) / DAY_MS);
+const dayNumber = ({ at }: Update) => Math.floor((at + zoneOffset(at, region.timezone)) / DAY_MS);
 
 export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
   const today = dateInZone(now, region.timezone);
@@ -16,9 +16,5 @@ export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
     if (date === addDaysToDate(today, -1)) return t('updates.yesterday');
     return formatDate(date, date.startsWith(today.slice(0, 4)) ? 'longDate' : 'date');
   };
-  // Naming a day is slow, so it is done once a group.
-  return groupByTitle(updates, ({ at }) => String(dayNumber(at))).map(({ title, items }) => ({
-    title: nameOf(addDaysToDate(DAY_ZERO, Number(title))),
-    items,
-  }));
+  return groupByTitle(updates, (update) => nameOf(addDaysToDate(DAY_ZERO, dayNumber(update))), dayNumber);
 }
