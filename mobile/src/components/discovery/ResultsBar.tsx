@@ -7,7 +7,6 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SheetSeries } from '@/components/ui/Overlay';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { ServiceSheet } from './NeedSheets';
 import { OriginSheet } from './OriginSheet';
@@ -70,8 +69,7 @@ function SortSheet({ onClose }: { onClose: () => void }) {
 /** "10 shops near Berlin", with the controls for the origin and the order. */
 export function ResultsBar({ nearby }: { nearby: number | undefined }) {
   const { t } = useTranslation();
-  const { origin } = useOrigin();
-  const { sort } = useShopFilters();
+  const { origin, sort } = useShopFilters();
   const [sheet, setSheet] = useState<'origin' | 'sort'>();
   const close = () => setSheet(undefined);
 

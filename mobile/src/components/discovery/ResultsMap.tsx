@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShopMap } from '@/components/discovery/map/ShopMap';
@@ -7,8 +8,7 @@ import { useOpenId } from '@/hooks/usePane';
 import { ClusterSheet } from './ClusterSheet';
 import { MapButton } from './MapButton';
 
-/** The shared search as a map. */
-export function ResultsMap({ className }: { className: string }) {
+function MappedShops() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openId = useOpenId();
@@ -17,8 +17,29 @@ export function ResultsMap({ className }: { className: string }) {
     onSelect: ({ id }) => openId && navigation.navigate('ShopDetail', { shopId: id }),
   });
   return (
-    <View className={`overflow-hidden rounded-hero border border-hairline bg-well ${className}`}>
+    <>
       {map && <ShopMap {...map} label={t('explore.label')} />}
+      {chooser && <ClusterSheet {...chooser} />}
+    </>
+  );
+}
+
+interface Props {
+  /** While the list that it heads has no answer. */
+  waits?: boolean;
+  className: string;
+}
+
+/** The shared search as a map, drawn just after the first cards have been shown. */
+export function ResultsMap({ waits = false, className }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [wasAnswered, setWasAnswered] = useState(!waits);
+  if (!waits && !wasAnswered) setWasAnswered(true);
+  const isDue = useDeferredValue(wasAnswered, false);
+  return (
+    <View className={`overflow-hidden rounded-hero border border-hairline bg-well ${className}`}>
+      {isDue && <MappedShops />}
       <View className="absolute bottom-2.5 right-2.5">
         <MapButton
           icon="expand-outline"
@@ -26,7 +47,6 @@ export function ResultsMap({ className }: { className: string }) {
           onPress={() => navigation.navigate('ShopsMap')}
         />
       </View>
-      {chooser && <ClusterSheet {...chooser} />}
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { hashKey } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { CardList } from '@/components/layout/CardList';
 import { NextPage } from '@/components/layout/NextPage';
-import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useSelectedShop } from '@/hooks/discovery/useSelectedShop';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
 import { useShopResults } from '@/hooks/discovery/useShopResults';
@@ -20,8 +19,7 @@ import { ShopCard } from './ShopCard';
 export function ShopList({ withMap }: { withMap: boolean }) {
   const navigation = useNavigation();
   const now = useNow();
-  const { origin, settled } = useOrigin();
-  const { filters, sort } = useShopFilters();
+  const { filters, sort, origin, settled } = useShopFilters();
   const { selected } = useSelectedShop();
   const results = useShopResults();
   const { data: shops, nearby, savedAt, expectingFix } = results;
@@ -54,7 +52,7 @@ export function ShopList({ withMap }: { withMap: boolean }) {
       header={
         settled && (
           <View className="-mt-3 gap-2.5">
-            {needsOrigin ? <LocationPrompt /> : withMap && <ResultsMap className="h-[200px]" />}
+            {needsOrigin ? <LocationPrompt /> : withMap && <ResultsMap waits={!shops && !results.error} className="h-[200px]" />}
             <ResultsBar nearby={nearby} />
             {savedAt ? (
               <SavedShopsNote results={results} savedAt={savedAt} />

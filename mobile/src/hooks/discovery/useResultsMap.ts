@@ -4,7 +4,6 @@ import { useState } from 'react';
 import type { Frame } from '@/lib/discovery/mapCamera';
 import { centredOn, diagonalKm, firstView, holds } from '@/lib/discovery/mapFraming';
 import type { MapViewChange } from '@/lib/discovery/mapProps';
-import { useOrigin } from './useOrigin';
 import { usePins } from './usePins';
 import { useSelectedShop } from './useSelectedShop';
 import { useShopFilters } from './useShopFilters';
@@ -33,13 +32,12 @@ interface Options {
  * screen it follows its cards, and stays put when its own area is searched.
  */
 export function useResultsMap({ fullScreen = false, openId, onSelect }: Options = {}) {
-  const { origin } = useOrigin();
   const results = useShopResults();
   const { data: shops, error, savedAt } = results;
   const selection = useSelectedShop();
   const opened = shops?.find(({ id }) => id === openId);
   const selected = opened ?? selection.selected;
-  const { filters } = useShopFilters();
+  const { filters, origin } = useShopFilters();
   const [frame, setFrame] = useState<Frame>();
   const [view, setView] = useState<MapViewChange>();
   const [moved, setMoved] = useState(false);

@@ -27,7 +27,7 @@ export function useNeed() {
 
 /** The one set of filters behind the list and the map. */
 export function useShopFilters() {
-  const { origin, settled } = useOrigin();
+  const { origin, locationState, settled } = useOrigin();
   const [stored, store] = useStoredChoices();
   const [typedName, setName] = useSessionValue<string>('shopName');
   const choices: ShopChoices = { ...stored, name: typedName ?? undefined };
@@ -50,6 +50,8 @@ export function useShopFilters() {
     /** Without an origin, shops go by name. */
     sort: origin ? possibleSort : undefined,
     active: activeFilters(filters),
+    origin,
+    locationState,
     settled,
     change,
     clear: () => choose({ sort: choices.sort }),

@@ -1,6 +1,5 @@
 import { listOf } from '@mendlane/domain';
 import { useHasLasted } from './useHasLasted';
-import { useOrigin } from './useOrigin';
 import { useShopFilters } from './useShopFilters';
 import { useShopSearch, type FoundShops } from './useShopSearch';
 
@@ -13,8 +12,7 @@ export interface ShopResults extends FoundShops {
 }
 
 export function useShopResults(): ShopResults {
-  const { origin, locationState } = useOrigin();
-  const { filters, sort, settled } = useShopFilters();
+  const { filters, sort, origin, locationState, settled } = useShopFilters();
   const locating = !origin && locationState === 'locating';
   const expectingFix = !useHasLasted(locating && 'fix', FIX_GRACE_MS) && locating;
   return { ...useShopSearch(listOf(filters, sort), settled && !expectingFix), expectingFix };
