@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Waits for fonts, pictures and fades, and for the layout that follows them. */
+/** Waits for what lies below the fold, for fonts, pictures and fades, and then for the layout. */
 export const settle = (page: Page) =>
   page.evaluate(async () => {
+    while (document.querySelector('[data-testid=below-fold]'))
+      await new Promise(requestAnimationFrame);
     const ending = document
       .getAnimations()
       .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);

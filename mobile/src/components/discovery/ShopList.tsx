@@ -52,7 +52,11 @@ export function ShopList({ withMap }: { withMap: boolean }) {
       header={
         settled && (
           <View className="-mt-3 gap-2.5">
-            {needsOrigin ? <LocationPrompt /> : withMap && <ResultsMap waits={!shops && !results.error} className="h-[200px]" />}
+            {needsOrigin ? (
+              <LocationPrompt />
+            ) : (
+              withMap && <ResultsMap waits={!shops && !results.error} className="h-[200px]" />
+            )}
             <ResultsBar nearby={nearby} />
             {savedAt ? (
               <SavedShopsNote results={results} savedAt={savedAt} />

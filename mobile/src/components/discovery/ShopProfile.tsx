@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
@@ -37,25 +38,27 @@ export function ShopProfile({ shop, origin, sought, onBook }: Props) {
       <AboutShop shop={shop} />
       <ShopPrices shop={shop} sought={sought} onBook={onBook} />
       <ShopReviews shop={shop} />
-      <ShopPhotos shop={shop} />
-      <Section title={t('shop.repairs')}>
-        <Card>
-          <Grid columns={kinds.length === 5 ? 5 : 4}>
-            {kinds.map((kind) => (
-              <View key={kind} className="-mx-1 items-center gap-1.5">
-                <IconTile icon={KIND_ICONS[kind]} />
-                <Text variant="caption">{t(`kinds.many.${kind}`)}</Text>
-              </View>
-            ))}
-          </Grid>
-        </Card>
-      </Section>
-      <Section title={t('shop.hours')}>
-        <WeekHours shop={shop} now={now} />
-      </Section>
-      <ComingClosures shop={shop} now={now} />
-      <Turnaround shop={shop} />
-      <ShopLocation shop={shop} />
+      <BelowFold>
+        <ShopPhotos shop={shop} />
+        <Section title={t('shop.repairs')}>
+          <Card>
+            <Grid columns={kinds.length === 5 ? 5 : 4}>
+              {kinds.map((kind) => (
+                <View key={kind} className="-mx-1 items-center gap-1.5">
+                  <IconTile icon={KIND_ICONS[kind]} />
+                  <Text variant="caption">{t(`kinds.many.${kind}`)}</Text>
+                </View>
+              ))}
+            </Grid>
+          </Card>
+        </Section>
+        <Section title={t('shop.hours')}>
+          <WeekHours shop={shop} now={now} />
+        </Section>
+        <ComingClosures shop={shop} now={now} />
+        <Turnaround shop={shop} />
+        <ShopLocation shop={shop} />
+      </BelowFold>
     </>
   );
 }

@@ -20,7 +20,11 @@ const madeLists = new WeakMap<Repairs, Lists>();
 
 function listsOf(repairs: Repairs): Lists {
   const pick = (closed: boolean) =>
-    newestFirst([...repairs.values()].filter((repair) => isClosed(repair.status) === closed && !isVoided(repair)));
+    newestFirst(
+      [...repairs.values()].filter(
+        (repair) => isClosed(repair.status) === closed && !isVoided(repair),
+      ),
+    );
   const lists = madeLists.get(repairs) ?? { active: pick(false), closed: pick(true) };
   madeLists.set(repairs, lists);
   return lists;

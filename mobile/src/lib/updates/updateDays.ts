@@ -16,5 +16,9 @@ export function groupByDay(updates: Update[], now: Date): Group<Update>[] {
     if (date === addDaysToDate(today, -1)) return t('updates.yesterday');
     return formatDate(date, date.startsWith(today.slice(0, 4)) ? 'longDate' : 'date');
   };
-  return groupByTitle(updates, (update) => nameOf(addDaysToDate(DAY_ZERO, dayNumber(update))), dayNumber);
+  return groupByTitle(
+    updates,
+    (update) => nameOf(addDaysToDate(DAY_ZERO, dayNumber(update))),
+    dayNumber,
+  );
 }

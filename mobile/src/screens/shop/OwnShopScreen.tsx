@@ -18,6 +18,7 @@ import { StrandedNotice } from '@/components/shop/StrandedNotice';
 import { UnlistedNotice } from '@/components/shop/UnlistedNotice';
 import { TeamMenuRow } from '@/components/team/TeamMenuRow';
 import { TeamNews } from '@/components/team/TeamNews';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Menu, MenuRow } from '@/components/ui/Menu';
 import { useOpensScreen } from '@/hooks/usePane';
 import { useOwnShop } from '@/hooks/useShops';
@@ -63,8 +64,10 @@ function ShopOverview({ shop }: { shop: Shop }) {
           {...opens('ShopPreview')}
         />
       </Menu>
-      <PrintingMenu shop={shop} />
-      <SettingsMenu shop={shop} editable={isOwner} />
+      <BelowFold>
+        <PrintingMenu shop={shop} />
+        <SettingsMenu shop={shop} editable={isOwner} />
+      </BelowFold>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ShopReport } from '@mendlane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Chip, ChipWrap } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -85,11 +86,15 @@ export function ReportView({ report, today }: { report: ShopReport; today: strin
         )}
         <ReportHero {...shown} />
         <Takings {...shown} />
-        <Rankings report={report} />
+        <BelowFold>
+          <Rankings report={report} />
+        </BelowFold>
       </View>
       <View style={column} className="gap-3.5">
-        <RepairFigures {...shown} />
-        <MoneyFigures {...shown} />
+        <BelowFold>
+          <RepairFigures {...shown} />
+          <MoneyFigures {...shown} />
+        </BelowFold>
       </View>
     </View>
   );
