@@ -3,15 +3,16 @@ import { assert } from 'vitest';
 import { inRoot } from '../../../scripts/paths';
 
 const OPERATING = readFileSync(inRoot('docs/operating.md'), 'utf8');
+const ADMIN = readFileSync(inRoot('docs/admin.md'), 'utf8');
 
-/** The page's code blocks, each known by the comment that opens it. */
-export const BLOCKS = [...OPERATING.matchAll(/^```(\w+)\n(.*?)^```/gms)].map(
+/** The two pages' code blocks, each known by the comment that opens it. */
+export const BLOCKS = [...(OPERATING + ADMIN).matchAll(/^```(\w+)\n(.*?)^```/gms)].map(
   ([, language, code]) => ({ language, code, title: /^(?:--|#) (.*)/.exec(code)?.[1] }),
 );
 
 export function printed(title: string): string {
   const block = BLOCKS.find((each) => each.title === title);
-  assert(block, `docs/operating.md has no block "${title}"`);
+  assert(block, `The manual has no block "${title}"`);
   return block.code;
 }
 

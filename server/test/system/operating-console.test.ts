@@ -10,6 +10,7 @@ const START = server.clock.now();
 
 beforeAll(async () => {
   await sql.raw(printed("Create the admin's role")).execute(server.db);
+  await sql.raw(printed("Grant the admin's rights")).execute(server.db);
 });
 afterAll(() => sql`drop owned by mendlane_admin; drop role mendlane_admin`.execute(server.db));
 beforeEach(() => void server.clock.set(START));
@@ -76,7 +77,9 @@ test('a suspended customer is told why they cannot book, and their open repair g
   await customer.post('/repairs', sent);
   await customer.patch('/me', { notifyEnabled: false });
   const account = [{ id, email, bookings: 2, cancelled: 0, open: 2, suspension_reason: null }];
-  expect(await run('Find the customer of a repair', repair.reference)).toMatchObject(account);
+  expect(await run('Find the customer of a repair', repair.reference.toLowerCase())).toMatchObject(
+    account,
+  );
   expect(await run('Find a customer by name or address', email.slice(0, 8))).toMatchObject(account);
 
   await run('Suspend a customer', id);

@@ -23,18 +23,19 @@ const psql = (url: string, input: string) =>
     encoding: 'utf8',
   }).trim();
 
-/** A new Postgres, set up as the page says. Returns the URL of its role, which is no superuser. */
+/** A new Postgres, set up as the page says. `DATABASE_URL` is for its role, which is no superuser. */
 async function setUpDatabase() {
   const { url, destroy } = await startTestPostgres();
   onTestFinished(destroy);
   psql(url, printed('Create the database'));
-  return `postgres://mendlane@/mendlane?host=${psql(url, 'show unix_socket_directories')}`;
+  const host = psql(url, 'show unix_socket_directories');
+  return { superuserUrl: url, DATABASE_URL: `postgres://mendlane@/mendlane?host=${host}` };
 }
 
 test.skipIf(isEmbedded)(
   'the page’s role can migrate, and another release’s database is refused',
   async () => {
-    const DATABASE_URL = await setUpDatabase();
+    const { DATABASE_URL } = await setUpDatabase();
     const status = async () =>
       (await readStatus({ ...server.environment(), DATABASE_URL }))[0].detail;
     expect(await status()).toContain('The database is empty');
@@ -66,7 +67,9 @@ test.skipIf(isEmbedded)('that role can restore a backup, serve it and back it up
   const record = await reread(customer, await repairIn('collected'));
 
   shell('Back up', server.environment().DATABASE_URL);
-  const DATABASE_URL = await setUpDatabase();
+  const { superuserUrl, DATABASE_URL } = await setUpDatabase();
+  psql(DATABASE_URL, 'create table repairs ()');
+  psql(superuserUrl, printed('Set the database aside'));
   shell('Restore', DATABASE_URL);
   shell('Back up', DATABASE_URL);
 

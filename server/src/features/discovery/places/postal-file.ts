@@ -50,7 +50,10 @@ type Cell = Buffer | string;
 
 function readLocality(record: Cell[], { lines: line, bytes }: Info): Locality {
   if (!record.every((cell) => typeof cell === 'string' || isUtf8(cell))) {
-    throw badLine(line, 'This is not UTF-8 text. Give GeoNames’ .zip, or save the file as UTF-8.');
+    throw badLine(
+      line,
+      'This is not UTF-8 text. Give GeoNames’ .zip, or an unpacked file saved as UTF-8.',
+    );
   }
   const cells = record.map((cell) => cell.toString().normalize('NFKC').replace(GARBLED, '').trim());
   const broken = cells.findIndex((cell) => /\p{Cc}/u.test(cell));
