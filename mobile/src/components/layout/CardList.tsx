@@ -18,6 +18,8 @@ interface Props<Item> {
   source: Loadable<unknown>;
   groups: Group<Item>[];
   renderCard: (item: Item) => ReactElement;
+  /** A guess. One that is too low draws cards that turn out to be out of view. */
+  cardHeight?: number;
   /** The id of what a card opens, if not its own. */
   opens?: (item: Item) => string;
   header?: ReactNode;
@@ -34,6 +36,7 @@ interface Props<Item> {
 export function CardList<Item extends { id: string }>(props: Props<Item>) {
   const { source, groups, renderCard, header, empty, footer, onEndReached, subject, revealedId } =
     props;
+  const { opens, cardHeight = CARD_HEIGHT } = props;
   const dense = useListPane() !== undefined;
   const openId = useOpenId();
   const { bottom } = useSafeAreaInsets();
@@ -49,14 +52,14 @@ export function CardList<Item extends { id: string }>(props: Props<Item>) {
         revealedKey={revealedId}
         openKey={openId}
         data={rows}
-        rowHeight={CARD_HEIGHT}
+        rowHeight={cardHeight}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         renderItem={({ item: row }) => (
           <Column className={dense ? 'pb-1.5' : 'pb-2.5'}>
             {typeof row === 'string' ? (
               <Section title={row} />
             ) : (
-              <ListRow opens={props.opens?.(row) ?? row.id}>{renderCard(row)}</ListRow>
+              <ListRow opens={opens?.(row) ?? row.id}>{renderCard(row)}</ListRow>
             )}
           </Column>
         )}
