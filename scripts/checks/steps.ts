@@ -49,7 +49,9 @@ export const STEPS = {
     await refuseDevTraces(inRoot('dist'));
   },
   async types({ run }) {
-    for (const project of TYPED_PROJECTS) await run(TSC, ['--noEmit', '--project', project]);
+    // Each of its threads would work out the same types, while other steps want the cores.
+    const flags = ['--noEmit', '--singleThreaded'];
+    for (const project of TYPED_PROJECTS) await run(TSC, [...flags, '--project', project]);
   },
   api: vitest('server'),
   async lint({ run, extra }) {

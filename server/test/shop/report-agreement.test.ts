@@ -3,7 +3,7 @@ import { paymentMethods } from '@mendlane/domain/locales/en/bill';
 import * as labels from '@mendlane/domain/locales/en/labels';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import * as handing from '../../src/features/repairs/bill/hand-over';
+import * as collection from '../../src/features/repairs/bill/collection-effects';
 import { aPayment, pay, SALES_TAX } from '../support/bills';
 import { move } from '../support/repairs';
 import { readCsv, reportUrl } from '../support/reports';
@@ -86,7 +86,7 @@ async function play(shop, tech, job, warranted: string[]) {
   if (ending === 'ready') return;
   wait();
   // As 0.1.0 closed one: with a total, and no receipt.
-  if (ending === 'old') vi.spyOn(handing, 'handOver').mockResolvedValueOnce({});
+  if (ending === 'old') vi.spyOn(collection, 'collectionEffects').mockResolvedValueOnce({});
   else if (job.walkIn) warranted.push(repair.id);
   const settled = ending === 'paid' && dueMinor;
   const payment = settled
