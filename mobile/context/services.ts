@@ -111,8 +111,14 @@ export function createServices() {
       inTab ? Promise.resolve() : wipeCache(database),
       settings.wipe(settingsAfter),
       wipeExports(),
-      (inTab ? Promise.resolve(photosQueuedIn(inTab)) : queuedPhotos(database)).then((queued) =>
-        keptPhotos.discardAllBut([...queued, ...textsIn(settings.store.getState().values)]),
+      (inTab ? Promise.resolve(photosQueuedIn(inTab)) : queuedPhotos(database)).then(
+        async (queued) => {
+          if (queued)
+            await keptPhotos.discardAllBut([
+              ...queued,
+              ...textsIn(settings.store.getState().values),
+            ]);
+        },
       ),
       seenPhotos.wipe(),
     ]);

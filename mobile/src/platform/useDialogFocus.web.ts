@@ -6,7 +6,11 @@ import { useEffect, useState } from 'react';
  */
 export function useDialogFocus(step: string): void {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+  useEffect(() => {
+    // What is chosen in the sheet may take its opener away.
+    const next = opener?.nextElementSibling as HTMLElement | null | undefined;
+    return () => (opener?.isConnected ? opener : next)?.focus({ preventScroll: true });
+  }, [opener]);
   useEffect(() => {
     if (document.activeElement !== document.body) return;
     document.querySelector<HTMLElement>('[role=dialog] button')?.focus();

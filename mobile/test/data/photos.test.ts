@@ -3,6 +3,7 @@ import { photoPathOf } from '@mendlane/domain';
 import { act, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { useSignOut } from '@/hooks/account/useAccount';
+import { DownloadFailure } from '@/platform/DownloadFailure';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';
 import { renderData, settle } from '../support/renderData';
@@ -25,6 +26,19 @@ async function startApp() {
 const contentsOf = (uri: string | null) => new File(uri ?? '').text();
 
 describe('a kept photo', () => {
+  test('outlasts a session that ends while the outbox cannot be read', async () => {
+    const { keptPhotos, seenPhotos, database } = await startApp();
+    const path = await keptPhotos.keep(JPEG);
+    const seen = new File(await seenPhotos.load(ON_SERVER, 'thumbnail'));
+
+    jest.spyOn(database, 'run').mockRejectedValue(new DownloadFailure());
+    server.on(DOWNLOAD, refuse('signed_out'));
+    await act(() => seenPhotos.load(ON_SERVER, 'full').catch(() => null));
+    await waitFor(() => expect(seen.exists).toBe(false));
+    await settle();
+    expect(await contentsOf(await keptPhotos.uriOf(path))).toBe('a picked photo');
+  });
+
   test('is sent under its own id, after an emptied cache folder and a restart', async () => {
     const first = await startApp();
     const path = await first.keptPhotos.keep(JPEG);

@@ -1,3 +1,4 @@
+import { DownloadFailure } from '@/platform/DownloadFailure';
 import type { Database } from '../database';
 import { photosOf, type OutboxItem } from './item';
 
@@ -17,11 +18,11 @@ async function readItems(database: Database, sql: string, ...values: string[]) {
   return rows.map(({ body }) => JSON.parse(body) as OutboxItem);
 }
 
-/** The photos that any account on this device has yet to send. */
-export const queuedPhotos = (database: Database): Promise<string[]> =>
+/** The photos that any account on this device has yet to send. Null while nobody can tell. */
+export const queuedPhotos = (database: Database): Promise<string[] | null> =>
   readItems(database, ITEMS).then(
     (items) => items.flatMap(photosOf),
-    () => [],
+    (error: unknown) => (error instanceof DownloadFailure ? null : []),
   );
 
 /** One account's unsent items. They exist nowhere else, so unlike the cache's, failures show. */
