@@ -1,6 +1,7 @@
 import { currencyDecimals, toMajorUnits, wallClock } from '@mendlane/domain';
 import type { facts } from '@mendlane/domain/locales/en/facts';
 import type { TFunction } from 'i18next';
+import { countryOfZone } from './zone-country';
 
 export function moneyIn(t: TFunction, currency: string): (minor: number) => string {
   const digits = currencyDecimals(currency);
@@ -19,12 +20,22 @@ export const percentIn =
       maximumSignificantDigits: 15,
     });
 
+/** The words are the reader's. Their order and the clock are those of the shop's country. */
+function asWrittenIn(t: TFunction, zone: string) {
+  const [language, region = countryOfZone(zone)] = t('language').split('-');
+  return { locale: [language, region].filter(Boolean).join('-'), timeZone: 'UTC' };
+}
+
 export const formatTime = (t: TFunction, instant: Date, zone: string): string =>
-  t('time', { time: wallClock(instant, zone), formatParams: { time: { timeZone: 'UTC' } } });
+  t('time', { time: wallClock(instant, zone), formatParams: { time: asWrittenIn(t, zone) } });
 
 /** Takes a date like 2027-12-25. As a `day`, it has its weekday too. */
-export const formatDate = (t: TFunction, date: string, form: 'date' | 'day' = 'date'): string =>
-  t(form, { date: new Date(date), formatParams: { date: { timeZone: 'UTC' } } });
+export const formatDate = (
+  t: TFunction,
+  date: string,
+  zone: string,
+  form: 'date' | 'day' = 'date',
+): string => t(form, { date: new Date(date), formatParams: { date: asWrittenIn(t, zone) } });
 
 export type Facts = { [Key in keyof typeof facts]?: string | null };
 

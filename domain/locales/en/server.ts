@@ -36,9 +36,9 @@ export const server = {
   priceFile,
   language: 'en',
   // Months are named, so that a reader in any country reads them the same way.
-  date: '{{date, datetime(day: numeric)}} {{date, datetime(month: short; year: numeric)}}',
-  day: '{{date, datetime(weekday: short)}} $t(date)',
-  time: '{{time, datetime(hour: 2-digit; minute: 2-digit; hourCycle: h23)}}',
+  date: '{{date, datetime(day: numeric; month: short; year: numeric)}}',
+  day: '{{date, datetime(weekday: short; day: numeric; month: short; year: numeric)}}',
+  time: '{{time, datetime(timeStyle: short)}}',
   moment: '{{date}}, {{time}}',
   money: '{{amount, currency}}',
 } as const;

@@ -35,11 +35,11 @@ test('a record tells the whole repair in shop time, alike for both sides', async
     'Part Display cable $129.50',
     'Labour Fitting $60.00 Total $189.50',
     'Pickup code Checked at handover',
-    '90 days from collection, until 30 May 2027',
-    '1 Mar 2027, 07:00 Accepted Drop-off 2 Mar 2027, 10:00 Sam Okafor (shop)',
+    '90 days from collection, until May 30, 2027',
+    'Mar 1, 2027, 7:00 AM Accepted Drop-off Mar 2, 2027, 10:00 AM Sam Okafor (shop)',
     'Estimate approved',
     'Sam Okafor (shop) · Question Shall we go ahead?',
-    'Addenda 1 Mar 2027, 07:00 Ada Byron (owner) Claim 4471 filed.',
+    'Addenda Mar 1, 2027, 7:00 AM Ada Byron (owner) Claim 4471 filed.',
   ]) {
     expect(text).toContain(fact);
   }

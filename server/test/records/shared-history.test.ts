@@ -37,10 +37,10 @@ test('the page and the PDF give the same facts, and nothing personal or priced',
   for (const { text } of [page, pdf]) {
     expect(text).toContain('Tascam DR-40X Serial ending 9XQ7, as read by a shop');
     expect(text).toContain(
-      `Screen · Repaired Shop record 1 Mar 2027 · Canal Street Repairs · ${record.reference}`,
+      `Screen · Repaired Shop record Mar 1, 2027 · Canal Street Repairs · ${record.reference}`,
     );
-    expect(text).toMatch(/Aftermarket part.+In warranty until 30 May 2027/);
-    expect(text).toContain('Battery Added by the owner 14 Jun 2025 · A shop in Lisbon');
+    expect(text).toMatch(/Aftermarket part.+In warranty until May 30, 2027/);
+    expect(text).toContain('Battery Added by the owner Jun 14, 2025 · A shop in Lisbon');
     expect(text.match(/ML-\w+-\w+/g)).toEqual([record.reference]);
     expect(text.replace(link.url, '')).not.toMatch(/Byron|Okafor|hunter2|OLED|\$|PF3K|flickers/);
   }

@@ -81,7 +81,7 @@ test('one reminder comes on the morning a week before the last day, with todayâ€
   expect(reminders()).toEqual([]);
   await comeTo('2027-03-14T09:00-04:00');
   expect(reminders()).toMatchObject([
-    { text: expect.stringMatching(/Sun 21 Mar 2027.*555.0199/s) },
+    { text: expect.stringMatching(/Sun, Mar 21, 2027.*555.0199/s) },
   ]);
   for (const day of [15, 21, 22, 23]) await comeTo(`2027-03-${day}T23:00-04:00`);
   expect(reminders()).toHaveLength(1);

@@ -126,7 +126,7 @@ test('the record’s PDF holds the photos of its booking, intake and thread', as
   const { rawPayload } = await fetchPhoto(server, customer, `/repairs/${repair.id}/record.pdf`);
   expect(rawPayload.toString('latin1').match(/\/DCTDecode/g)).toHaveLength(15);
   const { text } = await readPdf(rawPayload);
-  expect(text).toContain('Ready-by date 5 Mar 2027');
+  expect(text).toContain('Ready-by date Mar 5, 2027');
   expect(text).not.toContain('recorded by staff');
 });
 

@@ -53,7 +53,7 @@ test.each([
     expect(await news(customer, stranded)).toEqual(['drop_off_stranded']);
     for (const repair of [handedIn, later]) expect(await news(customer, repair)).toEqual([]);
     expect(await mailsTo(customer, 'Your drop-off needs a new time')).toMatchObject([
-      { text: expect.stringMatching(/Tue 2 Mar 2027, 10:00.*Choose a new time: https/s) },
+      { text: expect.stringMatching(/Tue, Mar 2, 2027, 10:00 AM.*Choose a new time: https/s) },
     ]);
 
     for (const wait of [6 * HOUR_MS, DAY_MS]) {

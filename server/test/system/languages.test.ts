@@ -67,7 +67,9 @@ test.each(LANGUAGES)('a code opens its e-mail’s subject in %s', (language) => 
 });
 
 test.each([
-  ['en', 'USD', 'America/New_York', '$89.00', '19:00'],
+  ['en', 'USD', 'America/New_York', '$89.00', '7:00 PM'],
+  ['en', 'CAD', 'America/Toronto', 'CA$89.00', '7:00 p.m.'],
+  ['en', 'GBP', 'Europe/London', '£89.00', '00:00'],
   ['de', 'EUR', 'Europe/Berlin', '89,00 €', '1:00'],
   ['es', 'EUR', 'Europe/Madrid', '89,00 €', '1:00'],
   ['pt-BR', 'BRL', 'America/Sao_Paulo', 'R$ 89,00', '21:00'],

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { problem } from '@mendlane/domain';
-import { addSeconds, format, formatDistanceStrict, parseISO } from 'date-fns';
+import { addSeconds, formatDistanceStrict } from 'date-fns';
 import { expect, test } from 'vitest';
 import { formatDate } from '../../src/format';
 import { invalidField, refuseUntil } from '../../src/http/refusal';
@@ -70,10 +70,14 @@ test.each(['{{device}}', '{{- device}}', '{{usual}}', '$t(retry)', '$t(', "$& $'
   },
 );
 
-test.each(['2027-01-01', '2027-09-05', '2028-02-29', '2028-12-31'])(
-  '%s has its month named',
-  (date) => {
-    expect(formatDate(t, date)).toBe(format(parseISO(date), 'd MMM yyyy'));
-    expect(formatDate(t, date, 'day')).toBe(format(parseISO(date), 'EEE d MMM yyyy'));
-  },
-);
+test.each([
+  ['en', 'America/New_York', 'Oct 5, 2027'],
+  ['en', 'US/Pacific', 'Oct 5, 2027'],
+  ['en', 'UTC', 'Oct 5, 2027'],
+  ['en', 'Europe/London', '5 Oct 2027'],
+  ['en', 'Asia/Kolkata', '5 Oct 2027'],
+  ['de', 'America/New_York', '5. Okt. 2027'],
+  ['pt-BR', 'Europe/Lisbon', '5 de out. de 2027'],
+])('a date in %s for a shop in %s has its month named: %s', (language, zone, written) => {
+  expect(formatDate(translator(language), '2027-10-05', zone)).toBe(written);
+});

@@ -82,8 +82,8 @@ test('after an outage, what still stands goes in the order that it happened', as
     await staff.post(`${path}/estimate`, { estimateMinor: 12_000 });
   });
   expect((await mailsTo(customer)).map(({ text }) => text)).toEqual([
-    expect.stringContaining('ready by Mon 8 Mar'),
-    expect.stringContaining('Drop-off: Thu 4 Mar'),
+    expect.stringContaining('ready by Mon, Mar 8'),
+    expect.stringContaining('Drop-off: Thu, Mar 4'),
     expect.stringContaining('120.00'),
   ]);
 });

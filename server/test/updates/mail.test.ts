@@ -91,12 +91,12 @@ test('one calendar entry follows the drop-off as it is set, moved and cancelled'
   const repair = await repairIn('accepted');
   const accepted = await mailTo(customer, 'Booking accepted');
   const entry = { method: 'REQUEST', uid: repair.id, status: 'CONFIRMED' };
-  expect(accepted.text).toContain('Tue 2 Mar 2027, 10:00 shop time');
+  expect(accepted.text).toContain('Tue, Mar 2, 2027, 10:00 AM shop time');
   expect(calendarEntry(accepted)).toMatchObject({ ...entry, sequence: 2, start: SLOT });
 
   for (const [who, start, sequence, shown] of [
-    [staff, '2027-03-04T16:30:00.000Z', 3, 'Thu 4 Mar 2027, 11:30'],
-    [customer, '2027-03-14T14:00:00.000Z', 4, 'Sun 14 Mar 2027, 10:00'],
+    [staff, '2027-03-04T16:30:00.000Z', 3, 'Thu, Mar 4, 2027, 11:30 AM'],
+    [customer, '2027-03-14T14:00:00.000Z', 4, 'Sun, Mar 14, 2027, 10:00 AM'],
   ] as const) {
     expect(
       (await who.post(`/repairs/${repair.id}/reschedule`, { confirmedSlot: start })).status,
@@ -137,7 +137,7 @@ test('estimates, their answers and ready-by dates are mailed', async () => {
   expect((await mailTo(staff, 'Estimate declined')).text).toContain('Ada Byron has declined');
   expect((await mailTo(customer, 'Estimate approved')).text).toContain('has recorded that you');
   expect((await mailTo(customer, 'Decision taken back')).text).toContain('by mistake');
-  expect((await mailTo(customer, 'New ready-by date')).text).toContain('Fri 5 Mar 2027');
+  expect((await mailTo(customer, 'New ready-by date')).text).toContain('Fri, Mar 5, 2027');
   expect((await mailTo(customer, 'Ready-by date withdrawn')).text).toContain('The part is late.');
 });
 

@@ -38,7 +38,7 @@ test('only the drop-off that still stands is recalled, a day ahead', async () =>
   server.clock.set('2027-03-01T15:00Z');
   expect(await mailsTo(customer, 'Your drop-off')).toEqual([]);
   server.clock.set('2027-03-04T15:00Z');
-  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(saying('Fri 5 Mar 2027, 10:00'));
+  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(saying('Fri, Mar 5, 2027, 10:00 AM'));
 });
 
 test('a same-day drop-off is recalled two hours ahead, and never once it has passed', async () => {
@@ -49,7 +49,7 @@ test('a same-day drop-off is recalled two hours ahead, and never once it has pas
     });
   }
   server.clock.set('2027-03-01T18:00Z');
-  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(saying('15:00 shop time'));
+  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(saying('3:00 PM shop time'));
 });
 
 test('a device left for three days is recalled', async () => {

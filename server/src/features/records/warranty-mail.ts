@@ -25,7 +25,7 @@ export const warrantyMailQueue = mailQueue<Record<'repairId' | 'userId' | 'shopI
 
     const t = translator(repair.locale);
     const today = { ...repair, shop };
-    const date = formatDate(t, repair.warrantyUntil, 'day');
+    const date = formatDate(t, repair.warrantyUntil, repair.shop.timezone, 'day');
     const words = t('warrantyMail', { ...about(t, today), date });
     return toMail(t, settings, today, { ...words, facts: visitFacts(today) });
   },

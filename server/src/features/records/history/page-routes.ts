@@ -25,7 +25,7 @@ async function sendHistory(services: Services, reply: Reply, token: string, seri
   const { history, compareSerial, timezone } = await readHistory(db, share, now);
   const lastDay = dateInZone(share.expiresAt, timezone);
   const send = (result?: CheckResult) =>
-    sendPage(reply, t, historyPage(t, history, lastDay, result));
+    sendPage(reply, t, historyPage(t, history, { lastDay, timezone }, result));
   if (serial === undefined) return send();
   if (isBlank(serial)) return send(checkResult(t, 'blank'));
 

@@ -81,10 +81,10 @@ function entryCard({ title, byShop, source, facts, summary, notes, tags, marks }
 export function historyPage(
   t: TFunction,
   history: DeviceHistory,
-  lastDay: string,
+  { lastDay, timezone }: { lastDay: string; timezone: string },
   result?: CheckResult,
 ): Page {
-  const { entries, smallPrint, ...hero } = historyWords(t, history);
+  const { entries, smallPrint, ...hero } = historyWords(t, history, timezone);
   const empty = html`<p class="card">${t('deviceHistory.empty')}</p>`;
   return {
     ...hero,
@@ -93,7 +93,7 @@ export function historyPage(
       <h2>${t('deviceHistory.repairs')}</h2>
       ${entries.length > 0 ? entries.map(entryCard) : empty}
       <p class="meta">${smallPrint}</p>
-      <p class="meta">${t('historyPage.expires', { date: formatDate(t, lastDay) })}</p>`,
+      <p class="meta">${t('historyPage.expires', { date: formatDate(t, lastDay, timezone) })}</p>`,
   };
 }
 

@@ -42,13 +42,13 @@ const paragraph = (words: string): Section => ({
 
 function checkSection(t: TFunction, { share, timezone }: HistorySource): Section {
   if (!share) return paragraph(t('historyPdf.noLink'));
-  const date = formatDate(t, dateInZone(new Date(share.expiresAt), timezone));
+  const date = formatDate(t, dateInZone(new Date(share.expiresAt), timezone), timezone);
   return qrSection(share.url, t('historyPdf.check'), t('historyPdf.scan', { date }));
 }
 
 export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfContent {
   const { history, timezone } = source;
-  const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(t, history);
+  const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(t, history, timezone);
   const cells = figures.map(({ value, label }): Cell => ({
     texts: [
       ['figure', value],

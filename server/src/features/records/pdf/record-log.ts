@@ -19,13 +19,14 @@ const datedRow = (t: TFunction, { shop }: Repair, at: string, ...texts: Text[]):
 function describeDetail(
   t: TFunction,
   { payment, corrected = [], total, partsDue, noShow }: EventDetail,
-  money: (minor: number) => string,
+  repair: Repair,
 ) {
+  const money = moneyIn(t, repair.currency);
   const amount = (minor: number | null) => (minor === null ? t('billRows.noBill') : money(minor));
   return dotted(
     payment && money(payment.amountMinor),
     payment && t(`paymentMethods.${payment.method}`),
-    partsDue && formatDate(t, partsDue),
+    partsDue && formatDate(t, partsDue, repair.shop.timezone),
     noShow ? t('eventDetails.noShow') : null,
     ...corrected.map((part) => t(`correctedParts.${part}`)),
     total &&
@@ -39,7 +40,7 @@ export function timelineSection(t: TFunction, repair: Repair): Section {
     const { kind, at, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
     const note = noteOf(event, t);
     const isAnswer = kind === 'estimate_approved' || kind === 'estimate_declined';
-    const promise = readyBy ? formatDate(t, readyBy) : t('recordPdf.event.withdrawn');
+    const promise = readyBy ? formatDate(t, readyBy, repair.shop.timezone) : t('recordPdf.event.withdrawn');
     const slot = confirmedSlot && formatMoment(t, confirmedSlot, repair.shop.timezone);
     const name = t(kind === 'move' ? `status.${event.to}` : `eventKinds.${kind}`);
     const details = dotted(
@@ -47,7 +48,7 @@ export function timelineSection(t: TFunction, repair: Repair): Section {
       estimateMinor === null
         ? null
         : t('recordPdf.event.estimate', { amount: money(estimateMinor) }),
-      event.detail && describeDetail(t, event.detail, money),
+      event.detail && describeDetail(t, event.detail, repair),
       kind === 'ready_by' ? promise : null,
       isAnswer && byRole === 'staff' ? t('messageKinds.recorded_answer') : null,
     );

@@ -20,7 +20,7 @@ function keyFacts(t: TFunction, repair: Repair): Facts {
   return {
     ...always,
     ...mainAmount(t, repair),
-    ...(warrantyUntil ? { warrantyUntil: formatDate(t, warrantyUntil) } : { warranty }),
+    ...(warrantyUntil ? { warrantyUntil: formatDate(t, warrantyUntil, repair.shop.timezone) } : { warranty }),
   };
 }
 

@@ -27,7 +27,7 @@ function promises(t: TFunction, repair: Repair): Facts {
   return {
     ...(isClosed(status)
       ? { [status]: closingDay(t, repair) }
-      : { readyBy: readyBy && formatDate(t, readyBy) }),
+      : { readyBy: readyBy && formatDate(t, readyBy, repair.shop.timezone) }),
     estimate: estimateMinor === null ? null : money(estimateMinor),
     paid: paidMinor > 0 ? money(paidMinor) : null,
   };

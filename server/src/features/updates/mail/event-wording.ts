@@ -49,7 +49,7 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
       return { facts: { readyBy: event.readyBy && t('repairMail.noDate'), ...visitFacts(repair) } };
     case 'parts_awaited': {
       const due = event.detail?.partsDue;
-      const partsDue = due && formatDate(t, due, 'day');
+      const partsDue = due && formatDate(t, due, repair.shop.timezone, 'day');
       return { facts: { partsDue, readyBy: event.readyBy && t('repairMail.noDate') } };
     }
     case 'drop_off_stranded':
@@ -61,7 +61,7 @@ function extraParts(t: TFunction, repair: AddressedRepair, event: NoticedEvent):
       return { code, quotes, facts: { outcome: outcome && t(`outcomes.${outcome}`), ...facts } };
     }
     case 'collected': {
-      const date = warrantyUntil && formatDate(t, warrantyUntil, 'day');
+      const date = warrantyUntil && formatDate(t, warrantyUntil, repair.shop.timezone, 'day');
       const warranty = date && t('repairMail.until', { date });
       return { facts: { ...billFacts(t, repair), warranty } };
     }
@@ -83,7 +83,7 @@ export function eventWording(t: TFunction, repair: AddressedRepair, event: Notic
   // A new address is among the facts.
   const note = kind === 'address_changed' ? null : noteOf(event, t);
   const { quotes = [], facts, ...parts } = extraParts(t, repair, event);
-  const date = event.readyBy ? formatDate(t, event.readyBy, 'day') : '';
+  const date = event.readyBy ? formatDate(t, event.readyBy, repair.shop.timezone, 'day') : '';
   return {
     button: asksApproval(event) ? t('repairMail.button.review') : undefined,
     ...t(wordsKey(repair, event), { ...about(t, repair), date }),

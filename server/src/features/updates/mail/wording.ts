@@ -18,7 +18,7 @@ export function formatSlot(
   { shop: { timezone } }: Pick<AddressedRepair, 'shop'>,
   slot: Date,
 ) {
-  const date = formatDate(t, dateInZone(slot, timezone), 'day');
+  const date = formatDate(t, dateInZone(slot, timezone), timezone, 'day');
   return t('repairMail.slot', { date, time: formatTime(t, slot, timezone) });
 }
 
