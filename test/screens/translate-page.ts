@@ -68,7 +68,17 @@ export async function translatePage(
     while (walker.nextNode()) nodes.push(walker.currentNode as Text);
     return nodes.map((node) => ({ node, was: node.data, became: node.data }));
   });
-  const english = await found.evaluate((texts) => texts.map(({ was }) => was));
+  // A reference ends its sentence from an element of its own.
+  const english = await found.evaluate((texts) =>
+    texts.map(({ node, was }) => ({
+      text: was,
+      reference: /^ML-\w{4}-\w\w$/.exec(node.nextSibling?.textContent ?? '')?.[0] ?? '',
+    })),
+  );
+  const swaps = english.map(({ text, reference }) => {
+    const swap = translate(source === 'app' ? text + reference : text.trim(), words, source);
+    return swap && { ...swap, to: swap.to.replace(reference, '') };
+  });
   await found.evaluate(
     (texts, { swaps, lang }) => {
       document.documentElement.lang = lang;
@@ -78,10 +88,7 @@ export async function translatePage(
         text.node.parentElement?.toggleAttribute('data-must-show-whole', swaps[at].isWhole);
       });
     },
-    {
-      swaps: english.map((text) => translate(source === 'app' ? text : text.trim(), words, source)),
-      lang: language,
-    },
+    { swaps, lang: language },
   );
   return () =>
     found.evaluate((texts) => {

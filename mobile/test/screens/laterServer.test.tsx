@@ -69,7 +69,7 @@ describe.each(['customer', 'staff'] as const)('with every list grown, for %s', (
         addenda: [{ id, at, body: 'Flies well.', byName: 'Bo', byRole: 'staff' }],
       });
       await renderApp({ ...WORLD, user, repairs: [repair], path: `repairs/${repair.id}` });
-      await screen.findByText('Follows ML-1111-AA');
+      await screen.findByText('Follows ML-\u20601111-\u2060AA');
       expect(screen.queryByRole('button', { name: en.estimate.approve })).toBeNull();
       await expectNeutral();
     },

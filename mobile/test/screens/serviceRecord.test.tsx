@@ -1,6 +1,7 @@
 import type { Repair } from '@mendlane/domain';
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { Text } from '@/components/ui/Text';
 import { aRepair, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
@@ -61,4 +62,11 @@ test('a warranty from a shop that has closed can still be put in writing', async
   await press('Report a problem');
   expect(await screen.findByText('The shop has left Mendlane')).toBeTruthy();
   expect(await screen.findByText('Ask Mendlane')).toBeTruthy();
+});
+
+test('a reference is joined across its hyphens, except where it can be copied', () => {
+  render(<Text>Ada · ML-7K42-Q9</Text>);
+  expect(screen.getByText('Ada · ML-\u20607K42-\u2060Q9')).toBeOnTheScreen();
+  screen.rerender(<Text selectable>Ada · ML-7K42-Q9</Text>);
+  expect(screen.getByText('Ada · ML-7K42-Q9')).toBeOnTheScreen();
 });

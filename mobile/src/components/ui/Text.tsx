@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import type { ColorName } from '@/theme/palette';
 import { GROWTH, rem, TYPE_SCALE } from '@/theme/type';
+import { withWholeReferences } from './wholeReferences';
 
 const WEIGHTS = {
   regular: 'font-regular',
@@ -51,8 +52,6 @@ function cappedInBrowser(step: Size, times: number) {
   return { fontSize: capped(size), lineHeight: capped(line) } as unknown as TextStyle;
 }
 
-const worded = (child: ReactNode) => (typeof child === 'string' ? wordErased(child, t) : child);
-
 export function Text({
   variant = 'body',
   weight,
@@ -67,6 +66,8 @@ export function Text({
   const [size, usualWeight, usualColor] = VARIANTS[variant];
   const look = `text-${size} ${WEIGHTS[weight ?? usualWeight]} text-${color ?? usualColor}`;
   const isCapped = Platform.OS === 'web' && growth !== 'full';
+  const worded = (child: ReactNode) =>
+    typeof child === 'string' ? withWholeReferences(wordErased(child, t), rest.selectable) : child;
   return (
     <NativeText
       className={`${look} ${variant === 'overline' ? 'uppercase tracking-[1px]' : ''} ${className}`}
