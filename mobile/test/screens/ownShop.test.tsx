@@ -4,7 +4,8 @@ import { Linking, ScrollView } from 'react-native';
 import { anOwner, aRepair, aShop } from '../support/fixtures';
 import type { World } from '../support/given';
 import { renderApp } from '../support/renderApp';
-import { server } from '../support/server';
+import { report } from '../support/screenData';
+import { refuse, server } from '../support/server';
 import { press } from '../support/steps';
 
 const ZONE = 'America/New_York';
@@ -122,4 +123,17 @@ test('scrolling the price list ends the typing, which a reused row would take ov
   const scrollers = screen.UNSAFE_getAllByType(ScrollView);
   const list = scrollers.findLast((each) => within(each).queryByDisplayValue('99.00'));
   expect(list?.props.keyboardDismissMode).toBe('on-drag');
+});
+
+test.each([
+  [0, false],
+  [5, true],
+])('while the feed is behind, a report %i minutes old is called saved: %s', async (age, saved) => {
+  const madeAt = new Date(Date.now() - age * 60_000).toISOString();
+  server.on('GET /shops/:id/report', { ...report, madeAt });
+  server.on('GET /repairs', refuse('not_found'));
+  await open('shop/reports');
+  await screen.findByText('1.8 days');
+  await screen.findByText(/Mendlane is having trouble/);
+  expect(screen.queryByText(/^These figures were saved/) !== null).toBe(saved);
 });

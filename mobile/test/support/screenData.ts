@@ -96,7 +96,7 @@ const figures = {
   kinds: [{ kind: 'laptop', count: 3 }],
   technicians: [{ id: owner.id, name: '', count: 3 }],
 };
-const report = { ...figures, step: 'day', previous: figures, dueOnReady: [], madeAt: AT };
+export const report = { ...figures, step: 'day', previous: figures, dueOnReady: [], madeAt: AT };
 
 export const WORLD = { shops: [shop], repairs: [...repairs, droppedOffAtNight, walkIn], messages };
 

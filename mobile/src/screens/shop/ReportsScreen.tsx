@@ -1,4 +1,4 @@
-import { dateInZone, type Shop } from '@mendlane/domain';
+import { dateInZone, MINUTE_MS, type Shop } from '@mendlane/domain';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { FailureNotice } from '@/components/ui/FailureNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useReport, useReportExport } from '@/hooks/shop/useReport';
-import { useIsCurrent } from '@/hooks/useConnection';
+import { useIsCurrent, useIsOffline } from '@/hooks/useConnection';
 import { useNow } from '@/hooks/useNow';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useOwnShop } from '@/hooks/useShops';
@@ -31,7 +31,10 @@ function Report({ shop }: { shop: Shop }) {
   const [choice, setChoice] = useStoredSetting('report-period', periodChoiceSchema, 'thisMonth');
   const period = periodOf(choice, today);
   const report = useReport(shop.id, period);
-  const isCurrent = useIsCurrent(report);
+  const offline = useIsOffline();
+  // The server adds the figures up, so new ones hold even while the app's own lists catch up.
+  const isNew = now.getTime() - Date.parse(report.data?.madeAt ?? '') < MINUTE_MS;
+  const isCurrent = useIsCurrent(report) || (isNew && !offline && !report.error);
   const [refreshing, refresh] = useRefresh(report);
   const csv = useReportExport(shop.id, period);
 
