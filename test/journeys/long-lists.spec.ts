@@ -1,6 +1,6 @@
 import { LIMITS } from '@mendlane/domain';
 import { expect, test } from '../support/fixtures';
-import { button, control } from '../support/steps';
+import { button, control, shown } from '../support/steps';
 
 const CUSTOMERS = 5;
 const SMOOTH_SCROLL_MS = 1000;
@@ -65,6 +65,33 @@ test('on a wide screen, cards line up with the search above them', async ({ give
   const search = await page.getByRole('searchbox').locator('..').boundingBox();
   const last = await button(page, 'More filters').boundingBox();
   expect(card).toMatchObject({ x: search.x, width: last.x + last.width - search.x });
+});
+
+test('on a wide screen, a setting opened by a link is in view in the menu', async ({ given, open }) => {
+  const { owner } = await given.shop();
+  const page = await open(owner, { path: 'shop/region', viewport: { width: 1280, height: 800 } });
+  await expect(button(page, /^Time zone and currency/)).toBeInViewport({ ratio: 0.95 });
+});
+
+test('a reference moves to the next line whole, and copies as it is typed', async ({ given, open }) => {
+  const shop = await given.shop();
+  const customer = await given.customer({ name: 'Maximiliana Featherstone' });
+  const { id, reference } = await given.repair({ customer, shop, status: 'repairing' });
+  const viewport = { width: 1280, height: 800 };
+  const page = await open(shop.owner, { path: `repairs/${id}`, viewport });
+  const line = shown(page, new RegExp(`^Maximiliana.*${reference}$`)).last();
+  const seen = await line.evaluate((text: HTMLElement, { length }) => {
+    const walker = document.createTreeWalker(text, NodeFilter.SHOW_TEXT);
+    const last = walker.lastChild() as Text;
+    getSelection().setBaseAndExtent(last, last.length - length, last, last.length);
+    const lines = new Set();
+    for (let width = 160; width < 400; width += 10) {
+      text.style.width = `${width}px`;
+      lines.add(getSelection().getRangeAt(0).getClientRects().length);
+    }
+    return { lines: [...lines], copied: String(getSelection()) };
+  }, reference);
+  expect(seen).toEqual({ lines: [1], copied: reference });
 });
 
 test('on a small phone, the shop chosen on the map scrolls into view', async ({ given, open }) => {

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, use, useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
@@ -9,6 +9,7 @@ import { announceOpen } from './openMark';
 import { Section } from './Section';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { ViewportContext } from './viewport';
 
 /** Rows in one card, with a hairline between them. */
 export function Menu({ title, children }: { title?: string; children: ReactNode }) {
@@ -40,6 +41,12 @@ interface RowProps {
 
 export function MenuRow(props: RowProps) {
   const { icon, tone, title, subtitle, subtitleLines, busy, open, onPress, children } = props;
+  const viewport = use(ViewportContext);
+  const row = useRef<View>(null);
+  useEffect(() => {
+    if (open) void viewport?.reveal(row.current);
+  }, [open, viewport]);
+
   const content = (
     <View className="flex-row items-center gap-3 px-3.5 py-3">
       <IconTile icon={icon} tone={tone} />
@@ -58,6 +65,7 @@ export function MenuRow(props: RowProps) {
   );
   return onPress ? (
     <Tappable
+      ref={row}
       aria-busy={busy}
       disabled={busy}
       onPress={onPress}

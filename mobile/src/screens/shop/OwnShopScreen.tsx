@@ -1,4 +1,5 @@
 import type { Shop } from '@mendlane/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ import { TeamMenuRow } from '@/components/team/TeamMenuRow';
 import { TeamNews } from '@/components/team/TeamNews';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Menu, MenuRow } from '@/components/ui/Menu';
+import { createViewport, ViewportContext } from '@/components/ui/viewport';
 import { useOpensScreen } from '@/hooks/usePane';
 import { useOwnShop } from '@/hooks/useShops';
 
@@ -75,11 +77,12 @@ function ShopOverview({ shop }: { shop: Shop }) {
 export function OwnShopScreen() {
   const shop = useOwnShop();
   const { bottom } = useSafeAreaInsets();
+  const [viewport] = useState(createViewport);
   return (
     <ListPane of="ownShop">
-      <ScrollView className="flex-1 bg-page">
+      <ScrollView className="flex-1 bg-page" {...viewport.scrollerProps}>
         <Column className="gap-3.5 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
-          {shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}
+          <ViewportContext value={viewport}>{shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}</ViewportContext>
         </Column>
       </ScrollView>
     </ListPane>
