@@ -30,6 +30,14 @@ test('Enter asks which place is meant when none is clearly the best', async () =
   expect(await screen.findByRole('button', { name: /near Springfield/ })).toBeOnTheScreen();
 });
 
+test('Enter asks about the repair when words are left over', async () => {
+  await searchAndSubmit('screen replacement', { needs: [{ service: 'screen' }] });
+  await screen.findByText('Is this the repair you mean?');
+
+  await press(/Compare prices/);
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
+});
+
 test('a postcode that is placed only at its town says so, and distances are from the town', async () => {
   const places = [aPlace('560066 Bengaluru, Karnataka', { centreOf: 'Bengaluru' })];
   await searchAndSubmit('560066', { places });

@@ -27,7 +27,7 @@ interface Props {
   onName?: () => void;
 }
 
-/** Enter takes the first row, unless that is a need or place which is not clearly the best. */
+/** Enter takes the first row, or asks, where that is a need or place which is not clearly the best. */
 export function SuggestionList({ text, source, onPlace, onNeed, onShop, onName }: Props) {
   const { t } = useTranslation();
   useTapShield();
@@ -50,8 +50,8 @@ export function SuggestionList({ text, source, onPlace, onNeed, onShop, onName }
   // "S23" also reads as a postcode.
   const postcodeUnknown = source.data.postcodeUnknown && !needsFirst;
   const shopsFirst = meansShop(text, source.data);
-  const mustChoose =
-    source.submitted && !needsFirst && places.length > 0 && !places[0]?.clearlyBest;
+  const choices = needsFirst ? needs : places;
+  const mustChoose = source.submitted && choices.length > 0 && !choices[0]?.clearlyBest;
   const named = countNamed(text, source.data);
   const shopRows = onShop && shops.length > 0 && (
     <Menu title={t('shops.search.shops')}>
@@ -97,7 +97,7 @@ export function SuggestionList({ text, source, onPlace, onNeed, onShop, onName }
         <Notice
           role="status"
           icon="help-circle-outline"
-          title={t('shops.search.whichPlace', { count: places.length })}
+          title={t(needsFirst ? 'shops.search.whichRepair' : 'shops.search.whichPlace', { count: choices.length })}
         />
       )}
       {needsFirst && needRows}

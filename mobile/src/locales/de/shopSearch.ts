@@ -14,6 +14,8 @@ export const shops = {
     centreOf: 'Nur das Zentrum von {{town}}',
     whichPlace_one: 'Meinen Sie diesen Ort?',
     whichPlace_other: 'Welchen Ort meinen Sie?',
+    whichRepair_one: 'Meinen Sie diese Reparatur?',
+    whichRepair_other: 'Welche Reparatur meinen Sie?',
   },
   origin: {
     title: 'Wo sollen wir suchen?',

@@ -14,6 +14,8 @@ export const shops = {
     centreOf: 'Only the centre of {{town}}',
     whichPlace_one: 'Is this the place you mean?',
     whichPlace_other: 'Which place do you mean?',
+    whichRepair_one: 'Is this the repair you mean?',
+    whichRepair_other: 'Which repair do you mean?',
   },
   origin: {
     title: 'Where should we look?',

@@ -14,6 +14,8 @@ export const shops = {
     centreOf: 'Solo el centro de {{town}}',
     whichPlace_one: '¿Te refieres a este lugar?',
     whichPlace_other: '¿A qué lugar te refieres?',
+    whichRepair_one: '¿Te refieres a esta reparación?',
+    whichRepair_other: '¿A qué reparación te refieres?',
   },
   origin: {
     title: '¿Dónde buscamos?',

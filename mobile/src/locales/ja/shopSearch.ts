@@ -13,6 +13,7 @@ export const shops = {
     foreignPostcode: '国外の郵便番号',
     centreOf: '{{town}}の中心部で検索',
     whichPlace_other: 'お探しの場所を選んでください',
+    whichRepair_other: 'お探しの修理を選んでください',
   },
   origin: {
     title: 'どこで探しますか？',

@@ -14,6 +14,8 @@ export const shops = {
     centreOf: 'Só o centro de {{town}}',
     whichPlace_one: 'É este o local?',
     whichPlace_other: 'Qual destes locais?',
+    whichRepair_one: 'É este o reparo?',
+    whichRepair_other: 'Qual destes reparos?',
   },
   origin: {
     title: 'Onde devemos procurar?',
