@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { User } from '@mendlane/domain';
 import { outdateApp } from '../../support/later-server';
-import { button, confirmDeletion, field } from '../../support/steps';
+import { button, confirmDeletion, enterEmailAndCode, field } from '../../support/steps';
 import type { Scene } from '../scene';
 import { expectText } from '../visit';
 
@@ -37,6 +37,19 @@ export const ACCOUNT: Scene[] = [
     path: 'sign-in',
     steps: (page) => page.getByRole('switch', { name: 'This isn’t my computer' }).click(),
     shows: /^Read your e-mail in another tab/,
+    fleeting: true,
+  },
+  {
+    name: 'profile-borrowed',
+    path: 'sign-in',
+    async steps(page, { stack, given, forgetSignIns }) {
+      const { user } = await given.customer();
+      await forgetSignIns();
+      await page.getByRole('switch', { name: 'This isn’t my computer' }).click();
+      await enterEmailAndCode(page, stack, user.email);
+      await button(page, 'Profile').click();
+    },
+    shows: 'Borrowed computer',
     fleeting: true,
   },
   {

@@ -1,5 +1,6 @@
 import { SIGN_IN } from '@mendlane/domain';
 import { expect, type Page } from '@playwright/test';
+import { createApiClient } from '../../../dev/api-client';
 import { button, control, field } from '../../support/steps';
 import type { Scene } from '../scene';
 import { expectText } from '../visit';
@@ -55,6 +56,19 @@ export const ENTRY: Scene[] = [
     shows: 'That code’s tries are used up',
     fleeting: true,
     provokes: /status of 422/,
+  },
+  {
+    name: 'sign-in-paused',
+    path: 'sign-in',
+    async steps(page, { stack }) {
+      const email = 'hasty@mendlane.test';
+      await field(page, 'E-mail address').fill(email);
+      await createApiClient(stack).post('/auth/code', { email });
+      await button(page, 'Send code').click();
+    },
+    shows: 'Please wait a little',
+    fleeting: true,
+    provokes: /status of 429/,
   },
   {
     name: 'session-ended',

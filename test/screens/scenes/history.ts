@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { control, field } from '../../support/steps';
 import { device, repair } from '../addresses';
 import type { Address, Scene } from '../scene';
@@ -8,6 +9,11 @@ const newFan = repair('ThinkPad X1 Carbon', 'collected');
 const phone = device('iPhone 15 Pro', 'ready');
 const sharedLink: Address = async (world) =>
   `../history/${await world.idOf('select token as id from device_shares')}`;
+
+const checkSerial = (serial: string) => async (page: Page) => {
+  await field(page, 'Type the device’s serial').fill(serial);
+  await page.keyboard.press('Enter');
+};
 
 export const HISTORY: Scene[] = [
   {
@@ -94,12 +100,16 @@ export const HISTORY: Scene[] = [
   },
   { name: 'shared-history', path: sharedLink, shows: 'Added by the owner' },
   {
+    name: 'shared-history-matched',
+    path: sharedLink,
+    steps: checkSerial('G7KQ2M4XPL'),
+    shows: 'The serial matches',
+    fleeting: true,
+  },
+  {
     name: 'shared-history-checked',
     path: sharedLink,
-    async steps(page) {
-      await field(page, 'Type the device’s serial').fill('G7KQ2M4XP1');
-      await page.keyboard.press('Enter');
-    },
+    steps: checkSerial('G7KQ2M4XP1'),
     shows: 'The serial doesn’t match',
     fleeting: true,
   },

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { button, control, field } from '../../support/steps';
 import { repair } from '../addresses';
+import { enterWalkIn } from '../enter-walk-in';
 import type { Scene } from '../scene';
 import type { World } from '../world';
 
@@ -13,18 +13,27 @@ const linkOf = (folder: string, model: string) => async (world: World) =>
     model,
   )}`;
 
-async function voidedEntry({ troubled: { shop } }: World) {
-  const id = randomUUID();
-  await shop.owner.post(`/shops/${shop.id}/repairs`, {
-    id,
-    contact: { name: 'Tomás Vidal' },
-    device: { kind: 'smartphone', brand: 'Nokia', model: 'G42' },
-    issue: 'The screen is cracked.',
-    deposit: { amountMinor: 2000, method: 'cash' },
-  });
-  await shop.owner.post(`/repairs/${id}/void`);
-  return `repairs/${id}`;
+async function voidedEntry(world: World) {
+  const id = await enterWalkIn(world, { deposit: { amountMinor: 2000, method: 'cash' } });
+  await world.cast.troubledOwner.post(`/repairs/${id}/void`);
+  return id;
 }
+
+async function withOpenEstimate(world: World) {
+  const { troubledOwner } = world.cast;
+  const id = await enterWalkIn(world);
+  for (const to of ['diagnosing', 'repairing']) {
+    await troubledOwner.post(`/repairs/${id}/status`, { to });
+  }
+  await troubledOwner.post(`/repairs/${id}/estimate`, {
+    estimateMinor: 14_900,
+    note: 'The frame is bent too. Shall we replace it?',
+  });
+  return id;
+}
+
+const trackingOf = (enter: (world: World) => Promise<string>) => async (world: World) =>
+  `../track/${await world.idOf('select token as id from contacts where repair_id = $1', await enter(world))}`;
 
 export const WALK_INS: Scene[] = [
   {
@@ -88,15 +97,26 @@ export const WALK_INS: Scene[] = [
       { name: 'erase', opener: /Erase customer/, confirm: 'Erase customer' },
     ],
   },
-  { name: 'walk-in-voided', who: 'troubledOwner', path: voidedEntry, shows: 'Entry voided' },
+  { name: 'walk-in-voided', who: 'troubledOwner', path: async (world) => `repairs/${await voidedEntry(world)}`, shows: 'Entry voided' },
   {
     name: 'tracking',
     path: linkOf('../track', 'Envy 14'),
     shows: 'Your device is ready to collect.',
   },
   {
+    name: 'tracking-booked',
+    path: linkOf('../track', 'SoundLink Flex'),
+    shows: /^The shop is expecting your device/,
+  },
+  { name: 'tracking-estimate', path: trackingOf(withOpenEstimate), shows: '$149.00' },
+  {
+    name: 'tracking-collected',
+    path: linkOf('../track', 'Pixel 6a'),
+    shows: 'Your device has been collected.',
+  },
+  {
     name: 'tracking-voided',
-    path: (world) => voidedEntry(world).then(() => linkOf('../track', 'G42')(world)),
+    path: trackingOf(voidedEntry),
     shows: 'The shop entered this repair by mistake.',
   },
   {
