@@ -9,7 +9,9 @@ type ZonedLocale = Intl.Locale & {
 
 function zonesOf(country: string) {
   const locale: ZonedLocale = new Intl.Locale('en', { region: country });
-  return (locale.getTimeZones?.() ?? locale.timeZones ?? []).map((zone) => [zone, country] as const);
+  return (locale.getTimeZones?.() ?? locale.timeZones ?? []).map(
+    (zone) => [zone, country] as const,
+  );
 }
 
 let known: Map<string, string | undefined> | undefined;

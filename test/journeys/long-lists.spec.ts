@@ -67,13 +67,19 @@ test('on a wide screen, cards line up with the search above them', async ({ give
   expect(card).toMatchObject({ x: search.x, width: last.x + last.width - search.x });
 });
 
-test('on a wide screen, a setting opened by a link is in view in the menu', async ({ given, open }) => {
+test('on a wide screen, a setting opened by a link is in view in the menu', async ({
+  given,
+  open,
+}) => {
   const { owner } = await given.shop();
   const page = await open(owner, { path: 'shop/region', viewport: { width: 1280, height: 800 } });
   await expect(button(page, /^Time zone and currency/)).toBeInViewport({ ratio: 0.95 });
 });
 
-test('a reference moves to the next line whole, and copies as it is typed', async ({ given, open }) => {
+test('a reference moves to the next line whole, and copies as it is typed', async ({
+  given,
+  open,
+}) => {
   const shop = await given.shop();
   const customer = await given.customer({ name: 'Maximiliana Featherstone' });
   const { id, reference } = await given.repair({ customer, shop, status: 'repairing' });

@@ -18,7 +18,7 @@ export const settle = (page: Page) =>
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
   });
 
-export const skeletons = (page: Page) => page.locator('[role=progressbar]:visible:not([inert] *)');
+export const skeletons = (page: Page) => page.locator('[role=progressbar]:visible');
 
 export async function finishLoading(page: Page): Promise<void> {
   // The foot of a paged list keeps a skeleton, out of view, until it is scrolled to.

@@ -28,7 +28,7 @@ export const findSpills = (page: Page): Promise<string[]> =>
         .map(({ textContent }) => textContent);
     }
     const front = document.querySelector('[role=dialog]') ?? document.body;
-    return Array.from(front.querySelectorAll('[dir=auto]:not([inert] *)'))
+    return Array.from(front.querySelectorAll('[dir=auto]'))
       .filter((text) => spills(text) || isCut(text))
       .map(({ textContent }) => textContent);
   });

@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Stack } from './stack';
 
-// Other tabs stay in the page, just off screen, and screens beneath the top one stay hidden.
-const onScreen = (found: Locator) =>
-  found.locator('xpath=self::*[not(ancestor::*[@inert])]').filter({ visible: true });
+// Other tabs, and screens beneath the top one, stay in the page, hidden.
+const onScreen = (found: Locator) => found.filter({ visible: true });
 
 export type Name = string | RegExp;
 

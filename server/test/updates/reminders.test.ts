@@ -38,7 +38,9 @@ test('only the drop-off that still stands is recalled, a day ahead', async () =>
   server.clock.set('2027-03-01T15:00Z');
   expect(await mailsTo(customer, 'Your drop-off')).toEqual([]);
   server.clock.set('2027-03-04T15:00Z');
-  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(saying('Fri, Mar 5, 2027, 10:00 AM'));
+  expect(await mailsTo(customer, 'Your drop-off')).toMatchObject(
+    saying('Fri, Mar 5, 2027, 10:00 AM'),
+  );
 });
 
 test('a same-day drop-off is recalled two hours ahead, and never once it has passed', async () => {

@@ -22,7 +22,7 @@ async function hiddenHeight(page: Page): Promise<number> {
   await settle(page);
   return page.evaluate(() => {
     const front = document.querySelector('[role=dialog]') ?? document.body;
-    const scrollers = Array.from(front.querySelectorAll('div:not([inert] *)')).filter(
+    const scrollers = Array.from(front.querySelectorAll('div')).filter(
       (box) => getComputedStyle(box).overflowY === 'auto',
     );
     return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));

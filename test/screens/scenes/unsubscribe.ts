@@ -30,7 +30,11 @@ export const UNSUBSCRIBE: Scene[] = [
     shows: 'E-mail updates are off',
     fleeting: true,
   },
-  { name: 'unsubscribe-walk-in', path: linkOfAWalkIn, shows: 'The link to your repair keeps working.' },
+  {
+    name: 'unsubscribe-walk-in',
+    path: linkOfAWalkIn,
+    shows: 'The link to your repair keeps working.',
+  },
   {
     name: 'unsubscribed-walk-in',
     path: linkOfAWalkIn,

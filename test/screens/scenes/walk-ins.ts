@@ -97,7 +97,12 @@ export const WALK_INS: Scene[] = [
       { name: 'erase', opener: /Erase customer/, confirm: 'Erase customer' },
     ],
   },
-  { name: 'walk-in-voided', who: 'troubledOwner', path: async (world) => `repairs/${await voidedEntry(world)}`, shows: 'Entry voided' },
+  {
+    name: 'walk-in-voided',
+    who: 'troubledOwner',
+    path: async (world) => `repairs/${await voidedEntry(world)}`,
+    shows: 'Entry voided',
+  },
   {
     name: 'tracking',
     path: linkOf('../track', 'Envy 14'),

@@ -97,7 +97,9 @@ export function SuggestionList({ text, source, onPlace, onNeed, onShop, onName }
         <Notice
           role="status"
           icon="help-circle-outline"
-          title={t(needsFirst ? 'shops.search.whichRepair' : 'shops.search.whichPlace', { count: choices.length })}
+          title={t(needsFirst ? 'shops.search.whichRepair' : 'shops.search.whichPlace', {
+            count: choices.length,
+          })}
         />
       )}
       {needsFirst && needRows}

@@ -82,7 +82,9 @@ export function OwnShopScreen() {
     <ListPane of="ownShop">
       <ScrollView className="flex-1 bg-page" {...viewport.scrollerProps}>
         <Column className="gap-3.5 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
-          <ViewportContext value={viewport}>{shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}</ViewportContext>
+          <ViewportContext value={viewport}>
+            {shop.data ? <ShopOverview shop={shop.data} /> : <LoadState hero source={shop} />}
+          </ViewportContext>
         </Column>
       </ScrollView>
     </ListPane>

@@ -48,7 +48,11 @@ function checkSection(t: TFunction, { share, timezone }: HistorySource): Section
 
 export function deviceHistoryPdf(t: TFunction, source: HistorySource): PdfContent {
   const { history, timezone } = source;
-  const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(t, history, timezone);
+  const { eyebrow, heading, subheading, figures, entries, smallPrint } = historyWords(
+    t,
+    history,
+    timezone,
+  );
   const cells = figures.map(({ value, label }): Cell => ({
     texts: [
       ['figure', value],

@@ -4,7 +4,10 @@ import { formatDate, formatTime } from '../../../format';
 
 export function formatMoment(t: TFunction, instant: string, zone: string): string {
   const at = new Date(instant);
-  return t('moment', { date: formatDate(t, dateInZone(at, zone), zone), time: formatTime(t, at, zone) });
+  return t('moment', {
+    date: formatDate(t, dateInZone(at, zone), zone),
+    time: formatTime(t, at, zone),
+  });
 }
 
 export const closingDay = (t: TFunction, { closedAt, updatedAt, shop }: Repair): string =>

@@ -40,7 +40,9 @@ export function timelineSection(t: TFunction, repair: Repair): Section {
     const { kind, at, confirmedSlot, estimateMinor, readyBy, byName, byRole } = event;
     const note = noteOf(event, t);
     const isAnswer = kind === 'estimate_approved' || kind === 'estimate_declined';
-    const promise = readyBy ? formatDate(t, readyBy, repair.shop.timezone) : t('recordPdf.event.withdrawn');
+    const promise = readyBy
+      ? formatDate(t, readyBy, repair.shop.timezone)
+      : t('recordPdf.event.withdrawn');
     const slot = confirmedSlot && formatMoment(t, confirmedSlot, repair.shop.timezone);
     const name = t(kind === 'move' ? `status.${event.to}` : `eventKinds.${kind}`);
     const details = dotted(

@@ -20,7 +20,9 @@ function keyFacts(t: TFunction, repair: Repair): Facts {
   return {
     ...always,
     ...mainAmount(t, repair),
-    ...(warrantyUntil ? { warrantyUntil: formatDate(t, warrantyUntil, repair.shop.timezone) } : { warranty }),
+    ...(warrantyUntil
+      ? { warrantyUntil: formatDate(t, warrantyUntil, repair.shop.timezone) }
+      : { warranty }),
   };
 }
 
