@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@mendlane/domain';
+import { HOUR_MS, WEEKDAYS } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../package.json';
@@ -9,6 +9,7 @@ import { useServer, type Person } from '../support/server';
 
 const SUPPORT = 'hello@mendlane.example';
 const APPROVED = 'Your shop is approved';
+const TURNED_DOWN = 'Your shop was not approved';
 const UNLISTED = 'Your shop is no longer listed';
 
 const server = useServer();
@@ -82,6 +83,45 @@ test('a slip that is undone before the mail goes is no news', async () => {
     }
   });
   expect(await subjectsTo(staff)).toEqual([APPROVED]);
+});
+
+const DECISIONS = {
+  approve: { approved: true },
+  'turn down': { approved: false, suspended: true },
+  reopen: { suspended: false },
+};
+
+test.each([
+  [
+    [['turn down'], ['turn down'], ['approve']],
+    [TURNED_DOWN, APPROVED],
+  ],
+  [[['turn down', 'approve']], [APPROVED]],
+  [[['approve', 'turn down']], [TURNED_DOWN]],
+  [[['turn down', 'reopen']], []],
+  [[['turn down'], ['approve', 'turn down']], [TURNED_DOWN]],
+  [
+    [['approve'], ['turn down']],
+    [APPROVED, UNLISTED],
+  ],
+])('after %j, a waiting shop’s owner has heard %j', async (sittings, subjects) => {
+  const owner = await server.signUp('staff');
+  const { body: shop } = await owner.post('/shops', {
+    name: 'Bowery Boards',
+    addressText: '100 Bowery, New York, NY 10013',
+    country: 'US',
+    hours: Object.fromEntries(WEEKDAYS.map((day) => [day, [['09:00', '17:00']]])),
+    deviceKinds: ['laptop'],
+  });
+  for (const decisions of sittings) {
+    await server.db.transaction().execute(async (trx) => {
+      for (const decision of decisions) {
+        await trx.updateTable('shops').set(DECISIONS[decision]).where('id', '=', shop.id).execute();
+      }
+    });
+    await server.dueJobsDone('approval-mail');
+  }
+  expect(await subjectsTo(owner)).toEqual(subjects);
 });
 
 test('a refused mail is sent later', async () => {

@@ -19,6 +19,12 @@ export const approvalMail = {
     heading: 'Ab jetzt sind Sie buchbar',
     body: 'Kunden können {{shop}} jetzt auf Mendlane finden und Reparaturen buchen. Was eingeht, sehen Sie unter „Anfragen“.',
   },
+  turnedDown: {
+    ...toOwner,
+    subject: 'Ihre Werkstatt wurde nicht freigeschaltet',
+    heading: 'Wir können Ihre Werkstatt nicht aufnehmen',
+    body: 'Wir haben {{shop}} geprüft und nicht freigeschaltet. Kunden können die Werkstatt daher weder finden noch buchen. Um den Grund zu erfahren oder sie erneut prüfen zu lassen, schreiben Sie an {{support}}.',
+  },
   suspended: {
     ...toOwner,
     subject: 'Ihre Werkstatt wird nicht mehr angezeigt',

@@ -18,6 +18,12 @@ export const approvalMail = {
     heading: 'You’re open for bookings',
     body: 'Customers can now find {{shop}} on Mendlane and book repairs. Their requests appear in your Queue.',
   },
+  turnedDown: {
+    ...toOwner,
+    subject: 'Your shop was not approved',
+    heading: 'We can’t list your shop',
+    body: 'We have reviewed {{shop}} and have not approved it, so customers can’t find or book it. To ask why, or to have it reviewed again, write to {{support}}.',
+  },
   suspended: {
     ...toOwner,
     subject: 'Your shop is no longer listed',

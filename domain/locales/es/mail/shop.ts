@@ -19,6 +19,12 @@ export const approvalMail = {
     heading: 'Ya puedes recibir reservas',
     body: 'Los clientes ya pueden encontrar {{shop}} en Mendlane y reservar reparaciones. Sus solicitudes aparecerán en tu Bandeja.',
   },
+  turnedDown: {
+    ...toOwner,
+    subject: 'Tu taller no ha sido aprobado',
+    heading: 'No podemos publicar tu taller',
+    body: 'Hemos revisado {{shop}} y no lo hemos aprobado, así que los clientes no pueden encontrarlo ni reservar. Para saber el motivo o pedir otra revisión, escribe a {{support}}.',
+  },
   suspended: {
     ...toOwner,
     subject: 'Tu taller ya no aparece en Mendlane',

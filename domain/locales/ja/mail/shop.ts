@@ -19,6 +19,12 @@ export const approvalMail = {
     heading: '予約の受付が始まりました',
     body: 'お客様がMendlaneで{{shop}}を検索し、修理を予約できるようになりました。届いた依頼は「依頼」タブに表示されます。',
   },
+  turnedDown: {
+    ...toOwner,
+    subject: '店舗は承認されませんでした',
+    heading: '店舗の掲載を見送りました',
+    body: '審査の結果、{{shop}}の承認を見送りました。検索には表示されず、予約も受けられません。理由の確認や再審査のご希望は {{support}} までご連絡ください。',
+  },
   suspended: {
     ...toOwner,
     subject: '店舗の掲載を停止しました',

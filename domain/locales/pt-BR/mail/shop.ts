@@ -19,6 +19,12 @@ export const approvalMail = {
     heading: 'Sua agenda está aberta',
     body: 'Os clientes já podem encontrar {{shop}} no Mendlane e agendar reparos. Os pedidos aparecem na sua Fila.',
   },
+  turnedDown: {
+    ...toOwner,
+    subject: 'Sua loja não foi aprovada',
+    heading: 'Não podemos publicar sua loja',
+    body: 'Analisamos a loja {{shop}} e não a aprovamos, por isso os clientes não podem encontrá-la nem agendar reparos. Para saber o motivo ou pedir uma nova análise, escreva para {{support}}.',
+  },
   suspended: {
     ...toOwner,
     subject: 'Sua loja não aparece mais nas buscas',

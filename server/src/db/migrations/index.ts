@@ -38,6 +38,7 @@ import { emailChange } from './0037-email-change';
 import { languages } from './0038-languages';
 import { capacity } from './0039-capacity';
 import { bookedRepairs } from './0040-booked-repairs';
+import { keptTerms } from './0041-kept-terms';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -81,4 +82,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0038-languages': languages,
   '0039-capacity': capacity,
   '0040-booked-repairs': bookedRepairs,
+  '0041-kept-terms': keptTerms,
 };

@@ -1,7 +1,9 @@
 import type { Db } from '../../../db/database';
 
-/** `review` goes to support. The trigger on `shops.approved` queues the others, for the owner. */
-export type ApprovalMail = Record<'shopId', string> & { kind: 'review' | 'approved' | 'suspended' };
+/** `review` goes to support. A trigger on `shops` queues the others, for the owner. */
+export type ApprovalMail = Record<'shopId', string> & {
+  kind: 'review' | 'approved' | 'turnedDown' | 'suspended';
+};
 
 export const findOwnedShop = (db: Db, shopId: string) =>
   db
