@@ -20,10 +20,21 @@ export const percentIn =
       maximumSignificantDigits: 15,
     });
 
-/** The words are the reader's. Their order and the clock are those of the shop's country. */
+const hasOwnEnglish = new Map<string, boolean>();
+
+/** Intl would give American English to every country that it has no English for. */
+function englishOf(country = 'GB'): string {
+  const locale = `en-${country}`;
+  if (!hasOwnEnglish.has(country)) {
+    hasOwnEnglish.set(country, new Intl.DateTimeFormat(locale).resolvedOptions().locale === locale);
+  }
+  return hasOwnEnglish.get(country) ? locale : 'en-GB';
+}
+
+/** English differs by country in its order and its clock, and takes those of the shop's. */
 function asWrittenIn(t: TFunction, zone: string) {
-  const [language, region = countryOfZone(zone)] = t('language').split('-');
-  return { locale: [language, region].filter(Boolean).join('-'), timeZone: 'UTC' };
+  const language: string = t('language');
+  return { locale: language === 'en' ? englishOf(countryOfZone(zone)) : language, timeZone: 'UTC' };
 }
 
 export const formatTime = (t: TFunction, instant: Date, zone: string): string =>

@@ -73,7 +73,8 @@ test.each(['{{device}}', '{{- device}}', '{{usual}}', '$t(retry)', '$t(', "$& $'
 test.each([
   ['en', 'America/New_York', 'Oct 5, 2027'],
   ['en', 'US/Pacific', 'Oct 5, 2027'],
-  ['en', 'UTC', 'Oct 5, 2027'],
+  ['en', 'UTC', '5 Oct 2027'],
+  ['en', 'Africa/Casablanca', '5 Oct 2027'],
   ['en', 'Europe/London', '5 Oct 2027'],
   ['en', 'Asia/Kolkata', '5 Oct 2027'],
   ['de', 'America/New_York', '5. Okt. 2027'],
