@@ -43,6 +43,8 @@ export const tracking = {
     declined: 'Die Werkstatt konnte diese Reparatur nicht übernehmen.',
   },
   answered: 'Die Werkstatt hat Ihre Antwort erfasst und macht bald weiter.',
+  estimateOpen:
+    'Ihre Antwort zum Kostenvoranschlag steht noch aus. Melden Sie sich dafür an oder wenden Sie sich an die Werkstatt.',
   shopClosed:
     'Diese Werkstatt hat Mendlane verlassen, daher wird diese Seite nicht mehr aktualisiert. Bitte wenden Sie sich direkt an die Werkstatt.',
   call: '{{phone}} anrufen',

@@ -42,6 +42,8 @@ export const tracking = {
     declined: 'The shop couldn’t take this repair on.',
   },
   answered: 'The shop has noted your answer, and will carry on soon.',
+  estimateOpen:
+    'The estimate is waiting for your answer. Sign in to give it, or get in touch with the shop.',
   shopClosed:
     'This shop has left Mendlane, so this page won’t be updated. Please contact it directly.',
   call: 'Call {{phone}}',

@@ -43,6 +43,8 @@ export const tracking = {
     declined: 'El taller no pudo aceptar esta reparación.',
   },
   answered: 'El taller anotó tu respuesta y continuará pronto.',
+  estimateOpen:
+    'El presupuesto espera tu respuesta. Inicia sesión para responder o ponte en contacto con el taller.',
   shopClosed:
     'Este taller dejó Mendlane, así que esta página no se actualizará. Contacta directamente con el taller.',
   call: 'Llamar al {{phone}}',

@@ -42,6 +42,7 @@ export const tracking = {
     declined: 'A loja não pôde aceitar este reparo.',
   },
   answered: 'A loja anotou sua resposta e vai continuar em breve.',
+  estimateOpen: 'O orçamento aguarda sua resposta. Entre para responder ou fale direto com a loja.',
   shopClosed:
     'Esta loja saiu do Mendlane, então esta página não será atualizada. Fale direto com ela.',
   call: 'Ligar para {{phone}}',

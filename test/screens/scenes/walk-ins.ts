@@ -113,7 +113,11 @@ export const WALK_INS: Scene[] = [
     path: linkOf('../track', 'SoundLink Flex'),
     shows: /^The shop is expecting your device/,
   },
-  { name: 'tracking-estimate', path: trackingOf(withOpenEstimate), shows: '$149.00' },
+  {
+    name: 'tracking-estimate',
+    path: trackingOf(withOpenEstimate),
+    shows: /^The estimate is waiting/,
+  },
   {
     name: 'tracking-collected',
     path: linkOf('../track', 'Pixel 6a'),
