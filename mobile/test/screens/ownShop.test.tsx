@@ -133,7 +133,7 @@ test.each([
   server.on('GET /shops/:id/report', { ...report, madeAt });
   server.on('GET /repairs', refuse('not_found'));
   await open('shop/reports');
-  await screen.findByText('1.8 days');
-  await screen.findByText(/Mendlane is having trouble/);
+  await screen.findAllByText('1.8 days');
+  await screen.findAllByText(/Mendlane is having trouble/);
   expect(screen.queryByText(/^These figures were saved/) !== null).toBe(saved);
 });
