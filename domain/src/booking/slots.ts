@@ -2,7 +2,7 @@ import { isEqual } from 'date-fns/isEqual';
 import { LIMITS } from '../limits';
 import type { Schedule } from '../shop/hours';
 import { bookingHorizon, openRanges } from '../shop/open-ranges';
-import { addDaysToDate, dateInZone, MINUTE_MS } from '../time/zones';
+import { addDaysToDate, dateInZone, DAY_MS, MINUTE_MS } from '../time/zones';
 
 export const SLOT_MS = LIMITS.slotMinutes * MINUTE_MS;
 
@@ -20,6 +20,10 @@ export function listSlots(
   }
   return [...starts].sort((a, b) => a - b).map((start) => new Date(start));
 }
+
+/** Mostly within a day, which spares listing the weeks after it. */
+export const nextSlot = (schedule: Schedule, now: Date): Date | undefined =>
+  listSlots(schedule, now, new Date(now.getTime() + DAY_MS))[0] ?? listSlots(schedule, now)[0];
 
 /** Judged by the function that offers slots, so the two cannot disagree. */
 export const isOfferedSlot = (schedule: Schedule, slot: Date, now: Date): boolean =>

@@ -1,4 +1,4 @@
-import { listSlots } from '../booking/slots';
+import { nextSlot } from '../booking/slots';
 import { LIMITS } from '../limits';
 import type { Shop } from '../shop/shop';
 import { haversineKm } from './distance';
@@ -43,7 +43,7 @@ const RANKS: Record<ShopSort, (shop: FoundShop, now: Date) => number | null | un
   nearest: () => 0,
   cheapest: (shop) => shop.price?.fromMinor,
   rating: (shop) => -ratingScore(ratingOf(shop)),
-  soonest: (shop, now) => listSlots(shop, now)[0]?.getTime(),
+  soonest: (shop, now) => nextSlot(shop, now)?.getTime(),
   quickest: typicalTurnaroundDays,
 };
 

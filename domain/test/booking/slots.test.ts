@@ -5,6 +5,7 @@ import {
   DAY_MS,
   isOfferedSlot,
   listSlots,
+  nextSlot,
   openState,
   slotDays,
   timezoneField,
@@ -132,4 +133,14 @@ test('in any zone, slots are the coming 14 days’ half hours that Intl puts ins
     expect(dateInZone(new Date(now), timeZone)).toBe(clock.format(now).slice(0, 10));
   });
   fc.assert(matchesIntl, SEEDED);
+});
+
+test('the next slot is the first that is listed, however far off', () => {
+  const closures = [{ from: '2027-03-15', to: '2027-04-02', reason: null }];
+  const shop = { ...aSchedule('America/New_York', daily(['22:00', '03:00'])), closures };
+  const isFirst = fc.property(fc.nat(30 * 24 * 60), (minute) => {
+    const now = new Date(Date.UTC(2027, 2, 8, 0, minute));
+    expect(nextSlot(shop, now)).toEqual(listSlots(shop, now)[0]);
+  });
+  fc.assert(isFirst, SEEDED);
 });

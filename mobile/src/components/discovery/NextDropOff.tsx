@@ -1,4 +1,4 @@
-import { LIMITS, listSlots, type Schedule } from '@mendlane/domain';
+import { LIMITS, nextSlot, type Schedule } from '@mendlane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ export function NextDropOff({ shop, children }: { shop: Schedule; children?: Rea
   const now = useNow();
   const room = useTextRoom(135);
   const { timezone } = shop;
-  const [slot] = listSlots(shop, now);
+  const slot = nextSlot(shop, now);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View accessible style={room}>

@@ -1,7 +1,7 @@
 import {
   DEVICE_KINDS,
-  listSlots,
   MINUTE_MS,
+  nextSlot,
   openState,
   type Closure,
   type DeviceKind,
@@ -36,7 +36,7 @@ export function describeOpening(shop: Schedule, now: Date): { label: string; ton
 }
 
 export function describeNextSlot(shop: Schedule, now: Date): string {
-  const [slot] = listSlots(shop, now);
+  const slot = nextSlot(shop, now);
   if (!slot) return t('shop.noSlots');
   const isToday = daysAhead(slot, now, shop.timezone) === 0;
   return t('shop.nextSlot', {
