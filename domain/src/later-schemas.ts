@@ -1,5 +1,7 @@
 // A browser runs a file behind `export *` as it starts, and one of these only when a name is used.
+export { codeCheckSchema, codeRequestSchema, emailChangeSchema, revocationSchema, sessionListSchema, tidyCode } from './account/auth';
 export { deletionQuerySchema, deletionSchema } from './account/deletion';
+export { userChangeSchema } from './account/user-change';
 export { errorBodySchema, REFUSALS, usualProblem } from './api/errors';
 export { assignmentSchema } from './bench/assignment';
 export {
@@ -59,7 +61,9 @@ export {
   TILE_EXTENT,
   tileAddressSchema,
 } from './discovery/base-map';
+export { parseCoordinates } from './discovery/coordinates';
 export { geocodeQuerySchema, geocodingSchema } from './discovery/geocode';
+export { modelQuerySchema, pinQuerySchema, placeQuerySchema, servedTownQuerySchema, shopQuerySchema, suggestionQuerySchema } from './discovery/queries';
 export {
   readReviewsSchema,
   receivedReviewPageSchema,
@@ -101,6 +105,7 @@ export { estimateAnswerSchema, estimateDecisionField } from './repairs/estimate'
 export { eventDetailSchema } from './repairs/event-detail';
 export { messageSchema, newMessageSchema } from './repairs/message';
 export { moveSchema, PICKUP_CODE_DIGITS } from './repairs/move';
+export { misplacedDetail, requiredDetail } from './repairs/move-details';
 export {
   photoIdOf,
   photoPathField,
@@ -118,6 +123,7 @@ export {
 export { phoneToCall, reachPhoneField, reachPhoneSchema } from './repairs/reach-phone';
 export { repairSchema, statusEventSchema } from './repairs/repair';
 export { serviceField, SERVICES, USUAL_SERVICES } from './repairs/services';
+export { shopPhotoPathOf, typedPageFields } from './shop/page';
 export {
   chartStep,
   PERIOD_STEPS,
@@ -139,6 +145,9 @@ export {
   sameFigureIn,
 } from './shop/price-list';
 export { shopReportSchema } from './shop/report';
+export { newShopSchema, shopChangeSchema, shopFieldsSchema } from './shop/shop-fields';
+export { typedPriceSchema } from './shop/typed-price';
+export { timezoneField, typedClosureSchema, typedHoursSchema } from './shop/typed-schedule';
 export {
   handOverSchema,
   inviteSchema,

@@ -3,7 +3,6 @@ import { emailField, idField, instantField, typedText } from '../api/fields';
 import { LIMITS, SIGN_IN } from '../limits';
 import { problem } from '../problem';
 import { tidyNumber, withoutGaps } from '../text';
-import { userSchema } from './user';
 
 const CODE_PROBLEM = problem('code_format', { count: SIGN_IN.codeDigits });
 
@@ -36,9 +35,6 @@ export const codeCheckSchema = emailChangeSchema.extend({
   borrowed,
 });
 export type CodeCheck = z.infer<typeof codeCheckSchema>;
-
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
-export type SignedIn = z.infer<typeof signedInSchema>;
 
 const sessionSchema = z.object({
   id: idField,

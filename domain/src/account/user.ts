@@ -1,15 +1,5 @@
 import * as z from 'zod';
-import { expectedField } from '../api/expected';
-import {
-  countryField,
-  idField,
-  instantField,
-  localeField,
-  phoneField,
-  requiredLine,
-  roleField,
-} from '../api/fields';
-import { LIMITS } from '../limits';
+import { idField, instantField, roleField } from '../api/fields';
 
 export const SHOP_ROLES = ['owner', 'tech'] as const;
 export type ShopRole = (typeof SHOP_ROLES)[number];
@@ -36,18 +26,5 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-const changeable = {
-  role: roleField.optional(),
-  name: requiredLine(LIMITS.nameChars, 'name_needed').optional(),
-  phone: phoneField,
-  notifyEnabled: z.boolean().optional(),
-  notifyLevel,
-  locale: localeField.nullish(),
-};
-
-export const userChangeSchema = z.object({
-  ...changeable,
-  country: countryField.optional().describe('Places a phone number that has no country code'),
-  expected: expectedField(userSchema, changeable),
-});
-export type UserChange = z.infer<typeof userChangeSchema>;
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,7 +1,8 @@
 import type { Point } from './distance';
 import { across, isInView, viewOf, type View } from './map-view';
 import { fromWorld, toWorld, type WorldPoint } from './mercator';
-import type { Bounds, Pin, PinQuery } from './search';
+import type { PinQuery } from './queries';
+import type { Bounds, Pin } from './search';
 
 // Cells beyond the view are counted too, so that a cluster is the same from whichever side it is seen.
 const MARGIN_CELLS = 6;

@@ -5,7 +5,8 @@ import type { Shop } from '../shop/shop';
 import { foldText } from '../text';
 import { EARTH_RADIUS_KM, haversineKm, toRadians, type Point } from './distance';
 import { ratingOf } from './rating';
-import type { ShopFilters, ShopQuery, ShopSort } from './search';
+import type { ShopFilters, ShopQuery } from './queries';
+import type { ShopSort } from './search';
 
 export type ShopSearch = Omit<ShopQuery, 'cursor' | 'limit'>;
 

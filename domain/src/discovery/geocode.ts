@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { queryPosition, wholePosition } from '../api/fields';
-import { shopFieldsSchema } from '../shop/shop';
+import { shopFieldsSchema } from '../shop/shop-fields';
 import { placeSchema } from './place';
 
 export const geocodeQuerySchema = shopFieldsSchema

@@ -1,5 +1,5 @@
 import { toWorld, type WorldPoint } from './mercator';
-import type { PinQuery } from './search';
+import type { PinQuery } from './queries';
 
 const WORLD_POINTS = 256;
 const PIN_POINTS = 44;

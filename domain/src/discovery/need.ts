@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { deviceKindField, queryPosition, typedText, wholePosition } from '../api/fields';
+import { deviceKindField, typedText } from '../api/fields';
 import { LIMITS } from '../limits';
 import { serviceField } from '../repairs/services';
 import { priceSchema } from '../shop/prices';
@@ -41,10 +41,5 @@ export type FoundShop = z.infer<typeof foundShopSchema>;
 /** Whether a shop's listed prices come before its tax. */
 export const addsTax = ({ tax }: Pick<Shop, 'tax'>): boolean =>
   tax?.included === false && tax.percent > 0;
-
-export const modelQuerySchema = z
-  .object({ kind: deviceKindField, ...queryPosition })
-  .check(wholePosition);
-export type ModelQuery = z.infer<typeof modelQuerySchema>;
 
 export const listedModelSchema = z.object({ model: z.string() });

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { countryField, latField, lngField, typedText } from '../api/fields';
-import { LIMITS } from '../limits';
+import { latField, lngField } from '../api/fields';
 
 const placePrecisionSchema = z.enum(['postcode', 'town']);
 export type PlacePrecision = z.infer<typeof placePrecisionSchema>;
@@ -26,8 +25,3 @@ export const placeSchema = z.object({
     .describe('On a first suggestion that can be taken without asking'),
 });
 export type Place = z.infer<typeof placeSchema>;
-
-export const placeQuerySchema = z.object({
-  q: typedText({ max: LIMITS.searchChars }),
-  country: countryField.optional().describe('Places in this country rank first'),
-});

@@ -36,13 +36,3 @@ export const typedPageFields = {
     .max(LIMITS.shopPhotos, problem('shop_photo_limit', { count: LIMITS.shopPhotos }))
     .optional(),
 };
-
-/** Every answer has them. A shop that the 0.1.0 app saved does not. */
-export const pageFields = z
-  .object({
-    about: z.string().nullable(),
-    website: z.string().nullable(),
-    logoPath: z.string().nullable(),
-    photoPaths: z.array(z.string()),
-  })
-  .partial().shape;

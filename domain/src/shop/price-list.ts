@@ -4,7 +4,8 @@ import { LIMITS } from '../limits';
 import { currencyDecimals } from '../money';
 import { problem } from '../problem';
 import { brandKey, brandsAgree, modelKey, squashModel } from './model-key';
-import { priceSchema, typedPriceSchema, type Price } from './prices';
+import { priceSchema, type Price } from './prices';
+import { typedPriceSchema } from './typed-price';
 
 type Subject = Pick<Price, 'kind' | 'service' | 'model'>;
 

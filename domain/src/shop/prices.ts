@@ -1,7 +1,5 @@
 import * as z from 'zod';
-import { amountField, deviceKindField, optionalText, wholeNumber } from '../api/fields';
-import { LIMITS } from '../limits';
-import { problem } from '../problem';
+import { deviceKindField } from '../api/fields';
 import type { DeviceKind } from '../records/device-kinds';
 import { deviceName } from '../records/device-name';
 import { serviceField, type Service } from '../repairs/services';
@@ -15,22 +13,6 @@ export const priceSchema = z.object({
   minutes: z.int().nullable().describe('How long it usually takes'),
 });
 export type Price = z.infer<typeof priceSchema>;
-
-export const typedPriceSchema = z.object({
-  kind: deviceKindField,
-  service: serviceField,
-  model: optionalText({ max: LIMITS.deviceFieldChars })
-    .refine((model) => !model || modelKey(model) !== '', problem('model_unreadable'))
-    .default(null),
-  fromMinor: amountField,
-  minutes: wholeNumber(
-    1,
-    LIMITS.priceMinutes,
-    problem('minutes_range', { count: LIMITS.priceMinutes }),
-  )
-    .nullable()
-    .default(null),
-});
 
 export interface PriceQuestion {
   kind?: DeviceKind;

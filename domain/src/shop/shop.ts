@@ -1,36 +1,22 @@
 import * as z from 'zod';
-import { expectedField } from '../api/expected';
-import {
-  countryField,
-  currencyField,
-  deviceKindField,
-  idField,
-  latField,
-  lngField,
-  localeField,
-  optionalText,
-  phoneField,
-  requiredLine,
-  wholeNumber,
-  wholePosition,
-} from '../api/fields';
-import { warrantyDaysField, warrantyMonthsField } from '../bench/work';
+import { deviceKindField, idField, latField, lngField } from '../api/fields';
 import { ratingSchema } from '../discovery/rating';
 import { LIMITS } from '../limits';
-import { problem } from '../problem';
-import { DEVICE_KINDS } from '../records/device-kinds';
-import { pageFields, typedPageFields } from './page';
-import {
-  closureSchema,
-  hoursSchema,
-  timezoneField,
-  typedClosureSchema,
-  typedHoursSchema,
-} from './schedule';
-import { taxSchema, typedTaxSchema } from './tax';
+import { closureSchema, hoursSchema } from './schedule';
+import { taxSchema } from './tax';
 
 const pinPrecisionField = z.enum(['door', 'postcode', 'town']);
 export type PinPrecision = z.infer<typeof pinPrecisionField>;
+
+/** Every answer has them. A shop that the 0.1.0 app saved does not. */
+const pageFields = z
+  .object({
+    about: z.string().nullable(),
+    website: z.string().nullable(),
+    logoPath: z.string().nullable(),
+    photoPaths: z.array(z.string()),
+  })
+  .partial().shape;
 
 export const shopSchema = z.object({
   id: idField,
@@ -73,44 +59,3 @@ export const shopSchema = z.object({
   suspended: z.boolean().describe('It was approved, and no longer is'),
 });
 export type Shop = z.infer<typeof shopSchema>;
-
-const TURNAROUND_PROBLEM = problem('turnaround_range', { count: LIMITS.turnaroundDays });
-
-/** What an owner can set. Forms pick their fields from here. */
-export const shopFieldsSchema = z.object({
-  name: requiredLine(LIMITS.nameChars, 'shop_name_needed'),
-  addressText: requiredLine(LIMITS.addressChars, 'address_needed'),
-  country: countryField,
-  hours: typedHoursSchema,
-  deviceKinds: z
-    .array(deviceKindField)
-    .min(1, problem('kinds_needed'))
-    .overwrite((kinds) => DEVICE_KINDS.filter((kind) => kinds.includes(kind))),
-  lat: latField.optional(),
-  lng: lngField.optional(),
-  timezone: timezoneField.optional(),
-  currency: currencyField.optional(),
-  phone: phoneField,
-  closures: z
-    .array(typedClosureSchema)
-    .max(LIMITS.closures, problem('closure_limit', { count: LIMITS.closures }))
-    .optional(),
-  turnaroundDays: wholeNumber(0, LIMITS.turnaroundDays, TURNAROUND_PROBLEM).nullish(),
-  warrantyDays: warrantyDaysField.optional(),
-  warrantyMonths: warrantyMonthsField.nullish(),
-  tax: typedTaxSchema.nullish(),
-  taxNumber: optionalText({ max: LIMITS.taxNumberChars }),
-  turnaroundNote: optionalText({ max: LIMITS.noteChars, multiline: true }),
-  terms: optionalText({ max: LIMITS.termsChars, multiline: true }),
-  language: localeField.optional(),
-  ...typedPageFields,
-});
-
-export const newShopSchema = shopFieldsSchema.check(wholePosition);
-export type NewShop = z.infer<typeof newShopSchema>;
-
-export const shopChangeSchema = shopFieldsSchema
-  .partial()
-  .extend({ expected: expectedField(shopSchema, shopFieldsSchema.shape) })
-  .check(wholePosition);
-export type ShopChange = z.infer<typeof shopChangeSchema>;

@@ -15,7 +15,7 @@ export const purposeSchema = z
       kind: z.literal('booking'),
       shopId: z.string(),
       shopName: z.string(),
-      draft: bookingDraftSchema,
+      draft: z.lazy(() => bookingDraftSchema),
     }),
   ])
   .nullable();
