@@ -6,10 +6,14 @@ import { usePart } from '@/hooks/usePart';
 import type { ShopMapProps } from '@/lib/discovery/mapProps';
 import { lazyPart } from '@/lib/lazyPart';
 import { getUpdate } from '@/platform/appUpdate';
+import { loadMapStyles } from '@/platform/laterFiles';
 import { MapButton } from '../MapButton';
 import { MapGround } from './MapGround';
 
-const mapPart = lazyPart(async () => (await import('./browser/BrowserMap')).BrowserMap);
+const mapPart = lazyPart(async () => {
+  const [{ BrowserMap }] = await Promise.all([import('./browser/BrowserMap'), loadMapStyles()]);
+  return BrowserMap;
+});
 
 /** Brief, since a map may be only 200 high. */
 function MapFailure() {
