@@ -1,13 +1,17 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 import { haptics } from '@/platform/haptics';
 
 const NEWS_MS = 6000;
 
+export const latestToast = createStore<ToastShowParams | null>(() => null);
+const show = (toast: ToastShowParams) => latestToast.setState(toast, true);
+
 export function toastSuccess(text: string): void {
   haptics.success();
   AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({ type: 'success', text1: text });
+  show({ type: 'success', text1: text });
 }
 
 /** For when a change has been saved: says so, then closes what made it. */
@@ -19,7 +23,7 @@ export const toastThen = (text: string, close: () => void) => (): void => {
 export function toastFailure(text: string): void {
   haptics.failure();
   AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({ type: 'error', text1: text });
+  show({ type: 'error', text1: text });
 }
 
 export const hideToast = (): void => Toast.hide();
@@ -31,5 +35,5 @@ export function toastNews(title: string, subject: string, open: () => void): voi
     hideToast();
     open();
   };
-  Toast.show({ type: 'news', text1: title, text2: subject, visibilityTime: NEWS_MS, onPress });
+  show({ type: 'news', text1: title, text2: subject, visibilityTime: NEWS_MS, onPress });
 }

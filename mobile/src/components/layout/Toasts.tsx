@@ -1,10 +1,12 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { latestToast } from '@/lib/toast';
 import { frontScreen } from '@/navigation/frontScreen';
 import { SHADOWS } from '@/theme/palette';
 import { useWideScreen } from '@/theme/useWideScreen';
@@ -76,10 +78,18 @@ const renderToast = (props: Props) => props.isVisible && <ToastFrame {...props} 
 
 const CONFIG: ToastConfig = { success: renderToast, error: renderToast, news: renderToast };
 
-export function Toasts() {
+function ToastHost({ toast }: { toast: ToastShowParams }) {
   const { top, bottom } = useSafeAreaInsets();
   const position = useWideScreen() ? 'bottom' : 'top';
+  useEffect(() => Toast.show(toast), [toast]);
   return (
     <Toast config={CONFIG} position={position} topOffset={top + 10} bottomOffset={bottom + 16} />
   );
+}
+
+/** Nothing until the first toast, since the library measures and animates even an empty one. */
+export function Toasts() {
+  const [toast, setToast] = useState<ToastShowParams | null>(null);
+  useEffect(() => latestToast.subscribe((latest) => setToast(latest)), []);
+  return toast && <ToastHost toast={toast} />;
 }
