@@ -1,5 +1,12 @@
 // A browser runs a file behind `export *` as it starts, and one of these only when a name is used.
-export { codeCheckSchema, codeRequestSchema, emailChangeSchema, revocationSchema, sessionListSchema, tidyCode } from './account/auth';
+export {
+  codeCheckSchema,
+  codeRequestSchema,
+  emailChangeSchema,
+  revocationSchema,
+  sessionListSchema,
+  tidyCode,
+} from './account/auth';
 export { deletionQuerySchema, deletionSchema } from './account/deletion';
 export { userChangeSchema } from './account/user-change';
 export { errorBodySchema, REFUSALS, usualProblem } from './api/errors';
@@ -63,7 +70,14 @@ export {
 } from './discovery/base-map';
 export { parseCoordinates } from './discovery/coordinates';
 export { geocodeQuerySchema, geocodingSchema } from './discovery/geocode';
-export { modelQuerySchema, pinQuerySchema, placeQuerySchema, servedTownQuerySchema, shopQuerySchema, suggestionQuerySchema } from './discovery/queries';
+export {
+  modelQuerySchema,
+  pinQuerySchema,
+  placeQuerySchema,
+  servedTownQuerySchema,
+  shopQuerySchema,
+  suggestionQuerySchema,
+} from './discovery/queries';
 export {
   readReviewsSchema,
   receivedReviewPageSchema,

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { countryField, deviceKindField, latField, lngField, queryNumber, queryPosition, typedText, wholePosition } from '../api/fields';
+import {
+  countryField,
+  deviceKindField,
+  latField,
+  lngField,
+  queryNumber,
+  queryPosition,
+  typedText,
+  wholePosition,
+} from '../api/fields';
 import { pageQuerySchema } from '../api/paging';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';

@@ -1,6 +1,18 @@
 import * as z from 'zod';
 import { expectedField } from '../api/expected';
-import { countryField, currencyField, deviceKindField, latField, lngField, localeField, optionalText, phoneField, requiredLine, wholeNumber, wholePosition } from '../api/fields';
+import {
+  countryField,
+  currencyField,
+  deviceKindField,
+  latField,
+  lngField,
+  localeField,
+  optionalText,
+  phoneField,
+  requiredLine,
+  wholeNumber,
+  wholePosition,
+} from '../api/fields';
 import { warrantyDaysField, warrantyMonthsField } from '../bench/work';
 import { LIMITS } from '../limits';
 import { problem } from '../problem';

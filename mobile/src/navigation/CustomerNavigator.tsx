@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepAddedRepairs } from '@/hooks/records/useAddedRepairs';
 import { useKeepDevices } from '@/hooks/records/useDevices';
@@ -55,21 +56,29 @@ function CustomerHome() {
   );
 }
 
-export function CustomerNavigator() {
+function OfflineCopies() {
   useKeepDevices();
   useKeepAddedRepairs();
+  return null;
+}
+
+export function CustomerNavigator() {
+  const hasDrawn = useDeferredValue(true, false);
   return (
-    <Stack.Navigator Bar={CustomerBar} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="CustomerHome" component={CustomerHome} />
-      {discoveryScreens}
-      <Stack.Screen name="Repair" component={RepairScreen} />
-      <Stack.Screen name="Tag" component={TagScreen} />
-      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
-      <Stack.Screen name="Devices" component={DevicesScreen} />
-      <Stack.Screen name="Device" component={DeviceScreen} />
-      <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
-      <Stack.Screen name="Updates" component={UpdatesScreen} />
-      {accountScreens}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator Bar={CustomerBar} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="CustomerHome" component={CustomerHome} />
+        {discoveryScreens}
+        <Stack.Screen name="Repair" component={RepairScreen} />
+        <Stack.Screen name="Tag" component={TagScreen} />
+        <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="Device" component={DeviceScreen} />
+        <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
+        <Stack.Screen name="Updates" component={UpdatesScreen} />
+        {accountScreens}
+      </Stack.Navigator>
+      {hasDrawn && <OfflineCopies />}
+    </>
   );
 }

@@ -11,13 +11,13 @@ interface Props {
 const showsShops = (state: InitialState) =>
   ['CustomerHome', 'Shops'].includes(findFocusedRoute(state)?.name ?? '');
 
-function FirstSearch({ onAsked }: { onAsked: () => void }) {
-  useFirstSearch(onAsked);
+function FirstSearch({ onDone }: { onDone: () => void }) {
+  useFirstSearch(onDone);
   return null;
 }
 
-/** A browser that opens on Shops asks for them first, and draws while the answer is on its way. */
+/** A browser that opens on Shops asks for them first, and draws while a slow answer is on its way. */
 export function SearchFirst({ initialState, children }: Props) {
   const [asking, setAsking] = useState(() => Platform.OS === 'web' && showsShops(initialState()));
-  return asking ? <FirstSearch onAsked={() => setAsking(false)} /> : children;
+  return asking ? <FirstSearch onDone={() => setAsking(false)} /> : children;
 }

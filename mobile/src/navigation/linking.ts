@@ -94,10 +94,15 @@ const CONFIGS: Record<Audience, Config> = {
   },
 };
 
-export const linkingFor = (audience: Audience): LinkingOptions<Routes> => ({
-  prefixes: PREFIXES,
-  config: { path: 'app', ...CONFIGS[audience] },
-});
+// Made once, since React Navigation compiles the paths of each config that it has not seen.
+const LINKING = Object.fromEntries(
+  Object.entries(CONFIGS).map(([audience, config]): [string, LinkingOptions<Routes>] => [
+    audience,
+    { prefixes: PREFIXES, config: { path: 'app', ...config } },
+  ]),
+) as Record<Audience, LinkingOptions<Routes>>;
+
+export const linkingFor = (audience: Audience) => LINKING[audience];
 
 export const DELETION_PATH = `/app/${PUBLIC.DeleteData}`;
 

@@ -6,26 +6,25 @@ import { useOrigin } from './useOrigin';
 import { servedTownsQuery } from './useServedTowns';
 import { useShopFilters } from './useShopFilters';
 
-/** A browser that is slow to tell its location permission holds the first screen no longer. */
-const PATIENCE_MS = 100;
+/** For the location permission, and then for an answer so quick that it needs no skeleton. */
+const PATIENCE_MS = 75;
 
 /** Asks for what Shops will show, unless that depends on a position. Shops reports any failure. */
-export function useFirstSearch(onAsked: () => void): void {
+export function useFirstSearch(onDone: () => void): void {
   const queryClient = useQueryClient();
   const { origin, locationState } = useOrigin();
   const { filters, sort, settled } = useShopFilters();
   const pages = useShopPages(listOf(filters, sort));
 
-  const ask = useEffectEvent(() => {
+  const ask = useEffectEvent(async () => {
     if (!origin && locationState === 'locating') return;
-    queryClient.infiniteQuery(pages).catch(() => undefined);
-    if (!origin) queryClient.query(servedTownsQuery(null)).catch(() => undefined);
+    const shops = queryClient.infiniteQuery(pages);
+    await Promise.allSettled(origin ? [shops] : [shops, queryClient.query(servedTownsQuery(null))]);
   });
-  const finish = useEffectEvent(onAsked);
+  const finish = useEffectEvent(onDone);
   useEffect(() => {
-    if (settled) ask();
-    // Not at once, or the drawing would hold the requests back.
-    const timer = setTimeout(() => finish(), settled ? 0 : PATIENCE_MS);
+    if (settled) void ask().then(() => finish());
+    const timer = setTimeout(() => finish(), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [settled]);
 }
