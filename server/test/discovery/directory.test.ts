@@ -4,6 +4,7 @@ import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Directory } from '../../src/features/discovery/directory';
 import { priceKeysOf } from '../../src/features/discovery/found-shops';
+import { pricerFor } from '../../src/features/discovery/held-prices';
 import { PriceBook } from '../../src/features/discovery/price-book';
 import type { ShopTable } from '../../src/features/discovery/shop-table';
 import { findServedTowns } from '../../src/features/discovery/towns';
@@ -109,7 +110,8 @@ test.each([
     await prices.readAhead(atStart.shops);
     await change(id, usual);
 
-    const { shops } = await directory.read();
-    expect(await prices.amounts(shops, priceKeysOf({ service: 'screen' }), shops)).toEqual([100]);
+    const table = await directory.read();
+    const amountOf = pricerFor(priceKeysOf({ service: 'screen' }));
+    expect(amountOf(table.pricesAt(0), table.kindBits[0])).toBe(100);
   },
 );

@@ -9,7 +9,7 @@ import {
 } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
-import { jsonObject, mergedJsonText, type JsonText } from '../../db/json';
+import { jsonItems, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
 import { prepareLookup } from '../../db/lookup';
 import type { Placeholders } from '../../db/prepare';
 import { shopJson, shopObject } from './shop-sql';
@@ -67,24 +67,51 @@ export function foundShopJson(
   return mergedJsonText(jsonObject<Pick<FoundShop, 'price'>>({ price }), shopObject);
 }
 
-const prepareById = (pricing: Pricing) =>
-  prepareLookup(
-    { ids: 'text', service: 'text', kind: 'text', modelKey: 'text', brandKey: 'text' },
-    (_, params: Placeholders<PriceKeys & { ids: string }>) =>
-      sql<{ id: string; json: JsonText<FoundShop> }>`
-        select id, ${foundShopJson(pricing, params)} as json from shops
-        where approved and id = any(string_to_array(${params.ids}, ',')::uuid[])`,
-  );
+type Wanted = PriceKeys & { ids: string };
 
-const BY_ID = {
-  none: prepareById('none'),
-  lowest: prepareById('lowest'),
-  model: prepareById('model'),
-};
+const WANTED_TYPES = {
+  ids: 'text',
+  service: 'text',
+  kind: 'text',
+  modelKey: 'text',
+  brandKey: 'text',
+} as const;
+
+function prepareByIds<Row>(
+  build: (json: RawBuilder<JsonText<FoundShop>>, ids: RawBuilder<unknown>) => RawBuilder<Row>,
+) {
+  const prepareFor = (pricing: Pricing) =>
+    prepareLookup(
+      WANTED_TYPES,
+      (_, wanted: Placeholders<Wanted>) =>
+        build(foundShopJson(pricing, wanted), sql`string_to_array(${wanted.ids}, ',')::uuid[]`),
+    );
+  const statements = {
+    none: prepareFor('none'),
+    lowest: prepareFor('lowest'),
+    model: prepareFor('model'),
+  };
+  return (db: Db, ids: string[], keys: PriceKeys): Promise<Row[]> =>
+    ids.length > 0
+      ? statements[pricingOf(keys)](db, { ...keys, ids: ids.join() })
+      : Promise.resolve([]);
+}
+
+const eachShop = prepareByIds(
+  (json, ids) => sql<{ id: string; json: JsonText<FoundShop> }>`
+    select id, ${json} as json from shops where approved and id = any(${ids})`,
+);
 
 /** Those of the shops that are still approved, each with its price for the need. */
 export async function readFoundShops(db: Db, ids: string[], need: Need) {
-  const keys = priceKeysOf(need);
-  const rows = ids.length > 0 ? await BY_ID[pricingOf(keys)](db, { ids: ids.join(), ...keys }) : [];
+  const rows = await eachShop(db, ids, priceKeysOf(need));
   return new Map(rows.map(({ id, json }) => [id, json]));
 }
+
+/** The same in the given order, as a list's items in one row. */
+export const foundShopsInOrder = prepareByIds((json, ids) => {
+  const shop = sql<JsonText<FoundShop>>`(select ${json} from shops where approved and id = wanted.id)`;
+  return sql<{ json: JsonText<FoundShop> | null }>`
+    select ${jsonItems(shop, 'wanted.place')} as json
+    from unnest(${ids}) with ordinality as wanted (id, place)`;
+});

@@ -11,50 +11,42 @@ function toVector({ lat, lng }: Point): Vector {
   return [fromAxis * Math.cos(east), fromAxis * Math.sin(east), Math.sin(toRadians(lat))];
 }
 
-function chordTo(from: Vector, x = 0, y = 0, z = 0): number {
-  const dx = x - from[0];
-  const dy = y - from[1];
-  const dz = z - from[2];
-  return Math.sqrt(dx * dx + dy * dy + dz * dz);
-}
+const lengthOf = (x: number, y: number, z: number) => Math.sqrt(x * x + y * y + z * z);
 
+/** How far a value lies outside a range. */
+const gap = (value: number, least = 0, most = 0) =>
+  value < least ? least - value : value > most ? value - most : 0;
+
+/** A patch is this many points that were given one after another. */
 const PATCH_POINTS = 128;
 /** Far more than rounding can take from a distance. */
 const MARGIN = 1e-9;
 
-/** Points that were given one after another, and a ball that holds them all. */
-interface Patch {
-  centre: Vector;
-  radius: number;
-  /** Along the axis. A long, thin patch has a wide ball, and these rule out most of that. */
-  lowest: number;
-  highest: number;
-}
-
 /** Points on that globe. Give neighbours together, and a visit passes over whole patches of them. */
 export class Globe {
   private readonly vectors: Float64Array;
-  private readonly patches: Patch[] = [];
+  /** For each patch, opposite corners of a box that holds its points. */
+  private readonly lows: Float64Array;
+  private readonly highs: Float64Array;
   private count = 0;
 
   constructor(capacity: number) {
+    const patches = Math.ceil(capacity / PATCH_POINTS);
     this.vectors = new Float64Array(capacity * 3);
+    this.lows = new Float64Array(patches * 3).fill(Infinity);
+    this.highs = new Float64Array(patches * 3).fill(-Infinity);
   }
 
   /** Moves a point, or adds the next. */
   place(at: number, point: Point): void {
+    const { vectors, lows, highs } = this;
     this.count = Math.max(this.count, at + 1);
-    const vector = toVector(point);
-    this.vectors.set(vector, at * 3);
-    const patch = (this.patches[Math.floor(at / PATCH_POINTS)] ??= {
-      centre: vector,
-      radius: 0,
-      lowest: 1,
-      highest: -1,
+    toVector(point).forEach((value, axis) => {
+      const side = Math.floor(at / PATCH_POINTS) * 3 + axis;
+      vectors[at * 3 + axis] = value;
+      lows[side] = Math.min(lows[side] ?? 0, value - MARGIN);
+      highs[side] = Math.max(highs[side] ?? 0, value + MARGIN);
     });
-    patch.radius = Math.max(patch.radius, chordTo(patch.centre, ...vector) + MARGIN);
-    patch.lowest = Math.min(patch.lowest, vector[2] - MARGIN);
-    patch.highest = Math.max(patch.highest, vector[2] + MARGIN);
   }
 
   dropLast(): void {
@@ -64,22 +56,35 @@ export class Globe {
   /** Visits each point within the chord. A visit answers how far to look from then on. */
   visit(origin: Point, chord: number, visitor: (at: number, distance: number) => number): void {
     const { vectors, count } = this;
-    const from = toVector(origin);
-    const outwards: { first: number; nearest: number }[] = [];
-    this.patches.forEach(({ centre, radius, lowest, highest }, at) => {
-      const toBall = chordTo(from, centre[0], centre[1], centre[2]) - radius;
-      const nearest = Math.max(toBall, lowest - from[2], from[2] - highest);
-      if (nearest <= chord) outwards.push({ first: at * PATCH_POINTS, nearest });
-    });
-    outwards.sort((a, b) => a.nearest - b.nearest);
-
+    const [x, y, z] = toVector(origin);
     let reach = chord;
-    for (const { first, nearest } of outwards) {
+    for (const { first, nearest } of this.patchesOutwards(x, y, z, chord)) {
       if (nearest > reach) return;
-      for (let at = first; at < first + PATCH_POINTS && at < count; at++) {
-        const distance = chordTo(from, vectors[at * 3], vectors[at * 3 + 1], vectors[at * 3 + 2]);
+      const end = Math.min(first + PATCH_POINTS, count);
+      for (let at = first; at < end; at++) {
+        const distance = lengthOf(
+          (vectors[at * 3] ?? 0) - x,
+          (vectors[at * 3 + 1] ?? 0) - y,
+          (vectors[at * 3 + 2] ?? 0) - z,
+        );
         if (distance <= reach) reach = visitor(at, distance);
       }
     }
+  }
+
+  private patchesOutwards(x: number, y: number, z: number, chord: number) {
+    const { lows, highs, count } = this;
+    const patches: { first: number; nearest: number }[] = [];
+    for (let first = 0, side = 0; first < count; first += PATCH_POINTS, side += 3) {
+      const alongAxis = gap(z, lows[side + 2], highs[side + 2]);
+      if (alongAxis > chord) continue;
+      const nearest = lengthOf(
+        gap(x, lows[side], highs[side]),
+        gap(y, lows[side + 1], highs[side + 1]),
+        alongAxis,
+      );
+      if (nearest <= chord) patches.push({ first, nearest });
+    }
+    return patches.sort((a, b) => a.nearest - b.nearest);
   }
 }

@@ -49,7 +49,7 @@ function conditions(shape: Shape, search: Placeholders<Search>) {
   return sql.join(all, sql` and `);
 }
 
-/** Postgres counts once for all of a page's rows, which spares the count a round trip. */
+/** Part of the page's statement, which spares the count a round trip. */
 const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
   case when ${search.counted} then (
     select count(*)::integer from (
@@ -58,25 +58,36 @@ const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
     ) as matching
   ) end`;
 
-export interface Listed {
+/** A stretch of a list. It looks for one shop more than fits, which shows that another page follows. */
+export interface Stretch {
+  /** Counts that spare shop, as the next two do not. */
+  found: number;
+  json: JsonText<FoundShop> | null;
   /** What the list is ordered by, from which the next page goes on. */
-  sortKey: unknown;
-  /** Missing if the shop went while the list was being read. */
-  json?: JsonText<FoundShop>;
+  lastKey: unknown;
   nearby: number | null;
 }
 
 type Parts = Record<'matches' | 'columns', RawBuilder<unknown>>;
 
 /** A statement for each shape, built when it is first asked for. */
-function prepareByShape<Params extends Search>(
-  build: (parts: Parts, params: Placeholders<Params>) => RawBuilder<Listed>,
+function prepareByShape<Params extends Search & After>(
+  build: (parts: Parts, params: Placeholders<Params>) => RawBuilder<unknown>,
 ) {
   const prepareFor = (shape: Shape) =>
-    prepare<Params, Listed>((_, values) => {
-      const json = foundShopJson(shape.pricing, values);
-      const columns = sql`${json} as json, ${nearbyCount(shape, values)} as nearby`;
-      return build({ matches: conditions(shape, values), columns }, values);
+    prepare<Params, Stretch>((_, values) => {
+      const columns = sql`${foundShopJson(shape.pricing, values)} as shop`;
+      const ordered = build({ matches: conditions(shape, values), columns }, values);
+      // One row, since the driver spends more on each row than on its text. The order holds because
+      // no join lies between it and the aggregates, and a subquery with a limit is never merged.
+      return sql<Stretch>`
+        select found, nullif(array_to_string(texts[:room], ','), '') as json,
+          keys[least(found, room)] as last_key, ${nearbyCount(shape, values)} as nearby
+        from (
+          select count(*)::integer as found, array_agg(shop) as texts, array_agg(sort_key) as keys,
+            (select ${values.count}::integer - 1) as room
+          from (${ordered}) as ordered
+        ) as stretch`;
     });
   const statements = new Map<string, ReturnType<typeof prepareFor>>();
   return (db: Db, shape: Shape, params: Params) => {

@@ -1,23 +1,16 @@
-import {
-  currenciesOutwards,
-  LIMITS,
-  type Point,
-  type ShopQuery,
-  type ShopSort,
-} from '@mendlane/domain';
+import { LIMITS, type Point, type ShopQuery, type ShopSort } from '@mendlane/domain';
 import type { Db } from '../../db/database';
+import { CheapestPage } from './cheapest';
 import type { Directory } from './directory';
 import type { DirectoryRow } from './directory-queries';
-import { priceKeysOf, readFoundShops } from './found-shops';
-import { UNKNOWN_RANK, type Listed } from './list-queries';
+import { compareText, FirstFew, FirstRanked, type Ranked } from './first-few';
+import { foundShopsInOrder, type PriceKeys } from './found-shops';
+import { UNKNOWN_RANK, type Stretch } from './list-queries';
 import type { PriceBook } from './price-book';
 import { initialsOf, type ShopTable } from './shop-table';
 
 /** Keeps a cursor short, since folding can make a name many times longer. */
 const ORDERING_CHARS = 40;
-
-/** Where a band begins. */
-export const LOWEST_RANK = Number.MIN_SAFE_INTEGER;
 
 export interface Sources {
   db: Db;
@@ -25,47 +18,32 @@ export interface Sources {
   prices: PriceBook;
 }
 
-export interface List extends Sources {
+export interface List extends Omit<Sources, 'directory'> {
   query: ShopQuery;
+  priceKeys: PriceKeys;
   minute: number;
   /** The directory, read once for all bands. */
   table: () => Promise<ShopTable>;
 }
 
-/** The first few keys past `after`, of any number that are offered. */
-function firstFew<Key>(count: number, after: Key, compare: (a: Key, b: Key) => number) {
-  const keys: Key[] = [];
-  return {
-    keys,
-    /** Answers with the last one kept, once there are enough. */
-    offer(key: Key): Key | undefined {
-      const last = keys[count - 1];
-      if (compare(after, key) >= 0 || (last && compare(last, key) < 0)) return last;
-      keys.splice(keys.findLastIndex((other) => compare(other, key) < 0) + 1, 0, key);
-      keys.splice(count);
-      return keys[count - 1];
-    },
-  };
-}
-
-const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-
-async function toListed<Key extends { id: string }>(
-  { db, query }: List,
-  keys: Key[],
+async function stretchOf<Key extends { id: string }>(
+  { db, priceKeys }: List,
+  { keys, count }: { keys: Key[]; count: number },
   sortKeyOf: (key: Key) => unknown,
   nearby: number | null = null,
-): Promise<Listed[]> {
-  const ids = keys.map(({ id }) => id);
-  const shops = await readFoundShops(db, ids, query);
-  return keys.map((key) => ({ sortKey: sortKeyOf(key), json: shops.get(key.id), nearby }));
+): Promise<Stretch[]> {
+  const shown = keys.slice(0, count - 1);
+  const ids = shown.map(({ id }) => id);
+  const [row] = await foundShopsInOrder(db, ids, priceKeys);
+  const last = shown.at(-1);
+  return [{ found: keys.length, json: row?.json ?? null, lastKey: last && sortKeyOf(last), nearby }];
 }
 
 export async function scanByName(list: List, after: { name: string; id: string }, count: number) {
   const table = await list.table();
   const { shops, initials } = table;
   const matches = table.matcher(list.query, list.minute);
-  const page = firstFew(
+  const page = new FirstFew(
     count,
     after,
     (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
@@ -76,55 +54,24 @@ export async function scanByName(list: List, after: { name: string; id: string }
     const initial = initials[at] ?? 0;
     const shop = initial >= least && initial <= most && matches(at) && shops[at];
     if (!shop) continue;
-    const last = page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id });
-    if (last) most = initialsOf(last.name);
+    page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id });
+    if (page.last) most = initialsOf(page.last.name);
   }
-  return toListed(list, page.keys, ({ name, id }) => [name, id]);
+  return stretchOf(list, page, ({ name, id }) => [name, id]);
 }
 
-interface Ranked {
-  rank: number;
-  distance: number;
-  id: string;
-  /** In Cheapest, of a shop that has a price. */
-  currency?: string;
+interface Band {
+  /** The chord is how far matches are counted, and if it is `bounded`, where the band ends. */
+  around: Point & { chord: number };
+  sort: ShopSort;
+  bounded: boolean;
 }
 
 /** A band's shops past a cursor. Its distances are chords. */
-interface BandPage extends Point, Ranked {
-  sort: ShopSort;
+interface BandPage extends Ranked {
   beyond: number;
-  /** How far matches are counted, and if it is `bounded`, where the band ends. */
-  chord: number;
-  bounded: boolean;
   counted: boolean;
   count: number;
-}
-
-interface Match {
-  shop: DirectoryRow;
-  distance: number;
-}
-
-const compareRanks = (a: Ranked, b: Ranked) =>
-  a.rank - b.rank || a.distance - b.distance || compareText(a.id, b.id);
-
-async function firstByPrice(list: List, table: ShopTable, band: Match[], after: BandPage) {
-  const shops = band.map(({ shop }) => shop);
-  const amounts = await list.prices.amounts(shops, priceKeysOf(list.query), table.shops);
-  const ranked = band.map(({ shop: { id, currency }, distance }, at) => {
-    const amount = amounts[at];
-    return { rank: amount ?? 0, distance, id, currency: amount === undefined ? '' : currency };
-  });
-  const currencies = currenciesOutwards(ranked.filter(({ currency }) => currency));
-  function groupOf({ rank, currency }: Ranked) {
-    if (rank === LOWEST_RANK) return -1;
-    return currency ? currencies.indexOf(currency) : currencies.length;
-  }
-  const compare = (a: Ranked, b: Ranked) => groupOf(a) - groupOf(b) || compareRanks(a, b);
-  const page = firstFew<Ranked>(after.count, after, compare);
-  for (const key of ranked) page.offer(key);
-  return page.keys;
 }
 
 function rankOf(shop: DirectoryRow, sort: ShopSort): number {
@@ -132,30 +79,30 @@ function rankOf(shop: DirectoryRow, sort: ShopSort): number {
   return sort === 'quickest' ? (shop.typicalDays ?? UNKNOWN_RANK) : 0;
 }
 
-export async function scanBand(list: List, after: BandPage): Promise<Listed[]> {
-  const { sort, beyond, chord, bounded, counted } = after;
+export async function scanBand(list: List, band: Band, after: BandPage): Promise<Stretch[]> {
+  const { around, sort, bounded } = band;
+  const { chord } = around;
+  const { beyond, counted, count } = after;
   const table = await list.table();
   const matches = table.matcher({ ...list.query, withinKm: undefined }, list.minute);
-  const page = firstFew<Ranked>(after.count, after, compareRanks);
-  const toPrice: Match[] = [];
+  const page = new FirstRanked(count, after);
+  const cheapest = sort === 'cheapest' && new CheapestPage(table, list.priceKeys, count, after);
   let nearby = 0;
   let reach = bounded ? chord : Infinity;
-  table.globe.visit(after, reach, (at, distance) => {
-    const shop = distance > beyond && matches(at) && table.shops[at];
-    if (!shop) return reach;
+  table.globe.visit(around, reach, (at, distance) => {
+    if (distance <= beyond || !matches(at)) return reach;
     if (distance <= chord) nearby += 1;
-    if (sort === 'cheapest') toPrice.push({ shop, distance });
-    else {
-      const last = page.offer({ rank: rankOf(shop, sort), distance, id: shop.id });
-      // A band with no end goes by distance alone.
-      if (last && !bounded) reach = Math.max(chord, last.distance);
-    }
+    const shop = table.shops[at];
+    if (cheapest) cheapest.add(at, distance);
+    else if (shop) page.consider(rankOf(shop, sort), distance, shop);
+    // A band with no end goes by distance alone.
+    if (page.last && !bounded) reach = Math.max(chord, page.last.distance);
     return reach;
   });
 
-  return toListed(
+  return stretchOf(
     list,
-    sort === 'cheapest' ? await firstByPrice(list, table, toPrice, after) : page.keys,
+    cheapest ? { keys: await cheapest.finish(list.prices), count } : page,
     ({ rank, distance, id, currency }) => [rank, distance, id, ...(currency ? [currency] : [])],
     counted ? Math.min(nearby, LIMITS.nearbyCount) : null,
   );

@@ -9,14 +9,15 @@ import {
 } from '@mendlane/domain';
 import * as z from 'zod';
 import { objectJson } from '../../db/json';
-import { decodeCursor, toPage } from '../../http/cursor';
+import { decodeCursor, encodeCursor } from '../../http/cursor';
 import { invalidField } from '../../http/refusal';
 import { LOWEST_ID } from '../shop/listing/columns';
 import { minuteOf, readsTimetables, TIMETABLE_LIFE_MS } from '../shop/listing/timetable';
+import { LOWEST_RANK } from './first-few';
 import { priceKeysOf, pricingOf } from './found-shops';
 import { chordOf } from './globe';
-import { nearestShops, shopsByName, soonestShops, type Listed } from './list-queries';
-import { LOWEST_RANK, scanBand, scanByName, type List, type Sources } from './list-scan';
+import { nearestShops, shopsByName, soonestShops, type Stretch } from './list-queries';
+import { scanBand, scanByName, type List, type Sources } from './list-scan';
 import type { ShopTable } from './shop-table';
 
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
@@ -45,21 +46,21 @@ function statementFor(sort: ShopSort, query: ShopQuery) {
 }
 
 /** The list's conditions and their values, for a statement that looks as far as `toKm`. */
-function conditionsOf({ query, minute }: List, toKm: number) {
+function conditionsOf({ query, priceKeys, minute }: List, toKm: number) {
   const { name = '', kind, openNow, openWeekends, minRating = 0, lat = 0, lng = 0 } = query;
   // Those words hold only letters and digits, so none can be read as a wildcard.
   const patterns = wordsOfName(name).map((word) => `%${word}%`);
   const bounded = toKm < Infinity;
   const chord = chordOf(bounded ? toKm : LIMITS.nearbyKm);
-  const keys = priceKeysOf(query);
-  const has = { named: patterns.length > 0, rated: minRating > 0, bounded };
+  const named = patterns.length > 0;
+  const pricing = pricingOf(priceKeys);
   return {
-    shape: { kind, openNow, openWeekends, ...has, pricing: pricingOf(keys) },
-    search: { lat, lng, chord, minute, patterns, minRating, ...keys },
+    shape: { kind, openNow, openWeekends, named, rated: minRating > 0, bounded, pricing },
+    search: { lat, lng, chord, minute, patterns, minRating, ...priceKeys },
   };
 }
 
-function readByName(list: List): Promise<Listed[]> {
+function readByName(list: List): Promise<Stretch[]> {
   const { cursor, limit, minRating } = list.query;
   const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
   const count = limit + 1;
@@ -68,39 +69,44 @@ function readByName(list: List): Promise<Listed[]> {
   return shopsByName(list.db, shape, { ...search, name, id, count, counted: false });
 }
 
+const foundIn = (stretches: Stretch[]) => stretches.reduce((sum, { found }) => sum + found, 0);
+
 /** Reads band after band until the page is full. A cursor's distance tells which band it is in. */
-async function readOutwards(list: List): Promise<Listed[]> {
+async function readOutwards(list: List): Promise<Stretch[]> {
   const { db, query } = list;
   const cursor = query.cursor ? decodeCursor(rankCursor, query.cursor)[1] : undefined;
   const bands = bandsOf(query);
 
-  const rows: Listed[] = [];
+  const stretches: Stretch[] = [];
   for (const [at, { toKm, sort }] of bands.entries()) {
     const { shape, search } = conditionsOf(list, toKm);
-    const count = query.limit + 1 - rows.length;
+    const count = query.limit + 1 - foundIn(stretches);
     if (count === 0 || (cursor && shape.bounded && cursor[1] > search.chord)) continue;
 
     const inner = bands[at - 1];
     const beyond = inner ? chordOf(inner.toKm) : -1;
     const [rank, distance, id, currency] =
       cursor && cursor[1] > beyond ? cursor : [LOWEST_RANK, beyond, LOWEST_ID];
-    const page = { rank, distance, id, beyond, count, counted: !cursor && !inner };
+    const page = { rank, distance, id, currency, beyond, count, counted: !cursor && !inner };
     const found =
       statementFor(sort, query)?.(db, shape, { ...search, ...page }) ??
-      scanBand(list, { ...search, ...page, sort, currency, bounded: shape.bounded });
-    rows.push(...(await found));
+      scanBand(list, { around: search, sort, bounded: shape.bounded }, page);
+    stretches.push(...(await found));
   }
-  return rows;
+  return stretches;
 }
 
 /** A page of approved shops as JSON text: in the chosen order, or by name without a position. */
-export async function listShops(sources: Sources, query: ShopQuery, now: Date) {
+export async function listShops({ db, directory, prices }: Sources, query: ShopQuery, now: Date) {
   const minute = minuteOfList(query, now);
-  let table: Promise<ShopTable> | undefined;
-  const list = { ...sources, query, minute, table: () => (table ??= sources.directory.read()) };
+  let reading: Promise<ShopTable> | undefined;
+  const table = () => (reading ??= directory.read());
+  const list = { db, prices, query, priceKeys: priceKeysOf(query), minute, table };
   const placed = query.lat !== undefined;
-  const rows = await (placed ? readOutwards(list) : readByName(list));
-  const nearby = placed && !query.cursor ? (rows[0]?.nearby ?? 0) : undefined;
-  const { items, next } = toPage(rows, query.limit, ({ sortKey }) => [minute, sortKey]);
-  return objectJson({ next, nearby }, { items: items.flatMap(({ json }) => json ?? []) });
+  const stretches = await (placed ? readOutwards(list) : readByName(list));
+  const nearby = placed && !query.cursor ? (stretches[0]?.nearby ?? 0) : undefined;
+  const last = stretches.findLast(({ lastKey }) => lastKey);
+  const next = foundIn(stretches) > query.limit ? encodeCursor([minute, last?.lastKey]) : null;
+  const items = stretches.map(({ json }) => json).filter((json) => json !== null);
+  return objectJson({ next, nearby }, { items });
 }

@@ -1,6 +1,7 @@
 import { shopMatcher, toWorld, wordsOfName, type Mapped, type ShopFilters } from '@mendlane/domain';
 import { kindBitOf, type DirectoryRow } from './directory-queries';
 import { Globe } from './globe';
+import { shownPrices, type HeldPrices } from './held-prices';
 
 /** A bit for each pair of neighbouring letters, so a text has all the bits of any part of it. */
 function pairBits(text: string): number {
@@ -29,9 +30,9 @@ export class ShopTable {
   readonly mapped: Mapped<DirectoryRow>;
   readonly globe: Globe;
   readonly initials: Float64Array;
+  readonly kindBits: Int32Array;
   private readonly ratings: Float64Array;
   private readonly nameBits: Int32Array;
-  private readonly kindBits: Int32Array;
   private readonly weekends: Uint8Array;
   /** The last answer of `isOpenAt`, and the minutes between which it holds. */
   private readonly open: Uint8Array;
@@ -39,6 +40,7 @@ export class ShopTable {
   private readonly until: Int32Array;
   private readonly nameKeys: string[] = [];
   private readonly townIds: (number | null)[] = [];
+  private readonly prices: (HeldPrices | undefined)[] = [];
   private readonly indexes = new Map<string, number>();
   private readonly mostStrays: number;
 
@@ -66,6 +68,12 @@ export class ShopTable {
 
   find(id: string): DirectoryRow | undefined {
     return this.shops[this.indexes.get(id) ?? -1];
+  }
+
+  /** Undefined until they are read. */
+  pricesAt(at: number): HeldPrices | undefined {
+    const shop = this.shops[at];
+    return (this.prices[at] ??= shop && shownPrices(shop));
   }
 
   /** False once too many shops have come, gone or moved, which takes a new table. */
@@ -126,6 +134,7 @@ export class ShopTable {
     this.kindBits[at] = shop.kindBits;
     this.weekends[at] = Number(shop.openWeekends);
     this.until[at] = 0;
+    this.prices[at] = undefined;
   }
 
   private isOpenAt(at: number, minute: number): boolean {
