@@ -14,6 +14,7 @@ const KEYS_A_STATEMENT = 16;
 export function prepareLookup<Key extends object, Row>(
   types: Record<keyof Key, ColumnDataType>,
   build: (db: Db, key: Placeholders<Key>) => Expression<Row>,
+  maxBatchSize = KEYS_A_STATEMENT,
 ): (db: Db, key: Key) => Promise<Row[]> {
   const names = Object.keys(types) as (keyof Key & string)[];
   const byName = (valueOf: (name: keyof Key & string) => unknown) =>
@@ -36,7 +37,7 @@ export function prepareLookup<Key extends object, Row>(
     return answers;
   }
 
-  const options = { cache: false, batchScheduleFn: setImmediate, maxBatchSize: KEYS_A_STATEMENT };
+  const options = { cache: false, batchScheduleFn: setImmediate, maxBatchSize };
   const loaders = new WeakMap<Db, DataLoader<Key, Row[]>>();
   return (db, key) => {
     if (db.isTransaction) return findEach(db, [key]).then((answers) => answers.flat());

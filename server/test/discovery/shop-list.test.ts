@@ -37,6 +37,21 @@ test('the nearest shop may lie across the date line', async () => {
   expect(listed.map((shop) => haversineKm(origin, shop).toFixed(1))).toEqual(['10.6', '47.9']);
 });
 
+test('calls made together get the answers that they get alone, even beside a vanishing longitude', async () => {
+  await stock([179.1, 179.5, 179.9].map((lng) => ({ lat: -16.8, lng })));
+  const urls = [
+    'lat=-16.8&lng=179&limit=1',
+    'lat=89&lng=1e-321',
+    'lat=-16.8&lng=180&limit=2',
+    'lat=5e-324&lng=179.4',
+  ].map((query) => `/shops?${query}`);
+  const read = async (url: string) => (await server.app.inject(url)).json();
+
+  const together = await Promise.all(urls.map(read));
+  expect(together.map(({ items }) => items.length)).toEqual([1, 3, 2, 3]);
+  for (const [at, url] of urls.entries()) expect(together[at]).toEqual(await read(url));
+});
+
 test('pages follow haversine with no gap or repeat, at the poles, across 180° and through ties', async () => {
   const shops = await stock(sampleShops(anyPoint, 600));
   const limits = fc.integer({ min: 15, max: 100 });

@@ -22,6 +22,13 @@ export interface PriceKeys {
   brandKey: string;
 }
 
+export const PRICE_KEY_TYPES = {
+  service: 'text',
+  kind: 'text',
+  modelKey: 'text',
+  brandKey: 'text',
+} as const;
+
 export const priceKeysOf = ({ service, kind, model }: Need): PriceKeys => ({
   service: service ?? null,
   kind: kind ?? null,
@@ -69,22 +76,12 @@ export function foundShopJson(
 
 type Wanted = PriceKeys & { ids: string };
 
-const WANTED_TYPES = {
-  ids: 'text',
-  service: 'text',
-  kind: 'text',
-  modelKey: 'text',
-  brandKey: 'text',
-} as const;
-
 function prepareByIds<Row>(
   build: (json: RawBuilder<JsonText<FoundShop>>, ids: RawBuilder<unknown>) => RawBuilder<Row>,
 ) {
   const prepareFor = (pricing: Pricing) =>
-    prepareLookup(
-      WANTED_TYPES,
-      (_, wanted: Placeholders<Wanted>) =>
-        build(foundShopJson(pricing, wanted), sql`string_to_array(${wanted.ids}, ',')::uuid[]`),
+    prepareLookup({ ...PRICE_KEY_TYPES, ids: 'text' }, (_, wanted: Placeholders<Wanted>) =>
+      build(foundShopJson(pricing, wanted), sql`string_to_array(${wanted.ids}, ',')::uuid[]`),
     );
   const statements = {
     none: prepareFor('none'),
@@ -110,7 +107,9 @@ export async function readFoundShops(db: Db, ids: string[], need: Need) {
 
 /** The same in the given order, as a list's items in one row. */
 export const foundShopsInOrder = prepareByIds((json, ids) => {
-  const shop = sql<JsonText<FoundShop>>`(select ${json} from shops where approved and id = wanted.id)`;
+  const shop = sql<
+    JsonText<FoundShop>
+  >`(select ${json} from shops where approved and id = wanted.id)`;
   return sql<{ json: JsonText<FoundShop> | null }>`
     select ${jsonItems(shop, 'wanted.place')} as json
     from unnest(${ids}) with ordinality as wanted (id, place)`;

@@ -1,9 +1,10 @@
 import { LIMITS, type FoundShop, type Point, type ShopFilters } from '@mendlane/domain';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type ColumnDataType, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import type { JsonText } from '../../db/json';
+import { prepareLookup } from '../../db/lookup';
 import { opaqueList, prepare, type Placeholders } from '../../db/prepare';
-import { foundShopJson, type PriceKeys, type Pricing } from './found-shops';
+import { foundShopJson, PRICE_KEY_TYPES, type PriceKeys, type Pricing } from './found-shops';
 import { chordFrom } from './shop-sql';
 
 /** Which conditions a statement has. */
@@ -15,8 +16,8 @@ interface Search extends Point, PriceKeys {
   minRating: number;
   chord: number;
   minute: number;
-  /** A `like` pattern for each word of the name. */
-  patterns: string[];
+  /** A `like` pattern for each word of the name, with spaces between. */
+  patterns: string;
   /** Whether to count the matches within the chord. */
   counted: boolean;
 }
@@ -32,7 +33,8 @@ type AfterRank = Search & After & { rank: number; distance: number; beyond: numb
 /** The domain's `shopMatcher`, in SQL. */
 function conditions(shape: Shape, search: Placeholders<Search>) {
   const { kind, openNow, openWeekends, named, rated, bounded } = shape;
-  const { lat, lng, chord, minute, patterns } = search;
+  const { lat, lng, chord, minute } = search;
+  const patterns = sql`string_to_array(${search.patterns}, ' ')`;
   const all = [sql`approved`];
   // Only a literal lets Postgres choose that kind's index.
   if (kind) all.push(sql`${sql.lit(kind)} = any(device_kinds)`);
@@ -70,12 +72,17 @@ export interface Stretch {
 
 type Parts = Record<'matches' | 'columns', RawBuilder<unknown>>;
 
+type Prepare<Params> = (
+  build: (db: Db, params: Placeholders<Params>) => RawBuilder<Stretch>,
+) => (db: Db, params: Params) => Promise<Stretch[]>;
+
 /** A statement for each shape, built when it is first asked for. */
 function prepareByShape<Params extends Search & After>(
   build: (parts: Parts, params: Placeholders<Params>) => RawBuilder<unknown>,
+  prepareOne: Prepare<Params> = prepare,
 ) {
   const prepareFor = (shape: Shape) =>
-    prepare<Params, Stretch>((_, values) => {
+    prepareOne((_, values) => {
       const columns = sql`${foundShopJson(shape.pricing, values)} as shop`;
       const ordered = build({ matches: conditions(shape, values), columns }, values);
       // One row, since the driver spends more on each row than on its text. The order holds because
@@ -105,6 +112,25 @@ export const shopsByName = prepareByShape<AfterName>(
     order by lower(name), id limit ${count}`,
 );
 
+/** More would queue on one of Postgres's cores while the others stand idle. */
+const PAGES_A_STATEMENT = 4;
+
+const AFTER_RANK_TYPES: Record<keyof AfterRank, ColumnDataType> = {
+  ...PRICE_KEY_TYPES,
+  lat: 'float8',
+  lng: 'float8',
+  minRating: 'float8',
+  chord: 'float8',
+  minute: 'integer',
+  patterns: 'text',
+  counted: 'boolean',
+  id: 'uuid',
+  count: 'integer',
+  rank: 'bigint',
+  distance: 'float8',
+  beyond: 'float8',
+};
+
 // The index orders by distance alone, so the inner query takes whole ties for the outer to cut.
 // A limit that it could see would make Postgres plan each call anew, which takes longer than the call.
 export const nearestShops = prepareByShape<AfterRank>(
@@ -116,6 +142,7 @@ export const nearestShops = prepareByShape<AfterRank>(
       order by distance fetch first ${sql.lit(LIMITS.pageSize + 1)} rows with ties
     ) as shops
     order by distance, id limit (select ${after.count}::integer)`,
+  (build) => prepareLookup(AFTER_RANK_TYPES, build, PAGES_A_STATEMENT),
 );
 
 /** Between two runs of slots it is the later one's first; within a run, its next step. */

@@ -36,7 +36,9 @@ async function stretchOf<Key extends { id: string }>(
   const ids = shown.map(({ id }) => id);
   const [row] = await foundShopsInOrder(db, ids, priceKeys);
   const last = shown.at(-1);
-  return [{ found: keys.length, json: row?.json ?? null, lastKey: last && sortKeyOf(last), nearby }];
+  return [
+    { found: keys.length, json: row?.json ?? null, lastKey: last && sortKeyOf(last), nearby },
+  ];
 }
 
 export async function scanByName(list: List, after: { name: string; id: string }, count: number) {
