@@ -98,18 +98,30 @@ test('of two changes at once, one wins', async () => {
   expect(await outcomes(first, await ask(bo, first.email))).toEqual(['address_taken', 'changed']);
 });
 
-test('invites and walk-ins stay with their address', async () => {
-  const [team, counter] = [await openTeam(server), await openCounter(server)];
-  const [sam, ada] = [await server.signUp('staff'), await server.signUp('customer')];
-  const enter = (email: string) => counter.enter({ contact: { name: 'Ada Byron', email } });
-  const [oldInvite, oldWalkIn] = [await team.invited(sam.user.email), await enter(ada.user.email)];
-  const [forSam, forAda] = [newAddress(), newAddress()];
-  const [newInvite, newWalkIn] = [await team.invited(forSam), await enter(forAda)];
-  await change(sam, forSam);
-  await change(ada, forAda);
+test('an invite follows the account unseen by the shop, until it is sent again', async () => {
+  const [team, other] = [await openTeam(server), await openTeam(server)];
+  const sam = await server.signUp('staff');
+  const [kept, resent] = [await team.invited(sam.user.email), await other.invited(sam.user.email)];
+  const before = await team.team();
+  await change(sam);
+  const email = await change(sam);
+  expect(await team.team()).toEqual(before);
+  expect((await readAccount(server.db, sam.user.id)).invites).toHaveLength(2);
 
-  expect((await accept(sam, oldInvite)).status).toBe(404);
-  expect((await accept(sam, newInvite)).status).toBe(200);
+  await other.staff.post(`/invites/${resent.id}/resend`);
+  expect((await accept(sam, resent)).status).toBe(404);
+  await team.invited(email);
+  expect((await accept(sam, kept)).status).toBe(200);
+  expect((await team.team()).invites).toEqual([]);
+});
+
+test('a walk-in stays with the address that the shop took', async () => {
+  const counter = await openCounter(server);
+  const [ada, email] = [await server.signUp('customer'), newAddress()];
+  const enter = (email: string) => counter.enter({ contact: { name: 'Ada Byron', email } });
+  const [oldWalkIn, newWalkIn] = [await enter(ada.user.email), await enter(email)];
+  await change(ada, email);
+
   expect((await claim(ada, oldWalkIn)).body.error.problem.code).toBe('claim_other_address');
   expect((await claim(ada, newWalkIn)).status).toBe(200);
 });

@@ -7,6 +7,8 @@ export interface TeamTables {
     id: Generated<string>;
     shopId: string;
     email: string;
+    /** The account that had this address and has changed it since. The shop is never shown it. */
+    keptBy: string | null;
     sentBy: string;
     sentAt: Date;
     expiresAt: Date;

@@ -44,7 +44,8 @@ async function send({ clock, settings }: Services, trx: Trx, offer: Offer): Prom
   const invite = await trx
     .insertInto('invites')
     .values(row)
-    .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet(row))
+    // Each sending is for whoever has the address by then.
+    .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet({ ...row, keptBy: null }))
     .returning(INVITE_COLUMNS)
     .executeTakeFirstOrThrow();
   await addJob(trx, teamMailQueue, { kind: 'invite', inviteId: invite.id }, now);

@@ -7,11 +7,10 @@ import type { Services } from '../../services';
 import { readUser } from '../account/auth/users';
 import { hasRepairs } from '../repairs/queries';
 import { tellOwner } from './changes';
-import { describedInvites, toInvite } from './queries';
+import { describedInvites, isInviteFor, toInvite } from './queries';
 
-/** The one way from a person to invites, so that only the invited address can use one. */
-const invitesFor = (db: Db, { email }: User) =>
-  describedInvites(db).where('invites.email', '=', email);
+/** The one way from a person to invites, so that only the invited person can use one. */
+const invitesFor = (db: Db, user: User) => describedInvites(db).where(isInviteFor(user));
 
 const readInvite = async (db: Db, user: User, id: string) =>
   found(await invitesFor(db, user).where('invites.id', '=', id).execute());
@@ -50,7 +49,8 @@ export const acceptInvite = (services: Services, userId: string, id: string): Pr
     const obstacle = obstacleTo(await readInvite(trx, user, id));
     if (obstacle) throw new Refusal(obstacle);
 
-    await trx.deleteFrom('invites').where('id', '=', id).execute();
+    // The shop may have invited an earlier address of theirs as well.
+    await trx.deleteFrom('invites').where('shopId', '=', shopId).where(isInviteFor(user)).execute();
     await trx.updateTable('users').set({ role: 'staff' }).where('id', '=', userId).execute();
     await trx
       .insertInto('shopStaff')

@@ -1,4 +1,5 @@
 import type { Member, ShopRole, Team } from '@mendlane/domain';
+import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
 import { readNews, readTeamVersion } from './news';
 
@@ -28,6 +29,10 @@ export const setShopRole = (trx: Trx, userId: string, role: ShopRole) =>
 
 export const invitesOf = (db: Db, shopId: string) =>
   db.selectFrom('invites').select(INVITE_COLUMNS).where('shopId', '=', shopId);
+
+/** Of a row of `invites`: it was sent to this person's address, or to theirs at the time. */
+export const isInviteFor = ({ id, email }: { id: string; email: string | null }) =>
+  sql<boolean>`(invites.email = ${email} or invites.kept_by = ${id})`;
 
 /** Invites with what the invited person is told of them. */
 export const describedInvites = (db: Db) =>

@@ -26,8 +26,8 @@ async function moveAccount(trx: Trx, id: string, email: string): Promise<void> {
 }
 
 /**
- * Invites and walk-ins that wait at the old address stay there. Moving them would give a shop the
- * new one, and tell it that the old one had an account.
+ * The account keeps its invites, which still name the old address, so that a shop learns nothing of
+ * the change. A walk-in stays behind: only the address that the shop took may claim it.
  */
 export async function changeEmail(
   services: Services,
@@ -48,6 +48,7 @@ export async function changeEmail(
       .where((eb) => eb('email', '=', was.email).or('forUserId', '=', userId))
       .execute();
     await moveAccount(trx, userId, email);
+    await trx.updateTable('invites').set({ keptBy: userId }).where('email', '=', was.email).execute();
     if (was.shopId)
       await trx
         .deleteFrom('invites')

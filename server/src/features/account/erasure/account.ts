@@ -3,6 +3,7 @@ import type { Trx } from '../../../db/database';
 import { RateCounter } from '../../../db/rate-counter';
 import { forgetJobs } from '../../../jobs/queue';
 import type { Services } from '../../../services';
+import { isInviteFor } from '../../team/queries';
 
 /** All of a person that lies outside repairs. Their row stays, empty, for records to refer to. */
 export async function eraseAccount(
@@ -25,7 +26,7 @@ export async function eraseAccount(
 
   const invites = await trx
     .deleteFrom('invites')
-    .where(sql<boolean>`email = ${email} or sent_by = ${userId}`)
+    .where(sql<boolean>`${isInviteFor({ id: userId, email })} or sent_by = ${userId}`)
     .returning('id')
     .execute();
   const codes = await trx

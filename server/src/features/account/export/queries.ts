@@ -5,6 +5,7 @@ import { findFormerShops } from '../../discovery/reviews/personal-data';
 import { visibleRepairs } from '../../repairs/access';
 import { readOwnPrices } from '../../shop/prices/queries';
 import { readVisibleShop } from '../../shop/queries';
+import { isInviteFor } from '../../team/queries';
 import { readDevices } from './devices';
 
 /** An owner gets all its details and settings, which are theirs to give. */
@@ -48,7 +49,7 @@ export async function readAccount(db: Db, userId: string) {
     .selectFrom('invites')
     .innerJoin('shops', 'shops.id', 'invites.shopId')
     .select(['shops.name as shop', 'sentAt', 'expiresAt'])
-    .where('email', '=', profile.email)
+    .where(isInviteFor(profile))
     .orderBy('sentAt')
     .execute();
   return {
