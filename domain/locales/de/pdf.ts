@@ -22,6 +22,7 @@ export const recordPdf = {
     'Es sind zu viele Nachrichten für den Druck. Die Mendlane-App zeigt {{count}} weitere.',
   moreMessages_other:
     'Es sind zu viele Nachrichten für den Druck. Die Mendlane-App zeigt {{count}} weitere.',
+  slipTerms: 'Bedingungen auf dem Abholschein',
   noReason: 'Nicht angegeben',
   pickupCode: { checked: 'Bei der Übergabe geprüft', unchecked: 'Ohne Code übergeben' },
   logs: { events: 'Verlauf', messages: 'Nachrichten', addenda: 'Nachträge' },

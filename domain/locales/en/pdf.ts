@@ -22,6 +22,7 @@ export const recordPdf = {
     'The thread is too long to print. The Mendlane app shows {{count}} more message.',
   moreMessages_other:
     'The thread is too long to print. The Mendlane app shows {{count}} more messages.',
+  slipTerms: 'Terms on the claim slip',
   noReason: 'None given',
   pickupCode: { checked: 'Checked at handover', unchecked: 'Handed over without the code' },
   logs: { events: 'Timeline', messages: 'Messages', addenda: 'Addenda' },

@@ -22,6 +22,7 @@ export const recordPdf = {
     'La conversación es demasiado larga para imprimirla. La app de Mendlane muestra {{count}} mensaje más.',
   moreMessages_other:
     'La conversación es demasiado larga para imprimirla. La app de Mendlane muestra {{count}} mensajes más.',
+  slipTerms: 'Condiciones del comprobante',
   noReason: 'No se indicó',
   pickupCode: { checked: 'Comprobado al entregar', unchecked: 'Entregado sin el código' },
   logs: { events: 'Cronología', messages: 'Mensajes', addenda: 'Anexos' },

@@ -17,6 +17,7 @@ export const recordPdf = {
   charges: { title: '明細', kind: '区分', description: '内容', amount: '金額' },
   moreMessages_other:
     'メッセージが多いため、すべては印刷できません。残りの{{count}}件はMendlaneアプリでご確認ください。',
+  slipTerms: '預かり証に記載の修理規約',
   noReason: '記載なし',
   pickupCode: { checked: 'お渡し時に確認', unchecked: 'コードなしでお渡し' },
   logs: { events: '経過', messages: 'メッセージ', addenda: '追記' },

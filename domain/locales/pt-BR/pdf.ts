@@ -22,6 +22,7 @@ export const recordPdf = {
     'A conversa é longa demais para imprimir. O app Mendlane mostra mais {{count}} mensagem.',
   moreMessages_other:
     'A conversa é longa demais para imprimir. O app Mendlane mostra mais {{count}} mensagens.',
+  slipTerms: 'Termos do comprovante de entrada',
   noReason: 'Não informado',
   pickupCode: { checked: 'Conferido na retirada', unchecked: 'Retirado sem o código' },
   logs: { events: 'Linha do tempo', messages: 'Mensagens', addenda: 'Adendos' },

@@ -25,6 +25,8 @@ export interface RecordTables {
     summary: string | null;
     photoPaths: string[];
   };
+  /** The shop's terms as a repair's slip first bore them. Frozen with the record. */
+  slipTerms: { repairId: string; terms: string };
   /** Warranties whose one reminder has been queued. A row goes once its warranty has ended. */
   warrantyReminders: { repairId: string; lastDay: string };
   /** Those whose words an earlier release wrote. */

@@ -1,7 +1,8 @@
-import { LIMITS, type Message, type Page } from '@mendlane/domain';
+import { LIMITS, type Message, type Page, type Repair } from '@mendlane/domain';
 import type { Db } from '../../../db/database';
 import { translator } from '../../../i18n';
 import { findWrittenReviews } from '../../discovery/reviews/personal-data';
+import { readSlipTerms } from '../../records/slip-terms';
 import type { RepairKey } from '../../repairs/access';
 import { listMessagesJson } from '../../repairs/messages/queries';
 import { findPhoto } from '../../repairs/photos/queries';
@@ -48,8 +49,9 @@ export async function* personalFiles(db: Db, userId: string) {
   for (const { id, reference, messageCount, photoIds } of await findBookedRepairs(db, userId)) {
     const key = { id, partyId: userId };
     const folder = `repairs/${reference}/`;
-    const repair: unknown = JSON.parse(await readRepairJson(db, key));
-    yield { name: `${folder}repair.json`, input: readable(repair) };
+    const repair = JSON.parse(await readRepairJson(db, key)) as Repair;
+    const slipTerms = await readSlipTerms(db, id);
+    yield { name: `${folder}repair.json`, input: readable({ ...repair, slipTerms }) };
     if (messageCount > 0) yield { name: `${folder}messages.json`, input: threadText(db, key) };
     yield* photos(folder, photoIds);
   }

@@ -2,11 +2,9 @@ import type { Repair, Shop } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import type { FixedPage, PdfContent } from '../../../pdf/content';
 import { deviceHistoryPdf, type HistorySource } from './device-history';
-import type { Album } from './layout';
 import { posterPdf } from './poster';
-import type { PrintedMessage } from './queries';
 import { receiptPdf } from './receipt';
-import { recordPdf } from './record';
+import { recordPdf, type RecordSource } from './record';
 import { slipPdf, type Slip } from './slip';
 import { tagPdf } from './tag';
 
@@ -16,7 +14,7 @@ export type PdfSource =
   | { document: 'tag'; repair: Repair; url: string }
   | { document: 'poster'; shop: Shop; url: string }
   | { document: 'receipt'; repair: Repair; number: number }
-  | { document: 'record'; repair: Repair; messages: PrintedMessage[]; album: Album }
+  | ({ document: 'record' } & RecordSource)
   | ({ document: 'history' } & HistorySource);
 
 export function wordPdf(t: TFunction, source: PdfSource): PdfContent | FixedPage {
@@ -30,7 +28,7 @@ export function wordPdf(t: TFunction, source: PdfSource): PdfContent | FixedPage
     case 'receipt':
       return receiptPdf(t, source.repair, source.number);
     case 'record':
-      return recordPdf(t, source.repair, source.messages, source.album);
+      return recordPdf(t, source);
     case 'history':
       return deviceHistoryPdf(t, source);
   }

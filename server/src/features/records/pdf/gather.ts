@@ -7,6 +7,7 @@ import { repairKey } from '../../repairs/access';
 import { readRepair } from '../../repairs/queries';
 import { readHistory } from '../history/facts';
 import { liveShares, type OwnDevice } from '../history/shares';
+import { readSlipTerms } from '../slip-terms';
 import type { PdfSource } from './documents';
 import { thumbnails, wholeThread } from './queries';
 
@@ -26,7 +27,8 @@ export async function gatherRecord(db: Db, caller: Caller, id: string): Promise<
   if (isVoided(repair)) throw new Refusal('not_found');
   const photos = await thumbnails(db, key);
   const album = new Map(photos.map((photo) => [photoPathOf(photo.id), photo.thumbnail]));
-  return { document: 'record', repair, messages: await wholeThread(db, key), album };
+  const terms = await readSlipTerms(db, repair.id);
+  return { document: 'record', repair, messages: await wholeThread(db, key), album, terms };
 }
 
 /** It says what one link shows: the named one, or else the newest. Without a link it has no notes. */

@@ -1,7 +1,7 @@
 import { deviceName, dotted, endingReason, serialsDiffer, type Repair } from '@mendlane/domain';
 import type { TFunction } from 'i18next';
 import { formatDate, type Facts } from '../../../format';
-import type { PdfContent } from '../../../pdf/content';
+import type { PdfContent, Section } from '../../../pdf/content';
 import { paperSizeIn } from '../../../pdf/paper-size';
 import { chargesSection, paymentsSection } from './bill';
 import { closingDay, formatMoment, warrantyTerms } from './format';
@@ -10,6 +10,13 @@ import { customerCell, deviceCell, shopCell } from './parties';
 import type { PrintedMessage } from './queries';
 import { addendaSection, threadSection, timelineSection } from './record-log';
 import { agreedSection, mainAmount } from './record-money';
+
+export interface RecordSource {
+  repair: Repair;
+  messages: PrintedMessage[];
+  album: Album;
+  terms?: string;
+}
 
 function keyFacts(t: TFunction, repair: Repair): Facts {
   const { status, warrantyDays, warrantyMonths, warrantyUntil } = repair;
@@ -58,13 +65,13 @@ function closingFacts(t: TFunction, repair: Repair): Facts {
   };
 }
 
+const termsSection = (t: TFunction, terms?: string): Section => ({
+  heading: t('recordPdf.slipTerms'),
+  rows: terms ? [{ cells: [{ texts: [['body', terms]] }] }] : [],
+});
+
 /** Draws on nothing but the closed repair, not even today's date, so it always reads the same. */
-export function recordPdf(
-  t: TFunction,
-  repair: Repair,
-  messages: PrintedMessage[],
-  album: Album,
-): PdfContent {
+export function recordPdf(t: TFunction, { repair, messages, album, terms }: RecordSource): PdfContent {
   const { outcome, status, shop, follows, addenda } = repair;
   const subtitle = dotted(
     t(outcome ? `outcomes.${outcome}` : `status.${status}`),
@@ -95,6 +102,7 @@ export function recordPdf(
       chargesSection(t, repair),
       paymentsSection(t, repair),
       { heading: t(`status.${status}`), rows: factRows(t, closingFacts(t, repair)) },
+      termsSection(t, terms),
       timelineSection(t, repair),
       threadSection(t, repair, messages, album),
       addendaSection(t, repair),

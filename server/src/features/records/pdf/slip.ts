@@ -10,7 +10,7 @@ import { addresseeCell, deviceCell, shopCell } from './parties';
 
 export interface Slip {
   repair: Repair;
-  terms: string | null;
+  terms?: string;
   /** Where the customer follows the repair. */
   url: string;
   paper?: SlipPaper;
@@ -50,7 +50,7 @@ function received(t: TFunction, repair: Repair): Facts {
 const followHelp = (t: TFunction, { awaitingClaim }: Repair) =>
   t(`slipPdf.followHelp.${awaitingClaim ? 'tracking' : 'account'}`);
 
-function termsSection(t: TFunction, terms: string | null, style: Text[0]): Section {
+function termsSection(t: TFunction, terms: Slip['terms'], style: Text[0]): Section {
   if (!terms) return { rows: [] };
   const signature: Cell = {
     texts: [['caption', t('slipPdf.signature')]],
