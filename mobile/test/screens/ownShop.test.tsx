@@ -42,7 +42,7 @@ test('a pending shop is told what comes next, and can write to support', async (
 
 test('a shop that lost its approval is not called pending', async () => {
   await open('shop', { approved: false, suspended: true });
-  expect(await screen.findByText('Approval withdrawn')).toBeOnTheScreen();
+  expect(await screen.findByText('Not approved')).toBeOnTheScreen();
   expect(screen.queryByText(/Pending approval|Waiting for our approval/)).toBeNull();
 });
 

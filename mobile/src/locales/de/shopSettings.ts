@@ -173,9 +173,9 @@ export const ownShop = {
   pending: 'In Prüfung',
   pendingHelp:
     'Wir prüfen jede neue Werkstatt, bevor Kunden sie sehen. Nach der Freischaltung erhält der Inhaber eine E-Mail, und dieser Hinweis verschwindet. Fragen? Schreiben Sie uns.',
-  suspended: 'Freischaltung entzogen',
+  suspended: 'Nicht freigeschaltet',
   suspendedHelp:
-    'Kunden können diese Werkstatt nicht finden und keine neuen Reparaturen buchen. Offene Reparaturen laufen weiter, und Ihre Berichte bleiben erhalten. Schreiben Sie uns, um den Grund zu erfahren oder wieder freigeschaltet zu werden.',
+    'Kunden können diese Werkstatt nicht finden und keine neuen Reparaturen buchen. Offene Reparaturen laufen weiter, und Ihre Berichte bleiben erhalten. Schreiben Sie uns, um den Grund zu erfahren oder eine neue Prüfung anzufordern.',
   aboutApproval: 'Freischaltung von {{name}}',
   setup: {
     title: 'Einrichtung abschließen',

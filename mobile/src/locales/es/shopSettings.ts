@@ -177,9 +177,9 @@ export const ownShop = {
   pending: 'Aprobación pendiente',
   pendingHelp:
     'Revisamos los datos de cada taller nuevo antes de mostrarlo a los clientes. Cuando esté aprobado, escribiremos al propietario y este aviso desaparecerá. ¿Tienes dudas? Escríbenos.',
-  suspended: 'Aprobación retirada',
+  suspended: 'Sin aprobación',
   suspendedHelp:
-    'Los clientes no pueden encontrar este taller ni reservar nuevas reparaciones. Las abiertas siguen su curso y conservas tus fichas. Escríbenos para saber el motivo o volver a aparecer.',
+    'Los clientes no pueden encontrar este taller ni reservar nuevas reparaciones. Las abiertas siguen su curso y conservas tus fichas. Escríbenos para saber el motivo o pedir otra revisión.',
   aboutApproval: 'Aprobación de {{name}}',
   setup: {
     title: 'Completa tu taller',

@@ -173,9 +173,9 @@ export const ownShop = {
   pending: 'Aguardando aprovação',
   pendingHelp:
     'Conferimos os dados de toda loja nova antes de mostrá-la aos clientes. Após a aprovação, enviamos um e-mail ao proprietário e este aviso some. Dúvidas? Fale com a gente.',
-  suspended: 'Aprovação suspensa',
+  suspended: 'Sem aprovação',
   suspendedHelp:
-    'Os clientes não podem encontrar esta loja nem agendar novos reparos. Os reparos em aberto continuam, e seus registros são mantidos. Fale com a gente para saber o motivo ou voltar às buscas.',
+    'Os clientes não podem encontrar esta loja nem agendar novos reparos. Os reparos em aberto continuam, e seus registros são mantidos. Fale com a gente para saber o motivo ou pedir uma nova análise.',
   aboutApproval: 'Aprovação de {{name}}',
   setup: {
     title: 'Conclua o cadastro',
