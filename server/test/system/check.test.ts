@@ -44,19 +44,22 @@ async function databaseWithoutTls() {
   return `postgres://ada:hunter2@${await listenOnLoopback(postgres)}/mendlane`;
 }
 
-test.skipIf(isEmbedded)('a sound setup gets a line a hop, beside a live server, and no mail is sent', async () => {
-  const { url, heard } = await startMailServer();
-  const { code, lines } = await run('check', { SMTP_URL: url, PORT: String(server.port) });
-  expect(lines).toEqual([
-    expect.stringMatching(/^ok +Settings/),
-    expect.stringMatching(new RegExp(`^ok +Listener +localhost, ${TLS}$`)),
-    expect.stringMatching(/^ok +Postgres +Unix socket/),
-    expect.stringMatching(new RegExp(`^ok +SMTP .*${TLS}, login accepted$`)),
-    expect.stringMatching(/^ok +Zones +time zone rules of tzdata 20\d\d[a-z]$/),
-  ]);
-  expect(code).toBe(0);
-  expect(heard).toEqual(['mail@mendlane hunter/2']);
-});
+test.skipIf(isEmbedded)(
+  'a sound setup gets a line a hop, beside a live server, and no mail is sent',
+  async () => {
+    const { url, heard } = await startMailServer();
+    const { code, lines } = await run('check', { SMTP_URL: url, PORT: String(server.port) });
+    expect(lines).toEqual([
+      expect.stringMatching(/^ok +Settings/),
+      expect.stringMatching(new RegExp(`^ok +Listener +localhost, ${TLS}$`)),
+      expect.stringMatching(/^ok +Postgres +Unix socket/),
+      expect.stringMatching(new RegExp(`^ok +SMTP .*${TLS}, login accepted$`)),
+      expect.stringMatching(/^ok +Zones +time zone rules of tzdata 20\d\d[a-z]$/),
+    ]);
+    expect(code).toBe(0);
+    expect(heard).toEqual(['mail@mendlane hunter/2']);
+  },
+);
 
 test.runIf(runtimeHasPostQuantum).each([
   ['X25519MLKEM768', 'on (X25519MLKEM768)'],

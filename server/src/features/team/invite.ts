@@ -45,7 +45,9 @@ async function send({ clock, settings }: Services, trx: Trx, offer: Offer): Prom
     .insertInto('invites')
     .values(row)
     // Each sending is for whoever has the address by then.
-    .onConflict((conflict) => conflict.columns(['shopId', 'email']).doUpdateSet({ ...row, keptBy: null }))
+    .onConflict((conflict) =>
+      conflict.columns(['shopId', 'email']).doUpdateSet({ ...row, keptBy: null }),
+    )
     .returning(INVITE_COLUMNS)
     .executeTakeFirstOrThrow();
   await addJob(trx, teamMailQueue, { kind: 'invite', inviteId: invite.id }, now);

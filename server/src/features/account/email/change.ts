@@ -48,7 +48,11 @@ export async function changeEmail(
       .where((eb) => eb('email', '=', was.email).or('forUserId', '=', userId))
       .execute();
     await moveAccount(trx, userId, email);
-    await trx.updateTable('invites').set({ keptBy: userId }).where('email', '=', was.email).execute();
+    await trx
+      .updateTable('invites')
+      .set({ keptBy: userId })
+      .where('email', '=', was.email)
+      .execute();
     if (was.shopId)
       await trx
         .deleteFrom('invites')

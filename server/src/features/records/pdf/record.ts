@@ -71,7 +71,10 @@ const termsSection = (t: TFunction, terms?: string): Section => ({
 });
 
 /** Draws on nothing but the closed repair, not even today's date, so it always reads the same. */
-export function recordPdf(t: TFunction, { repair, messages, album, terms }: RecordSource): PdfContent {
+export function recordPdf(
+  t: TFunction,
+  { repair, messages, album, terms }: RecordSource,
+): PdfContent {
   const { outcome, status, shop, follows, addenda } = repair;
   const subtitle = dotted(
     t(outcome ? `outcomes.${outcome}` : `status.${status}`),
