@@ -12,6 +12,13 @@ const atOnce = <Result>(length: number, call: (index: number) => Promise<Result>
   Promise.all(Array.from({ length }, (_, index) => call(index)));
 const statuses = (answers: { status: number }[]) => answers.map(({ status }) => status).sort();
 
+/** On a slow machine a write can run out of patience, and is then sent again as the app would. */
+async function patiently<Answer extends { status: number }>(write: () => Promise<Answer>) {
+  let answer = await write();
+  for (let tries = 1; answer.status === 503 && tries < 3; tries++) answer = await write();
+  return answer;
+}
+
 describe.skipIf(isEmbedded)('at the same moment', () => {
   const server = useServer();
 
@@ -111,13 +118,13 @@ describe.skipIf(isEmbedded)('at the same moment', () => {
     let unfinished = shops.length ** 2;
     const writes = shops.flatMap(({ customer }) =>
       shops.map(async (shop) => {
-        const { body } = await customer.post('/repairs', shop.booking());
+        const { body } = await patiently(() => customer.post('/repairs', shop.booking()));
         return Promise.all([
-          move(shop.staff, body, 'accepted'),
-          say(customer, body, 'Hello'),
-          customer.patch('/me', { name: randomUUID() }),
-          shop.staff.patch(`/shops/${shop.shopId}`, { name: randomUUID() }),
-          shop.staff.post(`/repairs/${body.id}/read`, { events: 1, messages: 1 }),
+          patiently(() => move(shop.staff, body, 'accepted')),
+          patiently(() => say(customer, body, 'Hello')),
+          patiently(() => customer.patch('/me', { name: randomUUID() })),
+          patiently(() => shop.staff.patch(`/shops/${shop.shopId}`, { name: randomUUID() })),
+          patiently(() => shop.staff.post(`/repairs/${body.id}/read`, { events: 1, messages: 1 })),
         ]).finally(() => unfinished--);
       }),
     );

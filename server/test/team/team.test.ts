@@ -90,12 +90,13 @@ describe.skipIf(isEmbedded)('at the same moment', () => {
   /** Lets each call pass its first checks and wait for a lock, then lets them go in that order. */
   async function race(shops: string[], calls: Call[]) {
     const answers: ReturnType<Call>[] = [];
-    const linedUp = vi.spyOn(Turns.prototype, 'run').mockClear();
+    const turns = vi.spyOn(Turns.prototype, 'run').mockClear();
+    const linedUp = () => turns.mock.calls.filter(([line]) => line.startsWith('shops,'));
     await server.db.transaction().execute(async (trx) => {
       await lockRows(trx, { shops });
       for (const call of calls) {
         answers.push(call());
-        await expect.poll(() => linedUp).toHaveBeenCalledTimes(answers.length);
+        await expect.poll(linedUp).toHaveLength(answers.length);
       }
     });
     return (await Promise.all(answers)).map(({ status }) => status);
