@@ -60,15 +60,16 @@ export type PriceTexts = Record<'subjects' | 'amounts' | 'currency', string | nu
 function appendRuns(codes: number[], list: PriceTexts, dictionaries: Dictionaries): void {
   const { subjects, models, modelCodes, amounts } = dictionaries;
   const figures = list.amounts?.split(',') ?? [];
-  let run = codes.length;
+  const runs = new Map<number, number[]>();
   list.subjects?.split(',').forEach((text, at) => {
     const subject = subjects.codeOf(text);
     const { service = 0, modelKey = '' } = subjects.values[subject] ?? {};
     modelCodes[subject] ??= models.codeOf(modelKey);
-    if (at === 0 || service !== codes[run]) run = codes.push(service, 0) - 2;
-    codes[run + 1] = (codes.length - run) / 2;
-    codes.push(subject, amounts.codeOf(figures[at] ?? ''));
+    const run = runs.get(service) ?? [];
+    if (run.length === 0) runs.set(service, run);
+    run.push(subject, amounts.codeOf(figures[at] ?? ''));
   });
+  for (const [service, run] of runs) codes.push(service, run.length / 2, ...run);
 }
 
 export function packPrices(lists: PriceTexts[], dictionaries: Dictionaries): HeldPrices[] {
