@@ -60,8 +60,15 @@ export const serialField = optionalText({ max: LIMITS.deviceFieldChars }).overwr
 export const wholeNumber = (min: number, max: number, error: Problem) =>
   z.int(error).min(min, error).max(max, error);
 
+/** Less than a hair's breadth. Far smaller angles underflow in Postgres's trigonometry. */
+const LEAST_DEGREES = 1e-12;
+
 const degrees = (limit: number, error: Problem) =>
-  z.number(error).min(-limit, error).max(limit, error);
+  z
+    .number(error)
+    .min(-limit, error)
+    .max(limit, error)
+    .overwrite((angle) => (Math.abs(angle) < LEAST_DEGREES ? 0 : angle));
 export const latField = degrees(90, 'latitude_range');
 export const lngField = degrees(180, 'longitude_range');
 

@@ -23,6 +23,12 @@ export function isUndeliverable({ log }: Services, { id, queue }: Job, error: un
   return error.of === 'mail';
 }
 
+/** It doubles, but not for the early tries that later mails of the same series bring on. */
+function waitAfter({ tries, firstDueAt }: Job, now: Date) {
+  const waited = Math.max(0, now.getTime() - firstDueAt.getTime());
+  return Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), FIRST_WAIT_MS + waited, LONGEST_WAIT_MS);
+}
+
 /** `compose` looks at how things stand now. It gives a mail, a time to ask again, or nothing. */
 export const mailQueue = <Data extends JobData>(
   worker: Pick<Queue, 'name' | 'jobsAtOnce'>,
@@ -44,7 +50,7 @@ export const mailQueue = <Data extends JobData>(
     if (isUndeliverable(services, job, error)) return null;
     // Until the operator has mended the settings, no mail has had its chance.
     const keep = tries < TRIES || error instanceof MailRefusal;
-    if (keep) return Math.min(FIRST_WAIT_MS * 2 ** (tries - 1), LONGEST_WAIT_MS);
+    if (keep) return waitAfter(job, services.clock());
     services.log.error({ job: id }, 'e-mail given up');
     return null;
   },

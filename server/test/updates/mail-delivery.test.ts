@@ -51,6 +51,24 @@ test('a mail refused for a day is tried ever less often, and repeats nobody else
   expect(messageIds([...refused, ...(await mailsTo(staff))]).size).toBe(3);
 }, 120_000);
 
+test('tries that come early in a brief outage do not lengthen the wait', async () => {
+  const { staff, repairIn } = await openShop(server);
+  const refused = refuseMailTo(staff);
+  await repairIn('submitted');
+  await server.dueMailSent();
+  for (let hastened = 0; hastened < 6; hastened++) {
+    await sql`update jobs set due_at = first_due_at where data->>'kind' = 'event'`.execute(
+      server.db,
+    );
+    await server.dueMailSent();
+  }
+  expect(refused.filter(({ subject }) => subject.startsWith('New request'))).toHaveLength(7);
+
+  server.mail.refuse(() => false);
+  server.clock.advance(5000);
+  expect(await headingsTo(staff)).toEqual(['New request']);
+});
+
 test('a mail that fails its last try is given up, and logged', async () => {
   const { staff, repairIn } = await openShop(server);
   const refused = refuseMailTo(staff);

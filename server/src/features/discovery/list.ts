@@ -20,9 +20,6 @@ import { nearestShops, shopsByName, soonestShops, type Stretch } from './list-qu
 import { scanBand, scanByName, type List, type Sources } from './list-scan';
 import type { ShopTable } from './shop-table';
 
-/** Far smaller longitudes underflow in Postgres, which would fail all who share the statement. */
-const LEAST_DEGREES = 1e-100;
-
 // A cursor begins with the minute of its first page, so that the order holds as time passes.
 const cursorAt = <Key extends z.ZodType>(sortKey: Key) => z.tuple([z.int32().positive(), sortKey]);
 const anyCursor = cursorAt(z.unknown());
@@ -50,8 +47,7 @@ function statementFor(sort: ShopSort, query: ShopQuery) {
 
 /** The list's conditions and their values, for a statement that looks as far as `toKm`. */
 function conditionsOf({ query, priceKeys, minute }: List, toKm: number) {
-  const { name = '', kind, openNow, openWeekends, minRating = 0, lat = 0 } = query;
-  const lng = query.lng && Math.abs(query.lng) > LEAST_DEGREES ? query.lng : 0;
+  const { name = '', kind, openNow, openWeekends, minRating = 0, lat = 0, lng = 0 } = query;
   // Those words hold only letters and digits, so none can be read as a wildcard.
   const patterns = wordsOfName(name)
     .map((word) => `%${word}%`)
