@@ -40,8 +40,8 @@ const vitest =
     ]);
 
 /**
- * In the order that they start. The long ones come early, so that none is left running alone, and
- * the browser comes last, since it can keep every core busy to its end.
+ * In the order that they start. The long ones come early, so that none is left running alone. The
+ * browser can keep every core busy to its end, and the short ones run while it starts its servers.
  */
 export const STEPS = {
   async build({ run }) {
@@ -90,12 +90,6 @@ export const STEPS = {
     await vitest('dev')(context);
   },
   release: vitest('scripts'),
-  upgrade: vitest('upgrade'),
-  format: ({ run, extra }) => run('oxfmt', ['--check', ANY_FILES, ...extra]),
-  imports: ({ run, extra }) =>
-    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
-  unused: ({ run, extra }) => run('knip', extra),
-  unit: vitest('domain'),
   async browser(context): Promise<void> {
     await ensureChromium();
     await STEPS.build(context);
@@ -103,6 +97,12 @@ export const STEPS = {
       PLAYWRIGHT_JSON_OUTPUT_FILE: context.report,
     });
   },
+  upgrade: vitest('upgrade'),
+  format: ({ run, extra }) => run('oxfmt', ['--check', ANY_FILES, ...extra]),
+  imports: ({ run, extra }) =>
+    run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
+  unused: ({ run, extra }) => run('knip', extra),
+  unit: vitest('domain'),
 } satisfies Record<string, Step>;
 
 export type StepName = keyof typeof STEPS;

@@ -57,7 +57,7 @@ test('Profile keeps a new name and a phone number as typed', async ({ given, ope
 test('Profile saves where the region is no country', async ({ given, open }) => {
   const customer = await given.customer();
   const page = await open(customer, { path: 'profile', locale: 'es-419' });
-  await field(page, 'Nombre').fill('Inés Ruiz');
+  await field(page, 'Tu nombre').fill('Inés Ruiz');
   await button(page, 'Guardar').click();
   await expect.poll(() => customer.get('/me')).toMatchObject({ name: 'Inés Ruiz' });
 });

@@ -97,12 +97,13 @@ test('SQLite that failed to download is fetched again, and saves what came meanw
     ({ pathname }) => pathname.startsWith('/repairs'),
     (route) => route.abort(),
   );
-  await field(page, 'Message the shop').fill('Only some tea.');
-  await button(page, 'Send').click();
-  await expect(shown(page, 'Pending')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate('localStorage["mendlane.settings"]'))
-    .not.toContain('some tea');
+  // The first opens SQLite, and the second is saved behind all that was owed.
+  for (const text of ['Only some tea.', 'With milk.']) {
+    await field(page, 'Message the shop').fill(text);
+    await button(page, 'Send').press('Enter');
+    await expect(control(page, 'list', 'Messages')).toContainText(new RegExp(`${text}.*Pending`));
+    await expect.poll(() => page.evaluate('localStorage["mendlane.settings"]')).not.toContain(text);
+  }
   await page.reload();
   await expect(control(page, 'list', 'Messages')).toContainText(/near any liquid.*Only some tea/);
 });

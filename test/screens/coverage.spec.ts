@@ -18,6 +18,7 @@ const SCENE_OF: Record<string, string> = {
   ShopEdit: 'setting-basics',
   ShopPreview: 'own-shop-preview',
   ShopSetup: 'set-up-name',
+  StaffRepair: 'job-checked-in',
   Stranded: 'drop-offs',
   Tag: 'tag-unknown',
 };

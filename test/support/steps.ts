@@ -43,6 +43,7 @@ export async function makeMove(page: Page, label: string, fields: Record<string,
   const move = button(page, label);
   const withNote = button(page, new RegExp(`^${label}, with a note`));
   await expect(move).toBeEnabled();
+  await expect(page.getByTestId('below-fold')).toHaveCount(0);
   const isOneTap = await withNote.isVisible();
   if (isOneTap && Object.keys(fields).length === 0) {
     await move.click();

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
+import { useDialogFocus } from '@/platform/useDialogFocus';
 import { InButtonRow } from './ButtonRow';
 import { OverlayFrame } from './OverlayFrame';
 import type { Dialog, OverlayFrameProps } from './overlayProps';
@@ -25,6 +26,8 @@ const SeriesContext = createContext<((dialog: Dialog) => void) | null>(null);
  */
 export function SheetSeries({ children }: { children: ReactNode }) {
   const [shown, show] = useState<Dialog>();
+  // Only the first of its sheets sees what opened it.
+  useDialogFocus('series');
   if (use(SeriesContext)) return children;
   return (
     <Frame {...shown}>

@@ -2,6 +2,7 @@ import { useServices } from '@context/ServicesContext';
 import { useAccountData } from '@context/SessionContext';
 import { isBlank, newMessageSchema } from '@mendlane/domain';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useStoredSetting } from '@/hooks/useStoredSetting';
 import {
   draftPhotos,
@@ -26,7 +27,8 @@ export function useMessageDraft(repairId: string) {
   const [handedOver, setHandedOver] = useState<string>();
   const [failure, setFailure] = useState<Error | null>(null);
 
-  const draft = stored.id === handedOver ? NO_DRAFT : stored;
+  const isQueued = useStore(outbox.store, ({ items }) => items.some(({ id }) => id === stored.id));
+  const draft = isQueued || stored.id === handedOver ? NO_DRAFT : stored;
   const { data: message, error } = newMessageSchema.safeParse(draft);
   const canSend = message !== undefined && !preparingPhoto;
 
