@@ -14,9 +14,12 @@ test('an open app that is too old asks for an update, then sends what was waitin
   const page = await open(customer, { path: `repairs/${id}` });
   await page.route('**/messages', (route) => route.fulfill({ status: 503, body: 'Upgrading' }));
   await field(page, 'Message the shop').fill('See you at ten');
-  // Its first try comes once SQLite has loaded, which going offline would cut short.
   await Promise.all([page.waitForRequest('**/messages'), button(page, 'Send').click()]);
   await expect(shown(page, 'Pending')).toBeVisible();
+  // Until SQLite has saved it, a reload brings it back as a draft.
+  await expect
+    .poll(() => page.evaluate('localStorage["mendlane.settings"]'))
+    .not.toContain('See you at ten');
 
   await outdateApp(page);
   browserErrors.allow(/net::ERR_/);
