@@ -119,6 +119,12 @@ export async function countTaps(page: Page): Promise<() => number> {
 /** Waits until the app has asked for all that it loads after its first screen. */
 export const appIsLoaded = (page: Page) => expect(page.locator('html[data-loaded]')).toBeAttached();
 
+/** The app holds a call on the feed only once it has all of the account's repairs. */
+export const repairsHaveArrived = (page: Page) =>
+  expect
+    .poll(async () => (await page.requests()).map((request) => request.url()))
+    .toContainEqual(expect.stringMatching(/\/repairs\?.*wait=[1-9]/));
+
 export async function goOffline(page: Page): Promise<void> {
   await appIsLoaded(page);
   await page.context().setOffline(true);

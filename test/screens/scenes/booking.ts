@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, control, field, goOffline } from '../../support/steps';
+import { button, control, field, goOffline, repairsHaveArrived } from '../../support/steps';
 import { homeShop } from '../addresses';
 import type { Scene } from '../scene';
 import { spoilWrites } from '../spoil-writes';
@@ -17,6 +17,7 @@ async function describeIssue(page: Page) {
 async function review(page: Page) {
   await describeIssue(page);
   await button(page, 'Next').click();
+  await repairsHaveArrived(page);
 }
 
 /** The sample's device has a repair open already. */

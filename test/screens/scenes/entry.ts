@@ -76,9 +76,10 @@ export const ENTRY: Scene[] = [
     path: 'repairs',
     async steps(page, { stack }) {
       await expectText(page, /ThinkPad X1/);
-      await stack.sql(
-        'delete from sessions where created_at = (select max(created_at) from sessions)',
-      );
+      const saved = await page.evaluate(() => localStorage.getItem('mendlane.session'));
+      await stack.sql(`delete from sessions where user_id::text = $1::json #>> '{user,id}'`, [
+        saved,
+      ]);
       await page.reload();
     },
     shows: 'Your session has ended',
