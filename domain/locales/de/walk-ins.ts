@@ -69,12 +69,12 @@ export const tracking = {
 export const contactUnsubscribe = {
   on: {
     heading: 'Status-E-Mails abbestellen?',
-    body: 'Wir schreiben Ihnen dann nicht mehr zu Reparaturen, die diese Werkstatt anlegt, auch nicht, wenn ein Gerät fertig ist.',
+    body: 'Wir schreiben Ihnen dann nicht mehr zu Reparaturen, die {{shop}} anlegt, auch nicht, wenn ein Gerät fertig ist.',
     note: 'Der Link zu Ihrer Reparatur gilt weiterhin.',
   },
   off: {
     heading: 'Status-E-Mails sind abbestellt',
-    body: 'Wir schreiben Ihnen nicht mehr zu Reparaturen, die diese Werkstatt anlegt.',
+    body: 'Wir schreiben Ihnen nicht mehr zu Reparaturen, die {{shop}} anlegt.',
     note: 'Übernehmen Sie eine Reparatur in ein Mendlane-Konto, gelten dessen Einstellungen.',
   },
 } as const;

@@ -68,12 +68,12 @@ export const tracking = {
 export const contactUnsubscribe = {
   on: {
     heading: 'Turn off e-mail updates?',
-    body: 'We’ll stop e-mailing you about repairs that this shop enters, even when a device is ready.',
+    body: 'We’ll stop e-mailing you about repairs that {{shop}} enters, even when a device is ready.',
     note: 'The link to your repair keeps working.',
   },
   off: {
     heading: 'E-mail updates are off',
-    body: 'We won’t e-mail you about repairs that this shop enters.',
+    body: 'We won’t e-mail you about repairs that {{shop}} enters.',
     note: 'A repair that you add to a Mendlane account follows that account’s settings.',
   },
 } as const;

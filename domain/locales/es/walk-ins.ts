@@ -69,12 +69,12 @@ export const tracking = {
 export const contactUnsubscribe = {
   on: {
     heading: '¿Desactivar los avisos por correo?',
-    body: 'Dejaremos de escribirte sobre las reparaciones que registre este taller, aunque un dispositivo esté listo.',
+    body: 'Dejaremos de escribirte sobre las reparaciones que registre {{shop}}, aunque un dispositivo esté listo.',
     note: 'El enlace a tu reparación seguirá funcionando.',
   },
   off: {
     heading: 'Avisos por correo desactivados',
-    body: 'No te escribiremos sobre las reparaciones que registre este taller.',
+    body: 'No te escribiremos sobre las reparaciones que registre {{shop}}.',
     note: 'Si añades una reparación a una cuenta de Mendlane, se aplican los ajustes de esa cuenta.',
   },
 } as const;

@@ -67,12 +67,12 @@ export const tracking = {
 export const contactUnsubscribe = {
   on: {
     heading: 'Desativar as atualizações por e-mail?',
-    body: 'Não enviaremos mais e-mails sobre reparos cadastrados por esta loja, nem quando um aparelho ficar pronto.',
+    body: 'Não enviaremos mais e-mails sobre reparos cadastrados por {{shop}}, nem quando um aparelho ficar pronto.',
     note: 'O link do seu reparo continua funcionando.',
   },
   off: {
     heading: 'Atualizações por e-mail desativadas',
-    body: 'Não enviaremos e-mails sobre reparos cadastrados por esta loja.',
+    body: 'Não enviaremos e-mails sobre reparos cadastrados por {{shop}}.',
     note: 'Um reparo adicionado a uma conta do Mendlane segue as preferências dessa conta.',
   },
 } as const;

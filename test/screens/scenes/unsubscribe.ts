@@ -39,7 +39,7 @@ export const UNSUBSCRIBE: Scene[] = [
     name: 'unsubscribed-walk-in',
     path: linkOfAWalkIn,
     steps: (page) => button(page, 'Turn off e-mail updates').click(),
-    shows: 'We won’t e-mail you about repairs that this shop enters.',
+    shows: 'We won’t e-mail you about repairs that',
     fleeting: true,
   },
   {

@@ -5,12 +5,13 @@ import { html } from '../../../pages/html';
 export function unsubscribePage(
   t: TFunction,
   state: 'on' | 'off' | 'unknown',
-  /** A walk-in's contact has no app and no Profile. */
-  forContact = false,
+  /** For a walk-in's contact, who hears only from that shop and has no Profile. */
+  shop?: string,
 ): Page {
+  const forContact = shop !== undefined;
   const { heading, body, note } = t(
     forContact && state !== 'unknown' ? `contactUnsubscribe.${state}` : `unsubscribe.${state}`,
-    { returnObjects: true },
+    { shop, returnObjects: true },
   );
   const form = html`<form method="post">
     <button class="button" name="List-Unsubscribe" value="One-Click">

@@ -13,8 +13,15 @@ export const stopUpdates = (db: Db, id: string) =>
     .where('notifyEnabled', '=', true)
     .execute();
 
-export const isContact = async (db: Db, id: string): Promise<boolean> =>
-  (await db.selectFrom('contacts').select('id').where('id', '=', id).execute()).length > 0;
+/** The shop's name as its e-mails gave it, if this is a walk-in's contact. */
+export async function findShopOfContact(db: Db, id: string): Promise<string | undefined> {
+  const repair = db
+    .selectFrom('contacts')
+    .innerJoin('repairs', 'repairs.id', 'contacts.repairId')
+    .select('repairs.shop')
+    .where('contacts.id', '=', id);
+  return (await repair.executeTakeFirst())?.shop.name;
+}
 
 /** The person's address, if they have ever changed it. */
 export async function findChangedAddress(db: Db, id: string): Promise<string | undefined> {
