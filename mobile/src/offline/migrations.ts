@@ -1,6 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-/** Append only: a database's `user_version` counts the steps that it has had. */
+/**
+ * Append only: a database's `user_version` counts the steps that it has had. A release refuses a
+ * count that it doesn't know, so a step is only for what the release before could not work with.
+ */
 const MIGRATIONS = [
   `create table feed (scope text primary key, since text, synced_at integer);
    create table repairs (id text primary key, version integer not null, body text not null);
@@ -21,22 +24,30 @@ const MIGRATIONS = [
      created_at integer not null,
      refusal text
    );`,
-  `update repairs set body = json_insert(body,
-     '$.services', json('[]'), '$.summary', null, '$.warrantyMonths', null,
-     '$.discountMinor', 0, '$.tax', null, '$.taxMinor', 0,
-     '$.payments', json('[]'), '$.paidMinor', 0, '$.dueMinor', body ->> 'totalMinor',
-     '$.receiptNumber', null, '$.taxNumber', null);`,
-  'create table seen_answers (name text primary key, seen_at integer not null, body text not null);',
 ];
+
+/** Builds that led up to 0.2.0 counted the additions as steps 3 and 4. */
+const MOST_STEPS_KNOWN = 4;
+
+/** These leave the database fit for 0.1.0, which a browser gets again if its server is taken back. */
+const ADDITIONS = `
+  create table if not exists seen_answers (
+    name text primary key, seen_at integer not null, body text not null
+  );
+  -- For a sign-out under 0.1.0, which knows nothing of that table.
+  create trigger if not exists forget_answers after delete on feed
+  begin delete from seen_answers; end;`;
 
 export async function migrate(sqlite: SQLiteDatabase): Promise<void> {
   const row = await sqlite.getFirstAsync<{ user_version: number }>('pragma user_version');
   const done = row?.user_version ?? 0;
-  if (done > MIGRATIONS.length) throw new Error('The database is from a later release.');
-  if (done === MIGRATIONS.length) return;
+  if (done > MOST_STEPS_KNOWN) throw new Error('The database is from a later release.');
 
-  await sqlite.withTransactionAsync(async () => {
-    for (const step of MIGRATIONS.slice(done)) await sqlite.execAsync(step);
-    await sqlite.execAsync(`pragma user_version = ${MIGRATIONS.length}`);
-  });
+  if (done !== MIGRATIONS.length) {
+    await sqlite.withTransactionAsync(async () => {
+      for (const step of MIGRATIONS.slice(done)) await sqlite.execAsync(step);
+      await sqlite.execAsync(`pragma user_version = ${MIGRATIONS.length}`);
+    });
+  }
+  await sqlite.execAsync(ADDITIONS);
 }

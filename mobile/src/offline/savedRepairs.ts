@@ -23,13 +23,33 @@ const SAVE_MESSAGES = `
   select value ->> 'repairId', value ->> 'position', value from json_each(?)
   where value ->> 'repairId' in (select id from repairs)`;
 
+const NO_BILL = {
+  services: [],
+  summary: null,
+  warrantyMonths: null,
+  discountMinor: 0,
+  tax: null,
+  taxMinor: 0,
+  payments: [],
+  paidMinor: 0,
+  receiptNumber: null,
+  taxNumber: null,
+} satisfies Partial<Repair>;
+
+/** As 0.1.0 saved it. */
+type RepairBeforeBills = Omit<Repair, keyof typeof NO_BILL | 'dueMinor'>;
+
+const withBill = (saved: Repair | RepairBeforeBills): Repair =>
+  'payments' in saved ? saved : { ...saved, ...NO_BILL, dueMinor: saved.totalMinor };
+
 export function savedRepairs(cache: Cache, role: Role | null) {
   // A shop's records grow without end, so they stay on the server once they are read.
   const keeps = (repair: Repair) =>
     role === 'customer' || !isClosed(repair.status) || repair.unread > 0;
 
   return {
-    all: () => cache.bodies<Repair>('select body from repairs'),
+    all: async () =>
+      (await cache.bodies<Repair | RepairBeforeBills>('select body from repairs')).map(withBill),
 
     thread: (repairId: string) =>
       cache.bodies<Message>('select body from messages where repair_id = ?', repairId),

@@ -3,6 +3,7 @@ import { useSession } from '@context/SessionContext';
 import { photoPathOf } from '@mendlane/domain';
 import { waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { useStoredBookingDraft } from '@/hooks/booking/useBookingDraft';
 import { useOrigin } from '@/hooks/discovery/useOrigin';
 import { useShopFilters } from '@/hooks/discovery/useShopFilters';
@@ -56,6 +57,19 @@ describe.each(PAST_RELEASES)('on a phone that ran $version', ({ phone, answerTo,
     );
     expect(app.current.devices).toMatchObject(answerTo('/devices').items);
     expect(app.current).toMatchObject(phone.shown);
+  });
+
+  test('that release can have its database back, and its sign-out leaves no answer behind', async () => {
+    const inDatabase = async (sql: string) =>
+      (await openDatabaseAsync('mendlane.db')).getAllAsync(sql);
+    await restore();
+    const itsVersion = await inDatabase('pragma user_version');
+    await startOffline();
+    expect(await inDatabase('pragma user_version')).toEqual(itsVersion);
+
+    await inDatabase(`insert into seen_answers values ('report', 0, '{}')`);
+    await inDatabase('delete from feed');
+    expect(await inDatabase('select * from seen_answers')).toEqual([]);
   });
 
   test('the outbox goes once, with its photos, and what was refused stays', async () => {
