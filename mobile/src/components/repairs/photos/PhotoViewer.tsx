@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
+function PhotoViewer({ paths, path, onShow, onClose }: Props) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const index = paths.indexOf(path);
@@ -78,4 +79,25 @@ export function PhotoViewer({ paths, path, onShow, onClose }: Props) {
       </View>
     </Overlay>
   );
+}
+
+/** Gives each photo the props of its `Thumbnail`, and the viewer that they open, to be drawn beside them. */
+export function usePhotoViewer(paths: readonly string[]) {
+  const [shown, setShown] = useState<string>();
+  return {
+    thumbnails: paths.map((path, index) => ({
+      path,
+      number: index + 1,
+      total: paths.length,
+      onOpen: () => setShown(path),
+    })),
+    viewer: shown !== undefined && paths.includes(shown) && (
+      <PhotoViewer
+        paths={paths}
+        path={shown}
+        onShow={setShown}
+        onClose={() => setShown(undefined)}
+      />
+    ),
+  };
 }

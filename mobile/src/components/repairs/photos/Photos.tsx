@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useDiscardPhotos } from '@/hooks/repairs/usePhoto';
-import { PhotoViewer } from './PhotoViewer';
+import { usePhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';
 
 export const TILE_SIZE = 72;
@@ -22,27 +22,20 @@ interface Props {
 export function Photos({ paths, size = TILE_SIZE, subject = 'photos', onRemove, children }: Props) {
   const { t } = useTranslation();
   const discard = useDiscardPhotos();
-  const [shown, setShown] = useState<string>();
+  const { thumbnails, viewer } = usePhotoViewer(paths);
   if (paths.length === 0 && !children) return null;
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {paths.map((path, index) => (
-        <View key={path}>
-          <Thumbnail
-            path={path}
-            size={size}
-            subject={subject}
-            number={index + 1}
-            total={paths.length}
-            onOpen={() => setShown(path)}
-          />
+      {thumbnails.map((photo) => (
+        <View key={photo.path}>
+          <Thumbnail {...photo} size={size} subject={subject} />
           {onRemove && (
             <Tappable
-              aria-label={t(`${subject}.remove`, { number: index + 1 })}
+              aria-label={t(`${subject}.remove`, { number: photo.number })}
               onPress={() => {
-                onRemove(path);
-                void discard([path]);
+                onRemove(photo.path);
+                void discard([photo.path]);
               }}
               className="absolute -right-[10px] -top-[10px] h-[44px] w-[44px] items-end p-[5px]"
             >
@@ -54,14 +47,7 @@ export function Photos({ paths, size = TILE_SIZE, subject = 'photos', onRemove, 
         </View>
       ))}
       {children}
-      {shown !== undefined && paths.includes(shown) && (
-        <PhotoViewer
-          paths={paths}
-          path={shown}
-          onShow={setShown}
-          onClose={() => setShown(undefined)}
-        />
-      )}
+      {viewer}
     </View>
   );
 }
