@@ -10,8 +10,12 @@ export const TYPE_SCALE = {
   caption: { size: 12, line: 16 },
 };
 
-/** How many times its size text may grow with the system's setting. */
+/** How many times its size text or an icon may grow with the system's setting. */
 export const GROWTH = { full: 2, slight: 1.3, none: 1 };
 
 /** In a browser, this unit follows the reader's font size. */
 export const rem = (points: number): string => `${points / 16}rem`;
+
+/** As `rem`, but it stops at so many times its size. */
+export const cappedRem = (points: number, times: number): string =>
+  `min(${rem(points)}, ${points * times}px)`;

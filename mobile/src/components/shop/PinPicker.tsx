@@ -58,7 +58,7 @@ export function PinPicker({ spot, onPin }: { spot: ShopPin; onPin: (door: Point)
         />
         {(area ?? (isClose && !isOnSpot)) && (
           <View style={styles.crosshair}>
-            <Icon name="locate-outline" size={36} color="ink" />
+            <Icon name="locate-outline" size={36} color="ink" growth="none" />
           </View>
         )}
         <View className="absolute bottom-2.5 right-2.5 gap-2">

@@ -31,7 +31,7 @@ export function Chip({ label, onPress, selected, icon, trailingIcon }: Props) {
           selected ? 'border-ink bg-ink' : 'border-outline bg-card'
         }`}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon name={icon} size={16} color={color} growth="full" />}
         <Text variant="label" color={color} numberOfLines={2} className="shrink">
           {label}
         </Text>

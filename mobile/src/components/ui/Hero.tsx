@@ -18,7 +18,7 @@ function HeroFigure({ value, label, starred, onPress }: Figure) {
   const content = (
     <>
       <View className="flex-row items-center gap-1">
-        {starred && <Icon name="star" size={18} color="amber-dot" />}
+        {starred && <Icon name="star" size={18} color="amber-dot" growth="full" />}
         <Text variant="heading" color="white" className="shrink">
           {value}
         </Text>

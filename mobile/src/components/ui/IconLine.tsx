@@ -16,7 +16,7 @@ export function IconLine({
   return (
     <View className="shrink flex-row gap-1.5">
       <View className="h-[1.125rem] justify-center">
-        <Icon name={icon} size={16} color={color ?? 'muted'} />
+        <Icon name={icon} size={16} color={color ?? 'muted'} growth="full" />
       </View>
       <Text variant="meta" weight={color && 'semibold'} color={color} className="shrink">
         {text}

@@ -10,7 +10,7 @@ export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: 
       className={`max-w-full flex-row items-center gap-1.5 rounded-card px-2.5 py-1 bg-${tone}-fill`}
     >
       {icon ? (
-        <Icon name={icon} size={12} color={`${tone}-text`} />
+        <Icon name={icon} size={12} color={`${tone}-text`} growth="full" />
       ) : (
         <View className={`h-1.5 w-1.5 rounded-full bg-${tone}-dot`} />
       )}

@@ -9,7 +9,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import type { ColorName } from '@/theme/palette';
-import { GROWTH, rem, TYPE_SCALE } from '@/theme/type';
+import { cappedRem, GROWTH, TYPE_SCALE } from '@/theme/type';
 import { withWholeReferences } from './wholeReferences';
 
 const WEIGHTS = {
@@ -48,8 +48,10 @@ interface Props extends TextProps {
 /** react-native-web ignores `maxFontSizeMultiplier`. */
 function cappedInBrowser(step: Size, times: number) {
   const { size, line } = TYPE_SCALE[step];
-  const capped = (points: number) => `min(${rem(points)}, ${points * times}px)`;
-  return { fontSize: capped(size), lineHeight: capped(line) } as unknown as TextStyle;
+  return {
+    fontSize: cappedRem(size, times),
+    lineHeight: cappedRem(line, times),
+  } as unknown as TextStyle;
 }
 
 export function Text({

@@ -21,7 +21,7 @@ export function TextLink({ label, icon, ...tappable }: Props) {
       className="min-h-[44px] min-w-[44px] max-w-full flex-row items-center gap-1.5 py-1.5"
       {...tappable}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} growth="full" />}
       <Text variant="strong" color={color} className="shrink">
         {label}
       </Text>

@@ -57,7 +57,7 @@ export function PinFace({ mark: { pin, selected, price } }: { mark: Mark }) {
               : t('mapView.thousands', { value: Math.floor(pin.count / 1000) })}
           </Text>
         ) : (
-          <Icon name="build" size={selected ? 18 : 15} color={color} />
+          <Icon name="build" size={selected ? 18 : 15} color={color} growth="none" />
         )}
       </View>
     </View>

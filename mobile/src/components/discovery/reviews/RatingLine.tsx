@@ -14,7 +14,7 @@ export function RatingLine({ rating }: { rating: Rating }) {
       aria-label={describeRating(rating)}
       className="flex-row items-center gap-1"
     >
-      <Icon name="star" size={13} color="amber-dot" />
+      <Icon name="star" size={13} color="amber-dot" growth="full" />
       <Text variant="meta" weight="bold" color="ink">
         {formatAverage(rating.average)}
       </Text>

@@ -47,7 +47,7 @@ export function RatingSummary({ summary: { rating, spread } }: { summary: Review
     <Card className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2">
       <View accessible role="img" aria-label={describeRating(rating)} className="items-center px-1">
         <View className="flex-row items-center gap-1.5">
-          <Icon name="star" size={22} color="amber-dot" />
+          <Icon name="star" size={22} color="amber-dot" growth="full" />
           <Text variant="display">{formatAverage(average)}</Text>
         </View>
         <Text variant="meta">{t('rating.reviews', { count })}</Text>

@@ -11,6 +11,7 @@ function Star({ filled, large }: { filled: boolean; large?: boolean }) {
       name={filled ? 'star' : 'star-outline'}
       size={large ? 34 : 15}
       color={filled ? 'amber-dot' : outline}
+      growth={large ? 'none' : 'full'}
     />
   );
 }

@@ -22,7 +22,7 @@ export function MessageCaption({ text, mark }: { text?: string; mark?: keyof typ
       ) : null}
       {mark && (
         <View className="flex-row items-center gap-1">
-          <Icon name={MARKS[mark][0]} size={14} color={MARKS[mark][1]} />
+          <Icon name={MARKS[mark][0]} size={14} color={MARKS[mark][1]} growth="full" />
           <Text variant="caption" weight="semibold" color={MARKS[mark][1]}>
             {t(`thread.marks.${mark}`)}
           </Text>
