@@ -50,6 +50,13 @@ export function PanedStack({ Bar, ...options }: PanedStackProps) {
   const listName = list && listOf(list.routes[0]);
   const home = state.routes[0] && descriptors[state.routes[0].key];
 
+  /** For a pane that covers another, once its own native stack has nothing to go back to. */
+  function swipeBackOf(pane: Pane) {
+    const covers = pane === front && pane !== panes[0] && !list;
+    if (!covers || pane.routes.length > 1) return undefined;
+    return () => navigation.goBack();
+  }
+
   function placeOf(pane: Pane): PanePlace | null {
     if (!wide || pane.kind === 'page') return null;
     if (pane.kind === 'list') {
@@ -91,6 +98,7 @@ export function PanedStack({ Bar, ...options }: PanedStackProps) {
             place={placeOf(pane)}
             shown={pane === front || pane === list}
             besideMap={listName === 'Shops'}
+            onSwipeBack={swipeBackOf(pane)}
           >
             <StackView
               {...view}

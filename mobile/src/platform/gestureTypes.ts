@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
 export interface Point {
@@ -14,6 +15,12 @@ export interface DragAreaProps extends ViewProps {
   /** Given how far down the finger has come. */
   onDrag: (down: number) => void;
   onDragEnd: (down: number) => void;
+}
+
+export interface BackSwipeProps {
+  /** Without this, there is no swipe. */
+  onBack?: () => void;
+  children: ReactNode;
 }
 
 /** Places are from the area's top left corner. */

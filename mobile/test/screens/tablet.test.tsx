@@ -1,6 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { ScreenStack } from 'react-native-screens';
+import { BackSwipe } from '@/platform/BackSwipe';
 import { aRepair, aUser } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 import { press, type } from '../support/steps';
@@ -38,6 +40,39 @@ test('a tablet has a native stack for the list and one for its item, and turns w
   await press('Back');
   expect(row(/Alpha/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message the shop')).toBeNull();
+});
+
+const backSwipes = () =>
+  screen
+    .UNSAFE_getAllByType(BackSwipe)
+    .map((area) => area.findAllByType(GestureDetector)[0].props.gesture)
+    .filter(({ config }) => config.enabled);
+
+test('an upright iPad swipes back from an item to its list, as Android does by itself', async () => {
+  turnTo(1180, 820);
+  await openFirst();
+  await screen.findByLabelText('Message the shop');
+  expect(backSwipes()).toEqual([]);
+
+  turnTo(820, 1180);
+  expect(backSwipes()).toHaveLength(Platform.select({ ios: 1, android: 0 }));
+  if (Platform.OS !== 'ios') return;
+
+  jest.useFakeTimers();
+  const swipe = (translationX: number, velocityX: number, finished = true) =>
+    act(() => {
+      backSwipes()[0].handlers.onEnd({ translationX, velocityX }, finished);
+      jest.advanceTimersByTime(1000);
+    });
+  swipe(200, 0);
+  swipe(600, -1500);
+  swipe(600, 0, false);
+  expect(screen.getByLabelText('Message the shop')).toBeOnTheScreen();
+
+  swipe(200, 1500);
+  await waitFor(() => expect(row(/Alpha/)).toBeOnTheScreen());
+  expect(screen.queryByLabelText('Message the shop')).toBeNull();
+  expect(backSwipes()).toEqual([]);
 });
 
 test('a large phone on its side keeps its one native stack', async () => {
