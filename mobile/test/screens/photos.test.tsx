@@ -45,13 +45,15 @@ describe('at check-in', () => {
     expect(Paths.cache.list()).toEqual([]);
   });
 
-  test('what is transparent is put on white where the encoder would make it black', async () => {
-    device.photos.chosen = [{ ...SMALL, rgba: [200, 0, 0, 51] }];
+  test('what is transparent is put on white where the encoder would make it black, at full size', async () => {
+    device.photos.chosen = [{ format: 'png', width: 1000, height: 2000, rgba: [200, 0, 0, 51] }];
     await attachPhoto();
 
     expect(await screen.findByText('1 of 4')).toBeVisible();
-    const rgba = Platform.select({ android: [244, 204, 204, 255], ios: [200, 0, 0, 51] });
-    expect(keptPictures()).toMatchObject([{ format: 'jpeg', rgba }]);
+    const ground = Platform.select({ android: 'white' });
+    expect(keptPictures()).toEqual([
+      { format: 'jpeg', width: 800, height: 1600, rgba: [200, 0, 0, 51], ground },
+    ]);
     expect(Paths.cache.list()).toEqual([]);
   });
 

@@ -35,6 +35,7 @@ jest.mock('expo-location', () => jest.requireActual('./standIns/location'));
 jest.mock('expo-notifications', () => jest.requireActual('./standIns/notifications'));
 jest.mock('expo-image-picker', () => jest.requireActual('./standIns/imagePicker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/imageManipulator'));
+jest.mock('@/platform/whiteGround', () => jest.requireActual('./standIns/whiteGround'));
 jest.mock('react-native-maps', () => jest.requireActual('./standIns/maps'));
 // Jest has no require.context.
 jest.mock('@/locales/load', () => ({

@@ -19,8 +19,7 @@ export const shopForm = {
     textExample: 'Was Sie besonders gut können und seit wann.',
     websiteExample: 'example.com',
     newLogo: 'Ein neues Logo',
-    logoHint:
-      'Am besten wirkt ein quadratisches Bild auf einfarbigem Grund, denn Transparentes kann schwarz werden. Es erscheint auch in Suchergebnissen.',
+    logoHint: 'Am besten wirkt ein quadratisches Bild. Es erscheint auch in Suchergebnissen.',
     photosHint:
       'Ein Foto von außen hilft, den Eingang zu finden. Wer Ihre Seite sieht, sieht auch diese Fotos.',
   },

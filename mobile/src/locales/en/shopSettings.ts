@@ -19,8 +19,7 @@ export const shopForm = {
     textExample: 'What you’re good at, and how long you’ve been doing it.',
     websiteExample: 'example.com',
     newLogo: 'A new logo',
-    logoHint:
-      'A square picture on a plain ground looks best, as a transparent one may turn black. It also shows in search results.',
+    logoHint: 'A square picture looks best. It also shows in search results.',
     photosHint:
       'Your shopfront helps people find the door. Anyone who can see your page sees these.',
   },

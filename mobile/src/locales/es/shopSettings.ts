@@ -19,8 +19,7 @@ export const shopForm = {
     textExample: 'Cuál es tu especialidad y desde cuándo te dedicas a ella.',
     websiteExample: 'example.com',
     newLogo: 'Un logo nuevo',
-    logoHint:
-      'Queda mejor una imagen cuadrada con fondo liso, porque uno transparente puede verse negro. También aparece en los resultados de búsqueda.',
+    logoHint: 'Queda mejor una imagen cuadrada. También aparece en los resultados de búsqueda.',
     photosHint:
       'Una foto de la fachada ayuda a encontrar la entrada. Las verá cualquiera que pueda ver tu página.',
   },

@@ -19,8 +19,7 @@ export const shopForm = {
     textExample: '得意な修理や、これまでの実績など',
     websiteExample: 'example.com',
     newLogo: '新しいロゴ',
-    logoHint:
-      '背景が無地の正方形の画像がおすすめです。透明な部分は黒くなることがあります。検索結果にも表示されます。',
+    logoHint: '正方形の画像がおすすめです。検索結果にも表示されます。',
     photosHint:
       '外観の写真があると、入口を見つけやすくなります。店舗ページを見る人すべてに表示されます。',
   },

@@ -19,8 +19,7 @@ export const shopForm = {
     textExample: 'Qual é sua especialidade e há quanto tempo você está no ramo.',
     websiteExample: 'example.com',
     newLogo: 'Um novo logo',
-    logoHint:
-      'Uma imagem quadrada com fundo liso fica melhor, pois a transparência pode ficar preta. Ela também aparece nas buscas.',
+    logoHint: 'Uma imagem quadrada fica melhor. Ela também aparece nas buscas.',
     photosHint: 'A foto da fachada ajuda a achar a loja. Quem vê sua página vê estas fotos.',
   },
   kinds: {
