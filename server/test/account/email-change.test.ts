@@ -115,6 +115,18 @@ test('an invite follows the account unseen by the shop, until it is sent again',
   expect((await team.team()).invites).toEqual([]);
 });
 
+test('an invite stays with the account that it was sent to, whoever has the address afterwards', async () => {
+  const team = await openTeam(server);
+  const sam = await server.signUp('staff');
+  const shared = sam.user.email;
+  const invite = await team.invited(shared);
+  await change(sam);
+  const next = await server.signIn(shared);
+  await change(next);
+  expect((await accept(next, invite)).status).toBe(404);
+  expect((await accept(sam, invite)).status).toBe(200);
+});
+
 test('a walk-in stays with the address that the shop took', async () => {
   const counter = await openCounter(server);
   const [ada, email] = [await server.signUp('customer'), newAddress()];

@@ -52,6 +52,7 @@ export async function changeEmail(
       .updateTable('invites')
       .set({ keptBy: userId })
       .where('email', '=', was.email)
+      .where('keptBy', 'is', null)
       .execute();
     if (was.shopId)
       await trx
