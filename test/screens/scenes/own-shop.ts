@@ -20,6 +20,7 @@ export const OWN_SHOP: Scene[] = [
     fetches: true,
   },
   { name: 'own-shop-pending', who: 'pendingOwner', path: 'shop', shows: 'Pending approval' },
+  { name: 'own-shop-not-approved', who: 'unlistedOwner', path: 'shop', shows: 'Not approved' },
   { name: 'own-shop-technician', who: 'technician', path: 'shop', shows: 'Taking bookings' },
   {
     name: 'own-shop-preview',
