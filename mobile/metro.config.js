@@ -27,8 +27,13 @@ const resolve = guardedResolver(process.env);
 const entry = require.resolve('./index.ts');
 const root = process.env.APP_VARIANT === 'development' ? './dev/DevApp' : './App';
 
-config.resolver.resolveRequest = (context, name, platform) =>
-  resolve(context, context.originModulePath === entry && name === './App' ? root : name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (context.originModulePath === entry && name === './App')
+    return resolve(context, root, platform);
+  // Its Zod resolver asks with `require`, which would bring a phone its other build as well.
+  if (name === 'react-hook-form') return resolve({ ...context, isESMImport: true }, name, platform);
+  return resolve(context, name, platform);
+};
 
 module.exports = withNativeWind(config, {
   input: './global.css',
