@@ -33,9 +33,14 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// Not `getFixedT`, whose functions copy all of i18next's options for each sentence.
+const translators = Object.fromEntries(
+  LANGUAGES.map((lng) => [lng, i18n.cloneInstance({ lng }).t]),
+) as Record<Language, TFunction>;
+
 /** The server has no language of its own: a route or a mail job takes its reader's, and passes it on. */
 export const translator = (...wanted: (string | null | undefined)[]): TFunction =>
-  i18n.getFixedT(chooseLanguage(wanted));
+  translators[chooseLanguage(wanted)];
 
 /** Operators read English, also where a shared rule finds the fault. */
 export function inEnglish(fault: string): string {
