@@ -1,5 +1,6 @@
 import type { Message, Repair } from '@mendlane/domain';
 import { sql, type Expression } from 'kysely';
+import type { Db } from '../../../db/database';
 import type { JsonText } from '../../../db/json';
 import { prepareLookup } from '../../../db/lookup';
 import { prepare, type Placeholders } from '../../../db/prepare';
@@ -31,20 +32,38 @@ interface Range {
 
 const needsAttention = sql<boolean>`(side.active or side.unread_addenda > 0)`;
 
-export const findChanges = prepare((db, range: Placeholders<Range>) => {
-  const { partyId, activeAfter, allAfter, head, limit, threads } = range;
-  const changedBetween = (after: Expression<string>, through: Expression<string>) =>
-    visibleRepairs(db, partyId)
-      .where('side.sequence', '>', after)
-      .where('side.sequence', '<=', through)
-      .select(['side.sequence', repairJson.as('json')])
-      .select(sql`case when ${threads} then ${latestMessages} end`.as('thread'))
-      .orderBy('side.sequence')
-      .limit(limit);
+interface Change {
+  sequence: string;
+  json: JsonText<Repair>;
+  thread: JsonText<Message> | null;
+}
 
-  // Two ranges, each on its own index, so that a shop's first sync never walks its closed repairs.
-  return sql<{ sequence: string; json: JsonText<Repair>; thread: JsonText<Message> | null }>`
-    ${changedBetween(activeAfter, allAfter).where(needsAttention)}
-    union all ${changedBetween(allAfter, head)}
-    order by sequence limit ${limit}`;
-});
+const changedBetween = (
+  db: Db,
+  { partyId, limit, threads }: Placeholders<Range>,
+  after: Expression<string>,
+  through: Expression<string>,
+) =>
+  visibleRepairs(db, partyId)
+    .where('side.sequence', '>', after)
+    .where('side.sequence', '<=', through)
+    .select(['side.sequence', repairJson.as('json')])
+    .select(sql<Change['thread']>`case when ${threads} then ${latestMessages} end`.as('thread'))
+    .orderBy('side.sequence')
+    .limit(limit);
+
+const findInOneRange = prepare((db, range: Placeholders<Range>) =>
+  changedBetween(db, range, range.allAfter, range.head),
+);
+
+// Each has its own index, so that a shop's first sync never walks its closed repairs.
+const findInTwoRanges = prepare(
+  (db, range: Placeholders<Range>) => sql<Change>`
+    ${changedBetween(db, range, range.activeAfter, range.allAfter).where(needsAttention)}
+    union all ${changedBetween(db, range, range.allAfter, range.head)}
+    order by sequence limit ${range.limit}`,
+);
+
+/** Postgres takes about as long to set up an empty range as to read a repair from it. */
+export const findChanges = (db: Db, range: Range): Promise<Change[]> =>
+  (range.activeAfter === range.allAfter ? findInOneRange : findInTwoRanges)(db, range);
