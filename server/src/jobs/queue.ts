@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Trx } from '../db/database';
+import { prepareAhead, type Placeholders } from '../db/prepare';
 import type { Job, JobData } from '../db/tables/jobs';
 import type { Services } from '../services';
 
@@ -18,6 +19,11 @@ export function wakeWorker(trx: Trx, { name }: Queue): void {
   trx.afterCommit(({ workers }) => workers.get(name)?.wake());
 }
 
+const add = prepareAhead(
+  (_, { queue, data, dueAt }: Placeholders<Pick<Job, 'queue' | 'data' | 'dueAt'>>) =>
+    sql`select add_job(${queue}, ${data}, ${dueAt})`,
+);
+
 /** The job exists only if the transaction commits. It replaces any with the same data. */
 export async function addJob<Data extends JobData>(
   trx: Trx,
@@ -25,7 +31,7 @@ export async function addJob<Data extends JobData>(
   data: NoInfer<Data>,
   dueAt: Date,
 ): Promise<void> {
-  await sql`select add_job(${queue.name}, ${data}, ${dueAt})`.execute(trx);
+  await add(trx, { queue: queue.name, data, dueAt });
   wakeWorker(trx, queue);
 }
 

@@ -10,12 +10,23 @@ import type { Queue } from './queue';
 
 const POLL_MS = 2000;
 
+interface Wanted {
+  name: string;
+  now: Date;
+  lastShop: string | null;
+  count: number;
+}
+
 /** Each `shopId` has its turn, and jobs with the same `repairId` and `userId` go one by one. */
 const take = prepare(
-  (
-    _,
-    { name, now, lastShop }: Placeholders<{ name: string; now: Date; lastShop: string | null }>,
-  ) => sql<Job>`select * from take_job(${name}, ${now}, ${lastShop})`,
+  (_, { name, now, lastShop, count }: Placeholders<Wanted>) => sql<Job>`
+    with recursive taken as (
+      select job, 1 as number from take_job(${name}, ${now}, ${lastShop}) as job
+      union all
+      select next, number + 1
+      from (select * from taken where number < ${count} offset 0) as last,
+        take_job(${name}, ${now}, (last.job).shop_id) as next)
+    select (job).* from taken`,
 );
 const remove = prepare((db, { id }: Placeholders<Job>) =>
   db.deleteFrom('jobs').where('id', '=', id),
@@ -30,9 +41,9 @@ export interface Worker {
 export function startWorker(services: Services, queue: Queue): Worker {
   const { db, clock, log, closing } = services;
   const { name } = queue;
-  const lanes = new Set<Promise<void>>();
-  let wakings = 0;
-  let lanesLooking = 0;
+  const running = new Set<Promise<unknown>>();
+  let looking: Promise<void> | undefined;
+  let mayBeMore = false;
   let lastShop: string | null = null;
 
   /** Waits out an outage. With its result unsaved, a mail that has gone would be sent again. */
@@ -71,36 +82,41 @@ export function startWorker(services: Services, queue: Queue): Worker {
       },
     );
 
-  async function runUntilEmpty() {
-    while (!closing.aborted) {
-      const wakingsBefore = wakings;
-      lanesLooking += 1;
-      const [job] = await take(db, { name, now: clock(), lastShop }).finally(
-        () => (lanesLooking -= 1),
-      );
-      if (job) {
-        lastShop = job.shopId;
-        if (!job.heldUntil) continue;
-        addLane();
-        await runOne(job);
-      } else if (wakings === wakingsBefore) return;
-    }
-  }
-
-  function addLane(): boolean {
-    if (lanes.size >= queue.jobsAtOnce) return false;
-    const lane = runUntilEmpty()
+  function start(job: Job) {
+    const run = runOne(job)
       .catch((error: unknown) => {
         log.warn({ err: error, queue: name }, 'job result not saved');
       })
-      .finally(() => lanes.delete(lane));
-    lanes.add(lane);
-    return true;
+      .finally(() => {
+        running.delete(run);
+        wake();
+      });
+    running.add(run);
+  }
+
+  /** Fills all the room at once, so the busier the worker, the more jobs share each statement. */
+  async function look(count: number) {
+    mayBeMore = false;
+    const jobs = await take(db, { name, now: clock(), lastShop, count });
+    if (jobs.length === count) mayBeMore = true;
+    for (const job of jobs) {
+      lastShop = job.shopId;
+      if (job.heldUntil) start(job);
+    }
   }
 
   function wake() {
-    // Lanes under way look again before they end, so a rush of wakings shares its queries.
-    if (lanesLooking > 0 || !addLane()) wakings += 1;
+    mayBeMore = true;
+    const room = queue.jobsAtOnce - running.size;
+    if (looking || room === 0 || closing.aborted) return;
+    looking = look(room)
+      .catch((error: unknown) => {
+        log.warn({ err: error, queue: name }, 'jobs not read');
+      })
+      .finally(() => {
+        looking = undefined;
+        if (mayBeMore) wake();
+      });
   }
 
   const poll = setInterval(wake, POLL_MS);
@@ -109,7 +125,8 @@ export function startWorker(services: Services, queue: Queue): Worker {
     wake,
     async stop() {
       clearInterval(poll);
-      await Promise.all(lanes);
+      await looking;
+      await Promise.all(running);
     },
   };
 }

@@ -2,15 +2,18 @@ import type { Role } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
+import { prepareLookup } from '../../../db/lookup';
 import { prepare, type Placeholders } from '../../../db/prepare';
 import { awaitingClaim, dueMinor } from '../../repairs/derived/columns';
 import type { UpdateMail } from './jobs';
 import { isUnreadMessage } from './unread-sql';
 
 type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
+const ORIGIN = { repairId: 'uuid', position: 'integer' } as const;
 
 /** Nothing, unless the person still wants mail and still has the repair. */
-export const findAddressedRepair = prepare(
+export const findAddressedRepair = prepareLookup(
+  { repairId: 'uuid', userId: 'uuid' },
   (db, { repairId, userId }: Placeholders<Pick<UpdateMail, 'repairId' | 'userId'>>) =>
     db
       .selectFrom('users')
@@ -53,7 +56,7 @@ export type AddressedRepair = Awaited<ReturnType<typeof findAddressedRepair>>[nu
   trackingUrl?: string;
 };
 
-export const findEvent = prepare((db, { repairId, position }: Placeholders<Origin>) =>
+export const findEvent = prepareLookup(ORIGIN, (db, { repairId, position }: Placeholders<Origin>) =>
   db
     .selectFrom('statusEvents')
     .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
@@ -64,7 +67,7 @@ export const findEvent = prepare((db, { repairId, position }: Placeholders<Origi
 );
 export type NoticedEvent = Awaited<ReturnType<typeof findEvent>>[number];
 
-export const findLaterEvents = prepare((db, { repairId, position }: Placeholders<Origin>) =>
+export const findLaterEvents = prepareLookup(ORIGIN, (db, { repairId, position }: Placeholders<Origin>) =>
   db
     .selectFrom('statusEvents')
     .select(['kind', 'confirmedSlot', 'estimateMinor', 'readyBy'])

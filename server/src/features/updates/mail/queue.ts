@@ -23,7 +23,7 @@ import { findRecentUnread } from './queries';
 
 // Enough at once to keep up with the writes of a process at its capacity.
 export const updateMailQueue = mailQueue(
-  { name: 'update-mail', jobsAtOnce: 10 },
+  { name: 'update-mail', jobsAtOnce: 20 },
   composeUpdateMail,
 );
 
