@@ -19,7 +19,7 @@ import type { App } from './http/types';
 import { startWorker, type Worker } from './jobs/worker';
 import { createLog, type LogOptions } from './log';
 import type { Mailer } from './mail/delivery';
-import { createSmtpMailer } from './mail/smtp';
+import { openMailThread } from './mail/in-thread';
 import { QUEUES, queueUpkeep } from './queues';
 import type { Clock, Services } from './services';
 import type { Settings } from './settings';
@@ -48,9 +48,10 @@ export interface OpenServer {
 
 /** Migrates, starts the job workers and builds the app, with no listener. */
 export async function openServer(settings: Settings, options: ServerOptions): Promise<OpenServer> {
-  const { clock = () => new Date(), mailer = createSmtpMailer(settings), webDir } = options;
+  const { clock = () => new Date(), threadsDir, webDir } = options;
   const certificate = await readCertificate(settings);
   const log = createLog(options);
+  const mailer = options.mailer ?? openMailThread({ settings, threadsDir, log });
   const onLost = (error: unknown) => {
     log.warn({ err: error }, 'database connection lost');
   };
@@ -65,7 +66,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     settings,
     dataDir: options.dataDir,
     fontsDir: options.fontsDir,
-    threadsDir: options.threadsDir,
+    threadsDir,
     clock,
     log,
     db,
@@ -80,10 +81,10 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   async function disconnect() {
     closing.abort();
     // A mail server may take minutes to answer. A mail that is cut off is tried again.
-    const hangUp = setTimeout(() => mailer.close?.(), GRACE_MS);
+    const hangUp = setTimeout(() => void mailer.close?.(), GRACE_MS);
     await Promise.all([...workers.values()].map((worker) => worker.stop()));
     clearTimeout(hangUp);
-    mailer.close?.();
+    await mailer.close?.();
     await changes.stop();
     await pool.end();
   }

@@ -1,7 +1,7 @@
 import { TLSSocket } from 'node:tls';
 import { promisify } from 'node:util';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
-import { smtpFault, smtpOptions } from '../mail/smtp';
+import { smtpFault, smtpOptions } from '../mail/smtp-hop';
 import type { Settings } from '../settings';
 import { describeTls } from './describe-tls';
 

@@ -1,12 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '@mendlane/domain';
 
 /** A burst that is worked off sooner is no overload. */
 const LASTING_MS = 1000;
 /** However long the process stood still, that alone does not show that it cannot keep up. */
 const MOST_MS_A_LOOK = 400;
-/** A mail takes some 40 turns of the event loop, ten at a time. This leaves room for one a call. */
-const TURNS_A_CALL = 4;
 
 /**
  * Tells lasting overload from a burst or a stall. The backlog is counted in calls and not in time,
@@ -18,21 +15,16 @@ export class Backlog {
   private wasFull = false;
   /** These came while the last turn of the event loop ran, and so are the loop's own queue. */
   private begunThisTurn = 0;
-  private readonly line: (() => void)[] = [];
 
   constructor(private readonly pool: { readonly waiting: number }) {}
 
-  /** Begins a call, now or in its turn. False if there is no room for it. */
-  admit(begin: () => void): boolean {
+  /** False if there is no room for another call. */
+  admit(): boolean {
     const isFull = this.isFull();
     this.wasFull ||= isFull;
-    if (this.strainMs < LASTING_MS) {
-      if (++this.begunThisTurn === 1) setImmediate(() => (this.begunThisTurn = 0));
-      begin();
-      return true;
-    }
-    if (!isFull && this.line.push(begin) === 1) void this.beginOneByOne();
-    return !isFull;
+    if (isFull && this.strainMs >= LASTING_MS) return false;
+    if (++this.begunThisTurn === 1) setImmediate(() => (this.begunThisTurn = 0));
+    return true;
   }
 
   look(sinceLastMs: number): void {
@@ -42,14 +34,7 @@ export class Backlog {
     this.wasFull = false;
   }
 
-  private async beginOneByOne(): Promise<void> {
-    while (this.line.length > 0) {
-      for (let turn = 0; turn < TURNS_A_CALL; turn++) await nextTurn();
-      this.line.shift()?.();
-    }
-  }
-
   private isFull(): boolean {
-    return this.pool.waiting + this.begunThisTurn + this.line.length >= LIMITS.backlogCalls;
+    return this.pool.waiting + this.begunThisTurn >= LIMITS.backlogCalls;
   }
 }

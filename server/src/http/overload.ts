@@ -44,8 +44,8 @@ export function refuseOverload(app: App, backlog: Backlog): void {
   });
 
   app.addHook('onRequest', (request, _reply, done) => {
-    if (request.routeOptions.config.spared?.(request)) done();
-    else if (!backlog.admit(done)) {
+    if (request.routeOptions.config.spared?.(request) || backlog.admit()) done();
+    else {
       refused += 1;
       done(OVERLOADED);
     }

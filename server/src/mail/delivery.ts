@@ -25,7 +25,7 @@ export class MailRefusal extends Error {
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
   /** Lets go of its connections. A mail that is still under way fails. */
-  close?: () => void;
+  close?: () => Promise<void>;
 }
 
 /** The same promise for a text message to an E.164 number. No vendor is wired in. */

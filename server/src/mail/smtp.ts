@@ -1,43 +1,22 @@
-import { MINUTE_MS } from '@mendlane/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
-import { hopFault } from '../hops/faults';
 import type { Settings } from '../settings';
-import { VERIFIED_TLS } from '../tls';
 import { MailRefusal, type Mailer } from './delivery';
+import { PATIENCE_MS, smtpFault, smtpOptions } from './smtp-hop';
 import { whatIsRefused } from './smtp-refusal';
-import { parseSmtpUrl } from './url';
 
-const PATIENCE_MS = 15_000;
 /**
  * A server that is slow to acknowledge has usually taken the mail, so hanging up would double it
  * (RFC 5321, 4.5.3.2.6). This is as long as a job's hold allows.
  */
-const SEND_MS = 4 * MINUTE_MS;
+const SEND_MS = 4 * millisecondsInMinute;
 /** More than the other mail queues use at once, so that a sign-in code never waits behind them. */
-const CONNECTIONS = 20;
+const CONNECTIONS = 30;
 
-export const smtpOptions = (url: string) => ({
-  ...parseSmtpUrl(url),
-  requireTLS: true,
-  tls: VERIFIED_TLS,
-  connectionTimeout: PATIENCE_MS,
-  greetingTimeout: PATIENCE_MS,
-  socketTimeout: PATIENCE_MS,
-});
+export type SmtpSettings = Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>;
 
-export const smtpFault = ({ host, port }: { host: string; port: number }, cause: unknown): Error =>
-  hopFault(`The mail server at ${host}:${port} (SMTP_URL)`, cause, [
-    [
-      /(connection with|support required) STARTTLS/,
-      'offers no STARTTLS, so it was sent nothing. Turn that on, or use smtps:// and its TLS port.',
-    ],
-    [/wrong version number/, 'does not open with TLS on this port. Use smtp:// for STARTTLS.'],
-    // The server's own words are left out: they may quote the login.
-    [/^EAUTH/, 'refused the login. Check the user and password.'],
-  ]);
-
-export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+export function createSmtpMailer(settings: SmtpSettings): Mailer {
   const options = smtpOptions(settings.SMTP_URL);
   const transport = createTransport({
     ...options,
@@ -68,9 +47,6 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
         const refused = whatIsRefused(cause as NodemailerError);
         throw refused ? new MailRefusal(refused, fault) : fault;
       }
-    },
-    close() {
-      transport.close({ force: true });
     },
   };
 }

@@ -41,6 +41,7 @@ test.each([
   expect(seen.tries).toBe(1);
   const logged = server.logs.filter((line) => line.includes('e-mail refused and given up'));
   expect(logged).toEqual([expect.stringContaining(String(code))]);
+  expect(JSON.parse(logged[0]).err.cause.code).toMatch(/^E[A-Z]+$/);
   expect(server.logs.join()).not.toContain('@example.com');
 });
 

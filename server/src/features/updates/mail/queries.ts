@@ -67,13 +67,15 @@ export const findEvent = prepareLookup(ORIGIN, (db, { repairId, position }: Plac
 );
 export type NoticedEvent = Awaited<ReturnType<typeof findEvent>>[number];
 
-export const findLaterEvents = prepareLookup(ORIGIN, (db, { repairId, position }: Placeholders<Origin>) =>
-  db
-    .selectFrom('statusEvents')
-    .select(['kind', 'confirmedSlot', 'estimateMinor', 'readyBy'])
-    .where('repairId', '=', repairId)
-    .where('position', '>', position)
-    .orderBy('position'),
+export const findLaterEvents = prepareLookup(
+  ORIGIN,
+  (db, { repairId, position }: Placeholders<Origin>) =>
+    db
+      .selectFrom('statusEvents')
+      .select(['kind', 'confirmedSlot', 'estimateMinor', 'readyBy'])
+      .where('repairId', '=', repairId)
+      .where('position', '>', position)
+      .orderBy('position'),
 );
 export type LaterEvent = Awaited<ReturnType<typeof findLaterEvents>>[number];
 
