@@ -5,11 +5,19 @@ declare const parsed: unique symbol;
 /** A `Value` on its way from Postgres to `sendJson` unparsed. Only this file joins such texts. */
 export type JsonText<Value> = string & { [parsed]: Value };
 
-export const jsonText = <Value>(json: Expression<Value>) => sql<JsonText<Value>>`(${json})::text`;
+/** For the driver to parse. */
+export const asValue = <Value>(json: Expression<JsonText<Value>>) => sql<Value>`(${json})::json`;
 
-/** An aggregate: a run of a list's items, to be given to `objectJson` as if it were one. */
-export const jsonItems = <Value>(item: Expression<JsonText<Value>>, orderColumn: string) =>
-  sql<JsonText<Value> | null>`string_agg(${item}, ',' order by ${sql.ref(orderColumn)})`;
+/**
+ * An aggregate: a run of a list's items, to be given to `objectJson` as if it were one. They keep
+ * the order of a subquery, so long as nothing is joined to that.
+ */
+export const jsonItems = <Value>(item: Expression<JsonText<Value>>) =>
+  sql<JsonText<Value> | null>`string_agg(${item}, ',')`;
+
+/** The same as a whole list. */
+export const jsonList = <Value>(item: Expression<JsonText<Value>>) =>
+  sql<JsonText<Value[]>>`concat('[', ${jsonItems(item)}, ']')`;
 
 type Lists<Items> = { [Key in keyof Items]: Items[Key][] };
 
@@ -54,25 +62,62 @@ export const withMember = <Fields extends object, Key extends string, Value>(
     Fields & Record<Key, Value>
   >;
 
-/** An object with exactly the keys of `Shape`. A string value names a column. */
+/** An object with some plain `fields` added. Neither may be empty. */
+export const withFields = <Fields extends object, Value>(fields: Fields, object: JsonText<Value>) =>
+  `${JSON.stringify(fields).slice(0, -1)},${object.slice(1)}` as JsonText<Fields & Value>;
+
+/** A string names a column. */
+type Source = string | Expression<unknown>;
+
+const valueOf = (source: Source) => (typeof source === 'string' ? sql.ref(source) : source);
+
+/** A member's value as JSON text, which is never null. */
+class Written {
+  constructor(
+    readonly text: Expression<unknown>,
+    readonly quote = '',
+  ) {}
+}
+
+/** For a number, a boolean or JSON, whose text is JSON as it stands. */
+export const bare = (source: Source) =>
+  new Written(sql`coalesce((${valueOf(source)})::text, 'null')`);
+
+/** For an id, an instant or a word from a fixed list, if it is never null. Nothing is escaped. */
+export const quoted = (source: Source) => new Written(valueOf(source), '"');
+
+const escaped = (source: Source) => new Written(sql`coalesce(to_json(${valueOf(source)}), 'null')`);
+
+const MOST_ARGUMENTS = 100;
+
+function concat(parts: Expression<unknown>[]): RawBuilder<unknown> {
+  if (parts.length <= MOST_ARGUMENTS) return sql`concat(${sql.join(parts)})`;
+  return concat([concat(parts.slice(0, MOST_ARGUMENTS)), ...parts.slice(MOST_ARGUMENTS)]);
+}
+
+/**
+ * An object with exactly the keys of `Shape`. Any value is safe as it is, and `bare` and `quoted`
+ * only save time. Postgres's own builders escape each key and look up each type again for every row.
+ */
 export function jsonObject<Shape>(
-  fields: Record<keyof Shape, string | Expression<unknown>>,
-): RawBuilder<Shape> {
-  // Keys come from source code only. They are quoted here because `sql.id` would snake-case them.
-  const columns = Object.entries<string | Expression<unknown>>(fields).map(
-    ([key, value]) =>
-      sql`${typeof value === 'string' ? sql.ref(value) : value} as ${sql.raw(`"${key}"`)}`,
-  );
-  // Faster than json_build_object, and with no padding.
-  return sql`(select row_to_json(fields) from (select ${sql.join(columns)}) as fields)`;
+  fields: Record<keyof Shape, Source | Written>,
+): RawBuilder<JsonText<Shape>> {
+  const parts: Expression<unknown>[] = [];
+  let openQuote = '';
+  for (const [key, field] of Object.entries<Source | Written>(fields)) {
+    const { text, quote } = field instanceof Written ? field : escaped(field);
+    parts.push(sql.lit(`${parts.length > 0 ? `${openQuote},` : '{'}"${key}":${quote}`), text);
+    openQuote = quote;
+  }
+  return concat([...parts, sql.lit(`${openQuote}}`)]).$castTo();
 }
 
 /** The fields of both objects, as JSON text. The first may be null, and neither may be empty. */
 export const mergedJsonText = <First, Second>(
-  first: Expression<First | null>,
-  second: Expression<Second>,
+  first: Expression<JsonText<First> | null>,
+  second: Expression<JsonText<Second>>,
 ): RawBuilder<JsonText<Partial<First> & Second>> =>
-  sql`coalesce(left(${jsonText(first)}, -1) || ',', '{') || right(${jsonText(second)}, -1)`;
+  sql`coalesce(left(${first}, -1) || ',', '{') || right(${second}, -1)`;
 
 /** A timestamp column as `Date.toISOString` writes it. */
 export const isoInstant = (column: string): RawBuilder<string> =>

@@ -4,8 +4,8 @@ import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { Directory } from '../../src/features/discovery/directory';
 import { priceKeysOf } from '../../src/features/discovery/found-shops';
-import { pricerFor } from '../../src/features/discovery/held-prices';
 import { PriceBook } from '../../src/features/discovery/price-book';
+import { Pricer } from '../../src/features/discovery/pricer';
 import type { ShopTable } from '../../src/features/discovery/shop-table';
 import { findServedTowns } from '../../src/features/discovery/towns';
 import { pointInFiji, sampleShops, useDiscovery } from '../support/discovery';
@@ -72,7 +72,7 @@ test('prices are read as a server starts, and again only for a shop whose prices
   const statements = vi.spyOn(pg.Client.prototype, 'query');
   const shopsRead = () =>
     statements.mock.calls.flatMap(([{ text, values }]) =>
-      text?.includes('as amounts') ? values[0] : [],
+      text?.includes('as figures') ? values[0] : [],
     );
   const { app, close } = await server.startAnother();
   onTestFinished(close);
@@ -111,7 +111,7 @@ test.each([
     await change(id, usual);
 
     const table = await directory.read();
-    const amountOf = pricerFor(priceKeysOf({ service: 'screen' }));
-    expect(amountOf(table.pricesAt(0), table.kindBits[0])).toBe(100);
+    const pricer = new Pricer(priceKeysOf({ service: 'screen' }));
+    expect(pricer.amountOf(table.pricesAt(0), table.kindBits[0])).toBe(100);
   },
 );

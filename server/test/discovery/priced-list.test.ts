@@ -17,7 +17,7 @@ const { server, stock, stockPrices, ask, allPages } = useDiscovery();
 /** Each model with the ways to write it, so that the reference needs no rule about text. */
 const SPELLINGS = [
   ['iPhone 13', 'Apple iPhone 13', 'IPHONE-13', 'apple iphone13'],
-  ['iPhone 13 Pro', 'Apple iPhone 13 pro'],
+  ['iPhone 13 Pro', 'Apple iPhone 13 pro', 'iPhone "13",  \\ Pró'],
   ['Galaxy S23', 'Samsung Galaxy S 23'],
   ['Galaxy S23+', 'galaxy s23 plus'],
   ['OnePlus 12'],

@@ -1,8 +1,9 @@
 import { currenciesOutwards } from '@mendlane/domain';
 import { FirstRanked, LOWEST_RANK, type Ranked } from './first-few';
 import type { PriceKeys } from './found-shops';
-import { pricerFor, shownPrices, type HeldPrices, type PricedRow } from './held-prices';
+import { shownPrices, type HeldPrices, type PricedRow } from './held-prices';
 import type { PriceBook } from './price-book';
+import { Pricer } from './pricer';
 import type { ShopTable } from './shop-table';
 
 const START: Ranked = { rank: LOWEST_RANK, distance: 0, id: '' };
@@ -20,7 +21,7 @@ export class CheapestPage {
   private readonly groups: Group[] = [];
   private readonly unpriced: FirstRanked;
   private readonly unread: { shop: PricedRow; distance: number }[] = [];
-  private readonly amountOf: ReturnType<typeof pricerFor>;
+  private readonly pricer: Pricer;
 
   constructor(
     private readonly table: ShopTable,
@@ -28,7 +29,7 @@ export class CheapestPage {
     private readonly count: number,
     private readonly after: Ranked,
   ) {
-    this.amountOf = pricerFor(need);
+    this.pricer = new Pricer(need);
     this.unpriced = this.pageIn(undefined);
   }
 
@@ -57,7 +58,7 @@ export class CheapestPage {
   }
 
   private rank(shop: PricedRow | undefined, distance: number, prices: HeldPrices, kinds: number) {
-    const amount = this.amountOf(prices, kinds);
+    const amount = this.pricer.amountOf(prices, kinds);
     const { currency } = prices;
     if (currency === undefined || amount === Infinity) this.unpriced.consider(0, distance, shop);
     else {

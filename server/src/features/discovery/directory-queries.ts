@@ -1,6 +1,8 @@
-import { DEVICE_KINDS, type Point } from '@mendlane/domain';
+import { DEVICE_KINDS, type Point, type Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
+import type { JsonText } from '../../db/json';
 import { prepare, type Placeholders } from '../../db/prepare';
+import { shopJson } from './shop-sql';
 
 export interface DirectoryRow extends Point {
   id: string;
@@ -16,6 +18,7 @@ export interface DirectoryRow extends Point {
   ratingAverage: number | null;
   ratingScore: number;
   currency: string;
+  json: JsonText<Shop>;
 }
 
 export const kindBitOf = (kind: string): number =>
@@ -30,7 +33,7 @@ const kindBits = sql.join(
 
 const columns = sql`approved, lat, lng, town_id, name_key, ${kindBits} as kind_bits,
   open_weekends, to_json(open_minutes) as open_minutes, typical_days,
-  rating_average, rating_score, currency`;
+  rating_average, rating_score, currency, ${shopJson} as json`;
 
 export interface Moment {
   /** Which transactions had committed. */

@@ -8,11 +8,9 @@ import {
   type Service,
 } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../db/database';
-import { jsonItems, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
-import { prepareLookup } from '../../db/lookup';
+import { bare, jsonObject, mergedJsonText, quoted, type JsonText } from '../../db/json';
 import type { Placeholders } from '../../db/prepare';
-import { shopJson, shopObject } from './shop-sql';
+import { shopJson } from './shop-sql';
 
 /** A need, as prices are stored. */
 export interface PriceKeys {
@@ -45,10 +43,10 @@ export function pricingOf(keys: PriceKeys): Pricing {
 }
 
 const priceObject = jsonObject<NeedPrice>({
-  fromMinor: 'price.fromMinor',
+  fromMinor: bare('price.fromMinor'),
   model: 'price.model',
-  kind: 'price.kind',
-  minutes: 'price.minutes',
+  kind: quoted('price.kind'),
+  minutes: bare('price.minutes'),
 });
 
 /** The domain's `priceFor`, in SQL. */
@@ -70,47 +68,6 @@ export function foundShopJson(
   keys: Placeholders<PriceKeys>,
 ): RawBuilder<JsonText<FoundShop>> {
   if (pricing === 'none') return shopJson;
-  const price = priceOf(pricing === 'model', keys);
-  return mergedJsonText(jsonObject<Pick<FoundShop, 'price'>>({ price }), shopObject);
+  const price = bare(priceOf(pricing === 'model', keys));
+  return mergedJsonText(jsonObject<Pick<FoundShop, 'price'>>({ price }), shopJson);
 }
-
-type Wanted = PriceKeys & { ids: string };
-
-function prepareByIds<Row>(
-  build: (json: RawBuilder<JsonText<FoundShop>>, ids: RawBuilder<unknown>) => RawBuilder<Row>,
-) {
-  const prepareFor = (pricing: Pricing) =>
-    prepareLookup({ ...PRICE_KEY_TYPES, ids: 'text' }, (_, wanted: Placeholders<Wanted>) =>
-      build(foundShopJson(pricing, wanted), sql`string_to_array(${wanted.ids}, ',')::uuid[]`),
-    );
-  const statements = {
-    none: prepareFor('none'),
-    lowest: prepareFor('lowest'),
-    model: prepareFor('model'),
-  };
-  return (db: Db, ids: string[], keys: PriceKeys): Promise<Row[]> =>
-    ids.length > 0
-      ? statements[pricingOf(keys)](db, { ...keys, ids: ids.join() })
-      : Promise.resolve([]);
-}
-
-const eachShop = prepareByIds(
-  (json, ids) => sql<{ id: string; json: JsonText<FoundShop> }>`
-    select id, ${json} as json from shops where approved and id = any(${ids})`,
-);
-
-/** Those of the shops that are still approved, each with its price for the need. */
-export async function readFoundShops(db: Db, ids: string[], need: Need) {
-  const rows = await eachShop(db, ids, priceKeysOf(need));
-  return new Map(rows.map(({ id, json }) => [id, json]));
-}
-
-/** The same in the given order, as a list's items in one row. */
-export const foundShopsInOrder = prepareByIds((json, ids) => {
-  const shop = sql<
-    JsonText<FoundShop>
-  >`(select ${json} from shops where approved and id = wanted.id)`;
-  return sql<{ json: JsonText<FoundShop> | null }>`
-    select ${jsonItems(shop, 'wanted.place')} as json
-    from unnest(${ids}) with ordinality as wanted (id, place)`;
-});

@@ -64,7 +64,7 @@ const nearbyCount = (shape: Shape, search: Placeholders<Search>) => sql`
 export interface Stretch {
   /** Counts that spare shop, as the next two do not. */
   found: number;
-  json: JsonText<FoundShop> | null;
+  json: JsonText<FoundShop> | JsonText<FoundShop>[] | null;
   /** What the list is ordered by, from which the next page goes on. */
   lastKey: unknown;
   nearby: number | null;

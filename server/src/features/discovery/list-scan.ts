@@ -4,7 +4,8 @@ import { CheapestPage } from './cheapest';
 import type { Directory } from './directory';
 import type { DirectoryRow } from './directory-queries';
 import { compareText, FirstFew, FirstRanked, type Ranked } from './first-few';
-import { foundShopsInOrder, type PriceKeys } from './found-shops';
+import type { PriceKeys } from './found-shops';
+import { heldShopsJson } from './held-shops';
 import { UNKNOWN_RANK, type Stretch } from './list-queries';
 import type { PriceBook } from './price-book';
 import { initialsOf, type ShopTable } from './shop-table';
@@ -27,18 +28,17 @@ export interface List extends Omit<Sources, 'directory'> {
 }
 
 async function stretchOf<Key extends { id: string }>(
-  { db, priceKeys }: List,
+  { prices, priceKeys }: List,
+  table: ShopTable,
   { keys, count }: { keys: Key[]; count: number },
   sortKeyOf: (key: Key) => unknown,
   nearby: number | null = null,
 ): Promise<Stretch[]> {
   const shown = keys.slice(0, count - 1);
-  const ids = shown.map(({ id }) => id);
-  const [row] = await foundShopsInOrder(db, ids, priceKeys);
+  const shops = shown.map(({ id }) => table.find(id));
+  const json = (await heldShopsJson(prices, shops, priceKeys)).filter((shop) => shop !== undefined);
   const last = shown.at(-1);
-  return [
-    { found: keys.length, json: row?.json ?? null, lastKey: last && sortKeyOf(last), nearby },
-  ];
+  return [{ found: keys.length, json, lastKey: last && sortKeyOf(last), nearby }];
 }
 
 export async function scanByName(list: List, after: { name: string; id: string }, count: number) {
@@ -59,7 +59,7 @@ export async function scanByName(list: List, after: { name: string; id: string }
     page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id });
     if (page.last) most = initialsOf(page.last.name);
   }
-  return stretchOf(list, page, ({ name, id }) => [name, id]);
+  return stretchOf(list, table, page, ({ name, id }) => [name, id]);
 }
 
 interface Band {
@@ -104,6 +104,7 @@ export async function scanBand(list: List, band: Band, after: BandPage): Promise
 
   return stretchOf(
     list,
+    table,
     cheapest ? { keys: await cheapest.finish(list.prices), count } : page,
     ({ rank, distance, id, currency }) => [rank, distance, id, ...(currency ? [currency] : [])],
     counted ? Math.min(nearby, LIMITS.nearbyCount) : null,

@@ -109,6 +109,6 @@ export async function listShops({ db, directory, prices }: Sources, query: ShopQ
   const nearby = placed && !query.cursor ? (stretches[0]?.nearby ?? 0) : undefined;
   const last = stretches.findLast(({ lastKey }) => lastKey);
   const next = foundIn(stretches) > query.limit ? encodeCursor([minute, last?.lastKey]) : null;
-  const items = stretches.map(({ json }) => json).filter((json) => json !== null);
+  const items = stretches.flatMap(({ json }) => json ?? []);
   return objectJson({ next, nearby }, { items });
 }

@@ -16,9 +16,9 @@ const BATCH_SHOPS = 100;
 const pricesOfShops = prepare(
   (_, { ids }: Placeholders<{ ids: string[] }>) => sql<{ id: string } & PriceTexts>`
     select id, prices.* from unnest(${opaqueList(ids, 'uuid')}) as id, lateral (
-      select string_agg(service || ' ' || kind || ' ' || brand_key || ' ' || model_key, ',') as subjects,
-        string_agg(from_minor::text, ',') as amounts, min(currency collate "C") as currency
-      from shop_prices where shop_id = id
+      select json_agg(concat_ws(' ', service, kind, brand_key, model_key, model)) as subjects,
+        json_agg(concat_ws(' ', from_minor, minutes)) as figures, min(currency collate "C") as currency
+      from (select * from shop_prices where shop_id = id order by position) as listed
     ) as prices`,
 );
 

@@ -64,7 +64,7 @@ export const discoveryRoutes: Routes = (app, services) => {
     }),
     async ({ query }, reply) => {
       if (readsTimetables(query) || query.name) await currentTimetables();
-      return sendJson(reply, await findPins(db, directory, query, clock()));
+      return sendJson(reply, await findPins(sources, query, clock()));
     },
   );
 

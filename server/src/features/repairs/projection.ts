@@ -1,7 +1,16 @@
 import type { Addendum, Repair, StaffNote, StatusEvent } from '@mendlane/domain';
 import { endings } from '@mendlane/domain/locales/en/endings';
 import { sql } from 'kysely';
-import { isoInstant, jsonObject, mergedJsonText, type JsonText } from '../../db/json';
+import {
+  asValue,
+  bare,
+  isoInstant,
+  jsonList,
+  jsonObject,
+  mergedJsonText,
+  quoted,
+  type JsonText,
+} from '../../db/json';
 import { isUnreadMessage } from '../updates/mail/unread-sql';
 import { holderId } from './access';
 import { awaitingClaim, dueMinor } from './derived/columns';
@@ -14,58 +23,60 @@ const causeInEnglish = sql`case event.cause ${sql.join(
   sql` `,
 )} end`;
 
+const partsOfRepair = (table: string) =>
+  sql`(select * from ${sql.table(table)} where repair_id = repairs.id order by position)`;
+
 const event = jsonObject<StatusEvent>({
-  id: 'event.id',
-  repairId: 'event.repairId',
-  kind: 'event.kind',
+  id: quoted('event.id'),
+  repairId: quoted('event.repairId'),
+  kind: quoted('event.kind'),
   from: 'event.from',
-  to: 'event.to',
+  to: quoted('event.to'),
   note: sql`coalesce(event.note, ${causeInEnglish})`,
   cause: 'event.cause',
   confirmedSlot: isoInstant('event.confirmedSlot'),
-  estimateMinor: 'event.estimateMinor',
+  estimateMinor: bare('event.estimateMinor'),
   readyBy: 'event.readyBy',
-  detail: 'event.detail',
-  byUserId: 'event.byUserId',
+  detail: bare('event.detail'),
+  byUserId: quoted('event.byUserId'),
   byName: 'event.byName',
-  byRole: 'event.byRole',
-  at: isoInstant('event.at'),
+  byRole: quoted('event.byRole'),
+  at: quoted(isoInstant('event.at')),
 });
+
+const unreadMessages = sql`case when repairs.message_count > side.seen_messages
+  then (select count(*) from messages where repair_id = repairs.id and ${isUnreadMessage})
+  else 0 end`;
 
 const timeline = sql`
   select
-    array_to_json(array_agg(${event} order by event.position)) as events,
+    ${jsonList(event)} as events,
     max(${causeInEnglish}) filter (where event."to" = 'declined') as decline_cause,
     count(*) filter (where event.position > side.seen_events and event.by_role <> side.role)
-      + (select count(*) from messages where repair_id = repairs.id and ${isUnreadMessage})
-      + side.unread_addenda as unread
-  from status_events as event
-  where event.repair_id = repairs.id`;
+      + ${unreadMessages} + side.unread_addenda as unread
+  from ${partsOfRepair('statusEvents')} as event`;
 
 const addendum = jsonObject<Addendum>({
-  id: 'addenda.id',
+  id: quoted('addenda.id'),
   body: 'addenda.body',
   byName: 'addenda.byName',
-  byRole: 'addenda.byRole',
-  at: isoInstant('addenda.at'),
+  byRole: quoted('addenda.byRole'),
+  at: quoted(isoInstant('addenda.at')),
 });
 
-const addenda = sql`array_to_json(array(
-  select ${addendum} from addenda where addenda.repair_id = repairs.id order by addenda.position))`;
+const addenda = sql`(select ${jsonList(addendum)} from ${partsOfRepair('addenda')} as addenda)`;
 
 const staffNote = jsonObject<StaffNote>({
-  id: 'note.id',
+  id: quoted('note.id'),
   body: 'note.body',
   byName: 'note.byName',
-  at: isoInstant('note.at'),
+  at: quoted(isoInstant('note.at')),
 });
 
-const staffNotes = sql`array_to_json(array(
-  select ${staffNote} from staff_notes as note
-  where note.repair_id = repairs.id order by note.position))`;
+const staffNotes = sql`(select ${jsonList(staffNote)} from ${partsOfRepair('staffNotes')} as note)`;
 
 const link = jsonObject<NonNullable<Repair['follows']>>({
-  repairId: 'earlier.id',
+  repairId: quoted('earlier.id'),
   reason: 'repairs.followsReason',
   reference: 'earlier.reference',
 });
@@ -80,81 +91,81 @@ const follows = sql`(
 export const filedDeviceId = sql<string>`coalesce(side.filed_under, repairs.device_id)`;
 
 const facts = {
-  id: 'repairs.id',
+  id: quoted('repairs.id'),
   reference: 'repairs.reference',
-  status: 'repairs.status',
-  customerId: holderId,
-  walkIn: 'repairs.walkIn',
-  awaitingClaim,
-  shopId: 'repairs.shopId',
-  deviceId: filedDeviceId,
-  customer: 'repairs.customer',
+  status: quoted('repairs.status'),
+  customerId: quoted(holderId),
+  walkIn: bare('repairs.walkIn'),
+  awaitingClaim: bare(awaitingClaim),
+  shopId: quoted('repairs.shopId'),
+  deviceId: quoted(filedDeviceId),
+  customer: bare('repairs.customer'),
   reachPhone: 'repairs.reachPhone',
-  shop: 'repairs.shop',
-  device: 'repairs.device',
+  shop: bare('repairs.shop'),
+  device: bare('repairs.device'),
   issue: 'repairs.issue',
   service: 'repairs.service',
-  shownPrice: 'repairs.shownPrice',
+  shownPrice: bare('repairs.shownPrice'),
   photoPaths: 'repairs.photoPaths',
   preferredSlot: isoInstant('repairs.preferredSlot'),
   confirmedSlot: isoInstant('repairs.confirmedSlot'),
-  estimateMinor: 'repairs.estimateMinor',
+  estimateMinor: bare('repairs.estimateMinor'),
   estimateDecision: 'repairs.estimateDecision',
-  approvedMinor: 'repairs.approvedMinor',
+  approvedMinor: bare('repairs.approvedMinor'),
   currency: 'repairs.currency',
-  intake: 'repairs.intake',
+  intake: bare('repairs.intake'),
   outcome: 'repairs.outcome',
   services: 'repairs.services',
   workDone: 'repairs.workDone',
   summary: 'repairs.summary',
-  lines: 'repairs.lines',
-  discountMinor: 'repairs.discountMinor',
-  tax: 'repairs.tax',
-  taxMinor: 'repairs.taxMinor',
-  totalMinor: 'repairs.totalMinor',
-  payments: 'repairs.payments',
-  paidMinor: 'repairs.paidMinor',
-  dueMinor,
-  receiptNumber: 'repairs.receiptNumber',
+  lines: bare('repairs.lines'),
+  discountMinor: bare('repairs.discountMinor'),
+  tax: bare('repairs.tax'),
+  taxMinor: bare('repairs.taxMinor'),
+  totalMinor: bare('repairs.totalMinor'),
+  payments: bare('repairs.payments'),
+  paidMinor: bare('repairs.paidMinor'),
+  dueMinor: bare(dueMinor),
+  receiptNumber: bare('repairs.receiptNumber'),
   taxNumber: 'repairs.taxNumber',
-  warrantyDays: 'repairs.warrantyDays',
-  warrantyMonths: 'repairs.warrantyMonths',
+  warrantyDays: bare('repairs.warrantyDays'),
+  warrantyMonths: bare('repairs.warrantyMonths'),
   warrantyUntil: 'repairs.warrantyUntil',
-  follows,
-  addenda,
+  follows: bare(follows),
+  addenda: bare(addenda),
   readyBy: 'repairs.readyBy',
   partsDue: 'repairs.partsDue',
   declineReason: 'repairs.declineReason',
-  awaitingReply: 'repairs.awaitingReply',
-  otherSideGone: 'side.otherSideGone',
-  pickupCodeChecked: 'repairs.pickupCodeChecked',
-  messageCount: 'repairs.messageCount',
-  version: 'side.version',
-  createdAt: isoInstant('repairs.createdAt'),
-  updatedAt: isoInstant('repairs.updatedAt'),
+  awaitingReply: bare('repairs.awaitingReply'),
+  otherSideGone: bare('side.otherSideGone'),
+  pickupCodeChecked: bare('repairs.pickupCodeChecked'),
+  messageCount: bare('repairs.messageCount'),
+  version: bare('side.version'),
+  createdAt: quoted(isoInstant('repairs.createdAt')),
+  updatedAt: quoted(isoInstant('repairs.updatedAt')),
   closedAt: isoInstant('repairs.closedAt'),
 };
 
 const seen = jsonObject<Repair['seen']>({
-  events: 'side.seenEvents',
-  messages: 'side.seenMessages',
-  addenda: 'side.seenAddenda',
+  events: bare('side.seenEvents'),
+  messages: bare('side.seenMessages'),
+  addenda: bare('side.seenAddenda'),
 });
 
 const forBothSides = jsonObject<Omit<Repair, 'pickupCode' | 'staffNotes' | 'assigneeId'>>({
   ...facts,
   declineReason: sql`coalesce(repairs.decline_reason, timeline.decline_cause)`,
-  seen,
-  events: 'timeline.events',
-  unread: 'timeline.unread',
+  seen: bare(seen),
+  events: bare('timeline.events'),
+  unread: bare('timeline.unread'),
 });
 
 const forStaff = jsonObject<Pick<Repair, 'staffNotes' | 'assigneeId'>>({
-  staffNotes,
+  staffNotes: bare(staffNotes),
   assigneeId: 'repairs.assigneeId',
 });
 
-const forOneSide = sql`case
+const forOneSide = sql<JsonText<Partial<Repair>> | null>`case
   when side.role = 'staff' then ${forStaff}
   when repairs.pickup_code is not null
   then ${jsonObject<Pick<Repair, 'pickupCode'>>({ pickupCode: 'repairs.pickupCode' })}
@@ -173,14 +184,16 @@ export type RepairFacts = Pick<Repair, keyof typeof facts> & {
 };
 
 /** The same without its timeline, which is most of the cost. */
-export const repairFacts = jsonObject<RepairFacts>({
-  ...facts,
-  lastEvent: sql`(
+export const repairFacts = asValue(
+  jsonObject<RepairFacts>({
+    ...facts,
+    lastEvent: sql`(
     select json_build_object('note', note, 'cause', cause, 'detail', detail) from status_events
     where repair_id = repairs.id and position = repairs.event_count)`,
-  turnaroundMinutes: sql`(select turnaround_minutes from record_figures where repair_id = repairs.id)`,
-  readiedBy: sql`(
+    turnaroundMinutes: sql`(select turnaround_minutes from record_figures where repair_id = repairs.id)`,
+    readiedBy: sql`(
     select by_name from status_events where repair_id = repairs.id and kind = 'move' and "to" = 'ready'
     order by position desc limit 1)`,
-  assignee: sql`(select name from users where id = repairs.assignee_id and side.role = 'staff')`,
-});
+    assignee: sql`(select name from users where id = repairs.assignee_id and side.role = 'staff')`,
+  }),
+);

@@ -2,7 +2,7 @@ import type { Shop, Tax } from '@mendlane/domain';
 import { sql, type InferResult } from 'kysely';
 import type { Db } from '../../db/database';
 import { dateText } from '../../db/date-text';
-import { jsonObject } from '../../db/json';
+import { asValue, bare, jsonObject } from '../../db/json';
 import { camelCase } from '../../db/plugins';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { isLocked } from '../account/auth/users';
@@ -17,11 +17,11 @@ const readyBy = dateText('repairs.readyBy');
 const partsDue = dateText('repairs.partsDue');
 
 const termsObject = jsonObject<WorkTerms>({
-  warrantyDays: 'shops.warrantyDays',
-  warrantyMonths: 'shops.warrantyMonths',
-  tax: 'shops.tax',
+  warrantyDays: bare('shops.warrantyDays'),
+  warrantyMonths: bare('shops.warrantyMonths'),
+  tax: bare('shops.tax'),
 });
-const workTerms = sql<WorkTerms>`(select ${termsObject} from shops where id = repairs.shop_id)`;
+const workTerms = sql<WorkTerms>`(select ${asValue(termsObject)} from shops where id = repairs.shop_id)`;
 
 const stateOf = (db: Db, key: Placeholders<RepairKey>) =>
   visibleRepair(db, key)

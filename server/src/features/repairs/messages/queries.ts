@@ -3,11 +3,12 @@ import { sql, type Expression } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../../../db/database';
 import {
+  bare,
   isoInstant,
   jsonItems,
   jsonObject,
-  jsonText,
   objectJson,
+  quoted,
   type JsonText,
 } from '../../../db/json';
 import { prepare, prepareAhead, type Placeholders } from '../../../db/prepare';
@@ -15,30 +16,31 @@ import { decodeCursor, encodeCursor } from '../../../http/cursor';
 import { found } from '../../../http/refusal';
 import { visibleRepair, type RepairKey } from '../access';
 
-const messageJson = jsonText(
-  jsonObject<Message>({
-    id: 'messages.id',
-    repairId: 'messages.repairId',
-    position: 'messages.position',
-    kind: 'messages.kind',
-    senderId: 'messages.senderId',
-    senderName: 'messages.senderName',
-    senderRole: 'messages.senderRole',
-    body: 'messages.body',
-    photoPath: 'messages.photoPath',
-    at: isoInstant('messages.at'),
-    readAt: sql`(select ${isoInstant('readAt')} from message_reads where message_id = messages.id)`,
-  }),
-);
+const messageJson = jsonObject<Message>({
+  id: quoted('messages.id'),
+  repairId: quoted('messages.repairId'),
+  position: bare('messages.position'),
+  kind: quoted('messages.kind'),
+  senderId: quoted('messages.senderId'),
+  senderName: 'messages.senderName',
+  senderRole: quoted('messages.senderRole'),
+  body: 'messages.body',
+  photoPath: 'messages.photoPath',
+  at: quoted(isoInstant('messages.at')),
+  readAt: sql`(select ${isoInstant('readAt')} from message_reads where message_id = messages.id)`,
+});
 
 /** Part of a visible repair's thread, or null if it is empty. */
 const threadPart = (
   after: Expression<number>,
   length: Expression<number>,
 ) => sql<JsonText<Message> | null>`(
-  select ${jsonItems(messageJson, 'messages.position')} from messages
-  where messages.repair_id = repairs.id
-    and messages.position > ${after} and messages.position <= (${after})::bigint + ${length})`;
+  select ${jsonItems(messageJson)} from (
+    select * from messages
+    where repairs.message_count > 0 and repair_id = repairs.id
+      and position > ${after} and position <= (${after})::bigint + ${length}
+    order by position
+  ) as messages)`;
 
 const feedLength = sql.lit(LIMITS.feedThreadLength);
 export const latestMessages = threadPart(sql`repairs.message_count - ${feedLength}`, feedLength);

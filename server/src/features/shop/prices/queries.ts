@@ -9,10 +9,11 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import {
+  bare,
   jsonItems,
   jsonObject,
-  jsonText,
   objectJson,
+  quoted,
   type JsonBytes,
   type JsonText,
 } from '../../../db/json';
@@ -78,15 +79,17 @@ export const readOwnPrices = async (db: Db, shop: PricedShop): Promise<Price[]> 
   inCurrencyOf(shop, await findStoredPrices(db, shop));
 
 const priceJson = jsonObject<Price>({
-  kind: 'kind',
-  service: 'service',
+  kind: quoted('kind'),
+  service: quoted('service'),
   model: 'model',
-  fromMinor: 'fromMinor',
-  minutes: 'minutes',
+  fromMinor: bare('fromMinor'),
+  minutes: bare('minutes'),
 });
 
 const findListJson = prepare((db, shop: Placeholders<ShopKey>) =>
-  pricesOf(db, shop).select([jsonItems(jsonText(priceJson), 'position').as('items'), listCurrency]),
+  db
+    .selectFrom(storedPrices(db, shop).as('prices'))
+    .select([jsonItems(priceJson).as('items'), listCurrency]),
 );
 
 export async function readSavedListJson(db: Db, shop: PricedShop): Promise<JsonBytes<PriceList>> {
