@@ -1,10 +1,6 @@
 import { currenciesOutwards } from '@mendlane/domain';
-import { FirstRanked, LOWEST_RANK, type Ranked } from './first-few';
-import type { PriceKeys } from './found-shops';
-import { shownPrices, type HeldPrices, type PricedRow } from './held-prices';
-import type { PriceBook } from './price-book';
-import { Pricer } from './pricer';
-import type { ShopTable } from './shop-table';
+import { FirstRanked, LOWEST_RANK, type Ranked, type RankedAt } from './first-few';
+import type { HeldShops } from './held-shops';
 
 const START: Ranked = { rank: LOWEST_RANK, distance: 0, id: '' };
 
@@ -20,51 +16,33 @@ interface Group {
 export class CheapestPage {
   private readonly groups: Group[] = [];
   private readonly unpriced: FirstRanked;
-  private readonly unread: { shop: PricedRow; distance: number }[] = [];
-  private readonly pricer: Pricer;
 
   constructor(
-    private readonly table: ShopTable,
-    need: PriceKeys,
-    private readonly count: number,
+    private readonly shops: HeldShops,
+    readonly count: number,
     private readonly after: Ranked,
   ) {
-    this.pricer = new Pricer(need);
     this.unpriced = this.pageIn(undefined);
   }
 
-  /** Takes the shop at an index of the table. */
-  add(at: number, distance: number): void {
-    const { table } = this;
-    const shop = table.shops[at];
-    const prices = table.pricesAt(at);
-    if (prices) this.rank(shop, distance, prices, table.kindBits[at] ?? 0);
-    else if (shop) this.unread.push({ shop, distance });
-  }
-
-  /** Where any prices had to be read, all are read behind the answer. */
-  async finish(book: PriceBook): Promise<Ranked[]> {
-    if (this.unread.length > 0) {
-      await book.read(this.unread.map(({ shop }) => shop));
-      void book.readAhead(this.table.shops);
-    }
-    for (const { shop, distance } of this.unread) {
-      const prices = shownPrices(shop);
-      if (prices) this.rank(shop, distance, prices, shop.kindBits);
-    }
-    const keys: Ranked[] = [];
+  get keys(): RankedAt[] {
+    const keys: RankedAt[] = [];
     for (const currency of this.currenciesLeft()) keys.push(...this.groupOf(currency).page.keys);
     return keys.concat(this.unpriced.keys).slice(0, this.count);
   }
 
-  private rank(shop: PricedRow | undefined, distance: number, prices: HeldPrices, kinds: number) {
-    const amount = this.pricer.amountOf(prices, kinds);
+  /** Takes the shop at an index of the table. */
+  add(at: number, distance: number): void {
+    const { shops } = this;
+    const prices = shops.pricesAt(at);
+    if (!prices) return;
+    const amount = shops.pricer.amountOf(prices, shops.table.kindBits[at] ?? 0);
     const { currency } = prices;
-    if (currency === undefined || amount === Infinity) this.unpriced.consider(0, distance, shop);
+    if (currency === undefined || amount === Infinity) this.unpriced.consider(0, distance, at);
     else {
       const group = this.groupOf(currency);
       group.distance = Math.min(group.distance, distance);
-      group.page.consider(amount, distance, shop, currency);
+      group.page.consider(amount, distance, at, currency);
     }
   }
 
@@ -76,7 +54,8 @@ export class CheapestPage {
   }
 
   private pageIn(currency: string | undefined): FirstRanked {
-    return new FirstRanked(this.count, currency === this.after.currency ? this.after : START);
+    const after = currency === this.after.currency ? this.after : START;
+    return new FirstRanked(this.count, after, this.shops.table.ids);
   }
 
   /** From the cursor's on. Shops with no price come after them all. */

@@ -44,7 +44,7 @@ export class Directory {
   private async applyChanges(since: Moment): Promise<void> {
     const unplaced = new Map<string, DirectoryRow>();
     for (const { repriced, ...row } of await shopsChangedSince(this.db, since)) {
-      const held = this.table.find(row.id);
+      const held = this.table.shops[this.table.indexOf(row.id)];
       // Prices are kept by the row, so it stays the same object for as long as they hold.
       const shop = held && !repriced ? Object.assign(held, row) : row;
       if (!this.table.update(shop)) unplaced.set(shop.id, shop);

@@ -38,16 +38,22 @@ export interface Ranked {
   currency?: string;
 }
 
-export class FirstRanked extends FirstFew<Ranked> {
-  constructor(count: number, { rank, distance, id, currency }: Ranked) {
-    super(count, { rank, distance, id, currency }, compareRanks);
+/** With the shop's index in its table. */
+export type RankedAt = Ranked & { at: number };
+
+export class FirstRanked extends FirstFew<RankedAt> {
+  constructor(
+    count: number,
+    { rank, distance, id, currency }: Ranked,
+    private readonly ids: string[],
+  ) {
+    super(count, { rank, distance, id, currency, at: -1 }, compareRanks);
   }
 
-  /** Most shops are ruled out by the numbers, without a wait for their row to come from memory. */
-  consider(rank: number, distance: number, shop?: { id: string }, currency?: string): void {
-    const { last } = this;
+  consider(rank: number, distance: number, at: number, currency?: string): void {
+    const { last, ids } = this;
     if (last && (rank - last.rank || distance - last.distance) > 0) return;
-    if (shop) this.offer({ rank, distance, id: shop.id, currency });
+    this.offer({ rank, distance, id: ids[at] ?? '', currency, at });
   }
 }
 

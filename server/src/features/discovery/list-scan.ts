@@ -5,7 +5,7 @@ import type { Directory } from './directory';
 import type { DirectoryRow } from './directory-queries';
 import { compareText, FirstFew, FirstRanked, type Ranked } from './first-few';
 import type { PriceKeys } from './found-shops';
-import { heldShopsJson } from './held-shops';
+import { scanShops, type HeldShops } from './held-shops';
 import { UNKNOWN_RANK, type Stretch } from './list-queries';
 import type { PriceBook } from './price-book';
 import { initialsOf, type ShopTable } from './shop-table';
@@ -27,27 +27,30 @@ export interface List extends Omit<Sources, 'directory'> {
   table: () => Promise<ShopTable>;
 }
 
-async function stretchOf<Key extends { id: string }>(
-  { prices, priceKeys }: List,
-  table: ShopTable,
+function stretchOf<Key extends { at: number }>(
+  held: HeldShops,
   { keys, count }: { keys: Key[]; count: number },
   sortKeyOf: (key: Key) => unknown,
   nearby: number | null = null,
-): Promise<Stretch[]> {
+): Stretch[] {
   const shown = keys.slice(0, count - 1);
-  const shops = shown.map(({ id }) => table.find(id));
-  const json = (await heldShopsJson(prices, shops, priceKeys)).filter((shop) => shop !== undefined);
+  const json = shown.map(({ at }) => held.jsonAt(at));
   const last = shown.at(-1);
   return [{ found: keys.length, json, lastKey: last && sortKeyOf(last), nearby }];
 }
 
-export async function scanByName(list: List, after: { name: string; id: string }, count: number) {
-  const table = await list.table();
-  const { shops, initials } = table;
-  const matches = table.matcher(list.query, list.minute);
+interface NamePage {
+  name: string;
+  id: string;
+  count: number;
+}
+
+function pageByName(held: HeldShops, list: List, after: NamePage) {
+  const { shops, initials } = held.table;
+  const matches = held.table.matcher(list.query, list.minute);
   const page = new FirstFew(
-    count,
-    after,
+    after.count,
+    { name: after.name, id: after.id, at: -1 },
     (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
   );
   const least = initialsOf(after.name);
@@ -56,11 +59,14 @@ export async function scanByName(list: List, after: { name: string; id: string }
     const initial = initials[at] ?? 0;
     const shop = initial >= least && initial <= most && matches(at) && shops[at];
     if (!shop) continue;
-    page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id });
+    page.offer({ name: shop.nameKey.slice(0, ORDERING_CHARS), id: shop.id, at });
     if (page.last) most = initialsOf(page.last.name);
   }
-  return stretchOf(list, table, page, ({ name, id }) => [name, id]);
+  return stretchOf(held, page, ({ name, id }) => [name, id]);
 }
+
+export const scanByName = async (list: List, after: NamePage): Promise<Stretch[]> =>
+  scanShops(await list.table(), list, (held) => pageByName(held, list, after));
 
 interface Band {
   /** The chord is how far matches are counted, and if it is `bounded`, where the band ends. */
@@ -76,37 +82,38 @@ interface BandPage extends Ranked {
   count: number;
 }
 
-function rankOf(shop: DirectoryRow, sort: ShopSort): number {
-  if (sort === 'rating') return -shop.ratingScore;
-  return sort === 'quickest' ? (shop.typicalDays ?? UNKNOWN_RANK) : 0;
+function rankOf(shop: DirectoryRow | undefined, sort: ShopSort): number {
+  if (sort === 'rating') return -(shop?.ratingScore ?? 0);
+  return sort === 'quickest' ? (shop?.typicalDays ?? UNKNOWN_RANK) : 0;
 }
 
-export async function scanBand(list: List, band: Band, after: BandPage): Promise<Stretch[]> {
+function pageOfBand(held: HeldShops, list: List, band: Band, after: BandPage) {
   const { around, sort, bounded } = band;
   const { chord } = around;
   const { beyond, counted, count } = after;
-  const table = await list.table();
+  const { table } = held;
   const matches = table.matcher({ ...list.query, withinKm: undefined }, list.minute);
-  const page = new FirstRanked(count, after);
-  const cheapest = sort === 'cheapest' && new CheapestPage(table, list.priceKeys, count, after);
+  const page = new FirstRanked(count, after, table.ids);
+  const cheapest = sort === 'cheapest' && new CheapestPage(held, count, after);
   let nearby = 0;
   let reach = bounded ? chord : Infinity;
   table.globe.visit(around, reach, (at, distance) => {
     if (distance <= beyond || !matches(at)) return reach;
     if (distance <= chord) nearby += 1;
-    const shop = table.shops[at];
     if (cheapest) cheapest.add(at, distance);
-    else if (shop) page.consider(rankOf(shop, sort), distance, shop);
+    else page.consider(rankOf(table.shops[at], sort), distance, at);
     // A band with no end goes by distance alone.
     if (page.last && !bounded) reach = Math.max(chord, page.last.distance);
     return reach;
   });
 
   return stretchOf(
-    list,
-    table,
-    cheapest ? { keys: await cheapest.finish(list.prices), count } : page,
+    held,
+    cheapest || page,
     ({ rank, distance, id, currency }) => [rank, distance, id, ...(currency ? [currency] : [])],
     counted ? Math.min(nearby, LIMITS.nearbyCount) : null,
   );
 }
+
+export const scanBand = async (list: List, band: Band, after: BandPage): Promise<Stretch[]> =>
+  scanShops(await list.table(), list, (held) => pageOfBand(held, list, band, after));

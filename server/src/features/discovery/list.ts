@@ -66,7 +66,7 @@ function readByName(list: List): Promise<Stretch[]> {
   const { cursor, limit, minRating } = list.query;
   const [name, id] = cursor ? decodeCursor(nameCursor, cursor)[1] : ['', LOWEST_ID];
   const count = limit + 1;
-  if (list.query.name || minRating) return scanByName(list, { name, id }, count);
+  if (list.query.name || minRating) return scanByName(list, { name, id, count });
   const { shape, search } = conditionsOf(list, Infinity);
   return shopsByName(list.db, shape, { ...search, name, id, count, counted: false });
 }

@@ -1,4 +1,13 @@
-import { shopMatcher, toWorld, wordsOfName, type Mapped, type ShopFilters } from '@mendlane/domain';
+import assert from 'node:assert';
+import {
+  shopMatcher,
+  toWorld,
+  wordsOfName,
+  type Mapped,
+  type Shop,
+  type ShopFilters,
+} from '@mendlane/domain';
+import type { JsonText } from '../../db/json';
 import { kindBitOf, type DirectoryRow } from './directory-queries';
 import { Globe } from './globe';
 import { shownPrices, type HeldPrices } from './held-prices';
@@ -29,6 +38,7 @@ export class ShopTable {
   readonly shops: DirectoryRow[];
   readonly mapped: Mapped<DirectoryRow>;
   readonly globe: Globe;
+  readonly ids: string[] = [];
   readonly initials: Float64Array;
   readonly kindBits: Int32Array;
   private readonly ratings: Float64Array;
@@ -39,6 +49,7 @@ export class ShopTable {
   private readonly since: Int32Array;
   private readonly until: Int32Array;
   private readonly nameKeys: string[] = [];
+  private readonly jsons: JsonText<Shop>[] = [];
   private readonly townIds: (number | null)[] = [];
   private readonly prices: (HeldPrices | undefined)[] = [];
   private readonly indexes = new Map<string, number>();
@@ -66,8 +77,14 @@ export class ShopTable {
     this.nameKeys = structuredClone(this.nameKeys);
   }
 
-  find(id: string): DirectoryRow | undefined {
-    return this.shops[this.indexes.get(id) ?? -1];
+  indexOf(id: string): number {
+    return this.indexes.get(id) ?? -1;
+  }
+
+  jsonAt(at: number): JsonText<Shop> {
+    const json = this.jsons[at];
+    assert(json !== undefined);
+    return json;
   }
 
   /** Undefined until they are read. */
@@ -125,6 +142,8 @@ export class ShopTable {
     ({ x: mapped.x[at], y: mapped.y[at] } = toWorld(shop));
     this.globe.place(at, shop);
     this.shops[at] = shop;
+    this.ids[at] = shop.id;
+    this.jsons[at] = shop.json;
     this.townIds[at] = shop.townId;
     this.indexes.set(shop.id, at);
     this.nameKeys[at] = shop.nameKey;
