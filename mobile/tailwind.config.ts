@@ -42,8 +42,21 @@ export default {
     ...colorNames.flatMap((name) => [`bg-${name}`, `text-${name}`, `border-${name}`]),
     ...Object.keys(fontSize).map((name) => `text-${name}`),
   ],
-  // Android picks a font by family, so font-bold and the like name a family, not a weight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Android picks a font by family, so font-bold and the like name a family, not a weight.
+    fontWeight: false,
+    // Used or not, these set some fifty variables on every element in a browser.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -48,6 +48,12 @@ async function translatedPage(root: string, t: TFunction): Promise<string> {
   return page.replace(LANGUAGE, `<html lang="${t('language')}"`);
 }
 
+function cachingOf(file: string) {
+  if (CONTENT_HASH.test(file)) return { maxAge: '1y', immutable: true };
+  // Chromium looks for the icon again at every change of address.
+  return { maxAge: file === 'favicon.ico' ? '1d' : 0 };
+}
+
 const sendMarkup = (reply: Reply, page: string) =>
   reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0').send(page);
 
@@ -106,8 +112,7 @@ export async function webApp(app: App, { root, shopHead }: Options): Promise<voi
         if (acceptedLanguage(reply.request) !== 'en')
           return sendMarkup(reply, await translatedPage(root, t));
       }
-      const caching = CONTENT_HASH.test(file) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
-      return reply.sendFile(file, caching);
+      return reply.sendFile(file, cachingOf(file));
     },
   );
 }

@@ -16,6 +16,7 @@ const ICON = `back.${'5e'.repeat(16)}@2x.png`;
 const FILES = {
   'index.html': PAGE,
   [ICON]: '',
+  'favicon.ico': '',
   [SCRIPT]: Buffer.from('start()'),
   [`${SCRIPT}.br`]: brotliCompressSync('start()'),
   [`${SCRIPT}.gz`]: gzipSync('start()'),
@@ -75,6 +76,10 @@ test.each([SCRIPT, ICON])('%s is kept for a year', async (file) => {
   expect((await get(`/app/${file}`)).headers['cache-control']).toBe(
     'public, max-age=31536000, immutable',
   );
+});
+
+test('the tab’s icon is kept for a day', async () => {
+  expect((await get('/app/favicon.ico')).headers['cache-control']).toBe('public, max-age=86400');
 });
 
 test('a missing file is a 404 that is not kept, and not the page', async () => {

@@ -21,7 +21,7 @@ const WATCH_MS = 5000;
 
 export const teamKey = (shopId: string | null) => ['team', shopId];
 
-/** Roles and news follow the feed. While `watching`, the rest stays current too. */
+/** Members, roles and news follow the feed. While `watching`, the rest stays current too. */
 export function useTeam({ watching = false } = {}): Loadable<Team> {
   const { session } = useServices();
   const { shopId } = useUser();
@@ -42,8 +42,7 @@ export function useTeam({ watching = false } = {}): Loadable<Team> {
   const query = useQuery({
     queryKey: teamKey(shopId),
     queryFn: shopId ? ({ signal }) => load(shopId, signal) : skipToken,
-    staleTime: 0,
-    refetchInterval: watching && WATCH_MS,
+    ...(watching && { staleTime: 0, refetchInterval: WATCH_MS }),
   });
   return loadable(query);
 }
