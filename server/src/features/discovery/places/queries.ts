@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, type Bounds, type Point } from '@mendlane/domain';
+import { EARTH_RADIUS_KM, toRadians, type Bounds, type Point } from '@mendlane/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, PlainTrx } from '../../../db/database';
 import { opaqueList, prepare, type Placeholders } from '../../../db/prepare';
@@ -104,21 +104,37 @@ export async function lockPlaces(trx: PlainTrx): Promise<void> {
 }
 
 /** The cosine of the angle to a town, at a fraction of the cost of a `unit_vector` for each. */
-const closenessTo = ({ lat, lng }: Point) => sql`
-  sin(radians(lat)) * sind(${lat}) + cos(radians(lat)) * cosd(${lat}) * cos(radians(lng - ${lng}))`;
+const closenessTo = ({ lat, lng }: Placeholders<Point>) => sql`
+  sin(radians(lat)) * (select sind(${lat}))
+    + cos(radians(lat)) * (select cosd(${lat})) * cos(radians(lng - ${lng}))`;
 
-/** Nearest first. `near` keeps to one country's towns in a band of latitude, which has an index. */
-export function townsAround(db: Db, position: Point, near?: { country: string; km: number }) {
-  const towns = db
+export const MOST_TOWNS_AROUND = 200;
+
+const nearestFirst = (db: Db, position: Placeholders<Point>) =>
+  db
     .selectFrom('towns')
     .select(['id', 'lat', 'lng', 'population', 'timezone'])
-    .where('district', '=', false)
+    .where(sql<boolean>`not district`)
     .orderBy(closenessTo(position), 'desc')
-    .limit(200);
-  if (!near) return towns.execute();
-  const degrees = (near.km / EARTH_RADIUS_KM) * (180 / Math.PI);
-  return towns
-    .where('country', '=', near.country)
-    .where((eb) => eb.between('lat', position.lat - degrees, position.lat + degrees))
-    .execute();
+    .limit(sql.lit(MOST_TOWNS_AROUND));
+
+export const townsAround = prepare(nearestFirst);
+
+const townsInBox = prepare(
+  (db, box: Placeholders<Point & { country: string; south: number; north: number; spread: number }>) =>
+    nearestFirst(db, box)
+      .where('country', '=', box.country)
+      .where((eb) => eb.between('lat', box.south, box.north))
+      .where(sql<boolean>`180 - abs(180 - abs(lng - ${box.lng})) <= ${box.spread}`),
+);
+
+const toDegrees = (radians: number) => radians * (180 / Math.PI);
+
+/** The same of one country, in a box that holds all within `km`. */
+export function townsNear(db: Db, { lat, lng }: Point, country: string, km: number) {
+  const angle = km / EARTH_RADIUS_KM;
+  const sine = Math.sin(angle) / Math.cos(toRadians(lat));
+  const spread = sine < 1 ? toDegrees(Math.asin(sine)) : 180;
+  const [south, north] = [lat - toDegrees(angle), lat + toDegrees(angle)];
+  return townsInBox(db, { lat, lng, country, south, north, spread });
 }
