@@ -39,6 +39,7 @@ import { languages } from './0038-languages';
 import { capacity } from './0039-capacity';
 import { bookedRepairs } from './0040-booked-repairs';
 import { keptTerms } from './0041-kept-terms';
+import { lighterWrites } from './0042-lighter-writes';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -83,4 +84,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0039-capacity': capacity,
   '0040-booked-repairs': bookedRepairs,
   '0041-kept-terms': keptTerms,
+  '0042-lighter-writes': lighterWrites,
 };

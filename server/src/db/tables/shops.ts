@@ -79,12 +79,12 @@ export interface ShopTables {
     minutes: number | null;
     currency: string;
   };
-  /** The rows, as they were, of each kind and service that a change to a list touched. */
+  /** The rows, as they were, of each model that a change to a list touched, by its key. */
   replacedPrices: {
     shopId: string;
     position: Generated<string>;
     replacedAt: Date;
-    items: JSONColumnType<(Price & { currency: string })[]>;
+    byModel: JSONColumnType<Record<string, (Price & { currency: string })[]>>;
   };
   shopStaff: {
     shopId: string;

@@ -30,6 +30,7 @@ const pricesOf = (db: Db, { id }: Placeholders<ShopKey>) =>
 const storedPrices = (db: Db, shop: Placeholders<ShopKey>) =>
   pricesOf(db, shop)
     .select(['kind', 'service', 'model', 'fromMinor', 'minutes', 'currency', 'position'])
+    .select('modelKey')
     .orderBy('position');
 
 export const findStoredPrices = prepare(storedPrices);
@@ -44,11 +45,17 @@ const findPricesOfService = prepare((db, asked: Placeholders<ShopKey & Pick<Pric
   storedPrices(db, asked).where('service', '=', asked.service),
 );
 
+/** The models whose rows bear on a question. Null for all. */
+export function modelKeysFor(question: PriceQuestion): string[] | null {
+  const model = keysOfModel(question);
+  return model && ['', ...model.keys];
+}
+
 /** Enough of a list for `priceFor` to answer the question. */
 export function findPricesFor(db: Db, id: string, question: PriceQuestion): Promise<StoredPrice[]> {
-  const model = keysOfModel(question);
-  return model
-    ? findPricesOfModels(db, { id, modelKeys: ['', ...model.keys] })
+  const modelKeys = modelKeysFor(question);
+  return modelKeys
+    ? findPricesOfModels(db, { id, modelKeys })
     : findPricesOfService(db, { id, service: question.service });
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@mendlane/domain';
 import type { Trx } from '../../../db/database';
 import { findPricesFor } from './queries';
-import { findReplacedPrices } from './replaced';
+import { earlierPrices } from './replaced';
 
 /**
  * The price that a booking keeps. A client only says which it showed: it is kept if the shop's list
@@ -28,15 +28,12 @@ export async function findShownPrice(
     return price && (!seen || price.fromMinor === seen.fromMinor) ? price : undefined;
   };
 
-  let price = shownBy(await findPricesFor(trx, shopId, question));
+  const current = await findPricesFor(trx, shopId, question);
+  let price = shownBy(current);
   if (!price && seen) {
-    const earlier = await findReplacedPrices(
-      trx,
-      shopId,
-      { kind: device.kind, service, ...seen },
-      now,
-    );
-    price = earlier.map(({ items }) => shownBy(items)).find(Boolean);
+    for await (const list of earlierPrices(trx, shopId, { question, current }, now)) {
+      price ??= shownBy(list);
+    }
   }
   if (!price) return null;
   return { fromMinor: price.fromMinor, model: price.model, plusTax: addsTax(shop) };

@@ -14,7 +14,7 @@ export interface Rewrite {
 
 function differences({ currency }: PricedShop, { stored, wanted, after }: Rewrite) {
   const unwanted = new Map(stored.map((row) => [priceKey(row), row]));
-  const written: Omit<StoredPrice, 'currency'>[] = [];
+  const written: Omit<StoredPrice, 'currency' | 'modelKey'>[] = [];
   const repriced: Price[] = [];
   let position = 0;
   for (const row of wanted) {
@@ -22,11 +22,9 @@ function differences({ currency }: PricedShop, { stored, wanted, after }: Rewrit
     const old = unwanted.get(key);
     unwanted.delete(key);
     position = old && old.position > position ? old.position : Math.max(position, after) + 1;
-    const isSame = isSamePrice(old, row);
+    const isSame = isSamePrice(old, row) && old?.currency === currency;
     if (!isSame) repriced.push(row);
-    if (!isSame || old?.position !== position || old.currency !== currency) {
-      written.push({ position, ...row });
-    }
+    if (!isSame || old.position !== position) written.push({ position, ...row });
   }
   return { written, repriced, gone: [...unwanted.values()] };
 }
@@ -39,7 +37,8 @@ export async function storePrices(
   now: Date,
 ): Promise<void> {
   const { written, repriced, gone } = differences(shop, rewrite);
-  await keepReplacedPrices(trx, shop.id, [...repriced, ...gone], now);
+  const modelKeys = [...repriced, ...gone].map(({ model }) => modelKey(model));
+  await keepReplacedPrices(trx, shop.id, { stored: rewrite.stored, modelKeys }, now);
   if (gone.length > 0) {
     const positions = gone.map((row) => row.position);
     await sql`
