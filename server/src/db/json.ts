@@ -19,6 +19,10 @@ export const jsonItems = <Value>(item: Expression<JsonText<Value>>) =>
 export const jsonList = <Value>(item: Expression<JsonText<Value>>) =>
   sql<JsonText<Value[]>>`concat('[', ${jsonItems(item)}, ']')`;
 
+/** Reads a statement's one `jsonList`, which is several times as quick as a row for each item. */
+export const parseList = <Value>([row]: { list: JsonText<Value[]> }[]) =>
+  JSON.parse(row?.list ?? '[]') as Value[];
+
 type Lists<Items> = { [Key in keyof Items]: Items[Key][] };
 
 /** A whole answer, ready to send. */

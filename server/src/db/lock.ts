@@ -19,13 +19,14 @@ export class RowBusy extends Error {
 }
 
 function lockUntilBusy(idsOf: (table: Table) => Expression<unknown>) {
-  const firstBusy = TABLES.map(
-    (table) => sql`(
-      select array[${sql.lit(table)}, id::text] from ${sql.table(table)} as wanted
-      where id = ${idsOf(table)} and not exists (
-        select from ${sql.table(table)} where id = wanted.id for no key update skip locked
-      ) limit 1)`,
-  );
+  const firstBusy = TABLES.map((table) => {
+    const row = sql`select from ${sql.table(table)} where id = wanted.id`;
+    return sql`(
+      select array[${sql.lit(table)}, id::text] from (select ${idsOf(table)} as id) as wanted
+      where case when exists (${row} for no key update skip locked) then false
+        else exists (${row} offset 0) end
+      limit 1)`;
+  });
   return sql`coalesce(${sql.join(firstBusy)}) as busy`;
 }
 
@@ -35,7 +36,7 @@ interface Tried {
 
 const tryLocks = prepare(
   (_, ids: Placeholders<Rows>) =>
-    sql<Tried>`select ${lockUntilBusy((table) => sql`any(${opaqueList(ids[table], 'uuid')})`)}`,
+    sql<Tried>`select ${lockUntilBusy((table) => sql`unnest(${opaqueList(ids[table], 'uuid')})`)}`,
 );
 
 /**

@@ -22,5 +22,5 @@ export async function passOnCustomerDetails(trx: Trx, { id, name, phone }: User)
     // A profile with no number must not wipe out the one that was given at the counter.
     .$if(phone === null, (update) => update.where('walkIn', '=', false))
     .execute();
-  await publishRepairs(trx, { ids: repairs });
+  await publishRepairs(trx, { ids: repairs, partyId: id });
 }

@@ -1,12 +1,21 @@
-import type { Shop } from '@mendlane/domain';
+import type { Repair, Shop } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { prepareAhead, type Placeholders } from '../../db/prepare';
 import type { AffectedRepair } from './affected-by-shop';
 import { publishRepairs } from './publish';
 import { redatePayments } from './redate-payments';
 import { shopCopy } from './shop-terms';
 
 const idsOf = (repairs: AffectedRepair[]) => repairs.map(({ id }) => id);
+
+const copyShop = prepareAhead(
+  (db, { ids, copy }: Placeholders<{ ids: string[]; copy: Repair['shop'] }>) =>
+    db
+      .updateTable('repairs')
+      .set({ shop: copy })
+      .where(sql<boolean>`id = any(${ids})`),
+);
 
 /**
  * Gives a shop's new name, address or number to its open repairs. Closed repairs keep what they
@@ -21,10 +30,6 @@ export async function passOnShopDetails(
   if (ids.length === 0) return;
   const rezoned = affected.filter((repair) => repair.shop.timezone !== shop.timezone);
   if (rezoned.length > 0) await redatePayments(trx, idsOf(rezoned), shop.timezone);
-  await trx
-    .updateTable('repairs')
-    .set({ shop: shopCopy(shop) })
-    .where(sql<boolean>`id = any(${ids})`)
-    .execute();
-  await publishRepairs(trx, { ids });
+  await copyShop(trx, { ids, copy: shopCopy(shop) });
+  await publishRepairs(trx, { ids, partyId: shop.id });
 }

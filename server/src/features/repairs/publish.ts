@@ -3,60 +3,89 @@ import type { Trx } from '../../db/database';
 import { prepareAhead, type Placeholders } from '../../db/prepare';
 import type { RepairKey } from './access';
 
+/** Parts of an update of `repair_sides as side`. */
+interface Change {
+  sets?: Expression<unknown>;
+  from?: Expression<unknown>;
+  where: Expression<unknown>;
+  /** Where the side's feed stands. */
+  head?: Expression<unknown>;
+  /** Differs among one party's sides, so that no two land on the same sequence. */
+  turn?: Expression<unknown>;
+}
+
+const headOf = (partyId: Expression<unknown>) =>
+  sql`coalesce((select max(sequence) from feed_sequences where party_id = ${partyId}), 0)`;
+
+const headOfSide = headOf(sql`side.party_id`);
+
 /**
  * Puts sides of a changed repair at the head of their parties' feeds. The caller holds those parties'
  * locks, so sequences rise in commit order. They rise by a random step, so that a database
  * restored from a backup does not reissue the sequences that it lost, and knows their cursors.
  */
-const moveToHead = (sides: Expression<boolean>, turn: Expression<unknown> = sql`0`) => sql<{
-  partyId: string;
+const moveToHead = ({ sets, from, where, head = headOfSide, turn = sql`0` }: Change) => sql<{
+  partyIds: string[] | null;
 }>`
   with moved as (
     update repair_sides as side
-    set active = repairs.closed_at is null,
-        unread_addenda = (
-          select count(*) from addenda
-          where repair_id = repairs.id and position > side.seen_addenda and by_role <> side.role),
-        version = side.version + 1,
-        sequence = 1 + floor((${turn} + random()) * 1e6)::bigint + coalesce(
-          (select max(sequence) from feed_sequences where party_id = side.party_id), 0)
-    from repairs
-    where repairs.id = side.repair_id and ${sides}
+    set ${sets ? sql`${sets},` : sql``} version = side.version + 1,
+      sequence = ${head} + 1 + floor((${turn} + random()) * 1e6)::bigint
+    ${from ? sql`from ${from}` : sql``} where ${where}
     returning side.party_id, side.sequence
+  ), noted as (
+    -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
+    insert into feed_sequences (party_id, sequence)
+    select party_id, sequence from moved order by party_id, sequence
   )
-  -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
-  insert into feed_sequences (party_id, sequence)
-  select party_id, sequence from moved order by party_id, sequence
-  returning party_id`;
+  select json_agg(party_id) as party_ids from moved`;
 
-function publisher<Params extends object>(
-  build: (params: Placeholders<Params>) => ReturnType<typeof moveToHead>,
-) {
-  const move = prepareAhead((_, params: Placeholders<Params>) => build(params));
+export function publisher<Params extends object>(build: (params: Placeholders<Params>) => Change) {
+  const move = prepareAhead((_, params: Placeholders<Params>) => moveToHead(build(params)));
   return async (trx: Trx, params: Params): Promise<void> => {
     const moved = await move(trx, params);
     trx.afterCommit(({ changes }) => {
-      changes.announce([...new Set(moved().map(({ partyId }) => partyId))]);
+      changes.announce([...new Set(moved()[0]?.partyIds)]);
     });
   };
 }
 
+export const addendaAfter = (seen: Expression<unknown>) => sql`(
+  select count(*) from addenda
+  where repair_id = side.repair_id and position > ${seen} and by_role <> side.role)`;
+
+const withStanding = (sides: Expression<unknown>): Change => ({
+  sets: sql`active = repairs.closed_at is null, unread_addenda = ${addendaAfter(sql`side.seen_addenda`)}`,
+  from: sql`repairs`,
+  where: sql`repairs.id = side.repair_id and ${sides}`,
+});
+
 export const publishRepair = publisher<{ id: string }>(({ id }) =>
-  moveToHead(sql`side.repair_id = ${id}`),
-);
-
-/** Each takes its turn, so that no two of one party's land on the same sequence. */
-const turnAmong = (ids: Expression<string[]>) =>
-  sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`;
-
-export const publishRepairs = publisher<{ ids: string[] }>(({ ids }) =>
-  moveToHead(sql`side.repair_id = any(${ids})`, turnAmong(ids)),
-);
-
-export const publishSides = publisher<{ ids: string[]; partyId: string }>(({ ids, partyId }) =>
-  moveToHead(sql`side.repair_id = any(${ids}) and side.party_id = ${partyId}`, turnAmong(ids)),
+  withStanding(sql`side.repair_id = ${id}`),
 );
 
 export const publishSide = publisher<RepairKey>(({ id, partyId }) =>
-  moveToHead(sql`side.repair_id = ${id} and side.party_id = ${partyId}`),
+  withStanding(sql`side.repair_id = ${id} and side.party_id = ${partyId}`),
 );
+
+/** Repairs of one party, none of which has just closed or gained an addendum. */
+export interface Many {
+  ids: string[];
+  partyId: string;
+}
+
+export const inTurns = ({ ids, partyId }: Placeholders<Many>) => ({
+  // The party's own is looked up once, and not for each of its sides.
+  head: sql`case side.party_id when ${partyId} then ${headOf(partyId)} else ${headOfSide} end`,
+  turn: sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
+});
+
+const manyPublisher = (sides: (partyId: Expression<string>) => Expression<unknown>) =>
+  publisher<Many>((many) => ({
+    ...inTurns(many),
+    where: sql`side.repair_id = any(${many.ids}) and ${sides(many.partyId)}`,
+  }));
+
+export const publishRepairs = manyPublisher(() => sql`true`);
+export const publishSides = manyPublisher((partyId) => sql`side.party_id = ${partyId}`);
+export const publishOtherSides = manyPublisher((partyId) => sql`side.party_id <> ${partyId}`);

@@ -14,6 +14,7 @@ import { publishRepairs } from './publish';
 /** A write to a shop, which holds the locks around its open repairs. */
 interface ShopWrite {
   trx: Trx;
+  shopId: string;
   actor: { id: string; name: string };
   now: Date;
 }
@@ -21,7 +22,7 @@ type ShopEvent = Pick<StatusEvent, 'kind'> & { note?: string };
 
 /** Puts one event on many timelines at once, and publishes those repairs. */
 export async function addShopEvent(
-  { trx, actor, now }: ShopWrite,
+  { trx, shopId, actor, now }: ShopWrite,
   ids: string[],
   { kind, note }: ShopEvent,
 ): Promise<void> {
@@ -33,7 +34,7 @@ export async function addShopEvent(
       (repair_id, position, kind, "from", "to", note, by_user_id, by_name, by_role, at)
     select id, event_count, ${kind}, status, status, ${note ?? null}, ${actor.id}, ${actor.name}, 'staff', updated_at
     from counted`.execute(trx);
-  await publishRepairs(trx, { ids });
+  await publishRepairs(trx, { ids, partyId: shopId });
 }
 
 /** Tells customers what new settings mean for their visit. Their repairs still have the old address. */

@@ -37,10 +37,9 @@ async function relocate(db: Db, shop: Shop, change: ShopChange) {
 
 async function saveChange(
   trx: Trx,
-  id: string,
+  shop: Shop,
   { expected, ...change }: ShopChange,
 ): Promise<Shop> {
-  const shop = await readVisibleShop(trx, id, { shopId: id });
   const { country = shop.country } = change;
   const keptCurrency = country === shop.country ? shop.currency : undefined;
   const currency = checkedCurrency(country, change.currency ?? keptCurrency);
@@ -48,7 +47,7 @@ async function saveChange(
   const pictures = picturesOf(change);
   checkExpected(shop, expected, { ...change, ...pictures, phone });
   const location = await relocate(trx, shop, change);
-  return updateShop(trx, id, {
+  return updateShop(trx, shop.id, {
     ...change,
     ...location,
     ...defaultWarranty(change),
@@ -70,15 +69,20 @@ export async function changeShop(
   // Asked before the locks too, so that a stranger cannot hold up the shop's customers.
   requireOwner(caller, id);
   return transact(services, async (trx) => {
-    await lockRows(trx, { shops: [id] });
-    const actor = await readUser(trx, caller.id);
+    const [, actor, shop] = await Promise.all([
+      lockRows(trx, { shops: [id] }),
+      readUser(trx, caller.id),
+      readVisibleShop(trx, id, caller),
+    ]);
     requireOwner(actor, id);
     const now = services.clock();
-    const saved = await saveChange(trx, id, change);
-    const affected = await lockAffectedRepairs(trx, saved);
-    await storePictures(trx, saved, actor.id);
+    const saved = await saveChange(trx, shop, change);
+    const [affected] = await Promise.all([
+      lockAffectedRepairs(trx, saved),
+      storePictures(trx, saved, actor.id),
+    ]);
     await saveSearchColumns(trx, [saved], now);
-    await tellOfShopChange({ trx, actor, now }, saved, affected);
+    await tellOfShopChange({ trx, shopId: id, actor, now }, saved, affected);
     await passOnShopDetails(trx, saved, affected);
     return saved;
   });

@@ -1,4 +1,10 @@
-import { canMove, earliestDateAt, warrantyDaysLeft, type Status } from '@mendlane/domain';
+import {
+  canMove,
+  earliestDateAt,
+  warrantyDaysLeft,
+  type Status,
+  type User,
+} from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
@@ -8,7 +14,6 @@ import { holderId, visibleRepairs } from '../../repairs/access';
 import { awaitingClaim } from '../../repairs/derived/columns';
 import { readVisibleShop } from '../../shop/queries';
 import { membersOf } from '../../team/queries';
-import { readUser } from '../auth/users';
 
 export const isUnstarted = ({ status }: { status: Status }): boolean =>
   canMove(status, 'cancelled', 'customer');
@@ -72,8 +77,8 @@ const findFacts = prepare((db, { userId, partyId, passedPhone, now }: Placeholde
 );
 
 /** What a person's deletion would touch: their shop, and their own or their closing shop's repairs. */
-export async function readConsequences(db: Db, userId: string, now: Date) {
-  const user = await readUser(db, userId);
+export async function readConsequences(db: Db, user: User, now: Date) {
+  const userId = user.id;
   const shop = user.shopId ? await readShopFate(db, user.shopId, userId) : null;
   // Whose repairs are left without them. Staff have none of their own.
   const partyId = shop?.outcome === 'closes' ? shop.id : userId;

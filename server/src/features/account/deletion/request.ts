@@ -61,13 +61,13 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
   if (shop && shop.outcome !== 'closes') return;
   const partyId = partyOf(user);
   await markSideGone(trx, { partyId });
-  for (const { id } of repairs.filter(isUnstarted)) {
-    await endRepair({ trx, now }, user, { id, partyId });
-  }
+  await Promise.all(
+    repairs.filter(isUnstarted).map(({ id }) => endRepair({ trx, now }, user, { id, partyId })),
+  );
   const atShop = repairs.filter((repair) => !isUnstarted(repair));
   const ids = atShop.map(({ id }) => id);
-  if (!shop) return publishRepairs(trx, { ids });
-  await addShopEvent({ trx, actor: user, now }, ids, { kind: 'shop_closed' });
+  if (!shop) return publishRepairs(trx, { ids, partyId });
+  await addShopEvent({ trx, shopId: partyId, actor: user, now }, ids, { kind: 'shop_closed' });
   for (const { id: repairId, customerId: userId } of atShop) {
     await addJob(
       trx,
@@ -80,12 +80,9 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
 
 /** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
-  const [, { shopId }] = await Promise.all([
-    lockRows(trx, { users: [userId] }),
-    readUser(trx, userId),
-  ]);
-  if (shopId) await lockRows(trx, { shops: [shopId] });
-  const consequences = await readConsequences(trx, userId, clock());
+  const [, user] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId)]);
+  if (user.shopId) await lockRows(trx, { shops: [user.shopId] });
+  const consequences = await readConsequences(trx, user, clock());
   await lockRows(trx, rowsAround(consequences.repairs));
   return consequences;
 }

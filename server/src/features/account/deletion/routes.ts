@@ -1,6 +1,7 @@
 import { deletionQuerySchema, deletionSchema } from '@mendlane/domain';
 import { answers, operationsUnder } from '../../../http/schemas';
 import type { Routes } from '../../../http/types';
+import { readUser } from '../auth/users';
 import { readConsequences } from './consequences';
 import { describeConsequences } from './describe';
 import { requestDeletion } from './request';
@@ -15,7 +16,8 @@ export const deletionRoutes: Routes = (app, services) => {
     }),
     async ({ caller }) => {
       const now = services.clock();
-      return describeConsequences(await readConsequences(services.db, caller.id, now), now);
+      const user = await readUser(services.db, caller.id);
+      return describeConsequences(await readConsequences(services.db, user, now), now);
     },
   );
 

@@ -121,7 +121,10 @@ const nearestFirst = (db: Db, position: Placeholders<Point>) =>
 export const townsAround = prepare(nearestFirst);
 
 const townsInBox = prepare(
-  (db, box: Placeholders<Point & { country: string; south: number; north: number; spread: number }>) =>
+  (
+    db,
+    box: Placeholders<Point & { country: string; south: number; north: number; spread: number }>,
+  ) =>
     nearestFirst(db, box)
       .where('country', '=', box.country)
       .where((eb) => eb.between('lat', box.south, box.north))

@@ -7,6 +7,7 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../../db/database';
+import { prepareAhead, type Placeholders } from '../../../db/prepare';
 import { foldWords } from '../../discovery/places/fold';
 import { postcodeOf } from '../../discovery/places/shop-postcode';
 import { timetableOf } from './timetable';
@@ -37,20 +38,24 @@ export function searchColumns(shop: Searched, now: Date) {
   };
 }
 
-/** Call in the transaction that changed the shops, with their rows locked. */
-export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Promise<void> {
-  const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
-  await sql`
+const saveRows = prepareAhead(
+  (_, { rows }: Placeholders<{ rows: string }>) => sql`
     update shops
     set postcode = derived.postcode,
       (name_key, name_words, typical_days, open_weekends) =
         ("nameKey", "nameWords", "typicalDays", "openWeekends"),
       (open_minutes, slot_minutes, day_minutes, derived_at) =
         ("openMinutes", "slotMinutes", "dayMinutes", "derivedAt")
-    from json_to_recordset(${JSON.stringify(rows)}) as derived (
+    from json_to_recordset(${rows}) as derived (
       id uuid, postcode text,
       "nameKey" text, "nameWords" tsvector, "typicalDays" integer, "openWeekends" boolean,
       "openMinutes" integer[], "slotMinutes" integer[], "dayMinutes" integer[], "derivedAt" timestamptz
     )
-    where shops.id = derived.id`.execute(trx);
+    where shops.id = derived.id`,
+);
+
+/** Call in the transaction that changed the shops, with their rows locked. */
+export async function saveSearchColumns(trx: Trx, shops: Shop[], now: Date): Promise<void> {
+  const rows = shops.map((shop) => ({ id: shop.id, ...searchColumns(shop, now) }));
+  await saveRows(trx, { rows: JSON.stringify(rows) });
 }

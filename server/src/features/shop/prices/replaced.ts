@@ -54,7 +54,10 @@ export async function* earlierPrices(
     .orderBy('position', 'desc')
     .execute();
 
-  const list = groupByModel(current, current.map(({ modelKey }) => modelKey));
+  const list = groupByModel(
+    current,
+    current.map(({ modelKey }) => modelKey),
+  );
   for (const { before } of changes) {
     if (!before) continue;
     for (const [modelKey, rows] of Object.entries(before)) list.set(modelKey, rows);

@@ -5,8 +5,7 @@ import { partyOf, type Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
 import { rowsAround } from '../../repairs/parties';
-import { publishRepairs } from '../../repairs/publish';
-import { advanceMarks, findMarkedRepairs } from './queries';
+import { advanceMarks, findAdvances } from './queries';
 
 /** Passes over any repair that is not the caller's. */
 export async function markRead(
@@ -14,16 +13,19 @@ export async function markRead(
   caller: Caller,
   marks: ReadMarks,
 ): Promise<void> {
-  const reading = { partyId: partyOf(caller), marks: JSON.stringify(marks) };
-  const repairs = await findMarkedRepairs(services.db, reading);
-  const { users, shops } = rowsAround(repairs);
-
+  const partyId = partyOf(caller);
+  const role = caller.shopId ? 'staff' : 'customer';
   await transact(services, async (trx) => {
+    // No repair changes without both parties' locks, so what is read under one of them holds.
+    const [, user, advances] = await Promise.all([
+      lockRows(trx, role === 'staff' ? { shops: [partyId] } : { users: [partyId] }),
+      readUser(trx, caller.id),
+      findAdvances(trx, partyId, marks),
+    ]);
+    const hasLeftShop = partyOf(user) !== partyId;
+    if (hasLeftShop || advances.length === 0) return;
+    const { users, shops } = rowsAround(advances);
     await lockRows(trx, { users, shops });
-    const hasLeftShop = partyOf(await readUser(trx, caller.id)) !== reading.partyId;
-    const rows = hasLeftShop ? [] : await advanceMarks(trx, { ...reading, now: services.clock() });
-    const claimers = rows.map((row) => row.customerId).filter((id) => !users.includes(id));
-    if (claimers.length > 0) await lockRows(trx, { users: claimers });
-    await publishRepairs(trx, { ids: rows.map(({ id }) => id) });
+    await advanceMarks(trx, { partyId, role, now: services.clock() }, advances);
   });
 }
