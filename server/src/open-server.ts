@@ -55,11 +55,14 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
   const onLost = (error: unknown) => {
     log.warn({ err: error }, 'database connection lost');
   };
-  const pool = createPool(settings, onLost, BRIEF_STATEMENTS);
-  const shared = new SharedPool(pool);
+  const shared = new SharedPool(
+    Array.from({ length: settings.DATABASE_POOL_SIZE }, () =>
+      createPool({ ...settings, DATABASE_POOL_SIZE: 1 }, onLost, BRIEF_STATEMENTS),
+    ),
+  );
   const addShare = () => createDatabase(shared.addShare());
   const db = addShare();
-  const changes = new Changes(pool, onLost);
+  const changes = new Changes(shared.addShare({ isBackground: true }), onLost);
   const workers = new Map<string, Worker>();
   const closing = new AbortController();
   const services: Services = {
@@ -86,7 +89,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
     clearTimeout(hangUp);
     await mailer.close?.();
     await changes.stop();
-    await pool.end();
+    await shared.end();
   }
 
   /** On connections of its own, which wait for a lock as long as it takes. */
@@ -108,7 +111,7 @@ export async function openServer(settings: Settings, options: ServerOptions): Pr
 
   try {
     await withSetupLock(settings.DATABASE_URL, setUp);
-    const forJobs = { ...services, db: addShare() };
+    const forJobs = { ...services, db: createDatabase(shared.addShare({ isBackground: true })) };
     for (const queue of QUEUES) workers.set(queue.name, startWorker(forJobs, queue));
     await changes.start(settings);
     const app = await buildApp(services, { certificate, backlog: new Backlog(shared), webDir });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type pg from 'pg';
 import { listen } from './listen';
 import type { DatabaseSettings } from './pool';
+import type { Connections } from './shared-pool';
 import { Watch } from './watch';
 
 export const CHANNEL = 'mendlane_changes';
@@ -20,7 +20,7 @@ export class Changes {
   private telling = Promise.resolve();
 
   constructor(
-    private readonly pool: pg.Pool,
+    private readonly pool: Connections,
     private readonly onLost: (error: unknown) => void,
   ) {}
 
@@ -74,9 +74,18 @@ export class Changes {
     while (this.untold.length > 0) {
       const keys = this.untold.slice(0, KEYS_A_NOTIFICATION);
       const payload = [this.processId, ...keys].join(' ');
-      await this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(this.onLost);
+      await this.notify(payload).catch(this.onLost);
       await sleep(BETWEEN_NOTIFICATIONS_MS);
       this.untold.splice(0, keys.length);
+    }
+  }
+
+  private async notify(payload: string): Promise<void> {
+    const client = await this.pool.connect();
+    try {
+      await client.query('select pg_notify($1, $2)', [CHANNEL, payload]);
+    } finally {
+      client.release();
     }
   }
 

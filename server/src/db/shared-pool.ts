@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type pg from 'pg';
 import { CONNECT_TIMEOUT_MS } from './connection';
 
@@ -7,6 +8,7 @@ export interface Connections {
 }
 
 interface Share {
+  isBackground: boolean;
   inUse: number;
   /** The number of its latest turn. */
   servedAs: number;
@@ -20,20 +22,25 @@ const timedOut = () =>
  * Keeps one kind of work from queueing behind another. Any share may use the whole pool, but a
  * connection that comes free goes to the waiting share that has the fewest. All work moves on by
  * its statements, so this shares out the event loop too.
+ *
+ * Postgres plans a statement anew on each connection, six times over. So requests take the first
+ * connection that is free and background work the last, and each mostly finds its own plans.
  */
 export class SharedPool {
   private readonly shares: Share[] = [];
-  private readonly holders = new WeakMap<pg.PoolClient, Share>();
-  private free: number;
+  /** For each connection. */
+  private readonly holders: (Share | undefined)[];
+  private readonly lent = new WeakSet<pg.PoolClient>();
   private turns = 0;
 
-  constructor(private readonly pool: pg.Pool) {
-    this.free = pool.options.max;
-    pool.on('release', (_error, client) => {
-      const share = this.holders.get(client);
-      this.holders.delete(client);
-      if (share) this.passOn(share);
-    });
+  /** Each is a pool of one, which opens its connection when needed and replaces a lost one. */
+  constructor(private readonly connections: pg.Pool[]) {
+    this.holders = connections.map(() => undefined);
+    for (const [at, connection] of connections.entries()) {
+      connection.on('release', (_error, client) => {
+        if (this.lent.delete(client)) this.passOn(at);
+      });
+    }
   }
 
   /** How many wait for a connection. */
@@ -41,32 +48,35 @@ export class SharedPool {
     return this.shares.reduce((all, { waiting }) => all + waiting.size, 0);
   }
 
-  addShare(): Connections {
-    const share: Share = { inUse: 0, servedAs: 0, waiting: new Set() };
+  addShare({ isBackground = false } = {}): Connections {
+    const share: Share = { isBackground, inUse: 0, servedAs: 0, waiting: new Set() };
     this.shares.push(share);
-    return { connect: () => this.connect(share), end: () => this.pool.end() };
+    return { connect: () => this.connect(share), end: () => this.end() };
+  }
+
+  async end(): Promise<void> {
+    await Promise.all(this.connections.map((connection) => connection.end()));
   }
 
   private async connect(share: Share): Promise<pg.PoolClient> {
-    if (this.free > 0) this.grant(share);
-    else await this.waitIn(share);
+    const at = this.holders.includes(undefined) ? this.grant(share) : await this.waitIn(share);
     try {
-      const client = await this.pool.connect();
-      this.holders.set(client, share);
+      const client = await this.connections[at]?.connect();
+      assert(client);
+      this.lent.add(client);
       return client;
     } catch (error) {
-      this.passOn(share);
+      this.passOn(at);
       throw error;
     }
   }
 
-  private waitIn(share: Share): Promise<void> {
+  private waitIn(share: Share): Promise<number> {
     return new Promise((resolve, reject) => {
       const start = () => {
         clearTimeout(patience);
         share.waiting.delete(start);
-        this.grant(share);
-        resolve();
+        resolve(this.grant(share));
       };
       const patience = setTimeout(() => {
         share.waiting.delete(start);
@@ -76,15 +86,19 @@ export class SharedPool {
     });
   }
 
-  private grant(share: Share): void {
-    this.free -= 1;
+  private grant(share: Share): number {
+    const { holders } = this;
+    const at = share.isBackground ? holders.lastIndexOf(undefined) : holders.indexOf(undefined);
+    holders[at] = share;
     share.inUse += 1;
     share.servedAs = ++this.turns;
+    return at;
   }
 
-  private passOn(from: Share): void {
-    this.free += 1;
-    from.inUse -= 1;
+  private passOn(at: number): void {
+    const from = this.holders[at];
+    if (from) from.inUse -= 1;
+    this.holders[at] = undefined;
     const [neediest] = this.shares
       .filter(({ waiting }) => waiting.size > 0)
       .sort((a, b) => a.inUse - b.inUse || a.servedAs - b.servedAs);
