@@ -1,6 +1,7 @@
 import { currencyDecimals, toMajorUnits, wallClock } from '@mendlane/domain';
 import type { facts } from '@mendlane/domain/locales/en/facts';
 import type { TFunction } from 'i18next';
+import { LRUCache } from 'lru-cache';
 import { countryOfZone } from './zone-country';
 
 export function moneyIn(t: TFunction, currency: string): (minor: number) => string {
@@ -40,13 +41,23 @@ function asWrittenIn(t: TFunction, zone: string) {
 export const formatTime = (t: TFunction, instant: Date, zone: string): string =>
   t('time', { time: wallClock(instant, zone), formatParams: { time: asWrittenIn(t, zone) } });
 
+// i18next reads a date's format anew each time, which is half the cost of a long history.
+const writtenDates = new LRUCache<string, string>({ max: 2000 });
+
 /** Takes a date like 2027-12-25. As a `day`, it has its weekday too. */
-export const formatDate = (
+export function formatDate(
   t: TFunction,
   date: string,
   zone: string,
   form: 'date' | 'day' = 'date',
-): string => t(form, { date: new Date(date), formatParams: { date: asWrittenIn(t, zone) } });
+): string {
+  const style = asWrittenIn(t, zone);
+  const key = `${style.locale} ${form} ${date}`;
+  const written =
+    writtenDates.get(key) ?? t(form, { date: new Date(date), formatParams: { date: style } });
+  writtenDates.set(key, written);
+  return written;
+}
 
 export type Facts = { [Key in keyof typeof facts]?: string | null };
 
