@@ -123,6 +123,6 @@ export const mergedJsonText = <First, Second>(
 ): RawBuilder<JsonText<Partial<First> & Second>> =>
   sql`coalesce(left(${first}, -1) || ',', '{') || right(${second}, -1)`;
 
-/** A timestamp column as `Date.toISOString` writes it. */
-export const isoInstant = (column: string): RawBuilder<string> =>
-  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** A timestamp as `Date.toISOString` writes it. */
+export const isoInstant = (source: Source): RawBuilder<string> =>
+  sql`to_char(${valueOf(source)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -40,6 +40,7 @@ import { capacity } from './0039-capacity';
 import { bookedRepairs } from './0040-booked-repairs';
 import { keptTerms } from './0041-kept-terms';
 import { lighterWrites } from './0042-lighter-writes';
+import { lighterFeeds } from './0043-lighter-feeds';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -85,4 +86,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0040-booked-repairs': bookedRepairs,
   '0041-kept-terms': keptTerms,
   '0042-lighter-writes': lighterWrites,
+  '0043-lighter-feeds': lighterFeeds,
 };

@@ -128,6 +128,8 @@ export interface RepairTables {
     seenEvents: Generated<number>;
     seenMessages: Generated<number>;
     seenAddenda: Generated<number>;
+    /** When the mark passed each message, by its position. It ends at `seenMessages`. */
+    readTimes: (Date | null)[] | null;
     /** Stored, so that an index can find the closed repairs that still need attention. */
     unreadAddenda: Generated<number>;
     otherSideGone: Generated<boolean>;
@@ -140,5 +142,6 @@ export interface RepairTables {
   };
   /** Every sequence number that each feed has stood at. */
   feedSequences: { partyId: string; sequence: string; outdatedAt: Date | null };
-  messageReads: { messageId: string; readAt: Date };
+  /** Sides that have changed, and take their place in their feed when it is next read. */
+  unpublishedSides: { partyId: string; repairIds: string[] };
 }

@@ -5,7 +5,6 @@ import { bare, isoInstant, jsonList, jsonObject, parseList, quoted } from '../..
 import { lockRows } from '../../db/lock';
 import { prepare, type Placeholders } from '../../db/prepare';
 import { holderId, visibleRepairs } from './access';
-import { rowsAround } from './parties';
 import { shopCopy } from './shop-terms';
 
 export type AffectedRepair = Pick<
@@ -55,6 +54,6 @@ const findAffected = prepare((db, { id, copy }: Placeholders<Record<'id' | 'copy
 export async function lockAffectedRepairs(trx: Trx, shop: Shop): Promise<AffectedRepair[]> {
   const copy = JSON.stringify(shopCopy(shop));
   const repairs = parseList(await findAffected(trx, { id: shop.id, copy }));
-  await lockRows(trx, rowsAround(repairs));
+  await lockRows(trx, { repairs: repairs.map(({ id }) => id) });
   return repairs;
 }

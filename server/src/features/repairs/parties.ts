@@ -1,4 +1,4 @@
-interface Between {
+export interface Between {
   id: string;
   customerId: string;
   shopId: string;

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
 import { prepareAhead, type Placeholders } from '../../db/prepare';
 import type { AffectedRepair } from './affected-by-shop';
-import { publishRepairs } from './publish';
 import { redatePayments } from './redate-payments';
+import { republish } from './republish';
 import { shopCopy } from './shop-terms';
 
 const idsOf = (repairs: AffectedRepair[]) => repairs.map(({ id }) => id);
@@ -19,17 +19,17 @@ const copyShop = prepareAhead(
 
 /**
  * Gives a shop's new name, address or number to its open repairs. Closed repairs keep what they
- * had. The caller holds the locks around those repairs.
+ * had. The caller holds the locks of the shop and those repairs.
  */
 export async function passOnShopDetails(
   trx: Trx,
   shop: Shop,
   affected: AffectedRepair[],
 ): Promise<void> {
-  const ids = idsOf(affected.filter(({ outdated }) => outdated));
-  if (ids.length === 0) return;
+  const repairs = affected.filter(({ outdated }) => outdated);
+  if (repairs.length === 0) return;
   const rezoned = affected.filter((repair) => repair.shop.timezone !== shop.timezone);
   if (rezoned.length > 0) await redatePayments(trx, idsOf(rezoned), shop.timezone);
-  await copyShop(trx, { ids, copy: shopCopy(shop) });
-  await publishRepairs(trx, { ids, partyId: shop.id });
+  await copyShop(trx, { ids: idsOf(repairs), copy: shopCopy(shop) });
+  await republish(trx, { partyId: shop.id, repairs }, 'both');
 }

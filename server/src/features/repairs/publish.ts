@@ -12,9 +12,10 @@ interface Change {
   head?: Expression<unknown>;
   /** Differs among one party's sides, so that no two land on the same sequence. */
   turn?: Expression<unknown>;
+  returning?: Expression<unknown>;
 }
 
-const headOf = (partyId: Expression<unknown>) =>
+export const headOf = (partyId: Expression<unknown>) =>
   sql`coalesce((select max(sequence) from feed_sequences where party_id = ${partyId}), 0)`;
 
 const headOfSide = headOf(sql`side.party_id`);
@@ -24,24 +25,27 @@ const headOfSide = headOf(sql`side.party_id`);
  * locks, so sequences rise in commit order. They rise by a random step, so that a database
  * restored from a backup does not reissue the sequences that it lost, and knows their cursors.
  */
-const moveToHead = ({ sets, from, where, head = headOfSide, turn = sql`0` }: Change) => sql<{
-  partyIds: string[] | null;
-}>`
-  with moved as (
-    update repair_sides as side
-    set ${sets ? sql`${sets},` : sql``} version = side.version + 1,
-      sequence = ${head} + 1 + floor((${turn} + random()) * 1e6)::bigint
-    ${from ? sql`from ${from}` : sql``} where ${where}
-    returning side.party_id, side.sequence
-  ), noted as (
-    -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
-    insert into feed_sequences (party_id, sequence)
-    select party_id, sequence from moved order by party_id, sequence
-  )
-  select json_agg(party_id) as party_ids from moved`;
+export function withMoved(change: Change) {
+  const { sets, from, where, head = headOfSide, turn = sql`0`, returning } = change;
+  return sql`
+    with moved as (
+      update repair_sides as side
+      set ${sets ? sql`${sets},` : sql``} version = side.version + 1,
+        sequence = ${head} + 1 + floor((${turn} + random()) * 1e6)::bigint
+      ${from ? sql`from ${from}` : sql``} where ${where}
+      returning side.party_id, side.sequence ${returning ? sql`, ${returning}` : sql``}
+    ), noted as (
+      -- Sorting ends the update first. Otherwise each max() steps over all the rows inserted before it.
+      insert into feed_sequences (party_id, sequence)
+      select party_id, sequence from moved order by party_id, sequence
+    )`;
+}
 
-export function publisher<Params extends object>(build: (params: Placeholders<Params>) => Change) {
-  const move = prepareAhead((_, params: Placeholders<Params>) => moveToHead(build(params)));
+function publisher<Params extends object>(build: (params: Placeholders<Params>) => Change) {
+  const move = prepareAhead(
+    (_, params: Placeholders<Params>) => sql<{ partyIds: string[] | null }>`
+      ${withMoved(build(params))} select json_agg(party_id) as party_ids from moved`,
+  );
   return async (trx: Trx, params: Params): Promise<void> => {
     const moved = await move(trx, params);
     trx.afterCommit(({ changes }) => {
@@ -69,21 +73,17 @@ export const publishSide = publisher<RepairKey>(({ id, partyId }) =>
 );
 
 /** Repairs of one party, none of which has just closed or gained an addendum. */
-export interface Many {
+interface Many {
   ids: string[];
   partyId: string;
 }
 
-export const inTurns = ({ ids, partyId }: Placeholders<Many>) => ({
-  // The party's own is looked up once, and not for each of its sides.
-  head: sql`case side.party_id when ${partyId} then ${headOf(partyId)} else ${headOfSide} end`,
-  turn: sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
-});
-
 const manyPublisher = (sides: (partyId: Expression<string>) => Expression<unknown>) =>
-  publisher<Many>((many) => ({
-    ...inTurns(many),
-    where: sql`side.repair_id = any(${many.ids}) and ${sides(many.partyId)}`,
+  publisher<Many>(({ ids, partyId }) => ({
+    where: sql`side.repair_id = any(${ids}) and ${sides(partyId)}`,
+    // The party's own is looked up once, and not for each of its sides.
+    head: sql`case side.party_id when ${partyId} then ${headOf(partyId)} else ${headOfSide} end`,
+    turn: sql`width_bucket(side.repair_id, array(select unnest(${ids}::uuid[]) order by 1))`,
   }));
 
 export const publishRepairs = manyPublisher(() => sql`true`);

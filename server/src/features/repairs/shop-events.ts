@@ -7,11 +7,12 @@ import {
 } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Trx } from '../../db/database';
+import { lockRows } from '../../db/lock';
 import { queueShopEventMail } from '../updates/mail/queue';
 import type { AffectedRepair } from './affected-by-shop';
+import { rowsAround } from './parties';
 import { publishRepairs } from './publish';
 
-/** A write to a shop, which holds the locks around its open repairs. */
 interface ShopWrite {
   trx: Trx;
   shopId: string;
@@ -20,7 +21,7 @@ interface ShopWrite {
 }
 type ShopEvent = Pick<StatusEvent, 'kind'> & { note?: string };
 
-/** Puts one event on many timelines at once, and publishes those repairs. */
+/** Puts one event on many timelines at once, and publishes them. The caller holds the locks around those. */
 export async function addShopEvent(
   { trx, shopId, actor, now }: ShopWrite,
   ids: string[],
@@ -48,8 +49,9 @@ export async function tellOfShopChange(
   const repairs = affected.filter(({ eventCount }) => eventCount < 2 * LIMITS.eventsPerSide);
 
   async function tell(event: ShopEvent, concerns: (repair: AffectedRepair) => boolean) {
-    const ids = repairs.filter(concerns).map(({ id }) => id);
+    const { users, repairs: ids } = rowsAround(repairs.filter(concerns));
     if (ids.length === 0) return;
+    await lockRows(trx, { users });
     await addShopEvent(write, ids, event);
     await queueShopEventMail(trx, ids, now);
   }

@@ -77,10 +77,9 @@ export async function changeShop(
     requireOwner(actor, id);
     const now = services.clock();
     const saved = await saveChange(trx, shop, change);
-    const [affected] = await Promise.all([
-      lockAffectedRepairs(trx, saved),
-      storePictures(trx, saved, actor.id),
-    ]);
+    const affected = await lockAffectedRepairs(trx, saved);
+    const namesPictures = change.logoPath !== undefined || change.photoPaths !== undefined;
+    if (namesPictures) await storePictures(trx, saved, actor.id);
     await saveSearchColumns(trx, [saved], now);
     await tellOfShopChange({ trx, shopId: id, actor, now }, saved, affected);
     await passOnShopDetails(trx, saved, affected);

@@ -85,7 +85,7 @@ async function deletePrivateParts(trx: Trx, ids: string[]): Promise<void> {
   }
   await trx
     .updateTable('repairSides')
-    .set({ seenMessages: 0 })
+    .set({ seenMessages: 0, readTimes: null })
     .where('repairId', 'in', ids)
     .execute();
 }

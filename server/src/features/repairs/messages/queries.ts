@@ -16,6 +16,13 @@ import { decodeCursor, encodeCursor } from '../../../http/cursor';
 import { found } from '../../../http/refusal';
 import { visibleRepair, type RepairKey } from '../access';
 
+const readAt = sql`(case messages.sender_role
+  when side.role then (
+    select read_times from repair_sides as other
+    where other.repair_id = side.repair_id and other.party_id <> side.party_id)
+  else side.read_times
+end)[messages.position]`;
+
 const messageJson = jsonObject<Message>({
   id: quoted('messages.id'),
   repairId: quoted('messages.repairId'),
@@ -27,7 +34,7 @@ const messageJson = jsonObject<Message>({
   body: 'messages.body',
   photoPath: 'messages.photoPath',
   at: quoted(isoInstant('messages.at')),
-  readAt: sql`(select ${isoInstant('readAt')} from message_reads where message_id = messages.id)`,
+  readAt: isoInstant(readAt),
 });
 
 /** Part of a visible repair's thread, or null if it is empty. */

@@ -1,13 +1,25 @@
 import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
+import { transact } from '../../../db/transact';
 import type { Services } from '../../../services';
 import { idleCutoff } from '../../account/auth/ended-sessions';
+import { publishListed } from '../../repairs/republish';
+
+/** Or they would pile up for those who never read their feed, such as walk-ins. */
+async function publishAllListed(services: Services): Promise<void> {
+  const listed = services.db.selectFrom('unpublishedSides').select('partyId').distinct();
+  for (const { partyId } of await listed.execute()) {
+    if (services.closing.aborted) return;
+    await transact(services, (trx) => publishListed(trx, partyId));
+  }
+}
 
 /**
  * No new cursor names a sequence once its repair has moved on. It is kept for as long again as a
  * session can lie idle, so an app that is still signed in never loses its place.
  */
-export async function pruneFeeds({ db, clock }: Services): Promise<Date> {
+export async function pruneFeeds(services: Services): Promise<Date> {
+  const { db, clock } = services;
   const now = clock();
   // Skipping locked rows keeps these from deadlocking with an erasure.
   await sql`
@@ -19,5 +31,6 @@ export async function pruneFeeds({ db, clock }: Services): Promise<Date> {
     delete from feed_sequences where ctid in (
       select ctid from feed_sequences where outdated_at < ${idleCutoff(now)}
       for update skip locked)`.execute(db);
+  await publishAllListed(services);
   return addDays(now, 1);
 }

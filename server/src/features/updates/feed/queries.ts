@@ -12,12 +12,13 @@ import { repairJson } from '../../repairs/projection';
 export const findHead = prepareLookup(
   { partyId: 'uuid', sequence: 'bigint' },
   (_, { partyId, sequence }: Placeholders<{ partyId: string; sequence: string }>) =>
-    sql<{ head: string; known: boolean; teamVersion: number }>`
+    sql<{ head: string; known: boolean; isBehind: boolean; teamVersion: number }>`
       select
         coalesce((select max(sequence) from feed_sequences where party_id = ${partyId}), 0) as head,
         ${sequence} = 0 or exists (
           select from feed_sequences where party_id = ${partyId} and sequence = ${sequence}
         ) as known,
+        exists (select from unpublished_sides where party_id = ${partyId} offset 0) as is_behind,
         coalesce((select version from team_versions where shop_id = ${partyId}), 0) as team_version`,
 );
 

@@ -17,7 +17,8 @@ function isFollowing({ query }: Request): boolean {
 const operation = operationsUnder('Repairs', { spared: isFollowing });
 
 export const feedRoutes: Routes = (app, services) => {
-  const { db, urgentDb, changes } = services;
+  const { changes } = services;
+  const urgently = { ...services, db: services.urgentDb };
   const atOnce = LIMITS.heldCallsPerSession;
   const heldCalls = clientTurns(problem('held_call_limit', { count: atOnce }), { atOnce });
 
@@ -29,7 +30,7 @@ export const feedRoutes: Routes = (app, services) => {
     }),
     async (request, reply) => {
       const { caller, query } = request;
-      if (!query.wait) return sendJson(reply, (await readPage(db, caller, query)).json());
+      if (!query.wait) return sendJson(reply, (await readPage(services, caller, query)).json());
 
       const token = bearerToken(request);
       const waitMs = query.wait * 1000;
@@ -37,11 +38,11 @@ export const feedRoutes: Routes = (app, services) => {
         // Watching starts before the first read, so that no change can fall between the two.
         const watch = changes.watch(partyOf(caller), waitMs);
         whenClosed(reply, watch.end);
-        let page = await readPage(urgentDb, caller, query);
+        let page = await readPage(urgently, caller, query);
         while (!page.hasNews && !watch.over) {
           await watch.next();
           // The session, or the caller's membership of the shop, may have ended during the wait.
-          page = await readPage(urgentDb, await identify(services, token), query);
+          page = await readPage(urgently, await identify(services, token), query);
         }
         return page;
       });

@@ -4,8 +4,8 @@ import { transact } from '../../../db/transact';
 import { partyOf, type Caller } from '../../../http/session';
 import type { Services } from '../../../services';
 import { readUser } from '../../account/auth/users';
-import { rowsAround } from '../../repairs/parties';
-import { advanceMarks, findAdvances } from './queries';
+import { republish } from '../../repairs/republish';
+import { advanceMarks } from './queries';
 
 /** Passes over any repair that is not the caller's. */
 export async function markRead(
@@ -14,18 +14,14 @@ export async function markRead(
   marks: ReadMarks,
 ): Promise<void> {
   const partyId = partyOf(caller);
-  const role = caller.shopId ? 'staff' : 'customer';
   await transact(services, async (trx) => {
-    // No repair changes without both parties' locks, so what is read under one of them holds.
-    const [, user, advances] = await Promise.all([
-      lockRows(trx, role === 'staff' ? { shops: [partyId] } : { users: [partyId] }),
+    const [, user] = await Promise.all([
+      lockRows(trx, caller.shopId ? { shops: [partyId] } : { users: [partyId] }),
       readUser(trx, caller.id),
-      findAdvances(trx, partyId, marks),
     ]);
     const hasLeftShop = partyOf(user) !== partyId;
-    if (hasLeftShop || advances.length === 0) return;
-    const { users, shops } = rowsAround(advances);
-    await lockRows(trx, { users, shops });
-    await advanceMarks(trx, { partyId, role, now: services.clock() }, advances);
+    if (hasLeftShop) return;
+    const repairs = await advanceMarks(trx, { partyId, now: services.clock() }, marks);
+    await republish(trx, { partyId, repairs }, 'others');
   });
 }
