@@ -174,7 +174,7 @@ export const ownShop = {
     'We check every new shop’s details before customers can see it. Once it’s approved, we e-mail the owner and this notice clears. Questions? Write to us.',
   suspended: 'Not approved',
   suspendedHelp:
-    'Customers can’t find this shop or book new repairs. Open repairs carry on, and your records stay. Write to us to ask why, or for another review.',
+    'Customers can’t find this shop or book new repairs. Open repairs carry on, and your records stay. Write to us to ask why, or to have us look again.',
   aboutApproval: 'Approval of {{name}}',
   setup: {
     title: 'Finish setting up',
