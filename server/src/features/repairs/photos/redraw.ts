@@ -1,6 +1,6 @@
 import { LIMITS } from '@mendlane/domain';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import type { SharpOptions } from 'sharp';
 import { Refusal, refuseField } from '../../../http/refusal';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -13,9 +13,15 @@ interface RedrawnPhoto {
   thumbnail: Buffer;
 }
 
+/** The library is large, so it is loaded with the first photo. */
+async function open(jpeg: Buffer, options: SharpOptions) {
+  const { default: sharp } = await import('sharp');
+  return sharp(jpeg, options);
+}
+
 /** sharp writes sRGB and no metadata, so a photo's position and camera are left behind. */
-const redraw = (jpeg: Buffer, side: number, quality: number) =>
-  sharp(jpeg, { autoOrient: true, failOn: 'error' })
+const redraw = async (jpeg: Buffer, side: number, quality: number) =>
+  (await open(jpeg, { autoOrient: true, failOn: 'error' }))
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality })
     .toBuffer();
@@ -26,7 +32,8 @@ function refuseAsDamaged(): never {
 
 async function decode(upload: Buffer): Promise<RedrawnPhoto> {
   // This reads the header alone, so a small file that would unpack to gigabytes never does.
-  const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseAsDamaged);
+  const photo = await open(upload, { limitInputPixels: false });
+  const header = await photo.metadata().catch(refuseAsDamaged);
   if (header.width * header.height > LIMITS.photoPixels) {
     throw refuseField('photo_too_large', 'photo');
   }
