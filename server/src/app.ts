@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { LIMITS } from '@mendlane/domain';
-import { fastify, LogController, type FastifyError } from 'fastify';
+import { fastify, LogController, type FastifyError, type FastifyServerOptions } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -30,6 +30,14 @@ import type { Services } from './services';
 // Anything smaller fits in a connection's first flight of packets, so packing it saves no time.
 const COMPRESS_FROM_BYTES = 14_000;
 
+// Were they set later, Fastify would first load its own compilers. Its types here allow only those.
+const ZOD_SCHEMAS = {
+  compilersFactory: {
+    buildValidator: () => validatorCompiler,
+    buildSerializer: () => serializerCompiler,
+  },
+} as unknown as FastifyServerOptions['schemaController'];
+
 interface AppOptions {
   certificate: Certificate;
   backlog: Backlog;
@@ -49,6 +57,7 @@ export async function buildApp(
     clientErrorHandler: answerUnreadable,
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
+    schemaController: ZOD_SCHEMAS,
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: LIMITS.jsonBodyBytes,
     // A URL that the router cannot read is answered before any hook runs.
@@ -58,8 +67,6 @@ export async function buildApp(
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
