@@ -12,7 +12,7 @@ import { whatIsRefused } from './smtp-refusal';
  */
 const SEND_MS = 4 * millisecondsInMinute;
 /** More than the other mail queues use at once, so that a sign-in code never waits behind them. */
-const CONNECTIONS = 30;
+const CONNECTIONS = 40;
 
 export type SmtpSettings = Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>;
 
@@ -39,13 +39,20 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
       const subject = mail.subject.includes('=?')
         ? encodeWord(mail.subject, 'B', 52)
         : mail.subject;
-      const signal = AbortSignal.timeout(SEND_MS);
+      // Not `AbortSignal.timeout`, whose timer would stay for minutes after each mail.
+      const patience = new AbortController();
+      const { signal } = patience;
+      const timer = setTimeout(() => {
+        patience.abort();
+      }, SEND_MS);
       try {
         await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers, signal });
       } catch (cause) {
         const fault = smtpFault(options, cause);
         const refused = whatIsRefused(cause as NodemailerError);
         throw refused ? new MailRefusal(refused, fault) : fault;
+      } finally {
+        clearTimeout(timer);
       }
     },
   };

@@ -21,9 +21,9 @@ import { composeUpdateMail } from './compose';
 import { addCustomerMails, addUpdateMails, type NewMail, type UpdateMail } from './jobs';
 import { findRecentUnread } from './queries';
 
-// Enough at once to keep up with the writes of a process at its capacity.
+// Enough to keep up with a process at its capacity, if a mail server takes a tenth of a second over each.
 export const updateMailQueue = mailQueue(
-  { name: 'update-mail', jobsAtOnce: 20 },
+  { name: 'update-mail', jobsAtOnce: 30 },
   composeUpdateMail,
 );
 
