@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import type pg from 'pg';
 
-export type Statement = pg.QueryConfig & { rowMode?: 'array' };
+type Statement = pg.QueryConfig | string;
 type OnResult = (result: pg.QueryResult) => void;
 
 /**
@@ -15,16 +15,16 @@ export class Pipeline {
 
   constructor(private readonly client: pg.PoolClient) {}
 
-  send(statement: Statement | string): Promise<pg.QueryResult> {
+  send(statement: Statement, values: unknown[] = []): Promise<pg.QueryResult> {
     return new Promise((resolve, reject) => {
       // Postgres never hears of a statement that the driver cannot encode, and would commit without it.
       if (this.failure) throw this.failure;
-      this.write(statement, resolve, reject);
+      this.write(statement, values, resolve, reject);
     });
   }
 
-  sendAhead(statement: Statement | string, onResult?: OnResult): void {
-    this.write(statement, onResult);
+  sendAhead(statement: Statement, values: unknown[] = [], onResult?: OnResult): void {
+    this.write(statement, values, onResult);
   }
 
   async commit(): Promise<void> {
@@ -39,7 +39,8 @@ export class Pipeline {
   }
 
   private write(
-    statement: Statement | string,
+    statement: Statement,
+    values: unknown[],
     onResult?: OnResult,
     onFailure?: (cause: Error) => void,
   ): void {
@@ -51,7 +52,7 @@ export class Pipeline {
         stream.uncork();
       });
     }
-    this.client.query(statement, (error: Error | null, result: pg.QueryResult) => {
+    this.client.query(statement as string, values, (error: Error | null, result: pg.QueryResult) => {
       if (error) this.failure ??= error;
       if (this.failure) onFailure?.(this.failure);
       else onResult?.(result);

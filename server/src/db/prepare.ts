@@ -9,7 +9,6 @@ import {
 } from 'kysely';
 import type pg from 'pg';
 import { kyselyWith, withClient, type Db, type Trx } from './database';
-import type { Statement } from './pipeline';
 import { camelCase } from './plugins';
 
 /** Stands for the values that a statement is given each time it runs. */
@@ -33,12 +32,14 @@ function compile<Params extends object>(build: Build<Params, unknown>) {
     get: (_, key) => sql.val(new Placeholder(key)),
   });
   const { sql: text, parameters } = build(compiler, placeholders).compile(compiler);
-  const name = `s${statementCount++}`;
-  return (params: Params): Statement => {
-    const values = parameters.map((value) =>
-      value instanceof Placeholder ? params[value.key as keyof Params] : value,
-    );
-    return { name, text, values, rowMode: 'array' };
+  const named = { name: `s${statementCount++}`, text, rowMode: 'array' };
+  return {
+    // The driver copies a statement's own properties for each call, and slowly. These are inherited.
+    statement: Object.create(named) as typeof named,
+    valuesOf: (params: Params) =>
+      parameters.map((value) =>
+        value instanceof Placeholder ? params[value.key as keyof Params] : value,
+      ),
   };
 }
 
@@ -53,14 +54,14 @@ function rowsOf({ fields, rows }: pg.QueryResult): unknown[] {
 
 /** A hot query: built once here, and parsed once a connection by Postgres as a named statement. */
 export function prepare<Params extends object, Row>(build: Build<Params, Row>) {
-  const statementFor = compile(build);
+  const { statement, valuesOf } = compile(build);
   return async (db: Db | Trx, params: Params): Promise<Row[]> => {
-    const statement = statementFor(params);
-    if ('pipeline' in db) return rowsOf(await db.pipeline.send(statement)) as Row[];
+    const values = valuesOf(params);
+    if ('pipeline' in db) return rowsOf(await db.pipeline.send(statement, values)) as Row[];
     if (db.isTransaction) {
-      return (await db.executeQuery<Row>(CompiledQuery.raw(statement.text, statement.values))).rows;
+      return (await db.executeQuery<Row>(CompiledQuery.raw(statement.text, values))).rows;
     }
-    return rowsOf(await withClient(db, (client) => client.query(statement))) as Row[];
+    return rowsOf(await withClient(db, (client) => client.query(statement, values))) as Row[];
   };
 }
 
@@ -72,10 +73,10 @@ export type LaterRows<Row> = () => Row[];
  * not waited for, so it shares the next round trip, and a failure shows there.
  */
 export function prepareAhead<Params extends object, Row>(build: Build<Params, Row>) {
-  const statementFor = compile(build);
+  const { statement, valuesOf } = compile(build);
   return ({ pipeline }: Trx, params: Params): Promise<LaterRows<Row>> => {
     let answer: pg.QueryResult | undefined;
-    pipeline.sendAhead(statementFor(params), (result) => (answer = result));
+    pipeline.sendAhead(statement, valuesOf(params), (result) => (answer = result));
     return Promise.resolve(() => {
       assert(answer, 'The statement has not been answered yet');
       return rowsOf(answer) as Row[];
