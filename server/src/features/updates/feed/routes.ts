@@ -3,7 +3,7 @@ import { whenClosed } from '../../../http/client-gone';
 import { clientTurns } from '../../../http/client-turns';
 import { answers, operationsUnder } from '../../../http/schemas';
 import { sendJson } from '../../../http/send-json';
-import { partyOf, bearerToken } from '../../../http/session';
+import { partyOf, bearerToken, type Caller } from '../../../http/session';
 import type { Request, Routes } from '../../../http/types';
 import { identify } from '../../account/auth/sessions';
 import { readPage } from './read-page';
@@ -34,19 +34,27 @@ export const feedRoutes: Routes = (app, services) => {
 
       const token = bearerToken(request);
       const waitMs = query.wait * 1000;
-      const { json } = await heldCalls.run(token, async () => {
+      await heldCalls.run(token, async () => {
         // Watching starts before the first read, so that no change can fall between the two.
         const watch = changes.watch(partyOf(caller), waitMs);
         whenClosed(reply, watch.end);
-        let page = await readPage(urgently, caller, query);
-        while (!page.hasNews && !watch.over) {
+
+        // The page stays in here. In a call that has waited, it would last until a full collection.
+        async function answerIfDue(reader: Caller) {
+          const page = await readPage(urgently, reader, query);
+          const isDue = page.hasNews || watch.over;
+          if (isDue) sendJson(reply, page.json());
+          return isDue;
+        }
+
+        let reader = caller;
+        while (!(await answerIfDue(reader))) {
           await watch.next();
           // The session, or the caller's membership of the shop, may have ended during the wait.
-          page = await readPage(urgently, await identify(services, token), query);
+          reader = await identify(services, token);
         }
-        return page;
       });
-      return sendJson(reply, json());
+      return reply;
     },
   );
 };
