@@ -52,10 +52,14 @@ export class Pipeline {
         stream.uncork();
       });
     }
-    this.client.query(statement as string, values, (error: Error | null, result: pg.QueryResult) => {
-      if (error) this.failure ??= error;
-      if (this.failure) onFailure?.(this.failure);
-      else onResult?.(result);
-    });
+    this.client.query(
+      statement as string,
+      values,
+      (error: Error | null, result: pg.QueryResult) => {
+        if (error) this.failure ??= error;
+        if (this.failure) onFailure?.(this.failure);
+        else onResult?.(result);
+      },
+    );
   }
 }

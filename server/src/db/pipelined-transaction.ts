@@ -9,8 +9,7 @@ interface Current {
 
 class PipelineDriver extends PostgresDriver {
   constructor(private readonly current: Current) {
-    const query = (text: string, values: unknown[]): unknown =>
-      current.pipeline.send(text, values);
+    const query = (text: string, values: unknown[]): unknown => current.pipeline.send(text, values);
     const client = { query: query as PostgresPoolClient['query'], release: () => undefined };
     super({ pool: { connect: () => Promise.resolve(client), end: () => Promise.resolve() } });
   }

@@ -43,7 +43,7 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
       const patience = new AbortController();
       const { signal } = patience;
       const timer = setTimeout(() => {
-        patience.abort();
+        patience.abort(new Error('It did not take the mail in time'));
       }, SEND_MS);
       try {
         await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers, signal });

@@ -71,8 +71,6 @@ export async function addEvent(
   const position = repair.eventCount + 1;
   const closedAt = isClosed(to) ? now : null;
   const row = {
-    ...NO_DETAILS,
-    ...event,
     repairId: repair.id,
     position,
     from: repair.status,
@@ -82,10 +80,12 @@ export async function addEvent(
     byRole: actor.role,
     at: now,
     closedAt,
+    ...NO_DETAILS,
+    ...event,
   };
   await appendEvent(trx, row, endsWait ? { ...effects, partsDue: null } : effects);
   if (closedAt) await indexRecord(trx, repair);
-  await queueEventMail(locked, { ...event, position, to });
+  await queueEventMail(locked, { position, to, ...event });
   await publish();
   return { ...locked, repair: { ...repair, status: to, eventCount: position } };
 }

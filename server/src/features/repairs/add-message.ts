@@ -52,12 +52,14 @@ export async function addMessage(
   const position = repair.messageCount + 1;
   const stillWaiting =
     repair.awaitingReply &&
-    (!isReply({ ...message, senderRole: actor.role }) || (await predatesQuestion(locked, message)));
+    (!isReply({ senderRole: actor.role, ...message }) || (await predatesQuestion(locked, message)));
   // A question and its one reply always fit, or the repair could not move on.
   const settlesQuestion = repair.awaitingReply && !stillWaiting;
   if (message.kind !== 'question' && !settlesQuestion) await requireRoomForMessage(locked);
   const adding = appendMessage(trx, {
-    ...message,
+    id: message.id,
+    kind: message.kind,
+    body: message.body,
     repairId: repair.id,
     position,
     photoPath: photoPath ?? null,

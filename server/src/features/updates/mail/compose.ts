@@ -66,7 +66,7 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
     const invitation =
       news.to === 'collected' ? await reviewInvitation({ db, settings }, t, repair) : undefined;
-    return { ...eventWording(t, repair, news), icalEvent, invitation };
+    return { icalEvent, invitation, ...eventWording(t, repair, news) };
   },
 
   async link({ t, db, settings, update, repair, now }) {
@@ -133,8 +133,8 @@ export function toMail(
   const { shop, device, other } = about(t, repair);
   const { id, reference, side, trackingUrl } = repair;
   const mail = composeMail(t, {
-    ...words,
     to: repair.email,
+    ...words,
     subject: t('repairMail.subject', { heading: words.heading, device, reference }),
     eyebrow: other,
     facts: [{ ...facts, device, reference }],
@@ -143,7 +143,7 @@ export function toMail(
     footnote: t(trackingUrl ? 'walkInMail.footnote' : `repairMail.footnote.${side}`, { shop }),
     unsubscribeUrl: unsubscribeUrl(settings, repair.userId, repair.email),
   });
-  return { ...mail, icalEvent };
+  return { icalEvent, ...mail };
 }
 
 export async function composeUpdateMail(

@@ -86,7 +86,7 @@ export function eventWording(t: TFunction, repair: AddressedRepair, event: Notic
   const date = event.readyBy ? formatDate(t, event.readyBy, repair.shop.timezone, 'day') : '';
   return {
     button: asksApproval(event) ? t('repairMail.button.review') : undefined,
-    ...t(wordsKey(repair, event), { ...about(t, repair), date }),
+    ...t(wordsKey(repair, event), { date, ...about(t, repair) }),
     ...parts,
     quotes: note ? [...quotes, { by: byName || t('repairMail.unsignedNote'), text: note }] : quotes,
     facts: {

@@ -29,7 +29,7 @@ export const formatAmount = (t: TFunction, { currency }: AddressedRepair, minor:
 export function about(t: TFunction, { shop, customer, device, side }: AddressedRepair) {
   const names = { shop: shop.name, customer: customer.name || t('repairMail.unnamedCustomer') };
   const other = side === 'staff' ? names.customer : names.shop;
-  return { ...names, other, device: deviceName(device), returnObjects: true as const };
+  return { other, device: deviceName(device), returnObjects: true as const, ...names };
 }
 
 /** For the mails that send the customer to the shop's door. */
