@@ -26,7 +26,7 @@ const MIGRATIONS = [
    );`,
 ];
 
-/** Builds that led up to 0.2.0 counted the additions as steps 3 and 4. */
+/** Builds that led up to 0.2.0 counted the additions as steps 3 and 4, so the next count is 5. */
 const MOST_STEPS_KNOWN = 4;
 
 /** These leave the database fit for 0.1.0, which a browser gets again if its server is taken back. */

@@ -13,6 +13,7 @@ import { useHistory, useRepairs } from '@/hooks/repairs/useRepairs';
 import { useThread } from '@/hooks/repairs/useThread';
 import { useQueuedBookings, useQueuedMessages } from '@/hooks/useOutbox';
 import { useShop } from '@/hooks/useShops';
+import { migrate } from '@/offline/migrations';
 import { device } from '../support/device';
 import { aMessage, aRepair } from '../support/fixtures';
 import { PAST_RELEASES } from '../support/pastReleases';
@@ -112,4 +113,15 @@ describe.each(PAST_RELEASES)('on a phone that ran $version', ({ phone, answerTo,
       }),
     );
   });
+});
+
+test('a database from the builds before 0.2.0 opens, and a later release’s does not', async () => {
+  const sqlite = await openDatabaseAsync('mendlane.db');
+  await migrate(sqlite);
+  await sqlite.execAsync('pragma user_version = 4');
+  await migrate(sqlite);
+  expect(await sqlite.getFirstAsync('pragma user_version')).toEqual({ user_version: 2 });
+
+  await sqlite.execAsync('pragma user_version = 5');
+  await expect(migrate(sqlite)).rejects.toThrow('later release');
 });

@@ -39,7 +39,7 @@ export const UNSUBSCRIBE: Scene[] = [
     name: 'unsubscribed-walk-in',
     path: linkOfAWalkIn,
     steps: (page) => button(page, 'Turn off e-mail updates').click(),
-    shows: 'We won’t e-mail you about repairs that',
+    shows: 'We won’t e-mail you about repairs that Solder & Sons enters.',
     fleeting: true,
   },
   {
