@@ -4,6 +4,7 @@ import { NETWORK_RATE_FACTOR, RATES } from '@mendlane/domain';
 import type { Services } from '../services';
 import { Allowance } from './allowance';
 import { clientNetwork } from './client-network';
+import { createPacer } from './pace';
 import { Refusal } from './refusal';
 import type { Request } from './types';
 
@@ -17,6 +18,8 @@ declare module 'fastify' {
 }
 
 const LONGEST_PAUSE_MS = 500;
+const TOO_FAST = new Refusal('rate_limited', { problem: 'too_fast', retryAfterSeconds: 1 });
+const paceRefusals = createPacer(1);
 
 export const usualRate = ({ method }: Request): Rate =>
   method === 'GET' || method === 'HEAD' ? 'reads' : 'writes';
@@ -24,7 +27,11 @@ export const usualRate = ({ method }: Request): Rate =>
 /** The pause spreads out a burst's refusals, and slows a client that asks again as soon as it hears. */
 export async function refuseForRate(): Promise<never> {
   await sleep(randomInt(LONGEST_PAUSE_MS));
-  throw new Refusal('rate_limited', { problem: 'too_fast', retryAfterSeconds: 1 });
+  // Or all the pauses that end during a stall would make the next one.
+  await new Promise<void>((resolve) => {
+    paceRefusals('any', resolve);
+  });
+  throw TOO_FAST;
 }
 
 /** Counts calls in this process's memory. Each function takes one, and tells whether there was one. */
