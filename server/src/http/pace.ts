@@ -6,7 +6,11 @@ type Handler = (request: Http2ServerRequest, response: Http2ServerResponse) => v
 
 // Unchecked, since a client that lies here gains only what it would have without pacing.
 const clientOf = (request: Http2ServerRequest) =>
-  String(request.headers.authorization ?? request.headers['x-forwarded-for'] ?? request.socket.remoteAddress);
+  String(
+    request.headers.authorization ??
+      request.headers['x-forwarded-for'] ??
+      request.socket.remoteAddress,
+  );
 
 /** Once a key has had `atOnce` starts in one turn of the event loop, the rest come one a turn. */
 export function createPacer(atOnce: number): (key: string, start: () => void) => void {

@@ -41,7 +41,8 @@ export interface Worker {
 export function startWorker(services: Services, queue: Queue): Worker {
   const { db, clock, log, closing } = services;
   const { name } = queue;
-  const running = new Set<Promise<unknown>>();
+  const unsaved = new Set<Promise<unknown>>();
+  let room = queue.jobsAtOnce;
   let looking: Promise<void> | undefined;
   let mayBeMore = false;
   let lastShop: string | null = null;
@@ -67,31 +68,38 @@ export function startWorker(services: Services, queue: Queue): Worker {
         .execute(),
     );
 
-  const runOne = (job: Job) =>
-    queue.run(services, job).then(
-      (dueAt) =>
-        dueAt
-          ? putOff(job, { dueAt, firstDueAt: dueAt, tries: 0 })
-          : saveResult(() => remove(db, job)),
-      (error: unknown) => {
-        // The error is logged and not stored with the job, since it may quote an address.
-        log.warn({ err: error, queue: name, job: job.id }, 'job failed');
-        const wait = queue.onFailure(services, job, error);
-        if (wait === null) return saveResult(() => giveUp(db, job.id, clock()));
-        return putOff(job, { dueAt: addMilliseconds(clock(), wait) });
-      },
-    );
+  const saveSuccess = (job: Job, dueAt: Date | null) =>
+    dueAt ? putOff(job, { dueAt, firstDueAt: dueAt, tries: 0 }) : saveResult(() => remove(db, job));
+
+  function saveFailure(job: Job, error: unknown) {
+    // The error is logged and not stored with the job, since it may quote an address.
+    log.warn({ err: error, queue: name, job: job.id }, 'job failed');
+    const wait = queue.onFailure(services, job, error);
+    if (wait === null) return saveResult(() => giveUp(db, job.id, clock()));
+    return putOff(job, { dueAt: addMilliseconds(clock(), wait) });
+  }
 
   function start(job: Job) {
-    const run = runOne(job)
+    room -= 1;
+    const saved = queue
+      .run(services, job)
+      .finally(() => {
+        room += 1;
+        if (mayBeMore) wake();
+      })
+      .then(
+        (dueAt) => saveSuccess(job, dueAt),
+        (error: unknown) => saveFailure(job, error),
+      )
       .catch((error: unknown) => {
         log.warn({ err: error, queue: name }, 'job result not saved');
       })
       .finally(() => {
-        running.delete(run);
+        unsaved.delete(saved);
+        // The next of its series can go now.
         wake();
       });
-    running.add(run);
+    unsaved.add(saved);
   }
 
   /** Fills all the room at once, so the busier the worker, the more jobs share each statement. */
@@ -107,7 +115,6 @@ export function startWorker(services: Services, queue: Queue): Worker {
 
   function wake() {
     mayBeMore = true;
-    const room = queue.jobsAtOnce - running.size;
     if (looking || room === 0 || closing.aborted) return;
     looking = look(room)
       .catch((error: unknown) => {
@@ -126,7 +133,7 @@ export function startWorker(services: Services, queue: Queue): Worker {
     async stop() {
       clearInterval(poll);
       await looking;
-      await Promise.all(running);
+      await Promise.all(unsaved);
     },
   };
 }

@@ -16,8 +16,7 @@ import { stillNews } from './outdated';
 import {
   findAddendum,
   findAddressedRepair,
-  findEvent,
-  findLaterEvents,
+  findEventsFrom,
   findLatestUnread,
   readSchedule,
   type AddressedRepair,
@@ -49,19 +48,19 @@ const HELD_UP_MS = 5000;
 /** The drop-off that a reminder was set for, while the device is still due then. */
 async function standingDropOff({ db, update, repair: { status, confirmedSlot: slot } }: Due) {
   if (status !== 'accepted' || !slot) return null;
-  const events = await findLaterEvents(db, update);
+  const [, ...events] = await findEventsFrom(db, update);
   if (events.some(({ confirmedSlot }) => confirmedSlot)) return null;
   return { slot, stranded: isStranded({ status, events }) };
 }
 
 const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outcome> = {
   async event({ t, db, settings, update, repair, now }) {
-    const [stored] = await findEvent(db, update);
+    const [stored, ...later] = await findEventsFrom(db, update);
     if (!stored) return null;
     // To its reader a voided entry is cancelled, whichever move closed it.
     const event = stored.cause === VOID_CAUSE ? { ...stored, to: 'cancelled' as const } : stored;
     const heldUp = now.getTime() - event.at.getTime() >= HELD_UP_MS;
-    const news = heldUp ? stillNews(event, await findLaterEvents(db, update), repair) : event;
+    const news = heldUp ? stillNews(event, later, repair) : event;
     if (!news || !isWanted(repair, subjectOf(news))) return null;
     const icalEvent = calendarFile(t, repair, news, senderAddress(settings));
     const invitation =
@@ -73,9 +72,9 @@ const WORDINGS: Record<UpdateMail['kind'], (due: Due) => Promise<Outcome> | Outc
     if (!repair.trackingUrl) return null;
     const words = t('walkInMail.link', about(t, repair));
     if (repair.status !== 'accepted') return { ...words, facts: visitFacts(repair) };
-    const events = await findLaterEvents(db, update);
-    const position = events.findLastIndex(({ confirmedSlot }) => confirmedSlot) + 1;
-    const [booked] = await findEvent(db, { repairId: repair.id, position });
+    const booked = (await findEventsFrom(db, update)).findLast(
+      ({ confirmedSlot }) => confirmedSlot,
+    );
     const icalEvent =
       booked && calendarFile(t, repair, { ...booked, at: now }, senderAddress(settings));
     return { ...words, facts: dropOffFacts(t, repair), icalEvent };

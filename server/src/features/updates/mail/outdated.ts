@@ -1,13 +1,13 @@
 import { isClosed } from '@mendlane/domain';
-import type { AddressedRepair, LaterEvent, NoticedEvent } from './queries';
+import type { AddressedRepair, NoticedEvent } from './queries';
 
 /** What is still news of an event, now that others have followed it. */
 export function stillNews(
   event: NoticedEvent,
-  later: LaterEvent[],
+  later: NoticedEvent[],
   { status, awaitingReply }: AddressedRepair,
 ): NoticedEvent | null {
-  const followedBy = (...kinds: LaterEvent['kind'][]) =>
+  const followedBy = (...kinds: NoticedEvent['kind'][]) =>
     later.some(({ kind }) => kinds.includes(kind));
   const unless = (outdated: boolean) => (outdated ? null : event);
   const finished = followedBy('move') && (status === 'ready' || isClosed(status));

@@ -9,7 +9,6 @@ import type { UpdateMail } from './jobs';
 import { isUnreadMessage } from './unread-sql';
 
 type Origin = Pick<UpdateMail, 'repairId' | 'position'>;
-const ORIGIN = { repairId: 'uuid', position: 'integer' } as const;
 
 /** Nothing, unless the person still wants mail and still has the repair. */
 export const findAddressedRepair = prepareLookup(
@@ -56,28 +55,20 @@ export type AddressedRepair = Awaited<ReturnType<typeof findAddressedRepair>>[nu
   trackingUrl?: string;
 };
 
-export const findEvent = prepareLookup(ORIGIN, (db, { repairId, position }: Placeholders<Origin>) =>
-  db
-    .selectFrom('statusEvents')
-    .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
-    .select(['cause', 'detail', 'byName', 'byRole', 'at'])
-    .select(dateText('readyBy').as('readyBy'))
-    .where('repairId', '=', repairId)
-    .where('position', '=', position),
-);
-export type NoticedEvent = Awaited<ReturnType<typeof findEvent>>[number];
-
-export const findLaterEvents = prepareLookup(
-  ORIGIN,
+/** The event at a position, and then those after it. */
+export const findEventsFrom = prepareLookup(
+  { repairId: 'uuid', position: 'integer' },
   (db, { repairId, position }: Placeholders<Origin>) =>
     db
       .selectFrom('statusEvents')
-      .select(['kind', 'confirmedSlot', 'estimateMinor', 'readyBy'])
+      .select(['position', 'kind', 'from', 'to', 'note', 'confirmedSlot', 'estimateMinor'])
+      .select(['cause', 'detail', 'byName', 'byRole', 'at'])
+      .select(dateText('readyBy').as('readyBy'))
       .where('repairId', '=', repairId)
-      .where('position', '>', position)
+      .where('position', '>=', position)
       .orderBy('position'),
 );
-export type LaterEvent = Awaited<ReturnType<typeof findLaterEvents>>[number];
+export type NoticedEvent = Awaited<ReturnType<typeof findEventsFrom>>[number];
 
 export const findAddendum = (db: Db, { repairId, position }: Origin) =>
   db
