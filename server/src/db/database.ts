@@ -6,6 +6,7 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
   type Driver,
+  type PostgresPoolClient,
   type Transaction,
 } from 'kysely';
 import type pg from 'pg';
@@ -40,10 +41,34 @@ export const kyselyWith = (driver: Driver): Db =>
     },
   });
 
+/**
+ * With the driver's own promise, V8 keeps every result until its next full collection, because the
+ * closure that the driver stores is made in the old generation.
+ */
+export const ask = (client: pg.ClientBase, statement: pg.QueryConfig | string, values: unknown[]) =>
+  new Promise<pg.QueryResult>((resolve, reject) => {
+    client.query(statement as string, values, (error: Error | null, result) => {
+      if (error) reject(error);
+      else resolve(result);
+    });
+  });
+
+async function connectForKysely(pool: Connections): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  const query = (text: string, values: unknown[]): unknown => ask(client, text, values);
+  return {
+    query: query as PostgresPoolClient['query'],
+    release: () => {
+      client.release();
+    },
+  };
+}
+
 const pools = new WeakMap<Db, Connections>();
 
 export function createDatabase(pool: Connections): Db {
-  const db = kyselyWith(new PostgresDriver({ pool }));
+  const forKysely = { connect: () => connectForKysely(pool), end: () => pool.end() };
+  const db = kyselyWith(new PostgresDriver({ pool: forKysely }));
   pools.set(db, pool);
   return db;
 }

@@ -8,7 +8,7 @@ import {
   type RawBuilder,
 } from 'kysely';
 import type pg from 'pg';
-import { kyselyWith, withClient, type Db, type Trx } from './database';
+import { ask, kyselyWith, withClient, type Db, type Trx } from './database';
 import { camelCase } from './plugins';
 
 /** Stands for the values that a statement is given each time it runs. */
@@ -61,7 +61,7 @@ export function prepare<Params extends object, Row>(build: Build<Params, Row>) {
     if (db.isTransaction) {
       return (await db.executeQuery<Row>(CompiledQuery.raw(statement.text, values))).rows;
     }
-    return rowsOf(await withClient(db, (client) => client.query(statement, values))) as Row[];
+    return rowsOf(await withClient(db, (client) => ask(client, statement, values))) as Row[];
   };
 }
 
