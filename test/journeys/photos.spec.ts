@@ -8,11 +8,11 @@ import { button, confirmSheet, shown } from '../support/steps';
 const plain = (width: number, height: number, background: string) =>
   sharp({ create: { width, height, channels: 4, background } });
 
-const PORTRAIT = {
+const takePortrait = async () => ({
   name: 'on-its-side.jpg',
   mimeType: 'image/jpeg',
   buffer: await plain(6000, 4500, 'teal').withMetadata({ orientation: 6 }).jpeg().toBuffer(),
-};
+});
 const SCREENSHOT = {
   name: 'screenshot.png',
   mimeType: 'image/png',
@@ -22,7 +22,7 @@ const NOTES = { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('
 
 const topDialog = (page: Page) => page.getByRole('dialog').last();
 
-async function attach(page: Page, files: (typeof NOTES | typeof PORTRAIT)[]) {
+async function attach(page: Page, files: (typeof NOTES)[]) {
   const chooser = page.waitForEvent('filechooser');
   await topDialog(page).getByRole('button', { name: 'Add a photo' }).click();
   await (await chooser).setFiles(files);
@@ -52,7 +52,8 @@ test('intake photos reach the record upright and resized, and leave with the ses
     await button(staff, 'Check in').click();
     await attach(staff, [NOTES]);
     await expect(shown(staff, /can’t be read as a photo/)).toBeVisible();
-    await attach(staff, [PORTRAIT, { ...PORTRAIT, buffer: NOTES.buffer }, SCREENSHOT]);
+    const portrait = await takePortrait();
+    await attach(staff, [portrait, { ...portrait, buffer: NOTES.buffer }, SCREENSHOT]);
     await expect(shown(staff, '2 of 4')).toBeVisible();
     await expect(shown(staff, /can’t be read as a photo/)).toBeVisible();
     await confirmSheet(staff, 'Check in');

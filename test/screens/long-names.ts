@@ -28,6 +28,7 @@ const NAMES = `select * from (
 /** Swaps each name in the page's text for the longest of its kind, until the result is called. */
 export async function lengthenNames(page: Page, { stack }: World): Promise<() => Promise<void>> {
   const names = await stack.sql<{ text: string; kind: keyof typeof LONGEST }>(NAMES);
+  const written = await page.evaluate(() => document.body.textContent);
   const changed = await page.evaluateHandle(
     (swaps) => {
       const originals = new Map<Text, string>();
@@ -41,7 +42,7 @@ export async function lengthenNames(page: Page, { stack }: World): Promise<() =>
       }
       return originals;
     },
-    names.map(({ text, kind }) => [text, LONGEST[kind]] as const),
+    names.filter(({ text }) => written.includes(text)).map(({ text, kind }) => [text, LONGEST[kind]] as const),
   );
   return () =>
     changed.evaluate((originals) => originals.forEach((text, node) => (node.data = text)));

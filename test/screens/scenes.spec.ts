@@ -22,15 +22,15 @@ async function expectAccessible(page: Page, name: string) {
 }
 
 const expectTextFits = (page: Page, world: World, name: string) =>
-  inEachTightLayout(page, world, (layout) =>
-    expect
+  inEachTightLayout(page, world, async (layout) => {
+    const spills = () => settle(page).then(() => findSpills(page));
+    // A slow machine may need longer for one look than a spill is given to go away.
+    if ((await spills()).length === 0) return;
+    await expect
       .configure({ soft: true })
-      .poll(() => settle(page).then(() => findSpills(page)), {
-        message: `${name}, ${layout}`,
-        timeout: 2000,
-      })
-      .toEqual([]),
-  );
+      .poll(spills, { message: `${name}, ${layout}`, timeout: 2000 })
+      .toEqual([]);
+  });
 
 /** Comes by the scene's way in where it has one, then goes back and forward in the browser. */
 async function arrive(page: Page, world: World, scene: Scene) {
@@ -88,9 +88,17 @@ for (const scene of SCENES) {
   });
 }
 
-test('text that outgrows its box is noticed', async ({ world, pageFor }) => {
+test('text that outgrows its box or is too faint is noticed', async ({ world, pageFor }) => {
   const page = await pageFor({ path: 'welcome' });
   await page.goto(await urlOf(world, 'welcome'));
   await shown(page, 'Find a shop').evaluate((text) => (text.style.minWidth = '500px'));
   expect(await findSpills(page)).toContain('Find a shop');
+
+  await shown(page, 'Find a shop').evaluate((text) => (text.style.cssText = 'opacity: 0.3'));
+  await finishLoading(page);
+  for (const rules of [undefined, COLOUR_RULES]) {
+    expect(await findAccessFaults(page, rules)).toEqual([
+      expect.stringMatching(/^color-contrast.*Find a shop/s),
+    ]);
+  }
 });

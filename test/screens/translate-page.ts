@@ -29,12 +29,20 @@ const SENTENCES = (await allWordsIn('en'))
 
 const WORDS = { de: new Map(await allWordsIn('de')), ja: new Map(await allWordsIn('ja')) };
 
+const fitted = new Map<string, typeof SENTENCES>();
+
+/** The sentences that a text may be. Each text comes again for every sheet and language. */
+function sentencesFitting(text: string) {
+  const fitting =
+    fitted.get(text) ??
+    SENTENCES.filter(({ start, pattern }) => text.startsWith(start) && pattern.test(text));
+  fitted.set(text, fitting);
+  return fitting;
+}
+
 /** Where several keys have the same English, the longest translation stands for all. */
 function translate(text: string, words: Map<string, string>, source: string) {
-  const fitting = SENTENCES.filter(
-    ({ key, start, pattern }) =>
-      text.startsWith(start) && key.startsWith(source) && pattern.test(text),
-  );
+  const fitting = sentencesFitting(text).filter(({ key }) => key.startsWith(source));
   const [to] = fitting
     .filter(({ own }) => own === fitting[0]?.own)
     .flatMap(({ key, pattern, slots }) => {

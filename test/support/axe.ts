@@ -1,17 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 
 declare const window: { axe?: typeof axe };
+
+const SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 /** The rules whose verdict a colour scheme can change. */
 export const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
-/** Loads axe once a page, since loading it costs more than running it. */
+/** As a script, whose compiled code serves later pages too. `page.evaluate` would compile it anew. */
+async function loadAxe(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Runtime.evaluate', { expression: SOURCE });
+}
+
 export async function findAccessFaults(page: Page, onlyRules?: string[]): Promise<string[]> {
-  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  if (await page.evaluate(() => !window.axe)) await loadAxe(page);
   return page.evaluate(async (runOnly) => {
     if (!window.axe) throw new Error('The page was replaced while axe was loading.');
-    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+    // A fault is named by its markup, so axe need not find a selector for each element.
+    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'], selectors: false });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
     );

@@ -1,45 +1,48 @@
-import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
-import { clockShiftMs } from '../../dev/clock-shift';
-import { shiftDate } from '../../dev/shifted-date.js';
+import type { BrowserContext, BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
+import { globSync } from 'tinyglobby';
+import { inRoot } from '../../scripts/paths';
+import { prepareContext } from './prepare-context';
 
 // It has the app's headers, so it shares the app's process, and it runs nothing.
 const RESTING_PLACE = './metadata.json';
+// Or each start would unpack the app again. New browsers still ask for it compressed.
+const UNCOMPRESSED = { 'accept-encoding': 'identity' };
 
-/** A browser that has never been used, at the set time. */
-export async function createContext(browser: Browser, options?: BrowserContextOptions) {
-  const context = await browser.newContext(options);
-  await context.addInitScript(shiftDate, clockShiftMs());
-  // With no window, Chromium ends a page that asks for the print dialog. So the app must save.
-  await context.addInitScript(() =>
-    Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }),
-  );
-  return context;
+/** A tab that stays open, since the app's process and compiled code would end with its last one. */
+interface Keeper {
+  page: Page;
+  devtools: CDPSession;
+  /** It and the blank tab that a browser starts with. */
+  idleTabs: Page[];
 }
 
-/** `page.clock` changes a whole browser for good. */
-const hasRealTimers = (tab: Page) =>
-  tab.evaluate(() => String(setTimeout).includes('[native code]'));
+/** While one copy of a module is held, each worker that loads it shares its machine code. */
+const holdSqlite = (page: Page) =>
+  page.evaluateHandle(
+    (files) => Promise.all(files.map((file) => WebAssembly.compileStreaming(fetch(file)))),
+    globSync('**/*.wasm', { cwd: inRoot('dist/web') }),
+  );
 
-/** Leaves a browser online with that new tab alone, and no data, permission, position or route. */
-async function wipeAround(tab: Page) {
-  const context = tab.context();
-  const used = context.pages().filter((page) => page !== tab);
-  // Or an app that was offline would send what it has queued.
-  await Promise.all(used.map((page) => page.route('**', (route) => route.abort())));
-  await context.setOffline(false);
-  // The process would end with its last tab, so the new one joins it first.
-  await tab.goto(RESTING_PLACE);
-  await Promise.all(used.map((page) => page.close()));
-  const devtools = await context.newCDPSession(tab);
-  const { origin } = new URL(tab.url());
+/** `page.clock` changes a whole browser for good. */
+const hasRealTimers = ({ page }: Keeper) =>
+  page.evaluate(() => String(setTimeout).includes('[native code]'));
+
+/** Leaves a browser online with its idle tabs alone, and no data, permission, position or route. */
+async function wipe({ page, devtools, idleTabs }: Keeper) {
+  const context = page.context();
+  const used = context.pages().filter((tab) => !idleTabs.includes(tab));
+  // First, or an app that was offline would send what it has queued.
+  await Promise.all(used.map((tab) => tab.close()));
+  const { origin } = new URL(page.url());
   await Promise.all([
+    // This follows whatever a closing tab has yet to write.
+    page.evaluate(() => localStorage.clear()),
+    devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' }),
+    context.setOffline(false),
     context.unrouteAll({ behavior: 'ignoreErrors' }),
     context.clearPermissions(),
     context.setGeolocation(null),
-    devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' }),
-    devtools.send('Page.resetNavigationHistory'),
   ]);
-  await devtools.detach();
 }
 
 /**
@@ -47,23 +50,52 @@ async function wipeAround(tab: Page) {
  * files and compiled code, which are half the cost of a short test.
  */
 export class BrowserPool {
-  private readonly resting: Page[] = [];
+  private readonly keepers = new Map<BrowserContext, Keeper>();
+  private readonly resting: Keeper[] = [];
 
-  constructor(private readonly browser: Browser) {}
+  constructor(
+    private readonly chromium: BrowserType,
+    private readonly options: LaunchOptions,
+  ) {}
 
-  /** Gives its only tab, which is at the app's origin. */
+  /** Gives a blank tab at the app's origin. */
   async lend(): Promise<Page> {
-    const rested = this.resting.pop();
-    if (rested) return rested;
-    const tab = await (await createContext(this.browser)).newPage();
-    await tab.goto(RESTING_PLACE);
+    const { page } = this.resting.pop() ?? (await this.launch());
+    // Unlike `newPage`, this starts no process.
+    const [tab] = await Promise.all([
+      page.waitForEvent('popup'),
+      page.evaluate('void (window.open().opener = null)'),
+    ]);
     return tab;
   }
 
   async takeBack(context: BrowserContext): Promise<void> {
-    const tab = await context.newPage();
-    if (!(await hasRealTimers(tab))) return context.close();
-    await wipeAround(tab);
-    this.resting.push(tab);
+    const keeper = this.keepers.get(context);
+    if (!keeper || !(await hasRealTimers(keeper))) return this.discard(context);
+    await wipe(keeper);
+    this.resting.push(keeper);
+  }
+
+  /** Playwright describes a failed test's first tab as its browser closes, so the idle ones go first. */
+  async discard(context: BrowserContext): Promise<void> {
+    for (const tab of this.keepers.get(context)?.idleTabs ?? []) await tab.close();
+    this.keepers.delete(context);
+    await context.close();
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([...this.keepers.keys()].map((context) => context.close()));
+  }
+
+  /** With a temporary profile on disk, where SQLite's files cost far less than in a private window. */
+  private async launch(): Promise<Keeper> {
+    const options = { ...this.options, extraHTTPHeaders: UNCOMPRESSED };
+    const context = await prepareContext(await this.chromium.launchPersistentContext('', options));
+    const page = await context.newPage();
+    await page.goto(RESTING_PLACE);
+    await holdSqlite(page);
+    const keeper = { page, devtools: await context.newCDPSession(page), idleTabs: context.pages() };
+    this.keepers.set(context, keeper);
+    return keeper;
   }
 }

@@ -11,9 +11,10 @@ import type { Person } from '../../dev/accounts';
 import { findTestBrowser } from '../../scripts/chromium';
 import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
-import { BrowserPool, createContext } from './browser-pool';
+import { BrowserPool } from './browser-pool';
 import { CHEAPER_PAGES } from './cheaper-pages';
 import { createGiven } from './given';
+import { prepareContext } from './prepare-context';
 import { breakServer, FAULT_LOGS } from './server-faults';
 import { startStack, type Stack } from './stack';
 import { applyOptions, areUndoable, type TabOptions } from './tab-options';
@@ -24,7 +25,7 @@ interface Fixtures {
   breakServer: typeof breakServer;
   /** A browser that has never been used, at the set time and with its errors watched. */
   newContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
-  /** A browser's only tab: a wiped one from the pool, unless an option cannot be undone. */
+  /** A tab in a browser of its own: a wiped one from the pool, unless an option cannot be undone. */
   newTab: (options?: TabOptions) => Promise<Page>;
   /** Opens the app in a browser of that person's own, or signed out. `path` is under /app/. */
   open: (person?: Person | null, options?: TabOptions & { path?: string }) => Promise<Page>;
@@ -80,12 +81,19 @@ export const test = base.extend<
     await use(breakServer);
   },
 
-  pool: [({ browser }, use) => use(new BrowserPool(browser)), { scope: 'worker' }],
+  pool: [
+    async ({ playwright, launchOptions }, use) => {
+      const pool = new BrowserPool(playwright.chromium, launchOptions);
+      await use(pool);
+      await pool.close();
+    },
+    { scope: 'worker' },
+  ],
 
   async newContext({ browser, browserErrors }, use) {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
-      const context = await createContext(browser, options);
+      const context = await prepareContext(await browser.newContext(options));
       contexts.push(context);
       browserErrors.watch(context);
       return context;
@@ -102,11 +110,10 @@ export const test = base.extend<
       await applyOptions(tab, options);
       return tab;
     });
-    // Playwright describes a failed test's page as its browser closes.
     const failed = testInfo.status !== testInfo.expectedStatus;
     for (const stopWatching of lent.values()) stopWatching();
     await Promise.all(
-      [...lent.keys()].map((used) => (failed ? used.close() : pool.takeBack(used))),
+      [...lent.keys()].map((used) => (failed ? pool.discard(used) : pool.takeBack(used))),
     );
   },
 
