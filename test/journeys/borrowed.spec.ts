@@ -11,23 +11,10 @@ import {
   field,
   shown,
 } from '../support/steps';
+import { onComputer } from '../support/stored';
 
 const ISSUE = 'It will not charge from either port.';
 const choice = (page: Page) => page.getByRole('switch', { name: 'This isn’t my computer' });
-
-/** All that the site has stored on the computer, as text: local storage, cached names and files. */
-const onComputer = (page: Page) =>
-  page.evaluate<string>(`(async () => {
-    const found = [JSON.stringify({ ...localStorage })];
-    for (const name of await caches.keys())
-      found.push(...(await (await caches.open(name)).keys()).map(({ url }) => url));
-    async function read(folder) {
-      for await (const entry of folder.values())
-        entry.kind === 'file' ? found.push(await (await entry.getFile()).text()) : await read(entry);
-    }
-    await read(await navigator.storage.getDirectory());
-    return found.join();
-  })()`);
 
 test('a booking on a borrowed computer outlasts reloads, and nothing outlasts the tab', async ({
   given,

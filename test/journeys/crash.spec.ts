@@ -1,3 +1,4 @@
+import { BEFORE_START } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 
 test('a screen that always crashes offers a way back, and a reload does not return to it', async ({
@@ -9,7 +10,7 @@ test('a screen that always crashes offers a way back, and a reload does not retu
   const shop = await given.shop();
   const customer = await given.customer();
   await given.repair({ customer, shop, status: 'collected' });
-  const page = await open(customer);
+  const page = await open(customer, { path: BEFORE_START });
   // History formats its count of repairs.
   await page.addInitScript(() => {
     Number.prototype.toLocaleString = () => {

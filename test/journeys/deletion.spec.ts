@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { button, confirmDeletion, field, shown } from '../support/steps';
+import { button, confirmDeletion, field, repairsHaveArrived, shown } from '../support/steps';
 
 const CHANGED = 'Something has just changed';
 const DELETING = /^POST \/me\/deletion/;
@@ -51,6 +51,7 @@ test('an owner whose heir leaves meanwhile learns that the shop would close', as
   await expect(shown(page, 'Its phone number is also yours')).toBeVisible();
   await reachLastStep(page);
 
+  await repairsHaveArrived(page);
   await heir.post('/me/deletion');
   await expect(shown(page, CHANGED)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -2,6 +2,7 @@ import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { bookLaptop, button, confirmSheet, control, field, shown } from '../support/steps';
+import { expectStored } from '../support/stored';
 
 async function submitPrefilled(page: Page) {
   await button(page, 'Next').click();
@@ -31,6 +32,7 @@ test('a device is added, edited, read without the server, and removed', async ({
   await field(page, 'Serial number').fill('R52T');
   await confirmSheet(page, 'Save');
 
+  await expectStored(page, 'R52T');
   browserErrors.allow(/ERR_/);
   await page.route('**/devices?*', (route) => route.abort());
   await page.reload();

@@ -28,7 +28,7 @@ const returnToApp = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 async function expireAndSignIn(page: Page, stack: Stack, email: string) {
-  await stack.sql('truncate sessions, rate_counts, sign_in_codes');
+  await stack.sql('delete from sessions; delete from rate_counts; delete from sign_in_codes');
   await returnToApp(page);
   await expectSignedOut(page);
   await page.goto('./sign-in');

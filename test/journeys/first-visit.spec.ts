@@ -1,3 +1,4 @@
+import { BEFORE_START } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { appIsLoaded, button, control, enterLaptop, field, shown } from '../support/steps';
 
@@ -60,11 +61,11 @@ test('a booking submitted before SQLite has loaded waits for it, and arrives onc
   open,
 }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
-  const page = await open(customer, { path: `shops/${shop.id}` });
+  const page = await open(customer, { path: BEFORE_START });
   let letThrough = () => {};
   const held = new Promise<void>((resolve) => (letThrough = resolve));
   await page.context().route('**/*.wasm', (route) => held.then(() => route.continue()));
-  await page.reload();
+  await page.goto(`shops/${shop.id}`);
 
   await enterLaptop(page);
   await field(page, 'Describe the problem').fill('The hinge has snapped.');
@@ -85,7 +86,7 @@ test('SQLite that failed to download is fetched again, and saves what came meanw
   browserErrors.allow(/net::ERR_FAILED/);
   const [customer, shop] = [await given.customer(), await given.shop()];
   const { id } = await given.repair({ customer, shop, status: 'info_needed' });
-  const page = await open(customer, { path: 'metadata.json' });
+  const page = await open(customer, { path: BEFORE_START });
   await page.route('**/worker-*.js', (route) => route.abort());
   await page.goto(new URL(`repairs/${id}`, page.url()).href);
   await expect(control(page, 'list', 'Messages')).toContainText('near any liquid');

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
@@ -14,6 +13,7 @@ import {
   openTab,
   shown,
 } from '../support/steps';
+import { expectStored } from '../support/stored';
 
 type Given = ReturnType<typeof createGiven>;
 
@@ -95,21 +95,16 @@ test('a record never opened is found and read offline', async ({ given, open, br
   await collected(given, { customer, shop, device: PHONE });
   await given.repair({ customer, shop, status: 'cancelled' });
   const page = await open(customer, { path: 'history' });
+  await expect(cards(page)).toHaveCount(2);
+  await expectStored(page, 'The part has arrived.');
 
-  // A browser fetches the app itself on a restart, so only the API is cut off. Nothing on screen
-  // tells when the cache has been written, so each try gives it longer before the restart.
-  let tries = 0;
-  await expect(async () => {
-    if (tries++ > 0) await page.unrouteAll().then(() => page.reload());
-    await expect(cards(page)).toHaveCount(2);
-    await sleep(tries * 1000);
-    await page.route(
-      ({ pathname }) => !pathname.startsWith('/app/'),
-      (route) => route.abort(),
-    );
-    await page.reload();
-    await expect(cards(page)).toHaveCount(2, { timeout: tries * 5000 });
-  }).toPass();
+  // A browser fetches the app itself on a restart, so only the API is cut off.
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(cards(page)).toHaveCount(2);
   await goOffline(page);
 
   await search(page).fill('x9k1q');

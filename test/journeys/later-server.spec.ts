@@ -1,4 +1,5 @@
 import type { Feed } from '@mendlane/domain';
+import { BEFORE_START } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { outdateApp } from '../support/later-server';
 import { button, field, goOffline, shown } from '../support/steps';
@@ -51,11 +52,11 @@ test('a feed with unknown kinds is shown in neutral words', async ({ given, open
     device: { ...device, kind: 'drone' },
     events: [...events, { ...events.at(-1), id, kind: 'part_ordered', confirmedSlot: null }],
   }));
-  const page = await open(customer, { path: `repairs/${id}` });
+  const page = await open(customer, { path: BEFORE_START });
   await page.route('**/repairs?*', (route) => route.fulfill({ json: { ...feed, items } }), {
     times: 2,
   });
-  await page.reload();
+  await page.goto(`repairs/${id}`);
   await expect(shown(page, 'Repair updated')).toBeVisible();
   await expect(shown(page, 'Another kind')).toBeVisible();
 });

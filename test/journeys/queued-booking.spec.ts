@@ -3,16 +3,7 @@ import type { Page } from '@playwright/test';
 import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { setPageTime } from '../support/page-time';
-import {
-  button,
-  confirmSheet,
-  control,
-  enterLaptop,
-  field,
-  goOffline,
-  openTab,
-  shown,
-} from '../support/steps';
+import { button, confirmSheet, control, enterLaptop, field, goOffline, openTab, repairsHaveArrived, shown } from '../support/steps';
 
 const ISSUE = 'It will not charge from either port.';
 
@@ -95,6 +86,7 @@ test('a pending booking counts towards the limit', async ({ given, open }) => {
   const [customer, shop] = [await given.customer(), await given.shop()];
   for (let held = 1; held < LIMITS.activeRepairs; held++) await given.repair({ customer, shop });
   const page = await open(customer);
+  await repairsHaveArrived(page);
   await button(page, /Copper Trace Repair/)
     .last()
     .click();

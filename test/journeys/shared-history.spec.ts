@@ -9,6 +9,7 @@ import {
   field,
   shown,
 } from '../support/steps';
+import { expectStored } from '../support/stored';
 
 test('an owner puts a device’s history in order and shares it, and a buyer checks it', async ({
   given,
@@ -70,6 +71,7 @@ test('an owner puts a device’s history in order and shares it, and a buyer che
     await confirmSheet(page, 'Save');
     await expect(shown(page, /A shop in Lisbon/)).toBeVisible();
 
+    await expectStored(page, 'A shop in Lisbon');
     browserErrors.allow(/ERR_|status of 404/);
     await page.route(/\/(added-repairs|photos)/, (route) => route.abort());
     await page.reload();

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { button, field, openTab, shown } from '../support/steps';
+import { button, field, openTab, repairsHaveArrived, shown } from '../support/steps';
 
 const CHECK = 'Check the shop’s name and phone';
 
@@ -13,6 +13,7 @@ test('a new owner is told in the open app, and checks the name and phone', async
   const [page, founder] = [await open(heir), await open(shop.owner, { path: 'shop' })];
   await expect(button(founder, /^Opening hours/)).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
+  await Promise.all([page, founder].map(repairsHaveArrived));
 
   await shop.owner.post(`/shops/${shop.id}/owner`, { userId: heir.user.id });
   await shown(page, 'You’re now the owner').click();
@@ -44,6 +45,7 @@ test('the owner hears of a join at once, and of a leave once the server is back'
   const [counter, phone] = [await open(shop.owner), await open(shop.owner, { path: 'shop' })];
   const shopTab = counter.getByRole('tab', { name: 'Shop' });
   await expect(shopTab).toBeVisible();
+  await Promise.all([counter, phone].map(repairsHaveArrived));
   const priya = await given.technician(shop);
   await expect(shopTab).toContainText('1');
   await button(phone, 'Dismiss: Priya Nair has joined').click();

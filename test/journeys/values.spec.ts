@@ -1,5 +1,6 @@
 import { DAY_MS, LIMITS, ZONE_RULES_HEADER, zoneRules, type Repair } from '@mendlane/domain';
 import { readHours } from '../../dev/sample/shops/hours';
+import { BEFORE_START } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import {
   button,
@@ -36,7 +37,7 @@ test('slots follow the server’s zone rules, and not the browser’s or the app
   const hours = readHours('mon-sun 09:00-17:00');
   const shop = await given.shop({ timezone: 'America/Vancouver', hours });
   const customer = await given.customer();
-  const page = await open(customer, { path: `shops/${shop.id}`, timezoneId: 'America/Vancouver' });
+  const page = await open(customer, { path: BEFORE_START, timezoneId: 'America/Vancouver' });
   const stale = {
     version: '2025c',
     zones: [
@@ -49,7 +50,7 @@ test('slots follow the server’s zone rules, and not the browser’s or the app
     JSON.stringify(stale),
   );
   const fetched = page.waitForResponse('**/time-zones');
-  await page.reload();
+  await page.goto(`shops/${shop.id}`);
   expect((await fetched).headers()[ZONE_RULES_HEADER]).toBe(zoneRules().version);
 
   await enterLaptop(page);

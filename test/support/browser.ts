@@ -15,6 +15,9 @@ export const PHONE_BROWSER = {
 
 export const WITH_MOTION = { reducedMotion: 'no-preference' } as const;
 
+/** A path for `open` that starts no app, so that a test can prepare the page first. */
+export const BEFORE_START = 'metadata.json';
+
 /** Chromium accepts the stack's one key, and checks every other certificate as usual. */
 export const launchOptionsFor = ({ tls }: Stack) => ({
   executablePath: findChromium(),

@@ -75,9 +75,11 @@ async function repair(wanted: RepairWanted): Promise<Repair> {
   });
 }
 
+// Counted across tests, so that no late mail of one goes to someone in the next.
+let people = 0;
+
 /** Sets a test's scene through the API. */
 export function createGiven(stack: Stack) {
-  let people = 0;
   const person = (role: Role, name: string) => (profile?: Partial<Profile>) =>
     signUp(stack, { role, name, email: `${role}${++people}@mendlane.test`, ...profile });
   const staff = person('staff', 'Daniel Okafor');
