@@ -26,6 +26,5 @@ export default defineConfig({
     // With no graphics card, frames are dear. A test that is about motion asks for it.
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
-    screenshot: 'only-on-failure',
   },
 });

@@ -77,7 +77,7 @@ export async function startMailCatcher(options: CatcherOptions): Promise<MailCat
     },
     onData(stream, session, done) {
       answerAfter(async () => {
-        const parsed = await simpleParser(stream);
+        const parsed = await simpleParser(stream, { skipTextToHtml: true });
         for (const { address } of session.envelope.rcptTo) await keep(address, parsed);
       }, done);
     },

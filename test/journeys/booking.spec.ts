@@ -1,5 +1,6 @@
 import { DAY_MS, type Repair } from '@mendlane/domain';
 import type { Page } from '@playwright/test';
+import { pictureOf } from '../support/drawing';
 import { expect, test } from '../support/fixtures';
 import { setPageTime } from '../support/page-time';
 import { button, confirmSheet, control, enterLaptop, field, shown } from '../support/steps';
@@ -59,7 +60,7 @@ test('a declined request goes to another shop with its device, issue and photo',
   const page = await open(customer, { path: `shops/${shop.id}` });
   await enterLaptop(page);
   await field(page, 'Describe the problem').fill('The hinge has snapped.');
-  const buffer = await page.screenshot();
+  const buffer = await pictureOf(page);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
   await (await chooser).setFiles({ name: 'hinge.png', mimeType: 'image/png', buffer });

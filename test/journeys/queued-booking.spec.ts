@@ -3,7 +3,17 @@ import type { Page } from '@playwright/test';
 import { WITH_MOTION } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import { setPageTime } from '../support/page-time';
-import { button, confirmSheet, control, enterLaptop, field, goOffline, openTab, repairsHaveArrived, shown } from '../support/steps';
+import {
+  button,
+  confirmSheet,
+  control,
+  enterLaptop,
+  field,
+  goOffline,
+  openTab,
+  repairsHaveArrived,
+  shown,
+} from '../support/steps';
 
 const ISSUE = 'It will not charge from either port.';
 

@@ -42,7 +42,9 @@ export async function lengthenNames(page: Page, { stack }: World): Promise<() =>
       }
       return originals;
     },
-    names.filter(({ text }) => written.includes(text)).map(({ text, kind }) => [text, LONGEST[kind]] as const),
+    names
+      .filter(({ text }) => written.includes(text))
+      .map(({ text, kind }) => [text, LONGEST[kind]] as const),
   );
   return () =>
     changed.evaluate((originals) => originals.forEach((text, node) => (node.data = text)));

@@ -18,8 +18,7 @@ export async function contextFor(world: World, { who, near }: Visit): Promise<Ta
 }
 
 /** Not by `expect`, which describes the whole page at each try. */
-export const expectText = (page: Page, text: Name) =>
-  shown(page, text).first().waitFor();
+export const expectText = (page: Page, text: Name) => shown(page, text).first().waitFor();
 
 /** The button or tab that a scene's `from` names. */
 export const wayIn = (page: Page, name: Name) =>

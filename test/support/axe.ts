@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import type axe from 'axe-core';
+import { whileDrawn } from './drawing';
 
 declare const window: { axe?: typeof axe };
 
@@ -16,14 +17,21 @@ async function loadAxe(page: Page) {
   await devtools.send('Runtime.evaluate', { expression: SOURCE });
 }
 
-export async function findAccessFaults(page: Page, onlyRules?: string[]): Promise<string[]> {
-  if (await page.evaluate(() => !window.axe)) await loadAxe(page);
-  return page.evaluate(async (runOnly) => {
+const runAxe = (page: Page, onlyRules?: string[]) =>
+  page.evaluate(async (runOnly) => {
     if (!window.axe) throw new Error('The page was replaced while axe was loading.');
     // A fault is named by its markup, so axe need not find a selector for each element.
-    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'], selectors: false });
+    const { violations } = await window.axe.run({
+      runOnly,
+      resultTypes: ['violations'],
+      selectors: false,
+    });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
     );
   }, onlyRules);
+
+export async function findAccessFaults(page: Page, onlyRules?: string[]): Promise<string[]> {
+  if (await page.evaluate(() => !window.axe)) await loadAxe(page);
+  return whileDrawn(page, () => runAxe(page, onlyRules));
 }

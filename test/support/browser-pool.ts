@@ -1,10 +1,15 @@
-import type { BrowserContext, BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
+import type {
+  BrowserContext,
+  BrowserType,
+  CDPSession,
+  LaunchOptions,
+  Page,
+} from '@playwright/test';
 import { globSync } from 'tinyglobby';
 import { inRoot } from '../../scripts/paths';
+import { BEFORE_START } from './browser';
 import { prepareContext } from './prepare-context';
 
-// It has the app's headers, so it shares the app's process, and it runs nothing.
-const RESTING_PLACE = './metadata.json';
 // Or each start would unpack the app again. New browsers still ask for it compressed.
 const UNCOMPRESSED = { 'accept-encoding': 'identity' };
 
@@ -71,16 +76,14 @@ export class BrowserPool {
 
   async takeBack(context: BrowserContext): Promise<void> {
     const keeper = this.keepers.get(context);
-    if (!keeper || !(await hasRealTimers(keeper))) return this.discard(context);
+    if (!keeper || !(await hasRealTimers(keeper))) return context.close();
     await wipe(keeper);
     this.resting.push(keeper);
   }
 
-  /** Playwright describes a failed test's first tab as its browser closes, so the idle ones go first. */
-  async discard(context: BrowserContext): Promise<void> {
+  /** Leaves a browser with its test's tabs alone, never to be lent again. */
+  async giveUp(context: BrowserContext): Promise<void> {
     for (const tab of this.keepers.get(context)?.idleTabs ?? []) await tab.close();
-    this.keepers.delete(context);
-    await context.close();
   }
 
   async close(): Promise<void> {
@@ -92,7 +95,8 @@ export class BrowserPool {
     const options = { ...this.options, extraHTTPHeaders: UNCOMPRESSED };
     const context = await prepareContext(await this.chromium.launchPersistentContext('', options));
     const page = await context.newPage();
-    await page.goto(RESTING_PLACE);
+    // It has the app's headers, so it shares the app's process.
+    await page.goto(BEFORE_START);
     await holdSqlite(page);
     const keeper = { page, devtools: await context.newCDPSession(page), idleTabs: context.pages() };
     this.keepers.set(context, keeper);

@@ -6,6 +6,7 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
+  type TestInfo,
 } from '@playwright/test';
 import type { Person } from '../../dev/accounts';
 import { findTestBrowser } from '../../scripts/chromium';
@@ -13,6 +14,7 @@ import { launchOptionsFor, storedSession } from './browser';
 import { BrowserErrors } from './browser-errors';
 import { BrowserPool } from './browser-pool';
 import { CHEAPER_PAGES } from './cheaper-pages';
+import { pictureOf, stopDrawing } from './drawing';
 import { createGiven } from './given';
 import { prepareContext } from './prepare-context';
 import { breakServer, FAULT_LOGS } from './server-faults';
@@ -20,6 +22,8 @@ import { startStack, type Stack } from './stack';
 import { applyOptions, areUndoable, type TabOptions } from './tab-options';
 
 interface Fixtures {
+  /** Whether anyone will look at the pages of used browsers. */
+  isWatched: boolean;
   given: ReturnType<typeof createGiven>;
   browserErrors: BrowserErrors;
   breakServer: typeof breakServer;
@@ -29,6 +33,18 @@ interface Fixtures {
   newTab: (options?: TabOptions) => Promise<Page>;
   /** Opens the app in a browser of that person's own, or signed out. `path` is under /app/. */
   open: (person?: Person | null, options?: TabOptions & { path?: string }) => Promise<Page>;
+}
+
+const hasFailed = ({ status, expectedStatus }: TestInfo) => status !== expectedStatus;
+
+let pictures = 0;
+
+/** Playwright's own would show the idle tabs, and leave blank those that are not drawn. */
+async function pictureTabs(context: BrowserContext, testInfo: TestInfo) {
+  for (const tab of context.pages()) {
+    // A tab that has hung or crashed gives none.
+    await pictureOf(tab, testInfo.outputPath(`tab-${++pictures}.png`)).catch(() => null);
+  }
 }
 
 export const test = base.extend<
@@ -55,13 +71,15 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
 
+  isWatched: ({ headless, trace }, use) => use(!headless || trace !== 'off'),
+
   baseURL: ({ stack }, use) => use(`${stack.origin}/app/`),
 
   emptyStack: [
     async ({ stack }, use, testInfo) => {
       await stack.reset();
       await use(undefined);
-      if (testInfo.status !== testInfo.expectedStatus) {
+      if (hasFailed(testInfo)) {
         await writeFile(testInfo.outputPath('server.log'), stack.serverLog.join('\n'));
       }
     },
@@ -90,7 +108,7 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
 
-  async newContext({ browser, browserErrors }, use) {
+  async newContext({ browser, browserErrors }, use, testInfo) {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
       const context = await prepareContext(await browser.newContext(options));
@@ -98,23 +116,30 @@ export const test = base.extend<
       browserErrors.watch(context);
       return context;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      if (hasFailed(testInfo)) await pictureTabs(context, testInfo);
+      await context.close();
+    }
   },
 
-  async newTab({ pool, newContext, browserErrors }, use, testInfo) {
+  async newTab({ pool, newContext, browserErrors, isWatched }, use, testInfo) {
     const lent = new Map<BrowserContext, () => void>();
     await use(async (options = {}) => {
       if (!areUndoable(options)) return (await newContext(options)).newPage();
       const tab = await pool.lend();
       lent.set(tab.context(), browserErrors.watch(tab.context()));
-      await applyOptions(tab, options);
+      await Promise.all([applyOptions(tab, options), isWatched || stopDrawing(tab)]);
       return tab;
     });
-    const failed = testInfo.status !== testInfo.expectedStatus;
     for (const stopWatching of lent.values()) stopWatching();
-    await Promise.all(
-      [...lent.keys()].map((used) => (failed ? pool.discard(used) : pool.takeBack(used))),
-    );
+    for (const used of lent.keys()) {
+      if (hasFailed(testInfo)) {
+        await pool.giveUp(used);
+        await pictureTabs(used, testInfo);
+        // Playwright describes a failed test's page as its browser closes.
+        await used.close();
+      } else await pool.takeBack(used);
+    }
   },
 
   async open({ newTab, stack }, use) {

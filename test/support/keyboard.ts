@@ -13,9 +13,10 @@ const showsFocus = (target: Locator) =>
   );
 
 const keyTowards = (target: Locator) =>
-  target.evaluate((element) => {
+  // In one call to the page, where `evaluate` makes several.
+  target.evaluateAll(([element]) => {
     const focused = document.activeElement ?? document.body;
-    if (element === focused) return null;
+    if (!element || element === focused) return null;
     const isBehind = focused.compareDocumentPosition(element) & Node.DOCUMENT_POSITION_PRECEDING;
     return isBehind ? 'Shift+Tab' : 'Tab';
   });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { pictureOf } from './drawing';
 import type { Stack } from './stack';
 
 // Other tabs, and screens beneath the top one, stay in the page, hidden.
@@ -35,7 +36,7 @@ export const downloadText = async (page: Page, label: Name) =>
 
 export async function confirmSheet(page: Page, label: string) {
   await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 /** Makes a staff move, filling its sheet's fields by their labels. */
@@ -103,7 +104,7 @@ export async function bookLaptop(page: Page, issue = 'It will not charge from ei
 export async function attachPhoto(page: Page) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
-  const buffer = await page.screenshot();
+  const buffer = await pictureOf(page);
   await (await chooser).setFiles({ name: 'hinge.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Remove photo 1')).toBeVisible();
 }
@@ -117,7 +118,8 @@ export async function countTaps(page: Page): Promise<() => number> {
 }
 
 /** Waits until the app has asked for all that it loads after its first screen. */
-export const appIsLoaded = (page: Page) => expect(page.locator('html[data-loaded]')).toBeAttached();
+export const appIsLoaded = (page: Page) =>
+  page.locator('html[data-loaded]').waitFor({ state: 'attached' });
 
 /** The app holds a call on the feed only once it has all of the account's repairs. */
 export const repairsHaveArrived = (page: Page) =>

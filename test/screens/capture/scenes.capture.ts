@@ -7,6 +7,8 @@ import { shoot, shootEveryLook } from './camera';
 import { stallApi } from './stall-api';
 import { goOffline } from '../../support/steps';
 
+test.use({ isWatched: true });
+
 /** Sends a sheet as it stands. Its own checks stop it, or else the server fails. */
 async function shootFailedSheet(page: Page, name: string, confirm: string) {
   const sheet = page.getByRole('dialog');
