@@ -15,6 +15,14 @@ config.transformer.getTransformOptions = async (entries, options, ...rest) => {
   return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
 };
 
+config.transformer.minifierPath = require.resolve('./plugins/minifier');
+config.transformer.minifierConfig = {
+  compress: { target: 'es2020' },
+  codegen: { asciiOnly: true, legalComments: 'inline' },
+};
+// Or Metro shortens each module's parameters, which the minifier does in a fraction of the time.
+config.transformer.optimizationSizeLimit = 0;
+
 // These values are written into the code, but Metro's cache does not notice when they change.
 config.cacheVersion = JSON.stringify([
   version,
