@@ -10,8 +10,13 @@ import { runCommand } from './terminal';
 const STEP_NAMES = Object.keys(STEPS) as StepName[];
 const USUAL_STEPS = STEP_NAMES.filter((name) => name !== 'newest' || NEWEST);
 
-// Compilers and test runners make much garbage that does not live long.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+process.env.NODE_OPTIONS = [
+  // Compilers and test runners make much garbage that does not live long.
+  '--max-semi-space-size=64',
+  // Node's own code runs a twentieth faster from them, where the system has any.
+  '--use-largepages=silent',
+  process.env.NODE_OPTIONS,
+].join(' ');
 
 // Most steps use one core for long stretches, or wait on a server.
 const inTurn = pLimit(availableParallelism() < 4 ? 2 : 3);
