@@ -23,11 +23,11 @@ export const foldWords = (text: string): string[] =>
 export const isUnspaced = (text: string): boolean => UNSPACED.test(text);
 
 /** Each unspaced character stays as a word of its own: in Latin letters 渋谷 would be Ségou. */
-export const placeWords = (text: string): string[] =>
-  text
-    .normalize('NFKC')
-    .split(UNSPACED)
-    .flatMap((piece) => (isUnspaced(piece) ? piece : foldWords(piece)));
+export function placeWords(text: string): string[] {
+  const plain = text.normalize('NFKC');
+  if (!isUnspaced(plain)) return foldWords(plain);
+  return plain.split(UNSPACED).flatMap((piece) => (isUnspaced(piece) ? piece : foldWords(piece)));
+}
 
 /** What names are compared by. A last word stays as it is, since it may be half typed. */
 export const keyOfWords = (words: string[]): string =>

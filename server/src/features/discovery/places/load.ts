@@ -54,19 +54,21 @@ const TOWN_COLUMNS: ColumnTypes<PlaceTables['towns']> = {
 };
 
 /** In key order, so that names with one prefix share disk pages. */
-const nameRows = (towns: string[][]) =>
-  towns
-    .flatMap(([id, country, , , , population, , , , ...names]) =>
-      names.map((name, at) => [keyOf(name), id, String(at > 0), country, population]),
-    )
-    .sort(([a = ''], [b = '']) => (a < b ? -1 : Number(a > b)));
+function nameRows(towns: string[][]) {
+  const rows: [key: string, ...unknown[]][] = [];
+  for (const [id, country, , , , population, , , , ...names] of towns) {
+    names.forEach((name, at) => rows.push([keyOf(name), id, at > 0, country, population]));
+  }
+  return rows.sort((a, b) => (a[0] < b[0] ? -1 : Number(a[0] > b[0])));
+}
 
 /** Shops refer to towns, so one that newer data drops loses only its names. */
 async function replaceTowns(trx: PlainTrx, rows: string[][]) {
-  const updates = Object.keys(TOWN_COLUMNS).map(
-    (column) => sql`${sql.ref(column)} = ${sql.ref(`excluded.${column}`)}`,
-  );
-  const update = sql`on conflict (id) do update set ${sql.join(updates)}`;
+  const columnsOf = (prefix: string) =>
+    sql.join(Object.keys(TOWN_COLUMNS).map((column) => sql.ref(prefix + column)));
+  const update = sql`
+    on conflict (id) do update set (${columnsOf('')}) = (${columnsOf('excluded.')})
+    where (${columnsOf('towns.')}) is distinct from (${columnsOf('excluded.')})`;
   await insertRows(trx, 'towns', TOWN_COLUMNS, rows, update);
   await trx.deleteFrom('townNames').execute();
   await insertRows<PlaceTables['townNames']>(
