@@ -1,9 +1,12 @@
 /** @runs-alone Styles and the pseudo-language cannot be taken back. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { NavigationState, PartialState } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { colorScheme } from 'nativewind';
+import { Button } from '@/components/ui/Button';
 import { en } from '@/locales/en';
 import { navigationRef } from '@/navigation/frontScreen';
+import { PALETTES } from '@/theme/palette';
 import { device } from '../support/device';
 import { aUser } from '../support/fixtures';
 import { applyPhoneStyles } from '../support/phoneStyles';
@@ -69,4 +72,23 @@ test('someone who has left sees the farewell, and has no other screen', async ()
   await press(en.deletion.title);
   await screen.findByText(en.farewell.title);
   expect(routesIn(navigationRef.getRootState())).toEqual(['Farewell']);
+});
+
+test.each(['light', 'dark'] as const)('tokens become native styles in %s mode', (scheme) => {
+  colorScheme.set(scheme);
+  render(<Button look="secondary" label="Call" onPress={jest.fn()} />);
+
+  const { card, outline, ink } = PALETTES[scheme];
+  expect(screen.getByRole('button')).toHaveStyle({
+    backgroundColor: card,
+    borderColor: outline,
+    borderRadius: 14,
+    minHeight: 48,
+  });
+  expect(screen.getByText('Call')).toHaveStyle({
+    color: ink,
+    fontFamily: 'PlusJakartaSans_700Bold',
+    fontSize: 15,
+    lineHeight: 22,
+  });
 });

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
 import { Platform } from 'react-native';
-import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
+import { injectData, setupAllComponents } from 'react-native-css-interop/test';
 
 /** Jest ignores class names. This compiles them as Metro does for a phone, and applies them. */
 export function applyPhoneStyles() {
@@ -14,8 +15,9 @@ export function applyPhoneStyles() {
       stdio: 'pipe',
     },
   );
+  const styles = cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
   beforeEach(() => {
     setupAllComponents();
-    registerCSS(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
+    injectData(styles);
   });
 }

@@ -7,6 +7,8 @@ const engine = initSqlJs();
 /** Real SQLite, in memory, behind the part of expo-sqlite's async API that the app uses. */
 export async function createDatabase(file?: Uint8Array) {
   const sqlite = new (await engine).Database(file);
+  // Or each write would make a journal in a pretended file system.
+  sqlite.exec('pragma journal_mode = memory');
 
   async function getAllAsync(sql: string, values: unknown[] = []) {
     const statement = sqlite.prepare(sql, values);
