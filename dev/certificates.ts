@@ -2,7 +2,11 @@ import 'reflect-metadata';
 import * as x509 from '@peculiar/x509';
 import { createHash, KeyObject, X509Certificate } from 'node:crypto';
 import { isIP } from 'node:net';
-import { addDays, addYears, max, min, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
 import { clockShiftMs } from './clock-shift';
 
 /** A certificate and its private key, both as PEM. */

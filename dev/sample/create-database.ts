@@ -1,5 +1,5 @@
 import { rename, rm } from 'node:fs/promises';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { SERVER_FOLDERS } from '../../scripts/paths';
 import { withProgress } from '../../scripts/terminal';
 import { readSettings } from '../../server/src/settings';

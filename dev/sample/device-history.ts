@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Device, NewAddedRepair, NewShare, Page } from '@mendlane/domain';
-import { lightFormat, subDays } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { subDays } from 'date-fns/subDays';
 import type { Person } from '../accounts';
 import { uploadPhotos } from './photos/upload';
 import type { Scene } from './play-story';

@@ -9,7 +9,7 @@ import {
   type Shop,
   type WalkIn,
 } from '@mendlane/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Person, Profile } from '../accounts';
 import type { Scene } from './play-story';
 import { part } from './stories/charges';

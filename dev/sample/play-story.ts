@@ -10,7 +10,7 @@ import {
   type Role,
   type Shop,
 } from '@mendlane/domain';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Person } from '../accounts';
 import { uploadPhotos } from './photos/upload';
 import type { SampleDevice, Step, Story } from './stories/story';

@@ -1,5 +1,6 @@
 import { DAY_MS, SIGN_IN, type Shop } from '@mendlane/domain';
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { signUp, type Person, type Profile, type Service } from '../accounts';
 import { approveShop } from '../approval';
 import { benchScene } from './bench';

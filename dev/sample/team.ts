@@ -1,5 +1,5 @@
 import type { Invite } from '@mendlane/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Person, Profile } from '../accounts';
 import { TEST_LOGINS } from './people';
 

@@ -7,7 +7,9 @@ import {
   type Shop,
   type WalkIn,
 } from '@mendlane/domain';
-import { addDays, addHours, subHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import type { Person, Profile } from '../accounts';
 import { CUSTOMERS } from './people';
 import type { Scene } from './play-story';

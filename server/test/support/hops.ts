@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo, Server } from 'node:net';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { inject, onTestFinished } from 'vitest';
 import { createAuthority, issueCertificate } from '../../../dev/certificates';

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { DAY_MS, MINUTE_MS } from '@mendlane/domain';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 import { afterEach, expect, inject, onTestFinished, test } from 'vitest';
 import { issueCertificate } from '../../../dev/certificates';

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { problem } from '@mendlane/domain';
-import { addSeconds, formatDistanceStrict } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { expect, test } from 'vitest';
 import { formatDate } from '../../src/format';
 import { invalidField, refuseUntil } from '../../src/http/refusal';

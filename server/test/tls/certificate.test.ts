@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import { expect, test } from 'vitest';
 import type { Credentials } from '../../../dev/certificates';
 import { readCertificate } from '../../src/http/certificate';

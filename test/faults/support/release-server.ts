@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '@mendlane/domain';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { signIn as signInTo } from '../../../dev/accounts';
