@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 
 async function preview(query: Record<string, string>, role: 'staff' | 'customer' = 'staff') {
   const person = await server.signUp(role);

@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { refusal } from '../support/client';
 import { useServer, type Person } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 let ada: Person;
 
 beforeAll(async () => {

@@ -4,7 +4,7 @@ import { geocode } from '../../src/features/discovery/places/geocode';
 import { surroundingsOf } from '../../src/features/discovery/places/surroundings';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 
 test.each([
   ['US', '100 Brighton Ave, Boston, MA 02134-1234, USA', 42.353, -71.133],

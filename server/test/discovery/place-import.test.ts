@@ -13,7 +13,7 @@ import { CLI } from '../support/cli';
 import { DATA_DIR } from '../support/database';
 import { useServer, type Person } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 let ada: Person;
 
 beforeAll(async () => {

@@ -6,7 +6,7 @@ import { refusal } from '../support/client';
 import { DATA_DIR } from '../support/database';
 import { useServer, type Person } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 let ada: Person;
 
 beforeAll(async () => {

@@ -6,7 +6,7 @@ import { newNetwork, useServer } from '../support/server';
 
 const TAX_NUMBER = '12-3456789';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 let listed: Awaited<ReturnType<typeof openShop>>;
 let pending: typeof listed;
 let staleToken: string;

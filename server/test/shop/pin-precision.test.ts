@@ -4,7 +4,7 @@ import { pinPrecision as migration } from '../../src/db/migrations/0024-pin-prec
 import { move, openShop } from '../support/repairs';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 
 const DOOR = { lat: 41.88172, lng: -87.62591 };
 const IN_TOWN = '5 S Wabash Ave, Chicago, IL';

@@ -8,7 +8,7 @@ import { refusal } from '../support/client';
 import { openPricedShop, price } from '../support/prices';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 const shops = {} as Record<'US' | 'DE' | 'JP' | 'BR', Awaited<ReturnType<typeof openPricedShop>>>;
 
 beforeAll(async () => {

@@ -3,7 +3,7 @@ import { refusal } from '../support/client';
 import { openShop } from '../support/repairs';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ allPlaces: true });
 
 const DETAILS = {
   name: 'Spree Reparatur',

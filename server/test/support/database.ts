@@ -27,11 +27,19 @@ export interface Template {
   serverUrl?: string;
 }
 
-const TEMPLATE = 'migrated';
+const TEMPLATES = { world: 'all_places', us: 'us_places' };
 const urlOf = (serverUrl: string, database: string) => serverUrl.replace(/[^/]+$/, database);
 
 const copyDatabase = (serverUrl: string, from: string, to: string) =>
   runSql(serverUrl, `create database ${to} template ${from} strategy file_copy`);
+
+/** The other countries' are four fifths of what each test file would copy. */
+async function keepUsPlaces(url: string) {
+  const deletions = PLACE_TABLES.map((table) => `delete from ${table} where country <> 'US'`);
+  // As a replica, it does not look for a shop in each town.
+  await runSql(url, ['set session_replication_role = replica', ...deletions].join(';'));
+  await runSql(url, `vacuum full analyze ${PLACE_TABLES.join()}`);
+}
 
 export async function createTemplate(): Promise<{
   template: Template;
@@ -42,17 +50,18 @@ export async function createTemplate(): Promise<{
     await destroy();
     return { template: {} };
   }
-  await copyDatabase(url, 'postgres', TEMPLATE);
+  for (const name of Object.values(TEMPLATES)) await copyDatabase(url, 'postgres', name);
+  await keepUsPlaces(urlOf(url, TEMPLATES.us));
   return { template: { serverUrl: url }, destroy };
 }
 
-export async function cloneTemplate({ serverUrl }: Template) {
+export async function cloneTemplate({ serverUrl }: Template, allPlaces: boolean) {
   if (!serverUrl) {
     const { url, poolSize, destroy } = await startMigratedPostgres();
     return { url, poolSize, drop: destroy };
   }
   const name = `test_${randomUUID().slice(0, 8)}`;
-  await copyDatabase(serverUrl, TEMPLATE, name);
+  await copyDatabase(serverUrl, allPlaces ? TEMPLATES.world : TEMPLATES.us, name);
   const drop = () => runSql(serverUrl, `drop database ${name} with (force)`);
   return { url: urlOf(serverUrl, name), poolSize: 10, drop };
 }

@@ -146,10 +146,11 @@ export const passes = (shop: Shop, filters: ShopFilters, now: Date) =>
   shop.approved && shopMatcher(filters, shopFactsAt(now))(shop);
 
 /** A server, a customer who searches it, and a quick way to replace its shops. */
-export function useDiscovery(...options: Parameters<typeof useServer>) {
-  const server = useServer(...options);
+export function useDiscovery(options?: Parameters<typeof useServer>[0]) {
+  const server = useServer({ allPlaces: true, ...options });
   let customer: Person;
   beforeAll(async () => {
+    // oxlint-disable-next-line react/immutability -- This is no React hook.
     customer = await server.signUp('customer');
   });
 

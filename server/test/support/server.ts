@@ -28,8 +28,13 @@ function createClock() {
   };
 }
 
+interface TestOptions extends Partial<ServerOptions> {
+  /** Without this, the database may know only the towns and postcodes of the United States. */
+  allPlaces?: boolean;
+}
+
 /** Gives a test file the real server, with a database, a mail server and a clock of its own. */
-export function useServer(options: Partial<ServerOptions> = {}) {
+export function useServer({ allPlaces = false, ...options }: TestOptions = {}) {
   const clock = createClock();
   const logs: string[] = [];
   let database: Awaited<ReturnType<typeof cloneTemplate>>;
@@ -59,7 +64,7 @@ export function useServer(options: Partial<ServerOptions> = {}) {
     });
 
   beforeAll(async () => {
-    database = await cloneTemplate(inject('template'));
+    database = await cloneTemplate(inject('template'), allPlaces);
     mail = await startMailCatcher({ credentials: inject('credentials') });
     running = await start();
     await runUpkeep();

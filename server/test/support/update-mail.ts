@@ -2,8 +2,8 @@ import { beforeEach } from 'vitest';
 import { useServer, type Person } from './server';
 
 /** A server whose every test starts on the same Monday morning, with no mail owed. */
-export function useUpdateMail() {
-  const server = useServer();
+export function useUpdateMail(...options: Parameters<typeof useServer>) {
+  const server = useServer(...options);
   const start = server.clock.now();
   beforeEach(async () => {
     await server.db.deleteFrom('jobs').where('queue', '=', 'update-mail').execute();

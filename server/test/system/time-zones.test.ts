@@ -6,7 +6,7 @@ import { fetchPdf } from '../support/pdf';
 import { move, openShop } from '../support/repairs';
 import { useUpdateMail } from '../support/update-mail';
 
-const { server, mailTo } = useUpdateMail();
+const { server, mailTo } = useUpdateMail({ allPlaces: true });
 
 const SUNDAY = '2027-01-10T12:00:00Z';
 
