@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { createTransport, type NodemailerError } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import type { Settings } from '../settings';
+import { ConnectionLimit } from './connection-limit';
 import { MailRefusal, type Mailer } from './delivery';
 import { PATIENCE_MS, smtpFault, smtpOptions } from './smtp-hop';
 import { whatIsRefused } from './smtp-refusal';
@@ -26,6 +27,7 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
     maxConnections: CONNECTIONS,
     maxRequeues: 1,
   });
+  const limit = new ConnectionLimit();
   return {
     async send({ unsubscribeUrl, ...mail }) {
       const headers = {
@@ -46,7 +48,7 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
         patience.abort(new Error('It did not take the mail in time'));
       }, SEND_MS);
       try {
-        await transport.sendMail({ ...mail, subject, from: settings.MAIL_FROM, headers, signal });
+        await limit.run(() => transport.sendMail({ from: settings.MAIL_FROM, ...mail, subject, headers, signal }));
       } catch (cause) {
         const fault = smtpFault(options, cause);
         const refused = whatIsRefused(cause as NodemailerError);

@@ -67,13 +67,36 @@ test.each([
   expect(await headingsTo(staff)).toEqual(['New request']);
 });
 
+const HELLO = { subject: 'Hello', text: 'Hello', html: 'Hello' };
+const mailerFor = (SMTP_URL: string) =>
+  createSmtpMailer({ SMTP_URL, MAIL_FROM: 'hello@mendlane.example' });
+const PEOPLE = Array.from({ length: 40 }, (_, number) => `person${number}@example.com`);
+
 test('a wrong password is a refusal of us', async () => {
   const { url } = await startMailServer();
-  const SMTP_URL = url.replace('hunter', 'wrong');
-  const mail = { to: 'ada@example.com', subject: 'Hello', text: 'Hello', html: 'Hello' };
   await expect(
-    createSmtpMailer({ SMTP_URL, MAIL_FROM: 'hello@mendlane.example' }).send(mail),
+    mailerFor(url.replace('hunter', 'wrong')).send({ ...HELLO, to: 'ada@example.com' }),
   ).rejects.toMatchObject({ of: 'sender', message: expect.stringContaining('refused the login') });
+});
+
+test('a mail server that takes three connections gets each mail of a rush once, at its first try', async () => {
+  const { url, heard } = await startMailServer({ maxClients: 3 });
+  const mailer = mailerFor(url);
+  await Promise.all(PEOPLE.map((to) => mailer.send({ ...HELLO, to })));
+  expect(heard.filter((line) => line.startsWith('person')).sort()).toEqual(PEOPLE.toSorted());
+});
+
+test('one that takes none fails each mail, to be tried later', async () => {
+  const { url } = await startMailServer({
+    onConnect: (_session, done) => done(Object.assign(new Error('Busy'), { responseCode: 421 })),
+  });
+  const mailer = mailerFor(url);
+  const failures = await Promise.all(
+    PEOPLE.slice(0, 5).map((to) => mailer.send({ ...HELLO, to }).catch((error) => error)),
+  );
+  expect(failures.map(({ of, cause }) => [of, cause.responseCode])).toEqual(
+    Array(5).fill([undefined, 421]),
+  );
 });
 
 test('a code for an address that does not exist is tried once', async () => {
