@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inRoot } from '../scripts/paths';
+import { NODE_FLAGS } from '../scripts/release/launcher';
 import { Problem } from '../scripts/terminal';
 import { createApiClient } from './api-client';
 import { clockArguments, clockShiftMs } from './clock-shift';
@@ -34,6 +35,7 @@ export async function startServerProcess(
     env: { ...serverEnvironment(setup), MENDLANE_CLOCK_SHIFT_MS: String(clockShiftMs()) },
     execPath: setup.node,
     execArgv: [
+      ...NODE_FLAGS,
       '--expose-gc',
       ...clockArguments(),
       ...PRELOADS.map((file) => `--import=${new URL(file, import.meta.url).href}`),

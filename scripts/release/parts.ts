@@ -1,11 +1,12 @@
-import { cp } from 'node:fs/promises';
+import { chmod, cp } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../../package.json' with { type: 'json' };
 import { FONT_FILES } from '../../server/src/pdf/font-files';
 import { FONT_PACKAGES, inRoot, ROOT } from '../paths';
 import { expoExport } from './expo-export';
+import { LAUNCHER } from './launcher';
 import { precompress } from './precompress';
 import { writeServiceWorker } from './service-worker';
 import { finishWebPage } from './web-page';
@@ -19,22 +20,28 @@ export interface Part {
   write: (outDir: string) => Promise<void>;
 }
 
+const bundle = (options: BuildOptions) =>
+  build({
+    absWorkingDir: ROOT,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+    ...options,
+  });
+
 export const PARTS: Part[] = [
   {
     name: 'server',
     label: 'Building the server',
     inputs: ['server/src/**', 'domain/{src,locales}/**', 'package*.json'],
     async write(outDir) {
-      await build({
-        absWorkingDir: ROOT,
-        entryPoints: ['server/src/cli.ts', 'server/src/threads/*.ts'],
-        outdir: outDir,
-        bundle: true,
-        platform: 'node',
-        format: 'esm',
-        target: 'node20',
-        external: Object.keys(manifest.dependencies),
-      });
+      await Promise.all([
+        bundle({ entryPoints: ['server/src/cli.ts'], outdir: outDir, banner: { js: LAUNCHER } }),
+        bundle({ entryPoints: ['server/src/threads/*.ts'], outdir: join(outDir, 'threads') }),
+      ]);
+      await chmod(join(outDir, 'cli.js'), 0o755);
     },
   },
   {

@@ -48,7 +48,9 @@ export function createSmtpMailer(settings: SmtpSettings): Mailer {
         patience.abort(new Error('It did not take the mail in time'));
       }, SEND_MS);
       try {
-        await limit.run(() => transport.sendMail({ from: settings.MAIL_FROM, ...mail, subject, headers, signal }));
+        await limit.run(() =>
+          transport.sendMail({ from: settings.MAIL_FROM, ...mail, subject, headers, signal }),
+        );
       } catch (cause) {
         const fault = smtpFault(options, cause);
         const refused = whatIsRefused(cause as NodemailerError);

@@ -12,7 +12,7 @@ const server = useServer();
 
 function serve(settings: Record<string, string> = {}) {
   const env = { ...process.env, ...server.environment(), ...settings };
-  const child = spawn(process.execPath, [CLI, 'serve'], { env });
+  const child = spawn(CLI, ['serve'], { env });
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';
   child.stdout.on('data', (chunk: Buffer) => (output += chunk.toString()));
