@@ -84,6 +84,8 @@ export function createListener(
       ...LISTENER_TLS,
       allowHTTP1: true,
       handshakeTimeout: timeouts.handshake,
+      // It would fill with dates, and take memory on each of thousands of waiting connections.
+      maxDeflateDynamicTableSize: 0,
       settings: {
         maxHeaderListSize: HEADER_BYTES,
         maxConcurrentStreams: LIMITS.streamsPerConnection,
