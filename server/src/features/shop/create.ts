@@ -16,8 +16,7 @@ import { picturesOf, storePictures } from './photos/store';
 import { addOwner, insertShop } from './queries';
 
 async function requireStaffWithoutShop(trx: Trx, userId: string): Promise<User> {
-  await lockRows(trx, { users: [userId] });
-  const user = await readUser(trx, userId);
+  const [, user] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId)]);
   if (user.role !== 'staff') {
     throw new Refusal('not_allowed', { problem: 'only_business_sets_up' });
   }

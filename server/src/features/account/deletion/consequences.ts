@@ -1,7 +1,5 @@
 import {
   canMove,
-  earliestDateAt,
-  warrantyDaysLeft,
   type Status,
   type User,
 } from '@mendlane/domain';
@@ -45,12 +43,15 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
 }
 
 const findWarranties = prepare(
-  (db, { userId, from }: Placeholders<{ userId: string; from: string }>) =>
+  (db, { userId, now }: Placeholders<{ userId: string; now: Date }>) =>
     visibleRepairs(db, userId)
       .select(['id', 'reference', 'status', 'device', 'shop'])
       .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
       .where('status', '=', 'collected')
-      .where(sql<boolean>`warranty_until >= ${from}`)
+      .where(
+        sql<boolean>`side.repair_id = any(array(
+          select repair_id from record_index where party_id = ${userId} and warranty_ends_at > ${now}))`,
+      )
       .orderBy('repairs.warrantyUntil')
       .orderBy('id'),
 );
@@ -83,12 +84,11 @@ export async function readConsequences(db: Db, user: User, now: Date) {
   // Whose repairs are left without them. Staff have none of their own.
   const partyId = shop?.outcome === 'closes' ? shop.id : userId;
   const passedPhone = shop?.outcome === 'passes' ? shop.phone : null;
-  const [facts, records, repairs] = await Promise.all([
+  const [facts, warranties, repairs] = await Promise.all([
     findFacts(db, { userId, partyId, passedPhone, now }),
-    findWarranties(db, { userId, from: earliestDateAt(now) }),
+    findWarranties(db, { userId, now }),
     openRepairsOf(db, partyId),
   ]);
-  const warranties = records.filter((record) => warrantyDaysLeft(record, now) !== null);
   return { user, shop, repairs, warranties, ...found(facts) };
 }
 export type Consequences = Awaited<ReturnType<typeof readConsequences>>;

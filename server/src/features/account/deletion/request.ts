@@ -8,7 +8,7 @@ import { Refusal } from '../../../http/refusal';
 import { partyOf } from '../../../http/session';
 import { addJob } from '../../../jobs/queue';
 import type { Services } from '../../../services';
-import { forgetReviewer } from '../../discovery/reviews/personal-data';
+import { findReviewedShops, forgetReviewer } from '../../discovery/reviews/personal-data';
 import { closeSessions } from '../auth/ended-sessions';
 import { readUser } from '../auth/users';
 import { rowsAround } from '../../repairs/parties';
@@ -80,10 +80,11 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
 
 /** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
-  const [, user] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId)]);
+  const [, user, reviewed] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId), findReviewedShops(trx, { userId })]);
   if (user.shopId) await lockRows(trx, { shops: [user.shopId] });
   const consequences = await readConsequences(trx, user, clock());
-  await lockRows(trx, rowsAround(consequences.repairs));
+  const rows = rowsAround(consequences.repairs);
+  await lockRows(trx, { ...rows, shops: [...rows.shops, ...reviewed.map(({ shopId }) => shopId)] });
   return consequences;
 }
 
@@ -102,7 +103,7 @@ export async function requestDeletion(
     }
     await lockAccount(trx, consequences, now);
     await leaveShop(trx, consequences, now);
-    await forgetReviewer(trx, userId);
+    await forgetReviewer(trx, { userId });
     await leaveRepairs(trx, consequences, now);
     await addJob(trx, deletionMailQueue, { kind: 'confirmation', userId }, now);
     return deletion;

@@ -1,6 +1,5 @@
-import type { Db, Trx } from '../../../db/database';
-import { prepareAhead, type Placeholders } from '../../../db/prepare';
-import { lockRows } from '../../../db/lock';
+import type { Db } from '../../../db/database';
+import { prepare, prepareAhead, type Placeholders } from '../../../db/prepare';
 
 export const findWrittenReviews = (db: Db, userId: string) =>
   db
@@ -22,7 +21,15 @@ export const findFormerShops = (db: Db, userId: string) =>
     .orderBy('shops.name')
     .execute();
 
-const deleteReviewing = prepareAhead((db, { userId }: Placeholders<{ userId: string }>) =>
+export const findReviewedShops = prepare((db, { userId }: Placeholders<{ userId: string }>) =>
+  db.selectFrom('reviews').select('shopId').distinct().where('customerId', '=', userId),
+);
+
+/**
+ * Reviews are public, so they go when an account locks, without waiting for its erasure. The caller
+ * holds the reviewed shops' locks.
+ */
+export const forgetReviewer = prepareAhead((db, { userId }: Placeholders<{ userId: string }>) =>
   db
     .with('answered', (creator) =>
       creator.deleteFrom('answeredReviewRequests').where('customerId', '=', userId),
@@ -31,10 +38,3 @@ const deleteReviewing = prepareAhead((db, { userId }: Placeholders<{ userId: str
     .deleteFrom('reviews')
     .where('customerId', '=', userId),
 );
-
-/** Reviews are public, so they go when an account locks, without waiting for its erasure. */
-export async function forgetReviewer(trx: Trx, userId: string): Promise<void> {
-  const reviewed = trx.selectFrom('reviews').select('shopId').where('customerId', '=', userId);
-  await lockRows(trx, { shops: (await reviewed.execute()).map(({ shopId }) => shopId) });
-  await deleteReviewing(trx, { userId });
-}
