@@ -30,12 +30,19 @@ export type JsonBytes<Value> = Buffer & { [parsed]: Value };
 
 export const plainJson = <Value>(value: Value) => JSON.stringify(value) as JsonText<Value>;
 
-/** Joining a page's texts first, and then encoding that, takes several times as long. */
-function encodeAll(texts: string[]): Buffer {
-  const bytes = Buffer.allocUnsafe(texts.reduce((sum, text) => sum + Buffer.byteLength(text), 0));
+/** Bytes for each UTF-16 code unit. */
+const [USUAL_BYTES, MOST_BYTES] = [1.2, 3];
+const LONGEST_CHARACTER_BYTES = 4;
+
+/** Joining a page's texts first takes several times as long, and measuring their bytes twice. */
+function encodeAll(texts: string[], bytesEach = USUAL_BYTES): Buffer {
+  const length = texts.reduce((sum, text) => sum + text.length, 0);
+  const room = Math.ceil(length * bytesEach);
+  const bytes = Buffer.allocUnsafe(room + LONGEST_CHARACTER_BYTES);
   let written = 0;
   for (const text of texts) written += bytes.write(text, written);
-  return bytes;
+  const mayBeCut = written > room;
+  return mayBeCut ? encodeAll(texts, MOST_BYTES) : bytes.subarray(0, written);
 }
 
 /** An object of plain `fields`, and of at least one list whose items are JSON text already. */
