@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@mendlane/domain';
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
+import { SMALL_TEAM } from '../../src/features/updates/mail/jobs';
 import { move, openShop, say, SLOT } from '../support/repairs';
 import type { Person } from '../support/server';
 import { useUpdateMail } from '../support/update-mail';
@@ -112,4 +113,14 @@ test('once the outage is over, a new mail does not sit out an older one’s wait
   server.mail.refuse(() => false);
   await staff.post(`/repairs/${repair.id}/estimate`, { estimateMinor: 9000 });
   expect(await inOrder(customer)).toEqual(['Booking accepted', 'New estimate']);
+});
+
+test('each member of a large team gets a repair’s mails once, even after an outage', async () => {
+  const { staff, hire, repairIn } = await openShop(server);
+  const team = [staff];
+  while (team.length <= SMALL_TEAM) team.push(await hire('Priya Nair'));
+  await duringOutage(() => repairIn('submitted'));
+  await server.dueMailSent();
+  await repairIn('submitted');
+  for (const member of team) expect(await inOrder(member)).toEqual(['New request', 'New request']);
 });

@@ -16,16 +16,25 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
-import { addJob, wakeWorker } from '../../../jobs/queue';
+import { addJob, wakeWorker, type Queue } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import { addCustomerMails, addUpdateMails, type NewMail, type UpdateMail } from './jobs';
+import { addCustomerMails, addUpdateMails, shareOutMail, type NewMail, type UpdateMail } from './jobs';
 import { findRecentUnread } from './queries';
 
 // Enough to keep up with a process at its capacity, if a mail server takes a tenth of a second over each.
-export const updateMailQueue = mailQueue(
+const personalMail = mailQueue(
   { name: 'update-mail', jobsAtOnce: 30 },
   composeUpdateMail,
 );
+
+export const updateMailQueue: Queue<UpdateMail> = {
+  ...personalMail,
+  async run(services, job) {
+    if (job.data.userId !== job.data.shopId) return personalMail.run(services, job);
+    await shareOutMail(services.db, job);
+    return null;
+  },
+};
 
 /** The write that a mail comes of. It exists only if that write commits. */
 interface Cause {
