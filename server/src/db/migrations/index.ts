@@ -41,6 +41,7 @@ import { bookedRepairs } from './0040-booked-repairs';
 import { keptTerms } from './0041-kept-terms';
 import { lighterWrites } from './0042-lighter-writes';
 import { lighterFeeds } from './0043-lighter-feeds';
+import { removedReviews } from './0044-removed-reviews';
 
 /** Run in the order of their names. Listed here, not read from disk, so that they are bundled. */
 export const MIGRATIONS: Record<string, string> = {
@@ -87,4 +88,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0041-kept-terms': keptTerms,
   '0042-lighter-writes': lighterWrites,
   '0043-lighter-feeds': lighterFeeds,
+  '0044-removed-reviews': removedReviews,
 };
