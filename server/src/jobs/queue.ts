@@ -15,8 +15,11 @@ export interface Queue<Data extends JobData = JobData> {
   onFailure(services: Services, job: Job<Data>, error: unknown): number | null;
 }
 
+/** Lets the write's own answer leave first, which takes a few turns of the event loop. */
+const WAKE_AFTER_MS = 5;
+
 export function wakeWorker(trx: Trx, { name }: Queue): void {
-  trx.afterCommit(({ workers }) => workers.get(name)?.wake());
+  trx.afterCommit(({ workers }) => setTimeout(() => workers.get(name)?.wake(), WAKE_AFTER_MS));
 }
 
 const add = prepareAhead(

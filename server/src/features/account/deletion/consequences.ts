@@ -1,8 +1,4 @@
-import {
-  canMove,
-  type Status,
-  type User,
-} from '@mendlane/domain';
+import { canMove, type Status, type User } from '@mendlane/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { dateText } from '../../../db/date-text';
@@ -42,18 +38,17 @@ async function readShopFate(db: Db, shopId: string, userId: string) {
   return { ...shop, outcome: 'closes' } as const;
 }
 
-const findWarranties = prepare(
-  (db, { userId, now }: Placeholders<{ userId: string; now: Date }>) =>
-    visibleRepairs(db, userId)
-      .select(['id', 'reference', 'status', 'device', 'shop'])
-      .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
-      .where('status', '=', 'collected')
-      .where(
-        sql<boolean>`side.repair_id = any(array(
+const findWarranties = prepare((db, { userId, now }: Placeholders<{ userId: string; now: Date }>) =>
+  visibleRepairs(db, userId)
+    .select(['id', 'reference', 'status', 'device', 'shop'])
+    .select(dateText('warrantyUntil').$notNull().as('warrantyUntil'))
+    .where('status', '=', 'collected')
+    .where(
+      sql<boolean>`side.repair_id = any(array(
           select repair_id from record_index where party_id = ${userId} and warranty_ends_at > ${now}))`,
-      )
-      .orderBy('repairs.warrantyUntil')
-      .orderBy('id'),
+    )
+    .orderBy('repairs.warrantyUntil')
+    .orderBy('id'),
 );
 
 interface Leaver {

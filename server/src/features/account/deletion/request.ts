@@ -80,7 +80,11 @@ async function leaveRepairs(trx: Trx, consequences: Consequences, now: Date) {
 
 /** No repair opens or moves without its customer's and its shop's locks, so one reading is enough. */
 async function lockConsequences(trx: Trx, userId: string, clock: () => Date) {
-  const [, user, reviewed] = await Promise.all([lockRows(trx, { users: [userId] }), readUser(trx, userId), findReviewedShops(trx, { userId })]);
+  const [, user, reviewed] = await Promise.all([
+    lockRows(trx, { users: [userId] }),
+    readUser(trx, userId),
+    findReviewedShops(trx, { userId }),
+  ]);
   if (user.shopId) await lockRows(trx, { shops: [user.shopId] });
   const consequences = await readConsequences(trx, user, clock());
   const rows = rowsAround(consequences.repairs);

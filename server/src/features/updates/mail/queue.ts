@@ -18,14 +18,17 @@ import type { Trx } from '../../../db/database';
 import { mailQueue } from '../../../jobs/mail-queue';
 import { addJob, wakeWorker, type Queue } from '../../../jobs/queue';
 import { composeUpdateMail } from './compose';
-import { addCustomerMails, addUpdateMails, shareOutMail, type NewMail, type UpdateMail } from './jobs';
+import {
+  addCustomerMails,
+  addUpdateMails,
+  shareOutMail,
+  type NewMail,
+  type UpdateMail,
+} from './jobs';
 import { findRecentUnread } from './queries';
 
 // Enough to keep up with a process at its capacity, if a mail server takes a tenth of a second over each.
-const personalMail = mailQueue(
-  { name: 'update-mail', jobsAtOnce: 30 },
-  composeUpdateMail,
-);
+const personalMail = mailQueue({ name: 'update-mail', jobsAtOnce: 30 }, composeUpdateMail);
 
 export const updateMailQueue: Queue<UpdateMail> = {
   ...personalMail,
