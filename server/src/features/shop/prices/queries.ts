@@ -59,14 +59,12 @@ export function findPricesFor(db: Db, id: string, question: PriceQuestion): Prom
     : findPricesOfService(db, { id, service: question.service });
 }
 
-/** A list's rows all have the same one. */
-const listCurrency = sql<string | null>`min(currency)`.as('currency');
-
 export const findListOutline = prepare((db, shop: Placeholders<ShopKey>) =>
   pricesOf(db, shop).select([
     sql<number>`count(*)::int`.as('length'),
     sql<number>`coalesce(max(position), 0)`.as('lastPosition'),
-    listCurrency,
+    // A list's rows all have the same one.
+    sql<string | null>`min(currency collate "C")`.as('currency'),
   ]),
 );
 export type ListOutline = Awaited<ReturnType<typeof findListOutline>>[number];
@@ -93,14 +91,21 @@ const priceJson = jsonObject<Price>({
   minutes: bare('minutes'),
 });
 
-const findListJson = prepare((db, shop: Placeholders<ShopKey>) =>
-  db
-    .selectFrom(storedPrices(db, shop).as('prices'))
-    .select([jsonItems(priceJson).as('items'), listCurrency]),
+// One long text would cost the driver buffers of four times its size, and soon a full collection.
+const PRICES_A_ROW = 10;
+
+const findListJson = prepare(
+  (_, { id }: Placeholders<ShopKey>) => sql<{ items: JsonText<Price>; currency: string }>`
+    select ${jsonItems(priceJson)} as items, min(currency collate "C") as currency
+    from (
+      select *, position / ${sql.lit(PRICES_A_ROW)} as run from shop_prices
+      where shop_id = ${id} order by run, position
+    ) as prices
+    group by run order by run`,
 );
 
 export async function readSavedListJson(db: Db, shop: PricedShop): Promise<JsonBytes<PriceList>> {
-  const items = (await findListJson(db, shop)).flatMap((list) => list.items ?? []);
+  const items = (await findListJson(db, shop)).map((run) => run.items);
   return objectJson({ currency: shop.currency }, { items });
 }
 
@@ -110,9 +115,10 @@ export async function readPriceListJson(
   request: Pick<Request, 'callerIfAny'>,
 ): Promise<JsonBytes<PriceList>> {
   const { currency } = shop;
-  const [list] = await findListJson(db, shop);
-  if (list?.items && list.currency === currency) {
-    return objectJson({ currency }, { items: [list.items] });
+  const runs = await findListJson(db, shop);
+  const [list] = runs;
+  if (list?.currency === currency) {
+    return objectJson({ currency }, { items: runs.map(({ items }) => items) });
   }
   const toReview =
     list?.currency && (await request.callerIfAny())?.shopId === shop.id
