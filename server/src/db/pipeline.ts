@@ -53,6 +53,7 @@ export class Pipeline {
       });
     }
     this.client.query(
+      // The driver takes a named statement here too, though its types allow only text.
       statement as string,
       values,
       (error: Error | null, result: pg.QueryResult) => {
