@@ -71,7 +71,7 @@ test('prices are read as a server starts, and again only for a shop whose prices
 
   const statements = vi.spyOn(pg.Client.prototype, 'query');
   const shopsRead = () =>
-    statements.mock.calls.flatMap(([{ text, values }]) =>
+    statements.mock.calls.flatMap(([{ text }, values]) =>
       text?.includes('as figures') ? values[0] : [],
     );
   const { app, close } = await server.startAnother();
