@@ -14,8 +14,8 @@ export interface Rewrite {
 
 function differences({ currency }: PricedShop, { stored, wanted, after }: Rewrite) {
   const unwanted = new Map(stored.map((row) => [priceKey(row), row]));
-  const written: Omit<StoredPrice, 'currency' | 'modelKey'>[] = [];
-  const repriced: Price[] = [];
+  const written: Omit<StoredPrice, 'currency'>[] = [];
+  const repriced: typeof written = [];
   let position = 0;
   for (const row of wanted) {
     const key = priceKey(row);
@@ -23,8 +23,10 @@ function differences({ currency }: PricedShop, { stored, wanted, after }: Rewrit
     unwanted.delete(key);
     position = old && old.position > position ? old.position : Math.max(position, after) + 1;
     const isSame = isSamePrice(old, row) && old?.currency === currency;
-    if (!isSame) repriced.push(row);
-    if (!isSame || old.position !== position) written.push({ position, ...row });
+    if (isSame && old.position === position) continue;
+    const keyed = { position, modelKey: old?.modelKey ?? modelKey(row.model), ...row };
+    written.push(keyed);
+    if (!isSame) repriced.push(keyed);
   }
   return { written, repriced, gone: [...unwanted.values()] };
 }
@@ -37,7 +39,7 @@ export async function storePrices(
   now: Date,
 ): Promise<void> {
   const { written, repriced, gone } = differences(shop, rewrite);
-  const modelKeys = [...repriced, ...gone].map(({ model }) => modelKey(model));
+  const modelKeys = [...repriced, ...gone].map((row) => row.modelKey);
   await keepReplacedPrices(trx, shop.id, { stored: rewrite.stored, modelKeys }, now);
   if (gone.length > 0) {
     const positions = gone.map((row) => row.position);
@@ -47,7 +49,6 @@ export async function storePrices(
   }
   if (written.length === 0) return;
   const rows = written.map((row) => ({
-    modelKey: modelKey(row.model),
     brandKey: brandKey(row.model),
     ...row,
   }));
