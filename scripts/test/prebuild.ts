@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { LANGUAGES } from '@mendlane/domain';
 import sharp from 'sharp';
 import { glob } from 'tinyglobby';
+import { afterAll } from 'vitest';
 import { inRoot } from '../paths';
 import { runProgram } from '../run-program';
 
@@ -31,6 +32,10 @@ const RELEASE = {
   EXPO_NO_TELEMETRY: '1',
 };
 
+// Expo keeps the icons that it has resized here, which is most of a first prebuild's work.
+const expoFolder = await mkdtemp(join(tmpdir(), 'mendlane-expo-'));
+afterAll(() => rm(expoFolder, { recursive: true }));
+
 /** Generates the native projects in a temporary copy of the app, and reads their settings. */
 export async function prebuild(env: NodeJS.ProcessEnv = {}) {
   const copy = await mkdtemp(join(tmpdir(), 'mendlane-prebuild-'));
@@ -43,6 +48,7 @@ export async function prebuild(env: NodeJS.ProcessEnv = {}) {
     for (const path of COPIED) await cp(inRoot(path), join(copy, path), { recursive: true });
     for (const path of ['node_modules', 'mobile/node_modules'])
       await symlink(inRoot(path), join(copy, path));
+    await symlink(expoFolder, join(cwd, '.expo'));
     const template = inRoot('node_modules/expo/template.tgz');
     await runProgram('expo', ['prebuild', '--no-install', '--template', template], {
       cwd,
