@@ -18,11 +18,19 @@ process.env.NODE_OPTIONS = [
   process.env.NODE_OPTIONS,
 ].join(' ');
 
+const cores = availableParallelism();
+
 // Most steps use one core for long stretches, or wait on a server.
-const inTurn = pLimit(availableParallelism() < 4 ? 2 : 3);
+const inTurn = pLimit(cores < 4 ? 2 : 4);
+
+function runEveryStep() {
+  // Each worker must load the server and warm up, and other steps can use the rest of the cores.
+  process.env.VITEST_MAX_WORKERS ??= String(Math.ceil(cores / 2));
+  return inTurn.map(USUAL_STEPS, (name) => runStep(name));
+}
 
 async function runSteps(choice: StepName | 'changed' | undefined, extra: string[]) {
-  if (!choice) return inTurn.map(USUAL_STEPS, (name) => runStep(name));
+  if (!choice) return runEveryStep();
   if (choice !== 'changed') return [await runStep(choice, { extra, live: true })];
   const wanted = stepsFor(findChange(extra[0]));
   return inTurn.map(

@@ -26,8 +26,9 @@ const ANY_FILES = '--no-error-on-unmatched-pattern';
 /** A folder with the programs of a newer Node and PostgreSQL. */
 export const NEWEST = process.env.MENDLANE_TEST_NEWEST;
 
-const buildServer = ({ run }: StepContext) =>
-  run('npm', ['run', '--silent', 'build', '--', 'server', 'data', 'fonts']);
+const build = ({ run }: StepContext, parts: string[] = []) =>
+  run('npm', ['run', '--silent', 'build', '--', ...parts]);
+const buildServer = (context: StepContext) => build(context, ['server', 'data', 'fonts']);
 
 const vitest =
   (...projects: string[]): Step =>
@@ -44,16 +45,13 @@ const vitest =
  * browser can keep every core busy to its end, and the short ones run while it starts its servers.
  */
 export const STEPS = {
-  async build({ run }) {
-    await run('npm', ['run', '--silent', 'build']);
+  async build(context) {
+    await build(context);
     await refuseDevTraces(inRoot('dist'));
   },
-  async types({ run }) {
-    // Each of its threads would work out the same types, while other steps want the cores.
-    const flags = ['--noEmit', '--singleThreaded'];
-    for (const project of TYPED_PROJECTS) await run(TSC, [...flags, '--project', project]);
-  },
   api: vitest('server'),
+  components: ({ run, extra, report }) =>
+    run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
   async lint({ run, extra }) {
     await run('oxlint', [ANY_FILES, ...extra]);
     const typed = UNTYPED.map((pattern) => `--ignore-pattern=${pattern}`);
@@ -66,43 +64,46 @@ export const STEPS = {
     ]);
     await run('eslint', ['--max-warnings=0', '--no-warn-ignored', ...extra]);
   },
+  async types({ run }) {
+    // Each of its threads would work out the same types, while other steps want the cores.
+    const flags = ['--noEmit', '--singleThreaded'];
+    for (const project of TYPED_PROJECTS) await run(TSC, [...flags, '--project', project]);
+  },
   async phones({ scratch }) {
     const outDir = join(scratch, 'export');
     await exportPhones(outDir);
     await refuseDevTraces(outDir);
   },
-  package: vitest('package'),
-  components: ({ run, extra, report }) =>
-    run('npm', ['test', '--workspace=mobile', '--', '--json', `--outputFile=${report}`, ...extra]),
-  async faults(context): Promise<void> {
-    await buildServer(context);
-    await vitest('faults')(context);
-  },
-  async newest(context): Promise<void> {
+  async newest(context) {
     if (!NEWEST) throw new Problem('Name the folder of its programs in MENDLANE_TEST_NEWEST.');
     await buildServer(context);
     const PATH = [NEWEST, inRoot('node_modules/.bin'), process.env.PATH].join(delimiter);
     const run: StepContext['run'] = (program, args) => context.run(program, args, { PATH });
     await vitest('server', 'faults')({ ...context, run });
   },
-  async local(context): Promise<void> {
-    await STEPS.build(context);
+  async faults(context) {
+    await buildServer(context);
+    await vitest('faults')(context);
+  },
+  async local(context) {
+    await build(context);
     await vitest('dev')(context);
   },
-  release: vitest('scripts'),
-  async browser(context): Promise<void> {
+  package: vitest('package'),
+  async browser(context) {
     await ensureChromium();
-    await STEPS.build(context);
+    await build(context);
     await context.run('playwright', ['test', '--reporter=list,json', ...context.extra], {
       PLAYWRIGHT_JSON_OUTPUT_FILE: context.report,
     });
   },
+  release: vitest('scripts'),
   upgrade: vitest('upgrade'),
-  format: ({ run, extra }) => run('oxfmt', ['--check', ANY_FILES, ...extra]),
   imports: ({ run, extra }) =>
     run('depcruise', ['domain', 'server', 'mobile', 'dev', 'scripts', 'test', 'bench', ...extra]),
   unused: ({ run, extra }) => run('knip', extra),
   unit: vitest('domain'),
+  format: ({ run, extra }) => run('oxfmt', ['--check', ANY_FILES, ...extra]),
 } satisfies Record<string, Step>;
 
 export type StepName = keyof typeof STEPS;

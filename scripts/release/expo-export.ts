@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { inRoot } from '../paths';
 import { runProgram } from '../run-program';
 import { takeTurn } from './take-turn';
@@ -7,11 +8,11 @@ interface Export {
   outDir: string;
   /** With none, the app calls the origin that served it. */
   apiUrl?: string;
-  sourceMaps?: boolean;
+  flags?: string[];
 }
 
 /** Exports the release variant. Exports share Metro's and NativeWind's caches, so they take turns. */
-export const expoExport = ({ platforms, outDir, apiUrl, sourceMaps }: Export): Promise<void> =>
+export const expoExport = ({ platforms, outDir, apiUrl, flags = [] }: Export): Promise<void> =>
   takeTurn('expo-export', () =>
     runProgram(
       'expo',
@@ -19,7 +20,7 @@ export const expoExport = ({ platforms, outDir, apiUrl, sourceMaps }: Export): P
         'export',
         ...platforms.flatMap((platform) => ['--platform', platform]),
         ...['--output-dir', outDir],
-        ...(sourceMaps ? ['--source-maps'] : []),
+        ...flags,
         // Hermes ships no compiler for Linux on Arm.
         ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
       ],
@@ -43,5 +44,6 @@ export const exportPhones = (outDir: string): Promise<void> =>
     platforms: ['ios', 'android'],
     outDir,
     apiUrl: 'https://api.mendlane.example',
-    sourceMaps: true,
+    // Each worker must warm Babel up, and other steps can use the rest of the cores.
+    flags: ['--source-maps', '--max-workers', String(Math.ceil(availableParallelism() / 2))],
   });

@@ -105,7 +105,7 @@ test('Profile leads to the devices, where one or all of the others are signed ou
   server.on('GET /me/sessions', aPage([own, unknown]));
   server.on('DELETE /me/sessions/:id', {});
   await press('Sign out');
-  await waitFor(() => expect(screen.queryByText('Pixel 8')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Pixel 8')).not.toBeOnTheScreen());
   expect(server.calls('DELETE /me/sessions/:id')).toMatchObject([{ id: left.id }]);
 
   server.on('DELETE /me/sessions', refuse('unavailable'));

@@ -46,7 +46,7 @@ test('when the first screen keeps crashing, signing out is the way back', async 
   await press('Back to the start');
   await screen.findByText(/Keeps happening/);
   await press('Clear and sign out');
-  await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen());
   expect(device.keychain.size).toBe(0);
 });
 
