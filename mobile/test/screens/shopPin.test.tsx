@@ -70,7 +70,9 @@ test('a move to a doubtful address waits for its town, and keeps no old door', a
   expect(server.calls(SAVE)).toEqual([]);
 
   fireEvent.press(await screen.findByRole('radio', { name: SPRINGFIELD.label }));
-  await waitFor(() => expect(screen.queryByText(/could be in more than one place/)).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText(/could be in more than one place/)).not.toBeOnTheScreen(),
+  );
   await press('Save');
   await expectSaved(TOWN);
 });

@@ -12,7 +12,7 @@ const APPROVED = 'Your shop is approved';
 const TURNED_DOWN = 'Your shop was not approved';
 const UNLISTED = 'Your shop is no longer listed';
 
-const server = useServer();
+const server = useServer({ mailThread: true });
 afterEach(() => {
   server.mail.refuse(() => false);
 });

@@ -23,7 +23,7 @@ export function useEveryRoute() {
   afterAll(() => {
     rmSync(webDir, { recursive: true });
   });
-  const server = useServer({ webDir });
+  const server = useServer({ webDir, mailThread: true });
 
   function send(route: string, { call }: RouteCase, scene: Scene, token?: string) {
     const [method, path] = route.split(' ') as ['GET', string];

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, expect, inject, vi } from 'vitest';
 import { startMailCatcher, type MailCatcher } from '../../../dev/mail-catcher';
 import { AMPLE_RATES } from '../../../dev/server-environment';
 import { SERVER_FOLDERS } from '../../../scripts/paths';
+import { createSmtpMailer } from '../../src/mail/smtp';
 import type { ServerOptions } from '../../src/open-server';
 import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/start-server';
@@ -31,10 +32,12 @@ function createClock() {
 interface TestOptions extends Partial<ServerOptions> {
   /** Without this, the database may know only the towns and postcodes of the United States. */
   allPlaces?: boolean;
+  /** For tests of mail's delivery. Others send it the same way, but spare the thread's start. */
+  mailThread?: boolean;
 }
 
 /** Gives a test file the real server, with a database, a mail server and a clock of its own. */
-export function useServer({ allPlaces = false, ...options }: TestOptions = {}) {
+export function useServer({ allPlaces = false, mailThread, ...options }: TestOptions = {}) {
   const clock = createClock();
   const logs: string[] = [];
   let database: Awaited<ReturnType<typeof cloneTemplate>>;
@@ -54,14 +57,17 @@ export function useServer({ allPlaces = false, ...options }: TestOptions = {}) {
     RATE_LIMIT_FACTOR: String(AMPLE_RATES.rateLimitFactor),
   });
 
-  const start = (settings: Record<string, string> = {}, more: Partial<ServerOptions> = {}) =>
-    startServer(readSettings({ ...environment(), ...settings }), {
+  function start(changes: Record<string, string> = {}, more: Partial<ServerOptions> = {}) {
+    const settings = readSettings({ ...environment(), ...changes });
+    return startServer(settings, {
       ...SERVER_FOLDERS,
       clock: clock.now,
       logStream: { write: (line) => logs.push(line) },
+      mailer: mailThread ? undefined : createSmtpMailer(settings),
       ...options,
       ...more,
     });
+  }
 
   beforeAll(async () => {
     database = await cloneTemplate(inject('template'), allPlaces);

@@ -3,7 +3,7 @@ import { afterEach, expect, inject, onTestFinished, test } from 'vitest';
 import { startMailCatcher } from '../../../dev/mail-catcher';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ mailThread: true });
 afterEach(() => {
   server.mail.intercept({});
 });

@@ -5,7 +5,7 @@ import { printed } from '../support/manual';
 import { move, openShop, say } from '../support/repairs';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ mailThread: true });
 const START = server.clock.now();
 
 beforeAll(async () => {

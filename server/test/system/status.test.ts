@@ -13,7 +13,7 @@ import { CLI } from '../support/cli';
 import { openShop } from '../support/repairs';
 import { useServer } from '../support/server';
 
-const server = useServer();
+const server = useServer({ mailThread: true });
 afterEach(() => {
   server.mail.intercept({});
 });

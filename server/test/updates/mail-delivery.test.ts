@@ -7,7 +7,7 @@ import { useUpdateMail } from '../support/update-mail';
 import { openShop, say } from '../support/repairs';
 import type { Person } from '../support/server';
 
-const { server, mailsTo, headingsTo } = useUpdateMail();
+const { server, mailsTo, headingsTo } = useUpdateMail({ mailThread: true });
 afterEach(() => {
   server.mail.refuse(() => false);
 });

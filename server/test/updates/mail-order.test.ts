@@ -7,7 +7,7 @@ import { move, openShop, say, SLOT } from '../support/repairs';
 import type { Person } from '../support/server';
 import { useUpdateMail } from '../support/update-mail';
 
-const { server, mailTo, mailsTo } = useUpdateMail();
+const { server, mailTo, mailsTo } = useUpdateMail({ mailThread: true });
 afterEach(() => {
   server.mail.refuse(() => false);
   server.mail.intercept({});

@@ -6,7 +6,7 @@ import { startMailServer } from '../support/hops';
 import { openShop } from '../support/repairs';
 import { useUpdateMail } from '../support/update-mail';
 
-const { server, headingsTo } = useUpdateMail();
+const { server, headingsTo } = useUpdateMail({ mailThread: true });
 afterEach(() => {
   server.mail.intercept({});
 });

@@ -6,7 +6,7 @@ import { useUpdateMail } from '../support/update-mail';
 import { collectedRepair } from '../support/pdf';
 import { move, newDevice, openShop, reread, SLOT } from '../support/repairs';
 
-const { server, mailTo, mailsTo, headingsTo } = useUpdateMail();
+const { server, mailTo, mailsTo, headingsTo } = useUpdateMail({ mailThread: true });
 
 function calendarEntry({ to, parsed }: CaughtMail) {
   const [part, file] = parsed.attachments;
