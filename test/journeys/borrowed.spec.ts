@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { BEFORE_START } from '../support/browser';
 import { expect, test } from '../support/fixtures';
 import {
   attachPhoto,
@@ -73,7 +74,7 @@ test('a booking on a borrowed computer outlasts reloads, and nothing outlasts th
   });
 
   await test.step('the next person finds nothing, even in the same tab', async () => {
-    await page.goto('../robots.txt');
+    await page.goto(BEFORE_START);
     const left = await onComputer(page);
     const traces = [customer.user.id, customer.user.email, ISSUE, 'Not sent yet', shop.id, '.jpg'];
     expect(traces.filter((trace) => left.includes(trace))).toEqual([]);
