@@ -31,10 +31,25 @@ export interface Stack extends Service {
   destroy: () => Promise<void>;
 }
 
-// As a replica, the database runs no triggers, so closed records can go too.
-const EMPTY_TABLES = `do $$ begin
+// Not by `truncate`, after which the server's connections would plan each statement again.
+const EMPTY_TABLES = `do $$
+declare
+  tables regclass[] := array(
+    with recursive reached (id) as (
+      select unnest('{users, shops, sign_in_codes, rate_counts, jobs, failed_jobs}'::regclass[])
+      union select conrelid::regclass from pg_constraint join reached on confrelid = id
+    ) select id from reached);
+  each_table regclass;
+begin
+  execute format('lock %s in exclusive mode', array_to_string(tables, ','));
+  -- As a replica, the database runs no triggers, so closed records can go too.
   set local session_replication_role = replica;
-  truncate users, shops, sign_in_codes, rate_counts, jobs, failed_jobs cascade;
+  foreach each_table in array array_remove(tables, 'shops') loop
+    execute format('delete from %s', each_table);
+  end loop;
+  -- A trigger tells the server's copy of the shops.
+  set local session_replication_role = origin;
+  delete from shops;
 end $$`;
 
 /** The release build as an operator would run it: its own process, TLS, Postgres and SMTP. */
