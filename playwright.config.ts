@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { PHONE_BROWSER } from './test/support/browser';
 
 // Tests also wait for timers and mail, so one worker to a core would leave cores idle.
-const workers = Math.min(Math.ceil(availableParallelism() * 1.5), 8);
+const workers = Math.min(Math.ceil(availableParallelism() * 1.25), 8);
 
 export default defineConfig({
   testDir: 'test',
@@ -11,8 +11,9 @@ export default defineConfig({
   fullyParallel: true,
   workers,
   // A worker that turns from one project to the other starts a new stack, so each keeps its own.
+  // Scenes are two fifths of the work.
   projects: [
-    { name: 'scenes', testDir: 'test/screens', workers: Math.ceil(workers / 2) },
+    { name: 'scenes', testDir: 'test/screens', workers: Math.round(workers * 0.4) },
     { name: 'journeys', testIgnore: 'test/screens/**' },
   ],
   forbidOnly: Boolean(process.env.CI),
