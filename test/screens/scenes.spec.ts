@@ -23,12 +23,11 @@ async function expectAccessible(page: Page, name: string) {
 
 const expectTextFits = (page: Page, world: World, name: string) =>
   inEachTightLayout(page, world, async (layout) => {
-    const spills = () => settle(page).then(() => findSpills(page));
     // A slow machine may need longer for one look than a spill is given to go away.
-    if ((await spills()).length === 0) return;
+    if ((await findSpills(page)).length === 0) return;
     await expect
       .configure({ soft: true })
-      .poll(spills, { message: `${name}, ${layout}`, timeout: 2000 })
+      .poll(() => findSpills(page), { message: `${name}, ${layout}`, timeout: 2000 })
       .toEqual([]);
   });
 

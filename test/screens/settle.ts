@@ -1,22 +1,23 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Waits for what lies below the fold, for fonts, pictures and fades, and then for the layout. */
-export const settle = (page: Page) =>
-  page.evaluate(async () => {
-    while (document.querySelector('[data-testid=below-fold]'))
-      await new Promise(requestAnimationFrame);
-    const ending = document
-      .getAnimations()
-      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
-    await Promise.allSettled([
-      document.fonts.ready,
-      ...Array.from(document.images)
-        .filter((image) => image.loading !== 'lazy')
-        .map((image) => image.decode()),
-      ...ending.map(({ finished }) => finished),
-    ]);
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-  });
+export async function settleInPage(): Promise<void> {
+  while (document.querySelector('[data-testid=below-fold]'))
+    await new Promise(requestAnimationFrame);
+  const ending = document
+    .getAnimations()
+    .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+  await Promise.allSettled([
+    document.fonts.ready,
+    ...Array.from(document.images)
+      .filter((image) => image.loading !== 'lazy')
+      .map((image) => image.decode()),
+    ...ending.map(({ finished }) => finished),
+  ]);
+  for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+}
+
+export const settle = (page: Page) => page.evaluate(settleInPage);
 
 export const skeletons = (page: Page) => page.locator('[role=progressbar]:visible');
 

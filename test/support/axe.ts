@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
 import type axe from 'axe-core';
-import { whileDrawn } from './drawing';
+import { DRAWN } from './drawing';
 
 declare const window: { axe?: typeof axe };
 
@@ -17,21 +17,30 @@ async function loadAxe(page: Page) {
   await devtools.send('Runtime.evaluate', { expression: SOURCE });
 }
 
-const runAxe = (page: Page, onlyRules?: string[]) =>
-  page.evaluate(async (runOnly) => {
-    if (!window.axe) throw new Error('The page was replaced while axe was loading.');
-    // A fault is named by its markup, so axe need not find a selector for each element.
-    const { violations } = await window.axe.run({
-      runOnly,
-      resultTypes: ['violations'],
-      selectors: false,
-    });
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
-    );
-  }, onlyRules);
+/** Gives nothing where axe has yet to be loaded. */
+const runAxe = (page: Page, runOnly?: string[]) =>
+  page.evaluate(
+    async ({ runOnly, drawn }) => {
+      if (!window.axe) return null;
+      // Axe passes over what is transparent.
+      document.documentElement.toggleAttribute(drawn, true);
+      // A fault is named by its markup, so it needs no selector.
+      const { violations } = await window.axe.run({
+        runOnly,
+        resultTypes: ['violations'],
+        selectors: false,
+      });
+      document.documentElement.removeAttribute(drawn);
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary = '' }) => `${id}: ${failureSummary} ${html}`),
+      );
+    },
+    { runOnly, drawn: DRAWN },
+  );
 
 export async function findAccessFaults(page: Page, onlyRules?: string[]): Promise<string[]> {
-  if (await page.evaluate(() => !window.axe)) await loadAxe(page);
-  return whileDrawn(page, () => runAxe(page, onlyRules));
+  const faults =
+    (await runAxe(page, onlyRules)) ?? (await loadAxe(page).then(() => runAxe(page, onlyRules)));
+  if (!faults) throw new Error('The page was replaced while axe was loading.');
+  return faults;
 }
