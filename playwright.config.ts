@@ -11,9 +11,9 @@ export default defineConfig({
   fullyParallel: true,
   workers,
   // A worker that turns from one project to the other starts a new stack, so each keeps its own.
-  // Scenes are two fifths of the work.
+  // Scenes must end first, since only journeys can take over the idle workers.
   projects: [
-    { name: 'scenes', testDir: 'test/screens', workers: Math.round(workers * 0.4) },
+    { name: 'scenes', testDir: 'test/screens', workers: Math.ceil(workers / 2) },
     { name: 'journeys', testIgnore: 'test/screens/**' },
   ],
   forbidOnly: Boolean(process.env.CI),

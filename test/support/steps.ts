@@ -39,6 +39,13 @@ export async function confirmSheet(page: Page, label: string) {
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
+/** A new shop’s lies below its notices, and the scroll to it can cancel the press. */
+export const openNewRequest = (page: Page, device: Name) =>
+  expect(async () => {
+    if (!page.url().includes('/repairs/')) await button(page, device).click();
+    await expect(page).toHaveURL(/\/repairs\//, { timeout: 3000 });
+  }).toPass();
+
 /** Makes a staff move, filling its sheet's fields by their labels. */
 export async function makeMove(page: Page, label: string, fields: Record<string, string> = {}) {
   const move = button(page, label);

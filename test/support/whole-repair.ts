@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
-import { bookLaptop, button, confirmSheet, control, makeMove, openTab, shown } from './steps';
+import {
+  bookLaptop,
+  button,
+  confirmSheet,
+  control,
+  makeMove,
+  openNewRequest,
+  openTab,
+  shown,
+} from './steps';
 
 const ISSUE = 'It will not charge since a small tea spill.';
 
@@ -9,7 +18,7 @@ export async function takeRepairToPickup({ customer, staff }: Record<'customer' 
   await test.step('the customer books', () => bookLaptop(customer, ISSUE));
 
   await test.step('the shop accepts, checks in and repairs', async () => {
-    await button(staff, /Dell XPS 13/).click();
+    await openNewRequest(staff, /Dell XPS 13/);
     await button(staff, 'Accept').click();
     await control(staff, 'radiogroup', 'Day').getByRole('radio').nth(2).click();
     await control(staff, 'radio', '10:30 AM').click();

@@ -55,7 +55,7 @@ test('a write announces and wakes after its commit, and a failed one leaves no t
 
   await expect(write('lost', 'select 1 / 0')).rejects.toThrow('division by zero');
   await write('kept', 'select');
-  expect(heard).toEqual(['shop', 'worker']);
+  await expect.poll(() => heard).toEqual(['shop', 'worker']);
   const jobs = server.db.selectFrom('jobs').select('data').where('queue', '=', 'team-mail');
   expect(await jobs.execute()).toEqual([{ data: { kind: 'invite', inviteId: 'kept' } }]);
 });
