@@ -57,6 +57,8 @@ test.each(CASES)('%s shows others nothing, and lets them change nothing', async 
     const { statusCode, headers, body } = await send(route, entry, scene, token);
     expect.soft(statusCode, who).toBe(status);
     expect(secretsIn(JSON.stringify(headers) + body), who).toEqual([]);
+    // A code is stored by its job, which must not fall into the next stranger's turn.
+    if (statusCode === 202) await server.dueJobsDone('sign-in-code');
     expect(await guarded(), who).toEqual(before);
   }
   if (route === 'POST /auth/sign-out') {
