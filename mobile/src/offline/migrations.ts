@@ -26,9 +26,6 @@ const MIGRATIONS = [
    );`,
 ];
 
-/** Builds that led up to 0.2.0 counted the additions as steps 3 and 4, so the next count is 5. */
-const MOST_STEPS_KNOWN = 4;
-
 /** These leave the database fit for 0.1.0, which a browser gets again if its server is taken back. */
 const ADDITIONS = `
   create table if not exists seen_answers (
@@ -41,9 +38,9 @@ const ADDITIONS = `
 export async function migrate(sqlite: SQLiteDatabase): Promise<void> {
   const row = await sqlite.getFirstAsync<{ user_version: number }>('pragma user_version');
   const done = row?.user_version ?? 0;
-  if (done > MOST_STEPS_KNOWN) throw new Error('The database is from a later release.');
+  if (done > MIGRATIONS.length) throw new Error('The database is from a later release.');
 
-  if (done !== MIGRATIONS.length) {
+  if (done < MIGRATIONS.length) {
     await sqlite.withTransactionAsync(async () => {
       for (const step of MIGRATIONS.slice(done)) await sqlite.execAsync(step);
       await sqlite.execAsync(`pragma user_version = ${MIGRATIONS.length}`);

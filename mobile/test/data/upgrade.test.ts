@@ -115,13 +115,11 @@ describe.each(PAST_RELEASES)('on a phone that ran $version', ({ phone, answerTo,
   });
 });
 
-test('a database from the builds before 0.2.0 opens, and a later release’s does not', async () => {
+test('a later release’s database does not open', async () => {
   const sqlite = await openDatabaseAsync('mendlane.db');
-  await migrate(sqlite);
-  await sqlite.execAsync('pragma user_version = 4');
   await migrate(sqlite);
   expect(await sqlite.getFirstAsync('pragma user_version')).toEqual({ user_version: 2 });
 
-  await sqlite.execAsync('pragma user_version = 5');
+  await sqlite.execAsync('pragma user_version = 3');
   await expect(migrate(sqlite)).rejects.toThrow('later release');
 });
