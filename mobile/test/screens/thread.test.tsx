@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as photoEncoder from '@/platform/photoEncoder';
 import { openSqlite } from '@/platform/sqlite';
@@ -41,6 +42,19 @@ test('a message outlasts a 401, and only its own account sends it', async () => 
   expect(await screen.findByText(TYPED)).toBeOnTheScreen();
   const [first, second] = server.calls(SEND);
   expect(second).toEqual(first);
+});
+
+test('a message that left as the app ended does not come back as a draft', async () => {
+  const withMessage = aRepair({ messageCount: 1 });
+  const sent = aMessage({ repairId: withMessage.id, body: TYPED });
+  await AsyncStorage.setItem(
+    'mendlane.settings',
+    JSON.stringify({ [`message-draft.${withMessage.id}`]: { id: sent.id, body: TYPED } }),
+  );
+  const path = `repairs/${withMessage.id}`;
+  await renderApp({ user: aUser(), repairs: [withMessage], messages: [sent], path });
+  await screen.findByText(TYPED);
+  expect(screen.getByLabelText('Message the shop')).toHaveDisplayValue('');
 });
 
 test('signing out warns of an unsent message, then deletes it', async () => {

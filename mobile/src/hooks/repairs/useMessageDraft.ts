@@ -17,6 +17,9 @@ import { messageDraftKey } from '@/offline/drafts';
 import { newId } from '@/platform/ids';
 import { usePreparingPhotos } from './usePhotoPicker';
 
+const holds = (messages: { id: string }[] | undefined, draft: MessageDraft) =>
+  messages?.some(({ id }) => id === draft.id) ?? false;
+
 /** What is being written in a repair's thread. It stays stored until the outbox has it safe. */
 export function useMessageDraft(repairId: string) {
   const key = messageDraftKey(repairId);
@@ -27,8 +30,10 @@ export function useMessageDraft(repairId: string) {
   const [handedOver, setHandedOver] = useState<string>();
   const [failure, setFailure] = useState<Error | null>(null);
 
-  const isQueued = useStore(outbox.store, ({ items }) => items.some(({ id }) => id === stored.id));
-  const draft = isQueued || stored.id === handedOver ? NO_DRAFT : stored;
+  // The app can end after handing a draft over, and before forgetting it.
+  const isQueued = useStore(outbox.store, ({ items }) => holds(items, stored));
+  const isSent = useStore(replica.store, ({ threads }) => holds(threads.get(repairId), stored));
+  const draft = isQueued || isSent || stored.id === handedOver ? NO_DRAFT : stored;
   const { data: message, error } = newMessageSchema.safeParse(draft);
   const canSend = message !== undefined && !preparingPhoto;
 
@@ -58,9 +63,11 @@ export function useMessageDraft(repairId: string) {
 
   function edit(changesTo: (current: MessageDraft) => Partial<MessageDraft>) {
     revise((latest) => {
-      const queued = outbox.store.getState().items.some(({ id }) => id === latest.id);
-      const current = queued || latest.id === handedOver ? NO_DRAFT : latest;
-      const writtenAfter = replica.store.getState().repairs.get(repairId)?.messageCount;
+      const { repairs, threads } = replica.store.getState();
+      const hasLeft =
+        holds(outbox.store.getState().items, latest) || holds(threads.get(repairId), latest);
+      const current = hasLeft || latest.id === handedOver ? NO_DRAFT : latest;
+      const writtenAfter = repairs.get(repairId)?.messageCount;
       // Changed words get a new id, or the server would take them for a repeat.
       return { ...current, ...changesTo(current), writtenAfter, id: newId() };
     });
