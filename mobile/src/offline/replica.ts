@@ -1,4 +1,4 @@
-import type { Feed, Message, Repair } from '@mendlane/domain';
+import { isClosed, type Feed, type Message, type Repair } from '@mendlane/domain';
 import { createStore } from 'zustand/vanilla';
 import {
   newerMessages,
@@ -17,6 +17,8 @@ interface Contents extends FeedPosition {
   threads: Threads;
 }
 
+type Thread = Pick<Repair, 'id' | 'messageCount'>;
+
 interface Parts {
   saved: SavedRepairs;
   fetchThread: (repairId: string) => Promise<Message[]>;
@@ -29,12 +31,17 @@ const NOTHING: Contents = {
   syncedAt: null,
 };
 
+/** Positions have no gaps, so the last one is in its place only if all before it are held. */
+export const isWhole = (threads: Threads, { id, messageCount }: Thread): boolean =>
+  messageCount === 0 || threads.get(id)?.[messageCount - 1]?.position === messageCount;
+
 /**
  * An account's repairs and threads in memory, where screens read them. Repairs are read from disk
- * once, and a thread when it is wanted. Changes show at once and are saved behind.
+ * once, then the threads that may soon be opened, and any other when it is wanted. Changes show at once and are saved behind.
  */
 export function createReplica({ saved, fetchThread }: Parts) {
   const store = createStore(() => ({ ...NOTHING, restored: false }));
+  let resets = 0;
 
   async function restore() {
     const [copies, position] = await Promise.all([saved.all(), saved.position()]);
@@ -42,6 +49,20 @@ export function createReplica({ saved, fetchThread }: Parts) {
       ...position,
       repairs: withRepairs(repairs, newerRepairs(repairs, copies)),
       restored: true,
+    }));
+    void recallThreads(copies.filter(({ status, unread }) => !isClosed(status) || unread > 0));
+  }
+
+  /** Brings what is saved of these threads into memory. */
+  async function recallThreads(wanted: Thread[]): Promise<void> {
+    const lacking = wanted.filter((thread) => !isWhole(store.getState().threads, thread));
+    if (lacking.length === 0) return;
+    const resetsBefore = resets;
+    const copies = await saved.threads(lacking.map(({ id }) => id));
+    // A reset may be an erasure, which these copies would undo.
+    if (resets !== resetsBefore) return;
+    store.setState(({ threads }) => ({
+      threads: withMessages(threads, newerMessages(threads, copies)),
     }));
   }
 
@@ -59,23 +80,16 @@ export function createReplica({ saved, fetchThread }: Parts) {
     void saved.save(repairs, messages);
   }
 
-  async function completeThread({ id, messageCount }: Pick<Repair, 'id' | 'messageCount'>) {
-    // Positions have no gaps, so the last one is in its place only if all before it are held.
-    const isWhole = () =>
-      messageCount === 0 ||
-      store.getState().threads.get(id)?.[messageCount - 1]?.position === messageCount;
-    if (isWhole()) return;
-
-    const copies = await saved.thread(id);
-    store.setState(({ threads }) => ({
-      threads: withMessages(threads, newerMessages(threads, copies)),
-    }));
-    if (!isWhole()) accept({ messages: await fetchThread(id) });
+  async function completeThread(thread: Thread) {
+    await recallThreads([thread]);
+    if (!isWhole(store.getState().threads, thread))
+      accept({ messages: await fetchThread(thread.id) });
   }
 
   /** The position moves last, so a page that is cut short is read again. */
   async function applyPage(page: Feed, signal: AbortSignal): Promise<void> {
     if (page.reset) {
+      resets += 1;
       store.setState(NOTHING);
       void saved.clear();
     }
@@ -96,7 +110,7 @@ export function createReplica({ saved, fetchThread }: Parts) {
     restoring: restore(),
     accept,
     completeThread,
+    recallThreads,
     applyPage,
-    savedMessages: saved.messages,
   };
 }

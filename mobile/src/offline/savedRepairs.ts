@@ -51,10 +51,11 @@ export function savedRepairs(cache: Cache, role: Role | null) {
     all: async () =>
       (await cache.bodies<Repair | RepairBeforeBills>('select body from repairs')).map(withBill),
 
-    thread: (repairId: string) =>
-      cache.bodies<Message>('select body from messages where repair_id = ?', repairId),
-
-    messages: () => cache.bodies<Message>('select body from messages'),
+    threads: (repairIds: string[]) =>
+      cache.bodies<Message>(
+        'select body from messages where repair_id in (select value from json_each(?))',
+        JSON.stringify(repairIds),
+      ),
 
     save: (repairs: Repair[], messages: Message[]) =>
       cache.write(async (sqlite) => {

@@ -6,7 +6,7 @@ import { openAccountData } from '@/offline/accountData';
 import { createDatabase } from '@/offline/database';
 import { savedOutbox } from '@/offline/outbox/savedOutbox';
 import { openSqlite } from '@/platform/sqlite';
-import { anOwner, aRepair, aUser } from '../support/fixtures';
+import { aMessage, anOwner, aRepair, aUser } from '../support/fixtures';
 
 const { signal } = new AbortController();
 const aFeedPage = (items: Repair[], changes: Partial<Feed> = {}): Feed => ({
@@ -41,6 +41,35 @@ test('of two copies the higher version stays, whichever came first', async () =>
   await replica.applyPage(aFeedPage([early]), signal);
   expect(held()).toEqual({ repairs: [late], since: '1' });
   expect((await start()).held()).toEqual(held());
+});
+
+test('a start reads the threads of active repairs, and leaves those of records on disk', async () => {
+  const [active, record] = [
+    aRepair({ messageCount: 1 }),
+    aRepair({ messageCount: 1, status: 'collected' }),
+  ];
+  const messages = [active, record].map(({ id }) => aMessage({ repairId: id }));
+  await (await start()).replica.applyPage(aFeedPage([active, record], { messages }), signal);
+
+  const { replica, fetchThread } = await start();
+  const heldThreads = () => [...replica.store.getState().threads.keys()];
+  await settle();
+  expect(heldThreads()).toEqual([active.id]);
+  await replica.completeThread(record);
+  expect(heldThreads()).toEqual([active.id, record.id]);
+  expect(fetchThread).not.toHaveBeenCalled();
+});
+
+test('a thread that is being read from disk does not outlast a reset', async () => {
+  const record = aRepair({ messageCount: 1, status: 'collected' });
+  const messages = [aMessage({ repairId: record.id, body: 'Since erased.' })];
+  await (await start()).replica.applyPage(aFeedPage([record], { messages }), signal);
+
+  const { replica } = await start();
+  const reading = replica.recallThreads([record]);
+  await replica.applyPage(aFeedPage([], { reset: true, next: 'more' }), signal);
+  await reading;
+  expect(replica.store.getState().threads.size).toBe(0);
 });
 
 test('a reset, as after a restore, replaces even later copies', async () => {

@@ -13,9 +13,11 @@ test('a restarted feed takes an erased thread and its photos off a shop’s phon
   const { result } = await renderData(() => ({ ...useServices(), ...useAccountData() }), {
     user: anOwner(),
   });
-  const { replica, seenPhotos, pause, refresh } = result.current;
+  const { replica, database, seenPhotos, pause, refresh } = result.current;
+  const savedMessages = () =>
+    database.run((sqlite) => sqlite.getAllAsync('select * from messages'));
   const photo = new File(await seenPhotos.load(photoPathOf(crypto.randomUUID()), 'thumbnail'));
-  await waitFor(async () => expect(await replica.savedMessages()).toHaveLength(1));
+  await waitFor(async () => expect(await savedMessages()).toHaveLength(1));
   expect(photo.exists).toBe(true);
 
   const erased = { ...repair, messageCount: 0, version: repair.version + 1 };
@@ -30,5 +32,5 @@ test('a restarted feed takes an erased thread and its photos off a shop’s phon
 
   await waitFor(() => expect(photo.exists).toBe(false));
   expect(replica.store.getState().threads.size).toBe(0);
-  expect(await replica.savedMessages()).toEqual([]);
+  expect(await savedMessages()).toEqual([]);
 });

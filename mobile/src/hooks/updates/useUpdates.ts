@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { markManyRead } from '@/api/repairs';
 import type { Loadable } from '@/hooks/loadable';
 import { extentOf, listUpdates, recentOrUnread } from '@/lib/updates/updates';
-import { withMessages } from '@/offline/merge';
+import { isWhole } from '@/offline/replica';
 
 export const useSide = (): Role => useUser().role ?? 'customer';
 
@@ -24,21 +24,22 @@ export function useUpdates(): Loadable<Update[]> & { hasOlder: boolean } {
   const error = useStore(syncStatus, (status) => status.error);
   const known = useStore(replica.store, ({ syncedAt }) => syncedAt !== null);
   const repairs = useStore(replica.store, (state) => state.repairs);
-  const held = useStore(replica.store, (state) => state.threads);
+  const threads = useStore(replica.store, (state) => state.threads);
   const listed = useMemo(() => recentOrUnread(repairs), [repairs]);
 
-  // After a restart most threads are on disk alone. One read brings them all.
-  const { data: saved } = useQuery({
-    queryKey: ['savedMessages'],
-    queryFn: replica.savedMessages,
+  // After a restart, the threads of records are on disk alone.
+  const { isSuccess: recalled } = useQuery({
+    queryKey: ['recallThreads'],
+    queryFn: () => replica.recallThreads(listed).then(() => null),
+    enabled: known,
     staleTime: 0,
     gcTime: 0,
   });
-  const threads = useMemo(() => saved && withMessages(held, saved), [held, saved]);
+  const ready = known && (recalled || listed.every((repair) => isWhole(threads, repair)));
 
   const data = useMemo(
-    () => (known && threads ? listUpdates(listed, threads, side) : undefined),
-    [known, listed, threads, side],
+    () => (ready ? listUpdates(listed, threads, side) : undefined),
+    [ready, listed, threads, side],
   );
   return { data, error, refresh, hasOlder: listed.length < repairs.size };
 }
