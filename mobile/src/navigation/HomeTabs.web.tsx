@@ -17,12 +17,19 @@ export function HomeTabs({ Bar, children }: HomeTabsProps) {
   const current = state.routes[state.index];
   const [opened, setOpened] = useState(current ? [current.name] : []);
   if (current && !opened.includes(current.name)) setOpened([...opened, current.name]);
-  const keys = state.routes.filter(({ name }) => opened.includes(name)).map(({ key }) => key);
+  // Shops is the slowest to draw.
+  const prepared = state.routes.find(({ name }) => name === 'Shops' && !opened.includes(name));
+  const drawn = state.routes.filter((route) => route === prepared || opened.includes(route.name));
 
   return render(
     <CurrentTab value={current?.key}>
       {!inPane && <Bar current={current?.name} onSelect={(tab) => navigation.navigate(tab)} />}
-      <BrowserPages keys={keys} shown={current?.key} descriptors={descriptors} />
+      <BrowserPages
+        keys={drawn.map(({ key }) => key)}
+        shown={current?.key}
+        prepared={prepared?.key}
+        descriptors={descriptors}
+      />
     </CurrentTab>,
   );
 }

@@ -1,6 +1,6 @@
 import { useAccountData } from '@context/SessionContext';
 import type { Repair } from '@mendlane/domain';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
@@ -10,6 +10,14 @@ import { useRepairs } from '@/hooks/repairs/useRepairs';
 import type { RecordFilters } from '@/lib/records/recordFilters';
 
 const TYPING_PAUSE_MS = 150;
+
+export const recordPages = (search: RecordFilters) =>
+  infiniteQueryOptions({
+    queryKey: ['records', search],
+    queryFn: ({ pageParam: cursor, signal }) => fetchRecords({ ...search, cursor }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+  });
 
 function useWhenRepairCloses(react: () => unknown) {
   const active = useRepairs().data;
@@ -32,10 +40,7 @@ export function useShopRecords(
   const search = { ...filters, q: q === '' ? undefined : q };
 
   const query = useInfiniteQuery({
-    queryKey: ['records', search],
-    queryFn: ({ pageParam: cursor, signal }) => fetchRecords({ ...search, cursor }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
+    ...recordPages(search),
     placeholderData: keepPreviousData,
     staleTime: 0,
     enabled: enabled && q === filters.q?.trim(),

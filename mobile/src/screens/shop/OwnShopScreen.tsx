@@ -11,6 +11,7 @@ import { ShopHero } from '@/components/discovery/ShopHero';
 import { Column } from '@/components/layout/Column';
 import { ListPane } from '@/components/layout/ListPane';
 import { LoadState } from '@/components/layout/LoadState';
+import { ListsAhead } from '@/components/shop/ListsAhead';
 import { PriceReviewNotice } from '@/components/shop/prices/PriceReviewNotice';
 import { PricesMenuRow } from '@/components/shop/prices/PricesMenuRow';
 import { SettingsMenu } from '@/components/shop/SettingsMenu';
@@ -69,6 +70,7 @@ function ShopOverview({ shop }: { shop: Shop }) {
       <BelowFold>
         <PrintingMenu shop={shop} />
         <SettingsMenu shop={shop} editable={isOwner} />
+        <ListsAhead shopId={shop.id} />
       </BelowFold>
     </>
   );
