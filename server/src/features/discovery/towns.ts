@@ -9,6 +9,8 @@ import {
 import type { Db } from '../../db/database';
 import type { Directory } from './directory';
 import type { DirectoryRow } from './directory-queries';
+import { FirstFew } from './first-few';
+import { Globe } from './globe';
 import type { Town } from './places/known';
 import { toPlace } from './places/labels';
 import { townsById } from './places/queries';
@@ -27,7 +29,7 @@ function vantageOf(town: Point, shops: Point[]): Point {
   return inReach ? town : (shops[0] ?? town);
 }
 
-async function tally(db: Db, all: DirectoryRow[]): Promise<Served[]> {
+async function countShops(db: Db, all: DirectoryRow[]): Promise<Served[]> {
   const shopsByTown = new Map<number, DirectoryRow[]>();
   for (const shop of all) {
     if (shop.townId === null) continue;
@@ -43,33 +45,52 @@ async function tally(db: Db, all: DirectoryRow[]): Promise<Served[]> {
   });
 }
 
-const tallies = new WeakMap<ShopTable, { served: Served[]; straysSeen: number }>();
+interface Tally {
+  served: Served[];
+  /** The same towns, by their index. */
+  globe: Globe;
+  straysSeen: number;
+}
+
+const tallies = new WeakMap<ShopTable, Tally>();
 
 /** Every town with a shop, the best served first. Only those that have changed are counted again. */
-async function allServed(db: Db, table: ShopTable): Promise<Served[]> {
+async function allServed(db: Db, table: ShopTable): Promise<Tally> {
   const last = tallies.get(table);
   const straysSeen = table.strays.length;
-  if (last?.straysSeen === straysSeen) return last.served;
+  if (last?.straysSeen === straysSeen) return last;
 
   const touched = new Set(table.strays.slice(last?.straysSeen).flat());
   const kept = last?.served.filter(({ town }) => !touched.has(town.id)) ?? [];
   const shops = last ? table.shops.filter(({ townId }) => touched.has(townId)) : table.shops;
   const served = kept
-    .concat(await tally(db, shops))
+    .concat(await countShops(db, shops))
     .sort((a, b) => b.shopCount - a.shopCount || b.town.population - a.town.population);
-  tallies.set(table, { served, straysSeen });
-  return served;
+  const tally = { served, globe: new Globe(served.length), straysSeen };
+  served.forEach((town, at) => tally.globe.place(at, town));
+  tallies.set(table, tally);
+  return tally;
 }
 
-/** The few with the lowest rank, without sorting them all. Ties keep their order. */
-function firstBy(towns: Served[], rankOf: (town: Served) => number): Served[] {
-  let best: { town: Served; rank: number }[] = [];
-  for (const town of towns) {
-    const rank = rankOf(town);
-    if (rank >= (best[MOST_TOWNS - 1]?.rank ?? Infinity)) continue;
-    best = [...best, { town, rank }].sort((a, b) => a.rank - b.rank).slice(0, MOST_TOWNS);
-  }
-  return best.map(({ town }) => town);
+function nearestTo(origin: Point, { served, globe }: Tally): Served[] {
+  const nearest = new FirstFew(
+    MOST_TOWNS,
+    { distance: -1, at: -1 },
+    (a, b) => a.distance - b.distance || a.at - b.at,
+  );
+  globe.visit(origin, Infinity, (at, distance) => {
+    nearest.offer({ distance, at });
+    return nearest.last?.distance ?? Infinity;
+  });
+  return nearest.keys.flatMap(({ at }) => served[at] ?? []);
+}
+
+function countryFirst(country: string | undefined, { served }: Tally): Served[] {
+  const atHome = served.filter(({ town }) => town.country === country);
+  return [...new Set([...atHome.slice(0, MOST_TOWNS), ...served.slice(0, MOST_TOWNS)])].slice(
+    0,
+    MOST_TOWNS,
+  );
 }
 
 export async function findServedTowns(
@@ -77,11 +98,10 @@ export async function findServedTowns(
   directory: Directory,
   query: ServedTownQuery,
 ): Promise<ServedTown[]> {
-  const served = await allServed(db, await directory.read());
+  const tally = await allServed(db, await directory.read());
   const origin = originOf(query);
-  const rankOf = (one: Served) =>
-    origin ? haversineKm(origin, one) : Number(one.town.country !== query.country);
-  return firstBy(served, rankOf).map(({ town, ...figures }) => ({
+  const towns = origin ? nearestTo(origin, tally) : countryFirst(query.country, tally);
+  return towns.map(({ town, ...figures }) => ({
     ...toPlace(town),
     ...figures,
     name: town.name,
