@@ -42,6 +42,8 @@ const http = create({
   // Or a path that starts with two slashes would name a host.
   allowAbsoluteUrls: false,
   timeout: TIMEOUT_MS,
+  // The API has no cookies, and a browser would look for one before each call.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
   // Only what counts as a failure here can be retried.
   validateStatus: (status) => status !== 503,
