@@ -74,6 +74,7 @@ export const STEPS = {
     await exportPhones(outDir);
     await refuseDevTraces(outDir);
   },
+  package: vitest('package'),
   async newest(context) {
     if (!NEWEST) throw new Problem('Name the folder of its programs in MENDLANE_TEST_NEWEST.');
     await buildServer(context);
@@ -89,7 +90,6 @@ export const STEPS = {
     await build(context);
     await vitest('dev')(context);
   },
-  package: vitest('package'),
   async browser(context) {
     await ensureChromium();
     await build(context);
