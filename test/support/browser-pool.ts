@@ -36,7 +36,10 @@ const hasRealTimers = ({ page }: Keeper) =>
 async function wipe({ page, devtools, idleTabs }: Keeper) {
   const context = page.context();
   const used = context.pages().filter((tab) => !idleTabs.includes(tab));
-  // First, or an app that was offline would send what it has queued.
+  // A tab is online again for a moment as it closes, and its app would send what it has queued.
+  if (!(await page.evaluate(() => navigator.onLine))) {
+    await Promise.all(used.map((tab) => tab.goto('about:blank')));
+  }
   await Promise.all(used.map((tab) => tab.close()));
   const { origin } = new URL(page.url());
   await Promise.all([
