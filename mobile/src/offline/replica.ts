@@ -37,7 +37,8 @@ export const isWhole = (threads: Threads, { id, messageCount }: Thread): boolean
 
 /**
  * An account's repairs and threads in memory, where screens read them. Repairs are read from disk
- * once, then the threads that may soon be opened, and any other when it is wanted. Changes show at once and are saved behind.
+ * once, then the threads that may soon be opened, and any other when it is wanted. Changes show at
+ * once and are saved behind.
  */
 export function createReplica({ saved, fetchThread }: Parts) {
   const store = createStore(() => ({ ...NOTHING, restored: false }));

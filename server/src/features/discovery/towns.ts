@@ -87,10 +87,8 @@ function nearestTo(origin: Point, { served, globe }: Tally): Served[] {
 
 function countryFirst(country: string | undefined, { served }: Tally): Served[] {
   const atHome = served.filter(({ town }) => town.country === country);
-  return [...new Set([...atHome.slice(0, MOST_TOWNS), ...served.slice(0, MOST_TOWNS)])].slice(
-    0,
-    MOST_TOWNS,
-  );
+  const abroad = served.filter(({ town }) => town.country !== country);
+  return atHome.concat(abroad).slice(0, MOST_TOWNS);
 }
 
 export async function findServedTowns(
