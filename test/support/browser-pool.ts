@@ -32,14 +32,14 @@ const holdSqlite = (page: Page) =>
 const hasRealTimers = ({ page }: Keeper) =>
   page.evaluate(() => String(setTimeout).includes('[native code]'));
 
+/** A tab is online again for a moment as it closes, and its app would send what it has queued. */
+const silence = (tab: Page) => tab.evaluate('XMLHttpRequest.prototype.send = () => {}; undefined');
+
 /** Leaves a browser online with its idle tabs alone, and no data, permission, position or route. */
 async function wipe({ page, devtools, idleTabs }: Keeper) {
   const context = page.context();
   const used = context.pages().filter((tab) => !idleTabs.includes(tab));
-  // A tab is online again for a moment as it closes, and its app would send what it has queued.
-  if (!(await page.evaluate(() => navigator.onLine))) {
-    await Promise.all(used.map((tab) => tab.goto('about:blank')));
-  }
+  if (!(await page.evaluate(() => navigator.onLine))) await Promise.all(used.map(silence));
   await Promise.all(used.map((tab) => tab.close()));
   const { origin } = new URL(page.url());
   await Promise.all([
